@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { formatNumber } from '../format/index.js';
+
+// PostgreSQL can store neither a NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Text that a person types, trimmed. `required` is the message for leaving it empty. */
+export function textField({ max, required }) {
+  const text = z
+    .string({ error: required ?? 'Enter text.' })
+    .trim()
+    .max(max, `Use at most ${formatNumber(max)} characters.`)
+    .refine((value) => !UNSTORABLE.test(value), 'Remove the unreadable character from this text.');
+  return required ? text.min(1, required) : text;
+}
+
+export const idField = z.uuid({ error: 'This isn’t a valid id.' }).toLowerCase();
+
+export const dayField = z.iso
+  .date({ error: 'Enter a real date, like 2027-01-15.', abort: true })
+  .refine((day) => day >= '2000' && day < '2100', 'Enter a date between 2000 and 2099.');
+
+/** One of `values`; `message` says what to choose. */
+export const choiceField = (values, message) => z.enum(values, { error: message });

@@ -1,0 +1,3 @@
+export * from './fields.js';
+export * from './fieldErrors.js';
+export * from './paging.js';

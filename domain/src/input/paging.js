@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 50;
+export const BAD_CURSOR_MESSAGE = 'This page’s cursor isn’t valid. Load the list from its start.';
+
+const pageSizeMessage = `A page holds 1 to ${MAX_PAGE_SIZE} items.`;
+
+export const pageQuerySchema = z.object({
+  cursor: z.string({ error: BAD_CURSOR_MESSAGE }).max(500).optional(),
+  limit: z.coerce
+    .number({ error: pageSizeMessage })
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .default(DEFAULT_PAGE_SIZE),
+});

@@ -1,0 +1,33 @@
+// Each text color keeps a contrast of 5:1 or more on page, card, raised and brandTint.
+export const PALETTE = {
+  dark: {
+    page: '#0b0b0c',
+    card: '#171719',
+    raised: '#222225',
+    line: '#2a2a2e',
+    text: '#fafafa',
+    muted: '#a6a6ae',
+    brand: '#ffb62e',
+    onBrand: '#1a1200',
+    brandText: '#ffb62e',
+    brandTint: '#2e2410',
+    good: '#3ecf8e',
+    waiting: '#74b3ff',
+    bad: '#ff7a70',
+  },
+  light: {
+    page: '#f6f6f4',
+    card: '#ffffff',
+    raised: '#efeeea',
+    line: '#e4e3de',
+    text: '#17171a',
+    muted: '#5f5f68',
+    brand: '#ffb62e',
+    onBrand: '#1a1200',
+    brandText: '#8f5200',
+    brandTint: '#fff3d9',
+    good: '#0a7448',
+    waiting: '#1b5fc1',
+    bad: '#bd271e',
+  },
+};

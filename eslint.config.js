@@ -1,0 +1,102 @@
+import babelParser from '@babel/eslint-parser';
+import js from '@eslint/js';
+import importX, { createNodeResolver } from 'eslint-plugin-import-x';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+// A backend folder may import only from its own row and the rows above it.
+const BACKEND_LAYERS = [
+  ['config', 'http', 'clock', 'database', 'queue', 'mail', 'health'],
+  ['accounts', 'sessions', 'realtime', 'photos', 'places', 'notifications', 'verification'],
+  ['availability', 'listings', 'search'],
+  ['payments', 'payouts', 'chat'],
+  ['bookings'],
+  ['inspections', 'claims', 'reviews'],
+  ['help', 'support', 'hosting', 'staff', 'closing', 'timers'],
+];
+const backendPaths = (folders) => folders.map((folder) => `backend/src/${folder}`);
+const layerZones = BACKEND_LAYERS.slice(0, -1).map((layer, index) => ({
+  target: backendPaths(layer),
+  from: backendPaths(BACKEND_LAYERS.slice(index + 1).flat()),
+  message: 'A backend module imports only those before it.',
+}));
+
+const DEV_AND_TEST_CODE = {
+  group: ['**/dev/**', '**/test/**', '@towfolk/dev', '@towfolk/dev/**', '@towfolk/dev-app'],
+  message: 'Product source never imports development or test code.',
+};
+const forbid = (...paths) => ({
+  'no-restricted-imports': ['error', { paths, patterns: [DEV_AND_TEST_CODE] }],
+});
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', '**/.data/', '**/test-results/', '**/playwright-report/'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx,cjs}'],
+    plugins: { 'import-x': importX },
+    languageOptions: { globals: globals.node },
+    settings: {
+      'import-x/extensions': ['.js', '.jsx'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createNodeResolver({ extensions: ['.js', '.jsx', '.json'] })],
+    },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'import-x/named': 'error',
+      'import-x/no-duplicates': 'error',
+    },
+  },
+  {
+    files: ['*/src/**/*.{js,jsx}'],
+    rules: {
+      ...forbid(),
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(__DEV__|NODE_ENV|forwardRef)$/]',
+          message: 'Product source takes its parts as arguments, in one direction.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['backend/**/*.js'],
+    languageOptions: {
+      parser: babelParser,
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: { parserOpts: { plugins: ['decorators-legacy'] } },
+      },
+    },
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: layerZones },
+      ],
+    },
+  },
+  {
+    files: ['{mobile,backoffice,dev/app}/**/*.{js,jsx}'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: { globals: globals.browser, parserOptions: { ecmaFeatures: { jsx: true } } },
+    rules: {
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['{mobile,backoffice}/src/**/*.{js,jsx}'],
+    ignores: ['*/src/api/**'],
+    rules: forbid({ name: 'axios', message: 'Only api/ talks to the server.' }),
+  },
+  { files: ['e2e/**/*.js'], languageOptions: { globals: globals.browser } },
+  { files: ['**/*.test.js', '**/test/**/*.js'], languageOptions: { globals: globals.jest } },
+];
