@@ -1,0 +1,27 @@
+import { darken, HUES, lighten } from '../inks.js';
+import { circle, crossbars, line, rect, spread } from '../svg.js';
+
+const HAY = '#e6bb55';
+
+export const lumberBundle = (x, y, width, height) => [
+  [x + 14, x + width - 22].map((left) => rect(left, y + height, 8, 3, darken(HUES.wood, 0.45))),
+  rect(x, y, width, height, lighten(HUES.wood, 0.22), 1),
+  rect(x + width - 5, y, 5, height, HUES.wood, 1),
+  crossbars(
+    spread(y, y + height, 5).slice(1, -1),
+    x + 0.5,
+    x + width - 0.5,
+    darken(HUES.wood, 0.18),
+    0.9,
+  ),
+];
+
+export const roundBale = (x, y) => [
+  circle(x, y, 17, darken(HAY, 0.14)),
+  circle(x, y, 15, HAY),
+  line(
+    `M${x} ${y}a2 2 0 0 1 4 0a4.5 4.5 0 0 1-9 0a6.5 6.5 0 0 1 13 0a9 9 0 0 1-18 0a11 11 0 0 1 19-7.5`,
+    darken(HAY, 0.22),
+    1.2,
+  ),
+];

@@ -1,0 +1,61 @@
+import { HUES } from '../inks.js';
+import { circle, line, place, rect, ring, shape } from '../svg.js';
+import {
+  backdrop,
+  bust,
+  checkBadge,
+  license,
+  ON_AMBER,
+  phone,
+  sheet,
+  sparkle,
+  tonesFor,
+  viewfinder,
+} from './props.js';
+
+// The small pictures beside one step or one empty screen.
+const spot = (draw) => (scheme) => {
+  const tones = tonesFor(scheme);
+  return [backdrop(tones), draw(tones), sparkle(48, 52, 1.1), sparkle(284, 70, 0.7)];
+};
+
+export const idCard = spot((tones) => [
+  place({ x: 160, y: 120 }, [license(tones), viewfinder(208, 146)]),
+  checkBadge(240, 168, 19),
+]);
+
+export const selfie = spot((tones) => [
+  place(
+    { x: 160, y: 120 },
+    phone(tones, HUES.glass, [
+      place({ y: 50, scale: 1.55 }, bust({ shirt: HUES.amber })),
+      ring(0, -18, 41, '#ffffff', 2.5),
+      shape('M-47 50h94v25.5Q47 89 33.5 89h-67Q-47 89-47 75.5z', tones.paper),
+      ring(0, 69, 11.5, HUES.black, 2),
+      circle(0, 69, 8, HUES.amber),
+    ]),
+  ),
+  checkBadge(214, 160, 19),
+]);
+
+export const messages = spot((tones) => [
+  sheet(56, 54, 150, 66, tones, 20),
+  shape('M76 116h26l-26 22z', tones.paper),
+  line('M78 77h104M78 97h66', tones.print, 8),
+  rect(132, 130, 132, 58, HUES.amber, 20),
+  shape('M220 186h24v20z', HUES.amber),
+  [172, 198, 224].map((x) => circle(x, 159, 7, ON_AMBER)),
+]);
+
+export const support = spot((tones) => [
+  place({ x: 140, y: 200, scale: 2.2 }, [
+    bust({ skin: '#a86b45', shirt: HUES.teal }),
+    line('M-17.5-43c-2-31 37-31 35 0M-17-38q0 9 9 9', tones.device, 2.2),
+    [-21, 14].map((x) => rect(x, -48, 7, 13, HUES.amber, 3.2)),
+    rect(-11, -31, 6, 4, HUES.amber, 2),
+  ]),
+  rect(200, 58, 62, 54, HUES.amber, 17),
+  shape('M212 108h20l-22 18z', HUES.amber),
+  line('M222 78q1-8 9-8t9 7q0 5-5 8-4 2-4 6', ON_AMBER, 4.5),
+  circle(231, 100, 2.8, ON_AMBER),
+]);

@@ -1,0 +1,31 @@
+import { mower } from '../cargo/mower.js';
+import { HUES } from '../inks.js';
+import { deck, fenderedWheels, reflectiveTape, tongue } from '../parts.js';
+import { crossbars, line, place, rect, spread, uprights } from '../svg.js';
+
+const axles = [152];
+
+const rampGate = (color) =>
+  place({ x: 214, y: 86, turn: 4 }, [
+    crossbars(spread(-52, -10, 6), 0, 11, color, 2),
+    line('M0 0v-61h11V0', color, 3.6),
+  ]);
+
+export const utility = {
+  axles,
+  draw({ color, cargoColor = HUES.green, loaded, variant, ...style }) {
+    const paint = color ?? style.ink.steel;
+    const hasPlankSides = variant % 2 === 1;
+    return [
+      tongue(50, style),
+      loaded && place({ x: -32, y: -21, scale: 1.25 }, mower(cargoColor, style)),
+      hasPlankSides && [69, 76.5].map((y) => rect(51, y, 162, 6.6, HUES.wood)),
+      uprights(spread(51, 213, 5), 67, 86, paint, 3.2),
+      line('M51 67H213', paint, 4),
+      rampGate(paint),
+      deck(48, 228, paint),
+      reflectiveTape(68, 89.7, 3),
+      fenderedWheels(axles, style),
+    ];
+  },
+};
