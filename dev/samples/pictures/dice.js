@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
 
+const hash = (text) => createHash('sha256').update(text).digest().readUInt32BE();
+
 /** Repeatable choices from a number or a string. Each `topic` has a sequence of its own. */
 export function diceFor(seed, topic) {
-  let state = createHash('sha256').update(`${topic}:${seed}`).digest().readUInt32BE();
-  const turn = Number.isInteger(seed) ? Math.abs(seed) : state;
+  let state = hash(`${topic}:${seed}`);
+  const turn = Number.isInteger(seed) ? Math.abs(seed) : hash(`${seed}`);
 
   function roll() {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;

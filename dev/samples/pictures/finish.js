@@ -1,4 +1,4 @@
-import { HUES } from '@towfolk/domain/drawings';
+import { channels, HUES } from '@towfolk/domain/drawings';
 import { diceFor } from './dice.js';
 
 const FRAME_PAINTS = [
@@ -50,16 +50,24 @@ const PAINTS_BY_TYPE = {
 };
 
 // Bare, these are a few thin rails that say little in a list.
-const SHOWN_LOADED = ['boat', 'snowmobile', 'motorcycle'];
+const SHOWN_LOADED = ['boat', 'snowmobile', 'motorcycle', 'car_hauler'];
+
+const LEAST_COLOR_DISTANCE = 100;
+
+function standsOut(color, against) {
+  const gaps = channels(color).map((value, index) => value - channels(against)[index]);
+  return Math.hypot(...gaps) > LEAST_COLOR_DISTANCE;
+}
 
 /** How one trailer is painted and fitted, the same in every picture of it. */
 export function finishFor(type, seed) {
   const dice = diceFor(seed, `${type} finish`);
+  const color = dice.inTurn(PAINTS_BY_TYPE[type] ?? FRAME_PAINTS);
   return {
-    color: dice.inTurn(PAINTS_BY_TYPE[type] ?? FRAME_PAINTS),
-    cargoColor: dice.pick(CARGO_PAINTS),
+    color,
+    cargoColor: dice.pick(CARGO_PAINTS.filter((paint) => standsOut(paint, color))),
     rim: dice.pick([HUES.white, HUES.alloy, HUES.alloy, '#565c68']),
     variant: dice.pick([0, 1, 2, 3, 4, 5]),
-    loaded: SHOWN_LOADED.includes(type) || dice.chance(0.8),
+    loaded: SHOWN_LOADED.includes(type) || dice.chance(0.85),
   };
 }

@@ -15,8 +15,17 @@ import { toJpeg } from './canvas.js';
 import { diceFor } from './dice.js';
 
 const PORTRAIT_SIZE = 600;
-const SKINS = ['#f8d5bb', '#a86b45', '#efbf98', '#7f4e33', '#d99a6c', '#f3c9ad', '#c2855a'];
-const HAIR_COLORS = ['#241d1c', '#241d1c', '#3f2a20', '#5f3a24', '#96482a', '#c99a4e', '#a5a6ad'];
+const DARK_HAIR = ['#241d1c', '#241d1c', '#33241f', '#3f2a20', '#85868e'];
+const ANY_HAIR = [...DARK_HAIR, '#5f3a24', '#96482a', '#c99a4e'];
+const COMPLEXIONS = [
+  ['#f8d5bb', ANY_HAIR],
+  ['#a86b45', DARK_HAIR],
+  ['#efbf98', ANY_HAIR],
+  ['#87553a', DARK_HAIR],
+  ['#d99a6c', DARK_HAIR],
+  ['#f3c9ad', ANY_HAIR],
+  ['#c2855a', DARK_HAIR],
+];
 const WALLS = ['#ffdf9e', '#bfe0f2', '#cbe6c8', '#f8cfc4', '#dbd3f3'];
 const SHIRTS = ['#2f6fc4', '#d2503f', '#2c8062', '#363b46', '#e89a22', '#7357c4', '#1f9c9a'];
 const FEATURES = '#2a1f1d';
@@ -54,10 +63,10 @@ const collar = (color) => shape('M41 72l9 11-8 5-6-12zM59 72l-9 11 8 5 6-12z', l
 /** One person's head and shoulders against a wall, 100 by 100. */
 export function portraitFigure(seed) {
   const dice = diceFor(seed, 'portrait');
-  const skin = dice.inTurn(SKINS);
-  const shade = mix(skin, '#6b2f1a', 0.22);
+  const [skin, hairColors] = dice.inTurn(COMPLEXIONS);
+  const shade = mix(skin, '#54200f', 0.24);
   const wall = dice.inTurn(WALLS);
-  const hair = dice.pick(HAIR_COLORS);
+  const hair = dice.pick(hairColors);
   const haircut = dice.pick(HAIRCUTS);
   const shirt = dice.pick(SHIRTS);
   return [

@@ -2,7 +2,7 @@ import { ellipse, GROUND_Y, place, TRAILER_WIDTH } from '@towfolk/domain/drawing
 import { HEIGHT, WIDTH } from './canvas.js';
 
 // Keeps a trailer inside both the 2:1 crop (y 100 to 700) and the 4:3 crop (x 67 to 1133).
-const STANDING_Y = 646;
+const STANDING_Y = 650;
 const TRAILER_SCALE = 3.9;
 
 const shadow = (centerX, reach) => ellipse(centerX, GROUND_Y, reach, 4.2, '#14182630');

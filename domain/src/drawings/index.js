@@ -4,7 +4,7 @@ export { drawSideOutline } from './sideOutline.js';
 export { DRAWN_TRAILER_TYPES, drawTrailer } from './trailers/index.js';
 
 // For composing other pictures in the same style.
-export { darken, HUES, lighten, mix } from './inks.js';
+export { channels, darken, HUES, lighten, mix } from './inks.js';
 export { markFigure } from './mark.js';
 export { GROUND_Y, markerLight, reflectiveTape, tailLight, tallTailLight } from './parts.js';
 export * from './scenery.js';

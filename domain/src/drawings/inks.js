@@ -1,6 +1,7 @@
 import { PALETTE } from '../palette/index.js';
 
-const channels = (hex) => [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
+export const channels = (hex) =>
+  [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
 
 /** Blends two six-digit hex colors; `share` is how much of the second goes in. */
 export function mix(from, to, share) {
@@ -30,7 +31,7 @@ export const HUES = {
 };
 
 const INKS = {
-  light: { steel: '#343944', rubber: '#23262d', tireEdge: '#1b1c20', panel: '#dfe3e9' },
+  light: { steel: '#343944', rubber: '#23262d', tireEdge: '#1b1c20', panel: '#dbe0e8' },
   dark: { steel: '#9da6b4', rubber: '#636a77', tireEdge: '#8a919d', panel: '#eceef2' },
 };
 

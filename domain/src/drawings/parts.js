@@ -4,7 +4,7 @@ import { circle, line, place, rect, ring, shape, spread } from './svg.js';
 // Every vehicle faces left and stands on the same ground, so any two can be hitched.
 export const GROUND_Y = 112;
 export const DECK_Y = 85;
-export const BUMPER_HITCH = { x: 10, y: 91 };
+export const BUMPER_HITCH = { x: 10 };
 const WHEEL_RADIUS = 13;
 const AXLE_Y = GROUND_Y - WHEEL_RADIUS;
 

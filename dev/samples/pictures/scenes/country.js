@@ -85,5 +85,5 @@ export const desert = (dice, tone) => [
   gravel(dice, tone('#f0cf9c')),
   scatter(dice, [dice.pick([70, 1130])], 572, 2.9, saguaro(tone('#4a8a5c'))),
   scatter(dice, [200, 1020], 525, 1.1, saguaro(tone('#5c9468', 0.15))),
-  scatter(dice, [60, 1120], 745, 2.8, bush(tone('#a3a862'))),
+  scatter(dice, [60, 1120], 790, 2.8, bush(tone('#a3a862'))),
 ];

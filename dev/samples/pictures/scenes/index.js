@@ -1,7 +1,9 @@
+import { place } from '@towfolk/domain/drawings';
 import { diceFor } from '../dice.js';
 import { desert, farm, rollingHills } from './country.js';
 import { coast, lakeRamp } from './shore.js';
 import { LIGHTS, sky, toneFor } from './sky.js';
+import { LAND_LIFT } from './terrain.js';
 import { driveway, skyline, storageYard } from './town.js';
 import { autumnGrove, pineForest, snowfield } from './woods.js';
 
@@ -27,5 +29,5 @@ export function scene({ type, seed, angle = 0, later = false }) {
   const usualLight = dice.inTurn(LIGHTS);
   const light = later ? dice.pick(LIGHTS.filter((other) => other !== usualLight)) : usualLight;
   const land = dice.inTurn(SCENES_BY_TYPE[type]);
-  return [sky(light, dice), land(dice, toneFor(light), light)];
+  return [sky(light, dice), place({ y: -LAND_LIFT }, land(dice, toneFor(light), light))];
 }

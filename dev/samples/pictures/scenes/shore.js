@@ -29,7 +29,7 @@ export const lakeRamp = (dice, tone) => [
   scatter(dice, [dice.pick([130, 1060])], 450, 1.3, sailboat(tone)),
   dock(tone('#bd8d5a')),
   ground(tone('#d9d6cd')),
-  line('M260 548L-40 800M940 548l300 252M110 674h980M20 750h1160', tone('#c4c0b6'), 3),
+  line('M260 548L-40 844M940 548l300 296M76 730h1048M6 800h1188', tone('#c4c0b6'), 3),
   scatter(dice, [1185], 565, 4.6, pine(tone('#2c7055'))),
   meadowCorners(dice, tone('#79a85c')),
 ];

@@ -15,6 +15,10 @@ import { HEIGHT, shadedBand, WIDTH } from '../canvas.js';
 // Where the scenery ends and the ground that the trailer stands on begins.
 export const VERGE_Y = 540;
 
+// The land is drawn this much taller, then lifted, so that thin frames show against plain ground.
+export const LAND_LIFT = 44;
+const LAND_BOTTOM = HEIGHT + LAND_LIFT;
+
 export function hills(dice, y, swell, color) {
   const phase = dice.pick([0, 1]);
   const start = dice.between(-300, 0);
@@ -42,12 +46,12 @@ export const mountains = (dice, base, color, snow) =>
     ),
   );
 
-export function treeline(dice, base, height, color) {
-  const spires = spread(-20, WIDTH, 44).map(
-    (x) => `L${x} ${base - height * 0.25}l14 ${-height * dice.between(0.4, 0.85)}`,
-  );
-  return shape(`M-20 ${base}${spires.join('')}V${base}z`, color);
-}
+const FAR_PINE = 'M0-100l11 30H6l12 28h-6l16 42h-56l16-42h-6l12-28h-5z';
+
+export const treeline = (dice, base, height, color) => [
+  rect(0, base - height / 4, WIDTH, VERGE_Y - base + height / 4, color),
+  scatter(dice, spread(0, WIDTH, 48), base - height / 5, height / 125, shape(FAR_PINE, color)),
+];
 
 /** Copies of a figure near each of `xs`, no two quite the same size. */
 export const scatter = (dice, xs, y, scale, figure) =>
@@ -56,19 +60,19 @@ export const scatter = (dice, xs, y, scale, figure) =>
   );
 
 export const ground = (color) => [
-  rect(0, VERGE_Y - 1, WIDTH, HEIGHT - VERGE_Y + 1, color),
+  rect(0, VERGE_Y - 1, WIDTH, LAND_BOTTOM - VERGE_Y + 1, color),
   rect(0, VERGE_Y - 1, WIDTH, 7, darken(color, 0.08)),
 ];
 
 export const gravel = (dice, color) => [
   ground(color),
   shape(
-    `M0 ${dice.between(690, 740)}Q500 ${dice.between(670, 780)} 1200 ${dice.between(690, 750)}V800H0z`,
+    `M0 ${dice.between(690, 740)}Q500 ${dice.between(670, 780)} 1200 ${dice.between(690, 750)}V${LAND_BOTTOM}H0z`,
     darken(color, 0.05),
   ),
   spread(20, WIDTH - 20, 26).map((x) => {
     const size = dice.between(2, 4.5);
-    return ellipse(x, dice.between(565, 790), size * 2, size * 0.7, darken(color, 0.13));
+    return ellipse(x, dice.between(565, LAND_BOTTOM), size * 2, size * 0.7, darken(color, 0.13));
   }),
 ];
 
@@ -78,7 +82,7 @@ const tuft = (color) =>
 /** Grass and wildflowers in the near corners, which frame the trailer. */
 export const meadowCorners = (dice, grass, petal) =>
   [false, true].map((mirrored) =>
-    place({ x: mirrored ? WIDTH : 0, y: dice.between(0, 36), mirrored }, [
+    place({ x: mirrored ? WIDTH : 0, y: LAND_LIFT + dice.between(0, 36), mirrored }, [
       shape('M0 690q190-6 380 110H0z', grass),
       [
         [44, 700],

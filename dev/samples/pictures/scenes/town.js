@@ -47,7 +47,7 @@ export function driveway(dice, tone, light) {
     ),
     scatter(dice, [40], VERGE_Y, 2.6, bush(tone('#43904f'))),
     pavement(tone('#dad8d2')),
-    line('M330 548L190 800M870 548l140 252M0 706h1200', tone('#c6c3bb'), 3),
+    line('M330 548L170 844M870 548l160 296M0 750h1200', tone('#c6c3bb'), 3),
     meadowCorners(dice, tone('#86b85e'), dice.pick(['#ffffff', '#f58aa5'])),
   ];
 }
@@ -82,7 +82,7 @@ export const skyline = (dice, tone, light) => [
   scatter(dice, spread(0, WIDTH, 14), VERGE_Y, 2.7, bush(tone('#6aa56c', 0.15))),
   scatter(dice, [60, 1140], VERGE_Y, 3, leafyTree(tone('#43904f'))),
   pavement(tone('#bfc3cb')),
-  spread(30, 1050, 5).map((x) => rect(x, 722, 130, 9, tone('#fff3c9'), 4)),
+  spread(30, 1050, 5).map((x) => rect(x, 766, 130, 9, tone('#fff3c9'), 4)),
 ];
 
 export function storageYard(dice, tone) {

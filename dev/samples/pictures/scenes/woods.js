@@ -47,7 +47,7 @@ export const autumnGrove = (dice, tone) => [
   gravel(dice, tone('#e0cfb4')),
   spread(20, 1180, 20).map((x) =>
     place(
-      { x, y: dice.between(675, 790), turn: dice.between(-40, 40) },
+      { x, y: dice.between(720, 834), turn: dice.between(-40, 40) },
       shape('M-12 0q12-11 24 0-12 9-24 0z', tone(dice.pick(FOLIAGE))),
     ),
   ),
@@ -85,7 +85,7 @@ export function snowfield(dice, tone) {
       ? scatter(dice, [130], 542, 2.4, cabin(tone('#9a6240'), snow))
       : scatter(dice, [150, 40], 550, 3.8, snowyPine(tone('#35756a'), snow)),
     scatter(dice, [1070, 1170], 555, 4.1, snowyPine(tone('#2c6a60'), snow)),
-    line('M0 720q500-44 1200 6M0 756q520-48 1200 8', shade, 9),
+    line('M0 764q500-44 1200 6M0 800q520-48 1200 8', shade, 9),
     spread(0, WIDTH, 54).map((x) =>
       circle(x, dice.between(20, 520), dice.between(1.8, 4.2), '#ffffffd0'),
     ),

@@ -1,7 +1,7 @@
-import { darken, HUES, lighten } from '../inks.js';
+import { darken, HUES, lighten, mix } from '../inks.js';
 import { GROUND_Y } from '../parts.js';
 import { bush, cloud, house, leafyTree } from '../scenery.js';
-import { ellipse, line, place, rect, shape, spread, uprights } from '../svg.js';
+import { ellipse, line, place, rect, shape } from '../svg.js';
 import { trailerFigure } from '../trailers/index.js';
 import { daylightFor, foreground, openSky } from './outdoors.js';
 import { coin, sheet, sparkle, tonesFor } from './props.js';
@@ -26,12 +26,11 @@ export function list(scheme) {
   const light = daylightFor(scheme);
   return [
     openSky(scheme, 258, 62),
-    place({ x: 186, y: 40, scale: 0.7 }, cloud(light.cloud)),
+    place({ x: 208, y: 40, scale: 0.7 }, cloud(light.cloud)),
     shape('M0 132q60-26 140-4t180-10v60H0z', light.hill),
     foreground(164, light.field),
     place({ x: 32, y: 166, scale: 1.1 }, leafyTree(light.tree)),
-    uprights(spread(6, 150, 17), 150, 165, light.wall, 3.4),
-    line('M2 156h152', light.wall, 1.8),
+    [74, 112].map((x) => place({ x, y: 165, scale: 0.9 }, bush(mix(light.tree, light.hill, 0.5)))),
     place(
       { x: 228, y: 166, scale: 1.05 },
       house({
@@ -41,15 +40,18 @@ export function list(scheme) {
         trim: darken(light.wall, 0.16),
       }),
     ),
-    shape('M236 166h60q10 40-10 74H24q-12 0-19-9v-1q4-36 70-42 130-6 161-22z', light.road),
+    shape('M236 166h60q10 40-10 74H24a24 24 0 0 1-24-24v-28q190 2 236-22z', light.road),
     place({ x: 166, y: 169, scale: 0.8 }, bush(light.tree)),
     ellipse(134, 221, 98, 4, darken(light.road, 0.2)),
-    place({ x: 30, y: 221 - GROUND_Y * 0.84, scale: 0.84 }, trailerFigure('other', { scheme })),
-    place({ x: 68, y: 50, turn: -4 }, earningsCard(tonesFor(scheme))),
-    coin(166, 52, 16, 12),
-    coin(46, 66, 11, -16),
-    coin(66, 30, 8, 10),
-    sparkle(116, 26, 0.8),
+    place(
+      { x: 30, y: 221 - GROUND_Y * 0.84, scale: 0.84 },
+      trailerFigure('utility', { scheme, variant: 1, cargoColor: HUES.teal }),
+    ),
+    place({ x: 56, y: 38, turn: -4 }, earningsCard(tonesFor(scheme))),
+    coin(152, 38, 16, 12),
+    coin(34, 64, 11, -16),
+    coin(42, 30, 8, 10),
+    sparkle(104, 19, 0.8),
     place({ x: 288, y: 230, scale: 1 }, bush(light.tree)),
   ];
 }

@@ -35,7 +35,7 @@ export function rent(scheme) {
     rect(0, 180, 320, 40, light.road),
     spread(10, 286, 7).map((x) => rect(x, 211, 24, 2.4, lighten(light.road, 0.65), 1.2)),
     ellipse(160, 202, 146, 3.5, darken(light.road, 0.22)),
-    place({ x: 13, y: 202 - GROUND_Y * 0.66, scale: 0.66 }, rig.figure),
+    place({ x: 13, y: 202 - GROUND_Y * 0.7, scale: 0.7 }, rig.figure),
     [
       [46, 0.9],
       [74, 0.55],

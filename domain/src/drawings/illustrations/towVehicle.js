@@ -35,7 +35,7 @@ export function towVehicle(scheme) {
     ellipse(152, 176, 130, 4.5, darken(tones.backdrop, 0.16)),
     place({ x: 20, y: 176 - GROUND_Y * 1.25, scale: 1.25 }, pickupFigure({ scheme })),
     callout([141, 136], [141, 44], ratingLabel()),
-    callout([279, 156], [258, 208], receiver()),
-    callout([275, 143], [284, 76], plug()),
+    callout([280, 157], [258, 208], receiver()),
+    callout([271, 144], [284, 76], plug()),
   ];
 }

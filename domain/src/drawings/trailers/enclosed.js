@@ -9,6 +9,7 @@ import {
   tongue,
 } from '../parts.js';
 import { line, rect, shape, spread, uprights } from '../svg.js';
+import { choose } from './variants.js';
 
 const axles = [148, 176];
 
@@ -28,7 +29,7 @@ export const enclosed = {
       shape('M42 92V34q0-19 20-19h165q5 0 5 5v72z', paint),
       shape('M42 92V34q0-19 20-19v77z', darken(paint, 0.12)),
       uprights(spread(118, 206, 5), 19, 86, darken(paint, 0.1), 0.8),
-      LIVERIES[variant % LIVERIES.length](cargoColor),
+      choose(variant, LIVERIES)(cargoColor),
       shape('M42 66h12l8 8v18H42z', HUES.alloy),
       line('M43 90V34q0-18 19-18h165q4 0 4 4v70', HUES.zinc, 2.8),
       sideDoor(74, 28, 30, 57, paint),

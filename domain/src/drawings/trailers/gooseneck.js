@@ -1,20 +1,29 @@
-import { roundBale } from '../cargo/stacks.js';
+import { excavator } from '../cargo/excavator.js';
+import { lumberBundle, roundBale } from '../cargo/stacks.js';
 import { darken, HUES, lighten } from '../inks.js';
 import { deck, reflectiveTape, wheels } from '../parts.js';
-import { line, rect, shape } from '../svg.js';
+import { line, place, rect, shape, uprights } from '../svg.js';
+import { choose } from './variants.js';
 
 const axles = [162, 190];
 
+const LOADS = [
+  () => [[125, 159].map((x) => roundBale(x, 27)), [108, 142, 176].map((x) => roundBale(x, 56))],
+  (style) => place({ x: 34, y: 1.6, scale: 0.85 }, excavator(HUES.amber, style)),
+  () => [
+    lumberBundle(82, 52, 124, 18),
+    lumberBundle(90, 31, 108, 18),
+    uprights([118, 168], 31.5, 75, HUES.blue, 2.6),
+  ],
+];
+
 export const gooseneck = {
   axles,
-  bedHitch: { x: 12, y: 74 },
-  draw({ color = '#d2402f', loaded, ...style }) {
+  bedHitch: { x: 12 },
+  draw({ color = '#d2402f', loaded, variant, ...style }) {
     const footY = style.hitched ? 98 : 109.6;
     return [
-      loaded && [
-        [117, 151].map((x) => roundBale(x + 8, 27)),
-        [100, 134, 168].map((x) => roundBale(x + 8, 56)),
-      ],
+      loaded && choose(variant, LOADS)(style),
       rect(9, 46, 6, 26, HUES.zinc, 1),
       rect(6.5, 69, 11, 6, style.ink.steel, 2),
       rect(24, 30, 28, 9, style.ink.rubber, 4),

@@ -1,5 +1,5 @@
 import { inksFor } from '../inks.js';
-import { BUMPER_HITCH } from '../parts.js';
+import { BUMPER_HITCH, GROUND_Y } from '../parts.js';
 import { PICKUP_BALLS, pickupFigure } from '../pickup.js';
 import { place, svg } from '../svg.js';
 import { boat } from './boat.js';
@@ -32,6 +32,7 @@ const TRAILERS = {
 
 export const DRAWN_TRAILER_TYPES = Object.keys(TRAILERS);
 export const TRAILER_WIDTH = 240;
+const PICKUP_SCALE = 0.88;
 
 /** A trailer without the `<svg>` around it, 240 wide and standing on GROUND_Y. */
 export function trailerFigure(
@@ -47,14 +48,17 @@ export const axlesOf = (type) => TRAILERS[type].axles;
 /** A pickup with the trailer on its bumper or in its bed, and how wide the two are together. */
 export function rigFigure(type, { truckColor, ...options } = {}) {
   const { bedHitch } = TRAILERS[type];
-  const x = bedHitch ? PICKUP_BALLS.bed - bedHitch.x : PICKUP_BALLS.bumper - BUMPER_HITCH.x;
-  return {
-    width: x + TRAILER_WIDTH,
-    figure: [
-      place({ x }, trailerFigure(type, { ...options, hitched: true })),
-      pickupFigure({ scheme: options.scheme, color: truckColor }),
-    ],
-  };
+  const [ballX, coupler] = bedHitch
+    ? [PICKUP_BALLS.bed, bedHitch]
+    : [PICKUP_BALLS.bumper, BUMPER_HITCH];
+  const x = ballX * PICKUP_SCALE - coupler.x;
+  const trailer = place({ x }, trailerFigure(type, { ...options, hitched: true }));
+  const pickup = place(
+    { y: GROUND_Y * (1 - PICKUP_SCALE), scale: PICKUP_SCALE },
+    pickupFigure({ scheme: options.scheme, color: truckColor }),
+  );
+  // The bed's wall hides a gooseneck's coupler, while a bumper coupler hides the ball.
+  return { width: x + TRAILER_WIDTH, figure: bedHitch ? [trailer, pickup] : [pickup, trailer] };
 }
 
 /** `color` is the trailer's paint, as six-digit hex. */

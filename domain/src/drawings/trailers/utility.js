@@ -1,9 +1,13 @@
+import { furniture } from '../cargo/furniture.js';
 import { mower } from '../cargo/mower.js';
 import { HUES } from '../inks.js';
 import { deck, fenderedWheels, reflectiveTape, tongue } from '../parts.js';
 import { crossbars, line, place, rect, spread, uprights } from '../svg.js';
+import { choose } from './variants.js';
 
 const axles = [152];
+
+const ridingMower = (color, style) => place({ x: -32, y: -21, scale: 1.25 }, mower(color, style));
 
 const rampGate = (color) =>
   place({ x: 214, y: 86, turn: 4 }, [
@@ -15,10 +19,10 @@ export const utility = {
   axles,
   draw({ color, cargoColor = HUES.green, loaded, variant, ...style }) {
     const paint = color ?? style.ink.steel;
-    const hasPlankSides = variant % 2 === 1;
+    const hasPlankSides = choose(variant, [false, true]);
     return [
       tongue(50, style),
-      loaded && place({ x: -32, y: -21, scale: 1.25 }, mower(cargoColor, style)),
+      loaded && choose(variant, [ridingMower, furniture, ridingMower])(cargoColor, style),
       hasPlankSides && [69, 76.5].map((y) => rect(51, y, 162, 6.6, HUES.wood)),
       uprights(spread(51, 213, 5), 67, 86, paint, 3.2),
       line('M51 67H213', paint, 4),
