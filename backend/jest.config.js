@@ -1,0 +1,13 @@
+import { readFileSync } from 'node:fs';
+
+const swcrc = JSON.parse(readFileSync(new URL('.swcrc', import.meta.url), 'utf8'));
+const ES_MODULE_PACKAGES = ['@nestjs', 'jose', 'oauth2-mock-server', 'is-plain-obj'];
+
+export default {
+  displayName: 'api',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transform: { '\\.m?js$': ['@swc/jest', { ...swcrc, swcrc: false }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  moduleNameMapper: { '^@towfolk/backend/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['<rootDir>/../domain/test/seedProperties.js'],
+};

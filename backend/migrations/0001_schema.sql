@@ -1,0 +1,158 @@
+CREATE TYPE "public"."id_status" AS ENUM('none', 'pending', 'verified', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."booking_status" AS ENUM('requested', 'accepted', 'declined', 'expired', 'cancelled', 'active', 'returned', 'completed', 'disputed');--> statement-breakpoint
+CREATE TYPE "public"."block_reason" AS ENUM('owner', 'booking');--> statement-breakpoint
+CREATE TYPE "public"."brakes" AS ENUM('none', 'electric', 'surge');--> statement-breakpoint
+CREATE TYPE "public"."coverage_tier" AS ENUM('none', 'standard', 'premium');--> statement-breakpoint
+CREATE TYPE "public"."hitch" AS ENUM('ball_2in', 'ball_2_5_16in', 'gooseneck', 'fifth_wheel', 'pintle');--> statement-breakpoint
+CREATE TYPE "public"."listing_status" AS ENUM('draft', 'active', 'paused', 'deleted');--> statement-breakpoint
+CREATE TYPE "public"."plug" AS ENUM('flat_4', 'flat_5', 'way_7');--> statement-breakpoint
+CREATE TYPE "public"."trailer_type" AS ENUM('car_hauler', 'enclosed', 'flatbed', 'equipment', 'gooseneck', 'dump', 'utility', 'boat', 'horse', 'snowmobile', 'motorcycle', 'other');--> statement-breakpoint
+CREATE TYPE "public"."photo_purpose" AS ENUM('listing', 'avatar', 'inspection', 'claim', 'chat', 'id');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"staff_email" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"google_sub" text,
+	"email" text,
+	"name" text NOT NULL,
+	"phone" text,
+	"photo_id" uuid,
+	"id_status" "id_status" DEFAULT 'none' NOT NULL,
+	"id_reject_reason" text,
+	"payout_account_id" text,
+	"push_tokens" text[] DEFAULT '{}' NOT NULL,
+	"rating_avg" double precision,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"trip_count" integer DEFAULT 0 NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_googleSub_unique" UNIQUE("google_sub")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"renter_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"status" "booking_status" NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"days" integer NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"tow_vehicle" jsonb,
+	"coverage_tier" "coverage_tier" NOT NULL,
+	"day_price_cents" integer NOT NULL,
+	"subtotal_cents" integer NOT NULL,
+	"coverage_cents" integer NOT NULL,
+	"service_fee_cents" integer NOT NULL,
+	"total_cents" integer NOT NULL,
+	"payout_cents" integer NOT NULL,
+	"refund_cents" integer DEFAULT 0 NOT NULL,
+	"payment_ref" text NOT NULL,
+	"card_brand" text NOT NULL,
+	"card_last4" text NOT NULL,
+	"title" text NOT NULL,
+	"type" "trailer_type" NOT NULL,
+	"cover_photo_id" uuid NOT NULL,
+	"rules" text NOT NULL,
+	"handover_time" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"approx_city" text NOT NULL,
+	"address" text NOT NULL,
+	"pickup_notes" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"respond_by" timestamp (3) with time zone NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"claim_by" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "blocked_dates" (
+	"listing_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"reason" "block_reason" NOT NULL,
+	"booking_id" uuid,
+	CONSTRAINT "blocked_dates_listing_id_date_pk" PRIMARY KEY("listing_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"status" "listing_status" DEFAULT 'draft' NOT NULL,
+	"type" "trailer_type",
+	"title" text DEFAULT '' NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"rules" text DEFAULT '' NOT NULL,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"capacity_lb" integer,
+	"length_ft" double precision,
+	"hitch" "hitch",
+	"empty_weight_lb" integer,
+	"deck_width_in" double precision,
+	"axles" integer,
+	"brakes" "brakes",
+	"plug" "plug",
+	"gear" text[] DEFAULT '{}' NOT NULL,
+	"specs" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"day_price_cents" integer,
+	"min_days" integer DEFAULT 1 NOT NULL,
+	"handover_time" text DEFAULT '09:00' NOT NULL,
+	"min_coverage_tier" "coverage_tier" DEFAULT 'none' NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"address" text DEFAULT '' NOT NULL,
+	"pickup_notes" text DEFAULT '' NOT NULL,
+	"approx_city" text,
+	"time_zone" text,
+	"public_lat" double precision,
+	"public_lng" double precision,
+	"pos" "cube" GENERATED ALWAYS AS (case when public_lat is not null then cube(array[cosd(public_lat) * cosd(public_lng), cosd(public_lat) * sind(public_lng), sind(public_lat)]) end) STORED,
+	"rating_avg" double precision,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"takedown_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"purpose" "photo_purpose" NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"in_use" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_renter_id_users_id_fk" FOREIGN KEY ("renter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "bookings_renter_id_starts_at_id_index" ON "bookings" USING btree ("renter_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_owner_id_starts_at_id_index" ON "bookings" USING btree ("owner_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_listing_id_status_start_date_index" ON "bookings" USING btree ("listing_id","status","start_date");--> statement-breakpoint
+CREATE INDEX "blocked_dates_booking_id_index" ON "blocked_dates" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "listings_owner_id_created_at_id_index" ON "listings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "photos_unused" ON "photos" USING btree ("created_at") WHERE not in_use;

@@ -1,0 +1,25 @@
+import { Bind, Body, Controller, Dependencies, Get, Patch } from '@nestjs/common';
+import { profileChangesSchema } from '@towfolk/domain/accounts';
+import { Viewer } from '../http/access.js';
+import { Accounts } from './accounts.js';
+import { AccountsPresenter } from './accounts.presenter.js';
+
+@Controller('me')
+@Dependencies(Accounts, AccountsPresenter)
+export class ProfileController {
+  constructor(accounts, presenter) {
+    Object.assign(this, { accounts, presenter });
+  }
+
+  @Get()
+  @Bind(Viewer())
+  read(viewer) {
+    return this.presenter.account(viewer);
+  }
+
+  @Patch()
+  @Bind(Viewer(), Body({ schema: profileChangesSchema }))
+  async change(viewer, changes) {
+    return this.presenter.account(await this.accounts.changeProfile(viewer.id, changes));
+  }
+}

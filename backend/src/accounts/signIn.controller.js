@@ -1,0 +1,31 @@
+import { Bind, Body, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
+import { googleSignInSchema } from '@towfolk/domain/accounts';
+import { OpenToGuests, SessionId } from '../http/access.js';
+import { Sessions } from '../sessions/sessions.js';
+import { Accounts } from './accounts.js';
+import { AccountsPresenter } from './accounts.presenter.js';
+import { GoogleTokens } from './googleTokens.js';
+
+@Controller('auth')
+@Dependencies(GoogleTokens, Accounts, Sessions, AccountsPresenter)
+export class SignInController {
+  constructor(googleTokens, accounts, sessions, presenter) {
+    Object.assign(this, { googleTokens, accounts, sessions, presenter });
+  }
+
+  @Post('google')
+  @HttpCode(200)
+  @OpenToGuests()
+  @Bind(Body({ schema: googleSignInSchema }))
+  async signIn({ idToken }) {
+    const user = await this.accounts.findOrCreate(await this.googleTokens.verify(idToken));
+    return { token: await this.sessions.startForUser(user.id), user: this.presenter.account(user) };
+  }
+
+  @Post('sign-out')
+  @HttpCode(204)
+  @Bind(SessionId())
+  signOut(sessionId) {
+    return this.sessions.end(sessionId);
+  }
+}

@@ -1,0 +1,16 @@
+import { forbidden } from '../http/refusal.js';
+
+export const isInGoodStanding = (user) => user.idStatus === 'verified' && !user.suspendedAt;
+
+export function assertNotSuspended(user) {
+  if (user.suspendedAt) {
+    throw forbidden('account_suspended', 'Your account is suspended. Contact support from Help.');
+  }
+}
+
+export function assertVerified(user) {
+  assertNotSuspended(user);
+  if (!isInGoodStanding(user)) {
+    throw forbidden('verification_required', 'Verify your ID before you book or list a trailer.');
+  }
+}

@@ -1,0 +1,47 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const commaList = (item) =>
+  z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item).min(1));
+const wholeNumber = (min) => z.coerce.number().int().min(min);
+const webAddress = z.url({ protocol: /^https?$/ });
+
+const serverSettings = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: wholeNumber(4).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(0).max(65535).default(4000),
+  PUBLIC_URL: webAddress.transform((url) => url.replace(/\/$/, '')),
+  APP_URL: z
+    .url()
+    .transform((url) => url.replace(/\/?$/, '/'))
+    .default('towfolk://'),
+  CORS_ORIGINS: commaList(webAddress.transform((url) => new URL(url).origin)).default([]),
+  TRUSTED_PROXIES: wholeNumber(0).default(0),
+  REQUESTS_PER_MINUTE: wholeNumber(1).default(600),
+  SESSION_SECRET: z.string().min(32, 'must be at least 32 characters'),
+  GOOGLE_CLIENT_IDS: commaList(z.string()),
+  STAFF_EMAILS: commaList(z.email().toLowerCase()),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  PHOTO_DIR: z.string().transform((path) => resolve(path)),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export const productionSettings = serverSettings.extend({ PAYMENT_GATEWAY_MODULE: z.string() });
+
+export class SettingsError extends Error {}
+
+/** Checks every setting at once, so that one failed boot names all that is wrong. */
+export function readSettings(environment, schema = serverSettings) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const { data, error } = schema.safeParse(given);
+  if (data) return data;
+  const lines = error.issues.map(({ path: [name], message }) =>
+    given[name] === undefined ? `${name} is not set` : `${name}: ${message}`,
+  );
+  throw new SettingsError(`Check these settings (see .env.example):\n  ${lines.join('\n  ')}`);
+}

@@ -1,0 +1,45 @@
+import { BAD_CURSOR_MESSAGE, dayField, idField, textField } from '@towfolk/domain/input';
+import { and, asc, desc, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { invalid } from '../http/refusal.js';
+
+const KEY_SCHEMAS = {
+  PgUUID: idField,
+  PgTimestamp: z.iso.datetime().refine((instant) => instant >= '1970'),
+  PgDateString: dayField,
+  PgInteger: z.int32(),
+  PgBigInt53: z.int(),
+  PgText: textField({ max: 200 }),
+};
+
+export const encodeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
+
+export function decodeCursor(cursor, schema) {
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+  } catch {
+    throw invalid({ cursor: BAD_CURSOR_MESSAGE });
+  }
+}
+
+function pastCursor(columns, ascending, cursor) {
+  const keySchema = z.tuple(columns.map((column) => KEY_SCHEMAS[column.columnType]));
+  const key = decodeCursor(cursor, keySchema);
+  return ascending ? sql`${columns} > ${key}` : sql`${columns} < ${key}`;
+}
+
+/**
+ * One page of `selection` as `{ items, nextCursor }`, at the same cost however deep it lies.
+ * `by` lists the sort columns and ends with a unique one; `keyOf(row)` gives their values.
+ */
+export async function fetchPage(selection, { cursor, limit }, options) {
+  const { where, by, keyOf, ascending = false, present = (row) => row } = options;
+  const rows = await selection
+    .where(and(where, cursor ? pastCursor(by, ascending, cursor) : undefined))
+    .orderBy(...by.map(ascending ? asc : desc))
+    .limit(limit + 1);
+  return {
+    items: rows.slice(0, limit).map((row) => present(row)),
+    nextCursor: rows.length > limit ? encodeCursor(keyOf(rows[limit - 1])) : null,
+  };
+}

@@ -1,0 +1,35 @@
+import { ID_STATUSES } from '@towfolk/domain/accounts';
+import { doublePrecision, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, optionalIdOf, primaryId } from '../columns.js';
+
+export const idStatus = pgEnum('id_status', ID_STATUSES);
+
+export const users = pgTable('users', {
+  id: primaryId(),
+  googleSub: text().unique(),
+  email: text(),
+  name: text().notNull(),
+  phone: text(),
+  photoId: uuid(),
+  idStatus: idStatus().notNull().default('none'),
+  idRejectReason: text(),
+  payoutAccountId: text(),
+  pushTokens: text().array().notNull().default([]),
+  ratingAvg: doublePrecision(),
+  ratingCount: integer().notNull().default(0),
+  tripCount: integer().notNull().default(0),
+  suspendedAt: instant(),
+  deletedAt: instant(),
+  createdAt: instant().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: primaryId(),
+    userId: optionalIdOf(users),
+    staffEmail: text(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+);

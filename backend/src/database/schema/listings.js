@@ -1,0 +1,95 @@
+import { BRAKE_IDS, HITCH_IDS, PLUG_IDS, TRAILER_TYPE_IDS } from '@towfolk/domain/catalog';
+import { COVERAGE_TIER_IDS } from '@towfolk/domain/pricing';
+import { sql } from 'drizzle-orm';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { cube, idOf, instant, primaryId } from '../columns.js';
+import { users } from './accounts.js';
+
+export const trailerType = pgEnum('trailer_type', TRAILER_TYPE_IDS);
+export const hitch = pgEnum('hitch', HITCH_IDS);
+export const brakes = pgEnum('brakes', BRAKE_IDS);
+export const plug = pgEnum('plug', PLUG_IDS);
+export const coverageTier = pgEnum('coverage_tier', COVERAGE_TIER_IDS);
+export const listingStatus = pgEnum('listing_status', ['draft', 'active', 'paused', 'deleted']);
+export const blockReason = pgEnum('block_reason', ['owner', 'booking']);
+
+// A draft may be incomplete, so most columns are optional here; publishing checks them.
+export const listings = pgTable(
+  'listings',
+  {
+    id: primaryId(),
+    ownerId: idOf(users),
+    status: listingStatus().notNull().default('draft'),
+    type: trailerType(),
+    title: text().notNull().default(''),
+    description: text().notNull().default(''),
+    rules: text().notNull().default(''),
+    photoIds: uuid().array().notNull().default([]),
+
+    capacityLb: integer(),
+    lengthFt: doublePrecision(),
+    hitch: hitch(),
+    emptyWeightLb: integer(),
+    deckWidthIn: doublePrecision(),
+    axles: integer(),
+    brakes: brakes(),
+    plug: plug(),
+    gear: text().array().notNull().default([]),
+    specs: jsonb().notNull().default({}),
+
+    dayPriceCents: integer(),
+    minDays: integer().notNull().default(1),
+    handoverTime: text().notNull().default('09:00'),
+    minCoverageTier: coverageTier().notNull().default('none'),
+
+    // Private until a booking is accepted.
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    address: text().notNull().default(''),
+    pickupNotes: text().notNull().default(''),
+
+    // Public: the center of the nearest ZIP code. `pos` is that point on a unit sphere.
+    approxCity: text(),
+    timeZone: text(),
+    publicLat: doublePrecision(),
+    publicLng: doublePrecision(),
+    pos: cube().generatedAlwaysAs(
+      sql`case when public_lat is not null then cube(array[cosd(public_lat) * cosd(public_lng), cosd(public_lat) * sind(public_lng), sind(public_lat)]) end`,
+    ),
+
+    ratingAvg: doublePrecision(),
+    ratingCount: integer().notNull().default(0),
+    takedownReason: text(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.ownerId, table.createdAt, table.id),
+    index('listings_search')
+      .using('gist', table.type, table.hitch, table.pos, table.capacityLb, table.lengthFt)
+      .where(sql`status = 'active'`),
+  ],
+);
+
+// The primary key is what makes a double booking impossible.
+export const blockedDates = pgTable(
+  'blocked_dates',
+  {
+    listingId: idOf(listings),
+    date: date().notNull(),
+    reason: blockReason().notNull(),
+    bookingId: uuid(),
+  },
+  (table) => [primaryKey({ columns: [table.listingId, table.date] }), index().on(table.bookingId)],
+);

@@ -1,0 +1,23 @@
+import { Controller, Dependencies, Get } from '@nestjs/common';
+import { SkipThrottle } from '@nestjs/throttler';
+import { Database } from '../database/database.js';
+import { OpenToGuests } from '../http/access.js';
+import { Refusal } from '../http/refusal.js';
+
+@Controller('health')
+@Dependencies(Database)
+export class HealthController {
+  constructor(database) {
+    this.database = database;
+  }
+
+  @Get()
+  @OpenToGuests()
+  @SkipThrottle()
+  async check() {
+    await this.database.pool.query('select 1').catch(() => {
+      throw new Refusal(503, 'database_down', 'The database isn’t answering.');
+    });
+    return { status: 'ok' };
+  }
+}

@@ -1,0 +1,17 @@
+import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
+import { ApiSecurity } from '@nestjs/swagger';
+
+export const ACCESS = 'access';
+
+// A route with none of these marks needs a signed-in person.
+export const OpenToGuests = () => applyDecorators(SetMetadata(ACCESS, 'guest'), ApiSecurity({}));
+export const VerifiedOnly = () => SetMetadata(ACCESS, 'verified');
+export const StaffOnly = () => applyDecorators(SetMetadata(ACCESS, 'staff'), ApiSecurity('staff'));
+
+const fromSession = (key) =>
+  createParamDecorator((_data, context) => context.switchToHttp().getRequest().session?.[key]);
+
+/** The signed-in person's row; undefined for a guest. */
+export const Viewer = fromSession('user');
+export const StaffEmail = fromSession('staffEmail');
+export const SessionId = fromSession('id');

@@ -1,0 +1,31 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import nodemailer from 'nodemailer';
+import { SETTINGS } from '../config/parts.js';
+import { JobQueue } from '../queue/jobQueue.js';
+import { renderMail } from './renderMail.js';
+
+const SEND_MAIL = 'send-mail';
+
+@Injectable()
+@Dependencies(SETTINGS, JobQueue)
+export class Mailer {
+  constructor(settings, queue) {
+    this.queue = queue;
+    this.transport = nodemailer.createTransport(
+      { url: settings.SMTP_URL, pool: true },
+      { from: settings.MAIL_FROM },
+    );
+    const deliver = ({ to, ...content }) =>
+      this.transport.sendMail({ to: { address: to }, ...renderMail(content) });
+    queue.handle(SEND_MAIL, deliver, { workers: 3 });
+  }
+
+  onApplicationShutdown() {
+    this.transport.close();
+  }
+
+  /** Queues `{ to, subject, paragraphs, action?: { label, url }, footnote? }`, all plain text. */
+  send(tx, mail) {
+    return this.queue.add(tx, SEND_MAIL, mail);
+  }
+}

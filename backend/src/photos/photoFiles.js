@@ -1,0 +1,31 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { isPublicPhoto, PHOTO_SIZES } from '@towfolk/domain/photos';
+import { SETTINGS } from '../config/parts.js';
+
+/** Public and private photos lie in separate trees, so serving one needs no query. */
+@Injectable()
+@Dependencies(SETTINGS)
+export class PhotoFiles {
+  constructor(settings) {
+    this.root = settings.PHOTO_DIR;
+  }
+
+  relativePath(id, size, isPublic) {
+    return join(isPublic ? 'public' : 'private', id.slice(0, 2), `${id}-${size}.jpg`);
+  }
+
+  async write(photo, files) {
+    await mkdir(dirname(this.#path(photo, 'full')), { recursive: true });
+    await Promise.all(files.map(([size, bytes]) => writeFile(this.#path(photo, size), bytes)));
+  }
+
+  async remove(photo) {
+    for (const size of Object.keys(PHOTO_SIZES)) await rm(this.#path(photo, size), { force: true });
+  }
+
+  #path({ id, purpose }, size) {
+    return join(this.root, this.relativePath(id, size, isPublicPhoto(purpose)));
+  }
+}

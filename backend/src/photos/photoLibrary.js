@@ -1,0 +1,68 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { addHours } from '@towfolk/domain/dates';
+import { and, eq, inArray, lt, not } from 'drizzle-orm';
+import { Deadlines } from '../clock/deadlines.js';
+import { CLOCK } from '../config/parts.js';
+import { Database } from '../database/database.js';
+import { photos } from '../database/schema/photos.js';
+import { invalid } from '../http/refusal.js';
+import { JobQueue } from '../queue/jobQueue.js';
+import { PhotoFiles } from './photoFiles.js';
+import { renderSizes } from './renderSizes.js';
+
+const REMOVE_FILES = 'remove-photo-files';
+// Long enough for a phone that lost its signal between a photo and what it belongs to.
+const UNUSED_PHOTO_HOURS = 14 * 24;
+
+@Injectable()
+@Dependencies(Database, PhotoFiles, JobQueue, CLOCK, Deadlines)
+export class PhotoLibrary {
+  constructor(database, files, queue, clock, deadlines) {
+    Object.assign(this, { database, files, queue, clock });
+    queue.handle(REMOVE_FILES, (photo) => files.remove(photo));
+    deadlines.register('unused photos', (now) => this.#clearUnused(now));
+  }
+
+  async store(bytes, { ownerId, purpose }) {
+    const { files, width, height } = await renderSizes(bytes);
+    // The row comes first, so that the sweep finds whatever a failed write leaves behind.
+    const [photo] = await this.database.db
+      .insert(photos)
+      .values({ ownerId, purpose, width, height, createdAt: this.clock.now() })
+      .returning();
+    await this.files.write(photo, files);
+    return photo;
+  }
+
+  /** Marks photos as used. Refuses at `field` unless this person uploaded each for this purpose. */
+  async attach(tx, ids, { ownerId, purpose, field = 'photoIds' }) {
+    if (new Set(ids).size < ids.length) throw invalid({ [field]: 'Use each photo only once.' });
+    const attached = await tx
+      .update(photos)
+      .set({ inUse: true })
+      .where(and(inArray(photos.id, ids), eq(photos.ownerId, ownerId), eq(photos.purpose, purpose)))
+      .returning();
+    if (attached.length < ids.length) {
+      const message = 'A photo is missing or wasn’t uploaded by you for this. Add it again.';
+      throw invalid({ [field]: message }, 'photo_unknown');
+    }
+    return attached;
+  }
+
+  erase(tx, ids) {
+    return this.eraseWhere(tx, inArray(photos.id, ids));
+  }
+
+  async eraseWhere(tx, condition) {
+    const erased = await tx
+      .delete(photos)
+      .where(condition)
+      .returning({ id: photos.id, purpose: photos.purpose });
+    for (const photo of erased) await this.queue.add(tx, REMOVE_FILES, photo);
+  }
+
+  #clearUnused(now) {
+    const isOld = lt(photos.createdAt, addHours(now, -UNUSED_PHOTO_HOURS));
+    return this.database.transaction((tx) => this.eraseWhere(tx, and(not(photos.inUse), isOld)));
+  }
+}

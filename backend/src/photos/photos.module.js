@@ -1,0 +1,13 @@
+import { Global, Module } from '@nestjs/common';
+import { PhotoFiles } from './photoFiles.js';
+import { PhotoLibrary } from './photoLibrary.js';
+import { PhotoLinks } from './photoLinks.js';
+import { PhotosController } from './photos.controller.js';
+
+@Global()
+@Module({
+  controllers: [PhotosController],
+  providers: [PhotoFiles, PhotoLibrary, PhotoLinks],
+  exports: [PhotoLibrary, PhotoLinks],
+})
+export class PhotosModule {}

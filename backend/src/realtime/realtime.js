@@ -1,0 +1,62 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { LOG } from '../config/parts.js';
+import { asRefusal } from '../http/errorReplies.js';
+import { parseOrRefuse } from '../http/validation.js';
+
+/** Stands for every signed-in agent in a list of recipients. */
+export const STAFF = 'staff';
+
+const sessionRoom = (sessionId) => `session:${sessionId}`;
+
+/** Socket events, in and out. Recipients are user ids or STAFF; events follow the commit. */
+@Injectable()
+@Dependencies(LOG)
+export class Realtime {
+  #server;
+  #listeners = new Map();
+
+  constructor(log) {
+    this.log = log;
+  }
+
+  serve(server) {
+    this.#server = server;
+    server.on('connection', (socket) => {
+      const { id, user } = socket.session;
+      socket.join([sessionRoom(id), user?.id ?? STAFF]);
+      for (const [event, listener] of this.#listeners) {
+        socket.on(event, (...args) => this.#answer(socket.session, listener, args));
+      }
+    });
+  }
+
+  /** Call from a constructor. Acknowledges with `handler(session, input)`, or with `{ error }`. */
+  handle(event, schema, handler) {
+    this.#listeners.set(event, (session, input) => handler(session, parseOrRefuse(schema, input)));
+  }
+
+  emit(tx, recipients, event, payload) {
+    // Socket.IO takes an empty list of rooms to mean everyone.
+    if (recipients.length) tx.afterCommit(() => this.#server.to(recipients).emit(event, payload));
+  }
+
+  /** Tells open screens to refetch. A subject is the first part of their query keys. */
+  changed(tx, recipients, subjects) {
+    this.emit(tx, recipients, 'changed', { subjects });
+  }
+
+  closeSession(tx, sessionId) {
+    tx.afterCommit(() => this.#server.in(sessionRoom(sessionId)).disconnectSockets(true));
+  }
+
+  async #answer(session, listener, args) {
+    const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+    try {
+      const reply = await listener(session, args[0]);
+      acknowledge?.(reply);
+    } catch (error) {
+      const { status, body } = asRefusal(error, this.log);
+      acknowledge?.({ error: { status, ...body } });
+    }
+  }
+}

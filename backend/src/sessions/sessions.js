@@ -1,0 +1,71 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import { addHours } from '@towfolk/domain/dates';
+import { eq, lt, sql } from 'drizzle-orm';
+import { Deadlines } from '../clock/deadlines.js';
+import { SETTINGS } from '../config/parts.js';
+import { Database } from '../database/database.js';
+import { sessions, users } from '../database/schema/accounts.js';
+import { Realtime } from '../realtime/realtime.js';
+
+const APP_SESSION_HOURS = 180 * 24;
+const STAFF_SESSION_HOURS = 12;
+
+/** A session belongs to a person in the app or to a staff address, never to both. */
+@Injectable()
+@Dependencies(Database, JwtService, Realtime, SETTINGS, Deadlines)
+export class Sessions {
+  constructor(database, jwt, realtime, settings, deadlines) {
+    Object.assign(this, { database, jwt, realtime, settings });
+    this.findById = database.db
+      .select({ id: sessions.id, staffEmail: sessions.staffEmail, user: users })
+      .from(sessions)
+      .leftJoin(users, eq(users.id, sessions.userId))
+      .where(eq(sessions.id, sql.placeholder('id')))
+      .prepare('session_by_id');
+    deadlines.register('expired sessions', () => this.#endNow(lt(sessions.expiresAt, new Date())));
+  }
+
+  startForUser(userId) {
+    return this.#start({ userId }, APP_SESSION_HOURS);
+  }
+
+  startForStaff(staffEmail) {
+    return this.#start({ staffEmail }, STAFF_SESSION_HOURS);
+  }
+
+  /** `{ id, user, staffEmail }` for a live token, otherwise undefined. */
+  async authenticate(token) {
+    const claims = await this.jwt.verifyAsync(String(token)).catch(() => null);
+    if (!claims) return undefined;
+    const [session] = await this.findById.execute({ id: claims.sub });
+    const leftTheStaff =
+      session?.staffEmail && !this.settings.STAFF_EMAILS.includes(session.staffEmail);
+    return leftTheStaff ? undefined : session;
+  }
+
+  end(sessionId) {
+    return this.#endNow(eq(sessions.id, sessionId));
+  }
+
+  endAllOf(tx, userId) {
+    return this.#end(tx, eq(sessions.userId, userId));
+  }
+
+  async #start(holder, hours) {
+    const [{ id }] = await this.database.db
+      .insert(sessions)
+      .values({ ...holder, expiresAt: addHours(new Date(), hours) })
+      .returning();
+    return this.jwt.signAsync({}, { subject: id, expiresIn: `${hours}h` });
+  }
+
+  #endNow(condition) {
+    return this.database.transaction((tx) => this.#end(tx, condition));
+  }
+
+  async #end(tx, condition) {
+    const ended = await tx.delete(sessions).where(condition).returning({ id: sessions.id });
+    for (const { id } of ended) this.realtime.closeSession(tx, id);
+  }
+}

@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { addHours } from '@towfolk/domain/dates';
+import { eq } from 'drizzle-orm';
+import { LOCAL_ENVIRONMENT } from '../../../dev/api/localEnvironment.js';
+import { waitForJobs } from '../../../dev/api/waitForJobs.js';
+import { createThrowawayDatabase, dropDatabase } from '../../../dev/databases.js';
+import { startLocalIssuer } from '../../../dev/standIns/localIssuer.js';
+import { startMailSink } from '../../../dev/standIns/mailSink.js';
+import { Deadlines } from '../../src/clock/deadlines.js';
+import { createLog } from '../../src/config/log.js';
+import { readSettings } from '../../src/config/settings.js';
+import { createBackend } from '../../src/createBackend.js';
+import { Database } from '../../src/database/database.js';
+import { users } from '../../src/database/schema/accounts.js';
+import { createClient } from './client.js';
+
+/** Tuesday, Jan 5, 2027, noon in Chicago. */
+export const TEST_START = '2027-01-05T18:00:00Z';
+const PUBLIC_URL = 'https://api.towfolk.test';
+
+/** The path of a link in a reply, to fetch it from the test's server. */
+export const pathOf = (link) => link.replace(PUBLIC_URL, '');
+
+class TestApi {
+  logLines = [];
+  #now = new Date(TEST_START);
+  #sockets = [];
+  #apps = [];
+  clock = { now: () => this.#now };
+
+  async start(environment) {
+    [this.issuer, this.mailSink] = await Promise.all([startLocalIssuer(), startMailSink()]);
+    this.settings = readSettings({
+      ...LOCAL_ENVIRONMENT,
+      PUBLIC_URL,
+      DATABASE_URL: await createThrowawayDatabase(),
+      SMTP_URL: this.mailSink.url,
+      PHOTO_DIR: await mkdtemp(join(tmpdir(), 'towfolk-photos-')),
+      REQUESTS_PER_MINUTE: '100000',
+      ...environment,
+    });
+    Object.assign(this, await this.addServer());
+    this.database = this.app.get(Database);
+    this.db = this.database.db;
+    this.guest = this.clientFor();
+  }
+
+  /** Another server on the same database. */
+  async addServer() {
+    const app = await createBackend({
+      settings: this.settings,
+      clock: this.clock,
+      identityProvider: this.issuer.identityProvider,
+      log: createLog('info', { write: (line) => this.#keepLogLine(JSON.parse(line)) }),
+    });
+    this.#apps.push(app);
+    await app.listen(0, '127.0.0.1');
+    return { app, url: await app.getUrl() };
+  }
+
+  async stop() {
+    for (const socket of this.#sockets) socket.close();
+    await Promise.all(this.#apps.map((app) => app.close()));
+    await Promise.all([this.issuer.close(), this.mailSink.close()]);
+    await dropDatabase(this.settings.DATABASE_URL);
+    await rm(this.settings.PHOTO_DIR, { recursive: true });
+  }
+
+  clientFor(token, url = this.url) {
+    return createClient(url, token, this.#sockets);
+  }
+
+  /** A new signed-in person, verified unless `columns` say otherwise. */
+  async signUp({ name = 'Sam Rivera', ...columns } = {}) {
+    const account = { sub: randomUUID(), name, email: `${randomUUID()}@towfolk.test` };
+    const idToken = await this.issuer.issueIdToken(account);
+    const { token, user } = (await this.guest.post('/auth/google', { idToken }).expect(200)).body;
+    await this.db
+      .update(users)
+      .set({ phone: '+15125550142', idStatus: 'verified', ...columns })
+      .where(eq(users.id, user.id));
+    return { id: user.id, ...account, ...this.clientFor(token) };
+  }
+
+  /** Moves the clock, which otherwise stands still, and runs no sweep. */
+  setClock(instant) {
+    this.#now = new Date(instant);
+  }
+
+  /** Moves the clock, settles what is due and waits for the queue. */
+  async advanceHours(hours) {
+    this.setClock(addHours(this.#now, hours));
+    await this.app.get(Deadlines).settleDue();
+    await this.waitForJobs();
+  }
+
+  waitForJobs() {
+    return waitForJobs(this.database.pool);
+  }
+
+  async mailTo(address) {
+    await this.waitForJobs();
+    return this.mailSink.messages.filter(({ to }) => to === address);
+  }
+
+  #keepLogLine(line) {
+    this.logLines.push(line);
+    if (line.level >= 50) console.error(line);
+  }
+}
+
+/** The real API on a throwaway database, for one test file. Each test starts at TEST_START. */
+export function useTestApi(environment) {
+  const api = new TestApi();
+  beforeAll(() => api.start(environment));
+  beforeEach(() => api.setClock(TEST_START));
+  afterAll(() => api.stop());
+  return api;
+}

@@ -1,0 +1,28 @@
+import { formatMoment } from '@towfolk/domain/format';
+import escape from 'escape-html';
+import { page } from '../page.js';
+
+const POST_AND_RELOAD = `<script>
+const post = (path, body) => fetch(path, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) }).then(() => location.reload());
+</script>`;
+
+const action = (label, path, body = {}) =>
+  `<button onclick="post('${path}', ${escape(JSON.stringify(body))})">${label}</button>`;
+
+const mailEntry = ({ to, subject, text }) =>
+  `<details class="card"><summary><b>${escape(subject)}</b><small>To ${escape(to)}</small></summary><pre>${escape(text)}</pre></details>`;
+
+const CLOCK_STEPS = { '+1 hour': 1, '+1 day': 24, '+2 days': 48, '+2 weeks': 336 };
+
+export async function consolePage({ clock, mailSink }) {
+  const steps = Object.entries(CLOCK_STEPS).map(([label, advanceHours]) =>
+    action(label, '/clock', { advanceHours }),
+  );
+  const mail = mailSink.messages.slice(-30).reverse().map(mailEntry);
+  return page(
+    'Towfolk dev console',
+    `${POST_AND_RELOAD}
+    <h2>Clock</h2><div class="card"><p>${formatMoment(clock.now())}</p>${steps.join('')}</div>
+    <h2>Mail</h2>${mail.join('') || '<small>Nothing yet.</small>'}`,
+  );
+}

@@ -1,0 +1,63 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const LOCAL_LOGINS = [encodeURIComponent(userInfo().username), 'postgres:postgres'];
+const LOCAL_URLS = [
+  ...LOCAL_LOGINS.map((login) => `postgres://${login}@localhost/towfolk_dev`),
+  `postgres://${LOCAL_LOGINS[0]}@localhost/towfolk_dev?host=/var/run/postgresql`,
+];
+const NO_SUCH_DATABASE = '3D000';
+
+export const databaseNameOf = (url) => decodeURIComponent(new URL(url).pathname.slice(1));
+
+const withDatabaseName = (url, name) => Object.assign(new URL(url), { pathname: `/${name}` }).href;
+
+export async function withConnection(connectionString, work) {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}
+
+const withServerOf = (url, work) => withConnection(withDatabaseName(url, 'postgres'), work);
+
+const tryConnecting = (url) => withConnection(url, () => null).catch((error) => error);
+
+/** DATABASE_URL, or else the first usual login that PostgreSQL on localhost accepts. */
+export async function findDatabaseUrl() {
+  const failures = [];
+  for (const url of process.env.DATABASE_URL ? [process.env.DATABASE_URL] : LOCAL_URLS) {
+    const failure = await tryConnecting(url);
+    if (!failure || failure.code === NO_SUCH_DATABASE) return url;
+    failures.push(failure.message || failure.code);
+  }
+  throw new Error(
+    `Can't use PostgreSQL (${failures[0]}). Start it, or set DATABASE_URL=postgres://user:password@host:5432/towfolk_dev`,
+  );
+}
+
+function createDatabase(url) {
+  const name = pg.escapeIdentifier(databaseNameOf(url));
+  return withServerOf(url, (server) => server.query(`create database ${name}`));
+}
+
+/** The address of a new, empty database on the development server. The caller drops it. */
+export async function createThrowawayDatabase() {
+  const name = `towfolk_test_${randomBytes(6).toString('hex')}`;
+  const url = withDatabaseName(await findDatabaseUrl(), name);
+  await createDatabase(url);
+  return url;
+}
+
+export async function ensureDatabase(url) {
+  if ((await tryConnecting(url))?.code === NO_SUCH_DATABASE) await createDatabase(url);
+}
+
+export function dropDatabase(url) {
+  const name = pg.escapeIdentifier(databaseNameOf(url));
+  return withServerOf(url, (server) => server.query(`drop database if exists ${name} (force)`));
+}

@@ -1,0 +1,41 @@
+import { join } from 'node:path';
+
+export const ROOT = join(import.meta.dirname, '../..');
+
+/** Keeps Expo's CLI from asking questions, opening a browser or calling home. */
+export const UNATTENDED_EXPO = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+export function apiCommand({ host, ports, urls, databaseUrl }) {
+  const run = 'npm run -s build -w backend && node --enable-source-maps dev/api/main.js';
+  const watched = '--watch backend/src --watch domain/src --watch dev --ignore dev/app';
+  return {
+    name: 'api',
+    command: `nodemon --quiet --signal SIGTERM --delay 1 --ext js ${watched} --exec "${run}"`,
+    cwd: ROOT,
+    env: {
+      ...ports,
+      HOST: host,
+      DATABASE_URL: databaseUrl,
+      APP_URL: urls.app,
+      CORS_ORIGINS: `${urls.app},http://localhost:${ports.APP_PORT}`,
+    },
+  };
+}
+
+export const appCommand = ({ host, lan, ports, urls }) => ({
+  name: 'app',
+  command: `expo start --port ${ports.APP_PORT} ${lan ? '--lan' : '--localhost'}`,
+  cwd: join(ROOT, 'dev/app'),
+  env: {
+    ...UNATTENDED_EXPO,
+    NODE_OPTIONS: '--dns-result-order=ipv4first',
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    EXPO_PUBLIC_API_URL: urls.api,
+    EXPO_PUBLIC_ISSUER_URL: urls.issuer,
+  },
+});

@@ -1,0 +1,47 @@
+import { addMonths, listDays } from '../dates/index.js';
+import { formatCount, formatDay } from '../format/index.js';
+import { countTripDays } from '../pricing/index.js';
+
+export const MAX_TRIP_DAYS = 90;
+export const MAX_MONTHS_AHEAD = 18;
+
+export const lastStartDay = (today) => addMonths(today, MAX_MONTHS_AHEAD);
+
+/** The return day isn't among them: it may be the next trip's first day. */
+export const occupiedDays = (stay) => listDays(stay.startDate, countTripDays(stay));
+
+const problem = (code, field, message) => ({ code, field, message });
+
+/** What is wrong with a date range for any trailer, as `{ code, field, message }`, or null. */
+export function findRangeProblem(stay, today) {
+  if (stay.endDate < stay.startDate) {
+    return problem('dates_reversed', 'endDate', 'The return date is before the pickup date.');
+  }
+  if (stay.startDate < today) {
+    return problem('dates_past', 'startDate', 'The pickup date has passed. Choose today or later.');
+  }
+  if (stay.startDate > lastStartDay(today)) {
+    const message = `A trip can start at most ${MAX_MONTHS_AHEAD} months ahead.`;
+    return problem('dates_too_far', 'startDate', message);
+  }
+  if (countTripDays(stay) > MAX_TRIP_DAYS) {
+    return problem('trip_too_long', 'endDate', `A trip can last at most ${MAX_TRIP_DAYS} days.`);
+  }
+  return null;
+}
+
+/** Why one trailer can't be had for a stay, or null. `blocked` maps days to 'owner' or 'booking'. */
+export function findStayProblem(stay, { today, minDays, blocked }) {
+  const rangeProblem = findRangeProblem(stay, today);
+  if (rangeProblem) return rangeProblem;
+  if (countTripDays(stay) < minDays) {
+    const message = `This trailer rents for at least ${formatCount(minDays, 'day')}.`;
+    return problem('trip_too_short', 'endDate', message);
+  }
+  const takenDay =
+    occupiedDays(stay).find((day) => blocked[day]) ??
+    (blocked[stay.endDate] === 'owner' && stay.endDate);
+  if (!takenDay) return null;
+  const message = `This trailer isn’t available on ${formatDay(takenDay)}.`;
+  return problem('dates_unavailable', 'startDate', message);
+}
