@@ -1,0 +1,23 @@
+// The app's development entry point: the real app, with stand-ins handed in.
+import { createApp } from '@towfolk/mobile/src/createApp';
+import { registerRootComponent } from 'expo';
+
+// Browser tests run several servers against one bundle, and name theirs in this global.
+const { apiUrl, issuerUrl } = globalThis.towfolkServers ?? {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  issuerUrl: process.env.EXPO_PUBLIC_ISSUER_URL,
+};
+
+registerRootComponent(
+  createApp({
+    apiUrl,
+    mapTileUrl: process.env.EXPO_PUBLIC_MAP_TILE_URL,
+    identityProvider: {
+      clientId: 'towfolk-dev',
+      discovery: {
+        authorizationEndpoint: `${issuerUrl}/authorize`,
+        tokenEndpoint: `${issuerUrl}/token`,
+      },
+    },
+  }),
+);

@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { applicationId } from 'expo-application';
+import { discovery } from 'expo-auth-session/providers/google';
+import { Platform } from 'react-native';
+import { createApp } from './src/createApp';
+
+registerRootComponent(
+  createApp({
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    mapTileUrl: process.env.EXPO_PUBLIC_MAP_TILE_URL,
+    identityProvider: {
+      discovery,
+      nativeRedirectUri: `${applicationId}:/oauthredirect`,
+      clientId: Platform.select({
+        ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+        android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+        web: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+      }),
+    },
+  }),
+);

@@ -1,0 +1,38 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { persistOptions } from './api/offlineCache';
+import { queryClient } from './api/queryClient';
+import { PhoneColumn } from './components/layout/PhoneColumn';
+import { useSignedInServices } from './hooks/useSignedInServices';
+import { Navigation } from './navigation';
+import { useStoresRestored } from './stores/createSavedStore';
+import { FONT_FILES } from './theme/fonts';
+
+SplashScreen.preventAutoHideAsync();
+
+function RunningApp() {
+  useSignedInServices();
+  useEffect(() => {
+    SplashScreen.hideAsync();
+  }, []);
+  return (
+    <PhoneColumn>
+      <Navigation />
+    </PhoneColumn>
+  );
+}
+
+export function TowfolkApp() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const restored = useStoresRestored();
+  return (
+    <SafeAreaProvider>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        {restored && (fontsLoaded || fontError) ? <RunningApp /> : null}
+      </PersistQueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,6 @@
+import { asGuest, asViewer } from './client';
+
+export const exchangeGoogleToken = (idToken) => asGuest.post('/auth/google', { idToken });
+export const closeSession = () => asViewer.post('/auth/sign-out');
+export const fetchViewer = () => asViewer.get('/me');
+export const changeProfile = (changes) => asViewer.patch('/me', changes);

@@ -1,0 +1,1 @@
+export const photoFormPart = async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' });

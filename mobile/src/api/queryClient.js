@@ -1,0 +1,28 @@
+import { QueryClient } from '@tanstack/react-query';
+import { DAY_MS } from '@towfolk/domain/dates';
+import { useSession } from '../stores/session';
+
+export const CACHE_LIFE_MS = 21 * DAY_MS;
+
+/** The `meta` of a query that anyone may see. All others are dropped when the person changes. */
+export const PUBLIC_DATA = { public: true };
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 15_000,
+      gcTime: CACHE_LIFE_MS,
+      retry: (failures, error) => Boolean(error.isTemporary) && failures < 2,
+    },
+  },
+});
+
+/** Refetches by subject, the first part of a query key. */
+export const refresh = (...subjects) =>
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => subjects.includes(queryKey[0]) });
+
+useSession.subscribe(({ user }, before) => {
+  if (before.user && user?.id !== before.user.id) {
+    queryClient.removeQueries({ predicate: ({ meta }) => !meta?.public });
+  }
+});

@@ -1,0 +1,69 @@
+import { io } from 'socket.io-client';
+import { parts } from '../config/parts';
+import { endSession } from '../stores/session';
+import { ApiError } from './ApiError';
+
+const ANSWER_TIMEOUT_MS = 10_000;
+const REFUSED_RETRY_MS = 3000;
+
+const subscriptions = new Set();
+let socket;
+
+function dispatch(event, payload) {
+  for (const subscription of subscriptions) {
+    if (subscription.event === event) subscription.listener(payload);
+  }
+}
+
+/** Listens across reconnections and sessions; 'connect' is an event too. Returns the way to stop. */
+export function onSocketEvent(event, listener) {
+  const subscription = { event, listener };
+  subscriptions.add(subscription);
+  return () => {
+    subscriptions.delete(subscription);
+  };
+}
+
+/** Stays connected, with backoff, until the returned function is called. */
+export function openSocket(token) {
+  const opened = io(parts.apiUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelayMax: 30_000,
+  });
+  let retryTimer;
+  // Socket.IO retries by itself, except after the server turned the connection away.
+  const retryIfTurnedAway = (reason) => {
+    if (reason.message === 'signed_out') endSession({ expired: true });
+    else if (!opened.active) retryTimer = setTimeout(() => opened.connect(), REFUSED_RETRY_MS);
+  };
+  opened.onAny(dispatch);
+  opened.on('connect', () => dispatch('connect'));
+  opened.on('connect_error', retryIfTurnedAway);
+  opened.on('disconnect', retryIfTurnedAway);
+  socket = opened;
+  return () => {
+    opened.close();
+    clearTimeout(retryTimer);
+    socket = undefined;
+  };
+}
+
+/** Skips what is left of the backoff. */
+export function reconnectSocket() {
+  if (socket?.disconnected) socket.disconnect().connect();
+}
+
+/** Sends an event and gives its acknowledgment, or throws an ApiError. */
+export async function askSocket(event, payload) {
+  if (!socket?.connected) throw new ApiError();
+  const reply = await socket
+    .timeout(ANSWER_TIMEOUT_MS)
+    .emitWithAck(event, payload)
+    .catch(() => {
+      throw new ApiError();
+    });
+  if (reply?.error) throw new ApiError(reply.error.status, reply.error);
+  return reply;
+}

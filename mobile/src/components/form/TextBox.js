@@ -1,0 +1,110 @@
+import { formatNumber } from '@towfolk/domain/format';
+import { useContext, useState } from 'react';
+import { TextInput } from 'react-native';
+import { useMaskedInputProps } from 'react-native-mask-input';
+import { makeStyles, radius, size, space, typography, useColors, useScheme } from '../../theme';
+import { InsideSheet } from '../layout/Sheet';
+import { Icon, Row, Text } from '../ui';
+import { FieldFrame } from './FieldFrame';
+import { SheetInput } from './SheetInput';
+
+/** `limit` shows a count and cuts nothing off: the schema refuses what is too long. */
+export function TextBox({
+  label,
+  optional,
+  hint,
+  error,
+  grow,
+  icon,
+  prefix,
+  suffix,
+  trailing,
+  limit,
+  value,
+  onChange,
+  onBlur,
+  onFocus,
+  multiline,
+  style,
+  ...input
+}) {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const Input = useContext(InsideSheet) ? SheetInput : TextInput;
+  const text = value ?? '';
+  const counter = limit && (
+    <Text variant="caption" color={text.length > limit ? 'bad' : 'muted'}>
+      {`${formatNumber(text.length)} / ${formatNumber(limit)}`}
+    </Text>
+  );
+  return (
+    <FieldFrame {...{ label, optional, hint, error, grow, counter }}>
+      <Row style={[styles.box, focused && styles.focused, error && styles.wrong]}>
+        {icon && <Icon name={icon} color="muted" />}
+        {prefix ? (
+          <Text variant="input" color="muted">
+            {prefix}
+          </Text>
+        ) : null}
+        <Input
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={text}
+          onChangeText={onChange}
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          multiline={multiline}
+          keyboardAppearance={useScheme()}
+          placeholderTextColor={useColors().muted}
+          style={[styles.input, multiline && styles.multiline, style]}
+          {...input}
+        />
+        {suffix ? <Text color="muted">{suffix}</Text> : null}
+        {trailing}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+/** A TextBox shaped by a react-native-mask-input `mask`. `clean` sees pasted text first. */
+export function MaskedBox({ mask, clean = (text) => text, value, onChange, ...box }) {
+  const masked = useMaskedInputProps({
+    mask,
+    value: value ?? '',
+    onChangeText: (text) => onChange(text),
+  });
+  return (
+    <TextBox {...box} value={masked.value} onChange={(text) => masked.onChangeText(clean(text))} />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  box: {
+    minHeight: size.field,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.control,
+    borderWidth: size.line,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.brandText, boxShadow: `0 0 0 1px ${colors.brandText}` },
+  wrong: { borderColor: colors.bad },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    fontFamily: typography.input.fontFamily,
+    fontSize: typography.input.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 2 * size.field, paddingVertical: space.lg, textAlignVertical: 'top' },
+}));

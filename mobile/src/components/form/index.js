@@ -1,0 +1,6 @@
+export * from './Choices';
+export * from './Field';
+export * from './FieldFrame';
+export * from './PhoneBox';
+export * from './TextBox';
+export * from './Toggles';

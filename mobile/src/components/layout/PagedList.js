@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useOnline } from '../../hooks/useOnline';
+import { space, useColors } from '../../theme';
+import { Button } from '../ui';
+import { Pending } from './Loaded';
+import { useBottomRoom } from './useBottomRoom';
+
+const Gap = () => <View style={styles.gap} />;
+
+function MoreRows({ query }) {
+  const { muted } = useColors();
+  if (query.isFetchingNextPage)
+    return <ActivityIndicator aria-label="Loading more" color={muted} style={styles.more} />;
+  if (!query.isFetchNextPageError) return null;
+  return <Button kind="link" title="More didn’t load. Retry" onPress={query.fetchNextPage} />;
+}
+
+/** An endless list of a usePagedQuery, with only the rows in view mounted. `rows` replaces its items. */
+export function PagedList({
+  query,
+  rows = query.data,
+  renderRow,
+  header,
+  empty,
+  skeleton,
+  ...props
+}) {
+  const online = useOnline();
+  const pull = useAction(async () => online && query.refetch());
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={query.data ? empty : <Pending query={query} skeleton={skeleton} />}
+      ListFooterComponent={<MoreRows query={query} />}
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReachedThreshold={1.5}
+      refreshing={pull.busy}
+      onRefresh={pull.run}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: space.gutter,
+        paddingTop: space.xs,
+        paddingBottom: useBottomRoom(),
+      }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: space.md },
+  header: { gap: space.md, paddingBottom: space.md },
+  more: { padding: space.lg },
+});

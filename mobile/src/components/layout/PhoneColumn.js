@@ -1,0 +1,39 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '../../hooks/useOnline';
+import { makeStyles, size, useScheme } from '../../theme';
+import { OfflineBanner } from './OfflineBanner';
+import { Toasts } from './Toasts';
+
+/** The frame around every screen. On a wide window it is a centered column. */
+export function PhoneColumn({ children }) {
+  const styles = useStyles();
+  const online = useOnline();
+  const insets = useSafeAreaInsets();
+  // The banner covers the status bar, so screens under it need no top inset.
+  const screenInsets = useMemo(() => (online ? insets : { ...insets, top: 0 }), [online, insets]);
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      <View style={styles.column}>
+        {!online && <OfflineBanner />}
+        <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+        <Toasts />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.raised },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,73 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, size, space } from '../../theme';
+import { TabTitle, TopBar } from './TopBar';
+import { useBottomRoom } from './useBottomRoom';
+
+/** The fixed strip that holds a screen's or a sheet's main action. */
+export function Footer({ children, ...props }) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.lg);
+  return (
+    <View style={[useStyles().footer, { paddingBottom }]} {...props}>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * A tab has a `tabTitle`; any other screen a `title` with Back, or with Close if it `closes`.
+ * `bleed` runs the content under the status bar and to the edges. Lists set `scroll={false}`.
+ */
+export function Screen({
+  title,
+  tabTitle,
+  closes,
+  action,
+  footer,
+  scroll = true,
+  scrollRef,
+  bleed,
+  children,
+}) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottomRoom = useBottomRoom();
+  const paddingBottom = footer ? space.xl : bottomRoom;
+  return (
+    // Android draws edge to edge, so there too the keyboard no longer resizes the window.
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, !bleed && { paddingTop: top }]}>
+      {tabTitle ? <TabTitle title={tabTitle} action={action} /> : null}
+      {title ? <TopBar title={title} closes={closes} action={action} /> : null}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[!bleed && styles.content, { paddingBottom }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      {footer ? <Footer>{footer}</Footer> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: {
+    flexGrow: 1,
+    gap: space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+    borderTopWidth: size.line,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));

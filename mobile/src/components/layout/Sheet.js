@@ -1,0 +1,119 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissKey } from '../../hooks/useDismissKey';
+import { makeStyles, radius, size, space } from '../../theme';
+import { IconButton, Row, Text } from '../ui';
+import { Footer } from './Screen';
+
+export const InsideSheet = createContext(false);
+
+const MOTION = { duration: 220 };
+// The library would announce the sheet and its backdrop as a slider and a button.
+const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null };
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop
+    {...props}
+    {...UNANNOUNCED}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.6}
+  />
+);
+
+const Ground = ({ style }) => <View style={[style, useStyles().ground]} />;
+
+function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }) {
+  const styles = useStyles();
+  const modal = useRef(null);
+  const insets = useSafeAreaInsets();
+  const tallest = useWindowDimensions().height - insets.top - size.header;
+  const [heights, setHeights] = useState({ header: size.header, content: size.header, footer: 0 });
+  const measure = (part, height) =>
+    setHeights((known) => ({ ...known, [part]: Math.ceil(height) }));
+  const onLayoutOf = (part) => (event) => measure(part, event.nativeEvent.layout.height);
+  const needed = heights.header + heights.content + (footer ? heights.footer : 0);
+
+  useDismissKey(open, onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (open) modal.current.present();
+    else modal.current.dismiss();
+  }, [open]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      {...UNANNOUNCED}
+      snapPoints={[tall ? tallest : Math.min(needed, tallest)]}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
+      topInset={insets.top}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      animationConfigs={MOTION}
+      backdropComponent={Backdrop}
+      backgroundComponent={Ground}
+      handleComponent={null}
+      onDismiss={onGone}
+    >
+      <InsideSheet value>
+        <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+          <Row style={styles.header} onLayout={onLayoutOf('header')}>
+            <Text variant="header" role="heading" grow>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              onLayout={onLayoutOf('content')}
+              style={[styles.content, !footer && { paddingBottom: insets.bottom + space.gutter }]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          {footer ? <Footer onLayout={onLayoutOf('footer')}>{footer}</Footer> : null}
+        </View>
+      </InsideSheet>
+    </BottomSheetModal>
+  );
+}
+
+/** A bottom sheet as high as its content, or `tall`. Its children exist only while it shows. */
+export function Sheet({ open, onClose, ...props }) {
+  // Each opening gets a fresh modal, so that reopening can't race the last closing.
+  const [showing, setShowing] = useState({ open, serial: 0, mounted: open });
+  if (open !== showing.open) {
+    setShowing(open ? { open, serial: showing.serial + 1, mounted: true } : { ...showing, open });
+  }
+  const latest = useRef(showing);
+  useEffect(() => {
+    latest.current = showing;
+  });
+
+  function onGone() {
+    if (latest.current.serial !== showing.serial) return;
+    setShowing({ ...latest.current, mounted: false });
+    if (latest.current.open) onClose();
+  }
+
+  if (!showing.mounted) return null;
+  return (
+    <PresentedSheet key={showing.serial} open={open} onClose={onClose} onGone={onGone} {...props} />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  fill: { flex: 1 },
+  ground: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
+  content: { gap: space.lg, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+}));

@@ -1,0 +1,37 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { makeStyles, size, space, TONES } from '../../theme';
+import { Card, Icon, Row, Titled } from '../ui';
+
+function ToastCard({ tone, icon, title, detail, onPress }) {
+  const dismiss = () => {
+    Toast.hide();
+    onPress?.();
+  };
+  return (
+    <Card onPress={dismiss} style={useStyles().toast}>
+      <Row gap="md" role="alert">
+        <Icon name={icon} size={22} color={TONES[tone].text} />
+        <Titled title={title} detail={detail} />
+      </Row>
+    </Card>
+  );
+}
+
+// A hidden toast is only moved off screen, where a screen reader would still find it.
+const config = { towfolk: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null) };
+
+export function Toasts() {
+  // Below the header, which keeps Back within reach.
+  const topOffset = useSafeAreaInsets().top + size.header;
+  return <Toast type="towfolk" config={config} topOffset={topOffset} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  toast: {
+    width: '90%',
+    backgroundColor: colors.floating,
+    paddingVertical: space.md,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+}));

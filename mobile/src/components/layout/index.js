@@ -1,0 +1,6 @@
+export * from './Loaded';
+export * from './PagedList';
+export * from './Screen';
+export * from './Sheet';
+export * from './TopBar';
+export * from './useBottomRoom';

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../theme';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** A title with an optional line under it, filling its row. */
+export function Titled({ title, detail, color }) {
+  return (
+    <Column grow gap="xxs">
+      <Text variant="strong" color={color}>
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/** A row of a RowGroup. One that can be pressed ends in a chevron unless `trailing` is given. */
+export function ListRow({ icon, leading, title, detail, trailing, destructive, ...props }) {
+  const Frame = props.onPress ? Tappable : View;
+  const chevron = props.onPress && <Icon name="chevron-forward" size={18} color="muted" />;
+  return (
+    <Frame style={styles.row} {...props}>
+      {icon ? <Icon name={icon} size={22} color={destructive ? 'bad' : 'muted'} /> : leading}
+      <Titled title={title} detail={detail} color={destructive ? 'bad' : 'text'} />
+      {trailing === undefined ? chevron : trailing}
+    </Frame>
+  );
+}
+
+/** A label on the left and its value on the right, as on a receipt. */
+export function ValueLine({ label, value, color }) {
+  return (
+    <Row spread align="flex-start" gap="lg">
+      <Text color="muted">{label}</Text>
+      <Text color={color} style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  value: { flexShrink: 0, maxWidth: '60%', textAlign: 'right' },
+});

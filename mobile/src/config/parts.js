@@ -1,0 +1,2 @@
+/** What the entry point handed to createApp: `apiUrl`, `identityProvider`, `push`, `mapTileUrl`. */
+export const parts = {};

@@ -1,0 +1,31 @@
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { fetchViewer } from '../api/account';
+import { queryClient, refresh } from '../api/queryClient';
+import { onSocketEvent, openSocket, reconnectSocket } from '../api/socket';
+import { updateViewer, useSession } from '../stores/session';
+
+// The socket replays nothing, so each connection catches up on what it missed.
+const catchUp = () => queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.public });
+
+async function syncViewer() {
+  updateViewer(await fetchViewer());
+  return null;
+}
+
+/** Starts what runs for as long as someone is signed in. */
+export function useSignedInServices() {
+  const token = useSession((session) => session.token);
+  useQuery({ queryKey: ['me'], queryFn: syncViewer, enabled: Boolean(token) });
+
+  useEffect(() => {
+    if (!token) return undefined;
+    const stops = [
+      openSocket(token),
+      onSocketEvent('connect', catchUp),
+      onSocketEvent('changed', ({ subjects }) => refresh(...subjects)),
+      onlineManager.subscribe((online) => online && reconnectSocket()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [token]);
+}

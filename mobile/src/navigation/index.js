@@ -1,0 +1,81 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { QuestionSheet } from '../components/layout/QuestionSheet';
+import { useSession } from '../stores/session';
+import { useColors } from '../theme';
+import { AccessGate } from './AccessGate';
+import { FloatingTabBar } from './FloatingTabBar';
+import { linking } from './linking';
+import { ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const NO_HEADER = { headerShown: false };
+// Not a native modal, which on iOS would cover our sheets and toasts.
+const SLIDE_UP = { animation: 'slide_from_bottom', gestureEnabled: false };
+
+const gated = ({ route, children }) => (
+  <AccessGate needs={ROUTES[route.name]?.needs}>{children}</AccessGate>
+);
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <FloatingTabBar {...props} />}>
+      {TAB_ROUTES.map(([name, { screen }]) => (
+        <Tab.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function useSignInAfterExpiry(navigation, ready) {
+  const expired = useSession((session) => session.expired);
+  useEffect(() => {
+    if (!expired || !ready) return;
+    // A gated route shows sign-in by itself.
+    if (!ROUTES[navigation.getCurrentRoute().name]?.needs) navigation.navigate('SignIn');
+  }, [expired, navigation, ready]);
+}
+
+export function Navigation() {
+  const { page } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+  useSignInAfterExpiry(navigation, ready);
+  return (
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={NO_HEADER} screenLayout={gated}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {STACK_ROUTES.map(([name, { screen, slidesUp }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={screen}
+              options={slidesUp ? SLIDE_UP : undefined}
+            />
+          ))}
+        </Stack.Navigator>
+        <QuestionSheet />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

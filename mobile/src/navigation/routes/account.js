@@ -1,0 +1,5 @@
+import { ReturnToCaller } from '../ReturnToCaller';
+
+export const accountRoutes = {
+  SignIn: { screen: ReturnToCaller, path: 'sign-in', needs: 'account', slidesUp: true },
+};

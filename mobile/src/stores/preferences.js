@@ -1,0 +1,6 @@
+import { createSavedStore } from './createSavedStore';
+
+export const usePreferences = createSavedStore('preferences', {
+  appearance: 'system',
+  tourSeen: false,
+});

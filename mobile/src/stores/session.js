@@ -1,0 +1,20 @@
+import { createSavedStore } from './createSavedStore';
+
+export const useSession = createSavedStore(
+  'session',
+  { token: null, user: null, expired: false },
+  { partialize: ({ token, user }) => ({ token, user }) },
+);
+
+/** The signed-in person, or null for a guest. */
+export const useViewer = () => useSession((session) => session.user);
+
+export const startSession = ({ token, user }) =>
+  useSession.setState({ token, user, expired: false });
+
+/** `expired` means that the server ended it, not the person. */
+export const endSession = ({ expired = false } = {}) =>
+  useSession.setState({ token: null, user: null, expired });
+
+export const updateViewer = (user) =>
+  useSession.setState((session) => (session.user?.id === user.id ? { user } : session));
