@@ -1,0 +1,61 @@
+// Exports the production app for both phones, and proves that no build holds development code.
+import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { LOCAL_ENVIRONMENT } from '../dev/api/localEnvironment.js';
+import { ROOT, UNATTENDED_EXPO } from '../dev/launch/commands.js';
+
+const DEV_MARKS = [
+  LOCAL_ENVIRONMENT.SESSION_SECRET,
+  LOCAL_ENVIRONMENT.GOOGLE_CLIENT_IDS,
+  'towfolk.test',
+  'towfolkServers',
+  '@towfolk/dev',
+  '../dev/',
+  '4242 4242',
+  '42424242',
+];
+const DEV_SOURCE = /^\/?(dev|e2e|\w+\/test)\//;
+
+const filesIn = (folder, pattern) =>
+  readdirSync(join(ROOT, folder), { recursive: true })
+    .filter((name) => pattern.test(name))
+    .map((name) => ({
+      name: join(folder, name),
+      text: readFileSync(join(ROOT, folder, name), 'utf8'),
+    }));
+
+execSync('npx expo export --platform ios --platform android --no-bytecode --source-maps', {
+  cwd: join(ROOT, 'mobile'),
+  env: { ...process.env, ...UNATTENDED_EXPO, EXPO_PUBLIC_API_URL: 'https://api.towfolk.example' },
+  stdio: ['ignore', 'ignore', 'inherit'],
+});
+
+const sourceMaps = filesIn('mobile/dist', /\.js\.map$/);
+assert.equal(sourceMaps.length, 2, 'Expected one bundle for iOS and one for Android');
+for (const { name, text } of sourceMaps) {
+  const { sources } = JSON.parse(text);
+  assert(
+    sources.some((source) => /^\/?mobile\/src\/createApp/.test(source)),
+    `${name} lacks the app`,
+  );
+  assert.deepEqual(
+    sources.filter((source) => DEV_SOURCE.test(source)),
+    [],
+    `${name} has dev sources`,
+  );
+}
+
+for (const folder of ['mobile/dist', 'backend/dist', 'backoffice/dist']) {
+  const files = filesIn(folder, /\.(js|html)$/);
+  assert(files.length, `${folder} is empty`);
+  for (const { name, text } of files) {
+    assert.deepEqual(
+      DEV_MARKS.filter((mark) => text.includes(mark)),
+      [],
+      `${name} has dev values`,
+    );
+  }
+  console.log(`${folder}: ${files.length} files, nothing from dev/`);
+}
