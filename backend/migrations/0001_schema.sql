@@ -1,5 +1,6 @@
 CREATE TYPE "public"."id_status" AS ENUM('none', 'pending', 'verified', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."booking_status" AS ENUM('requested', 'accepted', 'declined', 'expired', 'cancelled', 'active', 'returned', 'completed', 'disputed');--> statement-breakpoint
+CREATE TYPE "public"."inspection_kind" AS ENUM('pickup', 'return');--> statement-breakpoint
 CREATE TYPE "public"."block_reason" AS ENUM('owner', 'booking');--> statement-breakpoint
 CREATE TYPE "public"."brakes" AS ENUM('none', 'electric', 'surge');--> statement-breakpoint
 CREATE TYPE "public"."coverage_tier" AS ENUM('none', 'standard', 'premium');--> statement-breakpoint
@@ -76,6 +77,24 @@ CREATE TABLE "bookings" (
 	"completed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "inspections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"kind" "inspection_kind" NOT NULL,
+	"revision" integer NOT NULL,
+	"photos" jsonb NOT NULL,
+	"checklist" jsonb NOT NULL,
+	"renter_notes" text DEFAULT '' NOT NULL,
+	"owner_notes" text DEFAULT '' NOT NULL,
+	"renter_confirmed_at" timestamp (3) with time zone,
+	"owner_confirmed_at" timestamp (3) with time zone,
+	"staff_confirmed_for" text[] DEFAULT '{}' NOT NULL,
+	"submission_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "inspections_one_per_handover" UNIQUE("booking_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "blocked_dates" (
 	"listing_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -143,6 +162,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_renter_id_users_id_fk" FOREIGN KEY ("renter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,0 +1,26 @@
+export const INSPECTION_KINDS = ['pickup', 'return'];
+
+export const INSPECTION_NAMES = { pickup: 'Pickup inspection', return: 'Return inspection' };
+
+/** The first four photos of a submission, in order. Any further one is an 'extra'. */
+export const SIDES = ['front', 'rear', 'left', 'right'];
+
+export const SIDE_NAMES = {
+  front: 'Front',
+  rear: 'Rear',
+  left: 'Left',
+  right: 'Right',
+  extra: 'Extra',
+};
+
+const OPEN_WHILE = { pickup: 'accepted', return: 'active' };
+
+/** The kind of inspection that a booking in this status waits for, if any. */
+export const inspectionDueIn = (status) =>
+  INSPECTION_KINDS.find((kind) => OPEN_WHILE[kind] === status);
+
+/** Which of 'renter' and 'owner' have yet to confirm the current revision. */
+export const awaitedParties = (inspection) =>
+  ['renter', 'owner'].filter((party) => !inspection[`${party}ConfirmedAt`]);
+
+export const isAgreed = (inspection) => awaitedParties(inspection).length === 0;
