@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { formatNumber, formatPrice } from '../format/index.js';
+
+// A comma only groups thousands: "40,5" could mean 40.5 or 405, so it is never guessed at.
+const DIGITS = String.raw`((?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d{0,2})?|\.\d{1,2})`;
+const FEET = String.raw`(?:ft\.?|feet|foot|['’′])`;
+const INCHES = String.raw`(?:in\.?|inch|inches|["”″]|['’]{2})`;
+const FEET_AND_INCHES = new RegExp(`^${DIGITS} ?${FEET}(?:[ -]?${DIGITS} ?${INCHES}?)?$`, 'i');
+
+const followedBy = (words) => new RegExp(`^${DIGITS} ?(?:${words})?$`, 'i');
+const DOLLARS = new RegExp(
+  String.raw`^\$? ?${DIGITS} ?(?:\$|usd|dollars?)? ?(?:(?:/|a|per) ?day)?$`,
+  'i',
+);
+
+const UNITS = {
+  '': { pattern: followedBy(''), example: '2' },
+  lb: { pattern: followedBy(String.raw`lbs?\.?|pounds?|#`), name: 'pounds', example: '3,500' },
+  ft: { pattern: followedBy(FEET), name: 'feet', example: '16', inches: 12 },
+  in: { pattern: followedBy(INCHES), name: 'inches', example: '82', inches: 1 },
+  yd: {
+    pattern: followedBy(String.raw`(?:cu\.? ?|cubic )?(?:yds?[.³]?|yards?)`),
+    name: 'yards',
+    example: '7',
+  },
+  days: { pattern: followedBy('days?'), name: 'days', example: '2' },
+};
+
+const tidy = (typed) => typed.trim().replace(/\s+/g, ' ');
+const valueOf = (digits) => Number(digits?.replace(/,/g, ''));
+const roundTo = (value, decimals) => Number(value.toFixed(decimals));
+
+function readMeasure(text, { pattern, inches }, decimals) {
+  const [, feet, extraInches = '0'] = (inches && text.match(FEET_AND_INCHES)) || [];
+  if (!feet) return valueOf(text.match(pattern)?.[1]);
+  return roundTo((valueOf(feet) * 12 + valueOf(extraInches)) / inches, decimals);
+}
+
+/** Reads typed text with `read`, then checks it. A blank is null, or refused as `required` says. */
+function typedField(accepted, { read, checked, required }) {
+  const field = accepted
+    .transform((typed) => {
+      if (typeof typed === 'number') return typed;
+      return tidy(typed) ? read(tidy(typed)) : null;
+    })
+    .pipe(required ? checked : checked.nullable());
+  return required ? field : field.nullish();
+}
+
+const blankOr = (required, unreadable) => ({
+  error: ({ input }) => (input == null && required) || unreadable,
+});
+
+/**
+ * A number, or one as people type it: "7,000 lb", " 40 ", "16.5", "16' 6"".
+ * `unit` is lb, ft, in, yd or days; `required` is the message for leaving it blank.
+ */
+export function numberField({ min, max, decimals = 0, unit = '', required }) {
+  const { name, example } = UNITS[unit];
+  const kind = `${decimals ? 'a' : 'a whole'} number${name ? ` of ${name}` : ''}`;
+  const unreadable = `Enter ${kind}, like ${example}${decimals ? ` or ${example}.5` : ''}.`;
+  const range = `Enter ${formatNumber(min)} to ${`${formatNumber(max)} ${unit}`.trim()}.`;
+  const messages = blankOr(required, unreadable);
+  return typedField(z.union([z.number(), z.string()], messages), {
+    required,
+    read: (text) => readMeasure(text, UNITS[unit], decimals),
+    checked: z
+      .number(messages)
+      .min(min, range)
+      .max(max, range)
+      .refine((value) => value === roundTo(value, decimals), unreadable),
+  });
+}
+
+function centsWithin({ min, max, required }, unreadable) {
+  const range = `Enter ${formatPrice(min)} to ${formatPrice(max)}.`;
+  return z.number(blankOr(required, unreadable)).min(min, range).max(max, range).int(unreadable);
+}
+
+/** Money as the API takes it: whole cents and never text, which could be mistaken for dollars. */
+export function centsField(limits) {
+  const cents = centsWithin(limits, 'Give the amount as a whole number of cents.');
+  return limits.required ? cents : cents.nullish();
+}
+
+/** The form's side of `centsField`, with the same limits: "$1,250" or "19.99" becomes cents. */
+export function dollarsField(limits) {
+  const unreadable = 'Enter dollars and cents, like 40 or 19.99.';
+  return typedField(z.string(blankOr(limits.required, unreadable)), {
+    required: limits.required,
+    read: (text) => Math.round(valueOf(text.match(DOLLARS)?.[1]) * 100),
+    checked: centsWithin(limits, unreadable),
+  });
+}
+
+/** What a form shows for a saved number, so that its field reads the same number back. */
+export const asTypedNumber = (value) => (value == null ? '' : formatNumber(value));
+
+export const asTypedDollars = (cents) => (cents == null ? '' : formatPrice(cents).slice(1));
