@@ -1,6 +1,7 @@
 import { hasCompleteProfile } from '@towfolk/domain/accounts';
 import { CompleteProfileScreen } from '../screens/CompleteProfileScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { VerificationScreen } from '../screens/VerificationScreen';
 import { useViewer } from '../stores/session';
 
 /**
@@ -12,5 +13,7 @@ export function AccessGate({ needs, children }) {
   if (!needs) return children;
   if (!viewer) return <SignInScreen />;
   if (!hasCompleteProfile(viewer)) return <CompleteProfileScreen />;
+  const mayTrade = viewer.idStatus === 'verified' && !viewer.suspended;
+  if (needs === 'verified' && !mayTrade) return <VerificationScreen />;
   return children;
 }

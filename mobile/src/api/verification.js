@@ -1,0 +1,3 @@
+import { asViewer } from './client';
+
+export const submitVerification = (photoIds) => asViewer.post('/verification', photoIds);

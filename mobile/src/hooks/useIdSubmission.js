@@ -1,0 +1,27 @@
+import { useRef, useState } from 'react';
+import { uploadPhoto } from '../api/photos';
+import { submitVerification } from '../api/verification';
+import { useAction } from './useAction';
+
+/** Sends the local `front` and `selfie` photos for review. `progress` runs from 0 to 1. */
+export function useIdSubmission({ front, selfie }) {
+  const [progress, setProgress] = useState(0);
+  // A retry on a weak signal sends only the photo that didn't get through.
+  const idsByUri = useRef({});
+
+  async function upload(uri, doneBefore) {
+    const onProgress = (share) => setProgress((doneBefore + share) / 2);
+    onProgress(0);
+    return (idsByUri.current[uri] ??= (await uploadPhoto(uri, 'id', onProgress)).id);
+  }
+
+  const submission = useAction(
+    async () =>
+      submitVerification({
+        frontPhotoId: await upload(front, 0),
+        selfiePhotoId: await upload(selfie, 1),
+      }),
+    { refreshes: ['me'], inlineError: true },
+  );
+  return { ...submission, progress };
+}
