@@ -7,7 +7,7 @@ CREATE TYPE "public"."coverage_tier" AS ENUM('none', 'standard', 'premium');--> 
 CREATE TYPE "public"."hitch" AS ENUM('ball_2in', 'ball_2_5_16in', 'gooseneck', 'fifth_wheel', 'pintle');--> statement-breakpoint
 CREATE TYPE "public"."listing_status" AS ENUM('draft', 'active', 'paused', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."plug" AS ENUM('flat_4', 'flat_5', 'way_7');--> statement-breakpoint
-CREATE TYPE "public"."trailer_type" AS ENUM('car_hauler', 'enclosed', 'flatbed', 'equipment', 'gooseneck', 'dump', 'utility', 'boat', 'horse', 'snowmobile', 'motorcycle', 'other');--> statement-breakpoint
+CREATE TYPE "public"."trailer_type" AS ENUM('utility', 'enclosed', 'car_hauler', 'dump', 'flatbed', 'equipment', 'gooseneck', 'motorcycle', 'boat', 'horse', 'snowmobile', 'other');--> statement-breakpoint
 CREATE TYPE "public"."photo_purpose" AS ENUM('listing', 'avatar', 'inspection', 'claim', 'chat', 'id');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -158,6 +158,36 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"staff_email" text NOT NULL,
+	"action" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"user_id" uuid,
+	"listing_id" uuid,
+	"booking_id" uuid,
+	"ticket_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"tries" integer NOT NULL,
+	"codes_in_window" integer NOT NULL,
+	"window_ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "id_checks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"front_photo_id" uuid NOT NULL,
+	"selfie_photo_id" uuid NOT NULL,
+	"status" "id_status" DEFAULT 'pending' NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_renter_id_users_id_fk" FOREIGN KEY ("renter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -166,6 +196,7 @@ ALTER TABLE "inspections" ADD CONSTRAINT "inspections_booking_id_bookings_id_fk"
 ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "id_checks" ADD CONSTRAINT "id_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "bookings_renter_id_starts_at_id_index" ON "bookings" USING btree ("renter_id","starts_at","id");--> statement-breakpoint
@@ -175,4 +206,13 @@ CREATE INDEX "blocked_dates_booking_id_index" ON "blocked_dates" USING btree ("b
 CREATE INDEX "listings_owner_id_created_at_id_index" ON "listings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "photos_unused" ON "photos" USING btree ("created_at") WHERE not in_use;
+CREATE INDEX "photos_unused" ON "photos" USING btree ("created_at") WHERE not in_use;--> statement-breakpoint
+CREATE INDEX "audit_entries_staff_email_id_index" ON "audit_entries" USING btree ("staff_email","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_user_id_id_index" ON "audit_entries" USING btree ("user_id","id") WHERE "audit_entries"."user_id" is not null;--> statement-breakpoint
+CREATE INDEX "audit_entries_listing_id_id_index" ON "audit_entries" USING btree ("listing_id","id") WHERE "audit_entries"."listing_id" is not null;--> statement-breakpoint
+CREATE INDEX "audit_entries_booking_id_id_index" ON "audit_entries" USING btree ("booking_id","id") WHERE "audit_entries"."booking_id" is not null;--> statement-breakpoint
+CREATE INDEX "sign_in_codes_window_ends_at_index" ON "sign_in_codes" USING btree ("window_ends_at");--> statement-breakpoint
+CREATE INDEX "id_checks_user_id_submitted_at_index" ON "id_checks" USING btree ("user_id","submitted_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "id_checks_one_pending" ON "id_checks" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "id_checks_queue" ON "id_checks" USING btree ("submitted_at","id") WHERE status = 'pending';

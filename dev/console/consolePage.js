@@ -23,6 +23,7 @@ export async function consolePage({ clock, mailSink }) {
     'Towfolk dev console',
     `${POST_AND_RELOAD}
     <h2>Clock</h2><div class="card"><p>${formatMoment(clock.now())}</p>${steps.join('')}</div>
+    <h2>IDs</h2><div class="card">${action('Approve all pending IDs', '/approve-ids')}</div>
     <h2>Mail</h2>${mail.join('') || '<small>Nothing yet.</small>'}`,
   );
 }

@@ -1,6 +1,7 @@
 import express from 'express';
 import { listen } from '../listen.js';
 import { advanceClock } from './advanceClock.js';
+import { approveIds } from './approveIds.js';
 import { consolePage } from './consolePage.js';
 
 /** A page for people and calls for tests. Always on loopback: it can sign in as anyone. */
@@ -11,6 +12,10 @@ export function startConsole(dev, port) {
 
   server.post('/id-token', async ({ body }, response) =>
     response.json({ idToken: await dev.issuer.issueIdToken(body) }),
+  );
+
+  server.post('/approve-ids', async (_request, response) =>
+    response.json({ approved: await approveIds(dev) }),
   );
 
   server.post('/clock', async ({ body }, response) => {

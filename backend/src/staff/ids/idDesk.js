@@ -1,0 +1,75 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { AccountsPresenter } from '../../accounts/accounts.presenter.js';
+import { Database } from '../../database/database.js';
+import { fetchPage } from '../../database/paging.js';
+import { users } from '../../database/schema/accounts.js';
+import { idChecks } from '../../database/schema/verification.js';
+import { notFound } from '../../http/refusal.js';
+import { PhotoLinks } from '../../photos/photoLinks.js';
+import { IdChecks, isPendingCheck } from '../../verification/idChecks.js';
+import { AuditLog } from '../audit/auditLog.js';
+
+const selectChecks = (db) =>
+  db
+    .select({ check: idChecks, user: users })
+    .from(idChecks)
+    .innerJoin(users, eq(users.id, idChecks.userId));
+
+@Injectable()
+@Dependencies(Database, IdChecks, AuditLog, AccountsPresenter, PhotoLinks)
+export class IdDesk {
+  constructor(database, checks, audit, people, photoLinks) {
+    Object.assign(this, { database, checks, audit, people, photoLinks });
+  }
+
+  listWaiting(page) {
+    return fetchPage(selectChecks(this.database.db), page, {
+      where: isPendingCheck,
+      by: [idChecks.submittedAt, idChecks.id],
+      ascending: true,
+      keyOf: ({ check }) => [check.submittedAt, check.id],
+      present: (row) => this.#present(row),
+    });
+  }
+
+  async read(id) {
+    return this.#present(await this.#find(this.database.db, id));
+  }
+
+  /** The only way for staff to get an ID's photos, so that every look is on record. */
+  viewPhotos(staffEmail, id) {
+    return this.database.transaction(async (tx) => {
+      const { check } = await this.#find(tx, id);
+      await this.audit.record(tx, staffEmail, 'id_viewed', { userId: check.userId });
+      return {
+        front: this.photoLinks.signed(check.frontPhotoId),
+        selfie: this.photoLinks.signed(check.selfiePhotoId),
+      };
+    });
+  }
+
+  approve(staffEmail, id, { name }) {
+    return this.audit.act(staffEmail, 'id_approved', async (tx) => {
+      const user = await this.checks.approve(tx, id, name);
+      return { userId: user.id };
+    });
+  }
+
+  reject(staffEmail, id, { reason }) {
+    return this.audit.act(staffEmail, 'id_rejected', async (tx) => {
+      const user = await this.checks.reject(tx, id, reason);
+      return { userId: user.id, note: reason };
+    });
+  }
+
+  async #find(db, id) {
+    const [row] = await selectChecks(db).where(eq(idChecks.id, id));
+    if (!row) throw notFound('ID');
+    return row;
+  }
+
+  #present({ check: { id, status, submittedAt }, user }) {
+    return { id, status, submittedAt, person: this.people.account(user) };
+  }
+}

@@ -1,0 +1,19 @@
+import { Bind, Body, Controller, Dependencies, Post } from '@nestjs/common';
+import { idSubmissionSchema } from '@towfolk/domain/verification';
+import { AccountsPresenter } from '../accounts/accounts.presenter.js';
+import { Viewer } from '../http/access.js';
+import { IdChecks } from './idChecks.js';
+
+@Controller('verification')
+@Dependencies(IdChecks, AccountsPresenter)
+export class VerificationController {
+  constructor(checks, presenter) {
+    Object.assign(this, { checks, presenter });
+  }
+
+  @Post()
+  @Bind(Viewer(), Body({ schema: idSubmissionSchema }))
+  async submit(viewer, photoIds) {
+    return this.presenter.account(await this.checks.submit(viewer.id, photoIds));
+  }
+}
