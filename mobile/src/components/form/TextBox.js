@@ -8,6 +8,14 @@ import { Icon, Row, Text } from '../ui';
 import { FieldFrame } from './FieldFrame';
 import { SheetInput } from './SheetInput';
 
+/** The outlined box around a field's value. */
+export function FieldBox({ focused, error, children }) {
+  const styles = useStyles();
+  return (
+    <Row style={[styles.box, focused && styles.focused, error && styles.wrong]}>{children}</Row>
+  );
+}
+
 /** `limit` shows a count and cuts nothing off: the schema refuses what is too long. */
 export function TextBox({
   label,
@@ -39,7 +47,7 @@ export function TextBox({
   );
   return (
     <FieldFrame {...{ label, optional, hint, error, grow, counter }}>
-      <Row style={[styles.box, focused && styles.focused, error && styles.wrong]}>
+      <FieldBox focused={focused} error={error}>
         {icon && <Icon name={icon} color="muted" />}
         {prefix ? (
           <Text variant="input" color="muted">
@@ -67,7 +75,7 @@ export function TextBox({
         />
         {suffix ? <Text color="muted">{suffix}</Text> : null}
         {trailing}
-      </Row>
+      </FieldBox>
     </FieldFrame>
   );
 }

@@ -1,5 +1,6 @@
 export * from './Loaded';
 export * from './PagedList';
+export * from './Pager';
 export * from './Screen';
 export * from './Sheet';
 export * from './TopBar';

@@ -1,0 +1,85 @@
+import { addMonths, listDays, monthOf } from '@towfolk/domain/dates';
+import { lastStartDay } from '@towfolk/domain/trips';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+import { space } from '../../theme';
+import { Column } from '../ui';
+import { DayCell } from './DayCell';
+import { MonthHeader } from './MonthHeader';
+
+const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const LONGEST_MONTH = 31;
+
+const NoHeader = () => null;
+
+function placeInRange(day, range) {
+  if (!range?.startDate) return {};
+  const { startDate } = range;
+  const endDate = range.endDate ?? startDate;
+  return {
+    isEnd: day === startDate || day === endDate,
+    bandBefore: day > startDate && day <= endDate,
+    bandAfter: day >= startDate && day < endDate,
+  };
+}
+
+/**
+ * One month at a time, between `firstDay` and `lastDay`. `describeDay(day)` may give
+ * `{ state, disabled, note }`: the state is 'blocked', 'booked' or 'requested', and the note is what
+ * a screen reader says in its place. `range` is drawn as chosen.
+ */
+export function MonthCalendar({
+  today,
+  firstDay = today,
+  lastDay = lastStartDay(today),
+  range,
+  initialDay = range?.startDate,
+  describeDay,
+  onDayPress,
+  onMonthChange,
+}) {
+  const isOffered = (day) => day >= firstDay && day <= lastDay;
+  const [month, setMonth] = useState(monthOf(isOffered(initialDay) ? initialDay : today));
+  const monthStart = `${month}-01`;
+
+  const turnBy = (count) => () => {
+    const turnedTo = monthOf(addMonths(monthStart, count));
+    setMonth(turnedTo);
+    onMonthChange?.(turnedTo);
+  };
+  const markOf = (day) => ({
+    isToday: day === today,
+    ...placeInRange(day, range),
+    ...(isOffered(day) ? describeDay?.(day) : { disabled: true }),
+  });
+  const marks = listDays(monthStart, LONGEST_MONTH).map((day) => [day, markOf(day)]);
+
+  return (
+    <Column gap="xs" style={styles.calendar}>
+      <MonthHeader
+        month={month}
+        onEarlier={month > monthOf(firstDay) ? turnBy(-1) : undefined}
+        onLater={month < monthOf(lastDay) ? turnBy(1) : undefined}
+      />
+      <Calendar
+        key={month}
+        current={monthStart}
+        markedDates={Object.fromEntries(marks)}
+        onDayPress={({ dateString }) => onDayPress?.(dateString)}
+        dayComponent={DayCell}
+        customHeader={NoHeader}
+        hideExtraDays
+        disableMonthChange
+        theme={GRID_THEME}
+        style={styles.grid}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It borrows from the padding around it, to keep days wide enough for a thumb on small phones.
+  calendar: { marginHorizontal: -space.md },
+  grid: { paddingLeft: 0, paddingRight: 0 },
+});

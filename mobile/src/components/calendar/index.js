@@ -1,0 +1,5 @@
+export * from './CalendarLegend';
+export * from './DateRangeSheet';
+export * from './MomentBoxes';
+export * from './MonthCalendar';
+export * from './StayPicker';

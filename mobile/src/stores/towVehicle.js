@@ -1,0 +1,9 @@
+import { createSavedStore } from './createSavedStore';
+
+const useGarage = createSavedStore('towVehicle', { vehicle: null });
+
+/** What this phone's person tows with, in the shape of `towVehicleSchema`, or null. */
+export const useTowVehicle = () => useGarage((garage) => garage.vehicle);
+
+/** Null forgets it. */
+export const saveTowVehicle = (vehicle) => useGarage.setState({ vehicle });
