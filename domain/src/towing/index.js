@@ -1,0 +1,3 @@
+export * from './towCheck.js';
+export * from './vehicle.js';
+export { tonguePercentOf } from './weightChecks.js';
