@@ -1,7 +1,15 @@
 import { readFileSync } from 'node:fs';
 
 const swcrc = JSON.parse(readFileSync(new URL('.swcrc', import.meta.url), 'utf8'));
-const ES_MODULE_PACKAGES = ['@nestjs', 'jose', 'oauth2-mock-server', 'is-plain-obj'];
+const ES_MODULE_PACKAGES = [
+  '@nestjs',
+  'jose',
+  'oauth2-mock-server',
+  'is-plain-obj',
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+];
 
 export default {
   displayName: 'api',

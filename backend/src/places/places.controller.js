@@ -1,0 +1,39 @@
+import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { boundsSchema, pointSchema } from '@towfolk/domain/places';
+import { OpenToGuests } from '../http/access.js';
+import { Refusal } from '../http/refusal.js';
+import { placeQuerySchema } from './dto/placeQuery.js';
+import { Gazetteer } from './gazetteer.js';
+
+const CITIES_ON_A_MAP = 50;
+
+@Controller('places')
+@OpenToGuests()
+@Dependencies(Gazetteer)
+export class PlacesController {
+  constructor(gazetteer) {
+    this.gazetteer = gazetteer;
+  }
+
+  @Get()
+  @Bind(Query({ schema: placeQuerySchema }))
+  suggest({ q }) {
+    const items = this.gazetteer.suggest(q);
+    const unknown = `No US city or ZIP code matches “${q}”. Check the spelling, or try a town nearby.`;
+    return { items, nextCursor: null, message: items.length ? undefined : unknown };
+  }
+
+  @Get('nearest')
+  @Bind(Query({ schema: pointSchema }))
+  name(point) {
+    const place = this.gazetteer.name(point);
+    if (place) return place;
+    throw new Refusal(404, 'outside_us', 'Towfolk is only in the US. Type a city or a ZIP code.');
+  }
+
+  @Get('largest')
+  @Bind(Query({ schema: boundsSchema }))
+  listLargest(bounds) {
+    return { items: this.gazetteer.largestCitiesIn(bounds, CITIES_ON_A_MAP), nextCursor: null };
+  }
+}
