@@ -5,7 +5,7 @@ import { choiceField, numberField, textField } from '../input/index.js';
 
 const pounds = (min, max) => numberField({ min, max, unit: 'lb' }).default(null);
 
-export const towLoadSchema = z.object({ loadLb: pounds(0, 50_000) });
+export const towLoadField = pounds(0, 50_000);
 
 /** What a renter tows with. Whatever they don't know is null, or for hitches an empty list. */
 export const towVehicleSchema = z
@@ -20,7 +20,7 @@ export const towVehicleSchema = z
         .default([]),
       plug: choiceField(PLUG_IDS, 'Choose a plug from the list.').nullable().default(null),
       brakeController: z.boolean('Choose yes or no.').nullable().default(null),
-      ...towLoadSchema.shape,
+      loadLb: towLoadField,
     },
     'Describe your tow vehicle.',
   )

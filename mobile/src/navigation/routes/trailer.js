@@ -1,1 +1,5 @@
-export const trailerRoutes = {};
+import { TowVehicleScreen } from '../../screens/TowVehicleScreen';
+
+export const trailerRoutes = {
+  TowVehicle: { screen: TowVehicleScreen, path: 'tow-vehicle', slidesUp: true },
+};
