@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { uploadPhoto } from '../api/photos';
 import { submitVerification } from '../api/verification';
+import { updateViewer } from '../stores/session';
 import { useAction } from './useAction';
 
 /** Sends the local `front` and `selfie` photos for review. `progress` runs from 0 to 1. */
@@ -16,11 +17,11 @@ export function useIdSubmission({ front, selfie }) {
   }
 
   const submission = useAction(
-    async () =>
-      submitVerification({
-        frontPhotoId: await upload(front, 0),
-        selfiePhotoId: await upload(selfie, 1),
-      }),
+    async () => {
+      const frontPhotoId = await upload(front, 0);
+      const selfiePhotoId = await upload(selfie, 1);
+      updateViewer(await submitVerification({ frontPhotoId, selfiePhotoId }));
+    },
     { refreshes: ['me'], inlineError: true },
   );
   return { ...submission, progress };

@@ -1,6 +1,8 @@
 import { changeProfile, closeSession, exchangeGoogleToken } from '../api/account';
+import { uploadPhoto } from '../api/photos';
 import { endSession, startSession, updateViewer } from '../stores/session';
 import { askGoogleForIdToken } from './googleSignIn';
+import { pickPhotos } from './pickPhotos';
 
 export async function signIn() {
   const idToken = await askGoogleForIdToken();
@@ -14,3 +16,8 @@ export async function signOut() {
 }
 
 export const saveProfile = async (changes) => updateViewer(await changeProfile(changes));
+
+export async function chooseProfilePhoto() {
+  const [picked] = await pickPhotos({ cameraType: 'front' });
+  if (picked) await saveProfile({ photoId: (await uploadPhoto(picked.uri, 'avatar')).id });
+}

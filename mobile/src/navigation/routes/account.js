@@ -1,7 +1,11 @@
+import { AppearanceScreen } from '../../screens/AppearanceScreen';
+import { PersonalDetailsScreen } from '../../screens/PersonalDetailsScreen';
+import { ProfileScreen } from '../../screens/ProfileScreen';
 import { VerificationScreen } from '../../screens/VerificationScreen';
 import { ReturnToCaller } from '../ReturnToCaller';
 
 export const accountRoutes = {
+  Profile: { screen: ProfileScreen, path: 'profile', tab: { icon: 'person' } },
   SignIn: { screen: ReturnToCaller, path: 'sign-in', needs: 'account', slidesUp: true },
   Verification: {
     screen: VerificationScreen,
@@ -9,4 +13,6 @@ export const accountRoutes = {
     needs: 'account',
     slidesUp: true,
   },
+  PersonalDetails: { screen: PersonalDetailsScreen, path: 'settings/details', needs: 'account' },
+  Appearance: { screen: AppearanceScreen, path: 'settings/appearance' },
 };

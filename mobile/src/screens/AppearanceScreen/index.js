@@ -1,0 +1,41 @@
+import { Screen } from '../../components/layout';
+import { Card, Icon, Row, Tappable, Text } from '../../components/ui';
+import { APPEARANCES, usePreferences } from '../../stores/preferences';
+import { useStyles } from './AppearanceScreen.styles';
+import { ThemePreview } from './components/ThemePreview';
+
+export function AppearanceScreen() {
+  const styles = useStyles();
+  const chosen = usePreferences((preferences) => preferences.appearance);
+  return (
+    <Screen title="Appearance">
+      <Card>
+        <Row gap="md" align="flex-start" role="radiogroup" aria-label="Appearance">
+          {Object.entries(APPEARANCES).map(([appearance, label]) => {
+            const selected = appearance === chosen;
+            return (
+              <Tappable
+                key={appearance}
+                role="radio"
+                aria-checked={selected}
+                onPress={() => usePreferences.setState({ appearance })}
+                style={styles.option}
+              >
+                <ThemePreview appearance={appearance} selected={selected} />
+                <Text variant="strong">{label}</Text>
+                <Icon
+                  name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+                  size={24}
+                  color={selected ? 'brandText' : 'outline'}
+                />
+              </Tappable>
+            );
+          })}
+        </Row>
+      </Card>
+      <Text variant="caption" color="muted" center>
+        System follows your phone’s own light or dark setting.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { dayIn } from '@towfolk/domain/dates';
+import { deviceTimeZone, formatMonth, formatNumber } from '@towfolk/domain/format';
+import { Avatar, Card, Column, Divider, Icon, IconLine, Row, Text } from '../../../components/ui';
+import { useStyles } from '../ProfileScreen.styles';
+
+const figuresOf = ({ tripCount, ratingAvg, ratingCount }) => [
+  { value: formatNumber(tripCount), label: tripCount === 1 ? 'Trip' : 'Trips' },
+  { value: ratingCount ? ratingAvg.toFixed(1) : 'New', label: 'Rating' },
+  { value: formatNumber(ratingCount), label: ratingCount === 1 ? 'Review' : 'Reviews' },
+];
+
+export function IdentityCard({ viewer }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Card gap="lg" onPress={() => navigation.navigate('PersonalDetails')}>
+      <Row gap="lg">
+        <Avatar person={viewer} size={68} />
+        <Column grow gap="xxs">
+          <Text variant="header">{viewer.name}</Text>
+          <Text variant="caption" color="muted">
+            {`Joined ${formatMonth(dayIn(viewer.createdAt, deviceTimeZone()))}`}
+          </Text>
+          {viewer.verified && (
+            <IconLine icon="shield-checkmark" color="good">
+              ID verified
+            </IconLine>
+          )}
+        </Column>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+      <Divider />
+      <Row gap={null}>
+        {figuresOf(viewer).map(({ value, label }, index) => (
+          <Column key={label} grow align="center" style={index > 0 && styles.laterFigure}>
+            <Text variant="header">{value}</Text>
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}

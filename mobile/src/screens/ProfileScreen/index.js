@@ -1,0 +1,39 @@
+import Constants from 'expo-constants';
+import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { Screen } from '../../components/layout';
+import { BrandMark, Card, Column, Text } from '../../components/ui';
+import { useViewer } from '../../stores/session';
+import { IdentityCard } from './components/IdentityCard';
+import { LeavingRows } from './components/LeavingRows';
+import { ProfileMenu } from './components/ProfileMenu';
+import { StandingPrompt } from './components/StandingPrompt';
+import { useStyles } from './ProfileScreen.styles';
+
+export function ProfileScreen() {
+  const styles = useStyles();
+  const viewer = useViewer();
+  return (
+    <Screen tabTitle="Profile">
+      {viewer ? (
+        <>
+          <IdentityCard viewer={viewer} />
+          <StandingPrompt viewer={viewer} />
+        </>
+      ) : (
+        <Card style={styles.invitation}>
+          <SignInInvitation
+            trailer="utility"
+            title="One account to rent and host"
+            message="Sign in to book trailers, message owners and list your own."
+          />
+        </Card>
+      )}
+      <ProfileMenu viewer={viewer} />
+      {viewer && <LeavingRows />}
+      <Column align="center" gap="xs">
+        <BrandMark width={28} />
+        <Text variant="caption" color="muted">{`Towfolk ${Constants.expoConfig.version}`}</Text>
+      </Column>
+    </Screen>
+  );
+}
