@@ -1,5 +1,6 @@
 CREATE TYPE "public"."id_status" AS ENUM('none', 'pending', 'verified', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."booking_status" AS ENUM('requested', 'accepted', 'declined', 'expired', 'cancelled', 'active', 'returned', 'completed', 'disputed');--> statement-breakpoint
+CREATE TYPE "public"."trip_actor" AS ENUM('renter', 'owner', 'staff', 'system');--> statement-breakpoint
 CREATE TYPE "public"."inspection_kind" AS ENUM('pickup', 'return');--> statement-breakpoint
 CREATE TYPE "public"."block_reason" AS ENUM('owner', 'booking');--> statement-breakpoint
 CREATE TYPE "public"."brakes" AS ENUM('none', 'electric', 'surge');--> statement-breakpoint
@@ -8,6 +9,12 @@ CREATE TYPE "public"."hitch" AS ENUM('ball_2in', 'ball_2_5_16in', 'gooseneck', '
 CREATE TYPE "public"."listing_status" AS ENUM('draft', 'active', 'paused', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."plug" AS ENUM('flat_4', 'flat_5', 'way_7');--> statement-breakpoint
 CREATE TYPE "public"."trailer_type" AS ENUM('utility', 'enclosed', 'car_hauler', 'dump', 'flatbed', 'equipment', 'gooseneck', 'motorcycle', 'boat', 'horse', 'snowmobile', 'other');--> statement-breakpoint
+CREATE TYPE "public"."operation_kind" AS ENUM('authorize', 'capture', 'void', 'refund', 'payout');--> statement-breakpoint
+CREATE TYPE "public"."operation_purpose" AS ENUM('trip', 'balance', 'goodwill', 'payout');--> statement-breakpoint
+CREATE TYPE "public"."operation_status" AS ENUM('pending', 'succeeded', 'failed', 'abandoned');--> statement-breakpoint
+CREATE TYPE "public"."payout_kind" AS ENUM('trip', 'late_cancellation', 'coverage', 'balance');--> statement-breakpoint
+CREATE TYPE "public"."payout_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."payout_wait" AS ENUM('pickup', 'account');--> statement-breakpoint
 CREATE TYPE "public"."photo_purpose" AS ENUM('listing', 'avatar', 'inspection', 'claim', 'chat', 'id');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -36,6 +43,16 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_googleSub_unique" UNIQUE("google_sub")
 );
 --> statement-breakpoint
+CREATE TABLE "booking_history" (
+	"seq" bigserial PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"status" "booking_status" NOT NULL,
+	"actor" "trip_actor" NOT NULL,
+	"by_staff" boolean DEFAULT false NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"listing_id" uuid NOT NULL,
@@ -47,6 +64,7 @@ CREATE TABLE "bookings" (
 	"days" integer NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
 	"tow_vehicle" jsonb,
+	"conversation_id" uuid,
 	"coverage_tier" "coverage_tier" NOT NULL,
 	"day_price_cents" integer NOT NULL,
 	"subtotal_cents" integer NOT NULL,
@@ -58,6 +76,9 @@ CREATE TABLE "bookings" (
 	"payment_ref" text NOT NULL,
 	"card_brand" text NOT NULL,
 	"card_last4" text NOT NULL,
+	"balance_due_cents" integer DEFAULT 0 NOT NULL,
+	"capture_id" uuid,
+	"capture_failed" boolean DEFAULT false NOT NULL,
 	"title" text NOT NULL,
 	"type" "trailer_type" NOT NULL,
 	"cover_photo_id" uuid NOT NULL,
@@ -73,8 +94,37 @@ CREATE TABLE "bookings" (
 	"respond_by" timestamp (3) with time zone NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"remind_at" timestamp (3) with time zone,
 	"claim_by" timestamp (3) with time zone,
-	"completed_at" timestamp (3) with time zone
+	"completed_at" timestamp (3) with time zone,
+	"review_by" timestamp (3) with time zone,
+	"renter_reviewed" boolean DEFAULT false NOT NULL,
+	"owner_reviewed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "bookings_refund_within_charge" CHECK (refund_cents between 0 and total_cents)
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"renter_id" uuid NOT NULL,
+	"reporter" "trip_actor" NOT NULL,
+	"amount_cents" integer,
+	"text" text NOT NULL,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"respondent" "trip_actor" NOT NULL,
+	"answer_by" timestamp (3) with time zone NOT NULL,
+	"answer_text" text,
+	"answer_photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"damage_cents" integer,
+	"covered_cents" integer,
+	"balance_cents" integer,
+	"refund_cents" integer,
+	"decision_reason" text,
+	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "inspections" (
@@ -142,6 +192,49 @@ CREATE TABLE "listings" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payment_operations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigserial NOT NULL,
+	"kind" "operation_kind" NOT NULL,
+	"purpose" "operation_purpose" NOT NULL,
+	"status" "operation_status" DEFAULT 'pending' NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"target_ref" text,
+	"result_ref" text,
+	"details" jsonb,
+	"failure_reason" text,
+	"needs_attention" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"attempted_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "operations_move_money" CHECK (amount_cents > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"holder" text NOT NULL,
+	"last4" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"kind" "payout_kind" NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"status" "payout_status" DEFAULT 'pending' NOT NULL,
+	"release_at" timestamp (3) with time zone NOT NULL,
+	"waiting_for" "payout_wait",
+	"operation_id" uuid,
+	"failure_reason" text,
+	"paid_at" timestamp (3) with time zone,
+	"time_zone" text NOT NULL,
+	"counts_on" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -156,6 +249,19 @@ CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now(),
 	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_stars" CHECK (stars between 1 and 5)
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -189,24 +295,62 @@ CREATE TABLE "id_checks" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_history" ADD CONSTRAINT "booking_history_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_renter_id_users_id_fk" FOREIGN KEY ("renter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_renter_id_users_id_fk" FOREIGN KEY ("renter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_operations" ADD CONSTRAINT "payment_operations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_operation_id_payment_operations_id_fk" FOREIGN KEY ("operation_id") REFERENCES "public"."payment_operations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "id_checks" ADD CONSTRAINT "id_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "booking_history_booking_id_seq_index" ON "booking_history" USING btree ("booking_id","seq");--> statement-breakpoint
 CREATE INDEX "bookings_renter_id_starts_at_id_index" ON "bookings" USING btree ("renter_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_owner_id_starts_at_id_index" ON "bookings" USING btree ("owner_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_listing_id_status_start_date_index" ON "bookings" USING btree ("listing_id","status","start_date");--> statement-breakpoint
+CREATE INDEX "bookings_open_by_renter" ON "bookings" USING btree ("renter_id","starts_at","id") WHERE status in ('requested', 'accepted', 'active', 'returned', 'disputed');--> statement-breakpoint
+CREATE INDEX "bookings_open_by_owner" ON "bookings" USING btree ("owner_id","starts_at","id") WHERE status in ('requested', 'accepted', 'active', 'returned', 'disputed');--> statement-breakpoint
+CREATE INDEX "bookings_requests_by_owner" ON "bookings" USING btree ("owner_id","respond_by","id") WHERE status = 'requested';--> statement-breakpoint
+CREATE INDEX "bookings_with_balance" ON "bookings" USING btree ("renter_id") WHERE balance_due_cents > 0;--> statement-breakpoint
+CREATE INDEX "bookings_to_expire" ON "bookings" USING btree ("respond_by") WHERE status = 'requested';--> statement-breakpoint
+CREATE INDEX "bookings_to_complete" ON "bookings" USING btree ("claim_by") WHERE status = 'returned';--> statement-breakpoint
+CREATE INDEX "bookings_to_remind" ON "bookings" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "bookings_to_publish" ON "bookings" USING btree ("review_by") WHERE review_by is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "claims_booking_id_index" ON "claims" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "claims_open" ON "claims" USING btree ("created_at","id") WHERE decided_at is null;--> statement-breakpoint
+CREATE INDEX "claims_open_by_owner" ON "claims" USING btree ("owner_id") WHERE decided_at is null;--> statement-breakpoint
 CREATE INDEX "blocked_dates_booking_id_index" ON "blocked_dates" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "listings_owner_id_created_at_id_index" ON "listings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "payment_operations_booking_id_seq_index" ON "payment_operations" USING btree ("booking_id","seq");--> statement-breakpoint
+CREATE INDEX "operations_unsettled" ON "payment_operations" USING btree ("seq") WHERE status in ('pending', 'abandoned');--> statement-breakpoint
+CREATE INDEX "operations_needing_attention" ON "payment_operations" USING btree ("seq") WHERE needs_attention;--> statement-breakpoint
+CREATE INDEX "operations_unapproved_cards" ON "payment_operations" USING btree ("user_id","attempted_at") WHERE kind = 'authorize' and status <> 'succeeded';--> statement-breakpoint
+CREATE UNIQUE INDEX "payouts_booking_id_kind_index" ON "payouts" USING btree ("booking_id","kind");--> statement-breakpoint
+CREATE INDEX "payouts_owner_id_counts_on_id_index" ON "payouts" USING btree ("owner_id","counts_on","id");--> statement-breakpoint
+CREATE INDEX "payouts_listing_id_counts_on_index" ON "payouts" USING btree ("listing_id","counts_on");--> statement-breakpoint
+CREATE INDEX "payouts_unpaid" ON "payouts" USING btree ("owner_id") WHERE status <> 'paid';--> statement-breakpoint
+CREATE INDEX "payouts_to_release" ON "payouts" USING btree ("release_at") WHERE status = 'pending' and waiting_for is null and operation_id is null;--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_unused" ON "photos" USING btree ("created_at") WHERE not in_use;--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_booking_id_author_id_index" ON "reviews" USING btree ("booking_id","author_id");--> statement-breakpoint
+CREATE INDEX "reviews_of_listing" ON "reviews" USING btree ("listing_id","created_at","id","stars") WHERE published;--> statement-breakpoint
+CREATE INDEX "reviews_of_person" ON "reviews" USING btree ("subject_id","created_at","id","stars") WHERE published;--> statement-breakpoint
 CREATE INDEX "audit_entries_staff_email_id_index" ON "audit_entries" USING btree ("staff_email","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_user_id_id_index" ON "audit_entries" USING btree ("user_id","id") WHERE "audit_entries"."user_id" is not null;--> statement-breakpoint

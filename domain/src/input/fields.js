@@ -22,3 +22,10 @@ export const dayField = z.iso
 
 /** One of `values`; `message` says what to choose. */
 export const choiceField = (values, message) => z.enum(values, { error: message });
+
+/** A card, bank or postal number as text, without the spaces and dashes that people type in it. */
+export const digitsField = (pattern, message) =>
+  z
+    .string({ error: message })
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(pattern);

@@ -1,5 +1,9 @@
-import { BOOKING_STATUSES } from '@towfolk/domain/trips';
+import { ACTORS, BOOKING_STATUSES, OPEN_STATUSES } from '@towfolk/domain/trips';
+import { sql } from 'drizzle-orm';
 import {
+  bigserial,
+  boolean,
+  check,
   date,
   doublePrecision,
   index,
@@ -15,6 +19,9 @@ import { users } from './accounts.js';
 import { coverageTier, listings, trailerType } from './listings.js';
 
 export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
+export const tripActor = pgEnum('trip_actor', ACTORS);
+
+const isOpen = sql.raw(`status in ('${OPEN_STATUSES.join("', '")}')`);
 
 export const bookings = pgTable(
   'bookings',
@@ -29,6 +36,7 @@ export const bookings = pgTable(
     days: integer().notNull(),
     note: text().notNull().default(''),
     towVehicle: jsonb(),
+    conversationId: uuid(),
 
     coverageTier: coverageTier().notNull(),
     dayPriceCents: integer().notNull(),
@@ -41,6 +49,11 @@ export const bookings = pgTable(
     paymentRef: text().notNull(),
     cardBrand: text().notNull(),
     cardLast4: text().notNull(),
+    // What a claim's decision left the renter to pay, until it is paid.
+    balanceDueCents: integer().notNull().default(0),
+    // The capture whose outcome is awaited. Nothing else may change the booking meanwhile.
+    captureId: uuid(),
+    captureFailed: boolean().notNull().default(false),
 
     // Frozen from the listing: later edits don't reach a booking.
     title: text().notNull(),
@@ -59,12 +72,54 @@ export const bookings = pgTable(
     respondBy: instant().notNull(),
     startsAt: instant().notNull(),
     dueAt: instant().notNull(),
+    acceptedAt: instant(),
+    remindAt: instant(),
     claimBy: instant(),
     completedAt: instant(),
+    // Set from completion until the reviews are published.
+    reviewBy: instant(),
+    renterReviewed: boolean().notNull().default(false),
+    ownerReviewed: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.renterId, table.startsAt, table.id),
     index().on(table.ownerId, table.startsAt, table.id),
     index().on(table.listingId, table.status, table.startDate),
+    index('bookings_open_by_renter').on(table.renterId, table.startsAt, table.id).where(isOpen),
+    index('bookings_open_by_owner').on(table.ownerId, table.startsAt, table.id).where(isOpen),
+    index('bookings_requests_by_owner')
+      .on(table.ownerId, table.respondBy, table.id)
+      .where(sql`status = 'requested'`),
+    index('bookings_with_balance')
+      .on(table.renterId)
+      .where(sql`balance_due_cents > 0`),
+    index('bookings_to_expire')
+      .on(table.respondBy)
+      .where(sql`status = 'requested'`),
+    index('bookings_to_complete')
+      .on(table.claimBy)
+      .where(sql`status = 'returned'`),
+    index('bookings_to_remind')
+      .on(table.remindAt)
+      .where(sql`remind_at is not null`),
+    index('bookings_to_publish')
+      .on(table.reviewBy)
+      .where(sql`review_by is not null`),
+    check('bookings_refund_within_charge', sql`refund_cents between 0 and total_cents`),
   ],
+);
+
+export const bookingHistory = pgTable(
+  'booking_history',
+  {
+    seq: bigserial({ mode: 'number' }).primaryKey(),
+    bookingId: idOf(bookings),
+    status: bookingStatus().notNull(),
+    actor: tripActor().notNull(),
+    // Also when an agent acted as one of the parties.
+    byStaff: boolean().notNull().default(false),
+    reason: text().notNull().default(''),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.bookingId, table.seq)],
 );

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { cardSchema } from '../cards/index.js';
+import { centsField, dollarsField, idField, textField } from '../input/index.js';
+import { COVERAGE_TIERS } from '../pricing/index.js';
+
+/** An agent waits this long for the other side's answer before deciding without it. */
+export const ANSWER_HOURS = 48;
+export const MAX_CLAIM_CENTS = 100_000_00;
+export const MAX_CLAIM_PHOTOS = 12;
+export const MAX_CLAIM_TEXT_LENGTH = 2000;
+
+/** Towfolk pays the owner up to the coverage cap; the rest is the renter's balance. */
+export function splitDamage(damageCents, coverageTier) {
+  const coveredCents = Math.min(damageCents, COVERAGE_TIERS[coverageTier].capCents);
+  return { coveredCents, balanceCents: damageCents - coveredCents };
+}
+
+const words = (required) => textField({ max: MAX_CLAIM_TEXT_LENGTH, required });
+const AMOUNT = { min: 1_00, max: MAX_CLAIM_CENTS, required: 'Enter what the damage will cost.' };
+const photoIds = z
+  .array(idField, { error: 'Add at least one photo of the damage.' })
+  .max(MAX_CLAIM_PHOTOS, `Add at most ${MAX_CLAIM_PHOTOS} photos.`);
+
+export const claimReportSchema = z.object(
+  {
+    photoIds: photoIds.min(1),
+    text: words('Describe the damage.'),
+    amountCents: centsField(AMOUNT),
+  },
+  { error: 'Send photos, a description and an amount.' },
+);
+
+export const claimReportFormSchema = claimReportSchema.extend({
+  amountCents: dollarsField(AMOUNT),
+});
+
+export const claimAnswerSchema = z.object(
+  { text: words('Tell your side of what happened.'), photoIds: photoIds.default([]) },
+  { error: 'Send your answer’s text.' },
+);
+
+const award = (required) => centsField({ min: 0, max: MAX_CLAIM_CENTS, required });
+
+/** `damageCents` goes to the owner; `refundCents` goes to the renter, at Towfolk's cost. */
+export const claimDecisionSchema = z.object(
+  {
+    damageCents: award('Enter what the owner is owed, or 0.'),
+    refundCents: award('Enter the renter’s refund, or 0.').default(0),
+    reason: words('Explain the decision. Both people will read it.'),
+  },
+  { error: 'Send the amounts and the reason.' },
+);
+
+export const balancePaymentSchema = z.object(
+  { card: cardSchema },
+  { error: 'Enter a card to pay with.' },
+);

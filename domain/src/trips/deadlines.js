@@ -1,0 +1,45 @@
+import { addHours, endOfDayIn, instantAt } from '../dates/index.js';
+
+export const RESPONSE_HOURS = 24;
+export const FREE_CANCEL_HOURS = 48;
+export const CLAIM_HOURS = 48;
+export const OVERDUE_HOURS = 1;
+/** A handover still unconfirmed this long after it was due goes to support. */
+export const STUCK_HOURS = 24;
+
+/** A trip that starts and ends on one date is due by the end of that day. */
+export const tripTimes = ({ startDate, endDate, handoverTime, timeZone }) => ({
+  startsAt: instantAt(startDate, handoverTime, timeZone),
+  dueAt:
+    startDate === endDate
+      ? endOfDayIn(endDate, timeZone)
+      : instantAt(endDate, handoverTime, timeZone),
+});
+
+export const responseDeadline = ({ startDate, timeZone }, requestedAt) =>
+  new Date(Math.min(addHours(requestedAt, RESPONSE_HOURS), endOfDayIn(startDate, timeZone)));
+
+export const claimDeadline = (returnedAt) => addHours(returnedAt, CLAIM_HOURS);
+
+export const freeCancelUntil = (startsAt) => addHours(startsAt, -FREE_CANCEL_HOURS);
+
+export const isLateToCancel = (startsAt, now) => new Date(now) >= freeCancelUntil(startsAt);
+
+export const isOverdue = ({ status, dueAt }, now) =>
+  status === 'active' && new Date(now) >= addHours(dueAt, OVERDUE_HOURS);
+
+const REMINDERS = [
+  { name: 'pickupSoon', status: 'accepted', from: 'startsAt', hours: -24 },
+  { name: 'returnSoon', status: 'active', from: 'dueAt', hours: -15 },
+  { name: 'overdue', status: 'active', from: 'dueAt', hours: OVERDUE_HOURS },
+];
+
+/** The reminders of a booking's present status, as `{ name, at }`, earliest first. */
+export const remindersOf = (booking) =>
+  REMINDERS.filter(({ status }) => status === booking.status).map(({ name, from, hours }) => ({
+    name,
+    at: addHours(booking[from], hours),
+  }));
+
+export const nextReminderAt = (booking, now) =>
+  remindersOf(booking).find(({ at }) => at > now)?.at ?? null;

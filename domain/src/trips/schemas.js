@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { cardSchema } from '../cards/index.js';
+import { choiceField, dayField, idField, pageQuerySchema, textField } from '../input/index.js';
+import { COVERAGE_TIER_IDS } from '../pricing/index.js';
+import { towVehicleSchema } from '../towing/index.js';
+import { PARTIES } from './statuses.js';
+
+export const MAX_NOTE_LENGTH = 500;
+
+const noteField = textField({ max: MAX_NOTE_LENGTH }).default('');
+const shownCents = (what) =>
+  z.int32({ error: `Give the ${what} that was shown, in whole cents.` }).min(0);
+
+export const bookingRequestSchema = z.object(
+  {
+    id: idField,
+    listingId: idField,
+    startDate: dayField,
+    endDate: dayField,
+    coverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
+    totalCents: shownCents('total'),
+    card: cardSchema,
+    note: noteField,
+    towVehicle: towVehicleSchema.nullable().default(null),
+  },
+  { error: 'Send the trailer, dates, coverage, total and card.' },
+);
+
+const optionalBody = (shape) =>
+  z.object(shape, { error: 'Send a JSON object, or no body.' }).prefault({});
+
+export const declineSchema = optionalBody({ reason: noteField });
+
+export const cancelSchema = optionalBody({
+  reason: noteField,
+  refundCents: shownCents('refund').optional(),
+});
+
+export const bookingListSchema = pageQuerySchema.extend({
+  role: choiceField(PARTIES, 'The role is renter or owner.').optional(),
+  when: choiceField(['upcoming', 'past'], 'Ask for upcoming or past trips.').optional(),
+});
