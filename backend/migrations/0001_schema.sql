@@ -9,6 +9,7 @@ CREATE TYPE "public"."hitch" AS ENUM('ball_2in', 'ball_2_5_16in', 'gooseneck', '
 CREATE TYPE "public"."listing_status" AS ENUM('draft', 'active', 'paused', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."plug" AS ENUM('flat_4', 'flat_5', 'way_7');--> statement-breakpoint
 CREATE TYPE "public"."trailer_type" AS ENUM('utility', 'enclosed', 'car_hauler', 'dump', 'flatbed', 'equipment', 'gooseneck', 'motorcycle', 'boat', 'horse', 'snowmobile', 'other');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('message', 'support', 'request', 'answer', 'expiry', 'cancellation', 'reminder', 'inspection', 'review', 'payment', 'payout', 'claim', 'verification', 'account');--> statement-breakpoint
 CREATE TYPE "public"."operation_kind" AS ENUM('authorize', 'capture', 'void', 'refund', 'payout');--> statement-breakpoint
 CREATE TYPE "public"."operation_purpose" AS ENUM('trip', 'balance', 'goodwill', 'payout');--> statement-breakpoint
 CREATE TYPE "public"."operation_status" AS ENUM('pending', 'succeeded', 'failed', 'abandoned');--> statement-breakpoint
@@ -20,6 +21,7 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
 	"staff_email" text,
+	"push_token" text,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -34,6 +36,7 @@ CREATE TABLE "users" (
 	"id_reject_reason" text,
 	"payout_account_id" text,
 	"push_tokens" text[] DEFAULT '{}' NOT NULL,
+	"muted_notifications" text[] DEFAULT '{}' NOT NULL,
 	"rating_avg" double precision,
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"trip_count" integer DEFAULT 0 NOT NULL,
@@ -192,6 +195,19 @@ CREATE TABLE "listings" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"link" text NOT NULL,
+	"once_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "payment_operations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigserial NOT NULL,
@@ -305,6 +321,7 @@ ALTER TABLE "claims" ADD CONSTRAINT "claims_renter_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_operations" ADD CONSTRAINT "payment_operations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -319,6 +336,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_listing_id_listings_id_fk" FOREIGN
 ALTER TABLE "id_checks" ADD CONSTRAINT "id_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "booking_history_booking_id_seq_index" ON "booking_history" USING btree ("booking_id","seq");--> statement-breakpoint
 CREATE INDEX "bookings_renter_id_starts_at_id_index" ON "bookings" USING btree ("renter_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_owner_id_starts_at_id_index" ON "bookings" USING btree ("owner_id","starts_at","id");--> statement-breakpoint
@@ -337,6 +355,9 @@ CREATE INDEX "claims_open_by_owner" ON "claims" USING btree ("owner_id") WHERE d
 CREATE INDEX "blocked_dates_booking_id_index" ON "blocked_dates" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "listings_owner_id_created_at_id_index" ON "listings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "notifications_user_id_serial_index" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_user_id_once_key_index" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "payment_operations_booking_id_seq_index" ON "payment_operations" USING btree ("booking_id","seq");--> statement-breakpoint
 CREATE INDEX "operations_unsettled" ON "payment_operations" USING btree ("seq") WHERE status in ('pending', 'abandoned');--> statement-breakpoint
 CREATE INDEX "operations_needing_attention" ON "payment_operations" USING btree ("seq") WHERE needs_attention;--> statement-breakpoint

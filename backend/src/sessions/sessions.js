@@ -15,6 +15,8 @@ const STAFF_SESSION_HOURS = 12;
 @Injectable()
 @Dependencies(Database, JwtService, Realtime, SETTINGS, Deadlines)
 export class Sessions {
+  #endListeners = [];
+
   constructor(database, jwt, realtime, settings, deadlines) {
     Object.assign(this, { database, jwt, realtime, settings });
     this.findById = database.db
@@ -52,6 +54,11 @@ export class Sessions {
     return this.#end(tx, eq(sessions.userId, userId));
   }
 
+  /** Call from a constructor. `listener(tx, session)` runs in the transaction that ends one. */
+  onEnded(listener) {
+    this.#endListeners.push(listener);
+  }
+
   async #start(holder, hours) {
     const [{ id }] = await this.database.db
       .insert(sessions)
@@ -65,7 +72,10 @@ export class Sessions {
   }
 
   async #end(tx, condition) {
-    const ended = await tx.delete(sessions).where(condition).returning({ id: sessions.id });
-    for (const { id } of ended) this.realtime.closeSession(tx, id);
+    const ended = await tx.delete(sessions).where(condition).returning();
+    for (const session of ended) {
+      this.realtime.closeSession(tx, session.id);
+      for (const listener of this.#endListeners) await listener(tx, session);
+    }
   }
 }

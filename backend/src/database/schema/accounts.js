@@ -15,6 +15,7 @@ export const users = pgTable('users', {
   idRejectReason: text(),
   payoutAccountId: text(),
   pushTokens: text().array().notNull().default([]),
+  mutedNotifications: text().array().notNull().default([]),
   ratingAvg: doublePrecision(),
   ratingCount: integer().notNull().default(0),
   tripCount: integer().notNull().default(0),
@@ -29,7 +30,8 @@ export const sessions = pgTable(
     id: primaryId(),
     userId: optionalIdOf(users),
     staffEmail: text(),
+    pushToken: text(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId), index().on(table.expiresAt)],
+  (table) => [index().on(table.userId), index().on(table.expiresAt), index().on(table.pushToken)],
 );

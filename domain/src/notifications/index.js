@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { choiceField, textField } from '../input/index.js';
+
+const kind = (section, label, detail) => ({ section, label, detail });
+
+export const NOTIFICATION_KINDS = {
+  message: kind('Messages', 'Messages', 'Mailed only if they stay unread'),
+  support: kind('Messages', 'Support', 'Answers from our team'),
+  request: kind('Trips', 'Requests', 'Someone asks for your trailer'),
+  answer: kind('Trips', 'Answers', 'A host accepts or declines'),
+  expiry: kind('Trips', 'Expired requests', 'Time ran out for an answer'),
+  cancellation: kind('Trips', 'Cancellations', 'A trip is called off'),
+  reminder: kind('Trips', 'Reminders', 'Pickups and returns'),
+  inspection: kind('Trips', 'Inspections', 'Photos for you to confirm'),
+  review: kind('Trips', 'Reviews', 'To write, and to read'),
+  payment: kind('Money', 'Payments', 'Refunds and card problems'),
+  payout: kind('Money', 'Payouts', 'Sent, waiting or failed'),
+  claim: kind('Money', 'Damage claims', 'Reports and decisions'),
+  verification: kind('Account', 'ID results', 'Verified, or what to fix'),
+  account: { ...kind('Account', 'Account notices', 'Always on'), alwaysOn: true },
+};
+
+/** The list in the app always gets everything; these can be turned off. */
+export const NOTIFICATION_CHANNELS = { push: 'Push', email: 'E-mail' };
+
+const optionalKinds = Object.keys(NOTIFICATION_KINDS).filter(
+  (id) => !NOTIFICATION_KINDS[id].alwaysOn,
+);
+
+export const notificationSettingSchema = z.object({
+  kind: choiceField(optionalKinds, 'Choose a kind of notification that can be turned off.'),
+  channel: choiceField(Object.keys(NOTIFICATION_CHANNELS), 'Choose push or email.'),
+  enabled: z.boolean({ error: 'Say whether it is on or off.' }),
+});
+
+export const pushTokenSchema = z.object({
+  token: textField({ max: 512, required: 'The push token is missing.' }),
+});
