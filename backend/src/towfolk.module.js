@@ -11,6 +11,7 @@ import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HelpModule } from './help/help.module.js';
 import { HostingModule } from './hosting/hosting.module.js';
+import { ListingUpkeepModule } from './hosting/listingUpkeep.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { MailModule } from './mail/mail.module.js';
@@ -56,6 +57,7 @@ import { VerificationModule } from './verification/verification.module.js';
     HelpModule,
     SupportModule,
     HostingModule,
+    ListingUpkeepModule,
     StaffModule,
     ClosingModule,
     TimersModule,

@@ -1,4 +1,18 @@
 import { Module } from '@nestjs/common';
+import { AvailabilityModule } from '../availability/availability.module.js';
+import { PlacesModule } from '../places/places.module.js';
+import { ListingEdits } from './listingEdits.js';
+import { Listings } from './listings.js';
+import { ListingsPresenter } from './listings.presenter.js';
+import { ListingStatus } from './listingStatus.js';
+import { OwnListingsController } from './ownListings.controller.js';
+import { Quotes } from './quotes.js';
+import { TrailerPageController } from './trailerPage.controller.js';
 
-@Module({})
+@Module({
+  imports: [AvailabilityModule, PlacesModule],
+  controllers: [OwnListingsController, TrailerPageController],
+  providers: [Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
+  exports: [Listings, ListingStatus, ListingsPresenter, Quotes],
+})
 export class ListingsModule {}

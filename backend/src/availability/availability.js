@@ -1,0 +1,84 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { dayIn } from '@towfolk/domain/dates';
+import { findStayProblem, occupiedDays } from '@towfolk/domain/trips';
+import { and, eq, gte, lte } from 'drizzle-orm';
+import { CLOCK } from '../config/parts.js';
+import { blockedDates, listings } from '../database/schema/listings.js';
+import { Refusal } from '../http/refusal.js';
+
+// A draft has no zone of its own until its pickup area is set.
+const UNPLACED_TIME_ZONE = 'America/Los_Angeles';
+
+function assertNoProblem(stay, calendar) {
+  const problem = findStayProblem(stay, calendar);
+  if (!problem) return;
+  const { code, field, message } = problem;
+  const status = code === 'dates_unavailable' ? 409 : 400;
+  throw new Refusal(status, code, message, { fields: { [field]: message } });
+}
+
+/** Which days a trailer can be had. Whoever changes them holds the listing's lock. */
+@Injectable()
+@Dependencies(CLOCK)
+export class Availability {
+  constructor(clock) {
+    this.clock = clock;
+  }
+
+  /** Doesn't hold up rows that only refer to the listing. */
+  async lockListing(tx, id) {
+    const [row] = await tx.select().from(listings).where(eq(listings.id, id)).for('no key update');
+    return row;
+  }
+
+  todayAt(listing) {
+    return dayIn(this.clock.now(), listing.timeZone ?? UNPLACED_TIME_ZONE);
+  }
+
+  /** What `findStayProblem` needs to judge any stay. */
+  async calendar(db, listing) {
+    const today = this.todayAt(listing);
+    const blocked = await this.#blockedDays(db, listing.id, { startDate: today });
+    return { today, minDays: listing.minDays, blocked };
+  }
+
+  async assertBookable(db, listing, stay) {
+    const blocked = await this.#blockedDays(db, listing.id, stay);
+    assertNoProblem(stay, { today: this.todayAt(listing), minDays: listing.minDays, blocked });
+  }
+
+  /** Takes a booking's days, or refuses if any is gone. Safe to repeat for one booking. */
+  async reserve(tx, booking) {
+    const { id: bookingId, listingId } = booking;
+    await this.lockListing(tx, listingId);
+    await this.free(tx, bookingId);
+    const blocked = await this.#blockedDays(tx, listingId, booking);
+    // The request met the listing's other terms when it was made; only its days are in question.
+    assertNoProblem(booking, { today: booking.startDate, minDays: 1, blocked });
+    await tx
+      .insert(blockedDates)
+      .values(
+        occupiedDays(booking).map((date) => ({ listingId, date, reason: 'booking', bookingId })),
+      );
+  }
+
+  async free(tx, bookingId) {
+    await tx.delete(blockedDates).where(eq(blockedDates.bookingId, bookingId));
+  }
+
+  async #blockedDays(db, listingId, { startDate, endDate }) {
+    const { date, reason } = blockedDates;
+    const rows = await db
+      .select({ date, reason })
+      .from(blockedDates)
+      .where(
+        and(
+          eq(blockedDates.listingId, listingId),
+          gte(date, startDate),
+          endDate && lte(date, endDate),
+        ),
+      )
+      .orderBy(date);
+    return Object.fromEntries(rows.map((row) => [row.date, row.reason]));
+  }
+}

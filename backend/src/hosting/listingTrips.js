@@ -1,0 +1,25 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { and, eq, inArray } from 'drizzle-orm';
+import { AccountsPresenter } from '../accounts/accounts.presenter.js';
+import { users } from '../database/schema/accounts.js';
+import { bookings } from '../database/schema/bookings.js';
+
+@Injectable()
+@Dependencies(AccountsPresenter)
+export class ListingTrips {
+  constructor(accounts) {
+    this.accounts = accounts;
+  }
+
+  /** One trailer's trips in brief, soonest first. For open statuses, which its calendar bounds. */
+  async inStatus(db, listingId, statuses) {
+    const { id, status, startDate, endDate, handoverTime } = bookings;
+    const trips = await db
+      .select({ id, status, startDate, endDate, handoverTime, renter: users })
+      .from(bookings)
+      .innerJoin(users, eq(users.id, bookings.renterId))
+      .where(and(eq(bookings.listingId, listingId), inArray(status, statuses)))
+      .orderBy(startDate, id);
+    return trips.map((trip) => ({ ...trip, renter: this.accounts.person(trip.renter) }));
+  }
+}

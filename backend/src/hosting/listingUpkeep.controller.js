@@ -1,0 +1,26 @@
+import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
+import { dayChangesSchema } from '@towfolk/domain/listings';
+import { Viewer } from '../http/access.js';
+import { IdParam } from '../http/validation.js';
+import { ListingSchedule } from './listingSchedule.js';
+
+@Controller('listings/:id')
+@Dependencies(ListingSchedule)
+export class ListingUpkeepController {
+  constructor(schedule) {
+    Object.assign(this, { schedule });
+  }
+
+  @Get('schedule')
+  @Bind(Viewer(), IdParam())
+  readSchedule(viewer, id) {
+    return this.schedule.read(viewer.id, id);
+  }
+
+  @Post('blocked-dates')
+  @HttpCode(200)
+  @Bind(Viewer(), IdParam(), Body({ schema: dayChangesSchema }))
+  changeDays(viewer, id, changes) {
+    return this.schedule.changeDays(viewer.id, id, changes);
+  }
+}

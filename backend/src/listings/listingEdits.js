@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { listingSpecsField, pickListingFields } from '@towfolk/domain/listings';
+import { z } from 'zod';
+import { Database } from '../database/database.js';
+import { invalid } from '../http/refusal.js';
+import { parseOrRefuse } from '../http/validation.js';
+import { PhotoLibrary } from '../photos/photoLibrary.js';
+import { Gazetteer } from '../places/gazetteer.js';
+import { JobQueue } from '../queue/jobQueue.js';
+import { assertComplete, assertNotTakenDown } from './listingChecks.js';
+import { Listings } from './listings.js';
+
+/** Handled in hosting, which can tell whether a trip still shows the photo. */
+export const RELEASE_PHOTOS = 'release-listing-photos';
+
+@Injectable()
+@Dependencies(Database, Listings, Gazetteer, PhotoLibrary, JobQueue)
+export class ListingEdits {
+  constructor(database, listings, gazetteer, photos, queue) {
+    Object.assign(this, { database, listings, gazetteer, photos, queue });
+  }
+
+  create(ownerId, { id = randomUUID(), ...fields }) {
+    return this.database.transaction(async (tx) =>
+      this.#apply(tx, await this.listings.lockOrStart(tx, id, ownerId), fields),
+    );
+  }
+
+  change(ownerId, id, changes) {
+    return this.database.transaction(async (tx) =>
+      this.#apply(tx, await this.listings.lockOwn(tx, id, ownerId), changes),
+    );
+  }
+
+  /** A draft with the same details and photos. Ratings and the calendar stay with the original. */
+  duplicate(ownerId, originalId, { id = randomUUID() }) {
+    return this.database.transaction(async (tx) => {
+      const original = await this.listings.findOwn(tx, originalId, ownerId);
+      assertNotTakenDown(original);
+      const copy = await this.listings.lockOrStart(tx, id, ownerId);
+      return this.#apply(tx, copy, pickListingFields(original));
+    });
+  }
+
+  async #apply(tx, listing, fields) {
+    const changes = { ...fields, ...this.#checkSpecs(listing, fields), ...this.#locate(fields) };
+    if (listing.status !== 'draft') assertComplete({ ...listing, ...changes });
+    if (changes.photoIds) await this.#replacePhotos(tx, listing, changes.photoIds);
+    return this.listings.update(tx, listing.id, changes);
+  }
+
+  #checkSpecs(listing, { type = listing.type, specs }) {
+    if (specs) return parseOrRefuse(z.object({ specs: listingSpecsField(type) }), { specs });
+    return { specs: type === listing.type ? listing.specs : {} };
+  }
+
+  #locate({ lat, lng }) {
+    if (lat === undefined) return {};
+    const place = lat === null ? {} : this.gazetteer.locate({ lat, lng });
+    if (!place) throw invalid({ lat: 'Choose a pickup spot in the United States.' });
+    const { approxCity = null, publicLat = null, publicLng = null, timeZone = null } = place;
+    return { approxCity, publicLat, publicLng, timeZone };
+  }
+
+  async #replacePhotos(tx, { ownerId, photoIds: before }, photoIds) {
+    await this.photos.attach(tx, photoIds, { ownerId, purpose: 'listing' });
+    const dropped = before.filter((id) => !photoIds.includes(id));
+    if (dropped.length) await this.queue.add(tx, RELEASE_PHOTOS, { ownerId, photoIds: dropped });
+  }
+}

@@ -1,0 +1,25 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { countTripDays, COVERAGE_TIERS, meetsCoverage, priceTrip } from '@towfolk/domain/pricing';
+import { Availability } from '../availability/availability.js';
+import { invalid } from '../http/refusal.js';
+
+@Injectable()
+@Dependencies(Availability)
+export class Quotes {
+  constructor(availability) {
+    this.availability = availability;
+  }
+
+  /** What a stay costs. Refuses one that the listing's terms or calendar rule out. */
+  async price(db, listing, { startDate, endDate, coverageTier = listing.minCoverageTier }) {
+    const { dayPriceCents, minCoverageTier } = listing;
+    const stay = { startDate, endDate };
+    await this.availability.assertBookable(db, listing, stay);
+    if (!meetsCoverage(coverageTier, minCoverageTier)) {
+      const message = `The host asks for at least ${COVERAGE_TIERS[minCoverageTier].name} coverage.`;
+      throw invalid({ coverageTier: message }, 'coverage_too_low');
+    }
+    const amounts = priceTrip({ dayPriceCents, days: countTripDays(stay), coverageTier });
+    return { ...stay, coverageTier, dayPriceCents, ...amounts };
+  }
+}

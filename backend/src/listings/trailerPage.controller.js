@@ -1,0 +1,41 @@
+import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { Availability } from '../availability/availability.js';
+import { Database } from '../database/database.js';
+import { OpenToGuests, Viewer } from '../http/access.js';
+import { IdParam } from '../http/validation.js';
+import { quoteQuerySchema } from './dto/listingRequests.js';
+import { Listings } from './listings.js';
+import { ListingsPresenter } from './listings.presenter.js';
+import { Quotes } from './quotes.js';
+
+@Controller('listings/:id')
+@OpenToGuests()
+@Dependencies(Database, Listings, Availability, Quotes, ListingsPresenter)
+export class TrailerPageController {
+  constructor({ db }, listings, availability, quotes, presenter) {
+    Object.assign(this, { db, listings, availability, quotes, presenter });
+  }
+
+  @Get()
+  @Bind(Viewer(), IdParam())
+  async read(viewer, id) {
+    const { listing, owner } = await this.listings.findVisible(this.db, id, viewer);
+    return owner.id === viewer?.id
+      ? this.presenter.own(listing, owner)
+      : this.presenter.public(listing, owner);
+  }
+
+  @Get('calendar')
+  @Bind(Viewer(), IdParam())
+  async calendar(viewer, id) {
+    const { listing } = await this.listings.findVisible(this.db, id, viewer);
+    return this.availability.calendar(this.db, listing);
+  }
+
+  @Get('quote')
+  @Bind(IdParam(), Query({ schema: quoteQuerySchema }))
+  async quote(id, stay) {
+    const { listing } = await this.listings.findVisible(this.db, id);
+    return this.quotes.price(this.db, listing, stay);
+  }
+}

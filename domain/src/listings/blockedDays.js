@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { addDays, daysBetween, listDays, weekdayOf } from '../dates/index.js';
+import { dayField } from '../input/index.js';
+import { lastStartDay, MAX_MONTHS_AHEAD, MAX_TRIP_DAYS, occupiedDays } from '../trips/index.js';
+
+const MAX_DAYS_AT_ONCE = MAX_MONTHS_AHEAD * 31 + MAX_TRIP_DAYS;
+
+/** The last day that any trip could reach. */
+export const lastBlockableDay = (today) => addDays(lastStartDay(today), MAX_TRIP_DAYS);
+
+const daysField = z
+  .array(dayField, 'Give the days as a list.')
+  .max(MAX_DAYS_AT_ONCE, `Change at most ${MAX_DAYS_AT_ONCE} days at once.`)
+  .default([]);
+
+export const dayChangesSchema = z
+  .object({ block: daysField, free: daysField }, 'Send the days to block and the days to free.')
+  .refine(({ block, free }) => !block.some((day) => free.includes(day)), {
+    path: ['free'],
+    error: 'A day can’t be both blocked and freed.',
+    when: ({ issues }) => issues.length === 0,
+  });
+
+/** Both ends included. With `weekdays` (0 is Sunday), only those. */
+export const daysFromTo = (first, last, weekdays) =>
+  listDays(first, daysBetween(first, last) + 1).filter(
+    (day) => !weekdays || weekdays.includes(weekdayOf(day)),
+  );
+
+/** A calendar's `blocked` once the changes are made. Booked days stay as they are. */
+export function applyDayChanges(blocked, { block = [], free = [] }) {
+  const changed = { ...blocked };
+  for (const day of block) changed[day] ??= 'owner';
+  for (const day of free) if (changed[day] === 'owner') delete changed[day];
+  return changed;
+}
+
+/** The least change that gives a calendar the owner's blocks of `wanted`, from today on. */
+export const dayChangesBetween = ({ today, blocked }, wanted) => ({
+  block: Object.keys(wanted).filter((day) => day >= today && !blocked[day]),
+  free: Object.keys(blocked).filter((day) => !wanted[day]),
+});
+
+/** Booked trips that come back on a day since blocked, and requests that a block keeps from being accepted. */
+export function findTripsAgainstBlocks({ blocked, trips }) {
+  const isBlocked = (day) => blocked[day] === 'owner';
+  return {
+    returns: trips.filter((trip) => trip.status !== 'requested' && isBlocked(trip.endDate)),
+    requests: trips.filter(
+      (trip) =>
+        trip.status === 'requested' && [...occupiedDays(trip), trip.endDate].some(isBlocked),
+    ),
+  };
+}

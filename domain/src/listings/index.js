@@ -1,0 +1,3 @@
+export * from './blockedDays.js';
+export * from './completeness.js';
+export * from './schemas.js';

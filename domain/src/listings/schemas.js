@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import {
+  BRAKE_IDS,
+  GEAR_IDS,
+  HITCH_IDS,
+  PLUG_IDS,
+  specsSchemaFor,
+  TRAILER_TYPE_IDS,
+} from '../catalog/index.js';
+import { centsField, choiceField, idField, numberField, textField } from '../input/index.js';
+import { hasContacts } from '../masking/index.js';
+import { COVERAGE_TIER_IDS } from '../pricing/index.js';
+import { MAX_TRIP_DAYS } from '../trips/index.js';
+
+export const MAX_LISTING_PHOTOS = 20;
+export const DAY_PRICE_LIMITS = { min: 1_00, max: 2_000_00 };
+export const LISTING_TEXT_LIMITS = {
+  title: 80,
+  description: 2000,
+  rules: 2000,
+  address: 200,
+  pickupNotes: 1000,
+};
+
+const CONTACTS_MESSAGE =
+  'Take out the phone number or e-mail address. Renters get your number once you accept their request.';
+
+const oneLine = (text) => text.replace(/\s+/g, ' ');
+const privateText = (name) => textField({ max: LISTING_TEXT_LIMITS[name] });
+const publicText = (name) =>
+  privateText(name).refine((text) => !hasContacts(text), CONTACTS_MESSAGE);
+const degrees = (limit) =>
+  z.number({ error: 'Choose the pickup spot on the map.' }).min(-limit).max(limit).nullable();
+
+/** All that an owner sets. A draft may leave any of it blank; `findMissing` says what can't stay so. */
+export const LISTING_FIELDS = {
+  type: choiceField(TRAILER_TYPE_IDS, 'Choose one of the trailer types.').nullable(),
+  lengthFt: numberField({ min: 3, max: 60, decimals: 2, unit: 'ft' }),
+  capacityLb: numberField({ min: 100, max: 60_000, unit: 'lb' }),
+  hitch: choiceField(HITCH_IDS, 'Choose one of the hitches.').nullable(),
+  emptyWeightLb: numberField({ min: 50, max: 30_000, unit: 'lb' }),
+  deckWidthIn: numberField({ min: 20, max: 120, decimals: 2, unit: 'in' }),
+  axles: numberField({ min: 1, max: 4 }),
+  brakes: choiceField(BRAKE_IDS, 'Choose one of the kinds of brakes.').nullable(),
+  plug: choiceField(PLUG_IDS, 'Choose one of the plugs.').nullable(),
+  gear: z
+    .array(choiceField(GEAR_IDS, 'Choose gear from the list.'), 'Choose gear from the list.')
+    .overwrite((gear) => GEAR_IDS.filter((id) => gear.includes(id))),
+  // Checked by `listingSpecsField`, once the type is known.
+  specs: z.record(z.string(), z.unknown(), 'Give the specs by name.'),
+  photoIds: z
+    .array(idField, 'Give the photos as a list of ids.')
+    .max(MAX_LISTING_PHOTOS, `A listing can have at most ${MAX_LISTING_PHOTOS} photos.`),
+  title: publicText('title').overwrite(oneLine),
+  description: publicText('description'),
+  lat: degrees(90),
+  lng: degrees(180),
+  address: privateText('address').overwrite(oneLine),
+  pickupNotes: privateText('pickupNotes'),
+  dayPriceCents: centsField(DAY_PRICE_LIMITS),
+  minDays: numberField({
+    min: 1,
+    max: MAX_TRIP_DAYS,
+    unit: 'days',
+    required: 'Enter the shortest trip, in days.',
+  }),
+  handoverTime: z.iso.time({ precision: -1, error: 'Enter a time of day, like 09:00.' }),
+  minCoverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
+  rules: publicText('rules'),
+};
+
+const NO_SPECS = z.strictObject({}, { error: 'Choose the type of trailer before its specs.' });
+
+/** A type's own specs, without those left blank. */
+export const listingSpecsField = (type) =>
+  (type ? specsSchemaFor(type) : NO_SPECS)
+    .superRefine((specs, context) => {
+      for (const [id, value] of Object.entries(specs)) {
+        if (typeof value === 'string' && hasContacts(value)) {
+          context.addIssue({ code: 'custom', path: [id], message: CONTACTS_MESSAGE });
+        }
+      }
+    })
+    .transform((specs) =>
+      Object.fromEntries(Object.entries(specs).filter(([, value]) => (value ?? '') !== '')),
+    );
+
+const changesWith = (extraFields) =>
+  z
+    .object({ ...LISTING_FIELDS, ...extraFields }, 'Send the listing’s fields as a JSON object.')
+    .partial()
+    .refine(({ lat, lng }) => typeof lat === typeof lng, {
+      path: ['lat'],
+      error: 'Give the latitude and the longitude together.',
+    });
+
+export const listingChangesSchema = changesWith({});
+
+/** With an `id` of the caller's making, a repeated create finds its draft and makes no second one. */
+export const newListingSchema = changesWith({ id: idField });
+
+export const pickListingFields = (listing) =>
+  Object.fromEntries(Object.keys(LISTING_FIELDS).map((field) => [field, listing[field]]));
