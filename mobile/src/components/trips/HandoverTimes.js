@@ -1,0 +1,40 @@
+import { wallClock } from '@towfolk/domain/dates';
+import { deviceTimeZone, formatDay, formatTime } from '@towfolk/domain/format';
+import { tripTimes } from '@towfolk/domain/trips';
+import { Column, Icon, IconLine, Row, Text } from '../ui';
+
+function Handover({ label, day, time, align }) {
+  return (
+    <Column grow align={align} accessible>
+      <Text variant="eyebrow" color="muted">
+        {label}
+      </Text>
+      <Text variant="section">{formatDay(day)}</Text>
+      <Text variant="caption" color="muted">
+        {time}
+      </Text>
+    </Column>
+  );
+}
+
+/** Pickup and return, by the clock where the trailer is. */
+export function HandoverTimes({ trip }) {
+  const { startDate, endDate, handoverTime, approxCity } = trip;
+  const time = formatTime(handoverTime);
+  const isLocal = wallClock(tripTimes(trip).startsAt, deviceTimeZone()).time === handoverTime;
+  return (
+    <Column gap="sm">
+      <Row>
+        <Handover label="Pickup" day={startDate} time={time} />
+        <Icon name="arrow-forward" color="brandText" />
+        <Handover
+          label="Return"
+          day={endDate}
+          time={startDate === endDate ? 'By midnight' : time}
+          align="flex-end"
+        />
+      </Row>
+      {!isLocal && <IconLine icon="globe-outline">{`Times are local to ${approxCity}.`}</IconLine>}
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import { acceptBooking, cancelBooking, declineBooking, requestBooking } from '../api/bookings';
+
+/** The one way in which screens move a trip's money. Each call gives the Booking as it then stands. */
+export const payments = {
+  /** Holds the total on `request.card` and sends the request. One id never makes a second hold. */
+  authorize: (bookingId, tier, request) =>
+    requestBooking({ ...request, id: bookingId, coverageTier: tier }),
+
+  /** Charges the hold: the owner accepts. */
+  capture: (bookingId) => acceptBooking(bookingId),
+
+  /** Releases the hold: the owner declines, or the renter withdraws. */
+  void: (bookingId, { role, reason }) =>
+    role === 'owner'
+      ? declineBooking(bookingId, { reason })
+      : // Expecting no refund keeps this from cancelling a trip that was accepted a moment ago.
+        cancelBooking(bookingId, { reason, refundCents: 0 }),
+
+  /** Cancels a paid trip, provided that `refundCents` is still what comes back. */
+  refund: (bookingId, { refundCents, reason }) => cancelBooking(bookingId, { refundCents, reason }),
+};
