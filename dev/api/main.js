@@ -4,13 +4,14 @@ import { readSettings } from '@towfolk/backend/config/settings.js';
 import { createBackend } from '@towfolk/backend/createBackend.js';
 import { startConsole } from '../console/startConsole.js';
 import { databaseNameOf } from '../databases.js';
+import { addSampleData } from '../samples/index.js';
 import { startLocalIssuer } from '../standIns/localIssuer.js';
 import { startMailSink } from '../standIns/mailSink.js';
 import { createMovableClock } from '../standIns/movableClock.js';
 import { openDevState } from './devState.js';
 import { LOCAL_ENVIRONMENT } from './localEnvironment.js';
 
-const { DATABASE_URL, HOST, PORT, DEV_PORT, ISSUER_PORT = 0 } = process.env;
+const { DATABASE_URL, HOST, PORT, DEV_PORT, ISSUER_PORT = 0, SAMPLE_DATA } = process.env;
 
 const state = await openDevState(DATABASE_URL);
 const clock = createMovableClock(await state.get('clockOffsetMs'));
@@ -30,5 +31,6 @@ app.enableShutdownHooks();
 await app.init();
 
 const dev = { app, settings, state, clock, issuer, mailSink };
+if (SAMPLE_DATA !== 'off') await addSampleData(dev);
 await startConsole(dev, DEV_PORT);
 await app.listen(settings.PORT, settings.HOST);
