@@ -294,6 +294,7 @@ CREATE TABLE "audit_entries" (
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
 	"email" text PRIMARY KEY NOT NULL,
+	"request_id" uuid NOT NULL,
 	"code_hash" text,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"tries" integer NOT NULL,
@@ -307,6 +308,7 @@ CREATE TABLE "id_checks" (
 	"front_photo_id" uuid NOT NULL,
 	"selfie_photo_id" uuid NOT NULL,
 	"status" "id_status" DEFAULT 'pending' NOT NULL,
+	"reject_reason" text,
 	"submitted_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -4,6 +4,7 @@ import { asNestLogger, createLog } from './config/log.js';
 import { Database } from './database/database.js';
 import { configureHttp } from './http/configureHttp.js';
 import { PostgresSockets } from './realtime/postgresSockets.js';
+import { serveBackOffice } from './staff/serveBackOffice.js';
 import { TowfolkModule } from './towfolk.module.js';
 
 /** Builds the API around its outside parts and migrates its database. The caller listens. */
@@ -22,6 +23,7 @@ export async function createBackend({
   });
   await app.get(Database).migrate();
   configureHttp(app, parts);
+  serveBackOffice(app);
   app.useWebSocketAdapter(new PostgresSockets(app, parts));
   return app;
 }

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { LOOPBACK } from './addresses.js';
 
 export const ROOT = join(import.meta.dirname, '../..');
 
@@ -38,4 +39,11 @@ export const appCommand = ({ host, lan, ports, urls }) => ({
     EXPO_PUBLIC_API_URL: urls.api,
     EXPO_PUBLIC_ISSUER_URL: urls.issuer,
   },
+});
+
+export const backOfficeCommand = ({ ports, urls }) => ({
+  name: 'office',
+  command: `vite --host ${LOOPBACK} --port ${ports.BACKOFFICE_PORT} --strictPort --logLevel warn`,
+  cwd: join(ROOT, 'backoffice'),
+  env: { API_URL: urls.api },
 });

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { dropDatabase, ensureDatabase, findDatabaseUrl } from '../databases.js';
 import { claimPort, findLanAddress, LOOPBACK, waitUntilAnswering } from './addresses.js';
-import { apiCommand, appCommand } from './commands.js';
+import { apiCommand, appCommand, backOfficeCommand } from './commands.js';
 
 const API_PORTS = { PORT: 4000, DEV_PORT: 4001 };
 const CLIENT_PORTS = { ISSUER_PORT: 4002, APP_PORT: 8081, BACKOFFICE_PORT: 5173 };
@@ -33,6 +33,7 @@ async function prepare() {
     api: `http://${host}:${ports.PORT}`,
     app: `http://${host}:${ports.APP_PORT}`,
     issuer: `http://${host}:${ports.ISSUER_PORT}`,
+    backOffice: `http://${LOOPBACK}:${ports.BACKOFFICE_PORT}/backoffice/`,
     console: `http://${LOOPBACK}:${ports.DEV_PORT}`,
   };
   return { host, lan: flags.lan, ports, urls, databaseUrl };
@@ -42,7 +43,7 @@ async function announce({ urls }) {
   await waitUntilAnswering(`${urls.api}/health`);
   if (!apiOnly) await waitUntilAnswering(urls.app);
   const addresses = {
-    ...(!apiOnly && { App: urls.app }),
+    ...(!apiOnly && { App: urls.app, 'Back office': urls.backOffice }),
     API: urls.api,
     'Dev console': urls.console,
   };
@@ -54,8 +55,8 @@ const setup = await prepare().catch((error) => {
   console.error(error.message);
   process.exit(1);
 });
-const commands = (apiOnly ? [apiCommand] : [apiCommand, appCommand]).map((command) =>
-  command(setup),
+const commands = (apiOnly ? [apiCommand] : [apiCommand, appCommand, backOfficeCommand]).map(
+  (command) => command(setup),
 );
 concurrently(commands, { killOthersOn: ['failure', 'success'], prefixColors: 'auto' }).result.then(
   () => process.exit(0),

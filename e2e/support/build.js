@@ -9,6 +9,7 @@ const run = (command, cwd) =>
 
 /** With E2E_APP_URL, tests use that running `npm run dev` app and its backend build instead. */
 export default function build() {
+  run('npm run build -w backoffice', ROOT);
   if (process.env.E2E_APP_URL) return;
   run('npm run build -w backend', ROOT);
   run('npx expo export --platform web', join(ROOT, 'dev/app'));

@@ -4,6 +4,7 @@ import { callsTo } from './calls.js';
 import { signUp } from './people.js';
 import { openPhone } from './phone.js';
 import { startServers } from './servers.js';
+import { openBackOffice } from './staff.js';
 
 export { expect };
 export { press, shown, signInWithGoogle, supplyPhotos } from './phone.js';
@@ -50,6 +51,9 @@ export const test = base.extend({
     for (const page of pages) await page.context().close();
     expect(complaints).toEqual([]);
   },
+
+  openOffice: ({ browser, servers, watchPage }, use) =>
+    use((options) => openBackOffice(browser, servers, { ...options, prepare: watchPage })),
 
   openApp: ({ browser, servers, watchPage }, use) =>
     use(({ prepare, ...options } = {}) =>

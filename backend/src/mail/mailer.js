@@ -15,9 +15,7 @@ export class Mailer {
       { url: settings.SMTP_URL, pool: true },
       { from: settings.MAIL_FROM },
     );
-    const deliver = ({ to, ...content }) =>
-      this.transport.sendMail({ to: { address: to }, ...renderMail(content) });
-    queue.handle(SEND_MAIL, deliver, { workers: 3 });
+    queue.handle(SEND_MAIL, (mail) => this.deliver(mail), { workers: 3 });
   }
 
   onApplicationShutdown() {
@@ -27,5 +25,10 @@ export class Mailer {
   /** Queues `{ to, subject, paragraphs, action?: { label, url }, footnote? }`, all plain text. */
   send(tx, mail) {
     return this.queue.add(tx, SEND_MAIL, mail);
+  }
+
+  /** Sends at once and stores nothing, for a mail that holds a secret. Call it from a job. */
+  deliver({ to, ...content }) {
+    return this.transport.sendMail({ to: { address: to }, ...renderMail(content) });
   }
 }

@@ -6,6 +6,7 @@ import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { idChecks } from '../database/schema/verification.js';
 import { conflict, invalid, notFound } from '../http/refusal.js';
+import { Notifier } from '../notifications/notifier.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 
@@ -13,10 +14,10 @@ export const isPendingCheck = eq(idChecks.status, 'pending');
 
 /** An ID's way from submission to decision. The person's row is the lock for both. */
 @Injectable()
-@Dependencies(Database, Accounts, PhotoLibrary, Realtime, CLOCK)
+@Dependencies(Database, Accounts, PhotoLibrary, Notifier, Realtime, CLOCK)
 export class IdChecks {
-  constructor(database, accounts, photos, realtime, clock) {
-    Object.assign(this, { database, accounts, photos, realtime, clock });
+  constructor(database, accounts, photos, notifier, realtime, clock) {
+    Object.assign(this, { database, accounts, photos, notifier, realtime, clock });
   }
 
   submit(userId, photoIds) {
@@ -40,16 +41,18 @@ export class IdChecks {
 
   /** `nameSeen` is the name that the agent compared with the ID. */
   async approve(tx, checkId, nameSeen) {
-    const user = await this.#close(tx, checkId, 'verified');
+    const user = await this.#close(tx, checkId, { status: 'verified' });
     if (user.name !== nameSeen) {
       const message = `The name on this account just changed to “${user.name}”. Check it again.`;
       throw conflict('name_changed', message);
     }
+    await this.#tell(tx, user, 'Your ID is verified', 'You can now book and list trailers.');
     return this.accounts.update(tx, user.id, { idStatus: 'verified' });
   }
 
   async reject(tx, checkId, reason) {
-    const user = await this.#close(tx, checkId, 'rejected');
+    const user = await this.#close(tx, checkId, { status: 'rejected', rejectReason: reason });
+    await this.#tell(tx, user, 'We couldn’t verify your ID', reason);
     return this.accounts.update(tx, user.id, { idStatus: 'rejected', idRejectReason: reason });
   }
 
@@ -57,6 +60,16 @@ export class IdChecks {
   async forget(tx, userId) {
     await tx.delete(idChecks).where(eq(idChecks.userId, userId));
     this.realtime.changed(tx, [STAFF], ['staff']);
+  }
+
+  #tell(tx, { id: userId }, title, body) {
+    return this.notifier.notify(tx, {
+      userId,
+      kind: 'verification',
+      title,
+      body,
+      link: '/verification',
+    });
   }
 
   async #isRepeat(tx, userId, { frontPhotoId, selfiePhotoId }) {
@@ -67,15 +80,12 @@ export class IdChecks {
     return check?.frontPhotoId === frontPhotoId && check.selfiePhotoId === selfiePhotoId;
   }
 
-  async #close(tx, checkId, status) {
+  async #close(tx, checkId, outcome) {
     const isThisCheck = eq(idChecks.id, checkId);
     const [check] = await tx.select().from(idChecks).where(isThisCheck);
     if (!check) throw notFound('ID');
     const user = await this.accounts.lock(tx, check.userId);
-    const closed = await tx
-      .update(idChecks)
-      .set({ status })
-      .where(and(isThisCheck, isPendingCheck));
+    const closed = await tx.update(idChecks).set(outcome).where(and(isThisCheck, isPendingCheck));
     if (!closed.rowCount) throw conflict('already_decided', 'This ID has already been decided.');
     return user;
   }

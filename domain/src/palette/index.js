@@ -14,6 +14,10 @@ export const PALETTE = {
     good: '#3ecf8e',
     waiting: '#74b3ff',
     bad: '#ff7a70',
+    fieldLine: '#3c3c42',
+    goodTint: '#12291f',
+    waitingTint: '#17253a',
+    badTint: '#341a18',
   },
   light: {
     page: '#f6f6f4',
@@ -29,5 +33,18 @@ export const PALETTE = {
     good: '#0a7448',
     waiting: '#1b5fc1',
     bad: '#bd271e',
+    fieldLine: '#cfcec8',
+    goodTint: '#e3f5ec',
+    waitingTint: '#e7f0fd',
+    badTint: '#fdebe9',
   },
+};
+
+/** Each tone's text color and ground, as color names. */
+export const TONES = {
+  neutral: { text: 'muted', ground: 'raised' },
+  brand: { text: 'brandText', ground: 'brandTint' },
+  good: { text: 'good', ground: 'goodTint' },
+  waiting: { text: 'waiting', ground: 'waitingTint' },
+  bad: { text: 'bad', ground: 'badTint' },
 };

@@ -7,6 +7,7 @@ export const signInCodes = pgTable(
   'sign_in_codes',
   {
     email: text().primaryKey(),
+    requestId: uuid().notNull(),
     codeHash: text(),
     expiresAt: instant().notNull(),
     tries: integer().notNull(),

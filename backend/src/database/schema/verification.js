@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idOf, instant, primaryId } from '../columns.js';
 import { idStatus, users } from './accounts.js';
 
@@ -11,6 +11,7 @@ export const idChecks = pgTable(
     frontPhotoId: uuid().notNull(),
     selfiePhotoId: uuid().notNull(),
     status: idStatus().notNull().default('pending'),
+    rejectReason: text(),
     submittedAt: instant().notNull(),
   },
   (table) => [

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { AccountsPresenter } from '../../accounts/accounts.presenter.js';
 import { Database } from '../../database/database.js';
 import { fetchPage } from '../../database/paging.js';
@@ -9,6 +9,8 @@ import { notFound } from '../../http/refusal.js';
 import { PhotoLinks } from '../../photos/photoLinks.js';
 import { IdChecks, isPendingCheck } from '../../verification/idChecks.js';
 import { AuditLog } from '../audit/auditLog.js';
+
+const REJECTIONS_SHOWN = 3;
 
 const selectChecks = (db) =>
   db
@@ -34,7 +36,15 @@ export class IdDesk {
   }
 
   async read(id) {
-    return this.#present(await this.#find(this.database.db, id));
+    const { db } = this.database;
+    const row = await this.#find(db, id);
+    const rejections = await db
+      .select({ id: idChecks.id, submittedAt: idChecks.submittedAt, reason: idChecks.rejectReason })
+      .from(idChecks)
+      .where(and(eq(idChecks.userId, row.user.id), eq(idChecks.status, 'rejected')))
+      .orderBy(desc(idChecks.submittedAt))
+      .limit(REJECTIONS_SHOWN);
+    return { ...this.#present(row), rejections };
   }
 
   /** The only way for staff to get an ID's photos, so that every look is on record. */

@@ -1,0 +1,41 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { MAX_QUEUE_COUNT } from '@towfolk/domain/staff';
+import { count, min, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { Database } from '../../database/database.js';
+import { claims } from '../../database/schema/claims.js';
+import { idChecks } from '../../database/schema/verification.js';
+import { isPendingCheck } from '../../verification/idChecks.js';
+
+// Each has a partial index on `since`, so finished work is never read.
+const QUEUES = {
+  ids: { since: idChecks.submittedAt, where: isPendingCheck },
+  disputes: { since: claims.createdAt, where: sql`${claims.decidedAt} is null` },
+};
+
+@Injectable()
+@Dependencies(Database)
+export class QueueCounts {
+  constructor(database) {
+    this.database = database;
+  }
+
+  /** `{ count, oldestAt }` for each queue, in one query. */
+  async read() {
+    const { db } = this.database;
+    const counts = Object.entries(QUEUES).map(([name, { since, where }]) => {
+      const head = db
+        .select({ since })
+        .from(since.table)
+        .where(where)
+        .orderBy(since)
+        .limit(MAX_QUEUE_COUNT)
+        .as('head');
+      return db
+        .select({ name: sql`${name}::text`, count: count(), oldestAt: min(head.since) })
+        .from(head);
+    });
+    const rows = await unionAll(...counts);
+    return Object.fromEntries(rows.map(({ name, ...queue }) => [name, queue]));
+  }
+}

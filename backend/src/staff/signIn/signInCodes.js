@@ -1,0 +1,110 @@
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { addHours, MINUTE_MS } from '@towfolk/domain/dates';
+import { CODE_DIGITS, CODE_MINUTES, CODE_TRIES, CODES_PER_HOUR } from '@towfolk/domain/staff';
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { Deadlines } from '../../clock/deadlines.js';
+import { SETTINGS } from '../../config/parts.js';
+import { Database } from '../../database/database.js';
+import { signInCodes } from '../../database/schema/staff.js';
+import { invalid, tooMany } from '../../http/refusal.js';
+import { Mailer } from '../../mail/mailer.js';
+import { JobQueue } from '../../queue/jobQueue.js';
+import { AuditLog } from '../audit/auditLog.js';
+
+const MAIL_CODE = 'mail-sign-in-code';
+
+const isFor = (email) => eq(signInCodes.email, email);
+const isLive = () => gt(signInCodes.expiresAt, new Date());
+const windowHasEnded = () => lte(signInCodes.windowEndsAt, new Date());
+
+/**
+ * Every address takes the same steps and meets the same limits; only the job that mails the code
+ * asks whether it is staff. Codes run on real time, not on the business clock.
+ */
+@Injectable()
+@Dependencies(Database, JobQueue, Mailer, AuditLog, SETTINGS, Deadlines)
+export class SignInCodes {
+  constructor(database, queue, mailer, audit, settings, deadlines) {
+    Object.assign(this, { database, queue, mailer, audit, settings });
+    queue.handle(MAIL_CODE, (request) => this.#mailCode(request));
+    deadlines.register('old sign-in codes', () =>
+      database.db
+        .delete(signInCodes)
+        .where(and(windowHasEnded(), lte(signInCodes.expiresAt, new Date()))),
+    );
+  }
+
+  request(email) {
+    const requestId = randomUUID();
+    const expiresAt = new Date(Date.now() + CODE_MINUTES * MINUTE_MS);
+    const fresh = { requestId, expiresAt, codeHash: null, tries: 0 };
+    return this.database.transaction(async (tx) => {
+      await tx.delete(signInCodes).where(and(isFor(email), windowHasEnded()));
+      const saved = await tx
+        .insert(signInCodes)
+        .values({ email, ...fresh, codesInWindow: 1, windowEndsAt: addHours(new Date(), 1) })
+        .onConflictDoUpdate({
+          target: signInCodes.email,
+          set: { ...fresh, codesInWindow: sql`${signInCodes.codesInWindow} + 1` },
+          setWhere: lt(signInCodes.codesInWindow, CODES_PER_HOUR),
+        });
+      if (!saved.rowCount) {
+        throw tooMany(`An address gets at most ${CODES_PER_HOUR} codes an hour. Try again later.`);
+      }
+      await this.queue.add(tx, MAIL_CODE, { email, requestId });
+    });
+  }
+
+  /** Uses the code up, or refuses. */
+  async redeem(email, code) {
+    // The try is committed before the code is compared, so guesses sent at once all count.
+    const [attempt] = await this.database.db
+      .update(signInCodes)
+      .set({ tries: sql`${signInCodes.tries} + 1` })
+      .where(and(isFor(email), isLive(), lt(signInCodes.tries, CODE_TRIES)))
+      .returning();
+    if (!attempt) throw spent('This code no longer works. Ask for a new one.');
+
+    await this.database.transaction(async (tx) => {
+      const used = await tx
+        .delete(signInCodes)
+        .where(and(isFor(email), eq(signInCodes.codeHash, this.#hash(attempt.requestId, code))));
+      if (!used.rowCount) throw refuseWrongCode(attempt);
+      await this.audit.record(tx, email, 'signed_in');
+    });
+  }
+
+  // The code is made here so that the queue's table never holds it.
+  async #mailCode({ email, requestId }) {
+    if (!this.settings.STAFF_EMAILS.includes(email)) return;
+    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+    const saved = await this.database.db
+      .update(signInCodes)
+      .set({ codeHash: this.#hash(requestId, code) })
+      .where(and(isFor(email), eq(signInCodes.requestId, requestId), isLive()));
+    if (!saved.rowCount) return;
+    await this.mailer.deliver({
+      to: email,
+      subject: `${code} is your Towfolk sign-in code`,
+      paragraphs: [
+        `Enter ${code} in the back office. It works once, within ${CODE_MINUTES} minutes.`,
+      ],
+      footnote: 'If you didn’t ask for this code, ignore it and share it with no one.',
+    });
+  }
+
+  // Keyed, because a plain hash of so few digits could be reversed from a copy of the database.
+  #hash(requestId, code) {
+    return createHmac('sha256', this.settings.SESSION_SECRET)
+      .update(`sign-in code ${requestId} ${code}`)
+      .digest('hex');
+  }
+}
+
+const spent = (message) => invalid({ code: message }, 'code_spent');
+
+const refuseWrongCode = ({ tries }) =>
+  tries < CODE_TRIES
+    ? invalid({ code: 'That code isn’t right. Check the newest e-mail.' }, 'code_wrong')
+    : spent(`That was ${CODE_TRIES} wrong tries. Ask for a new code.`);

@@ -1,0 +1,44 @@
+import { Bind, Body, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
+import { Throttle } from '@nestjs/throttler';
+import { codeEntrySchema, codeRequestSchema } from '@towfolk/domain/staff';
+import { OpenToGuests, SessionId, StaffOnly } from '../../http/access.js';
+import { Sessions } from '../../sessions/sessions.js';
+import { SignInCodes } from './signInCodes.js';
+
+// Per network address and minute: enough for an office that starts its shift together.
+const SIGN_IN_RATE = { default: { limit: 30 } };
+
+@Controller('staff/auth')
+@Dependencies(SignInCodes, Sessions)
+export class StaffSignInController {
+  constructor(codes, sessions) {
+    Object.assign(this, { codes, sessions });
+  }
+
+  @Post('code')
+  @HttpCode(204)
+  @OpenToGuests()
+  @Throttle(SIGN_IN_RATE)
+  @Bind(Body({ schema: codeRequestSchema }))
+  requestCode({ email }) {
+    return this.codes.request(email);
+  }
+
+  @Post('sign-in')
+  @HttpCode(200)
+  @OpenToGuests()
+  @Throttle(SIGN_IN_RATE)
+  @Bind(Body({ schema: codeEntrySchema }))
+  async signIn({ email, code }) {
+    await this.codes.redeem(email, code);
+    return { token: await this.sessions.startForStaff(email), email };
+  }
+
+  @Post('sign-out')
+  @HttpCode(204)
+  @StaffOnly()
+  @Bind(SessionId())
+  signOut(sessionId) {
+    return this.sessions.end(sessionId);
+  }
+}

@@ -1,0 +1,41 @@
+import axios from 'axios';
+import { noteServerTime } from '../stores/clock';
+import { endSession, useSession } from '../stores/session';
+import { LIVE } from './queryClient';
+
+const TIMEOUT_MS = 30_000;
+const UNREACHABLE = { message: 'We can’t reach Towfolk. Check your connection and try again.' };
+
+/** Gives the reply's body, or throws an error with the refusal's `code`, `message` and `fields`. */
+async function send(request) {
+  const { token } = useSession.getState();
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  try {
+    const reply = await axios({ baseURL: '/staff', timeout: TIMEOUT_MS, headers, ...request });
+    noteServerTime(reply.headers['x-server-time']);
+    return reply.data;
+  } catch ({ response }) {
+    const isStillThatSession = token && token === useSession.getState().token;
+    if (response?.status === 401 && isStillThatSession) endSession({ expired: true });
+    throw Object.assign(new Error(), response?.data?.code ? response.data : UNREACHABLE);
+  }
+}
+
+export const get = (url, params) => send({ url, params });
+
+export const post = (url, data) => send({ method: 'post', url, data });
+
+/** Options for `useQuery`. */
+export const liveQuery = (url, params) => ({
+  queryKey: [LIVE, url, params],
+  queryFn: () => get(url, params),
+});
+
+/** Options for `useInfiniteQuery`, whose `data` is then every item so far. */
+export const livePages = (url, params) => ({
+  queryKey: [LIVE, url, params, 'pages'],
+  queryFn: ({ pageParam }) => get(url, { ...params, cursor: pageParam }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+  select: ({ pages }) => pages.flatMap((page) => page.items),
+});

@@ -1,0 +1,39 @@
+import { Group, Stack, Title } from '@mantine/core';
+import { usePageTitle } from '../../hooks/usePageTitle';
+import classes from './Page.module.css';
+
+/** A scrolling page. `title` names the browser's tab. */
+export function Page({ title, children }) {
+  usePageTitle(title);
+  return (
+    <div className={classes.scroller}>
+      <Stack gap="lg" className={classes.content}>
+        {children}
+      </Stack>
+    </div>
+  );
+}
+
+export const Heading = ({ picture, title, badges, subtitle, size = 'h1', children }) => (
+  <Group justify="space-between">
+    <Group wrap="nowrap" flex="1 1 280px" miw={0}>
+      {picture}
+      <Stack gap={4} miw={0}>
+        <Title size={size}>{title}</Title>
+        <Group gap={8} c="dimmed">
+          {badges}
+          <span>{subtitle}</span>
+        </Group>
+      </Stack>
+    </Group>
+    <Group gap="xs">{children}</Group>
+  </Group>
+);
+
+/** A wide column and a narrow one, which moves below where the page is short of room. */
+export const Columns = ({ side, children }) => (
+  <div className={classes.columns}>
+    <Stack miw={0}>{children}</Stack>
+    <div className={classes.side}>{side}</div>
+  </div>
+);

@@ -1,0 +1,4 @@
+export { DetailSkeleton, Loaded } from './Loaded';
+export { Columns, Heading, Page } from './Page';
+export { Paged, PagedTable } from './Paged';
+export { QueueLayout, QueueRow } from './QueueLayout';

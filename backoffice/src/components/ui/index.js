@@ -1,0 +1,6 @@
+export { Drawing, Illustration, Wordmark } from './Drawing';
+export { Empty, NoneYet } from './Empty';
+export { Facts } from './Facts';
+export { Panel } from './Panel';
+export { Quote } from './Quote';
+export { Ago, Waiting } from './Times';

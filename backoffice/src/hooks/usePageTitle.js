@@ -1,0 +1,3 @@
+import { useDocumentTitle } from '@mantine/hooks';
+
+export const usePageTitle = (title) => useDocumentTitle(`${title} · Towfolk back office`);

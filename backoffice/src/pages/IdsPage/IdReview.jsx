@@ -1,0 +1,90 @@
+import { Alert, Anchor, Badge, SimpleGrid, Skeleton, Text } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { formatMoment } from '@towfolk/domain/format';
+import { Link } from 'react-router';
+import { idCheckQuery, idPhotosQuery } from '../../api/ids';
+import { Columns, Heading, Loaded, Page } from '../../components/layout';
+import { PhotoRow } from '../../components/photos/PhotoRow';
+import { ID_STATES, PersonFacts } from '../../components/records/people';
+import { Panel, Quote } from '../../components/ui';
+import { formatDate } from '../../utils/format';
+import { IdDecision } from './IdDecision';
+
+const PHOTOS_SKELETON = (
+  <SimpleGrid cols={2} spacing="xs">
+    <Skeleton style={{ aspectRatio: 4 / 3 }} />
+    <Skeleton />
+  </SimpleGrid>
+);
+
+const IdPhotos = ({ id, name }) => (
+  <Panel
+    title="Photos"
+    aside={
+      <Text size="sm" c="dimmed">
+        Each view is logged
+      </Text>
+    }
+  >
+    <Loaded query={useQuery(idPhotosQuery(id))} skeleton={PHOTOS_SKELETON}>
+      {({ front, selfie }) => (
+        <PhotoRow
+          compare
+          title={name}
+          items={[
+            { photo: front, label: 'Front of ID' },
+            { photo: selfie, label: 'Selfie' },
+          ]}
+        />
+      )}
+    </Loaded>
+  </Panel>
+);
+
+const Applicant = ({ check: { person, rejections } }) => (
+  <Panel
+    title="Account"
+    aside={
+      <Anchor component={Link} to={`/people/${person.id}`}>
+        Open
+      </Anchor>
+    }
+  >
+    <PersonFacts person={person} />
+    {rejections.map(({ id, submittedAt, reason }) => (
+      <Quote key={id} by={`ID of ${formatDate(submittedAt)} was rejected`}>
+        {reason}
+      </Quote>
+    ))}
+  </Panel>
+);
+
+const AlreadyDecided = () => (
+  <Alert color="waiting" title="This ID has been decided" role="status">
+    <Anchor component={Link} to="/ids">
+      Go to the next one
+    </Anchor>
+  </Alert>
+);
+
+export const IdReview = ({ id }) => (
+  <Page title="ID checks">
+    <Loaded query={useQuery(idCheckQuery(id))}>
+      {(check) => (
+        <>
+          <Heading
+            title={check.person.name}
+            badges={
+              <Badge color={ID_STATES[check.status].tone}>{ID_STATES[check.status].label}</Badge>
+            }
+            subtitle={`Sent ${formatMoment(check.submittedAt)}`}
+          />
+          <IdPhotos id={id} name={check.person.name} />
+          <Columns side={<Applicant check={check} />}>
+            {check.status === 'pending' ? <IdDecision check={check} /> : <AlreadyDecided />}
+          </Columns>
+        </>
+      )}
+    </Loaded>
+  </Page>
+);

@@ -1,0 +1,4 @@
+export * from './actions.js';
+export * from './agents.js';
+export * from './queues.js';
+export * from './signIn.js';
