@@ -8,6 +8,7 @@ registerRootComponent(
   createApp({
     apiUrl: process.env.EXPO_PUBLIC_API_URL,
     mapTileUrl: process.env.EXPO_PUBLIC_MAP_TILE_URL,
+    mapTileCredit: process.env.EXPO_PUBLIC_MAP_TILE_CREDIT,
     identityProvider: {
       discovery,
       nativeRedirectUri: `${applicationId}:/oauthredirect`,

@@ -12,6 +12,7 @@ registerRootComponent(
   createApp({
     apiUrl,
     mapTileUrl: process.env.EXPO_PUBLIC_MAP_TILE_URL,
+    mapTileCredit: process.env.EXPO_PUBLIC_MAP_TILE_CREDIT,
     identityProvider: {
       clientId: 'towfolk-dev',
       discovery: {

@@ -10,6 +10,17 @@ export const COLORS = {
     floating: PALETTE.dark.raised,
     outline: '#74747d',
     shadow: 'rgba(0, 0, 0, 0.5)',
+    map: {
+      land: ['#171a19', '#191d1b', '#151817'],
+      towns: ['#202223', '#27282a'],
+      countyLine: '#303534',
+      stateLine: '#62676b',
+      water: '#0d1a27',
+      coast: '#22384c',
+      area: 'rgba(255, 182, 46, 0.16)',
+      pin: '#3a3a40',
+      pinLine: '#5c5c64',
+    },
   },
   light: {
     ...PALETTE.light,
@@ -17,6 +28,17 @@ export const COLORS = {
     floating: PALETTE.light.card,
     outline: '#8a8a92',
     shadow: 'rgba(23, 23, 26, 0.14)',
+    map: {
+      land: ['#e4ecd9', '#e9efdf', '#dee8d3'],
+      towns: ['#f1eee4', '#f7f3ec'],
+      countyLine: '#c6d0ba',
+      stateLine: '#8f9888',
+      water: '#bddcee',
+      coast: '#9fc5db',
+      area: 'rgba(255, 182, 46, 0.28)',
+      pin: PALETTE.light.card,
+      pinLine: '#cfcec8',
+    },
   },
 };
 

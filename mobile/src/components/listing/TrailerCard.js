@@ -1,0 +1,83 @@
+import { HITCHES, TRAILER_TYPES } from '@towfolk/domain/catalog';
+import { formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
+import { View } from 'react-native';
+import { font, makeStyles, radius, size, space } from '../../theme';
+import { Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
+
+const joined = (parts) => parts.filter(Boolean).join(' · ');
+
+const describeSize = ({ capacityLb, lengthFt, hitch }) =>
+  joined([
+    capacityLb && `${formatPounds(capacityLb)} capacity`,
+    lengthFt && formatFeet(lengthFt),
+    HITCHES[hitch],
+  ]);
+
+const describeWhere = ({ approxCity, distanceMi }) =>
+  joined([approxCity, distanceMi != null && `${distanceMi || 'Under 1'} mi`]);
+
+export function TrailerPrice({ trailer: { dayPriceCents, totalCents }, align = 'flex-end' }) {
+  const styles = useStyles();
+  if (!dayPriceCents) return null;
+  return (
+    <Column align={align}>
+      <Text variant="caption" color="muted">
+        <Text variant="header" color="brandText" style={styles.price}>
+          {formatPrice(dayPriceCents)}
+        </Text>
+        /day
+      </Text>
+      {totalCents ? <Text variant="label">{`${formatPrice(totalCents)} total`}</Text> : null}
+    </Column>
+  );
+}
+
+/** A search result. `action` is a button that floats over the photo. */
+export function TrailerCard({ trailer, onPress, action }) {
+  const styles = useStyles();
+  const Frame = onPress ? Tappable : View;
+  return (
+    <View>
+      <Frame onPress={onPress} style={styles.card}>
+        <Picture uri={trailer.photoUrl} style={styles.photo} />
+        <Column gap="sm" style={styles.words}>
+          <Row align="flex-start" gap="md">
+            <Column grow gap="xxs">
+              <Text variant="eyebrow" color="brandText">
+                {TRAILER_TYPES[trailer.type]?.name}
+              </Text>
+              <Text variant="section" numberOfLines={2}>
+                {trailer.title}
+              </Text>
+            </Column>
+            <TrailerPrice trailer={trailer} />
+          </Row>
+          <Text variant="caption" color="muted" style={styles.size}>
+            {describeSize(trailer)}
+          </Text>
+          <Divider />
+          <Row spread>
+            <IconLine icon="location-outline">{describeWhere(trailer)}</IconLine>
+            <Rating of={trailer} />
+          </Row>
+        </Column>
+      </Frame>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    borderWidth: size.line,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  photo: { width: '100%', aspectRatio: 16 / 9 },
+  words: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  size: { marginTop: -space.xs },
+  price: { fontFamily: font.heavy },
+  action: { position: 'absolute', top: space.sm, right: space.sm },
+}));

@@ -1,0 +1,74 @@
+import { centerOf } from '@towfolk/domain/places';
+import { StyleSheet } from 'react-native';
+import MapView, { Circle, Marker } from 'react-native-maps';
+import { useColors, useScheme } from '../../theme';
+
+const CENTERED = { x: 0.5, y: 0.5 };
+
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+const toPoint = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+
+const toRegion = (bounds) => ({
+  ...toCoordinate(centerOf(bounds)),
+  latitudeDelta: bounds.north - bounds.south,
+  longitudeDelta: bounds.east - bounds.west,
+});
+
+const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => ({
+  south: latitude - latitudeDelta / 2,
+  west: longitude - longitudeDelta / 2,
+  north: latitude + latitudeDelta / 2,
+  east: longitude + longitudeDelta / 2,
+});
+
+/**
+ * The one map, filling its parent. It shows `bounds` whenever they change, and tells `onViewChange`
+ * what is in view. A `still` one can't be moved. `circle` is `{ lat, lng, meters }`; `markers` are
+ * `{ key, lat, lng, label, content, layer?, onPress?, onDrop? }`, each centered on its point.
+ */
+export function MapCanvas({ label, bounds, markers = [], circle, still, onPress, onViewChange }) {
+  const colors = useColors();
+  return (
+    <MapView
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+      region={toRegion(bounds)}
+      userInterfaceStyle={useScheme()}
+      scrollEnabled={!still}
+      zoomEnabled={!still}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={(region) => onViewChange?.(toBounds(region))}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') onPress?.(toPoint(nativeEvent.coordinate));
+      }}
+    >
+      {circle && (
+        <Circle
+          center={toCoordinate(circle)}
+          radius={circle.meters}
+          fillColor={colors.map.area}
+          strokeColor={colors.brand}
+          strokeWidth={2}
+        />
+      )}
+      {markers.map((marker) => (
+        <Marker
+          key={marker.key}
+          accessibilityLabel={marker.label}
+          coordinate={toCoordinate(marker)}
+          anchor={CENTERED}
+          zIndex={marker.layer}
+          stopPropagation
+          onPress={() => marker.onPress?.()}
+          draggable={Boolean(marker.onDrop)}
+          onDragEnd={({ nativeEvent }) => marker.onDrop(toPoint(nativeEvent.coordinate))}
+        >
+          {marker.content}
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

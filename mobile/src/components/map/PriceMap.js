@@ -1,0 +1,108 @@
+import { formatPrice } from '@towfolk/domain/format';
+import { formatTally, formatTrailerTally } from '@towfolk/domain/search';
+import { useWindowDimensions, View } from 'react-native';
+import { makeStyles, radius, size, space } from '../../theme';
+import { useColumnWidth } from '../layout';
+import { Row, Text } from '../ui';
+import { MapCanvas } from './MapCanvas';
+import { createRoom, PIN_ROOM } from './room';
+
+export const keyOfPin = ({ lat, lng }) => `${lat},${lng}`;
+
+const describePin = (pin) =>
+  `${formatTrailerTally(pin)} in ${pin.approxCity}, from ${formatPrice(pin.lowestPriceCents)} a day`;
+
+function PriceTag({ pin, selected }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.target}>
+      <Row gap="xs" style={[styles.tag, selected && styles.selected]}>
+        <Text variant="label" color={selected ? 'onBrand' : 'text'} allowFontScaling={false}>
+          {formatPrice(pin.lowestPriceCents)}
+        </Text>
+        {pin.count > 1 && (
+          <View style={styles.count}>
+            <Text variant="tag" color="brandText" allowFontScaling={false}>
+              {formatTally(pin)}
+            </Text>
+          </View>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+function Dot() {
+  const styles = useStyles();
+  return (
+    <View style={styles.target}>
+      <View style={styles.dot} />
+    </View>
+  );
+}
+
+/** A full-screen map of price pins. One that would cover another is a dot until there is room. */
+export function PriceMap({ pins, selectedKey, onSelect, view, ...map }) {
+  const width = useColumnWidth();
+  const { height } = useWindowDimensions();
+  const boxOf = ({ lat, lng }) => ({
+    x: (lng * width) / (view.east - view.west),
+    y: (lat * height) / (view.north - view.south),
+    ...PIN_ROOM,
+  });
+  const isSelected = (pin) => keyOfPin(pin) === selectedKey;
+  const room = createRoom(pins.filter(isSelected).map(boxOf));
+
+  const markers = pins.map((pin) => {
+    const selected = isSelected(pin);
+    const tagged = selected || room.claim(boxOf(pin));
+    return {
+      key: keyOfPin(pin),
+      lat: pin.lat,
+      lng: pin.lng,
+      label: describePin(pin),
+      layer: Number(tagged) + Number(selected),
+      content: tagged ? <PriceTag pin={pin} selected={selected} /> : <Dot />,
+      onPress: () => onSelect(keyOfPin(pin)),
+    };
+  });
+  return (
+    <MapCanvas label="Map of trailers" markers={markers} onPress={() => onSelect(null)} {...map} />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  target: {
+    minWidth: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
+  tag: {
+    height: 30,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.round,
+    borderWidth: size.line,
+    borderColor: colors.map.pinLine,
+    backgroundColor: colors.map.pin,
+    boxShadow: `0 2px 4px ${colors.shadow}`,
+  },
+  selected: { borderColor: colors.onBrand, backgroundColor: colors.brand },
+  count: {
+    minWidth: 18,
+    alignItems: 'center',
+    marginRight: -space.xxs,
+    padding: space.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.brandTint,
+  },
+  dot: {
+    width: space.md,
+    height: space.md,
+    borderRadius: radius.round,
+    borderWidth: size.line,
+    borderColor: colors.onBrand,
+    backgroundColor: colors.brand,
+  },
+}));

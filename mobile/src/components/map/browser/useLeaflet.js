@@ -1,0 +1,73 @@
+import L from 'leaflet';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+const GESTURES = [
+  'dragging',
+  'touchZoom',
+  'scrollWheelZoom',
+  'doubleClickZoom',
+  'boxZoom',
+  'keyboard',
+];
+
+function viewOf(map) {
+  const box = map.getBounds();
+  return { south: box.getSouth(), west: box.getWest(), north: box.getNorth(), east: box.getEast() };
+}
+
+export function useLeafletEvent(target, type, handle) {
+  const onEvent = useEffectEvent(handle);
+  useEffect(() => {
+    const listener = (event) => onEvent(event);
+    target?.on(type, listener);
+    return () => target?.off(type, listener);
+  }, [target, type]);
+}
+
+/** Keeps what `createLayer()` makes on the map, and remakes it when that function changes. */
+export function useLayer(map, createLayer) {
+  useEffect(() => {
+    const layer = createLayer().addTo(map);
+    return () => layer.remove();
+  }, [map, createLayer]);
+}
+
+/** `map` and the bounds in `view` exist once the container has a size: a hidden screen has none. */
+export function useLeafletMap({ bounds: { south, west, north, east }, still, maxZoom }) {
+  const container = useRef(null);
+  const [map, setMap] = useState(null);
+  const [view, setView] = useState(null);
+  const [hasSize, setHasSize] = useState(false);
+
+  function onLayout({ nativeEvent }) {
+    if (!nativeEvent.layout.width) return;
+    setHasSize(true);
+    map?.invalidateSize();
+  }
+
+  const createMap = useEffectEvent(() => {
+    const gestures = Object.fromEntries(GESTURES.map((gesture) => [gesture, !still]));
+    const created = L.map(container.current, {
+      ...gestures,
+      zoomControl: false,
+      zoomSnap: 0,
+      minZoom: 3,
+      maxZoom,
+    });
+    created.attributionControl.setPrefix(false);
+    return created;
+  });
+  useEffect(() => {
+    if (!hasSize) return undefined;
+    const created = createMap();
+    setMap(created);
+    return () => created.remove();
+  }, [hasSize]);
+
+  useLeafletEvent(map, 'moveend', () => setView(viewOf(map)));
+  useEffect(() => {
+    map?.fitBounds(L.latLngBounds([south, west], [north, east]), { animate: false });
+  }, [map, south, west, north, east]);
+
+  return { map, view, container, onLayout };
+}

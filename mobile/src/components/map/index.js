@@ -1,0 +1,3 @@
+export * from './AreaMap';
+export * from './PinMap';
+export * from './PriceMap';

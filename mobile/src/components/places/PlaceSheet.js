@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { findBestPlace, usePlaceSuggestions } from '../../hooks/usePlaceSuggestions';
+import { findDevicePlace } from '../../services/location';
+import { useColors } from '../../theme';
+import { TextBox } from '../form';
+import { Loaded, Sheet } from '../layout';
+import { Column, IconButton, IconDisc, ListRow, Notice } from '../ui';
+
+function PlaceRows({ places, icon, onPick }) {
+  return places.map((place) => (
+    <ListRow
+      key={place.label}
+      leading={<IconDisc name={icon} tone="neutral" size={32} />}
+      title={place.label}
+      trailing={null}
+      onPress={() => onPick(place)}
+    />
+  ));
+}
+
+function DevicePlaceRow({ onPick }) {
+  const { brandText } = useColors();
+  const { run, busy, error } = useAction(findDevicePlace, { inlineError: true, onSuccess: onPick });
+  return (
+    <>
+      <ListRow
+        leading={<IconDisc name="navigate" size={32} />}
+        title="Use my current location"
+        trailing={busy ? <ActivityIndicator aria-hidden color={brandText} /> : null}
+        aria-busy={busy}
+        onPress={run}
+      />
+      {error && <Notice tone="bad" message={error.message} />}
+    </>
+  );
+}
+
+function PlaceFinder({ recent, onPick }) {
+  const [text, setText] = useState('');
+  const typed = text.trim();
+  const suggestions = usePlaceSuggestions(typed);
+  const submit = useAction(findBestPlace, { onSuccess: (place) => place && onPick(place) });
+  const clearButton = (
+    <IconButton icon="close-circle" label="Clear text" color="muted" onPress={() => setText('')} />
+  );
+  return (
+    <>
+      <TextBox
+        label="City or ZIP code"
+        icon="search"
+        placeholder="Like Austin, TX or 78701"
+        value={text}
+        onChange={setText}
+        onSubmitEditing={() => typed && submit.run(typed)}
+        trailing={text ? clearButton : null}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      <Column aria-live="polite">
+        {typed ? (
+          <Loaded query={suggestions} skeleton={[44, 44, 44]}>
+            {({ items, message }) =>
+              message ? (
+                <Notice icon="help-circle" message={message} />
+              ) : (
+                <PlaceRows places={items} icon="location" onPick={onPick} />
+              )
+            }
+          </Loaded>
+        ) : (
+          <>
+            <DevicePlaceRow onPick={onPick} />
+            <PlaceRows places={recent} icon="time" onPick={onPick} />
+          </>
+        )}
+      </Column>
+    </>
+  );
+}
+
+/** `onPick` gets `{ label, lat, lng, timeZone }`, with `fromDevice` for the phone's own position. */
+export function PlaceSheet({ open, onClose, onPick, title = 'Choose a place', recent = [] }) {
+  function pick(place) {
+    onClose();
+    onPick(place);
+  }
+  return (
+    <Sheet open={open} onClose={onClose} title={title} tall>
+      <PlaceFinder recent={recent} onPick={pick} />
+    </Sheet>
+  );
+}
