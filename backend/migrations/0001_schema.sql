@@ -357,6 +357,7 @@ CREATE INDEX "claims_open_by_owner" ON "claims" USING btree ("owner_id") WHERE d
 CREATE INDEX "blocked_dates_booking_id_index" ON "blocked_dates" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "listings_owner_id_created_at_id_index" ON "listings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_pins" ON "listings" USING btree (floor(public_lng),"public_lat","public_lng","day_price_cents","id","type","hitch","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "notifications_user_id_serial_index" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_key_index" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint

@@ -28,6 +28,14 @@ function pastCursor(columns, ascending, cursor) {
   return ascending ? sql`${columns} > ${key}` : sql`${columns} < ${key}`;
 }
 
+/** `rows` were fetched with room for one more than `limit`, which tells that a next page exists. */
+export function toPage(rows, limit, { keyOf, present }) {
+  return {
+    items: rows.slice(0, limit).map((row) => present(row)),
+    nextCursor: rows.length > limit ? encodeCursor(keyOf(rows[limit - 1])) : null,
+  };
+}
+
 /**
  * One page of `selection` as `{ items, nextCursor }`, at the same cost however deep it lies.
  * `by` lists the sort columns and ends with a unique one; `keyOf(row)` gives their values.
@@ -38,8 +46,5 @@ export async function fetchPage(selection, { cursor, limit }, options) {
     .where(and(where, cursor ? pastCursor(by, ascending, cursor) : undefined))
     .orderBy(...by.map(ascending ? asc : desc))
     .limit(limit + 1);
-  return {
-    items: rows.slice(0, limit).map((row) => present(row)),
-    nextCursor: rows.length > limit ? encodeCursor(keyOf(rows[limit - 1])) : null,
-  };
+  return toPage(rows, limit, { keyOf, present });
 }

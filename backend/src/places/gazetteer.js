@@ -19,6 +19,7 @@ export class Gazetteer {
   #zipPoints = new KDBush(this.#zips.length);
   #cities = readCities();
   #cityIndex = new CityIndex(this.#cities, readStates());
+  timeZones = [...new Set(this.#zips.map(({ timeZone }) => timeZone))];
 
   constructor() {
     for (const { lat, lng } of this.#zips) this.#zipPoints.add(lng, lat);
@@ -49,7 +50,8 @@ export class Gazetteer {
     const cities = words ? this.#cityIndex.match(words, SUGGESTIONS) : [];
     // In a pasted address, the city follows the street.
     const afterComma = text.match(/,(.+)/s)?.[1];
-    return !cities.length && afterComma ? this.suggest(afterComma) : cities.map(presentCity);
+    if (!cities.length && afterComma) return this.suggest(afterComma);
+    return cities.map((city) => presentCity({ ...this.#nearestZip(city), ...city }));
   }
 
   largestCitiesIn(bounds, limit) {

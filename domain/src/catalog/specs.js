@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatNumber } from '../format/index.js';
-import { choiceField, textField } from '../input/index.js';
+import { choiceField, numberField, textField } from '../input/index.js';
 import { TRAILER_TYPES } from './types.js';
 
 const SPEC_KINDS = {
@@ -14,10 +14,8 @@ const SPEC_KINDS = {
     format: (value, { options }) => options[value],
   },
   number: {
-    field: ({ min, max, whole }) => {
-      const number = z.number({ error: `Enter a number from ${min} to ${formatNumber(max)}.` });
-      return (whole ? number.int() : number).min(min).max(max);
-    },
+    field: ({ min, max, whole, unit }) =>
+      numberField({ min, max, decimals: whole ? 0 : 2, unit: unit?.replace('cu ', '') }),
     format: (value, { unit }) => [formatNumber(value), unit].filter(Boolean).join(' '),
   },
   text: { field: ({ max }) => textField({ max }), format: (value) => value },

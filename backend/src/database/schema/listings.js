@@ -79,6 +79,19 @@ export const listings = pgTable(
     index('listings_search')
       .using('gist', table.type, table.hitch, table.pos, table.capacityLb, table.lengthFt)
       .where(sql`status = 'active'`),
+    index('listings_pins')
+      .on(
+        sql`floor(public_lng)`,
+        table.publicLat,
+        table.publicLng,
+        table.dayPriceCents,
+        table.id,
+        table.type,
+        table.hitch,
+        table.capacityLb,
+        table.lengthFt,
+      )
+      .where(sql`status = 'active'`),
   ],
 );
 

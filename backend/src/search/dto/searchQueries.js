@@ -1,0 +1,11 @@
+import { idField, pageQuerySchema } from '@towfolk/domain/input';
+import { boundsSchema, pointSchema } from '@towfolk/domain/places';
+import { searchTypeField, withSearchCriteria } from '@towfolk/domain/search';
+import { z } from 'zod';
+
+export const searchQuerySchema = withSearchCriteria(pointSchema.extend(pageQuerySchema.shape));
+export const pinsQuerySchema = withSearchCriteria(boundsSchema);
+export const priceHelpQuerySchema = pointSchema.extend({ type: searchTypeField });
+
+export const distanceCursorSchema = z.tuple([z.number().min(0).max(2), idField]);
+export const priceCursorSchema = z.tuple([z.int32(), idField]);

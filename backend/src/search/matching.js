@@ -1,0 +1,74 @@
+import { HITCH_IDS, specsOf } from '@towfolk/domain/catalog';
+import { addDays } from '@towfolk/domain/dates';
+import { countTripDays } from '@towfolk/domain/pricing';
+import { lacksBrakeWiring, tonguePercentOf } from '@towfolk/domain/towing';
+
+// Owners and blocked days are read by scalar subqueries, which run only for rows that pass every
+// other test. As joins they would tempt the planner away from the index's order.
+export const BOOKABLE = `status = 'active' and
+  (select id_status = 'verified' and suspended_at is null from users where users.id = owner_id)`;
+
+/** Runs `write(bind)` for `{ text, values }`; `bind(value)` gives the value's placeholder. */
+export function buildQuery(write) {
+  const values = [];
+  return { text: write((value) => `$${values.push(value)}`), values };
+}
+
+/** Mirrors findStayProblem: another trip may start on the return day, but the owner must be there. */
+function freeFor(stay, bind) {
+  const days = countTripDays(stay);
+  return [
+    `min_days <= ${bind(days)}`,
+    `(select true from blocked_dates
+      where listing_id = listings.id and date between ${bind(stay.startDate)} and ${bind(stay.endDate)}
+        and (date < ${bind(addDays(stay.startDate, days))} or reason = 'owner')
+      limit 1) is null`,
+  ];
+}
+
+const hasSpecs = ({ type, specs }, bind) =>
+  specsOf(type)
+    .filter(({ id }) => specs[id])
+    .map(({ id, kind }) =>
+      kind === 'number'
+        ? `(specs ->> ${bind(id)})::float8 >= ${bind(specs[id])}`
+        : `specs @> ${bind({ [id]: specs[id] })}`,
+    );
+
+const TONGUE_PERCENT = `case hitch ${HITCH_IDS.map((hitch) => `when '${hitch}' then ${tonguePercentOf(hitch)}`).join(' ')} end`;
+
+/** Mirrors checkTow: a trailer fits unless some check is known to be over. */
+function towableBy(vehicle, bind) {
+  const { loadLb, towRatingLb, tongueRatingLb, hitches } = vehicle;
+  const loadedWeight = () => `(coalesce(empty_weight_lb, 0) + ${bind(loadLb ?? 0)})`;
+  return [
+    loadLb && `capacity_lb >= ${bind(loadLb)}`,
+    towRatingLb && `${loadedWeight()} <= ${bind(towRatingLb)}`,
+    tongueRatingLb && `${loadedWeight()} * ${TONGUE_PERCENT} <= ${bind(tongueRatingLb * 100)}`,
+    hitches.length && `hitch = any(${bind(hitches)})`,
+    lacksBrakeWiring(vehicle) && `brakes is distinct from 'electric'`,
+  ];
+}
+
+/**
+ * The SQL condition for listings that can be booked and meet the criteria. It names only the filters
+ * that are set, so that the index can use them. `closedZones` are where the dates are out of reach.
+ */
+export function matching(criteria, bind) {
+  const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, closedZones } = criteria;
+  return [
+    type && `type = ${bind(type)}`,
+    hitch && `hitch = ${bind(hitch)}`,
+    minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
+    minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
+    maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
+    closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
+    criteria.specs && hasSpecs(criteria, bind),
+    criteria.vehicle && towableBy(criteria.vehicle, bind),
+    criteria.startDate && freeFor(criteria, bind),
+    BOOKABLE,
+  ]
+    .flat()
+    .filter(Boolean)
+    .join(' and ');
+}

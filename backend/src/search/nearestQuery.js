@@ -1,0 +1,43 @@
+import { EARTH_RADIUS_MI, toRadians } from '@towfolk/domain/places';
+import { SEARCH_RADIUS_MI } from '@towfolk/domain/search';
+import { distance } from 'geokdbush';
+import { buildQuery, matching } from './matching.js';
+import { CARD_COLUMNS } from './search.presenter.js';
+
+// Points lie on a unit sphere, where the straight line between two orders them as miles would.
+const RADIUS_CHORD = 2 * Math.sin(SEARCH_RADIUS_MI / EARTH_RADIUS_MI / 2);
+const KM_PER_MILE = 1.609344;
+
+export const milesTo = ({ publicLat, publicLng }, from) =>
+  distance(from.lng, from.lat, publicLng, publicLat) / KM_PER_MILE;
+
+function toCube(point) {
+  const [lat, lng] = [point.lat, point.lng].map(toRadians);
+  return `(${[Math.cos(lat) * Math.cos(lng), Math.cos(lat) * Math.sin(lng), Math.sin(lat)]})`;
+}
+
+/**
+ * The `count` matching listings nearest to the criteria's point, past the `[chord, id]` in `after`.
+ *
+ * The index can order by distance alone, so the inner query keeps all ties and the outer one breaks
+ * them. The box ends the scan where little matches. The planner expects few rows in any box and
+ * would fetch and sort them all; a count that it can't see makes it take the index's order.
+ */
+export const buildNearestQuery = (criteria, { count, after }) =>
+  buildQuery((bind) => {
+    const here = `${bind(toCube(criteria))}::cube`;
+    const limit = `${bind(count)}::int`;
+    return `
+      select * from (
+        select ${CARD_COLUMNS}, pos <-> ${here} as chord
+        from listings
+        where pos <@ cube_enlarge(${here}, ${RADIUS_CHORD}, 3)
+          ${after ? `and (pos <-> ${here}, id) > (${after.map(bind)})` : ''}
+          and ${matching(criteria, bind)}
+        order by chord
+        fetch first (select ${limit}) rows with ties
+      ) nearest
+      where chord <= ${RADIUS_CHORD}
+      order by chord, id
+      limit ${limit}`;
+  });

@@ -1,0 +1,38 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { priceTrip } from '@towfolk/domain/pricing';
+import { PhotoLinks } from '../photos/photoLinks.js';
+
+/** What a card needs of a listing's row. The exact point is never read. */
+export const CARD_COLUMNS = `id, type, title, photo_ids[1] as "coverPhotoId",
+  day_price_cents as "dayPriceCents", min_coverage_tier as "minCoverageTier",
+  capacity_lb as "capacityLb", length_ft as "lengthFt", hitch, approx_city as "approxCity",
+  public_lat as "publicLat", public_lng as "publicLng",
+  rating_avg as "ratingAvg", rating_count as "ratingCount"`;
+
+@Injectable()
+@Dependencies(PhotoLinks)
+export class SearchPresenter {
+  constructor(photoLinks) {
+    this.photoLinks = photoLinks;
+  }
+
+  /** From CARD_COLUMNS or a whole row. With `days`, it has the total that checkout would show. */
+  card(row, { days, distanceMi } = {}) {
+    const { dayPriceCents, minCoverageTier: coverageTier } = row;
+    return {
+      id: row.id,
+      type: row.type,
+      title: row.title,
+      photoUrl: this.photoLinks.public(row.coverPhotoId ?? row.photoIds[0]).cardUrl,
+      dayPriceCents,
+      capacityLb: row.capacityLb,
+      lengthFt: row.lengthFt,
+      hitch: row.hitch,
+      approxCity: row.approxCity,
+      ratingAvg: row.ratingAvg,
+      ratingCount: row.ratingCount,
+      distanceMi,
+      totalCents: days && priceTrip({ dayPriceCents, days, coverageTier }).totalCents,
+    };
+  }
+}

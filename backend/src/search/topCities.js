@@ -1,0 +1,32 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Database } from '../database/database.js';
+import { Gazetteer } from '../places/gazetteer.js';
+import { BOOKABLE } from './matching.js';
+
+const CITIES = 8;
+// Ids are random, so the first ones are a fair sample, at the same cost however many follow.
+const SAMPLE_SIZE = 2000;
+
+const TOP_CITIES = `
+    select approx_city as label, count(*)::int, sum(count(*)) over () = ${SAMPLE_SIZE} as more
+    from (
+      select approx_city from listings where ${BOOKABLE} order by id limit ${SAMPLE_SIZE}
+    ) sample
+    group by label
+    order by count desc, label
+    limit ${CITIES}`;
+
+@Injectable()
+@Dependencies(Database, Gazetteer)
+export class TopCities {
+  constructor({ pool }, gazetteer) {
+    Object.assign(this, { pool, gazetteer });
+  }
+
+  /** Places with a `count` of trailers. With `more`, it is the sample's, and so a lower bound. */
+  async list() {
+    const { rows } = await this.pool.query(TOP_CITIES);
+    const items = rows.map((row) => ({ ...this.gazetteer.suggest(row.label)[0], ...row }));
+    return { items, nextCursor: null };
+  }
+}

@@ -1,0 +1,53 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { dayIn, HOUR_MS } from '@towfolk/domain/dates';
+import { findRangeProblem } from '@towfolk/domain/trips';
+import { CLOCK } from '../config/parts.js';
+import { invalid } from '../http/refusal.js';
+import { Gazetteer } from '../places/gazetteer.js';
+
+const refusalFor = ({ code, field, message }) => invalid({ [field]: message }, code);
+
+/** "Today" is each listing's own, so dates can be fine in one time zone and past in the next. */
+@Injectable()
+@Dependencies(CLOCK, Gazetteer)
+export class ZoneCalendar {
+  #hour;
+  #zonesByToday;
+
+  constructor(clock, gazetteer) {
+    Object.assign(this, { clock, gazetteer });
+  }
+
+  /** The query with the `closedZones` for its dates. Refuses dates that work nowhere. */
+  criteriaFor(query) {
+    if (!query.startDate) return query;
+    const days = this.#todays().map(([today, zones]) => ({
+      zones,
+      problem: findRangeProblem(query, today),
+    }));
+    const closed = days.filter(({ problem }) => problem);
+    if (closed.length === days.length) throw refusalFor(closed[0].problem);
+    return { ...query, closedZones: closed.flatMap(({ zones }) => zones) };
+  }
+
+  /** Names the cause of an empty result, if it is that the dates don't work at the place itself. */
+  assertOpenAt(criteria) {
+    const zone = criteria.closedZones?.length && this.gazetteer.locate(criteria)?.timeZone;
+    const problem = zone && findRangeProblem(criteria, dayIn(this.clock.now(), zone));
+    if (problem) throw refusalFor(problem);
+  }
+
+  /** Every US zone turns its day on the hour. */
+  #todays() {
+    const now = this.clock.now();
+    const hour = Math.floor(now / HOUR_MS);
+    if (hour !== this.#hour) {
+      const zonesByToday = {};
+      for (const zone of this.gazetteer.timeZones)
+        (zonesByToday[dayIn(now, zone)] ??= []).push(zone);
+      this.#hour = hour;
+      this.#zonesByToday = Object.entries(zonesByToday);
+    }
+    return this.#zonesByToday;
+  }
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { HITCH_IDS, specsSchemaFor, TRAILER_TYPE_IDS } from '../catalog/index.js';
+import { choiceField, dayField, dollarsField, numberField } from '../input/index.js';
+import { towVehicleSchema } from '../towing/index.js';
+
+export const SEARCH_RADIUS_MI = 250;
+
+const TOP_PRICE_CENTS = { min: 1_00, max: 100_000_00 };
+
+export const searchTypeField = choiceField(
+  TRAILER_TYPE_IDS,
+  'Choose a trailer type from the list.',
+);
+
+const filterFields = {
+  type: searchTypeField.nullish(),
+  minCapacityLb: numberField({ min: 0, max: 1_000_000, unit: 'lb' }),
+  minLengthFt: numberField({ min: 0, max: 1000, decimals: 2, unit: 'ft' }),
+  hitch: choiceField(HITCH_IDS, 'Choose a hitch from the list.').nullish(),
+};
+
+/** The filter sheet, where the top price is typed in dollars. */
+export const filterFormSchema = z.object({
+  ...filterFields,
+  maxPriceCents: dollarsField(TOP_PRICE_CENTS),
+  specs: z.record(z.string(), z.unknown()),
+});
+
+const jsonField = (message) =>
+  z.string(message).transform((text, context) => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      context.issues.push({ code: 'custom', message, input: text });
+      return z.NEVER;
+    }
+  });
+
+function checkCriteria(query, context) {
+  const refuse = (path, message) => context.addIssue({ code: 'custom', path, message });
+  if (query.startDate && !query.endDate) refuse(['endDate'], 'Choose a return date too.');
+  if (query.endDate && !query.startDate) refuse(['startDate'], 'Choose a pickup date too.');
+  if (query.specs === undefined) return query;
+  if (!query.type) return refuse(['type'], 'Choose a type to filter by its own specs.');
+
+  const { data: specs, error } = specsSchemaFor(query.type).safeParse(query.specs);
+  for (const { path, message } of error?.issues ?? []) refuse(['specs', ...path], message);
+  return { ...query, specs };
+}
+
+/** Adds the dates and filters to a query string's schema. `specs` and `vehicle` are JSON. */
+export const withSearchCriteria = (schema) =>
+  schema
+    .safeExtend({
+      ...filterFields,
+      startDate: dayField.optional(),
+      endDate: dayField.optional(),
+      maxPriceCents: numberField(TOP_PRICE_CENTS),
+      specs: jsonField('Give the specs as a JSON object.').optional(),
+      vehicle: jsonField('Give the vehicle as a JSON object.').pipe(towVehicleSchema).optional(),
+    })
+    .transform(checkCriteria);

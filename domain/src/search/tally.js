@@ -1,0 +1,10 @@
+import { formatCount, formatNumber } from '../format/index.js';
+
+// Counting stops early where trailers are many; `more` says that it did.
+
+/** "3" or "20+" */
+export const formatTally = ({ count, more }) => `${formatNumber(count)}${more ? '+' : ''}`;
+
+/** "1 trailer" or "20+ trailers" */
+export const formatTrailerTally = (tally) =>
+  tally.more ? `${formatTally(tally)} trailers` : formatCount(tally.count, 'trailer');
