@@ -1,6 +1,9 @@
 CREATE TYPE "public"."id_status" AS ENUM('none', 'pending', 'verified', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."booking_status" AS ENUM('requested', 'accepted', 'declined', 'expired', 'cancelled', 'active', 'returned', 'completed', 'disputed');--> statement-breakpoint
 CREATE TYPE "public"."trip_actor" AS ENUM('renter', 'owner', 'staff', 'system');--> statement-breakpoint
+CREATE TYPE "public"."conversation_kind" AS ENUM('owner', 'support');--> statement-breakpoint
+CREATE TYPE "public"."conversation_role" AS ENUM('renter', 'owner');--> statement-breakpoint
+CREATE TYPE "public"."message_kind" AS ENUM('person', 'agent', 'assistant', 'event');--> statement-breakpoint
 CREATE TYPE "public"."inspection_kind" AS ENUM('pickup', 'return');--> statement-breakpoint
 CREATE TYPE "public"."block_reason" AS ENUM('owner', 'booking');--> statement-breakpoint
 CREATE TYPE "public"."brakes" AS ENUM('none', 'electric', 'surge');--> statement-breakpoint
@@ -17,6 +20,7 @@ CREATE TYPE "public"."payout_kind" AS ENUM('trip', 'late_cancellation', 'coverag
 CREATE TYPE "public"."payout_status" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."payout_wait" AS ENUM('pickup', 'account');--> statement-breakpoint
 CREATE TYPE "public"."photo_purpose" AS ENUM('listing', 'avatar', 'inspection', 'claim', 'chat', 'id');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('off_platform', 'scam', 'harassment', 'unsafe', 'inaccurate', 'offensive', 'other');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
@@ -105,6 +109,65 @@ CREATE TABLE "bookings" (
 	"renter_reviewed" boolean DEFAULT false NOT NULL,
 	"owner_reviewed" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "bookings_refund_within_charge" CHECK (refund_cents between 0 and total_cents)
+);
+--> statement-breakpoint
+CREATE TABLE "conversation_trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "conversation_kind" NOT NULL,
+	"starter_id" uuid NOT NULL,
+	"participant_ids" uuid[] NOT NULL,
+	"listing_id" uuid,
+	"booking_id" uuid,
+	"subject" text,
+	"masks_contacts" boolean NOT NULL,
+	"trip_under_way" boolean DEFAULT false NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbox_groups" (
+	"user_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"activity" bigint NOT NULL,
+	"thread_count" integer NOT NULL,
+	"unread_count" integer NOT NULL,
+	CONSTRAINT "inbox_groups_user_id_group_id_pk" PRIMARY KEY("user_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"kind" "message_kind" NOT NULL,
+	"sender_id" uuid,
+	"sender_name" text,
+	"text" text NOT NULL,
+	"photo_id" uuid,
+	"photo_width" integer,
+	"photo_height" integer,
+	"masked" boolean DEFAULT false NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" "conversation_role",
+	"group_id" uuid NOT NULL,
+	"activity" bigint DEFAULT 0 NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	"mail_due_at" timestamp (3) with time zone,
+	CONSTRAINT "threads_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "claims" (
@@ -280,6 +343,27 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_stars" CHECK (stars between 1 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"conversation_id" uuid,
+	"reason" "report_reason" NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"resolved_by" text,
+	"resolution" text
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"staff_email" text NOT NULL,
@@ -317,6 +401,14 @@ ALTER TABLE "booking_history" ADD CONSTRAINT "booking_history_booking_id_booking
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_renter_id_users_id_fk" FOREIGN KEY ("renter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_trips" ADD CONSTRAINT "conversation_trips_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_starter_id_users_id_fk" FOREIGN KEY ("starter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_groups" ADD CONSTRAINT "inbox_groups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_renter_id_users_id_fk" FOREIGN KEY ("renter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +427,12 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "id_checks" ADD CONSTRAINT "id_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -351,6 +449,14 @@ CREATE INDEX "bookings_to_expire" ON "bookings" USING btree ("respond_by") WHERE
 CREATE INDEX "bookings_to_complete" ON "bookings" USING btree ("claim_by") WHERE status = 'returned';--> statement-breakpoint
 CREATE INDEX "bookings_to_remind" ON "bookings" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
 CREATE INDEX "bookings_to_publish" ON "bookings" USING btree ("review_by") WHERE review_by is not null;--> statement-breakpoint
+CREATE INDEX "conversation_trips_conversation_id_index" ON "conversation_trips" USING btree ("conversation_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_with_owner" ON "conversations" USING btree ("listing_id","starter_id") WHERE kind = 'owner';--> statement-breakpoint
+CREATE INDEX "inbox_groups_user_id_activity_index" ON "inbox_groups" USING btree ("user_id","activity");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "threads_user_id_activity_index" ON "threads" USING btree ("user_id","activity");--> statement-breakpoint
+CREATE INDEX "threads_user_id_group_id_activity_index" ON "threads" USING btree ("user_id","group_id","activity");--> statement-breakpoint
+CREATE INDEX "threads_unread" ON "threads" USING btree ("user_id","activity") WHERE unread_count > 0;--> statement-breakpoint
+CREATE INDEX "threads_to_mail" ON "threads" USING btree ("mail_due_at") WHERE mail_due_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "claims_booking_id_index" ON "claims" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "claims_open" ON "claims" USING btree ("created_at","id") WHERE decided_at is null;--> statement-breakpoint
 CREATE INDEX "claims_open_by_owner" ON "claims" USING btree ("owner_id") WHERE decided_at is null;--> statement-breakpoint
@@ -375,6 +481,10 @@ CREATE INDEX "photos_unused" ON "photos" USING btree ("created_at") WHERE not in
 CREATE UNIQUE INDEX "reviews_booking_id_author_id_index" ON "reviews" USING btree ("booking_id","author_id");--> statement-breakpoint
 CREATE INDEX "reviews_of_listing" ON "reviews" USING btree ("listing_id","created_at","id","stars") WHERE published;--> statement-breakpoint
 CREATE INDEX "reviews_of_person" ON "reviews" USING btree ("subject_id","created_at","id","stars") WHERE published;--> statement-breakpoint
+CREATE INDEX "blocks_blocker_id_created_at_blocked_id_index" ON "blocks" USING btree ("blocker_id","created_at","blocked_id");--> statement-breakpoint
+CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "reports_listing_id_index" ON "reports" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("created_at","id") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "audit_entries_staff_email_id_index" ON "audit_entries" USING btree ("staff_email","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_user_id_id_index" ON "audit_entries" USING btree ("user_id","id") WHERE "audit_entries"."user_id" is not null;--> statement-breakpoint

@@ -1,4 +1,38 @@
 import { Module } from '@nestjs/common';
+import { Blocks } from './blocks.js';
+import { ChatPresenter } from './chat.presenter.js';
+import { ChatEvents } from './chatEvents.js';
+import { ConversationOpening } from './conversationOpening.js';
+import { Conversations } from './conversations.js';
+import { ConversationsController } from './conversations.controller.js';
+import { Inbox } from './inbox.js';
+import { InboxController } from './inbox.controller.js';
+import { MessageAlerts } from './messageAlerts.js';
+import { MessageHistory } from './messageHistory.js';
+import { MessageLog } from './messageLog.js';
+import { MessageSending } from './messageSending.js';
+import { ReadMarks } from './readMarks.js';
+import { Reports } from './reports.js';
+import { SafetyController } from './safety.controller.js';
+import { SupportThreads } from './supportThreads.js';
+import { TripThreads } from './tripThreads.js';
 
-@Module({})
+const shared = [Blocks, Conversations, MessageHistory, SupportThreads, TripThreads];
+
+@Module({
+  controllers: [ConversationsController, InboxController, SafetyController],
+  providers: [
+    ...shared,
+    ChatEvents,
+    ChatPresenter,
+    ConversationOpening,
+    Inbox,
+    MessageAlerts,
+    MessageLog,
+    MessageSending,
+    ReadMarks,
+    Reports,
+  ],
+  exports: shared,
+})
 export class ChatModule {}

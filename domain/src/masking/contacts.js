@@ -27,3 +27,5 @@ export const maskContacts = (text) =>
   hide(hide(text, findEmailAddresses, HIDDEN_EMAIL), findPhoneNumbers, HIDDEN_PHONE);
 
 export const hasContacts = (text) => maskContacts(text) !== text;
+
+export const wasMasked = (text) => text.includes(HIDDEN_PHONE) || text.includes(HIDDEN_EMAIL);

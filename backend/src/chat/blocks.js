@@ -1,0 +1,87 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { AccountsPresenter } from '../accounts/accounts.presenter.js';
+import { CLOCK } from '../config/parts.js';
+import { Database } from '../database/database.js';
+import { fetchPage } from '../database/paging.js';
+import { users } from '../database/schema/accounts.js';
+import { blocks } from '../database/schema/safety.js';
+import { conflict, forbidden, notFound } from '../http/refusal.js';
+import { Realtime } from '../realtime/realtime.js';
+
+const isBlock = (blockerId, blockedId) =>
+  and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+
+const hasBlocked = (blockerId, blockedId) =>
+  sql`exists (select from ${blocks} where ${isBlock(blockerId, blockedId)})`;
+
+/** Columns for a query on `users`: how each of them stands with the viewer. */
+export const standingWith = (viewerId) => ({
+  otherHasLeft: isNotNull(users.deletedAt),
+  blockedByViewer: hasBlocked(viewerId, users.id),
+  blockedByOther: hasBlocked(users.id, viewerId),
+});
+
+@Injectable()
+@Dependencies(Database, AccountsPresenter, Realtime, CLOCK)
+export class Blocks {
+  constructor(database, people, realtime, clock) {
+    Object.assign(this, { database, people, realtime, clock });
+  }
+
+  async between(db, viewerId, otherId) {
+    const [standing] = await db
+      .select(standingWith(viewerId))
+      .from(users)
+      .where(eq(users.id, otherId));
+    if (!standing) throw notFound('person');
+    return standing;
+  }
+
+  async assertNoneBetween(db, renterId, ownerId) {
+    const { blockedByViewer, blockedByOther } = await this.between(db, renterId, ownerId);
+    if (blockedByViewer) {
+      throw forbidden('blocked', 'You blocked this host. Unblock them in Profile to continue.');
+    }
+    if (blockedByOther) {
+      throw forbidden('blocked', 'This host isn’t taking messages or requests from you.');
+    }
+  }
+
+  page(viewerId, query) {
+    const selection = this.database.db
+      .select({ person: users, blockedAt: blocks.createdAt })
+      .from(blocks)
+      .innerJoin(users, eq(users.id, blocks.blockedId));
+    return fetchPage(selection, query, {
+      where: eq(blocks.blockerId, viewerId),
+      by: [blocks.createdAt, blocks.blockedId],
+      keyOf: ({ person, blockedAt }) => [blockedAt, person.id],
+      present: ({ person, blockedAt }) => ({ ...this.people.person(person), blockedAt }),
+    });
+  }
+
+  add(blockerId, blockedId) {
+    if (blockerId === blockedId) throw conflict('own_account', 'You can’t block yourself.');
+    return this.#change(blockerId, blockedId, async (tx) => {
+      if (!(await tx.$count(users, eq(users.id, blockedId)))) throw notFound('person');
+      await tx
+        .insert(blocks)
+        .values({ blockerId, blockedId, createdAt: this.clock.now() })
+        .onConflictDoNothing();
+    });
+  }
+
+  remove(blockerId, blockedId) {
+    return this.#change(blockerId, blockedId, (tx) =>
+      tx.delete(blocks).where(isBlock(blockerId, blockedId)),
+    );
+  }
+
+  #change(blockerId, blockedId, write) {
+    return this.database.transaction(async (tx) => {
+      await write(tx);
+      this.realtime.changed(tx, [blockerId, blockedId], ['conversations']);
+    });
+  }
+}

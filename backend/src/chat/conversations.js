@@ -1,0 +1,99 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { CLOCK } from '../config/parts.js';
+import { conversations, messages, threads } from '../database/schema/chat.js';
+import { photos } from '../database/schema/photos.js';
+import { notFound } from '../http/refusal.js';
+import { PhotoLibrary } from '../photos/photoLibrary.js';
+import { MessageAlerts } from './messageAlerts.js';
+
+const SUPPORT_GROUP_ID = '00000000-0000-0000-0000-000000000000';
+
+export const groupIdOf = ({ kind, listingId }) => (kind === 'owner' ? listingId : SUPPORT_GROUP_ID);
+
+@Injectable()
+@Dependencies(PhotoLibrary, MessageAlerts, CLOCK)
+export class Conversations {
+  constructor(library, alerts, clock) {
+    Object.assign(this, { library, alerts, clock });
+  }
+
+  /** With a `participantId`, refuses anyone else as if there were no such conversation. */
+  async find(db, id, participantId) {
+    const [conversation] = await db.select().from(conversations).where(eq(conversations.id, id));
+    const isStranger = participantId && !conversation?.participantIds.includes(participantId);
+    if (!conversation || isStranger) throw notFound('conversation');
+    return conversation;
+  }
+
+  /**
+   * Every change to a conversation starts here. A trailer's conversations share a row of its owner's
+   * inbox, and an acceptance writes to several of them, so they share one lock and can't deadlock.
+   */
+  async lock(tx, id, participantId) {
+    const { kind, listingId, starterId } = await this.find(tx, id, participantId);
+    const key = `inbox ${kind === 'owner' ? listingId : starterId}`;
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+    return this.find(tx, id);
+  }
+
+  async findWithOwner(db, { listingId, renterId }) {
+    const [conversation] = await db
+      .select()
+      .from(conversations)
+      .where(
+        and(
+          sql`kind = 'owner'`,
+          eq(conversations.listingId, listingId),
+          eq(conversations.starterId, renterId),
+        ),
+      );
+    return conversation;
+  }
+
+  /** The one conversation of this renter about this trailer. */
+  async openWithOwner(tx, { listingId, renterId, ownerId }) {
+    const created = await this.#create(tx, { kind: 'owner', listingId, masksContacts: true }, [
+      { userId: renterId, role: 'renter' },
+      { userId: ownerId, role: 'owner' },
+    ]);
+    return created ?? this.findWithOwner(tx, { listingId, renterId });
+  }
+
+  openWithSupport(tx, { userId, subject, listingId, bookingId }) {
+    const columns = { kind: 'support', subject, listingId, bookingId, masksContacts: false };
+    return this.#create(tx, columns, [{ userId }]);
+  }
+
+  /** Empties a closed account's messages. They keep their places, so sequences stay whole. */
+  async eraseAuthor(tx, userId) {
+    const theirIds = tx
+      .select({ id: threads.conversationId })
+      .from(threads)
+      .where(eq(threads.userId, userId));
+    await tx
+      .update(messages)
+      .set({ text: '', photoId: null, masked: false })
+      .where(and(inArray(messages.conversationId, theirIds), eq(messages.senderId, userId)));
+    await this.library.eraseWhere(tx, and(eq(photos.ownerId, userId), eq(photos.purpose, 'chat')));
+    await this.alerts.withdraw(tx, theirIds);
+  }
+
+  async #create(tx, columns, members) {
+    const participantIds = members.map(({ userId }) => userId);
+    const [conversation] = await tx
+      .insert(conversations)
+      .values({
+        ...columns,
+        participantIds,
+        starterId: participantIds[0],
+        createdAt: this.clock.now(),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!conversation) return undefined;
+    const shared = { conversationId: conversation.id, groupId: groupIdOf(conversation) };
+    await tx.insert(threads).values(members.map((member) => ({ ...member, ...shared })));
+    return conversation;
+  }
+}

@@ -1,0 +1,122 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { and, count, desc, eq, gt, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { Database } from '../database/database.js';
+import { fetchPage } from '../database/paging.js';
+import { users } from '../database/schema/accounts.js';
+import {
+  conversations,
+  conversationTrips,
+  inboxGroups,
+  messages,
+  threads,
+} from '../database/schema/chat.js';
+import { listings } from '../database/schema/listings.js';
+import { notFound } from '../http/refusal.js';
+import { standingWith } from './blocks.js';
+import { ChatPresenter } from './chat.presenter.js';
+import { isThread } from './messageAlerts.js';
+
+const THREADS_SHOWN_PER_GROUP = 3;
+
+const otherSide = alias(threads, 'other_side');
+const IS_UNREAD = sql`${threads.unreadCount} > 0`;
+
+/** A person's conversations. Counts are kept as messages are written, so no read scans them. */
+@Injectable()
+@Dependencies(Database, ChatPresenter)
+export class Inbox {
+  constructor(database, presenter) {
+    Object.assign(this, { db: database.db, presenter });
+  }
+
+  async conversation(userId, conversationId) {
+    const [row] = await this.#threadsOf(userId).where(isThread({ conversationId, userId }));
+    if (!row) throw notFound('conversation');
+    return this.presenter.conversation(row);
+  }
+
+  conversations(userId, { groupId, role, unread, ...query }) {
+    return fetchPage(this.#threadsOf(userId), query, {
+      where: and(
+        eq(threads.userId, userId),
+        gt(threads.activity, 0),
+        groupId && eq(threads.groupId, groupId),
+        role && eq(threads.role, role),
+        unread ? IS_UNREAD : undefined,
+      ),
+      by: [threads.activity],
+      keyOf: ({ thread }) => [thread.activity],
+      present: (row) => this.presenter.conversation(row),
+    });
+  }
+
+  /** A page of trailers, the latest news first, each with its latest conversations. */
+  async groups(userId, query) {
+    const { items, nextCursor } = await fetchPage(this.db.select().from(inboxGroups), query, {
+      where: eq(inboxGroups.userId, userId),
+      by: [inboxGroups.activity],
+      keyOf: ({ activity }) => [activity],
+    });
+    const rows = await this.#latestInGroups(userId, items);
+    const present = (group) =>
+      this.presenter.group(
+        group,
+        rows.filter(({ thread }) => thread.groupId === group.groupId),
+      );
+    return { items: items.map(present), nextCursor };
+  }
+
+  async countUnread(userId) {
+    const [counts] = await this.db
+      .select({
+        messages: sql`coalesce(sum(unread_count), 0)::int`,
+        threads: count(),
+        ownerThreads: sql`count(*) filter (where role = 'owner')::int`,
+      })
+      .from(threads)
+      .where(and(eq(threads.userId, userId), IS_UNREAD));
+    return counts;
+  }
+
+  #latestInGroups(userId, groups) {
+    const groupIds = sql.param(groups.map(({ groupId }) => groupId));
+    const latestIds = sql`array(
+      select latest.conversation_id from unnest(${groupIds}::uuid[]) as page (group_id), lateral (
+        select conversation_id from ${threads} as member
+        where member.user_id = ${userId} and member.group_id = page.group_id and member.activity > 0
+        order by member.activity desc limit ${THREADS_SHOWN_PER_GROUP}
+      ) as latest)`;
+    return this.#threadsOf(userId)
+      .where(and(eq(threads.userId, userId), sql`${threads.conversationId} = any(${latestIds})`))
+      .orderBy(desc(threads.activity));
+  }
+
+  #threadsOf(userId) {
+    const { id, title, type, status, photoIds, dayPriceCents, approxCity } = listings;
+    return this.db
+      .select({
+        thread: threads,
+        conversation: conversations,
+        lastMessage: messages,
+        trip: conversationTrips,
+        listing: { id, title, type, status, photoIds, dayPriceCents, approxCity },
+        otherPerson: users,
+        otherReadSeq: otherSide.readSeq,
+        standing: standingWith(userId),
+      })
+      .from(threads)
+      .innerJoin(conversations, eq(conversations.id, threads.conversationId))
+      .leftJoin(
+        messages,
+        and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
+      )
+      .leftJoin(conversationTrips, eq(conversationTrips.id, conversations.bookingId))
+      .leftJoin(listings, eq(listings.id, conversations.listingId))
+      .leftJoin(
+        otherSide,
+        and(eq(otherSide.conversationId, conversations.id), ne(otherSide.userId, userId)),
+      )
+      .leftJoin(users, eq(users.id, otherSide.userId));
+  }
+}

@@ -1,0 +1,97 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { publicName } from '@towfolk/domain/accounts';
+import { previewOf, SUPPORT_NAME } from '@towfolk/domain/chat';
+import { formatCount } from '@towfolk/domain/format';
+import { and, desc, eq, gt, inArray, lte, ne, or, sql } from 'drizzle-orm';
+import { Deadlines } from '../clock/deadlines.js';
+import { Database } from '../database/database.js';
+import { users } from '../database/schema/accounts.js';
+import { messages, threads } from '../database/schema/chat.js';
+import { notifications } from '../database/schema/notifications.js';
+import { NotificationFeed } from '../notifications/notificationFeed.js';
+import { Notifier } from '../notifications/notifier.js';
+
+const MESSAGES_IN_A_MAIL = 5;
+
+export const isThread = ({ conversationId, userId }) =>
+  and(eq(threads.conversationId, conversationId), eq(threads.userId, userId));
+
+/** What someone else wrote past a thread's read mark. Event lines have no sender and don't count. */
+export const isUnreadIn = ({ conversationId, userId, readSeq }) =>
+  and(
+    eq(messages.conversationId, conversationId),
+    gt(messages.seq, readSeq),
+    or(eq(messages.kind, 'agent'), ne(messages.senderId, userId)),
+  );
+
+const nameOf = (sender) => (sender ? publicName(sender.name) : SUPPORT_NAME);
+
+const noticeAbout = ({ kind, conversationId }, userId) => ({
+  userId,
+  kind: kind === 'agent' ? 'support' : 'message',
+  link: `/conversations/${conversationId}`,
+  onceKey: conversationId,
+});
+
+/** A conversation has one entry in a person's notifications, and one mail per unread stretch. */
+@Injectable()
+@Dependencies(Database, Notifier, NotificationFeed, Deadlines)
+export class MessageAlerts {
+  constructor(database, notifier, feed, deadlines) {
+    Object.assign(this, { database, notifier, feed });
+    deadlines.register('unread messages', async (now) => {
+      const due = await database.db.select().from(threads).where(lte(threads.mailDueAt, now));
+      await deadlines.settleEach(due, (thread) =>
+        database.transaction((tx) => this.#mailUnread(tx, thread, now)),
+      );
+    });
+  }
+
+  /** `sender` is a person's row, or nothing for an agent. */
+  announce(tx, message, { recipientId, sender }) {
+    return this.notifier.replace(tx, {
+      ...noticeAbout(message, recipientId),
+      title: `Message from ${nameOf(sender)}`,
+      body: previewOf(message),
+    });
+  }
+
+  settle(tx, { conversationId, userId }) {
+    return this.feed.markRead(tx, userId, { onceKey: conversationId });
+  }
+
+  /** Takes the previews of these conversations out of everyone's notifications. */
+  withdraw(tx, conversationIds) {
+    const keys = tx
+      .select({ userId: threads.userId, onceKey: sql`${threads.conversationId}::text` })
+      .from(threads)
+      .where(inArray(threads.conversationId, conversationIds));
+    return tx
+      .delete(notifications)
+      .where(sql`(${notifications.userId}, ${notifications.onceKey}) in ${keys}`);
+  }
+
+  async #mailUnread(tx, due, now) {
+    const [thread] = await tx
+      .update(threads)
+      .set({ mailDueAt: null })
+      .where(and(isThread(due), lte(threads.mailDueAt, now)))
+      .returning();
+    if (!thread) return;
+    const latest = await tx
+      .select({ message: messages, sender: users })
+      .from(messages)
+      .leftJoin(users, eq(users.id, messages.senderId))
+      .where(isUnreadIn(thread))
+      .orderBy(desc(messages.seq))
+      .limit(MESSAGES_IN_A_MAIL);
+    const [{ message, sender }] = latest;
+    if (sender?.deletedAt) return;
+    const previews = latest.map((row) => previewOf(row.message)).reverse();
+    await this.notifier.mailOnly(tx, {
+      ...noticeAbout(message, thread.userId),
+      title: `${formatCount(thread.unreadCount, 'unread message')} from ${nameOf(sender)}`,
+      body: previews.join('\n\n'),
+    });
+  }
+}

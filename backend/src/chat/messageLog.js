@@ -1,0 +1,87 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { UNREAD_MAIL_MINUTES } from '@towfolk/domain/chat';
+import { addHours } from '@towfolk/domain/dates';
+import { eq, sql } from 'drizzle-orm';
+import { CLOCK } from '../config/parts.js';
+import { conversations, inboxGroups, messages, threads } from '../database/schema/chat.js';
+import { conflict } from '../http/refusal.js';
+import { Realtime, STAFF } from '../realtime/realtime.js';
+import { ChatPresenter } from './chat.presenter.js';
+import { groupIdOf } from './conversations.js';
+import { isThread } from './messageAlerts.js';
+
+/** The one for whom a message is news. Event lines and the assistant's words have none. */
+export const recipientOf = ({ participantIds }, { kind, senderId }) =>
+  ['person', 'agent'].includes(kind) ? participantIds.find((id) => id !== senderId) : undefined;
+
+/** The only writer of messages. Callers hold the conversation's lock. */
+@Injectable()
+@Dependencies(ChatPresenter, Realtime, CLOCK)
+export class MessageLog {
+  constructor(presenter, realtime, clock) {
+    Object.assign(this, { presenter, realtime, clock });
+  }
+
+  /** The Message that an earlier try with this id stored, if one did. */
+  async findRepeat(tx, conversation, { id, senderId = null }) {
+    const [stored] = await tx.select().from(messages).where(eq(messages.id, id));
+    if (!stored) return undefined;
+    if (stored.conversationId !== conversation.id || stored.senderId !== senderId) {
+      throw conflict('id_taken', 'Another message already has this id.');
+    }
+    return this.presenter.message(stored);
+  }
+
+  async append(tx, conversation, columns) {
+    const [{ seq }] = await tx
+      .update(conversations)
+      .set({ lastSeq: sql`${conversations.lastSeq} + 1` })
+      .where(eq(conversations.id, conversation.id))
+      .returning({ seq: conversations.lastSeq });
+    const [row] = await tx
+      .insert(messages)
+      .values({ ...columns, conversationId: conversation.id, seq, sentAt: this.clock.now() })
+      .returning();
+    await this.#raiseInInboxes(tx, conversation, row);
+
+    const message = this.presenter.message(row);
+    const staff = conversation.kind === 'support' ? [STAFF] : [];
+    this.realtime.emit(tx, [...conversation.participantIds, ...staff], 'message:new', message);
+    return message;
+  }
+
+  async #raiseInInboxes(tx, conversation, message) {
+    const { serial: activity, conversationId } = message;
+    const recipientId = recipientOf(conversation, message);
+    const mailDueAt = addHours(message.sentAt, UNREAD_MAIL_MINUTES / 60);
+    const oneMoreUnread = {
+      unreadCount: sql`unread_count + 1`,
+      mailDueAt: sql`case when unread_count = 0 then ${mailDueAt} else mail_due_at end`,
+    };
+    for (const userId of conversation.participantIds) {
+      await tx
+        .update(threads)
+        .set({ activity, ...(userId === recipientId && oneMoreUnread) })
+        .where(isThread({ conversationId, userId }));
+    }
+
+    const groups = conversation.participantIds.map((userId) => ({
+      userId,
+      groupId: groupIdOf(conversation),
+      activity,
+      threadCount: Number(message.seq === 1),
+      unreadCount: Number(userId === recipientId),
+    }));
+    await tx
+      .insert(inboxGroups)
+      .values(groups)
+      .onConflictDoUpdate({
+        target: [inboxGroups.userId, inboxGroups.groupId],
+        set: {
+          activity,
+          threadCount: sql`${inboxGroups.threadCount} + excluded.thread_count`,
+          unreadCount: sql`${inboxGroups.unreadCount} + excluded.unread_count`,
+        },
+      });
+  }
+}

@@ -1,0 +1,65 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { whyClosed } from '@towfolk/domain/chat';
+import { maskContacts } from '@towfolk/domain/masking';
+import { assertNotSuspended } from '../accounts/standing.js';
+import { Database } from '../database/database.js';
+import { forbidden } from '../http/refusal.js';
+import { PhotoLibrary } from '../photos/photoLibrary.js';
+import { Blocks } from './blocks.js';
+import { Conversations } from './conversations.js';
+import { MessageAlerts } from './messageAlerts.js';
+import { MessageLog, recipientOf } from './messageLog.js';
+import { SupportThreads } from './supportThreads.js';
+
+/** What a person sends from the app. Sending one id again gives the first answer again. */
+@Injectable()
+@Dependencies(
+  Database,
+  Conversations,
+  MessageLog,
+  MessageAlerts,
+  Blocks,
+  SupportThreads,
+  PhotoLibrary,
+)
+export class MessageSending {
+  constructor(database, conversations, log, alerts, blocks, support, photos) {
+    Object.assign(this, { database, conversations, log, alerts, blocks, support, photos });
+  }
+
+  send(sender, { id, conversationId, text: typed, photoId }) {
+    return this.database.transaction(async (tx) => {
+      const conversation = await this.conversations.lock(tx, conversationId, sender.id);
+      const draft = { id, kind: 'person', senderId: sender.id };
+      const repeat = await this.log.findRepeat(tx, conversation, draft);
+      if (repeat) return repeat;
+
+      const recipientId = recipientOf(conversation, draft);
+      if (recipientId) await this.#assertOpen(tx, conversation, sender, recipientId);
+      const text = conversation.masksContacts ? maskContacts(typed) : typed;
+      const message = await this.log.append(tx, conversation, {
+        ...draft,
+        ...(photoId && (await this.#attachPhoto(tx, sender, photoId))),
+        text,
+        masked: text !== typed,
+      });
+
+      if (recipientId) await this.alerts.announce(tx, message, { recipientId, sender });
+      else await this.support.notePersonWrote(tx, conversation, message);
+      return message;
+    });
+  }
+
+  async #assertOpen(tx, { tripUnderWay }, sender, recipientId) {
+    if (!tripUnderWay) assertNotSuspended(sender);
+    const standing = await this.blocks.between(tx, sender.id, recipientId);
+    const reason = whyClosed({ ...standing, tripUnderWay });
+    if (reason) throw forbidden('conversation_closed', reason);
+  }
+
+  async #attachPhoto(tx, sender, photoId) {
+    const rule = { ownerId: sender.id, purpose: 'chat', field: 'photoId' };
+    const [{ width, height }] = await this.photos.attach(tx, [photoId], rule);
+    return { photoId, photoWidth: width, photoHeight: height };
+  }
+}

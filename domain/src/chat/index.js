@@ -1,0 +1,3 @@
+export * from './messages.js';
+export * from './reports.js';
+export * from './threadTrips.js';

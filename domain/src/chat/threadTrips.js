@@ -1,0 +1,29 @@
+import { formatDayRange } from '../format/index.js';
+import { UNDER_WAY_STATUSES } from '../trips/index.js';
+
+const EVENT_LINES = {
+  requested: 'Trip requested',
+  accepted: 'Request accepted',
+  declined: 'Request declined',
+  expired: 'Request expired',
+  cancelled: 'Trip cancelled',
+  active: 'Trailer picked up',
+  returned: 'Trailer returned',
+  completed: 'Trip completed',
+  disputed: 'Claim opened',
+};
+
+export const tripEventLine = ({ status, startDate, endDate }) =>
+  `${EVENT_LINES[status]} · ${formatDayRange(startDate, endDate)}`;
+
+const isUnderWay = ({ status }) => UNDER_WAY_STATUSES.includes(status);
+
+/** What a renter's trips with one trailer, earliest first, mean for their thread. */
+export function threadStateFor(trips, lastChangedId) {
+  const pinned = trips.find((trip) => isUnderWay(trip) || trip.status === 'requested');
+  return {
+    bookingId: pinned?.id ?? lastChangedId,
+    tripUnderWay: trips.some(isUnderWay),
+    masksContacts: !trips.some((trip) => isUnderWay(trip) || trip.status === 'completed'),
+  };
+}
