@@ -13,7 +13,7 @@ const BACKEND_LAYERS = [
   ['payments', 'payouts', 'chat'],
   ['bookings'],
   ['inspections', 'claims', 'reviews'],
-  ['help', 'support', 'hosting', 'staff', 'closing', 'timers'],
+  ['support', 'hosting', 'staff', 'closing', 'timers'],
 ];
 const backendPaths = (folders) => folders.map((folder) => `backend/src/${folder}`);
 const layerZones = BACKEND_LAYERS.slice(0, -1).map((layer, index) => ({

@@ -9,7 +9,6 @@ import { ClosingModule } from './closing/closing.module.js';
 import { PartsModule } from './config/parts.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
-import { HelpModule } from './help/help.module.js';
 import { HostingModule } from './hosting/hosting.module.js';
 import { ListingUpkeepModule } from './hosting/listingUpkeep.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
@@ -54,7 +53,6 @@ import { VerificationModule } from './verification/verification.module.js';
     InspectionsModule,
     ClaimsModule,
     ReviewsModule,
-    HelpModule,
     SupportModule,
     HostingModule,
     ListingUpkeepModule,

@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   '@gorhom',
   'standard-navigation',
+  'stemmer',
   'uuid',
 ];
 
