@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchCalendar, fetchTrailer } from '../api/listings';
+import { PUBLIC_DATA } from '../api/queryClient';
+
+function useListingQuery(key, fetch, { asOwner = false, enabled = true } = {}) {
+  return useQuery({
+    queryKey: asOwner ? ['hosting', 'page', ...key] : ['listing', ...key],
+    queryFn: () => fetch(key[0], asOwner),
+    meta: asOwner ? undefined : PUBLIC_DATA,
+    enabled,
+  });
+}
+
+export const useTrailer = (id, options) => useListingQuery([id], fetchTrailer, options);
+
+/** Its data is what findStayProblem takes: `{ today, minDays, blocked }`. */
+export const useTrailerCalendar = (id, options) =>
+  useListingQuery([id, 'calendar'], fetchCalendar, options);
