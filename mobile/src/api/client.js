@@ -42,5 +42,8 @@ function callsWith(currentToken) {
 /** Calls as the signed-in person. Each gives the reply's body, or throws an ApiError. */
 export const asViewer = callsWith(() => useSession.getState().token);
 
+/** Calls in one session, by default the present one, whoever signs in later. */
+export const inSession = (token = useSession.getState().token) => callsWith(() => token);
+
 /** Browsing calls, which carry no token. */
 export const asGuest = callsWith(() => null);

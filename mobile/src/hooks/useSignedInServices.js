@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { fetchViewer } from '../api/account';
 import { queryClient, refresh } from '../api/queryClient';
 import { onSocketEvent, openSocket, reconnectSocket } from '../api/socket';
+import { followConversations } from '../services/liveMessages';
+import { startDelivery } from '../services/outbox/delivery';
 import { updateViewer, useSession } from '../stores/session';
 
 // The socket replays nothing, so each connection catches up on what it missed.
@@ -25,6 +27,8 @@ export function useSignedInServices() {
       onSocketEvent('connect', catchUp),
       onSocketEvent('changed', ({ subjects }) => refresh(...subjects)),
       onlineManager.subscribe((online) => online && reconnectSocket()),
+      followConversations(),
+      startDelivery(token),
     ];
     return () => stops.forEach((stop) => stop());
   }, [token]);

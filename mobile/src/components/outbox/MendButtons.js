@@ -1,0 +1,23 @@
+import { useAction } from '../../hooks/useAction';
+import { mendItem } from '../../services/outbox';
+import { askToDiscard, retakeRefusedPhoto } from '../../services/outbox/mending';
+import { Button, Row } from '../ui';
+
+/** The ways out for an item that the server refused for good. */
+export function MendButtons({ item, children }) {
+  const photoWasRefused = Boolean(item.refusal.photoKey);
+  const mend = useAction(() => (photoWasRefused ? retakeRefusedPhoto(item) : mendItem(item.id)));
+  return (
+    <Row wrap>
+      <Button
+        compact
+        kind="secondary"
+        icon={photoWasRefused ? 'camera-outline' : 'refresh'}
+        title={photoWasRefused ? 'Retake photo' : 'Try again'}
+        onPress={mend.run}
+      />
+      {children}
+      <Button compact kind="danger" title="Discard" onPress={() => askToDiscard(item)} />
+    </Row>
+  );
+}

@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchUnread } from '../api/conversations';
+import { fetchUnreadNotifications } from '../api/notifications';
+import { useViewer } from '../stores/session';
+
+const NOTHING_UNREAD = { messages: 0, threads: 0, ownerThreads: 0 };
+
+function useViewerCounts(subject, queryFn) {
+  const viewerId = useViewer()?.id;
+  const enabled = Boolean(viewerId);
+  return useQuery({ queryKey: [subject, 'unread', viewerId], queryFn, enabled }).data;
+}
+
+/** How many messages and threads are unread, and how many of those threads are the host's. */
+export const useUnread = () => useViewerCounts('conversations', fetchUnread) ?? NOTHING_UNREAD;
+
+export const useUnreadMessageCount = () => useUnread().messages;
+
+export const useUnreadNotificationCount = () =>
+  useViewerCounts('notifications', fetchUnreadNotifications)?.count ?? 0;
