@@ -250,7 +250,7 @@ CREATE TABLE "listings" (
 	"time_zone" text,
 	"public_lat" double precision,
 	"public_lng" double precision,
-	"pos" "cube" GENERATED ALWAYS AS (case when public_lat is not null then cube(array[cosd(public_lat) * cosd(public_lng), cosd(public_lat) * sind(public_lng), sind(public_lat)]) end) STORED,
+	"pos" "cube" GENERATED ALWAYS AS (case when public_lat is not null then cube(array[(1 + (get_byte(uuid_send(id), 0) * 256 + get_byte(uuid_send(id), 1)) * 1e-11::float8) * cosd(public_lat) * cosd(public_lng), (1 + (get_byte(uuid_send(id), 0) * 256 + get_byte(uuid_send(id), 1)) * 1e-11::float8) * cosd(public_lat) * sind(public_lng), (1 + (get_byte(uuid_send(id), 0) * 256 + get_byte(uuid_send(id), 1)) * 1e-11::float8) * sind(public_lat)]) end) STORED,
 	"rating_avg" double precision,
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"takedown_reason" text,
@@ -463,6 +463,7 @@ CREATE INDEX "claims_open_by_owner" ON "claims" USING btree ("owner_id") WHERE d
 CREATE INDEX "blocked_dates_booking_id_index" ON "blocked_dates" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "listings_owner_id_created_at_id_index" ON "listings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_nearby" ON "listings" USING gist ("pos") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_pins" ON "listings" USING btree (floor(public_lng),"public_lat","public_lng","day_price_cents","id","type","hitch","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "notifications_user_id_serial_index" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_key_index" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint

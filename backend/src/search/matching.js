@@ -3,10 +3,9 @@ import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { lacksBrakeWiring, tonguePercentOf } from '@towfolk/domain/towing';
 
-// Owners and blocked days are read by scalar subqueries, which run only for rows that pass every
-// other test. As joins they would tempt the planner away from the index's order.
-export const BOOKABLE = `status = 'active' and
-  (select id_status = 'verified' and suspended_at is null from users where users.id = owner_id)`;
+// Owners and blocked days are read by scalar subqueries: a join could lose the index's order.
+const OWNER_IN_GOOD_STANDING = `(select id_status = 'verified' and suspended_at is null
+  from users where users.id = owner_id)`;
 
 /** Runs `write(bind)` for `{ text, values }`; `bind(value)` gives the value's placeholder. */
 export function buildQuery(write) {
@@ -50,25 +49,29 @@ function towableBy(vehicle, bind) {
   ];
 }
 
+const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ');
+
 /**
  * The SQL condition for listings that can be booked and meet the criteria. It names only the filters
  * that are set, so that the index can use them. `closedZones` are where the dates are out of reach.
  */
 export function matching(criteria, bind) {
   const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, closedZones } = criteria;
-  return [
-    type && `type = ${bind(type)}`,
-    hitch && `hitch = ${bind(hitch)}`,
-    minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
-    minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
+  const checkedRowByRow = allOf(
     maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
     closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
     criteria.specs && hasSpecs(criteria, bind),
     criteria.vehicle && towableBy(criteria.vehicle, bind),
     criteria.startDate && freeFor(criteria, bind),
-    BOOKABLE,
-  ]
-    .flat()
-    .filter(Boolean)
-    .join(' and ');
+    OWNER_IN_GOOD_STANDING,
+  );
+  return allOf(
+    `status = 'active'`,
+    type && `type = ${bind(type)}`,
+    hitch && `hitch = ${bind(hitch)}`,
+    minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
+    minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
+    // Shown these one by one, the planner expects next to no matches and stops reading in order.
+    `case when ${checkedRowByRow} then true end is not null`,
+  );
 }

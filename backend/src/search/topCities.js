@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { Gazetteer } from '../places/gazetteer.js';
-import { BOOKABLE } from './matching.js';
+import { matching } from './matching.js';
 
 const CITIES = 8;
 // Ids are random, so the first ones are a fair sample, at the same cost however many follow.
@@ -10,7 +10,7 @@ const SAMPLE_SIZE = 2000;
 const TOP_CITIES = `
     select approx_city as label, count(*)::int, sum(count(*)) over () = ${SAMPLE_SIZE} as more
     from (
-      select approx_city from listings where ${BOOKABLE} order by id limit ${SAMPLE_SIZE}
+      select approx_city from listings where ${matching({})} order by id limit ${SAMPLE_SIZE}
     ) sample
     group by label
     order by count desc, label

@@ -24,6 +24,10 @@ export const coverageTier = pgEnum('coverage_tier', COVERAGE_TIER_IDS);
 export const listingStatus = pgEnum('listing_status', ['draft', 'active', 'paused', 'deleted']);
 export const blockReason = pgEnum('block_reason', ['owner', 'booking']);
 
+// Thousands of listings can share a ZIP code's center, and a search would have to read every tie.
+// Lifting each by up to four meters, in the order of its id, lets the index tell them apart.
+const RADIUS = sql`(1 + (get_byte(uuid_send(id), 0) * 256 + get_byte(uuid_send(id), 1)) * 1e-11::float8)`;
+
 // A draft may be incomplete, so most columns are optional here; publishing checks them.
 export const listings = pgTable(
   'listings',
@@ -65,7 +69,7 @@ export const listings = pgTable(
     publicLat: doublePrecision(),
     publicLng: doublePrecision(),
     pos: cube().generatedAlwaysAs(
-      sql`case when public_lat is not null then cube(array[cosd(public_lat) * cosd(public_lng), cosd(public_lat) * sind(public_lng), sind(public_lat)]) end`,
+      sql`case when public_lat is not null then cube(array[${RADIUS} * cosd(public_lat) * cosd(public_lng), ${RADIUS} * cosd(public_lat) * sind(public_lng), ${RADIUS} * sind(public_lat)]) end`,
     ),
 
     ratingAvg: doublePrecision(),
@@ -78,6 +82,10 @@ export const listings = pgTable(
     index().on(table.ownerId, table.createdAt, table.id),
     index('listings_search')
       .using('gist', table.type, table.hitch, table.pos, table.capacityLb, table.lengthFt)
+      .where(sql`status = 'active'`),
+    // Without a type or a hitch, the index above is sixty trees to descend.
+    index('listings_nearby')
+      .using('gist', table.pos)
       .where(sql`status = 'active'`),
     index('listings_pins')
       .on(
