@@ -9,7 +9,7 @@ import globals from 'globals';
 const BACKEND_LAYERS = [
   ['config', 'http', 'clock', 'database', 'queue', 'mail', 'health'],
   ['accounts', 'sessions', 'realtime', 'photos', 'places', 'notifications', 'verification'],
-  ['availability', 'listings', 'search'],
+  ['availability', 'listings', 'search', 'saved'],
   ['payments', 'payouts', 'chat'],
   ['bookings'],
   ['inspections', 'claims', 'reviews'],

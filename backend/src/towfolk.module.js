@@ -22,6 +22,7 @@ import { PlacesModule } from './places/places.module.js';
 import { QueueModule } from './queue/queue.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
+import { SavedModule } from './saved/saved.module.js';
 import { SearchModule } from './search/search.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
 import { StaffModule } from './staff/staff.module.js';
@@ -46,6 +47,7 @@ import { VerificationModule } from './verification/verification.module.js';
     AvailabilityModule,
     ListingsModule,
     SearchModule,
+    SavedModule,
     PaymentsModule,
     PayoutsModule,
     ChatModule,

@@ -7,11 +7,12 @@ import { ListingsPresenter } from './listings.presenter.js';
 import { ListingStatus } from './listingStatus.js';
 import { OwnListingsController } from './ownListings.controller.js';
 import { Quotes } from './quotes.js';
+import { ShareController } from './share.controller.js';
 import { TrailerPageController } from './trailerPage.controller.js';
 
 @Module({
   imports: [AvailabilityModule, PlacesModule],
-  controllers: [OwnListingsController, TrailerPageController],
+  controllers: [OwnListingsController, TrailerPageController, ShareController],
   providers: [Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
   exports: [Listings, ListingStatus, ListingsPresenter, Quotes],
 })
