@@ -1,0 +1,66 @@
+import { ANSWER_HOURS } from '../claims/index.js';
+import { formatCount, formatPrice } from '../format/index.js';
+import { MAX_INSPECTION_PHOTOS, SIDES } from '../inspections/index.js';
+import { DAY_PRICE_LIMITS, MAX_LISTING_PHOTOS } from '../listings/index.js';
+import { PAYOUT_DELAY_HOURS } from '../payouts/index.js';
+import { COVERAGE_TIERS, priceTrip, SERVICE_FEE_PERCENT } from '../pricing/index.js';
+import { MAX_REVIEW_LENGTH, REVIEW_DAYS } from '../reviews/index.js';
+import { SEARCH_RADIUS_MI } from '../search/index.js';
+import { tonguePercentOf } from '../towing/index.js';
+import {
+  CLAIM_HOURS,
+  FREE_CANCEL_HOURS,
+  LATE_REFUND_PERCENT,
+  lateCancellationCents,
+  MAX_MONTHS_AHEAD,
+  MAX_TRIP_DAYS,
+  OVERDUE_HOURS,
+  RESPONSE_HOURS,
+  STUCK_HOURS,
+} from '../trips/index.js';
+
+const hours = (count) => formatCount(count, 'hour');
+const { standard, premium } = COVERAGE_TIERS;
+
+const EXAMPLE_TRIP = { dayPriceCents: 40_00, days: 3, coverageTier: 'premium' };
+const example = priceTrip(EXAMPLE_TRIP);
+
+/** Every figure of Towfolk's that Help prints, in words, from the constants that the rules use. */
+export const figures = {
+  searchRadius: formatCount(SEARCH_RADIUS_MI, 'mile'),
+  responseTime: hours(RESPONSE_HOURS),
+  bookAhead: formatCount(MAX_MONTHS_AHEAD, 'month'),
+  longestTrip: formatCount(MAX_TRIP_DAYS, 'day'),
+
+  serviceFee: `${SERVICE_FEE_PERCENT}%`,
+  freeCancelTime: hours(FREE_CANCEL_HOURS),
+  lateRefundShare: `${LATE_REFUND_PERCENT}%`,
+  lateKeptShare: `${100 - LATE_REFUND_PERCENT}%`,
+  standardPrice: formatPrice(standard.dayCents),
+  standardCap: formatPrice(standard.capCents),
+  premiumPrice: formatPrice(premium.dayCents),
+  premiumCap: formatPrice(premium.capCents),
+
+  exampleDays: formatCount(example.days, 'day'),
+  exampleDayPrice: formatPrice(EXAMPLE_TRIP.dayPriceCents),
+  exampleSubtotal: formatPrice(example.subtotalCents),
+  exampleCoverage: formatPrice(example.coverageCents),
+  exampleFee: formatPrice(example.serviceFeeCents),
+  exampleTotal: formatPrice(example.totalCents),
+  exampleLateRefund: formatPrice(example.totalCents - lateCancellationCents(example.subtotalCents)),
+
+  inspectionPhotos: formatCount(SIDES.length, 'photo'),
+  mostInspectionPhotos: formatCount(MAX_INSPECTION_PHOTOS, 'photo'),
+  overdueTime: hours(OVERDUE_HOURS),
+  stuckTime: hours(STUCK_HOURS),
+  claimTime: hours(CLAIM_HOURS),
+  answerTime: hours(ANSWER_HOURS),
+  reviewTime: formatCount(REVIEW_DAYS, 'day'),
+  reviewLength: formatCount(MAX_REVIEW_LENGTH, 'character'),
+  ballTongueShare: `${tonguePercentOf('ball_2in')}%`,
+
+  listingPhotos: formatCount(MAX_LISTING_PHOTOS, 'photo'),
+  lowestDayPrice: formatPrice(DAY_PRICE_LIMITS.min),
+  highestDayPrice: formatPrice(DAY_PRICE_LIMITS.max),
+  payoutDelay: hours(PAYOUT_DELAY_HOURS),
+};

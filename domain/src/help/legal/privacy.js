@@ -1,0 +1,44 @@
+export default {
+  title: 'Privacy policy',
+  summary: 'What we keep about you, who sees it, and how to erase it.',
+  passages: [
+    {
+      heading: 'What we collect',
+      text: 'Only what it takes to run a rental. We don’t sell it, and Towfolk has no ads or trackers.',
+      points: [
+        'Your name and e-mail address from Google, your phone number, and a photo if you add one',
+        'A photo of your ID and a selfie',
+        'Your listings, trips, inspections, messages, reviews and reports',
+        'The brand and last four digits of a card, and the last four of a payout account',
+      ],
+    },
+    {
+      heading: 'What anyone can see',
+      text: 'Your first name and last initial, your photo, when you joined, and your rating, reviews and trip count. A listing shows its city and the middle of its ZIP code. We remove the location and other hidden data from every photo.',
+    },
+    {
+      heading: 'What the other person on a trip sees',
+      text: 'With a request, the owner sees the renter’s note and tow vehicle, if given. Once it’s accepted, you see each other’s phone number, and the renter sees the pickup address. You both see that trip’s inspections and any claim.',
+    },
+    {
+      heading: 'What our team sees',
+      text: 'Support agents see your account, trips and conversations when they work on an ID check, a ticket, a report or a dispute. Only they can see your ID photos, and each look is logged.',
+    },
+    {
+      heading: 'Cards and bank accounts',
+      text: 'Full card and account numbers go straight to our payment processor. We never store them.',
+    },
+    {
+      heading: 'Your location and camera',
+      text: 'We use your position, only while the app is open, to find trailers nearby or set a pickup area. You can type a city or ZIP instead. We get only the photos that you take or choose for Towfolk.',
+    },
+    {
+      heading: 'What stays on your phone',
+      text: 'Your tow vehicle and what you ask the assistant stay on your phone, unless you send them with a request or to support. A copy of your trips and messages is kept for when you have no signal, and signing out clears it.',
+    },
+    {
+      heading: 'Deleting your account',
+      text: 'Deleting erases your name, contact details, photo, ID photos, listings, messages and notifications. We keep the dates and amounts of past trips, their inspection and claim photos, and the stars that you gave, under the name “Former member”.',
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+import { asViewer } from './client';
+
+export const openTicket = (ticket) => asViewer.post('/support/tickets', ticket);
