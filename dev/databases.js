@@ -61,3 +61,10 @@ export function dropDatabase(url) {
   const name = pg.escapeIdentifier(databaseNameOf(url));
   return withServerOf(url, (server) => server.query(`drop database if exists ${name} (force)`));
 }
+
+/** Runs `statements` with the `dev` schema in place. Servers that start together take turns. */
+export const createDevTable = (url, statements) =>
+  withConnection(url, (client) =>
+    client.query(`select pg_advisory_xact_lock(hashtext('dev schema'));
+      create schema if not exists dev; ${statements}`),
+  );

@@ -8,6 +8,7 @@ import { addSampleData } from '../samples/index.js';
 import { startLocalIssuer } from '../standIns/localIssuer.js';
 import { startMailSink } from '../standIns/mailSink.js';
 import { createMovableClock } from '../standIns/movableClock.js';
+import createTestGateway from '../standIns/testGateway.js';
 import { openDevState } from './devState.js';
 import { LOCAL_ENVIRONMENT } from './localEnvironment.js';
 
@@ -17,6 +18,7 @@ const state = await openDevState(DATABASE_URL);
 const clock = createMovableClock(await state.get('clockOffsetMs'));
 const issuer = await startLocalIssuer({ host: HOST, port: ISSUER_PORT });
 const mailSink = await startMailSink();
+const paymentGateway = await createTestGateway(process.env);
 
 const settings = readSettings({
   ...LOCAL_ENVIRONMENT,
@@ -26,11 +28,16 @@ const settings = readSettings({
   LOG_LEVEL: 'warn',
   ...process.env,
 });
-const app = await createBackend({ settings, clock, identityProvider: issuer.identityProvider });
+const app = await createBackend({
+  settings,
+  clock,
+  identityProvider: issuer.identityProvider,
+  paymentGateway,
+});
 app.enableShutdownHooks();
 await app.init();
 
-const dev = { app, settings, state, clock, issuer, mailSink };
+const dev = { app, settings, state, clock, issuer, mailSink, paymentGateway };
 if (SAMPLE_DATA !== 'off') await addSampleData(dev);
 await startConsole(dev, DEV_PORT);
 await app.listen(settings.PORT, settings.HOST);

@@ -1,6 +1,7 @@
 import { formatMoment } from '@towfolk/domain/format';
 import escape from 'escape-html';
 import { page } from '../page.js';
+import { paymentsPanel } from './paymentsPanel.js';
 
 const POST_AND_RELOAD = `<script>
 const post = (path, body) => fetch(path, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) }).then(() => location.reload());
@@ -14,7 +15,7 @@ const mailEntry = ({ to, subject, text }) =>
 
 const CLOCK_STEPS = { '+1 hour': 1, '+1 day': 24, '+2 days': 48, '+2 weeks': 336 };
 
-export async function consolePage({ clock, mailSink }) {
+export async function consolePage({ clock, mailSink, paymentGateway }) {
   const steps = Object.entries(CLOCK_STEPS).map(([label, advanceHours]) =>
     action(label, '/clock', { advanceHours }),
   );
@@ -24,6 +25,7 @@ export async function consolePage({ clock, mailSink }) {
     `${POST_AND_RELOAD}
     <h2>Clock</h2><div class="card"><p>${formatMoment(clock.now())}</p>${steps.join('')}</div>
     <h2>IDs</h2><div class="card">${action('Approve all pending IDs', '/approve-ids')}</div>
+    <h2>Payments</h2>${paymentsPanel(await paymentGateway.ledger())}
     <h2>Mail</h2>${mail.join('') || '<small>Nothing yet.</small>'}`,
   );
 }

@@ -27,6 +27,10 @@ export function startConsole(dev, port) {
     return response.json({ now: dev.clock.now() });
   });
 
+  server.get('/payments', async ({ query }, response) =>
+    response.json({ items: await dev.paymentGateway.ledger(query.bookingId) }),
+  );
+
   server.get('/mail', (_request, response) => response.json({ items: dev.mailSink.messages }));
 
   return listen(server, { port });

@@ -28,6 +28,7 @@ const serverSettings = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   PHOTO_DIR: z.string().transform((path) => resolve(path)),
+  GATEWAY_TIMEOUT_MS: wholeNumber(1).default(15_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

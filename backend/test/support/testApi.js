@@ -9,6 +9,7 @@ import { waitForJobs } from '../../../dev/api/waitForJobs.js';
 import { createThrowawayDatabase, dropDatabase } from '../../../dev/databases.js';
 import { startLocalIssuer } from '../../../dev/standIns/localIssuer.js';
 import { startMailSink } from '../../../dev/standIns/mailSink.js';
+import createTestGateway from '../../../dev/standIns/testGateway.js';
 import { Deadlines } from '../../src/clock/deadlines.js';
 import { createLog } from '../../src/config/log.js';
 import { readSettings } from '../../src/config/settings.js';
@@ -42,6 +43,7 @@ class TestApi {
       REQUESTS_PER_MINUTE: '100000',
       ...environment,
     });
+    this.gateway = await createTestGateway(this.settings);
     Object.assign(this, await this.addServer());
     this.database = this.app.get(Database);
     this.db = this.database.db;
@@ -54,6 +56,7 @@ class TestApi {
       settings: this.settings,
       clock: this.clock,
       identityProvider: this.issuer.identityProvider,
+      paymentGateway: this.gateway,
       log: createLog('info', { write: (line) => this.#keepLogLine(JSON.parse(line)) }),
     });
     this.#apps.push(app);
@@ -64,7 +67,7 @@ class TestApi {
   async stop() {
     for (const socket of this.#sockets) socket.close();
     await Promise.all(this.#apps.map((app) => app.close()));
-    await Promise.all([this.issuer.close(), this.mailSink.close()]);
+    await Promise.all([this.issuer.close(), this.mailSink.close(), this.gateway.close()]);
     await dropDatabase(this.settings.DATABASE_URL);
     await rm(this.settings.PHOTO_DIR, { recursive: true });
   }

@@ -1,4 +1,5 @@
 import { addHours, endOfDayIn, instantAt } from '../dates/index.js';
+import { formatDay, formatTime } from '../format/index.js';
 
 export const RESPONSE_HOURS = 24;
 export const FREE_CANCEL_HOURS = 48;
@@ -15,6 +16,10 @@ export const tripTimes = ({ startDate, endDate, handoverTime, timeZone }) => ({
       ? endOfDayIn(endDate, timeZone)
       : instantAt(endDate, handoverTime, timeZone),
 });
+
+/** "Mon, Jan 18, 9 AM", or "Fri, Jan 15, by midnight" */
+export const formatDue = ({ startDate, endDate, handoverTime }) =>
+  `${formatDay(endDate)}, ${startDate === endDate ? 'by midnight' : formatTime(handoverTime)}`;
 
 export const responseDeadline = ({ startDate, timeZone }, requestedAt) =>
   new Date(Math.min(addHours(requestedAt, RESPONSE_HOURS), endOfDayIn(startDate, timeZone)));
@@ -34,11 +39,12 @@ const REMINDERS = [
   { name: 'overdue', status: 'active', from: 'dueAt', hours: OVERDUE_HOURS },
 ];
 
-/** The reminders of a booking's present status, as `{ name, at }`, earliest first. */
+/** The reminders of a booking's present status, earliest first. Each is stale from `until`. */
 export const remindersOf = (booking) =>
   REMINDERS.filter(({ status }) => status === booking.status).map(({ name, from, hours }) => ({
     name,
     at: addHours(booking[from], hours),
+    until: hours < 0 ? booking[from] : Infinity,
   }));
 
 export const nextReminderAt = (booking, now) =>

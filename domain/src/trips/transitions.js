@@ -30,6 +30,9 @@ export const TRANSITIONS = [
   { event: 'resolve', from: 'disputed', to: 'completed', by: ['staff'] },
 ];
 
+/** The transitions that time alone brings about. */
+export const LAPSES = TRANSITIONS.filter(({ by, after }) => after && by.includes('system'));
+
 const openTransitions = (booking, actor, now) =>
   TRANSITIONS.filter(
     ({ from, by, before, after }) =>
@@ -42,9 +45,9 @@ const openTransitions = (booking, actor, now) =>
 export const findTransition = (booking, event, actor, now) =>
   openTransitions(booking, actor, now).find((transition) => transition.event === event);
 
-/** The change that time alone has brought about, whether or not a timer has noticed. */
+/** The lapse that is due, whether or not a timer has noticed. */
 export const findLapse = (booking, now) =>
-  openTransitions(booking, 'system', now).find(({ after }) => after);
+  openTransitions(booking, 'system', now).find((transition) => LAPSES.includes(transition));
 
 /** What `actor` can do with a booking now. */
 export const actionsFor = (booking, actor, now) =>

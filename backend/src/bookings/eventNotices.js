@@ -1,0 +1,106 @@
+import { ANSWER_HOURS } from '@towfolk/domain/claims';
+import { formatMoment, formatMoney } from '@towfolk/domain/format';
+import { REVIEW_DAYS } from '@towfolk/domain/reviews';
+import { cancellationTerms, formatDue, otherParty } from '@towfolk/domain/trips';
+
+const when = (booking, deadline) => formatMoment(booking[deadline], booking.timeZone);
+const because = (reason) => (reason ? ` Reason: ${reason}` : '');
+const released = (booking) =>
+  `The ${formatMoney(booking.totalCents)} hold on your card is released, and you weren’t charged.`;
+const toBoth = (title, body) => ({ renter: [title, body], owner: [title, body] });
+
+const withdrawal = ({ booking, names, trip, byStaff, reason }) => ({
+  kind: 'cancellation',
+  renter: byStaff && [
+    'Support withdrew your request',
+    `${trip}. ${released(booking)}${because(reason)}`,
+  ],
+  owner: [`${names.renter}’s request was withdrawn`, `${trip}. There’s nothing left to answer.`],
+});
+
+function cancellation({ booking, names, trip, actor, byStaff, reason, at }) {
+  const { keptCents } = cancellationTerms(booking, actor, at);
+  const titleFor = (role) => {
+    if (byStaff) return 'Support cancelled your trip';
+    return `${role === actor ? 'You' : names[actor]} cancelled the trip`;
+  };
+  const refund = `${formatMoney(booking.refundCents)} goes back to your card.`;
+  const share = keptCents ? ` You get ${formatMoney(keptCents)} for the late cancellation.` : '';
+  return {
+    kind: 'cancellation',
+    renter: [titleFor('renter'), `${trip}. ${refund}${because(reason)}`],
+    owner: [titleFor('owner'), `${trip}. The dates are open again.${share}${because(reason)}`],
+  };
+}
+
+/** For each event, what the renter and the owner are told: see TripNews.tell. */
+export const EVENT_NOTICES = {
+  request: ({ booking, names, trip }) => ({
+    kind: 'request',
+    owner: [
+      `${names.renter} wants to rent your trailer`,
+      `${trip}. You’d earn ${formatMoney(booking.payoutCents)}. Answer by ${when(booking, 'respondBy')}.`,
+    ],
+  }),
+  accept: ({ booking, names, trip }) => ({
+    kind: 'answer',
+    renter: [
+      `${names.owner} accepted your request`,
+      `${trip}. Your card was charged ${formatMoney(booking.totalCents)}. Pickup is ${when(booking, 'startsAt')}; the address is on your trip.`,
+    ],
+  }),
+  decline: ({ booking, trip, reason }) => ({
+    kind: 'answer',
+    renter: ['Your request was declined', `${trip}. ${released(booking)}${because(reason)}`],
+  }),
+  expire: ({ booking, names, trip }) => ({
+    kind: 'expiry',
+    renter: [
+      'Your request expired',
+      `${trip}. The host didn’t confirm it in time. ${released(booking)}`,
+    ],
+    owner: [`${names.renter}’s request expired`, `${trip}. It wasn’t accepted in time.`],
+  }),
+  cancel: (facts) => (facts.booking.acceptedAt ? cancellation(facts) : withdrawal(facts)),
+  pickup: ({ booking }) => ({
+    kind: 'inspection',
+    ...toBoth('Pickup confirmed', `${booking.title} is due back ${formatDue(booking)}.`),
+  }),
+  return: ({ booking }) => ({
+    kind: 'inspection',
+    ...toBoth(
+      'Return confirmed',
+      `${booking.title} is back. Any damage can be reported until ${when(booking, 'claimBy')}.`,
+    ),
+  }),
+  claim: ({ names, trip, actor }) => ({
+    kind: 'claim',
+    [otherParty(actor)]: [
+      `${names[actor]} reported damage`,
+      `${trip}. You have ${ANSWER_HOURS} hours to tell your side before support decides.`,
+    ],
+  }),
+  escalate: ({ trip }) => ({
+    kind: 'claim',
+    renter: [
+      'Support opened a claim for the missing trailer',
+      `${trip}. You have ${ANSWER_HOURS} hours to tell your side before support decides.`,
+    ],
+    owner: [
+      'Support opened a claim for your trailer',
+      `${trip}. We’ll tell you as soon as it’s decided.`,
+    ],
+  }),
+  resolve: ({ trip }) => ({
+    kind: 'claim',
+    ...toBoth('The damage claim is decided', `${trip}. See who pays what, and why, on your trip.`),
+  }),
+  complete: ({ names, trip }) => ({
+    kind: 'review',
+    renter: ['How was the trailer?', `${trip}. You have ${REVIEW_DAYS} days to leave a review.`],
+    owner: [
+      `How was ${names.renter} as a renter?`,
+      `${trip}. You have ${REVIEW_DAYS} days to leave a review.`,
+    ],
+  }),
+};

@@ -1,0 +1,61 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { formatDayRange } from '@towfolk/domain/format';
+import { PARTIES, partyId } from '@towfolk/domain/trips';
+import { inArray } from 'drizzle-orm';
+import { AccountsPresenter } from '../accounts/accounts.presenter.js';
+import { TripThreads } from '../chat/tripThreads.js';
+import { users } from '../database/schema/accounts.js';
+import { Notifier } from '../notifications/notifier.js';
+import { Realtime } from '../realtime/realtime.js';
+import { EVENT_NOTICES } from './eventNotices.js';
+
+const SUBJECTS = ['bookings', 'hosting', 'payouts', 'listing', 'claims', 'reviews'];
+
+/** Tells a trip's two people what has happened to it. */
+@Injectable()
+@Dependencies(Notifier, TripThreads, AccountsPresenter, Realtime)
+export class TripNews {
+  constructor(notifier, threads, people, realtime) {
+    Object.assign(this, { notifier, threads, people, realtime });
+  }
+
+  refreshScreens(tx, { renterId, ownerId }) {
+    this.realtime.changed(tx, [renterId, ownerId], SUBJECTS);
+  }
+
+  /** Puts a change of status in the trip's thread, whose id it returns, and notifies. */
+  async announce(tx, booking, step) {
+    const conversationId = await this.threads.record(tx, booking);
+    await this.tell(tx, booking, EVENT_NOTICES[step.event], step);
+    return conversationId;
+  }
+
+  /**
+   * `write({ booking, names, trip, ...facts })` gives `{ kind, renter, owner }`, with a
+   * `[title, body]` for each party who should hear of it.
+   */
+  async tell(tx, booking, write, facts) {
+    const trip = `${booking.title}, ${formatDayRange(booking.startDate, booking.endDate)}`;
+    const notices = write({ booking, names: await this.#namesIn(tx, booking), trip, ...facts });
+    for (const role of PARTIES.filter((party) => notices[party])) {
+      const [title, body] = notices[role];
+      const userId = partyId(booking, role);
+      await this.notifier.notify(tx, {
+        userId,
+        kind: notices.kind,
+        title,
+        body,
+        link: `/trips/${booking.id}`,
+      });
+    }
+  }
+
+  async #namesIn(tx, { renterId, ownerId }) {
+    const rows = await tx
+      .select()
+      .from(users)
+      .where(inArray(users.id, [renterId, ownerId]));
+    const nameOf = (userId) => this.people.person(rows.find(({ id }) => id === userId)).name;
+    return { renter: nameOf(renterId), owner: nameOf(ownerId) };
+  }
+}

@@ -1,0 +1,78 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { formatMoment } from '@towfolk/domain/format';
+import { formatDue, LAPSES, nextReminderAt, remindersOf } from '@towfolk/domain/trips';
+import { and, eq, lte } from 'drizzle-orm';
+import { Deadlines } from '../clock/deadlines.js';
+import { Database } from '../database/database.js';
+import { bookings } from '../database/schema/bookings.js';
+import { BookingTransitions } from './bookingTransitions.js';
+import { TripNews } from './tripNews.js';
+
+const REMINDER_NOTICES = {
+  pickupSoon({ booking, names }) {
+    const pickup = `${booking.title}, ${formatMoment(booking.startsAt, booking.timeZone)}.`;
+    return {
+      kind: 'reminder',
+      renter: [
+        'Your pickup is coming up',
+        `${pickup} Bring your ID, and take the inspection photos before you drive off.`,
+      ],
+      owner: [
+        `${names.renter} picks up soon`,
+        `${pickup} Check the tires and lights, and have it ready to hitch.`,
+      ],
+    };
+  },
+  returnSoon({ booking, names }) {
+    const body = `${booking.title} is due back ${formatDue(booking)}. Do the return inspection together.`;
+    return {
+      kind: 'reminder',
+      renter: ['Your return is coming up', body],
+      owner: [`${names.renter} returns your trailer soon`, body],
+    };
+  },
+  overdue({ booking, names }) {
+    const due = `${booking.title} was due back ${formatDue(booking)}.`;
+    return {
+      kind: 'reminder',
+      renter: ['Your return is overdue', `${due} Tell ${names.owner} when to expect you.`],
+      owner: ['Your trailer is overdue', `${due} If it’s back, confirm the return inspection.`],
+    };
+  },
+};
+
+/** Expiry, completion and reminders. */
+@Injectable()
+@Dependencies(Database, BookingTransitions, TripNews, Deadlines)
+export class TripTimers {
+  constructor(database, transitions, news, deadlines) {
+    Object.assign(this, { database, transitions, news, deadlines });
+    for (const { event, from, after } of LAPSES) {
+      // Locking a booking is enough to apply a deadline that has passed.
+      deadlines.register(`bookings to ${event}`, (now) =>
+        this.#lockEach(and(eq(bookings.status, from), lte(bookings[after], now))),
+      );
+    }
+    deadlines.register('trip reminders', (now) =>
+      this.#lockEach(lte(bookings.remindAt, now), (tx, booking) => this.#remind(tx, booking, now)),
+    );
+  }
+
+  async #lockEach(isDue, settle) {
+    const due = await this.database.db.select({ id: bookings.id }).from(bookings).where(isDue);
+    await this.deadlines.settleEach(due, ({ id }) =>
+      this.database.transaction(async (tx) => {
+        const booking = await this.transitions.lock(tx, id);
+        await settle?.(tx, booking);
+      }),
+    );
+  }
+
+  async #remind(tx, booking, now) {
+    // Another server may have sent it while this one waited for the lock.
+    if (!booking.remindAt || booking.remindAt > now) return;
+    await this.transitions.update(tx, booking, { remindAt: nextReminderAt(booking, now) });
+    const reminder = remindersOf(booking).find(({ at, until }) => at <= now && now < until);
+    if (reminder) await this.news.tell(tx, booking, REMINDER_NOTICES[reminder.name]);
+  }
+}

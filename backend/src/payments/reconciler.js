@@ -1,0 +1,81 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DAY_MS } from '@towfolk/domain/dates';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { Deadlines } from '../clock/deadlines.js';
+import { Database } from '../database/database.js';
+import { paymentOperations } from '../database/schema/payments.js';
+import { attemptedWithin } from './attemptAge.js';
+import { GatewayClient, GatewaySilence } from './gatewayClient.js';
+import { Payments, UNSETTLED_STATUSES } from './payments.js';
+
+const NEVER_ARRIVED = { status: 'failed', failureReason: 'It never reached the gateway.' };
+
+/** Finishes, or undoes, whatever a crash or a time-out left unknown. */
+@Injectable()
+@Dependencies(Database, Payments, GatewayClient, Deadlines)
+export class Reconciler {
+  constructor(database, payments, gateway, deadlines) {
+    Object.assign(this, { database, payments, gateway, deadlines });
+    deadlines.register('unsettled payments', () => this.#sweep());
+  }
+
+  /** Settles one person's earlier attempts at a payment, before they make another. */
+  async catchUp({ bookingId, userId, purpose }) {
+    const earlier = await this.#select(
+      eq(paymentOperations.status, 'pending'),
+      eq(paymentOperations.bookingId, bookingId),
+      eq(paymentOperations.userId, userId),
+      eq(paymentOperations.purpose, purpose),
+    );
+    for (const operation of earlier) await this.#reconcile(operation);
+  }
+
+  async #sweep() {
+    const unsettled = await this.#select(inArray(paymentOperations.status, UNSETTLED_STATUSES));
+    // A gateway that hangs costs the other deadlines one time-out, not one for each operation.
+    let hanging = false;
+    await this.deadlines.settleEach(unsettled, async (operation) => {
+      try {
+        if (!hanging) await this.#reconcile(operation);
+      } catch (error) {
+        if (!(error instanceof GatewaySilence)) throw error;
+        hanging = error.timedOut;
+      }
+    });
+  }
+
+  // In random order, so that an operation that always hangs can't starve those behind it.
+  #select(...conditions) {
+    return this.database.db
+      .select()
+      .from(paymentOperations)
+      .where(and(...conditions))
+      .orderBy(sql`random()`);
+  }
+
+  async #reconcile(operation) {
+    const outcome = await this.gateway.find(operation);
+    if (outcome) await this.payments.settle(operation.id, outcome);
+    else if (operation.kind === 'authorize') await this.#ageUnseenHold(operation);
+    else await this.payments.perform(operation);
+  }
+
+  // An authorization can't be repeated, since the card isn't kept. Its call may still be on the
+  // way, so it is abandoned only well after the time-out, and then watched for another day.
+  #ageUnseenHold({ id, status }) {
+    const [patienceMs, changes] =
+      status === 'pending'
+        ? [2 * this.gateway.timeoutMs, { status: 'abandoned', details: null }]
+        : [DAY_MS, NEVER_ARRIVED];
+    return this.database.db
+      .update(paymentOperations)
+      .set(changes)
+      .where(
+        and(
+          eq(paymentOperations.id, id),
+          eq(paymentOperations.status, status),
+          not(attemptedWithin(patienceMs)),
+        ),
+      );
+  }
+}

@@ -1,0 +1,26 @@
+import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
+import { payoutAccountSchema } from '@towfolk/domain/payouts';
+import { VerifiedOnly, Viewer } from '../http/access.js';
+import { PayoutAccounts } from './payoutAccounts.js';
+import { presentPayoutAccount } from './payouts.presenter.js';
+
+@Controller('payout-account')
+@Dependencies(PayoutAccounts)
+export class PayoutAccountController {
+  constructor(accounts) {
+    this.accounts = accounts;
+  }
+
+  @Get()
+  @Bind(Viewer())
+  async read(viewer) {
+    return presentPayoutAccount(await this.accounts.find(viewer.id));
+  }
+
+  @Put()
+  @VerifiedOnly()
+  @Bind(Viewer(), Body({ schema: payoutAccountSchema }))
+  async save(viewer, bankAccount) {
+    return presentPayoutAccount(await this.accounts.save(viewer.id, bankAccount));
+  }
+}
