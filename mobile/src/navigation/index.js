@@ -8,6 +8,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { QuestionSheet } from '../components/layout/QuestionSheet';
+import { WelcomeTourScreen } from '../screens/WelcomeTourScreen';
+import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
 import { useColors } from '../theme';
 import { AccessGate } from './AccessGate';
@@ -26,7 +28,10 @@ const gated = ({ route, children }) => (
   <AccessGate needs={ROUTES[route.name]?.needs}>{children}</AccessGate>
 );
 
+// The tour stands in for the tabs only, so a link opened on first launch goes straight to its screen.
 function Tabs() {
+  const tourSeen = usePreferences((preferences) => preferences.tourSeen);
+  if (!tourSeen) return <WelcomeTourScreen />;
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <FloatingTabBar {...props} />}>
       {TAB_ROUTES.map(([name, { screen }]) => (

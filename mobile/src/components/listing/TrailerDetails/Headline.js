@@ -1,0 +1,58 @@
+import { HITCHES, PLUGS, TRAILER_TYPES } from '@towfolk/domain/catalog';
+import { formatFeet, formatPounds } from '@towfolk/domain/format';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { space } from '../../../theme';
+import { Card, Column, IconLine, Rating, Row, Text } from '../../ui';
+
+const ROOM_FOR_FOUR_FACTS = 360;
+
+export function Headline({ listing }) {
+  const { type, title, approxCity } = listing;
+  return (
+    <Column gap="xs" style={styles.headline}>
+      {type && (
+        <Text variant="eyebrow" color="brandText">
+          {TRAILER_TYPES[type].name}
+        </Text>
+      )}
+      <Text variant="title" role="heading">
+        {title || 'Untitled trailer'}
+      </Text>
+      <Row wrap gap="md">
+        <Rating of={listing} />
+        {approxCity && <IconLine icon="location-outline">{approxCity}</IconLine>}
+      </Row>
+    </Column>
+  );
+}
+
+export function KeyFacts({ listing: { capacityLb, lengthFt, hitch, plug } }) {
+  const { width, fontScale } = useWindowDimensions();
+  const facts = Object.entries({
+    Capacity: capacityLb && formatPounds(capacityLb),
+    Length: lengthFt && formatFeet(lengthFt),
+    Hitch: HITCHES[hitch],
+    Plug: PLUGS[plug],
+  }).filter(([, value]) => value);
+  if (facts.length === 0) return null;
+  const inPairs = facts.length === 4 && width / fontScale < ROOM_FOR_FOUR_FACTS;
+  return (
+    <Card gap={null} style={styles.facts}>
+      {facts.map(([label, value]) => (
+        <Column key={label} accessible align="center" style={inPairs ? styles.half : styles.fact}>
+          <Text variant="strong">{value}</Text>
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { paddingBottom: space.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, paddingHorizontal: space.sm },
+  fact: { flexGrow: 1, paddingHorizontal: space.xs },
+  half: { width: '50%' },
+});

@@ -1,0 +1,51 @@
+import { formatPrice } from '@towfolk/domain/format';
+import { COVERAGE_TIERS, meetsCoverage } from '@towfolk/domain/pricing';
+import { FREE_CANCEL_HOURS, LATE_REFUND_PERCENT, RESPONSE_HOURS } from '@towfolk/domain/trips';
+import { Card, IconDisc, Row, Section, Titled } from '../../ui';
+
+function describeCoverage(minimum) {
+  const offers = Object.entries(COVERAGE_TIERS)
+    .filter(([id, tier]) => tier.capCents > 0 && meetsCoverage(id, minimum))
+    .map(
+      ([, { name, capCents, dayCents }]) =>
+        `${name} covers damage up to ${formatPrice(capCents)} for ${formatPrice(dayCents)} a day.`,
+    );
+  const choice =
+    minimum === 'none'
+      ? 'Without coverage, you pay for any damage.'
+      : `This owner adds ${COVERAGE_TIERS[minimum].name} to every trip.`;
+  return [...offers, choice].join(' ');
+}
+
+const topicsFor = ({ minCoverageTier }) => [
+  {
+    icon: 'paper-plane-outline',
+    title: 'Requesting',
+    detail: `A request puts a hold on your card, and the owner has up to ${RESPONSE_HOURS} hours to answer. You’re charged only if they accept. Always pay in Towfolk, never in cash.`,
+  },
+  {
+    icon: 'arrow-undo-outline',
+    title: 'Refunds',
+    detail: `Cancel more than ${FREE_CANCEL_HOURS} hours before pickup for a full refund. After that you get back ${LATE_REFUND_PERCENT}% of the rent, and all coverage and fees. If the owner cancels, you get everything back.`,
+  },
+  {
+    icon: 'shield-checkmark-outline',
+    title: 'Coverage',
+    detail: describeCoverage(minCoverageTier),
+  },
+];
+
+export function HowItWorks({ listing }) {
+  return (
+    <Section title="How requesting, refunds and coverage work">
+      <Card gap="lg">
+        {topicsFor(listing).map(({ icon, title, detail }) => (
+          <Row key={title} gap="md" align="flex-start">
+            <IconDisc name={icon} size={36} />
+            <Titled title={title} detail={detail} />
+          </Row>
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,97 @@
+import { useRef, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { makeStyles, radius, space } from '../../../theme';
+import { Pager, useColumnWidth } from '../../layout';
+import { PhotoViewer } from '../../photos/PhotoViewer';
+import { Picture, Text, TrailerDrawing } from '../../ui';
+
+const TAP_SLOP_POINTS = 10;
+
+export function useCarouselSize() {
+  const width = useColumnWidth();
+  return { width, height: Math.round((width * 3) / 4) };
+}
+
+function Slide({ photo, label, onOpen }) {
+  const styles = useStyles();
+  // In a browser, the end of a mouse swipe also counts as a press.
+  const downAt = useRef(null);
+  function openUnlessSwiped({ nativeEvent }) {
+    const travel = Math.abs(nativeEvent.pageX - (downAt.current ?? nativeEvent.pageX));
+    downAt.current = null;
+    if (travel > TAP_SLOP_POINTS) return;
+    onOpen();
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      tabIndex={onOpen ? 0 : -1}
+      disabled={!onOpen}
+      onPointerDown={({ nativeEvent }) => (downAt.current = nativeEvent.pageX)}
+      onPress={openUnlessSwiped}
+      style={styles.fill}
+    >
+      <Picture
+        uri={photo.url}
+        placeholder={photo.cardUrl}
+        placeholderContentFit="cover"
+        style={styles.fill}
+      />
+    </Pressable>
+  );
+}
+
+export function PhotoCarousel({ listing: { photos, type } }) {
+  const styles = useStyles();
+  const frame = useCarouselSize();
+  const [shown, setShown] = useState(0);
+  const [opened, setOpened] = useState(null);
+
+  if (photos.length === 0) {
+    return (
+      <View style={[styles.ground, styles.empty, frame]}>
+        <TrailerDrawing type={type ?? 'other'} />
+        <Text color="muted">No photos yet</Text>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.ground}>
+      <Pager
+        {...frame}
+        data={photos}
+        onSnapToItem={setShown}
+        renderItem={({ item, index }) => (
+          <Slide
+            photo={item}
+            label={`Open photo ${index + 1} of ${photos.length}`}
+            onOpen={index === shown ? () => setOpened(index) : undefined}
+          />
+        )}
+      />
+      {photos.length > 1 && (
+        <View aria-hidden style={styles.counter}>
+          <Text variant="label" color="onScrim">{`${shown + 1} / ${photos.length}`}</Text>
+        </View>
+      )}
+      <PhotoViewer photos={photos} index={opened} onClose={() => setOpened(null)} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  fill: { flex: 1 },
+  ground: { backgroundColor: colors.raised },
+  empty: { alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  counter: {
+    position: 'absolute',
+    right: space.gutter,
+    bottom: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.small,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+}));

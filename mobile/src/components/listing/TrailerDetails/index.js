@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+import { TowCheckCard } from '../../towing/TowCheckCard';
+import { Column } from '../../ui';
+import { AvailabilitySection } from './AvailabilitySection';
+import { Headline, KeyFacts } from './Headline';
+import { HowItWorks } from './HowItWorks';
+import { OwnerCard } from './OwnerCard';
+import { Description, IncludedGear, PickupArea, Rules } from './OwnerSections';
+import { PhotoCarousel } from './PhotoCarousel';
+import { PriceSection } from './PriceSection';
+import { Specs } from './Specs';
+
+export { useCarouselSize } from './PhotoCarousel';
+
+/**
+ * A trailer as renters see it, edge to edge. `dates` is `[picked, setPicked]`, and `children` end
+ * the page. The editor's `preview` keeps its own dates, fetches nothing and leads nowhere.
+ */
+export function TrailerDetails({
+  listing,
+  blocked,
+  calendarPending,
+  dates,
+  preview,
+  notice,
+  onMessageOwner,
+  children,
+}) {
+  const ownDates = useState(null);
+  const [picked, setPicked] = dates ?? ownDates;
+  return (
+    <>
+      <PhotoCarousel listing={listing} />
+      <Column gap="xl" style={styles.body}>
+        <Column gap="md">
+          {notice}
+          <Headline listing={listing} />
+          <KeyFacts listing={listing} />
+          {!preview && <TowCheckCard listing={listing} />}
+          <OwnerCard owner={listing.owner} preview={preview} onMessage={onMessageOwner} />
+        </Column>
+        <Description listing={listing} />
+        <Specs listing={listing} />
+        <IncludedGear listing={listing} />
+        <AvailabilitySection {...{ listing, blocked, picked }} onPick={setPicked}>
+          {calendarPending}
+        </AvailabilitySection>
+        <PriceSection {...{ listing, blocked, picked }} />
+        <Rules listing={listing} />
+        <PickupArea listing={listing} />
+        <HowItWorks listing={listing} />
+        {children}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: space.gutter, paddingTop: space.lg },
+});

@@ -1,0 +1,40 @@
+import { PagedList, Screen } from '../../components/layout';
+import { SaveButton } from '../../components/listing/SaveButton';
+import { TrailerCard } from '../../components/listing/TrailerCard';
+import { EmptyState } from '../../components/ui';
+import { useSavedTrailers } from '../../hooks/useSavedTrailers';
+import { PausedTrailer } from './components/PausedTrailer';
+
+export function SavedTrailersScreen({ navigation }) {
+  const renderRow = (trailer) =>
+    trailer.available ? (
+      <TrailerCard
+        trailer={trailer}
+        action={<SaveButton listing={trailer} />}
+        onPress={() => navigation.navigate('Trailer', { listingId: trailer.id })}
+      />
+    ) : (
+      <PausedTrailer trailer={trailer} />
+    );
+  const empty = (
+    <EmptyState
+      trailer="enclosed"
+      title="Nothing saved yet"
+      message="Tap the heart on a trailer to keep it here for your next job."
+      action={{
+        title: 'Find a trailer',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+      }}
+    />
+  );
+  return (
+    <Screen title="Saved trailers" scroll={false}>
+      <PagedList
+        query={useSavedTrailers()}
+        renderRow={renderRow}
+        empty={empty}
+        skeleton={[320, 320]}
+      />
+    </Screen>
+  );
+}

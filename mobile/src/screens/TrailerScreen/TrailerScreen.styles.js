@@ -1,0 +1,27 @@
+import { makeStyles, size, space } from '../../theme';
+
+export const useStyles = makeStyles((colors) => ({
+  page: { paddingBottom: space.lg },
+  bar: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
+    pointerEvents: 'box-none',
+  },
+  barGround: {
+    position: 'absolute',
+    inset: 0,
+    borderBottomWidth: size.line,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  barTitle: { flex: 1, pointerEvents: 'none' },
+  offer: { flex: 1, minHeight: size.target, justifyContent: 'center' },
+  datesLink: { textDecorationLine: 'underline' },
+  request: { maxWidth: '55%', paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDayRange, formatPrice } from '@towfolk/domain/format';
+import { useState } from 'react';
+import { DateRangeSheet } from '../../../components/calendar';
+import { Button, Row, Tappable, Text } from '../../../components/ui';
+import { useStayOffer } from '../../../hooks/useStayOffer';
+import { useViewer } from '../../../stores/session';
+import { useStyles } from '../TrailerScreen.styles';
+
+function datesLine({ stay, price }, picked, dayPrice) {
+  if (!stay) return { text: 'Add dates', color: 'brandText' };
+  const range = formatDayRange(stay.startDate, stay.endDate);
+  if (price) return { text: range, after: ` · ${dayPrice}`, color: 'muted' };
+  if (!picked.endDate) return { text: 'Add a return day', color: 'brandText' };
+  return { text: 'Change your dates', color: 'bad' };
+}
+
+export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const offer = useStayOffer({ listing, blocked, picked });
+  const [sheet, setSheet] = useState({ open: false, thenRequest: false });
+  const dayPrice = `${formatPrice(listing.dayPriceCents)}/day`;
+  const { text, after, color } = datesLine(offer, picked, dayPrice);
+
+  const openCheckout = (stay) =>
+    navigation.navigate('Checkout', { listingId: listing.id, ...stay });
+
+  // Someone who can't book yet is shown sign-in or verification first, and picks dates afterward.
+  function request() {
+    const needsDates = offer.problem || (!offer.stay && viewer?.verified);
+    return needsDates ? setSheet({ open: true, thenRequest: true }) : openCheckout(offer.stay);
+  }
+
+  function takeDates(stay) {
+    setPicked(stay);
+    if (stay && sheet.thenRequest) openCheckout(stay);
+  }
+
+  return (
+    <Row>
+      <Tappable
+        accessibilityHint="Opens the calendar"
+        onPress={() => setSheet({ open: true, thenRequest: false })}
+        style={styles.offer}
+      >
+        <Text variant="header">
+          {offer.price ? `${formatPrice(offer.price.totalCents)} total` : dayPrice}
+        </Text>
+        <Text variant="caption" color="muted">
+          <Text variant="label" color={color} style={styles.datesLink}>
+            {text}
+          </Text>
+          {after}
+        </Text>
+      </Tappable>
+      <Button title="Request to book" style={styles.request} onPress={request} />
+      <DateRangeSheet
+        open={sheet.open}
+        onClose={() => setSheet({ ...sheet, open: false })}
+        today={offer.today}
+        value={picked}
+        onChange={takeDates}
+        blocked={blocked}
+        minDays={listing.minDays}
+        clearable
+      />
+    </Row>
+  );
+}

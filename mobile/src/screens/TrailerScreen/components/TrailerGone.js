@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { Screen } from '../../../components/layout';
+import { EmptyState } from '../../../components/ui';
+
+export function TrailerGone() {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Trailer">
+      <EmptyState
+        trailer="utility"
+        title="This trailer isn’t available"
+        message="Its owner may have paused or removed the listing. Any trip you have with it is still under Trips."
+        action={{
+          title: 'Find another trailer',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useNavigation } from '@react-navigation/native';
+import { Pending, Screen } from '../../../components/layout';
+import { TrailerDetails } from '../../../components/listing/TrailerDetails';
+import { useTrailerCalendar } from '../../../hooks/useTrailer';
+import { useViewer } from '../../../stores/session';
+import { useStyles } from '../TrailerScreen.styles';
+import { useDatesInRoute } from '../useDatesInRoute';
+import { FloatingBar } from './FloatingBar';
+import { OwnerFooter, OwnerNotice } from './OwnerTools';
+import { PageEnd } from './PageEnd';
+import { RequestFooter } from './RequestFooter';
+
+export function TrailerPage({ listing, asOwner }) {
+  const navigation = useNavigation();
+  const isOwn = useViewer()?.id === listing.ownerId;
+  const calendar = useTrailerCalendar(listing.id, { asOwner });
+  const shown = { listing, blocked: calendar.data?.blocked, dates: useDatesInRoute() };
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrolled.value = contentOffset.y;
+  });
+  const messageOwner = () => navigation.navigate('MessageOwner', { listingId: listing.id });
+
+  return (
+    <Screen
+      bleed
+      scroll={false}
+      footer={isOwn ? <OwnerFooter listing={listing} /> : <RequestFooter {...shown} />}
+    >
+      <FloatingBar listing={listing} isOwn={isOwn} scrolled={scrolled} />
+      <Animated.ScrollView onScroll={onScroll} contentContainerStyle={useStyles().page}>
+        <TrailerDetails
+          {...shown}
+          calendarPending={<Pending query={calendar} skeleton={[340]} />}
+          notice={isOwn && <OwnerNotice listing={listing} />}
+          onMessageOwner={isOwn ? undefined : messageOwner}
+        >
+          <PageEnd listingId={listing.id} isOwn={isOwn} />
+        </TrailerDetails>
+      </Animated.ScrollView>
+    </Screen>
+  );
+}
