@@ -42,7 +42,8 @@ export async function findDatabaseUrl() {
 
 function createDatabase(url) {
   const name = pg.escapeIdentifier(databaseNameOf(url));
-  return withServerOf(url, (server) => server.query(`create database ${name}`));
+  const create = `create database ${name} encoding 'UTF8' template template0`;
+  return withServerOf(url, (server) => server.query(create));
 }
 
 /** The address of a new, empty database on the development server. The caller drops it. */

@@ -21,6 +21,7 @@ CREATE TYPE "public"."payout_status" AS ENUM('pending', 'paid', 'failed');--> st
 CREATE TYPE "public"."payout_wait" AS ENUM('pickup', 'account');--> statement-breakpoint
 CREATE TYPE "public"."photo_purpose" AS ENUM('listing', 'avatar', 'inspection', 'claim', 'chat', 'id');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('off_platform', 'scam', 'harassment', 'unsafe', 'inaccurate', 'offensive', 'other');--> statement-breakpoint
+CREATE TYPE "public"."ticket_status" AS ENUM('waiting', 'answered', 'closed');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
@@ -45,6 +46,7 @@ CREATE TABLE "users" (
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"trip_count" integer DEFAULT 0 NOT NULL,
 	"suspended_at" timestamp (3) with time zone,
+	"suspension_reason" text,
 	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_googleSub_unique" UNIQUE("google_sub")
@@ -103,6 +105,7 @@ CREATE TABLE "bookings" (
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"accepted_at" timestamp (3) with time zone,
 	"remind_at" timestamp (3) with time zone,
+	"stuck_in" "booking_status",
 	"claim_by" timestamp (3) with time zone,
 	"completed_at" timestamp (3) with time zone,
 	"review_by" timestamp (3) with time zone,
@@ -393,6 +396,17 @@ CREATE TABLE "sign_in_codes" (
 	"window_ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "tickets_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"booking_id" uuid,
+	"status" "ticket_status" NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	"assignee" text
+);
+--> statement-breakpoint
 CREATE TABLE "id_checks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -442,11 +456,17 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_listing_id_listings_id_fk" FOREIGN
 ALTER TABLE "reports" ADD CONSTRAINT "reports_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_trailers" ADD CONSTRAINT "saved_trailers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_trailers" ADD CONSTRAINT "saved_trailers_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "id_checks" ADD CONSTRAINT "id_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_look_up" ON "users" USING gin (translate(lower(name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, '')), 'áàâäãåéèêëíìîïóòôöõúùûüýñçÁÀÂÄÃÅÉÈÊËÍÌÎÏÓÒÔÖÕÚÙÛÜÝÑÇ’', 'aaaaaaeeeeiiiiooooouuuuyncaaaaaaeeeeiiiiooooouuuuync''') gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "booking_history_booking_id_seq_index" ON "booking_history" USING btree ("booking_id","seq");--> statement-breakpoint
+CREATE INDEX "bookings_starts_at_id_index" ON "bookings" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_renter_id_starts_at_id_index" ON "bookings" USING btree ("renter_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_owner_id_starts_at_id_index" ON "bookings" USING btree ("owner_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_listing_id_status_start_date_index" ON "bookings" USING btree ("listing_id","status","start_date");--> statement-breakpoint
@@ -457,6 +477,8 @@ CREATE INDEX "bookings_with_balance" ON "bookings" USING btree ("renter_id") WHE
 CREATE INDEX "bookings_to_expire" ON "bookings" USING btree ("respond_by") WHERE status = 'requested';--> statement-breakpoint
 CREATE INDEX "bookings_to_complete" ON "bookings" USING btree ("claim_by") WHERE status = 'returned';--> statement-breakpoint
 CREATE INDEX "bookings_to_remind" ON "bookings" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "bookings_awaiting_pickup" ON "bookings" USING btree ("starts_at") WHERE status = 'accepted' and stuck_in is distinct from 'accepted';--> statement-breakpoint
+CREATE INDEX "bookings_awaiting_return" ON "bookings" USING btree ("due_at") WHERE status = 'active' and stuck_in is distinct from 'active';--> statement-breakpoint
 CREATE INDEX "bookings_to_publish" ON "bookings" USING btree ("review_by") WHERE review_by is not null;--> statement-breakpoint
 CREATE INDEX "conversation_trips_conversation_id_index" ON "conversation_trips" USING btree ("conversation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_with_owner" ON "conversations" USING btree ("listing_id","starter_id") WHERE kind = 'owner';--> statement-breakpoint
@@ -471,6 +493,8 @@ CREATE INDEX "claims_open" ON "claims" USING btree ("created_at","id") WHERE dec
 CREATE INDEX "claims_open_by_owner" ON "claims" USING btree ("owner_id") WHERE decided_at is null;--> statement-breakpoint
 CREATE INDEX "blocked_dates_booking_id_index" ON "blocked_dates" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "listings_owner_id_created_at_id_index" ON "listings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_created_at_id_index" ON "listings" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_look_up" ON "listings" USING gin (translate(lower(title || ' ' || coalesce(approx_city, '')), 'áàâäãåéèêëíìîïóòôöõúùûüýñçÁÀÂÄÃÅÉÈÊËÍÌÎÏÓÒÔÖÕÚÙÛÜÝÑÇ’', 'aaaaaaeeeeiiiiooooouuuuyncaaaaaaeeeeiiiiooooouuuuync''') gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_nearby" ON "listings" USING gist ("pos") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_pins" ON "listings" USING btree (floor(public_lng),"public_lat","public_lng","day_price_cents","id","type","hitch","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
@@ -502,6 +526,11 @@ CREATE INDEX "audit_entries_user_id_id_index" ON "audit_entries" USING btree ("u
 CREATE INDEX "audit_entries_listing_id_id_index" ON "audit_entries" USING btree ("listing_id","id") WHERE "audit_entries"."listing_id" is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_booking_id_id_index" ON "audit_entries" USING btree ("booking_id","id") WHERE "audit_entries"."booking_id" is not null;--> statement-breakpoint
 CREATE INDEX "sign_in_codes_window_ends_at_index" ON "sign_in_codes" USING btree ("window_ends_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_conversation_id_index" ON "tickets" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "tickets_status_since_number_index" ON "tickets" USING btree ("status","since","number");--> statement-breakpoint
+CREATE INDEX "tickets_user_id_since_number_index" ON "tickets" USING btree ("user_id","since","number");--> statement-breakpoint
+CREATE INDEX "tickets_booking_id_index" ON "tickets" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "tickets_in_hand" ON "tickets" USING btree ("assignee","since","number") WHERE status <> 'closed';--> statement-breakpoint
 CREATE INDEX "id_checks_user_id_submitted_at_index" ON "id_checks" USING btree ("user_id","submitted_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "id_checks_one_pending" ON "id_checks" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "id_checks_queue" ON "id_checks" USING btree ("submitted_at","id") WHERE status = 'pending';

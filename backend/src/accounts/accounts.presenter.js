@@ -34,6 +34,7 @@ export class AccountsPresenter {
       idRejectReason: user.idRejectReason,
       payoutAccountId: user.payoutAccountId,
       suspended: Boolean(user.suspendedAt),
+      suspensionReason: user.suspensionReason,
     };
   }
 }

@@ -1,4 +1,5 @@
 export * from './actions.js';
 export * from './agents.js';
+export * from './lookUp.js';
 export * from './queues.js';
 export * from './signIn.js';

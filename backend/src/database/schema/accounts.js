@@ -1,28 +1,38 @@
 import { ID_STATUSES } from '@towfolk/domain/accounts';
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, optionalIdOf, primaryId } from '../columns.js';
+import { PERSON_TEXT } from '../lookUpText.js';
 
 export const idStatus = pgEnum('id_status', ID_STATUSES);
 
-export const users = pgTable('users', {
-  id: primaryId(),
-  googleSub: text().unique(),
-  email: text(),
-  name: text().notNull(),
-  phone: text(),
-  photoId: uuid(),
-  idStatus: idStatus().notNull().default('none'),
-  idRejectReason: text(),
-  payoutAccountId: text(),
-  pushTokens: text().array().notNull().default([]),
-  mutedNotifications: text().array().notNull().default([]),
-  ratingAvg: doublePrecision(),
-  ratingCount: integer().notNull().default(0),
-  tripCount: integer().notNull().default(0),
-  suspendedAt: instant(),
-  deletedAt: instant(),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    googleSub: text().unique(),
+    email: text(),
+    name: text().notNull(),
+    phone: text(),
+    photoId: uuid(),
+    idStatus: idStatus().notNull().default('none'),
+    idRejectReason: text(),
+    payoutAccountId: text(),
+    pushTokens: text().array().notNull().default([]),
+    mutedNotifications: text().array().notNull().default([]),
+    ratingAvg: doublePrecision(),
+    ratingCount: integer().notNull().default(0),
+    tripCount: integer().notNull().default(0),
+    suspendedAt: instant(),
+    suspensionReason: text(),
+    deletedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index('users_look_up').using('gin', sql`${PERSON_TEXT} gin_trgm_ops`),
+  ],
+);
 
 export const sessions = pgTable(
   'sessions',

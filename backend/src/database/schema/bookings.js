@@ -23,6 +23,9 @@ export const tripActor = pgEnum('trip_actor', ACTORS);
 
 const isOpen = sql.raw(`status in ('${OPEN_STATUSES.join("', '")}')`);
 
+export const notYetStuckIn = (status) =>
+  sql.raw(`status = '${status}' and stuck_in is distinct from '${status}'`);
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -74,6 +77,8 @@ export const bookings = pgTable(
     dueAt: instant().notNull(),
     acceptedAt: instant(),
     remindAt: instant(),
+    // The last status whose overdue handover opened a support ticket.
+    stuckIn: bookingStatus(),
     claimBy: instant(),
     completedAt: instant(),
     // Set from completion until the reviews are published.
@@ -82,6 +87,7 @@ export const bookings = pgTable(
     ownerReviewed: boolean().notNull().default(false),
   },
   (table) => [
+    index().on(table.startsAt, table.id),
     index().on(table.renterId, table.startsAt, table.id),
     index().on(table.ownerId, table.startsAt, table.id),
     index().on(table.listingId, table.status, table.startDate),
@@ -102,6 +108,8 @@ export const bookings = pgTable(
     index('bookings_to_remind')
       .on(table.remindAt)
       .where(sql`remind_at is not null`),
+    index('bookings_awaiting_pickup').on(table.startsAt).where(notYetStuckIn('accepted')),
+    index('bookings_awaiting_return').on(table.dueAt).where(notYetStuckIn('active')),
     index('bookings_to_publish')
       .on(table.reviewBy)
       .where(sql`review_by is not null`),

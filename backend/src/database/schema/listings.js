@@ -14,6 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { cube, idOf, instant, primaryId } from '../columns.js';
+import { LISTING_TEXT } from '../lookUpText.js';
 import { users } from './accounts.js';
 
 export const trailerType = pgEnum('trailer_type', TRAILER_TYPE_IDS);
@@ -80,6 +81,8 @@ export const listings = pgTable(
   },
   (table) => [
     index().on(table.ownerId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id),
+    index('listings_look_up').using('gin', sql`${LISTING_TEXT} gin_trgm_ops`),
     index('listings_search')
       .using('gist', table.type, table.hitch, table.pos, table.capacityLb, table.lengthFt)
       .where(sql`status = 'active'`),

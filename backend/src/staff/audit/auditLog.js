@@ -17,8 +17,10 @@ export class AuditLog {
    */
   act(staffEmail, action, work) {
     return this.database.transaction(async (tx) => {
-      await this.record(tx, staffEmail, action, await work(tx));
+      const about = await work(tx);
+      await this.record(tx, staffEmail, action, about);
       this.realtime.changed(tx, [STAFF], ['staff']);
+      return about;
     });
   }
 

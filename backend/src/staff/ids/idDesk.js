@@ -1,6 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, desc, eq } from 'drizzle-orm';
-import { AccountsPresenter } from '../../accounts/accounts.presenter.js';
 import { Database } from '../../database/database.js';
 import { fetchPage } from '../../database/paging.js';
 import { users } from '../../database/schema/accounts.js';
@@ -9,6 +8,7 @@ import { notFound } from '../../http/refusal.js';
 import { PhotoLinks } from '../../photos/photoLinks.js';
 import { IdChecks, isPendingCheck } from '../../verification/idChecks.js';
 import { AuditLog } from '../audit/auditLog.js';
+import { StaffPresenter } from '../staff.presenter.js';
 
 const REJECTIONS_SHOWN = 3;
 
@@ -19,10 +19,10 @@ const selectChecks = (db) =>
     .innerJoin(users, eq(users.id, idChecks.userId));
 
 @Injectable()
-@Dependencies(Database, IdChecks, AuditLog, AccountsPresenter, PhotoLinks)
+@Dependencies(Database, IdChecks, AuditLog, StaffPresenter, PhotoLinks)
 export class IdDesk {
-  constructor(database, checks, audit, people, photoLinks) {
-    Object.assign(this, { database, checks, audit, people, photoLinks });
+  constructor(database, checks, audit, presenter, photoLinks) {
+    Object.assign(this, { database, checks, audit, presenter, photoLinks });
   }
 
   listWaiting(page) {
@@ -80,6 +80,6 @@ export class IdDesk {
   }
 
   #present({ check: { id, status, submittedAt }, user }) {
-    return { id, status, submittedAt, person: this.people.account(user) };
+    return { id, status, submittedAt, person: this.presenter.person(user) };
   }
 }

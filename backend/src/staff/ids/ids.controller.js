@@ -4,7 +4,7 @@ import { staffReasonSchema } from '@towfolk/domain/staff';
 import { StaffEmail, StaffOnly } from '../../http/access.js';
 import { IdParam } from '../../http/validation.js';
 import { Action } from '../action.js';
-import { idApprovalSchema } from '../dto/idRequests.js';
+import { idApprovalSchema } from '../dto/staffRequests.js';
 import { IdDesk } from './idDesk.js';
 
 @Controller('staff/ids')

@@ -1,16 +1,25 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_QUEUE_COUNT } from '@towfolk/domain/staff';
-import { count, min, sql } from 'drizzle-orm';
+import { count, eq, isNull, min, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { Database } from '../../database/database.js';
 import { claims } from '../../database/schema/claims.js';
+import { paymentOperations } from '../../database/schema/payments.js';
+import { reports } from '../../database/schema/safety.js';
+import { tickets } from '../../database/schema/support.js';
 import { idChecks } from '../../database/schema/verification.js';
 import { isPendingCheck } from '../../verification/idChecks.js';
 
-// Each has a partial index on `since`, so finished work is never read.
+// Each condition has an index of its own, so finished work is never read.
 const QUEUES = {
   ids: { since: idChecks.submittedAt, where: isPendingCheck },
-  disputes: { since: claims.createdAt, where: sql`${claims.decidedAt} is null` },
+  tickets: { since: tickets.since, where: eq(tickets.status, 'waiting') },
+  disputes: { since: claims.createdAt, where: isNull(claims.decidedAt) },
+  reports: { since: reports.createdAt, where: isNull(reports.resolvedAt) },
+  payments: {
+    since: paymentOperations.createdAt,
+    where: eq(paymentOperations.needsAttention, true),
+  },
 };
 
 @Injectable()

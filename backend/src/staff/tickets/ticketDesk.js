@@ -1,0 +1,55 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { SETTINGS } from '../../config/parts.js';
+import { invalid } from '../../http/refusal.js';
+import { findTopic } from '../../support/topics.js';
+import { Tickets } from '../../support/tickets.js';
+import { AuditLog } from '../audit/auditLog.js';
+import { assertHasAccount } from '../records/people.js';
+
+const about = ({ id, userId, bookingId }) => ({ ticketId: id, userId, bookingId });
+
+@Injectable()
+@Dependencies(Tickets, AuditLog, SETTINGS)
+export class TicketDesk {
+  constructor(tickets, audit, settings) {
+    Object.assign(this, { tickets, audit, settings });
+  }
+
+  async reachOut(staffEmail, { userId, bookingId, subject, text }) {
+    const { ticketId } = await this.audit.act(staffEmail, 'ticket_opened', async (tx) => {
+      await assertHasAccount(tx, userId);
+      const topic = await findTopic(tx, userId, { bookingId });
+      const { id } = await this.tickets.open(tx, { userId, subject, ...topic });
+      return about(await this.tickets.answer(tx, id, staffEmail, { text }));
+    });
+    return { id: ticketId };
+  }
+
+  answer(staffEmail, id, reply) {
+    return this.audit.act(staffEmail, 'ticket_answered', async (tx) =>
+      about(await this.tickets.answer(tx, id, staffEmail, reply)),
+    );
+  }
+
+  assign(staffEmail, id, { from, to }) {
+    if (to && !this.settings.STAFF_EMAILS.includes(to)) {
+      throw invalid({ to: 'That address isn’t on the staff.' });
+    }
+    return this.audit.act(staffEmail, 'ticket_assigned', async (tx) => ({
+      ...about(await this.tickets.assign(tx, id, { from, to })),
+      note: `To ${to ?? 'no one'}`,
+    }));
+  }
+
+  close(staffEmail, id, closing) {
+    return this.audit.act(staffEmail, 'ticket_closed', async (tx) =>
+      about(await this.tickets.close(tx, id, closing)),
+    );
+  }
+
+  reopen(staffEmail, id) {
+    return this.audit.act(staffEmail, 'ticket_reopened', async (tx) =>
+      about(await this.tickets.reopen(tx, id)),
+    );
+  }
+}

@@ -1,0 +1,75 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { previewOf } from '@towfolk/domain/chat';
+import { and, eq, ne } from 'drizzle-orm';
+import { Database } from '../../database/database.js';
+import { fetchPage } from '../../database/paging.js';
+import { users } from '../../database/schema/accounts.js';
+import { bookings } from '../../database/schema/bookings.js';
+import { conversations, messages } from '../../database/schema/chat.js';
+import { listings } from '../../database/schema/listings.js';
+import { tickets } from '../../database/schema/support.js';
+import { notFound } from '../../http/refusal.js';
+import { matching } from '../filters.js';
+import { StaffPresenter } from '../staff.presenter.js';
+
+const inView = (view, staffEmail) =>
+  view === 'mine'
+    ? and(eq(tickets.assignee, staffEmail), ne(tickets.status, 'closed'))
+    : eq(tickets.status, view);
+
+@Injectable()
+@Dependencies(Database, StaffPresenter)
+export class TicketReader {
+  constructor(database, presenter) {
+    Object.assign(this, { database, presenter });
+  }
+
+  /** All of a person's or a trip's tickets, or else one view. The queue runs oldest first. */
+  list(staffEmail, { view = 'waiting', userId, bookingId, ...page }) {
+    const ofSubject = matching(tickets, { userId, bookingId });
+    return fetchPage(this.#select(), page, {
+      where: ofSubject ?? inView(view, staffEmail),
+      by: [tickets.since, tickets.number],
+      ascending: !ofSubject && view === 'waiting',
+      keyOf: ({ ticket }) => [ticket.since, ticket.number],
+      present: (row) => this.#present(row),
+    });
+  }
+
+  async read(id) {
+    const [row] = await this.#select().where(eq(tickets.id, id));
+    if (!row) throw notFound('ticket');
+    return this.#present(row);
+  }
+
+  #select() {
+    const isLast = and(
+      eq(messages.conversationId, conversations.id),
+      eq(messages.seq, conversations.lastSeq),
+    );
+    return this.database.db
+      .select({
+        ticket: tickets,
+        subject: conversations.subject,
+        lastMessage: messages,
+        user: users,
+        listing: listings,
+        booking: bookings,
+      })
+      .from(tickets)
+      .innerJoin(conversations, eq(conversations.id, tickets.conversationId))
+      .innerJoin(users, eq(users.id, tickets.userId))
+      .leftJoin(messages, isLast)
+      .leftJoin(listings, eq(listings.id, conversations.listingId))
+      .leftJoin(bookings, eq(bookings.id, tickets.bookingId));
+  }
+
+  #present({ ticket, subject, lastMessage, ...subjects }) {
+    const { id, number, status, since, assignee, conversationId } = ticket;
+    return {
+      ...{ id, number, status, since, assignee, conversationId, subject },
+      preview: lastMessage && previewOf(lastMessage),
+      ...this.presenter.subjects(subjects),
+    };
+  }
+}

@@ -1,0 +1,63 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { addHours } from '@towfolk/domain/dates';
+import { formatMoment } from '@towfolk/domain/format';
+import { inspectionDueIn } from '@towfolk/domain/inspections';
+import { STUCK_HOURS } from '@towfolk/domain/trips';
+import { and, eq, lte } from 'drizzle-orm';
+import { Deadlines } from '../clock/deadlines.js';
+import { Database } from '../database/database.js';
+import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
+import { inspections } from '../database/schema/inspections.js';
+import { Tickets } from './tickets.js';
+
+const HANDOVER_DUE = { accepted: 'startsAt', active: 'dueAt' };
+
+/** Opens one ticket for each pickup or return that stays unconfirmed. */
+@Injectable()
+@Dependencies(Database, Tickets, Deadlines)
+export class StuckTrips {
+  constructor(database, tickets, deadlines) {
+    Object.assign(this, { database, tickets, deadlines });
+    deadlines.register('stuck trips', (now) => this.#sweep(now));
+  }
+
+  async #sweep(now) {
+    for (const [status, due] of Object.entries(HANDOVER_DUE)) {
+      const stuck = await this.database.db
+        .select({ id: bookings.id })
+        .from(bookings)
+        .where(and(notYetStuckIn(status), lte(bookings[due], addHours(now, -STUCK_HOURS))));
+      await this.deadlines.settleEach(stuck, ({ id }) =>
+        this.database.transaction((tx) => this.#openTicket(tx, id, status)),
+      );
+    }
+  }
+
+  async #openTicket(tx, bookingId, status) {
+    const [booking] = await tx
+      .update(bookings)
+      .set({ stuckIn: status })
+      .where(and(eq(bookings.id, bookingId), notYetStuckIn(status)))
+      .returning();
+    if (!booking) return;
+
+    const { listingId, title, timeZone } = booking;
+    const handover = inspectionDueIn(status);
+    const due = formatMoment(booking[HANDOVER_DUE[status]], timeZone);
+    const userId = await findWaitingParty(tx, booking, handover);
+    const subject = `Unconfirmed ${handover}: ${title}`;
+    const text = `The ${handover} of “${title}” was due ${due}, and it hasn’t been confirmed by both of you. Tell us what happened, and we’ll sort it out.`;
+    await this.tickets.open(tx, { userId, subject, listingId, bookingId }, [
+      { kind: 'agent', text },
+    ]);
+  }
+}
+
+/** The renter if they have done their part; otherwise the owner, whose trailer is tied up. */
+async function findWaitingParty(tx, booking, kind) {
+  const [inspection] = await tx
+    .select()
+    .from(inspections)
+    .where(and(eq(inspections.bookingId, booking.id), eq(inspections.kind, kind)));
+  return inspection?.renterConfirmedAt ? booking.renterId : booking.ownerId;
+}

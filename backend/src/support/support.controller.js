@@ -1,0 +1,19 @@
+import { Bind, Body, Controller, Dependencies, Post } from '@nestjs/common';
+import { ticketRequestSchema } from '@towfolk/domain/support';
+import { Viewer } from '../http/access.js';
+import { TicketRequests } from './ticketRequests.js';
+
+@Controller('support')
+@Dependencies(TicketRequests)
+export class SupportController {
+  constructor(requests) {
+    this.requests = requests;
+  }
+
+  @Post('tickets')
+  @Bind(Viewer(), Body({ schema: ticketRequestSchema }))
+  async openTicket(viewer, request) {
+    const { id, conversationId } = await this.requests.file(viewer.id, request);
+    return { id, conversationId };
+  }
+}

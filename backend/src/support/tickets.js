@@ -1,0 +1,99 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { agentName } from '@towfolk/domain/staff';
+import { and, eq, ne } from 'drizzle-orm';
+import { Conversations } from '../chat/conversations.js';
+import { SupportThreads } from '../chat/supportThreads.js';
+import { CLOCK } from '../config/parts.js';
+import { tickets } from '../database/schema/support.js';
+import { conflict, notFound } from '../http/refusal.js';
+
+const CLOSED_LINE = 'Support closed this ticket. A new message reopens it.';
+const REOPENED_LINE = 'Support reopened this ticket.';
+
+/** Whose turn it is on a ticket, and who holds it. Its conversation's lock guards every change. */
+@Injectable()
+@Dependencies(SupportThreads, Conversations, CLOCK)
+export class Tickets {
+  constructor(threads, conversations, clock) {
+    Object.assign(this, { threads, conversations, clock });
+    threads.onPersonWrote((tx, conversation) =>
+      tx
+        .update(tickets)
+        .set(this.#entering('waiting'))
+        .where(and(eq(tickets.conversationId, conversation.id), ne(tickets.status, 'waiting'))),
+    );
+  }
+
+  /** `about` is `{ userId, subject, listingId?, bookingId? }`; `messages` begin the thread. */
+  async open(tx, { id, ...about }, messages = []) {
+    const { id: conversationId, bookingId } = await this.threads.open(tx, about);
+    for (const message of messages) await this.threads.post(tx, conversationId, message);
+    const [ticket] = await tx
+      .insert(tickets)
+      .values({ id, userId: about.userId, conversationId, bookingId, ...this.#entering('waiting') })
+      .returning();
+    return ticket;
+  }
+
+  async find(db, id) {
+    const [ticket] = await db.select().from(tickets).where(eq(tickets.id, id));
+    if (!ticket) throw notFound('ticket');
+    return ticket;
+  }
+
+  /** Answering takes a free ticket. It keeps its status if the agent hadn't seen the last message. */
+  async answer(tx, id, staffEmail, { seenSeq, ...message }) {
+    const { ticket, hasUnseen } = await this.#lock(tx, id, seenSeq);
+    if (ticket.status === 'closed') throw conflict('ticket_closed', 'Reopen this ticket first.');
+    await this.threads.post(tx, ticket.conversationId, {
+      ...message,
+      kind: 'agent',
+      agentName: `${agentName(staffEmail)} from Towfolk`,
+    });
+    return this.#update(tx, id, {
+      assignee: ticket.assignee ?? staffEmail,
+      ...(!hasUnseen && this.#entering('answered')),
+    });
+  }
+
+  /** `from` is the holder that the agent saw, so two agents can't both take a ticket. */
+  async assign(tx, id, { from, to }) {
+    const { ticket } = await this.#lock(tx, id);
+    if (ticket.assignee !== from) {
+      const holder = ticket.assignee ? agentName(ticket.assignee) : 'no one';
+      throw conflict('ticket_changed', `This ticket was just assigned to ${holder}.`);
+    }
+    return this.#update(tx, id, { assignee: to });
+  }
+
+  async close(tx, id, { seenSeq }) {
+    const { ticket, hasUnseen } = await this.#lock(tx, id, seenSeq);
+    if (ticket.status === 'closed')
+      throw conflict('ticket_closed', 'This ticket is already closed.');
+    if (hasUnseen) throw conflict('ticket_changed', 'A new message just arrived. Read it first.');
+    await this.threads.post(tx, ticket.conversationId, { kind: 'event', text: CLOSED_LINE });
+    return this.#update(tx, id, this.#entering('closed'));
+  }
+
+  async reopen(tx, id) {
+    const { ticket } = await this.#lock(tx, id);
+    if (ticket.status !== 'closed') throw conflict('ticket_open', 'This ticket is already open.');
+    await this.threads.post(tx, ticket.conversationId, { kind: 'event', text: REOPENED_LINE });
+    return this.#update(tx, id, this.#entering('waiting'));
+  }
+
+  #entering(status) {
+    return { status, since: this.clock.now() };
+  }
+
+  async #lock(tx, id, seenSeq = Infinity) {
+    const { conversationId } = await this.find(tx, id);
+    const { lastSeq } = await this.conversations.lock(tx, conversationId);
+    return { ticket: await this.find(tx, id), hasUnseen: lastSeq > seenSeq };
+  }
+
+  async #update(tx, id, changes) {
+    const [ticket] = await tx.update(tickets).set(changes).where(eq(tickets.id, id)).returning();
+    return ticket;
+  }
+}

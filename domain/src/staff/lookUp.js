@@ -1,0 +1,34 @@
+import { parsePhone } from '../accounts/index.js';
+import { textField } from '../input/index.js';
+
+/** A look-up stops here, so that a common word costs little more than a rare one. */
+export const MAX_MATCHES = 100;
+
+const MAX_WORDS = 8;
+const ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
+const PHONE_LIKE = /^[\d\s().+-]+$/;
+// The index holds runs of three letters or digits, and can't narrow a search that has none.
+const INDEXED_RUN = /[\p{L}\d]{3}/u;
+
+function wordsOf(typed) {
+  if (PHONE_LIKE.test(typed)) return [(parsePhone(typed) ?? typed).replace(/\D/g, '')];
+  return typed
+    .split(/[\s,<>"“”]+/)
+    .map((word) => word.replace(/\.$/, ''))
+    .filter(Boolean)
+    .slice(0, MAX_WORDS);
+}
+
+function readLookUp(typed) {
+  if (!typed) return undefined;
+  const [id] = typed.match(ID) ?? [];
+  return id ? { id: id.toLowerCase() } : { words: wordsOf(typed.normalize()) };
+}
+
+/** What an agent typed or pasted, as `{ id }` for an id or a link, and otherwise as `{ words }`. */
+export const lookUpField = textField({ max: 300 })
+  .transform(readLookUp)
+  .refine(
+    (sought) => !sought?.words || sought.words.some((word) => INDEXED_RUN.test(word)),
+    'Type at least three letters or digits in a row.',
+  );
