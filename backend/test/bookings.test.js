@@ -5,6 +5,7 @@ import {
   acceptedTrip,
   acceptTrip,
   movesOf,
+  noticesOf,
   readTrip,
   requestBody,
   requestedTrip,
@@ -19,8 +20,6 @@ const SEATTLE = { lat: 47.6062, lng: -122.3321 };
 const act = (person, { id }, action, body) => person.post(`/bookings/${id}/${action}`, body);
 const blockedDays = async ({ id }) =>
   Object.keys((await api.guest.get(`/listings/${id}/calendar`)).body.blocked);
-const noticesOf = async (person) =>
-  (await person.get('/notifications').expect(200)).body.items.map(({ title }) => title);
 
 describe('requesting', () => {
   test('holds the total, takes no dates and tells the owner', async () => {

@@ -76,12 +76,12 @@ export class Cancellations {
     return this.transitions.apply(tx, booking, 'cancel', { actor: party, reason, byStaff: true });
   }
 
-  /** At Towfolk's cost: the owner's payout stays as it is. */
-  async refundAsStaff(tx, id, { amountCents, reason }) {
+  /** At Towfolk's cost: the owner's payout stays as it is. Too much is refused at `field`. */
+  async refundAsStaff(tx, id, { amountCents, reason, field = 'amountCents' }) {
     const booking = await this.transitions.lock(tx, id);
     if (amountCents > refundableCents(booking)) {
       const message = `At most ${formatMoney(refundableCents(booking))} of this trip’s charge is left to refund.`;
-      throw invalid({ amountCents: message, refundCents: message }, 'refund_too_large');
+      throw invalid({ [field]: message }, 'refund_too_large');
     }
     await this.payments.enqueue(tx, {
       ...tripPayment(booking, 'refund', amountCents),

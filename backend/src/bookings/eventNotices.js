@@ -91,10 +91,14 @@ export const EVENT_NOTICES = {
       `${trip}. We’ll tell you as soon as it’s decided.`,
     ],
   }),
-  resolve: ({ trip }) => ({
-    kind: 'claim',
-    ...toBoth('The damage claim is decided', `${trip}. See who pays what, and why, on your trip.`),
-  }),
+  resolve({ booking: { balanceDueCents }, trip }) {
+    const title = 'The damage claim is decided';
+    const body = `${trip}. See who pays what, and why, on your trip. You can leave a review there too.`;
+    const balance = balanceDueCents
+      ? ` You owe ${formatMoney(balanceDueCents)}, to be paid before you book again.`
+      : '';
+    return { kind: 'claim', renter: [title, body + balance], owner: [title, body] };
+  },
   complete: ({ names, trip }) => ({
     kind: 'review',
     renter: ['How was the trailer?', `${trip}. You have ${REVIEW_DAYS} days to leave a review.`],

@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module.js';
+import { ReviewPublishing } from './reviewPublishing.js';
+import { ReviewReader } from './reviewReader.js';
+import { ReviewsController } from './reviews.controller.js';
+import { ReviewsPresenter } from './reviews.presenter.js';
+import { ReviewWriting } from './reviewWriting.js';
 
-@Module({})
+@Module({
+  imports: [BookingsModule],
+  controllers: [ReviewsController],
+  providers: [ReviewWriting, ReviewPublishing, ReviewReader, ReviewsPresenter],
+})
 export class ReviewsModule {}

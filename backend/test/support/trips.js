@@ -52,3 +52,7 @@ export async function movesOf(api, { id }) {
   await api.waitForJobs();
   return (await api.gateway.ledger(id)).map(({ kind, amountCents }) => `${kind} ${amountCents}`);
 }
+
+/** The titles of a person's notifications, newest first. */
+export const noticesOf = async (person) =>
+  (await person.get('/notifications').expect(200)).body.items.map(({ title }) => title);

@@ -15,6 +15,12 @@ export function splitDamage(damageCents, coverageTier) {
   return { coveredCents, balanceCents: damageCents - coveredCents };
 }
 
+/** An answer is taken until the decision, but the decision waits for it only until `answerBy`. */
+export function claimStatus({ decidedAt, answeredAt, answerBy }, now) {
+  if (decidedAt) return 'decided';
+  return answeredAt || now >= answerBy ? 'in_review' : 'awaiting_answer';
+}
+
 const words = (required) => textField({ max: MAX_CLAIM_TEXT_LENGTH, required });
 const AMOUNT = { min: 1_00, max: MAX_CLAIM_CENTS, required: 'Enter what the damage will cost.' };
 const photoIds = z

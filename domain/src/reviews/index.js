@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addHours } from '../dates/index.js';
 import { idField, textField } from '../input/index.js';
+import { hasContacts } from '../masking/index.js';
 
 export const REVIEW_DAYS = 14;
 export const MAX_REVIEW_LENGTH = 1000;
@@ -18,7 +19,12 @@ export const canReview = (booking, role, now) =>
 export const reviewFormSchema = z.object(
   {
     stars: z.literal(STARS, { error: 'Choose 1 to 5 stars.' }),
-    text: textField({ max: MAX_REVIEW_LENGTH }).default(''),
+    text: textField({ max: MAX_REVIEW_LENGTH })
+      .refine(
+        (text) => !hasContacts(text),
+        'Reviews are public, so leave out phone numbers and e-mail addresses.',
+      )
+      .default(''),
   },
   { error: 'Send the trip’s id, the stars and the text.' },
 );

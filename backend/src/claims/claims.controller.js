@@ -1,0 +1,44 @@
+import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
+import { balancePaymentSchema, claimAnswerSchema, claimReportSchema } from '@towfolk/domain/claims';
+import { Viewer } from '../http/access.js';
+import { IdParam } from '../http/validation.js';
+import { BalancePayments } from './balancePayments.js';
+import { ClaimReader } from './claimReader.js';
+import { ClaimReports } from './claimReports.js';
+
+@Controller('bookings/:id/claim')
+@Dependencies(ClaimReader, ClaimReports, BalancePayments)
+export class ClaimsController {
+  constructor(reader, reports, balances) {
+    Object.assign(this, { reader, reports, balances });
+  }
+
+  @Get()
+  @Bind(Viewer(), IdParam())
+  read(viewer, bookingId) {
+    return this.reader.forParty(bookingId, viewer.id);
+  }
+
+  @Post()
+  @Bind(Viewer(), IdParam(), Body({ schema: claimReportSchema }))
+  async report(viewer, bookingId, report) {
+    await this.reports.report(bookingId, viewer.id, report);
+    return this.read(viewer, bookingId);
+  }
+
+  @Post('answer')
+  @HttpCode(200)
+  @Bind(Viewer(), IdParam(), Body({ schema: claimAnswerSchema }))
+  async answer(viewer, bookingId, answer) {
+    await this.reports.answer(bookingId, viewer.id, answer);
+    return this.read(viewer, bookingId);
+  }
+
+  @Post('pay')
+  @HttpCode(200)
+  @Bind(Viewer(), IdParam(), Body({ schema: balancePaymentSchema }))
+  async pay(viewer, bookingId, { card }) {
+    await this.balances.pay(bookingId, viewer.id, card);
+    return this.read(viewer, bookingId);
+  }
+}

@@ -1,0 +1,53 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { claimStatus } from '@towfolk/domain/claims';
+import { CLOCK } from '../config/parts.js';
+import { PhotoLinks } from '../photos/photoLinks.js';
+
+const presentDecision = (claim, booking) => ({
+  damageCents: claim.damageCents,
+  coveredCents: claim.coveredCents,
+  balanceCents: claim.balanceCents,
+  balanceDueCents: booking.balanceDueCents,
+  refundCents: claim.refundCents,
+  reason: claim.decisionReason,
+  at: claim.decidedAt,
+});
+
+@Injectable()
+@Dependencies(PhotoLinks, CLOCK)
+export class ClaimsPresenter {
+  constructor(photoLinks, clock) {
+    Object.assign(this, { photoLinks, clock });
+  }
+
+  /** `viewer` is renter, owner or staff. */
+  claim(claim, booking, viewer) {
+    const status = claimStatus(claim, this.clock.now());
+    return {
+      id: claim.id,
+      bookingId: claim.bookingId,
+      status,
+      actions: [
+        viewer === claim.respondent && !claim.answeredAt && !claim.decidedAt && 'answer',
+        viewer === 'staff' && status === 'in_review' && 'decide',
+      ].filter(Boolean),
+      reporter: claim.reporter,
+      amountCents: claim.amountCents,
+      text: claim.text,
+      photos: this.#photos(claim.photoIds),
+      createdAt: claim.createdAt,
+      respondent: claim.respondent,
+      answerBy: claim.answerBy,
+      answer: claim.answeredAt && {
+        text: claim.answerText,
+        photos: this.#photos(claim.answerPhotoIds),
+        at: claim.answeredAt,
+      },
+      decision: claim.decidedAt && presentDecision(claim, booking),
+    };
+  }
+
+  #photos(ids) {
+    return ids.map((id) => this.photoLinks.signed(id));
+  }
+}

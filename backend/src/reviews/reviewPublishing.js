@@ -1,0 +1,70 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { hasReviewed, ratingOf } from '@towfolk/domain/reviews';
+import { eq, lte } from 'drizzle-orm';
+import { Accounts } from '../accounts/accounts.js';
+import { BookingTransitions } from '../bookings/bookingTransitions.js';
+import { TripNews } from '../bookings/tripNews.js';
+import { Deadlines } from '../clock/deadlines.js';
+import { Database } from '../database/database.js';
+import { bookings } from '../database/schema/bookings.js';
+import { listings } from '../database/schema/listings.js';
+import { reviews } from '../database/schema/reviews.js';
+import { countStars } from './countStars.js';
+
+function publishedNotice({ booking, names, trip }) {
+  const from = (author) =>
+    hasReviewed(booking, author) && [
+      `${names[author]}’s review is published`,
+      `${trip}. You can read it on your trip.`,
+    ];
+  return { kind: 'review', renter: from('owner'), owner: from('renter') };
+}
+
+/** Publishes a trip's reviews together, and only then counts them in ratings. */
+@Injectable()
+@Dependencies(Database, BookingTransitions, Accounts, TripNews, Deadlines)
+export class ReviewPublishing {
+  constructor(database, transitions, accounts, news, deadlines) {
+    Object.assign(this, { database, transitions, accounts, news, deadlines });
+    deadlines.register('reviews', (now) => this.#publishDue(now));
+  }
+
+  /** Call with the listing and the booking locked. */
+  async publish(tx, booking) {
+    await this.transitions.update(tx, booking, { reviewBy: null });
+    const published = await tx
+      .update(reviews)
+      .set({ published: true })
+      .where(eq(reviews.bookingId, booking.id))
+      .returning();
+
+    if (booking.renterReviewed) {
+      const rating = ratingOf(await countStars(tx, eq(reviews.listingId, booking.listingId)));
+      await tx.update(listings).set(rating).where(eq(listings.id, booking.listingId));
+    }
+    // In order of id, since two people can also rent from each other.
+    for (const subjectId of published.map((review) => review.subjectId).sort()) {
+      await this.accounts.lock(tx, subjectId);
+      await this.accounts.update(
+        tx,
+        subjectId,
+        ratingOf(await countStars(tx, eq(reviews.subjectId, subjectId))),
+      );
+    }
+    await this.news.tell(tx, booking, publishedNotice);
+  }
+
+  async #publishDue(now) {
+    const due = await this.database.db
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(lte(bookings.reviewBy, now));
+    await this.deadlines.settleEach(due, ({ id }) =>
+      this.database.transaction(async (tx) => {
+        await this.transitions.lockListingOf(tx, id);
+        const booking = await this.transitions.lock(tx, id);
+        if (booking.reviewBy) await this.publish(tx, booking);
+      }),
+    );
+  }
+}

@@ -1,0 +1,61 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { hasReviewed, ratingOf } from '@towfolk/domain/reviews';
+import { otherParty } from '@towfolk/domain/trips';
+import { and, eq, or } from 'drizzle-orm';
+import { BookingReader } from '../bookings/bookingReader.js';
+import { Database } from '../database/database.js';
+import { fetchPage } from '../database/paging.js';
+import { users } from '../database/schema/accounts.js';
+import { reviews } from '../database/schema/reviews.js';
+import { countStars } from './countStars.js';
+import { ReviewsPresenter } from './reviews.presenter.js';
+
+@Injectable()
+@Dependencies(Database, BookingReader, ReviewsPresenter)
+export class ReviewReader {
+  constructor(database, bookings, presenter) {
+    Object.assign(this, { db: database.db, bookings, presenter });
+  }
+
+  ofListing(listingId, query) {
+    return this.#pagePublished(eq(reviews.listingId, listingId), query);
+  }
+
+  ofPerson(personId, query) {
+    return this.#pagePublished(eq(reviews.subjectId, personId), query);
+  }
+
+  /** Until publication, a party learns only whether the other has written. */
+  async ofTrip(bookingId, userId) {
+    const { booking, role } = await this.bookings.findAsParty(bookingId, userId);
+    const readable = or(eq(reviews.authorId, userId), reviews.published);
+    const rows = await this.#withAuthors().where(and(eq(reviews.bookingId, bookingId), readable));
+    const shown = rows.map((row) => this.presenter.forParty(row));
+    return {
+      mine: shown.find(({ authorId }) => authorId === userId) ?? null,
+      theirs: shown.find(({ subjectId }) => subjectId === userId) ?? null,
+      theirsWritten: hasReviewed(booking, otherParty(role)),
+    };
+  }
+
+  /** Newest first. The first page also carries the rating and its spread. */
+  async #pagePublished(condition, query) {
+    const [page, starCounts] = await Promise.all([
+      fetchPage(this.#withAuthors(), query, {
+        where: and(condition, reviews.published),
+        by: [reviews.createdAt, reviews.id],
+        keyOf: ({ review }) => [review.createdAt, review.id],
+        present: (row) => this.presenter.review(row),
+      }),
+      query.cursor ? null : countStars(this.db, condition),
+    ]);
+    return { ...page, summary: starCounts && { ...ratingOf(starCounts), starCounts } };
+  }
+
+  #withAuthors() {
+    return this.db
+      .select({ review: reviews, author: users })
+      .from(reviews)
+      .innerJoin(users, eq(users.id, reviews.authorId));
+  }
+}

@@ -1,0 +1,45 @@
+import { Bind, Body, Controller, Dependencies, Get, Post, Query } from '@nestjs/common';
+import { pageQuerySchema } from '@towfolk/domain/input';
+import { reviewSchema } from '@towfolk/domain/reviews';
+import { OpenToGuests, Viewer } from '../http/access.js';
+import { IdParam } from '../http/validation.js';
+import { ReviewReader } from './reviewReader.js';
+import { ReviewsPresenter } from './reviews.presenter.js';
+import { ReviewWriting } from './reviewWriting.js';
+
+@Controller()
+@Dependencies(ReviewWriting, ReviewReader, ReviewsPresenter)
+export class ReviewsController {
+  constructor(writing, reader, presenter) {
+    Object.assign(this, { writing, reader, presenter });
+  }
+
+  @Post('reviews')
+  @Bind(Viewer(), Body({ schema: reviewSchema }))
+  async submit(author, written) {
+    return this.presenter.forParty({
+      review: await this.writing.submit(author.id, written),
+      author,
+    });
+  }
+
+  @Get('bookings/:id/reviews')
+  @Bind(Viewer(), IdParam())
+  ofTrip(viewer, bookingId) {
+    return this.reader.ofTrip(bookingId, viewer.id);
+  }
+
+  @Get('listings/:id/reviews')
+  @OpenToGuests()
+  @Bind(IdParam(), Query({ schema: pageQuerySchema }))
+  ofListing(listingId, query) {
+    return this.reader.ofListing(listingId, query);
+  }
+
+  @Get('people/:id/reviews')
+  @OpenToGuests()
+  @Bind(IdParam(), Query({ schema: pageQuerySchema }))
+  ofPerson(personId, query) {
+    return this.reader.ofPerson(personId, query);
+  }
+}
