@@ -35,6 +35,9 @@ export const ticketRequestSchema = z.object(
   { error: 'Send what you need help with.' },
 );
 
+/** The app's form, which has no transcript to speak for it. */
+export const supportMessageSchema = z.object({ text: writtenField });
+
 /** An agent's first message to someone who hasn't written. */
 export const outreachSchema = z.object(
   {

@@ -1,9 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/layout';
 import { BrandMark, Button, Column, Illustration, Notice, Row, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { signIn } from '../../services/account';
 import { useSession } from '../../stores/session';
 import { styles } from './SignInScreen.styles';
+
+function Agreement() {
+  const { navigate } = useNavigation();
+  return (
+    <Column align="center" style={styles.agreement}>
+      <Text variant="caption" color="muted" center>
+        By continuing, you agree to our
+      </Text>
+      <Row wrap gap="xs" style={styles.links}>
+        <Button
+          title="Terms of use"
+          kind="link"
+          role="link"
+          compact
+          onPress={() => navigate('Terms')}
+        />
+        <Text variant="caption" color="muted">
+          and
+        </Text>
+        <Button
+          title="Privacy policy"
+          kind="link"
+          role="link"
+          compact
+          onPress={() => navigate('Privacy')}
+        />
+      </Row>
+    </Column>
+  );
+}
 
 export function SignInScreen() {
   const expired = useSession((session) => session.expired);
@@ -13,6 +44,7 @@ export function SignInScreen() {
       {error && <Notice tone="bad" message={error.message} />}
       {expired && !error && <Notice message="You were signed out. Sign in again to carry on." />}
       <Button title="Continue with Google" icon="logo-google" busy={busy} onPress={run} />
+      <Agreement />
     </>
   );
   return (

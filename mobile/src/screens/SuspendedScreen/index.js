@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/layout';
-import { Button, EmptyState, ListRow, RowGroup } from '../../components/ui';
+import { Button, EmptyState, ListRow, Notice, RowGroup } from '../../components/ui';
+import { useViewer } from '../../stores/session';
 
 export function SuspendedScreen() {
   const navigation = useNavigation();
+  const { suspensionReason } = useViewer();
   const footer = (
     <Button title="Talk to support" onPress={() => navigation.navigate('ContactSupport')} />
   );
@@ -13,8 +15,9 @@ export function SuspendedScreen() {
         icon="pause"
         tone="bad"
         title="Your account is suspended"
-        message="You can’t book or list a trailer for now. Support can tell you why, and what would lift it."
+        message="You can’t book or list a trailer for now. If you think this is a mistake, talk to us."
       />
+      {suspensionReason ? <Notice tone="bad" title="Why" message={suspensionReason} /> : null}
       <RowGroup>
         <ListRow
           icon="calendar-outline"

@@ -1,0 +1,36 @@
+import { formatPrice } from '@towfolk/domain/format';
+import {
+  Card,
+  Column,
+  Illustration,
+  ListRow,
+  Picture,
+  RowGroup,
+  Text,
+} from '../../../components/ui';
+import { useStyles } from '../AssistantScreen.styles';
+
+export function Greeting({ listing }) {
+  const styles = useStyles();
+  const subject = listing ? 'this trailer, or how renting works' : 'renting, hosting or towing';
+  return (
+    <Column gap="md">
+      {listing ? (
+        <RowGroup>
+          <ListRow
+            leading={<Picture uri={listing.photos[0].thumbUrl} style={styles.cover} />}
+            title={listing.title}
+            detail={`${formatPrice(listing.dayPriceCents)}/day · ${listing.approxCity}`}
+          />
+        </RowGroup>
+      ) : (
+        <Column align="center">
+          <Illustration name="messages" width={150} />
+        </Column>
+      )}
+      <Card style={styles.reply}>
+        <Text>{`Hi, I’m Towfolk’s automatic assistant. Ask me about ${subject}.`}</Text>
+      </Card>
+    </Column>
+  );
+}

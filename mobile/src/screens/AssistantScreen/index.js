@@ -1,0 +1,52 @@
+import { useRef } from 'react';
+import { Screen } from '../../components/layout';
+import { Button, Chip, Column } from '../../components/ui';
+import { useTrailer } from '../../hooks/useTrailer';
+import { space } from '../../theme';
+import { useStyles } from './AssistantScreen.styles';
+import { Exchange } from './components/Exchange';
+import { Greeting } from './components/Greeting';
+import { QuestionBox } from './components/QuestionBox';
+import { useAssistant } from './useAssistant';
+
+export function AssistantScreen({ route }) {
+  const listingId = route.params?.listingId;
+  // Until the trailer loads, or without signal, the assistant still answers from Help.
+  const listing = useTrailer(listingId, { enabled: Boolean(listingId) }).data;
+  const styles = useStyles();
+  const scroller = useRef(null);
+  const { exchanges, suggestions, ask, support } = useAssistant(listing);
+  // A long answer is read from its start, so the newest question goes to the top.
+  const scrollHere = ({ nativeEvent }) =>
+    scroller.current.scrollTo({ y: nativeEvent.layout.y - space.sm });
+  const footer = (
+    <Column>
+      <QuestionBox onAsk={ask} />
+      <Button
+        title="Talk to support"
+        icon="headset-outline"
+        kind="link"
+        compact
+        style={styles.support}
+        {...support}
+      />
+    </Column>
+  );
+  return (
+    <Screen title="Assistant" scrollRef={scroller} footer={footer}>
+      <Greeting listing={listing} />
+      {exchanges.map((exchange, index) => (
+        <Exchange
+          key={index}
+          {...exchange}
+          onLayout={index === exchanges.length - 1 ? scrollHere : undefined}
+        />
+      ))}
+      <Column gap="sm" align="flex-end" role="group" aria-label="Suggested questions">
+        {suggestions.map((question) => (
+          <Chip key={question} title={question} onPress={() => ask(question)} />
+        ))}
+      </Column>
+    </Screen>
+  );
+}

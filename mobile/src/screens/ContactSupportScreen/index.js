@@ -1,0 +1,52 @@
+import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
+import { supportMessageSchema } from '@towfolk/domain/support';
+import { Field } from '../../components/form';
+import { Screen } from '../../components/layout';
+import { Button, Column, IconLine, Illustration, Notice, Row, Text } from '../../components/ui';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTicketOpener } from '../../hooks/useTicketOpener';
+
+export function ContactSupportScreen({ route }) {
+  const { bookingId, listingId } = route.params ?? {};
+  const ticket = useTicketOpener();
+  const form = useSchemaForm(supportMessageSchema, {
+    defaultValues: { text: '' },
+    save: ({ text }) => ticket.send({ text, bookingId, listingId }),
+    onSuccess(opened) {
+      allowLeaving();
+      ticket.show(opened);
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const subject = bookingId ? 'trip' : listingId && 'trailer';
+  return (
+    <Screen
+      title="Talk to support"
+      closes
+      footer={<Button title="Send to support" busy={form.busy} onPress={form.submit} />}
+    >
+      <Row>
+        <Column grow gap="xs">
+          <Text variant="header" role="heading" aria-level={2}>
+            People answer seven days a week
+          </Text>
+          <Text color="muted">The reply comes to your Inbox.</Text>
+        </Column>
+        <Illustration name="support" width={120} />
+      </Row>
+      <Field
+        form={form}
+        name="text"
+        label="How can we help?"
+        placeholder="Tell us what happened and what you need."
+        multiline
+        limit={MAX_MESSAGE_LENGTH}
+      />
+      {subject ? (
+        <Notice icon="attach" message={`Our team will see which ${subject} this is about.`} />
+      ) : null}
+      <IconLine icon="warning-outline">If anyone is hurt or in danger, call 911 first.</IconLine>
+    </Screen>
+  );
+}
