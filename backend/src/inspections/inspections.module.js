@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module.js';
+import { InspectionConfirmations } from './inspectionConfirmations.js';
+import { InspectionNotices } from './inspectionNotices.js';
+import { Inspections } from './inspections.js';
+import { InspectionsController } from './inspections.controller.js';
+import { InspectionsPresenter } from './inspections.presenter.js';
 
-@Module({})
+@Module({
+  imports: [BookingsModule],
+  controllers: [InspectionsController],
+  providers: [Inspections, InspectionConfirmations, InspectionNotices, InspectionsPresenter],
+  exports: [Inspections, InspectionConfirmations],
+})
 export class InspectionsModule {}

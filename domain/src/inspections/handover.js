@@ -1,3 +1,5 @@
+import { PARTIES } from '../trips/index.js';
+
 export const INSPECTION_KINDS = ['pickup', 'return'];
 
 export const INSPECTION_NAMES = { pickup: 'Pickup inspection', return: 'Return inspection' };
@@ -21,6 +23,6 @@ export const inspectionDueIn = (status) =>
 
 /** Which of 'renter' and 'owner' have yet to confirm the current revision. */
 export const awaitedParties = (inspection) =>
-  ['renter', 'owner'].filter((party) => !inspection[`${party}ConfirmedAt`]);
+  PARTIES.filter((party) => !inspection[`${party}ConfirmedAt`]);
 
 export const isAgreed = (inspection) => awaitedParties(inspection).length === 0;

@@ -1,4 +1,5 @@
 export * from './checklist.js';
 export * from './handover.js';
 export * from './merge.js';
+export * from './photos.js';
 export * from './schemas.js';

@@ -23,8 +23,8 @@ function wasSeen(inspection, { seenRevision, photoIds }) {
 }
 
 function mergeNotes(inspection, own, sent = own, seen) {
-  const isEcho = sent && sent === joinNotes(inspection);
-  if (isEcho) return own;
+  // A client may send back the `notes` of a reply, which hold the other person's words too.
+  if (seen && sent === joinNotes(inspection)) return own;
   if (seen || sent.includes(own)) return sent;
   return own.includes(sent) ? own : asParagraphs(own, sent);
 }

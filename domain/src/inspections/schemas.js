@@ -1,17 +1,18 @@
 import { z } from 'zod';
 import { choiceField, idField, textField } from '../input/index.js';
 import { INSPECTION_KINDS, SIDES } from './handover.js';
+import { missingSides } from './photos.js';
 
 export const MAX_INSPECTION_PHOTOS = 40;
 export const MAX_INSPECTION_NOTES = 2000;
-export const PHOTOS_REQUIRED_MESSAGE = `${SIDES.length} photos required`;
+const PHOTOS_REQUIRED_MESSAGE = `${SIDES.length} photos required`;
 export const TOO_MANY_PHOTOS_MESSAGE = `An inspection holds at most ${MAX_INSPECTION_PHOTOS} photos.`;
 
 const MAX_CHECKLIST_ITEMS = 40;
 const CHECKLIST_MESSAGE = `Send the checklist as up to ${MAX_CHECKLIST_ITEMS} items, each true or false.`;
 
 // Items aren't tied to today's catalog: a recording may wait on a phone across a release.
-export const checklistSchema = z
+const checklistSchema = z
   .record(z.string().regex(/^[a-z][\w -]{0,39}$/i), z.boolean({ error: CHECKLIST_MESSAGE }), {
     error: CHECKLIST_MESSAGE,
   })
@@ -20,25 +21,28 @@ export const checklistSchema = z
 const REVISION_MESSAGE = 'Name the revision of the inspection that you saw.';
 const revisionField = z.int32({ error: REVISION_MESSAGE }).min(0, REVISION_MESSAGE);
 
-const photoList = (photo) =>
-  z
-    .array(photo, { error: PHOTOS_REQUIRED_MESSAGE })
-    .min(SIDES.length, PHOTOS_REQUIRED_MESSAGE)
-    .max(MAX_INSPECTION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE);
+const photoIdsField = z
+  .array(idField, { error: PHOTOS_REQUIRED_MESSAGE })
+  .min(SIDES.length, PHOTOS_REQUIRED_MESSAGE)
+  .max(MAX_INSPECTION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE)
+  .refine((ids) => new Set(ids).size === ids.length, 'Use each photo only once.');
 
 const notesField = textField({ max: MAX_INSPECTION_NOTES });
 
 /** What the app checks while the photos are still on the phone. */
-export const recordingSchema = z.object({ photos: photoList(z.unknown()), notes: notesField });
+export const recordingSchema = z.object({
+  photos: z
+    .array(z.object({ side: z.string() }))
+    .max(MAX_INSPECTION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE)
+    .refine((photos) => missingSides(photos).length === 0, PHOTOS_REQUIRED_MESSAGE),
+  notes: notesField,
+});
 
 export const submissionSchema = z.object(
   {
     bookingId: idField,
     kind: choiceField(INSPECTION_KINDS, 'Choose pickup or return.'),
-    photoIds: photoList(idField).refine(
-      (ids) => new Set(ids).size === ids.length,
-      'Use each photo only once.',
-    ),
+    photoIds: photoIdsField,
     notes: notesField.optional(),
     checklist: checklistSchema.default({}),
     submissionId: idField.optional(),

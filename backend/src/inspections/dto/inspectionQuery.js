@@ -1,0 +1,4 @@
+import { idField } from '@towfolk/domain/input';
+import { z } from 'zod';
+
+export const inspectionQuerySchema = z.object({ bookingId: idField });

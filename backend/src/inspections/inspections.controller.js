@@ -1,0 +1,35 @@
+import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { confirmationSchema, submissionSchema } from '@towfolk/domain/inspections';
+import { Viewer } from '../http/access.js';
+import { IdParam } from '../http/validation.js';
+import { inspectionQuerySchema } from './dto/inspectionQuery.js';
+import { InspectionConfirmations } from './inspectionConfirmations.js';
+import { Inspections } from './inspections.js';
+import { InspectionsPresenter } from './inspections.presenter.js';
+
+@Controller('inspections')
+@Dependencies(Inspections, InspectionConfirmations, InspectionsPresenter)
+export class InspectionsController {
+  constructor(inspections, confirmations, presenter) {
+    Object.assign(this, { inspections, confirmations, presenter });
+  }
+
+  @Get()
+  @Bind(Viewer(), Query({ schema: inspectionQuerySchema }))
+  async list(viewer, { bookingId }) {
+    return { items: await this.inspections.listAsParty(bookingId, viewer.id), nextCursor: null };
+  }
+
+  @Post()
+  @Bind(Viewer(), Body({ schema: submissionSchema }))
+  async submit(viewer, submission) {
+    return this.presenter.inspection(await this.inspections.submit(viewer.id, submission));
+  }
+
+  @Post(':id/confirm')
+  @HttpCode(200)
+  @Bind(Viewer(), IdParam(), Body({ schema: confirmationSchema }))
+  async confirm(viewer, id, { revision }) {
+    return this.presenter.inspection(await this.confirmations.confirm(viewer.id, id, revision));
+  }
+}

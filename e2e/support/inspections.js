@@ -1,0 +1,28 @@
+import { checklistFor, SIDES } from '@towfolk/domain/inspections';
+import { press, supplyPhotos } from './phone.js';
+
+/** `author` records and confirms an inspection through the API. */
+export async function recordInspection(author, booking, kind, details) {
+  return author.post('/inspections', {
+    bookingId: booking.id,
+    kind,
+    photoIds: await author.uploadPhotos('inspection', SIDES.length),
+    checklist: Object.fromEntries(checklistFor(booking.type).map(({ id }) => [id, true])),
+    confirm: true,
+    ...details,
+  });
+}
+
+/** Records a handover that both confirm, which makes the trip active or returned. */
+export async function handOver({ booking, renter, owner }, kind) {
+  const { id, revision } = await recordInspection(renter, booking, kind);
+  return owner.post(`/inspections/${id}/confirm`, { revision });
+}
+
+/** Fills photo slots on the inspection screen. */
+export async function photographSides(page, sides = SIDES) {
+  for (const side of sides) {
+    await supplyPhotos(page, () => press(page, `Take the ${side} photo`));
+    await page.getByRole('button', { name: `Change the ${side} photo` }).waitFor();
+  }
+}
