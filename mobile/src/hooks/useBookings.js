@@ -27,6 +27,9 @@ const findListed = (id) =>
     .filter(({ data }) => data)
     .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
 
+export const rememberBooking = (booking) =>
+  queryClient.setQueryData(['bookings', booking.id], booking);
+
 /** A list's row is a whole Booking, so a trip that was only listed opens at once, and offline too. */
 export function useBooking(id) {
   const query = useQuery({ queryKey: ['bookings', id], queryFn: () => fetchBooking(id) });

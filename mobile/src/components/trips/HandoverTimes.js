@@ -18,7 +18,7 @@ function Handover({ label, day, time, align }) {
 }
 
 /** Pickup and return, by the clock where the trailer is. */
-export function HandoverTimes({ trip }) {
+export function HandoverTimes({ trip, between = <Icon name="arrow-forward" color="brandText" /> }) {
   const { startDate, endDate, handoverTime, approxCity } = trip;
   const time = formatTime(handoverTime);
   const isLocal = wallClock(tripTimes(trip).startsAt, deviceTimeZone()).time === handoverTime;
@@ -26,7 +26,7 @@ export function HandoverTimes({ trip }) {
     <Column gap="sm">
       <Row>
         <Handover label="Pickup" day={startDate} time={time} />
-        <Icon name="arrow-forward" color="brandText" />
+        {between}
         <Handover
           label="Return"
           day={endDate}

@@ -1,3 +1,4 @@
+import { INSPECTION_SENDERS } from '../inspectionDelivery';
 import { messageSender } from '../messages';
 
 /**
@@ -5,4 +6,4 @@ import { messageSender } from '../messages';
  * each step gets the item and makes one call that is safe to repeat. It must not wait before that
  * call, since the author is checked just before the step. What it returns joins the payload.
  */
-export const SENDERS = { message: messageSender };
+export const SENDERS = { ...INSPECTION_SENDERS, message: messageSender };

@@ -1,0 +1,29 @@
+import { formatMoment, formatMoney } from '@towfolk/domain/format';
+import {
+  FREE_CANCEL_HOURS,
+  freeCancelUntil,
+  isLateToCancel,
+  lateCancellationCents,
+} from '@towfolk/domain/trips';
+import { useNow } from '../../hooks/useNow';
+import { IconLine, Notice } from '../ui';
+
+/** What a renter gets back by cancelling a paid trip. `price` is a quote or a Booking. */
+export function CancellationPolicy({ price, startsAt, timeZone }) {
+  if (!isLateToCancel(startsAt, useNow())) {
+    return (
+      <IconLine icon="time-outline" iconColor="good">
+        {`Full refund if you cancel before ${formatMoment(freeCancelUntil(startsAt), timeZone)}.`}
+      </IconLine>
+    );
+  }
+  const keptCents = lateCancellationCents(price.subtotalCents);
+  return (
+    <Notice
+      tone="brand"
+      icon="time"
+      title={`Pickup is within ${FREE_CANCEL_HOURS} hours`}
+      message={`If you cancel after the host accepts, you get ${formatMoney(price.totalCents - keptCents)} back and the host keeps ${formatMoney(keptCents)}.`}
+    />
+  );
+}

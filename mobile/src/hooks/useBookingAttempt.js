@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { fetchBooking } from '../api/bookings';
+import { newId } from '../services/ids';
+import { payments } from '../services/payments';
+import { createSavedStore } from '../stores/createSavedStore';
+import { useViewer } from '../stores/session';
+import { rememberBooking } from './useBookings';
+
+// By person and trailer: the id of a request that isn't known to have become a booking.
+const useUnansweredIds = createSavedStore('bookingIds', { ids: {} });
+
+const savedId = (slot) => useUnansweredIds.getState().ids[slot];
+const saveId = (slot, id) =>
+  useUnansweredIds.setState(({ ids }) => ({ ids: { ...ids, [slot]: id } }));
+
+async function lookUp(slot, id) {
+  const booking = await fetchBooking(id).catch((error) => {
+    if (error.status !== 404) throw error;
+    return null;
+  });
+  if (booking && savedId(slot) === id) await saveId(slot, undefined);
+  return booking;
+}
+
+/**
+ * Requests a trailer under an id that outlives a lost reply and a restart, so that no retry pays
+ * twice. `earlier` is a query for what became of such an id: its Booking, or null.
+ */
+export function useBookingAttempt(listingId) {
+  const slot = `${useViewer()?.id}/${listingId}`;
+  const [earlierId] = useState(() => savedId(slot));
+  const earlier = useQuery({
+    queryKey: ['attempt', earlierId],
+    queryFn: () => lookUp(slot, earlierId),
+    enabled: Boolean(earlierId),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+
+  async function send({ coverageTier, ...request }) {
+    const id = savedId(slot) ?? newId();
+    await saveId(slot, id);
+    try {
+      const booking = await payments.authorize(id, coverageTier, { ...request, listingId });
+      rememberBooking(booking);
+      await saveId(slot, undefined);
+      return booking;
+    } catch (error) {
+      // This id did become a booking, on other terms than those just sent.
+      if (error.bookingId === id) await saveId(slot, undefined);
+      throw error;
+    }
+  }
+
+  return { earlier: earlierId ? earlier : { data: null }, send };
+}

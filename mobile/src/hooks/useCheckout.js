@@ -1,0 +1,55 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { countTripDays, meetsCoverage, priceTrip } from '@towfolk/domain/pricing';
+import { bookingRequestSchema, findStayProblem } from '@towfolk/domain/trips';
+import { useState } from 'react';
+import { useTowVehicle } from '../stores/towVehicle';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useSchemaForm } from './useSchemaForm';
+
+const staySchema = bookingRequestSchema.pick({ startDate: true, endDate: true });
+const noteSchema = bookingRequestSchema.pick({ note: true });
+
+function quoteFor({ dayPriceCents }, stay, coverageTier) {
+  const terms = { dayPriceCents, coverageTier, days: countTripDays(stay) };
+  return { ...terms, ...priceTrip(terms) };
+}
+
+/** The renter's choices and their price. The dates live in the route, so they survive sign-in. */
+export function useCheckout({ listing, calendar, send }) {
+  const navigation = useNavigation();
+  const stay = staySchema.safeParse(useRoute().params).data ?? null;
+  const [sheet, setSheet] = useState(stay ? null : 'dates');
+  const [chosenTier, chooseTier] = useState('none');
+  const [sharesVehicle, setSharesVehicle] = useState(true);
+  const vehicle = useTowVehicle();
+  const noteForm = useSchemaForm(noteSchema, {
+    defaultValues: { note: '' },
+    save: () => setSheet('payment'),
+  });
+  const allowLeaving = useLeaveGuard(noteForm.formState.isDirty);
+
+  const { minCoverageTier } = listing;
+  const coverageTier = meetsCoverage(chosenTier, minCoverageTier) ? chosenTier : minCoverageTier;
+  const problem = stay && findStayProblem(stay, calendar);
+  const quote = stay && !problem ? quoteFor(listing, stay, coverageTier) : null;
+
+  return {
+    ...{ stay, problem, quote, coverageTier, chooseTier, noteForm, sheet, setSheet },
+    ...{ vehicle, sharesVehicle, setSharesVehicle },
+    changeStay: (dates) => navigation.setParams(dates),
+    pay: (card) =>
+      send({
+        ...stay,
+        card,
+        coverageTier,
+        totalCents: quote.totalCents,
+        note: noteForm.getValues('note'),
+        towVehicle: sharesVehicle ? vehicle : null,
+      }),
+    showTrip(bookingId) {
+      allowLeaving();
+      setSheet(null);
+      navigation.replace('Trip', { bookingId });
+    },
+  };
+}

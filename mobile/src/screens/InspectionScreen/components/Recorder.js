@@ -1,0 +1,109 @@
+import { fieldErrors } from '@towfolk/domain/input';
+import {
+  INSPECTION_NAMES,
+  MAX_INSPECTION_NOTES,
+  missingSides,
+  recordingSchema,
+} from '@towfolk/domain/inspections';
+import { useState } from 'react';
+import { TextBox } from '../../../components/form';
+import { Screen } from '../../../components/layout';
+import { Button, IconButton, Notice, Text } from '../../../components/ui';
+import { useAction } from '../../../hooks/useAction';
+import { useOnline } from '../../../hooks/useOnline';
+import { queueRecording } from '../../../services/inspectionDelivery';
+import { discardDraft } from '../../../services/inspectionDrafts';
+import { reviseDraft } from '../../../stores/inspectionDrafts';
+import { confirm } from '../../../stores/question';
+import { ChecklistEditor } from './Checklist';
+import { DraftPhotos } from './DraftPhotos';
+import { EarlyNotice } from './EarlyNotice';
+
+async function askToDiscard(draft) {
+  const isSure = await confirm({
+    title: 'Discard this draft?',
+    message: 'What you haven’t submitted is deleted from this phone.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+  if (isSure) await discardDraft(draft);
+}
+
+function MergeNotice({ booking, handover: { inspection, draft } }) {
+  if (!inspection) return null;
+  return inspection.revision === draft.seenRevision ? (
+    <Notice message="Submitted photos stay. Any change has to be confirmed again." />
+  ) : (
+    <Notice
+      tone="waiting"
+      icon="git-merge"
+      title={`${booking.otherPerson.name} has recorded this too`}
+      message="Submit yours to combine the two, or discard your draft to review theirs."
+    />
+  );
+}
+
+/** Every photo, tick and letter is saved on the phone at once, so leaving loses nothing. */
+export function Recorder({ booking, handover }) {
+  const { kind, draft, savedDraft, inspection, pickup } = handover;
+  const online = useOnline();
+  const [hasTried, setHasTried] = useState(false);
+  const heldPhotos = inspection?.photos ?? [];
+  const photos = [...draft.photos, ...heldPhotos];
+  const { error } = recordingSchema.safeParse({ photos, notes: draft.notes });
+  const errors = hasTried && error ? fieldErrors(error.issues) : {};
+  const submission = useAction(() => queueRecording(booking, draft, heldPhotos));
+  const missing = missingSides(photos);
+
+  const footer = (
+    <>
+      {errors.photos && (
+        <Notice
+          tone="bad"
+          title={errors.photos}
+          message={missing.length ? `Still to take: ${missing.join(', ')}.` : 'Remove some extras.'}
+        />
+      )}
+      {errors.notes && <Notice tone="bad" title="Check your notes" message={errors.notes} />}
+      <Button
+        title="Submit and confirm"
+        busy={submission.busy}
+        onPress={() => (error ? setHasTried(true) : submission.run())}
+      />
+      <Text variant="caption" color="muted" center>
+        {online
+          ? `${booking.otherPerson.name} confirms next.`
+          : 'No signal needed. It sends by itself later.'}
+      </Text>
+    </>
+  );
+  const discard = savedDraft && (
+    <IconButton icon="trash-outline" label="Discard draft" onPress={() => askToDiscard(draft)} />
+  );
+  return (
+    <Screen title={INSPECTION_NAMES[kind]} action={discard} footer={footer}>
+      <EarlyNotice booking={booking} />
+      <MergeNotice booking={booking} handover={handover} />
+      <DraftPhotos draft={draft} photos={photos} pickup={pickup} />
+      <ChecklistEditor
+        type={booking.type}
+        checklist={draft.checklist}
+        pickup={pickup}
+        onChange={(ticks) =>
+          reviseDraft(draft, ({ checklist }) => ({ checklist: { ...checklist, ...ticks } }))
+        }
+      />
+      <TextBox
+        label="Notes"
+        optional
+        multiline
+        placeholder="Scuff on the left fender, spare tire included"
+        limit={MAX_INSPECTION_NOTES}
+        value={draft.notes}
+        error={errors.notes}
+        onChange={(notes) => reviseDraft(draft, () => ({ notes }))}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { INSPECTION_KINDS, INSPECTION_NAMES } from '@towfolk/domain/inspections';
+import { LoadedScreen, Pending, Screen } from '../../components/layout';
+import { EmptyState } from '../../components/ui';
+import { useBooking } from '../../hooks/useBookings';
+import { useHandover } from '../../hooks/useHandover';
+import { LeftoverDraft } from './components/LeftoverDraft';
+import { Recorder } from './components/Recorder';
+import { Report } from './components/Report';
+
+const SKELETON = [60, 280, 220];
+
+function whyClosed({ status }, kind) {
+  if (status === 'requested') return 'The pickup inspection opens once the host accepts.';
+  if (status === 'accepted') return 'The return inspection opens once you both confirm the pickup.';
+  return `This trip has no ${kind} inspection.`;
+}
+
+function Inspection({ booking, kind, showTrip }) {
+  const handover = useHandover(booking, kind);
+  const { stage, query } = handover;
+  if (stage === 'blank' || stage === 'draft') return <Recorder {...{ booking, handover }} />;
+  if (stage !== 'closed' && stage !== 'unloaded')
+    return <Report {...{ booking, handover, showTrip }} />;
+  return (
+    <Screen title={INSPECTION_NAMES[kind]}>
+      <LeftoverDraft handover={handover} />
+      {stage === 'unloaded' ? (
+        <Pending query={query} skeleton={SKELETON} />
+      ) : (
+        <EmptyState
+          trailer={booking.type}
+          title="Nothing to inspect"
+          message={whyClosed(booking, kind)}
+          action={{ title: 'Go to the trip', onPress: showTrip }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function InspectionScreen({ route, navigation }) {
+  const { bookingId } = route.params;
+  const kind = INSPECTION_KINDS.find((known) => known === route.params.kind) ?? 'pickup';
+  const query = useBooking(bookingId);
+  const showTrip = () => navigation.popTo('Trip', { bookingId });
+  return (
+    <LoadedScreen title={INSPECTION_NAMES[kind]} query={query} skeleton={SKELETON}>
+      {(booking) => <Inspection {...{ booking, kind, showTrip }} />}
+    </LoadedScreen>
+  );
+}

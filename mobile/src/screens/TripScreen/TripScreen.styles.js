@@ -1,0 +1,12 @@
+import { makeStyles, radius, size, space } from '../../theme';
+
+export const MARK_SIZE = 22;
+
+export const useStyles = makeStyles((colors) => ({
+  cover: { width: '100%', aspectRatio: 2.1, borderRadius: radius.sheet },
+  status: { position: 'absolute', top: space.md, left: space.md },
+  rail: { width: MARK_SIZE },
+  railLine: { flex: 1, width: 2 * size.line, backgroundColor: colors.line },
+  railLineDone: { backgroundColor: colors.good },
+  stepWithNext: { paddingBottom: space.lg },
+}));

@@ -1,0 +1,104 @@
+import { formatMoney } from '@towfolk/domain/format';
+import {
+  cancelSchema,
+  FREE_CANCEL_HOURS,
+  LATE_REFUND_PERCENT,
+  MAX_NOTE_LENGTH,
+} from '@towfolk/domain/trips';
+import { useState } from 'react';
+import { Field } from '../../../components/form';
+import { Sheet } from '../../../components/layout';
+import { CancellationPolicy } from '../../../components/trips/CancellationPolicy';
+import { TotalLine } from '../../../components/trips/PriceLines';
+import { Button, Card, Column, Text, ValueLine } from '../../../components/ui';
+import { useAction } from '../../../hooks/useAction';
+import { TRIP_SUBJECTS } from '../../../hooks/useBookings';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { payments } from '../../../services/payments';
+import { confirm } from '../../../stores/question';
+
+function WithdrawRequest({ booking }) {
+  const withdrawal = useAction(() => payments.void(booking.id, { role: 'renter' }), {
+    refreshes: TRIP_SUBJECTS,
+    success: 'Request withdrawn',
+  });
+
+  async function withdraw() {
+    const isSure = await confirm({
+      title: 'Withdraw your request?',
+      message: `It costs nothing. We release the ${formatMoney(booking.totalCents)} hold on your card.`,
+      confirmLabel: 'Withdraw request',
+      cancelLabel: 'Keep waiting',
+      destructive: true,
+    });
+    if (isSure) withdrawal.run();
+  }
+
+  return <Button title="Cancel request" kind="danger" busy={withdrawal.busy} onPress={withdraw} />;
+}
+
+function explainRefund({ role, cancellation, otherPerson }) {
+  if (role === 'owner') {
+    return `${otherPerson.name} gets a full refund, you earn nothing, and the dates open again.`;
+  }
+  return cancellation.late
+    ? `Pickup is within ${FREE_CANCEL_HOURS} hours, so you get back ${LATE_REFUND_PERCENT}% of the rent, and all of the coverage and the service fee.`
+    : `Pickup is more than ${FREE_CANCEL_HOURS} hours away, so you get everything back.`;
+}
+
+function CancelPaidTrip({ booking }) {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const { refundCents, keptCents } = booking.cancellation;
+  const isRenter = booking.role === 'renter';
+  const form = useSchemaForm(cancelSchema, {
+    defaultValues: { reason: '' },
+    save: ({ reason }) => payments.refund(booking.id, { refundCents, reason }).then(close),
+    refreshes: TRIP_SUBJECTS,
+    success: 'Trip cancelled',
+  });
+  const footer = (
+    <>
+      <Button
+        title={`Cancel and refund ${formatMoney(refundCents)}`}
+        kind="danger"
+        busy={form.busy}
+        onPress={form.submit}
+      />
+      <Button title="Keep the trip" kind="secondary" onPress={close} />
+    </>
+  );
+  return (
+    <Column gap="md">
+      {isRenter && (
+        <CancellationPolicy
+          price={booking}
+          startsAt={booking.startsAt}
+          timeZone={booking.timeZone}
+        />
+      )}
+      <Button title="Cancel trip" kind="danger" onPress={() => setOpen(true)} />
+      <Sheet open={open} onClose={close} title="Cancel this trip?" footer={footer}>
+        <Text color="muted">{explainRefund(booking)}</Text>
+        <Card>
+          <ValueLine
+            label={isRenter ? 'You paid' : 'They paid'}
+            value={formatMoney(booking.totalCents)}
+          />
+          {booking.refundCents > 0 && (
+            <ValueLine label="Refunded earlier" value={formatMoney(booking.refundCents)} />
+          )}
+          {keptCents > 0 && <ValueLine label="The host keeps" value={formatMoney(keptCents)} />}
+          <TotalLine label={isRenter ? 'Your refund' : 'Their refund'} cents={refundCents} />
+        </Card>
+        <Field form={form} name="reason" label="Reason" optional limit={MAX_NOTE_LENGTH} />
+      </Sheet>
+    </Column>
+  );
+}
+
+export function CancelTrip({ booking }) {
+  if (!booking.actions.includes('cancel')) return null;
+  const Way = booking.status === 'requested' ? WithdrawRequest : CancelPaidTrip;
+  return <Way booking={booking} />;
+}

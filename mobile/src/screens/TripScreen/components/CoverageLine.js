@@ -1,0 +1,16 @@
+import { formatPrice } from '@towfolk/domain/format';
+import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { OPEN_STATUSES } from '@towfolk/domain/trips';
+import { IconLine } from '../../../components/ui';
+
+export function CoverageLine({ booking: { coverageTier, status, role } }) {
+  if (!OPEN_STATUSES.includes(status)) return null;
+  const { name, capCents } = COVERAGE_TIERS[coverageTier];
+  return (
+    <IconLine icon={capCents ? 'shield-checkmark-outline' : 'shield-outline'}>
+      {capCents
+        ? `${name} covers damage up to ${formatPrice(capCents)}.`
+        : `No coverage: ${role === 'renter' ? 'you pay' : 'the renter pays'} for any damage.`}
+    </IconLine>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatMoment, formatMoney } from '@towfolk/domain/format';
+import { PAYOUT_DELAY_HOURS, PAYOUT_KINDS, PAYOUT_WAITS } from '@towfolk/domain/payouts';
+import { RentLine, TotalLine } from '../../../components/trips/PriceLines';
+import { Button, Card, Column, IconLine, Section, ValueLine } from '../../../components/ui';
+import { CoverageLine } from './CoverageLine';
+
+function describePayout({ status, paidAt, releaseAt, waitingFor, failureReason }, timeZone) {
+  if (status === 'paid') return `Paid ${formatMoment(paidAt, timeZone)}`;
+  if (status === 'failed') return `The payout failed. ${failureReason}`;
+  return PAYOUT_WAITS[waitingFor] ?? `Pays out ${formatMoment(releaseAt, timeZone)}`;
+}
+
+const PAYOUT_MARKS = {
+  pending: { icon: 'time-outline' },
+  paid: { icon: 'checkmark-circle', iconColor: 'good' },
+  failed: { icon: 'alert-circle', color: 'bad' },
+};
+
+export function OwnerEarnings({ booking }) {
+  const navigation = useNavigation();
+  const { payouts, status, timeZone } = booking;
+  const isRequest = status === 'requested';
+  if (!isRequest && payouts.length === 0) return null;
+  const earned = payouts.reduce((sum, { amountCents }) => sum + amountCents, 0);
+  const needsAccount = payouts.some(
+    (payout) => payout.status === 'failed' || payout.waitingFor === 'account',
+  );
+  return (
+    <Section title="Your earnings">
+      <Card>
+        <Column gap="sm">
+          {status !== 'cancelled' && <RentLine price={booking} />}
+          {payouts
+            .filter(({ kind }) => kind !== 'trip')
+            .map(({ id, kind, amountCents }) => (
+              <ValueLine key={id} label={PAYOUT_KINDS[kind]} value={formatMoney(amountCents)} />
+            ))}
+          <ValueLine label="Host fee" value="None" color="good" />
+        </Column>
+        <TotalLine label="You earn" cents={isRequest ? booking.payoutCents : earned} />
+        <Column gap="xs">
+          {isRequest && (
+            <IconLine icon="time-outline">
+              {`Pays out ${PAYOUT_DELAY_HOURS} hours after the trip starts.`}
+            </IconLine>
+          )}
+          {payouts.map((payout) => (
+            <IconLine key={payout.id} {...PAYOUT_MARKS[payout.status]}>
+              {payouts.length > 1 && `${formatMoney(payout.amountCents)}: `}
+              {describePayout(payout, timeZone)}
+            </IconLine>
+          ))}
+          <CoverageLine booking={booking} />
+        </Column>
+        {needsAccount && (
+          <Button
+            title="Open payout account"
+            kind="secondary"
+            compact
+            onPress={() => navigation.navigate('PayoutAccount')}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { inspectionDueIn } from '@towfolk/domain/inspections';
+import { PinMap } from '../../../components/map';
+import { Quote } from '../../../components/trips/Quote';
+import { Button, Card, Column, IconDisc, Row, Section, Text, Titled } from '../../../components/ui';
+import { openDirections } from '../../../services/outsideApps';
+
+const MAP_HEIGHT = 160;
+
+export function PickupPlace({ booking: { pickup, status, role, approxCity } }) {
+  if (status === 'requested' && role === 'renter') {
+    return (
+      <Section title="Pickup and return">
+        <Card>
+          <Row gap="md">
+            <IconDisc name="lock-closed" tone="neutral" />
+            <Titled
+              title={approxCity}
+              detail="The address and phone number appear here once the host accepts."
+            />
+          </Row>
+        </Card>
+      </Section>
+    );
+  }
+  if (!pickup) return null;
+  const hasHandoverAhead = Boolean(inspectionDueIn(status));
+  return (
+    <Section title="Pickup and return">
+      <Card>
+        {hasHandoverAhead && <PinMap lat={pickup.lat} lng={pickup.lng} height={MAP_HEIGHT} />}
+        <Column gap="xxs">
+          <Text variant="strong" selectable>
+            {pickup.address || 'At the pin on the map'}
+          </Text>
+          <Text variant="caption" color="muted">
+            {approxCity}
+          </Text>
+        </Column>
+        {pickup.notes ? <Quote label="Pickup notes" text={pickup.notes} /> : null}
+        {hasHandoverAhead && (
+          <Button
+            title="Directions"
+            icon="navigate-outline"
+            kind="secondary"
+            compact
+            onPress={() => openDirections(pickup)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

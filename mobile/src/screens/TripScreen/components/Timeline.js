@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { Card, Column, Icon, Row, Section, Text } from '../../../components/ui';
+import { MARK_SIZE, useStyles } from '../TripScreen.styles';
+import { timelineSteps } from './timelineSteps';
+
+const MARKS = {
+  done: { name: 'checkmark-circle', color: 'good' },
+  setback: { name: 'alert-circle', color: 'bad' },
+  next: { name: 'radio-button-on', color: 'brandText' },
+  later: { name: 'ellipse-outline', color: 'outline' },
+};
+
+export function Timeline({ booking }) {
+  const styles = useStyles();
+  const steps = timelineSteps(booking);
+  return (
+    <Section title="Timeline">
+      <Card gap={null} role="list">
+        {steps.map(({ title, detail, state }, index) => {
+          const next = steps[index + 1];
+          return (
+            <Row key={title} role="listitem" gap="md" align="stretch">
+              <Column align="center" style={styles.rail}>
+                <Icon size={MARK_SIZE} {...MARKS[state]} />
+                {next && (
+                  <View style={[styles.railLine, next.state === 'done' && styles.railLineDone]} />
+                )}
+              </Column>
+              <Column grow style={next && styles.stepWithNext}>
+                <Text variant="strong" color={state === 'later' ? 'muted' : 'text'}>
+                  {state === 'next' ? `Next: ${title}` : title}
+                </Text>
+                <Text variant="caption" color="muted">
+                  {detail}
+                </Text>
+              </Column>
+            </Row>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import { TRAILER_TYPES } from '@towfolk/domain/catalog';
+import { statusLabel } from '@towfolk/domain/trips';
+import { View } from 'react-native';
+import { HandoverTimes } from '../../../components/trips/HandoverTimes';
+import { nextStep } from '../../../components/trips/nextStep';
+import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
+import { Quote } from '../../../components/trips/Quote';
+import {
+  Card,
+  Column,
+  Divider,
+  IconDisc,
+  Notice,
+  Picture,
+  Row,
+  Text,
+} from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
+import { useStyles } from '../TripScreen.styles';
+
+const FAILED_CHARGE_ADVICE = {
+  renter:
+    'The host tried to accept, but your bank refused the charge. Call your bank, or withdraw this request and send it again with another card.',
+  owner: 'The renter has been told. You can try Accept again until the request expires.',
+};
+
+export function TripHeading({ booking }) {
+  const styles = useStyles();
+  const step = nextStep(booking, useNow());
+  const { reason } = booking.history.at(-1);
+  const hasEndedEarly = booking.status === 'declined' || booking.status === 'cancelled';
+  return (
+    <Column gap="lg">
+      <View>
+        <Picture uri={booking.photo.cardUrl} style={styles.cover} />
+        <TripStatusBadge booking={booking} style={styles.status} />
+      </View>
+      <Column gap="xxs">
+        <Text variant="eyebrow" color="brandText">
+          {`${TRAILER_TYPES[booking.type].name} · ${booking.approxCity}`}
+        </Text>
+        <Text variant="title" role="heading" aria-level={2}>
+          {booking.title}
+        </Text>
+      </Column>
+      {booking.status === 'requested' && booking.payment.captureFailed && (
+        <Notice
+          tone="bad"
+          title="The card couldn’t be charged"
+          message={FAILED_CHARGE_ADVICE[booking.role]}
+        />
+      )}
+      <Card gap="lg">
+        <Row gap="md" align="flex-start">
+          <IconDisc name={step.icon} tone={statusLabel(booking).tone} />
+          <Column grow gap="xxs">
+            <Text variant="section">{step.title}</Text>
+            <Text variant="caption" color="muted">
+              {step.message}
+            </Text>
+          </Column>
+        </Row>
+        {hasEndedEarly && reason ? <Quote label="Reason" text={reason} /> : null}
+        <Divider />
+        <HandoverTimes trip={booking} />
+      </Card>
+    </Column>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { INSPECTION_KINDS } from '@towfolk/domain/inspections';
+import { OPEN_STATUSES } from '@towfolk/domain/trips';
+import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
+import { Button } from '../../../components/ui';
+import { useHandover } from '../../../hooks/useHandover';
+
+const VERBS = { blank: 'Start', draft: 'Continue', refused: 'Fix', toConfirm: 'Review' };
+
+function InspectionButton({ booking, kind }) {
+  const navigation = useNavigation();
+  const verb = VERBS[useHandover(booking, kind).stage];
+  return (
+    <Button
+      title={`${verb ?? 'View'} ${kind} inspection`}
+      icon="camera"
+      kind={verb ? 'primary' : 'secondary'}
+      onPress={() => navigation.navigate('Inspection', { bookingId: booking.id, kind })}
+    />
+  );
+}
+
+function RentAgainButton({ booking: { status, listingId } }) {
+  const navigation = useNavigation();
+  return status === 'completed' ? (
+    <Button title="Book it again" onPress={() => navigation.navigate('Trailer', { listingId })} />
+  ) : (
+    <Button
+      title="Find another trailer"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Explore' })}
+    />
+  );
+}
+
+/** What the footer holds, or null. Claims and reviews have their buttons on their own cards. */
+export function mainActionOf(booking) {
+  const { actions, role, status } = booking;
+  if (actions.includes('accept')) return <RequestAnswerButtons booking={booking} compact={false} />;
+  const kind = INSPECTION_KINDS.find((handover) => actions.includes(handover));
+  if (kind) return <InspectionButton booking={booking} kind={kind} />;
+  const isSettled = !OPEN_STATUSES.includes(status) && actions.length === 0;
+  return role === 'renter' && isSettled ? <RentAgainButton booking={booking} /> : null;
+}

@@ -1,0 +1,49 @@
+import { formatMoment } from '@towfolk/domain/format';
+import { CLAIM_HOURS } from '@towfolk/domain/trips';
+
+const REACHED = {
+  requested: 'Request sent',
+  accepted: 'Accepted and paid',
+  active: 'Picked up',
+  returned: 'Trailer returned',
+  completed: 'Trip completed',
+  disputed: 'Sent to support',
+  declined: 'Request declined',
+  expired: 'Request expired',
+  cancelled: 'Trip cancelled',
+};
+const SETBACKS = ['disputed', 'declined', 'expired', 'cancelled'];
+
+const STEPS_AHEAD = {
+  requested: ['answer', 'pickup', 'return', 'completion'],
+  accepted: ['pickup', 'return', 'completion'],
+  active: ['return', 'completion'],
+  returned: ['completion'],
+  disputed: ['decision'],
+};
+
+/** What has happened and what is still to come: `{ title, detail, state }` for each step. */
+export function timelineSteps(booking) {
+  const at = (instant) => formatMoment(instant, booking.timeZone);
+  const ahead = {
+    answer: { title: 'Host’s answer', detail: `By ${at(booking.respondBy)}` },
+    pickup: { title: 'Pickup', detail: at(booking.startsAt) },
+    return: { title: 'Return', detail: at(booking.dueAt) },
+    completion: {
+      title: 'Wrap-up and reviews',
+      detail: booking.claimBy ? at(booking.claimBy) : `${CLAIM_HOURS} hours after the return`,
+    },
+    decision: { title: 'Support’s decision', detail: 'After both sides are heard' },
+  };
+  return [
+    ...booking.history.map(({ status, at: instant, byStaff }) => ({
+      title: REACHED[status],
+      detail: byStaff ? `${at(instant)} · by support` : at(instant),
+      state: SETBACKS.includes(status) ? 'setback' : 'done',
+    })),
+    ...(STEPS_AHEAD[booking.status] ?? []).map((name, index) => ({
+      ...ahead[name],
+      state: index === 0 ? 'next' : 'later',
+    })),
+  ];
+}

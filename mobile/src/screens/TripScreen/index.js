@@ -1,0 +1,42 @@
+import { sharesContacts } from '@towfolk/domain/trips';
+import { LoadedScreen, Screen } from '../../components/layout';
+import { useBooking } from '../../hooks/useBookings';
+import { CancelTrip } from './components/CancelTrip';
+import { InspectionRows } from './components/InspectionRows';
+import { mainActionOf } from './components/mainAction';
+import { OtherPerson } from './components/OtherPerson';
+import { OwnerEarnings } from './components/OwnerEarnings';
+import { PickupPlace } from './components/PickupPlace';
+import { Receipt } from './components/Receipt';
+import { Timeline } from './components/Timeline';
+import { TripHeading } from './components/TripHeading';
+import { TripLinks, TripRules } from './components/TripReference';
+
+function Trip({ booking }) {
+  return (
+    <Screen title="Trip" footer={mainActionOf(booking)}>
+      <TripHeading booking={booking} />
+      <OtherPerson booking={booking} />
+      <PickupPlace booking={booking} />
+      {sharesContacts(booking) && <InspectionRows booking={booking} />}
+      <Timeline booking={booking} />
+      {booking.role === 'renter' ? (
+        <Receipt booking={booking} />
+      ) : (
+        <OwnerEarnings booking={booking} />
+      )}
+      <TripRules booking={booking} />
+      <TripLinks booking={booking} />
+      <CancelTrip booking={booking} />
+    </Screen>
+  );
+}
+
+export function TripScreen({ route }) {
+  const query = useBooking(route.params.bookingId);
+  return (
+    <LoadedScreen title="Trip" query={query} skeleton={[170, 56, 190, 140]}>
+      {(booking) => <Trip key={booking.id} booking={booking} />}
+    </LoadedScreen>
+  );
+}

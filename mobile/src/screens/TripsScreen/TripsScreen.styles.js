@@ -1,0 +1,7 @@
+import { makeStyles, radius, space } from '../../theme';
+
+export const useStyles = makeStyles(() => ({
+  card: { padding: 0, overflow: 'hidden', borderRadius: radius.sheet },
+  cover: { width: '100%', aspectRatio: 2.1 },
+  body: { padding: space.lg },
+}));

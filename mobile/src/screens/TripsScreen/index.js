@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { PagedList, Screen } from '../../components/layout';
+import { Chip, EmptyState, Segments } from '../../components/ui';
+import { useBookings } from '../../hooks/useBookings';
+import { useNow } from '../../hooks/useNow';
+import { choose } from '../../stores/question';
+import { useViewer } from '../../stores/session';
+import { TripCard } from './components/TripCard';
+
+const PERIODS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+];
+
+const ROLES = [
+  { value: 'both', label: 'All trips', icon: 'albums-outline' },
+  { value: 'renter', label: 'Renting', icon: 'car-outline' },
+  { value: 'owner', label: 'Hosting', icon: 'key-outline' },
+];
+
+function NoTrips({ when, role, navigation }) {
+  if (when === 'past') {
+    return (
+      <EmptyState
+        trailer="enclosed"
+        title="No past trips yet"
+        message="Finished trips stay here, with their receipts and inspection photos."
+      />
+    );
+  }
+  return role === 'owner' ? (
+    <EmptyState
+      trailer="flatbed"
+      title="No one has booked yet"
+      message="Requests for your trailers show up here and on the Host tab."
+      action={{ title: 'Go to Hosting', onPress: () => navigation.navigate('Host') }}
+    />
+  ) : (
+    <EmptyState
+      trailer="utility"
+      title="Nothing to tow yet"
+      message="Request a trailer, and follow the trip here from pickup to return."
+      action={{ title: 'Find a trailer', onPress: () => navigation.navigate('Explore') }}
+    />
+  );
+}
+
+function TripList({ navigation }) {
+  const [when, setWhen] = useState('upcoming');
+  const [role, setRole] = useState('both');
+  const query = useBookings({ when, role: role === 'both' ? undefined : role });
+  const now = useNow();
+  const { label } = ROLES.find(({ value }) => value === role);
+  const roleFilter = (
+    <Chip
+      title={label}
+      label={`Show: ${label}`}
+      selected={role !== 'both'}
+      trailingIcon="chevron-down"
+      onPress={async () => setRole((await choose({ title: 'Show', options: ROLES })) ?? role)}
+    />
+  );
+  return (
+    <Screen tabTitle="Trips" action={roleFilter} scroll={false}>
+      <PagedList
+        query={query}
+        skeleton={[150, 150, 150]}
+        header={<Segments options={PERIODS} value={when} onChange={setWhen} />}
+        empty={<NoTrips {...{ when, role, navigation }} />}
+        renderRow={(booking) => (
+          <TripCard
+            booking={booking}
+            now={now}
+            onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function TripsScreen({ navigation }) {
+  const viewer = useViewer();
+  if (viewer) return <TripList key={viewer.id} navigation={navigation} />;
+  return (
+    <Screen tabTitle="Trips">
+      <SignInInvitation
+        illustration="rent"
+        title="Every trip in one place"
+        message="Sign in to see your requests, pickup addresses, inspections and receipts."
+      />
+    </Screen>
+  );
+}
