@@ -8,6 +8,7 @@ import { queryClient } from './api/queryClient';
 import { PhoneColumn } from './components/layout/PhoneColumn';
 import { useSignedInServices } from './hooks/useSignedInServices';
 import { Navigation } from './navigation';
+import { watchEndedSessions } from './services/endedSessions';
 import { useStoresRestored } from './stores/createSavedStore';
 import { FONT_FILES } from './theme/fonts';
 
@@ -15,6 +16,7 @@ SplashScreen.preventAutoHideAsync();
 
 function RunningApp() {
   useSignedInServices();
+  useEffect(() => watchEndedSessions(), []);
   useEffect(() => {
     SplashScreen.hideAsync();
   }, []);
@@ -28,10 +30,12 @@ function RunningApp() {
 export function TowfolkApp() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const restored = useStoresRestored();
+  // The saved cache is read only once it is known who is signed in.
+  if (!restored) return null;
   return (
     <SafeAreaProvider>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-        {restored && (fontsLoaded || fontError) ? <RunningApp /> : null}
+        {fontsLoaded || fontError ? <RunningApp /> : null}
       </PersistQueryClientProvider>
     </SafeAreaProvider>
   );

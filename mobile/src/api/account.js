@@ -1,6 +1,6 @@
-import { asGuest, asViewer } from './client';
+import { asGuest, asViewer, inSession } from './client';
 
 export const exchangeGoogleToken = (idToken) => asGuest.post('/auth/google', { idToken });
-export const closeSession = () => asViewer.post('/auth/sign-out');
+export const closeSession = (token) => inSession(token).post('/auth/sign-out');
 export const fetchViewer = () => asViewer.get('/me');
 export const changeProfile = (changes) => asViewer.patch('/me', changes);

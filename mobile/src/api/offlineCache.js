@@ -1,33 +1,53 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { useSession } from '../stores/session';
+import { firstPagesOf } from './pagedQuery';
 import { CACHE_LIFE_MS } from './queryClient';
 
 // Android can't read back a stored value past 2 MB.
 const BUDGET_CHARACTERS = 900_000;
-const PAGES_KEPT = 2;
-const KEPT_FIRST = ['bookings', 'inspections', 'conversations', 'messages'];
+// What a handover without signal needs most is the last to be left out.
+const RISING_PRIORITY = ['messages', 'conversations', 'inspections', 'bookings'];
 
-const priority = ({ queryKey }) => Number(KEPT_FIRST.includes(queryKey[0]));
+const priority = ({ queryKey }) => RISING_PRIORITY.indexOf(queryKey[0]);
+const currentViewerId = () => useSession.getState().user?.id;
 
-function withFirstPages(query) {
-  const { pages, pageParams } = query.state.data ?? {};
-  if (!pages) return query;
-  const data = { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) };
-  return { ...query, state: { ...query.state, data } };
+// What changed while the app was closed went unheard, so restored data counts as stale.
+function asRestored({ state, ...query }) {
+  const data = firstPagesOf(state.data) ?? state.data;
+  return {
+    ...query,
+    state: { ...state, data, status: 'success', error: null, isInvalidated: true },
+  };
 }
 
 function serialize({ clientState, ...envelope }) {
+  const viewerId = currentViewerId();
+  const candidates = clientState.queries
+    .filter(({ meta }) => viewerId || meta?.public)
+    .sort((a, b) => priority(b) - priority(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const usedBySubject = {};
+  const queries = [];
   let room = BUDGET_CHARACTERS;
-  const queries = clientState.queries
-    .map(withFirstPages)
-    .sort((a, b) => priority(b) - priority(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => room > 0 && (room -= JSON.stringify(query).length) > 0)
-    // What changed while the app was closed went unheard, so restored data counts as stale.
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, isInvalidated: true },
-    }));
-  return JSON.stringify({ ...envelope, clientState: { queries, mutations: [] } });
+  for (const query of candidates.map(asRestored)) {
+    const [subject] = query.queryKey;
+    // Weeks of one subject mustn't crowd out today's data on the others.
+    if (usedBySubject[subject] > BUDGET_CHARACTERS / 5) continue;
+    const { length } = JSON.stringify(query);
+    usedBySubject[subject] = (usedBySubject[subject] ?? 0) + length;
+    if (length > room) continue;
+    room -= length;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...envelope, viewerId, clientState: { queries, mutations: [] } });
+}
+
+/** The app may have been killed between a sign-out and the next save. */
+function deserialize(text) {
+  const { viewerId, clientState, ...envelope } = JSON.parse(text);
+  const isTheirs = viewerId === currentViewerId();
+  const queries = clientState.queries.filter(({ meta }) => isTheirs || meta?.public);
+  return { ...envelope, clientState: { ...clientState, queries } };
 }
 
 export const persistOptions = {
@@ -35,6 +55,7 @@ export const persistOptions = {
     storage: AsyncStorage,
     key: 'towfolk.cache',
     serialize,
+    deserialize,
   }),
   maxAge: CACHE_LIFE_MS,
   // Data stays readable offline even after a refetch of it has failed.

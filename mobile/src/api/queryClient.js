@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { DAY_MS } from '@towfolk/domain/dates';
+import { Image } from 'expo-image';
 import { useSession } from '../stores/session';
 
 export const CACHE_LIFE_MS = 21 * DAY_MS;
@@ -24,5 +25,7 @@ export const refresh = (...subjects) =>
 useSession.subscribe(({ user }, before) => {
   if (before.user && user?.id !== before.user.id) {
     queryClient.removeQueries({ predicate: ({ meta }) => !meta?.public });
+    // It holds their chat and inspection photos.
+    Image.clearDiskCache();
   }
 });

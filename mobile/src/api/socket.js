@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { parts } from '../config/parts';
+import { recheckConnectivity } from '../services/connectivity';
 import { endSession } from '../stores/session';
 import { ApiError } from './ApiError';
 
@@ -42,6 +43,7 @@ export function openSocket(token) {
   opened.on('connect', () => dispatch('connect'));
   opened.on('connect_error', retryIfTurnedAway);
   opened.on('disconnect', retryIfTurnedAway);
+  opened.on('disconnect', recheckConnectivity);
   socket = opened;
   return () => {
     opened.close();
@@ -57,11 +59,14 @@ export function reconnectSocket() {
 
 /** Sends an event and gives its acknowledgment, or throws an ApiError. */
 export async function askSocket(event, payload) {
-  if (!socket?.connected) throw new ApiError();
-  const reply = await socket
+  const asked = socket;
+  if (!asked?.connected) throw new ApiError();
+  const reply = await asked
     .timeout(ANSWER_TIMEOUT_MS)
     .emitWithAck(event, payload)
     .catch(() => {
+      // After a change of network a socket can look connected and carry nothing.
+      if (asked.connected) asked.io.engine.close();
       throw new ApiError();
     });
   if (reply?.error) throw new ApiError(reply.error.status, reply.error);

@@ -1,14 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-
-const allItems = ({ pages }) => pages.flatMap((page) => page.items);
+import { pagedQuery } from '../api/pagedQuery';
 
 /** A list that `fetchPage(cursor)` serves page by page. Its `data` is every item so far. */
 export const usePagedQuery = (queryKey, fetchPage, options) =>
-  useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: allItems,
-    ...options,
-  });
+  useInfiniteQuery({ ...pagedQuery(queryKey, fetchPage), ...options });

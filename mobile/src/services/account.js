@@ -1,6 +1,7 @@
-import { changeProfile, closeSession, exchangeGoogleToken } from '../api/account';
+import { changeProfile, exchangeGoogleToken } from '../api/account';
 import { uploadPhoto } from '../api/photos';
-import { endSession, startSession, updateViewer } from '../stores/session';
+import { endSession, startSession, updateViewer, useSession } from '../stores/session';
+import { closeWhenPossible } from './endedSessions';
 import { askGoogleForIdToken } from './googleSignIn';
 import { pickPhotos } from './pickPhotos';
 
@@ -10,9 +11,9 @@ export async function signIn() {
 }
 
 export async function signOut() {
-  // Without a connection, forgetting the token still signs this phone out.
-  await closeSession().catch(() => {});
+  const { token } = useSession.getState();
   endSession();
+  await closeWhenPossible(token);
 }
 
 export const saveProfile = async (changes) => updateViewer(await changeProfile(changes));

@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles, size, useScheme } from '../../theme';
-import { OfflineBanner } from './OfflineBanner';
+import { BannerHeight, OfflineBanner } from './OfflineBanner';
 import { Toasts } from './Toasts';
 
 /** The frame around every screen. On a wide window it is a centered column. */
@@ -15,12 +15,18 @@ export function PhoneColumn({ children }) {
   const insets = useSafeAreaInsets();
   // The banner covers the status bar, so screens under it need no top inset.
   const screenInsets = useMemo(() => (online ? insets : { ...insets, top: 0 }), [online, insets]);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const measureBanner = ({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height);
+  // The banner's ground is the opposite of the page's.
+  const isDarkUnderStatusBar = (useScheme() === 'dark') === online;
   return (
     <GestureHandlerRootView style={styles.window}>
-      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={isDarkUnderStatusBar ? 'light' : 'dark'} />
       <View style={styles.column}>
-        {!online && <OfflineBanner />}
-        <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+        {!online && <OfflineBanner onLayout={measureBanner} />}
+        <SafeAreaInsetsContext value={screenInsets}>
+          <BannerHeight value={online ? 0 : bannerHeight}>{children}</BannerHeight>
+        </SafeAreaInsetsContext>
         <Toasts />
       </View>
     </GestureHandlerRootView>

@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, size, space } from '../../theme';
+import { BannerHeight } from './OfflineBanner';
 import { TabTitle, TopBar } from './TopBar';
 import { useBottomRoom } from './useBottomRoom';
 
@@ -35,7 +37,11 @@ export function Screen({
   const paddingBottom = footer ? space.xl : bottomRoom;
   return (
     // Android draws edge to edge, so there too the keyboard no longer resizes the window.
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, !bleed && { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useContext(BannerHeight)}
+      style={[styles.screen, !bleed && { paddingTop: top }]}
+    >
       {tabTitle ? <TabTitle title={tabTitle} action={action} /> : null}
       {title ? <TopBar title={title} closes={closes} action={action} /> : null}
       {scroll ? (
