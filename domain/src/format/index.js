@@ -1,2 +1,3 @@
 export * from './amounts.js';
 export * from './calendar.js';
+export * from './recent.js';

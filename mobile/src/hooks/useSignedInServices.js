@@ -5,6 +5,7 @@ import { queryClient, refresh } from '../api/queryClient';
 import { onSocketEvent, openSocket, reconnectSocket } from '../api/socket';
 import { followConversations } from '../services/liveMessages';
 import { startDelivery } from '../services/outbox/delivery';
+import { registerForPush } from '../services/push';
 import { updateViewer, useSession } from '../stores/session';
 
 // The socket replays nothing, so each connection catches up on what it missed.
@@ -29,6 +30,7 @@ export function useSignedInServices() {
       onlineManager.subscribe((online) => online && reconnectSocket()),
       followConversations(),
       startDelivery(token),
+      registerForPush(),
     ];
     return () => stops.forEach((stop) => stop());
   }, [token]);

@@ -15,6 +15,7 @@ import { useColors } from '../theme';
 import { AccessGate } from './AccessGate';
 import { FloatingTabBar } from './FloatingTabBar';
 import { linking } from './linking';
+import { PushAlerts } from './PushAlerts';
 import { ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -80,6 +81,7 @@ export function Navigation() {
           ))}
         </Stack.Navigator>
         <QuestionSheet />
+        {ready && <PushAlerts navigation={navigation} />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,10 +1,18 @@
+import { fetchMessages } from '../api/conversations';
+import { firstPagesOf, pagedQuery } from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
 import { onSocketEvent } from '../api/socket';
 
 // A burst of events refetches the inbox once.
 const BURST_MS = 150;
+const MESSAGES_PER_PAGE = 30;
 
-export const messagesKey = (conversationId) => ['messages', conversationId];
+export const messagesQuery = (conversationId) =>
+  pagedQuery(['messages', conversationId], (cursor) =>
+    fetchMessages(conversationId, { cursor, limit: MESSAGES_PER_PAGE }),
+  );
+
+const newestSeqIn = (data) => data?.pages[0].items[0]?.seq ?? 0;
 
 /** A fetch that is already on its way may miss the news, so it starts over. */
 async function refetchAfresh(queryKey) {
@@ -12,20 +20,33 @@ async function refetchAfresh(queryKey) {
   await queryClient.invalidateQueries({ queryKey });
 }
 
+/** Fetches a thread that is behind `lastSeq`, open or not, so that it can be read without signal. */
+export async function catchUpThread({ id, lastSeq }) {
+  const query = messagesQuery(id);
+  if (newestSeqIn(queryClient.getQueryData(query.queryKey)) >= lastSeq) return;
+  await refetchAfresh(query.queryKey);
+  // A failure shows when the thread is opened.
+  await queryClient.infiniteQuery(query).catch(() => {});
+}
+
 /** Adds a message to its cached thread if it is the next in sequence; a gap is fetched instead. */
 export async function receiveMessage(message) {
-  const queryKey = messagesKey(message.conversationId);
+  const { conversationId: id, seq } = message;
+  const { queryKey } = messagesQuery(id);
   const { data, fetchStatus, isInvalidated } = queryClient.getQueryState(queryKey) ?? {};
-  const [newest, ...older] = data?.pages ?? [];
-  const nextSeq = (newest?.items[0]?.seq ?? 0) + 1;
-  if (message.seq < nextSeq) return;
-  if (!newest || message.seq > nextSeq) {
-    await refetchAfresh(queryKey);
-    return;
+  if (data && seq === newestSeqIn(data) + 1) {
+    const [newest, ...older] = data.pages;
+    const pages = [{ ...newest, items: [message, ...newest.items] }, ...older];
+    queryClient.setQueryData(queryKey, { ...data, pages });
+    if (fetchStatus !== 'idle' || isInvalidated) refetchAfresh(queryKey);
+  } else {
+    await catchUpThread({ id, lastSeq: seq });
   }
-  const pages = [{ ...newest, items: [message, ...newest.items] }, ...older];
-  queryClient.setQueryData(queryKey, { ...data, pages });
-  if (fetchStatus !== 'idle' || isInvalidated) refetchAfresh(queryKey);
+}
+
+/** Otherwise the next visit would refetch every page that was scrolled through. */
+export function forgetOldPages(conversationId) {
+  queryClient.setQueryData(messagesQuery(conversationId).queryKey, firstPagesOf, { updatedAt: 0 });
 }
 
 /** Keeps threads, previews and read marks current. Returns the way to stop. */
@@ -38,6 +59,7 @@ export function followConversations() {
     }, BURST_MS);
   }
   const subscriptions = [
+    onSocketEvent('connect', () => refetchAfresh(['messages'])),
     onSocketEvent('message:new', receiveMessage),
     onSocketEvent('message:new', refreshInbox),
     onSocketEvent('conversation:read', refreshInbox),

@@ -1,0 +1,16 @@
+export const NOTIFICATION_LOOKS = {
+  message: { icon: 'chatbubble-outline', tone: 'brand' },
+  support: { icon: 'headset-outline', tone: 'brand' },
+  request: { icon: 'calendar-outline', tone: 'brand' },
+  answer: { icon: 'mail-open-outline', tone: 'brand' },
+  expiry: { icon: 'hourglass-outline', tone: 'neutral' },
+  cancellation: { icon: 'close-circle-outline', tone: 'bad' },
+  reminder: { icon: 'alarm-outline', tone: 'waiting' },
+  inspection: { icon: 'camera-outline', tone: 'waiting' },
+  review: { icon: 'star-outline', tone: 'brand' },
+  payment: { icon: 'card-outline', tone: 'waiting' },
+  payout: { icon: 'wallet-outline', tone: 'good' },
+  claim: { icon: 'construct-outline', tone: 'bad' },
+  verification: { icon: 'id-card-outline', tone: 'waiting' },
+  account: { icon: 'person-outline', tone: 'neutral' },
+};

@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchConversation, fetchConversations, fetchInbox } from '../api/conversations';
+import { queryClient } from '../api/queryClient';
+import { usePagedQuery } from './usePagedQuery';
+
+const INBOX = ['conversations', 'inbox'];
+
+export const conversationKey = (id) => ['conversations', 'one', id];
+
+/** Groups of conversations, one for each trailer and one for support. */
+export const useInbox = () => usePagedQuery(INBOX, fetchInbox);
+
+/** `filters` are `groupId`, `role` and `unread`. */
+export const useConversations = (filters) =>
+  usePagedQuery(['conversations', 'list', filters], (cursor) =>
+    fetchConversations({ ...filters, cursor }),
+  );
+
+/** Looks through the conversations that were opened or listed on this phone. */
+export function findCachedConversation(matches) {
+  const opened = queryClient.getQueriesData({ queryKey: ['conversations', 'one'] });
+  const groups = queryClient.getQueryData(INBOX)?.pages.flatMap(({ items }) => items) ?? [];
+  return [...opened.map(([, data]) => data), ...groups.flatMap((group) => group.conversations)]
+    .filter(Boolean)
+    .find(matches);
+}
+
+/** An inbox row is a whole Conversation, so one that was only listed opens at once, offline too. */
+export const useConversation = (id) =>
+  useQuery({
+    queryKey: conversationKey(id),
+    queryFn: () => fetchConversation(id),
+    initialData: () => findCachedConversation((conversation) => conversation.id === id),
+    initialDataUpdatedAt: 0,
+  });

@@ -1,0 +1,56 @@
+import { dayIn } from '@towfolk/domain/dates';
+import { deviceTimeZone, formatFullDay } from '@towfolk/domain/format';
+import { fetchBlockedPeople } from '../../api/safety';
+import { PagedList, Screen } from '../../components/layout';
+import { Avatar, Button, EmptyState, ListRow, RowGroup, Text } from '../../components/ui';
+import { useBlocking } from '../../hooks/useBlocking';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+
+function BlockedPerson({ person }) {
+  const { unblock } = useBlocking(person);
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar person={person} />}
+        title={person.name}
+        detail={`Since ${formatFullDay(dayIn(person.blockedAt, deviceTimeZone()))}`}
+        trailing={
+          <Button
+            compact
+            kind="secondary"
+            title="Unblock"
+            label={`Unblock ${person.name}`}
+            busy={unblock.busy}
+            onPress={unblock.run}
+          />
+        }
+      />
+    </RowGroup>
+  );
+}
+
+export function BlockedPeopleScreen() {
+  const query = usePagedQuery(['conversations', 'blocked'], fetchBlockedPeople);
+  const explanation = (
+    <Text color="muted">
+      You and these people can’t message each other or request each other’s trailers.
+    </Text>
+  );
+  return (
+    <Screen title="Blocked people" scroll={false}>
+      <PagedList
+        query={query}
+        skeleton={[70, 70]}
+        header={query.data?.length ? explanation : undefined}
+        renderRow={(person) => <BlockedPerson key={person.id} person={person} />}
+        empty={
+          <EmptyState
+            icon="hand-left-outline"
+            title="You haven’t blocked anyone"
+            message="To stop someone’s messages and requests, open your conversation with them and choose Block in its menu."
+          />
+        }
+      />
+    </Screen>
+  );
+}

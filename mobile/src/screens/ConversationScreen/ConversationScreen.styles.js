@@ -1,0 +1,103 @@
+import { makeStyles, radius, size, space, typography } from '../../theme';
+
+const PHOTO_WIDTH = 220;
+const TALLEST_INPUT = 132;
+
+export const useStyles = makeStyles((colors) => ({
+  bar: { minHeight: size.header, paddingHorizontal: space.sm },
+  pinned: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderTopWidth: size.line,
+    borderBottomWidth: size.line,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+
+  list: { flex: 1 },
+  listContent: { paddingHorizontal: space.gutter, paddingBottom: space.md },
+  opening: { paddingTop: space.xl, paddingBottom: space.sm },
+  earlier: { minHeight: size.field, justifyContent: 'center' },
+  toLatest: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: space.md,
+    borderWidth: size.line,
+    borderColor: colors.line,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+  divider: { paddingTop: space.lg, paddingBottom: space.xs },
+  rule: { flex: 1, height: size.line, backgroundColor: colors.line },
+  event: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginTop: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs + space.xxs,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+  },
+
+  message: { paddingTop: space.xxs },
+  runStart: { paddingTop: space.md },
+  bubble: {
+    maxWidth: '84%',
+    paddingHorizontal: space.md + space.xxs,
+    paddingVertical: space.sm,
+    borderRadius: radius.sheet,
+    borderWidth: size.line,
+  },
+  myBubble: {
+    borderBottomRightRadius: space.xs,
+    borderColor: colors.brand,
+    backgroundColor: colors.brand,
+  },
+  myNextBubble: { borderTopRightRadius: space.xs },
+  theirBubble: {
+    borderBottomLeftRadius: space.xs,
+    borderColor: colors.line,
+    backgroundColor: colors.floating,
+  },
+  theirNextBubble: { borderTopLeftRadius: space.xs },
+  unsentBubble: { backgroundColor: colors.brandTint },
+  photo: { width: PHOTO_WIDTH, borderRadius: radius.card },
+  upload: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
+  advice: { alignSelf: 'stretch', paddingVertical: space.xs },
+  refusal: { maxWidth: '100%' },
+
+  composer: { marginHorizontal: -space.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    maxHeight: TALLEST_INPUT,
+    // A phone's input grows with its text by itself; a browser's has to be told.
+    fieldSizing: 'content',
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm + space.xxs,
+    paddingBottom: space.sm + space.xxs,
+    borderRadius: size.target / 2,
+    borderWidth: size.line,
+    borderColor: colors.fieldLine,
+    outlineColor: colors.brandText,
+    backgroundColor: colors.page,
+    color: colors.text,
+    ...typography.input,
+  },
+  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
+  stripContent: { gap: space.sm, paddingHorizontal: space.md },
+  attachment: { width: 2 * size.target, height: 2 * size.target, borderRadius: radius.control },
+  removeAttachment: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: size.target,
+    height: size.target,
+    alignItems: 'flex-end',
+    padding: space.xs,
+  },
+  removeMark: { padding: space.xs, borderRadius: radius.round, backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,107 @@
+import { formatTime } from '@towfolk/domain/format';
+import { View } from 'react-native';
+import { MendButtons } from '../../../components/outbox/MendButtons';
+import { Column, Icon, IconLine, Notice, Row, Text } from '../../../components/ui';
+import { useOnline } from '../../../hooks/useOnline';
+import { counterpartName } from '../../../services/messages';
+import { useStyles } from '../ConversationScreen.styles';
+import { SentPhoto, UnsentPhoto } from './MessagePhotos';
+
+const MARKS = {
+  queued: { icon: 'time-outline', label: 'Queued', color: 'muted' },
+  sending: { icon: 'time-outline', label: 'Sending', color: 'muted' },
+  sent: { icon: 'checkmark', label: 'Sent', color: 'muted' },
+  read: { icon: 'checkmark-done', label: 'Read', color: 'good' },
+};
+
+const WHY_MASKED = {
+  icon: 'eye-off-outline',
+  message:
+    'Phone numbers and e-mail addresses are hidden until a booking is accepted. It protects you both from scams.',
+};
+
+const PAYMENT_REMINDER = {
+  tone: 'waiting',
+  icon: 'shield-checkmark-outline',
+  title: 'Payment happens only in Towfolk',
+  message: 'Cash and payment apps aren’t allowed, and come with no refund or coverage.',
+};
+
+function Stamp({ row: { time, mark, message } }) {
+  const isGoingOut = useOnline() && mark === 'queued' && !message.unsent.attempts;
+  const look = MARKS[isGoingOut ? 'sending' : mark];
+  return (
+    <Row gap="xs">
+      <Text variant="tag" color="muted">
+        {formatTime(time)}
+      </Text>
+      {look && <Icon name={look.icon} size={14} color={look.color} />}
+      {look && (
+        <Text variant="tag" color={look.color}>
+          {look.label}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function Refusal({ item }) {
+  return (
+    <Column gap="sm" align="flex-end" style={useStyles().refusal}>
+      <Row role="alert" style={useStyles().refusal}>
+        <IconLine icon="alert-circle" color="bad">{`Not sent. ${item.refusal.message}`}</IconLine>
+      </Row>
+      <MendButtons item={item} />
+    </Column>
+  );
+}
+
+function Words({ row: { message, mine, startsRun }, speaker }) {
+  const styles = useStyles();
+  const [side, joined] = mine
+    ? [styles.myBubble, styles.myNextBubble]
+    : [styles.theirBubble, styles.theirNextBubble];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${speaker}: ${message.text}`}
+      style={[styles.bubble, side, !startsRun && joined, message.unsent && styles.unsentBubble]}
+    >
+      <Text selectable color={mine && !message.unsent ? 'onBrand' : 'text'}>
+        {message.text || <Text color="muted">Message removed</Text>}
+      </Text>
+    </View>
+  );
+}
+
+export function MessageBubble({ row, conversation, onOpenPhoto }) {
+  const styles = useStyles();
+  const { message, mine, mark, startsRun, endsRun } = row;
+  const { photo, unsent, senderName } = message;
+  const speaker = mine ? 'You' : (senderName ?? counterpartName(conversation));
+  const hasUnsentPhoto = unsent?.photos.length > 0;
+  const advice = [message.masked && WHY_MASKED, message.paymentReminder && PAYMENT_REMINDER];
+  return (
+    <Column
+      gap="xs"
+      align={mine ? 'flex-end' : 'flex-start'}
+      style={startsRun ? styles.runStart : styles.message}
+    >
+      {startsRun && senderName ? (
+        <Text variant="tag" color="muted">
+          {senderName}
+        </Text>
+      ) : null}
+      {photo && <SentPhoto photo={photo} speaker={speaker} onPress={() => onOpenPhoto(photo)} />}
+      {hasUnsentPhoto && <UnsentPhoto item={unsent} />}
+      {message.text || !(photo || hasUnsentPhoto) ? <Words row={row} speaker={speaker} /> : null}
+      {mark === 'refused' ? <Refusal item={unsent} /> : endsRun && <Stamp row={row} />}
+      {advice.filter(Boolean).map((notice) => (
+        <View key={notice.icon} style={styles.advice}>
+          <Notice {...notice} />
+        </View>
+      ))}
+    </Column>
+  );
+}

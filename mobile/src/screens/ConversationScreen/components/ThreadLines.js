@@ -1,0 +1,36 @@
+import { dayIn } from '@towfolk/domain/dates';
+import { deviceTimeZone, formatPastDay } from '@towfolk/domain/format';
+import { View } from 'react-native';
+import { Row, Text } from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
+import { useStyles } from '../ConversationScreen.styles';
+
+function LabeledRule({ label, color }) {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.divider}>
+      <View style={styles.rule} />
+      <Text variant="eyebrow" color={color} role="heading" aria-level={2}>
+        {label}
+      </Text>
+      <View style={styles.rule} />
+    </Row>
+  );
+}
+
+export function DayDivider({ row }) {
+  const today = dayIn(useNow(), deviceTimeZone());
+  return <LabeledRule label={formatPastDay(row.day, today)} color="muted" />;
+}
+
+export const NewDivider = () => <LabeledRule label="New messages" color="brandText" />;
+
+export function EventLine({ row }) {
+  return (
+    <View style={useStyles().event}>
+      <Text variant="label" color="muted" center>
+        {row.message.text}
+      </Text>
+    </View>
+  );
+}

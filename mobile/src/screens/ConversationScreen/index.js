@@ -1,0 +1,34 @@
+import { LoadedScreen, Screen } from '../../components/layout';
+import { useConversation } from '../../hooks/useConversations';
+import { useThread } from '../../hooks/useThread';
+import { ClosedNote } from './components/ClosedNote';
+import { Composer } from './components/Composer';
+import { ConversationBar } from './components/ConversationBar';
+import { MessageList } from './components/MessageList';
+import { PinnedTrailer } from './components/PinnedTrailer';
+
+function Conversation({ conversation }) {
+  const thread = useThread(conversation);
+  const isNew = conversation.lastSeq === 0 && thread.rows.length === 0;
+  return (
+    <Screen scroll={false}>
+      <ConversationBar conversation={conversation} />
+      {conversation.trailer && <PinnedTrailer conversation={conversation} />}
+      <MessageList conversation={conversation} {...thread} />
+      {conversation.closedReason ? (
+        <ClosedNote conversation={conversation} />
+      ) : (
+        <Composer conversation={conversation} suggests={isNew && conversation.role === 'renter'} />
+      )}
+    </Screen>
+  );
+}
+
+export function ConversationScreen({ route }) {
+  const query = useConversation(route.params.conversationId);
+  return (
+    <LoadedScreen title="Messages" query={query} skeleton={[64, 160]}>
+      {(conversation) => <Conversation key={conversation.id} conversation={conversation} />}
+    </LoadedScreen>
+  );
+}

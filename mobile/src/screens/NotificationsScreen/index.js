@@ -1,0 +1,56 @@
+import { useLinkTo } from '@react-navigation/native';
+import { fetchNotifications, markNotificationsRead } from '../../api/notifications';
+import { PagedList, Screen } from '../../components/layout';
+import { Button, EmptyState, IconButton, Row, Text } from '../../components/ui';
+import { useAction } from '../../hooks/useAction';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useUnreadNotificationCount } from '../../hooks/useUnread';
+import { NotificationCard } from './components/NotificationCard';
+
+const refreshes = ['notifications'];
+
+export function NotificationsScreen({ navigation }) {
+  const linkTo = useLinkTo();
+  const query = usePagedQuery(['notifications', 'list'], fetchNotifications);
+  const unread = useUnreadNotificationCount();
+  const markAll = useAction(markNotificationsRead, { refreshes });
+  // Without a connection the screen still opens, and the notification stays new.
+  const markOne = useAction(markNotificationsRead, { refreshes, inlineError: true });
+  const openSettings = () => navigation.navigate('NotificationSettings');
+
+  function open({ id, link, read }) {
+    if (!read) markOne.run(id);
+    linkTo(link);
+  }
+
+  const header = (
+    <Row spread>
+      <Text variant="section">{`${unread > 99 ? '99+' : unread} new`}</Text>
+      <Button kind="link" title="Mark all as read" busy={markAll.busy} onPress={markAll.run} />
+    </Row>
+  );
+  return (
+    <Screen
+      title="Notifications"
+      scroll={false}
+      action={
+        <IconButton icon="settings-outline" label="Notification settings" onPress={openSettings} />
+      }
+    >
+      <PagedList
+        query={query}
+        skeleton={[88, 88, 88, 88]}
+        header={unread ? header : undefined}
+        renderRow={(item) => <NotificationCard notification={item} onPress={() => open(item)} />}
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title="Nothing new"
+            message="Requests, answers, reminders and payouts show up here."
+            action={{ title: 'Choose what you get', kind: 'secondary', onPress: openSettings }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

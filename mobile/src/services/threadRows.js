@@ -1,0 +1,57 @@
+import { MINUTE_MS, wallClock } from '@towfolk/domain/dates';
+
+// Messages this close together, from one sender, stand as one run with one time under it.
+const RUN_GAP_MS = 5 * MINUTE_MS;
+
+const asMessage = (item) => ({
+  id: item.id,
+  kind: 'person',
+  senderId: item.authorId,
+  text: item.payload.text,
+  sentAt: item.queuedAt,
+  unsent: item,
+});
+
+function markOf({ unsent, seq }, otherReadSeq) {
+  if (unsent) return unsent.refusal ? 'refused' : 'queued';
+  return seq <= otherReadSeq ? 'read' : 'sent';
+}
+
+function continuesRun(before, row) {
+  if (before?.type !== 'message' || row?.type !== 'message') return false;
+  const [earlier, later] = [before.message, row.message];
+  return (
+    (earlier.senderId ?? earlier.senderName) === (later.senderId ?? later.senderName) &&
+    before.mark === row.mark &&
+    row.mark !== 'refused' &&
+    Date.parse(later.sentAt) - Date.parse(earlier.sentAt) < RUN_GAP_MS
+  );
+}
+
+/**
+ * A thread as rows, oldest first: 'day' and 'new' dividers, 'event' lines and 'message' bubbles.
+ * `stored` messages come newest first, and `unsent` outbox items follow them.
+ */
+export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, timeZone }) {
+  const storedIds = new Set(stored.map(({ id }) => id));
+  const waiting = unsent.filter(({ id }) => !storedIds.has(id)).map(asMessage);
+  const rows = [];
+  let lastDay = '';
+  for (const message of [...stored].reverse().concat(waiting)) {
+    const { id, kind, senderId, sentAt } = message;
+    const { day, time } = wallClock(sentAt, timeZone);
+    if (day > lastDay) {
+      rows.push({ type: 'day', id: `day of ${id}`, day });
+      lastDay = day;
+    }
+    if (id === firstNewId) rows.push({ type: 'new', id: 'new' });
+    const mine = senderId === viewerId;
+    const mark = mine ? markOf(message, otherReadSeq) : null;
+    rows.push({ type: kind === 'event' ? 'event' : 'message', id, message, time, mine, mark });
+  }
+  return rows.map((row, index) => ({
+    ...row,
+    startsRun: !continuesRun(rows[index - 1], row),
+    endsRun: !continuesRun(row, rows[index + 1]),
+  }));
+}
