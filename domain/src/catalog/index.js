@@ -1,3 +1,4 @@
 export * from './hardware.js';
+export * from './loads.js';
 export * from './specs.js';
 export * from './types.js';

@@ -1,7 +1,9 @@
 import sharp from 'sharp';
+import { LOADS } from '../catalog/index.js';
 import { PALETTE } from '../palette/index.js';
 import {
   drawIllustration,
+  drawLoad,
   drawMark,
   DRAWN_TRAILER_TYPES,
   drawSideOutline,
@@ -18,6 +20,7 @@ describe.each(['light', 'dark'])('on the %s card', (scheme) => {
   const { card, text: color } = PALETTE[scheme];
   const drawings = [
     ...DRAWN_TRAILER_TYPES.map((type) => [type, drawTrailer(type, { scheme })]),
+    ...Object.keys(LOADS).map((id) => [`the ${id} load`, drawLoad(id, { scheme })]),
     ...ILLUSTRATION_NAMES.map((name) => [name, drawIllustration(name, { scheme })]),
     ...SIDES.map((side) => [side, drawSideOutline(side, { color })]),
     ['mark', drawMark({ color })],

@@ -1,4 +1,5 @@
 export { drawIllustration, ILLUSTRATION_NAMES } from './illustrations/index.js';
+export { drawLoad } from './loads.js';
 export { drawMark } from './mark.js';
 export { drawSideOutline } from './sideOutline.js';
 export { DRAWN_TRAILER_TYPES, drawTrailer } from './trailers/index.js';

@@ -1,2 +1,3 @@
+export * from './filters.js';
 export * from './schemas.js';
 export * from './tally.js';

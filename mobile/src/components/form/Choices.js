@@ -1,6 +1,11 @@
-import { makeStyles, size, space } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { size, space } from '../../theme';
 import { Card, Chip, Column, Icon, Row, Text, Titled } from '../ui';
 import { FieldFrame } from './FieldFrame';
+
+/** Options from `{ value: label }`. */
+export const optionsOf = (labels) =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 /**
  * `options` are `{ value, label }`. With `multiple`, `value` is a list.
@@ -37,7 +42,6 @@ export function ChipChoice({ options, value, onChange, multiple, clearable, ...f
 
 /** Radio cards. `options` are `{ value, label, detail?, trailing?, disabled? }`. */
 export function CardChoice({ options, value, onChange, ...frame }) {
-  const styles = useStyles();
   return (
     <FieldFrame {...frame}>
       <Column gap="sm" role="radiogroup" aria-label={frame.label}>
@@ -51,7 +55,8 @@ export function CardChoice({ options, value, onChange, ...frame }) {
               aria-checked={selected}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.card, selected && styles.selected]}
+              selected={selected}
+              style={styles.card}
             >
               <Icon
                 name={selected ? 'radio-button-on' : unselectedIcon}
@@ -72,12 +77,11 @@ export function CardChoice({ options, value, onChange, ...frame }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   card: {
     minHeight: size.field,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: space.md,
   },
-  selected: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
-}));
+});

@@ -16,11 +16,24 @@ const describeSize = ({ capacityLb, lengthFt, hitch }) =>
 const describeWhere = ({ approxCity, distanceMi }) =>
   joined([approxCity, distanceMi != null && `${distanceMi || 'Under 1'} mi`]);
 
-export function TrailerPrice({ trailer: { dayPriceCents, totalCents }, align = 'flex-end' }) {
+function Name({ trailer, variant, ...column }) {
+  return (
+    <Column gap="xxs" {...column}>
+      <Text variant="eyebrow" color="brandText">
+        {TRAILER_TYPES[trailer.type]?.name}
+      </Text>
+      <Text variant={variant} numberOfLines={2}>
+        {trailer.title}
+      </Text>
+    </Column>
+  );
+}
+
+function Prices({ trailer: { dayPriceCents, totalCents } }) {
   const styles = useStyles();
   if (!dayPriceCents) return null;
   return (
-    <Column align={align}>
+    <>
       <Text variant="caption" color="muted">
         <Text variant="header" color="brandText" style={styles.price}>
           {formatPrice(dayPriceCents)}
@@ -28,7 +41,7 @@ export function TrailerPrice({ trailer: { dayPriceCents, totalCents }, align = '
         /day
       </Text>
       {totalCents ? <Text variant="label">{`${formatPrice(totalCents)} total`}</Text> : null}
-    </Column>
+    </>
   );
 }
 
@@ -42,15 +55,10 @@ export function TrailerCard({ trailer, onPress, action }) {
         <Picture uri={trailer.photoUrl} style={styles.photo} />
         <Column gap="sm" style={styles.words}>
           <Row align="flex-start" gap="md">
-            <Column grow gap="xxs">
-              <Text variant="eyebrow" color="brandText">
-                {TRAILER_TYPES[trailer.type]?.name}
-              </Text>
-              <Text variant="section" numberOfLines={2}>
-                {trailer.title}
-              </Text>
+            <Name trailer={trailer} variant="section" grow />
+            <Column align="flex-end" style={!trailer.totalCents && styles.besideTitle}>
+              <Prices trailer={trailer} />
             </Column>
-            <TrailerPrice trailer={trailer} />
           </Row>
           <Text variant="caption" color="muted" style={styles.size}>
             {describeSize(trailer)}
@@ -67,6 +75,28 @@ export function TrailerCard({ trailer, onPress, action }) {
   );
 }
 
+/** A search result with its photo at the side, where height is short. */
+export function TrailerRowCard({ trailer, onPress }) {
+  const styles = useStyles();
+  return (
+    <Tappable onPress={onPress} style={[styles.card, styles.rowCard]}>
+      <View style={styles.side}>
+        <Picture uri={trailer.photoUrl} style={styles.sidePhoto} />
+        <Rating of={trailer} />
+      </View>
+      <Column grow gap="xxs">
+        <Name trailer={trailer} variant="strong" />
+        <Text variant="caption" color="muted">
+          {describeSize({ ...trailer, hitch: null })}
+        </Text>
+        <Row wrap spread gap={null} align="baseline" style={styles.foot}>
+          <Prices trailer={trailer} />
+        </Row>
+      </Column>
+    </Tappable>
+  );
+}
+
 const useStyles = makeStyles((colors) => ({
   card: {
     overflow: 'hidden',
@@ -79,5 +109,10 @@ const useStyles = makeStyles((colors) => ({
   words: { paddingHorizontal: space.lg, paddingVertical: space.md },
   size: { marginTop: -space.xs },
   price: { fontFamily: font.heavy },
+  besideTitle: { paddingTop: space.lg },
+  rowCard: { flexGrow: 1, flexDirection: 'row', gap: space.md, padding: space.md },
+  side: { width: '40%', justifyContent: 'space-between', gap: space.sm },
+  sidePhoto: { width: '100%', aspectRatio: 3 / 2, borderRadius: radius.control },
+  foot: { marginTop: 'auto' },
   action: { position: 'absolute', top: space.sm, right: space.sm },
 }));

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { makeStyles, radius, size, space } from '../../theme';
 import { Tappable } from './Tappable';
 
-export function Card({ gap = 'md', onPress, style, ...props }) {
-  const look = [useStyles().card, { gap: space[gap] }, style];
+export function Card({ gap = 'md', selected, onPress, style, ...props }) {
+  const styles = useStyles();
+  const look = [styles.card, selected && styles.selected, { gap: space[gap] }, style];
   return onPress ? (
     <Tappable onPress={onPress} style={look} {...props} />
   ) : (
@@ -38,6 +39,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  selected: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
   group: { paddingVertical: 0 },
   divider: { height: size.line, backgroundColor: colors.line },
 }));

@@ -1,4 +1,4 @@
-import { drawIllustration, drawMark, drawTrailer } from '@towfolk/domain/drawings';
+import { drawIllustration, drawLoad, drawMark, drawTrailer } from '@towfolk/domain/drawings';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -15,6 +15,10 @@ export function Drawing({ xml, width, aspectRatio }) {
 
 export const TrailerDrawing = memo(function TrailerDrawing({ type, width = 200 }) {
   return <Drawing xml={drawTrailer(type, { scheme: useScheme() })} width={width} aspectRatio={2} />;
+});
+
+export const LoadDrawing = memo(function LoadDrawing({ load, width }) {
+  return <Drawing xml={drawLoad(load, { scheme: useScheme() })} width={width} aspectRatio={2} />;
 });
 
 export const Illustration = memo(function Illustration({ name, width = 240 }) {

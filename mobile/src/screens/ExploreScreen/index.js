@@ -1,5 +1,73 @@
-import { Screen } from '../../components/layout';
+import { useScrollToTop } from '@react-navigation/native';
+import { withType } from '@towfolk/domain/search';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { PagedList, Screen } from '../../components/layout';
+import { SaveButton } from '../../components/listing/SaveButton';
+import { TrailerCard } from '../../components/listing/TrailerCard';
+import { FilterChips, SearchBar, SearchSheets, TypeChips } from '../../components/search';
+import { Chip } from '../../components/ui';
+import { useSearch } from '../../hooks/useSearch';
+import { useNearestTrailers } from '../../hooks/useSearchResults';
+import { useStartAtDevice } from '../../hooks/useStartAtDevice';
+import { changeFilters } from '../../stores/search';
+import { FirstPlace } from './components/FirstPlace';
+import { NoResults } from './components/NoResults';
+import { styles } from './ExploreScreen.styles';
 
-export function ExploreScreen() {
-  return <Screen tabTitle="Find a trailer" />;
+export function ExploreScreen({ navigation }) {
+  const search = useSearch();
+  const { place, dates, filters, criteria } = search;
+  const trailers = useNearestTrailers(search);
+  const locating = useStartAtDevice();
+  const [sheet, setSheet] = useState(null);
+  const askForPlace = () => setSheet('place');
+
+  const list = useRef(null);
+  const searchKey = JSON.stringify([place, criteria]);
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+
+  function chooseType(type) {
+    changeFilters(withType(filters, type));
+    if (type && !place && !locating) askForPlace();
+  }
+
+  const chips = (
+    <>
+      <TypeChips value={filters.type} onChange={chooseType} />
+      <FilterChips search={search} />
+    </>
+  );
+  const mapButton = (
+    <Chip title="Map" icon="map-outline" onPress={() => navigation.navigate('ExploreMap')} />
+  );
+  return (
+    <Screen tabTitle="Find a trailer" action={place && mapButton} scroll={false}>
+      <View style={styles.searchBar}>
+        <SearchBar search={search} onOpen={setSheet} />
+      </View>
+      {place ? (
+        <PagedList
+          ref={list}
+          query={trailers}
+          header={chips}
+          skeleton={[310, 310]}
+          empty={<NoResults search={search} onChangePlace={askForPlace} />}
+          renderRow={(trailer) => (
+            <TrailerCard
+              trailer={trailer}
+              action={<SaveButton key={trailer.id} listing={trailer} />}
+              onPress={() => navigation.navigate('Trailer', { listingId: trailer.id, ...dates })}
+            />
+          )}
+        />
+      ) : (
+        <FirstPlace header={chips} locating={locating} onTypePlace={askForPlace} />
+      )}
+      <SearchSheets search={search} showing={sheet} onClose={() => setSheet(null)} />
+    </Screen>
+  );
 }

@@ -1,8 +1,6 @@
 import { HITCHES, PLUGS } from '@towfolk/domain/catalog';
-import { ChipChoice, Field } from '../../../components/form';
+import { ChipChoice, Field, optionsOf } from '../../../components/form';
 import { Divider } from '../../../components/ui';
-
-const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 const YES_OR_NO = [
   { value: true, label: 'Yes' },

@@ -1,0 +1,72 @@
+import { formatSpec, HITCHES, specsOf, TRAILER_TYPES } from '../catalog/index.js';
+import { formatPrice } from '../format/index.js';
+import { formatAtLeast } from './tally.js';
+
+export const NO_FILTERS = {
+  type: null,
+  specs: {},
+  minCapacityLb: null,
+  minLengthFt: null,
+  hitch: null,
+  maxPriceCents: null,
+  fitsVehicle: false,
+};
+
+/** One type's specs mean nothing to another. */
+export const withType = (filters, type) => ({ ...filters, type, specs: {} });
+
+/** The search that the guide ends in, for one size of a load and one of its types. */
+export const filtersForLoad = ({ weightLb, deckFt, types, specs }, type) => ({
+  type,
+  specs: type === types[0] ? specs : {},
+  minCapacityLb: weightLb,
+  minLengthFt: deckFt,
+});
+
+const SPEC_FILTER_LABELS = {
+  flag: ({ label }) => label,
+  choice: formatSpec,
+  number: ({ label, unit }, least) => `${label} ${formatAtLeast(least, unit)}`,
+};
+
+const FILTER_LABELS = {
+  minCapacityLb: (pounds) => formatAtLeast(pounds, 'lb'),
+  minLengthFt: (feet) => formatAtLeast(feet, 'ft'),
+  hitch: (hitch) => `${HITCHES[hitch]} hitch`,
+  maxPriceCents: (cents) => `Up to ${formatPrice(cents)}/day`,
+  fitsVehicle: () => 'Fits my vehicle',
+};
+
+function listTypeFilters(filters) {
+  const { type, specs } = filters;
+  const bySpec = specsOf(type)
+    .filter(({ id }) => specs[id])
+    .map((spec) => ({
+      label: SPEC_FILTER_LABELS[spec.kind](spec, specs[spec.id]),
+      without: { ...filters, specs: { ...specs, [spec.id]: null } },
+    }));
+  return [{ label: TRAILER_TYPES[type].name, without: withType(filters, null) }, ...bySpec];
+}
+
+/** Each filter that is set: its `label`, and the filters `without` it. */
+export const listActiveFilters = (filters) => [
+  ...(filters.type ? listTypeFilters(filters) : []),
+  ...Object.entries(FILTER_LABELS)
+    .filter(([name]) => filters[name])
+    .map(([name, describe]) => ({
+      label: describe(filters[name]),
+      without: { ...filters, [name]: NO_FILTERS[name] },
+    })),
+];
+
+const onlySet = (object) => Object.fromEntries(Object.entries(object).filter(([, value]) => value));
+
+/** The query string's side of `withSearchCriteria`. */
+export function toSearchCriteria({ dates, filters: { fitsVehicle, specs, ...filters }, vehicle }) {
+  return onlySet({
+    ...dates,
+    ...filters,
+    specs: Object.values(specs).some(Boolean) && JSON.stringify(onlySet(specs)),
+    vehicle: fitsVehicle && JSON.stringify({ ...vehicle, name: undefined }),
+  });
+}

@@ -1,0 +1,97 @@
+import { HITCHES, TRAILER_TYPES } from '@towfolk/domain/catalog';
+import { asTypedDollars, asTypedNumber } from '@towfolk/domain/input';
+import { filterFormSchema, NO_FILTERS } from '@towfolk/domain/search';
+import { useEffect, useEffectEvent } from 'react';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { changeFilters } from '../../stores/search';
+import { ChipChoice, Field, optionsOf } from '../form';
+import { Sheet } from '../layout';
+import { Button, Divider, Row } from '../ui';
+import { SpecFilters } from './SpecFilters';
+
+const TYPE_OPTIONS = Object.entries(TRAILER_TYPES).map(([value, { name }]) => ({
+  value,
+  label: name,
+}));
+
+const asTyped = (filters) => ({
+  ...filters,
+  minCapacityLb: asTypedNumber(filters.minCapacityLb),
+  minLengthFt: asTypedNumber(filters.minLengthFt),
+  maxPriceCents: asTypedDollars(filters.maxPriceCents),
+});
+
+export function FilterSheet({ open, onClose, filters }) {
+  function apply(changes) {
+    changeFilters(changes);
+    onClose();
+  }
+  const form = useSchemaForm(filterFormSchema, { defaultValues: asTyped(filters), save: apply });
+  const startOver = useEffectEvent(() => form.reset(asTyped(filters)));
+  useEffect(() => {
+    if (open) startOver();
+  }, [open]);
+
+  const type = form.watch('type');
+  function chooseType(chosen) {
+    form.setValue('type', chosen);
+    form.setValue('specs', {});
+  }
+
+  const footer = (
+    <Row>
+      <Button title="Clear all" kind="secondary" onPress={() => apply(NO_FILTERS)} />
+      <Button title="Show trailers" grow onPress={form.submit} />
+    </Row>
+  );
+  return (
+    <Sheet open={open} onClose={onClose} title="Filters" footer={footer} tall>
+      <ChipChoice
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={type}
+        onChange={chooseType}
+        clearable
+      />
+      {type && <Field form={form} name="specs" as={SpecFilters} type={type} />}
+      <Divider />
+      <Row align="flex-start" gap="md">
+        <Field
+          form={form}
+          name="minCapacityLb"
+          label="Min capacity"
+          placeholder="Any"
+          suffix="lb"
+          inputMode="numeric"
+          grow
+        />
+        <Field
+          form={form}
+          name="minLengthFt"
+          label="Min length"
+          placeholder="Any"
+          suffix="ft"
+          inputMode="decimal"
+          grow
+        />
+      </Row>
+      <Field
+        form={form}
+        name="hitch"
+        as={ChipChoice}
+        label="Hitch"
+        options={optionsOf(HITCHES)}
+        clearable
+      />
+      <Field
+        form={form}
+        name="maxPriceCents"
+        label="Top price"
+        placeholder="Any"
+        prefix="$"
+        suffix="a day"
+        inputMode="decimal"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { formatCount, formatDayRange } from '@towfolk/domain/format';
+import { countTripDays } from '@towfolk/domain/pricing';
+import { View } from 'react-native';
+import { makeStyles, radius, size, space } from '../../theme';
+import { Column, CountBadge, Icon, IconButton, Row, Tappable, Text } from '../ui';
+
+function Choice({ caption, value, placeholder, ...column }) {
+  return (
+    <Column {...column}>
+      <Text variant="tag" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {caption}
+      </Text>
+      <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {value ?? placeholder}
+      </Text>
+    </Column>
+  );
+}
+
+/** Place, dates and filters. `onOpen` gets the name of the one to change, for SearchSheets. */
+export function SearchBar({ search: { place, dates, activeFilters }, onOpen, leading }) {
+  const styles = useStyles();
+  const range = dates && formatDayRange(dates.startDate, dates.endDate);
+  const filterCount = activeFilters.length;
+  return (
+    <Row gap={null} role="search" style={styles.bar}>
+      {leading}
+      <Tappable
+        label={place ? `Place: ${place.label}` : 'Choose a place'}
+        onPress={() => onOpen('place')}
+        style={[styles.part, styles.place]}
+      >
+        {!leading && <Icon name="search" color="brandText" style={styles.icon} />}
+        <Choice
+          grow
+          caption={place?.fromDevice ? 'Near you' : 'Where'}
+          value={place?.label}
+          placeholder="City or ZIP"
+        />
+      </Tappable>
+      <View style={styles.divider} />
+      <Tappable
+        label={range ? `Dates: ${range}` : 'Add dates'}
+        onPress={() => onOpen('dates')}
+        style={[styles.part, styles.dates]}
+      >
+        <Choice
+          caption={dates ? formatCount(countTripDays(dates), 'day') : 'When'}
+          value={range}
+          placeholder="Add dates"
+        />
+      </Tappable>
+      <IconButton
+        icon="options-outline"
+        kind="secondary"
+        label={filterCount ? `Filters, ${filterCount} on` : 'Filters'}
+        onPress={() => onOpen('filters')}
+      >
+        <CountBadge count={filterCount} style={styles.count} />
+      </IconButton>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    paddingHorizontal: (size.field - size.target) / 2,
+    borderRadius: radius.round,
+    borderWidth: size.line,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: `0 2px 8px -3px ${colors.shadow}`,
+  },
+  part: { minHeight: size.field, flexDirection: 'row', alignItems: 'center' },
+  place: { flex: 1, paddingRight: space.xs },
+  dates: { paddingLeft: space.md, paddingRight: space.sm },
+  icon: { marginHorizontal: space.sm },
+  divider: { width: size.line, height: space.xxl, backgroundColor: colors.line },
+  count: { position: 'absolute', top: -space.xxs, right: -space.xxs },
+}));

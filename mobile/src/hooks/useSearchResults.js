@@ -1,0 +1,33 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { MINUTE_MS } from '@towfolk/domain/dates';
+import { PUBLIC_DATA } from '../api/queryClient';
+import { fetchPins, fetchTopCities, fetchTrailersAtPin, searchTrailers } from '../api/search';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useNearestTrailers({ place, criteria }) {
+  const query = { lat: place?.lat, lng: place?.lng, ...criteria };
+  return usePagedQuery(
+    ['search', 'nearest', query],
+    (cursor) => searchTrailers({ ...query, cursor }),
+    { enabled: Boolean(place), meta: PUBLIC_DATA },
+  );
+}
+
+export const usePins = (bounds, criteria) =>
+  useQuery({
+    queryKey: ['search', 'pins', bounds, criteria],
+    queryFn: () => fetchPins({ ...bounds, ...criteria }),
+    placeholderData: keepPreviousData,
+    gcTime: 5 * MINUTE_MS,
+    meta: PUBLIC_DATA,
+  });
+
+export const useTrailersAtPin = ({ lat, lng }, criteria) =>
+  usePagedQuery(
+    ['search', 'pin', lat, lng, criteria],
+    (cursor) => fetchTrailersAtPin({ lat, lng, ...criteria, cursor }),
+    { meta: PUBLIC_DATA },
+  );
+
+export const useTopCities = () =>
+  useQuery({ queryKey: ['search', 'top-cities'], queryFn: fetchTopCities, meta: PUBLIC_DATA });

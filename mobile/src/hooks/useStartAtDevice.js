@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { findDevicePlace, isLocationAllowed } from '../services/location';
+import { choosePlace, useSearchStore } from '../stores/search';
+
+function followsDevice() {
+  const { place } = useSearchStore.getState();
+  return !place || place.fromDevice;
+}
+
+/** Searches from the phone's position if that is allowed and no place was typed. True meanwhile. */
+export function useStartAtDevice() {
+  const [locating, setLocating] = useState(false);
+  useEffect(() => {
+    async function locate() {
+      if (!followsDevice() || !(await isLocationAllowed())) return;
+      setLocating(true);
+      const place = await findDevicePlace().finally(() => setLocating(false));
+      if (followsDevice()) choosePlace(place);
+    }
+    // Nobody asked for this, so a failure only leaves the screen asking for a place.
+    locate().catch(() => {});
+  }, []);
+  return locating;
+}

@@ -1,0 +1,47 @@
+import { ScrollView } from 'react-native';
+import { useBottomRoom } from '../../../components/layout';
+import { Button, Card, Column, Illustration, Notice, Row, Text } from '../../../components/ui';
+import { useAction } from '../../../hooks/useAction';
+import { findDevicePlace } from '../../../services/location';
+import { choosePlace } from '../../../stores/search';
+import { styles } from '../ExploreScreen.styles';
+import { TopCities } from './TopCities';
+
+/** Explore before it knows where to look. */
+export function FirstPlace({ header, locating, onTypePlace }) {
+  const locate = useAction(findDevicePlace, { inlineError: true, onSuccess: choosePlace });
+  return (
+    <ScrollView contentContainerStyle={[styles.page, { paddingBottom: useBottomRoom() }]}>
+      {header}
+      <Card style={styles.invitation}>
+        <Row gap="md">
+          <Column grow gap="xs">
+            <Text variant="header" role="heading" aria-level={2}>
+              Where do you need a trailer?
+            </Text>
+            <Text variant="caption" color="muted">
+              Rent from ID-verified owners close by.
+            </Text>
+          </Column>
+          <Illustration name="rent" width="46%" />
+        </Row>
+        {locate.error && <Notice tone="bad" message={locate.error.message} />}
+        <Column gap="sm">
+          <Button
+            title="Use my location"
+            icon="navigate"
+            kind={locate.error ? 'secondary' : 'primary'}
+            busy={locating || locate.busy}
+            onPress={locate.run}
+          />
+          <Button
+            title="Type a city or ZIP"
+            kind={locate.error ? 'primary' : 'secondary'}
+            onPress={onTypePlace}
+          />
+        </Column>
+      </Card>
+      <TopCities />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,35 @@
+import { NO_FILTERS } from '@towfolk/domain/search';
+import { createSavedStore } from './createSavedStore';
+
+const RECENT_PLACES = 5;
+
+/** What Explore and its map look for. It is kept, so that cached results show after a cold start. */
+export const useSearchStore = createSavedStore('search', {
+  place: null,
+  recentPlaces: [],
+  dates: null,
+  filters: NO_FILTERS,
+});
+
+// About a city block, so that a position's jitter doesn't start a new search.
+const roughly = (degrees) => Number(degrees.toFixed(3));
+
+export const moveSearchTo = (place) =>
+  useSearchStore.setState({
+    place: { ...place, lat: roughly(place.lat), lng: roughly(place.lng) },
+  });
+
+/** Also remembers a place that was chosen by name. */
+export function choosePlace(place) {
+  moveSearchTo(place);
+  if (place.fromDevice) return;
+  useSearchStore.setState(({ recentPlaces }) => {
+    const others = recentPlaces.filter(({ label }) => label !== place.label);
+    return { recentPlaces: [place, ...others].slice(0, RECENT_PLACES) };
+  });
+}
+
+export const chooseDates = (dates) => useSearchStore.setState({ dates });
+
+export const changeFilters = (changes) =>
+  useSearchStore.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
