@@ -1,4 +1,5 @@
 import { addDays } from '@towfolk/domain/dates';
+import { BOOKING_STATUSES, PARTIES } from '@towfolk/domain/trips';
 import { publishListing } from './support/listings.js';
 import { useTestApi } from './support/testApi.js';
 import {
@@ -13,6 +14,14 @@ import {
   setScene,
   TEST_CARDS,
 } from './support/trips.js';
+import {
+  activeTrip,
+  applyEvent,
+  completedTrip,
+  damageReport,
+  disputedTrip,
+  returnedTrip,
+} from './support/tripStates.js';
 
 const api = useTestApi();
 
@@ -315,6 +324,99 @@ describe('cancelling the $207 trip', () => {
       'capture 20700',
       'refund 20700',
     ]);
+  });
+});
+
+describe('every state and actor', () => {
+  const ALLOWED = {
+    requested: ['owner accept', 'owner decline', 'renter cancel'],
+    accepted: ['owner cancel', 'renter cancel'],
+    returned: ['owner claim', 'renter claim'],
+  };
+
+  async function endedRequest(end) {
+    const trip = await requestedTrip(api);
+    await end(trip);
+    return trip;
+  }
+
+  const TRIP_THAT_IS = {
+    requested: requestedTrip,
+    accepted: acceptedTrip,
+    declined: () => endedRequest(({ owner, booking }) => act(owner, booking, 'decline')),
+    expired: () => endedRequest(() => api.advanceHours(24)),
+    cancelled: () => endedRequest(({ renter, booking }) => act(renter, booking, 'cancel')),
+    active: activeTrip,
+    returned: returnedTrip,
+    completed: completedTrip,
+    disputed: disputedTrip,
+  };
+
+  test.each(BOOKING_STATUSES)(
+    '%s: what isn’t offered is refused, and changes nothing',
+    async (status) => {
+      const trip = await TRIP_THAT_IS[status](api);
+      const { booking } = trip;
+      const stranger = await api.signUp();
+      const bodies = { claim: await damageReport(stranger) };
+      await api.advanceHours(0);
+      const moves = await movesOf(api, booking);
+      await stranger.get(`/bookings/${booking.id}`).expect(404);
+
+      for (const action of ['accept', 'decline', 'cancel', 'claim']) {
+        await act(api.guest, booking, action, bodies[action]).expect(401);
+        await act(stranger, booking, action, bodies[action]).expect(404);
+        for (const party of PARTIES) {
+          const isAllowed = ALLOWED[status]?.includes(`${party} ${action}`) ?? false;
+          expect((await readTrip(trip[party], booking)).actions.includes(action)).toBe(isAllowed);
+          if (!isAllowed)
+            expect((await act(trip[party], booking, action, bodies[action])).body.code).toMatch(
+              /^wrong_(state|party)$/,
+            );
+        }
+      }
+      expect((await readTrip(trip.renter, booking)).status).toBe(status);
+      expect(await movesOf(api, booking)).toEqual(moves);
+    },
+  );
+});
+
+describe('timers', () => {
+  test('remind both of pickup and return once, and show a trip overdue an hour past due', async () => {
+    const { renter, owner, booking } = await acceptedTrip(api);
+    const sweepAt = (instant, hours) => {
+      api.setClock(instant);
+      return Promise.all([api.advanceHours(hours), api.advanceHours(0)]);
+    };
+    await sweepAt(booking.startsAt, -24);
+    await applyEvent(api, booking, 'pickup');
+    await sweepAt(booking.dueAt, -15);
+    await sweepAt(booking.dueAt, 0.99);
+    expect((await readTrip(renter, booking)).overdue).toBe(false);
+    await sweepAt(booking.dueAt, 1);
+    expect((await readTrip(owner, booking)).overdue).toBe(true);
+    expect((await noticesOf(renter)).sort()).toEqual([
+      'Olivia H. accepted your request',
+      'Pickup confirmed',
+      'Your pickup is coming up',
+      'Your return is coming up',
+      'Your return is overdue',
+    ]);
+    expect(await noticesOf(owner)).toEqual(
+      expect.arrayContaining(['Sam R. picks up soon', 'Your trailer is overdue']),
+    );
+  });
+
+  test('complete a trip 48 hours after its return, however late the sweep is', async () => {
+    const { renter, booking } = await returnedTrip(api);
+    await api.advanceHours(47.99);
+    expect((await readTrip(renter, booking)).status).toBe('returned');
+    await api.advanceHours(30);
+    expect(await readTrip(renter, booking)).toMatchObject({
+      status: 'completed',
+      completedAt: '2027-01-20T15:00:00.000Z',
+      reviewBy: '2027-02-03T15:00:00.000Z',
+    });
   });
 });
 

@@ -1,16 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { defer, firstValueFrom, timeout, TimeoutError } from 'rxjs';
-import { z } from 'zod';
 import { LOG, PAYMENT_GATEWAY, SETTINGS } from '../config/parts.js';
 import { Refusal } from '../http/refusal.js';
-
-// A gateway's words are stored and shown, and could quote the numbers that it was sent.
-const withoutNumbers = (text) => text.replace(/\d(?:[ .-]?\d){2,}|\0/g, '…').slice(0, 200);
-
-export const outcomeSchema = z.discriminatedUnion('ok', [
-  z.object({ ok: z.literal(true), ref: z.string().min(1) }),
-  z.object({ ok: z.literal(false), reason: z.string().min(1).overwrite(withoutNumbers) }),
-]);
+import { outcomeSchema, withoutNumbers } from './gatewayInterface.js';
 
 /** The gateway gave no usable answer, so it may or may not have acted. */
 export class GatewaySilence extends Refusal {
