@@ -479,6 +479,7 @@ CREATE INDEX "bookings_to_complete" ON "bookings" USING btree ("claim_by") WHERE
 CREATE INDEX "bookings_to_remind" ON "bookings" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
 CREATE INDEX "bookings_awaiting_pickup" ON "bookings" USING btree ("starts_at") WHERE status = 'accepted' and stuck_in is distinct from 'accepted';--> statement-breakpoint
 CREATE INDEX "bookings_awaiting_return" ON "bookings" USING btree ("due_at") WHERE status = 'active' and stuck_in is distinct from 'active';--> statement-breakpoint
+CREATE INDEX "bookings_to_review_by_owner" ON "bookings" USING btree ("owner_id") WHERE review_by is not null;--> statement-breakpoint
 CREATE INDEX "bookings_to_publish" ON "bookings" USING btree ("review_by") WHERE review_by is not null;--> statement-breakpoint
 CREATE INDEX "conversation_trips_conversation_id_index" ON "conversation_trips" USING btree ("conversation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_with_owner" ON "conversations" USING btree ("listing_id","starter_id") WHERE kind = 'owner';--> statement-breakpoint
@@ -506,7 +507,7 @@ CREATE INDEX "operations_unsettled" ON "payment_operations" USING btree ("seq") 
 CREATE INDEX "operations_needing_attention" ON "payment_operations" USING btree ("seq") WHERE needs_attention;--> statement-breakpoint
 CREATE INDEX "operations_unapproved_cards" ON "payment_operations" USING btree ("user_id","attempted_at") WHERE kind = 'authorize' and status <> 'succeeded';--> statement-breakpoint
 CREATE UNIQUE INDEX "payouts_booking_id_kind_index" ON "payouts" USING btree ("booking_id","kind");--> statement-breakpoint
-CREATE INDEX "payouts_owner_id_counts_on_id_index" ON "payouts" USING btree ("owner_id","counts_on","id");--> statement-breakpoint
+CREATE INDEX "payouts_by_owner" ON "payouts" USING btree ("owner_id","counts_on","id","listing_id","status","amount_cents");--> statement-breakpoint
 CREATE INDEX "payouts_listing_id_counts_on_index" ON "payouts" USING btree ("listing_id","counts_on");--> statement-breakpoint
 CREATE INDEX "payouts_unpaid" ON "payouts" USING btree ("owner_id") WHERE status <> 'paid';--> statement-breakpoint
 CREATE INDEX "payouts_to_release" ON "payouts" USING btree ("release_at") WHERE status = 'pending' and waiting_for is null and operation_id is null;--> statement-breakpoint

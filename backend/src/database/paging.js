@@ -12,6 +12,10 @@ const KEY_SCHEMAS = {
   PgText: textField({ max: 200 }),
 };
 
+/** Lets a page be sorted by an expression, as by a column of that type. */
+export const sortKey = (expression, columnType) =>
+  Object.assign(sql`${expression}`, { columnType });
+
 export const encodeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
 
 export function decodeCursor(cursor, schema) {

@@ -5,12 +5,12 @@ import { join } from 'node:path';
 import { addHours } from '@towfolk/domain/dates';
 import { eq } from 'drizzle-orm';
 import { LOCAL_ENVIRONMENT } from '../../../dev/api/localEnvironment.js';
+import { settle } from '../../../dev/api/settle.js';
 import { waitForJobs } from '../../../dev/api/waitForJobs.js';
 import { createThrowawayDatabase, dropDatabase } from '../../../dev/databases.js';
 import { startLocalIssuer } from '../../../dev/standIns/localIssuer.js';
 import { startMailSink } from '../../../dev/standIns/mailSink.js';
 import createTestGateway from '../../../dev/standIns/testGateway.js';
-import { Deadlines } from '../../src/clock/deadlines.js';
 import { createLog } from '../../src/config/log.js';
 import { readSettings } from '../../src/config/settings.js';
 import { createBackend } from '../../src/createBackend.js';
@@ -96,8 +96,7 @@ class TestApi {
   /** Moves the clock, settles what is due and waits for the queue. */
   async advanceHours(hours) {
     this.setClock(addHours(this.#now, hours));
-    await this.app.get(Deadlines).settleDue();
-    await this.waitForJobs();
+    await settle(this.app);
   }
 
   waitForJobs() {

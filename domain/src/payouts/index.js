@@ -5,7 +5,13 @@ import { digitsField, textField } from '../input/index.js';
 
 export const PAYOUT_DELAY_HOURS = 24;
 
-export const PAYOUT_STATUSES = ['pending', 'paid', 'failed'];
+export const PAYOUT_STATES = {
+  pending: { label: 'Pending', tone: 'waiting' },
+  paid: { label: 'Paid', tone: 'good' },
+  failed: { label: 'Failed', tone: 'bad' },
+};
+
+export const PAYOUT_STATUSES = Object.keys(PAYOUT_STATES);
 
 export const PAYOUT_KINDS = {
   trip: 'Trip',

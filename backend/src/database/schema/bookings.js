@@ -110,6 +110,9 @@ export const bookings = pgTable(
       .where(sql`remind_at is not null`),
     index('bookings_awaiting_pickup').on(table.startsAt).where(notYetStuckIn('accepted')),
     index('bookings_awaiting_return').on(table.dueAt).where(notYetStuckIn('active')),
+    index('bookings_to_review_by_owner')
+      .on(table.ownerId)
+      .where(sql`review_by is not null`),
     index('bookings_to_publish')
       .on(table.reviewBy)
       .where(sql`review_by is not null`),

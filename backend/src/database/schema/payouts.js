@@ -34,7 +34,15 @@ export const payouts = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.bookingId, table.kind),
-    index().on(table.ownerId, table.countsOn, table.id),
+    // The trailing columns let a host's totals be summed from the index alone.
+    index('payouts_by_owner').on(
+      table.ownerId,
+      table.countsOn,
+      table.id,
+      table.listingId,
+      table.status,
+      table.amountCents,
+    ),
     index().on(table.listingId, table.countsOn),
     index('payouts_unpaid')
       .on(table.ownerId)

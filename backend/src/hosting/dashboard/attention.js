@@ -1,0 +1,109 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { addHours } from '@towfolk/domain/dates';
+import { OVERDUE_HOURS } from '@towfolk/domain/trips';
+import { sql } from 'drizzle-orm';
+import { CLOCK } from '../../config/parts.js';
+import { Database } from '../../database/database.js';
+import { fetchPage, sortKey } from '../../database/paging.js';
+import { users } from '../../database/schema/accounts.js';
+import { DashboardPresenter } from './dashboard.presenter.js';
+
+// From the most urgent. Within a row, the earliest time comes first.
+const URGENCY = [
+  ['overdue'],
+  ['confirm_pickup', 'confirm_return'],
+  ['request', 'pickup', 'return', 'claim'],
+  ['payout_failed', 'payout_account'],
+  ['message'],
+  ['damage_window', 'review'],
+];
+const RANKS = JSON.stringify(
+  Object.fromEntries(URGENCY.flatMap((kinds, rank) => kinds.map((kind) => [kind, rank]))),
+);
+
+// Each source gives: kind, id of what to open, time, trailer's title, renter.
+const openTrips = (ownerId, now) => sql`
+  select
+    case
+      when b.status = 'requested' then case when b.respond_by > ${now} then 'request' end
+      when b.status = 'returned' then case when b.claim_by > ${now} then 'damage_window' end
+      when i.id is not null and i.owner_confirmed_at is null then 'confirm_' || i.kind
+      when b.status = 'active' and b.due_at <= ${addHours(now, -OVERDUE_HOURS)} then 'overdue'
+      when i.id is not null then null
+      when b.status = 'accepted' and b.start_date <= local.today then 'pickup'
+      when b.status = 'active' and b.end_date <= local.today then 'return'
+    end,
+    b.id,
+    case b.status
+      when 'requested' then b.respond_by when 'returned' then b.claim_by
+      when 'accepted' then b.starts_at else b.due_at
+    end,
+    b.title, b.renter_id
+  from bookings b
+  cross join lateral (select (${now}::timestamptz at time zone b.time_zone)::date) local(today)
+  left join inspections i on i.booking_id = b.id
+    and i.kind::text = case b.status when 'accepted' then 'pickup' when 'active' then 'return' end
+  where b.owner_id = ${ownerId} and b.status in ('requested', 'accepted', 'active', 'returned')`;
+
+const claimsToAnswer = (ownerId) => sql`
+  select 'claim', b.id, c.answer_by, b.title, b.renter_id
+  from claims c join bookings b on b.id = c.booking_id
+  where c.owner_id = ${ownerId} and c.decided_at is null
+    and c.respondent = 'owner' and c.answered_at is null`;
+
+const reviewsToWrite = (ownerId, now) => sql`
+  select 'review', id, review_by, title, renter_id from bookings
+  where owner_id = ${ownerId} and review_by > ${now} and not owner_reviewed`;
+
+const unreadThreads = (ownerId) => sql`
+  select 'message', c.id, m.sent_at, l.title, c.starter_id
+  from threads t
+  join conversations c on c.id = t.conversation_id
+  join listings l on l.id = c.listing_id
+  join messages m on m.conversation_id = c.id and m.seq = c.last_seq
+  where t.user_id = ${ownerId} and t.role = 'owner' and t.unread_count > 0`;
+
+function payoutAccount({ id, payoutAccountId, createdAt }) {
+  const [kind, cause] = payoutAccountId
+    ? ['payout_failed', sql`select from payouts where owner_id = ${id} and status = 'failed'`]
+    : [
+        'payout_account',
+        sql`select from listings where owner_id = ${id} and status = 'active'
+        union all select from payouts where owner_id = ${id} and status <> 'paid'`,
+      ];
+  return sql`select ${kind}, ${id}::uuid, ${createdAt}::timestamptz, null, null where exists (${cause})`;
+}
+
+/** What needs a host now. */
+@Injectable()
+@Dependencies(Database, DashboardPresenter, CLOCK)
+export class Attention {
+  constructor(database, presenter, clock) {
+    Object.assign(this, { db: database.db, presenter, clock });
+  }
+
+  page(owner, query) {
+    const now = this.clock.now();
+    const sources = [openTrips, claimsToAnswer, reviewsToWrite, unreadThreads].map((source) =>
+      source(owner.id, now),
+    );
+    const tasks = sql.join([...sources, payoutAccount(owner)], sql` union all `);
+    const rank = sortKey(sql`(${RANKS}::jsonb ->> task.kind)::int`, 'PgInteger');
+    const at = sortKey(sql`task.at`, 'PgTimestamp').mapWith(users.createdAt);
+    const id = sortKey(sql`task.id`, 'PgUUID');
+    const selection = this.db
+      .select({ rank, at, id, kind: sql`task.kind`, title: sql`task.title`, renter: users })
+      .from(sql`(${tasks}) task(kind, id, at, title, renter_id)`)
+      .leftJoin(users, sql`${users.id} = task.renter_id`);
+    return fetchPage(selection, query, {
+      where: sql`task.kind is not null`,
+      by: [rank, at, id],
+      keyOf: (task) => [task.rank, task.at, task.id],
+      ascending: true,
+      present: ({ rank: _rank, renter, ...task }) => ({
+        ...task,
+        renterName: renter && this.presenter.nameOf(renter),
+      }),
+    });
+  }
+}

@@ -1,0 +1,61 @@
+import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { fleetCalendarSchema } from '@towfolk/domain/hosting';
+import { pageQuerySchema } from '@towfolk/domain/input';
+import { Viewer } from '../../http/access.js';
+import { Attention } from './attention.js';
+import { Fleet } from './fleet.js';
+import { FleetCalendar } from './fleetCalendar.js';
+import { HostSummary } from './hostSummary.js';
+import { HostTrips } from './hostTrips.js';
+
+const ViewersPage = (schema = pageQuerySchema) => Bind(Viewer(), Query({ schema }));
+
+@Controller('host')
+@Dependencies(HostSummary, Attention, Fleet, FleetCalendar, HostTrips)
+export class DashboardController {
+  constructor(summary, attention, fleet, calendar, trips) {
+    Object.assign(this, { summary, attention, fleet, calendar, trips });
+  }
+
+  @Get('summary')
+  @Bind(Viewer())
+  readSummary(viewer) {
+    return this.summary.of(viewer.id);
+  }
+
+  @Get('attention')
+  @ViewersPage()
+  listAttention(viewer, query) {
+    return this.attention.page(viewer, query);
+  }
+
+  @Get('listings')
+  @ViewersPage()
+  listFleet(viewer, query) {
+    return this.fleet.page(viewer.id, query);
+  }
+
+  @Get('calendar')
+  @ViewersPage(fleetCalendarSchema)
+  readWeek(viewer, query) {
+    return this.calendar.page(viewer.id, query);
+  }
+
+  @Get('requests')
+  @ViewersPage()
+  listRequests(viewer, query) {
+    return this.trips.requests(viewer.id, query);
+  }
+
+  @Get('requests/count')
+  @Bind(Viewer())
+  async countRequests(viewer) {
+    return { count: await this.trips.countRequests(viewer.id) };
+  }
+
+  @Get('agenda')
+  @ViewersPage()
+  listAgenda(viewer, query) {
+    return this.trips.agenda(viewer.id, query);
+  }
+}

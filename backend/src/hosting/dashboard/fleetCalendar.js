@@ -1,0 +1,74 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { addDays } from '@towfolk/domain/dates';
+import { FLEET_CALENDAR_DAYS } from '@towfolk/domain/hosting';
+import { MAX_TRIP_DAYS, OPEN_STATUSES } from '@towfolk/domain/trips';
+import { and, between, eq, inArray, sql } from 'drizzle-orm';
+import { Database } from '../../database/database.js';
+import { fetchPage } from '../../database/paging.js';
+import { users } from '../../database/schema/accounts.js';
+import { bookings } from '../../database/schema/bookings.js';
+import { blockedDates, listings } from '../../database/schema/listings.js';
+import { DashboardPresenter, TRAILER_COLUMNS, TRIP_COLUMNS } from './dashboard.presenter.js';
+import { listedKey } from './fleet.js';
+
+/** One week of each trailer: its trips, its requests and the days that its owner blocked. */
+@Injectable()
+@Dependencies(Database, DashboardPresenter)
+export class FleetCalendar {
+  constructor(database, presenter) {
+    Object.assign(this, { db: database.db, presenter });
+  }
+
+  async page(ownerId, { firstDay, ...query }) {
+    const selection = this.db
+      .select({ ...TRAILER_COLUMNS, createdAt: listings.createdAt })
+      .from(listings);
+    const page = await fetchPage(selection, query, {
+      where: and(eq(listings.ownerId, ownerId), inArray(listings.status, ['active', 'paused'])),
+      by: listedKey(listings),
+      keyOf: listedKey,
+    });
+    const week = {
+      ids: page.items.map(({ id }) => id),
+      firstDay,
+      lastDay: addDays(firstDay, FLEET_CALENDAR_DAYS - 1),
+    };
+    const [trips, blocks] = await Promise.all([this.#trips(week), this.#blocks(week)]);
+    const items = page.items.map((listing) => {
+      const isOwn = ({ listingId }) => listingId === listing.id;
+      return {
+        ...this.presenter.trailer(listing),
+        firstDay,
+        trips: trips.filter(isOwn),
+        blockedDays: blocks.filter(isOwn).map(({ date }) => date),
+      };
+    });
+    return { ...page, items };
+  }
+
+  async #trips({ ids, firstDay, lastDay }) {
+    const rows = await this.db
+      .select(TRIP_COLUMNS)
+      .from(bookings)
+      .innerJoin(users, eq(users.id, bookings.renterId))
+      .where(
+        and(
+          inArray(bookings.listingId, ids),
+          inArray(bookings.status, [...OPEN_STATUSES, 'completed']),
+          between(bookings.startDate, addDays(firstDay, -MAX_TRIP_DAYS), lastDay),
+          sql`${bookings.startDate} + ${bookings.days} > ${firstDay}`,
+        ),
+      )
+      .orderBy(bookings.startDate, bookings.id);
+    return rows.map((row) => this.presenter.trip(row));
+  }
+
+  #blocks({ ids, firstDay, lastDay }) {
+    const { listingId, reason, date } = blockedDates;
+    return this.db
+      .select()
+      .from(blockedDates)
+      .where(and(inArray(listingId, ids), eq(reason, 'owner'), between(date, firstDay, lastDay)))
+      .orderBy(date);
+  }
+}

@@ -1,0 +1,68 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { dayIn } from '@towfolk/domain/dates';
+import { chartMonths } from '@towfolk/domain/hosting';
+import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { CLOCK } from '../../config/parts.js';
+import { Database } from '../../database/database.js';
+import { listings } from '../../database/schema/listings.js';
+import { payouts } from '../../database/schema/payouts.js';
+import { Earnings } from '../earnings/earnings.js';
+import { unpaidCents } from '../earnings/payoutFilter.js';
+
+// Until a trailer has a place there are no earnings either, so any US zone will do.
+const ZONE_WITHOUT_TRAILERS = 'America/Chicago';
+
+@Injectable()
+@Dependencies(Database, Earnings, CLOCK)
+export class HostSummary {
+  constructor(database, earnings, clock) {
+    Object.assign(this, { db: database.db, earnings, clock });
+  }
+
+  async of(ownerId) {
+    const [[{ timeZone, hasListings, onTheWayCents }], payoutMonths] = await Promise.all([
+      this.#standing(ownerId),
+      this.earnings.monthSpan(ownerId),
+    ]);
+    const today = dayIn(this.clock.now(), timeZone ?? ZONE_WITHOUT_TRAILERS);
+    const charted = chartMonths(today);
+    const totals = await this.earnings.byMonth(ownerId, { from: charted[0], to: charted.at(-1) });
+    const months = charted.map(
+      (month) =>
+        totals.find((total) => total.month === month) ?? {
+          month,
+          paidCents: 0,
+          unpaidCents: 0,
+          payoutCount: 0,
+        },
+    );
+    // Someone who deleted every trailer still needs their payouts and statements.
+    const isHost = hasListings || Boolean(payoutMonths);
+    return {
+      isHost,
+      today,
+      earnedCents: months.at(-1).paidCents,
+      onTheWayCents,
+      months,
+      payoutMonths,
+    };
+  }
+
+  #standing(ownerId) {
+    const newestListing = (condition) =>
+      this.db
+        .select({ timeZone: listings.timeZone })
+        .from(listings)
+        .where(and(eq(listings.ownerId, ownerId), condition))
+        .orderBy(desc(listings.createdAt))
+        .limit(1);
+    return this.db
+      .select({
+        timeZone: sql`${newestListing(isNotNull(listings.timeZone))}`,
+        hasListings: sql`exists ${newestListing(ne(listings.status, 'deleted'))}`,
+        onTheWayCents: unpaidCents(),
+      })
+      .from(payouts)
+      .where(and(eq(payouts.ownerId, ownerId), ne(payouts.status, 'paid')));
+  }
+}

@@ -1,0 +1,55 @@
+import { Bind, Controller, Dependencies, Get, Query, StreamableFile } from '@nestjs/common';
+import { ApiProduces } from '@nestjs/swagger';
+import {
+  payoutFilterSchema,
+  payoutListSchema,
+  statementName,
+  statementSchema,
+} from '@towfolk/domain/hosting';
+import { pageQuerySchema } from '@towfolk/domain/input';
+import { Viewer } from '../../http/access.js';
+import { Earnings } from './earnings.js';
+import { PayoutHistory } from './payoutHistory.js';
+import { Statement } from './statement.js';
+
+@Controller('payouts')
+@Dependencies(Earnings, PayoutHistory, Statement)
+export class EarningsController {
+  constructor(earnings, history, statement) {
+    Object.assign(this, { earnings, history, statement });
+  }
+
+  @Get()
+  @Bind(Viewer(), Query({ schema: payoutListSchema }))
+  list(viewer, query) {
+    return this.history.page(viewer.id, query);
+  }
+
+  @Get('total')
+  @Bind(Viewer(), Query({ schema: payoutFilterSchema }))
+  total(viewer, filter) {
+    return this.earnings.total(viewer.id, filter);
+  }
+
+  @Get('months')
+  @Bind(Viewer(), Query({ schema: pageQuerySchema }))
+  byMonth(viewer, query) {
+    return this.earnings.pageByMonth(viewer.id, query);
+  }
+
+  @Get('trailers')
+  @Bind(Viewer(), Query({ schema: payoutListSchema }))
+  byTrailer(viewer, query) {
+    return this.earnings.pageByTrailer(viewer.id, query);
+  }
+
+  @Get('statement')
+  @ApiProduces('text/csv')
+  @Bind(Viewer(), Query({ schema: statementSchema }))
+  async download(viewer, { year }) {
+    return new StreamableFile(Buffer.from(await this.statement.csvFor(viewer.id, year)), {
+      type: 'text/csv; charset=utf-8',
+      disposition: `attachment; filename="${statementName(year)}"`,
+    });
+  }
+}

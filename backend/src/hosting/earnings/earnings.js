@@ -1,0 +1,93 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { monthOf } from '@towfolk/domain/dates';
+import { monthCursorSchema, shiftMonth } from '@towfolk/domain/hosting';
+import { count, desc, eq, max, min, sql } from 'drizzle-orm';
+import { Database } from '../../database/database.js';
+import { decodeCursor, encodeCursor, fetchPage, sortKey } from '../../database/paging.js';
+import { listings } from '../../database/schema/listings.js';
+import { payouts } from '../../database/schema/payouts.js';
+import { DashboardPresenter, TRAILER_COLUMNS } from '../dashboard/dashboard.presenter.js';
+import { matchesFilter, paidCents, unpaidCents } from './payoutFilter.js';
+
+const sums = () => ({
+  paidCents: paidCents().as('paid_cents'),
+  unpaidCents: unpaidCents().as('unpaid_cents'),
+  payoutCount: count().as('payout_count'),
+});
+
+const sumsFrom = (subquery, combine = (column) => column) =>
+  Object.fromEntries(Object.keys(sums()).map((name) => [name, combine(subquery[name])]));
+
+/** A host's totals, each `{ paidCents, unpaidCents, payoutCount }`, summed from the payouts. */
+@Injectable()
+@Dependencies(Database, DashboardPresenter)
+export class Earnings {
+  constructor(database, presenter) {
+    Object.assign(this, { db: database.db, presenter });
+  }
+
+  async total(ownerId, filter) {
+    const [total] = await this.db
+      .select(sums())
+      .from(payouts)
+      .where(matchesFilter(ownerId, filter));
+    return total;
+  }
+
+  /** The months that have payouts, latest first. */
+  byMonth(ownerId, filter) {
+    // Days first, which the index serves in order: naming each payout's month costs more than the sums.
+    const days = this.db
+      .select({ day: payouts.countsOn, ...sums() })
+      .from(payouts)
+      .where(matchesFilter(ownerId, filter))
+      .groupBy(payouts.countsOn)
+      .as('days');
+    const month = sql`to_char(${days.day}, 'YYYY-MM')`;
+    return this.db
+      .select({ month, ...sumsFrom(days, (column) => sql`sum(${column})`.mapWith(Number)) })
+      .from(days)
+      .groupBy(month)
+      .orderBy(desc(month));
+  }
+
+  /** A page spans `limit` calendar months, so it costs the same however long the history is. */
+  async pageByMonth(ownerId, { cursor, limit }) {
+    const [to] = cursor ? decodeCursor(cursor, monthCursorSchema) : [];
+    const span = await this.monthSpan(ownerId, { to });
+    if (!span) return { items: [], nextCursor: null };
+    const from = shiftMonth(span.to, 1 - limit);
+    return {
+      items: await this.byMonth(ownerId, { from, to }),
+      nextCursor: span.from < from ? encodeCursor([shiftMonth(from, -1)]) : null,
+    };
+  }
+
+  /** The best earners first. */
+  pageByTrailer(ownerId, query) {
+    const totals = this.db
+      .select({ listingId: payouts.listingId, ...sums() })
+      .from(payouts)
+      .where(matchesFilter(ownerId, query))
+      .groupBy(payouts.listingId)
+      .as('totals');
+    const selection = this.db
+      .select({ trailer: TRAILER_COLUMNS, ...sumsFrom(totals) })
+      .from(totals)
+      .innerJoin(listings, eq(listings.id, totals.listingId));
+    return fetchPage(selection, query, {
+      by: [sortKey(totals.paidCents, 'PgBigInt53'), listings.id],
+      keyOf: (row) => [row.paidCents, row.trailer.id],
+      present: ({ trailer, ...total }) => ({ ...this.presenter.trailer(trailer), ...total }),
+    });
+  }
+
+  /** The first and last month with a payout, or null. */
+  async monthSpan(ownerId, filter = {}) {
+    const [{ first, last }] = await this.db
+      .select({ first: min(payouts.countsOn), last: max(payouts.countsOn) })
+      .from(payouts)
+      .where(matchesFilter(ownerId, filter));
+    return first && { from: monthOf(first), to: monthOf(last) };
+  }
+}
