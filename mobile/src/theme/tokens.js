@@ -39,5 +39,6 @@ export const typography = {
   label: style(font.semibold, 13, 18),
   caption: style(font.regular, 13, 18),
   tag: style(font.semibold, 11, 14),
+  tick: style(font.regular, 11, 14),
   eyebrow: { ...style(font.bold, 11, 16, 0.8), textTransform: 'uppercase' },
 };

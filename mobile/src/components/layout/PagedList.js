@@ -21,6 +21,7 @@ function MoreRows({ query }) {
 export function PagedList({
   query,
   rows = query.data,
+  refetch = query.refetch,
   renderRow,
   header,
   empty,
@@ -28,7 +29,7 @@ export function PagedList({
   ...props
 }) {
   const online = useOnline();
-  const pull = useAction(async () => online && query.refetch());
+  const pull = useAction(async () => online && refetch());
   return (
     <FlashList
       data={rows}

@@ -1,21 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoment, formatMoney } from '@towfolk/domain/format';
-import { PAYOUT_DELAY_HOURS, PAYOUT_KINDS, PAYOUT_WAITS } from '@towfolk/domain/payouts';
+import { formatMoney } from '@towfolk/domain/format';
+import { PAYOUT_DELAY_HOURS, PAYOUT_KINDS } from '@towfolk/domain/payouts';
+import { PayoutLine } from '../../../components/trips/PayoutLine';
 import { RentLine, TotalLine } from '../../../components/trips/PriceLines';
 import { Button, Card, Column, IconLine, Section, ValueLine } from '../../../components/ui';
 import { CoverageLine } from './CoverageLine';
-
-function describePayout({ status, paidAt, releaseAt, waitingFor, failureReason }, timeZone) {
-  if (status === 'paid') return `Paid ${formatMoment(paidAt, timeZone)}`;
-  if (status === 'failed') return `The payout failed. ${failureReason}`;
-  return PAYOUT_WAITS[waitingFor] ?? `Pays out ${formatMoment(releaseAt, timeZone)}`;
-}
-
-const PAYOUT_MARKS = {
-  pending: { icon: 'time-outline' },
-  paid: { icon: 'checkmark-circle', iconColor: 'good' },
-  failed: { icon: 'alert-circle', color: 'bad' },
-};
 
 export function OwnerEarnings({ booking }) {
   const navigation = useNavigation();
@@ -46,10 +35,12 @@ export function OwnerEarnings({ booking }) {
             </IconLine>
           )}
           {payouts.map((payout) => (
-            <IconLine key={payout.id} {...PAYOUT_MARKS[payout.status]}>
-              {payouts.length > 1 && `${formatMoney(payout.amountCents)}: `}
-              {describePayout(payout, timeZone)}
-            </IconLine>
+            <PayoutLine
+              key={payout.id}
+              payout={payout}
+              timeZone={timeZone}
+              withAmount={payouts.length > 1}
+            />
           ))}
           <CoverageLine booking={booking} />
         </Column>

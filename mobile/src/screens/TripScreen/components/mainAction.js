@@ -1,24 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { INSPECTION_KINDS } from '@towfolk/domain/inspections';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
+import { InspectionButton } from '../../../components/trips/InspectionButton';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { Button } from '../../../components/ui';
-import { useHandover } from '../../../hooks/useHandover';
-
-const VERBS = { blank: 'Start', draft: 'Continue', refused: 'Fix', toConfirm: 'Review' };
-
-function InspectionButton({ booking, kind }) {
-  const navigation = useNavigation();
-  const verb = VERBS[useHandover(booking, kind).stage];
-  return (
-    <Button
-      title={`${verb ?? 'View'} ${kind} inspection`}
-      icon="camera"
-      kind={verb ? 'primary' : 'secondary'}
-      onPress={() => navigation.navigate('Inspection', { bookingId: booking.id, kind })}
-    />
-  );
-}
 
 function RentAgainButton({ booking: { status, listingId } }) {
   const navigation = useNavigation();

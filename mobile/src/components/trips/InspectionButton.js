@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useHandover } from '../../hooks/useHandover';
+import { Button } from '../ui';
+
+const VERBS = { blank: 'Start', draft: 'Continue', refused: 'Fix', toConfirm: 'Review' };
+
+export function InspectionButton({ booking, kind, compact }) {
+  const navigation = useNavigation();
+  const verb = VERBS[useHandover(booking, kind).stage];
+  return (
+    <Button
+      title={`${verb ?? 'View'} ${kind} inspection`}
+      icon="camera"
+      compact={compact}
+      kind={verb ? 'primary' : 'secondary'}
+      onPress={() => navigation.navigate('Inspection', { bookingId: booking.id, kind })}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { formatMoment, formatMoney } from '@towfolk/domain/format';
+import { PAYOUT_WAITS } from '@towfolk/domain/payouts';
+import { useNow } from '../../hooks/useNow';
+import { IconLine } from '../ui';
+
+const MARKS = {
+  pending: { icon: 'time-outline' },
+  paid: { icon: 'checkmark-circle', iconColor: 'good' },
+  failed: { icon: 'alert-circle', color: 'bad' },
+};
+
+function describe({ status, paidAt, releaseAt, waitingFor, failureReason }, timeZone, now) {
+  if (status === 'paid') return `Paid ${formatMoment(paidAt, timeZone)}`;
+  if (status === 'failed') return `The payout failed. ${failureReason}`;
+  // Every trip that lies ahead waits for its pickup; that is news only once the payout is late.
+  const isOnTrack = !waitingFor || (waitingFor === 'pickup' && now < new Date(releaseAt));
+  return isOnTrack ? `Pays out ${formatMoment(releaseAt, timeZone)}` : PAYOUT_WAITS[waitingFor];
+}
+
+/** When a payout goes or went out, or why it waits or failed. */
+export function PayoutLine({ payout, timeZone, withAmount }) {
+  return (
+    <IconLine {...MARKS[payout.status]}>
+      {withAmount && `${formatMoney(payout.amountCents)}: `}
+      {describe(payout, timeZone, useNow())}
+    </IconLine>
+  );
+}

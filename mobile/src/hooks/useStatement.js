@@ -1,0 +1,32 @@
+import { statementName } from '@towfolk/domain/hosting';
+import { fetchStatement } from '../api/payouts';
+import { handOverCsv } from '../services/handOverCsv';
+import { choose } from '../stores/question';
+import { useAction } from './useAction';
+
+function yearsOf({ from, to }) {
+  const [first, last] = [from, to].map((month) => Number.parseInt(month, 10));
+  return Array.from({ length: last - first + 1 }, (_, index) => last - index);
+}
+
+/** Asks for one of the years that `payoutMonths` spans, then downloads or shares its statement. */
+export function useStatement(payoutMonths) {
+  const { run, busy } = useAction(async (year) =>
+    handOverCsv(statementName(year), await fetchStatement(year)),
+  );
+
+  async function request() {
+    const year = await choose({
+      title: 'Yearly statement',
+      message: 'Every payout of the year, as a CSV file for your books.',
+      options: yearsOf(payoutMonths).map((value) => ({
+        value,
+        label: String(value),
+        icon: 'document-text-outline',
+      })),
+    });
+    if (year) await run(year);
+  }
+
+  return { request, busy };
+}

@@ -1,0 +1,28 @@
+import { AttentionRow } from '../../components/hosting/AttentionRow';
+import { PagedList, Screen } from '../../components/layout';
+import { EmptyState, RowGroup } from '../../components/ui';
+import { useAttention } from '../../hooks/useHosting';
+
+export function AttentionScreen() {
+  return (
+    <Screen title="Needs you now" scroll={false}>
+      <PagedList
+        query={useAttention()}
+        renderRow={(task) => (
+          <RowGroup>
+            <AttentionRow task={task} />
+          </RowGroup>
+        )}
+        skeleton={[68, 68, 68]}
+        empty={
+          <EmptyState
+            icon="checkmark-done"
+            tone="good"
+            title="You’re all caught up"
+            message="Requests, handovers and messages show here when they need you."
+          />
+        }
+      />
+    </Screen>
+  );
+}

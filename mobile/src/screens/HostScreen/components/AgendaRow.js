@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { dayIn, daysBetween } from '@towfolk/domain/dates';
+import { formatDay, formatTime } from '@towfolk/domain/format';
+import { InspectionButton } from '../../../components/trips/InspectionButton';
+import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
+import { describeStay, TripSummary } from '../../../components/trips/TripSummary';
+import { Badge, Card, IconLine, Row, Tappable, Text } from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
+import { useStyles } from '../HostScreen.styles';
+
+const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+const HANDOVERS = {
+  pickup: { name: 'Pickup', icon: 'log-out-outline', tone: 'brand' },
+  return: { name: 'Return', icon: 'log-in-outline', tone: 'waiting' },
+};
+
+export const withDayHeadings = (entries) =>
+  entries.flatMap((entry, index) =>
+    entry.day === entries[index - 1]?.day
+      ? entry
+      : [{ ...entry, id: `${entry.id}/day`, isHeading: true }, entry],
+  );
+
+function Handover({ kind, booking, isDue }) {
+  const navigation = useNavigation();
+  const { name, ...badge } = HANDOVERS[kind];
+  const endsAtMidnight = kind === 'return' && booking.startDate === booking.endDate;
+  const isNext = booking.actions.includes(kind);
+  return (
+    <Card>
+      <Tappable
+        onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}
+        style={useStyles().cardTop}
+      >
+        <TripSummary
+          booking={booking}
+          detail={`${booking.otherPerson.name} · ${describeStay(booking)}`}
+        >
+          <Row gap="xs" wrap>
+            <Badge
+              {...badge}
+              label={`${name} ${endsAtMidnight ? 'by midnight' : `at ${formatTime(booking.handoverTime)}`}`}
+            />
+            {booking.overdue && <TripStatusBadge booking={booking} />}
+          </Row>
+        </TripSummary>
+        {isNext && !isDue && (
+          <IconLine icon="camera-outline">{`Next: do the ${kind} inspection together.`}</IconLine>
+        )}
+      </Tappable>
+      {isNext && isDue && <InspectionButton booking={booking} kind={kind} compact />}
+    </Card>
+  );
+}
+
+export function AgendaRow({ row: { isHeading, day, kind, booking } }) {
+  const styles = useStyles();
+  const daysAhead = daysBetween(dayIn(useNow(), booking.timeZone), day);
+  if (!isHeading) return <Handover kind={kind} booking={booking} isDue={daysAhead <= 0} />;
+  return (
+    <Text variant="section" role="heading" aria-level={2} style={styles.dayHeading}>
+      {[NEAR_DAYS[daysAhead], formatDay(day)].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount, formatDayRange, formatPrice } from '@towfolk/domain/format';
+import { RECENT_DAYS } from '@towfolk/domain/hosting';
+import { TrailerThumb } from '../../../components/hosting/TrailerThumb';
+import {
+  Badge,
+  Card,
+  Column,
+  Divider,
+  Notice,
+  Rating,
+  Row,
+  Tappable,
+  Text,
+} from '../../../components/ui';
+import { useStyles } from '../HostScreen.styles';
+import { FleetActions } from './FleetActions';
+
+const STATUS_BADGES = {
+  active: { label: 'Listed', tone: 'good' },
+  paused: { label: 'Paused', tone: 'neutral' },
+  draft: { label: 'Draft', tone: 'waiting' },
+  takenDown: { label: 'Taken down', tone: 'bad' },
+};
+
+function Figure({ value, label, ...props }) {
+  const Frame = props.onPress ? Tappable : Column;
+  return (
+    <Frame accessible style={useStyles().figure} {...props}>
+      <Text variant="strong" color={props.onPress ? 'brandText' : 'text'}>
+        {value}
+      </Text>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </Frame>
+  );
+}
+
+function Performance({ trailer: { earnedCents, bookedDays, nextTrip } }) {
+  const navigation = useNavigation();
+  const bookedPercent = Math.round((100 * bookedDays) / RECENT_DAYS);
+  return (
+    <Row spread wrap>
+      <Figure
+        value={`${formatPrice(earnedCents)} · ${bookedPercent}% booked`}
+        label={`Last ${RECENT_DAYS} days`}
+      />
+      {nextTrip ? (
+        <Figure
+          value={formatDayRange(nextTrip.startDate, nextTrip.endDate)}
+          label={nextTrip.status === 'active' ? 'Out now' : 'Next trip'}
+          onPress={() => navigation.navigate('Trip', { bookingId: nextTrip.id })}
+        />
+      ) : (
+        <Figure value="None yet" label="Next trip" />
+      )}
+    </Row>
+  );
+}
+
+const draftProgress = (missingCount) =>
+  missingCount
+    ? `${formatCount(missingCount, 'thing')} to add before you can publish.`
+    : 'Ready to publish.';
+
+export function FleetCard({ trailer }) {
+  const navigation = useNavigation();
+  const { id: listingId, status, takedownReason, dayPriceCents } = trailer;
+  const open = () =>
+    navigation.navigate(status === 'active' ? 'Trailer' : 'ListingEditor', { listingId });
+  return (
+    <Card gap="sm">
+      <Tappable onPress={open} style={useStyles().cardTop}>
+        <Row gap="md">
+          <TrailerThumb trailer={trailer} width={88} />
+          <Column grow gap="xs">
+            <Text variant="strong" numberOfLines={2}>
+              {trailer.title || 'Untitled trailer'}
+            </Text>
+            <Row wrap>
+              <Badge {...STATUS_BADGES[takedownReason ? 'takenDown' : status]} />
+              {dayPriceCents ? (
+                <Text variant="caption" color="muted">{`${formatPrice(dayPriceCents)}/day`}</Text>
+              ) : null}
+              {status !== 'draft' && <Rating of={trailer} />}
+            </Row>
+          </Column>
+        </Row>
+        <Divider />
+      </Tappable>
+      {takedownReason && (
+        <Notice tone="bad" title="Support took this listing down" message={takedownReason} />
+      )}
+      {status === 'draft' ? (
+        <Text variant="caption" color="muted">
+          {draftProgress(trailer.missingCount)}
+        </Text>
+      ) : (
+        <Performance trailer={trailer} />
+      )}
+      <FleetActions trailer={trailer} />
+    </Card>
+  );
+}

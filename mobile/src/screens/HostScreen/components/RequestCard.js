@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { HOUR_MS } from '@towfolk/domain/dates';
+import { formatCount, formatDuration, formatPrice } from '@towfolk/domain/format';
+import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { describeVehicle } from '@towfolk/domain/towing';
+import { Quote } from '../../../components/trips/Quote';
+import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
+import { TripSummary } from '../../../components/trips/TripSummary';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  Divider,
+  IconLine,
+  Rating,
+  Row,
+  Tappable,
+  Text,
+} from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
+import { useStyles } from '../HostScreen.styles';
+
+const URGENT_MS = 3 * HOUR_MS;
+
+function Renter({ person }) {
+  const trips = person.tripCount ? formatCount(person.tripCount, 'trip') : 'first trip';
+  return (
+    <Row gap="md" grow>
+      <Avatar person={person} size={36} />
+      <Column grow>
+        <Row wrap>
+          <Text variant="strong">{person.name}</Text>
+          <Rating of={person} />
+        </Row>
+        <IconLine
+          icon={person.verified ? 'shield-checkmark' : 'shield-outline'}
+          iconColor={person.verified ? 'good' : 'muted'}
+        >
+          {`${person.verified ? 'Verified' : 'Not verified'} · ${trips}`}
+        </IconLine>
+      </Column>
+    </Row>
+  );
+}
+
+export function RequestCard({ booking }) {
+  const navigation = useNavigation();
+  const { coverageTier, note, towVehicle } = booking;
+  const msLeft = new Date(booking.respondBy) - useNow();
+  return (
+    <Card>
+      <Tappable
+        onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}
+        style={useStyles().cardTop}
+      >
+        <TripSummary booking={booking}>
+          <Row gap="xs" wrap>
+            <Badge
+              label={`${formatDuration(msLeft)} left`}
+              tone={msLeft < URGENT_MS ? 'bad' : 'waiting'}
+            />
+            <Badge
+              label={`${coverageTier === 'none' ? 'No' : COVERAGE_TIERS[coverageTier].name} coverage`}
+            />
+          </Row>
+        </TripSummary>
+        <Divider />
+        <Row>
+          <Renter person={booking.otherPerson} />
+          <Column align="flex-end">
+            <Text variant="caption" color="muted">
+              You earn
+            </Text>
+            <Text variant="section">{formatPrice(booking.payoutCents)}</Text>
+          </Column>
+        </Row>
+        {note ? <Quote label="Their note" text={note} /> : null}
+        {towVehicle && <IconLine icon="car-outline">{describeVehicle(towVehicle)}</IconLine>}
+      </Tappable>
+      <RequestAnswerButtons booking={booking} />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { addDays, listDays } from '@towfolk/domain/dates';
+import { formatDay, formatDayRange } from '@towfolk/domain/format';
+import { FLEET_CALENDAR_DAYS } from '@towfolk/domain/hosting';
+import { Button, Column, IconButton, Row, Text } from '../../../components/ui';
+import { useStyles } from '../HostScreen.styles';
+import { WeekLegend } from './WeekRow';
+
+export const firstDayShown = ({ summary, weeksAhead }) =>
+  addDays(summary.today, weeksAhead * FLEET_CALENDAR_DAYS);
+
+export function WeekHeader({ summary, weeksAhead, setWeeksAhead }) {
+  const styles = useStyles();
+  const days = listDays(firstDayShown({ summary, weeksAhead }), FLEET_CALENDAR_DAYS);
+  return (
+    <Column gap="sm">
+      <Row gap="xs">
+        <Text variant="section" grow aria-live="polite">
+          {formatDayRange(days[0], days.at(-1))}
+        </Text>
+        {weeksAhead !== 0 && (
+          <Button kind="link" compact title="Today" onPress={() => setWeeksAhead(0)} />
+        )}
+        <IconButton
+          icon="chevron-back"
+          label="Previous week"
+          onPress={() => setWeeksAhead(weeksAhead - 1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next week"
+          onPress={() => setWeeksAhead(weeksAhead + 1)}
+        />
+      </Row>
+      <WeekLegend />
+      <Row gap={null} aria-hidden style={styles.weekDays}>
+        {days.map((day) => (
+          <Column key={day} grow style={[styles.weekDay, day === summary.today && styles.today]}>
+            <Text
+              variant="label"
+              center
+              color={day === summary.today ? 'brandText' : 'muted'}
+              maxFontSizeMultiplier={1.2}
+            >
+              {formatDay(day).slice(0, 3)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDayRange } from '@towfolk/domain/format';
+import { FLEET_CALENDAR_DAYS, weekSpans } from '@towfolk/domain/hosting';
+import { View } from 'react-native';
+import { Badge, Card, Icon, Row, Tappable, Text } from '../../../components/ui';
+import { useStyles } from '../HostScreen.styles';
+
+const MARKS = {
+  booked: { name: 'Booked', icon: 'checkmark-circle', color: 'good' },
+  requested: { name: 'Requested', icon: 'hourglass-outline', color: 'waiting' },
+  blocked: { name: 'Blocked', icon: 'lock-closed', color: 'muted' },
+};
+
+function SpanFace({ state, text, style }) {
+  const styles = useStyles();
+  const { icon, color = 'muted' } = MARKS[state] ?? {};
+  return (
+    <View style={[styles.spanFace, styles[state], style]}>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      {text ? (
+        <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {text}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function WeekLegend() {
+  const styles = useStyles();
+  return (
+    <Row wrap gap="md" aria-hidden>
+      {Object.entries(MARKS).map(([state, { name }]) => (
+        <Row key={state} gap="xs">
+          <SpanFace state={state} style={styles.legendFace} />
+          <Text variant="caption" color="muted">
+            {name}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+function spanText({ state, days, trip }) {
+  if (state === 'free') return Number(days[0].slice(8));
+  return days.length > 1 && (trip?.renterName ?? MARKS.blocked.name);
+}
+
+export function WeekRow({ trailer }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const open = (trip) =>
+    trip
+      ? navigation.navigate('Trip', { bookingId: trip.id })
+      : navigation.navigate('ListingCalendar', { listingId: trailer.id });
+  return (
+    <Card gap={null} style={styles.weekRow}>
+      <Tappable onPress={open} style={styles.weekTitle}>
+        <Text variant="label" grow numberOfLines={1}>
+          {trailer.title}
+        </Text>
+        {trailer.status === 'paused' && <Badge label="Paused" />}
+        <Icon name="chevron-forward" size={16} color="muted" />
+      </Tappable>
+      <Row gap={null}>
+        {weekSpans(trailer).map((span) => {
+          const { state, days, trip } = span;
+          const name = [formatDayRange(days[0], days.at(-1)), state, trip?.renterName];
+          const width = `${(100 * days.length) / FLEET_CALENDAR_DAYS}%`;
+          return (
+            <Tappable
+              key={days[0]}
+              label={name.filter(Boolean).join(', ')}
+              onPress={() => open(trip)}
+              style={[styles.span, { width }]}
+            >
+              <SpanFace state={state} text={spanText(span)} />
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import { LoadedScreen } from '../../components/layout';
+import { useHostSummary } from '../../hooks/useHosting';
+import { useViewer } from '../../stores/session';
+import { Dashboard } from './components/Dashboard';
+import { Invitation } from './components/Invitation';
+
+export function HostScreen() {
+  const viewer = useViewer();
+  const query = useHostSummary();
+  if (!viewer) return <Invitation />;
+  return (
+    <LoadedScreen tabTitle="Hosting" query={query} skeleton={[190, 130, 50, 160]}>
+      {(summary) => (summary.isHost ? <Dashboard summary={summary} /> : <Invitation />)}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,9 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export async function handOverCsv(name, bytes) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  await file.write(bytes);
+  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}
