@@ -1,6 +1,7 @@
 import { Database } from '@towfolk/backend/database/database.js';
 import { Gazetteer } from '@towfolk/backend/places/gazetteer.js';
 import { dayIn } from '@towfolk/domain/dates';
+import { addHostHistory } from './host/index.js';
 import { planMarket } from './market.js';
 import { DEV_PEOPLE, inventPerson } from './people.js';
 import { createSampler } from './sampler.js';
@@ -21,11 +22,21 @@ async function addMarket(tx, { app, clock, sampler }) {
   }
 }
 
-/** Fills a new database, once. */
-export async function addSampleData({ app, clock, state }) {
-  if (await state.get('sampleMarketAdded')) return;
-  const sampler = createSampler({ app, clock });
+const STEPS = {
   // One transaction, so that a start that is cut short leaves nothing half made.
-  await app.get(Database).transaction((tx) => addMarket(tx, { app, clock, sampler }));
-  await state.set('sampleMarketAdded', true);
+  market: (dev) => dev.app.get(Database).transaction((tx) => addMarket(tx, dev)),
+  hostHistory: addHostHistory,
+};
+
+/** Fills a new database, once. */
+export async function addSampleData(dev) {
+  const sampler = createSampler(dev);
+  for (const [name, add] of Object.entries(STEPS)) {
+    if (await dev.state.get(`sample ${name}`)) continue;
+    const markDone = () => dev.state.set(`sample ${name}`, true);
+    // The later steps go through the real services. What they leave if cut short is sound, but not repeatable.
+    if (name !== 'market') await markDone();
+    await add({ ...dev, sampler });
+    await markDone();
+  }
 }

@@ -2,9 +2,15 @@ import { link, mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { photos } from '@towfolk/backend/database/schema/photos.js';
 import { renderSizes } from '@towfolk/backend/photos/renderSizes.js';
-import { renderPortrait, renderTrailerPicture } from './pictures/index.js';
+import { isPublicPhoto } from '@towfolk/domain/photos';
+import { renderInspectionPicture, renderPortrait, renderTrailerPicture } from './pictures/index.js';
 
-const RENDERERS = { listing: renderTrailerPicture, avatar: renderPortrait };
+const RENDERERS = {
+  listing: renderTrailerPicture,
+  avatar: renderPortrait,
+  inspection: renderInspectionPicture,
+  claim: renderInspectionPicture,
+};
 
 /**
  * Draws and stores each picture once. Every use is still a photo of its own, hard-linked to the
@@ -12,7 +18,8 @@ const RENDERERS = { listing: renderTrailerPicture, avatar: renderPortrait };
  */
 export function createPicturePool(photoFiles) {
   const drawn = new Map();
-  const pathOf = (id, size) => join(photoFiles.root, photoFiles.relativePath(id, size, true));
+  const pathOf = ({ id, purpose }, size) =>
+    join(photoFiles.root, photoFiles.relativePath(id, size, isPublicPhoto(purpose)));
 
   function draw(purpose, recipe) {
     const key = JSON.stringify([purpose, recipe]);
@@ -21,14 +28,14 @@ export function createPicturePool(photoFiles) {
   }
 
   async function storeFiles(photo, picture) {
-    if (!picture.firstId) {
+    if (!picture.first) {
       await photoFiles.write(photo, picture.files);
-      picture.firstId = photo.id;
+      picture.first = photo;
       return;
     }
-    await mkdir(dirname(pathOf(photo.id, 'full')), { recursive: true });
+    await mkdir(dirname(pathOf(photo, 'full')), { recursive: true });
     await Promise.all(
-      picture.files.map(([size]) => link(pathOf(picture.firstId, size), pathOf(photo.id, size))),
+      picture.files.map(([size]) => link(pathOf(picture.first, size), pathOf(photo, size))),
     );
   }
 

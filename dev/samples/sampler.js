@@ -69,5 +69,5 @@ export function createSampler({ app, clock }) {
     return listing;
   }
 
-  return { addPerson, addListing };
+  return { addPerson, addListing, addPhotos: pictures.addPhotos };
 }

@@ -1,0 +1,39 @@
+import { addHours } from '@towfolk/domain/dates';
+import { payoutReleaseAt } from '@towfolk/domain/payouts';
+import { CLAIM_HOURS, RESPONSE_HOURS } from '@towfolk/domain/trips';
+
+const USUAL_NOTICE_HOURS = 100;
+
+function afterReturn({ dueAt, damage, unreviewed }) {
+  const later = (hours, step) => [addHours(dueAt, hours), step];
+  const ending = later(CLAIM_HOURS, unreviewed ? 'settle' : 'review');
+  if (!damage) return [ending];
+  const dispute = [later(3, 'reportDamage'), later(8, 'answerClaim')];
+  return damage.decided ? [...dispute, later(30, 'decideClaim'), ending] : dispute;
+}
+
+function afterAcceptance(trip, now) {
+  const { startsAt, dueAt } = trip;
+  if (trip.cancelsLate) return [[addHours(startsAt, -20), 'cancel']];
+  if (trip.unconfirmedPickup) return [[Math.min(startsAt, now), 'recordPickup']];
+  if (trip.stillOut) return [[startsAt, 'pickUp']];
+  return [[startsAt, 'pickUp'], [dueAt, 'bringBack'], ...afterReturn(trip)];
+}
+
+function afterRequest(trip, askedAt, now) {
+  const { answer = trip.askedHoursAgo ? 'none' : 'accept' } = trip;
+  if (answer === 'none') return [[addHours(askedAt, RESPONSE_HOURS), 'settle']];
+  const answered = [addHours(askedAt, 2), answer];
+  if (answer === 'decline') return [answered];
+  const payout = [payoutReleaseAt(trip.startsAt), trip.payoutFails ? 'bouncePayout' : 'settle'];
+  return [answered, payout, ...afterAcceptance(trip, now)];
+}
+
+/** A trip's story as `[instant, name of a TripPlayer step]`, also the part that lies ahead. */
+export function storyOf(trip, now) {
+  const askedAt = trip.askedHoursAgo
+    ? addHours(now, -trip.askedHoursAgo)
+    : addHours(Math.min(trip.startsAt, now), -USUAL_NOTICE_HOURS);
+  const chat = trip.chat ? [[addHours(now, -1), 'chat']] : [];
+  return [[askedAt, 'request'], ...afterRequest(trip, askedAt, now), ...chat];
+}

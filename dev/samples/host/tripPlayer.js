@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { Acceptances } from '@towfolk/backend/bookings/acceptances.js';
+import { BookingRequests } from '@towfolk/backend/bookings/bookingRequests.js';
+import { Cancellations } from '@towfolk/backend/bookings/cancellations.js';
+import { MessageSending } from '@towfolk/backend/chat/messageSending.js';
+import { ClaimDecisions } from '@towfolk/backend/claims/claimDecisions.js';
+import { ClaimReports } from '@towfolk/backend/claims/claimReports.js';
+import { Database } from '@towfolk/backend/database/database.js';
+import { users } from '@towfolk/backend/database/schema/accounts.js';
+import { InspectionConfirmations } from '@towfolk/backend/inspections/inspectionConfirmations.js';
+import { Inspections } from '@towfolk/backend/inspections/inspections.js';
+import { ReviewWriting } from '@towfolk/backend/reviews/reviewWriting.js';
+import { checklistFor, SIDES } from '@towfolk/domain/inspections';
+import { priceTrip } from '@towfolk/domain/pricing';
+import { bookingRequestSchema } from '@towfolk/domain/trips';
+import { eq } from 'drizzle-orm';
+import { settle } from '../../api/settle.js';
+import { TEST_BANK_ACCOUNTS, TEST_CARDS } from '../../standIns/testMoney.js';
+import { OWNER_REVIEWS, RENTER_REVIEWS } from './plan.js';
+
+/** Plays one trip's steps through the real services, so that its history obeys the real rules. */
+export class TripPlayer {
+  id = randomUUID();
+
+  constructor({ app, paymentGateway, sampler }, trip) {
+    Object.assign(this, { app, paymentGateway, sampler, trip, database: app.get(Database) });
+  }
+
+  async request() {
+    const { listing, renter, days, coverageTier = 'standard' } = this.trip;
+    const { totalCents } = priceTrip({ ...listing, days, coverageTier });
+    const terms = { id: this.id, listingId: listing.id, coverageTier, totalCents };
+    const request = bookingRequestSchema.parse({ ...this.trip, ...terms, card: TEST_CARDS.good });
+    await this.app.get(BookingRequests).make(renter.id, request);
+  }
+
+  async accept() {
+    this.booking = await this.app.get(Acceptances).accept(this.id, this.trip.owner.id);
+  }
+
+  decline() {
+    const reason = 'Sorry, it’s in the shop for new brakes that week.';
+    return this.app.get(Cancellations).decline(this.id, this.trip.owner.id, { reason });
+  }
+
+  cancel() {
+    const reason = 'The seller backed out.';
+    return this.app.get(Cancellations).cancel(this.id, this.trip.renter.id, { reason });
+  }
+
+  async chat() {
+    const { chat, renter, owner } = this.trip;
+    const { conversationId } = this.booking;
+    for (const [turn, text] of chat.entries()) {
+      await this.app
+        .get(MessageSending)
+        .send(turn % 2 ? owner : renter, { id: randomUUID(), conversationId, text });
+    }
+  }
+
+  recordPickup() {
+    return this.#record('pickup');
+  }
+
+  async pickUp() {
+    await this.#confirm(await this.#record('pickup'));
+  }
+
+  async bringBack() {
+    await this.#confirm(await this.#record('return'));
+  }
+
+  settle() {
+    return settle(this.app);
+  }
+
+  /** The bank turns this one payout away, and takes the later ones again. */
+  async bouncePayout() {
+    const { id, payoutAccountId: usual } = this.trip.owner;
+    const payInto = (payoutAccountId) =>
+      this.database.db.update(users).set({ payoutAccountId }).where(eq(users.id, id));
+    await payInto(
+      (await this.paymentGateway.savePayoutAccount(TEST_BANK_ACCOUNTS.failsAtPayout)).ref,
+    );
+    await this.settle();
+    await payInto(usual);
+  }
+
+  async reportDamage() {
+    const { owner, damage } = this.trip;
+    await this.app.get(ClaimReports).report(this.id, owner.id, {
+      photoIds: await this.#photograph(owner, 'claim', ['left'], true),
+      text: 'The left side came back dented and scraped. The amount is my shop’s quote.',
+      amountCents: damage.amountCents,
+    });
+  }
+
+  answerClaim() {
+    const text = 'I brushed a gate post backing out. The quote seems high for a scrape, though.';
+    return this.app.get(ClaimReports).answer(this.id, this.trip.renter.id, { text, photoIds: [] });
+  }
+
+  decideClaim() {
+    const reason =
+      'The return photos show damage that the pickup photos don’t, and the quote is fair.';
+    const decision = { damageCents: this.trip.damage.amountCents, refundCents: 0, reason };
+    return this.database.transaction((tx) =>
+      this.app.get(ClaimDecisions).decide(tx, this.id, decision),
+    );
+  }
+
+  async review() {
+    const { renter, owner, serial } = this.trip;
+    for (const [author, reviews] of [
+      [renter, RENTER_REVIEWS],
+      [owner, OWNER_REVIEWS],
+    ]) {
+      const [stars, text] = reviews[serial % reviews.length];
+      await this.app.get(ReviewWriting).submit(author.id, { bookingId: this.id, stars, text });
+    }
+  }
+
+  async #record(kind) {
+    const { renter, listing, damage } = this.trip;
+    const photoIds = await this.#photograph(
+      renter,
+      'inspection',
+      SIDES,
+      Boolean(damage) && kind === 'return',
+    );
+    const checklist = Object.fromEntries(checklistFor(listing.type).map(({ id }) => [id, true]));
+    return this.app
+      .get(Inspections)
+      .submit(renter.id, { bookingId: this.id, kind, photoIds, checklist, confirm: true });
+  }
+
+  #confirm({ id, revision }) {
+    return this.app.get(InspectionConfirmations).confirm(this.trip.owner.id, id, revision);
+  }
+
+  #photograph(author, purpose, sides, isDamaged) {
+    const { type, seed } = this.trip.listing;
+    const recipes = sides.map((side) => ({
+      type,
+      seed,
+      side,
+      damaged: isDamaged && side === 'left',
+    }));
+    return this.sampler.addPhotos(this.database.db, recipes, {
+      ownerId: author.id,
+      purpose,
+      createdAt: this.trip.startsAt,
+    });
+  }
+}
