@@ -1,4 +1,5 @@
 import { formatDuration, formatMoment, formatMoney } from '@towfolk/domain/format';
+import { formatDue } from '@towfolk/domain/trips';
 
 const HOLD_RELEASED = 'The hold on your card is released, and you weren’t charged.';
 
@@ -8,7 +9,7 @@ function requested({ booking, isRenter, other, at, until }) {
     return {
       icon: 'hourglass',
       title: `${other} has ${until(booking.respondBy)} to answer`,
-      message: `You’re charged only if your request is accepted. With no answer by ${deadline}, it expires and the hold is released.`,
+      message: `With no answer by ${deadline}, the request expires and you pay nothing.`,
     };
   }
   return {
@@ -33,13 +34,13 @@ function active({ booking, now, isRenter, other, at, until }) {
     return {
       icon: 'alarm',
       title: `Overdue by ${formatDuration(now - new Date(booking.dueAt))}`,
-      message: `The trailer was due ${at(booking.dueAt)}. ${advice}, or confirm the return inspection if it’s back.`,
+      message: `The trailer was due ${formatDue(booking)}. ${advice}, or confirm the return inspection if it’s back.`,
     };
   }
   return {
     icon: 'navigate',
     title: now < new Date(booking.dueAt) ? `Due back in ${until(booking.dueAt)}` : 'Due back now',
-    message: `${isRenter ? 'Bring the trailer' : `${other} brings it`} back by ${at(booking.dueAt)}. Then you both confirm the return inspection.`,
+    message: `${isRenter ? 'Bring the trailer' : `${other} brings it`} back on ${formatDue(booking)}. Then you both confirm the return inspection.`,
   };
 }
 

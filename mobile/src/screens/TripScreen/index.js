@@ -1,5 +1,6 @@
 import { sharesContacts } from '@towfolk/domain/trips';
 import { LoadedScreen, Screen } from '../../components/layout';
+import { Rules } from '../../components/listing/TrailerDetails/OwnerSections';
 import { useBooking } from '../../hooks/useBookings';
 import { CancelTrip } from './components/CancelTrip';
 import { InspectionRows } from './components/InspectionRows';
@@ -10,7 +11,7 @@ import { PickupPlace } from './components/PickupPlace';
 import { Receipt } from './components/Receipt';
 import { Timeline } from './components/Timeline';
 import { TripHeading } from './components/TripHeading';
-import { TripLinks, TripRules } from './components/TripReference';
+import { TripLinks } from './components/TripLinks';
 
 function Trip({ booking }) {
   return (
@@ -25,7 +26,7 @@ function Trip({ booking }) {
       ) : (
         <OwnerEarnings booking={booking} />
       )}
-      <TripRules booking={booking} />
+      <Rules listing={booking} />
       <TripLinks booking={booking} />
       <CancelTrip booking={booking} />
     </Screen>

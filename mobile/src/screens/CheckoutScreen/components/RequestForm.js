@@ -4,6 +4,7 @@ import { MAX_NOTE_LENGTH, tripTimes } from '@towfolk/domain/trips';
 import { DateRangeSheet } from '../../../components/calendar';
 import { Field, SwitchRow } from '../../../components/form';
 import { Screen } from '../../../components/layout';
+import { Rules } from '../../../components/listing/TrailerDetails/OwnerSections';
 import { PaymentSheet } from '../../../components/payments/PaymentSheet';
 import { TowCheckCard } from '../../../components/towing/TowCheckCard';
 import { CancellationPolicy } from '../../../components/trips/CancellationPolicy';
@@ -75,6 +76,7 @@ export function RequestForm({ frame, listing, calendar, send }) {
           </RowGroup>
         )}
       </Section>
+      <Rules listing={listing} />
       <Field
         form={checkout.noteForm}
         name="note"
@@ -82,7 +84,7 @@ export function RequestForm({ frame, listing, calendar, send }) {
         optional
         multiline
         placeholder="What are you hauling, and how far?"
-        hint="Contact details are hidden until the host accepts."
+        hint="Contact details get masked here."
         limit={MAX_NOTE_LENGTH}
       />
       <DateRangeSheet

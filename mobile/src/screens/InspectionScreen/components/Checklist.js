@@ -19,7 +19,7 @@ export function ChecklistEditor({ type, checklist, pickup, onChange }) {
   return (
     <Section
       title="Condition"
-      hint="Check what’s in order. Explain the rest below."
+      hint="Check what’s in order."
       action={
         <Button kind="link" compact title={allTicked ? 'Clear' : 'Check all'} onPress={toggleAll} />
       }

@@ -158,10 +158,7 @@ export function DraftPhotos({ draft, photos: unnamed, pickup }) {
           />
         )}
       </Section>
-      <Section
-        title="Extra photos"
-        hint="Optional close-ups of scratches, dents and included gear."
-      >
+      <Section title="Extra photos" hint="Close-ups of scratches, dents and included gear.">
         <TileGrid columns={3}>
           {photosOf(photos, 'extra').map(tileOf)}
           {room > 0 && (

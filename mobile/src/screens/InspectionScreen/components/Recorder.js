@@ -5,7 +5,7 @@ import {
   missingSides,
   recordingSchema,
 } from '@towfolk/domain/inspections';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextBox } from '../../../components/form';
 import { Screen } from '../../../components/layout';
 import { Button, IconButton, Notice, Text } from '../../../components/ui';
@@ -18,6 +18,13 @@ import { confirm } from '../../../stores/question';
 import { ChecklistEditor } from './Checklist';
 import { DraftPhotos } from './DraftPhotos';
 import { EarlyNotice } from './EarlyNotice';
+
+const SKIPPED_CHECKLIST_QUESTION = {
+  title: 'Nothing is checked',
+  message: 'The record won’t show that the tires, lights or coupler were in order.',
+  confirmLabel: 'Submit anyway',
+  cancelLabel: 'Go to the checklist',
+};
 
 async function askToDiscard(draft) {
   const isSure = await confirm({
@@ -55,6 +62,16 @@ export function Recorder({ booking, handover }) {
   const errors = hasTried && error ? fieldErrors(error.issues) : {};
   const submission = useAction(() => queueRecording(booking, draft, heldPhotos));
   const missing = missingSides(photos);
+  const scroll = useRef(null);
+
+  async function submit() {
+    setHasTried(true);
+    if (error) return;
+    const skippedChecklist = !inspection && !Object.values(draft.checklist).some(Boolean);
+    if (skippedChecklist && !(await confirm(SKIPPED_CHECKLIST_QUESTION)))
+      scroll.current?.scrollToEnd();
+    else submission.run();
+  }
 
   const footer = (
     <>
@@ -66,11 +83,7 @@ export function Recorder({ booking, handover }) {
         />
       )}
       {errors.notes && <Notice tone="bad" title="Check your notes" message={errors.notes} />}
-      <Button
-        title="Submit and confirm"
-        busy={submission.busy}
-        onPress={() => (error ? setHasTried(true) : submission.run())}
-      />
+      <Button title="Submit and confirm" busy={submission.busy} onPress={submit} />
       <Text variant="caption" color="muted" center>
         {online
           ? `${booking.otherPerson.name} confirms next.`
@@ -82,7 +95,7 @@ export function Recorder({ booking, handover }) {
     <IconButton icon="trash-outline" label="Discard draft" onPress={() => askToDiscard(draft)} />
   );
   return (
-    <Screen title={INSPECTION_NAMES[kind]} action={discard} footer={footer}>
+    <Screen title={INSPECTION_NAMES[kind]} action={discard} footer={footer} scrollRef={scroll}>
       <EarlyNotice booking={booking} />
       <MergeNotice booking={booking} handover={handover} />
       <DraftPhotos draft={draft} photos={photos} pickup={pickup} />

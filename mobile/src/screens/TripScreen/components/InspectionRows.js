@@ -1,8 +1,9 @@
 import { formatCount } from '@towfolk/domain/format';
-import { INSPECTION_KINDS, INSPECTION_NAMES } from '@towfolk/domain/inspections';
+import { INSPECTION_KINDS, INSPECTION_NAMES, SIDES } from '@towfolk/domain/inspections';
 import { RouteRow } from '../../../components/account/RouteRow';
-import { IconDisc, ListRow, RowGroup, Section } from '../../../components/ui';
+import { IconDisc, ListRow, Picture, Row, RowGroup, Section } from '../../../components/ui';
 import { useHandover } from '../../../hooks/useHandover';
+import { useStyles } from '../TripScreen.styles';
 
 function lookOf({ stage, inspection }, { otherPerson, status }) {
   const looks = {
@@ -29,13 +30,27 @@ function lookOf({ stage, inspection }, { otherPerson, status }) {
   return { leading: <IconDisc name={icon} tone={tone} />, detail };
 }
 
+// At the size that the inspection shows, so the pickup's photos are cached for a return without signal.
+function SideStrip({ photos }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.sideStrip}>
+      {photos.slice(0, SIDES.length).map(({ id, cardUrl }) => (
+        <Picture key={id} uri={cardUrl} style={styles.sidePhoto} />
+      ))}
+    </Row>
+  );
+}
+
 function InspectionRow({ booking, kind }) {
   const handover = useHandover(booking, kind);
   const row = { title: INSPECTION_NAMES[kind], ...lookOf(handover, booking) };
-  return handover.stage === 'closed' ? (
-    <ListRow {...row} />
-  ) : (
-    <RouteRow {...row} to="Inspection" params={{ bookingId: booking.id, kind }} />
+  if (handover.stage === 'closed') return <ListRow {...row} />;
+  return (
+    <>
+      <RouteRow {...row} to="Inspection" params={{ bookingId: booking.id, kind }} />
+      {handover.inspection && <SideStrip photos={handover.inspection.photos} />}
+    </>
   );
 }
 

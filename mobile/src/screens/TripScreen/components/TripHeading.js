@@ -1,22 +1,11 @@
 import { TRAILER_TYPES } from '@towfolk/domain/catalog';
-import { statusLabel } from '@towfolk/domain/trips';
 import { View } from 'react-native';
 import { HandoverTimes } from '../../../components/trips/HandoverTimes';
-import { nextStep } from '../../../components/trips/nextStep';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
 import { Quote } from '../../../components/trips/Quote';
-import {
-  Card,
-  Column,
-  Divider,
-  IconDisc,
-  Notice,
-  Picture,
-  Row,
-  Text,
-} from '../../../components/ui';
-import { useNow } from '../../../hooks/useNow';
+import { Card, Column, Divider, Notice, Picture, Text } from '../../../components/ui';
 import { useStyles } from '../TripScreen.styles';
+import { WhatIsNext } from './WhatIsNext';
 
 const FAILED_CHARGE_ADVICE = {
   renter:
@@ -26,7 +15,6 @@ const FAILED_CHARGE_ADVICE = {
 
 export function TripHeading({ booking }) {
   const styles = useStyles();
-  const step = nextStep(booking, useNow());
   const { reason } = booking.history.at(-1);
   const hasEndedEarly = booking.status === 'declined' || booking.status === 'cancelled';
   return (
@@ -51,15 +39,7 @@ export function TripHeading({ booking }) {
         />
       )}
       <Card gap="lg">
-        <Row gap="md" align="flex-start">
-          <IconDisc name={step.icon} tone={statusLabel(booking).tone} />
-          <Column grow gap="xxs">
-            <Text variant="section">{step.title}</Text>
-            <Text variant="caption" color="muted">
-              {step.message}
-            </Text>
-          </Column>
-        </Row>
+        <WhatIsNext booking={booking} />
         {hasEndedEarly && reason ? <Quote label="Reason" text={reason} /> : null}
         <Divider />
         <HandoverTimes trip={booking} />

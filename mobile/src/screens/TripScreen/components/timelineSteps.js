@@ -1,5 +1,5 @@
 import { formatMoment } from '@towfolk/domain/format';
-import { CLAIM_HOURS } from '@towfolk/domain/trips';
+import { CLAIM_HOURS, formatDue } from '@towfolk/domain/trips';
 
 const REACHED = {
   requested: 'Request sent',
@@ -10,7 +10,7 @@ const REACHED = {
   disputed: 'Sent to support',
   declined: 'Request declined',
   expired: 'Request expired',
-  cancelled: 'Trip cancelled',
+  cancelled: 'Cancelled',
 };
 const SETBACKS = ['disputed', 'declined', 'expired', 'cancelled'];
 
@@ -28,7 +28,7 @@ export function timelineSteps(booking) {
   const ahead = {
     answer: { title: 'Host’s answer', detail: `By ${at(booking.respondBy)}` },
     pickup: { title: 'Pickup', detail: at(booking.startsAt) },
-    return: { title: 'Return', detail: at(booking.dueAt) },
+    return: { title: 'Return', detail: formatDue(booking) },
     completion: {
       title: 'Wrap-up and reviews',
       detail: booking.claimBy ? at(booking.claimBy) : `${CLAIM_HOURS} hours after the return`,

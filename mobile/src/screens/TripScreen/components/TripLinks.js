@@ -1,22 +1,5 @@
 import { RouteRow } from '../../../components/account/RouteRow';
-import { Card, Icon, Row, RowGroup, Section, Text } from '../../../components/ui';
-
-export function TripRules({ booking }) {
-  const rules = booking.rules.split('\n').filter((rule) => rule.trim());
-  if (rules.length === 0) return null;
-  return (
-    <Section title="Rules" hint="As they stood when the trip was requested.">
-      <Card gap="sm">
-        {rules.map((rule, index) => (
-          <Row key={index} align="flex-start">
-            <Icon name="checkmark" color="muted" />
-            <Text grow>{rule}</Text>
-          </Row>
-        ))}
-      </Card>
-    </Section>
-  );
-}
+import { RowGroup } from '../../../components/ui';
 
 export function TripLinks({ booking: { id, listingId } }) {
   return (
