@@ -4,6 +4,7 @@ import { Conversations } from '../src/chat/conversations.js';
 import { SupportThreads } from '../src/chat/supportThreads.js';
 import { allPages, joinConversation, startConversation } from './support/chat.js';
 import { pathOf, useTestApi } from './support/testApi.js';
+import { acceptedTrip, acceptTrip, requestBody, requestTrip } from './support/trips.js';
 
 const api = useTestApi();
 const textsOf = (messages) => messages.map(({ text }) => text);
@@ -81,6 +82,35 @@ describe('masking', () => {
     expect((await owner.get('/notifications')).body.items[0].body).toBe(text);
     expect((await api.mailTo(owner.email))[0].text).toMatch(text);
   });
+
+  test('it lifts on acceptance and returns on cancellation, with each event as a line', async () => {
+    const { renter, owner, listing } = await startConversation(api);
+    const booking = await requestTrip(renter, listing, { note: 'I’m at sam@example.com' });
+    await renter.say('555-0142');
+    await acceptTrip(owner, booking);
+    await renter.say('555-0143');
+    expect((await owner.view()).trip).toMatchObject({ id: booking.id, status: 'accepted' });
+    await owner.post(`/bookings/${booking.id}/cancel`, { refundCents: 20700 }).expect(200);
+    await renter.say('555-0144');
+    expect(textsOf(await owner.history()).reverse()).toEqual([
+      expect.stringMatching(/requested.*Jan 15/),
+      'I’m at [e-mail hidden]',
+      '[phone hidden]',
+      expect.stringMatching(/accepted/),
+      '555-0143',
+      expect.stringMatching(/cancelled/),
+      '[phone hidden]',
+    ]);
+  });
+
+  test('a second request that is declined doesn’t undo an accepted trip', async () => {
+    const trip = await acceptedTrip(api);
+    const { renter, owner, listing } = await startConversation(api, trip);
+    const second = await requestTrip(renter, listing, { startDate: '2027-02-01' });
+    await owner.post(`/bookings/${second.id}/decline`, {}).expect(200);
+    expect((await renter.say('555-0142')).masked).toBe(false);
+    expect((await renter.view()).trip.id).toBe(trip.booking.id);
+  });
 });
 
 describe('the inbox', () => {
@@ -116,11 +146,11 @@ describe('the inbox', () => {
     expect(await receipt).toEqual([{ conversationId: id, userId: owner.id, seq: 2 }]);
     expect((await renter.view()).otherReadSeq).toBe(2);
     const unread = async () => (await owner.get('/inbox/unread')).body;
-    expect(await unread()).toEqual({ messages: 1, threads: 1, ownerThreads: 1 });
+    expect(await unread()).toEqual({ messages: 1, threads: 1 });
     expect((await allPages(owner, '/inbox'))[0].unreadCount).toBe(1);
 
     expect((await owner.read(99)).seq).toBe(3);
-    expect(await unread()).toEqual({ messages: 0, threads: 0, ownerThreads: 0 });
+    expect(await unread()).toEqual({ messages: 0, threads: 0 });
     expect(await allPages(owner, '/conversations', { unread: true })).toEqual([]);
   });
 
@@ -155,6 +185,15 @@ describe('safety', () => {
     expect((await renter.view()).closedReason).toMatch('isn’t taking messages');
     await owner.delete(`/blocks/${renter.id}`).expect(204);
     expect((await renter.say('Hello!')).seq).toBe(1);
+  });
+
+  test('a block ends new requests, but not the messages of a trip under way', async () => {
+    const { renter, owner, listing } = await startConversation(api, await acceptedTrip(api));
+    await owner.put(`/blocks/${renter.id}`).expect(204);
+    expect((await renter.say('On my way')).text).toBe('On my way');
+    const again = requestBody(listing, { startDate: '2027-02-01' });
+    expect((await renter.post('/bookings', again).expect(403)).body.code).toBe('blocked');
+    expect(await api.gateway.ledger(again.id)).toEqual([]);
   });
 
   test('a report is filed once, and only with a conversation of the reporter’s own', async () => {

@@ -2,13 +2,12 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { assertNotSuspended } from '../accounts/standing.js';
 import { Database } from '../database/database.js';
-import { conversationTrips } from '../database/schema/chat.js';
 import { listings } from '../database/schema/listings.js';
 import { conflict, notFound } from '../http/refusal.js';
 import { Blocks } from './blocks.js';
 import { Conversations } from './conversations.js';
 
-/** Finds the conversation that "Message owner" or a trip leads to, and gives its id. */
+/** Finds or starts the conversation that "Message owner" leads to, and gives its id. */
 @Injectable()
 @Dependencies(Database, Conversations, Blocks)
 export class ConversationOpening {
@@ -32,14 +31,5 @@ export class ConversationOpening {
       await this.blocks.assertNoneBetween(tx, renter.id, listing.ownerId);
       return (await this.conversations.openWithOwner(tx, { ...pair, ...listing })).id;
     });
-  }
-
-  async aboutTrip(bookingId) {
-    const [trip] = await this.database.db
-      .select()
-      .from(conversationTrips)
-      .where(eq(conversationTrips.id, bookingId));
-    if (!trip) throw notFound('conversation');
-    return trip.conversationId;
   }
 }

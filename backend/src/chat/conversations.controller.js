@@ -21,10 +21,8 @@ export class ConversationsController {
 
   @Post()
   @Bind(Viewer(), Body({ schema: openConversationSchema }))
-  async open(viewer, { listingId, bookingId }) {
-    const id = bookingId
-      ? await this.opening.aboutTrip(bookingId)
-      : await this.opening.aboutListing(viewer, listingId);
+  async open(viewer, { listingId }) {
+    const id = await this.opening.aboutListing(viewer, listingId);
     return this.inbox.conversation(viewer.id, id);
   }
 

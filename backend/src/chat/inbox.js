@@ -36,13 +36,12 @@ export class Inbox {
     return this.presenter.conversation(row);
   }
 
-  conversations(userId, { groupId, role, unread, ...query }) {
+  conversations(userId, { groupId, unread, ...query }) {
     return fetchPage(this.#threadsOf(userId), query, {
       where: and(
         eq(threads.userId, userId),
         gt(threads.activity, 0),
         groupId && eq(threads.groupId, groupId),
-        role && eq(threads.role, role),
         unread ? IS_UNREAD : undefined,
       ),
       by: [threads.activity],
@@ -72,7 +71,6 @@ export class Inbox {
       .select({
         messages: sql`coalesce(sum(unread_count), 0)::int`,
         threads: count(),
-        ownerThreads: sql`count(*) filter (where role = 'owner')::int`,
       })
       .from(threads)
       .where(and(eq(threads.userId, userId), IS_UNREAD));

@@ -28,4 +28,7 @@ export const maskContacts = (text) =>
 
 export const hasContacts = (text) => maskContacts(text) !== text;
 
-export const wasMasked = (text) => text.includes(HIDDEN_PHONE) || text.includes(HIDDEN_EMAIL);
+/** Masked text in parts; those at odd places stand for what was hidden. */
+export const splitAtMasks = (text) => text.split(/(\[(?:phone|e-mail) hidden\])/);
+
+export const wasMasked = (text) => splitAtMasks(text).length > 1;

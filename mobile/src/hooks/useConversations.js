@@ -1,23 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchConversation, fetchConversations, fetchInbox } from '../api/conversations';
+import {
+  fetchConversation,
+  fetchConversations,
+  fetchInbox,
+  openConversation,
+} from '../api/conversations';
 import { queryClient } from '../api/queryClient';
 import { usePagedQuery } from './usePagedQuery';
 
 const INBOX = ['conversations', 'inbox'];
 
-export const conversationKey = (id) => ['conversations', 'one', id];
+const conversationKey = (id) => ['conversations', 'one', id];
 
 /** Groups of conversations, one for each trailer and one for support. */
 export const useInbox = () => usePagedQuery(INBOX, fetchInbox);
 
-/** `filters` are `groupId`, `role` and `unread`. */
+/** `filters` are `groupId` and `unread`. */
 export const useConversations = (filters) =>
   usePagedQuery(['conversations', 'list', filters], (cursor) =>
     fetchConversations({ ...filters, cursor }),
   );
 
 /** Looks through the conversations that were opened or listed on this phone. */
-export function findCachedConversation(matches) {
+function findCachedConversation(matches) {
   const opened = queryClient.getQueriesData({ queryKey: ['conversations', 'one'] });
   const groups = queryClient.getQueryData(INBOX)?.pages.flatMap(({ items }) => items) ?? [];
   return [...opened.map(([, data]) => data), ...groups.flatMap((group) => group.conversations)]
@@ -32,4 +37,20 @@ export const useConversation = (id) =>
     queryFn: () => fetchConversation(id),
     initialData: () => findCachedConversation((conversation) => conversation.id === id),
     initialDataUpdatedAt: 0,
+  });
+
+async function openAndCache(listingId) {
+  const conversation = await openConversation(listingId);
+  queryClient.setQueryData(conversationKey(conversation.id), conversation);
+  return conversation.id;
+}
+
+/** The viewer's conversation with a trailer's owner. The server is asked only the first time. */
+export const useConversationIdAbout = (listingId) =>
+  useQuery({
+    queryKey: ['me', 'conversation about', listingId],
+    queryFn: () => openAndCache(listingId),
+    initialData: () =>
+      findCachedConversation((one) => one.role === 'renter' && one.listingId === listingId)?.id,
+    staleTime: 'static',
   });

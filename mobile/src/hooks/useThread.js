@@ -38,8 +38,10 @@ export function useThread(conversation) {
   useReadMark(id, stored[0]?.seq, stored.length > 0 && (hasUnread || conversation.unreadCount > 0));
   useEffect(() => () => forgetOldPages(id), [id]);
 
+  // The divider stays where it was on opening, and isn't needed when everything is new.
   const wasUnread = ({ seq }) => seq > atOpening.readSeq && seq <= atOpening.lastSeq;
-  const firstNewId = stored.filter(wasUnread).filter(isTheirs).at(-1)?.id;
+  const firstNew = stored.filter(wasUnread).filter(isTheirs).at(-1);
+  const firstNewId = firstNew === stored.at(-1) ? undefined : firstNew?.id;
   const rows = useMemo(
     () =>
       threadRows({

@@ -3,7 +3,7 @@ import { fetchUnread } from '../api/conversations';
 import { fetchUnreadNotifications } from '../api/notifications';
 import { useViewer } from '../stores/session';
 
-const NOTHING_UNREAD = { messages: 0, threads: 0, ownerThreads: 0 };
+const NOTHING_UNREAD = { messages: 0, threads: 0 };
 
 function useViewerCounts(subject, queryFn) {
   const viewerId = useViewer()?.id;
@@ -11,7 +11,7 @@ function useViewerCounts(subject, queryFn) {
   return useQuery({ queryKey: [subject, 'unread', viewerId], queryFn, enabled }).data;
 }
 
-/** How many messages and threads are unread, and how many of those threads are the host's. */
+/** How many `messages` are unread, and in how many `threads`. */
 export const useUnread = () => useViewerCounts('conversations', fetchUnread) ?? NOTHING_UNREAD;
 
 export const useUnreadMessageCount = () => useUnread().messages;

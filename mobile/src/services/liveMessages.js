@@ -1,6 +1,6 @@
 import { fetchMessages } from '../api/conversations';
 import { firstPagesOf, pagedQuery } from '../api/pagedQuery';
-import { queryClient } from '../api/queryClient';
+import { queryClient, refresh } from '../api/queryClient';
 import { onSocketEvent } from '../api/socket';
 
 // A burst of events refetches the inbox once.
@@ -56,6 +56,7 @@ export function followConversations() {
     timer ??= setTimeout(() => {
       timer = undefined;
       refetchAfresh(['conversations']);
+      refresh('hosting');
     }, BURST_MS);
   }
   const subscriptions = [

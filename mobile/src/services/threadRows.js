@@ -29,8 +29,8 @@ function continuesRun(before, row) {
 }
 
 /**
- * A thread as rows, oldest first: 'day' and 'new' dividers, 'event' lines and 'message' bubbles.
- * `stored` messages come newest first, and `unsent` outbox items follow them.
+ * A thread as rows, newest first: 'day' and 'new' dividers, 'event' lines and 'message' bubbles.
+ * `stored` messages come newest first too; `unsent` outbox items count as later than all of them.
  */
 export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, timeZone }) {
   const storedIds = new Set(stored.map(({ id }) => id));
@@ -41,7 +41,7 @@ export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId,
     const { id, kind, senderId, sentAt } = message;
     const { day, time } = wallClock(sentAt, timeZone);
     if (day > lastDay) {
-      rows.push({ type: 'day', id: `day of ${id}`, day });
+      rows.push({ type: 'day', id: day, day });
       lastDay = day;
     }
     if (id === firstNewId) rows.push({ type: 'new', id: 'new' });
@@ -49,9 +49,11 @@ export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId,
     const mark = mine ? markOf(message, otherReadSeq) : null;
     rows.push({ type: kind === 'event' ? 'event' : 'message', id, message, time, mine, mark });
   }
-  return rows.map((row, index) => ({
-    ...row,
-    startsRun: !continuesRun(rows[index - 1], row),
-    endsRun: !continuesRun(row, rows[index + 1]),
-  }));
+  return rows
+    .map((row, index) => ({
+      ...row,
+      startsRun: !continuesRun(rows[index - 1], row),
+      endsRun: !continuesRun(row, rows[index + 1]),
+    }))
+    .reverse();
 }

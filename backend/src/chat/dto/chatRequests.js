@@ -1,15 +1,13 @@
-import { choiceField, idField, pageQuerySchema } from '@towfolk/domain/input';
+import { idField, pageQuerySchema } from '@towfolk/domain/input';
 import { z } from 'zod';
 
-const NAME_ONE = 'Name the trailer or the trip that this is about.';
-
-export const openConversationSchema = z
-  .object({ listingId: idField.optional(), bookingId: idField.optional() }, { error: NAME_ONE })
-  .refine(({ listingId, bookingId }) => listingId || bookingId, NAME_ONE);
+export const openConversationSchema = z.object(
+  { listingId: idField },
+  { error: 'Name the trailer that this is about.' },
+);
 
 export const conversationsQuerySchema = pageQuerySchema.extend({
   groupId: idField.optional(),
-  role: choiceField(['renter', 'owner'], 'Choose renter or owner.').optional(),
   unread: z.stringbool({ error: 'Use true or false.' }).optional(),
 });
 

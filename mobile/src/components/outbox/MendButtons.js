@@ -4,7 +4,7 @@ import { askToDiscard, retakeRefusedPhoto } from '../../services/outbox/mending'
 import { Button, Row } from '../ui';
 
 /** The ways out for an item that the server refused for good. */
-export function MendButtons({ item, children }) {
+export function MendButtons({ item }) {
   const photoWasRefused = Boolean(item.refusal.photoKey);
   const mend = useAction(() => (photoWasRefused ? retakeRefusedPhoto(item) : mendItem(item.id)));
   return (
@@ -16,7 +16,6 @@ export function MendButtons({ item, children }) {
         title={photoWasRefused ? 'Retake photo' : 'Try again'}
         onPress={mend.run}
       />
-      {children}
       <Button compact kind="danger" title="Discard" onPress={() => askToDiscard(item)} />
     </Row>
   );

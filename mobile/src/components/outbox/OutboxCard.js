@@ -3,9 +3,9 @@ import { useOnline } from '../../hooks/useOnline';
 import { countUploaded, useUploadProgress } from '../../services/outbox';
 import { askToDiscard } from '../../services/outbox/mending';
 import { SENDERS } from '../../services/outbox/senders';
-import { makeStyles, radius, size } from '../../theme';
+import { makeStyles, radius, size, space } from '../../theme';
 import { KeptPicture } from '../photos/KeptPicture';
-import { Button, Card, IconDisc, IconLine, Notice, ProgressBar, Row, Titled } from '../ui';
+import { Button, Card, Column, IconDisc, IconLine, ListRow, Notice, ProgressBar, Row } from '../ui';
 import { MendButtons } from './MendButtons';
 
 const PHOTOS_SHOWN = 4;
@@ -26,7 +26,10 @@ function Waiting({ item }) {
   return (
     <>
       {item.photos.length > 0 && <ProgressBar value={progress} label="Photos sent" />}
-      <IconLine icon={icon}>{words}</IconLine>
+      <Row spread gap="lg">
+        <IconLine icon={icon}>{words}</IconLine>
+        <Button kind="link" title="Discard" onPress={() => askToDiscard(item)} />
+      </Row>
     </>
   );
 }
@@ -47,34 +50,27 @@ function Thumbnails({ item: { photos, refusal } }) {
 /** An unsent item: how far it has come, or why it was refused and what to do about it. */
 export function OutboxCard({ item, onOpen }) {
   const { title, detail, refusal } = item;
-  const open = onOpen && <Button compact kind="secondary" title="Open" onPress={onOpen} />;
+  const styles = useStyles();
+  const icon = <IconDisc name={SENDERS[item.kind].icon} tone={refusal ? 'bad' : 'waiting'} />;
   return (
-    <Card>
-      <Row gap="md">
-        <IconDisc name={SENDERS[item.kind].icon} tone={refusal ? 'bad' : 'waiting'} />
-        <Titled title={title} detail={detail} />
-      </Row>
-      <Thumbnails item={item} />
-      {refusal ? (
-        <>
-          <Notice tone="bad" title="Not sent" message={refusal.message} />
-          <MendButtons item={item}>{open}</MendButtons>
-        </>
-      ) : (
-        <>
+    <Card gap={null} style={styles.card}>
+      <ListRow leading={icon} title={title} detail={detail} onPress={onOpen} />
+      <Column gap="md">
+        <Thumbnails item={item} />
+        {refusal ? (
+          <>
+            <Notice tone="bad" title="Not sent" message={refusal.message} />
+            <MendButtons item={item} />
+          </>
+        ) : (
           <Waiting item={item} />
-          {open && (
-            <Row>
-              {open}
-              <Button compact kind="secondary" title="Discard" onPress={() => askToDiscard(item)} />
-            </Row>
-          )}
-        </>
-      )}
+        )}
+      </Column>
     </Card>
   );
 }
 
 const useStyles = makeStyles(() => ({
+  card: { paddingTop: space.xs },
   thumbnail: { width: size.button, height: size.button, borderRadius: radius.small },
 }));

@@ -3,9 +3,9 @@ import { BlockedPeopleScreen } from '../../screens/BlockedPeopleScreen';
 import { ConversationScreen } from '../../screens/ConversationScreen';
 import { InboxGroupScreen } from '../../screens/InboxGroupScreen';
 import { InboxScreen } from '../../screens/InboxScreen';
+import { MessageOwnerScreen } from '../../screens/MessageOwnerScreen';
 import { NotificationSettingsScreen } from '../../screens/NotificationSettingsScreen';
 import { NotificationsScreen } from '../../screens/NotificationsScreen';
-import { OpenConversationScreen } from '../../screens/OpenConversationScreen';
 import { OutboxScreen } from '../../screens/OutboxScreen';
 
 const signedIn = (screen, path) => ({ screen, path, needs: 'account' });
@@ -18,8 +18,7 @@ export const messageRoutes = {
   },
   InboxGroup: signedIn(InboxGroupScreen, 'inbox/:groupId'),
   Conversation: signedIn(ConversationScreen, 'conversations/:conversationId'),
-  MessageOwner: signedIn(OpenConversationScreen, 'trailers/:listingId/message'),
-  TripChat: signedIn(OpenConversationScreen, 'trips/:bookingId/messages'),
+  MessageOwner: signedIn(MessageOwnerScreen, 'trailers/:listingId/message'),
   Notifications: signedIn(NotificationsScreen, 'notifications'),
   NotificationSettings: signedIn(NotificationSettingsScreen, 'settings/notifications'),
   BlockedPeople: signedIn(BlockedPeopleScreen, 'settings/blocked'),

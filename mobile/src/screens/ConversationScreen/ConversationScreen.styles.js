@@ -1,29 +1,34 @@
-import { makeStyles, radius, size, space, typography } from '../../theme';
+import { font, makeStyles, radius, size, space, typography } from '../../theme';
 
 const PHOTO_WIDTH = 220;
 const TALLEST_INPUT = 132;
 
 export const useStyles = makeStyles((colors) => ({
-  bar: { minHeight: size.header, paddingHorizontal: space.sm },
+  bar: {
+    minHeight: size.header,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: size.line,
+    borderColor: colors.line,
+  },
   pinned: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
-    borderTopWidth: size.line,
     borderBottomWidth: size.line,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
 
   list: { flex: 1 },
-  listContent: { paddingHorizontal: space.gutter, paddingBottom: space.md },
+  start: { flexGrow: 1, justifyContent: 'center' },
+  listContent: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.md },
   opening: { paddingTop: space.xl, paddingBottom: space.sm },
   earlier: { minHeight: size.field, justifyContent: 'center' },
   toLatest: {
     position: 'absolute',
-    alignSelf: 'center',
+    right: space.md,
     bottom: space.md,
     borderWidth: size.line,
     borderColor: colors.line,
@@ -63,6 +68,7 @@ export const useStyles = makeStyles((colors) => ({
   },
   theirNextBubble: { borderTopLeftRadius: space.xs },
   unsentBubble: { backgroundColor: colors.brandTint },
+  hiddenPart: { fontFamily: font.semibold },
   photo: { width: PHOTO_WIDTH, borderRadius: radius.card },
   upload: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
   advice: { alignSelf: 'stretch', paddingVertical: space.xs },

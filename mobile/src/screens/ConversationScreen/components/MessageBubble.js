@@ -1,4 +1,6 @@
+import { previewOf } from '@towfolk/domain/chat';
 import { formatTime } from '@towfolk/domain/format';
+import { splitAtMasks } from '@towfolk/domain/masking';
 import { View } from 'react-native';
 import { MendButtons } from '../../../components/outbox/MendButtons';
 import { Column, Icon, IconLine, Notice, Row, Text } from '../../../components/ui';
@@ -58,6 +60,8 @@ function Refusal({ item }) {
 
 function Words({ row: { message, mine, startsRun }, speaker }) {
   const styles = useStyles();
+  const text = message.text || previewOf(message);
+  const color = mine && !message.unsent ? 'onBrand' : 'text';
   const [side, joined] = mine
     ? [styles.myBubble, styles.myNextBubble]
     : [styles.theirBubble, styles.theirNextBubble];
@@ -65,11 +69,19 @@ function Words({ row: { message, mine, startsRun }, speaker }) {
     <View
       accessible
       role="group"
-      aria-label={`${speaker}: ${message.text}`}
+      aria-label={`${speaker}: ${text}`}
       style={[styles.bubble, side, !startsRun && joined, message.unsent && styles.unsentBubble]}
     >
-      <Text selectable color={mine && !message.unsent ? 'onBrand' : 'text'}>
-        {message.text || <Text color="muted">Message removed</Text>}
+      <Text selectable color={color}>
+        {splitAtMasks(text).map((part, index) =>
+          index % 2 ? (
+            <Text key={index} color={color} style={styles.hiddenPart}>
+              {part}
+            </Text>
+          ) : (
+            part
+          ),
+        )}
       </Text>
     </View>
   );

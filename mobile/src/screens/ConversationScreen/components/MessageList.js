@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { PhotoViewer } from '../../../components/photos/PhotoViewer';
 import { IconButton } from '../../../components/ui';
 import { useStyles } from '../ConversationScreen.styles';
@@ -9,11 +8,16 @@ import { DayDivider, EventLine, NewDivider } from './ThreadLines';
 import { ThreadStart } from './ThreadStart';
 
 const ROWS = { day: DayDivider, new: NewDivider, event: EventLine, message: MessageBubble };
-const STAY_AT_THE_LATEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const NEAR_THE_LATEST = 160;
+const KEEP_THE_READING_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_THE_LATEST };
+const SCREENS_MOUNTED = 5;
 
-const isFarFromEnd = ({ contentOffset, contentSize, layoutMeasurement }) =>
-  contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
+const showLatest = (list) => list.current.scrollToOffset({ offset: 0 });
 
+/**
+ * An inverted list, so that older pages join at its far end and move nothing in view. FlashList
+ * can't invert, and it loses the reader's place when rows are put in front.
+ */
 export function MessageList({ conversation, rows, query, lastUnsentId }) {
   const styles = useStyles();
   const list = useRef(null);
@@ -21,7 +25,7 @@ export function MessageList({ conversation, rows, query, lastUnsentId }) {
   const [openPhoto, setOpenPhoto] = useState(null);
 
   useEffect(() => {
-    if (lastUnsentId) list.current.scrollToEnd();
+    if (lastUnsentId) showLatest(list);
   }, [lastUnsentId]);
 
   function renderRow({ item }) {
@@ -31,22 +35,23 @@ export function MessageList({ conversation, rows, query, lastUnsentId }) {
 
   return (
     <View style={styles.list}>
-      <FlashList
-        // The list starts from its end only when it mounts with its rows.
-        key={query.data ? 'loaded' : 'loading'}
+      <FlatList
         ref={list}
+        inverted
         role="log"
-        tabIndex={0}
         aria-label="Messages"
+        tabIndex={0}
         data={rows}
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => row.type}
         renderItem={renderRow}
-        ListHeaderComponent={<ThreadStart conversation={conversation} query={query} />}
-        maintainVisibleContentPosition={STAY_AT_THE_LATEST}
-        onStartReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-        onStartReachedThreshold={0.5}
-        onScroll={({ nativeEvent }) => setScrolledAway(isFarFromEnd(nativeEvent))}
+        ListFooterComponent={<ThreadStart conversation={conversation} query={query} />}
+        ListFooterComponentStyle={styles.start}
+        initialNumToRender={16}
+        windowSize={SCREENS_MOUNTED}
+        maintainVisibleContentPosition={KEEP_THE_READING_PLACE}
+        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        onScroll={({ nativeEvent }) =>
+          setScrolledAway(nativeEvent.contentOffset.y > NEAR_THE_LATEST)
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.listContent}
       />
@@ -55,7 +60,7 @@ export function MessageList({ conversation, rows, query, lastUnsentId }) {
           kind="floating"
           icon="arrow-down"
           label="Go to the latest message"
-          onPress={() => list.current.scrollToEnd()}
+          onPress={() => showLatest(list)}
           style={styles.toLatest}
         />
       )}
