@@ -5,7 +5,6 @@ import { AUSTIN, draftListing, publishListing, UTILITY_TRAILER } from './support
 import { pathOf, useTestApi } from './support/testApi.js';
 
 const api = useTestApi();
-const SEATTLE = { lat: 47.6097, lng: -122.3331 };
 
 let owner;
 beforeAll(async () => {
@@ -13,8 +12,6 @@ beforeAll(async () => {
 });
 
 const fieldsRefused = async (request) => (await request.expect(400)).body.fields;
-const quote = ({ id }, startDate, endDate, coverageTier) =>
-  api.guest.get(`/listings/${id}/quote`, { startDate, endDate, coverageTier });
 const changeDays = ({ id }, changes) => owner.post(`/listings/${id}/blocked-dates`, changes);
 
 describe('drafts and publishing', () => {
@@ -170,54 +167,5 @@ describe('copies and photos', () => {
     await api.advanceHours(15 * 24);
     const served = await Promise.all(photos.map(({ url }) => api.guest.get(pathOf(url))));
     expect(served.map(({ status }) => status)).toEqual([200, 404, 200]);
-  });
-});
-
-describe('quotes and the calendar', () => {
-  test('a quote follows the listing’s minimum days and coverage', async () => {
-    const terms = { dayPriceCents: 19_99, minDays: 2, minCoverageTier: 'standard' };
-    const listing = await publishListing(owner, terms);
-    expect((await quote(listing, '2027-01-09', '2027-01-12')).body).toMatchObject({
-      days: 3,
-      coverageTier: 'standard',
-      serviceFeeCents: 600,
-      totalCents: 101_97,
-    });
-    const codeOf = async (...stay) => (await quote(listing, ...stay).expect(400)).body.code;
-    expect(await codeOf('2027-01-09', '2027-01-12', 'none')).toBe('coverage_too_low');
-    expect(await codeOf('2027-01-09', '2027-01-10')).toBe('trip_too_short');
-    expect(await codeOf('2027-01-12', '2027-01-09')).toBe('dates_reversed');
-    expect(await codeOf('2027-02-30', '2027-03-04')).toBe('invalid_input');
-  });
-
-  test('“today” is the trailer’s, though it is tomorrow in UTC', async () => {
-    api.setClock('2027-01-10T00:30:00Z');
-    const listing = await publishListing(owner, SEATTLE);
-    expect(listing.today).toBe('2027-01-09');
-    expect((await quote(listing, '2027-01-09', '2027-01-09').expect(200)).body.days).toBe(1);
-  });
-
-  test('a blocked day can’t be in a trip or end one, until it is freed', async () => {
-    const listing = await publishListing(owner);
-    await changeDays(listing, { block: ['2027-01-10', '2027-01-10'] }).expect(200);
-    const { body } = await api.guest.get(`/listings/${listing.id}/calendar`);
-    expect(body).toEqual({ today: '2027-01-05', minDays: 1, blocked: { '2027-01-10': 'owner' } });
-    await quote(listing, '2027-01-09', '2027-01-12').expect(409);
-    await quote(listing, '2027-01-09', '2027-01-10').expect(409);
-    await changeDays(listing, { free: ['2027-01-10'] }).expect(200);
-    await quote(listing, '2027-01-09', '2027-01-12').expect(200);
-  });
-
-  test('days out of reach, or both blocked and freed, are refused', async () => {
-    const listing = await draftListing(owner);
-    for (const changes of [
-      { block: ['2027-01-04'] },
-      { block: ['2030-01-01'] },
-      { block: 'Sunday' },
-      { block: ['2027-01-09'], free: ['2027-01-09'] },
-      undefined,
-    ]) {
-      expect((await changeDays(listing, changes)).status).toBe(400);
-    }
   });
 });

@@ -1,14 +1,22 @@
-import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
+import { Bind, Body, Controller, Delete, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
 import { dayChangesSchema } from '@towfolk/domain/listings';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
+import { ListingRemoval } from './listingRemoval.js';
 import { ListingSchedule } from './listingSchedule.js';
 
 @Controller('listings/:id')
-@Dependencies(ListingSchedule)
+@Dependencies(ListingSchedule, ListingRemoval)
 export class ListingUpkeepController {
-  constructor(schedule) {
-    Object.assign(this, { schedule });
+  constructor(schedule, removal) {
+    Object.assign(this, { schedule, removal });
+  }
+
+  @Delete()
+  @HttpCode(204)
+  @Bind(Viewer(), IdParam())
+  remove(viewer, id) {
+    return this.removal.remove(viewer.id, id);
   }
 
   @Get('schedule')

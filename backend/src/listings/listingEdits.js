@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { listingSpecsField, pickListingFields } from '@towfolk/domain/listings';
+import { BLANK_LISTING, listingSpecsField, pickListingFields } from '@towfolk/domain/listings';
 import { z } from 'zod';
 import { Database } from '../database/database.js';
 import { invalid } from '../http/refusal.js';
@@ -40,6 +40,18 @@ export class ListingEdits {
       assertNotTakenDown(original);
       const copy = await this.listings.lockOrStart(tx, id, ownerId);
       return this.#apply(tx, copy, pickListingFields(original));
+    });
+  }
+
+  /** Leaves only what old trips and conversations refer to. The caller settles its bookings first. */
+  async erase(tx, listing) {
+    await this.#replacePhotos(tx, listing, []);
+    const { type, title } = listing;
+    await this.listings.update(tx, listing.id, {
+      ...BLANK_LISTING,
+      type,
+      title,
+      status: 'deleted',
     });
   }
 

@@ -14,6 +14,6 @@ import { TrailerPageController } from './trailerPage.controller.js';
   imports: [AvailabilityModule, PlacesModule],
   controllers: [OwnListingsController, TrailerPageController, ShareController],
   providers: [Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
-  exports: [Listings, ListingStatus, ListingsPresenter, Quotes],
+  exports: [Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
 })
 export class ListingsModule {}

@@ -37,7 +37,12 @@ export class Gazetteer {
   /** The point as a place, named after its nearest ZIP code. Null far outside the US. */
   name(point) {
     const nearest = this.#nearestZip(point);
-    return nearest ? presentCity({ ...nearest, ...point }) : null;
+    if (!nearest) return null;
+    return {
+      ...presentCity({ ...nearest, ...point }),
+      publicLat: nearest.lat,
+      publicLng: nearest.lng,
+    };
   }
 
   /** The places that typed text may mean, likeliest first. */
