@@ -35,11 +35,15 @@ export function applyDayChanges(blocked, { block = [], free = [] }) {
   return changed;
 }
 
-/** The least change that gives a calendar the owner's blocks of `wanted`, from today on. */
-export const dayChangesBetween = ({ today, blocked }, wanted) => ({
-  block: Object.keys(wanted).filter((day) => day >= today && !blocked[day]),
-  free: Object.keys(blocked).filter((day) => !wanted[day]),
-});
+/** Two changes as one, in which the later has the last word on each day. */
+export function mergeDayChanges(earlier, { block = [], free = [] }) {
+  const retold = new Set([...block, ...free]);
+  const standing = (days = []) => days.filter((day) => !retold.has(day));
+  return {
+    block: [...standing(earlier.block), ...block],
+    free: [...standing(earlier.free), ...free],
+  };
+}
 
 /** Booked trips that come back on a day since blocked, and requests that a block keeps from being accepted. */
 export function findTripsAgainstBlocks({ blocked, trips }) {

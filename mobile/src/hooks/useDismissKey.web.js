@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
 
-/** While `active`, Escape calls `dismiss`. */
+const listening = [];
+
+document.addEventListener('keyup', ({ key }) => key === 'Escape' && listening.at(-1)?.());
+
+/** While `active`, Escape calls `dismiss`. As with Android's back button, only the latest one hears it. */
 export function useDismissKey(active, dismiss) {
   useEffect(() => {
     if (!active) return undefined;
-    const onKey = ({ key }) => key === 'Escape' && dismiss();
-    document.addEventListener('keyup', onKey);
-    return () => document.removeEventListener('keyup', onKey);
+    listening.push(dismiss);
+    return () => listening.splice(listening.indexOf(dismiss), 1);
   }, [active, dismiss]);
 }

@@ -18,12 +18,14 @@ export function Footer({ children, ...props }) {
 
 /**
  * A tab has a `tabTitle`; any other screen a `title` with Back, or with Close if it `closes`.
+ * `onBack` is for a screen with pages of its own.
  * `bleed` runs the content under the status bar and to the edges. Lists set `scroll={false}`.
  */
 export function Screen({
   title,
   tabTitle,
   closes,
+  onBack,
   action,
   footer,
   scroll = true,
@@ -43,7 +45,7 @@ export function Screen({
       style={[styles.screen, !bleed && { paddingTop: top }]}
     >
       {tabTitle ? <TabTitle title={tabTitle} action={action} /> : null}
-      {title ? <TopBar title={title} closes={closes} action={action} /> : null}
+      {title ? <TopBar title={title} closes={closes} onBack={onBack} action={action} /> : null}
       {scroll ? (
         <ScrollView
           ref={scrollRef}

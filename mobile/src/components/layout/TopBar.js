@@ -9,22 +9,22 @@ export function useGoBack() {
   return () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
 }
 
-export function BackButton({ closes, ...props }) {
+export function BackButton({ closes, onPress, ...props }) {
   const goBack = useGoBack();
   return (
     <IconButton
       icon={closes ? 'close' : 'arrow-back'}
       label={closes ? 'Close' : 'Back'}
-      onPress={goBack}
+      onPress={onPress ?? goBack}
       {...props}
     />
   );
 }
 
-export function TopBar({ title, closes, action }) {
+export function TopBar({ title, closes, onBack, action }) {
   return (
     <Row style={styles.bar}>
-      <BackButton closes={closes} />
+      <BackButton closes={closes} onPress={onBack} />
       <Text
         variant="header"
         role="heading"

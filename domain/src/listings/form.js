@@ -1,0 +1,58 @@
+// The editor's values: a listing's fields as people type them. Numbers are text, the price is in
+// dollars, and the rules are split. They are read by the same fields that the API checks with.
+import { specsOf } from '../catalog/index.js';
+import { asTypedDollars, asTypedNumber, dollarsField, fieldErrors } from '../input/index.js';
+import { joinRules, splitRules } from './rules.js';
+import {
+  DAY_PRICE_LIMITS,
+  LISTING_FIELDS,
+  listingSpecsField,
+  pickListingFields,
+} from './schemas.js';
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value)]));
+
+/** A draft before anything is entered. */
+export const BLANK_LISTING = {
+  ...mapValues(LISTING_FIELDS, () => null),
+  ...{ title: '', description: '', rules: '', address: '', pickupNotes: '' },
+  ...{ gear: [], specs: {}, photoIds: [] },
+  ...{ minDays: 1, handoverTime: '09:00', minCoverageTier: 'none' },
+};
+
+const withTypedNumbers = (object) =>
+  mapValues(object, (value) => (typeof value === 'number' ? asTypedNumber(value) : value));
+
+export const formValuesOf = (listing) => ({
+  ...withTypedNumbers(pickListingFields(listing)),
+  lat: listing.lat,
+  lng: listing.lng,
+  specs: withTypedNumbers(listing.specs),
+  dayPriceCents: asTypedDollars(listing.dayPriceCents),
+  rules: splitRules(listing.rules),
+});
+
+const typedPrice = dollarsField(DAY_PRICE_LIMITS);
+
+// The form holds on to another type's specs, in case the owner switches back.
+const specsOfChosenType = ({ type, specs }) =>
+  Object.fromEntries((type ? specsOf(type) : []).map(({ id }) => [id, specs[id]]));
+
+/** Reads field by field, so that one slip keeps no other field from being saved or previewed. */
+export function readListingForm(values) {
+  const input = { ...values, specs: specsOfChosenType(values), rules: joinRules(values.rules) };
+  const schemas = {
+    ...LISTING_FIELDS,
+    specs: listingSpecsField(values.type),
+    dayPriceCents: typedPrice,
+  };
+  const fields = {};
+  const issues = [];
+  for (const [name, schema] of Object.entries(schemas)) {
+    const { data, error } = schema.safeParse(input[name]);
+    if (error) issues.push(...error.issues.map((one) => ({ ...one, path: [name, ...one.path] })));
+    else fields[name] = data;
+  }
+  return { fields, errors: fieldErrors(issues) };
+}

@@ -1,0 +1,82 @@
+import { View } from 'react-native';
+import { choose } from '../../stores/question';
+import { makeStyles, radius, size, space } from '../../theme';
+import { FieldFrame } from '../form';
+import { Icon, Tappable, Text } from '../ui';
+import { UploadTile } from './UploadTile';
+
+async function offerChanges(uploads, index, hasCover) {
+  const photo = uploads.photos[index];
+  const moves = [
+    index > 0 && { value: 0, label: 'Make it the cover', icon: 'star-outline' },
+    index > 1 && { value: index - 1, label: 'Move earlier', icon: 'arrow-back' },
+    index < uploads.photos.length - 1 && {
+      value: index + 1,
+      label: 'Move later',
+      icon: 'arrow-forward',
+    },
+  ].filter((move) => hasCover && move);
+  const chosen = await choose({
+    title: `Photo ${index + 1} of ${uploads.photos.length}`,
+    message: uploads.stateOf(photo).failure?.message,
+    options: [
+      ...moves,
+      { value: 'remove', label: 'Remove', icon: 'trash-outline', destructive: true },
+    ],
+  });
+  if (chosen === 'remove') uploads.remove(photo);
+  else if (chosen !== undefined) uploads.move(photo, chosen);
+}
+
+/** The photos of a usePhotoUploads, as a form field. With `hasCover`, their order matters and the first is large. */
+export function PhotoGrid({ uploads, hasCover, label, optional, hint, error }) {
+  const styles = useStyles();
+  const { photos, limit } = uploads;
+  const failure = photos.map((photo) => uploads.stateOf(photo).failure).find(Boolean);
+  return (
+    <FieldFrame {...{ label, optional, hint }} error={failure?.message ?? error}>
+      <View style={styles.grid}>
+        {photos.map((photo, index) => {
+          const isCover = hasCover && index === 0;
+          return (
+            <View key={photo.key ?? photo.id} style={[styles.cell, isCover && styles.coverCell]}>
+              <UploadTile
+                photo={photo}
+                name={`photo ${index + 1}`}
+                isCover={isCover}
+                {...uploads.stateOf(photo)}
+                onEdit={() => offerChanges(uploads, index, hasCover)}
+                onRetry={uploads.retry}
+              />
+            </View>
+          );
+        })}
+        {photos.length < limit && (
+          <View style={styles.cell}>
+            <Tappable onPress={uploads.add} style={styles.add}>
+              <Icon name="add" size={24} color="brandText" />
+              <Text variant="label" color="brandText" center maxFontSizeMultiplier={1.2}>
+                Add photos
+              </Text>
+            </Tappable>
+          </View>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { width: '33.33%', aspectRatio: 1, padding: space.xs },
+  coverCell: { width: '100%', aspectRatio: 3 / 2 },
+  add: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    borderWidth: size.line,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+}));

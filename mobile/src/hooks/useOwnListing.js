@@ -1,0 +1,34 @@
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { applyDayChanges } from '@towfolk/domain/listings';
+import { changeBlockedDays, fetchOwnListing, fetchSchedule } from '../api/ownListings';
+import { cacheReply, ownListingKey, scheduleKey } from '../services/listingDrafts';
+import { showError } from '../services/toasts';
+
+export const useOwnListing = (id, options) =>
+  useQuery({ queryKey: ownListingKey(id), queryFn: () => fetchOwnListing(id), ...options });
+
+export const useSchedule = (id, options) =>
+  useQuery({ queryKey: scheduleKey(id), queryFn: () => fetchSchedule(id), ...options });
+
+/** A schedule whose changes show at once and are sent in order. One that fails is undone, saying why. */
+export function useLiveSchedule(id) {
+  const query = useSchedule(id);
+  const mutationKey = scheduleKey(id);
+  const { mutate } = useMutation({
+    mutationKey,
+    scope: { id },
+    networkMode: 'always',
+    mutationFn: (changes) => changeBlockedDays(id, changes),
+    onSuccess: (schedule) => cacheReply(scheduleKey(id), schedule),
+    onError: showError,
+  });
+  const unconfirmed = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables,
+  });
+  const schedule = query.data && {
+    ...query.data,
+    blocked: unconfirmed.reduce(applyDayChanges, query.data.blocked),
+  };
+  return { query, schedule, change: mutate, saving: unconfirmed.length > 0 };
+}

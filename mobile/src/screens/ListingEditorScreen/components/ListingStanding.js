@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
+import { Button, Column, Notice, Picture, Row, Text, TrailerDrawing } from '../../../components/ui';
+import { discardDraft } from '../../../services/listingDrafts';
+import { confirm } from '../../../stores/question';
+import { useStyles } from '../ListingEditorScreen.styles';
+
+const DISCARD = {
+  title: 'Discard your changes?',
+  message: 'The listing stays as renters see it now.',
+  confirmLabel: 'Discard',
+  destructive: true,
+};
+
+/** The overview's head: what this listing is, and whether renters see it as it stands here. */
+export function ListingStanding({ form }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { type, title, photos, takedownReason } = form.listing;
+  const link = { kind: 'link', compact: true, style: styles.inlineButton };
+  return (
+    <>
+      <Row gap="md">
+        {photos[0] ? (
+          <Picture uri={photos[0].thumbUrl} style={styles.cover} />
+        ) : (
+          <View style={styles.cover}>
+            <TrailerDrawing type={type ?? 'utility'} width={84} />
+          </View>
+        )}
+        <Column grow gap="xs" align="flex-start">
+          <Text variant="header" numberOfLines={2}>
+            {title || 'Untitled trailer'}
+          </Text>
+          <ListingStatusBadge listing={form.saved} />
+        </Column>
+      </Row>
+      {takedownReason ? (
+        <Notice
+          tone="bad"
+          title="Towfolk took this listing down"
+          message={`“${takedownReason}” You can still edit it. Only support can restore it.`}
+        >
+          <Button
+            {...link}
+            title="Contact support"
+            onPress={() => navigation.navigate('ContactSupport', { listingId: form.id })}
+          />
+        </Notice>
+      ) : null}
+      {form.hasChanges && !form.isDraft && (
+        <Notice
+          tone="brand"
+          title="You have unsaved changes"
+          message="They are kept on this phone. Renters see them once you save."
+        >
+          <Button
+            {...link}
+            title="Discard changes"
+            onPress={async () => (await confirm(DISCARD)) && discardDraft(form.id)}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { Screen, useGoBack } from '../../../components/layout';
+import { Badge, Button, ListRow, RowGroup } from '../../../components/ui';
+import { useListingActions } from '../../../hooks/useListingActions';
+import { STEP_IDS, stepOfField, STEPS } from '../steps';
+import { ListingStanding } from './ListingStanding';
+
+function StepRows({ form, flow }) {
+  const navigation = useNavigation();
+  const unfinished = Object.keys(form.problems).map(stepOfField);
+  // A published calendar saves tap by tap, since a request may be on its way for any open day.
+  const open = (id) =>
+    id === 'calendar' && !form.isDraft
+      ? navigation.navigate('ListingCalendar', { listingId: form.id })
+      : flow.open(id);
+  return (
+    <RowGroup>
+      {STEP_IDS.map((id) => (
+        <ListRow
+          key={id}
+          icon={STEPS[id].icon}
+          title={STEPS[id].name}
+          detail={STEPS[id].summarize(form)}
+          trailing={unfinished.includes(id) ? <Badge tone="brand" label="To do" /> : undefined}
+          onPress={() => open(id)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function ActionRows({ form }) {
+  const actions = useListingActions({ onRemoved: useGoBack() });
+  const { id: savedId, status, takedownReason } = form.saved;
+  const run = (action) => () => actions[action]({ id: form.id, title: form.listing.title, status });
+  return (
+    <RowGroup>
+      {status === 'active' && (
+        <ListRow
+          icon="pause-circle-outline"
+          title="Pause"
+          detail="Hide it from search. Booked trips go ahead."
+          onPress={run('pause')}
+        />
+      )}
+      {status === 'paused' && !takedownReason && (
+        <ListRow
+          icon="play-circle-outline"
+          title="Resume"
+          detail="Show it in search again."
+          onPress={run('resume')}
+        />
+      )}
+      {savedId && !takedownReason && (
+        <ListRow
+          icon="copy-outline"
+          title="Duplicate"
+          detail="Start a draft for a trailer like this one."
+          onPress={run('duplicate')}
+        />
+      )}
+      <ListRow icon="trash-outline" title="Delete" destructive onPress={run('remove')} />
+    </RowGroup>
+  );
+}
+
+/** The whole listing at a glance, with a way into each part. */
+export function OverviewPage({ form, flow }) {
+  const { publication, changesSave } = flow;
+  const footer = form.isDraft ? (
+    <Button title="Publish" busy={publication.busy} onPress={publication.run} />
+  ) : (
+    form.hasChanges && (
+      <Button title="Save changes" busy={changesSave.busy} onPress={changesSave.run} />
+    )
+  );
+  return (
+    <Screen title="Your listing" closes footer={footer}>
+      <ListingStanding form={form} />
+      <StepRows form={form} flow={flow} />
+      <ActionRows form={form} />
+    </Screen>
+  );
+}

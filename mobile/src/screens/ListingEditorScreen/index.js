@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { LoadedScreen, Screen } from '../../components/layout';
+import { useOwnListing } from '../../hooks/useOwnListing';
+import { startListing, UNSENT_LISTING } from '../../services/listingDrafts';
+import { useListingDraft } from '../../stores/listingDrafts';
+import { useViewer } from '../../stores/session';
+import { OverviewPage } from './components/OverviewPage';
+import { PublishedPage } from './components/PublishedPage';
+import { StepPage } from './components/StepPage';
+import { STEP_IDS } from './steps';
+import { useEditorFlow } from './useEditorFlow';
+import { useListingForm } from './useListingForm';
+
+function NewListing({ navigation }) {
+  const ownerId = useViewer().id;
+  useEffect(() => {
+    navigation.setParams({ listingId: startListing(ownerId), step: STEP_IDS[0] });
+  }, [navigation, ownerId]);
+  return <Screen title="List a trailer" closes />;
+}
+
+function Editor({ id, listing }) {
+  const form = useListingForm(id, listing);
+  const flow = useEditorFlow(form);
+  if (flow.published) return <PublishedPage listing={listing} />;
+  if (!flow.stepId) return <OverviewPage form={form} flow={flow} />;
+  return <StepPage key={flow.stepId} form={form} flow={flow} />;
+}
+
+function LoadedEditor({ id }) {
+  const unsent = useListingDraft(id)?.unsent;
+  const query = useOwnListing(id, { enabled: !unsent });
+  return (
+    <LoadedScreen
+      query={unsent ? { data: UNSENT_LISTING } : query}
+      title="Your listing"
+      closes
+      skeleton={[110, 440]}
+    >
+      {(listing) => <Editor id={id} listing={listing} />}
+    </LoadedScreen>
+  );
+}
+
+/** Guides a draft step by step, and opens any one step of a published listing. */
+export function ListingEditorScreen({ route, navigation }) {
+  const { listingId } = route.params;
+  if (listingId === 'new') return <NewListing navigation={navigation} />;
+  return <LoadedEditor key={listingId} id={listingId} />;
+}

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { FieldFrame } from '../../../components/form';
+import { AreaMap, PinMap } from '../../../components/map';
+import { PlaceSheet } from '../../../components/places/PlaceSheet';
+import { Button, Card, Column, Divider, IconDisc, Row, Titled } from '../../../components/ui';
+import { useAction } from '../../../hooks/useAction';
+import { findDevicePlace } from '../../../services/location';
+import { EditorField, FieldAnchor } from '../components/EditorField';
+
+function Audience({ icon, tone, title, detail }) {
+  return (
+    <Row gap="md">
+      <IconDisc name={icon} tone={tone} />
+      <Titled title={title} detail={detail} />
+    </Row>
+  );
+}
+
+const Everyone = ({ city }) => (
+  <Audience
+    icon="earth"
+    tone="waiting"
+    title="What everyone sees"
+    detail={`${city ?? 'Your city'} and a rough area around the ZIP code’s center`}
+  />
+);
+
+const AcceptedRenter = () => (
+  <Audience
+    icon="lock-closed"
+    tone="good"
+    title="Only an accepted renter sees"
+    detail="The pin, the street address and your notes"
+  />
+);
+
+function FirstPlace({ error, onPlace, onSearch }) {
+  const locate = useAction(findDevicePlace, { inlineError: true, onSuccess: onPlace });
+  return (
+    <FieldFrame error={locate.error?.message ?? error}>
+      <Button
+        kind="secondary"
+        icon="navigate"
+        title="Use my current location"
+        busy={locate.busy}
+        onPress={locate.run}
+      />
+      <Button kind="secondary" icon="search" title="Enter a city or ZIP code" onPress={onSearch} />
+    </FieldFrame>
+  );
+}
+
+function PrivateDirections({ form }) {
+  return (
+    <>
+      <EditorField
+        form={form}
+        name="address"
+        label="Street address"
+        optional
+        autoComplete="street-address"
+        autoCapitalize="words"
+        hint="Without one, directions lead to the pin."
+      />
+      <EditorField
+        form={form}
+        name="pickupNotes"
+        label="Pickup notes"
+        optional
+        multiline
+        placeholder="Gate code, where to turn around, which door to knock on…"
+      />
+    </>
+  );
+}
+
+export function PickupStep({ form }) {
+  const [searching, setSearching] = useState(false);
+  const { lat, lng, approxCity, publicLat, publicLng, areaRefusal } = form.listing;
+  const error = areaRefusal ?? form.errorAt('lat');
+  const movePin = (point) => form.change({ lat: point.lat, lng: point.lng });
+  const search = () => setSearching(true);
+  return (
+    <>
+      {lat == null ? (
+        <>
+          <FieldAnchor form={form} name="lat">
+            <FirstPlace error={error} onPlace={movePin} onSearch={search} />
+          </FieldAnchor>
+          <Card gap="lg">
+            <Everyone />
+            <AcceptedRenter />
+          </Card>
+        </>
+      ) : (
+        <>
+          <FieldAnchor form={form} name="lat" gap="md">
+            <AcceptedRenter />
+            <FieldFrame error={error} hint="Drag the pin, or tap the map, to mark the spot.">
+              <PinMap lat={lat} lng={lng} height={220} onMove={movePin} />
+            </FieldFrame>
+            <Button
+              compact
+              kind="secondary"
+              icon="search"
+              title="Choose another place"
+              onPress={search}
+            />
+          </FieldAnchor>
+          <PrivateDirections form={form} />
+          <Divider />
+          <Column gap="md">
+            <Everyone city={approxCity} />
+            {publicLat != null && <AreaMap lat={publicLat} lng={publicLng} height={160} />}
+          </Column>
+        </>
+      )}
+      <PlaceSheet
+        title="Pickup area"
+        open={searching}
+        onClose={() => setSearching(false)}
+        onPick={movePin}
+      />
+    </>
+  );
+}

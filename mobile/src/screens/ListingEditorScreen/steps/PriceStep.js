@@ -1,0 +1,78 @@
+import { formatCount, formatPrice } from '@towfolk/domain/format';
+import { asTypedDollars } from '@towfolk/domain/input';
+import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { TimeBox } from '../../../components/calendar';
+import { CardChoice } from '../../../components/form';
+import { TripsNotice } from '../../../components/schedule/TripsNotice';
+import { Column, Divider } from '../../../components/ui';
+import { EarningsExample } from '../components/EarningsExample';
+import { EditorField } from '../components/EditorField';
+import { PriceHelp } from '../components/PriceHelp';
+import { useStyles } from '../ListingEditorScreen.styles';
+
+const COVERAGE_OPTIONS = Object.entries(COVERAGE_TIERS).map(
+  ([value, { name, dayCents, capCents }]) =>
+    dayCents
+      ? {
+          value,
+          label: name,
+          detail: `Covers up to ${formatPrice(capCents)}`,
+          trailing: `${formatPrice(dayCents)}/day`,
+        }
+      : { value, label: name, detail: 'Each renter decides' },
+);
+
+export function PriceStep({ form }) {
+  const { listing, schedule, mistakes } = form;
+  const keptTrips = schedule.trips.filter((trip) => trip.handoverTime !== listing.handoverTime);
+  return (
+    <>
+      <Column gap="md">
+        <EditorField
+          form={form}
+          name="dayPriceCents"
+          label="Price per day"
+          prefix="$"
+          suffix="/day"
+          inputMode="decimal"
+          style={useStyles().price}
+        />
+        {listing.dayPriceCents && !mistakes.dayPriceCents ? (
+          <EarningsExample listing={listing} />
+        ) : null}
+        <PriceHelp
+          listing={listing}
+          onUse={(cents) => form.change({ dayPriceCents: asTypedDollars(cents) })}
+        />
+      </Column>
+      <Divider />
+      <EditorField
+        form={form}
+        name="minDays"
+        label="Minimum days"
+        inputMode="numeric"
+        hint="The shortest trip that is worth your while."
+      />
+      <EditorField
+        form={form}
+        name="handoverTime"
+        as={TimeBox}
+        label="Handover time"
+        hint="Trips start, and are due back, at this time."
+      />
+      <TripsNotice
+        trips={keptTrips}
+        title={`${formatCount(keptTrips.length, 'trip keeps its', 'trips keep their')} handover time`}
+        message="A new time applies to new requests. Message the renter if you need to meet at another."
+      />
+      <EditorField
+        form={form}
+        name="minCoverageTier"
+        as={CardChoice}
+        label="Damage coverage to add to bookings"
+        hint="The renter pays for it, and may choose a higher plan."
+        options={COVERAGE_OPTIONS}
+      />
+    </>
+  );
+}

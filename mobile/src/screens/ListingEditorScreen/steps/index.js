@@ -1,0 +1,129 @@
+import { HITCHES, TRAILER_TYPES } from '@towfolk/domain/catalog';
+import {
+  formatCount,
+  formatFeet,
+  formatPounds,
+  formatPrice,
+  formatTime,
+} from '@towfolk/domain/format';
+import { CalendarStep } from './CalendarStep';
+import { DetailsStep } from './DetailsStep';
+import { PhotosStep } from './PhotosStep';
+import { PickupStep } from './PickupStep';
+import { PreviewStep } from './PreviewStep';
+import { PriceStep } from './PriceStep';
+import { RulesStep } from './RulesStep';
+import { TypeStep } from './TypeStep';
+import { WordsStep } from './WordsStep';
+
+const joined = (...parts) => parts.filter(Boolean).join(' · ');
+const countOf = ({ length }, noun) => (length ? formatCount(length, noun) : `No ${noun}s`);
+
+/** In the order that a new listing takes them. A key is the route's `step` param. */
+export const STEPS = {
+  type: {
+    name: 'Type',
+    icon: 'grid-outline',
+    question: 'What kind of trailer is it?',
+    lead: 'Listing is free and takes about three minutes.',
+    fields: ['type'],
+    summarize: ({ listing }) => TRAILER_TYPES[listing.type]?.name,
+    Fields: TypeStep,
+  },
+  details: {
+    name: 'Size, hitch and specs',
+    icon: 'resize-outline',
+    question: 'What can it handle?',
+    lead: 'The weights are on the VIN plate, usually on the tongue or the front left side.',
+    fields: [
+      ...['lengthFt', 'capacityLb', 'hitch', 'specs', 'emptyWeightLb'],
+      ...['deckWidthIn', 'axles', 'brakes', 'plug', 'gear'],
+    ],
+    summarize: ({ listing: { lengthFt, capacityLb, hitch } }) =>
+      joined(
+        lengthFt && formatFeet(lengthFt),
+        capacityLb && formatPounds(capacityLb),
+        HITCHES[hitch],
+      ),
+    Fields: DetailsStep,
+  },
+  photos: {
+    name: 'Photos',
+    icon: 'images-outline',
+    question: 'Show it off',
+    lead: 'The cover is what renters see in search.',
+    fields: ['photoIds'],
+    summarize: ({ values }) => countOf(values.photos, 'photo'),
+    Fields: PhotosStep,
+  },
+  words: {
+    name: 'Title and description',
+    icon: 'create-outline',
+    question: 'Put it into words',
+    lead: 'Say what it is and what it’s good for.',
+    fields: ['title', 'description'],
+    summarize: ({ listing }) => listing.title,
+    Fields: WordsStep,
+  },
+  pickup: {
+    name: 'Pickup area',
+    icon: 'location-outline',
+    question: 'Where is it picked up?',
+    lead: 'The exact spot stays private until you accept a request.',
+    fields: ['lat', 'lng', 'address', 'pickupNotes'],
+    summarize: ({ listing }) => joined(listing.address, listing.approxCity),
+    Fields: PickupStep,
+  },
+  price: {
+    name: 'Price and terms',
+    icon: 'pricetag-outline',
+    question: 'Set your price',
+    lead: 'You keep all of it. Owners pay no fee.',
+    fields: ['dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
+    summarize: ({ listing: { dayPriceCents, minDays, handoverTime } }) =>
+      dayPriceCents &&
+      joined(
+        `${formatPrice(dayPriceCents)}/day`,
+        `${minDays}-day minimum`,
+        formatTime(handoverTime),
+      ),
+    Fields: PriceStep,
+  },
+  rules: {
+    name: 'Rules',
+    icon: 'reader-outline',
+    question: 'Any rules?',
+    lead: 'Renters read these before they send a request.',
+    fields: ['rules'],
+    summarize: ({ listing }) => countOf(listing.rules.split('\n').filter(Boolean), 'rule'),
+    Fields: RulesStep,
+  },
+  calendar: {
+    name: 'Calendar',
+    icon: 'calendar-outline',
+    question: 'When do you need it?',
+    lead: 'Tap a day to keep it for yourself. The rest stay open to requests.',
+    fields: ['block', 'free'],
+    summarize: ({ schedule }) =>
+      countOf(
+        Object.values(schedule.blocked).filter((reason) => reason === 'owner'),
+        'blocked day',
+      ),
+    Fields: CalendarStep,
+  },
+  preview: {
+    name: 'Preview',
+    icon: 'eye-outline',
+    question: 'Take a last look',
+    lead: 'This is how renters see it.',
+    fields: [],
+    summarize: () => 'See it as renters do',
+    Fields: PreviewStep,
+  },
+};
+
+export const STEP_IDS = Object.keys(STEPS);
+
+/** The step that holds a field like 'title' or 'specs.stalls'. */
+export const stepOfField = (name) =>
+  STEP_IDS.find((id) => STEPS[id].fields.includes(name.split('.')[0]));

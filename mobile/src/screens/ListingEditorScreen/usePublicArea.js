@@ -1,0 +1,16 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { fetchPlaceAt } from '../../api/places';
+
+/** The city and public point that a pin will be given once it is saved. */
+export function usePublicArea({ lat, lng }, saved) {
+  const moved = lat !== saved.lat || lng !== saved.lng;
+  const { data, error } = useQuery({
+    queryKey: ['places', 'pin', lat, lng],
+    queryFn: () => fetchPlaceAt({ lat, lng }),
+    enabled: moved,
+    placeholderData: keepPreviousData,
+  });
+  const { label, approxCity = label, timeZone, publicLat, publicLng } = (moved && data) || saved;
+  const areaRefusal = error && !error.isTemporary ? error.message : undefined;
+  return { approxCity, timeZone, publicLat, publicLng, areaRefusal };
+}

@@ -1,0 +1,93 @@
+import { BLANK_LISTING, formValuesOf, readListingForm } from '@towfolk/domain/listings';
+import { changeBlockedDays, changeListing, createListing } from '../api/ownListings';
+import { queryClient } from '../api/queryClient';
+import { readListingDraft, updateListingDraft, useListingDrafts } from '../stores/listingDrafts';
+import { newId } from './ids';
+import { dropPhotos } from './keptPhotos';
+
+export const UNSENT_LISTING = { ...BLANK_LISTING, status: 'draft', photos: [], ratingCount: 0 };
+
+export const ownListingKey = (id) => ['hosting', 'listing', id];
+export const scheduleKey = (id) => ['hosting', 'schedule', id];
+
+/** Puts a write's reply in the cache, where no older fetch can overtake it. */
+export async function cacheReply(queryKey, reply) {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, reply);
+}
+
+/**
+ * The editor's `values`, which are the phone's edits laid over the saved listing, and what they
+ * read as. Beside the form's own, they hold `photos` and the unsaved changes to blocked `days`.
+ */
+export function readDraft(listing, edits) {
+  const values = { ...formValuesOf(listing), photos: listing.photos, days: {}, ...edits };
+  const photoIds = values.photos.map(({ id }) => id).filter(Boolean);
+  return { values, ...readListingForm({ ...values, photoIds }) };
+}
+
+const draftIdsOf = (ownerId) =>
+  Object.entries(useListingDrafts.getState())
+    .filter(([, draft]) => draft.ownerId === ownerId)
+    .map(([id]) => id);
+
+/** The id to list a trailer under: that of a draft which never reached the server, or a new one. */
+export function startListing(ownerId) {
+  const id = draftIdsOf(ownerId).find((draftId) => readListingDraft(draftId).unsent) ?? newId();
+  updateListingDraft(id, (draft) => draft ?? { ownerId, unsent: true, edits: {} });
+  return id;
+}
+
+export async function discardDraft(id) {
+  const photos = useListingDrafts.getState()[id]?.edits.photos ?? [];
+  updateListingDraft(id, () => undefined);
+  await dropPhotos(photos.filter((photo) => !photo.id));
+}
+
+export const discardDraftsOf = (ownerId) => Promise.all(draftIdsOf(ownerId).map(discardDraft));
+
+const filterEntries = (object, keeps) =>
+  Object.fromEntries(Object.entries(object).filter(([name, value]) => keeps(name, value)));
+
+/** Forgets the edits that were sent, except those typed over while the call was under way. */
+async function settle(id, sent, queryKey, reply) {
+  if (!readListingDraft(id)) return;
+  await cacheReply(queryKey, reply);
+  updateListingDraft(
+    id,
+    (draft) =>
+      draft && {
+        ownerId: draft.ownerId,
+        edits: filterEntries(draft.edits, (name, value) => value !== sent[name]),
+      },
+  );
+}
+
+async function sendFields(id) {
+  const { edits, unsent } = readListingDraft(id) ?? { edits: {} };
+  const { fields } = readDraft(
+    queryClient.getQueryData(ownListingKey(id)) ?? UNSENT_LISTING,
+    edits,
+  );
+  const changes = filterEntries(fields, (name) => (name === 'photoIds' ? 'photos' : name) in edits);
+  if (!unsent && !Object.keys(changes).length) return;
+  const listing = await (unsent ? createListing : changeListing)(id, changes);
+  const sent = filterEntries(edits, (name, value) =>
+    name === 'photos' ? value.length === changes.photoIds?.length : name in changes,
+  );
+  await settle(id, sent, ownListingKey(id), listing);
+}
+
+async function sendDays(id) {
+  const days = readListingDraft(id)?.edits.days;
+  if (!days) return;
+  const { today } = queryClient.getQueryData(ownListingKey(id));
+  const block = days.block.filter((day) => day >= today);
+  await settle(id, { days }, scheduleKey(id), await changeBlockedDays(id, { ...days, block }));
+}
+
+/** Sends every edit that is valid. The others stay on the phone until they are mended. */
+export async function saveDraft(id) {
+  await sendFields(id);
+  await sendDays(id);
+}
