@@ -36,12 +36,11 @@ const hasSpecs = ({ type, specs }, bind) =>
 
 const TONGUE_PERCENT = `case hitch ${HITCH_IDS.map((hitch) => `when '${hitch}' then ${tonguePercentOf(hitch)}`).join(' ')} end`;
 
-/** Mirrors checkTow: a trailer fits unless some check is known to be over. */
+/** Mirrors checkTow, but for the payload: a trailer fits unless some check is known to be over. */
 function towableBy(vehicle, bind) {
   const { loadLb, towRatingLb, tongueRatingLb, hitches } = vehicle;
   const loadedWeight = () => `(coalesce(empty_weight_lb, 0) + ${bind(loadLb ?? 0)})`;
   return [
-    loadLb && `capacity_lb >= ${bind(loadLb)}`,
     towRatingLb && `${loadedWeight()} <= ${bind(towRatingLb)}`,
     tongueRatingLb && `${loadedWeight()} * ${TONGUE_PERCENT} <= ${bind(tongueRatingLb * 100)}`,
     hitches.length && `hitch = any(${bind(hitches)})`,
@@ -56,12 +55,11 @@ const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ')
  * that are set, so that the index can use them. `closedZones` are where the dates are out of reach.
  */
 export function matching(criteria, bind) {
-  const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, closedZones } = criteria;
+  const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, vehicle, closedZones } = criteria;
   const checkedRowByRow = allOf(
-    maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
     closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
     criteria.specs && hasSpecs(criteria, bind),
-    criteria.vehicle && towableBy(criteria.vehicle, bind),
+    vehicle && towableBy(vehicle, bind),
     criteria.startDate && freeFor(criteria, bind),
     OWNER_IN_GOOD_STANDING,
   );
@@ -71,6 +69,8 @@ export function matching(criteria, bind) {
     hitch && `hitch = ${bind(hitch)}`,
     minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
     minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
+    maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
+    vehicle?.loadLb && `capacity_lb >= ${bind(vehicle.loadLb)}`,
     // Shown these one by one, the planner expects next to no matches and stops reading in order.
     `case when ${checkedRowByRow} then true end is not null`,
   );

@@ -43,9 +43,11 @@ export class TrailerSearch {
 
   /** `more` says that pins far from the middle were left out. */
   async findPins(query) {
+    const bounds = clipBounds(query, boundsAround(centerOf(query), SEARCH_RADIUS_MI));
+    const isClipped = bounds.south > query.south || bounds.west > query.west;
     const { rows } = await this.pool.query(
       buildPinsQuery(this.calendar.criteriaFor(query), {
-        bounds: clipBounds(query, boundsAround(centerOf(query), SEARCH_RADIUS_MI)),
+        bounds,
         pins: MOST_PINS + 1,
         countUpTo: MOST_COUNTED_AT_A_PIN + 1,
       }),
@@ -55,7 +57,7 @@ export class TrailerSearch {
       count: Math.min(count, MOST_COUNTED_AT_A_PIN),
       more: count > MOST_COUNTED_AT_A_PIN,
     }));
-    return { items, nextCursor: null, more: rows.length > MOST_PINS };
+    return { items, nextCursor: null, more: isClipped || rows.length > MOST_PINS };
   }
 
   async findAtPin(query) {

@@ -39,7 +39,7 @@ export const TRAILER_TYPES = {
   car_hauler: {
     name: 'Car hauler',
     noun: 'car hauler',
-    hauls: 'Cars, small trucks and side-by-sides',
+    hauls: 'Cars, SUVs and small trucks',
     usualFeet: [16, 22],
     usualPayloadLb: [5000, 7500],
     specs: {

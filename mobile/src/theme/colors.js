@@ -12,7 +12,8 @@ export const COLORS = {
     shadow: 'rgba(0, 0, 0, 0.5)',
     map: {
       land: ['#171a19', '#191d1b', '#151817'],
-      towns: ['#202223', '#27282a'],
+      town: '#2b2823',
+      grain: 'rgba(255, 255, 255, 0.06)',
       countyLine: '#303534',
       stateLine: '#62676b',
       water: '#0d1a27',
@@ -30,10 +31,11 @@ export const COLORS = {
     shadow: 'rgba(23, 23, 26, 0.14)',
     map: {
       land: ['#e4ecd9', '#e9efdf', '#dee8d3'],
-      towns: ['#f1eee4', '#f7f3ec'],
+      town: '#f6f0e3',
+      grain: 'rgba(60, 70, 40, 0.1)',
       countyLine: '#c6d0ba',
       stateLine: '#8f9888',
-      water: '#bddcee',
+      water: '#cbdfea',
       coast: '#9fc5db',
       area: 'rgba(255, 182, 46, 0.28)',
       pin: PALETTE.light.card,

@@ -84,11 +84,19 @@ export const listings = pgTable(
     index().on(table.createdAt, table.id),
     index('listings_look_up').using('gin', sql`${LISTING_TEXT} gin_trgm_ops`),
     index('listings_search')
-      .using('gist', table.type, table.hitch, table.pos, table.capacityLb, table.lengthFt)
+      .using(
+        'gist',
+        table.type,
+        table.hitch,
+        table.pos,
+        table.capacityLb,
+        table.lengthFt,
+        table.dayPriceCents,
+      )
       .where(sql`status = 'active'`),
     // Without a type or a hitch, the index above is sixty trees to descend.
     index('listings_nearby')
-      .using('gist', table.pos)
+      .using('gist', table.pos, table.capacityLb, table.lengthFt, table.dayPriceCents)
       .where(sql`status = 'active'`),
     index('listings_pins')
       .on(

@@ -24,7 +24,8 @@ const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => ({
 /**
  * The one map, filling its parent. It shows `bounds` whenever they change, and tells `onViewChange`
  * what is in view. A `still` one can't be moved. `circle` is `{ lat, lng, meters }`; `markers` are
- * `{ key, lat, lng, label, content, layer?, onPress?, onDrop? }`, each centered on its point.
+ * `{ key, lat, lng, label, content, covers, layer?, onPress?, onDrop? }`, each centered on its point;
+ * `covers` is the width and height that place names keep clear of.
  */
 export function MapCanvas({ label, bounds, markers = [], circle, still, onPress, onViewChange }) {
   const colors = useColors();

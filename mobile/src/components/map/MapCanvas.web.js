@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import L from 'leaflet';
-import { useCallback, useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parts } from '../../config/parts';
 import { useColors } from '../../theme';
@@ -9,28 +9,39 @@ import { OutlineGround } from './browser/OutlineGround';
 import { useLayer, useLeafletEvent, useLeafletMap } from './browser/useLeaflet';
 import { ZoomButtons } from './browser/ZoomButtons';
 
-const createTiles = () => L.tileLayer(parts.mapTileUrl, { attribution: parts.mapTileCredit });
-
 function TileGround({ map }) {
-  useLayer(map, createTiles);
+  const tiles = useMemo(
+    () => L.tileLayer(parts.mapTileUrl, { attribution: parts.mapTileCredit }),
+    [],
+  );
+  useLayer(map, tiles);
   return null;
 }
 
 function AreaCircle({ map, circle: { lat, lng, meters } }) {
   const colors = useColors();
-  const createCircle = useCallback(() => {
+  const circle = useMemo(() => {
     const paint = { color: colors.brand, weight: 2, fillColor: colors.map.area, fillOpacity: 1 };
     return L.circle({ lat, lng }, { radius: meters, interactive: false, ...paint });
   }, [lat, lng, meters, colors]);
-  useLayer(map, createCircle);
+  useLayer(map, circle);
   return null;
 }
 
 /** react-native-maps has no browser version, so this one is Leaflet. */
-export function MapCanvas({ label, bounds, markers = [], circle, still, onPress, onViewChange }) {
-  // Outlines have no streets, so there is nothing to see from closer.
-  const maxZoom = parts.mapTileUrl ? 18 : still ? 10.5 : 15;
-  const { map, view, container, onLayout } = useLeafletMap({ bounds, still, maxZoom });
+export function MapCanvas({
+  label,
+  bounds,
+  markers = [],
+  circle,
+  inset,
+  still,
+  onPress,
+  onViewChange,
+}) {
+  // Outlines have no streets, so a small map starts far enough out to show towns.
+  const closestStart = inset && !parts.mapTileUrl ? 10.3 : 16;
+  const { map, view, container, onLayout } = useLeafletMap({ bounds, inset, still, closestStart });
   useLeafletEvent(map, 'click', ({ latlng }) => onPress?.({ ...latlng.wrap() }));
   useEffect(() => {
     if (view) onViewChange?.(view);

@@ -7,7 +7,7 @@ export function MapFrame({ height = 200, ...map }) {
   const styles = useStyles();
   return (
     <View style={[styles.frame, { height }, map.still && styles.still]}>
-      <MapCanvas {...map} />
+      <MapCanvas inset {...map} />
     </View>
   );
 }

@@ -5,12 +5,13 @@ import { useColors } from '../../theme';
 import { MapFrame } from './MapFrame';
 
 const VIEW_MILES = 1;
+const PIN = { width: 44, height: 88 };
 
 // Its lower half is empty, so that the tip lies at the center, on the point.
 function Pin() {
   const { brand, onBrand, shadow } = useColors();
   return (
-    <Svg width={44} height={88} viewBox="-22 -44 44 88">
+    <Svg {...PIN} viewBox="-22 -44 44 88">
       <Ellipse rx={7} ry={3} fill={shadow} />
       <Path
         d="M0 0C-5-9-15-16-15-26a15 15 0 0 1 30 0C15-16 5-9 0 0z"
@@ -39,7 +40,16 @@ export function PinMap({ lat, lng, height, onMove }) {
       label="Map of the pickup point"
       height={height}
       bounds={boundsAround(shown.center, VIEW_MILES)}
-      markers={[{ key: 'pin', ...point, label: 'Pickup point', content: <Pin />, onDrop: onMove }]}
+      markers={[
+        {
+          key: 'pin',
+          ...point,
+          label: 'Pickup point',
+          covers: PIN,
+          content: <Pin />,
+          onDrop: onMove,
+        },
+      ]}
       onPress={onMove}
       onViewChange={setView}
     />

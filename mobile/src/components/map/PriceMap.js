@@ -5,7 +5,17 @@ import { makeStyles, radius, size, space } from '../../theme';
 import { useColumnWidth } from '../layout';
 import { Row, Text } from '../ui';
 import { MapCanvas } from './MapCanvas';
-import { createRoom, PIN_ROOM } from './room';
+import { createRoom } from './room';
+
+const DOT = { width: 12, height: 12 };
+const TAG_HEIGHT = 30;
+const DIGIT_WIDTH = 9;
+
+function sizeOfTag(pin) {
+  const digits =
+    formatPrice(pin.lowestPriceCents).length + (pin.count > 1 ? formatTally(pin).length + 1 : 0);
+  return { width: digits * DIGIT_WIDTH + 2 * space.sm, height: TAG_HEIGHT };
+}
 
 export const keyOfPin = ({ lat, lng }) => `${lat},${lng}`;
 
@@ -45,10 +55,10 @@ function Dot() {
 export function PriceMap({ pins, selectedKey, onSelect, view, ...map }) {
   const width = useColumnWidth();
   const { height } = useWindowDimensions();
-  const boxOf = ({ lat, lng }) => ({
-    x: (lng * width) / (view.east - view.west),
-    y: (lat * height) / (view.north - view.south),
-    ...PIN_ROOM,
+  const boxOf = (pin) => ({
+    x: (pin.lng * width) / (view.east - view.west),
+    y: (pin.lat * height) / (view.north - view.south),
+    ...sizeOfTag(pin),
   });
   const isSelected = (pin) => keyOfPin(pin) === selectedKey;
   const room = createRoom(pins.filter(isSelected).map(boxOf));
@@ -62,6 +72,7 @@ export function PriceMap({ pins, selectedKey, onSelect, view, ...map }) {
       lng: pin.lng,
       label: describePin(pin),
       layer: Number(tagged) + Number(selected),
+      covers: tagged ? sizeOfTag(pin) : DOT,
       content: tagged ? <PriceTag pin={pin} selected={selected} /> : <Dot />,
       onPress: () => onSelect(keyOfPin(pin)),
     };
@@ -80,7 +91,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.xs,
   },
   tag: {
-    height: 30,
+    height: TAG_HEIGHT,
     paddingHorizontal: space.sm,
     borderRadius: radius.round,
     borderWidth: size.line,
@@ -98,8 +109,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.brandTint,
   },
   dot: {
-    width: space.md,
-    height: space.md,
+    ...DOT,
     borderRadius: radius.round,
     borderWidth: size.line,
     borderColor: colors.onBrand,

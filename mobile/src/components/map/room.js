@@ -1,6 +1,3 @@
-/** About what a price pin covers. */
-export const PIN_ROOM = { width: 64, height: 32 };
-
 const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 

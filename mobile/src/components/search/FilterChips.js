@@ -3,8 +3,8 @@ import { changeFilters } from '../../stores/search';
 import { Chip } from '../ui';
 import { SideScroller } from './SideScroller';
 
-/** The active filters, each removed by a tap, and then two ways to narrow the search. */
-export function FilterChips({ search: { activeFilters, filters, vehicle } }) {
+/** The active filters, each removed by a tap, then `children` and the offer to fit a vehicle. */
+export function FilterChips({ search: { activeFilters, filters, vehicle }, children }) {
   const navigation = useNavigation();
   function fitVehicle() {
     changeFilters({ fitsVehicle: true });
@@ -22,11 +22,7 @@ export function FilterChips({ search: { activeFilters, filters, vehicle } }) {
           onPress={() => changeFilters(without)}
         />
       ))}
-      <Chip
-        title="Help me choose"
-        icon="compass-outline"
-        onPress={() => navigation.navigate('TypeGuide')}
-      />
+      {children}
       {!filters.fitsVehicle && (
         <Chip title="Fits my vehicle" icon="car-outline" onPress={fitVehicle} />
       )}

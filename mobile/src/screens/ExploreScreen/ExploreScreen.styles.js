@@ -5,5 +5,8 @@ export const styles = StyleSheet.create({
   searchBar: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   page: { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.xs },
   invitation: { marginBottom: space.sm, borderRadius: radius.sheet },
-  city: { flexGrow: 1, flexBasis: '40%', padding: space.md },
+  cities: { rowGap: space.md },
+  city: { width: '48.3%', overflow: 'hidden', padding: 0 },
+  cityPhoto: { width: '100%', aspectRatio: 16 / 9 },
+  cityWords: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -38,7 +38,13 @@ export function ExploreScreen({ navigation }) {
   const chips = (
     <>
       <TypeChips value={filters.type} onChange={chooseType} />
-      <FilterChips search={search} />
+      <FilterChips search={search}>
+        <Chip
+          title="Help me choose"
+          icon="compass-outline"
+          onPress={() => navigation.navigate('TypeGuide')}
+        />
+      </FilterChips>
     </>
   );
   const mapButton = (

@@ -13,7 +13,7 @@ export function TypeGuideScreen({ navigation }) {
         <Text variant="title" role="heading" aria-level={2}>
           What are you hauling?
         </Text>
-        <Text color="muted">Pick the closest thing, and we’ll work out the trailer.</Text>
+        <Text color="muted">Pick one, and we’ll find its trailer.</Text>
       </Column>
       <Row wrap gap="md" align="stretch">
         {Object.entries(LOADS).map(([loadId, { name }]) => (

@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 import { useLayer, useLeafletEvent } from './useLeaflet';
 
@@ -20,10 +20,7 @@ export function LeafletMarker({ map, lat, lng, label, layer = 0, onPress, onDrop
   useEffect(() => {
     marker.setLatLng({ lat, lng }).setZIndexOffset(layer * LAYER_STEP);
   }, [marker, lat, lng, layer]);
-  useLayer(
-    map,
-    useCallback(() => marker, [marker]),
-  );
+  useLayer(map, marker);
   useLeafletEvent(marker, 'click', () => onPress?.());
   useLeafletEvent(marker, 'keypress', ({ originalEvent }) => {
     if (['Enter', ' '].includes(originalEvent.key)) onPress?.();

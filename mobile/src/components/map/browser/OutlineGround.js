@@ -1,16 +1,17 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { clipBounds } from '@towfolk/domain/places';
-import L from 'leaflet';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { fetchLargestCities } from '../../../api/places';
 import { PUBLIC_DATA } from '../../../api/queryClient';
 import { useOnline } from '../../../hooks/useOnline';
 import { useColors } from '../../../theme';
 import { CityNames } from './CityNames';
-import { drawOutlines, loadOutlines } from './outlines';
+import { createSheets, drawGrain, drawOutlines, drawTowns, loadOutlines } from './outlines';
 import { useLayer } from './useLeaflet';
 
 const NO_CITIES = [];
+// A city whose center lies just outside the view still reaches into it.
+const SPRAWL_DEGREES = 0.1;
 
 function useOutlines() {
   const [outlines, setOutlines] = useState(null);
@@ -22,10 +23,16 @@ function useOutlines() {
   return outlines;
 }
 
-function useCitiesIn(view) {
+function useCitiesIn({ south, west, north, east }) {
+  const bounds = clipBounds({
+    south: south - SPRAWL_DEGREES,
+    west: west - SPRAWL_DEGREES,
+    north: north + SPRAWL_DEGREES,
+    east: east + SPRAWL_DEGREES,
+  });
   const { data } = useQuery({
-    queryKey: ['places', 'largest', view],
-    queryFn: () => fetchLargestCities(clipBounds(view)),
+    queryKey: ['places', 'largest', bounds],
+    queryFn: () => fetchLargestCities(bounds),
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: PUBLIC_DATA,
@@ -38,13 +45,18 @@ export function OutlineGround({ map, view, markers }) {
   const paints = useColors().map;
   const outlines = useOutlines();
   const cities = useCitiesIn(view);
-  const [renderer] = useState(() => L.svg({ pane: 'tilePane', padding: 1 }));
+  const [sheets] = useState(() => createSheets(map));
   useLayer(
     map,
-    useCallback(
-      () => (outlines ? drawOutlines(outlines, { cities, paints, renderer }) : L.layerGroup()),
-      [outlines, cities, paints, renderer],
-    ),
+    useMemo(() => outlines && drawOutlines(outlines, paints, sheets), [outlines, paints, sheets]),
+  );
+  useLayer(
+    map,
+    useMemo(() => drawTowns(cities, paints, sheets), [cities, paints, sheets]),
+  );
+  useLayer(
+    map,
+    useMemo(() => drawGrain(paints), [paints]),
   );
   return <CityNames map={map} cities={cities} markers={markers} />;
 }

@@ -1,14 +1,9 @@
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-const GESTURES = [
-  'dragging',
-  'touchZoom',
-  'scrollWheelZoom',
-  'doubleClickZoom',
-  'boxZoom',
-  'keyboard',
-];
+const GESTURES = ['dragging', 'touchZoom', 'doubleClickZoom', 'boxZoom', 'keyboard'];
+
+const ONE_WORLD = L.latLngBounds([-85, -180], [85, 180]);
 
 function viewOf(map) {
   const box = map.getBounds();
@@ -24,16 +19,20 @@ export function useLeafletEvent(target, type, handle) {
   }, [target, type]);
 }
 
-/** Keeps what `createLayer()` makes on the map, and remakes it when that function changes. */
-export function useLayer(map, createLayer) {
+export function useLayer(map, layer) {
   useEffect(() => {
-    const layer = createLayer().addTo(map);
-    return () => layer.remove();
-  }, [map, createLayer]);
+    layer?.addTo(map);
+    return () => layer?.remove();
+  }, [map, layer]);
 }
 
 /** `map` and the bounds in `view` exist once the container has a size: a hidden screen has none. */
-export function useLeafletMap({ bounds: { south, west, north, east }, still, maxZoom }) {
+export function useLeafletMap({
+  bounds: { south, west, north, east },
+  inset,
+  still,
+  closestStart,
+}) {
   const container = useRef(null);
   const [map, setMap] = useState(null);
   const [view, setView] = useState(null);
@@ -49,10 +48,12 @@ export function useLeafletMap({ bounds: { south, west, north, east }, still, max
     const gestures = Object.fromEntries(GESTURES.map((gesture) => [gesture, !still]));
     const created = L.map(container.current, {
       ...gestures,
+      scrollWheelZoom: !inset,
       zoomControl: false,
       zoomSnap: 0,
       minZoom: 3,
-      maxZoom,
+      maxZoom: 18,
+      maxBounds: ONE_WORLD,
     });
     created.attributionControl.setPrefix(false);
     return created;
@@ -66,8 +67,11 @@ export function useLeafletMap({ bounds: { south, west, north, east }, still, max
 
   useLeafletEvent(map, 'moveend', () => setView(viewOf(map)));
   useEffect(() => {
-    map?.fitBounds(L.latLngBounds([south, west], [north, east]), { animate: false });
-  }, [map, south, west, north, east]);
+    map?.fitBounds(L.latLngBounds([south, west], [north, east]), {
+      animate: false,
+      maxZoom: closestStart,
+    });
+  }, [map, south, west, north, east, closestStart]);
 
   return { map, view, container, onLayout };
 }
