@@ -1,4 +1,5 @@
 import { acceptBooking, cancelBooking, declineBooking, requestBooking } from '../api/bookings';
+import { payClaimBalance } from '../api/claims';
 
 /** The one way in which screens move a trip's money. Each call gives the Booking as it then stands. */
 export const payments = {
@@ -18,4 +19,7 @@ export const payments = {
 
   /** Cancels a paid trip, provided that `refundCents` is still what comes back. */
   refund: (bookingId, { refundCents, reason }) => cancelBooking(bookingId, { refundCents, reason }),
+
+  /** Charges what a damage claim left the renter to pay. This one gives the claim. */
+  payBalance: (bookingId, card) => payClaimBalance(bookingId, card),
 };

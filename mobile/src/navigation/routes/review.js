@@ -1,1 +1,13 @@
-export const reviewRoutes = {};
+import { ReviewScreen } from '../../screens/ReviewScreen';
+import { ReviewsScreen } from '../../screens/ReviewsScreen';
+
+export const reviewRoutes = {
+  Review: {
+    screen: ReviewScreen,
+    path: 'trips/:bookingId/review',
+    needs: 'account',
+    slidesUp: true,
+  },
+  Reviews: { screen: ReviewsScreen, path: 'trailers/:listingId/reviews' },
+  PersonReviews: { screen: ReviewsScreen, path: 'people/:personId/reviews' },
+};

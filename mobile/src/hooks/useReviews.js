@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { reviewFormSchema } from '@towfolk/domain/reviews';
+import { PUBLIC_DATA } from '../api/queryClient';
+import { fetchPublishedReviews, fetchTripReviews, submitReview } from '../api/reviews';
+import { TRIP_SUBJECTS } from './useBookings';
+import { useLeaveGuard } from './useLeaveGuard';
+import { usePagedQuery } from './usePagedQuery';
+import { useSchemaForm } from './useSchemaForm';
+
+const withSummary = ({ pages }) => ({
+  summary: pages[0].summary,
+  reviews: pages.flatMap((page) => page.items),
+});
+
+/** The reviews of a trailer or of a person. Its `data` is `{ summary, reviews }`. */
+export const usePublishedReviews = ({ listingId, personId }) =>
+  usePagedQuery(
+    ['reviews', 'published', listingId ?? personId],
+    (cursor) => fetchPublishedReviews({ listingId, personId }, cursor),
+    { select: withSummary, meta: PUBLIC_DATA },
+  );
+
+export const useTripReviews = (bookingId) =>
+  useQuery({
+    queryKey: ['reviews', 'trip', bookingId],
+    queryFn: () => fetchTripReviews(bookingId),
+  });
+
+export function useReviewForm(bookingId, onSubmitted) {
+  const form = useSchemaForm(reviewFormSchema, {
+    defaultValues: { stars: 0, text: '' },
+    save: (review) => submitReview({ bookingId, ...review }),
+    refreshes: ['reviews', ...TRIP_SUBJECTS],
+    success: 'Thanks for your review',
+    onSuccess() {
+      allowLeaving();
+      onSubmitted();
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  return form;
+}
