@@ -3,19 +3,19 @@ import { CODE_TRIES, CODES_PER_HOUR } from '@towfolk/domain/staff';
 import { eq } from 'drizzle-orm';
 import { signInCodes } from '../src/database/schema/staff.js';
 import { AuditLog } from '../src/staff/audit/auditLog.js';
-import { AGENT, LEAD, mailedCode, signInStaff, submitId } from './support/staff.js';
+import {
+  AGENT,
+  LEAD,
+  mailedCode,
+  signInStaff,
+  statusesOf,
+  submitId,
+  useAgents,
+} from './support/staff.js';
 import { pathOf, useTestApi } from './support/testApi.js';
 
 const api = useTestApi();
-let agent;
-let lead;
-
-beforeAll(async () => {
-  agent = await signInStaff(api);
-  lead = await signInStaff(api, LEAD);
-});
-
-const statuses = async (calls) => (await Promise.all(calls)).map(({ status }) => status).sort();
+const { agent, lead } = useAgents(api);
 
 describe('staff sign-in', () => {
   const ask = (email) => api.guest.post('/staff/auth/code', { email });
@@ -28,7 +28,7 @@ describe('staff sign-in', () => {
     const code = await mailedCode(api, AGENT);
     const typed = ` ${code.slice(0, 4)} ${code.slice(4)} `;
     const twice = [1, 2].map(() => enter(typed, ` ${AGENT.toUpperCase()}`));
-    expect(await statuses(twice)).toEqual([200, 400]);
+    expect(await statusesOf(twice)).toEqual([200, 400]);
   });
 
   test('no table, job or log line holds the code', async () => {
@@ -71,7 +71,10 @@ describe('staff sign-in', () => {
     expect(await repliesTo('outsider@towfolk.test')).toEqual(forStaff);
     expect(await api.mailTo('outsider@towfolk.test')).toEqual([]);
 
-    await api.db.update(signInCodes).set({ windowEndsAt: new Date() }).where(eq(signInCodes.email, AGENT));
+    await api.db
+      .update(signInCodes)
+      .set({ windowEndsAt: new Date() })
+      .where(eq(signInCodes.email, AGENT));
     await ask(AGENT).expect(204);
   });
 
@@ -133,12 +136,17 @@ describe('ID verification', () => {
     const nora = await applicant();
     await agent.post(`${nora.check}/reject`, { reason: '  ' }).expect(400);
     await agent.post(`${nora.check}/reject`, { reason: 'Too blurry.' }).expect(204);
-    expect(await accountOf(nora)).toMatchObject({ idStatus: 'rejected', idRejectReason: 'Too blurry.' });
+    expect(await accountOf(nora)).toMatchObject({
+      idStatus: 'rejected',
+      idRejectReason: 'Too blurry.',
+    });
 
     const second = await submitId(api, nora);
     await lead.post(`${nora.check}/approve`, { name }).expect(409);
     expect(await accountOf(nora)).toMatchObject({ idStatus: 'pending', idRejectReason: null });
-    expect((await agent.get(`/staff/ids/${second}`)).body.rejections).toMatchObject([{ reason: 'Too blurry.' }]);
+    expect((await agent.get(`/staff/ids/${second}`)).body.rejections).toMatchObject([
+      { reason: 'Too blurry.' },
+    ]);
   });
 
   test('an approval holds only for the name that the agent saw', async () => {
@@ -150,14 +158,20 @@ describe('ID verification', () => {
     expect(await auditOf(nora)).toEqual([]);
 
     const racer = await applicant();
-    await Promise.all([agent.post(`${racer.check}/approve`, { name }), racer.patch('/me', { name: 'Someone Else' }).expect(200)]);
+    await Promise.all([
+      agent.post(`${racer.check}/approve`, { name }),
+      racer.patch('/me', { name: 'Someone Else' }).expect(200),
+    ]);
     expect((await accountOf(racer)).idStatus).not.toBe('verified');
   });
 
   test('of two agents who decide at once, one is heard', async () => {
     const nora = await applicant();
-    const decisions = [agent.post(`${nora.check}/approve`, { name }), lead.post(`${nora.check}/reject`, { reason: 'Expired.' })];
-    expect(await statuses(decisions)).toEqual([204, 409]);
+    const decisions = [
+      agent.post(`${nora.check}/approve`, { name }),
+      lead.post(`${nora.check}/reject`, { reason: 'Expired.' }),
+    ];
+    expect(await statusesOf(decisions)).toEqual([204, 409]);
     expect(await auditOf(nora)).toHaveLength(1);
     expect(await api.mailTo(nora.email)).toHaveLength(1);
   });
@@ -177,12 +191,17 @@ describe('ID verification', () => {
     const [front, selfie] = await nora.uploadPhotos('id', 2);
     const [avatar] = await nora.uploadPhotos('avatar');
     const theirs = await other.uploadPhotos('id', 2);
-    const submit = (person, frontPhotoId, selfiePhotoId) => person.post('/verification', { frontPhotoId, selfiePhotoId });
+    const submit = (person, frontPhotoId, selfiePhotoId) =>
+      person.post('/verification', { frontPhotoId, selfiePhotoId });
 
     for (const wrong of [undefined, front, avatar, theirs[0]]) {
-      expect((await submit(nora, front, wrong).expect(400)).body.fields).toHaveProperty('selfiePhotoId');
+      expect((await submit(nora, front, wrong).expect(400)).body.fields).toHaveProperty(
+        'selfiePhotoId',
+      );
     }
-    expect(await statuses([submit(nora, front, selfie), submit(nora, front, selfie)])).toEqual([201, 201]);
+    expect(await statusesOf([submit(nora, front, selfie), submit(nora, front, selfie)])).toEqual([
+      201, 201,
+    ]);
     await submit(nora, selfie, front).expect(409);
     await submit(other, ...theirs).expect(409);
   });

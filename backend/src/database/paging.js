@@ -9,6 +9,7 @@ const KEY_SCHEMAS = {
   PgDateString: dayField,
   PgInteger: z.int32(),
   PgBigInt53: z.int(),
+  PgBigSerial53: z.int(),
   PgText: textField({ max: 200 }),
 };
 

@@ -1,5 +1,10 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module.js';
 import { ChatModule } from '../chat/chat.module.js';
+import { ClaimsModule } from '../claims/claims.module.js';
+import { InspectionsModule } from '../inspections/inspections.module.js';
+import { ListingsModule } from '../listings/listings.module.js';
+import { PaymentsModule } from '../payments/payments.module.js';
 import { SupportModule } from '../support/support.module.js';
 import { VerificationModule } from '../verification/verification.module.js';
 import { StaffAuditController } from './audit/audit.controller.js';
@@ -7,8 +12,17 @@ import { AuditLog } from './audit/auditLog.js';
 import { AuditReader } from './audit/auditReader.js';
 import { IdDesk } from './ids/idDesk.js';
 import { StaffIdsController } from './ids/ids.controller.js';
+import { FailedPayments } from './payments/failedPayments.js';
+import { StaffPaymentsController } from './payments/payments.controller.js';
 import { QueueCounts } from './queues/queueCounts.js';
 import { StaffQueuesController } from './queues/queues.controller.js';
+import { Directory } from './records/directory.js';
+import { StaffListingsController } from './records/listings.controller.js';
+import { LookUp } from './records/lookUp.js';
+import { StaffPeopleController } from './records/people.controller.js';
+import { RecordReader } from './records/recordReader.js';
+import { Suspensions } from './records/suspensions.js';
+import { Takedowns } from './records/takedowns.js';
 import { ReportDesk } from './reports/reportDesk.js';
 import { StaffReportsController } from './reports/reports.controller.js';
 import { SignInCodes } from './signIn/signInCodes.js';
@@ -17,27 +31,53 @@ import { StaffPresenter } from './staff.presenter.js';
 import { TicketDesk } from './tickets/ticketDesk.js';
 import { TicketReader } from './tickets/ticketReader.js';
 import { StaffTicketsController } from './tickets/tickets.controller.js';
+import { StaffBookingsController } from './trips/bookings.controller.js';
+import { StaffDisputesController } from './trips/disputes.controller.js';
+import { TripDesk } from './trips/tripDesk.js';
+import { TripReader } from './trips/tripReader.js';
 
 @Module({
-  imports: [VerificationModule, ChatModule, SupportModule],
+  imports: [
+    BookingsModule,
+    ChatModule,
+    ClaimsModule,
+    InspectionsModule,
+    ListingsModule,
+    PaymentsModule,
+    SupportModule,
+    VerificationModule,
+  ],
   controllers: [
-    StaffSignInController,
-    StaffQueuesController,
-    StaffIdsController,
-    StaffTicketsController,
-    StaffReportsController,
     StaffAuditController,
+    StaffIdsController,
+    StaffPaymentsController,
+    StaffQueuesController,
+    StaffListingsController,
+    StaffPeopleController,
+    StaffReportsController,
+    StaffSignInController,
+    StaffTicketsController,
+    StaffBookingsController,
+    StaffDisputesController,
   ],
   providers: [
     AuditLog,
-    SignInCodes,
-    QueueCounts,
+    AuditReader,
     IdDesk,
+    FailedPayments,
+    QueueCounts,
+    Directory,
+    LookUp,
+    RecordReader,
+    Suspensions,
+    Takedowns,
+    ReportDesk,
+    SignInCodes,
     StaffPresenter,
     TicketDesk,
     TicketReader,
-    ReportDesk,
-    AuditReader,
+    TripDesk,
+    TripReader,
   ],
 })
 export class StaffModule {}

@@ -14,8 +14,26 @@ export async function mailedCode(api, email) {
 export async function signInStaff(api, email = AGENT) {
   const code = await mailedCode(api, email);
   const { body } = await api.guest.post('/staff/auth/sign-in', { email, code }).expect(200);
-  return { email, ...api.clientFor(body.token) };
+  const client = api.clientFor(body.token);
+  const audited = async (filter) =>
+    (await client.get('/staff/audit', filter).expect(200)).body.items
+      .map(({ action }) => action)
+      .reverse();
+  return { email, ...client, audited };
 }
+
+/** Two agents, who are signed in before a file's first test. */
+export function useAgents(api) {
+  const [agent, lead] = [{}, {}];
+  beforeAll(async () => {
+    Object.assign(agent, await signInStaff(api, AGENT));
+    Object.assign(lead, await signInStaff(api, LEAD));
+  });
+  return { agent, lead };
+}
+
+export const statusesOf = async (calls) =>
+  (await Promise.all(calls)).map(({ status }) => status).sort();
 
 /** Sends in an ID for an unverified person, and gives the id of its check in the queue. */
 export async function submitId(api, person) {

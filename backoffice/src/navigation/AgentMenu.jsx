@@ -10,6 +10,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { agentName } from '@towfolk/domain/staff';
 import { signOut } from '../api/auth';
+import { discardDrafts } from '../stores/drafts';
 import { endSession, useSession } from '../stores/session';
 import classes from './Sidebar.module.css';
 
@@ -23,7 +24,11 @@ export function AgentMenu() {
   const { email } = useSession();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
   // This browser forgets the session even when the server can't be told.
-  const leave = useMutation({ mutationFn: signOut, onSettled: () => endSession() });
+  const leave = useMutation({
+    mutationFn: signOut,
+    onMutate: discardDrafts,
+    onSettled: () => endSession(),
+  });
   return (
     <Menu position="top-start" width={208} shadow="md">
       <Menu.Target>

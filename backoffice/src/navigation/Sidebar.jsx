@@ -29,7 +29,7 @@ export function Sidebar() {
       <Entry path="/" name="Today" icon={IconLayoutDashboard} />
       <div className={classes.section}>Queues</div>
       {Object.entries(QUEUES).map(([key, queue]) => (
-        <Entry key={key} {...queue} count={waiting?.[key]?.count} />
+        <Entry key={key} {...queue} count={waiting?.[key].count} />
       ))}
       <div className={classes.section}>Records</div>
       <Entry path="/look-up" name="Look up" icon={IconSearch} />

@@ -1,11 +1,31 @@
-import { createBrowserRouter, Navigate } from 'react-router';
+import { createBrowserRouter } from 'react-router';
+import { AuditPage } from '../pages/AuditPage';
+import { DisputesPage } from '../pages/DisputesPage';
 import { IdsPage } from '../pages/IdsPage';
+import { ListingPage } from '../pages/ListingPage';
+import { LookUpPage } from '../pages/LookUpPage';
+import { PaymentsPage } from '../pages/PaymentsPage';
+import { PersonPage } from '../pages/PersonPage';
 import { CrashPage, NotFoundPage } from '../pages/ProblemPages';
+import { ReportsPage } from '../pages/ReportsPage';
+import { TicketsPage } from '../pages/TicketsPage';
+import { TodayPage } from '../pages/TodayPage';
+import { TripPage } from '../pages/TripPage';
 import { Frame } from './Frame';
 
 const pages = [
-  { index: true, element: <Navigate to="/ids" replace /> },
+  { index: true, Component: TodayPage },
   { path: 'ids/:id?', Component: IdsPage },
+  { path: 'tickets/:id?', Component: TicketsPage },
+  { path: 'disputes', Component: DisputesPage },
+  { path: 'disputes/:id', Component: TripPage },
+  { path: 'reports/:id?', Component: ReportsPage },
+  { path: 'payments', Component: PaymentsPage },
+  { path: 'look-up', Component: LookUpPage },
+  { path: 'people/:id', Component: PersonPage },
+  { path: 'listings/:id', Component: ListingPage },
+  { path: 'trips/:id', Component: TripPage },
+  { path: 'audit', Component: AuditPage },
   { path: '*', Component: NotFoundPage },
 ];
 

@@ -12,7 +12,8 @@ svg {
   flex-shrink: 0;
 }
 
-.mantine-Badge-root {
+.mantine-Badge-root,
+.mantine-Button-root {
   flex-shrink: 0;
 }
 
@@ -26,7 +27,8 @@ svg {
   font-weight: 600;
 }
 
-.mantine-Modal-title {
+.mantine-Modal-title,
+.mantine-Drawer-title {
   font-size: var(--mantine-font-size-xl);
   font-weight: 700;
   line-height: 1.3;
@@ -42,4 +44,32 @@ svg {
 
 :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
   border-color: var(--muted);
+}
+
+.mantine-SegmentedControl-label {
+  padding-block: 7px;
+  font-weight: 600;
+}
+
+.mantine-Timeline-item:not(:first-of-type) {
+  margin-top: var(--mantine-spacing-md);
+}
+
+.mantine-Timeline-item::before {
+  bottom: calc(-1 * var(--mantine-spacing-md));
+}
+
+.mantine-Table-th {
+  color: var(--muted);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+}
+
+/* The outer cells line up with their panel's title. */
+.mantine-Table-tr > :first-child {
+  padding-left: var(--mantine-spacing-lg);
+}
+
+.mantine-Table-tr > :last-child {
+  padding-right: var(--mantine-spacing-lg);
 }

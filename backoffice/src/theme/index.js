@@ -11,6 +11,8 @@ function variantColorResolver(input) {
   return { ...colors, color: input.color === 'brand' ? 'var(--onBrand)' : 'var(--card)' };
 }
 
+const CLOSE_BUTTON = { 'aria-label': 'Close', size: 'lg' };
+
 const withDefaults = (defaults) =>
   Object.fromEntries(
     Object.entries(defaults).map(([name, defaultProps]) => [name, { defaultProps }]),
@@ -48,19 +50,20 @@ export const theme = createTheme({
     Badge: { variant: 'light', radius: 'xs', tt: 'none', fz: 'xs', fw: 600, h: 22, px: 8, lts: 0 },
     Button: { size: 'md' },
     Checkbox: { size: 'md', radius: 'xs' },
+    Drawer: { closeButtonProps: CLOSE_BUTTON },
     Modal: {
       centered: true,
       radius: 'xl',
       padding: 'lg',
       size: 520,
-      closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
+      closeButtonProps: CLOSE_BUTTON,
     },
     NativeSelect: { size: 'md' },
     Notification: { withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } },
     Paper: { radius: 'lg' },
     Radio: { size: 'md' },
     SegmentedControl: { color: 'brand', withItemsBorders: false },
-    Table: { horizontalSpacing: 'lg', verticalSpacing: 'sm', fz: 'md' },
+    Table: { horizontalSpacing: 'sm', verticalSpacing: 'sm', fz: 'md' },
     Textarea: { size: 'md', autosize: true },
     TextInput: { size: 'md' },
   }),

@@ -1,8 +1,22 @@
-import { dayIn } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatCount, formatFullDay } from '@towfolk/domain/format';
+import { dayIn, wallClock } from '@towfolk/domain/dates';
+import {
+  deviceTimeZone,
+  formatCount,
+  formatDayRange,
+  formatFullDay,
+  formatTime,
+} from '@towfolk/domain/format';
 
 /** "Jan 15, 2027", by the agent's own clock. */
 export const formatDate = (instant) => formatFullDay(dayIn(instant, deviceTimeZone()));
+
+/** "Jan 15, 2027, 4:30 PM" */
+export const formatDateAndTime = (instant) =>
+  `${formatDate(instant)}, ${formatTime(wallClock(instant, deviceTimeZone()).time)}`;
+
+/** "Jan 15 – 18, 2027" */
+export const formatTripDates = ({ startDate, endDate }) =>
+  `${formatDayRange(startDate, endDate)}, ${endDate.slice(0, 4)}`;
 
 export const formatRating = ({ ratingAvg, ratingCount }) =>
   ratingCount ? `${ratingAvg.toFixed(1)} from ${formatCount(ratingCount, 'review')}` : 'No reviews';

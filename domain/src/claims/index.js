@@ -45,17 +45,23 @@ export const claimAnswerSchema = z.object(
   { error: 'Send your answer’s text.' },
 );
 
-const award = (required) => centsField({ min: 0, max: MAX_CLAIM_CENTS, required });
+const AWARD = { min: 0, max: MAX_CLAIM_CENTS, required: 'Enter what the owner is owed, or 0.' };
+const REFUND = { ...AWARD, required: 'Enter the renter’s refund, or 0.' };
 
 /** `damageCents` goes to the owner; `refundCents` goes to the renter, at Towfolk's cost. */
 export const claimDecisionSchema = z.object(
   {
-    damageCents: award('Enter what the owner is owed, or 0.'),
-    refundCents: award('Enter the renter’s refund, or 0.').default(0),
+    damageCents: centsField(AWARD),
+    refundCents: centsField(REFUND).default(0),
     reason: words('Explain the decision. Both people will read it.'),
   },
   { error: 'Send the amounts and the reason.' },
 );
+
+export const claimDecisionFormSchema = claimDecisionSchema.extend({
+  damageCents: dollarsField(AWARD),
+  refundCents: dollarsField(REFUND),
+});
 
 export const balancePaymentSchema = z.object(
   { card: cardSchema },

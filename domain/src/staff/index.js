@@ -1,5 +1,7 @@
 export * from './actions.js';
 export * from './agents.js';
 export * from './lookUp.js';
+export * from './operations.js';
 export * from './queues.js';
 export * from './signIn.js';
+export * from './tripActions.js';

@@ -15,11 +15,12 @@ export function ActionDialog({
   explanation,
   confirm,
   schema,
+  onOpen,
   onDone,
   children,
   ...formOptions
 }) {
-  const [opened, { open, close }] = useDisclosure();
+  const [opened, { open, close }] = useDisclosure(false, { onOpen });
   const form = useSchemaForm(schema, {
     ...formOptions,
     onDone(result) {

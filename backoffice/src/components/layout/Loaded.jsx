@@ -6,8 +6,8 @@ import { Columns } from './Page';
 const LOADING = { role: 'progressbar', 'aria-label': 'Loading' };
 const MISSING_CODES = ['not_found', 'invalid_input'];
 
-export const RowsSkeleton = () => (
-  <Stack gap="lg" p="lg" {...LOADING}>
+export const RowsSkeleton = (props) => (
+  <Stack gap="lg" p="lg" {...LOADING} {...props}>
     {['62%', '48%', '70%'].map((width) => (
       <Group key={width} gap="sm">
         <Skeleton circle height={38} />

@@ -29,32 +29,35 @@ export const Paged = ({ query, empty, children }) => (
   </Loaded>
 );
 
-/** A column is `{ title, cell(item), ...style props }`. */
-export const PagedTable = ({ query, empty, columns }) => (
+/** A column is `{ title, cell(item), ...style props }`. `footer(items)` goes below. */
+export const PagedTable = ({ query, empty, columns, footer }) => (
   <Paged query={query} empty={empty}>
     {(items) => (
-      <Table layout="fixed">
-        <Table.Thead>
-          <Table.Tr>
-            {columns.map(({ title, cell, ...style }) => (
-              <Table.Th key={title} fz="xs" fw={600} c="dimmed" {...style}>
-                {title}
-              </Table.Th>
-            ))}
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {items.map((item) => (
-            <Table.Tr key={item.id}>
+      <>
+        <Table layout="fixed">
+          <Table.Thead>
+            <Table.Tr>
               {columns.map(({ title, cell, ...style }) => (
-                <Table.Td key={title} {...style}>
-                  {cell(item)}
-                </Table.Td>
+                <Table.Th key={title} {...style}>
+                  {title}
+                </Table.Th>
               ))}
             </Table.Tr>
-          ))}
-        </Table.Tbody>
-      </Table>
+          </Table.Thead>
+          <Table.Tbody>
+            {items.map((item) => (
+              <Table.Tr key={item.id}>
+                {columns.map(({ title, cell, ...style }) => (
+                  <Table.Td key={title} {...style}>
+                    {cell(item)}
+                  </Table.Td>
+                ))}
+              </Table.Tr>
+            ))}
+          </Table.Tbody>
+        </Table>
+        {footer?.(items)}
+      </>
     )}
   </Paged>
 );

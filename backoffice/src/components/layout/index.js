@@ -1,4 +1,4 @@
-export { DetailSkeleton, Loaded } from './Loaded';
+export { DetailSkeleton, Loaded, RowsSkeleton } from './Loaded';
 export { Columns, Heading, Page } from './Page';
 export { Paged, PagedTable } from './Paged';
 export { QueueLayout, QueueRow } from './QueueLayout';

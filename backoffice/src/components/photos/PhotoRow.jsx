@@ -53,3 +53,10 @@ export function PhotoRow({ title, items, compare, columns = items.length }) {
     </>
   );
 }
+
+/** Numbered thumbnails. */
+export function PhotoGrid({ title, photos, columns = 4 }) {
+  if (!photos.length) return null;
+  const items = photos.map((photo, index) => ({ photo, label: `${title}, photo ${index + 1}` }));
+  return <PhotoRow title={title} items={items} columns={columns} />;
+}

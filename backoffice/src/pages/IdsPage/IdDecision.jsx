@@ -1,4 +1,4 @@
-import { Alert, Button, Checkbox, Group, Stack, Text } from '@mantine/core';
+import { Alert, Button, Checkbox, Group, Stack } from '@mantine/core';
 import { IconCheck, IconX } from '@tabler/icons-react';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
@@ -37,16 +37,7 @@ export function IdDecision({ check: { id, person } }) {
   const allHold = points.every((point) => ticked.includes(point));
 
   return (
-    <Panel
-      title="Decision"
-      aside={
-        !allHold && (
-          <Text size="sm" c="dimmed">
-            Check all three to approve
-          </Text>
-        )
-      }
-    >
+    <Panel title="Decision" note={!allHold && 'Check all three to approve'}>
       {nameAtFirst !== person.name && (
         <Alert color="bad">The name changed while you were looking. It was {nameAtFirst}.</Alert>
       )}

@@ -1,11 +1,12 @@
-import { Alert, Anchor, Badge, SimpleGrid, Skeleton, Text } from '@mantine/core';
+import { Alert, Anchor, SimpleGrid, Skeleton } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { formatMoment } from '@towfolk/domain/format';
 import { Link } from 'react-router';
 import { idCheckQuery, idPhotosQuery } from '../../api/ids';
 import { Columns, Heading, Loaded, Page } from '../../components/layout';
 import { PhotoRow } from '../../components/photos/PhotoRow';
-import { ID_STATES, PersonFacts } from '../../components/records/people';
+import { IdBadge } from '../../components/records/badges';
+import { PersonPanel } from '../../components/records/PersonPanel';
 import { Panel, Quote } from '../../components/ui';
 import { formatDate } from '../../utils/format';
 import { IdDecision } from './IdDecision';
@@ -18,14 +19,7 @@ const PHOTOS_SKELETON = (
 );
 
 const IdPhotos = ({ id, name }) => (
-  <Panel
-    title="Photos"
-    aside={
-      <Text size="sm" c="dimmed">
-        Each view is logged
-      </Text>
-    }
-  >
+  <Panel title="Photos" note="Each view is logged">
     <Loaded query={useQuery(idPhotosQuery(id))} skeleton={PHOTOS_SKELETON}>
       {({ front, selfie }) => (
         <PhotoRow
@@ -42,21 +36,13 @@ const IdPhotos = ({ id, name }) => (
 );
 
 const Applicant = ({ check: { person, rejections } }) => (
-  <Panel
-    title="Account"
-    aside={
-      <Anchor component={Link} to={`/people/${person.id}`}>
-        Open
-      </Anchor>
-    }
-  >
-    <PersonFacts person={person} />
+  <PersonPanel title="Account" person={person}>
     {rejections.map(({ id, submittedAt, reason }) => (
       <Quote key={id} by={`ID of ${formatDate(submittedAt)} was rejected`}>
         {reason}
       </Quote>
     ))}
-  </Panel>
+  </PersonPanel>
 );
 
 const AlreadyDecided = () => (
@@ -74,9 +60,7 @@ export const IdReview = ({ id }) => (
         <>
           <Heading
             title={check.person.name}
-            badges={
-              <Badge color={ID_STATES[check.status].tone}>{ID_STATES[check.status].label}</Badge>
-            }
+            badges={<IdBadge status={check.status} />}
             subtitle={`Sent ${formatMoment(check.submittedAt)}`}
           />
           <IdPhotos id={id} name={check.person.name} />

@@ -1,0 +1,57 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Accounts } from '../../accounts/accounts.js';
+import { Cancellations } from '../../bookings/cancellations.js';
+import { CLOCK } from '../../config/parts.js';
+import { conflict } from '../../http/refusal.js';
+import { Notifier } from '../../notifications/notifier.js';
+import { AuditLog } from '../audit/auditLog.js';
+import { assertHasAccount } from './people.js';
+
+// The other side of a request isn't told about the suspension.
+const DECLINE_REASON = 'Towfolk can’t go ahead with this request.';
+
+/** A suspension ends open requests, and leaves trips that are paid for to finish. */
+@Injectable()
+@Dependencies(AuditLog, Accounts, Cancellations, Notifier, CLOCK)
+export class Suspensions {
+  constructor(audit, accounts, cancellations, notifier, clock) {
+    Object.assign(this, { audit, accounts, cancellations, notifier, clock });
+  }
+
+  suspend(staffEmail, userId, reason) {
+    return this.audit.act(staffEmail, 'account_suspended', async (tx) => {
+      const { suspendedAt } = await this.#lock(tx, userId);
+      if (suspendedAt) throw conflict('already_decided', 'This account is already suspended.');
+      await this.accounts.update(tx, userId, {
+        suspendedAt: this.clock.now(),
+        suspensionReason: reason,
+      });
+      await this.cancellations.declineAllOf(tx, userId, DECLINE_REASON);
+      await this.#tell(tx, userId, {
+        title: 'Your account is suspended',
+        body: `You can’t book or list for now. If you think this is a mistake, contact support. Reason: ${reason}`,
+      });
+      return { userId, note: reason };
+    });
+  }
+
+  reinstate(staffEmail, userId, reason) {
+    return this.audit.act(staffEmail, 'account_reinstated', async (tx) => {
+      const { suspendedAt } = await this.#lock(tx, userId);
+      if (!suspendedAt) throw conflict('already_decided', 'This account isn’t suspended.');
+      await this.accounts.update(tx, userId, { suspendedAt: null, suspensionReason: null });
+      await this.#tell(tx, userId, { title: 'Your account is open again', body: reason });
+      return { userId, note: reason };
+    });
+  }
+
+  async #lock(tx, userId) {
+    const user = await this.accounts.lock(tx, userId);
+    await assertHasAccount(tx, userId);
+    return user;
+  }
+
+  #tell(tx, userId, notice) {
+    return this.notifier.notify(tx, { userId, kind: 'account', link: '/profile', ...notice });
+  }
+}

@@ -1,0 +1,76 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { eq, isNull } from 'drizzle-orm';
+import { BookingsPresenter } from '../../bookings/bookings.presenter.js';
+import { MessageHistory } from '../../chat/messageHistory.js';
+import { ClaimsPresenter } from '../../claims/claims.presenter.js';
+import { Database } from '../../database/database.js';
+import { fetchPage } from '../../database/paging.js';
+import { bookings } from '../../database/schema/bookings.js';
+import { claims } from '../../database/schema/claims.js';
+import { notFound } from '../../http/refusal.js';
+import { Inspections } from '../../inspections/inspections.js';
+import { selectTrips } from '../records/directory.js';
+import { StaffPresenter } from '../staff.presenter.js';
+
+const isItsClaim = eq(claims.bookingId, bookings.id);
+
+@Injectable()
+@Dependencies(
+  Database,
+  StaffPresenter,
+  BookingsPresenter,
+  ClaimsPresenter,
+  Inspections,
+  MessageHistory,
+)
+export class TripReader {
+  constructor(database, presenter, trips, claimsPresenter, inspections, history) {
+    Object.assign(this, {
+      db: database.db,
+      presenter,
+      trips,
+      claimsPresenter,
+      inspections,
+      history,
+    });
+  }
+
+  async read(id) {
+    const { booking, renter, owner, claim } = await this.#find(id);
+    const inspections = await this.inspections.listFor(this.db, id);
+    return {
+      ...(await this.trips.forStaff(booking)),
+      ...this.presenter.tripWithParties({ booking, renter, owner }),
+      inspections: Object.fromEntries(
+        inspections.map((inspection) => [inspection.kind, inspection]),
+      ),
+      claim: claim && this.claimsPresenter.claim(claim, booking, 'staff'),
+    };
+  }
+
+  async listMessages(id, page) {
+    return this.history.page((await this.#find(id)).booking.conversationId, page);
+  }
+
+  /** The trips whose claims wait for a decision, oldest first. */
+  listDisputes(page) {
+    return fetchPage(selectTrips(this.db, { claim: claims }).innerJoin(claims, isItsClaim), page, {
+      where: isNull(claims.decidedAt),
+      by: [claims.createdAt, claims.id],
+      ascending: true,
+      keyOf: ({ claim }) => [claim.createdAt, claim.id],
+      present: (row) => ({
+        ...this.presenter.tripWithParties(row),
+        claim: this.claimsPresenter.claim(row.claim, row.booking, 'staff'),
+      }),
+    });
+  }
+
+  async #find(id) {
+    const [row] = await selectTrips(this.db, { claim: claims })
+      .leftJoin(claims, isItsClaim)
+      .where(eq(bookings.id, id));
+    if (!row) throw notFound('trip');
+    return row;
+  }
+}

@@ -1,0 +1,3 @@
+import { livePages } from './client';
+
+export const auditQuery = (filter) => livePages('/audit', filter);

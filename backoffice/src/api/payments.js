@@ -1,0 +1,5 @@
+import { livePages, post } from './client';
+
+export const failedPaymentsQuery = livePages('/payments');
+
+export const retryPayment = (id) => post(`/payments/${id}/retry`);

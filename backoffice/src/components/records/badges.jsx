@@ -1,0 +1,62 @@
+import { Badge } from '@mantine/core';
+import { statusLabel } from '@towfolk/domain/trips';
+
+/** A badge for a `status`, from `{ status: [label, tone] }`. */
+function badgeFor(states) {
+  return function StatusBadge({ status }) {
+    const [label, tone] = states[status];
+    return <Badge color={tone}>{label}</Badge>;
+  };
+}
+
+export const IdBadge = badgeFor({
+  none: ['No ID yet', 'neutral'],
+  pending: ['ID pending', 'waiting'],
+  verified: ['ID verified', 'good'],
+  rejected: ['ID rejected', 'bad'],
+});
+
+export const TicketBadge = badgeFor({
+  waiting: ['Waiting', 'waiting'],
+  answered: ['Answered', 'good'],
+  closed: ['Closed', 'neutral'],
+});
+
+export const ClaimBadge = badgeFor({
+  awaiting_answer: ['Awaiting answer', 'waiting'],
+  in_review: ['Ready to decide', 'brand'],
+  decided: ['Decided', 'good'],
+});
+
+export const OperationBadge = badgeFor({
+  pending: ['Pending', 'waiting'],
+  succeeded: ['Done', 'good'],
+  failed: ['Failed', 'bad'],
+  abandoned: ['No answer', 'neutral'],
+});
+
+const ListingStatusBadge = badgeFor({
+  draft: ['Draft', 'neutral'],
+  active: ['Listed', 'good'],
+  paused: ['Paused', 'waiting'],
+  deleted: ['Deleted', 'neutral'],
+});
+
+export function ListingBadge({ listing: { status, takedownReason } }) {
+  if (status === 'paused' && takedownReason) return <Badge color="bad">Taken down</Badge>;
+  return <ListingStatusBadge status={status} />;
+}
+
+export function StandingBadge({ person }) {
+  if (person.deleted) return <Badge color="neutral">Deleted</Badge>;
+  if (person.suspended) return <Badge color="bad">Suspended</Badge>;
+  return <IdBadge status={person.idStatus} />;
+}
+
+export function TripBadge({ trip }) {
+  const { label, tone } = statusLabel(trip);
+  return <Badge color={tone}>{label}</Badge>;
+}
+
+export const ReportBadge = ({ report }) =>
+  report.resolvedAt ? <Badge color="neutral">Closed</Badge> : <Badge color="waiting">Open</Badge>;

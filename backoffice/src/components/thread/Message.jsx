@@ -1,0 +1,44 @@
+import { Badge, Box, Group, Text } from '@mantine/core';
+import { previewOf } from '@towfolk/domain/chat';
+import { formatMoment } from '@towfolk/domain/format';
+import { PhotoRow } from '../photos/PhotoRow';
+import classes from './Thread.module.css';
+
+export function Message({ message, people }) {
+  const { kind, senderId, photo, sentAt } = message;
+  if (kind === 'event') {
+    return (
+      <Text className={classes.event} title={formatMoment(sentAt)}>
+        {message.text}
+      </Text>
+    );
+  }
+  const sender = message.senderName ?? people.find(({ id }) => id === senderId).name;
+  const text = message.text || (!photo && previewOf(message));
+  return (
+    <div className={classes.message} data-side={senderId === people[0].id ? 'left' : 'right'}>
+      <Text size="xs" c="dimmed" px={4}>
+        <b>{sender}</b> · {formatMoment(sentAt)}
+      </Text>
+      {photo && (
+        <Box w={220}>
+          <PhotoRow
+            title={formatMoment(sentAt)}
+            items={[{ photo, label: `Photo from ${sender}` }]}
+          />
+        </Box>
+      )}
+      {text && (
+        <div className={classes.bubble} data-kind={kind}>
+          {text}
+        </div>
+      )}
+      {(message.masked || message.paymentReminder) && (
+        <Group gap={4}>
+          {message.masked && <Badge color="neutral">Contact details hidden</Badge>}
+          {message.paymentReminder && <Badge color="bad">Mentions paying outside Towfolk</Badge>}
+        </Group>
+      )}
+    </div>
+  );
+}

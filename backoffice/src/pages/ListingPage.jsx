@@ -1,0 +1,86 @@
+import { Alert } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { BRAKES, describeSpecs, HITCHES, PLUGS } from '@towfolk/domain/catalog';
+import { formatCount, formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
+import { useParams } from 'react-router';
+import { listingQuery } from '../api/listings';
+import { Columns, Heading, Loaded, Page } from '../components/layout';
+import { ActivityPanel } from '../components/records/ActivityPanel';
+import { ListingBadge } from '../components/records/badges';
+import { ReportsPanel, SHORT_PAGE } from '../components/records/CasePanels';
+import { ListingContent } from '../components/records/ListingContent';
+import { MessageButton } from '../components/records/MessageButton';
+import { PersonPanel } from '../components/records/PersonPanel';
+import { TakedownButton } from '../components/records/sanctions';
+import { OWNER_COLUMN, TripsTable } from '../components/records/tables';
+import { Cover, describeListing } from '../components/records/trailers';
+import { Facts, NoneYet, Panel } from '../components/ui';
+import { formatDate, formatRating } from '../utils/format';
+
+const factsOf = (listing) => ({
+  'Per day': listing.dayPriceCents && formatPrice(listing.dayPriceCents),
+  'Shortest trip': formatCount(listing.minDays, 'day'),
+  Capacity: listing.capacityLb && formatPounds(listing.capacityLb),
+  Length: listing.lengthFt && formatFeet(listing.lengthFt),
+  Hitch: HITCHES[listing.hitch],
+  Brakes: BRAKES[listing.brakes],
+  Plug: PLUGS[listing.plug],
+  ...(listing.type &&
+    Object.fromEntries(describeSpecs(listing).map(({ label, text }) => [label, text]))),
+  Address: listing.address,
+  Rating: formatRating(listing),
+  Created: formatDate(listing.createdAt),
+});
+
+const About = ({ listing }) => (
+  <>
+    <PersonPanel title="Owner" person={listing.owner}>
+      <MessageButton person={listing.owner} />
+    </PersonPanel>
+    <Panel title="Details">
+      <Facts facts={factsOf(listing)} />
+    </Panel>
+    <ReportsPanel filter={{ listingId: listing.id }} />
+    <ActivityPanel filter={{ listingId: listing.id }} />
+  </>
+);
+
+export function ListingPage() {
+  const { id } = useParams();
+  const query = useQuery(listingQuery(id));
+  return (
+    <Page key={id} title={query.data?.title ?? 'Listing'}>
+      <Loaded query={query}>
+        {(listing) => (
+          <>
+            <Heading
+              picture={<Cover trailer={listing} width={80} />}
+              title={listing.title}
+              badges={<ListingBadge listing={listing} />}
+              subtitle={describeListing(listing)}
+            >
+              <TakedownButton listingId={id} />
+            </Heading>
+            {listing.takedownReason && (
+              <Alert color="bad" title="This listing is taken down">
+                {listing.takedownReason}
+              </Alert>
+            )}
+            <Columns side={<About listing={listing} />}>
+              <Panel title="Photos and text">
+                <ListingContent listing={listing} />
+              </Panel>
+              <Panel title="Trips" flush>
+                <TripsTable
+                  filter={{ ...SHORT_PAGE, listingId: id }}
+                  without={OWNER_COLUMN}
+                  empty={<NoneYet>None yet.</NoneYet>}
+                />
+              </Panel>
+            </Columns>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

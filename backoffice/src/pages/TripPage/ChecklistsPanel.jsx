@@ -1,0 +1,46 @@
+import { Badge, Group, Table, Text } from '@mantine/core';
+import { IconCheck } from '@tabler/icons-react';
+import { formatMoment } from '@towfolk/domain/format';
+import { checklistFor, INSPECTION_KINDS, INSPECTION_NAMES } from '@towfolk/domain/inspections';
+import { PARTIES } from '@towfolk/domain/trips';
+import { Panel } from '../../components/ui';
+import { ROLE_NAMES } from './actors';
+
+const IN_ORDER = (
+  <Group gap={4} c="good" fw={500}>
+    <IconCheck size={16} /> In order
+  </Group>
+);
+
+const nothing = (words) => <Text c="dimmed">{words}</Text>;
+
+const tickOf = (isInOrder) => (isInOrder ? IN_ORDER : <Badge color="bad">Left unchecked</Badge>);
+
+function confirmationOf(inspection, party, timeZone) {
+  if (inspection.staffConfirmedFor.includes(party)) return 'By support';
+  const confirmedAt = inspection[`${party}ConfirmedAt`];
+  return confirmedAt ? formatMoment(confirmedAt, timeZone) : nothing('Not yet');
+}
+
+const rowsFor = ({ type, timeZone }) => [
+  ...checklistFor(type).map(({ id, label }) => [label, ({ checklist }) => tickOf(checklist[id])]),
+  ...PARTIES.map((party) => [
+    `${ROLE_NAMES[party]}’s notes`,
+    (inspection) => inspection[`${party}Notes`] || nothing('None'),
+  ]),
+  ...PARTIES.map((party) => [
+    `${ROLE_NAMES[party]} confirmed`,
+    (inspection) => confirmationOf(inspection, party, timeZone),
+  ]),
+];
+
+export function ChecklistsPanel({ trip }) {
+  const recorded = INSPECTION_KINDS.map((kind) => trip.inspections[kind]).filter(Boolean);
+  const head = ['Item', ...recorded.map(({ kind }) => INSPECTION_NAMES[kind])];
+  const body = rowsFor(trip).map(([label, cell]) => [label, ...recorded.map(cell)]);
+  return (
+    <Panel title="Checklists and notes" flush>
+      <Table layout="fixed" verticalSpacing="xs" data={{ head, body }} />
+    </Panel>
+  );
+}

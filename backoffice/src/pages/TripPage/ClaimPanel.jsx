@@ -1,0 +1,92 @@
+import { Divider, Group, SimpleGrid, Stack, Text } from '@mantine/core';
+import { formatMoment, formatMoney, formatPrice } from '@towfolk/domain/format';
+import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { PhotoGrid } from '../../components/photos/PhotoRow';
+import { ClaimBadge } from '../../components/records/badges';
+import { Facts, Panel, Quote } from '../../components/ui';
+import { nameActor } from './actors';
+import { whoPaysWhat } from './whoPaysWhat';
+
+const Figure = ({ label, children }) => (
+  <div>
+    <Text size="sm" c="dimmed">
+      {label}
+    </Text>
+    <Text fz={26} fw={800} lts="-0.02em" lh={1.25}>
+      {children}
+    </Text>
+  </div>
+);
+
+const Side = ({ trip, actor, did, statement: { text, photos, at } }) => (
+  <Stack gap="xs">
+    <div>
+      <Text fw={600}>{nameActor(trip, actor)}</Text>
+      <Text size="sm" c="dimmed">
+        {did} {formatMoment(at, trip.timeZone)}
+      </Text>
+    </div>
+    <Quote>{text}</Quote>
+    <PhotoGrid title={nameActor(trip, actor)} photos={photos} columns={3} />
+  </Stack>
+);
+
+function Answer({ trip }) {
+  const { answer, answerBy, respondent, status } = trip.claim;
+  if (answer) return <Side trip={trip} actor={respondent} did="Answered" statement={answer} />;
+  const deadline = formatMoment(answerBy, trip.timeZone);
+  return (
+    <div>
+      <Text fw={600}>{nameActor(trip, respondent)}</Text>
+      <Text size="sm" c="dimmed">
+        {status === 'awaiting_answer'
+          ? `Hasn’t answered yet. You can decide once they do, or after ${deadline}.`
+          : `Didn’t answer by ${deadline}.`}
+      </Text>
+    </div>
+  );
+}
+
+export function ClaimPanel({ trip }) {
+  const { claim } = trip;
+  const { capCents, name } = COVERAGE_TIERS[trip.coverageTier];
+  return (
+    <Panel
+      title={claim.amountCents ? 'Damage claim' : 'Trailer not returned'}
+      aside={<ClaimBadge status={claim.status} />}
+    >
+      <Group gap={48}>
+        {claim.amountCents && <Figure label="Claimed">{formatMoney(claim.amountCents)}</Figure>}
+        {capCents ? (
+          <Figure label={`${name} covers up to`}>{formatPrice(capCents)}</Figure>
+        ) : (
+          <Figure label="Coverage">{name}</Figure>
+        )}
+        {claim.decision && (
+          <Figure label="Awarded">{formatMoney(claim.decision.damageCents)}</Figure>
+        )}
+      </Group>
+      <Divider />
+      <SimpleGrid cols={2} spacing="lg">
+        <Side
+          trip={trip}
+          actor={claim.reporter}
+          did="Reported"
+          statement={{ ...claim, at: claim.createdAt }}
+        />
+        <Answer trip={trip} />
+      </SimpleGrid>
+      {claim.decision && (
+        <>
+          <Divider />
+          <SimpleGrid cols={2} spacing="lg">
+            <Quote by={`Decided ${formatMoment(claim.decision.at, trip.timeZone)}`}>
+              {claim.decision.reason}
+            </Quote>
+            <Facts facts={whoPaysWhat(claim.decision)} />
+          </SimpleGrid>
+        </>
+      )}
+    </Panel>
+  );
+}

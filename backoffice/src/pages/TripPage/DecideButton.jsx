@@ -1,0 +1,59 @@
+import { SimpleGrid, Textarea } from '@mantine/core';
+import { IconScale } from '@tabler/icons-react';
+import { claimDecisionFormSchema, splitDamage } from '@towfolk/domain/claims';
+import { formatMoney } from '@towfolk/domain/format';
+import { decideDispute } from '../../api/trips';
+import { ActionDialog } from '../../components/form/ActionDialog';
+import { Consequences } from '../../components/form/Consequences';
+import { DollarsInput } from '../../components/form/DollarsInput';
+import { whoPaysWhat } from './whoPaysWhat';
+
+function outcomeOf(form, { coverageTier }) {
+  const typed = (name) => claimDecisionFormSchema.shape[name].safeParse(form.watch(name)).data ?? 0;
+  return { ...splitDamage(typed('damageCents'), coverageTier), refundCents: typed('refundCents') };
+}
+
+export const DecideButton = ({ trip }) => (
+  <ActionDialog
+    label="Decide"
+    icon={IconScale}
+    button={{ variant: 'filled' }}
+    title="Decide this dispute"
+    explanation="The money moves and the trip completes. This can’t be undone."
+    confirm="Send decision"
+    schema={claimDecisionFormSchema}
+    defaultValues={{ damageCents: '', refundCents: '0', reason: '' }}
+    save={(decision) => decideDispute(trip.id, decision)}
+    done="The dispute is decided, and both people are told."
+  >
+    {(form) => (
+      <>
+        <SimpleGrid cols={2}>
+          <DollarsInput
+            label="Owed to the owner"
+            description={
+              trip.claim.amountCents
+                ? `${formatMoney(trip.claim.amountCents)} was claimed`
+                : 'For the missing trailer'
+            }
+            data-autofocus
+            {...form.field('damageCents')}
+          />
+          <DollarsInput
+            label="Refund to the renter"
+            description={`At most ${formatMoney(trip.refundableCents)}`}
+            {...form.field('refundCents')}
+          />
+        </SimpleGrid>
+        <Consequences facts={whoPaysWhat(outcomeOf(form, trip))} />
+        <Textarea
+          label="Reason"
+          description="Both people will read this."
+          minRows={3}
+          maxRows={8}
+          {...form.field('reason')}
+        />
+      </>
+    )}
+  </ActionDialog>
+);

@@ -1,0 +1,24 @@
+import { Text, Timeline } from '@mantine/core';
+import { formatMoment } from '@towfolk/domain/format';
+import { statusLabel } from '@towfolk/domain/trips';
+import { Panel } from '../../components/ui';
+import { joinDetails } from '../../utils/format';
+import { ROLE_NAMES } from './actors';
+
+const whoDid = ({ actor, byStaff }) =>
+  byStaff && actor !== 'staff' ? `Support, as the ${actor}` : ROLE_NAMES[actor];
+
+export const HistoryPanel = ({ trip: { history, timeZone, approxCity } }) => (
+  <Panel title="History" note={`${approxCity} time`}>
+    <Timeline active={history.length} bulletSize={14} lineWidth={2}>
+      {history.map((step) => (
+        <Timeline.Item key={step.status} title={statusLabel(step).label}>
+          <Text size="sm" c="dimmed">
+            {joinDetails(formatMoment(step.at, timeZone), whoDid(step))}
+          </Text>
+          <Text size="sm">{step.reason}</Text>
+        </Timeline.Item>
+      ))}
+    </Timeline>
+  </Panel>
+);

@@ -1,0 +1,44 @@
+import { Anchor, Divider, Group } from '@mantine/core';
+import { formatPhone } from '@towfolk/domain/accounts';
+import { formatMoment } from '@towfolk/domain/format';
+import { describeVehicle } from '@towfolk/domain/towing';
+import { formatDue, PARTIES } from '@towfolk/domain/trips';
+import { Link } from 'react-router';
+import { MessageButton } from '../../components/records/MessageButton';
+import { PersonLink } from '../../components/records/people';
+import { Facts, Panel, Quote } from '../../components/ui';
+import { ROLE_NAMES } from './actors';
+
+const COMPACT = { variant: 'subtle', size: 'sm', px: 'xs', mr: -10, leftSection: null };
+
+const phoneOf = ({ phone }) => phone && formatPhone(phone);
+
+export const PartiesPanel = ({ trip }) => (
+  <Panel
+    title="Trip"
+    aside={
+      <Anchor component={Link} to={`/listings/${trip.listingId}`}>
+        Open listing
+      </Anchor>
+    }
+  >
+    {PARTIES.map((party) => (
+      <Group key={party} justify="space-between" wrap="nowrap" gap={4}>
+        <PersonLink person={trip[party]} detail={ROLE_NAMES[party]} />
+        <MessageButton person={trip[party]} trip={trip} button={COMPACT} />
+      </Group>
+    ))}
+    <Divider />
+    <Facts
+      facts={{
+        'Renter’s phone': phoneOf(trip.renter),
+        'Owner’s phone': phoneOf(trip.owner),
+        Pickup: formatMoment(trip.startsAt, trip.timeZone),
+        Return: formatDue(trip),
+        Address: trip.pickup.address,
+        'Tow vehicle': trip.towVehicle && describeVehicle(trip.towVehicle),
+      }}
+    />
+    {trip.rules && <Quote by="Rules that the renter agreed to">{trip.rules}</Quote>}
+  </Panel>
+);

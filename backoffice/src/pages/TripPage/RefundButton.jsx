@@ -1,0 +1,54 @@
+import { Alert } from '@mantine/core';
+import { IconReceiptRefund } from '@tabler/icons-react';
+import { formatMoney } from '@towfolk/domain/format';
+import { refundFormSchema } from '@towfolk/domain/staff';
+import { useRef } from 'react';
+import { refundTrip } from '../../api/trips';
+import { DollarsInput } from '../../components/form/DollarsInput';
+import { ReasonDialog } from '../../components/form/ReasonDialog';
+
+export function RefundButton({ trip }) {
+  // A refund that goes out while the dialog is open stops this one once, so the agent can't miss it.
+  const refundedWhenOpened = useRef();
+  const noteRefunded = (cents) => (refundedWhenOpened.current = cents);
+
+  const save = (refund) =>
+    refundTrip(trip.id, { ...refund, refundedCents: refundedWhenOpened.current }).catch(
+      (refusal) => {
+        if (refusal.code === 'refund_changed') noteRefunded(refusal.refundedCents);
+        throw refusal;
+      },
+    );
+
+  return (
+    <ReasonDialog
+      label="Refund"
+      icon={IconReceiptRefund}
+      title={`Refund ${trip.renter.name}?`}
+      explanation="It goes back to their card at Towfolk’s cost. The owner’s payout stays the same."
+      readers="The renter will read this."
+      confirm="Send refund"
+      schema={refundFormSchema(trip.refundableCents)}
+      defaultValues={{ amountCents: '' }}
+      onOpen={() => noteRefunded(trip.refundCents)}
+      save={save}
+      done="The refund is on its way."
+    >
+      {(form) => (
+        <>
+          {trip.refundCents > 0 && (
+            <Alert color="waiting">
+              {formatMoney(trip.refundCents)} has already been refunded.
+            </Alert>
+          )}
+          <DollarsInput
+            label="Amount"
+            description={`At most ${formatMoney(trip.refundableCents)}`}
+            data-autofocus
+            {...form.field('amountCents')}
+          />
+        </>
+      )}
+    </ReasonDialog>
+  );
+}

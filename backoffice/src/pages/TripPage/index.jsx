@@ -1,0 +1,71 @@
+import { useQuery } from '@tanstack/react-query';
+import { formatCount } from '@towfolk/domain/format';
+import { useParams } from 'react-router';
+import { tripMessagesQuery, tripQuery } from '../../api/trips';
+import { Columns, Heading, Loaded, Page } from '../../components/layout';
+import { ActivityPanel } from '../../components/records/ActivityPanel';
+import { TripBadge } from '../../components/records/badges';
+import { TicketsPanel } from '../../components/records/CasePanels';
+import { Cover } from '../../components/records/trailers';
+import { ConversationPanel } from '../../components/thread/ConversationPanel';
+import { formatTripDates, joinDetails } from '../../utils/format';
+import { CancelButton } from './CancelButton';
+import { ChecklistsPanel } from './ChecklistsPanel';
+import { ClaimPanel } from './ClaimPanel';
+import { DecideButton } from './DecideButton';
+import { HandoverPanel } from './HandoverPanel';
+import { HistoryPanel } from './HistoryPanel';
+import { MoneyPanel } from './MoneyPanel';
+import { PartiesPanel } from './PartiesPanel';
+import { PhotoPairsPanel } from './PhotoPairsPanel';
+import { RefundButton } from './RefundButton';
+
+const Background = ({ trip }) => (
+  <>
+    <PartiesPanel trip={trip} />
+    <MoneyPanel trip={trip} />
+    <HistoryPanel trip={trip} />
+    <TicketsPanel filter={{ bookingId: trip.id }} />
+    <ActivityPanel filter={{ bookingId: trip.id }} />
+  </>
+);
+
+/** Everything about a trip, and all that an agent can do to it. A dispute is decided here. */
+export function TripPage() {
+  const { id } = useParams();
+  const query = useQuery(tripQuery(id));
+  return (
+    <Page key={id} title={query.data?.title ?? 'Trip'}>
+      <Loaded query={query}>
+        {(trip) => (
+          <>
+            <Heading
+              picture={<Cover trailer={trip} width={80} />}
+              title={trip.title}
+              badges={<TripBadge trip={trip} />}
+              subtitle={joinDetails(
+                formatTripDates(trip),
+                formatCount(trip.days, 'day'),
+                trip.approxCity,
+              )}
+            >
+              {trip.refundableCents > 0 && <RefundButton trip={trip} />}
+              {trip.cancellations.renter && <CancelButton trip={trip} />}
+              {trip.claim?.actions.includes('decide') && <DecideButton trip={trip} />}
+            </Heading>
+            <Columns side={<Background trip={trip} />}>
+              <HandoverPanel trip={trip} />
+              {trip.claim && <ClaimPanel trip={trip} />}
+              {trip.inspections.pickup && <PhotoPairsPanel inspections={trip.inspections} />}
+              {trip.inspections.pickup && <ChecklistsPanel trip={trip} />}
+              <ConversationPanel
+                messagesQuery={tripMessagesQuery(id)}
+                people={[trip.renter, trip.owner]}
+              />
+            </Columns>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

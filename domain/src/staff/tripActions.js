@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { INSPECTION_KINDS } from '../inspections/index.js';
+import { centsField, choiceField, dollarsField } from '../input/index.js';
+import { PARTIES } from '../trips/index.js';
+import { staffReasonSchema } from './actions.js';
+
+const shownCents = (what) =>
+  z.int32({ error: `Give the ${what} that was shown, in whole cents.` }).min(0);
+
+export const handoverConfirmationSchema = staffReasonSchema.extend({
+  kind: choiceField(INSPECTION_KINDS, 'Choose pickup or return.'),
+});
+
+export const staffCancellationFormSchema = staffReasonSchema.extend({
+  party: choiceField(PARTIES, 'Choose whose cancellation this is.'),
+});
+
+export const staffCancellationSchema = staffCancellationFormSchema.extend({
+  refundCents: shownCents('refund'),
+});
+
+// No trip costs this much; what was charged for it is the real limit.
+const REFUND = { min: 1, max: 250_000_00, required: 'Enter the amount to refund.' };
+
+export const refundFormSchema = (refundableCents) =>
+  staffReasonSchema.extend({ amountCents: dollarsField({ ...REFUND, max: refundableCents }) });
+
+/** `refundedCents` is the total refunded that the agent saw, so the same refund can't go out twice. */
+export const refundSchema = staffReasonSchema.extend({
+  amountCents: centsField(REFUND),
+  refundedCents: shownCents('total refunded'),
+});
