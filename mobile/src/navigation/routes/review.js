@@ -1,7 +1,9 @@
+import { ClaimScreen } from '../../screens/ClaimScreen';
 import { ReviewScreen } from '../../screens/ReviewScreen';
 import { ReviewsScreen } from '../../screens/ReviewsScreen';
 
 export const reviewRoutes = {
+  Claim: { screen: ClaimScreen, path: 'trips/:bookingId/claim', needs: 'account' },
   Review: {
     screen: ReviewScreen,
     path: 'trips/:bookingId/review',

@@ -1,6 +1,8 @@
 import { sharesContacts } from '@towfolk/domain/trips';
+import { ClaimCard } from '../../components/claims/ClaimCard';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { Rules } from '../../components/listing/TrailerDetails/OwnerSections';
+import { TripReviews } from '../../components/reviews/TripReviews';
 import { useBooking } from '../../hooks/useBookings';
 import { CancelTrip } from './components/CancelTrip';
 import { InspectionRows } from './components/InspectionRows';
@@ -17,6 +19,8 @@ function Trip({ booking }) {
   return (
     <Screen title="Trip" footer={mainActionOf(booking)}>
       <TripHeading booking={booking} />
+      <ClaimCard booking={booking} />
+      <TripReviews booking={booking} />
       <OtherPerson booking={booking} />
       <PickupPlace booking={booking} />
       {sharesContacts(booking) && <InspectionRows booking={booking} />}

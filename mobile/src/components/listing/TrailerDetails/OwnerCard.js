@@ -1,4 +1,5 @@
 import { formatCount, formatMonth } from '@towfolk/domain/format';
+import { PersonRating } from '../../reviews/PersonRating';
 import { Avatar, Button, Card, Column, IconLine, Rating, Row, Text } from '../../ui';
 
 export function OwnerCard({ owner, preview, onMessage }) {
@@ -18,7 +19,7 @@ export function OwnerCard({ owner, preview, onMessage }) {
             {owner.verified ? `ID verified · ${record}` : record}
           </IconLine>
         </Column>
-        {owner.ratingCount > 0 && <Rating of={owner} preview={preview} />}
+        {owner.ratingCount > 0 && (preview ? <Rating of={owner} /> : <PersonRating of={owner} />)}
       </Row>
       {onMessage && (
         <Button

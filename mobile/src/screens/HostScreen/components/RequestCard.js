@@ -3,6 +3,7 @@ import { HOUR_MS } from '@towfolk/domain/dates';
 import { formatCount, formatDuration, formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 import { describeVehicle } from '@towfolk/domain/towing';
+import { PersonRating } from '../../../components/reviews/PersonRating';
 import { Quote } from '../../../components/trips/Quote';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { TripSummary } from '../../../components/trips/TripSummary';
@@ -13,7 +14,6 @@ import {
   Column,
   Divider,
   IconLine,
-  Rating,
   Row,
   Tappable,
   Text,
@@ -31,7 +31,7 @@ function Renter({ person }) {
       <Column grow>
         <Row wrap>
           <Text variant="strong">{person.name}</Text>
-          <Rating of={person} />
+          <PersonRating of={person} />
         </Row>
         <IconLine
           icon={person.verified ? 'shield-checkmark' : 'shield-outline'}

@@ -2,6 +2,7 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 import { useNavigation } from '@react-navigation/native';
 import { Pending, Screen } from '../../../components/layout';
 import { TrailerDetails } from '../../../components/listing/TrailerDetails';
+import { TrailerReviews } from '../../../components/reviews/TrailerReviews';
 import { useTrailerCalendar } from '../../../hooks/useTrailer';
 import { useViewer } from '../../../stores/session';
 import { useStyles } from '../TrailerScreen.styles';
@@ -36,6 +37,7 @@ export function TrailerPage({ listing, asOwner }) {
           notice={isOwn && <OwnerNotice listing={listing} />}
           onMessageOwner={isOwn ? undefined : messageOwner}
         >
+          <TrailerReviews listingId={listing.id} />
           <PageEnd listingId={listing.id} isOwn={isOwn} />
         </TrailerDetails>
       </Animated.ScrollView>

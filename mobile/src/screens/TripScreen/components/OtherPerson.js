@@ -2,18 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { formatPhone } from '@towfolk/domain/accounts';
 import { formatCount } from '@towfolk/domain/format';
 import { describeVehicle } from '@towfolk/domain/towing';
+import { PersonRating } from '../../../components/reviews/PersonRating';
 import { Quote } from '../../../components/trips/Quote';
-import {
-  Avatar,
-  Button,
-  Card,
-  Column,
-  IconLine,
-  Rating,
-  Row,
-  Section,
-  Text,
-} from '../../../components/ui';
+import { Avatar, Button, Card, Column, IconLine, Row, Section, Text } from '../../../components/ui';
 import { callPhone } from '../../../services/outsideApps';
 
 export function OtherPerson({ booking }) {
@@ -29,7 +20,7 @@ export function OtherPerson({ booking }) {
           <Column grow gap="xxs">
             <Row spread>
               <Text variant="section">{person.name}</Text>
-              <Rating of={person} />
+              <PersonRating of={person} />
             </Row>
             {person.verified && (
               <IconLine icon="shield-checkmark" iconColor="good">

@@ -1,0 +1,28 @@
+import { pauseListing } from '../../api/ownListings';
+import { useAction } from '../../hooks/useAction';
+import { CLAIM_SUBJECTS } from '../../hooks/useClaim';
+import { Button, Notice, Row } from '../ui';
+
+export function PauseOffer({ listingId }) {
+  const pause = useAction(() => pauseListing(listingId), {
+    refreshes: CLAIM_SUBJECTS,
+    success: 'Paused. Resume it from the Host tab.',
+  });
+  return (
+    <Notice
+      icon="construct-outline"
+      title="Does it need repairs?"
+      message="Pausing hides the trailer from search. Trips already booked stay."
+    >
+      <Row>
+        <Button
+          kind="link"
+          compact
+          title="Pause the trailer"
+          busy={pause.busy}
+          onPress={pause.run}
+        />
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,45 @@
+import { formatMoney, formatPrice } from '@towfolk/domain/format';
+import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { Column, Divider, IconLine, Text, ValueLine } from '../ui';
+
+function whoPays({ role, otherPerson }, { balanceDueCents }) {
+  if (role === 'renter') return balanceDueCents ? 'You owe' : 'You paid';
+  return `${otherPerson.name} ${balanceDueCents ? 'owes' : 'paid'}`;
+}
+
+function coverageNote({ coverageTier }) {
+  const { name, capCents } = COVERAGE_TIERS[coverageTier];
+  return capCents
+    ? `${name} coverage pays up to ${formatPrice(capCents)}.`
+    : 'This trip was booked without coverage.';
+}
+
+/** A decision: who pays what, and why. */
+export function Settlement({ booking, decision }) {
+  const { damageCents, coveredCents, balanceCents, refundCents, reason } = decision;
+  const to = (party) => (party === booking.role ? 'you' : booking.otherPerson.name);
+  return (
+    <>
+      <Divider />
+      <Column gap="sm">
+        <ValueLine label={`Awarded to ${to('owner')}`} value={formatMoney(damageCents)} />
+        {coveredCents > 0 && <ValueLine label="Towfolk pays" value={formatMoney(coveredCents)} />}
+        {balanceCents > 0 && (
+          <ValueLine label={whoPays(booking, decision)} value={formatMoney(balanceCents)} />
+        )}
+        {!balanceCents && booking.role === 'renter' && (
+          <ValueLine label="You owe" value="Nothing" color="good" />
+        )}
+        {refundCents > 0 && (
+          <ValueLine label={`Towfolk refunds ${to('renter')}`} value={formatMoney(refundCents)} />
+        )}
+        {damageCents > 0 && <IconLine icon="shield-outline">{coverageNote(booking)}</IconLine>}
+      </Column>
+      <Divider />
+      <Column gap="xs">
+        <Text variant="label">Why</Text>
+        <Text>{reason}</Text>
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { ClaimStanding } from '../../../components/claims/ClaimStanding';
+import { Screen } from '../../../components/layout';
+import { TripSummary } from '../../../components/trips/TripSummary';
+import { Statement } from './Statement';
+
+/** The whole claim, as both people see it. `children` follow the report. */
+export function ClaimPage({ booking, claim, offerPause, footer, children }) {
+  const { reporter, respondent, text, photos, createdAt, answer } = claim;
+  return (
+    <Screen title="Damage claim" footer={footer}>
+      <TripSummary booking={booking} />
+      <ClaimStanding {...{ booking, claim, offerPause }} />
+      <Statement kind="report" party={reporter} at={createdAt} {...{ booking, text, photos }} />
+      {answer && <Statement kind="answer" party={respondent} booking={booking} {...answer} />}
+      {children}
+    </Screen>
+  );
+}
