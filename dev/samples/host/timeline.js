@@ -6,7 +6,7 @@ const USUAL_NOTICE_HOURS = 100;
 
 function afterReturn({ dueAt, damage, unreviewed }) {
   const later = (hours, step) => [addHours(dueAt, hours), step];
-  const ending = later(CLAIM_HOURS, unreviewed ? 'settle' : 'review');
+  const ending = later(CLAIM_HOURS + 1, unreviewed ? 'settle' : 'review');
   if (!damage) return [ending];
   const dispute = [later(3, 'reportDamage'), later(8, 'answerClaim')];
   return damage.decided ? [...dispute, later(30, 'decideClaim'), ending] : dispute;
