@@ -6,27 +6,27 @@ import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 export const TOUR_PAGES = [
   {
     illustration: 'rent',
-    title: 'Rent the right trailer from a neighbor',
+    title: 'Rent the right trailer\nfrom a neighbor',
     points: {
-      search: 'Search by place, dates and what you’re hauling',
+      search: 'Search by place, dates and load',
       'car-sport': 'See whether your vehicle can tow it',
       card: 'Pay only when the owner says yes',
     },
   },
   {
     illustration: 'list',
-    title: 'Put your parked trailer to work',
+    title: 'Put your parked\ntrailer to work',
     points: {
-      pricetag: 'List for free, with no setup, monthly or owner fee',
+      pricetag: 'List for free and keep all of the rent',
       calendar: 'Set your own price, rules and days',
       wallet: `Get paid ${PAYOUT_DELAY_HOURS} hours after each trip starts`,
     },
   },
   {
     illustration: 'trust',
-    title: 'Hitch up with people you can trust',
+    title: 'Hitch up with people\nyou can trust',
     points: {
-      'id-card': 'Every renter and owner passes an ID check',
+      'id-card': 'Renters and owners pass an ID check',
       camera: 'Photos record each pickup and return',
       'shield-checkmark': `Damage coverage up to ${formatPrice(COVERAGE_TIERS.premium.capCents)}, and human support seven days a week`,
     },

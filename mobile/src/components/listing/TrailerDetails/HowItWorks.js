@@ -1,7 +1,7 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS, meetsCoverage } from '@towfolk/domain/pricing';
 import { FREE_CANCEL_HOURS, LATE_REFUND_PERCENT, RESPONSE_HOURS } from '@towfolk/domain/trips';
-import { Card, IconDisc, Row, Section, Titled } from '../../ui';
+import { Button, Card, IconDisc, Row, Section, Titled } from '../../ui';
 
 function describeCoverage(minimum) {
   const offers = Object.entries(COVERAGE_TIERS)
@@ -35,7 +35,7 @@ const topicsFor = ({ minCoverageTier }) => [
   },
 ];
 
-export function HowItWorks({ listing }) {
+export function HowItWorks({ listing, onAskAssistant }) {
   return (
     <Section title="How requesting, refunds and coverage work">
       <Card gap="lg">
@@ -45,6 +45,15 @@ export function HowItWorks({ listing }) {
             <Titled title={title} detail={detail} />
           </Row>
         ))}
+        {onAskAssistant && (
+          <Button
+            title="Ask assistant"
+            icon="sparkles-outline"
+            kind="secondary"
+            compact
+            onPress={onAskAssistant}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -47,7 +47,7 @@ export function PriceSection({ listing, blocked, picked }) {
         <IconLine icon="shield-checkmark-outline" iconColor="good">
           {coverage.dayCents > 0
             ? `The owner adds ${coverage.name} coverage, up to ${formatPrice(coverage.capCents)}, to every trip.`
-            : 'You can add damage coverage when you request.'}
+            : 'Add damage coverage at checkout.'}
         </IconLine>
       </Card>
     </Section>

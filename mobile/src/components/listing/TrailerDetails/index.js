@@ -25,7 +25,9 @@ export function TrailerDetails({
   dates,
   preview,
   notice,
+  reviews,
   onMessageOwner,
+  onAskAssistant,
   children,
 }) {
   const ownDates = useState(null);
@@ -49,8 +51,9 @@ export function TrailerDetails({
         </AvailabilitySection>
         <PriceSection {...{ listing, blocked, picked }} />
         <Rules listing={listing} />
+        {reviews}
         <PickupArea listing={listing} />
-        <HowItWorks listing={listing} />
+        <HowItWorks listing={listing} onAskAssistant={onAskAssistant} />
         {children}
       </Column>
     </>

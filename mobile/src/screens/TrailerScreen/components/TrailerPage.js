@@ -9,7 +9,7 @@ import { useStyles } from '../TrailerScreen.styles';
 import { useDatesInRoute } from '../useDatesInRoute';
 import { FloatingBar } from './FloatingBar';
 import { OwnerFooter, OwnerNotice } from './OwnerTools';
-import { PageEnd } from './PageEnd';
+import { ReportButton } from './ReportButton';
 import { RequestFooter } from './RequestFooter';
 
 export function TrailerPage({ listing, asOwner }) {
@@ -18,10 +18,11 @@ export function TrailerPage({ listing, asOwner }) {
   const calendar = useTrailerCalendar(listing.id, { asOwner });
   const shown = { listing, blocked: calendar.data?.blocked, dates: useDatesInRoute() };
   const scrolled = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrolled.value = contentOffset.y;
+  const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    // A browser reports a covered screen as scrolled to its top.
+    if (layoutMeasurement.height > 0) scrolled.value = contentOffset.y;
   });
-  const messageOwner = () => navigation.navigate('MessageOwner', { listingId: listing.id });
+  const open = (screen) => () => navigation.navigate(screen, { listingId: listing.id });
 
   return (
     <Screen
@@ -30,15 +31,16 @@ export function TrailerPage({ listing, asOwner }) {
       footer={isOwn ? <OwnerFooter listing={listing} /> : <RequestFooter {...shown} />}
     >
       <FloatingBar listing={listing} isOwn={isOwn} scrolled={scrolled} />
-      <Animated.ScrollView onScroll={onScroll} contentContainerStyle={useStyles().page}>
+      <Animated.ScrollView onScroll={onScroll} scrollEventThrottle={16} contentContainerStyle={useStyles().page}>
         <TrailerDetails
           {...shown}
           calendarPending={<Pending query={calendar} skeleton={[340]} />}
           notice={isOwn && <OwnerNotice listing={listing} />}
-          onMessageOwner={isOwn ? undefined : messageOwner}
+          reviews={<TrailerReviews listingId={listing.id} />}
+          onMessageOwner={isOwn ? undefined : open('MessageOwner')}
+          onAskAssistant={asOwner ? undefined : open('Assistant')}
         >
-          <TrailerReviews listingId={listing.id} />
-          <PageEnd listingId={listing.id} isOwn={isOwn} />
+          {!isOwn && <ReportButton listingId={listing.id} />}
         </TrailerDetails>
       </Animated.ScrollView>
     </Screen>
