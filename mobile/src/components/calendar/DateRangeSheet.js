@@ -25,7 +25,7 @@ function adviceOn(picked, minDays) {
   if (picked?.endDate) return formatCount(countTripDays(picked), 'day');
   const minimum = minDays > 1 && ` This trailer rents for at least ${minDays} days.`;
   if (!picked) return `Tap your pickup day.${minimum || ''}`;
-  return `Tap your return day${minimum ? `.${minimum}` : ', or save for a one-day trip.'}`;
+  return `Tap your return day${minimum ? `.${minimum}` : ', or save for one day.'}`;
 }
 
 /** `value` is `{ startDate, endDate }` or null. `blocked` and `minDays` are one trailer's. */

@@ -3,7 +3,7 @@ import { lastStartDay } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import { Column } from '../ui';
 import { DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';
@@ -81,5 +81,6 @@ export function MonthCalendar({
 const styles = StyleSheet.create({
   // It borrows from the padding around it, to keep days wide enough for a thumb on small phones.
   calendar: { marginHorizontal: -space.md },
-  grid: { paddingLeft: 0, paddingRight: 0 },
+  // As high as a month of six weeks, so that the arrows of a sheet stay under the finger.
+  grid: { minHeight: 6 * size.target, paddingLeft: 0, paddingRight: 0 },
 });

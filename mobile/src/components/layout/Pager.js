@@ -1,11 +1,10 @@
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { size } from '../../theme';
 
 const SIDEWAYS_POINTS = 10;
 const TURN = { type: 'timing', duration: 260 };
-// Seconds of a flick’s speed that count as distance: enough to turn one page, and seldom two.
-const FLICK_REACH = 0.18;
 
 // Only a sideways drag turns a page; any other is left to the screen's own scrolling.
 function claimSidewaysDrags(pan) {
@@ -16,15 +15,23 @@ function claimSidewaysDrags(pan) {
 export const useColumnWidth = () => Math.min(useWindowDimensions().width, size.column);
 
 /** Pages that are swiped sideways. Its props are the carousel's. */
-export function Pager({ width, height, ...props }) {
+export function Pager({ width, height, defaultIndex = 0, onSnapToItem, ...props }) {
+  // Snapping by page holds a flick to one page, but would undo a drag that rests past halfway.
+  const [settled, setSettled] = useState(defaultIndex);
+  const [nearest, setNearest] = useState(defaultIndex);
   return (
     <Carousel
       loop={false}
+      defaultIndex={defaultIndex}
       renderWindowSize={3}
-      // "page" would undo a long drag that ends at rest.
-      snapMode="nearest"
-      snapMomentum={FLICK_REACH}
+      snapMode={nearest === settled ? 'page' : 'nearest'}
+      snapMomentum={0}
       overscrollEnabled={false}
+      onProgressChange={(progress) => setNearest(Math.round(progress))}
+      onSnapToItem={(index) => {
+        setSettled(index);
+        onSnapToItem(index);
+      }}
       animation={TURN}
       onConfigurePanGesture={claimSidewaysDrags}
       style={height ? { width, height } : { width, flex: 1 }}

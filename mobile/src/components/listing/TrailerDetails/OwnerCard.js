@@ -1,11 +1,11 @@
-import { formatCount, formatMonth } from '@towfolk/domain/format';
+import { formatCount } from '@towfolk/domain/format';
 import { PersonRating } from '../../reviews/PersonRating';
 import { Avatar, Button, Card, Column, IconLine, Rating, Row, Text } from '../../ui';
 
 export function OwnerCard({ owner, preview, onMessage }) {
   const record = owner.tripCount
     ? formatCount(owner.tripCount, 'trip')
-    : `Joined ${formatMonth(owner.createdAt)}`;
+    : `Joined ${owner.createdAt.slice(0, 4)}`;
   return (
     <Card>
       <Row gap="md">

@@ -1,6 +1,8 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS, SERVICE_FEE_PERCENT } from '@towfolk/domain/pricing';
+import { tripTimes } from '@towfolk/domain/trips';
 import { useStayOffer } from '../../../hooks/useStayOffer';
+import { CancellationPolicy } from '../../trips/CancellationPolicy';
 import { HandoverTimes } from '../../trips/HandoverTimes';
 import { PriceLines, TotalLine } from '../../trips/PriceLines';
 import { Card, Column, Divider, IconLine, Section, ValueLine } from '../../ui';
@@ -24,15 +26,17 @@ export function PriceSection({ listing, blocked, picked }) {
   const { stay, price } = useStayOffer({ listing, blocked, picked });
   if (!listing.dayPriceCents) return null;
   const coverage = COVERAGE_TIERS[listing.minCoverageTier];
+  // A draft may not have its place or its handover time yet.
+  const trip = price && listing.timeZone && listing.handoverTime ? { ...listing, ...stay } : null;
   return (
     <Section
       title={price ? 'Price for your dates' : 'Price'}
       hint={!price && 'Choose dates to see your total.'}
     >
       <Card>
-        {price && listing.timeZone && (
+        {trip && (
           <>
-            <HandoverTimes trip={{ ...listing, ...stay }} />
+            <HandoverTimes trip={trip} />
             <Divider />
           </>
         )}
@@ -50,6 +54,13 @@ export function PriceSection({ listing, blocked, picked }) {
             : 'Add damage coverage at checkout.'}
         </IconLine>
       </Card>
+      {trip && (
+        <CancellationPolicy
+          price={price}
+          startsAt={tripTimes(trip).startsAt}
+          timeZone={trip.timeZone}
+        />
+      )}
     </Section>
   );
 }

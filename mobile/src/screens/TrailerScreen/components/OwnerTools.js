@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, Notice, Row } from '../../../components/ui';
+import { useListingActions } from '../../../hooks/useListingActions';
 
 const NOTICES = {
   active: { tone: 'good', title: 'Your listing is live', message: 'This is how renters see it.' },
@@ -19,9 +20,13 @@ export function OwnerNotice({ listing: { status, takedownReason } }) {
 
 export function OwnerFooter({ listing }) {
   const navigation = useNavigation();
+  const { resume } = useListingActions();
   const open = (screen) => () => navigation.navigate(screen, { listingId: listing.id });
   const edit = { title: 'Edit listing', onPress: open('ListingEditor') };
-  const [second, main] = [{ title: 'Calendar', onPress: open('ListingCalendar') }, edit];
+  const [second, main] =
+    listing.status === 'paused' && !listing.takedownReason
+      ? [edit, { title: 'Resume', onPress: () => resume(listing) }]
+      : [{ title: 'Calendar', onPress: open('ListingCalendar') }, edit];
   return (
     <Row>
       <Button kind="secondary" grow {...second} />
