@@ -11,7 +11,7 @@ export class ListingTrips {
     this.accounts = accounts;
   }
 
-  /** One trailer's trips in brief, soonest first. For open statuses, which its calendar bounds. */
+  /** One trailer's trips in brief, soonest first. Unpaged: only for open statuses, which stay few. */
   async inStatus(db, listingId, statuses) {
     const { id, status, startDate, endDate, handoverTime } = bookings;
     const trips = await db

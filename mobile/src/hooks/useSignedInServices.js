@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { fetchViewer } from '../api/account';
 import { queryClient, refresh } from '../api/queryClient';
 import { onSocketEvent, openSocket, reconnectSocket } from '../api/socket';
+import { saveUnsentDrafts } from '../services/listingDrafts';
 import { followConversations } from '../services/liveMessages';
 import { startDelivery } from '../services/outbox/delivery';
 import { registerForPush } from '../services/push';
@@ -26,6 +27,7 @@ export function useSignedInServices() {
     const stops = [
       openSocket(token),
       onSocketEvent('connect', catchUp),
+      onSocketEvent('connect', saveUnsentDrafts),
       onSocketEvent('changed', ({ subjects }) => refresh(...subjects)),
       onlineManager.subscribe((online) => online && reconnectSocket()),
       followConversations(),

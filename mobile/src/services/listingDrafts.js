@@ -1,5 +1,5 @@
 import { BLANK_LISTING, formValuesOf, readListingForm } from '@towfolk/domain/listings';
-import { changeBlockedDays, changeListing, createListing } from '../api/ownListings';
+import { changeBlockedDays, changeListing, createListing, fetchSchedule } from '../api/ownListings';
 import { queryClient } from '../api/queryClient';
 import { readListingDraft, updateListingDraft, useListingDrafts } from '../stores/listingDrafts';
 import { newId } from './ids';
@@ -81,13 +81,30 @@ async function sendFields(id) {
 async function sendDays(id) {
   const days = readListingDraft(id)?.edits.days;
   if (!days) return;
-  const { today } = queryClient.getQueryData(ownListingKey(id));
+  // Days may have passed, or been booked, while the change waited on the phone.
+  const { today, blocked } = await fetchSchedule(id);
   const block = days.block.filter((day) => day >= today);
-  await settle(id, { days }, scheduleKey(id), await changeBlockedDays(id, { ...days, block }));
+  const free = days.free.filter((day) => blocked[day] === 'owner');
+  await settle(id, { days }, scheduleKey(id), await changeBlockedDays(id, { block, free }));
 }
 
-/** Sends every edit that is valid. The others stay on the phone until they are mended. */
-export async function saveDraft(id) {
-  await sendFields(id);
-  await sendDays(id);
+let earlierSaves = Promise.resolve();
+
+/**
+ * Sends every edit that is valid; the others stay on the phone until they are mended.
+ * Saves take turns, so that an older one never lands over a newer.
+ */
+export function saveDraft(id) {
+  const save = earlierSaves.then(() => sendFields(id)).then(() => sendDays(id));
+  earlierSaves = save.catch(() => {});
+  return save;
+}
+
+/** Gives drafts that were begun offline their place on the Host tab. The editor shows any refusal. */
+export function saveUnsentDrafts() {
+  const begun = Object.keys(useListingDrafts.getState()).filter((id) => {
+    const draft = readListingDraft(id);
+    return draft?.unsent && Object.keys(draft.edits).length > 0;
+  });
+  return Promise.allSettled(begun.map(saveDraft));
 }

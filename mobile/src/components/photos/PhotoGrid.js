@@ -1,9 +1,25 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { choose } from '../../stores/question';
 import { makeStyles, radius, size, space } from '../../theme';
 import { FieldFrame } from '../form';
 import { Icon, Tappable, Text } from '../ui';
+import { DraggableCell } from './DraggableCell';
 import { UploadTile } from './UploadTile';
+
+const COLUMNS = 3;
+const COVER_ROWS = 2;
+
+/** The place that the photo at `index` has been dragged over, in a grid with a cover. */
+function placeUnder(index, { x, y }, { width, count }) {
+  const side = width / COLUMNS;
+  const center = index
+    ? { column: ((index - 1) % COLUMNS) + 0.5, row: Math.floor((index - 1) / COLUMNS) + 0.5 }
+    : { column: COLUMNS / 2, row: -COVER_ROWS / 2 };
+  const column = Math.min(COLUMNS - 1, Math.max(0, Math.floor(center.column + x / side)));
+  const row = Math.floor(center.row + y / side);
+  return row < 0 ? 0 : Math.min(count - 1, 1 + row * COLUMNS + column);
+}
 
 async function offerChanges(uploads, index, hasCover) {
   const photo = uploads.photos[index];
@@ -32,14 +48,31 @@ async function offerChanges(uploads, index, hasCover) {
 export function PhotoGrid({ uploads, hasCover, label, optional, hint, error }) {
   const styles = useStyles();
   const { photos, limit } = uploads;
+  const [width, setWidth] = useState(0);
+  const [drag, setDrag] = useState({});
+  const grid = { width, count: photos.length };
   const failure = photos.map((photo) => uploads.stateOf(photo).failure).find(Boolean);
   return (
     <FieldFrame {...{ label, optional, hint }} error={failure?.message ?? error}>
-      <View style={styles.grid}>
+      <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {photos.map((photo, index) => {
           const isCover = hasCover && index === 0;
           return (
-            <View key={photo.key ?? photo.id} style={[styles.cell, isCover && styles.coverCell]}>
+            <DraggableCell
+              key={photo.key ?? photo.id}
+              enabled={Boolean(hasCover) && photos.length > 1}
+              liftScale={isCover ? 0.5 : 1.1}
+              onDrag={(moved) => setDrag({ from: index, over: placeUnder(index, moved, grid) })}
+              onDrop={(moved) => {
+                setDrag({});
+                if (moved) uploads.move(photo, placeUnder(index, moved, grid));
+              }}
+              style={[
+                styles.cell,
+                isCover && styles.coverCell,
+                drag.over === index && drag.from !== index && styles.target,
+              ]}
+            >
               <UploadTile
                 photo={photo}
                 name={`photo ${index + 1}`}
@@ -48,7 +81,7 @@ export function PhotoGrid({ uploads, hasCover, label, optional, hint, error }) {
                 onEdit={() => offerChanges(uploads, index, hasCover)}
                 onRetry={uploads.retry}
               />
-            </View>
+            </DraggableCell>
           );
         })}
         {photos.length < limit && (
@@ -69,7 +102,8 @@ export function PhotoGrid({ uploads, hasCover, label, optional, hint, error }) {
 const useStyles = makeStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', aspectRatio: 1, padding: space.xs },
-  coverCell: { width: '100%', aspectRatio: 3 / 2 },
+  coverCell: { width: '100%', aspectRatio: COLUMNS / COVER_ROWS },
+  target: { opacity: 0.3 },
   add: {
     flex: 1,
     alignItems: 'center',

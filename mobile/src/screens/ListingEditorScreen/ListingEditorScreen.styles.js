@@ -18,6 +18,7 @@ export const useStyles = makeStyles((colors) => ({
   photoInvitation: { borderStyle: 'dashed', borderColor: colors.outline },
   longText: { minHeight: 3 * size.field },
   price: { fontFamily: typography.total.fontFamily, fontSize: typography.total.fontSize },
+  steppers: { marginRight: -space.sm },
   preview: { marginHorizontal: -space.gutter },
   cover: {
     width: 96,

@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { publishListing } from '../../api/ownListings';
 import { useAction } from '../../hooks/useAction';
@@ -8,16 +7,15 @@ import { LISTING_SUBJECTS } from '../../hooks/useListingActions';
 import { saveDraft } from '../../services/listingDrafts';
 import { showSuccess, showToast } from '../../services/toasts';
 import { chooseProblem } from './components/Problems';
-import { STEP_IDS, stepOfField } from './steps';
+import { problemsIn, STEP_IDS, stepOfField } from './steps';
 import { useLeaving } from './useLeaving';
 
-const sayKeptOnPhone = (detail) =>
-  showToast({
-    tone: 'waiting',
-    icon: 'phone-portrait-outline',
-    title: 'Saved on this phone',
-    detail,
-  });
+const KEPT_ON_PHONE = {
+  tone: 'waiting',
+  icon: 'phone-portrait-outline',
+  title: 'Saved on this phone',
+  detail: 'We can’t reach Towfolk right now. Nothing is lost.',
+};
 
 /** Where the editor is, and the ways on from there: steps, saving and publishing. */
 export function useEditorFlow(form) {
@@ -27,23 +25,15 @@ export function useEditorFlow(form) {
   const stepId = STEP_IDS[position];
   const [published, setPublished] = useState(false);
 
-  // The scope keeps saves in order, so an older one never lands over a newer.
-  const { mutate: saveQuietly, mutateAsync: save } = useMutation({
-    scope: { id: form.id },
-    networkMode: 'always',
-    mutationFn: () => saveDraft(form.id),
-    onError: form.noteRefusal,
-  });
-
   /** Without a step it opens the overview. */
   function open(id) {
-    if (form.isDraft && form.hasChanges) saveQuietly();
+    if (form.isDraft && form.hasChanges) saveDraft(form.id).catch(form.noteRefusal);
     navigation.setParams({ step: id });
   }
 
   function openField(name) {
     const step = stepOfField(name);
-    form.pointOut([name, ...Object.keys(form.problems).filter((one) => stepOfField(one) === step)]);
+    form.pointOut([name, ...problemsIn(step, form)]);
     form.seek(name);
     navigation.setParams({ step });
   }
@@ -52,6 +42,7 @@ export function useEditorFlow(form) {
     try {
       return await call;
     } catch (error) {
+      form.noteRefusal(error);
       if (error.fields) openField(Object.keys(error.fields)[0]);
       throw error;
     }
@@ -60,7 +51,7 @@ export function useEditorFlow(form) {
   /** Leads to what stands in the way, if anything does. */
   function isReady(title) {
     const names = Object.keys(form.problems);
-    const here = names.find((name) => stepOfField(name) === stepId);
+    const [here] = problemsIn(stepId, form);
     if (here) openField(here);
     else if (names.length)
       chooseProblem(title, form.problems).then((name) => name && openField(name));
@@ -72,13 +63,11 @@ export function useEditorFlow(form) {
   const draftSave = useAction(
     async () => {
       try {
-        await atRefusedField(save());
+        await atRefusedField(saveDraft(form.id));
         showSuccess('Draft saved.');
       } catch (error) {
         if (!error.isTemporary) throw error;
-        sayKeptOnPhone(
-          `We can’t reach Towfolk. ${form.saved.id ? 'Open this draft' : 'Start a listing'} again to carry on.`,
-        );
+        showToast(KEPT_ON_PHONE);
       }
     },
     { refreshes },
@@ -87,7 +76,7 @@ export function useEditorFlow(form) {
   const changesSave = useAction(
     async () => {
       if (!isReady('Before you save')) return false;
-      await atRefusedField(save());
+      await atRefusedField(saveDraft(form.id));
       showSuccess('Changes saved.');
       navigation.setParams({ step: undefined });
       return true;
@@ -98,7 +87,7 @@ export function useEditorFlow(form) {
   const publication = useAction(
     async () => {
       if (!isReady('Before you publish')) return;
-      await atRefusedField(save().then(() => publishListing(form.id)));
+      await atRefusedField(saveDraft(form.id).then(() => publishListing(form.id)));
       setPublished(true);
     },
     { refreshes },

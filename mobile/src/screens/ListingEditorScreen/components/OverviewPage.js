@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Screen, useGoBack } from '../../../components/layout';
-import { Badge, Button, ListRow, RowGroup } from '../../../components/ui';
+import { Badge, Button, ListRow, Row, RowGroup } from '../../../components/ui';
 import { useListingActions } from '../../../hooks/useListingActions';
-import { STEP_IDS, stepOfField, STEPS } from '../steps';
+import { problemsIn, STEP_IDS, STEPS } from '../steps';
 import { ListingStanding } from './ListingStanding';
 
 function StepRows({ form, flow }) {
   const navigation = useNavigation();
-  const unfinished = Object.keys(form.problems).map(stepOfField);
   // A published calendar saves tap by tap, since a request may be on its way for any open day.
   const open = (id) =>
     id === 'calendar' && !form.isDraft
@@ -21,7 +20,7 @@ function StepRows({ form, flow }) {
           icon={STEPS[id].icon}
           title={STEPS[id].name}
           detail={STEPS[id].summarize(form)}
-          trailing={unfinished.includes(id) ? <Badge tone="brand" label="To do" /> : undefined}
+          trailing={problemsIn(id, form).length ? <Badge tone="brand" label="To do" /> : undefined}
           onPress={() => open(id)}
         />
       ))}
@@ -40,6 +39,7 @@ function ActionRows({ form }) {
           icon="pause-circle-outline"
           title="Pause"
           detail="Hide it from search. Booked trips go ahead."
+          trailing={null}
           onPress={run('pause')}
         />
       )}
@@ -48,6 +48,7 @@ function ActionRows({ form }) {
           icon="play-circle-outline"
           title="Resume"
           detail="Show it in search again."
+          trailing={null}
           onPress={run('resume')}
         />
       )}
@@ -56,19 +57,43 @@ function ActionRows({ form }) {
           icon="copy-outline"
           title="Duplicate"
           detail="Start a draft for a trailer like this one."
+          trailing={null}
           onPress={run('duplicate')}
         />
       )}
-      <ListRow icon="trash-outline" title="Delete" destructive onPress={run('remove')} />
+      <ListRow
+        icon="trash-outline"
+        title="Delete"
+        destructive
+        trailing={null}
+        onPress={run('remove')}
+      />
     </RowGroup>
+  );
+}
+
+function DraftButtons({ form, flow }) {
+  const resumeAt = STEP_IDS.find((id) => problemsIn(id, form).length > 0);
+  const { busy, run } = flow.publication;
+  return (
+    <Row>
+      <Button
+        grow
+        kind={resumeAt ? 'secondary' : 'primary'}
+        title="Publish"
+        busy={busy}
+        onPress={run}
+      />
+      {resumeAt && <Button grow title="Continue" onPress={() => flow.open(resumeAt)} />}
+    </Row>
   );
 }
 
 /** The whole listing at a glance, with a way into each part. */
 export function OverviewPage({ form, flow }) {
-  const { publication, changesSave } = flow;
+  const { changesSave } = flow;
   const footer = form.isDraft ? (
-    <Button title="Publish" busy={publication.busy} onPress={publication.run} />
+    <DraftButtons form={form} flow={flow} />
   ) : (
     form.hasChanges && (
       <Button title="Save changes" busy={changesSave.busy} onPress={changesSave.run} />

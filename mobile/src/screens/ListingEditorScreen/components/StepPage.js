@@ -1,7 +1,7 @@
 import { Screen } from '../../../components/layout';
 import { Button, Column, IconButton, ProgressBar, Row, Text } from '../../../components/ui';
 import { useStyles } from '../ListingEditorScreen.styles';
-import { STEP_IDS, stepOfField, STEPS } from '../steps';
+import { problemsIn, STEP_IDS, STEPS } from '../steps';
 import { Problems } from './Problems';
 
 function Progress({ flow }) {
@@ -30,9 +30,8 @@ function DraftFooter({ form, flow }) {
   const styles = useStyles();
   const { stepId, previousId, nextId, publication } = flow;
   // Photos go on uploading behind the later steps.
-  const unfinished = Object.keys(form.problems).filter(
-    (name) => stepOfField(name) === stepId && !(name === 'photoIds' && form.uploads.waitingCount),
-  );
+  const unfinished =
+    stepId === 'photos' && form.uploads.waitingCount ? [] : problemsIn(stepId, form);
   const next = {
     title: 'Next',
     onPress: () => (unfinished.length ? flow.openField(unfinished[0]) : flow.open(nextId)),

@@ -15,7 +15,7 @@ export function PhotosStep({ form }) {
   const styles = useStyles();
   const { uploads } = form;
   const error = form.errorAt('photoIds');
-  const hint = `${uploads.photos.length} of ${uploads.limit}. Tap a photo to move or remove it.`;
+  const hint = `${uploads.photos.length} of ${uploads.limit}. Hold a photo to drag it, or tap it for more.`;
   return (
     <>
       <FieldAnchor form={form} name="photoIds">

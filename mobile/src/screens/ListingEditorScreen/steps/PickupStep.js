@@ -2,7 +2,18 @@ import { useState } from 'react';
 import { FieldFrame } from '../../../components/form';
 import { AreaMap, PinMap } from '../../../components/map';
 import { PlaceSheet } from '../../../components/places/PlaceSheet';
-import { Button, Card, Column, Divider, IconDisc, Row, Titled } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  IconDisc,
+  ListRow,
+  Row,
+  RowGroup,
+  Text,
+  Titled,
+} from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { findDevicePlace } from '../../../services/location';
 import { EditorField, FieldAnchor } from '../components/EditorField';
@@ -94,18 +105,23 @@ export function PickupStep({ form }) {
         </>
       ) : (
         <>
+          <RowGroup>
+            <ListRow
+              icon="location-outline"
+              title={approxCity ?? 'Pinned spot'}
+              trailing={
+                <Text variant="strong" color="brandText">
+                  Change
+                </Text>
+              }
+              onPress={search}
+            />
+          </RowGroup>
           <FieldAnchor form={form} name="lat" gap="md">
             <AcceptedRenter />
             <FieldFrame error={error} hint="Drag the pin, or tap the map, to mark the spot.">
               <PinMap lat={lat} lng={lng} height={220} onMove={movePin} />
             </FieldFrame>
-            <Button
-              compact
-              kind="secondary"
-              icon="search"
-              title="Choose another place"
-              onPress={search}
-            />
           </FieldAnchor>
           <PrivateDirections form={form} />
           <Divider />

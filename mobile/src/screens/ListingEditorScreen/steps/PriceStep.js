@@ -1,10 +1,11 @@
 import { formatCount, formatPrice } from '@towfolk/domain/format';
-import { asTypedDollars } from '@towfolk/domain/input';
+import { asTypedDollars, asTypedNumber } from '@towfolk/domain/input';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { MAX_TRIP_DAYS } from '@towfolk/domain/trips';
 import { TimeBox } from '../../../components/calendar';
 import { CardChoice } from '../../../components/form';
 import { TripsNotice } from '../../../components/schedule/TripsNotice';
-import { Column, Divider } from '../../../components/ui';
+import { Column, Divider, IconButton, Row } from '../../../components/ui';
 import { EarningsExample } from '../components/EarningsExample';
 import { EditorField } from '../components/EditorField';
 import { PriceHelp } from '../components/PriceHelp';
@@ -21,6 +22,27 @@ const COVERAGE_OPTIONS = Object.entries(COVERAGE_TIERS).map(
         }
       : { value, label: name, detail: 'Each renter decides' },
 );
+
+function DaySteppers({ form }) {
+  const { minDays } = form.listing;
+  const stepBy = (days) => () => form.change({ minDays: asTypedNumber(minDays + days) });
+  return (
+    <Row gap={null} style={useStyles().steppers}>
+      <IconButton
+        icon="remove"
+        label="One day fewer"
+        disabled={minDays <= 1}
+        onPress={stepBy(-1)}
+      />
+      <IconButton
+        icon="add"
+        label="One day more"
+        disabled={minDays >= MAX_TRIP_DAYS}
+        onPress={stepBy(1)}
+      />
+    </Row>
+  );
+}
 
 export function PriceStep({ form }) {
   const { listing, schedule, mistakes } = form;
@@ -49,6 +71,7 @@ export function PriceStep({ form }) {
       <EditorField
         form={form}
         name="minDays"
+        trailing={<DaySteppers form={form} />}
         label="Minimum days"
         inputMode="numeric"
         hint="The shortest trip that is worth your while."

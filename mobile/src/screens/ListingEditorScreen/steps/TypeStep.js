@@ -1,17 +1,24 @@
-import { TRAILER_TYPE_IDS, TRAILER_TYPES } from '@towfolk/domain/catalog';
+import { describeUsualSize, TRAILER_TYPE_IDS, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { View } from 'react-native';
 import { FieldFrame } from '../../../components/form';
-import { Card, Icon, Text, TrailerDrawing } from '../../../components/ui';
+import { Card, Icon, Notice, Text, TrailerDrawing } from '../../../components/ui';
 import { FieldAnchor } from '../components/EditorField';
 import { useStyles } from '../ListingEditorScreen.styles';
+
+function TypeNote({ type }) {
+  const { length, payload } = describeUsualSize(type);
+  const message = length
+    ? `Usually ${length} long, carrying ${payload}.`
+    : 'You’ll say what it is next.';
+  return <Notice icon="cube-outline" title={TRAILER_TYPES[type].hauls} message={message} />;
+}
 
 export function TypeStep({ form }) {
   const styles = useStyles();
   const { type: chosenType, specs } = form.values;
-  const hint = TRAILER_TYPES[chosenType]?.hauls;
   return (
-    <FieldAnchor form={form} name="type">
-      <FieldFrame hint={hint} error={form.errorAt('type')}>
+    <FieldAnchor form={form} name="type" gap="lg">
+      <FieldFrame error={form.errorAt('type')}>
         <View role="radiogroup" aria-label="Trailer type" style={styles.typeGrid}>
           {TRAILER_TYPE_IDS.map((type) => {
             const chosen = type === chosenType;
@@ -43,6 +50,7 @@ export function TypeStep({ form }) {
           })}
         </View>
       </FieldFrame>
+      {chosenType && <TypeNote type={chosenType} />}
     </FieldAnchor>
   );
 }

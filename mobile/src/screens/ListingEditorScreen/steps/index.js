@@ -69,7 +69,7 @@ export const STEPS = {
     name: 'Pickup area',
     icon: 'location-outline',
     question: 'Where is it picked up?',
-    lead: 'The exact spot stays private until you accept a request.',
+    lead: 'The exact spot is private until you accept.',
     fields: ['lat', 'lng', 'address', 'pickupNotes'],
     summarize: ({ listing }) => joined(listing.address, listing.approxCity),
     Fields: PickupStep,
@@ -127,3 +127,9 @@ export const STEP_IDS = Object.keys(STEPS);
 /** The step that holds a field like 'title' or 'specs.stalls'. */
 export const stepOfField = (name) =>
   STEP_IDS.find((id) => STEPS[id].fields.includes(name.split('.')[0]));
+
+/** The names of a step's fields that stand in the way of publishing, from the top down. */
+export const problemsIn = (stepId, { problems }) =>
+  (STEPS[stepId]?.fields ?? []).flatMap((field) =>
+    Object.keys(problems).filter((name) => name.split('.')[0] === field),
+  );
