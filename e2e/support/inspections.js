@@ -26,3 +26,12 @@ export async function photographSides(page, sides = SIDES) {
     await page.getByRole('button', { name: `Change the ${side} photo` }).waitFor();
   }
 }
+
+export const inspectionPath = (booking, kind) => `/trips/${booking.id}/inspection/${kind}`;
+
+/** Records a whole handover on the inspection screen, with everything in order. */
+export async function recordOnScreen(page) {
+  await photographSides(page);
+  await press(page, 'Check all');
+  await press(page, 'Submit and confirm');
+}

@@ -25,3 +25,10 @@ export async function acceptedTrip(signUp, options) {
   const trip = await requestedTrip(signUp, options);
   return { ...trip, booking: await trip.owner.post(`/bookings/${trip.booking.id}/accept`) };
 }
+
+/** What the gateway did for a booking, once the queue is idle: `['authorize 20700', …]`. */
+export async function movesOf(devConsole, { id }) {
+  await devConsole.advanceHours(0);
+  const { items } = await devConsole.get(`/payments?bookingId=${id}`);
+  return items.map(({ kind, amountCents }) => `${kind} ${amountCents}`);
+}

@@ -1,3 +1,4 @@
+import { dayIn } from '../dates/index.js';
 import { PARTIES } from '../trips/index.js';
 
 export const INSPECTION_KINDS = ['pickup', 'return'];
@@ -26,3 +27,7 @@ export const awaitedParties = (inspection) =>
   PARTIES.filter((party) => !inspection[`${party}ConfirmedAt`]);
 
 export const isAgreed = (inspection) => awaitedParties(inspection).length === 0;
+
+/** The pickup is open from acceptance, but its day hasn't come where the trailer is. */
+export const isBeforePickupDay = ({ status, startDate, timeZone }, now) =>
+  status === 'accepted' && dayIn(now, timeZone) < startDate;

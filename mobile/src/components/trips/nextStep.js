@@ -28,7 +28,7 @@ function accepted({ booking, now, other, at, until }) {
   };
 }
 
-function active({ booking, now, isRenter, other, at, until }) {
+function active({ booking, now, isRenter, other, until }) {
   if (booking.overdue) {
     const advice = isRenter ? `Tell ${other} when to expect you` : `Ask ${other} where it is`;
     return {

@@ -31,8 +31,8 @@ function NextStep({ checkout: { quote, problem, noteForm, setSheet } }) {
           onPress={() => setSheet('dates')}
         />
       )}
-      <Text variant="caption" color={problem ? 'bad' : 'muted'} center aria-live="polite">
-        {problem?.message ?? promise}
+      <Text variant="caption" color="muted" center>
+        {promise}
       </Text>
     </>
   );

@@ -2,7 +2,7 @@ import { formatCount } from '@towfolk/domain/format';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { HandoverTimes } from '../../../components/trips/HandoverTimes';
 import { TripSummary } from '../../../components/trips/TripSummary';
-import { Badge, Card, Divider, IconLine, ListRow, Tappable } from '../../../components/ui';
+import { Badge, Card, Divider, ListRow, Notice, Tappable } from '../../../components/ui';
 
 export function StayCard({ listing, stay, problem, onChangeDates }) {
   const { title, photos, owner, approxCity } = listing;
@@ -22,11 +22,7 @@ export function StayCard({ listing, stay, problem, onChangeDates }) {
       ) : (
         <ListRow icon="calendar-outline" title="Add your dates" onPress={onChangeDates} />
       )}
-      {problem && (
-        <IconLine icon="alert-circle" color="bad">
-          {problem.message}
-        </IconLine>
-      )}
+      {problem && <Notice tone="bad" message={problem.message} />}
     </Card>
   );
 }

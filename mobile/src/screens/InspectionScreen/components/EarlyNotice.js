@@ -1,17 +1,16 @@
-import { dayIn } from '@towfolk/domain/dates';
 import { formatDay } from '@towfolk/domain/format';
+import { isBeforePickupDay } from '@towfolk/domain/inspections';
 import { Notice } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 
-export function EarlyNotice({ booking: { status, startDate, timeZone } }) {
-  const today = dayIn(useNow(), timeZone);
-  if (status !== 'accepted' || today >= startDate) return null;
+export function EarlyNotice({ booking }) {
+  if (!isBeforePickupDay(booking, useNow())) return null;
   return (
     <Notice
       tone="brand"
       icon="hand-left"
       title="Confirm only at the real handover"
-      message={`Pickup is on ${formatDay(startDate)}. Once you both confirm, the trip starts and can’t be cancelled.`}
+      message={`Pickup is on ${formatDay(booking.startDate)}. Once you both confirm, the trip starts and can’t be cancelled.`}
     />
   );
 }

@@ -1,0 +1,71 @@
+import { priceTrip } from '@towfolk/domain/pricing';
+import {
+  actionsFor,
+  cancellationTerms,
+  isOverdue,
+  sharesContacts,
+  tripTimes,
+} from '@towfolk/domain/trips';
+import { VERIFIED_USER } from './renderApp';
+
+const NOW = new Date('2027-01-05T18:00:00Z');
+
+const TERMS = {
+  startDate: '2027-01-15',
+  endDate: '2027-01-18',
+  days: 3,
+  handoverTime: '09:00',
+  timeZone: 'America/Chicago',
+  dayPriceCents: 40_00,
+  coverageTier: 'premium',
+};
+
+export const photoNamed = (id) => ({
+  id,
+  url: `https://api.test/photos/${id}/full`,
+  cardUrl: `https://api.test/photos/${id}/card`,
+  thumbUrl: `https://api.test/photos/${id}/thumb`,
+});
+
+/** The $207 trip as the API gives it to its 'renter' or 'owner'. It is a request, unless `changes` say otherwise. */
+export function bookingAs(role, changes = {}) {
+  const row = {
+    id: 'trip-1',
+    listingId: 'trailer-1',
+    conversationId: 'thread-1',
+    status: 'requested',
+    title: '12 ft with ramp gate',
+    type: 'utility',
+    approxCity: 'Austin, TX',
+    rules: '',
+    refundCents: 0,
+    acceptedAt: NOW,
+    respondBy: new Date('2027-01-06T18:00:00Z'),
+    ...TERMS,
+    ...priceTrip(TERMS),
+    ...tripTimes({ ...TERMS, ...changes }),
+    ...changes,
+  };
+  const isPaid = sharesContacts(row);
+  const reply = {
+    ...row,
+    role,
+    photo: photoNamed('cover'),
+    actions: actionsFor(row, role, NOW),
+    overdue: isOverdue(row, NOW),
+    cancellation: cancellationTerms(row, role, NOW),
+    history: [{ status: row.status, actor: 'renter', at: NOW }],
+    otherPerson: {
+      ...VERIFIED_USER,
+      id: 'hank',
+      name: 'Hank M.',
+      phone: isPaid ? '+15125550199' : null,
+    },
+    pickup: isPaid ? { address: '1100 Congress Ave', notes: '', lat: 30.27, lng: -97.74 } : null,
+    payment: { state: isPaid ? 'charged' : 'held', cardBrand: 'Visa', cardLast4: '4242' },
+    payouts: [],
+    rivals: [],
+    ...changes,
+  };
+  return JSON.parse(JSON.stringify(reply));
+}
