@@ -17,36 +17,54 @@ const serveApp = () =>
       .use((_request, response) => response.sendFile('index.html', { root: APP_BUILD })),
   );
 
-/** The app, and the dev API with its stand-ins, on a throwaway database. */
-export async function startServers({ samples }) {
-  const app = await serveApp();
-  const appUrl = process.env.E2E_APP_URL ?? app.url;
+async function startApi(settings) {
   const [PORT, DEV_PORT, ISSUER_PORT] = await Promise.all([claimPort(), claimPort(), claimPort()]);
   const [apiUrl, consoleUrl, issuerUrl] = [PORT, DEV_PORT, ISSUER_PORT].map(
     (port) => `http://${LOOPBACK}:${port}`,
   );
-  const env = {
-    ...process.env,
-    ...{ HOST: LOOPBACK, PORT, DEV_PORT, ISSUER_PORT, APP_URL: appUrl, CORS_ORIGINS: appUrl },
-    DATABASE_URL: await createThrowawayDatabase(),
-    PHOTO_DIR: await mkdtemp(join(tmpdir(), 'towfolk-photos-')),
-    SAMPLE_DATA: samples ? 'on' : 'off',
-  };
+  const env = { ...process.env, HOST: LOOPBACK, PORT, DEV_PORT, ISSUER_PORT, ...settings };
   const api = fork(join(ROOT, 'dev/api/main.js'), { env, execArgv: [] });
   const crash = new AbortController();
   const exited = once(api, 'exit').then(() => crash.abort(new Error('The API stopped.')));
 
-  async function stop() {
-    app.close();
+  function stop() {
     api.kill();
-    await exited;
-    await dropDatabase(env.DATABASE_URL);
-    await rm(env.PHOTO_DIR, { recursive: true });
+    return exited;
   }
 
-  await waitUntilAnswering(`${apiUrl}/health`, crash.signal).catch(async (error) => {
+  await waitUntilAnswering(`${apiUrl}/health`, crash.signal);
+  return { apiUrl, consoleUrl, issuerUrl, stop };
+}
+
+/** The app, and the dev API with its stand-ins, on a throwaway database. */
+export async function startServers({ samples }) {
+  const app = await serveApp();
+  const appUrl = process.env.E2E_APP_URL ?? app.url;
+  const settings = {
+    APP_URL: appUrl,
+    CORS_ORIGINS: appUrl,
+    DATABASE_URL: await createThrowawayDatabase(),
+    PHOTO_DIR: await mkdtemp(join(tmpdir(), 'towfolk-photos-')),
+    SAMPLE_DATA: samples ? 'on' : 'off',
+  };
+  const apis = [];
+
+  /** Another API process on the same database. */
+  async function addApi() {
+    apis.push(await startApi(settings));
+    return apis.at(-1);
+  }
+
+  async function stop() {
+    app.close();
+    await Promise.all(apis.map((api) => api.stop()));
+    await dropDatabase(settings.DATABASE_URL);
+    await rm(settings.PHOTO_DIR, { recursive: true });
+  }
+
+  const api = await addApi().catch(async (error) => {
     await stop();
     throw error;
   });
-  return { appUrl, apiUrl, consoleUrl, issuerUrl, databaseUrl: env.DATABASE_URL, stop };
+  return { ...api, appUrl, databaseUrl: settings.DATABASE_URL, addApi, stop };
 }

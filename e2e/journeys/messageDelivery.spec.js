@@ -1,0 +1,46 @@
+import { diceFor } from '../../dev/samples/pictures/dice.js';
+import { FlakyChatter } from '../support/flakyChatter.js';
+import { publishListing } from '../support/listings.js';
+import { expect, test } from '../support/test.js';
+
+const TEXTS = Array.from({ length: 250 }, (_, index) => `Message ${index + 1}`);
+
+test('1,000 messages across two server processes, with connections cut at random, arrive once each and in order', async ({
+  servers,
+  signUp,
+}) => {
+  const second = await servers.addApi();
+  const apiUrls = [servers.apiUrl, second.apiUrl];
+  const chatters = [];
+  try {
+    while (chatters.length < 4) {
+      const [owner, renter] = [await signUp(), await signUp({ verified: false })];
+      const { id: listingId } = await publishListing(owner);
+      const { id: conversationId } = await renter.post('/conversations', { listingId });
+      for (const person of [owner, renter]) {
+        const dice = diceFor(chatters.length, 'cuts');
+        chatters.push(new FlakyChatter({ person, conversationId, apiUrls, dice }));
+      }
+    }
+
+    await Promise.all(
+      chatters.map(async (chatter) => {
+        await chatter.connect();
+        for (const text of TEXTS) await chatter.say(text);
+      }),
+    );
+
+    for (const { heard, cuts, person } of chatters) {
+      await expect.poll(() => heard.length).toBe(2 * TEXTS.length);
+      const textsBy = (mine) =>
+        heard.filter(({ senderId }) => (senderId === person.id) === mine).map(({ text }) => text);
+      expect([textsBy(true), textsBy(false)]).toEqual([TEXTS, TEXTS]);
+      expect(heard.map(({ seq }) => seq)).toEqual(heard.map((_, index) => index + 1));
+      expect(await person.get('/inbox/unread')).toEqual({ messages: TEXTS.length, threads: 1 });
+      expect(cuts).toBeGreaterThan(5);
+    }
+  } finally {
+    for (const { socket } of chatters) socket?.close();
+    await second.stop();
+  }
+});
