@@ -29,6 +29,7 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomBytes: (count) => require('node:crypto').randomBytes(count),
 }));
+jest.mock('socket.io-client', () => ({ io: () => require('./fakeSocket').fakeSocket }));
 
 // Nothing is laid out under Jest, so the list is told the size of a phone and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

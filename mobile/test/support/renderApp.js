@@ -7,8 +7,6 @@ import { createApp } from '../../src/createApp';
 import { usePreferences } from '../../src/stores/preferences';
 import { endSession, startSession } from '../../src/stores/session';
 
-jest.mock('socket.io-client', () => ({ io: () => require('./fakeSocket').fakeSocket }));
-
 export const VERIFIED_USER = {
   id: '7d1f6f0e-52a4-4a53-9d0c-6f2b8f6b1a01',
   name: 'Sam Rivera',
