@@ -14,6 +14,7 @@ export default {
         `Premium: ${figures.premiumPrice} a day, covers up to ${figures.premiumCap}`,
       ],
       asks: [
+        'insurance',
         'do you offer insurance',
         'how much is insurance',
         'compare the plans',

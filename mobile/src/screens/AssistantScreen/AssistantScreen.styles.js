@@ -1,22 +1,9 @@
-import { makeStyles, radius, space } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '../../theme';
 
-export const useStyles = makeStyles((colors) => ({
-  question: {
-    alignSelf: 'flex-end',
-    maxWidth: '85%',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.sheet,
-    borderBottomRightRadius: space.xs,
-    backgroundColor: colors.brand,
-  },
-  reply: {
-    alignSelf: 'flex-start',
-    maxWidth: '94%',
-    borderRadius: radius.sheet,
-    borderBottomLeftRadius: space.xs,
-  },
-  source: { marginTop: space.xs, marginBottom: -space.lg },
+export const styles = StyleSheet.create({
+  passage: { width: '94%', maxWidth: '94%', gap: space.sm, paddingTop: space.md, paddingBottom: 0 },
+  source: { marginTop: space.xs },
   cover: { width: 72, height: 54, borderRadius: radius.small },
   support: { marginBottom: -space.md },
-}));
+});

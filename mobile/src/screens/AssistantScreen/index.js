@@ -3,7 +3,7 @@ import { Screen } from '../../components/layout';
 import { Button, Chip, Column } from '../../components/ui';
 import { useTrailer } from '../../hooks/useTrailer';
 import { space } from '../../theme';
-import { useStyles } from './AssistantScreen.styles';
+import { styles } from './AssistantScreen.styles';
 import { Exchange } from './components/Exchange';
 import { Greeting } from './components/Greeting';
 import { QuestionBox } from './components/QuestionBox';
@@ -13,7 +13,6 @@ export function AssistantScreen({ route }) {
   const listingId = route.params?.listingId;
   // Until the trailer loads, or without signal, the assistant still answers from Help.
   const listing = useTrailer(listingId, { enabled: Boolean(listingId) }).data;
-  const styles = useStyles();
   const scroller = useRef(null);
   const { exchanges, suggestions, ask, support } = useAssistant(listing);
   // A long answer is read from its start, so the newest question goes to the top.

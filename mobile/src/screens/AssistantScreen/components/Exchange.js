@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 import { RouteRow } from '../../../components/account/RouteRow';
+import { Bubble } from '../../../components/chat/Bubble';
 import { PassageBody } from '../../../components/help/PassageBody';
-import { Card, Column, Divider, Text } from '../../../components/ui';
-import { useStyles } from '../AssistantScreen.styles';
+import { Column, Divider, Text } from '../../../components/ui';
+import { styles } from '../AssistantScreen.styles';
 
 export function Exchange({ question, reply, onLayout }) {
-  const styles = useStyles();
   const { kind, heading, article } = reply;
   return (
     <Column gap="md" onLayout={onLayout}>
-      <View style={styles.question}>
+      <Bubble mine>
         <Text color="onBrand">{question}</Text>
-      </View>
-      <Card gap="sm" style={styles.reply}>
+      </Bubble>
+      <Bubble style={article && styles.passage}>
         {kind === 'trailer' && (
           <Text variant="eyebrow" color="brandText">
             From this listing
@@ -32,7 +32,7 @@ export function Exchange({ question, reply, onLayout }) {
             />
           </View>
         )}
-      </Card>
+      </Bubble>
     </Column>
   );
 }

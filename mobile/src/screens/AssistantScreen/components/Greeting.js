@@ -1,17 +1,9 @@
 import { formatPrice } from '@towfolk/domain/format';
-import {
-  Card,
-  Column,
-  Illustration,
-  ListRow,
-  Picture,
-  RowGroup,
-  Text,
-} from '../../../components/ui';
-import { useStyles } from '../AssistantScreen.styles';
+import { Bubble } from '../../../components/chat/Bubble';
+import { Column, Illustration, ListRow, Picture, RowGroup, Text } from '../../../components/ui';
+import { styles } from '../AssistantScreen.styles';
 
 export function Greeting({ listing }) {
-  const styles = useStyles();
   const subject = listing ? 'this trailer, or how renting works' : 'renting, hosting or towing';
   return (
     <Column gap="md">
@@ -28,9 +20,9 @@ export function Greeting({ listing }) {
           <Illustration name="messages" width={150} />
         </Column>
       )}
-      <Card style={styles.reply}>
+      <Bubble>
         <Text>{`Hi, I’m Towfolk’s automatic assistant. Ask me about ${subject}.`}</Text>
-      </Card>
+      </Bubble>
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { MAX_QUESTION_LENGTH } from '@towfolk/domain/help';
 import { useState } from 'react';
-import { TextBox } from '../../../components/form';
+import { MessageInput } from '../../../components/chat/MessageInput';
+import { FieldFrame } from '../../../components/form';
 import { IconButton, Row } from '../../../components/ui';
 
 export function QuestionBox({ onAsk }) {
@@ -16,20 +17,19 @@ export function QuestionBox({ onAsk }) {
   }
 
   return (
-    <Row>
-      <TextBox
-        grow
-        aria-label="Your question"
-        placeholder="Ask a question"
-        returnKeyType="send"
-        blurOnSubmit={false}
-        value={typed}
-        onChange={setTyped}
-        onSubmitEditing={send}
-        limit={tooLong ? MAX_QUESTION_LENGTH : undefined}
-        error={tooLong ? 'Ask it in fewer words.' : undefined}
-      />
-      <IconButton icon="arrow-up" kind="primary" label="Send" disabled={!ready} onPress={send} />
-    </Row>
+    <FieldFrame error={tooLong && `Ask in ${MAX_QUESTION_LENGTH} characters or fewer.`}>
+      <Row>
+        <MessageInput
+          aria-label="Your question"
+          placeholder="Ask a question"
+          returnKeyType="send"
+          blurOnSubmit={false}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={send}
+        />
+        <IconButton icon="arrow-up" kind="primary" label="Send" disabled={!ready} onPress={send} />
+      </Row>
+    </FieldFrame>
   );
 }
