@@ -52,6 +52,8 @@ export class JobQueue {
   async #run({ id, name, data }) {
     try {
       await this.#handlers.get(name).run(data);
+      // pg-boss would keep it for a week, and a mail's data holds names and addresses.
+      await this.boss.deleteJob(name, id);
     } catch (err) {
       this.log.warn({ err, job: { id, name } }, 'A job failed and will be retried');
       // pg-boss stores what is thrown, and the original may carry private values.
