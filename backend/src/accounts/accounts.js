@@ -1,11 +1,31 @@
+import { createHash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { personalDetailsSchema } from '@towfolk/domain/accounts';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
+import { notFound } from '../http/refusal.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { Realtime } from '../realtime/realtime.js';
+
+const NO_DETAILS = {
+  email: null,
+  name: '',
+  phone: null,
+  photoId: null,
+  idStatus: 'none',
+  idRejectReason: null,
+  payoutAccountId: null,
+  mutedNotifications: [],
+  suspensionReason: null,
+};
+
+// An account deleted while suspended keeps this in place of its Google id, so that the person's
+// next account starts out suspended too.
+const suspensionMark = (googleSub) =>
+  `suspended:${createHash('sha256').update(googleSub).digest('hex')}`;
+const bearsMarkOf = (googleSub) => eq(users.googleSub, suspensionMark(googleSub));
 
 @Injectable()
 @Dependencies(Database, PhotoLibrary, Realtime, CLOCK)
@@ -17,9 +37,10 @@ export class Accounts {
   async findOrCreate(claims) {
     const email = claims.email_verified ? claims.email : null;
     const name = personalDetailsSchema.shape.name.catch('').parse(claims.name);
+    const suspendedAt = sql`(select ${users.suspendedAt} from ${users} where ${bearsMarkOf(claims.sub)})`;
     const [user] = await this.database.db
       .insert(users)
-      .values({ googleSub: claims.sub, email, name, createdAt: this.clock.now() })
+      .values({ googleSub: claims.sub, email, name, suspendedAt, createdAt: this.clock.now() })
       .onConflictDoUpdate({ target: users.googleSub, set: { email } })
       .returning();
     return user;
@@ -32,9 +53,27 @@ export class Accounts {
   }
 
   async update(tx, userId, changes) {
-    const [user] = await tx.update(users).set(changes).where(eq(users.id, userId)).returning();
+    const [user] = await tx
+      .update(users)
+      .set(changes)
+      .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+      .returning();
+    if (!user) throw notFound('account');
     this.realtime.changed(tx, [userId], ['me']);
     return user;
+  }
+
+  /** Leaves a nameless row for the money records to point at. */
+  async anonymize(tx, { id, googleSub, suspendedAt }) {
+    await tx.update(users).set({ googleSub: null }).where(bearsMarkOf(googleSub));
+    await tx
+      .update(users)
+      .set({
+        ...NO_DETAILS,
+        googleSub: suspendedAt && suspensionMark(googleSub),
+        deletedAt: this.clock.now(),
+      })
+      .where(eq(users.id, id));
   }
 
   changeProfile(userId, changes) {

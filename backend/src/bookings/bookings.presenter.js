@@ -121,7 +121,7 @@ export class BookingsPresenter {
         ...this.people.person(other),
         phone: sharesContacts(booking) ? other.phone : null,
       },
-      pickup: sharesContacts(booking) ? pickupOf(booking) : null,
+      pickup: sharesContacts(booking) && !related.owner.deletedAt ? pickupOf(booking) : null,
       payment: paymentOf(booking, { withCard: !isOwner }),
       cancellation: cancellationBy(booking, role, now),
       payouts: isOwner ? related.payouts.map(presentPayout) : [],

@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
+import { ChatModule } from '../chat/chat.module.js';
+import { ListingUpkeepModule } from '../hosting/listingUpkeep.module.js';
+import { SavedModule } from '../saved/saved.module.js';
+import { VerificationModule } from '../verification/verification.module.js';
+import { AccountClosing } from './accountClosing.js';
+import { ClosingController } from './closing.controller.js';
+import { Erasure } from './erasure.js';
 
-@Module({})
+@Module({
+  imports: [ChatModule, ListingUpkeepModule, SavedModule, VerificationModule],
+  controllers: [ClosingController],
+  providers: [AccountClosing, Erasure],
+})
 export class ClosingModule {}

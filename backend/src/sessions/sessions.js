@@ -43,7 +43,8 @@ export class Sessions {
     const [session] = await this.findById.execute({ id: claims.sub });
     const leftTheStaff =
       session?.staffEmail && !this.settings.STAFF_EMAILS.includes(session.staffEmail);
-    return leftTheStaff ? undefined : session;
+    // A sign-in can race the deletion of its account.
+    return leftTheStaff || session?.user?.deletedAt ? undefined : session;
   }
 
   end(sessionId) {

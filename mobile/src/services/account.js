@@ -1,8 +1,12 @@
-import { changeProfile, exchangeGoogleToken } from '../api/account';
+import { changeProfile, closeAccount, exchangeGoogleToken } from '../api/account';
 import { uploadPhoto } from '../api/photos';
 import { endSession, startSession, updateViewer, useSession } from '../stores/session';
+import { saveTowVehicle } from '../stores/towVehicle';
 import { closeWhenPossible } from './endedSessions';
 import { askGoogleForIdToken } from './googleSignIn';
+import { discardInspectionDraftsOf } from './inspectionDrafts';
+import { discardDraftsOf } from './listingDrafts';
+import { discardAllOf } from './outbox';
 import { pickPhotos } from './pickPhotos';
 
 export async function signIn() {
@@ -14,6 +18,17 @@ export async function signOut() {
   const { token } = useSession.getState();
   endSession();
   await closeWhenPossible(token);
+}
+
+export async function deleteAccount(userId) {
+  await closeAccount();
+  endSession();
+  saveTowVehicle(null);
+  await Promise.all([
+    discardAllOf(userId),
+    discardDraftsOf(userId),
+    discardInspectionDraftsOf(userId),
+  ]);
 }
 
 export const saveProfile = async (changes) => updateViewer(await changeProfile(changes));

@@ -38,7 +38,7 @@ export default {
     },
     {
       heading: 'Deleting your account',
-      text: 'Deleting erases your name, contact details, photo, ID photos, listings, messages and notifications. We keep the dates and amounts of past trips, their inspection and claim photos, and the stars that you gave, under the name “Former member”.',
+      text: 'Deleting erases your name, contact details, photo, ID photos, listings, messages and notifications. We keep the dates and amounts of past trips, their inspections and claims, any reports, and the stars that you gave, under the name “Former member”. A suspension carries over to a new account.',
     },
   ],
 };

@@ -1,4 +1,5 @@
 import { AppearanceScreen } from '../../screens/AppearanceScreen';
+import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
 import { PersonalDetailsScreen } from '../../screens/PersonalDetailsScreen';
 import { ProfileScreen } from '../../screens/ProfileScreen';
 import { VerificationScreen } from '../../screens/VerificationScreen';
@@ -15,4 +16,5 @@ export const accountRoutes = {
   },
   PersonalDetails: { screen: PersonalDetailsScreen, path: 'settings/details', needs: 'account' },
   Appearance: { screen: AppearanceScreen, path: 'settings/appearance' },
+  DeleteAccount: { screen: DeleteAccountScreen, path: 'settings/delete-account', needs: 'account' },
 };

@@ -1,6 +1,5 @@
 import { RouteRow } from '../../../components/account/RouteRow';
 import { ListRow, RowGroup } from '../../../components/ui';
-import { useAction } from '../../../hooks/useAction';
 import { signOut } from '../../../services/account';
 import { confirm } from '../../../stores/question';
 
@@ -13,15 +12,13 @@ const QUESTION = {
 };
 
 export function LeavingRows() {
-  const { run, busy } = useAction(signOut);
   return (
     <RowGroup>
       <ListRow
         icon="log-out-outline"
-        title={busy ? 'Signing out…' : 'Sign out'}
+        title="Sign out"
         trailing={null}
-        disabled={busy}
-        onPress={async () => (await confirm(QUESTION)) && run()}
+        onPress={async () => (await confirm(QUESTION)) && signOut()}
       />
       <RouteRow to="DeleteAccount" icon="trash-outline" title="Delete account" destructive />
     </RowGroup>

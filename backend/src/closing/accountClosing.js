@@ -1,0 +1,59 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { Accounts } from '../accounts/accounts.js';
+import { Database } from '../database/database.js';
+import { users } from '../database/schema/accounts.js';
+import { listings } from '../database/schema/listings.js';
+import { conflict } from '../http/refusal.js';
+import { Mailer } from '../mail/mailer.js';
+import { Sessions } from '../sessions/sessions.js';
+import { Erasure } from './erasure.js';
+import { describeUnfinishedBusiness, findUnfinishedBusiness } from './unfinishedBusiness.js';
+
+const FAREWELL = {
+  subject: 'Your Towfolk account is deleted',
+  paragraphs: [
+    'We erased your personal details, ID photos, messages and listings. The records of past trips and payments remain, without your name.',
+    'If you sign in again, you’ll start with a new account.',
+  ],
+};
+
+@Injectable()
+@Dependencies(Database, Accounts, Erasure, Sessions, Mailer)
+export class AccountClosing {
+  constructor(database, accounts, erasure, sessions, mailer) {
+    Object.assign(this, { database, accounts, erasure, sessions, mailer });
+  }
+
+  preview(userId) {
+    return findUnfinishedBusiness(this.database.db, userId);
+  }
+
+  close(userId) {
+    return this.database.transaction(async (tx) => {
+      const user = await this.#lockOutNewBookings(tx, userId);
+      if (user.deletedAt) return;
+      const { ready, ...waitingFor } = await findUnfinishedBusiness(tx, userId);
+      if (!ready) {
+        const message = `Your account can’t be deleted while it has ${describeUnfinishedBusiness(waitingFor)}.`;
+        throw conflict('account_in_use', message, waitingFor);
+      }
+      await this.erasure.eraseTracesOf(tx, userId);
+      await this.accounts.anonymize(tx, user);
+      await this.sessions.endAllOf(tx, userId);
+      if (user.email) await this.mailer.send(tx, { to: user.email, ...FAREWELL });
+    });
+  }
+
+  /** A new booking locks its listing and then its renter, so this takes them in the same order. */
+  async #lockOutNewBookings(tx, userId) {
+    await tx
+      .select({ id: listings.id })
+      .from(listings)
+      .where(eq(listings.ownerId, userId))
+      .orderBy(listings.id)
+      .for('no key update');
+    const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
+    return user;
+  }
+}

@@ -1,0 +1,43 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { and, eq, inArray, not, or } from 'drizzle-orm';
+import { Conversations } from '../chat/conversations.js';
+import { CLOCK } from '../config/parts.js';
+import { payoutAccounts } from '../database/schema/payouts.js';
+import { photos } from '../database/schema/photos.js';
+import { blocks } from '../database/schema/safety.js';
+import { ListingRemoval } from '../hosting/listingRemoval.js';
+import { Notifier } from '../notifications/notifier.js';
+import { PhotoLibrary } from '../photos/photoLibrary.js';
+import { SavedTrailers } from '../saved/savedTrailers.js';
+import { IdChecks } from '../verification/idChecks.js';
+import { eraseFromSupport, eraseFromTrips } from './copiedDetails.js';
+
+/** Removes a person from everything but their own row and the records behind money. */
+@Injectable()
+@Dependencies(ListingRemoval, Conversations, IdChecks, SavedTrailers, Notifier, PhotoLibrary, CLOCK)
+export class Erasure {
+  constructor(listingRemoval, conversations, idChecks, saved, notifier, library, clock) {
+    Object.assign(this, {
+      listingRemoval,
+      conversations,
+      idChecks,
+      saved,
+      notifier,
+      library,
+      clock,
+    });
+  }
+
+  async eraseTracesOf(tx, userId) {
+    await this.listingRemoval.removeAllOf(tx, userId);
+    await eraseFromTrips(tx, userId);
+    await this.conversations.eraseAuthor(tx, userId);
+    await eraseFromSupport(tx, userId, this.clock.now());
+    for (const keeper of [this.idChecks, this.saved, this.notifier])
+      await keeper.forget(tx, userId);
+    await tx.delete(payoutAccounts).where(eq(payoutAccounts.userId, userId));
+    await tx.delete(blocks).where(eq(blocks.blockerId, userId));
+    const isPersonal = or(inArray(photos.purpose, ['id', 'avatar']), not(photos.inUse));
+    await this.library.eraseWhere(tx, and(eq(photos.ownerId, userId), isPersonal));
+  }
+}

@@ -1,0 +1,50 @@
+import { formatCount, formatMoney } from '@towfolk/domain/format';
+import { OPEN_STATUSES } from '@towfolk/domain/trips';
+import { and, eq, gt, inArray, ne, or, sum } from 'drizzle-orm';
+import { bookings } from '../database/schema/bookings.js';
+import { payouts } from '../database/schema/payouts.js';
+
+const TRIPS_NAMED = 3;
+const lists = new Intl.ListFormat('en-US');
+
+export const isTripOf = (userId) => or(eq(bookings.renterId, userId), eq(bookings.ownerId, userId));
+
+/** What deleting an account has to wait for. `trips` names the soonest of `tripCount`. */
+export async function findUnfinishedBusiness(db, userId) {
+  const { id, title, startDate, endDate, startsAt, balanceDueCents } = bookings;
+  const isOpen = and(isTripOf(userId), inArray(bookings.status, OPEN_STATUSES));
+  // Trips come first: one that ends meanwhile may leave a balance, and that in turn a payout.
+  const trips = await db
+    .select({ id, title, startDate, endDate })
+    .from(bookings)
+    .where(isOpen)
+    .orderBy(startsAt, id)
+    .limit(TRIPS_NAMED);
+  const tripCount = trips.length < TRIPS_NAMED ? trips.length : await db.$count(bookings, isOpen);
+  const balances = await db
+    .select({ bookingId: id, title, amountCents: balanceDueCents })
+    .from(bookings)
+    .where(and(eq(bookings.renterId, userId), gt(balanceDueCents, 0)));
+  // A renter's balance becomes the owner's payout only once it is collected.
+  const [awaited] = await db
+    .select({ cents: sum(balanceDueCents) })
+    .from(bookings)
+    .where(and(eq(bookings.ownerId, userId), gt(balanceDueCents, 0)));
+  const [unpaid] = await db
+    .select({ cents: sum(payouts.amountCents) })
+    .from(payouts)
+    .where(and(eq(payouts.ownerId, userId), ne(payouts.status, 'paid')));
+  const unpaidPayoutCents = Number(awaited.cents) + Number(unpaid.cents);
+  const ready = !trips.length && !balances.length && !unpaidPayoutCents;
+  return { ready, trips, tripCount, balances, unpaidPayoutCents };
+}
+
+/** "1 open trip and $120.00 in unpaid payouts" */
+export const describeUnfinishedBusiness = ({ tripCount, balances, unpaidPayoutCents }) =>
+  lists.format(
+    [
+      tripCount && formatCount(tripCount, 'open trip'),
+      ...balances.map(({ amountCents }) => `a damage balance of ${formatMoney(amountCents)}`),
+      unpaidPayoutCents && `${formatMoney(unpaidPayoutCents)} in unpaid payouts`,
+    ].filter(Boolean),
+  );

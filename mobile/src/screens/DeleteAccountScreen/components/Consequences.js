@@ -1,0 +1,31 @@
+import { ListRow, RowGroup, Section } from '../../../components/ui';
+
+export const Consequences = () => (
+  <>
+    <Section title="What we erase">
+      <RowGroup>
+        <ListRow
+          icon="person-outline"
+          title="Your details"
+          detail="Name, photo, phone, e-mail and payout account"
+        />
+        <ListRow icon="card-outline" title="Your ID photo and selfie" />
+        <ListRow icon="key-outline" title="Your listings" detail="With their pickup addresses" />
+        <ListRow
+          icon="chatbubbles-outline"
+          title="Your messages and notifications"
+          detail="And the words of your reviews"
+        />
+      </RowGroup>
+    </Section>
+    <Section title="What we keep">
+      <RowGroup>
+        <ListRow
+          icon="receipt-outline"
+          title="Records of past trips"
+          detail="Payments, inspections and claims, under “Former member”. A refund on its way still reaches your card."
+        />
+      </RowGroup>
+    </Section>
+  </>
+);

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount, formatDayRange, formatMoney } from '@towfolk/domain/format';
+import { RouteRow } from '../../../components/account/RouteRow';
+import { IconDisc, ListRow, RowGroup } from '../../../components/ui';
+
+const disc = (name, tone = 'waiting') => <IconDisc name={name} tone={tone} />;
+
+export function UnfinishedBusiness({ trips, tripCount, balances, unpaidPayoutCents }) {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      {trips.map(({ id, title, startDate, endDate }) => (
+        <RouteRow
+          key={id}
+          to="Trip"
+          params={{ bookingId: id }}
+          leading={disc('calendar')}
+          title={title}
+          detail={`Open trip · ${formatDayRange(startDate, endDate)}`}
+        />
+      ))}
+      {tripCount > trips.length && (
+        <ListRow
+          leading={disc('ellipsis-horizontal')}
+          title={formatCount(tripCount - trips.length, 'more open trip')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Trips' })}
+        />
+      )}
+      {balances.map(({ bookingId, title, amountCents }) => (
+        <RouteRow
+          key={bookingId}
+          to="Trip"
+          params={{ bookingId }}
+          leading={disc('card', 'bad')}
+          title={`${formatMoney(amountCents)} damage balance to pay`}
+          detail={title}
+        />
+      ))}
+      {unpaidPayoutCents > 0 && (
+        <ListRow
+          leading={disc('wallet', 'good')}
+          title={`${formatMoney(unpaidPayoutCents)} still to be paid to you`}
+          detail="From trips and any damage claims"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Host' })}
+        />
+      )}
+    </RowGroup>
+  );
+}
