@@ -76,7 +76,7 @@ export function usePhotoUploads({ purpose, limit, saved }) {
     /** Of a photo that isn't up yet. */
     stateOf: ({ key }) => ({
       failure: failures[key],
-      progress: sending?.key === key ? sending.progress : undefined,
+      progress: sending && sending.key === key ? sending.progress : undefined,
     }),
     /** From 'camera' or 'library'; without a source it asks. */
     add: (source) => add(source).catch(showError),
