@@ -25,8 +25,10 @@ export class PriceHelp {
   }
 
   /** Day prices of the nearest trailers of a type, in the smallest radius that has enough of them. */
-  async around(query) {
-    const { rows } = await this.pool.query(buildNearestQuery(query, { count: MOST_COMPARED }));
+  async around({ exceptId, ...query }) {
+    const nearest = await this.pool.query(buildNearestQuery(query, { count: MOST_COMPARED }));
+    // The listing being priced is no guide to its own price.
+    const rows = nearest.rows.filter(({ id }) => id !== exceptId);
     for (const radiusMi of RADII_MI) {
       const cents = rows
         .filter((row) => milesTo(row, query) <= radiusMi)

@@ -5,7 +5,10 @@ import { z } from 'zod';
 
 export const searchQuerySchema = withSearchCriteria(pointSchema.extend(pageQuerySchema.shape));
 export const pinsQuerySchema = withSearchCriteria(boundsSchema);
-export const priceHelpQuerySchema = pointSchema.extend({ type: searchTypeField });
+export const priceHelpQuerySchema = pointSchema.extend({
+  type: searchTypeField,
+  exceptId: idField.optional(),
+});
 
 export const distanceCursorSchema = z.tuple([z.number().min(0).max(2), idField]);
 export const priceCursorSchema = z.tuple([z.int32(), idField]);

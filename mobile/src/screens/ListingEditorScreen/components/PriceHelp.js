@@ -7,11 +7,11 @@ import { PriceRange } from './PriceRange';
 
 /** What live trailers of the same type nearby ask for a day. */
 export function PriceHelp({ listing, onUse }) {
-  const { type, publicLat: lat, publicLng: lng, dayPriceCents } = listing;
+  const { id: exceptId, type, publicLat: lat, publicLng: lng, dayPriceCents } = listing;
   const canCompare = Boolean(type) && lat != null;
   const { data, isFetching } = useQuery({
-    queryKey: ['search', 'prices', type, lat, lng],
-    queryFn: () => fetchPriceHelp({ type, lat, lng }),
+    queryKey: ['search', 'prices', type, lat, lng, exceptId],
+    queryFn: () => fetchPriceHelp({ type, lat, lng, exceptId }),
     enabled: canCompare,
   });
   if (!canCompare)
