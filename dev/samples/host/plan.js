@@ -35,7 +35,7 @@ export const OWNER_REVIEWS = [
 ];
 
 // Trips in each four-week stretch, from a year ago to last month.
-const SEASON = [2, 2, 3, 4, 5, 5, 4, 3, 4, 3, 4, 5];
+const SEASON = [2, 2, 3, 4, 5, 5, 5, 4, 4, 4, 4, 2];
 const RENTED_TRAILERS = 5;
 
 const PAST_TRIPS = SEASON.flatMap((count, stretch) =>

@@ -4,6 +4,6 @@ import { shareAsync } from 'expo-sharing';
 export async function handOverCsv(name, bytes) {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  await file.write(bytes);
+  file.write(bytes);
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }

@@ -110,6 +110,8 @@ export function Sheet({ open, onClose, ...props }) {
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   ground: {
+    // The sheet rises faster than its content grows, which would show a gap beneath it.
+    bottom: '-100%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,

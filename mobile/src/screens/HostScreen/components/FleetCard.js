@@ -2,26 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatDayRange, formatPrice } from '@towfolk/domain/format';
 import { RECENT_DAYS } from '@towfolk/domain/hosting';
 import { TrailerThumb } from '../../../components/hosting/TrailerThumb';
-import {
-  Badge,
-  Card,
-  Column,
-  Divider,
-  Notice,
-  Rating,
-  Row,
-  Tappable,
-  Text,
-} from '../../../components/ui';
+import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
+import { Card, Column, Divider, Notice, Rating, Row, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
 import { FleetActions } from './FleetActions';
-
-const STATUS_BADGES = {
-  active: { label: 'Listed', tone: 'good' },
-  paused: { label: 'Paused', tone: 'neutral' },
-  draft: { label: 'Draft', tone: 'waiting' },
-  takenDown: { label: 'Taken down', tone: 'bad' },
-};
 
 function Figure({ value, label, ...props }) {
   const Frame = props.onPress ? Tappable : Column;
@@ -79,7 +63,7 @@ export function FleetCard({ trailer }) {
               {trailer.title || 'Untitled trailer'}
             </Text>
             <Row wrap>
-              <Badge {...STATUS_BADGES[takedownReason ? 'takenDown' : status]} />
+              <ListingStatusBadge listing={trailer} />
               {dayPriceCents ? (
                 <Text variant="caption" color="muted">{`${formatPrice(dayPriceCents)}/day`}</Text>
               ) : null}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { HOUR_MS } from '@towfolk/domain/dates';
-import { formatCount, formatDuration, formatPrice } from '@towfolk/domain/format';
+import { formatCount, formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 import { describeVehicle } from '@towfolk/domain/towing';
 import { PersonRating } from '../../../components/reviews/PersonRating';
 import { Quote } from '../../../components/trips/Quote';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
+import { TimeLeft } from '../../../components/trips/TimeLeft';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import {
   Avatar,
@@ -18,10 +18,6 @@ import {
   Tappable,
   Text,
 } from '../../../components/ui';
-import { useNow } from '../../../hooks/useNow';
-import { useStyles } from '../HostScreen.styles';
-
-const URGENT_MS = 3 * HOUR_MS;
 
 function Renter({ person }) {
   const trips = person.tripCount ? formatCount(person.tripCount, 'trip') : 'first trip';
@@ -47,37 +43,30 @@ function Renter({ person }) {
 export function RequestCard({ booking }) {
   const navigation = useNavigation();
   const { coverageTier, note, towVehicle } = booking;
-  const msLeft = new Date(booking.respondBy) - useNow();
   return (
     <Card>
-      <Tappable
-        onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}
-        style={useStyles().cardTop}
-      >
+      <Tappable onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}>
         <TripSummary booking={booking}>
           <Row gap="xs" wrap>
-            <Badge
-              label={`${formatDuration(msLeft)} left`}
-              tone={msLeft < URGENT_MS ? 'bad' : 'waiting'}
-            />
+            <TimeLeft until={booking.respondBy} />
             <Badge
               label={`${coverageTier === 'none' ? 'No' : COVERAGE_TIERS[coverageTier].name} coverage`}
             />
           </Row>
         </TripSummary>
-        <Divider />
-        <Row>
-          <Renter person={booking.otherPerson} />
-          <Column align="flex-end">
-            <Text variant="caption" color="muted">
-              You earn
-            </Text>
-            <Text variant="section">{formatPrice(booking.payoutCents)}</Text>
-          </Column>
-        </Row>
-        {note ? <Quote label="Their note" text={note} /> : null}
-        {towVehicle && <IconLine icon="car-outline">{describeVehicle(towVehicle)}</IconLine>}
       </Tappable>
+      <Divider />
+      <Row>
+        <Renter person={booking.otherPerson} />
+        <Column align="flex-end">
+          <Text variant="caption" color="muted">
+            You earn
+          </Text>
+          <Text variant="section">{formatPrice(booking.payoutCents)}</Text>
+        </Column>
+      </Row>
+      {note ? <Quote label="Their note" text={note} /> : null}
+      {towVehicle && <IconLine icon="car-outline">{describeVehicle(towVehicle)}</IconLine>}
       <RequestAnswerButtons booking={booking} />
     </Card>
   );
