@@ -5,6 +5,7 @@ import { addHostHistory } from './host/index.js';
 import { planMarket } from './market.js';
 import { DEV_PEOPLE, inventPerson } from './people.js';
 import { createSampler } from './sampler.js';
+import { addSupportQueues } from './support/index.js';
 
 const TRAILERS_PER_OWNER = 3;
 
@@ -26,6 +27,7 @@ const STEPS = {
   // One transaction, so that a start that is cut short leaves nothing half made.
   market: (dev) => dev.app.get(Database).transaction((tx) => addMarket(tx, dev)),
   hostHistory: addHostHistory,
+  supportQueues: addSupportQueues,
 };
 
 /** Fills a new database, once. */

@@ -39,16 +39,13 @@ const devPerson = ({ sub, email, name }, portraitSeed) => ({
 /** The newcomer is left out, to be made by a real first sign-in. */
 export const DEV_PEOPLE = [devPerson(DEV_LOGINS.renter, 37), devPerson(DEV_LOGINS.host, 57)];
 
+export function personNamed(name, portraitSeed, serial = portraitSeed) {
+  const email = `${name.replace(' ', '.')}@towfolk.test`.toLowerCase();
+  // The local issuer's chooser uses a typed address as the subject, so anyone can be signed in as.
+  return { googleSub: email, email, name, phone: fictionalPhone(serial), portraitSeed };
+}
+
 export function inventPerson(serial) {
   const [firstName, portraitSeed] = FACES[serial % FACES.length];
-  const surname = SURNAMES[serial % SURNAMES.length];
-  const email = `${firstName}.${surname}@towfolk.test`.toLowerCase();
-  return {
-    // The local issuer's chooser uses a typed address as the subject, so anyone can be signed in as.
-    googleSub: email,
-    email,
-    name: `${firstName} ${surname}`,
-    phone: fictionalPhone(serial),
-    portraitSeed,
-  };
+  return personNamed(`${firstName} ${SURNAMES[serial % SURNAMES.length]}`, portraitSeed, serial);
 }

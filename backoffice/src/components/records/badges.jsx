@@ -1,11 +1,14 @@
 import { Badge } from '@mantine/core';
+import { listingStatusLabel } from '@towfolk/domain/listings';
 import { statusLabel } from '@towfolk/domain/trips';
+
+const Labeled = ({ label, tone }) => <Badge color={tone}>{label}</Badge>;
 
 /** A badge for a `status`, from `{ status: [label, tone] }`. */
 function badgeFor(states) {
   return function StatusBadge({ status }) {
     const [label, tone] = states[status];
-    return <Badge color={tone}>{label}</Badge>;
+    return <Labeled label={label} tone={tone} />;
   };
 }
 
@@ -35,27 +38,14 @@ export const OperationBadge = badgeFor({
   abandoned: ['No answer', 'neutral'],
 });
 
-const ListingStatusBadge = badgeFor({
-  draft: ['Draft', 'neutral'],
-  active: ['Listed', 'good'],
-  paused: ['Paused', 'waiting'],
-  deleted: ['Deleted', 'neutral'],
-});
+export const ListingBadge = ({ listing }) => <Labeled {...listingStatusLabel(listing)} />;
 
-export function ListingBadge({ listing: { status, takedownReason } }) {
-  if (status === 'paused' && takedownReason) return <Badge color="bad">Taken down</Badge>;
-  return <ListingStatusBadge status={status} />;
-}
+export const TripBadge = ({ trip }) => <Labeled {...statusLabel(trip)} />;
 
 export function StandingBadge({ person }) {
   if (person.deleted) return <Badge color="neutral">Deleted</Badge>;
   if (person.suspended) return <Badge color="bad">Suspended</Badge>;
   return <IdBadge status={person.idStatus} />;
-}
-
-export function TripBadge({ trip }) {
-  const { label, tone } = statusLabel(trip);
-  return <Badge color={tone}>{label}</Badge>;
 }
 
 export const ReportBadge = ({ report }) =>
