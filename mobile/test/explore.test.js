@@ -1,0 +1,183 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { useSearchStore } from '../src/stores/search';
+import { saveTowVehicle } from '../src/stores/towVehicle';
+import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
+
+const AUSTIN = { label: 'Austin, TX', lat: 30.267, lng: -97.743, timeZone: 'America/Chicago' };
+const TRAILER = {
+  id: '0b0f6f0e-52a4-4a53-9d0c-6f2b8f6b1a02',
+  type: 'utility',
+  title: '12 ft with ramp gate',
+  photoUrl: 'https://api.test/photos/1/card',
+  dayPriceCents: 40_00,
+  totalCents: 132_00,
+  capacityLb: 1900,
+  lengthFt: 12,
+  hitch: 'ball_2in',
+  approxCity: 'Austin, TX',
+  distanceMi: 3,
+  ratingAvg: 4.9,
+  ratingCount: 27,
+};
+const pageOf = (...items) => ({ items, nextCursor: null });
+
+const fire = (element, ...event) => act(async () => fireEvent(element, ...event));
+const press = async (name, role = 'button') =>
+  fire(await screen.findByRole(role, { name }), 'press');
+const type = async (label, text) => fire(await screen.findByLabelText(label), 'changeText', text);
+
+/** Gives a function that waits until the latest call to a route has the expected query. */
+function renderExplore({ search, replies, ...options } = {}) {
+  useSearchStore.setState({ ...useSearchStore.getInitialState(), ...search });
+  saveTowVehicle(null);
+  const calls = renderApp({
+    ...options,
+    replies: {
+      'GET /listings': pageOf(TRAILER),
+      'GET /top-cities': pageOf({ ...AUSTIN, count: 27 }),
+      ...replies,
+    },
+  });
+  return (params, route = 'GET /listings') =>
+    waitFor(() =>
+      expect(calls.findLast((call) => call.route === route)).toEqual({ route, params }),
+    );
+}
+
+const near = ({ lat, lng }, criteria) => ({ lat, lng, ...criteria });
+
+test('with location allowed, results start from the phone, and the call carries no token', async () => {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce({ granted: true });
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValueOnce({ granted: true });
+  jest
+    .mocked(Location.getCurrentPositionAsync)
+    .mockResolvedValueOnce({ coords: { latitude: 30.26712, longitude: -97.74311 } });
+  const expectQuery = renderExplore({
+    user: VERIFIED_USER,
+    replies: { 'GET /places/nearest': ({ params }) => ({ ...AUSTIN, ...params }) },
+  });
+  expect(await screen.findByText(TRAILER.title)).toBeOnTheScreen();
+  for (const text of ['Near you', '$40/day', '$132 total', 'Austin, TX · 3 mi', '4.9 (27)']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  await expectQuery(near(AUSTIN));
+});
+
+test('with location refused, a typed place works and an unknown one says so', async () => {
+  const suggest = ({ params }) =>
+    params.q === 'austin' ? pageOf(AUSTIN) : { items: [], message: 'No such place.' };
+  const expectQuery = renderExplore({ replies: { 'GET /places': suggest } });
+  await press('Use my location');
+  expect(await screen.findByText(/Location is turned off/)).toBeOnTheScreen();
+
+  await press('Type a city or ZIP');
+  await type('City or ZIP code', 'zzz');
+  expect(await screen.findByText('No such place.')).toBeOnTheScreen();
+  await type('City or ZIP code', ' austin ');
+  await fire(screen.getByLabelText('City or ZIP code'), 'submitEditing');
+  await expectQuery(near(AUSTIN));
+});
+
+test('where no trailer is in range, a top city is one tap away', async () => {
+  const nome = { label: 'Nome, AK', lat: 64.5, lng: -165.4 };
+  renderExplore({
+    search: { place: nome },
+    replies: {
+      'GET /listings': ({ params }) => (params.lat === nome.lat ? pageOf() : pageOf(TRAILER)),
+    },
+  });
+  expect(await screen.findByText('No trailers here yet')).toBeOnTheScreen();
+  fireEvent.press(await screen.findByText('27 trailers'));
+  expect(await screen.findByText(TRAILER.title)).toBeOnTheScreen();
+});
+
+test('the filter sheet reads typed numbers and a type’s own specs, and chips remove them', async () => {
+  const expectQuery = renderExplore({ search: { place: AUSTIN } });
+  await press('Dump', 'radio');
+  await press('Filters, 1 on');
+  await press('Tarp', 'checkbox');
+  await type('Min capacity', '7,000 lb');
+  await type('Top price', '40,5');
+  await press('Show trailers');
+  expect(await screen.findByText(/Enter dollars and cents/)).toBeOnTheScreen();
+
+  await type('Top price', '$119.99');
+  await press('Show trailers');
+  const numbers = { minCapacityLb: 7000, maxPriceCents: 119_99 };
+  await expectQuery(near(AUSTIN, { ...numbers, type: 'dump', specs: '{"tarp":true}' }));
+  await press('Remove filter: Dump');
+  await expectQuery(near(AUSTIN, numbers));
+});
+
+test('"Fits my vehicle" sends its ratings, until the vehicle is removed', async () => {
+  const vehicle = { towRatingLb: 5000, hitches: ['ball_2in'] };
+  const expectQuery = renderExplore({ search: { place: AUSTIN } });
+  await act(async () => saveTowVehicle(vehicle));
+  await press('Fits my vehicle');
+  await expectQuery(near(AUSTIN, { vehicle: JSON.stringify(vehicle) }));
+  await act(async () => saveTowVehicle(null));
+  expect(screen.queryByLabelText('Remove filter: Fits my vehicle')).toBeNull();
+});
+
+test('dates that passed since the last visit are dropped', async () => {
+  const dates = { startDate: '2027-01-04', endDate: '2027-01-06' };
+  await renderExplore({ search: { place: AUSTIN, dates } })(near(AUSTIN));
+  expect(screen.getByText('Add dates')).toBeOnTheScreen();
+});
+
+test('a refused search shows its cause, and Retry asks again', async () => {
+  const search = jest
+    .fn(() => pageOf(TRAILER))
+    .mockRejectedValueOnce(
+      refusal(400, { code: 'dates_past', message: 'The pickup date has passed.' }),
+    );
+  renderExplore({ search: { place: AUSTIN }, replies: { 'GET /listings': search } });
+  expect(await screen.findByText('The pickup date has passed.')).toBeOnTheScreen();
+  await press('Retry');
+  expect(await screen.findByText(TRAILER.title)).toBeOnTheScreen();
+});
+
+test('1,000 results keep few rows mounted', async () => {
+  const many = Array.from({ length: 1000 }, (_, index) => ({ ...TRAILER, id: `trailer-${index}` }));
+  renderExplore({ search: { place: AUSTIN }, replies: { 'GET /listings': pageOf(...many) } });
+  expect((await screen.findAllByText(TRAILER.title)).length).toBeLessThan(30);
+});
+
+test('the guide goes from a load to a filtered search', async () => {
+  const expectQuery = renderExplore({ path: 'guide', search: { place: AUSTIN } });
+  await press('A car or truck');
+  await press(/Sedan or small SUV/, 'radio');
+  await press('Show car haulers');
+  await expectQuery(near(AUSTIN, { type: 'car_hauler', minCapacityLb: 4500, minLengthFt: 16 }));
+  expect(await screen.findByLabelText('Remove filter: 4,500+ lb')).toBeOnTheScreen();
+});
+
+test('the map previews a pin’s trailers, and searches where it was moved to', async () => {
+  const pin = {
+    lat: 30.24,
+    lng: -97.76,
+    approxCity: 'Austin, TX',
+    lowestPriceCents: 35_00,
+    count: 2,
+  };
+  const expectQuery = renderExplore({
+    path: 'map',
+    search: { place: AUSTIN },
+    replies: {
+      'GET /map/pins': pageOf(pin),
+      'GET /map/listings': pageOf({ ...TRAILER, title: 'At the pin' }),
+      'GET /places/nearest': ({ params }) => ({ label: 'Waco, TX', ...params }),
+    },
+  });
+  fireEvent.press(await screen.findByLabelText('2 trailers in Austin, TX, from $35 a day'));
+  expect(await screen.findByText('At the pin')).toBeOnTheScreen();
+  expect(screen.queryByText('Search this area')).toBeNull();
+
+  const region = { latitude: 31.5, longitude: -97, latitudeDelta: 1, longitudeDelta: 0.5 };
+  await fire(screen.getByLabelText('Map of trailers'), 'regionChangeComplete', region);
+  await press('Search this area');
+  await expectQuery({ south: 31, west: -97.25, north: 32, east: -96.75 }, 'GET /map/pins');
+  await expectQuery({ lat: 31.5, lng: -97 });
+  expect(screen.getByText('Waco, TX')).toBeOnTheScreen();
+});
