@@ -12,6 +12,15 @@ export const useStyles = makeStyles((colors) => ({
     paddingBottom: space.sm,
     pointerEvents: 'box-none',
   },
+  // Keeps the clock and the battery readable over any photo.
+  statusGround: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    opacity: 0.45,
+    backgroundColor: colors.card,
+  },
   barGround: {
     position: 'absolute',
     inset: 0,
@@ -23,5 +32,5 @@ export const useStyles = makeStyles((colors) => ({
   barTitle: { flex: 1, pointerEvents: 'none' },
   offer: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   datesLink: { textDecorationLine: 'underline' },
-  request: { maxWidth: '55%', paddingHorizontal: space.lg },
+  request: { maxWidth: '55%', minWidth: '48%', paddingHorizontal: space.md },
 }));

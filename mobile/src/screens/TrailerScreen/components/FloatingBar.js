@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../../components/layout';
@@ -20,6 +21,7 @@ export function FloatingBar({ listing, isOwn, scrolled }) {
   }));
   return (
     <Row style={[styles.bar, { paddingTop: top + space.sm }]}>
+      <View style={[styles.statusGround, { height: top }]} />
       <Animated.View style={[styles.barGround, fade]} />
       <BackButton kind="floating" />
       <Animated.View aria-hidden style={[styles.barTitle, fade]}>

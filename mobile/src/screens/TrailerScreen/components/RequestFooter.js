@@ -7,10 +7,10 @@ import { useStayOffer } from '../../../hooks/useStayOffer';
 import { useViewer } from '../../../stores/session';
 import { useStyles } from '../TrailerScreen.styles';
 
-function datesLine({ stay, price }, picked, dayPrice) {
+function datesLine({ stay, price }, picked, { dayPriceCents }) {
   if (!stay) return { text: 'Add dates', color: 'brandText' };
   const range = formatDayRange(stay.startDate, stay.endDate);
-  if (price) return { text: range, after: ` · ${dayPrice}`, color: 'muted' };
+  if (price) return { text: range, after: ` · ${formatPrice(dayPriceCents)}/day`, color: 'muted' };
   if (!picked.endDate) return { text: 'Add a return day', color: 'brandText' };
   return { text: 'Change your dates', color: 'bad' };
 }
@@ -21,8 +21,7 @@ export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) 
   const viewer = useViewer();
   const offer = useStayOffer({ listing, blocked, picked });
   const [sheet, setSheet] = useState({ open: false, thenRequest: false });
-  const dayPrice = `${formatPrice(listing.dayPriceCents)}/day`;
-  const { text, after, color } = datesLine(offer, picked, dayPrice);
+  const { text, after, color } = datesLine(offer, picked, listing);
 
   const openCheckout = (stay) =>
     navigation.navigate('Checkout', { listingId: listing.id, ...stay });
@@ -46,7 +45,8 @@ export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) 
         style={styles.offer}
       >
         <Text variant="header">
-          {offer.price ? `${formatPrice(offer.price.totalCents)} total` : dayPrice}
+          {formatPrice(offer.price?.totalCents ?? listing.dayPriceCents)}
+          <Text variant="label">{offer.price ? ' total' : '/day'}</Text>
         </Text>
         <Text variant="caption" color="muted">
           <Text variant="label" color={color} style={styles.datesLink}>
