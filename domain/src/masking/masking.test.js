@@ -58,6 +58,9 @@ test.each([
   '78701-1234',
   'Pickup 1/9/2027 9:30, back 1/12/2027 10:00',
   '2/15 - 2/18 2027',
+  'Jan 21-23, 2027 10 am',
+  'It’s free on the 20, 21, 22, 27, 28',
+  'Shops ask 299.99 - 349.99',
   'Tongue weight runs 800-1200',
   'Between 875-1225 lbs',
   'Axles are 3500 7000 16 wide',
@@ -80,6 +83,7 @@ test('a number is found among figures, and each of several is masked', () => {
   expect(maskContacts('4,200 lb 512-555-0142 2027-01-09')).toBe(
     '4,200 lb [phone hidden] 2027-01-09',
   );
+  expect(maskContacts('cell#555-0142 Miles')).toBe('cell#[phone hidden] Miles');
   expect(maskContacts('$40 5125550142 5125550143 (a@b.io)')).toBe(
     '$40 [phone hidden] [phone hidden] ([e-mail hidden])',
   );

@@ -12,7 +12,9 @@ const FIGURES = new RegExp(
     /\$\d{1,4}(?:,\d{3})?(?:\.\d\d)?(?!\d)/, // $1,250.00
     /\b\d{5}-\d{4}\b/, // 78701-1234
     /\d{3}\/\d\d[ /-]?[rd]?1\d\b/, // 205/75-15
-    /\b\d{1,5} ?(?:lbs?|pounds?|ft|feet|foot|inch|inches|psi|miles?|tons?|gvwr?)\b/,
+    /(?<![\d.])\d{1,4}\.\d\d(?!\.?\d)/, // 299.99
+    /\b[0-3]?\d, ?20[23]\d\b/, // Jan 23, 2027
+    /\b[1-9]\d{0,4} ?(?:lbs?|pounds?|ft|feet|foot|inch|inches|psi|tons?|gvwr?)\b/,
   ]
     .map(({ source }) => source)
     .join('|'),
@@ -43,15 +45,21 @@ function digitGroups(text) {
 /** Seven digits are weak evidence, so they must also be laid out like a phone number. */
 function isLocalNumber(groups) {
   const [first, second] = groups;
-  if (/[a-z#]$/.test(first.before)) return false;
-  if (groups.length === 1 || groups.length === 7) return true;
+  const isSerialNumber = /[a-z#]$/.test(first.before);
+  if (groups.length === 1) return !isSerialNumber;
+  if (groups.length === 7) return true;
   if (groups.some(({ spelled }) => spelled)) return groups.length > 3;
   const isRoundRange = /[05]0$/.test(first.digits) && /^[1-9]\d[05]0$/.test(second.digits);
   const isThreeAndFour = first.digits.length === 3 && groups.length === 2;
   return isThreeAndFour && LOCAL_SEPARATOR.test(second.before) && !isRoundRange;
 }
 
+const isListOfFigures = (groups, digits) =>
+  groups.filter(({ before, spelled }, index) => index > 0 && before === ', ' && !spelled).length >
+    2 && digits.length > groups.length;
+
 function isPhoneNumber(groups, digits) {
+  if (isListOfFigures(groups, digits)) return false;
   if (/^1?[2-9]\d{9}$/.test(digits)) {
     // Two figures side by side, like "3500 7000 16", don't break where an area code ends.
     const lead = groups.find((group) => group.digits !== '1').digits.replace(/^1/, '');
