@@ -43,6 +43,17 @@ describe('sending', () => {
     expect(textsOf(missed)).toEqual(texts.slice(3).reverse());
   });
 
+  test('rivals who write while the owner accepts one of them lose no message', async () => {
+    const first = await startConversation(api);
+    const { owner, listing } = first;
+    const rivals = [first];
+    while (rivals.length < 4) rivals.push(await startConversation(api, { owner, listing }));
+    const [booking] = await Promise.all(rivals.map(({ renter }) => requestTrip(renter, listing)));
+    const pleas = rivals.flatMap(({ renter }) => [1, 2, 3, 4, 5].map(() => renter.say('Pick me')));
+    await Promise.all([acceptTrip(owner, booking), ...pleas]);
+    expect(await allPages(owner, '/inbox')).toMatchObject([{ threadCount: 4, unreadCount: 20 }]);
+  });
+
   test('a stranger can neither send, read nor receive', async () => {
     const { id, renter } = await startConversation(api);
     const stranger = await joinConversation(await api.signUp(), id);

@@ -31,10 +31,6 @@ export class TripThreads {
     return id;
   }
 
-  async idFor(db, booking) {
-    return (await this.conversationStore.findWithOwner(db, booking))?.id;
-  }
-
   async #noteTrip(tx, conversationId, { id, status, startDate, endDate }) {
     await tx
       .insert(conversationTrips)

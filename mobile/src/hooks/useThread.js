@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useInfiniteQuery } from '@tanstack/react-query';
-import { deviceTimeZone } from '@towfolk/domain/format';
 import { useEffect, useMemo, useState } from 'react';
 import { sendReadMark } from '../api/conversations';
 import { onSocketEvent } from '../api/socket';
@@ -8,6 +7,7 @@ import { forgetOldPages, messagesQuery } from '../services/liveMessages';
 import { useOutboxItems } from '../services/outbox';
 import { threadRows } from '../services/threadRows';
 import { useViewer } from '../stores/session';
+import { useOnline } from './useOnline';
 
 const NO_MESSAGES = [];
 
@@ -31,6 +31,7 @@ export function useThread(conversation) {
   const query = useInfiniteQuery(messagesQuery(id));
   const stored = query.data ?? NO_MESSAGES;
   const unsent = useOutboxItems({ lane: id });
+  const online = useOnline();
   const [atOpening] = useState(conversation);
 
   const isTheirs = ({ kind, senderId }) => kind === 'agent' || (senderId && senderId !== viewerId);
@@ -43,16 +44,8 @@ export function useThread(conversation) {
   const firstNew = stored.filter(wasUnread).filter(isTheirs).at(-1);
   const firstNewId = firstNew === stored.at(-1) ? undefined : firstNew?.id;
   const rows = useMemo(
-    () =>
-      threadRows({
-        stored,
-        unsent,
-        viewerId,
-        otherReadSeq,
-        firstNewId,
-        timeZone: deviceTimeZone(),
-      }),
-    [stored, unsent, viewerId, otherReadSeq, firstNewId],
+    () => threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, online }),
+    [stored, unsent, viewerId, otherReadSeq, firstNewId, online],
   );
   return { rows, query, lastUnsentId: unsent.at(-1)?.id };
 }

@@ -1,6 +1,6 @@
 import { fetchMessages } from '../api/conversations';
 import { firstPagesOf, pagedQuery } from '../api/pagedQuery';
-import { queryClient, refresh } from '../api/queryClient';
+import { queryClient } from '../api/queryClient';
 import { onSocketEvent } from '../api/socket';
 
 // A burst of events refetches the inbox once.
@@ -56,7 +56,7 @@ export function followConversations() {
     timer ??= setTimeout(() => {
       timer = undefined;
       refetchAfresh(['conversations']);
-      refresh('hosting');
+      refetchAfresh(['hosting', 'attention']);
     }, BURST_MS);
   }
   const subscriptions = [

@@ -1,4 +1,5 @@
 import { MINUTE_MS, wallClock } from '@towfolk/domain/dates';
+import { deviceTimeZone } from '@towfolk/domain/format';
 
 // Messages this close together, from one sender, stand as one run with one time under it.
 const RUN_GAP_MS = 5 * MINUTE_MS;
@@ -12,8 +13,9 @@ const asMessage = (item) => ({
   unsent: item,
 });
 
-function markOf({ unsent, seq }, otherReadSeq) {
-  if (unsent) return unsent.refusal ? 'refused' : 'queued';
+function markOf({ unsent, seq }, otherReadSeq, isMoving) {
+  if (unsent?.refusal) return 'refused';
+  if (unsent) return isMoving ? 'sending' : 'queued';
   return seq <= otherReadSeq ? 'read' : 'sent';
 }
 
@@ -32,7 +34,9 @@ function continuesRun(before, row) {
  * A thread as rows, newest first: 'day' and 'new' dividers, 'event' lines and 'message' bubbles.
  * `stored` messages come newest first too; `unsent` outbox items count as later than all of them.
  */
-export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, timeZone }) {
+export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, online }) {
+  const timeZone = deviceTimeZone();
+  const isMoving = online && unsent.every(({ attempts, refusal }) => refusal || !attempts);
   const storedIds = new Set(stored.map(({ id }) => id));
   const waiting = unsent.filter(({ id }) => !storedIds.has(id)).map(asMessage);
   const rows = [];
@@ -46,7 +50,7 @@ export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId,
     }
     if (id === firstNewId) rows.push({ type: 'new', id: 'new' });
     const mine = senderId === viewerId;
-    const mark = mine ? markOf(message, otherReadSeq) : null;
+    const mark = mine ? markOf(message, otherReadSeq, isMoving) : null;
     rows.push({ type: kind === 'event' ? 'event' : 'message', id, message, time, mine, mark });
   }
   return rows

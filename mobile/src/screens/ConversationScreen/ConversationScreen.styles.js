@@ -1,7 +1,6 @@
-import { font, makeStyles, radius, size, space, typography } from '../../theme';
+import { font, makeStyles, radius, size, space } from '../../theme';
 
 const PHOTO_WIDTH = 220;
-const TALLEST_INPUT = 132;
 
 export const useStyles = makeStyles((colors) => ({
   bar: {
@@ -48,25 +47,6 @@ export const useStyles = makeStyles((colors) => ({
 
   message: { paddingTop: space.xxs },
   runStart: { paddingTop: space.md },
-  bubble: {
-    maxWidth: '84%',
-    paddingHorizontal: space.md + space.xxs,
-    paddingVertical: space.sm,
-    borderRadius: radius.sheet,
-    borderWidth: size.line,
-  },
-  myBubble: {
-    borderBottomRightRadius: space.xs,
-    borderColor: colors.brand,
-    backgroundColor: colors.brand,
-  },
-  myNextBubble: { borderTopRightRadius: space.xs },
-  theirBubble: {
-    borderBottomLeftRadius: space.xs,
-    borderColor: colors.line,
-    backgroundColor: colors.floating,
-  },
-  theirNextBubble: { borderTopLeftRadius: space.xs },
   unsentBubble: { backgroundColor: colors.brandTint },
   hiddenPart: { fontFamily: font.semibold },
   photo: { width: PHOTO_WIDTH, borderRadius: radius.card },
@@ -75,24 +55,6 @@ export const useStyles = makeStyles((colors) => ({
   refusal: { maxWidth: '100%' },
 
   composer: { marginHorizontal: -space.sm },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.target,
-    maxHeight: TALLEST_INPUT,
-    // A phone's input grows with its text by itself; a browser's has to be told.
-    fieldSizing: 'content',
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm + space.xxs,
-    paddingBottom: space.sm + space.xxs,
-    borderRadius: size.target / 2,
-    borderWidth: size.line,
-    borderColor: colors.fieldLine,
-    outlineColor: colors.brandText,
-    backgroundColor: colors.page,
-    color: colors.text,
-    ...typography.input,
-  },
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
   stripContent: { gap: space.sm, paddingHorizontal: space.md },
   attachment: { width: 2 * size.target, height: 2 * size.target, borderRadius: radius.control },

@@ -1,9 +1,9 @@
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { MessageInput } from '../../../components/chat/MessageInput';
 import { Footer } from '../../../components/layout';
 import { Chip, Icon, IconButton, IconLine, Picture, Row, Tappable } from '../../../components/ui';
 import { useComposer } from '../../../hooks/useComposer';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useColors, useScheme } from '../../../theme';
 import { useStyles } from '../ConversationScreen.styles';
 
 const OPENING_QUESTIONS = [
@@ -92,15 +92,12 @@ export function Composer({ conversation, suggests }) {
           busy={composer.attach.busy}
           onPress={composer.attach.run}
         />
-        <TextInput
+        <MessageInput
           multiline
           aria-label="Message"
           placeholder="Write a message"
-          placeholderTextColor={useColors().muted}
-          keyboardAppearance={useScheme()}
           value={draft}
           onChangeText={setDraft}
-          style={styles.input}
         />
         <IconButton
           kind="primary"

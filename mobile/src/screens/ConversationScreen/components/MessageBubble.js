@@ -2,9 +2,9 @@ import { previewOf } from '@towfolk/domain/chat';
 import { formatTime } from '@towfolk/domain/format';
 import { splitAtMasks } from '@towfolk/domain/masking';
 import { View } from 'react-native';
+import { Bubble } from '../../../components/chat/Bubble';
 import { MendButtons } from '../../../components/outbox/MendButtons';
 import { Column, Icon, IconLine, Notice, Row, Text } from '../../../components/ui';
-import { useOnline } from '../../../hooks/useOnline';
 import { counterpartName } from '../../../services/messages';
 import { useStyles } from '../ConversationScreen.styles';
 import { SentPhoto, UnsentPhoto } from './MessagePhotos';
@@ -29,9 +29,8 @@ const PAYMENT_REMINDER = {
   message: 'Cash and payment apps aren’t allowed, and come with no refund or coverage.',
 };
 
-function Stamp({ row: { time, mark, message } }) {
-  const isGoingOut = useOnline() && mark === 'queued' && !message.unsent.attempts;
-  const look = MARKS[isGoingOut ? 'sending' : mark];
+function Stamp({ row: { time, mark } }) {
+  const look = MARKS[mark];
   return (
     <Row gap="xs">
       <Text variant="tag" color="muted">
@@ -48,9 +47,10 @@ function Stamp({ row: { time, mark, message } }) {
 }
 
 function Refusal({ item }) {
+  const styles = useStyles();
   return (
-    <Column gap="sm" align="flex-end" style={useStyles().refusal}>
-      <Row role="alert" style={useStyles().refusal}>
+    <Column gap="sm" align="flex-end" style={styles.refusal}>
+      <Row role="alert" style={styles.refusal}>
         <IconLine icon="alert-circle" color="bad">{`Not sent. ${item.refusal.message}`}</IconLine>
       </Row>
       <MendButtons item={item} />
@@ -62,15 +62,14 @@ function Words({ row: { message, mine, startsRun }, speaker }) {
   const styles = useStyles();
   const text = message.text || previewOf(message);
   const color = mine && !message.unsent ? 'onBrand' : 'text';
-  const [side, joined] = mine
-    ? [styles.myBubble, styles.myNextBubble]
-    : [styles.theirBubble, styles.theirNextBubble];
   return (
-    <View
+    <Bubble
+      mine={mine}
+      continues={!startsRun}
       accessible
       role="group"
       aria-label={`${speaker}: ${text}`}
-      style={[styles.bubble, side, !startsRun && joined, message.unsent && styles.unsentBubble]}
+      style={message.unsent && styles.unsentBubble}
     >
       <Text selectable color={color}>
         {splitAtMasks(text).map((part, index) =>
@@ -83,7 +82,7 @@ function Words({ row: { message, mine, startsRun }, speaker }) {
           ),
         )}
       </Text>
-    </View>
+    </Bubble>
   );
 }
 

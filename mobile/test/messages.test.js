@@ -1,0 +1,232 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
+import { File, Paths } from 'expo-file-system';
+import { persistOptions } from '../src/api/offlineCache';
+import { sendMessages } from '../src/services/messages';
+import { pickPhotos } from '../src/services/pickPhotos';
+import { useOutbox } from '../src/stores/outbox';
+import { endSession, startSession } from '../src/stores/session';
+import { CONVERSATION, HANK, messageFrom } from './support/conversations';
+import { fakeSocket } from './support/fakeSocket';
+import { refusal, renderApp, VERIFIED_USER as SAM } from './support/renderApp';
+import { bodiesOf, expectText, press, typeInto } from './support/steps';
+
+jest.mock('../src/services/pickPhotos');
+
+const NORA = { ...SAM, id: 'nora', name: 'Nora Bennett' };
+const THREAD = `conversations/${CONVERSATION.id}`;
+const pageOf = (...items) => ({ items, nextCursor: null });
+const { trailer, lastMessage } = CONVERSATION;
+
+const open = (path, replies, options) =>
+  renderApp({
+    path,
+    user: SAM,
+    ...options,
+    replies: {
+      'GET /inbox': pageOf({ id: trailer.id, trailer, conversations: [CONVERSATION] }),
+      'GET /inbox/unread': { messages: 1, threads: 1 },
+      [`GET /${THREAD}`]: CONVERSATION,
+      [`GET /${THREAD}/messages`]: pageOf(lastMessage),
+      ...replies,
+    },
+  });
+
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const signIn = (user) => act(async () => startSession({ token: `token-of-${user.id}`, user }));
+const hear = (...event) => act(async () => fakeSocket.onAny.mock.lastCall[0](...event));
+const sends = () =>
+  fakeSocket.emitWithAck.mock.calls.filter(([event]) => event === 'message:send').map((c) => c[1]);
+
+function takePhoto() {
+  const file = new File(Paths.cache, 'picked.jpg');
+  file.write('jpeg');
+  return { uri: file.uri, width: 800, height: 600, file };
+}
+
+async function queue(text, pickedPhotos = []) {
+  await expectText('It has a spare');
+  await act(() => sendMessages(CONVERSATION, { text, pickedPhotos }));
+}
+
+beforeEach(() => {
+  let seq = 1;
+  useOutbox.setState({ items: [] });
+  onlineManager.setOnline(true);
+  fakeSocket.connected = true;
+  fakeSocket.emitWithAck.mockReset().mockImplementation(async (event, { id, text }) => {
+    return event === 'message:send' ? { ...messageFrom(SAM, (seq += 1), text), id } : {};
+  });
+});
+
+describe('conversations', () => {
+  test('the inbox opens a thread, which is marked read and follows the socket past a gap', async () => {
+    const stored = [lastMessage];
+    open('inbox', { [`GET /${THREAD}/messages`]: () => pageOf(...stored) });
+    expect(await screen.findByRole('tab', { name: 'Inbox, 1 new' })).toBeOnTheScreen();
+    await press(/^Hank M., 1 unread/);
+    await expectText('Today');
+    const mark = { conversationId: CONVERSATION.id, seq: 1 };
+    expect(fakeSocket.emitWithAck).toHaveBeenCalledWith('conversation:read', mark);
+
+    stored.unshift(messageFrom(HANK, 3, 'And straps'), messageFrom(HANK, 2, 'And a jack'));
+    await hear('message:new', stored[0]);
+    await hear('message:new', stored[0]);
+    await expectText('And a jack');
+    expect(screen.getAllByText('And straps')).toHaveLength(1);
+  });
+
+  test('a message that is too long is kept and says so; a good one is sent', async () => {
+    open('trailers/listing-1/message', { 'POST /conversations': CONVERSATION });
+    await typeInto('Message', 'x'.repeat(2001));
+    await expectText('Use at most 2,000 characters.');
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    await typeInto('Message', ' Great ');
+    await press('Send');
+    await expectText('Sent');
+    expect(sends()).toMatchObject([{ text: 'Great' }]);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('a trailer’s own list leads to a thread, whose menu files a report', async () => {
+    const replies = { 'GET /conversations': pageOf(CONVERSATION), 'POST /reports': {} };
+    const calls = open('inbox/listing-1', replies);
+    for (const name of [/^Hank M./, 'Report or block', 'Report']) await press(name);
+    await press('Scam or spam', 'radio');
+    await press('Send report');
+    await expectText(/Report sent/);
+    expect(bodiesOf(calls, 'POST /reports')).toMatchObject([
+      { personId: HANK.id, conversationId: CONVERSATION.id, reason: 'scam' },
+    ]);
+  });
+
+  test('a blocked person can be unblocked', async () => {
+    const blocked = [{ ...HANK, blockedAt: lastMessage.sentAt }];
+    open('settings/blocked', {
+      'GET /blocks': () => pageOf(...blocked),
+      [`DELETE /blocks/${HANK.id}`]: () => blocked.pop(),
+    });
+    await press('Unblock Hank M.');
+    await expectText('You haven’t blocked anyone');
+  });
+});
+
+describe('the outbox', () => {
+  test('it backs off while the server fails, and keeps the id and the order', async () => {
+    const working = fakeSocket.emitWithAck.getMockImplementation();
+    fakeSocket.emitWithAck.mockResolvedValue({ error: { status: 500, code: 'x', message: 'x' } });
+    open(THREAD);
+    await queue('First');
+    await queue('Second');
+    await pass(30_000);
+    // The waits double from 2 s, each shortened by up to half.
+    expect(sends()).toEqual(Array(5).fill(sends()[0]));
+    await expectText('Queued');
+
+    fakeSocket.emitWithAck.mockImplementation(working);
+    await pass(32_000);
+    expect(sends().slice(5)).toMatchObject([sends()[0], { text: 'Second' }]);
+  });
+
+  test('a refused photo holds nothing up, and can be retaken', async () => {
+    const upload = jest.fn().mockResolvedValue({ id: 'retaken' });
+    upload.mockRejectedValueOnce(refusal(400, { code: 'x', message: 'This photo can’t be read.' }));
+    open(THREAD, { 'POST /photos': upload });
+    await queue('The hitch', [takePhoto()]);
+    await queue('Thanks');
+    await expectText('Not sent. This photo can’t be read.');
+    await pass(60_000);
+    expect([upload.mock.calls.length, sends()]).toMatchObject([1, [{ text: 'Thanks' }]]);
+
+    pickPhotos.mockResolvedValue([takePhoto()]);
+    await press('Retake photo');
+    await waitFor(() =>
+      expect(sends()[1]).toMatchObject({ text: 'The hitch', photoId: 'retaken' }),
+    );
+  });
+
+  test('when the person changes mid-send, the rest waits for the author', async () => {
+    let finishUpload;
+    const upload = () => new Promise((resolve) => (finishUpload = resolve));
+    const calls = open(THREAD, { 'POST /photos': upload });
+    await queue('From Sam', [takePhoto()]);
+    await act(async () => endSession());
+    await signIn(NORA);
+    finishUpload({ id: 'photo-1' });
+    await pass(60_000);
+    expect([sends(), screen.queryByText('From Sam')]).toEqual([[], null]);
+
+    await signIn(SAM);
+    await waitFor(() => expect(sends()).toMatchObject([{ text: 'From Sam', photoId: 'photo-1' }]));
+    expect(calls.filter(({ route }) => route === 'POST /photos')).toMatchObject([
+      { token: `Bearer token-of-${SAM.id}` },
+    ]);
+  });
+
+  test('a photo outlives a cleared cache and a 401', async () => {
+    const upload = jest.fn().mockResolvedValue({ id: 'photo-1' });
+    upload.mockRejectedValueOnce(refusal(401, { code: 'signed_out', message: 'Sign in.' }));
+    onlineManager.setOnline(false);
+    open('outbox', { 'POST /photos': upload });
+    await expectText('Everything is sent');
+    const photo = takePhoto();
+    await act(() => sendMessages(CONVERSATION, { text: '', pickedPhotos: [photo] }));
+    photo.file.delete();
+    await expectText('You’re offline. 1 item will send later.');
+
+    await act(async () => onlineManager.setOnline(true));
+    await expectText(/You were signed out/);
+    await signIn(SAM);
+    await expectText('Everything is sent');
+    expect(sends()).toMatchObject([{ photoId: 'photo-1' }]);
+  });
+});
+
+describe('notifications', () => {
+  const notice = { id: 'n1', kind: 'message', title: 'Message from Hank M.', link: `/${THREAD}` };
+
+  test('one in the list opens its screen and is marked read', async () => {
+    const listed = pageOf({ ...notice, createdAt: lastMessage.sentAt });
+    const calls = open('notifications', { 'GET /notifications': listed });
+    await press(/Message from Hank M./);
+    await expectText('It has a spare');
+    expect(bodiesOf(calls, 'POST /notifications/read')).toEqual([{ id: 'n1' }]);
+  });
+
+  test('the push token is stored on connecting, and a push opens its screen', async () => {
+    const push = { registerToken: async () => 'phone-1', onNotification: jest.fn() };
+    const calls = open('outbox', { 'PUT /notifications/push-token': {} }, { push });
+    await waitFor(() => expect(push.onNotification).toHaveBeenCalled());
+    await act(async () => fakeSocket.on.mock.calls.findLast(([name]) => name === 'connect')[1]());
+    await act(async () => push.onNotification.mock.lastCall[0](notice));
+    await press(/Message from Hank M./);
+    await expectText('It has a spare');
+    expect(bodiesOf(calls, 'PUT /notifications/push-token')).toEqual([{ token: 'phone-1' }]);
+  });
+
+  test('a setting that can’t be saved goes back, and says why', async () => {
+    const allOn = Object.keys(NOTIFICATION_KINDS).map((id) => [id, { push: true, email: true }]);
+    open('settings/notifications', {
+      'GET /notifications/settings': Object.fromEntries(allOn),
+      'PATCH /notifications/settings': () => Promise.reject(refusal(502, 'Bad gateway')),
+    });
+    await press('Payouts: E-mail', 'checkbox');
+    await expectText(/We can’t reach Towfolk/);
+    expect(screen.getByRole('checkbox', { name: 'Payouts: E-mail' })).toBeChecked();
+  });
+});
+
+test('a saved cache gives its private part only to the person who saved it', async () => {
+  const { persister } = persistOptions;
+  const query = (subject, meta) => ({ queryKey: [subject], meta, state: { data: 1 } });
+  const restored = async () =>
+    (await persister.restoreClient()).clientState.queries.map(({ queryKey }) => queryKey[0]);
+  await signIn(SAM);
+  const queries = [query('bookings'), query('search', { public: true })];
+  persister.persistClient({ clientState: { queries } });
+  await jest.runAllTimersAsync();
+  expect(await restored()).toEqual(['bookings', 'search']);
+  await signIn(NORA);
+  expect(await restored()).toEqual(['search']);
+});
