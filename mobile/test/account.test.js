@@ -134,7 +134,7 @@ describe('ID verification', () => {
     await act(() => refresh('me'));
     await sees('The ID has expired.');
     await press('Try again');
-    await sees('Photograph the front of your ID');
+    await sees('The front of your ID');
   });
 
   test('a suspended person is told why in place of a locked screen', async () => {

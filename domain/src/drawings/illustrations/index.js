@@ -1,11 +1,25 @@
 import { svg } from '../svg.js';
 import { list } from './list.js';
 import { rent } from './rent.js';
-import { idCard, messages, selfie, support } from './spots.js';
+import { idCard, idInReview, idRejected, messages, selfie, support } from './spots.js';
+import { balancedLoad, crossedChains } from './towingDiagrams.js';
 import { towVehicle } from './towVehicle.js';
 import { trust } from './trust.js';
 
-const ILLUSTRATIONS = { rent, list, trust, idCard, selfie, messages, support, towVehicle };
+const ILLUSTRATIONS = {
+  rent,
+  list,
+  trust,
+  idCard,
+  idInReview,
+  idRejected,
+  balancedLoad,
+  crossedChains,
+  selfie,
+  messages,
+  support,
+  towVehicle,
+};
 
 export const ILLUSTRATION_NAMES = Object.keys(ILLUSTRATIONS);
 

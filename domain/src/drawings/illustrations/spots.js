@@ -24,6 +24,16 @@ export const idCard = spot((tones) => [
   checkBadge(240, 168, 19),
 ]);
 
+const stampedId = (color, sign) =>
+  spot((tones) => [
+    place({ x: 156, y: 116, turn: -5 }, license(tones)),
+    circle(236, 166, 27, color),
+    line(sign, '#ffffff', 5.5),
+  ]);
+
+export const idInReview = stampedId(HUES.blue, 'M236 151v16l10 7');
+export const idRejected = stampedId(HUES.red, 'M236 152v17M236 180v0.1');
+
 export const selfie = spot((tones) => [
   place(
     { x: 160, y: 120 },

@@ -5,6 +5,7 @@ export default {
   passages: [
     {
       heading: 'How do I know if my vehicle can tow a trailer?',
+      illustration: 'towVehicle',
       text: 'Add your tow vehicle in Profile, and each trailer’s page checks its weight, hitch, plug and brakes against it. The trailer’s empty weight plus your load must be within your tow rating. The check is advice, and a missing figure shows as unknown.',
       asks: [
         'can my truck pull it',

@@ -24,6 +24,7 @@ export default {
     },
     {
       heading: 'How do the safety chains and breakaway cable go?',
+      illustration: 'crossedChains',
       text: 'Cross the chains in an X, so that they’d catch the tongue if it came loose. Leave enough slack to turn, but not enough to drag, and don’t twist them shorter. Clip the breakaway cable to the vehicle itself, never to a chain.',
       asks: [
         'where do the chains attach',

@@ -30,8 +30,8 @@ import yourAccount from './yourAccount.js';
 
 /**
  * An article is `{ slug, title, summary, passages }`. A passage answers one question and stands
- * alone: `{ heading, text, steps?, points?, asks }`, where `asks` are other ways to put the
- * question, which are searched and never shown.
+ * alone: `{ heading, illustration?, text, steps?, points?, asks }`, where `asks` are other ways to
+ * put the question, which are searched and never shown.
  */
 export const HELP_TOPICS = [
   {

@@ -7,6 +7,7 @@ export default {
   passages: [
     {
       heading: 'Where should the weight go?',
+      illustration: 'balancedLoad',
       text: `Put about 60% of the load ahead of the axles, with heavy things low and centered. On a ball hitch, that leaves 10% to ${figures.ballTongueShare} of the loaded weight on the tongue. A tail-heavy trailer sways. Always load with the trailer hitched and its wheels chocked.`,
       asks: [
         'how do I load a trailer',

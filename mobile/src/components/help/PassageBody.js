@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { makeStyles, radius, space, typography } from '../../theme';
-import { Column, Row, Text } from '../ui';
+import { Column, Illustration, Row, Text } from '../ui';
 
 function List({ items, markerFor }) {
   if (!items) return null;
@@ -17,7 +17,7 @@ function List({ items, markerFor }) {
 }
 
 /** A passage's text, with its numbered steps or its points. */
-export function PassageBody({ passage: { text, steps, points } }) {
+export function PassageBody({ passage: { illustration, text, steps, points } }) {
   const styles = useStyles();
   const numeral = (number) => (
     <View style={styles.numeral}>
@@ -28,6 +28,11 @@ export function PassageBody({ passage: { text, steps, points } }) {
   );
   return (
     <Column gap="md">
+      {illustration && (
+        <Column align="center">
+          <Illustration name={illustration} width={220} />
+        </Column>
+      )}
       <Text>{text}</Text>
       <List items={steps} markerFor={numeral} />
       <List items={points} markerFor={() => <View style={styles.dot} />} />

@@ -18,15 +18,16 @@ export function AssistantScreen({ route }) {
   // A long answer is read from its start, so the newest question goes to the top.
   const scrollHere = ({ nativeEvent }) =>
     scroller.current.scrollTo({ y: nativeEvent.layout.y - space.sm });
+  const stumped = exchanges.at(-1)?.reply.kind === 'none';
   const footer = (
-    <Column>
+    <Column gap={stumped ? 'sm' : null}>
       <QuestionBox onAsk={ask} />
       <Button
         title="Talk to support"
         icon="headset-outline"
-        kind="link"
+        kind={stumped ? 'primary' : 'link'}
         compact
-        style={styles.support}
+        style={!stumped && styles.support}
         {...support}
       />
     </Column>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
 import { openingQuestions, replyAsText, replyTo } from '@towfolk/domain/help';
 import { MAX_TRANSCRIPT_TURNS } from '@towfolk/domain/support';
 import { useState } from 'react';
@@ -7,11 +8,14 @@ import { useAction } from '../../hooks/useAction';
 import { useOnceSignedIn } from '../../hooks/useOnceSignedIn';
 import { useTicketOpener } from '../../hooks/useTicketOpener';
 
+// A listing's rules can outrun a message. The cut must not leave half of an emoji.
+const fitMessage = (text) => text.slice(0, MAX_MESSAGE_LENGTH).replace(/[\ud800-\udbff]$/, '');
+
 const transcriptOf = (exchanges) =>
   exchanges
     .flatMap(({ question, reply }) => [
       { from: 'person', text: question },
-      { from: 'assistant', text: replyAsText(reply) },
+      { from: 'assistant', text: fitMessage(replyAsText(reply)) },
     ])
     .slice(-MAX_TRANSCRIPT_TURNS);
 

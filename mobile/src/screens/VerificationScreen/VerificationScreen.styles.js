@@ -1,6 +1,7 @@
 import { makeStyles, radius, size } from '../../theme';
 
 export const useStyles = makeStyles((colors) => ({
+  status: { flexGrow: 1, justifyContent: 'center' },
   frame: {
     aspectRatio: 4 / 3,
     alignItems: 'center',

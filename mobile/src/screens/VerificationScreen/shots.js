@@ -5,8 +5,8 @@ export const SHOTS = [
   {
     key: 'front',
     name: 'Front of your ID',
-    title: 'Photograph the front of your ID',
-    instruction: 'A driver’s license, state ID or passport that hasn’t expired.',
+    title: 'The front of your ID',
+    instruction: 'Photograph a driver’s license, state ID or passport that hasn’t expired.',
     question: 'Can you read every word?',
     takeLabel: 'Take photo',
     illustration: 'idCard',

@@ -39,6 +39,14 @@ export function ProfileMenu({ viewer }) {
             trailing={<Badge {...ID_STATUS_LOOKS[viewer.idStatus]} />}
           />
           <RouteRow to="PayoutAccount" icon="wallet-outline" title="Payout account" />
+          {viewer.ratingCount > 0 && (
+            <RouteRow
+              to="PersonReviews"
+              params={{ personId: viewer.id }}
+              icon="star-outline"
+              title="Reviews of you"
+            />
+          )}
         </Group>
       )}
       <Group title="Renting">

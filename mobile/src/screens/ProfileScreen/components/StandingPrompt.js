@@ -10,7 +10,7 @@ function promptFor({ suspended, idStatus, idRejectReason }) {
     return { icon: 'camera', tone: 'bad', title: 'Send new ID photos', detail: idRejectReason };
   }
   if (idStatus === 'none') {
-    const detail = 'Two photos unlock booking and listing.';
+    const detail = 'Unlock booking and listing';
     return { icon: 'shield-checkmark', tone: 'brand', title: 'Get verified', detail };
   }
   return null;

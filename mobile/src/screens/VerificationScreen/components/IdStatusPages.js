@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { Screen, useGoBack } from '../../../components/layout';
 import {
   Badge,
@@ -14,21 +15,30 @@ import {
 import { ID_STATUS_LOOKS } from '../../../components/account/idStatusLooks';
 import { useViewer } from '../../../stores/session';
 import { SCREEN_TITLE } from '../shots';
+import { useStyles } from '../VerificationScreen.styles';
+
+// The drawing gives way on a short phone, so that the words stay in view.
+const ART_WIDTH_PER_HEIGHT = 0.3;
 
 function StatusPage({ illustration, status, title, message, footer, children }) {
   return (
     <Screen title={SCREEN_TITLE} closes footer={footer}>
-      <Column align="center" gap="sm" aria-live="polite">
-        <Illustration name={illustration} width={220} />
-        {status && <Badge {...ID_STATUS_LOOKS[status]} />}
-        <Text variant="title" center role="heading" aria-level={2}>
-          {title}
-        </Text>
-        <Text color="muted" center>
-          {message}
-        </Text>
+      <Column gap="xl" style={useStyles().status}>
+        <Column align="center" gap="sm" aria-live="polite">
+          <Illustration
+            name={illustration}
+            width={useWindowDimensions().height * ART_WIDTH_PER_HEIGHT}
+          />
+          {status && <Badge {...ID_STATUS_LOOKS[status]} />}
+          <Text variant="title" center role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <Text color="muted" center>
+            {message}
+          </Text>
+        </Column>
+        {children}
       </Column>
-      {children}
     </Screen>
   );
 }
@@ -55,7 +65,7 @@ export const IdIntroduction = ({ onStart }) => (
 export function IdInReview() {
   return (
     <StatusPage
-      illustration="support"
+      illustration="idInReview"
       status="pending"
       title="We’re checking your ID"
       message="This screen updates by itself. You can also leave, and we’ll notify you."
@@ -106,7 +116,7 @@ export function IdRejected({ onStart }) {
   );
   return (
     <StatusPage
-      illustration="support"
+      illustration="idRejected"
       status="rejected"
       title="We couldn’t verify your ID"
       message="New photos usually fix it, and you can send them right away."
