@@ -34,7 +34,6 @@ export function useBookingAttempt(listingId) {
     queryKey: ['attempt', earlierId],
     queryFn: () => lookUp(slot, earlierId),
     enabled: Boolean(earlierId),
-    staleTime: 'static',
     gcTime: 0,
   });
 

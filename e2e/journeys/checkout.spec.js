@@ -1,0 +1,86 @@
+import { addDays } from '@towfolk/domain/dates';
+import { formatDay, formatShortDay } from '@towfolk/domain/format';
+import { pickDay } from '../support/calendar.js';
+import { checkoutPath, openCheckout, payForRequest, paymentSheet } from '../support/checkout.js';
+import { publishListing } from '../support/listings.js';
+import { expect, press, shown, test } from '../support/test.js';
+import { movesOf } from '../support/trips.js';
+
+const isRequest = (request) => request.method() === 'POST' && request.url().endsWith('/bookings');
+
+/** Cuts the connection of each booking request, after the server has acted on it or before. */
+async function dropRequests(page, { delivered }) {
+  await page.route('**/bookings', async (route) => {
+    if (!isRequest(route.request())) return route.continue();
+    if (delivered) await route.fetch();
+    return route.abort();
+  });
+}
+
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Guam']) {
+  test(`a day tapped in ${timezoneId} is that day on every screen`, async ({ signUp, openApp }) => {
+    const listing = await publishListing(await signUp());
+    const renter = await signUp();
+    const day = addDays(listing.today, 4);
+    const page = await openApp({ as: renter, path: checkoutPath(listing), timezoneId });
+    await pickDay(page.getByRole('dialog'), day);
+    await press(page, 'Save dates');
+    await expect(shown(page, 'Times are local to Austin, TX.')).toBeVisible();
+    await expect(shown(page, formatDay(day))).toBeVisible();
+
+    await payForRequest(page);
+    await expect(shown(page, `${formatDay(day)}, 9 AM`)).toBeVisible();
+    await expect(shown(page, `${formatDay(day)}, by midnight`)).toBeVisible();
+    await press(page, 'Back');
+    await page.getByRole('tab', { name: 'Trips' }).click();
+    await expect(shown(page, `${formatShortDay(day)} · 1 day`)).toBeVisible();
+    expect((await renter.get('/bookings')).items).toMatchObject([{ startDate: day, endDate: day }]);
+  });
+}
+
+test('lost requests, a lost reply and restarts end in one booking and one hold', async ({
+  signUp,
+  openApp,
+  devConsole,
+}) => {
+  const { page, renter } = await openCheckout({ signUp, openApp });
+  const sentIds = [];
+  page.on('request', (request) => isRequest(request) && sentIds.push(request.postDataJSON().id));
+  const failure = shown(paymentSheet(page), 'We can’t reach Towfolk.');
+
+  await dropRequests(page, { delivered: false });
+  await payForRequest(page);
+  await expect(failure).toBeVisible();
+
+  await page.reload();
+  await dropRequests(page, { delivered: true });
+  await payForRequest(page);
+  await expect(failure).toBeVisible();
+  await Promise.all([page.waitForEvent('requestfailed', isRequest), press(page, 'Send request')]);
+
+  await page.reload();
+  await expect(shown(page, 'Your request went through')).toBeVisible();
+  await press(page, 'View trip');
+  await expect(shown(page, 'Waiting for the host')).toBeVisible();
+
+  const [id] = sentIds;
+  expect(sentIds).toEqual([id, id, id]);
+  expect((await renter.get('/bookings')).items).toMatchObject([{ id }]);
+  expect(await movesOf(devConsole, { id })).toEqual(['authorize 13200']);
+});
+
+test('a price raised during checkout is shown before anything is held', async ({
+  signUp,
+  openApp,
+}) => {
+  const { page, owner, renter, listing } = await openCheckout({ signUp, openApp });
+  await expect(shown(page, '$132.00')).toBeVisible();
+  await owner.patch(`/listings/${listing.id}`, { dayPriceCents: 50_00 });
+  await payForRequest(page);
+  await expect(paymentSheet(page).getByRole('alert')).toContainText('$165.00');
+  await expect(shown(page, 'We hold $165.00')).toBeVisible();
+  expect((await renter.get('/bookings')).items).toEqual([]);
+
+  await press(page, 'Send request');
+  await expect(shown(page, 'On hold').locator('..')).toContainText('$165.00');
+});
