@@ -33,11 +33,13 @@ export async function catchUpThread({ id, lastSeq }) {
 export async function receiveMessage(message) {
   const { conversationId: id, seq } = message;
   const { queryKey } = messagesQuery(id);
-  const { data, fetchStatus, isInvalidated } = queryClient.getQueryState(queryKey) ?? {};
+  const { data, dataUpdatedAt, fetchStatus, isInvalidated } =
+    queryClient.getQueryState(queryKey) ?? {};
   if (data && seq === newestSeqIn(data) + 1) {
     const [newest, ...older] = data.pages;
     const pages = [{ ...newest, items: [message, ...newest.items] }, ...older];
-    queryClient.setQueryData(queryKey, { ...data, pages });
+    // The rest is no fresher for it, and its photo links expire.
+    queryClient.setQueryData(queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
     if (fetchStatus !== 'idle' || isInvalidated) refetchAfresh(queryKey);
   } else {
     await catchUpThread({ id, lastSeq: seq });

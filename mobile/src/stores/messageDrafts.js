@@ -5,7 +5,7 @@ const useMessageDrafts = createSavedStore('messageDrafts', {});
 
 // An expired session keeps them: the person signs in again and goes on typing.
 useSession.subscribe(({ user, expired }, before) => {
-  if (before.user && !user && !expired) useMessageDrafts.setState({}, true);
+  if ((before.user || before.expired) && !user && !expired) useMessageDrafts.setState({}, true);
 });
 
 /** Like useState, for what the signed-in person has typed in a conversation and not yet sent. */

@@ -22,7 +22,7 @@ export const useStyles = makeStyles((colors) => ({
 
   list: { flex: 1 },
   start: { flexGrow: 1, justifyContent: 'center' },
-  listContent: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.md },
+  listContent: { flexGrow: 1, paddingHorizontal: space.gutter, paddingVertical: space.md },
   opening: { paddingTop: space.xl, paddingBottom: space.sm },
   earlier: { minHeight: size.field, justifyContent: 'center' },
   toLatest: {
