@@ -78,6 +78,16 @@ describe('deleting waits for', () => {
   });
 });
 
+test('a claim’s photos stay for the other person', async () => {
+  const { renter, owner, booking } = await disputedTrip(api);
+  await decideClaim(api, booking, { damageCents: 300_00 });
+  await api.advanceHours(1);
+  await owner.delete('/me').expect(204);
+  await api.waitForJobs();
+  const { claim } = (await renter.get(`/bookings/${booking.id}/claim`).expect(200)).body;
+  await api.guest.get(pathOf(claim.photos[0].url)).expect(200);
+});
+
 test('a refund still reaches someone who deletes the account at once', async () => {
   const { renter, booking } = await acceptedTrip(api);
   await renter.post(`/bookings/${booking.id}/cancel`, { refundCents: 207_00 }).expect(200);
@@ -109,6 +119,21 @@ test.each(['renter', 'owner'])(
   },
 );
 
+test.each(['renter', 'owner'])(
+  'a hold is released if its %s leaves while the bank answers',
+  async (party) => {
+    const scene = await setScene(api);
+    const authorize = api.gateway.authorize.bind(api.gateway);
+    jest.spyOn(api.gateway, 'authorize').mockImplementationOnce(async (...call) => {
+      await scene[party].delete('/me');
+      return authorize(...call);
+    });
+    const request = requestBody(scene.listing);
+    await scene.renter.post('/bookings', request).expect(party === 'renter' ? 403 : 404);
+    expect(await movesOf(api, request)).toEqual(['authorize 20700', 'void 20700']);
+  },
+);
+
 describe('after a full life on Towfolk', () => {
   async function verifiedPerson(name, phone) {
     const person = await api.signUp({ name, phone, idStatus: 'none' });
@@ -129,6 +154,7 @@ describe('after a full life on Towfolk', () => {
       pickupNotes: `Ask for ${ownerName}`,
       description: `Kept spotless by ${ownerName} since it was new.`,
       lat: 30.271828,
+      photoIds: await owner.uploadPhotos('listing', 2),
     });
     await renter.put(`/saved-trailers/${listing.id}`).expect(204);
     const { booking } = await completedTrip(api, {
@@ -192,6 +218,9 @@ describe('after a full life on Towfolk', () => {
     expect(await tablesHolding(traces)).toEqual([]);
     await api.guest.get(`/listings/${listing.id}`).expect(404);
     expect(await readTrip(renter, booking)).toMatchObject({ totalCents: 207_00, pickup: null });
+    const [cover, driveway] = listing.photos.map(({ url }) => pathOf(url));
+    await api.guest.get(cover).expect(200);
+    await api.guest.get(driveway).expect(404);
     const agent = await signInStaff(api);
     const { text } = await agent.get(`/staff/bookings/${booking.id}`).expect(200);
     expect(text).not.toContain('30.271828');

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Crypto from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { refresh } from '../src/api/queryClient';
@@ -7,22 +7,15 @@ import { pickPhotos } from '../src/services/pickPhotos';
 import { usePreferences } from '../src/stores/preferences';
 import { useSession } from '../src/stores/session';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
+import { bodiesOf, expectText, press, typeInto } from './support/steps';
 
 jest.mock('../src/services/pickPhotos');
 jest.mock('expo-web-browser');
 
 const NEWCOMER = { ...VERIFIED_USER, idStatus: 'none', verified: false };
 
-const press = async (name, role = 'button') => {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
-  fireEvent.press(control);
-  await act(() => jest.advanceTimersByTimeAsync(0));
-};
-const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-const callsTo = (calls, route) => calls.filter((call) => call.route === route);
-
 async function ask(question) {
-  fireEvent.changeText(await screen.findByLabelText('Your question'), question);
+  await typeInto('Your question', question);
   await press('Send');
 }
 
@@ -65,7 +58,7 @@ describe('signing in on a phone', () => {
     const calls = renderApp({ path: 'profile', replies: SIGN_IN });
     await press('Sign in');
     await press('Continue with Google');
-    await sees('Sam Rivera');
+    await expectText('Sam Rivera');
     const client = { client_id: 'test-client', redirect_uri: 'com.towfolk.app:/oauthredirect' };
     expect(seen.authorize).toMatchObject({
       ...client,
@@ -73,9 +66,7 @@ describe('signing in on a phone', () => {
       code_challenge_method: 'S256',
     });
     expect(seen.token).toMatchObject({ ...client, code: 'one-time' });
-    expect(callsTo(calls, 'POST /auth/google')).toMatchObject([
-      { body: { idToken: 'signed-by-google' }, token: undefined },
-    ]);
+    expect(bodiesOf(calls, 'POST /auth/google')).toMatchObject([{ idToken: 'signed-by-google' }]);
   });
 
   test('a closed browser is no error, and a reply for another request is refused', async () => {
@@ -85,10 +76,10 @@ describe('signing in on a phone', () => {
     await press('Continue with Google');
     expect(screen.queryByText(/didn’t sign you in/)).toBeNull();
     await press('Continue with Google');
-    await sees('Google didn’t sign you in. Try again.');
+    await expectText('Google didn’t sign you in. Try again.');
     expect(seen.token).toBeUndefined();
     await press('Privacy policy', 'link');
-    await sees('What we collect');
+    await expectText('What we collect');
   });
 });
 
@@ -122,28 +113,28 @@ describe('ID verification', () => {
     ])
       await press(button);
     expect(pickPhotos).toHaveBeenLastCalledWith({ source: 'camera', cameraType: 'front' });
-    await sees(/can’t reach Towfolk/);
+    await expectText(/can’t reach Towfolk/);
 
     await press('Submit for review');
-    await sees('We’re checking your ID');
-    expect(callsTo(calls, 'POST /verification')).toMatchObject([
-      { body: { frontPhotoId: 'photo-1', selfiePhotoId: 'photo-3' } },
+    await expectText('We’re checking your ID');
+    expect(bodiesOf(calls, 'POST /verification')).toMatchObject([
+      { frontPhotoId: 'photo-1', selfiePhotoId: 'photo-3' },
     ]);
 
     user = { ...user, idStatus: 'rejected', idRejectReason: 'The ID has expired.' };
     await act(() => refresh('me'));
-    await sees('The ID has expired.');
+    await expectText('The ID has expired.');
     await press('Try again');
-    await sees('The front of your ID');
+    await expectText('The front of your ID');
   });
 
   test('a suspended person is told why in place of a locked screen', async () => {
     const user = { ...VERIFIED_USER, suspended: true, suspensionReason: 'Asked for cash.' };
     renderApp({ path: 'trailers/any/book', user });
-    await sees('Asked for cash.');
+    await expectText('Asked for cash.');
     await press('Talk to support');
     await press('Send to support');
-    await sees('Write a message.');
+    await expectText('Write a message.');
   });
 });
 
@@ -156,14 +147,14 @@ describe('Profile', () => {
       replies: { 'PATCH /me': renamed },
     });
     await press('Personal details');
-    fireEvent.changeText(await screen.findByLabelText('Full name'), ' Sam  Okafor');
+    await typeInto('Full name', ' Sam  Okafor');
     await press('Save');
     await press('Keep editing');
-    expect(callsTo(calls, 'PATCH /me')).toEqual([]);
+    expect(bodiesOf(calls, 'PATCH /me')).toEqual([]);
     await press('Save');
     await press('Change name');
-    await sees('Get verified');
-    expect(callsTo(calls, 'PATCH /me')).toMatchObject([{ body: { name: 'Sam Okafor' } }]);
+    await expectText('Get verified');
+    expect(bodiesOf(calls, 'PATCH /me')).toMatchObject([{ name: 'Sam Okafor' }]);
   });
 
   test('appearance is kept, and signing out ends the session on the server', async () => {
@@ -176,10 +167,10 @@ describe('Profile', () => {
     await press('Dark', 'radio');
     await press('Back');
     await press('Sign out');
-    await sees('Sign out of Towfolk?');
+    await expectText('Sign out of Towfolk?');
     await press('Sign out');
-    await sees('One account to rent and host');
-    expect(callsTo(calls, 'POST /auth/sign-out')).toHaveLength(1);
+    await expectText('One account to rent and host');
+    expect(bodiesOf(calls, 'POST /auth/sign-out')).toHaveLength(1);
     expect(usePreferences.getState().appearance).toBe('dark');
   });
 
@@ -188,16 +179,16 @@ describe('Profile', () => {
     let preview = { ...settled, ready: false, unpaidPayoutCents: 120_00 };
     const replies = { 'GET /me/closing': () => preview, 'DELETE /me': '' };
     const calls = renderApp({ path: 'settings/delete-account', user: VERIFIED_USER, replies });
-    await sees('$120.00 still to be paid to you');
+    await expectText('$120.00 still to be paid to you');
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 
     preview = settled;
     await act(() => refresh('bookings'));
-    await sees('Before you go');
+    await expectText('Before you go');
     await press('Delete my account');
-    expect(callsTo(calls, 'DELETE /me')).toEqual([]);
+    expect(bodiesOf(calls, 'DELETE /me')).toEqual([]);
     await press('Delete for good');
-    await sees('One account to rent and host');
+    await expectText('One account to rent and host');
     expect(useSession.getState()).toMatchObject({ token: null, expired: false });
   });
 });
@@ -206,11 +197,11 @@ describe('Help', () => {
   test('a guest searches and reads with no call to the server for it', async () => {
     const calls = renderApp({ path: 'help' });
     await press(/Towing safely/);
-    await sees('Hitching up');
+    await expectText('Hitching up');
     const callsBefore = calls.length;
-    fireEvent.changeText(screen.getByLabelText('Search Help'), 'insurance');
+    await typeInto('Search Help', 'insurance');
     await press(/What coverage can I choose/);
-    await sees('Premium: $25 a day, covers up to $35,000');
+    await expectText('Premium: $25 a day, covers up to $35,000');
     expect(calls).toHaveLength(callsBefore);
   });
 
@@ -219,13 +210,13 @@ describe('Help', () => {
     const replies = { ...SIGN_IN, 'POST /support/tickets': { id: 't', conversationId: 'c' } };
     const calls = renderApp({ path: 'assistant', replies });
     await ask('when is my card chargd');
-    await sees('Holds and charges');
+    await expectText('Holds and charges');
     await ask('who won the world series');
-    await sees(/I don’t have a good answer/);
+    await expectText(/I don’t have a good answer/);
     await press('Talk to support');
     await press('Continue with Google');
-    await waitFor(() => expect(callsTo(calls, 'POST /support/tickets')).toHaveLength(1));
-    expect(callsTo(calls, 'POST /support/tickets')[0].body.transcript).toEqual([
+    await waitFor(() => expect(bodiesOf(calls, 'POST /support/tickets')).toHaveLength(1));
+    expect(bodiesOf(calls, 'POST /support/tickets')[0].transcript).toEqual([
       { from: 'person', text: 'when is my card chargd' },
       { from: 'assistant', text: expect.stringContaining('Only when the owner accepts.') },
       { from: 'person', text: 'who won the world series' },

@@ -1,7 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq, inArray, not, or } from 'drizzle-orm';
+import { and, eq, inArray, not, notInArray } from 'drizzle-orm';
 import { Conversations } from '../chat/conversations.js';
 import { CLOCK } from '../config/parts.js';
+import { bookings } from '../database/schema/bookings.js';
 import { payoutAccounts } from '../database/schema/payouts.js';
 import { photos } from '../database/schema/photos.js';
 import { blocks } from '../database/schema/safety.js';
@@ -37,7 +38,18 @@ export class Erasure {
       await keeper.forget(tx, userId);
     await tx.delete(payoutAccounts).where(eq(payoutAccounts.userId, userId));
     await tx.delete(blocks).where(eq(blocks.blockerId, userId));
-    const isPersonal = or(inArray(photos.purpose, ['id', 'avatar']), not(photos.inUse));
-    await this.library.eraseWhere(tx, and(eq(photos.ownerId, userId), isPersonal));
+    await this.#erasePhotos(tx, userId);
+  }
+
+  #erasePhotos(tx, userId) {
+    const tripCovers = tx
+      .select({ id: bookings.coverPhotoId })
+      .from(bookings)
+      .where(eq(bookings.ownerId, userId));
+    const isEvidence = and(inArray(photos.purpose, ['inspection', 'claim']), photos.inUse);
+    return this.library.eraseWhere(
+      tx,
+      and(eq(photos.ownerId, userId), not(isEvidence), notInArray(photos.id, tripCovers)),
+    );
   }
 }

@@ -3,7 +3,7 @@ import { circle, line, rect, ring, shape, spread } from '../svg.js';
 import { backdrop, checkBadge, tonesFor } from './props.js';
 
 function chain([fromX, fromY], [toX, toY], color) {
-  const heights = spread(fromY, toY, 14);
+  const heights = spread(fromY, toY, 17);
   return spread(fromX, toX, heights.length).map((x, link) =>
     ring(x, heights[link], 4.2, color, 2.6),
   );
@@ -14,13 +14,13 @@ export function crossedChains(scheme) {
   const { steel } = inksFor(scheme);
   return [
     backdrop(tonesFor(scheme)),
-    chain([104, 84], [204, 142], darken(HUES.amber, 0.25)),
-    chain([104, 156], [204, 98], HUES.amber),
+    chain([104, 82], [206, 152], darken(HUES.amber, 0.25)),
+    chain([104, 158], [206, 88], HUES.amber),
     rect(24, 48, 62, 144, HUES.blue, 12),
     [56, 164].map((y) => rect(76, y, 10, 20, HUES.red, 3)),
     rect(86, 54, 14, 132, HUES.zinc, 6),
     rect(98, 114, 26, 12, HUES.zinc, 2),
-    line('M250 80l-84 40 84 40M166 120h-36', steel, 11),
+    line('M250 72l-36 14v68l36 14M250 120H130', steel, 9),
     circle(128, 120, 12, steel),
     circle(128, 120, 5, HUES.white),
     rect(244, 48, 54, 144, steel, 8),
