@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import { useSearchStore } from '../src/stores/search';
 import { saveTowVehicle } from '../src/stores/towVehicle';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
+import { expectText, press, typeInto } from './support/steps';
 
 const AUSTIN = { label: 'Austin, TX', lat: 30.267, lng: -97.743, timeZone: 'America/Chicago' };
 const TRAILER = {
@@ -21,11 +22,6 @@ const TRAILER = {
   ratingCount: 27,
 };
 const pageOf = (...items) => ({ items, nextCursor: null });
-
-const fire = (element, ...event) => act(async () => fireEvent(element, ...event));
-const press = async (name, role = 'button') =>
-  fire(await screen.findByRole(role, { name }), 'press');
-const type = async (label, text) => fire(await screen.findByLabelText(label), 'changeText', text);
 
 /** Gives a function that waits until the latest call to a route has the expected query. */
 function renderExplore({ search, replies, ...options } = {}) {
@@ -57,7 +53,7 @@ test('with location allowed, results start from the phone, and the call carries 
     user: VERIFIED_USER,
     replies: { 'GET /places/nearest': ({ params }) => ({ ...AUSTIN, ...params }) },
   });
-  expect(await screen.findByText(TRAILER.title)).toBeOnTheScreen();
+  await expectText(TRAILER.title);
   for (const text of ['Near you', '$40/day', '$132 total', 'Austin, TX · 3 mi', '4.9 (27)']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
@@ -69,13 +65,13 @@ test('with location refused, a typed place works and an unknown one says so', as
     params.q === 'austin' ? pageOf(AUSTIN) : { items: [], message: 'No such place.' };
   const expectQuery = renderExplore({ replies: { 'GET /places': suggest } });
   await press('Use my location');
-  expect(await screen.findByText(/Location is turned off/)).toBeOnTheScreen();
+  await expectText(/Location is turned off/);
 
   await press('Type a city or ZIP');
-  await type('City or ZIP code', 'zzz');
-  expect(await screen.findByText('No such place.')).toBeOnTheScreen();
-  await type('City or ZIP code', ' austin ');
-  await fire(screen.getByLabelText('City or ZIP code'), 'submitEditing');
+  await typeInto('City or ZIP code', 'zzz');
+  await expectText('No such place.');
+  await typeInto('City or ZIP code', ' austin ');
+  await act(async () => fireEvent(screen.getByLabelText('City or ZIP code'), 'submitEditing'));
   await expectQuery(near(AUSTIN));
 });
 
@@ -87,9 +83,9 @@ test('where no trailer is in range, a top city is one tap away', async () => {
       'GET /listings': ({ params }) => (params.lat === nome.lat ? pageOf() : pageOf(TRAILER)),
     },
   });
-  expect(await screen.findByText('No trailers here yet')).toBeOnTheScreen();
+  await expectText('No trailers here yet');
   fireEvent.press(await screen.findByText('27 trailers'));
-  expect(await screen.findByText(TRAILER.title)).toBeOnTheScreen();
+  await expectText(TRAILER.title);
 });
 
 test('the filter sheet reads typed numbers and a type’s own specs, and chips remove them', async () => {
@@ -97,12 +93,12 @@ test('the filter sheet reads typed numbers and a type’s own specs, and chips r
   await press('Dump', 'radio');
   await press('Filters, 1 on');
   await press('Tarp', 'checkbox');
-  await type('Min capacity', '7,000 lb');
-  await type('Top price', '40,5');
+  await typeInto('Min capacity', '7,000 lb');
+  await typeInto('Top price', '40,5');
   await press('Show trailers');
-  expect(await screen.findByText(/Enter dollars and cents/)).toBeOnTheScreen();
+  await expectText(/Enter dollars and cents/);
 
-  await type('Top price', '$119.99');
+  await typeInto('Top price', '$119.99');
   await press('Show trailers');
   const numbers = { minCapacityLb: 7000, maxPriceCents: 119_99 };
   await expectQuery(near(AUSTIN, { ...numbers, type: 'dump', specs: '{"tarp":true}' }));
@@ -133,9 +129,9 @@ test('a refused search shows its cause, and Retry asks again', async () => {
       refusal(400, { code: 'dates_past', message: 'The pickup date has passed.' }),
     );
   renderExplore({ search: { place: AUSTIN }, replies: { 'GET /listings': search } });
-  expect(await screen.findByText('The pickup date has passed.')).toBeOnTheScreen();
+  await expectText('The pickup date has passed.');
   await press('Retry');
-  expect(await screen.findByText(TRAILER.title)).toBeOnTheScreen();
+  await expectText(TRAILER.title);
 });
 
 test('1,000 results keep few rows mounted', async () => {
@@ -171,11 +167,13 @@ test('the map previews a pin’s trailers, and searches where it was moved to', 
     },
   });
   fireEvent.press(await screen.findByLabelText('2 trailers in Austin, TX, from $35 a day'));
-  expect(await screen.findByText('At the pin')).toBeOnTheScreen();
+  await expectText('At the pin');
   expect(screen.queryByText('Search this area')).toBeNull();
 
   const region = { latitude: 31.5, longitude: -97, latitudeDelta: 1, longitudeDelta: 0.5 };
-  await fire(screen.getByLabelText('Map of trailers'), 'regionChangeComplete', region);
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Map of trailers'), 'regionChangeComplete', region),
+  );
   await press('Search this area');
   await expectQuery({ south: 31, west: -97.25, north: 32, east: -96.75 }, 'GET /map/pins');
   await expectQuery({ lat: 31.5, lng: -97 });

@@ -17,3 +17,10 @@ export const formatFeet = (feet) => `${formatNumber(feet)} ft`;
 /** "1 day", "3 days" */
 export const formatCount = (count, one, many = `${one}s`) =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
+
+/** "3,000 lb · 12 ft": those that are given, with lines breaking only between them. */
+export const formatFacts = (facts) =>
+  facts
+    .filter(Boolean)
+    .map((fact) => fact.replace(/ /g, '\u00a0'))
+    .join('\u00a0· ');

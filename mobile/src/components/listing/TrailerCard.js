@@ -1,20 +1,18 @@
 import { HITCHES, TRAILER_TYPES } from '@towfolk/domain/catalog';
-import { formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
+import { formatFacts, formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
 import { View } from 'react-native';
 import { font, makeStyles, radius, size, space } from '../../theme';
 import { Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
 
-const joined = (parts) => parts.filter(Boolean).join(' · ');
-
 const describeSize = ({ capacityLb, lengthFt, hitch }) =>
-  joined([
+  formatFacts([
     capacityLb && `${formatPounds(capacityLb)} capacity`,
     lengthFt && formatFeet(lengthFt),
     HITCHES[hitch],
   ]);
 
 const describeWhere = ({ approxCity, distanceMi }) =>
-  joined([approxCity, distanceMi != null && `${distanceMi || 'Under 1'} mi`]);
+  formatFacts([approxCity, distanceMi != null && `${distanceMi || 'Under 1'} mi`]);
 
 function Name({ trailer, variant, ...column }) {
   return (

@@ -1,17 +1,33 @@
-import { formatCount, formatDayRange } from '@towfolk/domain/format';
+import { formatCount, formatDayRange, formatShortDay } from '@towfolk/domain/format';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { View } from 'react-native';
 import { makeStyles, radius, size, space } from '../../theme';
+import { useColumnWidth } from '../layout';
 import { Column, CountBadge, Icon, IconButton, Row, Tappable, Text } from '../ui';
 
-function Choice({ caption, value, placeholder, ...column }) {
+const NARROW_WIDTH = 360;
+
+/** On a narrow phone the range takes both lines, which leaves the place room for its name. */
+function describeDates(dates, narrow) {
+  if (!dates) return { caption: 'When', value: narrow ? 'Dates' : 'Add dates' };
+  const { startDate, endDate } = dates;
+  if (narrow && startDate !== endDate) {
+    return { caption: `${formatShortDay(startDate)} to`, value: formatShortDay(endDate) };
+  }
+  return {
+    caption: formatCount(countTripDays(dates), 'day'),
+    value: formatDayRange(startDate, endDate),
+  };
+}
+
+function Choice({ caption, value, ...column }) {
   return (
     <Column {...column}>
       <Text variant="tag" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {caption}
       </Text>
       <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {value ?? placeholder}
+        {value}
       </Text>
     </Column>
   );
@@ -20,6 +36,7 @@ function Choice({ caption, value, placeholder, ...column }) {
 /** Place, dates and filters. `onOpen` gets the name of the one to change, for SearchSheets. */
 export function SearchBar({ search: { place, dates, activeFilters }, onOpen, leading }) {
   const styles = useStyles();
+  const narrow = useColumnWidth() < NARROW_WIDTH;
   const range = dates && formatDayRange(dates.startDate, dates.endDate);
   const filterCount = activeFilters.length;
   return (
@@ -34,8 +51,7 @@ export function SearchBar({ search: { place, dates, activeFilters }, onOpen, lea
         <Choice
           grow
           caption={place?.fromDevice ? 'Near you' : 'Where'}
-          value={place?.label}
-          placeholder="City or ZIP"
+          value={place?.label ?? 'City or ZIP'}
         />
       </Tappable>
       <View style={styles.divider} />
@@ -44,11 +60,7 @@ export function SearchBar({ search: { place, dates, activeFilters }, onOpen, lea
         onPress={() => onOpen('dates')}
         style={[styles.part, styles.dates]}
       >
-        <Choice
-          caption={dates ? formatCount(countTripDays(dates), 'day') : 'When'}
-          value={range}
-          placeholder="Add dates"
-        />
+        <Choice {...describeDates(dates, narrow)} />
       </Tappable>
       <IconButton
         icon="options-outline"

@@ -1,4 +1,5 @@
 import { describeUsualSize, TRAILER_TYPES } from '@towfolk/domain/catalog';
+import { formatFacts } from '@towfolk/domain/format';
 import { Column, Row, Text, TrailerDrawing } from '../ui';
 
 /** A type's drawing, what it hauls and its usual size. `badge` stands beside its name. */
@@ -14,7 +15,11 @@ export function TypeSummary({ type, badge }) {
           {badge}
         </Row>
         <Text variant="caption">{hauls}</Text>
-        {length && <Text variant="caption" color="muted">{`${length} · ${payload}`}</Text>}
+        {length && (
+          <Text variant="caption" color="muted">
+            {formatFacts([length, payload])}
+          </Text>
+        )}
       </Column>
     </Row>
   );

@@ -6,7 +6,7 @@ const LARGE_CITY_PEOPLE = 150_000;
 const LETTER_WIDTH = 8;
 const NAME_HEIGHT = 18;
 const LANDMARKS = 4;
-const NUDGES = [0, 14, -14, 28, -28, 42, -42]
+const NUDGES = [0, 14, -14, 28, -28, 42, -42, 56]
   .flatMap((top) => [0, 24, -24, 48, -48].map((left) => ({ top, left })))
   .sort((a, b) => Math.hypot(a.top, a.left) - Math.hypot(b.top, b.left));
 

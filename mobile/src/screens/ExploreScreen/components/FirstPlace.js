@@ -20,7 +20,7 @@ export function FirstPlace({ header, locating, onTypePlace }) {
               Where do you need a trailer?
             </Text>
             <Text variant="caption" color="muted">
-              Rent from ID-verified owners close by.
+              Rent from verified owners close by.
             </Text>
           </Column>
           <Illustration name="rent" width="46%" />
