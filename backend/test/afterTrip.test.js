@@ -241,6 +241,16 @@ describe('reviews', () => {
     expect(await noticesOf(owner)).toContain('Sam R.’s review is published');
   });
 
+  test('an account deleted meanwhile holds up no publication, and its reviews leave public view', async () => {
+    const { renter, owner, listing, booking } = await completedTrip(api);
+    await review(owner, booking, 4).expect(201);
+    await owner.delete('/me').expect(204);
+    await review(renter, booking, 5).expect(201);
+    expect((await renter.get('/me')).body.ratingAvg).toBe(4);
+    await api.guest.get(`/listings/${listing.id}/reviews`).expect(404);
+    await api.guest.get(`/people/${owner.id}/reviews`).expect(404);
+  });
+
   test('a trailer’s reviews come newest first, paged, with the spread of stars', async () => {
     let scene = {};
     for (const [month, stars] of [

@@ -82,7 +82,9 @@ export class Acceptances {
 
     if (captureFailed) {
       await this.availability.free(tx, bookingId);
-      await this.news.tell(tx, booking, captureFailedNotice, { failureReason });
+      // Once is enough, however often the owner tries.
+      if (!stay.captureFailed)
+        await this.news.tell(tx, booking, captureFailedNotice, { failureReason });
       return;
     }
     await this.transitions.apply(tx, booking, 'accept', {

@@ -44,7 +44,7 @@ export class ReviewPublishing {
     }
     // In order of id, since two people can also rent from each other.
     for (const subjectId of published.map((review) => review.subjectId).sort()) {
-      await this.accounts.lock(tx, subjectId);
+      if ((await this.accounts.lock(tx, subjectId)).deletedAt) continue;
       await this.accounts.update(
         tx,
         subjectId,

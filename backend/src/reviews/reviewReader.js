@@ -1,28 +1,36 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { hasReviewed, ratingOf } from '@towfolk/domain/reviews';
 import { otherParty } from '@towfolk/domain/trips';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
+import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { BookingReader } from '../bookings/bookingReader.js';
 import { Database } from '../database/database.js';
 import { fetchPage } from '../database/paging.js';
 import { users } from '../database/schema/accounts.js';
+import { listings } from '../database/schema/listings.js';
 import { reviews } from '../database/schema/reviews.js';
+import { notFound } from '../http/refusal.js';
 import { countStars } from './countStars.js';
 import { ReviewsPresenter } from './reviews.presenter.js';
 
 @Injectable()
-@Dependencies(Database, BookingReader, ReviewsPresenter)
+@Dependencies(Database, BookingReader, ReviewsPresenter, AccountsPresenter)
 export class ReviewReader {
-  constructor(database, bookings, presenter) {
-    Object.assign(this, { db: database.db, bookings, presenter });
+  constructor(database, bookings, presenter, people) {
+    Object.assign(this, { db: database.db, bookings, presenter, people });
   }
 
-  ofListing(listingId, query) {
+  async ofListing(listingId, query) {
+    const exists = and(eq(listings.id, listingId), ne(listings.status, 'deleted'));
+    if (!(await this.db.$count(listings, exists))) throw notFound('trailer');
     return this.#pagePublished(eq(reviews.listingId, listingId), query);
   }
 
-  ofPerson(personId, query) {
-    return this.#pagePublished(eq(reviews.subjectId, personId), query);
+  async ofPerson(personId, query) {
+    const [user] = await this.db.select().from(users).where(eq(users.id, personId));
+    if (!user || user.deletedAt) throw notFound('person');
+    const page = await this.#pagePublished(eq(reviews.subjectId, personId), query);
+    return { ...page, person: this.people.person(user) };
   }
 
   /** Until publication, a party learns only whether the other has written. */

@@ -9,10 +9,11 @@ import { useSchemaForm } from './useSchemaForm';
 
 const withSummary = ({ pages }) => ({
   summary: pages[0].summary,
+  person: pages[0].person,
   reviews: pages.flatMap((page) => page.items),
 });
 
-/** The reviews of a trailer or of a person. Its `data` is `{ summary, reviews }`. */
+/** The reviews of a trailer or of a person. Its `data` is `{ summary, person?, reviews }`. */
 export const usePublishedReviews = ({ listingId, personId }) =>
   usePagedQuery(
     ['reviews', 'published', listingId ?? personId],

@@ -1,6 +1,6 @@
 import { formatMoney, formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
-import { Column, Divider, IconLine, Text, ValueLine } from '../ui';
+import { Column, Divider, IconLine, Row, Text, ValueLine } from '../ui';
 
 function whoPays({ role, otherPerson }, { balanceDueCents }) {
   if (role === 'renter') return balanceDueCents ? 'You owe' : 'You paid';
@@ -22,7 +22,10 @@ export function Settlement({ booking, decision }) {
     <>
       <Divider />
       <Column gap="sm">
-        <ValueLine label={`Awarded to ${to('owner')}`} value={formatMoney(damageCents)} />
+        <Row spread>
+          <Text variant="strong">{`Awarded to ${to('owner')}`}</Text>
+          <Text variant="header">{formatMoney(damageCents)}</Text>
+        </Row>
         {coveredCents > 0 && <ValueLine label="Towfolk pays" value={formatMoney(coveredCents)} />}
         {balanceCents > 0 && (
           <ValueLine label={whoPays(booking, decision)} value={formatMoney(balanceCents)} />
@@ -31,7 +34,7 @@ export function Settlement({ booking, decision }) {
           <ValueLine label="You owe" value="Nothing" color="good" />
         )}
         {refundCents > 0 && (
-          <ValueLine label={`Towfolk refunds ${to('renter')}`} value={formatMoney(refundCents)} />
+          <ValueLine label={`Trip refund to ${to('renter')}`} value={formatMoney(refundCents)} />
         )}
         {damageCents > 0 && <IconLine icon="shield-outline">{coverageNote(booking)}</IconLine>}
       </Column>

@@ -1,16 +1,30 @@
 import { formatNumber } from '@towfolk/domain/format';
 import { STARS } from '@towfolk/domain/reviews';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Row } from '../ui';
 
-function iconFor(star, value) {
-  if (value >= star - 0.25) return 'star';
-  return value >= star - 0.75 ? 'star-half' : 'star-outline';
+/** `fill` runs from 0 to 1. Amber alone is too faint on white, so the outline carries the contrast. */
+export function Star({ fill, size }) {
+  const isLit = fill >= 0.25;
+  return (
+    <View>
+      {isLit && (
+        <Icon
+          name={fill >= 0.75 ? 'star' : 'star-half'}
+          size={size}
+          color="brand"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <Icon name="star-outline" size={size} color={isLit ? 'brandText' : 'muted'} />
+    </View>
+  );
 }
 
-export const Stars = ({ value, size = 14 }) => (
+export const Stars = ({ value }) => (
   <Row gap="xxs" accessible role="img" aria-label={`${formatNumber(value)} out of 5 stars`}>
     {STARS.map((star) => (
-      <Icon key={star} name={iconFor(star, value)} size={size} color="brandText" />
+      <Star key={star} fill={value - star + 1} size={16} />
     ))}
   </Row>
 );

@@ -1,6 +1,7 @@
 import { formatCount } from '@towfolk/domain/format';
 import { STAR_NAMES, STARS } from '@towfolk/domain/reviews';
-import { Column, Icon, Row, Tappable, Text } from '../../../components/ui';
+import { Star } from '../../../components/reviews/Stars';
+import { Column, Row, Tappable, Text } from '../../../components/ui';
 import { styles } from '../ReviewScreen.styles';
 
 export function StarPicker({ value, onChange, error }) {
@@ -17,11 +18,7 @@ export function StarPicker({ value, onChange, error }) {
             onPress={() => onChange(stars)}
             style={styles.star}
           >
-            <Icon
-              name={stars <= value ? 'star' : 'star-outline'}
-              color={stars <= value ? 'brandText' : 'muted'}
-              size={36}
-            />
+            <Star fill={Number(stars <= value)} size={36} />
           </Tappable>
         ))}
       </Row>
