@@ -68,8 +68,8 @@ export function useListingActions({ onRemoved } = {}) {
     const trips = ' Open requests are declined, and past trips stay in your history.';
     const agreed = await confirm({
       title: isDraft ? 'Delete this draft?' : 'Delete this listing?',
-      message: `${name} will be gone for good.${isDraft ? '' : trips}`,
-      confirmLabel: 'Delete',
+      message: `${name} can’t be brought back.${isDraft ? '' : trips}`,
+      confirmLabel: 'Delete for good',
       cancelLabel: 'Keep it',
       destructive: true,
     });

@@ -73,9 +73,8 @@ export function usePhotoUploads({ purpose, limit, saved }) {
     limit,
     photoIds: photos.map(({ id }) => id).filter(Boolean),
     waitingCount: waiting.length,
-    /** Of a photo that isn't up yet. */
-    stateOf: ({ key }) => ({
-      failure: failures[key],
+    stateOf: ({ id, key }) => ({
+      failure: id ? undefined : failures[key],
       progress: sending && sending.key === key ? sending.progress : undefined,
     }),
     /** From 'camera' or 'library'; without a source it asks. */

@@ -17,7 +17,7 @@ export function TripRows({ trips, onOpen }) {
         <ListRow
           key={trip.id}
           leading={<Avatar person={trip.renter} size={36} />}
-          title={`${formatDayRange(trip.startDate, trip.endDate)} · ${formatTime(trip.handoverTime)}`}
+          title={`${formatDayRange(trip.startDate, trip.endDate)}, at ${formatTime(trip.handoverTime)}`}
           detail={`${trip.renter.name} · ${statusLabel({ ...trip, role: 'owner' }).label}`}
           onPress={() => {
             onOpen?.();

@@ -36,7 +36,7 @@ export function WeekdaySheet({ schedule: { today, blocked }, open, onClose, onCh
       />
       <ChipChoice
         label="For the next"
-        hint={`Through ${formatFullDay(lastDay)}.`}
+        hint={`Through ${formatFullDay(lastDay)}. No trip can span or end on a blocked day.`}
         options={SPANS}
         value={months}
         onChange={setMonths}

@@ -36,7 +36,8 @@ export function useListingForm(id, saved) {
     }));
 
   function hideErrors(changes) {
-    setRefusals((known) => withoutFields(known, changes));
+    // The server repeats whichever of its refusals still hold.
+    setRefusals({});
     setPointedOut((known) => withoutFields(known, changes));
   }
 

@@ -30,7 +30,7 @@ export function PriceHelp({ listing, onUse }) {
     <Card>
       <Row>
         <Titled
-          title="Day prices nearby"
+          title="Prices nearby"
           detail={`${formatCount(count, noun)} within ${radiusMi} miles`}
         />
         <Button

@@ -24,7 +24,7 @@ export const STEPS = {
   type: {
     name: 'Type',
     icon: 'grid-outline',
-    question: 'What kind of trailer is it?',
+    question: 'What kind of trailer?',
     lead: 'Listing is free and takes about three minutes.',
     fields: ['type'],
     summarize: ({ listing }) => TRAILER_TYPES[listing.type]?.name,
@@ -82,11 +82,7 @@ export const STEPS = {
     fields: ['dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
     summarize: ({ listing: { dayPriceCents, minDays, handoverTime } }) =>
       dayPriceCents &&
-      joined(
-        `${formatPrice(dayPriceCents)}/day`,
-        `${minDays}-day minimum`,
-        formatTime(handoverTime),
-      ),
+      joined(`${formatPrice(dayPriceCents)}/day`, `${minDays}-day min.`, formatTime(handoverTime)),
     Fields: PriceStep,
   },
   rules: {
