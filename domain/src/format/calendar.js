@@ -36,6 +36,12 @@ export function formatDayRange(start, end) {
   return `${formatShortDay(start)} – ${last}`;
 }
 
+/** A day's year, or null if it goes without saying. */
+export function yearUnlessCurrent(day, now) {
+  const year = day.slice(0, 4);
+  return wallClock(now, deviceTimeZone()).day.startsWith(year) ? null : year;
+}
+
 /** "9 AM" or "4:30 PM", from HH:mm. */
 export function formatTime(time) {
   const [hours, minutes] = time.split(':');

@@ -1,18 +1,14 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { countTripDays, meetsCoverage, priceTrip } from '@towfolk/domain/pricing';
-import { bookingRequestSchema, findStayProblem } from '@towfolk/domain/trips';
+import { meetsCoverage } from '@towfolk/domain/pricing';
+import { bookingRequestSchema } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { useTowVehicle } from '../stores/towVehicle';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSchemaForm } from './useSchemaForm';
+import { useStayOffer } from './useStayOffer';
 
 const staySchema = bookingRequestSchema.pick({ startDate: true, endDate: true });
 const noteSchema = bookingRequestSchema.pick({ note: true });
-
-function quoteFor({ dayPriceCents }, stay, coverageTier) {
-  const terms = { dayPriceCents, coverageTier, days: countTripDays(stay) };
-  return { ...terms, ...priceTrip(terms) };
-}
 
 /** The renter's choices and their price. The dates live in the route, so they survive sign-in. */
 export function useCheckout({ listing, calendar, send }) {
@@ -30,11 +26,15 @@ export function useCheckout({ listing, calendar, send }) {
 
   const { minCoverageTier } = listing;
   const coverageTier = meetsCoverage(chosenTier, minCoverageTier) ? chosenTier : minCoverageTier;
-  const problem = stay && findStayProblem(stay, calendar);
-  const quote = stay && !problem ? quoteFor(listing, stay, coverageTier) : null;
+  const { blocked } = calendar;
+  const {
+    today,
+    problem,
+    price: quote,
+  } = useStayOffer({ listing, blocked, picked: stay, coverageTier });
 
   return {
-    ...{ stay, problem, quote, coverageTier, chooseTier, noteForm, sheet, setSheet },
+    ...{ today, stay, problem, quote, coverageTier, chooseTier, noteForm, sheet, setSheet },
     ...{ vehicle, sharesVehicle, setSharesVehicle },
     changeStay: (dates) => navigation.setParams(dates),
     pay: (card) =>

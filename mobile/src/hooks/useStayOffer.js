@@ -7,10 +7,16 @@ import { useNow } from './useNow';
 
 /**
  * What the `picked` dates come to: the trailer's `today`, the `stay`, and either its `problem` or its
- * `price` with the coverage that the owner adds. The server's own rules run here, so it works offline.
+ * `price`, by default with the coverage that the owner adds. The server's own rules run here, so it
+ * works offline.
  */
-export function useStayOffer({ listing, blocked = {}, picked }) {
-  const { dayPriceCents, minDays, minCoverageTier: coverageTier } = listing;
+export function useStayOffer({
+  listing,
+  blocked = {},
+  picked,
+  coverageTier = listing.minCoverageTier,
+}) {
+  const { dayPriceCents, minDays } = listing;
   const today = dayIn(useNow(), listing.timeZone ?? deviceTimeZone());
   const stay = stayOf(picked);
   const problem = stay && findStayProblem(stay, { today, minDays, blocked });

@@ -17,13 +17,14 @@ export function CancellationPolicy({ price, startsAt, timeZone }) {
       </IconLine>
     );
   }
+  const when = price.status === 'accepted' ? 'now' : 'after the host accepts';
   const keptCents = lateCancellationCents(price.subtotalCents);
   return (
     <Notice
       tone="brand"
       icon="time"
       title={`Pickup is within ${FREE_CANCEL_HOURS} hours`}
-      message={`If you cancel after the host accepts, you get ${formatMoney(price.totalCents - keptCents)} back and the host keeps ${formatMoney(keptCents)}.`}
+      message={`If you cancel ${when}, you get ${formatMoney(price.totalCents - keptCents)} back and the host keeps ${formatMoney(keptCents)}.`}
     />
   );
 }

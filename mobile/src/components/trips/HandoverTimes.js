@@ -1,9 +1,11 @@
 import { wallClock } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatDay, formatTime } from '@towfolk/domain/format';
+import { deviceTimeZone, formatDay, formatTime, yearUnlessCurrent } from '@towfolk/domain/format';
 import { tripTimes } from '@towfolk/domain/trips';
+import { useNow } from '../../hooks/useNow';
 import { Column, Icon, IconLine, Row, Text } from '../ui';
 
 function Handover({ label, day, time, align }) {
+  const year = yearUnlessCurrent(day, useNow());
   return (
     <Column grow align={align} accessible>
       <Text variant="eyebrow" color="muted">
@@ -11,7 +13,7 @@ function Handover({ label, day, time, align }) {
       </Text>
       <Text variant="section">{formatDay(day)}</Text>
       <Text variant="caption" color="muted">
-        {time}
+        {year ? `${year} · ${time}` : time}
       </Text>
     </Column>
   );

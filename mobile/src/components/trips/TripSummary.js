@@ -1,10 +1,13 @@
-import { formatCount, formatDayRange } from '@towfolk/domain/format';
+import { formatCount, formatDayRange, yearUnlessCurrent } from '@towfolk/domain/format';
 import { StyleSheet } from 'react-native';
 import { radius } from '../../theme';
 import { Column, Picture, Row, Text } from '../ui';
 
-export const describeStay = ({ startDate, endDate, days }) =>
-  `${formatDayRange(startDate, endDate)} · ${formatCount(days, 'day')}`;
+/** "Jan 15 – 18 · 3 days". Given `now`, it names any other year. */
+export function describeStay({ startDate, endDate, days }, now) {
+  const year = now && yearUnlessCurrent(endDate, now);
+  return `${formatDayRange(startDate, endDate)}${year ? `, ${year}` : ''} · ${formatCount(days, 'day')}`;
+}
 
 /** A trip in one row: its photo, its title, and its dates unless a `detail` is given. */
 export function TripSummary({ booking, detail = describeStay(booking), trailing, children }) {

@@ -52,9 +52,8 @@ const returned = ({ booking, at, until }) => ({
 
 const disputed = () => ({
   icon: 'shield-half',
-  title: 'Support is reviewing this trip',
-  message:
-    'An agent compares the inspections and hears both sides. The decision completes the trip.',
+  title: 'A claim is open',
+  message: 'The trip completes once an agent has decided it.',
 });
 
 function completed({ booking, isRenter, other }) {

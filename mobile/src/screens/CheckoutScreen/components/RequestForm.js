@@ -89,6 +89,7 @@ export function RequestForm({ frame, listing, calendar, send }) {
       />
       <DateRangeSheet
         {...calendar}
+        today={checkout.today}
         open={sheet === 'dates'}
         onClose={closeSheet}
         value={problem ? null : stay}

@@ -2,21 +2,20 @@ import { formatCount } from '@towfolk/domain/format';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { HandoverTimes } from '../../../components/trips/HandoverTimes';
 import { TripSummary } from '../../../components/trips/TripSummary';
-import { Badge, Card, Divider, ListRow, Notice, Tappable } from '../../../components/ui';
+import { Card, Divider, IconDisc, ListRow, Notice, Tappable } from '../../../components/ui';
 
 export function StayCard({ listing, stay, problem, onChangeDates }) {
-  const { title, photos, owner, approxCity } = listing;
+  const { title, photos, approxCity } = listing;
+  const detail = stay ? `${approxCity} · ${formatCount(countTripDays(stay), 'day')}` : approxCity;
   return (
     <Card>
-      <TripSummary booking={{ title, photo: photos[0] }} detail={`${owner.name} · ${approxCity}`} />
+      <TripSummary booking={{ title, photo: photos[0] }} detail={detail} />
       <Divider />
       {stay ? (
         <Tappable accessibilityHint="Changes the dates" onPress={onChangeDates}>
           <HandoverTimes
             trip={{ ...listing, ...stay }}
-            between={
-              <Badge tone="brand" icon="pencil" label={formatCount(countTripDays(stay), 'day')} />
-            }
+            between={<IconDisc name="pencil" size={32} />}
           />
         </Tappable>
       ) : (

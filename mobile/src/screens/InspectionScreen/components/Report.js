@@ -1,4 +1,4 @@
-import { BLANK_INSPECTION, INSPECTION_NAMES } from '@towfolk/domain/inspections';
+import { BLANK_INSPECTION, INSPECTION_NAMES, photosOf, SIDES } from '@towfolk/domain/inspections';
 import { CLAIM_HOURS, otherParty, PARTIES } from '@towfolk/domain/trips';
 import { Screen } from '../../../components/layout';
 import { OutboxCard } from '../../../components/outbox/OutboxCard';
@@ -50,7 +50,14 @@ function Standing({ booking, handover: { stage, unsent, inspection, isOpen } }) 
     );
   }
   const other = booking.otherPerson.name;
+  const isCombined = photosOf(inspection.photos, SIDES[0]).length > 1;
   const notices = {
+    toConfirm: isCombined && {
+      tone: 'waiting',
+      icon: 'git-merge',
+      title: 'Two recordings are now one',
+      message: 'Every photo and note was kept. Look it over, then confirm.',
+    },
     agreed: {
       tone: 'good',
       title: 'Confirmed by both sides',

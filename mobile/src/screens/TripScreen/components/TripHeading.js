@@ -27,7 +27,7 @@ export function TripHeading({ booking }) {
         <Text variant="eyebrow" color="brandText">
           {`${TRAILER_TYPES[booking.type].name} · ${booking.approxCity}`}
         </Text>
-        <Text variant="title" role="heading" aria-level={2}>
+        <Text variant="title" role="heading" aria-level={2} numberOfLines={2}>
           {booking.title}
         </Text>
       </Column>

@@ -12,6 +12,7 @@ const isFeatured = ({ role, status }) =>
 export function TripCard({ booking, now, onPress }) {
   const styles = useStyles();
   const { otherPerson, role, status, actions } = booking;
+  const stay = describeStay(booking, now);
   const featured = isFeatured(booking);
   const step = (OPEN_STATUSES.includes(status) || actions.length > 0) && nextStep(booking, now);
   const stepColor = statusLabel(booking).tone === 'bad' ? 'bad' : 'brandText';
@@ -25,11 +26,11 @@ export function TripCard({ booking, now, onPress }) {
               {booking.title}
             </Text>
             <Text variant="caption" color="muted">
-              {`${describeStay(booking)} · ${booking.approxCity}`}
+              {`${stay} · ${booking.approxCity}`}
             </Text>
           </Column>
         ) : (
-          <TripSummary booking={booking} />
+          <TripSummary booking={booking} detail={stay} />
         )}
         {step && (
           <Row>
