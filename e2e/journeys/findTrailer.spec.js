@@ -5,6 +5,7 @@ import { expect, press, shown, test } from '../support/test.js';
 
 const SAN_JUAN = { lat: 18.44, lng: -66.06 };
 const PONCE = { lat: 18.01, lng: -66.61 };
+const PAGO_PAGO = { lat: -14.28, lng: -170.7 };
 
 test('someone with gravel to move finds a dump trailer through the guide and the map', async ({
   signUp,
@@ -49,4 +50,35 @@ test('someone with gravel to move finds a dump trailer through the guide and the
   await page.getByRole('button', { name: /South dump/ }).click();
   await expect(page.getByRole('button', { name: 'Request to book' })).toBeVisible();
   await expect(shown(page, '$198 total')).toBeVisible();
+});
+
+test('results load as they are scrolled to, and keep their place behind another screen', async ({
+  signUp,
+  openApp,
+}) => {
+  const owner = await signUp();
+  const photoIds = await owner.uploadPhotos('listing');
+  await Promise.all(
+    Array.from({ length: 24 }, () => publishListing(owner, { ...PAGO_PAGO, photoIds })),
+  );
+  const page = await openApp();
+  const laterPages = [];
+  page.on('request', (request) => request.url().includes('cursor=') && laterPages.push(request));
+  await searchNear(page, 'pago pago', 'Pago Pago, AS');
+  const typeChips = page.getByRole('radiogroup', { name: 'Trailer type' });
+  const chipsTop = async () => (await typeChips.boundingBox()).y;
+  await shown(page, '/day').hover();
+  const scrolledTop = (await chipsTop()) - 2000;
+  await page.mouse.wheel(0, 2000);
+  await expect.poll(chipsTop).toBe(scrolledTop);
+
+  await press(page, 'Map');
+  await expect(page.getByRole('button', { name: /^20\+ trailers in Pago Pago/ })).toBeVisible();
+  await press(page, 'Back');
+  await expect.poll(chipsTop).toBe(scrolledTop);
+  expect(laterPages).toHaveLength(0);
+
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 5000);
+  await expect.poll(() => laterPages.length).toBe(1);
 });

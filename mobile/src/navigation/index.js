@@ -17,6 +17,7 @@ import { FloatingTabBar } from './FloatingTabBar';
 import { linking } from './linking';
 import { PushAlerts } from './PushAlerts';
 import { ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
+import { STACK_OPTIONS, StackLayer } from './StackLayer';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -26,7 +27,9 @@ const NO_HEADER = { headerShown: false };
 const SLIDE_UP = { animation: 'slide_from_bottom', gestureEnabled: false };
 
 const gated = ({ route, children }) => (
-  <AccessGate needs={ROUTES[route.name]?.needs}>{children}</AccessGate>
+  <StackLayer>
+    <AccessGate needs={ROUTES[route.name]?.needs}>{children}</AccessGate>
+  </StackLayer>
 );
 
 // The tour stands in for the tabs only, so a link opened on first launch goes straight to its screen.
@@ -69,7 +72,7 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={NO_HEADER} screenLayout={gated}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={gated}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {STACK_ROUTES.map(([name, { screen, slidesUp }]) => (
             <Stack.Screen

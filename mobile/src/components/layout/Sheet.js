@@ -12,6 +12,8 @@ export const InsideSheet = createContext(false);
 const MOTION = { duration: 220 };
 // The library would announce the sheet and its backdrop as a slider and a button.
 const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null };
+// A browser would scroll the sheet's container to reach a field that is focused while it slides in.
+const UNSCROLLABLE = { overflowX: 'clip', overflowY: 'clip' };
 
 const Backdrop = (props) => (
   <BottomSheetBackdrop
@@ -51,6 +53,7 @@ function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }
       enableDynamicSizing={false}
       enableOverDrag={false}
       overDragResistanceFactor={0}
+      containerStyle={UNSCROLLABLE}
       topInset={insets.top}
       stackBehavior="push"
       keyboardBlurBehavior="restore"

@@ -1,0 +1,3 @@
+export { Fragment as StackLayer } from 'react';
+
+export const STACK_OPTIONS = { headerShown: false };
