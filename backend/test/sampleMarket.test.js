@@ -26,6 +26,6 @@ test('no two trailers in a metro share their pictures or their title', () => {
   for (const fleet of fleets) {
     const titles = fleet.map(({ type, serial }) => inventTrailer(type, serial).title);
     expect(countDistinct(titles)).toBe(fleet.length);
-    expect(countDistinct(fleet.map(({ seed }) => seed))).toBe(fleet.length);
+    expect(countDistinct(fleet.map(({ type, seed }) => `${type} ${seed}`))).toBe(fleet.length);
   }
 });

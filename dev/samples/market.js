@@ -2,20 +2,30 @@ import { addDays, listDays, weekdayOf } from '@towfolk/domain/dates';
 import { HOME_METRO, SNOWY_METROS, WARM_METROS } from './metros.js';
 import { diceFor } from './pictures/dice.js';
 
-// Metros take turns drawing from this ring of picture sets. A set's place is its seed, so each
-// differs from the next in type, light and paint.
-const RING = `
+const RING_TYPES = `
   utility enclosed car_hauler dump boat flatbed horse
   equipment utility motorcycle enclosed gooseneck car_hauler other
   dump enclosed utility snowmobile flatbed equipment car_hauler
-  boat dump horse utility gooseneck enclosed motorcycle
+  boat gooseneck horse utility dump enclosed motorcycle
   car_hauler flatbed equipment other utility dump enclosed
   horse car_hauler boat gooseneck motorcycle utility snowmobile
   enclosed equipment dump flatbed car_hauler snowmobile utility
 `
   .trim()
-  .split(/\s+/)
-  .map((type, seed) => ({ type, seed }));
+  .split(/\s+/);
+
+// A picture's seed steps through its lights, and apart from them through its scenes and paints.
+const LIGHTS = 7;
+const SCENES_AND_PAINTS = 5 * 11;
+
+// Metros take turns drawing from this ring of picture sets. Each set differs from the next in light,
+// and from the next of its type, its neighbor in a filtered list, in scene and paint.
+const RING = RING_TYPES.map((type, place) => {
+  const earlierOfType = RING_TYPES.slice(0, place).filter((other) => other === type).length;
+  let seed = RING_TYPES.indexOf(type) + earlierOfType + 1;
+  while (seed % LIGHTS !== place % LIGHTS) seed += SCENES_AND_PAINTS;
+  return { type, seed };
+});
 
 const HOME_TRAILERS = 36;
 const MILES_PER_DEGREE = 69;

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { makeStyles, radius, space } from '../../../theme';
 import { Pager, useColumnWidth } from '../../layout';
 import { PhotoViewer } from '../../photos/PhotoViewer';
-import { Picture, Text, TrailerDrawing } from '../../ui';
+import { Icon, Picture, Text, TrailerDrawing } from '../../ui';
 
 const TAP_SLOP_POINTS = 10;
 
@@ -30,14 +30,11 @@ function Slide({ photo, label, onOpen }) {
       disabled={!onOpen}
       onPointerDown={({ nativeEvent }) => (downAt.current = nativeEvent.pageX)}
       onPress={openUnlessSwiped}
-      style={styles.fill}
+      style={[styles.slide, styles.centered]}
     >
-      <Picture
-        uri={photo.url}
-        placeholder={photo.cardUrl}
-        placeholderContentFit="cover"
-        style={styles.fill}
-      />
+      <Icon name="image-outline" size={40} color="outline" />
+      {/* The size that the list has already loaded; the viewer fetches the full one. */}
+      <Picture uri={photo.cardUrl} style={styles.photo} />
     </Pressable>
   );
 }
@@ -50,7 +47,7 @@ export function PhotoCarousel({ listing: { photos, type } }) {
 
   if (photos.length === 0) {
     return (
-      <View style={[styles.ground, styles.empty, frame]}>
+      <View style={[styles.ground, styles.centered, frame]}>
         <TrailerDrawing type={type ?? 'other'} />
         <Text color="muted">No photos yet</Text>
       </View>
@@ -81,9 +78,10 @@ export function PhotoCarousel({ listing: { photos, type } }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  fill: { flex: 1 },
+  slide: { flex: 1 },
+  photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
   ground: { backgroundColor: colors.raised },
-  empty: { alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  centered: { alignItems: 'center', justifyContent: 'center', gap: space.sm },
   counter: {
     position: 'absolute',
     right: space.gutter,
