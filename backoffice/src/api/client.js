@@ -4,6 +4,8 @@ import { endSession, useSession } from '../stores/session';
 import { LIVE } from './queryClient';
 
 const TIMEOUT_MS = 30_000;
+// Some changes come with no event, like a deadline that passes or a photo link that expires.
+const RECHECK_MS = 30_000;
 const UNREACHABLE = { message: 'We can’t reach Towfolk. Check your connection and try again.' };
 
 /** Gives the reply's body, or throws an error with the refusal's `code`, `message` and `fields`. */
@@ -29,12 +31,14 @@ export const post = (url, data) => send({ method: 'post', url, data });
 export const liveQuery = (url, params) => ({
   queryKey: [LIVE, url, params],
   queryFn: () => get(url, params),
+  refetchInterval: RECHECK_MS,
 });
 
 /** Options for `useInfiniteQuery`, whose `data` is then every item so far. */
 export const livePages = (url, params) => ({
   queryKey: [LIVE, url, params, 'pages'],
   queryFn: ({ pageParam }) => get(url, { ...params, cursor: pageParam }),
+  refetchInterval: RECHECK_MS,
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
   select: ({ pages }) => pages.flatMap((page) => page.items),

@@ -12,3 +12,18 @@ export const queryClient = new QueryClient({
 export const LIVE = 'staff';
 
 export const refreshLiveQueries = () => queryClient.invalidateQueries({ queryKey: [LIVE] });
+
+const ROUND_MS = 1000;
+let currentRound = Promise.resolve();
+let isRoundBooked = false;
+
+/** However fast changes come, one refresh runs at a time, at most once a second, and none is missed. */
+export function refreshInTurn() {
+  if (isRoundBooked) return;
+  isRoundBooked = true;
+  currentRound = currentRound.then(() => {
+    isRoundBooked = false;
+    const pause = new Promise((resolve) => setTimeout(resolve, ROUND_MS));
+    return Promise.all([refreshLiveQueries(), pause]);
+  });
+}

@@ -4,6 +4,7 @@ import { formatMoney } from '@towfolk/domain/format';
 import { disputesQuery } from '../api/trips';
 import { Heading, Page, PagedTable } from '../components/layout';
 import { ClaimBadge } from '../components/records/badges';
+import { RENTER_COLUMN } from '../components/records/tables';
 import { TripLink } from '../components/records/trailers';
 import { Empty, Panel, Waiting } from '../components/ui';
 import { QUEUES } from '../navigation/queues';
@@ -19,11 +20,12 @@ const Claimed = ({ trip: { claim, ...trip } }) => (
 
 const COLUMNS = [
   { title: 'Trip', cell: (trip) => <TripLink trip={trip} under={QUEUES.disputes.path} /> },
-  { title: 'Reported', w: '22%', cell: (trip) => <Claimed trip={trip} /> },
-  { title: 'Status', w: 170, cell: ({ claim }) => <ClaimBadge status={claim.status} /> },
+  RENTER_COLUMN,
+  { title: 'Reported', w: '19%', cell: (trip) => <Claimed trip={trip} /> },
+  { title: 'Status', w: 150, cell: ({ claim }) => <ClaimBadge status={claim.status} /> },
   {
     title: 'Waiting',
-    w: 130,
+    w: 120,
     ta: 'right',
     cell: ({ claim }) => <Waiting since={claim.createdAt} queue={QUEUES.disputes} />,
   },

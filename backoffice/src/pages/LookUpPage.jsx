@@ -2,7 +2,7 @@ import { Group, SegmentedControl, Text, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { IconSearch } from '@tabler/icons-react';
 import { lookUpField, MAX_MATCHES } from '@towfolk/domain/staff';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Heading, Page } from '../components/layout';
 import { ListingsTable, PeopleTable, TripsTable } from '../components/records/tables';
 import { Empty, Panel } from '../components/ui';
@@ -59,22 +59,14 @@ function Results({ kind: { Table, value, by }, q }) {
 }
 
 export function LookUpPage() {
-  const [{ q = '', in: chosen }, change] = useAddressFilters();
-  const kind = KINDS.find(({ value }) => value === chosen) ?? KINDS[0];
-  const [typed, setTyped] = useState(q);
-  const search = useDebouncedCallback(
-    (text) => change({ q: text, in: (KINDS.find(({ link }) => link.test(text)) ?? kind).value }),
-    TYPING_PAUSE_MS,
-  );
-  // The address also changes by Back and by the menu.
-  useEffect(() => {
-    if (!search.isPending()) setTyped(q);
-  }, [q, search]);
-
-  function type({ target }) {
-    setTyped(target.value);
-    search(target.value);
-  }
+  const [address, change] = useAddressFilters();
+  const kind = KINDS.find(({ value }) => value === address.in) ?? KINDS[0];
+  // The address only mirrors the field. It changes too late to drive it without dropping keys.
+  const [q, setQ] = useState(address.q ?? '');
+  const search = useDebouncedCallback((typed) => {
+    setQ(typed);
+    change({ q: typed, in: (KINDS.find(({ link }) => link.test(typed)) ?? kind).value });
+  }, TYPING_PAUSE_MS);
 
   return (
     <Page title="Look up">
@@ -88,7 +80,7 @@ export function LookUpPage() {
           size="md"
           data={KINDS}
           value={kind.value}
-          onChange={(value) => change({ in: value })}
+          onChange={(value) => change({ q, in: value })}
         />
         <TextInput
           type="search"
@@ -97,8 +89,8 @@ export function LookUpPage() {
           leftSection={<IconSearch size={18} />}
           flex={1}
           autoFocus
-          value={typed}
-          onChange={type}
+          defaultValue={q}
+          onChange={({ target }) => search(target.value)}
         />
       </Group>
       <Panel flush>

@@ -20,7 +20,7 @@ import { NoneYet, Panel } from '../components/ui';
 function Account({ person }) {
   const { id, idCheckId, payoutAccountId } = person;
   const more = {
-    'Payout account': payoutAccountId ? 'Set up' : 'None',
+    'Payout account': payoutAccountId ? 'Added' : 'None',
     'Latest ID': idCheckId && (
       <Anchor component={Link} to={`/ids/${idCheckId}`}>
         View photos

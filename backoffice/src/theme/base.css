@@ -17,7 +17,7 @@ svg {
   flex-shrink: 0;
 }
 
-.mantine-Input-wrapper:not([data-error]) {
+.mantine-Input-wrapper:not([data-error], [data-variant='unstyled']) {
   --input-bd: var(--fieldLine);
   --input-bd-focus: var(--brandText);
 }

@@ -22,8 +22,12 @@ const [AGENT] = DEV_STAFF_EMAILS;
 const say = (app, sender, conversationId, text) =>
   app.get(MessageSending).send(sender, { id: randomUUID(), conversationId, text });
 
-async function sendId({ app, addPerson }, { name, nameOnId = name, seed }) {
-  const { id } = await addPerson({ ...personNamed(name, seed), idStatus: 'none' });
+async function sendId({ app, clock, addPerson }, { name, nameOnId = name, seed }) {
+  const { id } = await addPerson({
+    ...personNamed(name, seed),
+    idStatus: 'none',
+    createdAt: clock.now(),
+  });
   const store = async (picture) =>
     (await app.get(PhotoLibrary).store(await picture, { ownerId: id, purpose: 'id' })).id;
   await app.get(IdChecks).submit(id, {
@@ -84,7 +88,7 @@ export async function addSupportQueues({ app, clock, sampler }) {
   const { offsetMs } = clock;
   for (const event of EVENTS) {
     clock.offsetMs = offsetMs - Math.round(event.hoursAgo * HOUR_MS);
-    await event.play({ app, addPerson, findTrailer }, event);
+    await event.play({ app, clock, addPerson, findTrailer }, event);
   }
   clock.offsetMs = offsetMs;
 }

@@ -63,10 +63,10 @@ function seenSeqField() {
   return z.int32({ error: 'Name the last message that you saw by its number.' }).min(0).optional();
 }
 
-/** The subject that was given, or else the last thing that the person said. */
+/** The subject that was given, or else what the person asked. */
 export function ticketSubject({ subject, text, transcript }) {
   const lastQuestion = transcript.findLast(({ from }) => from === 'person')?.text;
-  const characters = [...(subject || text || lastQuestion || GENERAL_SUBJECT).replace(/\s+/g, ' ')];
+  const characters = [...(subject || lastQuestion || text || GENERAL_SUBJECT).replace(/\s+/g, ' ')];
   if (characters.length <= MAX_SUBJECT_LENGTH) return characters.join('');
   return `${characters
     .slice(0, MAX_SUBJECT_LENGTH - 1)

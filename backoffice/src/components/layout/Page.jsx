@@ -14,12 +14,15 @@ export function Page({ title, children }) {
   );
 }
 
-export const Heading = ({ picture, title, badges, subtitle, size = 'h1', children }) => (
-  <Group justify="space-between">
+/** `children` are the page's actions. A `pinned` heading keeps them in reach on a long page. */
+export const Heading = ({ picture, title, badges, subtitle, size = 'h1', pinned, children }) => (
+  <Group justify="space-between" className={pinned && classes.pinned}>
     <Group wrap="nowrap" flex="1 1 280px" miw={0}>
       {picture}
       <Stack gap={4} miw={0}>
-        <Title size={size}>{title}</Title>
+        <Title size={size} lineClamp={2} title={title}>
+          {title}
+        </Title>
         <Group gap={8} c="dimmed">
           {badges}
           <span>{subtitle}</span>

@@ -2,6 +2,7 @@
   position: relative;
   flex: 1;
   overflow-y: auto;
+  scroll-padding-top: 100px;
   container-type: inline-size;
 }
 
@@ -27,4 +28,13 @@
   .columns {
     grid-template-columns: minmax(0, 1fr) clamp(300px, 30%, 360px);
   }
+}
+
+.pinned {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  margin: -12px -4px;
+  padding: 12px 4px;
+  background: var(--page);
 }

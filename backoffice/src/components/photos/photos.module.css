@@ -1,7 +1,7 @@
 .tile,
 .missing {
   position: relative;
-  aspect-ratio: 4 / 3;
+  aspect-ratio: 3 / 2;
   overflow: hidden;
   border-radius: var(--mantine-radius-md);
   background: var(--raised);

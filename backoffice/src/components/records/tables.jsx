@@ -14,9 +14,9 @@ import { ListingLink, TripLink } from './trailers';
 
 const partyColumn = (title, party) => ({
   title,
-  w: '17%',
+  w: '18%',
   cell: ({ [party]: person }) => (
-    <Text truncate>
+    <Text lineClamp={2}>
       <Anchor component={Link} to={`/people/${person.id}`} c="inherit" fw={400}>
         {person.name}
       </Anchor>
@@ -59,6 +59,6 @@ export const TripsTable = tableOf(tripsQuery, [
   { title: 'Trip', cell: (trip) => <TripLink trip={trip} /> },
   RENTER_COLUMN,
   OWNER_COLUMN,
-  { title: 'Status', w: 120, cell: (trip) => <TripBadge trip={trip} /> },
+  { title: 'Status', w: 110, cell: (trip) => <TripBadge trip={trip} /> },
   { title: 'Total', w: 110, ta: 'right', cell: ({ totalCents }) => formatMoney(totalCents) },
 ]);

@@ -8,8 +8,9 @@ export function Message({ message, people }) {
   const { kind, senderId, photo, sentAt } = message;
   if (kind === 'event') {
     return (
-      <Text className={classes.event} title={formatMoment(sentAt)}>
-        {message.text}
+      <Text className={classes.event}>
+        <b>{message.text}</b>
+        {formatMoment(sentAt)}
       </Text>
     );
   }

@@ -54,6 +54,11 @@
 .event {
   color: var(--muted);
   font-size: var(--mantine-font-size-xs);
-  font-weight: 500;
   text-align: center;
+
+  b {
+    display: block;
+    color: var(--text);
+    font-weight: 600;
+  }
 }

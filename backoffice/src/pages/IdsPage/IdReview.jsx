@@ -13,7 +13,7 @@ import { IdDecision } from './IdDecision';
 
 const PHOTOS_SKELETON = (
   <SimpleGrid cols={2} spacing="xs">
-    <Skeleton style={{ aspectRatio: 4 / 3 }} />
+    <Skeleton style={{ aspectRatio: 3 / 2 }} />
     <Skeleton />
   </SimpleGrid>
 );

@@ -1,4 +1,4 @@
-import { Group } from '@mantine/core';
+import { Group, Stack } from '@mantine/core';
 import { IconCircleCheck } from '@tabler/icons-react';
 import { useQuery } from '@tanstack/react-query';
 import { REPORT_REASONS } from '@towfolk/domain/chat';
@@ -76,10 +76,10 @@ const ReportedListing = ({ listing }) => (
 const ReportedPerson = ({ report: { person, listing } }) => (
   <>
     <PersonPanel title={listing ? 'Its owner' : 'Reported person'} person={person}>
-      <Group gap="xs" grow>
+      <Stack gap="xs">
         <MessageButton person={person} />
         <SuspensionButton personId={person.id} />
-      </Group>
+      </Stack>
     </PersonPanel>
     <ReportsPanel title="All reports about them" filter={{ subjectId: person.id }} />
   </>

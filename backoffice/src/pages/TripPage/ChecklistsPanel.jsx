@@ -36,11 +36,28 @@ const rowsFor = ({ type, timeZone }) => [
 
 export function ChecklistsPanel({ trip }) {
   const recorded = INSPECTION_KINDS.map((kind) => trip.inspections[kind]).filter(Boolean);
-  const head = ['Item', ...recorded.map(({ kind }) => INSPECTION_NAMES[kind])];
-  const body = rowsFor(trip).map(([label, cell]) => [label, ...recorded.map(cell)]);
   return (
     <Panel title="Checklists and notes" flush>
-      <Table layout="fixed" verticalSpacing="xs" data={{ head, body }} />
+      <Table layout="fixed" verticalSpacing="xs">
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th w="46%">Item</Table.Th>
+            {recorded.map(({ kind }) => (
+              <Table.Th key={kind}>{INSPECTION_NAMES[kind]}</Table.Th>
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rowsFor(trip).map(([label, cell]) => (
+            <Table.Tr key={label}>
+              <Table.Td>{label}</Table.Td>
+              {recorded.map((inspection) => (
+                <Table.Td key={inspection.kind}>{cell(inspection)}</Table.Td>
+              ))}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
     </Panel>
   );
 }

@@ -40,6 +40,7 @@ export function TripPage() {
         {(trip) => (
           <>
             <Heading
+              pinned
               picture={<Cover trailer={trip} width={80} />}
               title={trip.title}
               badges={<TripBadge trip={trip} />}
