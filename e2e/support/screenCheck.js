@@ -1,0 +1,55 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const COLOR_SCHEMES = ['light', 'dark'];
+const BLOCKING_IMPACTS = ['serious', 'critical'];
+
+export const PHONE_VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+];
+export const DESKTOP_VIEWPORTS = [{ width: 1440, height: 900 }];
+
+/** Two frames: React commits in the first, and `onLayout` handlers apply in the second. */
+async function waitForLayout(page) {
+  await page.evaluate(() => new Promise(globalThis.requestAnimationFrame));
+  await page.evaluate(() => new Promise(globalThis.requestAnimationFrame));
+}
+
+async function findAccessibilityViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+async function saveScreenshots(page, filePrefix, viewports) {
+  const originalViewport = page.viewportSize();
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    await waitForLayout(page);
+    await page.screenshot({ path: `${filePrefix}-${viewport.width}.png`, animations: 'disabled' });
+  }
+  await page.setViewportSize(originalViewport);
+}
+
+/**
+ * Asserts that axe finds no serious violation in the page's current state, in both color schemes.
+ * If SCREENSHOT_DIR is set, also saves `<screenName>-<colorScheme>-<width>.png` there.
+ */
+export async function checkScreen(page, screenName, viewports = PHONE_VIEWPORTS) {
+  const { SCREENSHOT_DIR } = process.env;
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await waitForLayout(page);
+    if (SCREENSHOT_DIR) {
+      await saveScreenshots(page, join(SCREENSHOT_DIR, `${screenName}-${colorScheme}`), viewports);
+    }
+    const violations = await findAccessibilityViolations(page);
+    expect.soft(violations, `axe violations on ${screenName} (${colorScheme})`).toEqual([]);
+  }
+}
