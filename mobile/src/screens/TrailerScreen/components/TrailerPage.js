@@ -31,7 +31,11 @@ export function TrailerPage({ listing, asOwner }) {
       footer={isOwn ? <OwnerFooter listing={listing} /> : <RequestFooter {...shown} />}
     >
       <FloatingBar listing={listing} isOwn={isOwn} scrolled={scrolled} />
-      <Animated.ScrollView onScroll={onScroll} scrollEventThrottle={16} contentContainerStyle={useStyles().page}>
+      <Animated.ScrollView
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={useStyles().page}
+      >
         <TrailerDetails
           {...shown}
           calendarPending={<Pending query={calendar} skeleton={[340]} />}
