@@ -1,33 +1,60 @@
 import 'reflect-metadata';
+import { STATUS_CODES } from 'node:http';
 import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { z } from 'zod';
 import { TowfolkModule } from './towfolk.module.js';
 
-const REFUSAL = {
+const REFUSAL_SCHEMA = {
   type: 'object',
   required: ['code', 'message'],
   properties: {
-    code: { type: 'string' },
-    message: { type: 'string', description: 'Fit to show.' },
-    fields: { type: 'object', additionalProperties: { type: 'string' } },
+    code: { type: 'string', description: 'A stable identifier of the cause.' },
+    message: { type: 'string', description: 'Text that can be shown to the user.' },
+    fields: {
+      type: 'object',
+      description: 'A message for each invalid field, keyed by its dotted path.',
+      additionalProperties: { type: 'string' },
+    },
   },
 };
 
-/** The OpenAPI document, from the routes and their schemas. */
+// zod repeats each of these formats as a long regular expression.
+const STANDARD_FORMATS = ['uuid', 'date'];
+
+function removeRedundantPattern({ jsonSchema }) {
+  if (STANDARD_FORMATS.includes(jsonSchema.format)) delete jsonSchema.pattern;
+}
+
+function convertZodSchema(zodSchema, { schemaType }) {
+  // @nestjs/swagger takes 3.0 schemas and upgrades them to the document's version.
+  const options = { target: 'openapi-3.0', io: schemaType, override: removeRedundantPattern };
+  return { schema: z.toJSONSchema(zodSchema, options) };
+}
+
+/** @nestjs/swagger marks every body as required and leaves success responses undescribed. */
+function completeOperation({ requestBody, responses }) {
+  if (requestBody?.content['application/json']?.schema.default) requestBody.required = false;
+  for (const [status, response] of Object.entries(responses)) {
+    response.description ||= STATUS_CODES[status];
+  }
+}
+
+/** Builds the OpenAPI document from the controllers and their zod schemas. */
 export async function describeApi() {
-  // A preview builds no provider, so the parts can be empty.
+  // Preview mode instantiates no provider, so the parts can be empty.
   const parts = { settings: {}, clock: {}, identityProvider: {}, paymentGateway: {}, log: {} };
   const app = await NestFactory.create(TowfolkModule.using(parts), {
     preview: true,
     logger: ['error'],
   });
-  const outline = new DocumentBuilder()
+  const config = new DocumentBuilder()
     .setOpenAPIVersion('3.1.0')
     .setTitle('Towfolk API')
     .setVersion('1.0.0')
-    .setDescription('Lists answer `{ items, nextCursor }`. Money is in cents.')
-    .addBearerAuth(undefined, 'app')
-    .addBearerAuth(undefined, 'staff')
+    .setDescription('Lists answer `{ items, nextCursor }`. Money is in cents. See docs/api.md.')
+    .addBearerAuth({ type: 'http', description: 'From `POST /auth/google`.' }, 'app')
+    .addBearerAuth({ type: 'http', description: 'From `POST /staff/auth/sign-in`.' }, 'staff')
     .addSecurityRequirements('app')
     .addGlobalResponse({
       status: '4XX',
@@ -35,7 +62,10 @@ export async function describeApi() {
       schema: { $ref: '#/components/schemas/Refusal' },
     })
     .build();
-  const document = SwaggerModule.createDocument(app, outline);
-  document.components.schemas.Refusal = REFUSAL;
+  const document = SwaggerModule.createDocument(app, config, {
+    standardSchemaConverter: convertZodSchema,
+  });
+  document.components.schemas.Refusal = REFUSAL_SCHEMA;
+  Object.values(document.paths).flatMap(Object.values).forEach(completeOperation);
   return document;
 }

@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Get, Patch } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { profileChangesSchema } from '@towfolk/domain/accounts';
 import { Viewer } from '../http/access.js';
 import { Accounts } from './accounts.js';
@@ -12,12 +13,14 @@ export class ProfileController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'Get the caller’s account' })
   @Bind(Viewer())
   read(viewer) {
     return this.presenter.account(viewer);
   }
 
   @Patch()
+  @ApiOperation({ summary: 'Update the caller’s name, phone or photo' })
   @Bind(Viewer(), Body({ schema: profileChangesSchema }))
   async change(viewer, changes) {
     return this.presenter.account(await this.accounts.changeProfile(viewer.id, changes));

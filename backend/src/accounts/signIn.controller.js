@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { googleSignInSchema } from '@towfolk/domain/accounts';
 import { OpenToGuests, SessionId } from '../http/access.js';
 import { Sessions } from '../sessions/sessions.js';
@@ -14,6 +15,7 @@ export class SignInController {
   }
 
   @Post('google')
+  @ApiOperation({ summary: 'Exchange a Google ID token for an app session' })
   @HttpCode(200)
   @OpenToGuests()
   @Bind(Body({ schema: googleSignInSchema }))
@@ -23,6 +25,7 @@ export class SignInController {
   }
 
   @Post('sign-out')
+  @ApiOperation({ summary: 'End the app session and close its sockets' })
   @HttpCode(204)
   @Bind(SessionId())
   signOut(sessionId) {

@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import {
   bookingListSchema,
   bookingRequestSchema,
@@ -21,6 +22,7 @@ export class BookingsController {
   }
 
   @Post()
+  @ApiOperation({ summary: 'Request a booking and authorize the card; idempotent by id' })
   @VerifiedOnly()
   @Bind(Viewer(), Body({ schema: bookingRequestSchema }))
   async request(viewer, request) {
@@ -28,12 +30,14 @@ export class BookingsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List the caller’s bookings' })
   @Bind(Viewer(), Query({ schema: bookingListSchema }))
   list(viewer, query) {
     return this.reader.listFor(viewer.id, query);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get a booking with the actions open to the caller' })
   @Bind(Viewer(), IdParam())
   async read(viewer, id) {
     const { booking } = await this.reader.findAsParty(id, viewer.id);
@@ -41,6 +45,7 @@ export class BookingsController {
   }
 
   @Post(':id/accept')
+  @ApiOperation({ summary: 'Accept a request and capture its payment' })
   @HttpCode(200)
   @VerifiedOnly()
   @Bind(Viewer(), IdParam())
@@ -49,6 +54,7 @@ export class BookingsController {
   }
 
   @Post(':id/decline')
+  @ApiOperation({ summary: 'Decline a request and void its authorization' })
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: declineSchema }))
   async decline(viewer, id, answer) {
@@ -56,6 +62,7 @@ export class BookingsController {
   }
 
   @Post(':id/cancel')
+  @ApiOperation({ summary: 'Withdraw a request, or cancel and refund an accepted booking' })
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: cancelSchema }))
   async cancel(viewer, id, terms) {

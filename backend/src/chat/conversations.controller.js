@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Get, Post, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { Database } from '../database/database.js';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
@@ -20,6 +21,7 @@ export class ConversationsController {
   }
 
   @Post()
+  @ApiOperation({ summary: 'Find or create the conversation with a listing’s owner' })
   @Bind(Viewer(), Body({ schema: openConversationSchema }))
   async open(viewer, { listingId }) {
     const id = await this.opening.aboutListing(viewer, listingId);
@@ -27,18 +29,21 @@ export class ConversationsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List the caller’s conversations' })
   @Bind(Viewer(), Query({ schema: conversationsQuerySchema }))
   list(viewer, query) {
     return this.inbox.conversations(viewer.id, query);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get a conversation' })
   @Bind(Viewer(), IdParam())
   read(viewer, id) {
     return this.inbox.conversation(viewer.id, id);
   }
 
   @Get(':id/messages')
+  @ApiOperation({ summary: 'List a conversation’s messages' })
   @Bind(Viewer(), IdParam(), Query({ schema: historyQuerySchema }))
   async listMessages(viewer, id, query) {
     await this.conversations.find(this.database.db, id, viewer.id);

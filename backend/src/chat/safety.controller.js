@@ -10,6 +10,7 @@ import {
   Put,
   Query,
 } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { reportSchema } from '@towfolk/domain/chat';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { Viewer } from '../http/access.js';
@@ -25,12 +26,14 @@ export class SafetyController {
   }
 
   @Get('blocks')
+  @ApiOperation({ summary: 'List the people whom the caller has blocked' })
   @Bind(Viewer(), Query({ schema: pageQuerySchema }))
   listBlocked(viewer, query) {
     return this.blocks.page(viewer.id, query);
   }
 
   @Put('blocks/:personId')
+  @ApiOperation({ summary: 'Block a person' })
   @HttpCode(204)
   @Bind(Viewer(), IdParam('personId'))
   block(viewer, personId) {
@@ -38,6 +41,7 @@ export class SafetyController {
   }
 
   @Delete('blocks/:personId')
+  @ApiOperation({ summary: 'Unblock a person' })
   @HttpCode(204)
   @Bind(Viewer(), IdParam('personId'))
   unblock(viewer, personId) {
@@ -45,6 +49,7 @@ export class SafetyController {
   }
 
   @Post('reports')
+  @ApiOperation({ summary: 'Report a person or a listing' })
   @Bind(Viewer(), Body({ schema: reportSchema }))
   report(viewer, report) {
     return this.reports.file(viewer.id, report);

@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { balancePaymentSchema, claimAnswerSchema, claimReportSchema } from '@towfolk/domain/claims';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
@@ -14,12 +15,14 @@ export class ClaimsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'Get a booking’s damage claim' })
   @Bind(Viewer(), IdParam())
   read(viewer, bookingId) {
     return this.reader.forParty(bookingId, viewer.id);
   }
 
   @Post()
+  @ApiOperation({ summary: 'Report damage, which makes the booking disputed' })
   @Bind(Viewer(), IdParam(), Body({ schema: claimReportSchema }))
   async report(viewer, bookingId, report) {
     await this.reports.report(bookingId, viewer.id, report);
@@ -27,6 +30,7 @@ export class ClaimsController {
   }
 
   @Post('answer')
+  @ApiOperation({ summary: 'Answer a damage claim' })
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: claimAnswerSchema }))
   async answer(viewer, bookingId, answer) {
@@ -35,6 +39,7 @@ export class ClaimsController {
   }
 
   @Post('pay')
+  @ApiOperation({ summary: 'Pay the renter’s damage balance' })
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: balancePaymentSchema }))
   async pay(viewer, bookingId, { card }) {

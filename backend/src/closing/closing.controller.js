@@ -1,4 +1,5 @@
 import { Bind, Controller, Delete, Dependencies, Get, HttpCode } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { Viewer } from '../http/access.js';
 import { AccountClosing } from './accountClosing.js';
 
@@ -10,12 +11,14 @@ export class ClosingController {
   }
 
   @Get('closing')
+  @ApiOperation({ summary: 'List what blocks the deletion of the caller’s account' })
   @Bind(Viewer())
   preview(viewer) {
     return this.closing.preview(viewer.id);
   }
 
   @Delete()
+  @ApiOperation({ summary: 'Delete the caller’s account' })
   @HttpCode(204)
   @Bind(Viewer())
   close(viewer) {

@@ -1,4 +1,5 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
 import { Database } from '../database/database.js';
 import { OpenToGuests } from '../http/access.js';
@@ -12,6 +13,7 @@ export class HealthController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'Check that the server can reach its database' })
   @OpenToGuests()
   @SkipThrottle()
   async check() {

@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Delete, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { dayChangesSchema } from '@towfolk/domain/listings';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
@@ -13,6 +14,7 @@ export class ListingUpkeepController {
   }
 
   @Delete()
+  @ApiOperation({ summary: 'Delete a listing' })
   @HttpCode(204)
   @Bind(Viewer(), IdParam())
   remove(viewer, id) {
@@ -20,12 +22,14 @@ export class ListingUpkeepController {
   }
 
   @Get('schedule')
+  @ApiOperation({ summary: 'Get a listing’s blocked dates and trips, as its owner' })
   @Bind(Viewer(), IdParam())
   readSchedule(viewer, id) {
     return this.schedule.read(viewer.id, id);
   }
 
   @Post('blocked-dates')
+  @ApiOperation({ summary: 'Block and free dates' })
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: dayChangesSchema }))
   changeDays(viewer, id, changes) {

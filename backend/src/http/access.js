@@ -1,11 +1,12 @@
 import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
-import { ApiSecurity } from '@nestjs/swagger';
+import { ApiExtension, ApiSecurity } from '@nestjs/swagger';
 
 export const ACCESS = 'access';
 
 // A route with none of these marks needs a signed-in person.
 export const OpenToGuests = () => applyDecorators(SetMetadata(ACCESS, 'guest'), ApiSecurity({}));
-export const VerifiedOnly = () => SetMetadata(ACCESS, 'verified');
+export const VerifiedOnly = () =>
+  applyDecorators(SetMetadata(ACCESS, 'verified'), ApiExtension('x-verified-only', true));
 export const StaffOnly = () => applyDecorators(SetMetadata(ACCESS, 'staff'), ApiSecurity('staff'));
 
 const fromSession = (key) =>

@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { confirmationSchema, submissionSchema } from '@towfolk/domain/inspections';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
@@ -15,18 +16,21 @@ export class InspectionsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List a booking’s inspections' })
   @Bind(Viewer(), Query({ schema: inspectionQuerySchema }))
   async list(viewer, { bookingId }) {
     return { items: await this.inspections.listAsParty(bookingId, viewer.id), nextCursor: null };
   }
 
   @Post()
+  @ApiOperation({ summary: 'Create or revise a pickup or return inspection' })
   @Bind(Viewer(), Body({ schema: submissionSchema }))
   async submit(viewer, submission) {
     return this.presenter.inspection(await this.inspections.submit(viewer.id, submission));
   }
 
   @Post(':id/confirm')
+  @ApiOperation({ summary: 'Confirm one revision of an inspection' })
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: confirmationSchema }))
   async confirm(viewer, id, { revision }) {

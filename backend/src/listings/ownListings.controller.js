@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, HttpCode, Patch, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { listingChangesSchema, newListingSchema } from '@towfolk/domain/listings';
 import { VerifiedOnly, Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
@@ -15,6 +16,7 @@ export class OwnListingsController {
   }
 
   @Post()
+  @ApiOperation({ summary: 'Create a draft listing' })
   @VerifiedOnly()
   @Bind(Viewer(), Body({ schema: newListingSchema }))
   async create(viewer, fields) {
@@ -22,12 +24,14 @@ export class OwnListingsController {
   }
 
   @Patch(':id')
+  @ApiOperation({ summary: 'Update a listing’s fields' })
   @Bind(Viewer(), IdParam(), Body({ schema: listingChangesSchema }))
   async change(viewer, id, changes) {
     return this.presenter.own(await this.edits.change(viewer.id, id, changes), viewer);
   }
 
   @Post(':id/duplicate')
+  @ApiOperation({ summary: 'Copy a listing into a new draft' })
   @VerifiedOnly()
   @Bind(Viewer(), IdParam(), Body({ schema: duplicateSchema }))
   async duplicate(viewer, id, copy) {
@@ -35,6 +39,7 @@ export class OwnListingsController {
   }
 
   @Post(':id/publish')
+  @ApiOperation({ summary: 'Publish a draft or paused listing' })
   @HttpCode(200)
   @VerifiedOnly()
   @Bind(Viewer(), IdParam())
@@ -43,6 +48,7 @@ export class OwnListingsController {
   }
 
   @Post(':id/pause')
+  @ApiOperation({ summary: 'Pause a published listing' })
   @HttpCode(200)
   @Bind(Viewer(), IdParam())
   async pause(viewer, id) {

@@ -1,5 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Res } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
 import { SETTINGS } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { OpenToGuests } from '../http/access.js';
@@ -17,7 +17,9 @@ export class ShareController {
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get the web page behind a shared listing link' })
   @ApiProduces('text/html')
+  @ApiOkResponse({ description: 'A page that links into the app.', schema: { type: 'string' } })
   @Bind(IdParam(), Res({ passthrough: true }))
   async page(id, response) {
     try {

@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { Availability } from '../availability/availability.js';
 import { Database } from '../database/database.js';
 import { OpenToGuests, Viewer } from '../http/access.js';
@@ -17,6 +18,7 @@ export class TrailerPageController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'Get a listing; its owner also gets the private fields' })
   @Bind(Viewer(), IdParam())
   async read(viewer, id) {
     const { listing, owner } = await this.listings.findVisible(this.db, id, viewer);
@@ -26,6 +28,7 @@ export class TrailerPageController {
   }
 
   @Get('calendar')
+  @ApiOperation({ summary: 'Get a listing’s unavailable dates' })
   @Bind(Viewer(), IdParam())
   async calendar(viewer, id) {
     const { listing } = await this.listings.findVisible(this.db, id, viewer);
@@ -33,6 +36,7 @@ export class TrailerPageController {
   }
 
   @Get('quote')
+  @ApiOperation({ summary: 'Price a trip' })
   @Bind(IdParam(), Query({ schema: quoteQuerySchema }))
   async quote(id, stay) {
     const { listing } = await this.listings.findVisible(this.db, id);

@@ -10,6 +10,7 @@ import {
   Put,
   Query,
 } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { notificationSettingSchema, pushTokenSchema } from '@towfolk/domain/notifications';
 import { Database } from '../database/database.js';
@@ -27,18 +28,21 @@ export class NotificationsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List the caller’s notifications' })
   @Bind(Viewer(), Query({ schema: pageQuerySchema }))
   list(viewer, query) {
     return this.feed.page(viewer.id, query);
   }
 
   @Get('unread')
+  @ApiOperation({ summary: 'Count unread notifications' })
   @Bind(Viewer())
   countUnread(viewer) {
     return this.feed.countUnread(viewer.id);
   }
 
   @Post('read')
+  @ApiOperation({ summary: 'Mark one notification as read, or all without an id' })
   @HttpCode(204)
   @Bind(Viewer(), Body({ schema: readRequestSchema }))
   markRead(viewer, which) {
@@ -46,18 +50,21 @@ export class NotificationsController {
   }
 
   @Get('settings')
+  @ApiOperation({ summary: 'Get the notification settings' })
   @Bind(Viewer())
   readSettings(viewer) {
     return this.settings.of(viewer);
   }
 
   @Patch('settings')
+  @ApiOperation({ summary: 'Turn one kind of notification on or off for a channel' })
   @Bind(Viewer(), Body({ schema: notificationSettingSchema }))
   changeSetting(viewer, setting) {
     return this.settings.change(viewer.id, setting);
   }
 
   @Put('push-token')
+  @ApiOperation({ summary: 'Register the push token of this session’s device' })
   @HttpCode(204)
   @Bind(Viewer(), SessionId(), Body({ schema: pushTokenSchema }))
   registerPushToken(viewer, sessionId, { token }) {

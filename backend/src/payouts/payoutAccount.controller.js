@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Get, Put } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { payoutAccountSchema } from '@towfolk/domain/payouts';
 import { VerifiedOnly, Viewer } from '../http/access.js';
 import { PayoutAccounts } from './payoutAccounts.js';
@@ -12,12 +13,14 @@ export class PayoutAccountController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'Get the caller’s payout account' })
   @Bind(Viewer())
   async read(viewer) {
     return presentPayoutAccount(await this.accounts.find(viewer.id));
   }
 
   @Put()
+  @ApiOperation({ summary: 'Set the bank account for payouts' })
   @VerifiedOnly()
   @Bind(Viewer(), Body({ schema: payoutAccountSchema }))
   async save(viewer, bankAccount) {

@@ -12,12 +12,12 @@ import {
   UploadedFile,
   UseInterceptors,
 } from '@nestjs/common';
-import { ApiConsumes } from '@nestjs/swagger';
+import { ApiBody, ApiConsumes, ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
 import { photoUploadSchema } from '@towfolk/domain/photos';
 import { OpenToGuests, Viewer } from '../http/access.js';
 import { forbidden, notFound } from '../http/refusal.js';
-import { IdParam } from '../http/validation.js';
-import { photoSignatureSchema, photoSizeSchema } from './dto/photoRequests.js';
+import { IdParam, parseOrRefuse } from '../http/validation.js';
+import { PHOTO_UPLOAD_FORM, photoSignatureSchema, photoSizeSchema } from './dto/photoRequests.js';
 import { PhotoFiles } from './photoFiles.js';
 import { PhotoLibrary } from './photoLibrary.js';
 import { PhotoLinks } from './photoLinks.js';
@@ -31,15 +31,21 @@ export class PhotosController {
   }
 
   @Post()
+  @ApiOperation({ summary: 'Upload a photo' })
   @ApiConsumes('multipart/form-data')
+  @ApiBody({ schema: PHOTO_UPLOAD_FORM })
   @UseInterceptors(PhotoUploadInterceptor)
-  @Bind(Viewer(), UploadedFile(), Body({ schema: photoUploadSchema }))
-  async upload(viewer, file, { purpose }) {
+  @Bind(Viewer(), UploadedFile(), Body())
+  async upload(viewer, file, form) {
+    const { purpose } = parseOrRefuse(photoUploadSchema, form);
     const photo = await this.library.store(file?.buffer, { ownerId: viewer.id, purpose });
     return this.links.record(photo);
   }
 
   @Get(':id/:size')
+  @ApiOperation({ summary: 'Download a photo; a private one needs its signed link' })
+  @ApiProduces('image/jpeg')
+  @ApiOkResponse({ description: 'The image.', schema: { type: 'string', format: 'binary' } })
   @OpenToGuests()
   @Bind(
     IdParam(),

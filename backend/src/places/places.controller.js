@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { boundsSchema, pointSchema } from '@towfolk/domain/places';
 import { OpenToGuests } from '../http/access.js';
 import { Refusal } from '../http/refusal.js';
@@ -16,6 +17,7 @@ export class PlacesController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'Look up a typed US city or ZIP code' })
   @Bind(Query({ schema: placeQuerySchema }))
   suggest({ q }) {
     const items = this.gazetteer.suggest(q);
@@ -24,6 +26,7 @@ export class PlacesController {
   }
 
   @Get('nearest')
+  @ApiOperation({ summary: 'Get the place nearest to a point' })
   @Bind(Query({ schema: pointSchema }))
   name(point) {
     const place = this.gazetteer.name(point);
@@ -32,6 +35,7 @@ export class PlacesController {
   }
 
   @Get('largest')
+  @ApiOperation({ summary: 'List the largest cities within bounds' })
   @Bind(Query({ schema: boundsSchema }))
   listLargest(bounds) {
     return { items: this.gazetteer.largestCitiesIn(bounds, CITIES_ON_A_MAP), nextCursor: null };

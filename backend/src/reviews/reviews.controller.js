@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Get, Post, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { reviewSchema } from '@towfolk/domain/reviews';
 import { OpenToGuests, Viewer } from '../http/access.js';
@@ -15,6 +16,7 @@ export class ReviewsController {
   }
 
   @Post('reviews')
+  @ApiOperation({ summary: 'Review a completed booking' })
   @Bind(Viewer(), Body({ schema: reviewSchema }))
   async submit(author, written) {
     return this.presenter.forParty({
@@ -24,12 +26,14 @@ export class ReviewsController {
   }
 
   @Get('bookings/:id/reviews')
+  @ApiOperation({ summary: 'Get the reviews of a booking that the caller may read' })
   @Bind(Viewer(), IdParam())
   ofTrip(viewer, bookingId) {
     return this.reader.ofTrip(bookingId, viewer.id);
   }
 
   @Get('listings/:id/reviews')
+  @ApiOperation({ summary: 'List a listing’s published reviews' })
   @OpenToGuests()
   @Bind(IdParam(), Query({ schema: pageQuerySchema }))
   ofListing(listingId, query) {
@@ -37,6 +41,7 @@ export class ReviewsController {
   }
 
   @Get('people/:id/reviews')
+  @ApiOperation({ summary: 'List the published reviews about a person' })
   @OpenToGuests()
   @Bind(IdParam(), Query({ schema: pageQuerySchema }))
   ofPerson(personId, query) {

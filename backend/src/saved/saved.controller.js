@@ -1,4 +1,5 @@
 import { Bind, Controller, Delete, Dependencies, Get, HttpCode, Put, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
@@ -12,18 +13,21 @@ export class SavedController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List the caller’s saved listings' })
   @Bind(Viewer(), Query({ schema: pageQuerySchema }))
   list(viewer, query) {
     return this.saved.page(viewer.id, query);
   }
 
   @Get('ids')
+  @ApiOperation({ summary: 'Get the ids of the caller’s saved listings' })
   @Bind(Viewer())
   async ids(viewer) {
     return { ids: await this.saved.idsOf(viewer.id) };
   }
 
   @Put(':id')
+  @ApiOperation({ summary: 'Save a listing' })
   @HttpCode(204)
   @Bind(Viewer(), IdParam())
   add(viewer, listingId) {
@@ -31,6 +35,7 @@ export class SavedController {
   }
 
   @Delete(':id')
+  @ApiOperation({ summary: 'Remove a saved listing' })
   @HttpCode(204)
   @Bind(Viewer(), IdParam())
   remove(viewer, listingId) {

@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { OpenToGuests } from '../http/access.js';
 import { pinsQuerySchema, priceHelpQuerySchema, searchQuerySchema } from './dto/searchQueries.js';
 import { PriceHelp } from './priceHelp.js';
@@ -14,29 +15,34 @@ export class SearchController {
   }
 
   @Get('listings')
+  @ApiOperation({ summary: 'Search listings, nearest first' })
   @Bind(Query({ schema: searchQuerySchema }))
   findNearest(query) {
     return this.search.findNearest(query);
   }
 
   @Get('map/pins')
+  @ApiOperation({ summary: 'Get map pins for the matching listings within bounds' })
   @Bind(Query({ schema: pinsQuerySchema }))
   findPins(query) {
     return this.search.findPins(query);
   }
 
   @Get('map/listings')
+  @ApiOperation({ summary: 'List the matching listings at one map pin' })
   @Bind(Query({ schema: searchQuerySchema }))
   findAtPin(query) {
     return this.search.findAtPin(query);
   }
 
   @Get('top-cities')
+  @ApiOperation({ summary: 'List the cities with the most listings' })
   listTopCities() {
     return this.topCities.list();
   }
 
   @Get('price-help')
+  @ApiOperation({ summary: 'Summarize the day prices of one type near a point' })
   @Bind(Query({ schema: priceHelpQuerySchema }))
   comparePrices(query) {
     return this.priceHelp.around(query);

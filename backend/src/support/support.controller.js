@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { ticketRequestSchema } from '@towfolk/domain/support';
 import { Viewer } from '../http/access.js';
 import { TicketRequests } from './ticketRequests.js';
@@ -11,6 +12,7 @@ export class SupportController {
   }
 
   @Post('tickets')
+  @ApiOperation({ summary: 'Open a support ticket' })
   @Bind(Viewer(), Body({ schema: ticketRequestSchema }))
   async openTicket(viewer, request) {
     const { id, conversationId } = await this.requests.file(viewer.id, request);

@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { idSubmissionSchema } from '@towfolk/domain/verification';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { Viewer } from '../http/access.js';
@@ -12,6 +13,7 @@ export class VerificationController {
   }
 
   @Post()
+  @ApiOperation({ summary: 'Submit an ID photo and a selfie for verification' })
   @Bind(Viewer(), Body({ schema: idSubmissionSchema }))
   async submit(viewer, photoIds) {
     return this.presenter.account(await this.checks.submit(viewer.id, photoIds));

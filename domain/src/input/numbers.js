@@ -61,7 +61,8 @@ export function numberField({ min, max, decimals = 0, unit = '', required }) {
   const unreadable = `Enter ${kind}, like ${example}${decimals ? ` or ${example}.5` : ''}.`;
   const range = `Enter ${formatNumber(min)} to ${`${formatNumber(max)} ${unit}`.trim()}.`;
   const messages = blankOr(required, unreadable);
-  return typedField(z.union([z.number(), z.string()], messages), {
+  const accepted = z.union([z.number().meta({ minimum: min, maximum: max }), z.string()], messages);
+  return typedField(accepted, {
     required,
     read: (text) => readMeasure(text, UNITS[unit], decimals),
     checked: z

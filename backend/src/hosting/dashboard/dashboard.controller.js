@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { fleetCalendarSchema } from '@towfolk/domain/hosting';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { Viewer } from '../../http/access.js';
@@ -18,42 +19,49 @@ export class DashboardController {
   }
 
   @Get('summary')
+  @ApiOperation({ summary: 'Get the host dashboard’s totals' })
   @Bind(Viewer())
   readSummary(viewer) {
     return this.summary.of(viewer.id);
   }
 
   @Get('attention')
+  @ApiOperation({ summary: 'List what needs the host’s action' })
   @ViewersPage()
   listAttention(viewer, query) {
     return this.attention.page(viewer, query);
   }
 
   @Get('listings')
+  @ApiOperation({ summary: 'List the caller’s listings' })
   @ViewersPage()
   listFleet(viewer, query) {
     return this.fleet.page(viewer.id, query);
   }
 
   @Get('calendar')
+  @ApiOperation({ summary: 'Get one week of each listing’s calendar' })
   @ViewersPage(fleetCalendarSchema)
   readWeek(viewer, query) {
     return this.calendar.page(viewer.id, query);
   }
 
   @Get('requests')
+  @ApiOperation({ summary: 'List the requests that await the host’s answer' })
   @ViewersPage()
   listRequests(viewer, query) {
     return this.trips.requests(viewer.id, query);
   }
 
   @Get('requests/count')
+  @ApiOperation({ summary: 'Count the requests that await the host’s answer' })
   @Bind(Viewer())
   async countRequests(viewer) {
     return { count: await this.trips.countRequests(viewer.id) };
   }
 
   @Get('agenda')
+  @ApiOperation({ summary: 'List the host’s upcoming pickups and returns' })
   @ViewersPage()
   listAgenda(viewer, query) {
     return this.trips.agenda(viewer.id, query);

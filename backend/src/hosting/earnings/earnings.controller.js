@@ -1,5 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query, StreamableFile } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
 import {
   payoutFilterSchema,
   payoutListSchema,
@@ -20,31 +20,37 @@ export class EarningsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List the caller’s payouts' })
   @Bind(Viewer(), Query({ schema: payoutListSchema }))
   list(viewer, query) {
     return this.history.page(viewer.id, query);
   }
 
   @Get('total')
+  @ApiOperation({ summary: 'Sum the caller’s payouts' })
   @Bind(Viewer(), Query({ schema: payoutFilterSchema }))
   total(viewer, filter) {
     return this.earnings.total(viewer.id, filter);
   }
 
   @Get('months')
+  @ApiOperation({ summary: 'List payout totals by month' })
   @Bind(Viewer(), Query({ schema: pageQuerySchema }))
   byMonth(viewer, query) {
     return this.earnings.pageByMonth(viewer.id, query);
   }
 
   @Get('trailers')
+  @ApiOperation({ summary: 'List payout totals by listing' })
   @Bind(Viewer(), Query({ schema: payoutListSchema }))
   byTrailer(viewer, query) {
     return this.earnings.pageByTrailer(viewer.id, query);
   }
 
   @Get('statement')
+  @ApiOperation({ summary: 'Download a year’s payout statement' })
   @ApiProduces('text/csv')
+  @ApiOkResponse({ description: 'One row per payout.', schema: { type: 'string' } })
   @Bind(Viewer(), Query({ schema: statementSchema }))
   async download(viewer, { year }) {
     return new StreamableFile(Buffer.from(await this.statement.csvFor(viewer.id, year)), {

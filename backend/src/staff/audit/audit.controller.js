@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { StaffOnly } from '../../http/access.js';
 import { auditListSchema } from '../dto/staffRequests.js';
 import { AuditReader } from './auditReader.js';
@@ -12,6 +13,7 @@ export class StaffAuditController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List audit log entries' })
   @Bind(Query({ schema: auditListSchema }))
   list(query) {
     return this.reader.list(query);

@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { staffReasonSchema } from '@towfolk/domain/staff';
 import { StaffOnly } from '../../http/access.js';
 import { IdParam } from '../../http/validation.js';
@@ -17,23 +18,27 @@ export class StaffPeopleController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'Look up people' })
   @Bind(Query({ schema: peopleListSchema }))
   list(query) {
     return this.directory.people(query);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get a person’s account' })
   @Bind(IdParam())
   read(id) {
     return this.reader.person(id);
   }
 
   @Action('suspend', staffReasonSchema)
+  @ApiOperation({ summary: 'Suspend an account' })
   suspend(staffEmail, id, { reason }) {
     return this.suspensions.suspend(staffEmail, id, reason);
   }
 
   @Action('reinstate', staffReasonSchema)
+  @ApiOperation({ summary: 'Reinstate a suspended account' })
   reinstate(staffEmail, id, { reason }) {
     return this.suspensions.reinstate(staffEmail, id, reason);
   }

@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { staffReasonSchema } from '@towfolk/domain/staff';
 import { MessageHistory } from '../../chat/messageHistory.js';
@@ -18,18 +19,21 @@ export class StaffReportsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List reports' })
   @Bind(Query({ schema: reportListSchema }))
   list(query) {
     return this.desk.list(query);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get a report' })
   @Bind(IdParam())
   read(id) {
     return this.desk.read(id);
   }
 
   @Get(':id/messages')
+  @ApiOperation({ summary: 'List the messages of a reported conversation' })
   @Bind(IdParam(), Query({ schema: pageQuerySchema }))
   async listMessages(id, page) {
     const { conversationId } = await this.desk.read(id);
@@ -38,6 +42,7 @@ export class StaffReportsController {
   }
 
   @Action('close', staffReasonSchema)
+  @ApiOperation({ summary: 'Close a report' })
   close(staffEmail, id, outcome) {
     return this.desk.close(staffEmail, id, outcome);
   }

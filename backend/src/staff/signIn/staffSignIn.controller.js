@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { Throttle } from '@nestjs/throttler';
 import { codeEntrySchema, codeRequestSchema } from '@towfolk/domain/staff';
 import { OpenToGuests, SessionId, StaffOnly } from '../../http/access.js';
@@ -16,6 +17,7 @@ export class StaffSignInController {
   }
 
   @Post('code')
+  @ApiOperation({ summary: 'Mail a sign-in code to a staff address' })
   @HttpCode(204)
   @OpenToGuests()
   @Throttle(SIGN_IN_RATE)
@@ -25,6 +27,7 @@ export class StaffSignInController {
   }
 
   @Post('sign-in')
+  @ApiOperation({ summary: 'Exchange a mailed code for a staff session' })
   @HttpCode(200)
   @OpenToGuests()
   @Throttle(SIGN_IN_RATE)
@@ -35,6 +38,7 @@ export class StaffSignInController {
   }
 
   @Post('sign-out')
+  @ApiOperation({ summary: 'End the staff session and close its sockets' })
   @HttpCode(204)
   @StaffOnly()
   @Bind(SessionId())

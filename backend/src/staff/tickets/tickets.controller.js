@@ -1,4 +1,5 @@
 import { Bind, Body, Controller, Dependencies, Get, Post, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { agentReplySchema, outreachSchema, ticketClosingSchema } from '@towfolk/domain/support';
 import { MessageHistory } from '../../chat/messageHistory.js';
@@ -18,45 +19,53 @@ export class StaffTicketsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List tickets' })
   @Bind(StaffEmail(), Query({ schema: ticketListSchema }))
   list(staffEmail, query) {
     return this.reader.list(staffEmail, query);
   }
 
   @Post()
+  @ApiOperation({ summary: 'Open a ticket with a message to a person' })
   @Bind(StaffEmail(), Body({ schema: outreachSchema }))
   reachOut(staffEmail, outreach) {
     return this.desk.reachOut(staffEmail, outreach);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get a ticket' })
   @Bind(IdParam())
   read(id) {
     return this.reader.read(id);
   }
 
   @Get(':id/messages')
+  @ApiOperation({ summary: 'List a ticket’s messages' })
   @Bind(IdParam(), Query({ schema: pageQuerySchema }))
   async listMessages(id, page) {
     return this.history.page((await this.reader.read(id)).conversationId, page);
   }
 
   @Action('answer', agentReplySchema)
+  @ApiOperation({ summary: 'Answer a ticket' })
   answer(staffEmail, id, reply) {
     return this.desk.answer(staffEmail, id, reply);
   }
 
   @Action('assign', assignmentSchema)
+  @ApiOperation({ summary: 'Assign or unassign a ticket' })
   assign(staffEmail, id, assignment) {
     return this.desk.assign(staffEmail, id, assignment);
   }
 
   @Action('close', ticketClosingSchema)
+  @ApiOperation({ summary: 'Close a ticket' })
   close(staffEmail, id, closing) {
     return this.desk.close(staffEmail, id, closing);
   }
 
   @Action('reopen')
+  @ApiOperation({ summary: 'Reopen a closed ticket' })
   reopen(staffEmail, id) {
     return this.desk.reopen(staffEmail, id);
   }

@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { claimDecisionSchema } from '@towfolk/domain/claims';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import {
@@ -24,44 +25,52 @@ export class StaffBookingsController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'Look up bookings' })
   @Bind(Query({ schema: tripListSchema }))
   list(query) {
     return this.directory.trips(query);
   }
 
   @Get(':id')
+  @ApiOperation({ summary: 'Get a booking with its inspections, claim and payments' })
   @Bind(IdParam())
   read(id) {
     return this.reader.read(id);
   }
 
   @Get(':id/messages')
+  @ApiOperation({ summary: 'List the messages between a booking’s parties' })
   @Bind(IdParam(), Query({ schema: pageQuerySchema }))
   listMessages(id, page) {
     return this.reader.listMessages(id, page);
   }
 
   @Action('confirm', handoverConfirmationSchema)
+  @ApiOperation({ summary: 'Confirm a pickup or return for a party who hasn’t' })
   confirmHandover(staffEmail, id, confirmation) {
     return this.desk.confirmHandover(staffEmail, id, confirmation);
   }
 
   @Action('cancel', staffCancellationSchema)
+  @ApiOperation({ summary: 'Cancel a booking on behalf of either party' })
   cancel(staffEmail, id, cancellation) {
     return this.desk.cancel(staffEmail, id, cancellation);
   }
 
   @Action('refund', refundSchema)
+  @ApiOperation({ summary: 'Refund the renter at Towfolk’s cost' })
   refund(staffEmail, id, refund) {
     return this.desk.refund(staffEmail, id, refund);
   }
 
   @Action('dispute', staffReasonSchema)
+  @ApiOperation({ summary: 'Dispute an active booking whose trailer wasn’t returned' })
   openDispute(staffEmail, id, report) {
     return this.desk.openDispute(staffEmail, id, report);
   }
 
   @Action('decide', claimDecisionSchema)
+  @ApiOperation({ summary: 'Decide a dispute, which completes the booking' })
   decide(staffEmail, id, decision) {
     return this.desk.decide(staffEmail, id, decision);
   }

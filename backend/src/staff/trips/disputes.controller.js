@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { StaffOnly } from '../../http/access.js';
 import { TripReader } from './tripReader.js';
@@ -12,6 +13,7 @@ export class StaffDisputesController {
   }
 
   @Get()
+  @ApiOperation({ summary: 'List undecided disputes' })
   @Bind(Query({ schema: pageQuerySchema }))
   list(page) {
     return this.reader.listDisputes(page);
