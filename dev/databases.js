@@ -23,7 +23,7 @@ export async function withConnection(connectionString, work) {
   }
 }
 
-const withServerOf = (url, work) => withConnection(withDatabaseName(url, 'postgres'), work);
+export const withServerOf = (url, work) => withConnection(withDatabaseName(url, 'postgres'), work);
 
 const tryConnecting = (url) => withConnection(url, () => null).catch((error) => error);
 
