@@ -10,7 +10,7 @@ import { ROOT } from '../../dev/launch/commands.js';
 import { listen } from '../../dev/listen.js';
 import { APP_BUILD } from './build.js';
 
-const serveApp = () =>
+export const serveApp = () =>
   listen(
     express()
       .use(express.static(APP_BUILD))
