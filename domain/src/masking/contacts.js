@@ -1,30 +1,51 @@
+import { normalizeDashes } from '../input/index.js';
 import { findEmailAddresses } from './emailAddresses.js';
 import { findPhoneNumbers } from './phoneNumbers.js';
 
 const HIDDEN_PHONE = '[phone hidden]';
 const HIDDEN_EMAIL = '[e-mail hidden]';
 
-/** Folds look-alike characters into ASCII, one for one, so that positions stay the same. */
-const plainForm = (text) =>
-  text
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[\u200b-\u200f\u2060\ufeff]|\ufe0f|\u20e3/g, ' ')
-    .replace(/[\uff01-\uff5e]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
-    .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
+const MARKS_AND_INVISIBLES = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
 
-function hide(text, find, label) {
-  let masked = '';
-  let position = 0;
-  for (const { start, end } of find(plainForm(text))) {
-    masked += text.slice(position, start) + label;
-    position = end;
-  }
-  return masked + text.slice(position);
+/** Maps "５", "⑤" and "É" to "5", "5" and "e". The result can be empty or several characters. */
+function normalizeCharacter(character) {
+  const isAscii = character <= '\x7f';
+  if (isAscii) return character.toLowerCase();
+  return normalizeDashes(character.normalize('NFKD'))
+    .replace(MARKS_AND_INVISIBLES, '')
+    .toLowerCase();
 }
 
-/** Replaces phone numbers and e-mail addresses, disguised ones too, in linear time. */
-export const maskContacts = (text) =>
-  hide(hide(text, findEmailAddresses, HIDDEN_EMAIL), findPhoneNumbers, HIDDEN_PHONE);
+/** `offsets[index]` is where the normalized text's character at `index` starts in `text`. */
+function normalizeWithOffsets(text) {
+  let normalized = '';
+  let offset = 0;
+  const offsets = [];
+  for (const character of text) {
+    normalized += normalizeCharacter(character);
+    while (offsets.length < normalized.length) offsets.push(offset);
+    offset += character.length;
+  }
+  offsets.push(offset);
+  return { normalized, offsets };
+}
+
+function replaceMatches(text, findMatches, replacement) {
+  const { normalized, offsets } = normalizeWithOffsets(text);
+  let masked = '';
+  let offset = 0;
+  for (const { start, end } of findMatches(normalized)) {
+    masked += text.slice(offset, offsets[start]) + replacement;
+    offset = offsets[end];
+  }
+  return masked + text.slice(offset);
+}
+
+/** Replaces phone numbers and e-mail addresses, obfuscated ones too, in linear time. */
+export function maskContacts(text) {
+  const withoutAddresses = replaceMatches(text, findEmailAddresses, HIDDEN_EMAIL);
+  return replaceMatches(withoutAddresses, findPhoneNumbers, HIDDEN_PHONE);
+}
 
 export const hasContacts = (text) => maskContacts(text) !== text;
 

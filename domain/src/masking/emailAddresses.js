@@ -5,8 +5,8 @@ const MAYBE_SPACE = '\\s{0,3}';
 const bracketed = (word) => `${MAYBE_SPACE}[(\\[{<] ?${word} ?[)\\]}>]${MAYBE_SPACE}`;
 
 const AT_SIGN = either(`${MAYBE_SPACE}@${MAYBE_SPACE}`, bracketed('(?:at|@)'));
-const AT_WORD = `${SPACE}at${SPACE}`;
-const DOT_WORD = either(`${SPACE}dot${SPACE}`, bracketed('(?:dot|\\.)'));
+const AT_WORD = either(`${SPACE}at${SPACE}`, '[_-]at[_-]');
+const DOT_WORD = either(`${SPACE}dot${SPACE}`, '[_-]dot[_-]', bracketed('(?:dot|\\.)'));
 const DOT = either('\\.', `${SPACE}\\.${MAYBE_SPACE}`, DOT_WORD);
 const LABEL = '[a-z0-9][a-z0-9-]{0,62}';
 const HOST = `${LABEL}(?:${DOT}${LABEL}){0,3}`;
@@ -16,17 +16,20 @@ const PROVIDER = '(?:g ?mail|yahoo|hotmail|icloud|aol|protonmail)';
 // "At" is also a plain word ("the specs are at bigtex.com"), so it takes more evidence than "@".
 const FROM_THE_AT = new RegExp(
   either(
-    `@(?:${LABEL}\\.){1,4}[a-z]{2,24}`,
+    `@(?!\\d{1,5}\\.)(?:${LABEL}\\.){1,4}[a-z]{2,24}`,
     `${AT_SIGN}${HOST}${DOT}${USUAL_ENDING}`,
     `${AT_SIGN}${HOST}[.,] ?(?:com|org|edu)`,
     `${AT_WORD}${HOST}${DOT_WORD}${USUAL_ENDING}`,
     `${either(AT_SIGN, AT_WORD)}${PROVIDER}(?:${either(DOT, '[.,]? ')}com)?`,
-    `(${AT_WORD})(?!www\\.)${HOST}${DOT}${USUAL_ENDING}(?!/)`,
+    '@(?:outlook|comcast|sbcglobal)',
+    `(?:at| on | )${PROVIDER}${either(DOT, 'dot')}com`,
+    // Without the endings that are also words, as in "at noon.Me too".
+    `(${AT_WORD})(?!www\\.)${HOST}${DOT}(?!us|me)${USUAL_ENDING}(?!/)`,
   ) + '\\b',
   'g',
 );
 const WORDS_BEFORE_A_WEBSITE =
-  /^(is|are|s|it|them|one|look|looked|looking|online|available|listed|found|out|up|more|info|details|specs|manual|video|reviews)$/;
+  /^(is|are|s|it|them|one|look|looked|looking|online|available|listed|found|out|up|more|info|details|specs|manual|work|check|bought|sold|video|reviews)$/;
 
 const LONGEST_MAILBOX = 64;
 const MAILBOX_CHARACTER = /[\p{L}\d._%+-]/u;

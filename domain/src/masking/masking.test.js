@@ -26,6 +26,17 @@ test.each([
   '512 dash 555 dash 0142',
   '５１２５５５０１４２',
   '512\u200b555\u200b0142',
+  '555\u00a00142',
+  '512\u00ad555\u00ad0142',
+  '𝟓𝟏𝟐𝟓𝟓𝟓𝟎𝟏𝟒𝟐',
+  '⑤①②⑤⑤⑤⓪①④②',
+  '5️⃣1️⃣2️⃣5️⃣5️⃣5️⃣0️⃣1️⃣4️⃣2️⃣',
+  '512 📞 555 📞 0142',
+  '512:555:0142',
+  '512…555…0142',
+  '512 then 555 then 0142',
+  '512 555 zero one forty-two',
+  'five twelve triple five oh one four two',
   '+52 55 1234 5678',
 ])('the phone number %j is masked', (number) => {
   expect(maskContacts(`Call ${number} after 5.`)).toBe('Call [phone hidden] after 5.');
@@ -45,6 +56,13 @@ test.each([
   'sam [at] example [dot] net',
   'sam at gmail',
   'sam@gmail',
+  'sam@outlook',
+  'sam99 gmail.com',
+  'samatgmaildotcom',
+  'sam-at-example-dot-com',
+  'sam@exam\u200bple.com',
+  'sam＠example．com',
+  'sam@münchen.de',
   '5125550142@example.com',
 ])('the address %j is masked', (address) => {
   expect(maskContacts(`Write to ${address}. Thanks!`)).toBe('Write to [e-mail hidden]. Thanks!');
@@ -73,6 +91,16 @@ test.each([
   'I’ll be at home. Me and my brother will load it',
   'The specs are at bigtex.com',
   'One or two days, maybe three',
+  'I tow with an F-350 2019',
+  'It’s a Polaris RZR 900 2018',
+  'Any time 930-1130',
+  'It’s free on the 20 21 22 23 24',
+  '2/20/27 - 2/24/27',
+  'The ramp is at 30.267153,-97.743057',
+  'I work at amazon.com',
+  'Meet at noon.Me too',
+  'pickup@9.am',
+  'Twenty, thirty, maybe forty-five bales',
   '$120 + $75 + $12 = $207',
 ])('%j is left alone', (text) => {
   expect(maskContacts(text)).toBe(text);
@@ -87,6 +115,14 @@ test('a number is found among figures, and each of several is masked', () => {
   expect(maskContacts('$40 5125550142 5125550143 (a@b.io)')).toBe(
     '$40 [phone hidden] [phone hidden] ([e-mail hidden])',
   );
+});
+
+test('a number is masked before a word that is also a unit', () => {
+  expect(maskContacts('817-555-1234 Ft Worth')).toBe('[phone hidden] Ft Worth');
+});
+
+test('masking leaves the surrounding accents and emoji intact', () => {
+  expect(maskContacts('José ½ 👨‍👩‍👧 555-0142 🚚…')).toBe('José ½ 👨‍👩‍👧 [phone hidden] 🚚…');
 });
 
 test('any US number is masked, however its three parts are joined', () => {
