@@ -11,6 +11,8 @@ beforeAll(() => jest.useFakeTimers({ now: new Date('2027-01-15T18:00:00Z') }));
 test.each([
   {},
   { number: ' 4242-4242-4242-4242 ' },
+  { number: '\u202d4242\u20114242\u20114242\u20114242\u202c' },
+  { number: '４２４２'.repeat(4), expiry: '０１／２７' },
   { expiry: '1/27' },
   { expiry: '0127' },
   { expiry: '01 / 2027' },

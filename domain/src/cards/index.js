@@ -1,6 +1,6 @@
 import validator from 'card-validator';
 import { z } from 'zod';
-import { digitsField } from '../input/index.js';
+import { allowNumericText, digitsField, normalizeNumericText } from '../input/index.js';
 
 const UNKNOWN_BRAND = { niceType: null, gaps: [4, 8, 12], lengths: [19], code: { size: 3 } };
 const NUMBER_MESSAGE = 'Check the card number.';
@@ -37,8 +37,12 @@ export const cardSchema = z
   .object(
     {
       ...sharedFields,
-      expMonth: z.int({ error: 'Give the expiry month as a number, 1 to 12.' }).min(1).max(12),
-      expYear: z.int({ error: 'Give the expiry year as a number.' }).min(0).overwrite(inFull),
+      expMonth: allowNumericText(
+        z.int({ error: 'Give the expiry month as a number, 1 to 12.' }).min(1).max(12),
+      ),
+      expYear: allowNumericText(
+        z.int({ error: 'Give the expiry year as a number.' }).min(0).overwrite(inFull),
+      ),
     },
     { error: 'Enter a card to pay with.' },
   )
@@ -58,7 +62,7 @@ export const cardFormSchema = z
     ...sharedFields,
     expiry: z
       .string({ error: EXPIRY_MESSAGE })
-      .trim()
+      .overwrite(normalizeNumericText)
       .regex(TYPED_EXPIRY)
       .refine((typed) => isInDate(readExpiry(typed)), EXPIRED_MESSAGE),
   })

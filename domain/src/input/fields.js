@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { formatNumber } from '../format/index.js';
+import { normalizeNumericText, sanitizeText } from './text.js';
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-/** Text that a person types, trimmed. `required` is the message for leaving it empty. */
+/** Sanitized text of at most `max` code points. `required` is the message for an empty value. */
 export function textField({ max, required }) {
   const text = z
     .string({ error: required ?? 'Enter text.' })
-    .trim()
-    .max(max, `Use at most ${formatNumber(max)} characters.`)
+    .overwrite(sanitizeText)
+    .max(max, { error: `Use at most ${formatNumber(max)} characters.`, abort: true })
     .refine((value) => !UNSTORABLE.test(value), 'Remove the unreadable character from this text.');
   return required ? text.min(1, required) : text;
 }
@@ -23,9 +24,9 @@ export const dayField = z.iso
 /** One of `values`; `message` says what to choose. */
 export const choiceField = (values, message) => z.enum(values, { error: message });
 
-/** A card, bank or postal number as text, without the spaces and dashes that people type in it. */
+/** A card, bank or postal number or a code, as text. Separators are removed before `pattern` applies. */
 export const digitsField = (pattern, message) =>
   z
     .string({ error: message })
-    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .overwrite((typed) => normalizeNumericText(typed).replace(/[ .-]/g, ''))
     .regex(pattern);

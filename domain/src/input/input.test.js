@@ -1,4 +1,4 @@
-import { dayField, pageQuerySchema, textField } from './index.js';
+import { countCharacters, dayField, pageQuerySchema, textField } from './index.js';
 
 const messageFor = (schema, value) => schema.safeParse(value).error?.issues[0].message;
 const title = textField({ max: 10, required: 'Enter a title.' });
@@ -8,6 +8,22 @@ test('text is trimmed and keeps emoji', () => {
 });
 
 test.each([
+  ['\ufeff\u200b Hi\u00a0', 'Hi'],
+  ['H\u00adi\u202e\x07', 'Hi'],
+  ['a\r\nb\u2028c', 'a\nb\nc'],
+  ['👨‍👩‍👧 “ok”', '👨‍👩‍👧 “ok”'],
+])('pasted text %j is stored as %j', (pasted, expected) => {
+  expect(title.parse(pasted)).toBe(expected);
+});
+
+test('an emoji is one character, for the limit and for the counter', () => {
+  const text = '🚚'.repeat(10);
+  expect(title.parse(text)).toBe(text);
+  expect(countCharacters(text)).toBe(10);
+});
+
+test.each([
+  ['\u200b\u200d\u3164', 'Enter a title.'],
   ['   ', 'Enter a title.'],
   [7, 'Enter a title.'],
   ['x'.repeat(11), 'Use at most 10 characters.'],

@@ -1,20 +1,21 @@
 import { z } from 'zod';
 import { formatNumber, formatPrice } from '../format/index.js';
+import { normalizeNumericText } from './text.js';
 
 // A comma only groups thousands: "40,5" could mean 40.5 or 405, so it is never guessed at.
 const DIGITS = String.raw`((?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d{0,2})?|\.\d{1,2})`;
-const FEET = String.raw`(?:ft\.?|feet|foot|['’′])`;
-const INCHES = String.raw`(?:in\.?|inch|inches|["”″]|['’]{2})`;
-const FEET_AND_INCHES = new RegExp(`^${DIGITS} ?${FEET}(?:[ -]?${DIGITS} ?${INCHES}?)?$`, 'i');
+const FEET = String.raw`(?:ft\.?|feet|foot|')`;
+const INCHES = String.raw`(?:in\.?|inch|inches|"|'')`;
+const FEET_AND_INCHES = new RegExp(`^${DIGITS}[ -]?${FEET}(?:,?[ -]?${DIGITS} ?${INCHES}?)?$`, 'i');
 
-const followedBy = (words) => new RegExp(`^${DIGITS} ?(?:${words})?$`, 'i');
+const followedBy = (words) => new RegExp(`^${DIGITS}(?:[ -]?(?:${words}))?$`, 'i');
 const DOLLARS = new RegExp(
-  String.raw`^\$? ?${DIGITS} ?(?:\$|usd|dollars?)? ?(?:(?:/|a|per) ?day)?$`,
+  String.raw`^(?:(?:us)?\$|usd)? ?${DIGITS} ?(?:\$|usd|dollars?|bucks)? ?(?:(?:/|a|per) ?day|daily)?$`,
   'i',
 );
 
 const UNITS = {
-  '': { pattern: followedBy(''), example: '2' },
+  '': { pattern: new RegExp(`^${DIGITS}$`), example: '2' },
   lb: { pattern: followedBy(String.raw`lbs?\.?|pounds?|#`), name: 'pounds', example: '3,500' },
   ft: { pattern: followedBy(FEET), name: 'feet', example: '16', inches: 12 },
   in: { pattern: followedBy(INCHES), name: 'inches', example: '82', inches: 1 },
@@ -26,7 +27,17 @@ const UNITS = {
   days: { pattern: followedBy('days?'), name: 'days', example: '2' },
 };
 
-const tidy = (typed) => typed.trim().replace(/\s+/g, ' ');
+const FRACTIONS = { '¼': '.25', '1/4': '.25', '½': '.5', '1/2': '.5', '¾': '.75', '3/4': '.75' };
+const TRAILING_FRACTION = /(?<=\d)(?: ?([¼½¾])|[ -](1\/4|1\/2|3\/4))(?!\d)/;
+const THOUSANDS_SHORTHAND = /^(\d{1,3}(?:\.\d{1,2})?) ?k\b/i;
+const DECIMAL_LITERAL = /^-?\d+(?:\.\d+)?(?:e[+-]?\d+)?$/;
+
+/** Rewrites "16 1/2" as "16.5" and "14k" as "14000". */
+const expandShorthand = (text) =>
+  text
+    .replace(TRAILING_FRACTION, (_match, symbol, ratio) => FRACTIONS[symbol ?? ratio])
+    .replace(THOUSANDS_SHORTHAND, (_match, thousands) => Math.round(thousands * 1000));
+
 const valueOf = (digits) => Number(digits?.replace(/,/g, ''));
 const roundTo = (value, decimals) => Number(value.toFixed(decimals));
 
@@ -41,7 +52,8 @@ function typedField(accepted, { read, checked, required }) {
   const field = accepted
     .transform((typed) => {
       if (typeof typed === 'number') return typed;
-      return tidy(typed) ? read(tidy(typed)) : null;
+      const text = normalizeNumericText(typed);
+      return text ? read(text) : null;
     })
     .pipe(required ? checked : checked.nullable());
   return required ? field : field.nullish();
@@ -64,7 +76,7 @@ export function numberField({ min, max, decimals = 0, unit = '', required }) {
   const accepted = z.union([z.number().meta({ minimum: min, maximum: max }), z.string()], messages);
   return typedField(accepted, {
     required,
-    read: (text) => readMeasure(text, UNITS[unit], decimals),
+    read: (text) => readMeasure(expandShorthand(text), UNITS[unit], decimals),
     checked: z
       .number(messages)
       .min(min, range)
@@ -72,6 +84,13 @@ export function numberField({ min, max, decimals = 0, unit = '', required }) {
       .refine((value) => value === roundTo(value, decimals), unreadable),
   });
 }
+
+/** `numberSchema`, also accepting a decimal literal as text. `z.coerce` would take "", "0x10" and [1]. */
+export const allowNumericText = (numberSchema) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' && DECIMAL_LITERAL.test(value) ? Number(value) : value),
+    numberSchema,
+  );
 
 function centsWithin({ min, max, required }, unreadable) {
   const range = `Enter ${formatPrice(min)} to ${formatPrice(max)}.`;
@@ -83,6 +102,10 @@ export function centsField(limits) {
   const cents = centsWithin(limits, 'Give the amount as a whole number of cents.');
   return limits.required ? cents : cents.nullish();
 }
+
+/** An amount that the client displayed, which the server compares with its own. */
+export const displayedCentsField = (amountName) =>
+  z.int32({ error: `Give the ${amountName} that was shown, in whole cents.` }).min(0);
 
 /** The form's side of `centsField`, with the same limits: "$1,250" or "19.99" becomes cents. */
 export function dollarsField(limits) {

@@ -14,6 +14,14 @@ describe('typed numbers', () => {
     [' 40 ', 40_00, price],
     ['19.99', 19_99, price],
     ['$ 40.5/day', 40_50, price],
+    ['＄４０．５０', 40_50, price],
+    ['\u202a$40\u202c\u00a0', 40_00, price],
+    ['14K lbs', 14_000, weight],
+    ['7,000-lb', 7000, weight],
+    ['16½', 16.5, length],
+    ['16 1/2 ft', 16.5, length],
+    ['16‘ 6“', 16.5, length],
+    ['16 feet, 6 inches', 16.5, length],
     ['7,000 lb', 7000, weight],
     ['7000LBS.', 7000, weight],
     [7000, 7000, weight],
@@ -42,6 +50,7 @@ describe('typed numbers', () => {
     [true, 'Enter a whole number of pounds, like 3,500.', weight],
     [1e300, 'Enter 1 to 40,000 lb.', weight],
     ['40,5', 'Enter a number of feet, like 16 or 16.5.', length],
+    ['1²', 'Enter a number of feet, like 16 or 16.5.', length],
     [null, 'Measure it.', length],
   ])('%p is refused with %p', (typed, message, field) => {
     expect(refusal(field, typed)).toBe(message);

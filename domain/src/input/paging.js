@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allowNumericText } from './numbers.js';
 
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 50;
@@ -8,10 +9,7 @@ const pageSizeMessage = `A page holds 1 to ${MAX_PAGE_SIZE} items.`;
 
 export const pageQuerySchema = z.object({
   cursor: z.string({ error: BAD_CURSOR_MESSAGE }).max(500).optional(),
-  limit: z.coerce
-    .number({ error: pageSizeMessage })
-    .int()
-    .min(1)
-    .max(MAX_PAGE_SIZE)
-    .default(DEFAULT_PAGE_SIZE),
+  limit: allowNumericText(z.int({ error: pageSizeMessage }).min(1).max(MAX_PAGE_SIZE)).prefault(
+    DEFAULT_PAGE_SIZE,
+  ),
 });

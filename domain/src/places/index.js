@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { allowNumericText } from '../input/index.js';
 
 export const EARTH_RADIUS_MI = 3958.8;
 export const MAX_PLACE_TEXT = 120;
 
 const degreesField = (name, limit) =>
-  z.preprocess(
-    (value) => (typeof value === 'string' && value.trim() ? Number(value) : value),
+  allowNumericText(
     z
       .number({ error: `Choose a place: its ${name} must be from -${limit} to ${limit}.` })
       .min(-limit)

@@ -1,5 +1,5 @@
 import { parsePhone } from '../accounts/index.js';
-import { textField } from '../input/index.js';
+import { normalizeNumericText, textField } from '../input/index.js';
 
 /** A look-up stops here, so that a common word costs little more than a rare one. */
 export const MAX_MATCHES = 100;
@@ -10,8 +10,9 @@ const PHONE_LIKE = /^[\d\s().+-]+$/;
 // The index holds runs of three letters or digits, and can't narrow a search that has none.
 const INDEXED_RUN = /[\p{L}\d]{3}/u;
 
-function wordsOf(typed) {
-  if (PHONE_LIKE.test(typed)) return [(parsePhone(typed) ?? typed).replace(/\D/g, '')];
+function splitWords(typed) {
+  const number = normalizeNumericText(typed);
+  if (PHONE_LIKE.test(number)) return [(parsePhone(number) ?? number).replace(/\D/g, '')];
   return typed
     .split(/[\s,<>"“”]+/)
     .map((word) => word.replace(/\.$/, ''))
@@ -22,7 +23,7 @@ function wordsOf(typed) {
 function readLookUp(typed) {
   if (!typed) return undefined;
   const [id] = typed.match(ID) ?? [];
-  return id ? { id: id.toLowerCase() } : { words: wordsOf(typed.normalize()) };
+  return id ? { id: id.toLowerCase() } : { words: splitWords(typed.normalize()) };
 }
 
 /** What an agent typed or pasted, as `{ id }` for an id or a link, and otherwise as `{ words }`. */

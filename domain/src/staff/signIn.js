@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textField } from '../input/index.js';
+import { digitsField } from '../input/index.js';
 import { staffEmailField } from './agents.js';
 
 export const CODE_DIGITS = 8;
@@ -15,7 +15,5 @@ export const codeRequestSchema = z.object(
 );
 
 export const codeEntrySchema = codeRequestSchema.extend({
-  code: textField({ max: 40, required: CODE_MESSAGE })
-    .overwrite((code) => code.replace(/[\s.-]/g, ''))
-    .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_MESSAGE),
+  code: digitsField(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_MESSAGE),
 });

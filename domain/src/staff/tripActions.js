@@ -1,11 +1,8 @@
 import { z } from 'zod';
 import { INSPECTION_KINDS } from '../inspections/index.js';
-import { centsField, choiceField, dollarsField } from '../input/index.js';
+import { centsField, choiceField, displayedCentsField, dollarsField } from '../input/index.js';
 import { PARTIES } from '../trips/index.js';
 import { staffReasonSchema } from './actions.js';
-
-const shownCents = (what) =>
-  z.int32({ error: `Give the ${what} that was shown, in whole cents.` }).min(0);
 
 export const handoverConfirmationSchema = staffReasonSchema.extend({
   kind: choiceField(INSPECTION_KINDS, 'Choose pickup or return.'),
@@ -16,7 +13,7 @@ export const staffCancellationFormSchema = staffReasonSchema.extend({
 });
 
 export const staffCancellationSchema = staffCancellationFormSchema.extend({
-  refundCents: shownCents('refund'),
+  refundCents: displayedCentsField('refund'),
 });
 
 // No trip costs this much; what was charged for it is the real limit.
@@ -28,5 +25,5 @@ export const refundFormSchema = (refundableCents) =>
 /** `refundedCents` is the total refunded that the agent saw, so the same refund can't go out twice. */
 export const refundSchema = staffReasonSchema.extend({
   amountCents: centsField(REFUND),
-  refundedCents: shownCents('total refunded'),
+  refundedCents: displayedCentsField('total refunded'),
 });

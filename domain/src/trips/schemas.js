@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { cardSchema } from '../cards/index.js';
-import { choiceField, dayField, idField, pageQuerySchema, textField } from '../input/index.js';
+import {
+  choiceField,
+  dayField,
+  displayedCentsField,
+  idField,
+  pageQuerySchema,
+  textField,
+} from '../input/index.js';
 import { COVERAGE_TIER_IDS } from '../pricing/index.js';
 import { towVehicleSchema } from '../towing/index.js';
 import { PARTIES } from './statuses.js';
@@ -8,8 +15,6 @@ import { PARTIES } from './statuses.js';
 export const MAX_NOTE_LENGTH = 500;
 
 const noteField = textField({ max: MAX_NOTE_LENGTH }).default('');
-const shownCents = (what) =>
-  z.int32({ error: `Give the ${what} that was shown, in whole cents.` }).min(0);
 
 export const bookingRequestSchema = z.object(
   {
@@ -18,7 +23,7 @@ export const bookingRequestSchema = z.object(
     startDate: dayField,
     endDate: dayField,
     coverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
-    totalCents: shownCents('total'),
+    totalCents: displayedCentsField('total'),
     card: cardSchema,
     note: noteField,
     towVehicle: towVehicleSchema.nullable().default(null),
@@ -33,7 +38,7 @@ export const declineSchema = optionalBody({ reason: noteField });
 
 export const cancelSchema = optionalBody({
   reason: noteField,
-  refundCents: shownCents('refund').optional(),
+  refundCents: displayedCentsField('refund').optional(),
 });
 
 export const bookingListSchema = pageQuerySchema.extend({

@@ -1,4 +1,4 @@
-import { idField, pageQuerySchema } from '@towfolk/domain/input';
+import { allowNumericText, idField, pageQuerySchema } from '@towfolk/domain/input';
 import { z } from 'zod';
 
 export const openConversationSchema = z.object(
@@ -12,10 +12,5 @@ export const conversationsQuerySchema = pageQuerySchema.extend({
 });
 
 export const historyQuerySchema = pageQuerySchema.extend({
-  afterSeq: z.coerce
-    .number({ error: 'Name a message by its number.' })
-    .int()
-    .min(0)
-    .max(2 ** 31 - 1)
-    .optional(),
+  afterSeq: allowNumericText(z.int32({ error: 'Name a message by its number.' }).min(0)).optional(),
 });

@@ -1,4 +1,4 @@
-import { choiceField } from '@towfolk/domain/input';
+import { allowNumericText, choiceField } from '@towfolk/domain/input';
 import {
   MAX_PHOTO_MEGABYTES,
   MAX_PHOTO_MEGAPIXELS,
@@ -26,6 +26,6 @@ const error = 'This photo link is damaged.';
 export const photoSizeSchema = choiceField(Object.keys(PHOTO_SIZES), error);
 
 export const photoSignatureSchema = z.object({
-  expires: z.coerce.number({ error }).int().optional(),
+  expires: allowNumericText(z.int({ error }).min(0)).optional(),
   signature: z.hash('sha256', { error }).optional(),
 });

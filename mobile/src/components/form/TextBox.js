@@ -1,4 +1,5 @@
 import { formatNumber } from '@towfolk/domain/format';
+import { countCharacters } from '@towfolk/domain/input';
 import { useContext, useState } from 'react';
 import { TextInput } from 'react-native';
 import { useMaskedInputProps } from 'react-native-mask-input';
@@ -40,9 +41,10 @@ export function TextBox({
   const [focused, setFocused] = useState(false);
   const Input = useContext(InsideSheet) ? SheetInput : TextInput;
   const text = value ?? '';
+  const characterCount = limit && countCharacters(text);
   const counter = limit && (
-    <Text variant="caption" color={text.length > limit ? 'bad' : 'muted'}>
-      {`${formatNumber(text.length)} / ${formatNumber(limit)}`}
+    <Text variant="caption" color={characterCount > limit ? 'bad' : 'muted'}>
+      {`${formatNumber(characterCount)} / ${formatNumber(limit)}`}
     </Text>
   );
   return (
