@@ -1,0 +1,66 @@
+import { acceptedTrip, requestBody, requestedTrip, TEST_CARDS } from '../trips.js';
+import { damageReport, decideClaim, disputedTrip, returnedTrip } from '../tripStates.js';
+import { createClaimedTrip, createCompletedTrip, createInspectedTrip } from './fixtures.js';
+
+const aboutTrip = (role) => (trip) => ({ party: trip[role], params: { id: trip.booking.id } });
+
+/** A request with `body` about a trip from `createTrip(api)`, with its `role` as the party. */
+export const aboutNewTrip = (createTrip, role, body) => async (fixtures) => ({
+  ...aboutTrip(role)(await createTrip(fixtures.api)),
+  body,
+});
+
+async function createTripWithBalance(api) {
+  const trip = await disputedTrip(api, { coverageTier: 'none' });
+  await decideClaim(api, trip.booking, { damageCents: 300_00 });
+  return trip;
+}
+
+export const TRIP_REQUESTS = {
+  'POST /bookings': async ({ api, listing }) => ({
+    party: await api.signUp(),
+    body: requestBody(listing, {
+      startDate: '2027-04-01',
+      note: 'I’m moving a mower.',
+      towVehicle: { name: 'Ford F-150', towRatingLb: 9000, hitches: ['ball_2in'] },
+    }),
+  }),
+  'GET /bookings': ({ renter }) => ({ party: renter }),
+  'GET /bookings/{id}': aboutTrip('renter'),
+  'POST /bookings/{id}/accept': aboutNewTrip(requestedTrip, 'owner'),
+  'POST /bookings/{id}/decline': aboutNewTrip(requestedTrip, 'owner', { reason: 'I’m away.' }),
+  'POST /bookings/{id}/cancel': aboutNewTrip(acceptedTrip, 'renter', { refundCents: 207_00 }),
+
+  'GET /inspections': ({ renter, booking }) => ({
+    party: renter,
+    query: { bookingId: booking.id },
+  }),
+  'POST /inspections': async ({ api }) => {
+    const { renter, booking } = await acceptedTrip(api);
+    const photoIds = await renter.uploadPhotos('inspection', 4);
+    return { party: renter, body: { bookingId: booking.id, kind: 'pickup', photoIds } };
+  },
+  'POST /inspections/{id}/confirm': async ({ api }) => {
+    const { owner, inspection } = await createInspectedTrip(api);
+    return { party: owner, params: { id: inspection.id }, body: { revision: inspection.revision } };
+  },
+
+  'GET /bookings/{id}/claim': aboutTrip('renter'),
+  'POST /bookings/{id}/claim': async ({ api }) => {
+    const trip = await returnedTrip(api);
+    return { ...aboutTrip('owner')(trip), body: await damageReport(trip.owner) };
+  },
+  'POST /bookings/{id}/claim/answer': aboutNewTrip(createClaimedTrip, 'renter', {
+    text: 'It was bent at pickup.',
+  }),
+  'POST /bookings/{id}/claim/pay': aboutNewTrip(createTripWithBalance, 'renter', {
+    card: TEST_CARDS.good,
+  }),
+
+  'POST /reviews': async ({ api }) => {
+    const { renter, booking } = await createCompletedTrip(api);
+    return { party: renter, body: { bookingId: booking.id, stars: 5, text: 'Towed well.' } };
+  },
+  'GET /bookings/{id}/reviews': aboutTrip('renter'),
+  'GET /people/{id}/reviews': ({ owner }) => ({ party: owner, params: { id: owner.id } }),
+};
