@@ -1,6 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 
+/** Only a renter's review has a `listingId`. */
+export const getAuthorRole = ({ listingId }) => (listingId ? 'renter' : 'owner');
+
 @Injectable()
 @Dependencies(AccountsPresenter)
 export class ReviewsPresenter {
@@ -13,7 +16,7 @@ export class ReviewsPresenter {
     return {
       id: review.id,
       authorId: review.authorId,
-      author: { name, photoUrl, role: review.listingId ? 'renter' : 'owner' },
+      author: { name, photoUrl, role: getAuthorRole(review) },
       subjectId: review.subjectId,
       listingId: review.listingId,
       stars: review.stars,

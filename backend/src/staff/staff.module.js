@@ -25,6 +25,8 @@ import { Suspensions } from './records/suspensions.js';
 import { Takedowns } from './records/takedowns.js';
 import { ReportDesk } from './reports/reportDesk.js';
 import { StaffReportsController } from './reports/reports.controller.js';
+import { ReviewModeration } from './reviews/reviewModeration.js';
+import { StaffReviewsController } from './reviews/reviews.controller.js';
 import { SignInCodes } from './signIn/signInCodes.js';
 import { StaffSignInController } from './signIn/staffSignIn.controller.js';
 import { StaffPresenter } from './staff.presenter.js';
@@ -55,6 +57,7 @@ import { TripReader } from './trips/tripReader.js';
     StaffListingsController,
     StaffPeopleController,
     StaffReportsController,
+    StaffReviewsController,
     StaffSignInController,
     StaffTicketsController,
     StaffBookingsController,
@@ -72,6 +75,7 @@ import { TripReader } from './trips/tripReader.js';
     Suspensions,
     Takedowns,
     ReportDesk,
+    ReviewModeration,
     SignInCodes,
     StaffPresenter,
     TicketDesk,

@@ -10,3 +10,5 @@ export const cancelTrip = (id, cancellation) => post(`/bookings/${id}/cancel`, c
 export const refundTrip = (id, refund) => post(`/bookings/${id}/refund`, refund);
 export const openDispute = (id, report) => post(`/bookings/${id}/dispute`, report);
 export const decideDispute = (id, decision) => post(`/bookings/${id}/decide`, decision);
+export const removeReviewText = (reviewId, removal) =>
+  post(`/reviews/${reviewId}/remove-text`, removal);

@@ -17,6 +17,7 @@ export const STAFF_ACTIONS = {
   trip_disputed: 'Opened a dispute',
   trip_refunded: 'Refunded a renter',
   dispute_decided: 'Decided a dispute',
+  review_text_removed: 'Removed a review’s text',
   report_closed: 'Closed a report',
   listing_taken_down: 'Took a listing down',
   listing_restored: 'Restored a listing',

@@ -10,6 +10,7 @@ import { claims } from '../../database/schema/claims.js';
 import { notFound } from '../../http/refusal.js';
 import { Inspections } from '../../inspections/inspections.js';
 import { selectTrips } from '../records/directory.js';
+import { ReviewModeration } from '../reviews/reviewModeration.js';
 import { StaffPresenter } from '../staff.presenter.js';
 
 const isItsClaim = eq(claims.bookingId, bookings.id);
@@ -22,9 +23,10 @@ const isItsClaim = eq(claims.bookingId, bookings.id);
   ClaimsPresenter,
   Inspections,
   MessageHistory,
+  ReviewModeration,
 )
 export class TripReader {
-  constructor(database, presenter, trips, claimsPresenter, inspections, history) {
+  constructor(database, presenter, trips, claimsPresenter, inspections, history, moderation) {
     Object.assign(this, {
       db: database.db,
       presenter,
@@ -32,6 +34,7 @@ export class TripReader {
       claimsPresenter,
       inspections,
       history,
+      moderation,
     });
   }
 
@@ -45,6 +48,7 @@ export class TripReader {
         inspections.map((inspection) => [inspection.kind, inspection]),
       ),
       claim: claim && this.claimsPresenter.claim(claim, booking, 'staff'),
+      reviews: await this.moderation.listReviews(id),
     };
   }
 

@@ -19,6 +19,7 @@ import { MoneyPanel } from './MoneyPanel';
 import { PartiesPanel } from './PartiesPanel';
 import { PhotoPairsPanel } from './PhotoPairsPanel';
 import { RefundButton } from './RefundButton';
+import { ReviewsPanel } from './ReviewsPanel';
 
 const Background = ({ trip }) => (
   <>
@@ -57,6 +58,7 @@ export function TripPage() {
             <Columns side={<Background trip={trip} />}>
               <HandoverPanel trip={trip} />
               {trip.claim && <ClaimPanel trip={trip} />}
+              {trip.reviews.length > 0 && <ReviewsPanel trip={trip} />}
               {trip.inspections.pickup && <PhotoPairsPanel inspections={trip.inspections} />}
               {trip.inspections.pickup && <ChecklistsPanel trip={trip} />}
               <ConversationPanel
