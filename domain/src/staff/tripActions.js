@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { INSPECTION_KINDS } from '../inspections/index.js';
 import { centsField, choiceField, displayedCentsField, dollarsField } from '../input/index.js';
 import { PARTIES } from '../trips/index.js';
