@@ -4,6 +4,8 @@ import { useSession } from '../stores/session';
 import { firstPagesOf } from './pagedQuery';
 import { CACHE_LIFE_MS } from './queryClient';
 
+// Increase it when a cached response changes shape. A cache with another version is discarded.
+const CACHE_VERSION = '1';
 // Android can't read back a stored value past 2 MB.
 const BUDGET_CHARACTERS = 900_000;
 // What a handover without signal needs most is the last to be left out.
@@ -57,6 +59,7 @@ export const persistOptions = {
     serialize,
     deserialize,
   }),
+  buster: CACHE_VERSION,
   maxAge: CACHE_LIFE_MS,
   // Data stays readable offline even after a refetch of it has failed.
   dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },

@@ -1,14 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { z } from 'zod';
 import { fetchBooking } from '../api/bookings';
 import { newId } from '../services/ids';
 import { payments } from '../services/payments';
-import { createSavedStore } from '../stores/createSavedStore';
+import { createSavedStore, keepValidValues } from '../stores/createSavedStore';
 import { useViewer } from '../stores/session';
 import { rememberBooking } from './useBookings';
 
 // By person and trailer: the id of a request that isn't known to have become a booking.
-const useUnansweredIds = createSavedStore('bookingIds', { ids: {} });
+const useUnansweredIds = createSavedStore(
+  'bookingIds',
+  { ids: {} },
+  { schema: z.object({ ids: keepValidValues(z.string()) }) },
+);
 
 const savedId = (slot) => useUnansweredIds.getState().ids[slot];
 const saveId = (slot, id) =>

@@ -1,9 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
 import { closeSession } from '../api/account';
-import { createSavedStore } from '../stores/createSavedStore';
+import { createSavedStore, keepValidItems } from '../stores/createSavedStore';
 
 // Sessions that were signed out of here, and that the server has yet to hear about.
-const useEndedSessions = createSavedStore('endedSessions', { tokens: [] });
+const useEndedSessions = createSavedStore(
+  'endedSessions',
+  { tokens: [] },
+  { schema: z.object({ tokens: keepValidItems(z.string()) }) },
+);
 
 async function close(token) {
   const failure = await closeSession(token).catch((error) => error);

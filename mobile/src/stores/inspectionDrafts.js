@@ -1,7 +1,21 @@
-import { createSavedStore } from './createSavedStore';
+import { z } from 'zod';
+import { createSavedStore, keepValidItems } from './createSavedStore';
 
-// Each is `{ authorId, bookingId, kind, seenRevision, photos, checklist, notes }`.
-const useDrafts = createSavedStore('inspectionDrafts', { drafts: [] });
+const draftSchema = z.looseObject({
+  authorId: z.string(),
+  bookingId: z.string(),
+  kind: z.string(),
+  seenRevision: z.number(),
+  photos: z.array(z.looseObject({ key: z.string(), side: z.string() })),
+  checklist: z.looseObject({}),
+  notes: z.string(),
+});
+
+const useDrafts = createSavedStore(
+  'inspectionDrafts',
+  { drafts: [] },
+  { schema: z.object({ drafts: keepValidItems(draftSchema) }) },
+);
 
 const isSameHandover = (one) => (other) =>
   one.authorId === other.authorId && one.bookingId === other.bookingId && one.kind === other.kind;

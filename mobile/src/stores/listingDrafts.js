@@ -1,11 +1,16 @@
-import { createSavedStore } from './createSavedStore';
+import { z } from 'zod';
+import { createSavedStore, keepValidValues } from './createSavedStore';
 import { useSession, useViewer } from './session';
 
 /**
  * What people entered in the listing editor and the server doesn't have yet, by listing id:
  * `{ ownerId, edits, unsent? }`. An `unsent` listing exists only here.
  */
-export const useListingDrafts = createSavedStore('listingDrafts', {});
+export const useListingDrafts = createSavedStore(
+  'listingDrafts',
+  {},
+  { schema: keepValidValues(z.looseObject({ ownerId: z.string(), edits: z.looseObject({}) })) },
+);
 
 const ownedBy = (userId, draft) => (draft && draft.ownerId === userId ? draft : undefined);
 

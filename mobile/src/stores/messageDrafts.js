@@ -1,7 +1,12 @@
-import { createSavedStore } from './createSavedStore';
+import { z } from 'zod';
+import { createSavedStore, keepValidValues } from './createSavedStore';
 import { useSession, useViewer } from './session';
 
-const useMessageDrafts = createSavedStore('messageDrafts', {});
+const useMessageDrafts = createSavedStore(
+  'messageDrafts',
+  {},
+  { schema: keepValidValues(z.string()) },
+);
 
 // An expired session keeps them: the person signs in again and goes on typing.
 useSession.subscribe(({ user, expired }, before) => {

@@ -1,8 +1,25 @@
+import { z } from 'zod';
 import { create } from 'zustand';
-import { createSavedStore } from './createSavedStore';
+import { createSavedStore, keepValidItems } from './createSavedStore';
+
+const itemSchema = z.looseObject({
+  id: z.string(),
+  authorId: z.string(),
+  kind: z.string(),
+  lane: z.string(),
+  queuedAt: z.iso.datetime(),
+  payload: z.looseObject({}),
+  photos: z.array(z.looseObject({})),
+  stepsDone: z.number(),
+  attempts: z.number(),
+});
 
 /** What everyone who has used this phone has yet to send, oldest first. */
-export const useOutbox = createSavedStore('outbox', { items: [] });
+export const useOutbox = createSavedStore(
+  'outbox',
+  { items: [] },
+  { schema: z.object({ items: keepValidItems(itemSchema) }) },
+);
 
 /** By item id: how much of the photo in flight has gone out, from 0 to 1. */
 export const usePhotoInFlight = create(() => ({}));

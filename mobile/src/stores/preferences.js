@@ -1,8 +1,14 @@
+import { z } from 'zod';
 import { createSavedStore } from './createSavedStore';
 
 export const APPEARANCES = { light: 'Light', dark: 'Dark', system: 'System' };
 
-export const usePreferences = createSavedStore('preferences', {
-  appearance: 'system',
-  tourSeen: false,
-});
+const schema = z
+  .looseObject({ appearance: z.enum(Object.keys(APPEARANCES)), tourSeen: z.boolean() })
+  .partial();
+
+export const usePreferences = createSavedStore(
+  'preferences',
+  { appearance: 'system', tourSeen: false },
+  { schema },
+);

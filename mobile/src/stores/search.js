@@ -1,15 +1,25 @@
 import { NO_FILTERS } from '@towfolk/domain/search';
-import { createSavedStore } from './createSavedStore';
+import { z } from 'zod';
+import { createSavedStore, keepValidItems } from './createSavedStore';
 
 const RECENT_PLACES = 5;
 
+const placeSchema = z.looseObject({ label: z.string(), lat: z.number(), lng: z.number() });
+const schema = z
+  .looseObject({
+    place: placeSchema.nullable(),
+    recentPlaces: keepValidItems(placeSchema),
+    dates: z.object({ startDate: z.iso.date(), endDate: z.iso.date() }).nullable(),
+    filters: z.looseObject({ specs: z.looseObject({}) }),
+  })
+  .partial();
+
 /** What Explore and its map look for. It is kept, so that cached results show after a cold start. */
-export const useSearchStore = createSavedStore('search', {
-  place: null,
-  recentPlaces: [],
-  dates: null,
-  filters: NO_FILTERS,
-});
+export const useSearchStore = createSavedStore(
+  'search',
+  { place: null, recentPlaces: [], dates: null, filters: NO_FILTERS },
+  { schema },
+);
 
 // About a city block, so that a position's jitter doesn't start a new search.
 const roughly = (degrees) => Number(degrees.toFixed(3));

@@ -1,8 +1,13 @@
+import { z } from 'zod';
 import { createSavedStore } from './createSavedStore';
 
 const NETWORK_JITTER_MS = 5000;
 
-export const useServerClock = createSavedStore('clock', { offsetMs: 0 });
+export const useServerClock = createSavedStore(
+  'clock',
+  { offsetMs: 0 },
+  { schema: z.object({ offsetMs: z.number() }) },
+);
 
 /** "Now" by the server's clock, so that a phone's wrong one changes nothing. */
 export const serverNow = () => new Date(Date.now() + useServerClock.getState().offsetMs);

@@ -1,9 +1,15 @@
+import { z } from 'zod';
 import { createSavedStore } from './createSavedStore';
+
+const signedInSchema = z.object({
+  token: z.string(),
+  user: z.looseObject({ id: z.string(), name: z.string() }),
+});
 
 export const useSession = createSavedStore(
   'session',
   { token: null, user: null, expired: false },
-  { partialize: ({ token, user }) => ({ token, user }) },
+  { schema: signedInSchema, partialize: ({ token, user }) => ({ token, user }) },
 );
 
 /** The signed-in person, or null for a guest. */
