@@ -1,4 +1,4 @@
-import { onlineManager, useQuery } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchViewer } from '../api/account';
 import { queryClient, refresh } from '../api/queryClient';
@@ -30,6 +30,8 @@ export function useSignedInServices() {
       onSocketEvent('connect', saveUnsentDrafts),
       onSocketEvent('changed', ({ subjects }) => refresh(...subjects)),
       onlineManager.subscribe((online) => online && reconnectSocket()),
+      // A phone closes the socket of a suspended app.
+      focusManager.subscribe((isFocused) => isFocused && reconnectSocket()),
       followConversations(),
       startDelivery(token),
       registerForPush(),

@@ -3,21 +3,35 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { parts } from '../config/parts';
 
-/** "Online" means that our own server answers: a phone can have bars and no way through. */
+export const recheckConnectivity = () => NetInfo.refresh();
+
+// On Android, NetInfo's events mix the system's own reachability with the health check's result.
+// An event can therefore mark the app offline, but only a health check marks it online.
+async function recordHealthCheck(response) {
+  const isHealthy = response.status === 200;
+  onlineManager.setOnline(isHealthy);
+  return isHealthy;
+}
+
+function handleAppStateChange(state) {
+  focusManager.setFocused(state === 'active');
+  // iOS delivers no network events to a suspended app.
+  if (state === 'active') recheckConnectivity();
+}
+
+/** "Online" means that our own server answers: a phone can have a signal and no route to it. */
 export function watchConnectivity() {
   NetInfo.configure({
     reachabilityUrl: `${parts.apiUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status === 200,
+    reachabilityTest: recordHealthCheck,
     reachabilityShortTimeout: 3000,
     useNativeReachability: false,
   });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isInternetReachable }) => {
-      if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
+      if (isInternetReachable === false) setOnline(false);
     }),
   );
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  AppState.addEventListener('change', handleAppStateChange);
 }
-
-export const recheckConnectivity = () => NetInfo.refresh();
