@@ -7,17 +7,25 @@ module.exports = {
   name: 'Towfolk',
   slug: 'towfolk',
   version: require('./package.json').version,
-  // Google returns from sign-in to the application id's scheme.
-  scheme: ['towfolk', APP_ID],
+  scheme: 'towfolk',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    // Google returns from sign-in to the application id's scheme. On iOS, Expo registers it by default.
+    scheme: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#ffb62e' },
     // A backup would carry the session token and unsent photos to another phone.
     allowBackup: false,
+    // Expo's template and modules declare these. WRITE_EXTERNAL_STORAGE must stay: the camera needs
+    // it on Android 9 and older.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_WIFI_STATE',
+    ],
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
@@ -29,9 +37,10 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Towfolk uses the camera for ID checks, trailer photos and inspections.',
+        cameraPermission:
+          'Towfolk uses the camera for your ID check, your profile, listings, inspections, damage reports and messages.',
         photosPermission:
-          'Towfolk uses the photos you choose for listings, inspections and messages.',
+          'Towfolk uses the photos you choose for your ID check, your profile, listings, inspections, damage reports and messages.',
         microphonePermission: false,
       },
     ],
@@ -46,5 +55,6 @@ module.exports = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+    [require.resolve('./plugins/withRequiredMapKey'), { apiKey: GOOGLE_MAPS_ANDROID_KEY }],
   ],
 };

@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'config',
+  testMatch: ['<rootDir>/app.config.test.js'],
+  transform: {},
+};
