@@ -1,5 +1,5 @@
 import { centerOf } from '@towfolk/domain/places';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { useColors, useScheme } from '../../theme';
 
@@ -21,6 +21,9 @@ const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => ({
   east: longitude + longitudeDelta / 2,
 });
 
+// Android draws a marker's view into a bitmap, and does not redraw it for a new color or text.
+const getMarkerKey = ({ key, layer, label }) => `${key}/${layer}/${label}`;
+
 /**
  * The one map, filling its parent. It shows `bounds` whenever they change, and tells `onViewChange`
  * what is in view. A `still` one can't be moved. `circle` is `{ lat, lng, meters }`; `markers` are
@@ -29,12 +32,15 @@ const toBounds = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => ({
  */
 export function MapCanvas({ label, bounds, markers = [], circle, still, onPress, onViewChange }) {
   const colors = useColors();
+  const scheme = useScheme();
   return (
     <MapView
+      // Android reads userInterfaceStyle only when it creates the map.
+      key={scheme}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       region={toRegion(bounds)}
-      userInterfaceStyle={useScheme()}
+      userInterfaceStyle={scheme}
       scrollEnabled={!still}
       zoomEnabled={!still}
       rotateEnabled={false}
@@ -57,7 +63,7 @@ export function MapCanvas({ label, bounds, markers = [], circle, still, onPress,
       )}
       {markers.map((marker) => (
         <Marker
-          key={marker.key}
+          key={getMarkerKey(marker)}
           accessibilityLabel={marker.label}
           coordinate={toCoordinate(marker)}
           anchor={CENTERED}
@@ -67,7 +73,8 @@ export function MapCanvas({ label, bounds, markers = [], circle, still, onPress,
           draggable={Boolean(marker.onDrop)}
           onDragEnd={({ nativeEvent }) => marker.onDrop(toPoint(nativeEvent.coordinate))}
         >
-          {marker.content}
+          {/* A marker takes its size from its first native child, so that view must not be flattened. */}
+          <View collapsable={false}>{marker.content}</View>
         </Marker>
       ))}
     </MapView>
