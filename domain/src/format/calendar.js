@@ -7,8 +7,17 @@ const MONTH_NAMES =
     ' ',
   );
 
+let deviceZone = {};
+
 /** For moments that belong to the reader, like a message's time, and not to a trailer. */
-export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+export function deviceTimeZone() {
+  // List rows call this, and on a phone each new formatter is a call into the platform's ICU.
+  const offset = new Date().getTimezoneOffset();
+  if (offset !== deviceZone.offset) {
+    deviceZone = { offset, name: new Intl.DateTimeFormat().resolvedOptions().timeZone };
+  }
+  return deviceZone.name;
+}
 
 /** "January", from YYYY-MM or a day. */
 export const formatMonthName = (month) => MONTH_NAMES[Number(month.slice(5, 7)) - 1];
