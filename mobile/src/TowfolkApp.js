@@ -5,7 +5,9 @@ import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions } from './api/offlineCache';
 import { queryClient } from './api/queryClient';
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { PhoneColumn } from './components/layout/PhoneColumn';
+import { useNativeAppearance } from './hooks/useNativeAppearance';
 import { useSignedInServices } from './hooks/useSignedInServices';
 import { Navigation } from './navigation';
 import { watchEndedSessions } from './services/endedSessions';
@@ -16,13 +18,16 @@ SplashScreen.preventAutoHideAsync();
 
 function RunningApp() {
   useSignedInServices();
+  useNativeAppearance();
   useEffect(() => watchEndedSessions(), []);
   useEffect(() => {
     SplashScreen.hideAsync();
   }, []);
   return (
     <PhoneColumn>
-      <Navigation />
+      <ErrorBoundary>
+        <Navigation />
+      </ErrorBoundary>
     </PhoneColumn>
   );
 }

@@ -1,14 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-const listening = [];
+const listeners = [];
 
-document.addEventListener('keyup', ({ key }) => key === 'Escape' && listening.at(-1)?.());
+document.addEventListener('keyup', ({ key }) => key === 'Escape' && listeners.at(-1)?.());
 
-/** While `active`, Escape calls `dismiss`. As with Android's back button, only the latest one hears it. */
+/** While `active`, Escape calls `dismiss`. As with Android's back button, the newest listener wins. */
 export function useDismissKey(active, dismiss) {
+  const handleEscape = useEffectEvent(dismiss);
   useEffect(() => {
     if (!active) return undefined;
-    listening.push(dismiss);
-    return () => listening.splice(listening.indexOf(dismiss), 1);
-  }, [active, dismiss]);
+    const listener = () => handleEscape();
+    listeners.push(listener);
+    return () => listeners.splice(listeners.indexOf(listener), 1);
+  }, [active]);
 }

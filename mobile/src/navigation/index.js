@@ -1,20 +1,18 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { QuestionSheet } from '../components/layout/QuestionSheet';
 import { WelcomeTourScreen } from '../screens/WelcomeTourScreen';
+import { resumeInterruptedPicker } from '../services/pickerRecovery';
 import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
 import { useColors } from '../theme';
 import { AccessGate } from './AccessGate';
 import { FloatingTabBar } from './FloatingTabBar';
 import { linking } from './linking';
+import { navigationRef } from './navigationRef';
 import { PushAlerts } from './PushAlerts';
 import { ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
 import { STACK_OPTIONS, StackLayer } from './StackLayer';
@@ -45,13 +43,13 @@ function Tabs() {
   );
 }
 
-function useSignInAfterExpiry(navigation, ready) {
+function useSignInAfterExpiry(ready) {
   const expired = useSession((session) => session.expired);
   useEffect(() => {
     if (!expired || !ready) return;
     // A gated route shows sign-in by itself.
-    if (!ROUTES[navigation.getCurrentRoute().name]?.needs) navigation.navigate('SignIn');
-  }, [expired, navigation, ready]);
+    if (!ROUTES[navigationRef.getCurrentRoute().name]?.needs) navigationRef.navigate('SignIn');
+  }, [expired, ready]);
 }
 
 export function Navigation() {
@@ -60,13 +58,18 @@ export function Navigation() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
-  const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
-  useSignInAfterExpiry(navigation, ready);
+  useSignInAfterExpiry(ready);
+
+  function handleReady() {
+    setReady(true);
+    resumeInterruptedPicker();
+  }
+
   return (
     <NavigationContainer
-      ref={navigation}
-      onReady={() => setReady(true)}
+      ref={navigationRef}
+      onReady={handleReady}
       theme={theme}
       linking={linking}
       documentTitle={{ enabled: false }}
@@ -84,7 +87,7 @@ export function Navigation() {
           ))}
         </Stack.Navigator>
         <QuestionSheet />
-        {ready && <PushAlerts navigation={navigation} />}
+        {ready && <PushAlerts navigation={navigationRef} />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

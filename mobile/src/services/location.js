@@ -1,25 +1,53 @@
 import * as Location from 'expo-location';
 import { fetchPlaceAt } from '../api/places';
+import { requestPermission } from './permissions';
 
 const REFUSED = 'Location is turned off for Towfolk. Type a city or ZIP code instead.';
 const NO_FIX = 'Your phone can’t tell where it is right now. Type a city or ZIP code instead.';
 
-// Only a browser reads these. Without them it waits forever, and accepts a position of any age.
-const BROWSER_LIMITS = { timeout: 15_000, maximumAge: 60_000 };
+const POSITION_TIMEOUT_MS = 15_000;
+const MAX_POSITION_AGE_MS = 60_000;
 
-/** Never prompts. */
-export const isLocationAllowed = async () =>
-  (await Location.getForegroundPermissionsAsync()).granted;
+const LOCATION_PERMISSION = {
+  getStatus: Location.getForegroundPermissionsAsync,
+  request: Location.requestForegroundPermissionsAsync,
+  settingsPrompt: {
+    title: 'Turn on location for Towfolk?',
+    message: 'Allow it in Settings, or type a city or ZIP code instead.',
+  },
+};
+
+/** Whether reading the position shows no prompt. Android also prompts while location services are off. */
+export async function isLocationAllowed() {
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  return granted && Location.hasServicesEnabledAsync();
+}
+
+// expo-location has no timeout, and waits indefinitely on a phone that gets no fix.
+function measurePosition() {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No position after ${POSITION_TIMEOUT_MS} ms.`)),
+      POSITION_TIMEOUT_MS,
+    );
+    // Only a browser reads `maximumAge`. Without it, it accepts a position of any age.
+    const options = { accuracy: Location.Accuracy.Balanced, maximumAge: MAX_POSITION_AGE_MS };
+    Location.getCurrentPositionAsync(options)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+async function readPosition() {
+  const cachedPosition = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
+  return cachedPosition ?? measurePosition();
+}
 
 /** Where the phone is, as a named place. Prompts if it must; its errors are fit to show. */
 export async function findDevicePlace() {
-  const { granted } = await Location.requestForegroundPermissionsAsync();
-  if (!granted) throw new Error(REFUSED);
-  const { coords } = await Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.Balanced,
-    ...BROWSER_LIMITS,
-  }).catch(() => {
-    throw new Error(NO_FIX);
+  if (!(await requestPermission(LOCATION_PERMISSION))) throw new Error(REFUSED);
+  const { coords } = await readPosition().catch((cause) => {
+    throw new Error(NO_FIX, { cause });
   });
   const place = await fetchPlaceAt({ lat: coords.latitude, lng: coords.longitude });
   return { ...place, fromDevice: true };

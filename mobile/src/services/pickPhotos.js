@@ -1,8 +1,9 @@
 import { PHOTO_SIZES, UNREADABLE_PHOTO_MESSAGE } from '@towfolk/domain/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { Linking } from 'react-native';
-import { choose, confirm } from '../stores/question';
+import { choose } from '../stores/question';
+import { requestPermission } from './permissions';
+import { takeRecoveredAssets, trackPicker } from './pickerRecovery';
 import { showError } from './toasts';
 
 const SOURCES = [
@@ -10,54 +11,81 @@ const SOURCES = [
   { value: 'library', label: 'Choose from library', icon: 'images-outline' },
 ];
 
+const CAMERA_PERMISSION = {
+  getStatus: ImagePicker.getCameraPermissionsAsync,
+  request: ImagePicker.requestCameraPermissionsAsync,
+  settingsPrompt: {
+    title: 'Turn on the camera for Towfolk?',
+    message: 'Allow it in Settings, or choose a photo from your library instead.',
+  },
+};
+
+const CAMERA_REFUSED = 'Towfolk can’t use the camera. You can choose a photo from your library.';
+// On Android 9 and older, the camera also needs the storage permission, and fails without it.
+const PERMISSION_ERROR_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
+
+/** Decodes any format that the phone can, HEIC included, and saves it upright as a JPEG. */
 async function shrinkToJpeg({ uri }) {
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  const longSide = image.width > image.height ? 'width' : 'height';
-  if (image[longSide] > PHOTO_SIZES.full) {
-    image = await context.resize({ [longSide]: PHOTO_SIZES.full }).renderAsync();
+  let image;
+  try {
+    image = await context.renderAsync();
+    const longSide = image.width > image.height ? 'width' : 'height';
+    if (image[longSide] > PHOTO_SIZES.full) {
+      const resized = await context.resize({ [longSide]: PHOTO_SIZES.full }).renderAsync();
+      image.release();
+      image = resized;
+    }
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  } finally {
+    // Otherwise the native bitmaps stay in memory until the next garbage collection.
+    image?.release();
+    context.release();
   }
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
 }
 
 async function openCamera(cameraType) {
-  if ((await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return ImagePicker.launchCameraAsync({ cameraType });
+  if (await requestPermission(CAMERA_PERMISSION)) {
+    return trackPicker(() => ImagePicker.launchCameraAsync({ cameraType }));
   }
-  const wantsSettings = await confirm({
-    title: 'The camera is off for Towfolk',
-    message: 'Allow it in Settings, or choose a photo from your library.',
-    confirmLabel: 'Open Settings',
-  });
-  if (wantsSettings) await Linking.openSettings();
+  showError({ message: CAMERA_REFUSED });
   return { assets: null };
 }
 
 const openLibrary = (limit) =>
-  ImagePicker.launchImageLibraryAsync({
-    allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
-  });
+  trackPicker(() =>
+    ImagePicker.launchImageLibraryAsync({
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      // An inspection assigns the photos to its sides in the order of selection.
+      orderedSelection: true,
+    }),
+  );
 
-function reportUnreadable() {
-  showError({ message: UNREADABLE_PHOTO_MESSAGE });
+function showPickerError(error) {
+  const isRefused = error?.code === PERMISSION_ERROR_CODE;
+  showError({ message: isRefused ? CAMERA_REFUSED : UNREADABLE_PHOTO_MESSAGE });
 }
 
-/**
- * Up to `limit` photos as shrunken JPEGs, `{ uri, width, height }`; none if the person backs out.
- * Without a `source` ('camera' or 'library') it asks for one. It explains its own failures.
- */
-export async function pickPhotos({ source, limit = 1, cameraType = 'back' } = {}) {
+async function pickAssets({ source, limit, cameraType }) {
   const chosen =
     source ?? (await choose({ title: limit > 1 ? 'Add photos' : 'Add a photo', options: SOURCES }));
   if (!chosen) return [];
   const picking = chosen === 'camera' ? openCamera(cameraType) : openLibrary(limit);
-  const assets = (await picking.catch(reportUnreadable))?.assets ?? [];
+  return (await picking.catch(showPickerError))?.assets ?? [];
+}
+
+/**
+ * Up to `limit` photos as shrunken JPEGs, `{ uri, width, height }`; none if the person cancels.
+ * Without a `source` ('camera' or 'library') it asks for one. It shows its own errors.
+ */
+export async function pickPhotos({ source, limit = 1, cameraType = 'back' } = {}) {
+  const assets = (await takeRecoveredAssets()) ?? (await pickAssets({ source, limit, cameraType }));
   if (assets.length > limit)
     showError({ message: `There was room for only ${limit} of those photos.` });
   const photos = [];
   // One at a time: a decoded camera photo takes tens of megabytes.
   for (const asset of assets.slice(0, limit))
-    photos.push(await shrinkToJpeg(asset).catch(reportUnreadable));
+    photos.push(await shrinkToJpeg(asset).catch(showPickerError));
   return photos.filter(Boolean);
 }

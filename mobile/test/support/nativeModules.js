@@ -20,6 +20,13 @@ jest.mock('react-native-maps', () => ({
   Marker: 'Marker',
   Circle: 'Circle',
 }));
+// A drawing has about 100 elements, which would dominate every render and query.
+// drawings.test.js renders them with the real component.
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-svg'),
+  SvgXml: 'SvgXml',
+}));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
@@ -42,20 +49,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The library's own mock never reports that a sheet has closed.
-jest.mock('@gorhom/bottom-sheet', () => {
-  const mock = require('@gorhom/bottom-sheet/mock');
-  class BottomSheetModal extends mock.BottomSheetModal {
-    dismiss() {
-      this.props.onDismiss();
-    }
-  }
-  return { ...mock, BottomSheetModal };
-});
-
+jest.mock('@gorhom/bottom-sheet', () => require('./fakeBottomSheet').fakeBottomSheet);
+jest.mock('expo-image-picker', () => require('./fakeImagePicker').fakeImagePicker);
+jest.mock('expo-image-manipulator', () => require('./fakeImagePicker').fakeImageManipulator);
 jest.mock('expo-location', () => ({
   Accuracy: {},
-  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  getLastKnownPositionAsync: jest.fn(async () => null),
   getCurrentPositionAsync: jest.fn(),
 }));

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { queryClient } from '../../src/api/queryClient';
 import { createApp } from '../../src/createApp';
 import { usePreferences } from '../../src/stores/preferences';
+import { answerQuestion } from '../../src/stores/question';
 import { endSession, startSession } from '../../src/stores/session';
 
 export const VERIFIED_USER = {
@@ -34,6 +35,7 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-05T18:00:00Z') }));
 afterEach(async () => {
   cleanup();
   endSession();
+  answerQuestion(undefined);
   queryClient.clear();
   await jest.runOnlyPendingTimersAsync();
   await AsyncStorage.clear();

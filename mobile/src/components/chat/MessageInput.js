@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { makeStyles, size, space, typography, useColors, useScheme } from '../../theme';
 
 const TALLEST_INPUT = 132;
@@ -19,7 +19,7 @@ const useStyles = makeStyles((colors) => ({
     minHeight: size.target,
     maxHeight: TALLEST_INPUT,
     // A phone's input grows with its text by itself; a browser's has to be told.
-    fieldSizing: 'content',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
     paddingHorizontal: space.lg,
     paddingTop: space.sm + space.xxs,
     paddingBottom: space.sm + space.xxs,

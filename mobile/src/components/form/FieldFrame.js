@@ -1,7 +1,9 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column, IconLine, Row, Text } from '../ui';
 
 /** Label above; error, or else hint, below. */
 export function FieldFrame({ label, optional, hint, error, counter, grow, children }) {
+  useAnnouncement(error);
   return (
     <Column gap="sm" grow={grow}>
       {label ? (

@@ -1,6 +1,7 @@
 import { formatCount } from '@towfolk/domain/format';
 import { createContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOutboxItems } from '../../services/outbox';
 import { makeStyles, space } from '../../theme';
 import { Icon, Row, Text } from '../ui';
@@ -14,6 +15,7 @@ export function OfflineBanner({ onLayout }) {
   const detail = waiting
     ? `${formatCount(waiting, 'item')} will send later.`
     : 'Showing what’s saved.';
+  useAnnouncement('You’re offline.');
   return (
     <Row role="alert" onLayout={onLayout} style={[useStyles().banner, { paddingTop }]}>
       <Icon name="cloud-offline-outline" size={16} color="page" />

@@ -1,8 +1,10 @@
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasOpenSheet } from '../../stores/sheets';
 import { makeStyles, size, space } from '../../theme';
 import { BannerHeight } from './OfflineBanner';
+import { revealFocusedInput } from './revealFocusedInput';
 import { TabTitle, TopBar } from './TopBar';
 import { useBottomRoom } from './useBottomRoom';
 
@@ -34,21 +36,27 @@ export function Screen({
   children,
 }) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const ownScrollRef = useRef(null);
+  const scrollView = scrollRef ?? ownScrollRef;
   const bottomRoom = useBottomRoom();
   const paddingBottom = footer ? space.xl : bottomRoom;
+  // The keyboard covers the home bar, so it may also cover the padding that a footer keeps for it.
+  const keyboardOffset = useContext(BannerHeight) - Math.max(0, bottom - space.lg);
   return (
     // Android draws edge to edge, so there too the keyboard no longer resizes the window.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={useContext(BannerHeight)}
+      enabled={!useHasOpenSheet()}
+      keyboardVerticalOffset={keyboardOffset}
       style={[styles.screen, !bleed && { paddingTop: top }]}
     >
       {tabTitle ? <TabTitle title={tabTitle} action={action} /> : null}
       {title ? <TopBar title={title} closes={closes} onBack={onBack} action={action} /> : null}
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
+          ref={scrollView}
+          onLayout={() => revealFocusedInput(scrollView.current)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[!bleed && styles.content, { paddingBottom }]}
         >

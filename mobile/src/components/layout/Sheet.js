@@ -1,10 +1,13 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '../../hooks/useDismissKey';
+import { registerOpenSheet } from '../../stores/sheets';
 import { makeStyles, radius, size, space } from '../../theme';
 import { IconButton, Row, Text } from '../ui';
+import { revealFocusedInput } from './revealFocusedInput';
 import { Footer } from './Screen';
 
 export const InsideSheet = createContext(false);
@@ -13,7 +16,7 @@ const MOTION = { duration: 220 };
 // The library would announce the sheet and its backdrop as a slider and a button.
 const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null };
 // A browser would scroll the sheet's container to reach a field that is focused while it slides in.
-const UNSCROLLABLE = { overflowX: 'clip', overflowY: 'clip' };
+const UNSCROLLABLE = Platform.select({ web: { overflowX: 'clip', overflowY: 'clip' } });
 
 const Backdrop = (props) => (
   <BottomSheetBackdrop
@@ -27,9 +30,20 @@ const Backdrop = (props) => (
 
 const Ground = ({ style }) => <View style={[style, useStyles().ground]} />;
 
+/** A sheet is drawn above every screen, so it closes when a link or a notification covers its own. */
+function useCloseOnBlur(open, onClose) {
+  const navigation = useContext(NavigationContext);
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!open) return undefined;
+    return navigation?.addListener('blur', () => closeSheet());
+  }, [navigation, open]);
+}
+
 function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }) {
   const styles = useStyles();
   const modal = useRef(null);
+  const scrollView = useRef(null);
   const insets = useSafeAreaInsets();
   const tallest = useWindowDimensions().height - insets.top - size.header;
   const [heights, setHeights] = useState({ header: size.header, content: size.header, footer: 0 });
@@ -39,6 +53,8 @@ function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }
   const needed = heights.header + heights.content + (footer ? heights.footer : 0);
 
   useDismissKey(open, onClose);
+  useCloseOnBlur(open, onClose);
+  useEffect(() => (open ? registerOpenSheet() : undefined), [open]);
   useEffect(() => {
     Keyboard.dismiss();
     if (open) modal.current.present();
@@ -64,14 +80,24 @@ function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }
       onDismiss={onGone}
     >
       <InsideSheet value>
-        <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.fill}
+        >
           <Row style={styles.header} onLayout={onLayoutOf('header')}>
             <Text variant="header" role="heading" grow>
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            ref={scrollView}
+            onLayout={() => revealFocusedInput(scrollView.current)}
+            keyboardShouldPersistTaps="handled"
+          >
             <View
               onLayout={onLayoutOf('content')}
               style={[styles.content, !footer && { paddingBottom: insets.bottom + space.gutter }]}

@@ -40,7 +40,7 @@ export function SearchBar({ search: { place, dates, activeFilters }, onOpen, lea
   const range = dates && formatDayRange(dates.startDate, dates.endDate);
   const filterCount = activeFilters.length;
   return (
-    <Row gap={null} role="search" style={styles.bar}>
+    <Row gap={null} role="group" aria-label="Search" style={styles.bar}>
       {leading}
       <Tappable
         label={place ? `Place: ${place.label}` : 'Choose a place'}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, TONES, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -10,6 +11,7 @@ const ICONS = { good: 'checkmark-circle', waiting: 'time', bad: 'alert-circle' }
 export function Notice({ tone = 'neutral', icon, title, message, children }) {
   const { text, ground } = TONES[tone];
   const backgroundColor = useColors()[ground];
+  useAnnouncement(tone === 'bad' && (title ?? message));
   return (
     <Row
       align="flex-start"

@@ -9,6 +9,7 @@ export function Picture({ uri, label = '', style, ...props }) {
     <Image
       source={uri ? { uri, cacheKey } : undefined}
       recyclingKey={cacheKey}
+      accessible={Boolean(label)}
       accessibilityLabel={label}
       contentFit="cover"
       draggable={false}

@@ -7,6 +7,7 @@ export function ProgressBar({ value, label, color = 'brand', style }) {
   const percent = Math.round(Math.min(1, value) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -17,7 +17,7 @@ export function Skeleton({ heights = [110, 110, 110] }) {
     opacity.value = withRepeat(withTiming(0.45, { duration: 800 }), -1, true);
   }, [opacity]);
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.stack, pulse]}>
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.stack, pulse]}>
       {heights.map((height, index) => (
         <View key={index} style={[styles.block, { height }]} />
       ))}

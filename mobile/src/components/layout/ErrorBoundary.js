@@ -1,0 +1,36 @@
+import { Component } from 'react';
+import { StyleSheet } from 'react-native';
+import { queryClient } from '../../api/queryClient';
+import { space } from '../../theme';
+import { Column, EmptyState } from '../ui';
+
+/** An uncaught render error terminates a phone app, and cached data would repeat it at each launch. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  restartApp = () => {
+    queryClient.clear();
+    this.setState({ hasError: false });
+  };
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Column grow style={styles.page}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="bad"
+          title="Something went wrong"
+          message="Your drafts and anything waiting to send are safe."
+          action={{ title: 'Restart Towfolk', onPress: this.restartApp }}
+        />
+      </Column>
+    );
+  }
+}
+
+const styles = StyleSheet.create({ page: { justifyContent: 'center', padding: space.gutter } });

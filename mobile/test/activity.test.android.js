@@ -1,0 +1,89 @@
+import { act, screen } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { DeviceEventEmitter } from 'react-native';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { confirm } from '../src/stores/question';
+import { changeFilters } from '../src/stores/search';
+import { HEIC_RESULT } from './support/fakeImagePicker';
+import { renderApp, VERIFIED_USER } from './support/renderApp';
+import { SCREEN_REPLIES } from './support/screenReplies';
+import { expectText, press, typeInto } from './support/steps';
+
+const renderAt = (path) => renderApp({ path, user: VERIFIED_USER, replies: SCREEN_REPLIES });
+const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+describe('the back button', () => {
+  test('closes a sheet and stays on its screen', async () => {
+    renderAt('tow-vehicle');
+    await press('Where to find each rating');
+    await pressBackButton();
+
+    await expectText('Save vehicle');
+  });
+
+  test('closes the top sheet, even after the one under it has rendered again', async () => {
+    renderAt('');
+    await press('Filters');
+    await act(async () => {
+      confirm({ title: 'Top sheet', confirmLabel: 'OK' });
+    });
+    await act(async () => changeFilters({}));
+    await pressBackButton();
+
+    expect(screen.queryByText('Top sheet')).toBeNull();
+    await expectText('Min capacity');
+  });
+
+  test('asks before it discards unsaved input', async () => {
+    renderAt('support');
+    await typeInto('How can we help?', 'My trailer');
+    await pressBackButton();
+
+    await expectText('Discard your changes?');
+  });
+
+  test('returns from an editor step to the overview', async () => {
+    renderAt('host/listings/trailer-1?step=rules');
+    await expectText('Your own rules');
+    await pressBackButton();
+
+    await expectText('Your listing');
+  });
+});
+
+describe('after the system destroys the activity behind the camera', () => {
+  async function interruptCamera() {
+    ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+    renderAt('trips/trip-1/inspection/pickup');
+    await press('Take the front photo');
+    await screen.unmountAsync();
+  }
+
+  test('the app reopens the screen that asked for the photo', async () => {
+    await interruptCamera();
+    renderAt('');
+
+    await expectText('Walk around the trailer');
+  });
+
+  test('a launch an hour later starts on Explore', async () => {
+    await interruptCamera();
+    jest.setSystemTime(new Date('2027-01-05T19:00:00Z'));
+    renderAt('');
+    await expectText('Use my location');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Explore');
+  });
+
+  test('the photo that was taken can still be used', async () => {
+    await interruptCamera();
+    ImagePicker.launchCameraAsync.mockClear();
+    ImagePicker.getPendingResultAsync.mockResolvedValueOnce(HEIC_RESULT);
+    renderAt('');
+    await press('Take the front photo');
+    await press('Use it');
+
+    expect(await screen.findByLabelText('Change the front photo')).toBeOnTheScreen();
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  });
+});

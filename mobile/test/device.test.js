@@ -1,0 +1,154 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import * as Location from 'expo-location';
+import { AccessibilityInfo, Appearance, Linking } from 'react-native';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { NOT_GRANTED, PERMANENTLY_DENIED, GRANTED } from './support/fakeImagePicker';
+import { renderApp, VERIFIED_USER } from './support/renderApp';
+import { SCREEN_REPLIES } from './support/screenReplies';
+import { expectText, press, typeInto } from './support/steps';
+
+const renderAt = (path, replies) =>
+  renderApp({ path, user: VERIFIED_USER, replies: { ...SCREEN_REPLIES, ...replies } });
+
+async function receiveLink(url) {
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+  await act(async () => listener({ url }));
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('camera permission', () => {
+  test('a denial points to the library and does not offer Settings', async () => {
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValueOnce(NOT_GRANTED);
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce(PERMANENTLY_DENIED);
+    renderAt('trips/trip-1/inspection/pickup');
+    await press('Take the front photo');
+
+    await expectText(/can’t use the camera/);
+    expect(screen.queryByText('Open Settings')).toBeNull();
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  });
+
+  test('offers Settings once the system no longer prompts', async () => {
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValueOnce(PERMANENTLY_DENIED);
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce(PERMANENTLY_DENIED);
+    renderAt('trips/trip-1/inspection/pickup');
+    await press('Take the front photo');
+    await press('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('location', () => {
+  test('offers Settings once the system no longer prompts', async () => {
+    renderAt('');
+    await expectText('Use my location');
+    Location.getForegroundPermissionsAsync.mockResolvedValueOnce(PERMANENTLY_DENIED);
+    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(PERMANENTLY_DENIED);
+    await press('Use my location');
+    await press('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('times out when the phone gets no fix', async () => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(GRANTED);
+    Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+    renderAt('');
+    await press('Use my location');
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    await expectText(/can’t tell where it is/);
+  });
+
+  test('is not read at launch while location services are off', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValueOnce(GRANTED);
+    Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+    renderAt('');
+    await waitFor(() => expect(Location.hasServicesEnabledAsync).toHaveBeenCalled());
+
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('links', () => {
+  test('a link closes the open sheet and opens its screen', async () => {
+    renderAt('');
+    await press('Filters');
+    await expectText('Min capacity');
+    await receiveLink('towfolk://trips/trip-1');
+
+    await expectText('1100 Congress Ave');
+    expect(screen.queryByText('Min capacity')).toBeNull();
+  });
+
+  test.each(['com.towfolk.app:/oauthredirect?code=1', 'towfolk://oauthredirect?code=1'])(
+    'the sign-in redirect %s does not navigate',
+    async (url) => {
+      renderApp({ path: 'trips/trip-1' });
+      await expectText('Continue with Google');
+      await receiveLink(url);
+
+      expect(navigationRef.getCurrentRoute().name).toBe('Trip');
+    },
+  );
+});
+
+describe('screen readers', () => {
+  test('cannot reach the screen under a sheet', async () => {
+    renderAt('');
+    await press('Filters');
+    await expectText('Min capacity');
+
+    expect(screen.queryByText('Use my location')).toBeNull();
+  });
+
+  test('close a sheet with the escape gesture', async () => {
+    renderAt('');
+    await press('Filters');
+    await fireEventAsync(await screen.findByText('Min capacity'), 'accessibilityEscape');
+
+    await expectText('Use my location');
+  });
+
+  test('announce a field’s error', async () => {
+    renderAt('support');
+    await press('Send to support');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Write a message.');
+  });
+});
+
+test('a swipe back from a form with unsaved input asks first', async () => {
+  renderAt('settings/details');
+  await typeInto('Full name', 'Sam Okafor');
+  const nativeScreen = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true })[0];
+  await fireEventAsync(nativeScreen, 'nativeDismissCancelled', {
+    nativeEvent: { dismissCount: 1 },
+  });
+
+  await expectText('Discard your changes?');
+});
+
+test('the chosen theme applies to native views', async () => {
+  jest.spyOn(Appearance, 'setColorScheme');
+  renderAt('settings/appearance');
+  await press('Dark', 'radio');
+
+  expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('a render error offers a restart, which drops the cached data that caused it', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const fetchBlocks = jest
+    .fn()
+    .mockReturnValueOnce({ items: [{ id: 'malformed' }], nextCursor: null })
+    .mockReturnValue(SCREEN_REPLIES['GET /blocks']);
+  renderAt('settings/blocked', { 'GET /blocks': fetchBlocks });
+  await press('Restart Towfolk');
+
+  await expectText('Hank M.');
+  consoleError.mockRestore();
+});

@@ -1,0 +1,161 @@
+import { chartMonths } from '@towfolk/domain/hosting';
+import { BLANK_LISTING } from '@towfolk/domain/listings';
+import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
+import { bookingAs, photoNamed } from './bookings';
+import { CONVERSATION, HANK } from './conversations';
+
+const createPage = (...items) => ({ items, nextCursor: null });
+
+export const AUSTIN = {
+  label: 'Austin, TX',
+  lat: 30.267,
+  lng: -97.743,
+  timeZone: 'America/Chicago',
+};
+
+const PHOTO = photoNamed('3b0c6f0e-52a4-4a53-9d0c-6f2b8f6b1a21');
+
+const LISTING = {
+  ...BLANK_LISTING,
+  id: 'trailer-1',
+  ownerId: HANK.id,
+  owner: HANK,
+  status: 'active',
+  type: 'utility',
+  title: '12 ft with ramp gate',
+  description: 'Light and tidy.',
+  rules: 'No scrap.',
+  lengthFt: 12,
+  capacityLb: 3000,
+  hitch: 'ball_2in',
+  gear: ['straps'],
+  dayPriceCents: 40_00,
+  photoIds: [PHOTO.id],
+  photos: [PHOTO],
+  photoUrl: PHOTO.cardUrl,
+  lat: 30.27,
+  lng: -97.74,
+  approxCity: AUSTIN.label,
+  timeZone: AUSTIN.timeZone,
+  ratingAvg: 5,
+  ratingCount: 1,
+};
+
+const ACCEPTED_TRIP = bookingAs('renter', { status: 'accepted' });
+const RETURNED_TRIP = bookingAs('owner', {
+  id: 'trip-2',
+  status: 'returned',
+  claimBy: '2027-01-07T15:00:00Z',
+  actions: ['claim'],
+});
+const COMPLETED_TRIP = bookingAs('renter', {
+  id: 'trip-3',
+  status: 'completed',
+  reviewBy: '2027-01-19T15:00:00Z',
+  actions: ['review'],
+});
+
+const CALENDAR = { today: '2027-01-05', minDays: 1, blocked: { '2027-01-25': 'owner' } };
+const PAYOUT_TOTAL = { paidCents: 120_00, unpaidCents: 0, payoutCount: 1 };
+
+const REVIEWS = {
+  ...createPage({
+    id: 'review-1',
+    author: { name: 'Dana N.', role: 'renter' },
+    stars: 5,
+    text: 'Towed straight.',
+    published: true,
+    createdAt: '2026-12-15T12:00:00Z',
+  }),
+  summary: { ratingAvg: 5, ratingCount: 1, starCounts: [0, 0, 0, 0, 1] },
+};
+
+/** The API's replies for a person who rents, hosts and chats: one row or more for every screen. */
+export const SCREEN_REPLIES = {
+  'GET /listings': createPage({ ...LISTING, distanceMi: 3 }),
+  'GET /map/pins': createPage({
+    lat: 30.27,
+    lng: -97.74,
+    approxCity: AUSTIN.label,
+    count: 2,
+    lowestPriceCents: 35_00,
+  }),
+  'GET /listings/trailer-1': LISTING,
+  'GET /listings/trailer-1/calendar': CALENDAR,
+  'GET /listings/trailer-1/schedule': { ...CALENDAR, trips: [] },
+  'GET /listings/trailer-1/reviews': REVIEWS,
+  'GET /people/hank/reviews': { ...REVIEWS, person: HANK },
+  'GET /saved-trailers': createPage({ ...LISTING, available: true }),
+  'GET /saved-trailers/ids': { ids: [LISTING.id] },
+
+  'GET /bookings': createPage(ACCEPTED_TRIP),
+  'GET /bookings/trip-1': ACCEPTED_TRIP,
+  'GET /bookings/trip-2': RETURNED_TRIP,
+  'GET /bookings/trip-2/claim': { claim: null },
+  'GET /bookings/trip-3': COMPLETED_TRIP,
+  'GET /bookings/trip-3/reviews': { mine: null, theirs: null, theirsWritten: false },
+  'GET /inspections': createPage(),
+
+  'GET /inbox': createPage({
+    id: LISTING.id,
+    trailer: CONVERSATION.trailer,
+    conversations: [CONVERSATION],
+    threadCount: 1,
+    unreadCount: 1,
+  }),
+  'GET /inbox/unread': { messages: 1, threads: 1 },
+  'GET /conversations': createPage(CONVERSATION),
+  'POST /conversations': CONVERSATION,
+  [`GET /conversations/${CONVERSATION.id}`]: CONVERSATION,
+  [`GET /conversations/${CONVERSATION.id}/messages`]: createPage(CONVERSATION.lastMessage),
+  'GET /blocks': createPage({ ...HANK, blockedAt: '2027-01-02T18:00:00Z' }),
+  'GET /notifications': createPage({
+    id: 'notification-1',
+    kind: 'answer',
+    title: 'Hank M. accepted your request',
+    body: 'Pickup is on Fri, Jan 15.',
+    link: '/trips/trip-1',
+    createdAt: '2027-01-05T17:00:00Z',
+    read: false,
+  }),
+  'GET /notifications/unread': { count: 1 },
+  'GET /notifications/settings': Object.fromEntries(
+    Object.keys(NOTIFICATION_KINDS).map((kind) => [kind, { push: true, email: true }]),
+  ),
+
+  'GET /host/summary': {
+    isHost: true,
+    today: CALENDAR.today,
+    earnedCents: 120_00,
+    onTheWayCents: 0,
+    months: chartMonths(CALENDAR.today).map((month) => ({ month, ...PAYOUT_TOTAL })),
+    payoutMonths: { from: '2026-02', to: '2027-01' },
+  },
+  'GET /host/requests/count': { count: 1 },
+  'GET /host/attention': createPage({
+    id: 'trip-4',
+    kind: 'request',
+    at: '2027-01-05T23:30:00Z',
+    title: LISTING.title,
+    renterName: 'Ana P.',
+  }),
+  'GET /host/listings': createPage({ ...LISTING, earnedCents: 360_00, bookedDays: 9 }),
+  'GET /payouts': createPage({
+    id: 'payout-1',
+    bookingId: RETURNED_TRIP.id,
+    kind: 'trip',
+    status: 'paid',
+    amountCents: 120_00,
+    paidAt: '2027-01-03T15:00:00Z',
+    trip: { ...RETURNED_TRIP, renterName: 'Ana P.' },
+  }),
+  'GET /payouts/total': PAYOUT_TOTAL,
+  'GET /payout-account': { account: { holder: 'Sam Rivera', last4: '6789' } },
+  'GET /me/closing': {
+    ready: false,
+    trips: [],
+    tripCount: 0,
+    balances: [],
+    unpaidPayoutCents: 120_00,
+  },
+};
