@@ -51,27 +51,36 @@ function towableBy(vehicle, bind) {
 const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ');
 
 /**
- * The SQL condition for listings that can be booked and meet the criteria. It names only the filters
- * that are set, so that the index can use them. `closedZones` are where the dates are out of reach.
+ * The SQL conditions for listings that can be booked and meet the criteria: those that an index can
+ * evaluate, and the `residual` ones that need the row. Only the filters that are set appear.
+ * `closedZones` are the time zones in which the dates are out of range.
  */
-export function matching(criteria, bind) {
+export function buildSearchConditions(criteria, bind) {
   const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, vehicle, closedZones } = criteria;
-  const checkedRowByRow = allOf(
-    closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
-    criteria.specs && hasSpecs(criteria, bind),
-    vehicle && towableBy(vehicle, bind),
-    criteria.startDate && freeFor(criteria, bind),
-    OWNER_IN_GOOD_STANDING,
-  );
-  return allOf(
-    `status = 'active'`,
-    type && `type = ${bind(type)}`,
-    hitch && `hitch = ${bind(hitch)}`,
-    minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
-    minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
-    maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
-    vehicle?.loadLb && `capacity_lb >= ${bind(vehicle.loadLb)}`,
-    // Shown these one by one, the planner expects next to no matches and stops reading in order.
-    `case when ${checkedRowByRow} then true end is not null`,
-  );
+  return {
+    indexed: allOf(
+      `status = 'active'`,
+      type && `type = ${bind(type)}`,
+      hitch && `hitch = ${bind(hitch)}`,
+      minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
+      minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
+      maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
+      vehicle?.loadLb && `capacity_lb >= ${bind(vehicle.loadLb)}`,
+    ),
+    residual: allOf(
+      closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
+      criteria.specs && hasSpecs(criteria, bind),
+      vehicle && towableBy(vehicle, bind),
+      criteria.startDate && freeFor(criteria, bind),
+      OWNER_IN_GOOD_STANDING,
+    ),
+  };
+}
+
+/** Both kinds of condition as one WHERE clause. */
+export function buildSearchFilter(criteria, bind) {
+  const { indexed, residual } = buildSearchConditions(criteria, bind);
+  // The CASE hides the residual conditions from the planner, which would otherwise underestimate
+  // the row count and choose a sort over the ordered index scan.
+  return `${indexed} and case when ${residual} then true end is not null`;
 }

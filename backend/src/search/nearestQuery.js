@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_MI, toRadians } from '@towfolk/domain/places';
 import { SEARCH_RADIUS_MI } from '@towfolk/domain/search';
 import { distance } from 'geokdbush';
-import { buildQuery, matching } from './matching.js';
+import { buildQuery, buildSearchFilter } from './matching.js';
 import { CARD_COLUMNS } from './search.presenter.js';
 
 // Points lie on a unit sphere, where the straight line between two orders them as miles would.
@@ -33,7 +33,7 @@ export const buildNearestQuery = (criteria, { count, after }) =>
         from listings
         where pos <@ cube_enlarge(${here}, ${RADIUS_CHORD}, 3)
           ${after ? `and (pos <-> ${here}, id) > (${after.map(bind)})` : ''}
-          and ${matching(criteria, bind)}
+          and ${buildSearchFilter(criteria, bind)}
         order by chord
         fetch first (select ${limit}) rows with ties
       ) nearest

@@ -1,5 +1,5 @@
 import { centerOf } from '@towfolk/domain/places';
-import { buildQuery, matching } from './matching.js';
+import { buildQuery, buildSearchFilter } from './matching.js';
 import { CARD_COLUMNS } from './search.presenter.js';
 
 const atPoint = (lat, lng) =>
@@ -43,7 +43,7 @@ export const buildPinsQuery = (criteria, { bounds, pins, countUpTo }) =>
         select count(*)::int, min(day_price_cents) as "lowestPriceCents", min(approx_city) as "approxCity"
         from (
           select day_price_cents, approx_city from listings
-          where ${atPoint('in_view.lat', 'in_view.lng')} and ${matching(criteria, bind)}
+          where ${atPoint('in_view.lat', 'in_view.lng')} and ${buildSearchFilter(criteria, bind)}
           order by day_price_cents
           limit ${bind(countUpTo)}
         ) cheapest
@@ -60,7 +60,7 @@ export const buildPinListingsQuery = (criteria, { count, after }) =>
       select ${CARD_COLUMNS} from listings
       where ${atPoint(bind(criteria.lat), `${bind(criteria.lng)}::float8`)}
         ${after ? `and (day_price_cents, id) > (${after.map(bind)})` : ''}
-        and ${matching(criteria, bind)}
+        and ${buildSearchFilter(criteria, bind)}
       order by day_price_cents, id
       limit ${bind(count)}`,
   );

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
 import { Gazetteer } from '../places/gazetteer.js';
-import { matching } from './matching.js';
+import { buildSearchFilter } from './matching.js';
 
 const CITIES = 8;
 // Ids are random, so the first ones are a fair sample, at the same cost however many follow.
@@ -13,7 +13,7 @@ const TOP_CITIES = `
       (array_agg(cover))[1] as "photoId"
     from (
       select approx_city, photo_ids[1] as cover from listings
-      where ${matching({})} order by id limit ${SAMPLE_SIZE}
+      where ${buildSearchFilter({})} order by id limit ${SAMPLE_SIZE}
     ) sample
     group by label
     order by count desc, label
