@@ -30,6 +30,53 @@ const forbid = (...paths) => ({
   'no-restricted-imports': ['error', { paths, patterns: [DEV_AND_TEST_CODE] }],
 });
 
+const ENVIRONMENT_CHECKS = {
+  selector: 'Identifier[name=/^(__DEV__|NODE_ENV|forwardRef)$/]',
+  message: 'Product source takes its parts as arguments, in one direction.',
+};
+
+// Node and browsers have these. React Native 0.86's Hermes does not, and Expo adds no polyfill.
+const HERMES_MESSAGE = 'Hermes, the JavaScript engine on phones, does not have it.';
+const HERMES_RULES = {
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      { property: 'groupBy' },
+      { property: 'fromAsync' },
+      { property: 'formatRange' },
+      { property: 'formatRangeToParts' },
+      { object: 'RegExp', property: 'escape' },
+      { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+    ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'FinalizationRegistry',
+      'Iterator',
+      'Temporal',
+      'Buffer',
+      'crypto',
+      'document',
+      'localStorage',
+      'location',
+      'navigator',
+      'window',
+    ].map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ENVIRONMENT_CHECKS,
+    { selector: 'Literal[regex.flags=/v/]', message: `The v flag: ${HERMES_MESSAGE}` },
+    {
+      selector:
+        "MemberExpression[property.name!='next'] > CallExpression.object[callee.object.name!='Object'][callee.property.name=/^(keys|values|entries|matchAll)$/]",
+      message: `An iterator helper: ${HERMES_MESSAGE}`,
+    },
+  ],
+};
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', '**/.data/', '**/test-results/', '**/playwright-report/'] },
   js.configs.recommended,
@@ -55,13 +102,7 @@ export default [
     rules: {
       ...forbid(),
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Identifier[name=/^(__DEV__|NODE_ENV|forwardRef)$/]',
-          message: 'Product source takes its parts as arguments, in one direction.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ENVIRONMENT_CHECKS],
     },
   },
   {
@@ -96,6 +137,11 @@ export default [
     files: ['{mobile,backoffice}/src/**/*.{js,jsx}'],
     ignores: ['*/src/api/**'],
     rules: forbid({ name: 'axios', message: 'Only api/ talks to the server.' }),
+  },
+  {
+    files: ['{mobile,domain}/src/**/*.js', 'mobile/index.js', 'dev/app/*.js'],
+    ignores: ['**/*.{web,test}.js', 'mobile/src/**/browser/**'],
+    rules: HERMES_RULES,
   },
   { files: ['e2e/**/*.js'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.test.js', '**/test/**/*.js'], languageOptions: { globals: globals.jest } },
