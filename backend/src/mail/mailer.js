@@ -5,6 +5,12 @@ import { JobQueue } from '../queue/jobQueue.js';
 import { renderMail } from './renderMail.js';
 
 const SEND_MAIL = 'send-mail';
+// Nodemailer's defaults reach ten minutes, which would outlast the job and block a shutdown.
+const SMTP_TIMEOUTS_MS = {
+  connectionTimeout: 15_000,
+  greetingTimeout: 15_000,
+  socketTimeout: 30_000,
+};
 
 @Injectable()
 @Dependencies(SETTINGS, JobQueue)
@@ -12,7 +18,7 @@ export class Mailer {
   constructor(settings, queue) {
     this.queue = queue;
     this.transport = nodemailer.createTransport(
-      { url: settings.SMTP_URL, pool: true },
+      { url: settings.SMTP_URL, pool: true, ...SMTP_TIMEOUTS_MS },
       { from: settings.MAIL_FROM },
     );
     queue.handle(SEND_MAIL, (mail) => this.deliver(mail), { workers: 3 });

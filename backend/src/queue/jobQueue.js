@@ -2,9 +2,11 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import { LOG } from '../config/parts.js';
 import { Database } from '../database/database.js';
+import { JobWorker } from './jobWorker.js';
 
 // Doubling delays add up to about a week. A job whose server died is retried once it expires.
 const RETRY_POLICY = { retryLimit: 24, retryDelay: 1, retryBackoff: true, expireInSeconds: 120 };
+const EXPIRY_CHECK_SECONDS = 30;
 
 const through = (client) => ({ executeSql: (text, values) => client.query(text, values) });
 
@@ -17,20 +19,24 @@ export class JobQueue {
   constructor(database, log) {
     this.database = database;
     this.log = log;
-    this.boss = new PgBoss({ db: through(database.pool), schedule: false });
+    this.boss = new PgBoss({
+      db: through(database.pool),
+      schedule: false,
+      maintenanceIntervalSeconds: EXPIRY_CHECK_SECONDS,
+    });
     this.boss.on('error', (err) => log.warn({ err }, 'The job queue hit an error'));
   }
 
   /** Call from a constructor. A handler that throws is retried; `workers` run side by side. */
   handle(name, run, { workers = 1 } = {}) {
-    this.#handlers.set(name, { run, workers, workerIds: [] });
+    this.#handlers.set(name, { run, workerCount: workers, workers: [] });
   }
 
   /** The job exists only if `tx` commits. `options` are those of pg-boss's `send`. */
   async add(tx, name, data, options) {
     if (!this.#handlers.has(name)) throw new Error(`No handler for the job "${name}"`);
     await this.boss.send(name, data, { ...RETRY_POLICY, ...options, db: through(tx.client) });
-    tx.afterCommit(() => this.#wake(name));
+    tx.afterCommit(() => this.#notifyWorkers(name));
   }
 
   async onApplicationBootstrap() {
@@ -38,33 +44,46 @@ export class JobQueue {
       await this.boss.start();
       for (const name of this.#handlers.keys()) await this.boss.createQueue(name);
     });
-    for (const [name, { workers, workerIds }] of this.#handlers) {
-      while (workerIds.length < workers) {
-        workerIds.push(await this.boss.work(name, ([job]) => this.#run(job)));
+    // Not pg-boss's `work`: it doesn't await the query that records a job's result, so a database
+    // outage at that moment is an unhandled rejection, which terminates the process.
+    for (const [name, { workerCount, workers }] of this.#handlers) {
+      while (workers.length < workerCount) {
+        workers.push(new JobWorker(() => this.#runNextJob(name)));
       }
     }
   }
 
-  beforeApplicationShutdown() {
-    return this.boss.stop({ close: false });
+  async beforeApplicationShutdown() {
+    const workers = [...this.#handlers.values()].flatMap((handler) => handler.workers);
+    await Promise.all(workers.map((worker) => worker.stop()));
+    await this.boss.stop({ close: false });
   }
 
-  async #run({ id, name, data }) {
+  async #runNextJob(name) {
     try {
-      await this.#handlers.get(name).run(data);
-      // pg-boss would keep it for a week, and a mail's data holds names and addresses.
-      await this.boss.deleteJob(name, id);
+      const [job] = await this.boss.fetch(name);
+      if (job) await this.#runJob(job);
+      return Boolean(job);
     } catch (err) {
-      this.log.warn({ err, job: { id, name } }, 'A job failed and will be retried');
-      // pg-boss stores what is thrown, and the original may carry private values.
-      throw new Error('Failed; see the log');
-    } finally {
-      // Otherwise the worker sleeps a polling interval between jobs.
-      this.#wake(name);
+      this.log.warn({ err, job: { name } }, 'A job’s result was not saved; it reruns on expiry');
+      return false;
     }
   }
 
-  #wake(name) {
-    for (const id of this.#handlers.get(name).workerIds) this.boss.notifyWorker(id);
+  async #runJob({ id, name, data }) {
+    try {
+      await this.#handlers.get(name).run(data);
+    } catch (err) {
+      this.log.warn({ err, job: { id, name } }, 'A job failed and will be retried');
+      // Without `err`: pg-boss would store it, and it may contain private values.
+      await this.boss.fail(name, id);
+      return;
+    }
+    // pg-boss keeps a completed job for a week, and a mail's data contains names and addresses.
+    await this.boss.deleteJob(name, id);
+  }
+
+  #notifyWorkers(name) {
+    for (const worker of this.#handlers.get(name).workers) worker.notify();
   }
 }

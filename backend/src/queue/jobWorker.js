@@ -1,0 +1,44 @@
+const POLL_INTERVAL_MS = 2000;
+
+/** Calls `runNextJob` in a loop. It must never reject, and resolves to whether it found a job. */
+export class JobWorker {
+  #isStopping = false;
+  #wasNotified = false;
+  #cancelSleep;
+  #loop;
+
+  constructor(runNextJob) {
+    this.#loop = this.#runLoop(runNextJob);
+  }
+
+  /** Makes the worker poll now, instead of after POLL_INTERVAL_MS. */
+  notify() {
+    this.#wasNotified = true;
+    this.#cancelSleep?.();
+  }
+
+  /** Resolves once the running job, if any, has finished. */
+  stop() {
+    this.#isStopping = true;
+    this.notify();
+    return this.#loop;
+  }
+
+  async #runLoop(runNextJob) {
+    while (!this.#isStopping) {
+      this.#wasNotified = false;
+      const foundJob = await runNextJob();
+      if (!foundJob && !this.#wasNotified) await this.#sleep();
+    }
+  }
+
+  #sleep() {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, POLL_INTERVAL_MS);
+      this.#cancelSleep = () => {
+        clearTimeout(timer);
+        resolve();
+      };
+    });
+  }
+}
