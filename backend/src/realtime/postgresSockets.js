@@ -14,6 +14,26 @@ function releaseDroppedClients(pool) {
   pool.on('connect', (client) => client.on('end', () => held.has(client) && client.release(true)));
 }
 
+/**
+ * Calls `callback` once the adapter listens again after a lost connection. The adapter has no event
+ * for that, but its heartbeat gives the new listener a first notification within five seconds.
+ */
+function onListenerRestored(pool, callback) {
+  let hasLostConnection = false;
+  pool.on('connect', (client) => {
+    client.on('error', () => (hasLostConnection = true));
+    client.once('notification', () => {
+      if (hasLostConnection) callback();
+    });
+  });
+}
+
+// Events relayed while no listener was connected are gone. Closing the transport makes each client
+// reconnect, which checks its session again and refetches what it missed.
+function forceReconnects(server) {
+  for (const socket of server.of('/').sockets.values()) socket.conn.close();
+}
+
 /** Carries socket events between servers through PostgreSQL. */
 export class PostgresSockets extends IoAdapter {
   constructor(app, { settings, log }) {
@@ -24,7 +44,7 @@ export class PostgresSockets extends IoAdapter {
   }
 
   createIOServer(port, options) {
-    return super.createIOServer(port, {
+    const server = super.createIOServer(port, {
       ...options,
       transports: ['websocket'],
       serveClient: false,
@@ -33,6 +53,8 @@ export class PostgresSockets extends IoAdapter {
         errorHandler: (err) => this.log.warn({ err }, 'The socket relay hit an error'),
       }),
     });
+    onListenerRestored(this.pool, () => forceReconnects(server));
+    return server;
   }
 
   async dispose() {
