@@ -7,12 +7,19 @@ import { openPool } from './openPool.js';
 
 const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
 
+const DEADLOCK_DETECTED = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
+// Drizzle wraps the driver's error; pg-boss doesn't.
+const isDeadlock = (error) => (error.cause ?? error).code === DEADLOCK_DETECTED;
+
 @Injectable()
 @Dependencies(SETTINGS, LOG)
 export class Database {
   #drizzleByClient = new WeakMap();
 
   constructor(settings, log) {
+    this.log = log;
     this.pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
     this.pool.on('connect', (client) => {
       this.#drizzleByClient.set(client, drizzle(client, { casing: 'snake_case' }));
@@ -23,17 +30,17 @@ export class Database {
   /**
    * Runs `work(tx)` in a transaction. Inside it, query only through `tx`: waiting for a second
    * connection can exhaust the pool. `tx.afterCommit(effect)` defers what must not precede the commit.
+   * If PostgreSQL aborts the transaction to break a deadlock, `work` runs again.
    */
   async transaction(work, options) {
-    const effects = [];
-    const afterCommit = (effect) => effects.push(effect);
-    const result = await this.#withClient((client) =>
-      this.#drizzleByClient
-        .get(client)
-        .transaction((tx) => work(Object.assign(tx, { client, afterCommit })), options),
-    );
-    for (const effect of effects) await effect();
-    return result;
+    for (let attempt = 1; ; attempt += 1) {
+      try {
+        return await this.#runTransaction(work, options);
+      } catch (err) {
+        if (!isDeadlock(err) || attempt === MAX_TRANSACTION_ATTEMPTS) throw err;
+        this.log.warn({ err, attempt }, 'A transaction deadlocked and will be retried');
+      }
+    }
   }
 
   /** Runs start-up work on one server at a time. */
@@ -54,6 +61,18 @@ export class Database {
 
   onApplicationShutdown() {
     return this.pool.end();
+  }
+
+  async #runTransaction(work, options) {
+    const effects = [];
+    const afterCommit = (effect) => effects.push(effect);
+    const result = await this.#withClient((client) =>
+      this.#drizzleByClient
+        .get(client)
+        .transaction((tx) => work(Object.assign(tx, { client, afterCommit })), options),
+    );
+    for (const effect of effects) await effect();
+    return result;
   }
 
   async #withClient(work) {
