@@ -74,6 +74,14 @@ test('refunds name the hold, and add up to no more than its capture', async () =
   await approves('refund', { ...charge, amountCents: 60_00 });
 });
 
+test('a partial refund that is repeated under its key is deducted once', async () => {
+  const charge = await newCharge();
+  const request = requestOf({ ...charge, amountCents: 60_00 });
+  await send('refund', request);
+  await send('refund', request);
+  await approves('refund', { ...charge, amountCents: 147_00 });
+});
+
 test('a key that was never sent is found as null', async () => {
   assert.equal(await gateway.find({ key: randomUUID() }), null);
 });

@@ -34,15 +34,32 @@ const serverSettings = z.object({
 
 export const productionSettings = serverSettings.extend({ PAYMENT_GATEWAY_MODULE: z.string() });
 
-export class SettingsError extends Error {}
+export class SettingsError extends Error {
+  constructor(problems) {
+    super(`Check these settings (see .env.example):\n  ${problems.join('\n  ')}`);
+  }
+}
+
+/** Runs a boot step, and rethrows its failure as a SettingsError that names `settingName`. */
+export async function attributeToSetting(settingName, step) {
+  try {
+    return await step();
+  } catch (error) {
+    // A connection error for a host with several addresses has a code but an empty message.
+    throw new SettingsError([`${settingName}: ${error.message || error.code}`]);
+  }
+}
 
 /** Checks every setting at once, so that one failed boot names all that is wrong. */
 export function readSettings(environment, schema = serverSettings) {
-  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
-  const { data, error } = schema.safeParse(given);
-  if (data) return data;
-  const lines = error.issues.map(({ path: [name], message }) =>
-    given[name] === undefined ? `${name} is not set` : `${name}: ${message}`,
+  const values = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
   );
-  throw new SettingsError(`Check these settings (see .env.example):\n  ${lines.join('\n  ')}`);
+  const { data, error } = schema.safeParse(values);
+  if (data) return data;
+  throw new SettingsError(
+    error.issues.map(({ path: [name], message }) =>
+      values[name] === undefined ? `${name} is not set` : `${name}: ${message}`,
+    ),
+  );
 }

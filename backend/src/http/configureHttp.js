@@ -4,12 +4,26 @@ import { LOG_SERIALIZERS } from '../config/log.js';
 import { ErrorReplies, JSON_LIMIT_KB } from './errorReplies.js';
 import { createValidationPipe } from './validation.js';
 
+function createSecurityHeaders(publicUrl) {
+  return helmet({
+    contentSecurityPolicy: {
+      directives: {
+        // Photo links start with PUBLIC_URL, also when agents open the back office at another host.
+        imgSrc: ["'self'", 'data:', publicUrl.origin],
+        // Without TLS, upgrading would make every script and photo request fail.
+        upgradeInsecureRequests: publicUrl.protocol === 'https:' ? [] : null,
+      },
+    },
+    // The browser version of the app loads photos from another origin.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+}
+
 export function configureHttp(app, { settings, clock, log }) {
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
   app.use(pinoHttp({ logger: log, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
-  // The browser version of the app loads photos from another origin.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(createSecurityHeaders(new URL(settings.PUBLIC_URL)));
   app.enableCors({
     origin: settings.CORS_ORIGINS,
     exposedHeaders: ['X-Server-Time'],

@@ -1,8 +1,15 @@
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
-import { SettingsError } from '../config/settings.js';
 
-const METHODS = ['authorize', 'capture', 'void', 'refund', 'savePayoutAccount', 'payout', 'find'];
+export const GATEWAY_METHODS = [
+  'authorize',
+  'capture',
+  'void',
+  'refund',
+  'savePayoutAccount',
+  'payout',
+  'find',
+];
 
 /** A gateway's words are stored and shown, and could quote the numbers that it was sent. */
 export const withoutNumbers = (text) => text.replace(/\d(?:[ .-]?\d){2,}|\0/g, '…').slice(0, 200);
@@ -12,14 +19,21 @@ export const outcomeSchema = z.discriminatedUnion('ok', [
   z.object({ ok: z.literal(false), reason: z.string().min(1).overwrite(withoutNumbers) }),
 ]);
 
-/** Makes the gateway with the default export of the operator's module. */
-export async function loadGateway(path, environment) {
-  const { default: createGateway } = await import(pathToFileURL(path));
+/** Creates the gateway by calling the default export of the module at `modulePath`. */
+export async function loadGateway(modulePath, environment) {
+  const { default: createGateway } = await import(pathToFileURL(modulePath));
+  if (typeof createGateway !== 'function') {
+    throw new Error(
+      `The default export of ${modulePath} must be a function: see docs/payments.md.`,
+    );
+  }
   const gateway = await createGateway(environment);
-  const missing = METHODS.filter((method) => typeof gateway[method] !== 'function');
-  if (missing.length) {
-    throw new SettingsError(
-      `The gateway in ${path} lacks ${missing.join(', ')}: see docs/payments.md.`,
+  const missingMethods = GATEWAY_METHODS.filter(
+    (method) => typeof gateway?.[method] !== 'function',
+  );
+  if (missingMethods.length) {
+    throw new Error(
+      `The gateway in ${modulePath} lacks ${missingMethods.join(', ')}: see docs/payments.md.`,
     );
   }
   return gateway;

@@ -50,10 +50,10 @@ class TestApi {
     this.guest = this.clientFor();
   }
 
-  /** Another server on the same database. */
-  async addServer() {
+  /** Another server on the same database. `settingOverrides` are parsed values, not strings. */
+  async addServer(settingOverrides) {
     const app = await createBackend({
-      settings: this.settings,
+      settings: { ...this.settings, ...settingOverrides },
       clock: this.clock,
       identityProvider: this.issuer.identityProvider,
       paymentGateway: this.gateway,
