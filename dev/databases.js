@@ -8,6 +8,7 @@ const LOCAL_URLS = [
   `postgres://${LOCAL_LOGINS[0]}@localhost/towfolk_dev?host=/var/run/postgresql`,
 ];
 const NO_SUCH_DATABASE = '3D000';
+const EXAMPLE_SETTING = 'DATABASE_URL=postgres://user:password@host:5432/towfolk_dev';
 
 export const databaseNameOf = (url) => decodeURIComponent(new URL(url).pathname.slice(1));
 
@@ -29,21 +30,28 @@ const tryConnecting = (url) => withConnection(url, () => null).catch((error) => 
 
 /** DATABASE_URL, or else the first usual login that PostgreSQL on localhost accepts. */
 export async function findDatabaseUrl() {
+  const { DATABASE_URL } = process.env;
+  if (DATABASE_URL && !/^postgres(ql)?:\/\/[^/]*\/[^?]/.test(DATABASE_URL)) {
+    throw new Error(
+      `DATABASE_URL must be a PostgreSQL URL with a database name: ${EXAMPLE_SETTING}`,
+    );
+  }
   const failures = [];
-  for (const url of process.env.DATABASE_URL ? [process.env.DATABASE_URL] : LOCAL_URLS) {
+  for (const url of DATABASE_URL ? [DATABASE_URL] : LOCAL_URLS) {
     const failure = await tryConnecting(url);
     if (!failure || failure.code === NO_SUCH_DATABASE) return url;
     failures.push(failure.message || failure.code);
   }
-  throw new Error(
-    `Can't use PostgreSQL (${failures[0]}). Start it, or set DATABASE_URL=postgres://user:password@host:5432/towfolk_dev`,
-  );
+  throw new Error(`Can't use PostgreSQL (${failures[0]}). Start it, or set ${EXAMPLE_SETTING}`);
 }
 
 function createDatabase(url) {
   const name = pg.escapeIdentifier(databaseNameOf(url));
   const create = `create database ${name} encoding 'UTF8' template template0`;
-  return withServerOf(url, (server) => server.query(create));
+  return withServerOf(url, (server) => server.query(create)).catch((cause) => {
+    const advice = `Grant the role CREATEDB, or set ${EXAMPLE_SETTING}`;
+    throw new Error(`Can't create the database ${name} (${cause.message}). ${advice}`, { cause });
+  });
 }
 
 /** The address of a new, empty database on the development server. The caller drops it. */

@@ -1,18 +1,24 @@
 // The backend's development entry point: the real API, with stand-ins handed in.
-import { join } from 'node:path';
 import { readSettings } from '@towfolk/backend/config/settings.js';
 import { createBackend } from '@towfolk/backend/createBackend.js';
+import { startServer } from '@towfolk/backend/startServer.js';
 import { startConsole } from '../console/startConsole.js';
-import { databaseNameOf } from '../databases.js';
-import { addSampleData } from '../samples/index.js';
+import { addSampleData, isSampleDataIncomplete } from '../samples/index.js';
 import { startLocalIssuer } from '../standIns/localIssuer.js';
 import { startMailSink } from '../standIns/mailSink.js';
 import { createMovableClock } from '../standIns/movableClock.js';
 import createTestGateway from '../standIns/testGateway.js';
+import { getPhotoDirectory, resetDevData } from './devData.js';
 import { openDevState } from './devState.js';
 import { LOCAL_ENVIRONMENT } from './localEnvironment.js';
 
 const { DATABASE_URL, HOST, PORT, DEV_PORT, ISSUER_PORT = 0, SAMPLE_DATA } = process.env;
+
+// The API listens only once the sample data is complete, so this discards nothing that a user made.
+if (await isSampleDataIncomplete(await openDevState(DATABASE_URL))) {
+  console.log('The previous start was interrupted. Discarding its incomplete sample data.');
+  await resetDevData(DATABASE_URL);
+}
 
 const state = await openDevState(DATABASE_URL);
 const clock = createMovableClock(await state.get('clockOffsetMs'));
@@ -24,7 +30,7 @@ const settings = readSettings({
   ...LOCAL_ENVIRONMENT,
   PUBLIC_URL: `http://${HOST}:${PORT}`,
   SMTP_URL: mailSink.url,
-  PHOTO_DIR: join(import.meta.dirname, '../.data', databaseNameOf(DATABASE_URL)),
+  PHOTO_DIR: getPhotoDirectory(DATABASE_URL),
   LOG_LEVEL: 'warn',
   ...process.env,
 });
@@ -34,10 +40,9 @@ const app = await createBackend({
   identityProvider: issuer.identityProvider,
   paymentGateway,
 });
-app.enableShutdownHooks();
 await app.init();
 
 const dev = { app, settings, state, clock, issuer, mailSink, paymentGateway };
 if (SAMPLE_DATA !== 'off') await addSampleData(dev);
 await startConsole(dev, DEV_PORT);
-await app.listen(settings.PORT, settings.HOST);
+await startServer(app);

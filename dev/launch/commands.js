@@ -11,22 +11,18 @@ export const UNATTENDED_EXPO = {
   BROWSER: 'none',
 };
 
-export function apiCommand({ host, ports, urls, databaseUrl }) {
-  const run = 'npm run -s build -w backend && node --enable-source-maps dev/api/main.js';
-  const watched = '--watch backend/src --watch domain/src --watch dev --ignore dev/app';
-  return {
-    name: 'api',
-    command: `nodemon --quiet --signal SIGTERM --delay 1 --ext js ${watched} --exec "${run}"`,
-    cwd: ROOT,
-    env: {
-      ...ports,
-      HOST: host,
-      DATABASE_URL: databaseUrl,
-      APP_URL: urls.app,
-      CORS_ORIGINS: `${urls.app},http://localhost:${ports.APP_PORT}`,
-    },
-  };
-}
+export const createApiCommand = ({ host, ports, urls, databaseUrl }) => ({
+  name: 'api',
+  command: 'node dev/launch/watchApi.js',
+  cwd: ROOT,
+  env: {
+    ...ports,
+    HOST: host,
+    DATABASE_URL: databaseUrl,
+    APP_URL: urls.app,
+    CORS_ORIGINS: `${urls.app},http://localhost:${ports.APP_PORT}`,
+  },
+});
 
 export const appCommand = ({ host, lan, ports, urls }) => ({
   name: 'app',

@@ -1,34 +1,43 @@
 // `npm run dev`: prepares the database, starts every part, and stops them all on Ctrl-C.
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
-import { dropDatabase, ensureDatabase, findDatabaseUrl } from '../databases.js';
+import { resetDevData } from '../api/devData.js';
+import { ensureDatabase, findDatabaseUrl } from '../databases.js';
 import { claimPort, findLanAddress, LOOPBACK, waitUntilAnswering } from './addresses.js';
-import { apiCommand, appCommand, backOfficeCommand } from './commands.js';
+import { appCommand, backOfficeCommand, createApiCommand } from './commands.js';
 
 const API_PORTS = { PORT: 4000, DEV_PORT: 4001 };
 const CLIENT_PORTS = { ISSUER_PORT: 4002, APP_PORT: 8081, BACKOFFICE_PORT: 5173 };
+const LOOPBACK_ONLY_PORTS = ['DEV_PORT', 'BACKOFFICE_PORT'];
 
-const flag = { type: 'boolean' };
-const { values: flags } = parseArgs({ options: { 'api-only': flag, lan: flag, reset: flag } });
-const apiOnly = flags['api-only'];
+function parseFlags() {
+  const flag = { type: 'boolean' };
+  const { values } = parseArgs({ options: { 'api-only': flag, lan: flag, reset: flag } });
+  return { apiOnly: values['api-only'], lan: values.lan, reset: values.reset };
+}
 
-async function claimPorts(host) {
+async function claimPorts(host, apiOnly) {
   const ports = { APP_PORT: CLIENT_PORTS.APP_PORT };
-  for (const [name, usual] of Object.entries({ ...API_PORTS, ...(!apiOnly && CLIENT_PORTS) })) {
-    const port = Number(process.env[name] ?? usual);
-    ports[name] = await claimPort(port, host).catch(() => {
-      throw new Error(`Port ${port} is taken. Stop what uses it, or set ${name}.`);
+  const defaultPorts = { ...API_PORTS, ...(!apiOnly && CLIENT_PORTS) };
+  for (const [name, defaultPort] of Object.entries(defaultPorts)) {
+    const port = Number(process.env[name] ?? defaultPort);
+    const bindAddress = LOOPBACK_ONLY_PORTS.includes(name) ? LOOPBACK : host;
+    ports[name] = await claimPort(port, bindAddress).catch(() => {
+      throw new Error(
+        `Port ${port} is in use. Stop the process that listens on it, or set ${name}.`,
+      );
     });
   }
   return ports;
 }
 
-async function prepare() {
-  const host = flags.lan ? findLanAddress() : LOOPBACK;
+async function prepareLaunch() {
+  const { apiOnly, lan, reset } = parseFlags();
+  const host = lan ? findLanAddress() : LOOPBACK;
   const databaseUrl = await findDatabaseUrl();
-  const ports = await claimPorts(host);
-  if (flags.reset) await dropDatabase(databaseUrl);
-  await ensureDatabase(databaseUrl);
+  // Before the reset, so that it can't drop the database of a launcher that is still running.
+  const ports = await claimPorts(host, apiOnly);
+  await (reset ? resetDevData(databaseUrl) : ensureDatabase(databaseUrl));
   const urls = {
     api: `http://${host}:${ports.PORT}`,
     app: `http://${host}:${ports.APP_PORT}`,
@@ -36,14 +45,15 @@ async function prepare() {
     backOffice: `http://${LOOPBACK}:${ports.BACKOFFICE_PORT}/backoffice/`,
     console: `http://${LOOPBACK}:${ports.DEV_PORT}`,
   };
-  return { host, lan: flags.lan, ports, urls, databaseUrl };
+  return { apiOnly, host, lan, ports, urls, databaseUrl };
 }
 
-async function announce({ urls }) {
+async function printAddressesWhenReady({ apiOnly, lan, urls }) {
   await waitUntilAnswering(`${urls.api}/health`);
   if (!apiOnly) await waitUntilAnswering(urls.app);
   const addresses = {
     ...(!apiOnly && { App: urls.app, 'Back office': urls.backOffice }),
+    ...(!apiOnly && lan && { 'Expo Go': urls.app.replace('http:', 'exp:') }),
     API: urls.api,
     'Dev console': urls.console,
   };
@@ -51,15 +61,14 @@ async function announce({ urls }) {
   console.log(`\nTowfolk is running. Ctrl-C stops it.\n\n${lines.join('\n')}\n`);
 }
 
-const setup = await prepare().catch((error) => {
+const launch = await prepareLaunch().catch((error) => {
   console.error(error.message);
   process.exit(1);
 });
-const commands = (apiOnly ? [apiCommand] : [apiCommand, appCommand, backOfficeCommand]).map(
-  (command) => command(setup),
-);
+const commands = [createApiCommand(launch)];
+if (!launch.apiOnly) commands.push(appCommand(launch), backOfficeCommand(launch));
 concurrently(commands, { killOthersOn: ['failure', 'success'], prefixColors: 'auto' }).result.then(
   () => process.exit(0),
   () => process.exit(1),
 );
-announce(setup);
+printAddressesWhenReady(launch);

@@ -1,4 +1,5 @@
 import { Database } from '@towfolk/backend/database/database.js';
+import { users } from '@towfolk/backend/database/schema/accounts.js';
 import { Gazetteer } from '@towfolk/backend/places/gazetteer.js';
 import { dayIn } from '@towfolk/domain/dates';
 import { addHostHistory } from './host/index.js';
@@ -8,6 +9,7 @@ import { createSampler } from './sampler.js';
 import { addSupportQueues } from './support/index.js';
 
 const TRAILERS_PER_OWNER = 3;
+const STATUS_KEY = 'sampleDataStatus';
 
 async function addMarket(tx, { app, clock, sampler }) {
   for (const person of DEV_PEOPLE) await sampler.addPerson(tx, person);
@@ -23,22 +25,19 @@ async function addMarket(tx, { app, clock, sampler }) {
   }
 }
 
-const STEPS = {
-  // One transaction, so that a start that is cut short leaves nothing half made.
-  market: (dev) => dev.app.get(Database).transaction((tx) => addMarket(tx, dev)),
-  hostHistory: addHostHistory,
-  supportQueues: addSupportQueues,
-};
+/** The sample data goes through the real services, in many transactions, so it can't be resumed. */
+export const isSampleDataIncomplete = async (state) =>
+  (await state.get(STATUS_KEY)) === 'incomplete';
 
-/** Fills a new database, once. */
+/** Fills a database that has no users yet, and leaves any other unchanged. */
 export async function addSampleData(dev) {
-  const sampler = createSampler(dev);
-  for (const [name, add] of Object.entries(STEPS)) {
-    if (await dev.state.get(`sample ${name}`)) continue;
-    const markDone = () => dev.state.set(`sample ${name}`, true);
-    // The later steps go through the real services. What they leave if cut short is sound, but not repeatable.
-    if (name !== 'market') await markDone();
-    await add({ ...dev, sampler });
-    await markDone();
-  }
+  const database = dev.app.get(Database);
+  if (await database.db.$count(users)) return;
+  console.log('Adding the sample data. Only the first start does this.');
+  const context = { ...dev, sampler: createSampler(dev) };
+  await dev.state.set(STATUS_KEY, 'incomplete');
+  await database.transaction((tx) => addMarket(tx, context));
+  await addHostHistory(context);
+  await addSupportQueues(context);
+  await dev.state.set(STATUS_KEY, 'complete');
 }
