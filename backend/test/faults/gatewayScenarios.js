@@ -1,0 +1,102 @@
+import {
+  acceptedTrip,
+  requestBody,
+  requestedTrip,
+  setScene,
+  TEST_BANK_ACCOUNTS,
+  TEST_CARDS,
+} from '../support/trips.js';
+import { createDisputedTrip, sendClaimDecision } from './tripFixtures.js';
+
+const TRIP_CHARGE = ['authorize 20700', 'capture 20700'];
+const PAID_BALANCE = [
+  'authorize 13200',
+  'capture 13200',
+  'authorize 30000',
+  'capture 30000',
+  'payout 30000',
+];
+
+async function prepareBalancePayment(cluster, agent) {
+  const { renter, booking } = await createDisputedTrip(cluster, { coverageTier: 'none' });
+  await sendClaimDecision(agent, booking).expect(204);
+  const path = `/bookings/${booking.id}/claim/pay`;
+  return { booking, sendRequest: () => renter.post(path, { card: TEST_CARDS.good }) };
+}
+
+/**
+ * One scenario for each kind of gateway call. `prepare(cluster, agent)` returns the booking and
+ * `sendRequest`, the API request that leads to a call of `method`. `expectedLedger` is the booking's
+ * ledger at the gateway, however often that request is sent.
+ */
+export const GATEWAY_SCENARIOS = [
+  {
+    name: 'an authorization',
+    method: 'authorize',
+    expectedLedger: ['authorize 20700'],
+    async prepare(cluster) {
+      const { renter, listing } = await setScene(cluster);
+      const booking = requestBody(listing);
+      return { booking, sendRequest: () => renter.post('/bookings', booking) };
+    },
+  },
+  {
+    name: 'a capture',
+    method: 'capture',
+    expectedLedger: TRIP_CHARGE,
+    async prepare(cluster) {
+      const { owner, booking } = await requestedTrip(cluster);
+      return { booking, sendRequest: () => owner.post(`/bookings/${booking.id}/accept`) };
+    },
+  },
+  {
+    name: 'a void',
+    method: 'void',
+    expectedLedger: ['authorize 20700', 'void 20700'],
+    async prepare(cluster) {
+      const { owner, booking } = await requestedTrip(cluster);
+      return { booking, sendRequest: () => owner.post(`/bookings/${booking.id}/decline`) };
+    },
+  },
+  {
+    name: 'a refund',
+    method: 'refund',
+    expectedLedger: [...TRIP_CHARGE, 'refund 20700'],
+    async prepare(cluster) {
+      const { renter, booking } = await acceptedTrip(cluster);
+      return { booking, sendRequest: () => renter.post(`/bookings/${booking.id}/cancel`) };
+    },
+  },
+  {
+    name: 'a payout',
+    method: 'payout',
+    expectedLedger: [...TRIP_CHARGE, 'payout 30000'],
+    async prepare(cluster, agent) {
+      const { booking } = await createDisputedTrip(cluster);
+      return { booking, sendRequest: () => sendClaimDecision(agent, booking) };
+    },
+  },
+  {
+    name: 'saving a payout account',
+    method: 'savePayoutAccount',
+    expectedLedger: [...TRIP_CHARGE, 'payout 30000'],
+    async prepare(cluster, agent) {
+      const owner = await cluster.signUp();
+      const { booking } = await createDisputedTrip(cluster, { owner });
+      await sendClaimDecision(agent, booking).expect(204);
+      return { booking, sendRequest: () => owner.put('/payout-account', TEST_BANK_ACCOUNTS.good) };
+    },
+  },
+  {
+    name: 'a balance authorization',
+    method: 'authorize',
+    expectedLedger: PAID_BALANCE,
+    prepare: prepareBalancePayment,
+  },
+  {
+    name: 'a balance capture',
+    method: 'capture',
+    expectedLedger: PAID_BALANCE,
+    prepare: prepareBalancePayment,
+  },
+];

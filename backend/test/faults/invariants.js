@@ -1,0 +1,122 @@
+import { TEST_BANK_ACCOUNTS, TEST_CARDS } from '../support/trips.js';
+
+const OCCUPIES_DATES = `status in ('accepted', 'active', 'returned', 'disputed', 'completed')`;
+const OPERATION_KINDS = ['authorize', 'capture', 'void', 'refund', 'payout'];
+
+const SECRET_PATTERN = new RegExp(
+  [
+    ...Object.values(TEST_CARDS).map(({ number }) => number),
+    ...Object.values(TEST_BANK_ACCOUNTS).map(({ accountNumber }) => accountNumber),
+    // Three digits occur anywhere by chance, so a CVC is matched only after its field name.
+    'cvc\\W+\\d{3}',
+  ].join('|'),
+  'gi',
+);
+
+/** Returns `getCents(bookingId, kind)` for `entries` of `{ bookingId, kind, amountCents }`. */
+function indexTotals(entries) {
+  const totals = new Map();
+  const getCents = (bookingId, kind) => totals.get(`${bookingId} ${kind}`) ?? 0;
+  for (const { bookingId, kind, amountCents } of entries) {
+    totals.set(`${bookingId} ${kind}`, getCents(bookingId, kind) + amountCents);
+  }
+  return getCents;
+}
+
+const findDoubleBookings = (cluster) =>
+  cluster.queryRows(`
+    select listing_id, (start_date + day_index)::text as date
+    from bookings, generate_series(0, days - 1) as day_index
+    where ${OCCUPIES_DATES} group by 1, 2 having count(*) > 1`);
+
+const findCalendarMismatches = (cluster) =>
+  cluster.queryRows(`
+    select id, status from bookings
+    where (select count(*) from blocked_dates where booking_id = bookings.id)
+      <> case when ${OCCUPIES_DATES} then days else 0 end`);
+
+/** Compares the gateway's ledger with the operations that Towfolk recorded as succeeded. */
+async function findLedgerMismatches(cluster, ledger) {
+  const operations = await cluster.queryRows(`
+    select booking_id as "bookingId", kind, amount_cents as "amountCents"
+    from payment_operations where status = 'succeeded'`);
+  const getGatewayCents = indexTotals(ledger);
+  const getRecordedCents = indexTotals(operations);
+  return [...ledger, ...operations].filter(
+    ({ bookingId, kind }) => getGatewayCents(bookingId, kind) !== getRecordedCents(bookingId, kind),
+  );
+}
+
+/** Compares the gateway's ledger with what each booking's state implies. */
+async function findWrongAmounts(cluster, ledger) {
+  const bookings = await cluster.queryRows(`
+    select bookings.id,
+      case when status = 'requested' then total_cents else 0 end as held,
+      case when accepted_at is null then 0 else total_cents end
+        + coalesce(claims.balance_cents, 0) - balance_due_cents as charged,
+      bookings.refund_cents as refunded,
+      (select coalesce(sum(amount_cents), 0)::integer from payouts
+        where booking_id = bookings.id and status = 'paid') as "paidOut"
+    from bookings left join claims on claims.booking_id = bookings.id`);
+  const expectedById = new Map(bookings.map((booking) => [booking.id, booking]));
+  const getCents = indexTotals(ledger);
+  const bookingIds = new Set([...expectedById.keys(), ...ledger.map(({ bookingId }) => bookingId)]);
+
+  const mismatches = [];
+  for (const bookingId of bookingIds) {
+    const [authorized, charged, voided, refunded, paidOut] = OPERATION_KINDS.map((kind) =>
+      getCents(bookingId, kind),
+    );
+    const actual = { held: authorized - charged - voided, charged, refunded, paidOut };
+    for (const [amount, actualCents] of Object.entries(actual)) {
+      const expectedCents = expectedById.get(bookingId)?.[amount] ?? 0;
+      if (actualCents !== expectedCents) {
+        mismatches.push({ bookingId, amount, expectedCents, actualCents });
+      }
+    }
+  }
+  return mismatches;
+}
+
+/** Every notification is mailed at least once, except those for chat messages. */
+async function findLostMail(cluster) {
+  const expectedMail = await cluster.queryRows(`
+    select email, title, count(*)::integer as "expectedCount"
+    from notifications join users on users.id = user_id
+    where kind not in ('message', 'support') group by 1, 2`);
+  const countReceived = ({ email, title }) =>
+    cluster.mailSink.messages.filter(({ to, subject }) => to === email && subject === title).length;
+  return expectedMail.filter((mail) => countReceived(mail) < mail.expectedCount);
+}
+
+const findCrashes = (cluster) =>
+  cluster.processes
+    .filter(({ isRunning, wasKilled }) => !isRunning && !wasKilled)
+    .map(({ output }) => output.slice(-2000));
+
+/** Searches every table, queued job and server log for a card number, CVC or account number. */
+export async function findLeakedSecrets(cluster) {
+  const tables = await cluster.queryRows(`
+    select tablename as source,
+      query_to_xml(format('select t::text from %I.%I t', schemaname, tablename), false, false, '') as text
+    from pg_tables where schemaname in ('public', 'pgboss')`);
+  const logs = cluster.processes.map(({ output }) => ({ source: 'log', text: output }));
+  return [...tables, ...logs].flatMap(({ source, text }) =>
+    (text.match(SECRET_PATTERN) ?? []).map((secret) => ({ source, secret })),
+  );
+}
+
+/** The violations in the whole cluster, by invariant. Empty if it is consistent. Run recovery first. */
+export async function findViolations(cluster) {
+  const ledger = await cluster.gateway.readLedger();
+  const violations = {
+    crashes: findCrashes(cluster),
+    doubleBookings: await findDoubleBookings(cluster),
+    calendarMismatches: await findCalendarMismatches(cluster),
+    ledgerMismatches: await findLedgerMismatches(cluster, ledger),
+    wrongAmounts: await findWrongAmounts(cluster, ledger),
+    lostMail: await findLostMail(cluster),
+    leakedSecrets: await findLeakedSecrets(cluster),
+  };
+  return Object.fromEntries(Object.entries(violations).filter(([, items]) => items.length));
+}
