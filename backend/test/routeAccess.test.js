@@ -143,6 +143,7 @@ const ACCESS_TABLE = [
   [401, 401, 401, 200, 'GET /staff/reports/{id}'],
   [401, 401, 401, 200, 'GET /staff/reports/{id}/messages'],
   [401, 401, 401, 204, 'POST /staff/reports/{id}/close'],
+  [401, 401, 401, 204, 'POST /staff/reviews/{id}/remove-text'],
 
   [401, 401, 401, 200, 'GET /staff/tickets'],
   [401, 401, 401, 201, 'POST /staff/tickets'],

@@ -3,6 +3,7 @@ import { AGENT, LEAD, mailedCode, signInStaff } from '../staff.js';
 import { acceptedTrip, addPayoutAccount, TEST_BANK_ACCOUNTS } from '../trips.js';
 import { activeTrip, disputedTrip } from '../tripStates.js';
 import {
+  createCompletedTrip,
   createIdCheck,
   createInspectedTrip,
   createListing,
@@ -103,6 +104,13 @@ export const STAFF_REQUESTS = {
     ...aboutReport({ renter, report: await createReport(renter, await api.signUp()) }),
     body: REASON,
   }),
+  'POST /staff/reviews/{id}/remove-text': async ({ api }) => {
+    const { renter, booking } = await createCompletedTrip(api);
+    const { body: review } = await renter
+      .post('/reviews', { bookingId: booking.id, stars: 1, text: 'She lives on Elm.' })
+      .expect(201);
+    return { party: renter, params: { id: review.id }, body: REASON };
+  },
 
   'GET /staff/tickets': withoutInput,
   'POST /staff/tickets': ({ renter, booking }) => ({
