@@ -14,6 +14,13 @@ import { RequestChecks } from './requestChecks.js';
 
 const TERMS = ['listingId', 'startDate', 'endDate', 'coverageTier'];
 
+/** Masks the free text of a request, which the owner reads before accepting it. */
+const maskRequest = ({ note, towVehicle, ...request }) => ({
+  ...request,
+  note: maskContacts(note),
+  towVehicle: towVehicle && { ...towVehicle, name: maskContacts(towVehicle.name) },
+});
+
 const frozenFrom = (listing) => ({
   listingId: listing.id,
   ownerId: listing.ownerId,
@@ -40,7 +47,7 @@ export class BookingRequests {
   }
 
   async make(renterId, { card, ...typed }) {
-    const request = { ...typed, note: maskContacts(typed.note) };
+    const request = maskRequest(typed);
     const findMadeOrRefuse = async (tx) => {
       const booking = await this.#findMade(tx, renterId, request);
       if (!booking) await this.checks.approve(tx, renterId, request);

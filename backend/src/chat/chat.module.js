@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ListingsModule } from '../listings/listings.module.js';
 import { Blocks } from './blocks.js';
 import { ChatPresenter } from './chat.presenter.js';
 import { ChatEvents } from './chatEvents.js';
@@ -20,6 +21,7 @@ import { TripThreads } from './tripThreads.js';
 const shared = [Blocks, Conversations, MessageHistory, SupportThreads, TripThreads];
 
 @Module({
+  imports: [ListingsModule],
   controllers: [ConversationsController, InboxController, SafetyController],
   providers: [
     ...shared,

@@ -1,18 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
 import { assertNotSuspended } from '../accounts/standing.js';
 import { Database } from '../database/database.js';
-import { listings } from '../database/schema/listings.js';
-import { conflict, notFound } from '../http/refusal.js';
+import { conflict } from '../http/refusal.js';
+import { Listings } from '../listings/listings.js';
 import { Blocks } from './blocks.js';
 import { Conversations } from './conversations.js';
 
 /** Finds or starts the conversation that "Message owner" leads to, and gives its id. */
 @Injectable()
-@Dependencies(Database, Conversations, Blocks)
+@Dependencies(Database, Conversations, Blocks, Listings)
 export class ConversationOpening {
-  constructor(database, conversations, blocks) {
-    Object.assign(this, { database, conversations, blocks });
+  constructor(database, conversations, blocks, listings) {
+    Object.assign(this, { database, conversations, blocks, listings });
   }
 
   aboutListing(renter, listingId) {
@@ -22,14 +21,10 @@ export class ConversationOpening {
       if (existing) return existing.id;
 
       assertNotSuspended(renter);
-      const [listing] = await tx
-        .select({ ownerId: listings.ownerId })
-        .from(listings)
-        .where(and(eq(listings.id, listingId), eq(listings.status, 'active')));
-      if (!listing) throw notFound('trailer');
-      if (listing.ownerId === renter.id) throw conflict('own_listing', 'This is your own trailer.');
-      await this.blocks.assertNoneBetween(tx, renter.id, listing.ownerId);
-      return (await this.conversations.openWithOwner(tx, { ...pair, ...listing })).id;
+      const { owner } = await this.listings.findVisible(tx, listingId);
+      if (owner.id === renter.id) throw conflict('own_listing', 'This is your own trailer.');
+      await this.blocks.assertNoneBetween(tx, renter.id, owner.id);
+      return (await this.conversations.openWithOwner(tx, { ...pair, ownerId: owner.id })).id;
     });
   }
 }

@@ -1,8 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { whyClosed } from '@towfolk/domain/chat';
 import { maskContacts } from '@towfolk/domain/masking';
+import { eq } from 'drizzle-orm';
 import { assertNotSuspended } from '../accounts/standing.js';
 import { Database } from '../database/database.js';
+import { users } from '../database/schema/accounts.js';
 import { forbidden } from '../http/refusal.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { Blocks } from './blocks.js';
@@ -27,13 +29,15 @@ export class MessageSending {
     Object.assign(this, { database, conversations, log, alerts, blocks, support, photos });
   }
 
-  send(sender, { id, conversationId, text: typed, photoId }) {
+  send({ id: senderId }, { id, conversationId, text: typed, photoId }) {
     return this.database.transaction(async (tx) => {
-      const conversation = await this.conversations.lock(tx, conversationId, sender.id);
-      const draft = { id, kind: 'person', senderId: sender.id };
+      const conversation = await this.conversations.lock(tx, conversationId, senderId);
+      const draft = { id, kind: 'person', senderId };
       const repeat = await this.log.findRepeat(tx, conversation, draft);
       if (repeat) return repeat;
 
+      // A socket's session is read once, at connection, and misses a later suspension or new name.
+      const [sender] = await tx.select().from(users).where(eq(users.id, senderId));
       const recipientId = recipientOf(conversation, draft);
       if (recipientId) await this.#assertOpen(tx, conversation, sender, recipientId);
       const text = conversation.masksContacts ? maskContacts(typed) : typed;

@@ -3,6 +3,7 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { Database } from '../database/database.js';
 import { fetchPage } from '../database/paging.js';
+import { users } from '../database/schema/accounts.js';
 import { listings } from '../database/schema/listings.js';
 import { savedTrailers } from '../database/schema/saved.js';
 import { conflict } from '../http/refusal.js';
@@ -36,14 +37,18 @@ export class SavedTrailers {
 
   /** Search cards that also say whether each is `available`, the latest saved first. */
   page(userId, query) {
-    const rows = selectSaved(this.database.db, { listing: listings, seq: savedTrailers.seq });
+    const rows = selectSaved(this.database.db, {
+      listing: listings,
+      ownerSuspendedAt: users.suspendedAt,
+      seq: savedTrailers.seq,
+    }).innerJoin(users, eq(users.id, listings.ownerId));
     return fetchPage(rows, query, {
       where: shownTo(userId),
       by: [savedTrailers.seq],
       keyOf: ({ seq }) => [seq],
-      present: ({ listing }) => ({
+      present: ({ listing, ownerSuspendedAt }) => ({
         ...this.presenter.card(listing),
-        available: listing.status === 'active',
+        available: listing.status === 'active' && !ownerSuspendedAt,
       }),
     });
   }
