@@ -37,4 +37,9 @@ export class AccountsPresenter {
       suspensionReason: user.suspensionReason,
     };
   }
+
+  /** What only the account's holder sees. */
+  ownAccount(user) {
+    return { ...this.account(user), googleSub: user.googleSub, pushTokens: user.pushTokens };
+  }
 }

@@ -21,7 +21,10 @@ export class SignInController {
   @Bind(Body({ schema: googleSignInSchema }))
   async signIn({ idToken }) {
     const user = await this.accounts.findOrCreate(await this.googleTokens.verify(idToken));
-    return { token: await this.sessions.startForUser(user.id), user: this.presenter.account(user) };
+    return {
+      token: await this.sessions.startForUser(user.id),
+      user: this.presenter.ownAccount(user),
+    };
   }
 
   @Post('sign-out')

@@ -26,7 +26,7 @@ const OPEN_COLUMNS = [
   'title', 'type', 'rules', 'approxCity', 'timeZone', 'handoverTime',
   'startDate', 'endDate', 'days', 'coverageTier', 'dayPriceCents', 'subtotalCents',
   'coverageCents', 'serviceFeeCents', 'totalCents', 'payoutCents', 'refundCents', 'balanceDueCents',
-  'createdAt', 'respondBy', 'startsAt', 'dueAt', 'claimBy', 'completedAt', 'reviewBy',
+  'paymentRef', 'createdAt', 'respondBy', 'startsAt', 'dueAt', 'claimBy', 'completedAt', 'reviewBy',
 ];
 
 function paymentState({ status, acceptedAt, captureId }) {

@@ -25,8 +25,13 @@ export class PhotoLinks {
     );
   }
 
-  record({ id, purpose, width, height }) {
-    return { ...(isPublicPhoto(purpose) ? this.public(id) : this.signed(id)), width, height };
+  record({ id, ownerId, purpose, width, height }) {
+    return {
+      ...(isPublicPhoto(purpose) ? this.public(id) : this.signed(id)),
+      ownerId,
+      width,
+      height,
+    };
   }
 
   isLive(id, { expires, signature }) {
