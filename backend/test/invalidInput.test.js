@@ -1,4 +1,5 @@
 import { messageSchema, readMarkSchema } from '@towfolk/domain/chat';
+import { BAD_CURSOR_MESSAGE } from '@towfolk/domain/input';
 import { z } from 'zod';
 import { applyMutation, listJsonMutations, listRequestMutations } from './support/invalidInputs.js';
 import { OPERATIONS } from './support/openApi.js';
@@ -61,4 +62,38 @@ test.each([
   }
   expect(failures).toEqual([]);
   expect(await socket.emitWithAck(event, payload)).not.toHaveProperty('error');
+});
+
+test('a cursor from a list with another sort key is refused', async () => {
+  const { nextCursor } = (await fixtures.renter.get('/notifications', { limit: 1 })).body;
+  const reply = await fixtures.renter.get('/bookings', { cursor: nextCursor }).expect(400);
+  expect(reply.body.fields).toEqual({ cursor: BAD_CURSOR_MESSAGE });
+});
+
+test('an upper-case id names the same record', async () => {
+  const { renter, booking } = fixtures;
+  const reply = await renter.get(`/bookings/${booking.id.toUpperCase()}`).expect(200);
+  expect(reply.body.id).toBe(booking.id);
+});
+
+test('a new listing can’t take the nil UUID, which is the inbox group of support', async () => {
+  const id = '00000000-0000-0000-0000-000000000000';
+  await fixtures.owner.post('/listings', { id }).expect(400);
+  await fixtures.owner.post(`/listings/${fixtures.listing.id}/duplicate`, { id }).expect(400);
+});
+
+test('a refusal stays small however many items are invalid', async () => {
+  const path = `/listings/${fixtures.listing.id}`;
+  const reply = await fixtures.owner.patch(path, { gear: Array(5000).fill(1) }).expect(400);
+  expect(reply.text.length).toBeLessThan(10_000);
+});
+
+test('a socket token that isn’t text is refused as signed out', async () => {
+  await expect(api.clientFor({ toString: 1 }).connect()).rejects.toThrow('signed_out');
+});
+
+test('an unknown socket event is acknowledged with a refusal', async () => {
+  const socket = await fixtures.renter.connect();
+  const { error } = await socket.emitWithAck('message:edit', {});
+  expect(error).toMatchObject({ status: 404, code: 'not_found' });
 });

@@ -3,9 +3,15 @@ import { and, asc, desc, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalid } from '../http/refusal.js';
 
+// PostgreSQL stores microseconds, and fails on a much longer fraction.
+const MAX_TIMESTAMP_LENGTH = '2027-01-09T09:00:00.000000Z'.length;
+
 const KEY_SCHEMAS = {
   PgUUID: idField,
-  PgTimestamp: z.iso.datetime().refine((instant) => instant >= '1970'),
+  PgTimestamp: z.iso
+    .datetime()
+    .max(MAX_TIMESTAMP_LENGTH)
+    .refine((instant) => instant >= '1970'),
   PgDateString: dayField,
   PgInteger: z.int32(),
   PgBigInt53: z.int(),

@@ -1,12 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LOG } from '../config/parts.js';
 import { asRefusal } from '../http/errorReplies.js';
+import { Refusal } from '../http/refusal.js';
 import { parseOrRefuse } from '../http/validation.js';
 
 /** Stands for every signed-in agent in a list of recipients. */
 export const STAFF = 'staff';
 
 const sessionRoom = (sessionId) => `session:${sessionId}`;
+
+function refuseUnknownEvent() {
+  throw new Refusal(404, 'not_found', 'The server doesn’t handle this event.');
+}
 
 /** Socket events, in and out. Recipients are user ids or STAFF; events follow the commit. */
 @Injectable()
@@ -24,9 +29,9 @@ export class Realtime {
     server.on('connection', (socket) => {
       const { id, user } = socket.session;
       socket.join([sessionRoom(id), user?.id ?? STAFF]);
-      for (const [event, listener] of this.#listeners) {
-        socket.on(event, (...args) => this.#answer(socket.session, listener, args));
-      }
+      socket.onAny((event, ...args) =>
+        this.#answer(socket.session, this.#listeners.get(event) ?? refuseUnknownEvent, args),
+      );
     });
   }
 

@@ -38,7 +38,8 @@ export class Sessions {
 
   /** `{ id, user, staffEmail }` for a live token, otherwise undefined. */
   async authenticate(token) {
-    const claims = await this.jwt.verifyAsync(String(token)).catch(() => null);
+    if (typeof token !== 'string') return undefined;
+    const claims = await this.jwt.verifyAsync(token).catch(() => null);
     if (!claims) return undefined;
     const [session] = await this.findById.execute({ id: claims.sub });
     const leftTheStaff =

@@ -26,6 +26,7 @@ const INVALID_CURSORS = [
     [1e308, ID],
     ['0000-01-01', ID],
     ['0000-01-01T00:00:00.000Z', ID],
+    [`2027-01-01T00:00:00.${'1'.repeat(200)}Z`, ID],
     [NUL_TEXT, ID],
   ].map((key) => encodeCursor(key)),
 ];

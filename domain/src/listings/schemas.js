@@ -96,8 +96,11 @@ const changesWith = (extraFields) =>
 
 export const listingChangesSchema = changesWith({});
 
+/** A client-generated id. The nil UUID is reserved: the inbox groups support threads under it. */
+export const newListingIdField = idField.refine((id) => /[^0-]/.test(id), 'Use a random id.');
+
 /** With an `id` of the caller's making, a repeated create finds its draft and makes no second one. */
-export const newListingSchema = changesWith({ id: idField });
+export const newListingSchema = changesWith({ id: newListingIdField });
 
 export const pickListingFields = (listing) =>
   Object.fromEntries(Object.keys(LISTING_FIELDS).map((field) => [field, listing[field]]));

@@ -1,5 +1,5 @@
-import { dayField, idField } from '@towfolk/domain/input';
-import { LISTING_FIELDS } from '@towfolk/domain/listings';
+import { dayField } from '@towfolk/domain/input';
+import { LISTING_FIELDS, newListingIdField } from '@towfolk/domain/listings';
 import { z } from 'zod';
 
 export const quoteQuerySchema = z.object({
@@ -9,5 +9,5 @@ export const quoteQuerySchema = z.object({
 });
 
 export const duplicateSchema = z
-  .object({ id: idField.optional() }, 'Send the copy’s id as a JSON object, or no body.')
+  .object({ id: newListingIdField.optional() }, 'Send the copy’s id as a JSON object, or no body.')
   .default({});
