@@ -32,6 +32,15 @@ test('a notice is listed, pushed and mailed with its link, once for its key', as
   expect(await api.mailTo(sam.email)).toMatchObject([{ text: withLink, html: withLink }]);
 });
 
+test('a mailed notice links to the notification settings', async () => {
+  const recipient = await api.signUp();
+  await notify(recipient);
+  const settingsLink = expect.stringContaining('towfolk://settings/notifications');
+  expect(await api.mailTo(recipient.email)).toMatchObject([
+    { text: settingsLink, html: settingsLink },
+  ]);
+});
+
 test('only its person can mark a notification read, alone or with all the others', async () => {
   const [sam, stranger] = [await api.signUp(), await api.signUp()];
   for (const title of ['One', 'Two', 'Three']) await notify(sam, { title });

@@ -8,7 +8,13 @@ import { Realtime } from '../realtime/realtime.js';
 import { wants } from './notificationSettings.js';
 import { presentNotification } from './notifications.presenter.js';
 
-const MAIL_FOOTNOTE = 'Choose what we mail you in Towfolk, under Profile, Notification settings.';
+const MAIL_FOOTNOTE = 'Replies to this e-mail don’t reach hosts or renters.';
+
+const MAIL_ACTION_LABELS = {
+  message: 'Read and reply',
+  support: 'Read and reply',
+  request: 'Answer the request',
+};
 
 /** Tells a person something: in the app's list, and by push and mail if their settings allow. */
 @Injectable()
@@ -24,7 +30,7 @@ export class Notifier {
    */
   async notify(tx, notice) {
     const user = await this.#recipient(tx, notice);
-    if (user && (await this.#show(tx, user, notice))) await this.#mail(tx, user, notice);
+    if (user && (await this.#show(tx, user, notice))) await this.#queueMail(tx, user, notice);
   }
 
   /** Takes the place of the last notice with this `onceKey`, and sends no mail. */
@@ -39,7 +45,7 @@ export class Notifier {
 
   async mailOnly(tx, notice) {
     const user = await this.#recipient(tx, notice);
-    if (user) await this.#mail(tx, user, notice);
+    if (user) await this.#queueMail(tx, user, notice);
   }
 
   /** Erases what a closed account leaves here. */
@@ -67,14 +73,25 @@ export class Notifier {
     return true;
   }
 
-  async #mail(tx, user, { kind, title, body, link }) {
+  async #queueMail(tx, user, { kind, title, body, link }) {
     if (!user.email || !wants(user, kind, 'email')) return;
     await this.mailer.send(tx, {
       to: user.email,
       subject: title,
       paragraphs: [body],
-      action: { label: 'Open in Towfolk', url: this.settings.APP_URL + link.replace(/^\//, '') },
+      action: {
+        label: MAIL_ACTION_LABELS[kind] ?? 'Open in Towfolk',
+        url: this.#buildAppUrl(link),
+      },
       footnote: MAIL_FOOTNOTE,
+      footerLink: {
+        label: 'Choose what we mail you',
+        url: this.#buildAppUrl('/settings/notifications'),
+      },
     });
+  }
+
+  #buildAppUrl(path) {
+    return this.settings.APP_URL + path.replace(/^\//, '');
   }
 }
