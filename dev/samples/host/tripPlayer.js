@@ -3,6 +3,7 @@ import { Acceptances } from '@towfolk/backend/bookings/acceptances.js';
 import { BookingRequests } from '@towfolk/backend/bookings/bookingRequests.js';
 import { Cancellations } from '@towfolk/backend/bookings/cancellations.js';
 import { MessageSending } from '@towfolk/backend/chat/messageSending.js';
+import { ReadMarks } from '@towfolk/backend/chat/readMarks.js';
 import { ClaimDecisions } from '@towfolk/backend/claims/claimDecisions.js';
 import { ClaimReports } from '@towfolk/backend/claims/claimReports.js';
 import { Database } from '@towfolk/backend/database/database.js';
@@ -52,9 +53,9 @@ export class TripPlayer {
     const { chat, renter, owner } = this.trip;
     const { conversationId } = this.booking;
     for (const [turn, text] of chat.entries()) {
-      await this.app
-        .get(MessageSending)
-        .send(turn % 2 ? owner : renter, { id: randomUUID(), conversationId, text });
+      const sender = turn % 2 ? owner : renter;
+      await this.app.get(ReadMarks).advance(sender.id, { conversationId });
+      await this.app.get(MessageSending).send(sender, { id: randomUUID(), conversationId, text });
     }
   }
 
