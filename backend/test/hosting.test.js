@@ -4,7 +4,13 @@ import { recordInspection } from './support/inspections.js';
 import { draftListing, publishListing } from './support/listings.js';
 import { readStatement } from './support/statements.js';
 import { useTestApi } from './support/testApi.js';
-import { acceptedTrip, addPayoutAccount, requestedTrip, setScene } from './support/trips.js';
+import {
+  acceptedTrip,
+  addPayoutAccount,
+  requestedTrip,
+  setScene,
+  TEST_BANK_ACCOUNTS,
+} from './support/trips.js';
 import { activeTrip, completedTrip, damageReport, returnedTrip } from './support/tripStates.js';
 
 const api = useTestApi();
@@ -60,6 +66,29 @@ test('what needs the host comes most urgent first', async () => {
     'damage_window',
     'review',
   ]);
+});
+
+test('an unread thread previews the renter’s last message, not a later event line', async () => {
+  const scene = await setScene(api);
+  await (await startConversation(api, scene)).renter.say('Is there a spare?');
+  await acceptedTrip(api, scene);
+  expect(await listed(scene.owner, '/host/attention')).toMatchObject([
+    { kind: 'message', preview: 'Is there a spare?' },
+  ]);
+});
+
+test('the summary reports failed payouts until the account is corrected', async () => {
+  const owner = await api.signUp();
+  await addPayoutAccount(owner, TEST_BANK_ACCOUNTS.failsAtPayout);
+  await activeTrip(api, { owner });
+  await api.advanceHours(24);
+  expect((await read(owner, '/host/summary')).payoutFailure).toEqual({
+    amountCents: 120_00,
+    reason: 'The bank says that this account is closed.',
+  });
+  await addPayoutAccount(owner);
+  await api.waitForJobs();
+  expect((await read(owner, '/host/summary')).payoutFailure).toBeNull();
 });
 
 test('requests come closest to expiry first, and go when their time is up', async () => {

@@ -77,6 +77,12 @@ describe('conversations', () => {
     expect(screen.getAllByText('And straps')).toHaveLength(1);
   });
 
+  test('an owner’s suggested reply fills the draft', async () => {
+    open(THREAD, { [`GET /${THREAD}`]: { ...CONVERSATION, role: 'owner' } });
+    await press('What will you be hauling?');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('What will you be hauling?');
+  });
+
   test('a message that is too long is kept and says so; a good one is sent', async () => {
     open('trailers/listing-1/message', { 'POST /conversations': CONVERSATION });
     await typeInto('Message', 'x'.repeat(2001));

@@ -4,6 +4,7 @@ import { deleteListing, duplicateListing, pauseListing, publishListing } from '.
 import { TripRows } from '../components/schedule/TripRows';
 import { newId } from '../services/ids';
 import { discardDraft } from '../services/listingDrafts';
+import { shareTrailer } from '../services/shareTrailer';
 import { showSuccess } from '../services/toasts';
 import { answerQuestion, confirm } from '../stores/question';
 import { useAction } from './useAction';
@@ -16,6 +17,8 @@ export function useListingActions({ onRemoved } = {}) {
   const refreshes = LISTING_SUBJECTS;
   // A copy's id lasts until it is answered, so that trying again makes no second copy.
   const copyIds = useRef({});
+
+  const share = useAction(shareTrailer);
 
   const pause = useAction(({ id }) => pauseListing(id), {
     refreshes,
@@ -76,5 +79,11 @@ export function useListingActions({ onRemoved } = {}) {
     if (agreed) await remove.run(listing);
   }
 
-  return { pause: pause.run, resume: resume.run, duplicate: duplicate.run, remove: askThenRemove };
+  return {
+    share: share.run,
+    pause: pause.run,
+    resume: resume.run,
+    duplicate: duplicate.run,
+    remove: askThenRemove,
+  };
 }

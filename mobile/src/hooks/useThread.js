@@ -5,7 +5,7 @@ import { sendReadMark } from '../api/conversations';
 import { onSocketEvent } from '../api/socket';
 import { forgetOldPages, messagesQuery } from '../services/liveMessages';
 import { useOutboxItems } from '../services/outbox';
-import { threadRows } from '../services/threadRows';
+import { buildThreadRows } from '../services/threadRows';
 import { useViewer } from '../stores/session';
 import { useOnline } from './useOnline';
 
@@ -44,7 +44,7 @@ export function useThread(conversation) {
   const firstNew = stored.filter(wasUnread).filter(isTheirs).at(-1);
   const firstNewId = firstNew === stored.at(-1) ? undefined : firstNew?.id;
   const rows = useMemo(
-    () => threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, online }),
+    () => buildThreadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, online }),
     [stored, unsent, viewerId, otherReadSeq, firstNewId, online],
   );
   return { rows, query, lastUnsentId: unsent.at(-1)?.id };

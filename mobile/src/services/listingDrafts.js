@@ -100,11 +100,14 @@ export function saveDraft(id) {
   return save;
 }
 
-/** Gives drafts that were begun offline their place on the Host tab. The editor shows any refusal. */
+/** True for a draft with edits whose listing doesn't exist on the server yet. */
+export const isLocalDraft = (draft) =>
+  Boolean(draft?.unsent) && Object.keys(draft.edits).length > 0;
+
+/** Creates the viewer's local drafts on the server. Errors are ignored: the editor reports them. */
 export function saveUnsentDrafts() {
-  const begun = Object.keys(useListingDrafts.getState()).filter((id) => {
-    const draft = readListingDraft(id);
-    return draft?.unsent && Object.keys(draft.edits).length > 0;
-  });
-  return Promise.allSettled(begun.map(saveDraft));
+  const localIds = Object.keys(useListingDrafts.getState()).filter((id) =>
+    isLocalDraft(readListingDraft(id)),
+  );
+  return Promise.allSettled(localIds.map(saveDraft));
 }

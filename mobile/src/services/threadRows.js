@@ -34,7 +34,7 @@ function continuesRun(before, row) {
  * A thread as rows, newest first: 'day' and 'new' dividers, 'event' lines and 'message' bubbles.
  * `stored` messages come newest first too; `unsent` outbox items count as later than all of them.
  */
-export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, online }) {
+export function buildThreadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, online }) {
   const timeZone = deviceTimeZone();
   const isMoving = online && unsent.every(({ attempts, refusal }) => refusal || !attempts);
   const storedIds = new Set(stored.map(({ id }) => id));
@@ -44,11 +44,13 @@ export function threadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId,
   for (const message of [...stored].reverse().concat(waiting)) {
     const { id, kind, senderId, sentAt } = message;
     const { day, time } = wallClock(sentAt, timeZone);
+    const startsUnread = id === firstNewId;
     if (day > lastDay) {
-      rows.push({ type: 'day', id: day, day });
+      rows.push({ type: 'day', id: day, day, startsUnread });
       lastDay = day;
+    } else if (startsUnread) {
+      rows.push({ type: 'new', id: 'new' });
     }
-    if (id === firstNewId) rows.push({ type: 'new', id: 'new' });
     const mine = senderId === viewerId;
     const mark = mine ? markOf(message, otherReadSeq, isMoving) : null;
     rows.push({ type: kind === 'event' ? 'event' : 'message', id, message, time, mine, mark });

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { previewOf } from '@towfolk/domain/chat';
 import { addHours } from '@towfolk/domain/dates';
 import { OVERDUE_HOURS } from '@towfolk/domain/trips';
 import { sql } from 'drizzle-orm';
@@ -21,7 +22,7 @@ const RANKS = JSON.stringify(
   Object.fromEntries(URGENCY.flatMap((kinds, rank) => kinds.map((kind) => [kind, rank]))),
 );
 
-// Each source gives: kind, id of what to open, time, trailer's title, renter.
+// Each source gives: kind, id of what to open, time, trailer's title, renter, last unread message.
 const openTrips = (ownerId, now) => sql`
   select
     case
@@ -38,7 +39,7 @@ const openTrips = (ownerId, now) => sql`
       when 'requested' then b.respond_by when 'returned' then b.claim_by
       when 'accepted' then b.starts_at else b.due_at
     end,
-    b.title, b.renter_id
+    b.title, b.renter_id, null::json
   from bookings b
   cross join lateral (select (${now}::timestamptz at time zone b.time_zone)::date) local(today)
   left join inspections i on i.booking_id = b.id
@@ -46,21 +47,24 @@ const openTrips = (ownerId, now) => sql`
   where b.owner_id = ${ownerId} and b.status in ('requested', 'accepted', 'active', 'returned')`;
 
 const claimsToAnswer = (ownerId) => sql`
-  select 'claim', b.id, c.answer_by, b.title, b.renter_id
+  select 'claim', b.id, c.answer_by, b.title, b.renter_id, null
   from claims c join bookings b on b.id = c.booking_id
   where c.owner_id = ${ownerId} and c.decided_at is null
     and c.respondent = 'owner' and c.answered_at is null`;
 
 const reviewsToWrite = (ownerId, now) => sql`
-  select 'review', id, review_by, title, renter_id from bookings
+  select 'review', id, review_by, title, renter_id, null from bookings
   where owner_id = ${ownerId} and review_by > ${now} and not owner_reviewed`;
 
 const unreadThreads = (ownerId) => sql`
-  select 'message', c.id, m.sent_at, l.title, c.starter_id
+  select 'message', c.id, m.sent_at, l.title, c.starter_id,
+    json_build_object('text', m.text, 'photoId', m.photo_id)
   from threads t
   join conversations c on c.id = t.conversation_id
   join listings l on l.id = c.listing_id
-  join messages m on m.conversation_id = c.id and m.seq = c.last_seq
+  cross join lateral (
+    select sent_at, text, photo_id from messages
+    where conversation_id = c.id and sender_id = c.starter_id order by seq desc limit 1) m
   where t.user_id = ${ownerId} and t.role = 'owner' and t.unread_count > 0`;
 
 function payoutAccount({ id, payoutAccountId, createdAt }) {
@@ -71,7 +75,7 @@ function payoutAccount({ id, payoutAccountId, createdAt }) {
         sql`select from listings where owner_id = ${id} and status = 'active'
         union all select from payouts where owner_id = ${id} and status <> 'paid'`,
       ];
-  return sql`select ${kind}, ${id}::uuid, ${createdAt}::timestamptz, null, null where exists (${cause})`;
+  return sql`select ${kind}, ${id}::uuid, ${createdAt}::timestamptz, null, null, null where exists (${cause})`;
 }
 
 /** What needs a host now. */
@@ -92,16 +96,25 @@ export class Attention {
     const at = sortKey(sql`task.at`, 'PgTimestamp').mapWith(users.createdAt);
     const id = sortKey(sql`task.id`, 'PgUUID');
     const selection = this.db
-      .select({ rank, at, id, kind: sql`task.kind`, title: sql`task.title`, renter: users })
-      .from(sql`(${tasks}) task(kind, id, at, title, renter_id)`)
+      .select({
+        rank,
+        at,
+        id,
+        kind: sql`task.kind`,
+        title: sql`task.title`,
+        message: sql`task.message`,
+        renter: users,
+      })
+      .from(sql`(${tasks}) task(kind, id, at, title, renter_id, message)`)
       .leftJoin(users, sql`${users.id} = task.renter_id`);
     return fetchPage(selection, query, {
       where: sql`task.kind is not null`,
       by: [rank, at, id],
       keyOf: (task) => [task.rank, task.at, task.id],
       ascending: true,
-      present: ({ rank: _rank, renter, ...task }) => ({
+      present: ({ rank: _rank, renter, message, ...task }) => ({
         ...task,
+        preview: message && previewOf(message),
         renterName: renter && this.presenter.nameOf(renter),
       }),
     });

@@ -47,6 +47,7 @@ export class Fleet {
       present: ({ listing, ...figures }) => ({
         ...this.presenter.trailer(listing),
         ...figures,
+        approxCity: listing.approxCity,
         dayPriceCents: listing.dayPriceCents,
         takedownReason: listing.takedownReason,
         missingCount: Object.keys(findMissing(listing)).length,

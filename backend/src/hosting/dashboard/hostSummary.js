@@ -7,7 +7,7 @@ import { Database } from '../../database/database.js';
 import { listings } from '../../database/schema/listings.js';
 import { payouts } from '../../database/schema/payouts.js';
 import { Earnings } from '../earnings/earnings.js';
-import { unpaidCents } from '../earnings/payoutFilter.js';
+import { sumFailedCents, unpaidCents } from '../earnings/payoutFilter.js';
 
 // Until a trailer has a place there are no earnings either, so any US zone will do.
 const ZONE_WITHOUT_TRAILERS = 'America/Chicago';
@@ -20,10 +20,11 @@ export class HostSummary {
   }
 
   async of(ownerId) {
-    const [[{ timeZone, hasListings, onTheWayCents }], payoutMonths] = await Promise.all([
-      this.#standing(ownerId),
+    const [[standing], payoutMonths] = await Promise.all([
+      this.#readStanding(ownerId),
       this.earnings.monthSpan(ownerId),
     ]);
+    const { timeZone, hasListings, onTheWayCents, failedCents, failureReason } = standing;
     const today = dayIn(this.clock.now(), timeZone ?? ZONE_WITHOUT_TRAILERS);
     const charted = chartMonths(today);
     const totals = await this.earnings.byMonth(ownerId, { from: charted[0], to: charted.at(-1) });
@@ -43,12 +44,13 @@ export class HostSummary {
       today,
       earnedCents: months.at(-1).paidCents,
       onTheWayCents,
+      payoutFailure: failedCents > 0 ? { amountCents: failedCents, reason: failureReason } : null,
       months,
       payoutMonths,
     };
   }
 
-  #standing(ownerId) {
+  #readStanding(ownerId) {
     const newestListing = (condition) =>
       this.db
         .select({ timeZone: listings.timeZone })
@@ -61,6 +63,9 @@ export class HostSummary {
         timeZone: sql`${newestListing(isNotNull(listings.timeZone))}`,
         hasListings: sql`exists ${newestListing(ne(listings.status, 'deleted'))}`,
         onTheWayCents: unpaidCents(),
+        failedCents: sumFailedCents(),
+        // All failed payouts went to the current account, so any one reason describes it.
+        failureReason: sql`max(${payouts.failureReason}) filter (where ${payouts.status} = 'failed')`,
       })
       .from(payouts)
       .where(and(eq(payouts.ownerId, ownerId), ne(payouts.status, 'paid')));

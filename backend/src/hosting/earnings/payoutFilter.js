@@ -14,4 +14,5 @@ const sumWhere = (condition) =>
   sql`coalesce(sum(${payouts.amountCents}) filter (where ${condition}), 0)`.mapWith(Number);
 
 export const paidCents = () => sumWhere(sql`${payouts.status} = 'paid'`);
+export const sumFailedCents = () => sumWhere(sql`${payouts.status} = 'failed'`);
 export const unpaidCents = () => sumWhere(sql`${payouts.status} <> 'paid'`);

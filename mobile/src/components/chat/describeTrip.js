@@ -1,4 +1,4 @@
-import { formatDayRange } from '@towfolk/domain/format';
+import { formatDayRange, formatFacts } from '@towfolk/domain/format';
 import { statusLabel } from '@towfolk/domain/trips';
 import { TONES } from '../../theme';
 
@@ -6,5 +6,5 @@ import { TONES } from '../../theme';
 export function describeTrip({ trip, role }) {
   const { label, tone } = statusLabel({ ...trip, role });
   const dates = formatDayRange(trip.startDate, trip.endDate);
-  return { text: `${label} · ${dates}`, color: TONES[tone].text };
+  return { text: formatFacts([label, dates]), color: TONES[tone].text };
 }

@@ -1,81 +1,36 @@
 import { useLinkTo } from '@react-navigation/native';
-import { formatDuration } from '@towfolk/domain/format';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import { IconDisc, ListRow } from '../ui';
+import { space, TONES } from '../../theme';
+import { Column, Icon, IconDisc, Tappable, Text } from '../ui';
+import { describeTask } from './attentionTasks';
 
-const left = (ms) => `${formatDuration(ms)} left`;
-const due = (ms) => (ms > 0 ? `In ${formatDuration(ms)}` : `Due ${formatDuration(-ms)} ago`);
-const trip = (id) => `/trips/${id}`;
-const payoutAccount = () => '/payout-account';
-
-const confirming = (kind) => ({
-  icon: 'camera',
-  title: () => `Confirm the ${kind} inspection`,
-  link: (id) => `${trip(id)}/inspection/${kind}`,
-});
-
-const TASKS = {
-  overdue: { icon: 'warning', tone: 'bad', title: (name) => `${name} is overdue`, timing: due },
-  confirm_pickup: confirming('pickup'),
-  confirm_return: confirming('return'),
-  request: {
-    icon: 'hourglass',
-    tone: 'waiting',
-    title: (name) => `Request from ${name}`,
-    timing: left,
-  },
-  pickup: { icon: 'log-out', title: (name) => `Pickup with ${name}`, timing: due },
-  return: { icon: 'log-in', title: (name) => `Return from ${name}`, timing: due },
-  claim: {
-    icon: 'construct',
-    tone: 'bad',
-    title: () => 'Answer a damage report',
-    timing: (ms) => ms > 0 && left(ms),
-  },
-  payout_failed: {
-    icon: 'wallet',
-    tone: 'bad',
-    title: () => 'A payout failed',
-    hint: 'Correct your payout account and we’ll send it again.',
-    link: payoutAccount,
-  },
-  payout_account: {
-    icon: 'wallet',
-    title: () => 'Add a payout account',
-    hint: 'Your earnings wait until you do.',
-    link: payoutAccount,
-  },
-  message: {
-    icon: 'chatbubble',
-    tone: 'waiting',
-    title: (name) => `Message from ${name}`,
-    link: (id) => `/conversations/${id}`,
-  },
-  damage_window: {
-    icon: 'search',
-    tone: 'neutral',
-    title: () => 'Any damage to report?',
-    timing: left,
-  },
-  review: {
-    icon: 'star',
-    tone: 'neutral',
-    title: (name) => `Review ${name}`,
-    timing: left,
-    link: (id) => `${trip(id)}/review`,
-  },
-};
-
-export function AttentionRow({ task }) {
+export function AttentionRow({ task, detailLineCount = 1 }) {
   const linkTo = useLinkTo();
-  const msAhead = new Date(task.at) - useNow();
-  const { icon, tone, title, timing, hint, link = trip } = TASKS[task.kind];
+  const remainingMs = new Date(task.at) - useNow();
+  const { category, title, detail, link, formatTiming } = describeTask(task);
+  const timing = formatTiming?.(remainingMs);
   return (
-    <ListRow
-      leading={<IconDisc name={icon} tone={tone} size={36} />}
-      title={title(task.renterName)}
-      detail={hint ?? [timing?.(msAhead), task.title].filter(Boolean).join(' · ')}
-      onPress={() => linkTo(link(task.id))}
-    />
+    <Tappable onPress={() => linkTo(link)} style={styles.row}>
+      <IconDisc name={category.icon} tone={category.tone} size={36} />
+      <Column grow gap="xxs">
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={detailLineCount}>
+          {timing ? (
+            <Text variant="label" color={TONES[category.tone].text}>
+              {timing}
+            </Text>
+          ) : null}
+          {timing ? ` · ${detail}` : detail}
+        </Text>
+      </Column>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+});

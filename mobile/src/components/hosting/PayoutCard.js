@@ -1,25 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDayRange, formatMoney } from '@towfolk/domain/format';
+import { formatDayRange, formatFacts, formatMoney } from '@towfolk/domain/format';
 import { PAYOUT_KINDS, PAYOUT_STATES } from '@towfolk/domain/payouts';
 import { PayoutLine } from '../trips/PayoutLine';
-import { Badge, Card, Column, Row, Text, Titled } from '../ui';
+import { Badge, Card, Row, Text } from '../ui';
 
-export function PayoutCard({ payout }) {
+/** With `omitsTrailer`, for a list of one trailer's payouts, the renter's name is the title. */
+export function PayoutCard({ payout, omitsTrailer }) {
   const navigation = useNavigation();
   const { trip, kind, bookingId } = payout;
   const facts = [
     kind !== 'trip' && PAYOUT_KINDS[kind],
-    trip.renterName,
+    !omitsTrailer && trip.renterName,
     formatDayRange(trip.startDate, trip.endDate),
   ];
   return (
-    <Card gap="sm" onPress={() => navigation.navigate('Trip', { bookingId })}>
+    <Card gap="xs" onPress={() => navigation.navigate('Trip', { bookingId })}>
       <Row gap="md" align="flex-start">
-        <Titled title={trip.title} detail={facts.filter(Boolean).join(' · ')} />
-        <Column align="flex-end" gap="xs">
-          <Text variant="section">{formatMoney(payout.amountCents)}</Text>
-          <Badge {...PAYOUT_STATES[payout.status]} />
-        </Column>
+        <Text variant="strong" grow numberOfLines={2}>
+          {omitsTrailer ? trip.renterName : trip.title}
+        </Text>
+        <Text variant="section">{formatMoney(payout.amountCents)}</Text>
+      </Row>
+      <Row gap="md">
+        <Text variant="caption" color="muted" grow>
+          {formatFacts(facts)}
+        </Text>
+        <Badge {...PAYOUT_STATES[payout.status]} />
       </Row>
       <PayoutLine payout={payout} timeZone={trip.timeZone} />
     </Card>

@@ -26,6 +26,7 @@ export function PagedList({
   header,
   empty,
   skeleton,
+  minContentHeight,
   ...props
 }) {
   const online = useOnline();
@@ -46,6 +47,7 @@ export function PagedList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
+        minHeight: minContentHeight,
         paddingHorizontal: space.gutter,
         paddingTop: space.xs,
         paddingBottom: useBottomRoom(),

@@ -5,7 +5,7 @@ const styles = StyleSheet.create({
   ...typography,
   base: { flexShrink: 1 },
   center: { textAlign: 'center' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });
 
 /** `variant` names a typography style and `color` a theme color. */

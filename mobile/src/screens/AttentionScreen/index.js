@@ -10,7 +10,7 @@ export function AttentionScreen() {
         query={useAttention()}
         renderRow={(task) => (
           <RowGroup>
-            <AttentionRow task={task} />
+            <AttentionRow task={task} detailLineCount={2} />
           </RowGroup>
         )}
         skeleton={[68, 68, 68]}

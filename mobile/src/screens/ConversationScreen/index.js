@@ -6,10 +6,10 @@ import { Composer } from './components/Composer';
 import { ConversationBar } from './components/ConversationBar';
 import { MessageList } from './components/MessageList';
 import { PinnedTrailer } from './components/PinnedTrailer';
+import { suggestMessages } from './suggestMessages';
 
 function Conversation({ conversation }) {
   const thread = useThread(conversation);
-  const isNew = conversation.lastSeq === 0 && thread.rows.length === 0;
   return (
     <Screen scroll={false}>
       <ConversationBar conversation={conversation} />
@@ -18,7 +18,10 @@ function Conversation({ conversation }) {
       {conversation.closedReason ? (
         <ClosedNote conversation={conversation} />
       ) : (
-        <Composer conversation={conversation} suggests={isNew && conversation.role === 'renter'} />
+        <Composer
+          conversation={conversation}
+          suggestions={suggestMessages(conversation, thread.rows)}
+        />
       )}
     </Screen>
   );

@@ -1,38 +1,30 @@
-import { useQuery } from '@tanstack/react-query';
 import { formatMonth } from '@towfolk/domain/format';
-import { fetchPayouts, fetchPayoutTotal } from '../../api/payouts';
-import { EarningsFigures } from '../../components/hosting/EarningsFigures';
+import { payoutFilterSchema } from '@towfolk/domain/hosting';
+import { fetchPayouts } from '../../api/payouts';
 import { PayoutCard } from '../../components/hosting/PayoutCard';
 import { PagedList, Screen } from '../../components/layout';
-import { Card, EmptyState } from '../../components/ui';
+import { EmptyState } from '../../components/ui';
 import { useHostList } from '../../hooks/useHosting';
+import { PeriodCard } from './components/PeriodCard';
 
-/** The payouts of one month, or of one trailer since a month. */
-export function EarningsScreen({ route: { params: filter = {} } }) {
-  const { data: total } = useQuery({
-    queryKey: ['hosting', 'total', filter],
-    queryFn: () => fetchPayoutTotal(filter),
-  });
-  const { from, to } = filter;
-  const isOneMonth = from && from === to;
-  const label = from && !isOneMonth ? `Earned since ${formatMonth(from)}` : 'Earned';
+/** The payouts that match the route's `from`, `to` and `listingId`. Invalid params match all. */
+export function EarningsScreen({ route, navigation }) {
+  const filter = payoutFilterSchema.safeParse(route.params).data ?? {};
+  const month = filter.from === filter.to ? filter.from : undefined;
+  const selectMonth = (selected) => navigation.setParams({ from: selected, to: selected });
   return (
-    <Screen title={isOneMonth ? formatMonth(from) : 'Payouts'} scroll={false}>
+    <Screen title="Earnings" scroll={false}>
       <PagedList
         query={useHostList('payouts', fetchPayouts, filter)}
-        header={
-          total && (
-            <Card>
-              <EarningsFigures label={label} {...total} />
-            </Card>
-          )
-        }
-        renderRow={(payout) => <PayoutCard payout={payout} />}
+        header={<PeriodCard filter={filter} month={month} onMonthChange={selectMonth} />}
+        renderRow={(payout) => (
+          <PayoutCard payout={payout} omitsTrailer={Boolean(filter.listingId)} />
+        )}
         empty={
           <EmptyState
             trailer="flatbed"
-            title="No payouts here"
-            message="A payout counts in the month that it goes out. Go back to pick another."
+            title={month ? `No payouts in ${formatMonth(month)}` : 'No payouts yet'}
+            message="A payout counts in the month that it goes out."
           />
         }
       />

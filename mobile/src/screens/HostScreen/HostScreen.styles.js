@@ -1,13 +1,33 @@
 import { makeStyles, radius, size, space } from '../../theme';
 
-export const BAR_HEIGHTS = { least: 4, most: 72 };
+export const BAR_HEIGHTS = { min: 4, max: 64 };
 
 export const useStyles = makeStyles((colors) => ({
   chart: { marginHorizontal: -space.xs },
   month: { flex: 1, gap: space.xs },
-  barRoom: { height: BAR_HEIGHTS.most, justifyContent: 'flex-end', paddingHorizontal: space.xxs },
+  barTrack: { height: BAR_HEIGHTS.max, justifyContent: 'flex-end', paddingHorizontal: space.xxs },
   bar: { borderRadius: space.xs + space.xxs, backgroundColor: colors.fieldLine },
   currentBar: { backgroundColor: colors.brand },
+
+  overflowRow: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.md,
+  },
+  stuckTabs: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    backgroundColor: colors.page,
+  },
+  headline: { maxWidth: 240 },
 
   cardTop: { gap: space.md },
   figure: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },

@@ -1,7 +1,8 @@
 import { LoadedScreen, Screen } from '../../components/layout';
+import { TrailerThumb } from '../../components/listing/TrailerThumb';
 import { DayBlocker } from '../../components/schedule/DayBlocker';
 import { TripRows } from '../../components/schedule/TripRows';
-import { Column, IconLine, Row, Section, Text, TrailerDrawing } from '../../components/ui';
+import { Column, IconLine, Row, Section, Text } from '../../components/ui';
 import { useLiveSchedule, useOwnListing } from '../../hooks/useOwnListing';
 
 const TITLE = 'Calendar';
@@ -15,7 +16,9 @@ export function ListingCalendarScreen({ route }) {
       {() => (
         <Screen title={TITLE}>
           <Row gap="md">
-            {listing?.type && <TrailerDrawing type={listing.type} width={80} />}
+            <TrailerThumb
+              trailer={{ type: listing?.type, photoUrl: listing?.photos[0]?.thumbUrl }}
+            />
             <Column grow gap="xxs">
               <Text variant="strong" numberOfLines={1}>
                 {listing?.title || 'Your trailer'}

@@ -1,4 +1,4 @@
-import { makeStyles, radius, size, space, typography } from '../../theme';
+import { makeStyles, size, space, typography } from '../../theme';
 
 export const useStyles = makeStyles((colors) => ({
   mainButton: { flex: 2 },
@@ -12,7 +12,6 @@ export const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.xxs,
     paddingVertical: space.sm,
   },
-  chosenTile: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
   tileCheck: { position: 'absolute', top: space.xs, left: space.xs },
 
   photoInvitation: { borderStyle: 'dashed', borderColor: colors.outline },
@@ -20,12 +19,4 @@ export const useStyles = makeStyles((colors) => ({
   price: { fontFamily: typography.total.fontFamily, fontSize: typography.total.fontSize },
   steppers: { marginRight: -space.sm },
   preview: { marginHorizontal: -space.gutter },
-  cover: {
-    width: 96,
-    aspectRatio: 4 / 3,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: colors.raised,
-  },
 }));

@@ -6,12 +6,6 @@ import { useComposer } from '../../../hooks/useComposer';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useStyles } from '../ConversationScreen.styles';
 
-const OPENING_QUESTIONS = [
-  'Is it free this weekend?',
-  'What do I need to tow it?',
-  'Are tie-downs included?',
-];
-
 function Strip({ children }) {
   const styles = useStyles();
   return (
@@ -55,18 +49,18 @@ function Caution({ problem, willBeMasked }) {
   );
 }
 
-/** In a conversation that has just begun, it `suggests` first questions. */
-export function Composer({ conversation, suggests }) {
+/** Each of `suggestions` is a chip that fills the empty draft. */
+export function Composer({ conversation, suggestions }) {
   const styles = useStyles();
   const composer = useComposer(conversation);
   const { draft, setDraft, photos } = composer;
   useLeaveGuard(photos.length > 0);
   return (
     <Footer>
-      {suggests && !draft && photos.length === 0 && (
+      {suggestions.length > 0 && !draft && photos.length === 0 && (
         <Strip>
-          {OPENING_QUESTIONS.map((question) => (
-            <Chip key={question} title={question} onPress={() => setDraft(question)} />
+          {suggestions.map((text) => (
+            <Chip key={text} title={text} onPress={() => setDraft(text)} />
           ))}
         </Strip>
       )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatPrice } from '@towfolk/domain/format';
-import { TrailerThumb } from '../../../components/chat/TrailerThumb';
+import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { describeTrip } from '../../../components/chat/describeTrip';
 import { Column, Icon, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../ConversationScreen.styles';

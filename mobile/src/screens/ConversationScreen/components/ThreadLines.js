@@ -20,7 +20,9 @@ function LabeledRule({ label, color }) {
 
 export function DayDivider({ row }) {
   const today = dayIn(useNow(), deviceTimeZone());
-  return <LabeledRule label={formatPastDay(row.day, today)} color="muted" />;
+  const dayLabel = formatPastDay(row.day, today);
+  if (row.startsUnread) return <LabeledRule label={`${dayLabel} · New`} color="brandText" />;
+  return <LabeledRule label={dayLabel} color="muted" />;
 }
 
 export const NewDivider = () => <LabeledRule label="New messages" color="brandText" />;

@@ -2,7 +2,7 @@ import { formatCount, formatMonth } from '@towfolk/domain/format';
 import { View } from 'react-native';
 import { CounterpartAvatar } from '../../../components/chat/CounterpartAvatar';
 import { Pending } from '../../../components/layout';
-import { Button, Column, Rating, Row, Text } from '../../../components/ui';
+import { Button, Column, Rating, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/useOnline';
 import { useStyles } from '../ConversationScreen.styles';
 
@@ -14,12 +14,12 @@ const Caption = (props) => <Text variant="caption" color="muted" center {...prop
 function Record({ person }) {
   const joined = `Joined ${formatMonth(person.createdAt)}`;
   return (
-    <Row>
+    <Column align="center" gap="xxs">
       {person.ratingCount > 0 && <Rating of={person} />}
       <Text variant="label">
         {person.tripCount ? `${formatCount(person.tripCount, 'trip')} · ${joined}` : joined}
       </Text>
-    </Row>
+    </Column>
   );
 }
 

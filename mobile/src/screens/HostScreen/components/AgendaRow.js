@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayIn, daysBetween } from '@towfolk/domain/dates';
-import { formatDay, formatTime } from '@towfolk/domain/format';
+import { formatDay, formatDayRange, formatFacts, formatTime } from '@towfolk/domain/format';
 import { InspectionButton } from '../../../components/trips/InspectionButton';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
-import { describeStay, TripSummary } from '../../../components/trips/TripSummary';
+import { TripSummary } from '../../../components/trips/TripSummary';
 import { Badge, Card, IconLine, Row, Tappable, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useStyles } from '../HostScreen.styles';
@@ -33,18 +33,20 @@ function Handover({ kind, booking, isDue }) {
         onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}
         style={useStyles().cardTop}
       >
+        <Row gap="xs" wrap>
+          <Badge
+            {...badge}
+            label={`${name} ${endsAtMidnight ? 'by midnight' : `at ${formatTime(booking.handoverTime)}`}`}
+          />
+          {booking.overdue && <TripStatusBadge booking={booking} />}
+        </Row>
         <TripSummary
           booking={booking}
-          detail={`${booking.otherPerson.name} · ${describeStay(booking)}`}
-        >
-          <Row gap="xs" wrap>
-            <Badge
-              {...badge}
-              label={`${name} ${endsAtMidnight ? 'by midnight' : `at ${formatTime(booking.handoverTime)}`}`}
-            />
-            {booking.overdue && <TripStatusBadge booking={booking} />}
-          </Row>
-        </TripSummary>
+          detail={formatFacts([
+            booking.otherPerson.name,
+            formatDayRange(booking.startDate, booking.endDate),
+          ])}
+        />
         {isNext && !isDue && (
           <IconLine icon="camera-outline">{`Next: do the ${kind} inspection together.`}</IconLine>
         )}

@@ -1,59 +1,50 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { refresh } from '../../../api/queryClient';
 import { PagedList, Screen } from '../../../components/layout';
-import { Chip, EmptyState, IconButton, Row, Segments } from '../../../components/ui';
-import { useHostList, useRequestCount } from '../../../hooks/useHosting';
+import { Column, EmptyState, IconButton } from '../../../components/ui';
+import { useHostList } from '../../../hooks/useHosting';
+import { useStyles } from '../HostScreen.styles';
+import { useStickyTabs } from '../useStickyTabs';
+import { DashboardTabs, ViewChips } from './DashboardTabs';
 import { EarningsCard } from './EarningsCard';
 import { NeedsYou } from './NeedsYou';
-import { TABS, VIEWS } from './views';
+import { VIEWS } from './views';
 
-const TAB_OPTIONS = Object.entries(TABS).map(([value, { label }]) => ({ value, label }));
+const resolveViewName = (name) => (Object.keys(VIEWS).includes(name) ? name : 'fleet');
 
-function ViewChips({ names, value, onChange }) {
-  return (
-    <Row wrap role="tablist">
-      {names.map((name) => (
-        <Chip
-          key={name}
-          role="tab"
-          title={VIEWS[name].label}
-          selected={name === value}
-          aria-selected={name === value}
-          onPress={() => onChange(name)}
-        />
-      ))}
-    </Row>
-  );
-}
-
-// One list serves every tab, so that the top of the dashboard stays put when the tab changes.
+/** One list serves every tab, so the overview stays mounted. The `view` route param selects its rows. */
 export function Dashboard({ summary }) {
+  const styles = useStyles();
   const navigation = useNavigation();
-  const requestCount = useRequestCount();
-  const [viewName, setViewName] = useState('fleet');
+  const viewName = resolveViewName(useRoute().params?.view);
   const [weeksAhead, setWeeksAhead] = useState(0);
   const context = { summary, weeksAhead, setWeeksAhead };
+  const sticky = useStickyTabs();
 
   const { fetchList, filterOf, toRows, renderRow, Header, empty } = VIEWS[viewName];
   const query = useHostList(viewName, fetchList, filterOf?.(context));
-  const tab = Object.keys(TABS).find((name) => TABS[name].views.includes(viewName));
-  const { views } = TABS[tab];
+
+  function selectView(view) {
+    navigation.setParams({ view });
+    sticky.scrollToTabs();
+  }
 
   const listTrailer = () => navigation.navigate('ListingEditor', { listingId: 'new' });
+  const tabs = (
+    <View onLayout={sticky.measureTabs}>
+      <DashboardTabs viewName={viewName} onSelectView={selectView} />
+    </View>
+  );
   const header = (
     <>
-      <EarningsCard summary={summary} />
-      <NeedsYou />
-      <Segments
-        options={TAB_OPTIONS.map((option) => ({
-          ...option,
-          count: option.value === 'requests' && requestCount,
-        }))}
-        value={tab}
-        onChange={(chosen) => setViewName(TABS[chosen].views[0])}
-      />
-      {views.length > 1 && <ViewChips names={views} value={viewName} onChange={setViewName} />}
+      <Column gap="md" onLayout={sticky.measureOverview}>
+        <EarningsCard summary={summary} />
+        <NeedsYou />
+      </Column>
+      <View style={sticky.isStuck && { height: sticky.tabsHeight }}>{!sticky.isStuck && tabs}</View>
+      <ViewChips viewName={viewName} onSelectView={selectView} />
       {Header && <Header {...context} />}
     </>
   );
@@ -64,22 +55,26 @@ export function Dashboard({ summary }) {
       scroll={false}
       action={<IconButton kind="primary" icon="add" label="List a trailer" onPress={listTrailer} />}
     >
-      <PagedList
-        query={query}
-        refetch={() => refresh('hosting')}
-        rows={query.data && toRows ? toRows(query.data) : query.data}
-        keyExtractor={(row) => `${viewName}/${row.id ?? row.month}`}
-        getItemType={(row) => `${viewName}/${Boolean(row.isHeading)}`}
-        renderRow={(row) => renderRow(row, context)}
-        header={header}
-        skeleton={[170, 170, 170]}
-        empty={
-          <EmptyState
-            {...empty}
-            action={empty.offersListing && { title: 'List your trailer', onPress: listTrailer }}
-          />
-        }
-      />
+      <Column grow onLayout={sticky.measureViewport}>
+        {sticky.isStuck && <View style={styles.stuckTabs}>{tabs}</View>}
+        <PagedList
+          {...sticky.listProps}
+          query={query}
+          refetch={() => refresh('hosting')}
+          rows={query.data && toRows ? toRows(query.data) : query.data}
+          keyExtractor={(row) => `${viewName}/${row.id ?? row.month}`}
+          getItemType={(row) => `${viewName}/${Boolean(row.isHeading)}`}
+          renderRow={(row) => renderRow(row, context)}
+          header={header}
+          skeleton={[170, 170, 170]}
+          empty={
+            <EmptyState
+              {...empty}
+              action={empty.offersListing && { title: 'List your trailer', onPress: listTrailer }}
+            />
+          }
+        />
+      </Column>
     </Screen>
   );
 }

@@ -4,8 +4,9 @@ import { useAction } from '../../../hooks/useAction';
 import { useListingActions } from '../../../hooks/useListingActions';
 import { choose } from '../../../stores/question';
 
-const menuFor = ({ status, takedownReason }) =>
+const listMenuOptions = ({ status, takedownReason }) =>
   [
+    status === 'active' && { value: 'share', label: 'Share', icon: 'share-outline' },
     status === 'active' && {
       value: 'pause',
       label: 'Pause',
@@ -32,7 +33,10 @@ export function FleetActions({ trailer }) {
   const title = trailer.title || 'this draft';
 
   async function showMenu() {
-    const name = await choose({ title: trailer.title || 'Draft', options: menuFor(trailer) });
+    const name = await choose({
+      title: trailer.title || 'Draft',
+      options: listMenuOptions(trailer),
+    });
     if (name) await run(name);
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatDayRange, formatPrice } from '@towfolk/domain/format';
 import { RECENT_DAYS } from '@towfolk/domain/hosting';
-import { TrailerThumb } from '../../../components/hosting/TrailerThumb';
+import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
 import { Card, Column, Divider, Notice, Rating, Row, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
@@ -26,10 +26,8 @@ function Performance({ trailer: { earnedCents, bookedDays, nextTrip } }) {
   const bookedPercent = Math.round((100 * bookedDays) / RECENT_DAYS);
   return (
     <Row spread wrap>
-      <Figure
-        value={`${formatPrice(earnedCents)} · ${bookedPercent}% booked`}
-        label={`Last ${RECENT_DAYS} days`}
-      />
+      <Figure value={formatPrice(earnedCents)} label={`Last ${RECENT_DAYS} days`} />
+      <Figure value={`${bookedPercent}%`} label="Booked" />
       {nextTrip ? (
         <Figure
           value={formatDayRange(nextTrip.startDate, nextTrip.endDate)}
@@ -56,19 +54,19 @@ export function FleetCard({ trailer }) {
   return (
     <Card gap="sm">
       <Tappable onPress={open} style={useStyles().cardTop}>
+        <Row spread wrap>
+          <ListingStatusBadge listing={trailer} />
+          {dayPriceCents ? (
+            <Text variant="strong">{`${formatPrice(dayPriceCents)}/day`}</Text>
+          ) : null}
+        </Row>
         <Row gap="md">
-          <TrailerThumb trailer={trailer} width={88} />
-          <Column grow gap="xs">
+          <TrailerThumb trailer={trailer} width={76} />
+          <Column grow gap="xxs">
             <Text variant="strong" numberOfLines={2}>
               {trailer.title || 'Untitled trailer'}
             </Text>
-            <Row wrap>
-              <ListingStatusBadge listing={trailer} />
-              {dayPriceCents ? (
-                <Text variant="caption" color="muted">{`${formatPrice(dayPriceCents)}/day`}</Text>
-              ) : null}
-              {status !== 'draft' && <Rating of={trailer} />}
-            </Row>
+            {status !== 'draft' && <Rating of={trailer} />}
           </Column>
         </Row>
         <Divider />

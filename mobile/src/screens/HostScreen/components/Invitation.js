@@ -12,6 +12,8 @@ import {
   RowGroup,
   Text,
 } from '../../../components/ui';
+import { useStyles } from '../HostScreen.styles';
+import { LocalDraftRow } from './LocalDraftRow';
 
 const PROMISES = [
   {
@@ -40,9 +42,10 @@ export function Invitation() {
   const navigation = useNavigation();
   return (
     <Screen tabTitle="Hosting">
+      <LocalDraftRow />
       <Column align="center" gap="md">
         <Illustration name="list" width={248} />
-        <Text variant="title" center role="heading" aria-level={2}>
+        <Text variant="title" center role="heading" aria-level={2} style={useStyles().headline}>
           Let your trailer earn its keep
         </Text>
       </Column>

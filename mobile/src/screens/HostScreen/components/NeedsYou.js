@@ -1,37 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { AttentionRow } from '../../../components/hosting/AttentionRow';
-import { Button, Column, Row, RowGroup, Text } from '../../../components/ui';
+import { summarizeTasks } from '../../../components/hosting/attentionTasks';
+import { Badge, Button, Icon, Row, RowGroup, Section, Tappable } from '../../../components/ui';
 import { useAttention } from '../../../hooks/useHosting';
+import { useStyles } from '../HostScreen.styles';
 
-const TASKS_SHOWN = 3;
+/** The number of task rows that keeps the dashboard's tabs above the tab bar. */
+function getRowLimit(windowHeight) {
+  if (windowHeight < 700) return 1;
+  return windowHeight < 800 ? 2 : 3;
+}
+
+/** Counts `tasks` by category, so that low-ranked ones such as unread threads stay visible. */
+function OverflowRow({ tasks, hasNextPage }) {
+  const navigation = useNavigation();
+  const badges = [...summarizeTasks(tasks), ...(hasNextPage ? [{ label: 'and more' }] : [])];
+  return (
+    <Tappable
+      label={`See all. Also waiting: ${badges.map(({ label }) => label).join(', ')}`}
+      onPress={() => navigation.navigate('Attention')}
+      style={useStyles().overflowRow}
+    >
+      <Row grow wrap gap="xs">
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </Row>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Tappable>
+  );
+}
 
 export function NeedsYou() {
-  const navigation = useNavigation();
   const { data: tasks, hasNextPage, isError, refetch } = useAttention();
+  const rowLimit = getRowLimit(useWindowDimensions().height);
   if (!tasks && isError)
     return <Button kind="link" title="Your to-dos didn’t load. Retry" onPress={refetch} />;
   if (!tasks?.length) return null;
-  const hasMore = tasks.length > TASKS_SHOWN;
+  // One task past the limit takes no more height than the overflow row would.
+  const rowCount = tasks.length > rowLimit + 1 ? rowLimit : tasks.length;
   return (
-    <Column gap={hasMore ? null : 'sm'}>
-      <Row spread>
-        <Text variant="section" role="heading" aria-level={2}>
-          Needs you now
-        </Text>
-        {hasMore && (
-          <Button
-            kind="link"
-            compact
-            title={`See all ${tasks.length}${hasNextPage ? '+' : ''}`}
-            onPress={() => navigation.navigate('Attention')}
-          />
-        )}
-      </Row>
+    <Section title="Needs you now">
       <RowGroup>
-        {tasks.slice(0, TASKS_SHOWN).map((task) => (
+        {tasks.slice(0, rowCount).map((task) => (
           <AttentionRow key={task.id} task={task} />
         ))}
+        {tasks.length > rowCount && (
+          <OverflowRow tasks={tasks.slice(rowCount)} hasNextPage={hasNextPage} />
+        )}
       </RowGroup>
-    </Column>
+    </Section>
   );
 }

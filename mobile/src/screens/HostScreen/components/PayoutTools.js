@@ -1,29 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
+import { PayoutFailureNotice } from '../../../components/hosting/PayoutFailureNotice';
 import { Button, Row } from '../../../components/ui';
 import { useStatement } from '../../../hooks/useStatement';
 
-export function PayoutTools({ summary: { payoutMonths } }) {
+export function PayoutTools({ summary: { payoutMonths, payoutFailure } }) {
   const navigation = useNavigation();
   const statement = useStatement(payoutMonths);
   return (
-    <Row spread wrap>
-      <Button
-        kind="link"
-        compact
-        icon="wallet-outline"
-        title="Payout account"
-        onPress={() => navigation.navigate('PayoutAccount')}
-      />
-      {payoutMonths && (
+    <>
+      <PayoutFailureNotice failure={payoutFailure} />
+      <Row spread wrap>
         <Button
           kind="link"
           compact
-          icon="download-outline"
-          title="Statement"
-          busy={statement.busy}
-          onPress={statement.request}
+          icon="wallet-outline"
+          title="Payout account"
+          onPress={() => navigation.navigate('PayoutAccount')}
         />
-      )}
-    </Row>
+        {payoutMonths && (
+          <Button
+            kind="link"
+            compact
+            icon="download-outline"
+            title="Statement"
+            busy={statement.busy}
+            onPress={statement.request}
+          />
+        )}
+      </Row>
+    </>
   );
 }

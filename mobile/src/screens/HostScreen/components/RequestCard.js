@@ -9,15 +9,16 @@ import { TimeLeft } from '../../../components/trips/TimeLeft';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import {
   Avatar,
-  Badge,
   Card,
   Column,
   Divider,
+  IconButton,
   IconLine,
   Row,
   Tappable,
   Text,
 } from '../../../components/ui';
+import { useStyles } from '../HostScreen.styles';
 
 function Renter({ person }) {
   const trips = person.tripCount ? formatCount(person.tripCount, 'trip') : 'first trip';
@@ -42,31 +43,39 @@ function Renter({ person }) {
 
 export function RequestCard({ booking }) {
   const navigation = useNavigation();
-  const { coverageTier, note, towVehicle } = booking;
+  const { conversationId, coverageTier, note, otherPerson, rivals, towVehicle } = booking;
+  const coverageName = coverageTier === 'none' ? 'No' : COVERAGE_TIERS[coverageTier].name;
   return (
     <Card>
-      <Tappable onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}>
+      <Tappable
+        onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}
+        style={useStyles().cardTop}
+      >
+        <Row spread wrap>
+          <TimeLeft until={booking.respondBy} />
+          <Text variant="section">{`You earn ${formatPrice(booking.payoutCents)}`}</Text>
+        </Row>
         <TripSummary booking={booking}>
-          <Row gap="xs" wrap>
-            <TimeLeft until={booking.respondBy} />
-            <Badge
-              label={`${coverageTier === 'none' ? 'No' : COVERAGE_TIERS[coverageTier].name} coverage`}
-            />
-          </Row>
+          <Text variant="caption" color="muted">{`${coverageName} coverage`}</Text>
         </TripSummary>
       </Tappable>
       <Divider />
       <Row>
-        <Renter person={booking.otherPerson} />
-        <Column align="flex-end">
-          <Text variant="caption" color="muted">
-            You earn
-          </Text>
-          <Text variant="section">{formatPrice(booking.payoutCents)}</Text>
-        </Column>
+        <Renter person={otherPerson} />
+        <IconButton
+          kind="secondary"
+          icon="chatbubble-outline"
+          label={`Message ${otherPerson.name}`}
+          onPress={() => navigation.navigate('Conversation', { conversationId })}
+        />
       </Row>
       {note ? <Quote label="Their note" text={note} /> : null}
       {towVehicle && <IconLine icon="car-outline">{describeVehicle(towVehicle)}</IconLine>}
+      {rivals.length > 0 && (
+        <IconLine icon="layers-outline" color="brandText">
+          {`Overlaps ${formatCount(rivals.length, 'other request')}`}
+        </IconLine>
+      )}
       <RequestAnswerButtons booking={booking} />
     </Card>
   );

@@ -1,7 +1,8 @@
 import { addDays, listDays } from '@towfolk/domain/dates';
 import { formatDay, formatDayRange } from '@towfolk/domain/format';
 import { FLEET_CALENDAR_DAYS } from '@towfolk/domain/hosting';
-import { Button, Column, IconButton, Row, Text } from '../../../components/ui';
+import { PeriodStepper } from '../../../components/hosting/PeriodStepper';
+import { Button, Column, Row, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
 import { WeekLegend } from './WeekRow';
 
@@ -13,24 +14,15 @@ export function WeekHeader({ summary, weeksAhead, setWeeksAhead }) {
   const days = listDays(firstDayShown({ summary, weeksAhead }), FLEET_CALENDAR_DAYS);
   return (
     <Column gap="sm">
-      <Row gap="xs">
-        <Text variant="section" grow aria-live="polite">
-          {formatDayRange(days[0], days.at(-1))}
-        </Text>
+      <PeriodStepper
+        title={formatDayRange(days[0], days.at(-1))}
+        unit="week"
+        onStep={(delta) => setWeeksAhead(weeksAhead + delta)}
+      >
         {weeksAhead !== 0 && (
           <Button kind="link" compact title="Today" onPress={() => setWeeksAhead(0)} />
         )}
-        <IconButton
-          icon="chevron-back"
-          label="Previous week"
-          onPress={() => setWeeksAhead(weeksAhead - 1)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label="Next week"
-          onPress={() => setWeeksAhead(weeksAhead + 1)}
-        />
-      </Row>
+      </PeriodStepper>
       <WeekLegend />
       <Row gap={null} aria-hidden style={styles.weekDays}>
         {days.map((day) => (

@@ -5,6 +5,7 @@ import { fetchMonthTotals, fetchPayouts, fetchTrailerTotals } from '../../../api
 import { PayoutCard } from '../../../components/hosting/PayoutCard';
 import { AgendaRow, withDayHeadings } from './AgendaRow';
 import { FleetCard } from './FleetCard';
+import { LocalDraftRow } from './LocalDraftRow';
 import { PayoutTools } from './PayoutTools';
 import { RequestCard } from './RequestCard';
 import { MonthTotal, TrailerTotal } from './TotalCards';
@@ -40,6 +41,7 @@ export const VIEWS = {
   fleet: {
     fetchList: fetchFleet,
     renderRow: (row) => <FleetCard key={row.id} trailer={row} />,
+    Header: LocalDraftRow,
     empty: NO_TRAILERS,
   },
   requests: {

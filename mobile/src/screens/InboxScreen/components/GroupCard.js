@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { SUPPORT_NAME } from '@towfolk/domain/chat';
 import { ThreadRow } from '../../../components/chat/ThreadRow';
-import { TrailerThumb } from '../../../components/chat/TrailerThumb';
+import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { BrandMark, Column, ListRow, Row, RowGroup, Text } from '../../../components/ui';
 import { useStyles } from '../InboxScreen.styles';
 

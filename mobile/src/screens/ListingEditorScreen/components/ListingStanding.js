@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
-import { Button, Column, Notice, Picture, Row, Text, TrailerDrawing } from '../../../components/ui';
+import { TrailerThumb } from '../../../components/listing/TrailerThumb';
+import { Button, Column, Notice, Row, Text } from '../../../components/ui';
 import { discardDraft } from '../../../services/listingDrafts';
 import { confirm } from '../../../stores/question';
 import { useStyles } from '../ListingEditorScreen.styles';
@@ -22,13 +22,7 @@ export function ListingStanding({ form }) {
   return (
     <>
       <Row gap="md">
-        {photos[0] ? (
-          <Picture uri={photos[0].thumbUrl} style={styles.cover} />
-        ) : (
-          <View style={styles.cover}>
-            <TrailerDrawing type={type ?? 'utility'} width={84} />
-          </View>
-        )}
+        <TrailerThumb trailer={{ type, photoUrl: photos[0]?.thumbUrl }} width={96} />
         <Column grow gap="xs" align="flex-start">
           <Text variant="header" numberOfLines={2}>
             {title || 'Untitled trailer'}

@@ -1,19 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { PAYOUT_DELAY_HOURS } from '@towfolk/domain/payouts';
 import { RESPONSE_HOURS } from '@towfolk/domain/trips';
 import { Screen } from '../../../components/layout';
-import { Button, Column, IconDisc, ListRow, RowGroup, Text } from '../../../components/ui';
+import { Button, Column, IconButton, IconDisc, Text } from '../../../components/ui';
+import { useListingActions } from '../../../hooks/useListingActions';
 import { useViewer } from '../../../stores/session';
 import { SearchCard } from './SearchCard';
 
 export function PublishedPage({ listing }) {
   const navigation = useNavigation();
   const { payoutAccountId } = useViewer();
+  const { share } = useListingActions();
+  const shareButton = (
+    <IconButton icon="share-outline" label="Share" onPress={() => share(listing)} />
+  );
   const footer = (
-    <Button title="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Host' })} />
+    <>
+      {!payoutAccountId && (
+        <Button
+          icon="wallet-outline"
+          title="Add a payout account"
+          onPress={() => navigation.navigate('PayoutAccount')}
+        />
+      )}
+      <Button
+        kind={payoutAccountId ? 'primary' : 'secondary'}
+        title="Done"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Host', params: { view: 'fleet' } })}
+      />
+    </>
   );
   return (
-    <Screen title="Published" closes footer={footer}>
+    <Screen title="Published" closes action={shareButton} footer={footer}>
       <Column align="center" gap="sm">
         <IconDisc name="checkmark" tone="good" size={56} />
         <Text variant="title" center role="heading" aria-level={2}>
@@ -27,16 +44,6 @@ export function PublishedPage({ listing }) {
         listing={listing}
         onPress={() => navigation.navigate('Trailer', { listingId: listing.id })}
       />
-      {!payoutAccountId && (
-        <RowGroup>
-          <ListRow
-            leading={<IconDisc name="wallet" />}
-            title="Add a payout account"
-            detail={`You’re paid ${PAYOUT_DELAY_HOURS} hours after each trip starts.`}
-            onPress={() => navigation.navigate('PayoutAccount')}
-          />
-        </RowGroup>
-      )}
     </Screen>
   );
 }

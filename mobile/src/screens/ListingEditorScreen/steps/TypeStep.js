@@ -30,7 +30,8 @@ export function TypeStep({ form }) {
                   gap="xs"
                   // The specs go along, or the server would drop those that both types have.
                   onPress={() => form.change({ type, specs })}
-                  style={[styles.typeTile, chosen && styles.chosenTile]}
+                  selected={chosen}
+                  style={styles.typeTile}
                 >
                   <TrailerDrawing type={type} width={100} />
                   <Text

@@ -1,18 +1,37 @@
 import { LISTING_TEXT_LIMITS, suggestDescription, suggestTitle } from '@towfolk/domain/listings';
-import { IconDisc, ListRow, RowGroup } from '../../../components/ui';
+import { useState } from 'react';
+import { Button } from '../../../components/ui';
 import { EditorField } from '../components/EditorField';
 import { useStyles } from '../ListingEditorScreen.styles';
 
-export function WordsStep({ form }) {
+/** Stays mounted once both fields are filled, so that they don't move while one has focus. */
+function SuggestionButton({ form }) {
   const { listing, values } = form;
   const [title, description] = [values.title.trim(), values.description.trim()];
-  const fillBlanks = () =>
+  const hasEmptyField = !title || !description;
+  const [hadEmptyFieldOnMount] = useState(hasEmptyField);
+  if (!listing.type || !hadEmptyFieldOnMount) return null;
+  const fillEmptyFields = () =>
     form.change({
       title: title || suggestTitle(listing),
       description: description || suggestDescription(listing),
     });
   return (
+    <Button
+      kind="secondary"
+      compact
+      icon={hasEmptyField ? 'flash' : 'checkmark'}
+      title={hasEmptyField ? 'Start it for me' : 'Both are filled in'}
+      disabled={!hasEmptyField}
+      onPress={fillEmptyFields}
+    />
+  );
+}
+
+export function WordsStep({ form }) {
+  return (
     <>
+      <SuggestionButton form={form} />
       <EditorField
         form={form}
         name="title"
@@ -30,16 +49,6 @@ export function WordsStep({ form }) {
         placeholder="How it tows, how it loads, what shape it’s in…"
         hint="No phone numbers or e-mail."
       />
-      {listing.type && !(title && description) && (
-        <RowGroup>
-          <ListRow
-            leading={<IconDisc name="flash" />}
-            title="Start it for me"
-            detail="Fills in the blanks from your specs, for you to make your own."
-            onPress={fillBlanks}
-          />
-        </RowGroup>
-      )}
     </>
   );
 }

@@ -1,0 +1,111 @@
+import { formatCount, formatDuration } from '@towfolk/domain/format';
+
+const formatTimeLeft = (ms) => ms > 0 && `${formatDuration(ms)} left`;
+const formatDueTime = (ms) =>
+  ms > 0 ? `In ${formatDuration(ms)}` : `Due ${formatDuration(-ms)} ago`;
+
+/** `nouns` holds the singular and, if irregular, the plural that count a category's tasks. */
+const CATEGORIES = {
+  overdue: { icon: 'warning', tone: 'bad', nouns: ['overdue', 'overdue'] },
+  inspection: { icon: 'camera', tone: 'brand', nouns: ['inspection'] },
+  request: { icon: 'hourglass', tone: 'waiting', nouns: ['request'] },
+  pickup: { icon: 'log-out', tone: 'brand', nouns: ['pickup'] },
+  return: { icon: 'log-in', tone: 'brand', nouns: ['return'] },
+  claim: { icon: 'construct', tone: 'bad', nouns: ['claim'] },
+  payoutFailure: { icon: 'wallet', tone: 'bad', label: 'Payout failed' },
+  payoutSetup: { icon: 'wallet', tone: 'brand', label: 'Payout account' },
+  message: { icon: 'chatbubble', tone: 'waiting', nouns: ['unread', 'unread'] },
+  damageCheck: { icon: 'search', tone: 'neutral', nouns: ['damage check'] },
+  review: { icon: 'star', tone: 'neutral', nouns: ['review'] },
+};
+
+const describeConfirmation = (kind, { id, renterName, title }) => ({
+  category: CATEGORIES.inspection,
+  title: `Confirm the ${kind}`,
+  detail: `${renterName} · ${title}`,
+  link: `/trips/${id}/inspection/${kind}`,
+});
+
+const DESCRIBERS = {
+  overdue: ({ renterName }) => ({
+    category: CATEGORIES.overdue,
+    title: `${renterName} is overdue`,
+    formatTiming: formatDueTime,
+  }),
+  confirm_pickup: (task) => describeConfirmation('pickup', task),
+  confirm_return: (task) => describeConfirmation('return', task),
+  request: ({ renterName }) => ({
+    category: CATEGORIES.request,
+    title: `Request from ${renterName}`,
+    formatTiming: formatTimeLeft,
+  }),
+  pickup: ({ renterName }) => ({
+    category: CATEGORIES.pickup,
+    title: `Pickup with ${renterName}`,
+    formatTiming: formatDueTime,
+  }),
+  return: ({ renterName }) => ({
+    category: CATEGORIES.return,
+    title: `Return from ${renterName}`,
+    formatTiming: formatDueTime,
+  }),
+  claim: ({ id }) => ({
+    category: CATEGORIES.claim,
+    title: 'Answer a damage report',
+    formatTiming: formatTimeLeft,
+    link: `/trips/${id}/claim`,
+  }),
+  payout_failed: () => ({
+    category: CATEGORIES.payoutFailure,
+    title: 'A payout failed',
+    detail: 'Correct your account',
+    link: '/payout-account',
+  }),
+  payout_account: () => ({
+    category: CATEGORIES.payoutSetup,
+    title: 'Add a payout account',
+    detail: 'So that we can pay you',
+    link: '/payout-account',
+  }),
+  message: ({ id, renterName, preview }) => ({
+    category: CATEGORIES.message,
+    title: `Message from ${renterName}`,
+    detail: preview,
+    link: `/conversations/${id}`,
+  }),
+  damage_window: () => ({
+    category: CATEGORIES.damageCheck,
+    title: 'Any damage to report?',
+    formatTiming: formatTimeLeft,
+  }),
+  review: ({ id, renterName }) => ({
+    category: CATEGORIES.review,
+    title: `Review ${renterName}`,
+    formatTiming: formatTimeLeft,
+    link: `/trips/${id}/review`,
+  }),
+};
+
+/** Maps an item of GET /host/attention to `{ category, title, detail, link, formatTiming? }`. */
+export function describeTask(task) {
+  const {
+    detail = task.title,
+    link = `/trips/${task.id}`,
+    ...description
+  } = DESCRIBERS[task.kind](task);
+  return { ...description, detail, link };
+}
+
+/** One `{ icon, tone, label }` per category of `tasks`, in order of first occurrence. */
+export function summarizeTasks(tasks) {
+  const taskCounts = new Map();
+  for (const task of tasks) {
+    const { category } = describeTask(task);
+    taskCounts.set(category, (taskCounts.get(category) ?? 0) + 1);
+  }
+  return [...taskCounts].map(([{ icon, tone, label, nouns }, taskCount]) => ({
+    icon,
+    tone,
+    label: label ?? formatCount(taskCount, ...nouns),
+  }));
+}
