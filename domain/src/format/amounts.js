@@ -18,9 +18,8 @@ export const formatFeet = (feet) => `${formatNumber(feet)} ft`;
 export const formatCount = (count, one, many = `${one}s`) =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
 
+/** Replaces each space in `text` with a no-break space. */
+export const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
+
 /** "3,000 lb · 12 ft": those that are given, with lines breaking only between them. */
-export const formatFacts = (facts) =>
-  facts
-    .filter(Boolean)
-    .map((fact) => fact.replace(/ /g, '\u00a0'))
-    .join('\u00a0· ');
+export const formatFacts = (facts) => facts.filter(Boolean).map(preventLineBreaks).join('\u00a0· ');

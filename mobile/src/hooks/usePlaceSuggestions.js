@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@towfolk/domain/dates';
-import { useEffect, useState } from 'react';
 import { fetchPlaceSuggestions } from '../api/places';
 import { PUBLIC_DATA, queryClient } from '../api/queryClient';
+import { useDebouncedValue } from './useDebouncedValue';
 
-const TYPING_PAUSE_MS = 150;
+const DEBOUNCE_MS = 150;
 
 const suggestionsFor = (text) => ({
   queryKey: ['places', 'suggestions', text],
@@ -19,14 +19,10 @@ export const findBestPlace = async (text) =>
   (await queryClient.fetchQuery({ ...suggestionsFor(text), networkMode: 'always' })).items[0];
 
 export function usePlaceSuggestions(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const debouncedText = useDebouncedValue(text, DEBOUNCE_MS);
   return useQuery({
-    ...suggestionsFor(settled),
-    enabled: settled !== '',
-    placeholderData: settled ? keepPreviousData : undefined,
+    ...suggestionsFor(debouncedText),
+    enabled: debouncedText !== '',
+    placeholderData: debouncedText ? keepPreviousData : undefined,
   });
 }

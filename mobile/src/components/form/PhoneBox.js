@@ -6,5 +6,12 @@ const MASK = [...'(000) 000-0000'].map((slot) => (slot === '0' ? /\d/ : slot));
 const withoutCountryCode = (text) => text.replace(/^\D*1/, '');
 
 export const PhoneBox = (props) => (
-  <MaskedBox mask={MASK} clean={withoutCountryCode} inputMode="tel" autoComplete="tel" {...props} />
+  <MaskedBox
+    mask={MASK}
+    clean={withoutCountryCode}
+    placeholder="(555) 555-0100"
+    inputMode="tel"
+    autoComplete="tel"
+    {...props}
+  />
 );

@@ -12,9 +12,8 @@ import { SheetInput } from './SheetInput';
 /** The outlined box around a field's value. */
 export function FieldBox({ focused, error, children }) {
   const styles = useStyles();
-  return (
-    <Row style={[styles.box, focused && styles.focused, error && styles.wrong]}>{children}</Row>
-  );
+  const focusStyle = error ? styles.focusedInvalid : styles.focused;
+  return <Row style={[styles.box, focused && focusStyle, error && styles.invalid]}>{children}</Row>;
 }
 
 /** `limit` shows a count and cuts nothing off: the schema refuses what is too long. */
@@ -104,7 +103,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.brandText, boxShadow: `0 0 0 1px ${colors.brandText}` },
-  wrong: { borderColor: colors.bad },
+  invalid: { borderColor: colors.bad },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.bad}` },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,12 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  SafeAreaProvider,
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../../theme';
 import { Pager } from '../layout';
 import { IconButton, Row, Text } from '../ui';
@@ -18,7 +14,7 @@ const ViewerButton = (props) => (
 
 function Gallery({ photos, firstIndex, onClose }) {
   const styles = useStyles();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const pager = useRef(null);
   const [{ index, zoomed }, setView] = useState({ index: firstIndex, zoomed: false });
@@ -34,12 +30,12 @@ function Gallery({ photos, firstIndex, onClose }) {
         defaultIndex={firstIndex}
         scrollEnabled={!zoomed}
         onSnapToItem={(reached) => reached !== index && setView({ index: reached, zoomed: false })}
-        renderItem={({ item, index: place }) => (
+        renderItem={({ item, index: photoIndex }) => (
           <ZoomablePhoto
             {...{ width, height }}
             uri={item.url}
-            label={item.label ?? `Photo ${place + 1}`}
-            zoomed={zoomed && place === index}
+            label={item.label ?? `Photo ${photoIndex + 1}`}
+            zoomed={zoomed && photoIndex === index}
             onZoomChange={setZoomed}
           />
         )}

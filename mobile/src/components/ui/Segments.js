@@ -6,6 +6,8 @@ import { Text } from './Text';
 /** `options` are `{ value, label, count? }`. */
 export function Segments({ options, value, onChange }) {
   const styles = useStyles();
+  // Two segments are equally wide. More are sized by their labels, to fit a narrow screen.
+  const widthStyle = options.length === 2 && styles.halfWidth;
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -16,7 +18,7 @@ export function Segments({ options, value, onChange }) {
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[styles.segment, widthStyle, selected && styles.selected]}
           >
             <Text
               variant="label"
@@ -50,5 +52,6 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.xxs,
     borderRadius: radius.control,
   },
+  halfWidth: { flexBasis: '40%' },
   selected: { backgroundColor: colors.brand },
 }));
