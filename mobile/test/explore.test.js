@@ -116,6 +116,40 @@ test('"Fits my vehicle" sends its ratings, until the vehicle is removed', async 
   expect(screen.queryByLabelText('Remove filter: Fits my vehicle')).toBeNull();
 });
 
+test('"Fits my vehicle" turns on when the vehicle that it asks for is saved', async () => {
+  renderExplore({ search: { place: AUSTIN } });
+  await press('Fits my vehicle');
+  await typeInto('Tow rating', '5000');
+  await press('Save vehicle');
+  expect(await screen.findByLabelText('Remove filter: Fits my vehicle')).toBeOnTheScreen();
+});
+
+test('"Fits my vehicle" stays off if its vehicle form is closed without saving', async () => {
+  renderExplore({ search: { place: AUSTIN } });
+  await press('Fits my vehicle');
+  await press('Close');
+  await act(async () => saveTowVehicle({ towRatingLb: 5000, hitches: [] }));
+  expect(screen.queryByLabelText('Remove filter: Fits my vehicle')).toBeNull();
+});
+
+test('the filter sheet counts the matches before the filters are applied', async () => {
+  const search = ({ params }) => (params.minCapacityLb ? pageOf() : pageOf(TRAILER));
+  renderExplore({ search: { place: AUSTIN }, replies: { 'GET /listings': search } });
+  await press('Filters');
+  await expectText('1 trailer near Austin, TX');
+  await typeInto('Min capacity', '5000');
+  await expectText('Nothing nearby fits. Try fewer filters.');
+  expect(useSearchStore.getState().filters.minCapacityLb).toBeNull();
+});
+
+test('the place sheet offers the top cities before any text is typed', async () => {
+  const waco = { label: 'Waco, TX', lat: 31.5, lng: -97.1 };
+  const expectQuery = renderExplore({ search: { place: waco } });
+  await press('Place: Waco, TX');
+  fireEvent.press(await screen.findByText('27 trailers'));
+  await expectQuery(near(AUSTIN));
+});
+
 test('dates that passed since the last visit are dropped', async () => {
   const dates = { startDate: '2027-01-04', endDate: '2027-01-06' };
   await renderExplore({ search: { place: AUSTIN, dates } })(near(AUSTIN));
@@ -140,13 +174,34 @@ test('1,000 results keep few rows mounted', async () => {
   expect((await screen.findAllByText(TRAILER.title)).length).toBeLessThan(30);
 });
 
-test('the guide goes from a load to a filtered search', async () => {
-  const expectQuery = renderExplore({ path: 'guide', search: { place: AUSTIN } });
+async function chooseSedanInGuide() {
   await press('A car or truck');
   await press(/Sedan or small SUV/, 'radio');
   await press('Show car haulers');
+}
+
+test('the guide goes from a load to a filtered search', async () => {
+  const expectQuery = renderExplore({ path: 'guide', search: { place: AUSTIN } });
+  await chooseSedanInGuide();
   await expectQuery(near(AUSTIN, { type: 'car_hauler', minCapacityLb: 4500, minLengthFt: 16 }));
   expect(await screen.findByLabelText('Remove filter: 4,500+ lb')).toBeOnTheScreen();
+});
+
+test('the guide replaces the load of a saved vehicle', async () => {
+  const vehicle = { towRatingLb: 5000, hitches: [], loadLb: 600 };
+  const expectQuery = renderExplore({ path: 'guide', search: { place: AUSTIN } });
+  await act(async () => saveTowVehicle(vehicle));
+  await chooseSedanInGuide();
+  await press('Fits my vehicle');
+  const expectedVehicle = JSON.stringify({ ...vehicle, loadLb: 4500 });
+  await expectQuery(expect.objectContaining({ vehicle: expectedVehicle }));
+});
+
+test('a new vehicle starts with the load that was chosen in the guide', async () => {
+  renderExplore({ path: 'guide', search: { place: AUSTIN } });
+  await chooseSedanInGuide();
+  await press('Fits my vehicle');
+  expect(await screen.findByLabelText('What your load weighs')).toHaveDisplayValue('4,500');
 });
 
 test('the map previews a pin’s trailers, and searches where it was moved to', async () => {

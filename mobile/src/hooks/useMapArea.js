@@ -6,15 +6,18 @@ import { useColumnWidth } from '../components/layout';
 import { moveSearchTo } from '../stores/search';
 import { useAction } from './useAction';
 
-const REACH_MI = { least: 5, usual: 25 };
+const RADIUS_MI = { min: 5, max: 25 };
+// About as many price tags as fit on a phone without overlapping.
+const FRAMED_TRAILER_COUNT = 10;
 const MARGIN = 1.2;
 const MOVED_SHARE = 0.12;
 
-/** Far enough for the first page of results, without zooming out for a few stragglers. */
-function reachOf(trailers) {
-  if (!trailers.length) return REACH_MI.usual;
-  const miles = trailers.map(({ distanceMi }) => distanceMi);
-  return Math.max(REACH_MI.least, miles[0], ...miles.filter((far) => far <= REACH_MI.usual));
+/** The radius in miles that holds the nearest results, ignoring distant ones unless all are. */
+function getInitialRadius(trailers) {
+  if (!trailers.length) return RADIUS_MI.max;
+  const distances = trailers.slice(0, FRAMED_TRAILER_COUNT).map(({ distanceMi }) => distanceMi);
+  const nearDistances = distances.filter((distance) => distance <= RADIUS_MI.max);
+  return Math.max(RADIUS_MI.min, distances[0], ...nearDistances);
 }
 
 function hasMoved(view, area) {
@@ -28,7 +31,7 @@ function hasMoved(view, area) {
 export function useMapArea(place, nearestTrailers) {
   const tallness = useWindowDimensions().height / useColumnWidth();
   const [start] = useState(() => {
-    const miles = reachOf(nearestTrailers) * MARGIN;
+    const miles = getInitialRadius(nearestTrailers) * MARGIN;
     const { south, north } = boundsAround(place, miles * tallness);
     return clipBounds({ ...boundsAround(place, miles), south, north });
   });

@@ -14,19 +14,6 @@ const describeSize = ({ capacityLb, lengthFt, hitch }) =>
 const describeWhere = ({ approxCity, distanceMi }) =>
   formatFacts([approxCity, distanceMi != null && `${distanceMi || 'Under 1'} mi`]);
 
-function Name({ trailer, variant, ...column }) {
-  return (
-    <Column gap="xxs" {...column}>
-      <Text variant="eyebrow" color="brandText">
-        {TRAILER_TYPES[trailer.type]?.name}
-      </Text>
-      <Text variant={variant} numberOfLines={2}>
-        {trailer.title}
-      </Text>
-    </Column>
-  );
-}
-
 function Prices({ trailer: { dayPriceCents, totalCents } }) {
   const styles = useStyles();
   if (!dayPriceCents) return null;
@@ -52,19 +39,26 @@ export function TrailerCard({ trailer, onPress, action }) {
       <Frame onPress={onPress} style={styles.card}>
         <Picture uri={trailer.photoUrl} style={styles.photo} />
         <Column gap="sm" style={styles.words}>
-          <Row align="flex-start" gap="md">
-            <Name trailer={trailer} variant="section" grow />
-            <Column align="flex-end" style={!trailer.totalCents && styles.besideTitle}>
-              <Prices trailer={trailer} />
-            </Column>
-          </Row>
-          <Text variant="caption" color="muted" style={styles.size}>
-            {describeSize(trailer)}
-          </Text>
+          <Column gap="xxs">
+            <Row spread>
+              <Text variant="eyebrow" color="brandText">
+                {TRAILER_TYPES[trailer.type]?.name}
+              </Text>
+              <Rating of={trailer} />
+            </Row>
+            <Text variant="section" numberOfLines={2}>
+              {trailer.title}
+            </Text>
+            <Text variant="caption" color="muted">
+              {describeSize(trailer)}
+            </Text>
+          </Column>
           <Divider />
           <Row spread>
             <IconLine icon="location-outline">{describeWhere(trailer)}</IconLine>
-            <Rating of={trailer} />
+            <Row wrap gap={null} align="baseline" style={styles.prices}>
+              <Prices trailer={trailer} />
+            </Row>
           </Row>
         </Column>
       </Frame>
@@ -78,19 +72,21 @@ export function TrailerRowCard({ trailer, onPress }) {
   const styles = useStyles();
   return (
     <Tappable onPress={onPress} style={[styles.card, styles.rowCard]}>
-      <View style={styles.side}>
+      <Row gap="md" align="flex-start">
         <Picture uri={trailer.photoUrl} style={styles.sidePhoto} />
-        <Rating of={trailer} />
-      </View>
-      <Column grow gap="xxs">
-        <Name trailer={trailer} variant="strong" />
-        <Text variant="caption" color="muted">
-          {describeSize({ ...trailer, hitch: null })}
-        </Text>
-        <Row wrap spread gap={null} align="baseline" style={styles.foot}>
-          <Prices trailer={trailer} />
-        </Row>
-      </Column>
+        <Column grow gap="xxs">
+          <Text variant="strong" numberOfLines={2}>
+            {trailer.title}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatFacts([TRAILER_TYPES[trailer.type].name, formatPounds(trailer.capacityLb)])}
+          </Text>
+          <Rating of={trailer} />
+        </Column>
+      </Row>
+      <Row wrap spread gap={null} align="baseline">
+        <Prices trailer={trailer} />
+      </Row>
     </Tappable>
   );
 }
@@ -105,12 +101,9 @@ const useStyles = makeStyles((colors) => ({
   },
   photo: { width: '100%', aspectRatio: 16 / 9 },
   words: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  size: { marginTop: -space.xs },
+  prices: { flex: 1, minWidth: '48%', justifyContent: 'flex-end', columnGap: space.sm },
   price: { fontFamily: font.heavy },
-  besideTitle: { paddingTop: space.lg },
-  rowCard: { flexGrow: 1, flexDirection: 'row', gap: space.md, padding: space.md },
-  side: { width: '40%', justifyContent: 'space-between', gap: space.sm },
-  sidePhoto: { width: '100%', aspectRatio: 3 / 2, borderRadius: radius.control },
-  foot: { marginTop: 'auto' },
+  rowCard: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm, padding: space.md },
+  sidePhoto: { width: '40%', aspectRatio: 3 / 2, borderRadius: radius.control },
   action: { position: 'absolute', top: space.sm, right: space.sm },
 }));

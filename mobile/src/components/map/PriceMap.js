@@ -55,17 +55,17 @@ function Dot() {
 export function PriceMap({ pins, selectedKey, onSelect, view, ...map }) {
   const width = useColumnWidth();
   const { height } = useWindowDimensions();
-  const boxOf = (pin) => ({
+  const getTagBox = (pin) => ({
     x: (pin.lng * width) / (view.east - view.west),
     y: (pin.lat * height) / (view.north - view.south),
     ...sizeOfTag(pin),
   });
-  const isSelected = (pin) => keyOfPin(pin) === selectedKey;
-  const room = createRoom(pins.filter(isSelected).map(boxOf));
+  const room = createRoom();
 
   const markers = pins.map((pin) => {
-    const selected = isSelected(pin);
-    const tagged = selected || room.claim(boxOf(pin));
+    const selected = keyOfPin(pin) === selectedKey;
+    // The selection is left out of the layout, so selecting a pin changes no other pin.
+    const tagged = room.claim(getTagBox(pin)) || selected;
     return {
       key: keyOfPin(pin),
       lat: pin.lat,

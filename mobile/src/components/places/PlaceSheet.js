@@ -1,12 +1,14 @@
+import { formatTrailerTally } from '@towfolk/domain/search';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { findBestPlace, usePlaceSuggestions } from '../../hooks/usePlaceSuggestions';
+import { useTopCities } from '../../hooks/useSearchResults';
 import { findDevicePlace } from '../../services/location';
-import { useColors } from '../../theme';
+import { radius, space, useColors } from '../../theme';
 import { TextBox } from '../form';
 import { Loaded, Sheet } from '../layout';
-import { Column, IconButton, IconDisc, ListRow, Notice } from '../ui';
+import { Column, IconButton, IconDisc, ListRow, Notice, Picture, Text } from '../ui';
 
 function PlaceRows({ places, icon, onPick }) {
   return places.map((place) => (
@@ -18,6 +20,28 @@ function PlaceRows({ places, icon, onPick }) {
       onPress={() => onPick(place)}
     />
   ));
+}
+
+function TopCityRows({ onPick }) {
+  const cities = useTopCities().data?.items ?? [];
+  if (cities.length === 0) return null;
+  return (
+    <>
+      <Text variant="label" color="muted" role="heading" aria-level={2} style={styles.heading}>
+        Cities with the most trailers
+      </Text>
+      {cities.map((city) => (
+        <ListRow
+          key={city.label}
+          leading={<Picture uri={city.photoUrl} style={styles.cityPhoto} />}
+          title={city.label}
+          detail={formatTrailerTally(city)}
+          trailing={null}
+          onPress={() => onPick(city)}
+        />
+      ))}
+    </>
+  );
 }
 
 function DevicePlaceRow({ onPick }) {
@@ -37,7 +61,7 @@ function DevicePlaceRow({ onPick }) {
   );
 }
 
-function PlaceFinder({ recent, onPick }) {
+function PlaceFinder({ recent, showsTopCities, onPick }) {
   const [text, setText] = useState('');
   const typed = text.trim();
   const suggestions = usePlaceSuggestions(typed);
@@ -75,6 +99,7 @@ function PlaceFinder({ recent, onPick }) {
           <>
             <DevicePlaceRow onPick={onPick} />
             <PlaceRows places={recent} icon="time" onPick={onPick} />
+            {showsTopCities && <TopCityRows onPick={onPick} />}
           </>
         )}
       </Column>
@@ -83,14 +108,26 @@ function PlaceFinder({ recent, onPick }) {
 }
 
 /** `onPick` gets `{ label, lat, lng, timeZone }`, with `fromDevice` for the phone's own position. */
-export function PlaceSheet({ open, onClose, onPick, title = 'Choose a place', recent = [] }) {
-  function pick(place) {
+export function PlaceSheet({
+  open,
+  onClose,
+  onPick,
+  title = 'Choose a place',
+  recent = [],
+  showsTopCities,
+}) {
+  function pickPlace(place) {
     onClose();
     onPick(place);
   }
   return (
     <Sheet open={open} onClose={onClose} title={title} tall>
-      <PlaceFinder recent={recent} onPick={pick} />
+      <PlaceFinder recent={recent} showsTopCities={showsTopCities} onPick={pickPlace} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.lg },
+  cityPhoto: { width: 60, height: 40, borderRadius: radius.small },
+});

@@ -7,8 +7,8 @@ import { SideScroller } from './SideScroller';
 export function FilterChips({ search: { activeFilters, filters, vehicle }, children }) {
   const navigation = useNavigation();
   function fitVehicle() {
-    changeFilters({ fitsVehicle: true });
-    if (!vehicle) navigation.navigate('TowVehicle');
+    if (vehicle) changeFilters({ fitsVehicle: true });
+    else navigation.navigate('TowVehicle', { enablesFilter: true });
   }
   return (
     <SideScroller>

@@ -1,18 +1,15 @@
-import { HITCHES, TRAILER_TYPES } from '@towfolk/domain/catalog';
+import { HITCHES } from '@towfolk/domain/catalog';
 import { asTypedDollars, asTypedNumber } from '@towfolk/domain/input';
 import { filterFormSchema, NO_FILTERS } from '@towfolk/domain/search';
 import { useEffect, useEffectEvent } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { changeFilters } from '../../stores/search';
-import { ChipChoice, Field, optionsOf } from '../form';
+import { ChipChoice, Field, FieldFrame, optionsOf } from '../form';
 import { Sheet } from '../layout';
 import { Button, Divider, Row } from '../ui';
+import { FilterMatchCount } from './FilterMatchCount';
 import { SpecFilters } from './SpecFilters';
-
-const TYPE_OPTIONS = Object.entries(TRAILER_TYPES).map(([value, { name }]) => ({
-  value,
-  label: name,
-}));
+import { TypeGrid } from './TypeChips';
 
 const asTyped = (filters) => ({
   ...filters,
@@ -21,7 +18,8 @@ const asTyped = (filters) => ({
   maxPriceCents: asTypedDollars(filters.maxPriceCents),
 });
 
-export function FilterSheet({ open, onClose, filters }) {
+export function FilterSheet({ open, onClose, search }) {
+  const { filters } = search;
   function apply(changes) {
     changeFilters(changes);
     onClose();
@@ -39,20 +37,19 @@ export function FilterSheet({ open, onClose, filters }) {
   }
 
   const footer = (
-    <Row>
-      <Button title="Clear all" kind="secondary" onPress={() => apply(NO_FILTERS)} />
-      <Button title="Show trailers" grow onPress={form.submit} />
-    </Row>
+    <>
+      {search.place && <FilterMatchCount form={form} search={search} />}
+      <Row>
+        <Button title="Clear all" kind="secondary" onPress={() => apply(NO_FILTERS)} />
+        <Button title="Show trailers" grow onPress={form.submit} />
+      </Row>
+    </>
   );
   return (
     <Sheet open={open} onClose={onClose} title="Filters" footer={footer} tall>
-      <ChipChoice
-        label="Type"
-        options={TYPE_OPTIONS}
-        value={type}
-        onChange={chooseType}
-        clearable
-      />
+      <FieldFrame label="Type">
+        <TypeGrid value={type} onChange={chooseType} />
+      </FieldFrame>
       {type && <Field form={form} name="specs" as={SpecFilters} type={type} />}
       <Divider />
       <Row align="flex-start" gap="md">

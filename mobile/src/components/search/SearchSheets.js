@@ -12,6 +12,7 @@ export function SearchSheets({ search, showing, onClose, onPickPlace = choosePla
         onClose={onClose}
         title="Where do you need it?"
         recent={search.recentPlaces}
+        showsTopCities
         onPick={onPickPlace}
       />
       <DateRangeSheet
@@ -22,7 +23,7 @@ export function SearchSheets({ search, showing, onClose, onPickPlace = choosePla
         onChange={chooseDates}
         clearable
       />
-      <FilterSheet open={showing === 'filters'} onClose={onClose} filters={search.filters} />
+      <FilterSheet open={showing === 'filters'} onClose={onClose} search={search} />
     </>
   );
 }

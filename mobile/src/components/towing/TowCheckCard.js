@@ -76,7 +76,7 @@ export function TowCheckCard({ listing }) {
         open={open}
         onClose={() => setOpen(false)}
         vehicle={vehicle}
-        checks={result.checks}
+        result={result}
         onEditVehicle={editVehicle}
       />
     </>

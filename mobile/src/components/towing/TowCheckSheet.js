@@ -63,7 +63,14 @@ function LoadBox({ vehicle }) {
   );
 }
 
-export function TowCheckSheet({ open, onClose, vehicle, checks, onEditVehicle }) {
+function VerdictNotice({ result: { verdict, checks } }) {
+  const { tone, icon, verdict: title } = TOW_STATUSES[verdict];
+  const labels = checks.filter(({ status }) => status === verdict).map(({ label }) => label);
+  const message = verdict === 'within' ? null : `See below: ${labels.join(', ').toLowerCase()}.`;
+  return <Notice tone={tone} icon={icon} title={title} message={message} />;
+}
+
+export function TowCheckSheet({ open, onClose, vehicle, result, onEditVehicle }) {
   return (
     <Sheet open={open} onClose={onClose} title="Tow check" tall>
       <Row gap="md">
@@ -71,7 +78,8 @@ export function TowCheckSheet({ open, onClose, vehicle, checks, onEditVehicle })
         <Button title="Edit" label="Edit vehicle" kind="link" onPress={onEditVehicle} />
       </Row>
       <LoadBox vehicle={vehicle} />
-      {checks.map((check, index) => (
+      <VerdictNotice result={result} />
+      {result.checks.map((check, index) => (
         <Column key={check.id} gap="lg">
           {index > 0 && <Divider />}
           <CheckResult check={check} />

@@ -12,6 +12,7 @@ import { useNearestTrailers } from '../../hooks/useSearchResults';
 import { useStartAtDevice } from '../../hooks/useStartAtDevice';
 import { changeFilters } from '../../stores/search';
 import { FirstPlace } from './components/FirstPlace';
+import { HeaderActions } from './components/HeaderActions';
 import { NoResults } from './components/NoResults';
 import { styles } from './ExploreScreen.styles';
 
@@ -47,11 +48,12 @@ export function ExploreScreen({ navigation }) {
       </FilterChips>
     </>
   );
-  const mapButton = (
-    <Chip title="Map" icon="map-outline" onPress={() => navigation.navigate('ExploreMap')} />
-  );
   return (
-    <Screen tabTitle="Find a trailer" action={place && mapButton} scroll={false}>
+    <Screen
+      tabTitle="Find a trailer"
+      action={<HeaderActions hasPlace={Boolean(place)} />}
+      scroll={false}
+    >
       <View style={styles.searchBar}>
         <SearchBar search={search} onOpen={setSheet} />
       </View>

@@ -16,23 +16,31 @@ import {
   Section,
 } from '../../components/ui';
 import { useShowSearch } from '../../hooks/useShowSearch';
+import { saveTowVehicle, useTowVehicle } from '../../stores/towVehicle';
 import { TypeGuideScreen } from '../TypeGuideScreen';
 
 function LoadGuide({ loadId }) {
   const showSearch = useShowSearch();
+  const vehicle = useTowVehicle();
   const { name, question, sizes, tip } = LOADS[loadId];
   const [{ sizeIndex, typeIndex }, setChoice] = useState({ sizeIndex: 0, typeIndex: 0 });
-  const { types } = sizes[sizeIndex];
+  const { types, weightLb } = sizes[sizeIndex];
   const filters = filtersForLoad(sizes[sizeIndex], types[typeIndex]);
   const filterLabels = listActiveFilters(filters).map(({ label }) => label);
+
+  function showTrailers() {
+    // Otherwise the tow check would approve these trailers against the previous load's weight.
+    if (vehicle) saveTowVehicle({ ...vehicle, loadLb: weightLb });
+    showSearch(filters);
+  }
 
   const footer = (
     <>
       <IconLine icon="options-outline">{filterLabels.join(' · ')}</IconLine>
-      <Button
-        title={`Show ${TRAILER_TYPES[filters.type].noun}s`}
-        onPress={() => showSearch(filters)}
-      />
+      {vehicle && (
+        <IconLine icon="car-outline">{`Your tow check will use a ${formatPounds(weightLb)} load.`}</IconLine>
+      )}
+      <Button title={`Show ${TRAILER_TYPES[filters.type].noun}s`} onPress={showTrailers} />
     </>
   );
   return (

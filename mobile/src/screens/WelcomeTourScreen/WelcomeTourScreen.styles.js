@@ -2,12 +2,8 @@ import { makeStyles, radius, size, space } from '../../theme';
 
 export const useStyles = makeStyles((colors) => ({
   top: { minHeight: size.header, paddingHorizontal: space.gutter },
-  page: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: space.gutter,
-    paddingHorizontal: space.gutter,
-  },
+  page: { gap: space.gutter, paddingHorizontal: space.gutter, paddingTop: space.xs },
+  illustration: { justifyContent: 'flex-end' },
   controls: { paddingHorizontal: space.gutter, paddingTop: space.md },
   dots: { justifyContent: 'center' },
   dot: {

@@ -10,6 +10,12 @@ import { TopCities } from './TopCities';
 /** Explore before it knows where to look. */
 export function FirstPlace({ header, locating, onTypePlace }) {
   const locate = useAction(findDevicePlace, { inlineError: true, onSuccess: choosePlace });
+  const locationButtonProps = {
+    title: 'Use my location',
+    icon: 'navigate',
+    busy: locating || locate.busy,
+    onPress: locate.run,
+  };
   return (
     <ScrollView contentContainerStyle={[styles.page, { paddingBottom: useBottomRoom() }]}>
       {header}
@@ -23,22 +29,21 @@ export function FirstPlace({ header, locating, onTypePlace }) {
               Rent from verified owners close by.
             </Text>
           </Column>
-          <Illustration name="rent" width="46%" />
+          <Illustration name="rent" width="43%" />
         </Row>
-        {locate.error && <Notice tone="bad" message={locate.error.message} />}
         <Column gap="sm">
-          <Button
-            title="Use my location"
-            icon="navigate"
-            kind={locate.error ? 'secondary' : 'primary'}
-            busy={locating || locate.busy}
-            onPress={locate.run}
-          />
-          <Button
-            title="Type a city or ZIP"
-            kind={locate.error ? 'primary' : 'secondary'}
-            onPress={onTypePlace}
-          />
+          {locate.error ? (
+            <>
+              <Button title="Type a city or ZIP" onPress={onTypePlace} />
+              <Notice tone="bad" message={locate.error.message} />
+              <Button {...locationButtonProps} kind="secondary" />
+            </>
+          ) : (
+            <>
+              <Button {...locationButtonProps} />
+              <Button title="Type a city or ZIP" kind="secondary" onPress={onTypePlace} />
+            </>
+          )}
         </Column>
       </Card>
       <TopCities />

@@ -12,7 +12,13 @@ const PoundsField = (props) => <Field suffix="lb" inputMode="numeric" {...props}
 export function VehicleFields({ form }) {
   return (
     <>
-      <Field form={form} name="name" label="Make and model" optional autoCapitalize="words" />
+      <Field
+        form={form}
+        name="name"
+        label="Make and model"
+        placeholder="Like Ford F-150"
+        autoCapitalize="words"
+      />
       <PoundsField
         form={form}
         name="towRatingLb"

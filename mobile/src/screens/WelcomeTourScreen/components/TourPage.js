@@ -2,16 +2,18 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { Column, IconDisc, Illustration, Row, Text } from '../../../components/ui';
 import { useStyles } from '../WelcomeTourScreen.styles';
 
-// What the bars and the words need of the screen's height. The picture takes the rest.
-const WORDS_HEIGHT = 480;
-const SMALLEST_PICTURE = 180;
+// The height of the header, the controls and the text. The illustration takes the remainder, so
+// the titles of all pages align.
+const RESERVED_HEIGHT = 480;
+const MIN_ILLUSTRATION_HEIGHT = 135;
 
 export function TourPage({ page: { illustration, title, points } }) {
-  const room = useWindowDimensions().height - WORDS_HEIGHT;
+  const styles = useStyles();
+  const height = Math.max(MIN_ILLUSTRATION_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={useStyles().page}>
-      <Column align="center">
-        <Illustration name={illustration} width={Math.max(SMALLEST_PICTURE, (room * 4) / 3)} />
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
+      <Column align="center" style={[styles.illustration, { height }]}>
+        <Illustration name={illustration} width={(height * 4) / 3} />
       </Column>
       <Text variant="tabTitle" role="heading">
         {title}
