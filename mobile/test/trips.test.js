@@ -1,8 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
-import { SIDES } from '@towfolk/domain/inspections';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { checklistFor, SIDES } from '@towfolk/domain/inspections';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
+import { refresh } from '../src/api/queryClient';
 import { discardInspectionDraftsOf } from '../src/services/inspectionDrafts';
 import { pickPhotos } from '../src/services/pickPhotos';
 import { startSession } from '../src/stores/session';
@@ -74,6 +75,28 @@ describe('checkout', () => {
     });
   });
 
+  test('reports a decline that arrives after the payment sheet was closed', async () => {
+    let rejectRequest;
+    const pendingResponse = new Promise((_resolve, reject) => (rejectRequest = reject));
+    openCheckout({}, { 'POST /bookings': () => pendingResponse });
+    await press('Continue to payment');
+    await typeCard('4000 0000 0000 0002');
+    await act(async () => fireEvent.press(screen.getAllByLabelText('Close').at(-1)));
+    const message = 'Your card has expired.';
+    await act(async () => rejectRequest(refusal(402, { code: 'card_declined', message })));
+    expect(await screen.findByRole('button', { name: message })).toBeOnTheScreen();
+  });
+
+  test('replaces its form with a notice when the trailer is paused', async () => {
+    const readTrailer = jest
+      .fn(refuse(404, 'not_found', 'We couldn’t find that trailer.'))
+      .mockReturnValueOnce(trailer);
+    openCheckout({}, { 'GET /listings/trailer-1': readTrailer });
+    await expectText('Continue to payment');
+    await act(() => refresh('listing'));
+    await expectText('This trailer isn’t available');
+  });
+
   test('starts at the host’s coverage, and warns when the free cancellation has passed', async () => {
     openCheckout({ startDate: '2027-01-07', minCoverageTier: 'standard' });
     expect(await screen.findByRole('radio', { name: /None/ })).toBeDisabled();
@@ -109,6 +132,27 @@ describe('trips', () => {
     expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+15125550199');
     await press('Directions');
     expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringContaining('30.27,-97.74'));
+  });
+
+  test('the countdown to a distant pickup is in calendar days', async () => {
+    // From noon on Jan 5 to 9 AM on Jan 15 is less than ten 24-hour periods.
+    openTrip(bookingAs('renter', { status: 'accepted' }));
+    await expectText('Pickup in 10 days');
+  });
+
+  describe('offline', () => {
+    afterEach(() => act(() => onlineManager.setOnline(true)));
+
+    test.each([
+      ['renter', 'Cancel request', 'Cancelling needs a connection.'],
+      ['owner', 'Accept', 'Answering needs a connection.'],
+    ])('the %s’s "%s" is disabled, with the reason', async (role, buttonName, reason) => {
+      openTrip(bookingAs(role));
+      await expectText('Timeline');
+      act(() => onlineManager.setOnline(false));
+      await expectText(reason);
+      expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+    });
   });
 
   test('a late cancellation shows its exact refund, and sends that figure', async () => {
@@ -236,6 +280,14 @@ describe('an inspection', () => {
     expect(bodiesOf(calls, 'POST /inspections')).toMatchObject([
       { photoIds: pickup.photos.map(({ id }) => id), notes: 'Tarp is torn', seenRevision: 3 },
     ]);
+  });
+
+  test('to confirm opens with the number of unchecked items', async () => {
+    const checklist = Object.fromEntries(
+      checklistFor('dump').map(({ id }) => [id, id !== 'tires']),
+    );
+    openPickup({ 'GET /inspections': { items: [inspectionOf('pickup', { checklist })] } });
+    await expectText('The checklist has 1 item left unchecked.');
   });
 
   test('at return stands beside the pickup, and a confirmation names its revision', async () => {

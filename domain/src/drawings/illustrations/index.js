@@ -1,7 +1,7 @@
 import { svg } from '../svg.js';
 import { list } from './list.js';
 import { rent } from './rent.js';
-import { idCard, idInReview, idRejected, messages, selfie, support } from './spots.js';
+import { idCard, idInReview, idRejected, messages, selfie, support, trips } from './spots.js';
 import { balancedLoad, crossedChains } from './towingDiagrams.js';
 import { towVehicle } from './towVehicle.js';
 import { trust } from './trust.js';
@@ -18,6 +18,7 @@ const ILLUSTRATIONS = {
   selfie,
   messages,
   support,
+  trips,
   towVehicle,
 };
 

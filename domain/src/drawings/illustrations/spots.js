@@ -57,6 +57,17 @@ export const messages = spot((tones) => [
   [172, 198, 224].map((x) => circle(x, 159, 7, ON_AMBER)),
 ]);
 
+export const trips = spot((tones) => [
+  sheet(74, 52, 164, 134, tones, 14),
+  shape('M74 88V66q0-14 14-14h136q14 0 14 14v22z', HUES.blue),
+  line('M112 42v20M200 42v20', tones.device, 8),
+  [110, 136, 162].map((y) => [100, 128, 156, 184, 212].map((x) => circle(x, y, 5, tones.print))),
+  rect(116, 125, 80, 22, HUES.amber, 11),
+  [128, 156, 184].map((x) => circle(x, 136, 5, ON_AMBER)),
+  shape('M238 204c-9-16-27-29-27-47a27 27 0 0 1 54 0c0 18-18 31-27 47z', HUES.red),
+  circle(238, 157, 10, '#ffffff'),
+]);
+
 export const support = spot((tones) => [
   place({ x: 140, y: 200, scale: 2.2 }, [
     bust({ skin: '#a86b45', shirt: HUES.teal }),

@@ -65,6 +65,7 @@ export function CardFields({ form }) {
         {...shared}
         name="zip"
         label="Billing ZIP"
+        placeholder={`${ZIP_LENGTH} digits`}
         autoComplete="postal-code"
         mask={digitMask(ZIP_LENGTH)}
         onSubmitEditing={form.submit}

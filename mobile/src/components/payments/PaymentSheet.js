@@ -1,7 +1,9 @@
 import { cardFormSchema } from '@towfolk/domain/cards';
 import { formatMoney } from '@towfolk/domain/format';
+import { useEffect, useEffectEvent } from 'react';
 import { useOnline } from '../../hooks/useOnline';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { showError } from '../../services/toasts';
 import { makeStyles, radius, space } from '../../theme';
 import { Sheet } from '../layout';
 import { Button, IconDisc, IconLine, Notice, Row, Text } from '../ui';
@@ -50,6 +52,14 @@ export function PaymentSheet({
     },
   });
   const remedy = form.error && remedyFor?.(form.error);
+
+  // The sheet can be dismissed while `pay` is pending, which hides its inline error.
+  const showErrorIfClosed = useEffectEvent((error) => {
+    if (!open) showError(error);
+  });
+  useEffect(() => {
+    if (form.error) showErrorIfClosed(form.error);
+  }, [form.error]);
 
   const footer = (
     <>

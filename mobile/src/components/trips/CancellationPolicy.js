@@ -1,4 +1,4 @@
-import { formatMoment, formatMoney } from '@towfolk/domain/format';
+import { formatMoment, formatMoney, preventLineBreaks } from '@towfolk/domain/format';
 import {
   FREE_CANCEL_HOURS,
   freeCancelUntil,
@@ -11,9 +11,10 @@ import { IconLine, Notice } from '../ui';
 /** What a renter gets back by cancelling a paid trip. `price` is a quote or a Booking. */
 export function CancellationPolicy({ price, startsAt, timeZone }) {
   if (!isLateToCancel(startsAt, useNow())) {
+    const deadline = preventLineBreaks(formatMoment(freeCancelUntil(startsAt), timeZone));
     return (
       <IconLine icon="time-outline" iconColor="good">
-        {`Full refund if you cancel before ${formatMoment(freeCancelUntil(startsAt), timeZone)}.`}
+        {`Full refund if you cancel before ${deadline}.`}
       </IconLine>
     );
   }

@@ -2,9 +2,10 @@ import { formatCount, formatDayRange, formatMoney } from '@towfolk/domain/format
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { TRIP_SUBJECTS } from '../../hooks/useBookings';
+import { useOnline } from '../../hooks/useOnline';
 import { payments } from '../../services/payments';
 import { confirm } from '../../stores/question';
-import { Button, ListRow, Row, RowGroup, Text } from '../ui';
+import { Button, Column, ListRow, Row, RowGroup, Text } from '../ui';
 import { DeclineSheet } from './DeclineSheet';
 
 const confirmDespiteRivals = ({ rivals, otherPerson }) =>
@@ -29,28 +30,43 @@ const confirmDespiteRivals = ({ rivals, otherPerson }) =>
 
 /** The owner's Decline and Accept for a request. */
 export function RequestAnswerButtons({ booking, compact = true }) {
+  const online = useOnline();
   const [declining, setDeclining] = useState(false);
   const acceptance = useAction(() => payments.capture(booking.id), {
     refreshes: TRIP_SUBJECTS,
     success: 'Request accepted',
   });
 
-  async function accept() {
+  async function acceptRequest() {
     if (!booking.rivals?.length || (await confirmDespiteRivals(booking))) acceptance.run();
   }
 
   return (
-    <Row>
-      <Button
-        title="Decline"
-        kind="secondary"
-        grow
-        compact={compact}
-        disabled={acceptance.busy}
-        onPress={() => setDeclining(true)}
-      />
-      <Button title="Accept" grow compact={compact} busy={acceptance.busy} onPress={accept} />
+    <Column gap="sm">
+      <Row>
+        <Button
+          title="Decline"
+          kind="secondary"
+          grow
+          compact={compact}
+          disabled={!online || acceptance.busy}
+          onPress={() => setDeclining(true)}
+        />
+        <Button
+          title="Accept"
+          grow
+          compact={compact}
+          busy={acceptance.busy}
+          disabled={!online}
+          onPress={acceptRequest}
+        />
+      </Row>
+      {!online && (
+        <Text variant="caption" color="muted" center>
+          Answering needs a connection.
+        </Text>
+      )}
       <DeclineSheet booking={booking} open={declining} onClose={() => setDeclining(false)} />
-    </Row>
+    </Column>
   );
 }

@@ -1,4 +1,9 @@
-import { formatCount, formatDayRange, yearUnlessCurrent } from '@towfolk/domain/format';
+import {
+  formatCount,
+  formatDayRange,
+  formatFacts,
+  yearUnlessCurrent,
+} from '@towfolk/domain/format';
 import { StyleSheet } from 'react-native';
 import { radius } from '../../theme';
 import { Column, Picture, Row, Text } from '../ui';
@@ -6,7 +11,8 @@ import { Column, Picture, Row, Text } from '../ui';
 /** "Jan 15 – 18 · 3 days". Given `now`, it names any other year. */
 export function describeStay({ startDate, endDate, days }, now) {
   const year = now && yearUnlessCurrent(endDate, now);
-  return `${formatDayRange(startDate, endDate)}${year ? `, ${year}` : ''} · ${formatCount(days, 'day')}`;
+  const range = formatDayRange(startDate, endDate);
+  return formatFacts([year ? `${range}, ${year}` : range, formatCount(days, 'day')]);
 }
 
 /** A trip in one row: its photo, its title, and its dates unless a `detail` is given. */

@@ -1,4 +1,11 @@
-import { formatDuration, formatMoment, formatMoney } from '@towfolk/domain/format';
+import { DAY_MS, dayIn, daysBetween } from '@towfolk/domain/dates';
+import {
+  formatCount,
+  formatDuration,
+  formatMoment,
+  formatMoney,
+  preventLineBreaks,
+} from '@towfolk/domain/format';
 import { formatDue } from '@towfolk/domain/trips';
 
 const HOLD_RELEASED = 'The hold on your card is released, and you weren’t charged.';
@@ -109,13 +116,20 @@ const STEPS = {
   ...{ declined, expired, cancelled },
 };
 
+/** From two days on, counts calendar days in `timeZone`: on Friday, Tuesday is always 4 days away. */
+function formatTimeUntil(instant, now, timeZone) {
+  const remainingMs = new Date(instant) - now;
+  if (remainingMs < 2 * DAY_MS) return formatDuration(remainingMs);
+  return formatCount(daysBetween(dayIn(now, timeZone), dayIn(instant, timeZone)), 'day');
+}
+
 /** What happens next on a trip and by when, for its viewer: `{ icon, title, message }`. */
-export const nextStep = (booking, now) =>
+export const describeNextStep = (booking, now) =>
   STEPS[booking.status]({
     booking,
     now,
     isRenter: booking.role === 'renter',
     other: booking.otherPerson.name,
-    at: (instant) => formatMoment(instant, booking.timeZone),
-    until: (instant) => formatDuration(new Date(instant) - now),
+    at: (instant) => preventLineBreaks(formatMoment(instant, booking.timeZone)),
+    until: (instant) => formatTimeUntil(instant, now, booking.timeZone),
   });

@@ -1,6 +1,7 @@
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { Pending, Screen } from '../../components/layout';
+import { TrailerGone } from '../../components/listing/TrailerGone';
 import { EmptyState } from '../../components/ui';
 import { useBookingAttempt } from '../../hooks/useBookingAttempt';
 import { useTrailer, useTrailerCalendar } from '../../hooks/useTrailer';
@@ -18,6 +19,8 @@ export function CheckoutScreen({ route, navigation }) {
   const { earlier, send } = useBookingAttempt(listingId);
   const [wantsAnother, setWantsAnother] = useState(false);
 
+  // Checked before the data, which may have been cached before the listing was paused.
+  if (trailer.error?.status === 404) return <TrailerGone />;
   const loading = [trailer, calendar, earlier].find(({ data }) => data === undefined);
   if (loading) {
     return (

@@ -32,5 +32,5 @@ export const useStyles = makeStyles((colors) => ({
   barTitle: { flex: 1, pointerEvents: 'none' },
   offer: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   datesLink: { textDecorationLine: 'underline' },
-  request: { maxWidth: '55%', minWidth: '48%', paddingHorizontal: space.md },
+  request: { maxWidth: '56%', paddingHorizontal: space.lg },
 }));

@@ -1,7 +1,7 @@
 import { LoadedScreen } from '../../components/layout';
+import { TrailerGone } from '../../components/listing/TrailerGone';
 import { useTrailer } from '../../hooks/useTrailer';
 import { useViewer } from '../../stores/session';
-import { TrailerGone } from './components/TrailerGone';
 import { TrailerPage } from './components/TrailerPage';
 
 const SKELETON = [220, 72, 76, 88, 120];

@@ -30,7 +30,7 @@ function Trip({ booking }) {
       ) : (
         <OwnerEarnings booking={booking} />
       )}
-      <Rules listing={booking} />
+      <Rules listing={booking} title={booking.role === 'owner' ? 'Your rules' : undefined} />
       <TripLinks booking={booking} />
       <CancelTrip booking={booking} />
     </Screen>

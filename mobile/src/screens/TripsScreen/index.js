@@ -1,12 +1,14 @@
+import { formatMonth } from '@towfolk/domain/format';
 import { useState } from 'react';
 import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { PagedList, Screen } from '../../components/layout';
-import { Chip, EmptyState, Segments } from '../../components/ui';
+import { Chip, EmptyState, Segments, Text } from '../../components/ui';
 import { useBookings } from '../../hooks/useBookings';
 import { useNow } from '../../hooks/useNow';
 import { choose } from '../../stores/question';
 import { useViewer } from '../../stores/session';
 import { TripCard } from './components/TripCard';
+import { useStyles } from './TripsScreen.styles';
 
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -46,7 +48,14 @@ function NoTrips({ when, role, navigation }) {
   );
 }
 
+/** The list is sorted by `startsAt`, so trips with the same title are adjacent. */
+function getGroupTitle(booking, when, now) {
+  if (when === 'past') return formatMonth(booking.startDate);
+  return new Date(booking.startsAt) <= now ? 'Current' : 'Coming up';
+}
+
 function TripList({ navigation }) {
+  const styles = useStyles();
   const [when, setWhen] = useState('upcoming');
   const [role, setRole] = useState('both');
   const query = useBookings({ when, role: role === 'both' ? undefined : role });
@@ -61,6 +70,28 @@ function TripList({ navigation }) {
       onPress={async () => setRole((await choose({ title: 'Show', options: ROLES })) ?? role)}
     />
   );
+
+  function renderTrip(booking, index) {
+    const groupTitle = getGroupTitle(booking, when, now);
+    const previousBooking = query.data[index - 1];
+    const startsGroup =
+      !previousBooking || getGroupTitle(previousBooking, when, now) !== groupTitle;
+    return (
+      <>
+        {startsGroup && (
+          <Text variant="section" role="heading" aria-level={2} style={styles.groupHeading}>
+            {groupTitle}
+          </Text>
+        )}
+        <TripCard
+          booking={booking}
+          now={now}
+          onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}
+        />
+      </>
+    );
+  }
+
   return (
     <Screen tabTitle="Trips" action={roleFilter} scroll={false}>
       <PagedList
@@ -68,13 +99,7 @@ function TripList({ navigation }) {
         skeleton={[150, 150, 150]}
         header={<Segments options={PERIODS} value={when} onChange={setWhen} />}
         empty={<NoTrips {...{ when, role, navigation }} />}
-        renderRow={(booking) => (
-          <TripCard
-            booking={booking}
-            now={now}
-            onPress={() => navigation.navigate('Trip', { bookingId: booking.id })}
-          />
-        )}
+        renderRow={renderTrip}
       />
     </Screen>
   );
@@ -86,7 +111,7 @@ export function TripsScreen({ navigation }) {
   return (
     <Screen tabTitle="Trips">
       <SignInInvitation
-        illustration="rent"
+        illustration="trips"
         title="Every trip in one place"
         message="Sign in to see your requests, pickup addresses, inspections and receipts."
       />

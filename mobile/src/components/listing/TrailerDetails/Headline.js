@@ -1,10 +1,9 @@
 import { HITCHES, PLUGS, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { formatFeet, formatPounds } from '@towfolk/domain/format';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { space } from '../../../theme';
 import { Card, Column, IconLine, Rating, Row, Text } from '../../ui';
-
-const ROOM_FOR_FOUR_FACTS = 360;
 
 export function Headline({ listing }) {
   const { type, title, approxCity } = listing;
@@ -27,7 +26,7 @@ export function Headline({ listing }) {
 }
 
 export function KeyFacts({ listing: { capacityLb, lengthFt, hitch, plug } }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const facts = Object.entries({
     Capacity: capacityLb && formatPounds(capacityLb),
     Length: lengthFt && formatFeet(lengthFt),
@@ -35,7 +34,7 @@ export function KeyFacts({ listing: { capacityLb, lengthFt, hitch, plug } }) {
     Plug: PLUGS[plug],
   }).filter(([, value]) => value);
   if (facts.length === 0) return null;
-  const inPairs = facts.length === 4 && width / fontScale < ROOM_FOR_FOUR_FACTS;
+  const inPairs = facts.length === 4 && isNarrow;
   return (
     <Card gap={null} style={styles.facts}>
       {facts.map(([label, value]) => (

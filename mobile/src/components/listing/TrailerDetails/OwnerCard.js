@@ -1,26 +1,16 @@
-import { formatCount } from '@towfolk/domain/format';
+import { PersonSummary } from '../../account/PersonSummary';
 import { PersonRating } from '../../reviews/PersonRating';
-import { Avatar, Button, Card, Column, IconLine, Rating, Row, Text } from '../../ui';
+import { Button, Card, Rating } from '../../ui';
 
 export function OwnerCard({ owner, preview, onMessage }) {
-  const record = owner.tripCount
-    ? formatCount(owner.tripCount, 'trip')
-    : `Joined ${owner.createdAt.slice(0, 4)}`;
+  const OwnerRating = preview ? Rating : PersonRating;
   return (
     <Card>
-      <Row gap="md">
-        <Avatar person={owner} />
-        <Column grow gap="xxs">
-          <Text variant="strong">{`Hosted by ${owner.name}`}</Text>
-          <IconLine
-            icon={owner.verified ? 'shield-checkmark' : 'person-outline'}
-            iconColor={owner.verified ? 'good' : 'muted'}
-          >
-            {owner.verified ? `ID verified · ${record}` : record}
-          </IconLine>
-        </Column>
-        {owner.ratingCount > 0 && (preview ? <Rating of={owner} /> : <PersonRating of={owner} />)}
-      </Row>
+      <PersonSummary
+        person={owner}
+        title={`Hosted by ${owner.name}`}
+        rating={owner.ratingCount > 0 && <OwnerRating of={owner} />}
+      />
       {onMessage && (
         <Button
           title="Message owner"

@@ -53,11 +53,11 @@ export function IncludedGear({ listing: { gear } }) {
   );
 }
 
-export function Rules({ listing }) {
+export function Rules({ listing, title = 'The owner’s rules' }) {
   const rules = listing.rules.split('\n').filter((rule) => rule.trim());
   if (rules.length === 0) return null;
   return (
-    <Section title="The owner’s rules">
+    <Section title={title}>
       <Column gap="sm">
         {rules.map((rule, index) => (
           <Point key={index} icon="alert-circle-outline" color="muted">
@@ -86,5 +86,5 @@ export function PickupArea({ listing }) {
 const styles = StyleSheet.create({
   bullet: { lineHeight: typography.body.lineHeight },
   more: { alignSelf: 'flex-start' },
-  gear: { minWidth: '48%' },
+  gear: { width: '48%' },
 });

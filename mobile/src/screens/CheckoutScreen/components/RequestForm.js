@@ -16,11 +16,14 @@ import { showSuccess } from '../../../services/toasts';
 import { CoverageChoice } from './CoverageChoice';
 import { StayCard } from './StayCard';
 
+function describeCharge(quote, online) {
+  if (!online) return 'Sending a request needs a connection.';
+  if (!quote) return 'You are charged only if the host accepts.';
+  return `You pay ${formatMoney(quote.totalCents)} only if the host accepts.`;
+}
+
 function NextStep({ checkout: { quote, problem, noteForm, setSheet } }) {
   const online = useOnline();
-  const promise = online
-    ? 'You are charged only if the host accepts.'
-    : 'Sending a request needs a connection.';
   return (
     <>
       {quote ? (
@@ -32,7 +35,7 @@ function NextStep({ checkout: { quote, problem, noteForm, setSheet } }) {
         />
       )}
       <Text variant="caption" color="muted" center>
-        {promise}
+        {describeCharge(quote, online)}
       </Text>
     </>
   );
@@ -84,7 +87,7 @@ export function RequestForm({ frame, listing, calendar, send }) {
         optional
         multiline
         placeholder="What are you hauling, and how far?"
-        hint="Contact details get masked here."
+        hint="We hide phone numbers and e-mails."
         limit={MAX_NOTE_LENGTH}
       />
       <DateRangeSheet

@@ -15,7 +15,7 @@ export function StayCard({ listing, stay, problem, onChangeDates }) {
         <Tappable accessibilityHint="Changes the dates" onPress={onChangeDates}>
           <HandoverTimes
             trip={{ ...listing, ...stay }}
-            between={<IconDisc name="pencil" size={32} />}
+            between={<IconDisc name="create-outline" size={36} />}
           />
         </Tappable>
       ) : (

@@ -1,4 +1,4 @@
-import { formatMoment } from '@towfolk/domain/format';
+import { formatMoment, preventLineBreaks } from '@towfolk/domain/format';
 import { otherParty } from '@towfolk/domain/trips';
 import { Avatar, Icon, ListRow, RowGroup } from '../../../components/ui';
 import { useViewer } from '../../../stores/session';
@@ -10,7 +10,11 @@ function Confirmation({ person, name, party, inspection, timeZone }) {
     <ListRow
       leading={<Avatar person={person} size={36} />}
       title={name}
-      detail={confirmedAt ? `${verb} ${formatMoment(confirmedAt, timeZone)}` : 'Not confirmed'}
+      detail={
+        confirmedAt
+          ? `${verb} ${preventLineBreaks(formatMoment(confirmedAt, timeZone))}`
+          : 'Not confirmed'
+      }
       trailing={
         <Icon
           size={24}

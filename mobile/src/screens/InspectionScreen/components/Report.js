@@ -1,4 +1,11 @@
-import { BLANK_INSPECTION, INSPECTION_NAMES, photosOf, SIDES } from '@towfolk/domain/inspections';
+import { formatCount } from '@towfolk/domain/format';
+import {
+  BLANK_INSPECTION,
+  checklistFor,
+  INSPECTION_NAMES,
+  photosOf,
+  SIDES,
+} from '@towfolk/domain/inspections';
 import { CLAIM_HOURS, otherParty, PARTIES } from '@towfolk/domain/trips';
 import { Screen } from '../../../components/layout';
 import { OutboxCard } from '../../../components/outbox/OutboxCard';
@@ -33,7 +40,22 @@ function withUnsent({ inspection = BLANK_INSPECTION, unsent }, role) {
   };
 }
 
-function Standing({ booking, handover: { stage, unsent, inspection, isOpen } }) {
+/** Notice props for the party that has yet to confirm. The checklist itself is below the fold. */
+function describeReview(booking, { photos, checklist }) {
+  const isMerged = photosOf(photos, SIDES[0]).length > 1;
+  const uncheckedCount = checklistFor(booking.type).filter(({ id }) => !checklist[id]).length;
+  const condition = uncheckedCount
+    ? `The checklist has ${formatCount(uncheckedCount, 'item')} left unchecked.`
+    : 'The whole checklist is marked as in order.';
+  return {
+    tone: 'waiting',
+    icon: isMerged ? 'git-merge' : 'eye',
+    title: isMerged ? 'Two recordings are now one' : 'Look this over, then confirm',
+    message: isMerged ? `Every photo and note was kept. ${condition}` : condition,
+  };
+}
+
+function InspectionStatus({ booking, handover: { stage, unsent, inspection, isOpen } }) {
   if (unsent) {
     const canEdit = stage === 'refused' && isOpen && unsent.payload.recording;
     return (
@@ -50,14 +72,8 @@ function Standing({ booking, handover: { stage, unsent, inspection, isOpen } }) 
     );
   }
   const other = booking.otherPerson.name;
-  const isCombined = photosOf(inspection.photos, SIDES[0]).length > 1;
   const notices = {
-    toConfirm: isCombined && {
-      tone: 'waiting',
-      icon: 'git-merge',
-      title: 'Two recordings are now one',
-      message: 'Every photo and note was kept. Look it over, then confirm.',
-    },
+    toConfirm: describeReview(booking, inspection),
     agreed: {
       tone: 'good',
       title: 'Confirmed by both sides',
@@ -110,11 +126,7 @@ export function Report({ booking, handover, showTrip }) {
     // Each stage opens at the top, where its news is.
     <Screen key={stage} title={INSPECTION_NAMES[kind]} footer={footer}>
       <LeftoverDraft handover={handover} />
-      <Standing booking={booking} handover={handover} />
-      {record.photos.length > 0 && (
-        <ReportPhotos photos={record.photos} {...{ kind, pickup, nameOf }} />
-      )}
-      <ChecklistReport type={booking.type} checklist={record.checklist} pickup={pickup} />
+      <InspectionStatus booking={booking} handover={handover} />
       {writers.length > 0 && (
         <Section title="Notes">
           <Card>
@@ -124,6 +136,10 @@ export function Report({ booking, handover, showTrip }) {
           </Card>
         </Section>
       )}
+      {record.photos.length > 0 && (
+        <ReportPhotos photos={record.photos} {...{ kind, pickup, nameOf }} />
+      )}
+      <ChecklistReport type={booking.type} checklist={record.checklist} pickup={pickup} />
       {(stage === 'toConfirm' || stage === 'awaitingOther') && (
         <Button
           title="Add photos or notes"

@@ -3,14 +3,14 @@ import { formatDayRange, formatPrice } from '@towfolk/domain/format';
 import { useState } from 'react';
 import { DateRangeSheet } from '../../../components/calendar';
 import { Button, Row, Tappable, Text } from '../../../components/ui';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useStayOffer } from '../../../hooks/useStayOffer';
 import { useViewer } from '../../../stores/session';
 import { useStyles } from '../TrailerScreen.styles';
 
-function datesLine({ stay, price }, picked, { dayPriceCents }) {
+function describeDates({ stay, price }, picked) {
   if (!stay) return { text: 'Add dates', color: 'brandText' };
-  const range = formatDayRange(stay.startDate, stay.endDate);
-  if (price) return { text: range, after: ` · ${formatPrice(dayPriceCents)}/day`, color: 'muted' };
+  if (price) return { text: formatDayRange(stay.startDate, stay.endDate), color: 'muted' };
   if (!picked.endDate) return { text: 'Add a return day', color: 'brandText' };
   return { text: 'Change your dates', color: 'bad' };
 }
@@ -21,18 +21,19 @@ export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) 
   const viewer = useViewer();
   const offer = useStayOffer({ listing, blocked, picked });
   const [sheet, setSheet] = useState({ open: false, thenRequest: false });
-  const { text, after, color } = datesLine(offer, picked, listing);
+  const { text, color } = describeDates(offer, picked);
+  const showsDayPrice = !useIsNarrowLayout() && Boolean(offer.price);
 
   const openCheckout = (stay) =>
     navigation.navigate('Checkout', { listingId: listing.id, ...stay });
 
   // Someone who can't book yet is shown sign-in or verification first, and picks dates afterward.
-  function request() {
+  function startRequest() {
     const needsDates = offer.problem || (!offer.stay && viewer?.verified);
     return needsDates ? setSheet({ open: true, thenRequest: true }) : openCheckout(offer.stay);
   }
 
-  function takeDates(stay) {
+  function changeDates(stay) {
     setPicked(stay);
     if (stay && sheet.thenRequest) openCheckout(stay);
   }
@@ -52,16 +53,16 @@ export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) 
           <Text variant="label" color={color} style={styles.datesLink}>
             {text}
           </Text>
-          {after}
+          {showsDayPrice && ` · ${formatPrice(listing.dayPriceCents)}/day`}
         </Text>
       </Tappable>
-      <Button title="Request to book" style={styles.request} onPress={request} />
+      <Button title="Request to book" style={styles.request} onPress={startRequest} />
       <DateRangeSheet
         open={sheet.open}
         onClose={() => setSheet({ ...sheet, open: false })}
         today={offer.today}
         value={picked}
-        onChange={takeDates}
+        onChange={changeDates}
         blocked={blocked}
         minDays={listing.minDays}
         clearable

@@ -13,17 +13,18 @@ import { TotalLine } from '../../../components/trips/PriceLines';
 import { Button, Card, Column, Text, ValueLine } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { TRIP_SUBJECTS } from '../../../hooks/useBookings';
+import { useOnline } from '../../../hooks/useOnline';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { payments } from '../../../services/payments';
 import { confirm } from '../../../stores/question';
 
-function WithdrawRequest({ booking }) {
+function WithdrawRequest({ booking, disabled }) {
   const withdrawal = useAction(() => payments.void(booking.id, { role: 'renter' }), {
     refreshes: TRIP_SUBJECTS,
     success: 'Request withdrawn',
   });
 
-  async function withdraw() {
+  async function withdrawRequest() {
     const isSure = await confirm({
       title: 'Withdraw your request?',
       message: `It costs nothing. We release the ${formatMoney(booking.totalCents)} hold on your card.`,
@@ -34,7 +35,15 @@ function WithdrawRequest({ booking }) {
     if (isSure) withdrawal.run();
   }
 
-  return <Button title="Cancel request" kind="danger" busy={withdrawal.busy} onPress={withdraw} />;
+  return (
+    <Button
+      title="Cancel request"
+      kind="danger"
+      busy={withdrawal.busy}
+      disabled={disabled}
+      onPress={withdrawRequest}
+    />
+  );
 }
 
 function explainRefund({ role, cancellation, otherPerson }) {
@@ -46,7 +55,7 @@ function explainRefund({ role, cancellation, otherPerson }) {
     : `Pickup is more than ${FREE_CANCEL_HOURS} hours away, so you get everything back.`;
 }
 
-function CancelPaidTrip({ booking }) {
+function CancelPaidTrip({ booking, disabled }) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   const { refundCents, keptCents } = booking.cancellation;
@@ -77,7 +86,7 @@ function CancelPaidTrip({ booking }) {
           timeZone={booking.timeZone}
         />
       )}
-      <Button title="Cancel trip" kind="danger" onPress={() => setOpen(true)} />
+      <Button title="Cancel trip" kind="danger" disabled={disabled} onPress={() => setOpen(true)} />
       <Sheet open={open} onClose={close} title="Cancel this trip?" footer={footer}>
         <Text color="muted">{explainRefund(booking)}</Text>
         <Card>
@@ -98,7 +107,18 @@ function CancelPaidTrip({ booking }) {
 }
 
 export function CancelTrip({ booking }) {
+  const online = useOnline();
   if (!booking.actions.includes('cancel')) return null;
-  const Way = booking.status === 'requested' ? WithdrawRequest : CancelPaidTrip;
-  return <Way booking={booking} />;
+  // A cached booking's refund may be out of date, so it is not offered offline.
+  const CancelControl = booking.status === 'requested' ? WithdrawRequest : CancelPaidTrip;
+  return (
+    <Column gap="sm">
+      <CancelControl booking={booking} disabled={!online} />
+      {!online && (
+        <Text variant="caption" color="muted" center>
+          Cancelling needs a connection.
+        </Text>
+      )}
+    </Column>
+  );
 }

@@ -24,10 +24,11 @@ export function PickupPlace({ booking: { pickup, status, role, approxCity } }) {
   }
   if (!pickup) return null;
   const hasHandoverAhead = Boolean(inspectionDueIn(status));
+  const showsMap = hasHandoverAhead || !pickup.address;
   return (
     <Section title="Pickup and return">
       <Card>
-        {hasHandoverAhead && <PinMap lat={pickup.lat} lng={pickup.lng} height={MAP_HEIGHT} />}
+        {showsMap && <PinMap lat={pickup.lat} lng={pickup.lng} height={MAP_HEIGHT} />}
         <Column gap="xxs">
           <Text variant="strong" selectable>
             {pickup.address || 'At the pin on the map'}

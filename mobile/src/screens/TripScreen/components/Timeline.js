@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card, Column, Icon, Row, Section, Text } from '../../../components/ui';
 import { MARK_SIZE, useStyles } from '../TripScreen.styles';
-import { timelineSteps } from './timelineSteps';
+import { listTimelineSteps } from './timelineSteps';
 
 const MARKS = {
   done: { name: 'checkmark-circle', color: 'good' },
@@ -12,7 +12,7 @@ const MARKS = {
 
 export function Timeline({ booking }) {
   const styles = useStyles();
-  const steps = timelineSteps(booking);
+  const steps = listTimelineSteps(booking);
   return (
     <Section title="Timeline">
       <Card gap={null} role="list">

@@ -1,6 +1,6 @@
 import { inspectionDueIn } from '@towfolk/domain/inspections';
 import { statusLabel } from '@towfolk/domain/trips';
-import { nextStep } from '../../../components/trips/nextStep';
+import { describeNextStep } from '../../../components/trips/nextStep';
 import { Column, IconDisc, Row, Text } from '../../../components/ui';
 import { useHandover } from '../../../hooks/useHandover';
 import { useNow } from '../../../hooks/useNow';
@@ -53,7 +53,7 @@ function HandoverStep({ booking, kind, countdown }) {
 }
 
 export function WhatIsNext({ booking }) {
-  const countdown = { ...nextStep(booking, useNow()), tone: statusLabel(booking).tone };
+  const countdown = { ...describeNextStep(booking, useNow()), tone: statusLabel(booking).tone };
   const kind = inspectionDueIn(booking.status);
   return kind ? <HandoverStep {...{ booking, kind, countdown }} /> : <Step {...countdown} />;
 }

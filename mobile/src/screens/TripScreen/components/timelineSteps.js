@@ -23,22 +23,27 @@ const STEPS_AHEAD = {
 };
 
 /** What has happened and what is still to come: `{ title, detail, state }` for each step. */
-export function timelineSteps(booking) {
-  const at = (instant) => formatMoment(instant, booking.timeZone);
+export function listTimelineSteps(booking) {
+  const formatInstant = (instant) => formatMoment(instant, booking.timeZone);
   const ahead = {
-    answer: { title: 'Host’s answer', detail: `By ${at(booking.respondBy)}` },
-    pickup: { title: 'Pickup', detail: at(booking.startsAt) },
+    answer: {
+      title: booking.role === 'owner' ? 'Your answer' : 'Host’s answer',
+      detail: `By ${formatInstant(booking.respondBy)}`,
+    },
+    pickup: { title: 'Pickup', detail: formatInstant(booking.startsAt) },
     return: { title: 'Return', detail: formatDue(booking) },
     completion: {
       title: 'Wrap-up and reviews',
-      detail: booking.claimBy ? at(booking.claimBy) : `${CLAIM_HOURS} hours after the return`,
+      detail: booking.claimBy
+        ? formatInstant(booking.claimBy)
+        : `${CLAIM_HOURS} hours after the return`,
     },
     decision: { title: 'Support’s decision', detail: 'After both sides are heard' },
   };
   return [
     ...booking.history.map(({ status, at: instant, byStaff }) => ({
       title: REACHED[status],
-      detail: byStaff ? `${at(instant)} · by support` : at(instant),
+      detail: byStaff ? `${formatInstant(instant)} · by support` : formatInstant(instant),
       state: SETBACKS.includes(status) ? 'setback' : 'done',
     })),
     ...(STEPS_AHEAD[booking.status] ?? []).map((name, index) => ({

@@ -1,5 +1,5 @@
 import { OPEN_STATUSES, statusLabel } from '@towfolk/domain/trips';
-import { nextStep } from '../../../components/trips/nextStep';
+import { describeNextStep } from '../../../components/trips/nextStep';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
 import { describeStay, TripSummary } from '../../../components/trips/TripSummary';
 import { Avatar, Card, Column, Divider, Icon, Picture, Row, Text } from '../../../components/ui';
@@ -14,7 +14,8 @@ export function TripCard({ booking, now, onPress }) {
   const { otherPerson, role, status, actions } = booking;
   const stay = describeStay(booking, now);
   const featured = isFeatured(booking);
-  const step = (OPEN_STATUSES.includes(status) || actions.length > 0) && nextStep(booking, now);
+  const step =
+    (OPEN_STATUSES.includes(status) || actions.length > 0) && describeNextStep(booking, now);
   const stepColor = statusLabel(booking).tone === 'bad' ? 'bad' : 'brandText';
   return (
     <Card gap={null} onPress={onPress} style={styles.card}>
@@ -42,10 +43,10 @@ export function TripCard({ booking, now, onPress }) {
         )}
         <Divider />
         <Row spread wrap>
-          <Row>
+          <Row style={styles.person}>
             <Avatar person={otherPerson} size={28} />
             <Text variant="caption" color="muted" numberOfLines={1}>
-              {`${role === 'renter' ? 'Host' : 'Renter'} ${otherPerson.name}`}
+              {`${otherPerson.name} · ${role === 'renter' ? 'Host' : 'Renter'}`}
             </Text>
           </Row>
           <TripStatusBadge booking={booking} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Screen } from '../../../components/layout';
-import { EmptyState } from '../../../components/ui';
+import { Screen } from '../layout';
+import { EmptyState } from '../ui';
 
 export function TrailerGone() {
   const navigation = useNavigation();

@@ -1,0 +1,32 @@
+import { formatCount, formatFacts } from '@towfolk/domain/format';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import { Avatar, Column, IconLine, Row, Text } from '../ui';
+
+function describeExperience({ tripCount, createdAt }) {
+  return tripCount ? formatCount(tripCount, 'trip') : `Joined ${createdAt.slice(0, 4)}`;
+}
+
+/** A person's avatar, `title`, `rating` element and ID status. `children` are further lines. */
+export function PersonSummary({ person, title = person.name, rating, children }) {
+  return (
+    <Row gap="md">
+      <Avatar person={person} size={48} />
+      <Column grow gap="xxs">
+        <Row spread wrap gap={null} style={styles.titleRow}>
+          <Text variant="strong">{title}</Text>
+          {rating}
+        </Row>
+        <IconLine
+          icon={person.verified ? 'shield-checkmark' : 'person-outline'}
+          iconColor={person.verified ? 'good' : 'muted'}
+        >
+          {formatFacts([person.verified && 'ID verified', describeExperience(person)])}
+        </IconLine>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ titleRow: { columnGap: space.sm } });
