@@ -2,31 +2,10 @@ import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { openPool } from '../database/openPool.js';
 import { JSON_LIMIT_KB } from '../http/errorReplies.js';
+import { createRelayPool } from './relayPool.js';
 
 // One connection listens. The other publishes alone, which keeps events in order.
 const RELAY_CONNECTIONS = 2;
-
-// The adapter replaces a dropped listener without giving it back, which would use up the pool.
-function releaseDroppedClients(pool) {
-  const held = new Set();
-  pool.on('acquire', (client) => held.add(client));
-  pool.on('release', (_error, client) => held.delete(client));
-  pool.on('connect', (client) => client.on('end', () => held.has(client) && client.release(true)));
-}
-
-/**
- * Calls `callback` once the adapter listens again after a lost connection. The adapter has no event
- * for that, but its heartbeat gives the new listener a first notification within five seconds.
- */
-function onListenerRestored(pool, callback) {
-  let hasLostConnection = false;
-  pool.on('connect', (client) => {
-    client.on('error', () => (hasLostConnection = true));
-    client.once('notification', () => {
-      if (hasLostConnection) callback();
-    });
-  });
-}
 
 // Events relayed while no listener was connected are gone. Closing the transport makes each client
 // reconnect, which checks its session again and refetches what it missed.
@@ -40,20 +19,19 @@ export class PostgresSockets extends IoAdapter {
     super(app);
     this.log = log;
     this.pool = openPool(settings.DATABASE_URL, RELAY_CONNECTIONS, log);
-    releaseDroppedClients(this.pool);
   }
 
   createIOServer(port, options) {
+    const relayPool = createRelayPool(this.pool, () => forceReconnects(server));
     const server = super.createIOServer(port, {
       ...options,
       transports: ['websocket'],
       serveClient: false,
       maxHttpBufferSize: JSON_LIMIT_KB * 1000,
-      adapter: createAdapter(this.pool, {
+      adapter: createAdapter(relayPool, {
         errorHandler: (err) => this.log.warn({ err }, 'The socket relay hit an error'),
       }),
     });
-    onListenerRestored(this.pool, () => forceReconnects(server));
     return server;
   }
 
