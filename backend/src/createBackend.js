@@ -5,6 +5,7 @@ import { asNestLogger, createLog } from './config/log.js';
 import { attributeToSetting } from './config/settings.js';
 import { Database } from './database/database.js';
 import { configureHttp } from './http/configureHttp.js';
+import { HttpAdapter } from './http/httpAdapter.js';
 import { PostgresSockets } from './realtime/postgresSockets.js';
 import { serveBackOffice } from './staff/serveBackOffice.js';
 import { TowfolkModule } from './towfolk.module.js';
@@ -23,7 +24,7 @@ export async function createBackend({
   log = createLog(settings.LOG_LEVEL),
 }) {
   const parts = { settings, clock, identityProvider, paymentGateway, log };
-  const app = await NestFactory.create(TowfolkModule.using(parts), {
+  const app = await NestFactory.create(TowfolkModule.using(parts), new HttpAdapter(), {
     logger: asNestLogger(log),
     bodyParser: false,
     abortOnError: false,
