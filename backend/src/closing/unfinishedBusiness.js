@@ -1,6 +1,6 @@
 import { formatCount, formatMoney } from '@towfolk/domain/format';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
-import { and, eq, gt, inArray, ne, or, sum } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, or, sql, sum } from 'drizzle-orm';
 import { bookings } from '../database/schema/bookings.js';
 import { payouts } from '../database/schema/payouts.js';
 
@@ -14,13 +14,15 @@ export async function findUnfinishedBusiness(db, userId) {
   const { id, title, startDate, endDate, startsAt, balanceDueCents } = bookings;
   const isOpen = and(isTripOf(userId), inArray(bookings.status, OPEN_STATUSES));
   // Trips come first: one that ends meanwhile may leave a balance, and that in turn a payout.
-  const trips = await db
-    .select({ id, title, startDate, endDate })
+  // The window count also keeps the planner off the table-wide index on starts_at.
+  const tripRows = await db
+    .select({ trip: { id, title, startDate, endDate }, tripCount: sql`(count(*) over ())::int` })
     .from(bookings)
     .where(isOpen)
     .orderBy(startsAt, id)
     .limit(TRIPS_NAMED);
-  const tripCount = trips.length < TRIPS_NAMED ? trips.length : await db.$count(bookings, isOpen);
+  const trips = tripRows.map(({ trip }) => trip);
+  const tripCount = tripRows[0]?.tripCount ?? 0;
   const balances = await db
     .select({ bookingId: id, title, amountCents: balanceDueCents })
     .from(bookings)

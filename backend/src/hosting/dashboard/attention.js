@@ -42,8 +42,11 @@ const openTrips = (ownerId, now) => sql`
     b.title, b.renter_id, null::json
   from bookings b
   cross join lateral (select (${now}::timestamptz at time zone b.time_zone)::date) local(today)
-  left join inspections i on i.booking_id = b.id
-    and i.kind::text = case b.status when 'accepted' then 'pickup' when 'active' then 'return' end
+  left join lateral (
+    select id, kind, owner_confirmed_at from inspections
+    where b.status in ('accepted', 'active') and booking_id = b.id
+      and kind = (case b.status when 'accepted' then 'pickup' else 'return' end)::inspection_kind
+    limit 1) i on true
   where b.owner_id = ${ownerId} and b.status in ('requested', 'accepted', 'active', 'returned')`;
 
 const claimsToAnswer = (ownerId) => sql`
@@ -78,6 +81,10 @@ function payoutAccount({ id, payoutAccountId, createdAt }) {
   return sql`select ${kind}, ${id}::uuid, ${createdAt}::timestamptz, null, null, null where exists (${cause})`;
 }
 
+// As a subquery, this runs after the sort and limit; a join would run for every open task.
+const RENTER = sql`(
+  select json_build_object('name', name, 'deletedAt', deleted_at) from users where id = task.renter_id)`;
+
 /** What needs a host now. */
 @Injectable()
 @Dependencies(Database, DashboardPresenter, CLOCK)
@@ -103,10 +110,9 @@ export class Attention {
         kind: sql`task.kind`,
         title: sql`task.title`,
         message: sql`task.message`,
-        renter: users,
+        renter: RENTER,
       })
-      .from(sql`(${tasks}) task(kind, id, at, title, renter_id, message)`)
-      .leftJoin(users, sql`${users.id} = task.renter_id`);
+      .from(sql`(${tasks}) task(kind, id, at, title, renter_id, message)`);
     return fetchPage(selection, query, {
       where: sql`task.kind is not null`,
       by: [rank, at, id],

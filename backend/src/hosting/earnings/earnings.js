@@ -76,6 +76,8 @@ export class Earnings {
       .from(totals)
       .innerJoin(listings, eq(listings.id, totals.listingId));
     return fetchPage(selection, query, {
+      // Implied by the join, but without it the planner scans every listing for a large host.
+      where: eq(listings.ownerId, ownerId),
       by: [sortKey(totals.paidCents, 'PgBigInt53'), listings.id],
       keyOf: (row) => [row.paidCents, row.trailer.id],
       present: ({ trailer, ...total }) => ({ ...this.presenter.trailer(trailer), ...total }),
