@@ -113,7 +113,7 @@ describe('a crowded city', () => {
 
   test('has a pin that stops counting', async () => {
     const pins = await read('/map/pins', boundsAround(FARGO, 20));
-    expect(pins).toMatchObject({ items: [{ count: 20, more: true }], more: false });
+    expect(pins).toMatchObject({ items: [{ count: 10, more: true }], more: false });
   });
 });
 

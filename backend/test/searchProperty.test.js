@@ -128,8 +128,8 @@ test('map pins are the matches of brute force, grouped by their public point', a
         const there = cheapestAt(pin);
         expect(pin).toMatchObject({
           lowestPriceCents: there[0].dayPriceCents,
-          count: Math.min(there.length, 20),
-          more: there.length > 20,
+          count: Math.min(there.length, 10),
+          more: there.length > 10,
         });
       }
       pinsSeen += body.items.length;

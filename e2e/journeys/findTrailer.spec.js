@@ -73,7 +73,7 @@ test('results load as they are scrolled to, and keep their place behind another 
   await expect.poll(chipsTop).toBe(scrolledTop);
 
   await press(page, 'Map');
-  await expect(page.getByRole('button', { name: /^20\+ trailers in Pago Pago/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^10\+ trailers in Pago Pago/ })).toBeVisible();
   await press(page, 'Back');
   await expect.poll(chipsTop).toBe(scrolledTop);
   expect(laterPages).toHaveLength(0);

@@ -36,16 +36,36 @@ const hasSpecs = ({ type, specs }, bind) =>
 
 const TONGUE_PERCENT = `case hitch ${HITCH_IDS.map((hitch) => `when '${hitch}' then ${tonguePercentOf(hitch)}`).join(' ')} end`;
 
-/** Mirrors checkTow, but for the payload: a trailer fits unless some check is known to be over. */
-function towableBy(vehicle, bind) {
-  const { loadLb, towRatingLb, tongueRatingLb, hitches } = vehicle;
-  const loadedWeight = () => `(coalesce(empty_weight_lb, 0) + ${bind(loadLb ?? 0)})`;
-  return [
-    towRatingLb && `${loadedWeight()} <= ${bind(towRatingLb)}`,
-    tongueRatingLb && `${loadedWeight()} * ${TONGUE_PERCENT} <= ${bind(tongueRatingLb * 100)}`,
-    hitches.length && `hitch = any(${bind(hitches)})`,
-    lacksBrakeWiring(vehicle) && `brakes is distinct from 'electric'`,
-  ];
+const MIN_TONGUE_PERCENT = Math.min(...HITCH_IDS.map(tonguePercentOf));
+
+// Must equal the expression in the listings_search and listings_nearby indexes.
+const EMPTY_WEIGHT = 'coalesce(empty_weight_lb, 0)';
+
+/**
+ * Mirrors checkTow: a trailer fits unless some check is known to be over. The `indexed` conditions
+ * let a light vehicle's search skip heavy trailers without reading their rows.
+ */
+function buildTowConditions(vehicle, bind) {
+  const { towRatingLb, tongueRatingLb, hitches } = vehicle;
+  const loadLb = vehicle.loadLb ?? 0;
+  const maxLoadedWeightLb = Math.min(
+    towRatingLb ?? Infinity,
+    Math.floor(((tongueRatingLb ?? Infinity) * 100) / MIN_TONGUE_PERCENT),
+  );
+  return {
+    indexed: [
+      loadLb && `capacity_lb >= ${bind(loadLb)}`,
+      maxLoadedWeightLb < Infinity && `${EMPTY_WEIGHT} <= ${bind(maxLoadedWeightLb - loadLb)}`,
+      hitches.length === 1 && `hitch = ${bind(hitches[0])}`,
+    ],
+    residual: [
+      // GiST can't evaluate `= any(...)` in an ordered scan.
+      hitches.length > 1 && `hitch = any(${bind(hitches)})`,
+      tongueRatingLb &&
+        `(${EMPTY_WEIGHT} + ${bind(loadLb)}) * ${TONGUE_PERCENT} <= ${bind(tongueRatingLb * 100)}`,
+      lacksBrakeWiring(vehicle) && `brakes is distinct from 'electric'`,
+    ],
+  };
 }
 
 const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ');
@@ -57,6 +77,7 @@ const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ')
  */
 export function buildSearchConditions(criteria, bind) {
   const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, vehicle, closedZones } = criteria;
+  const towConditions = vehicle && buildTowConditions(vehicle, bind);
   return {
     indexed: allOf(
       `status = 'active'`,
@@ -65,12 +86,12 @@ export function buildSearchConditions(criteria, bind) {
       minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
       minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
       maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
-      vehicle?.loadLb && `capacity_lb >= ${bind(vehicle.loadLb)}`,
+      towConditions?.indexed,
     ),
     residual: allOf(
       closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
       criteria.specs && hasSpecs(criteria, bind),
-      vehicle && towableBy(vehicle, bind),
+      towConditions?.residual,
       criteria.startDate && freeFor(criteria, bind),
       OWNER_IN_GOOD_STANDING,
     ),

@@ -3,6 +3,7 @@ import { SEARCH_RADIUS_MI } from '@towfolk/domain/search';
 import { distance } from 'geokdbush';
 import { buildQuery, buildSearchFilter } from './matching.js';
 import { CARD_COLUMNS } from './search.presenter.js';
+import { getStatementName } from './statementNames.js';
 
 // Points lie on a unit sphere, where the straight line between two orders them as miles would.
 const RADIUS_CHORD = 2 * Math.sin(SEARCH_RADIUS_MI / EARTH_RADIUS_MI / 2);
@@ -23,8 +24,8 @@ function toCube(point) {
  * them. The box ends the scan where little matches. The planner expects few rows in any box and
  * would fetch and sort them all; a count that it can't see makes it take the index's order.
  */
-export const buildNearestQuery = (criteria, { count, after }) =>
-  buildQuery((bind) => {
+export function buildNearestQuery(criteria, { count, after }) {
+  const query = buildQuery((bind) => {
     const here = `${bind(toCube(criteria))}::cube`;
     const limit = `${bind(count)}::int`;
     return `
@@ -41,3 +42,5 @@ export const buildNearestQuery = (criteria, { count, after }) =>
       order by chord, id
       limit ${limit}`;
   });
+  return { ...query, name: getStatementName(query.text) };
+}

@@ -10,8 +10,15 @@ import { buildPinListingsQuery, buildPinsQuery } from './pinQueries.js';
 import { SearchPresenter } from './search.presenter.js';
 import { ZoneCalendar } from './zoneCalendar.js';
 
-const MOST_PINS = 60;
-const MOST_COUNTED_AT_A_PIN = 20;
+const MAX_PIN_COUNT = 60;
+const MAX_COUNT_PER_PIN = 10;
+const INNER_RADIUS_MI = 40;
+
+/** The part of `view` within `radiusMi` of its center, and whether that is less than all of it. */
+function clipView(view, radiusMi) {
+  const bounds = clipBounds(view, boundsAround(centerOf(view), radiusMi));
+  return { bounds, isClipped: bounds.south > view.south || bounds.west > view.west };
+}
 
 const tripDaysOf = (query) => query.startDate && countTripDays(query);
 
@@ -43,21 +50,19 @@ export class TrailerSearch {
 
   /** `more` says that pins far from the middle were left out. */
   async findPins(query) {
-    const bounds = clipBounds(query, boundsAround(centerOf(query), SEARCH_RADIUS_MI));
-    const isClipped = bounds.south > query.south || bounds.west > query.west;
-    const { rows } = await this.pool.query(
-      buildPinsQuery(this.calendar.criteriaFor(query), {
-        bounds,
-        pins: MOST_PINS + 1,
-        countUpTo: MOST_COUNTED_AT_A_PIN + 1,
-      }),
-    );
-    const items = rows.slice(0, MOST_PINS).map(({ count, ...pin }) => ({
+    const criteria = this.calendar.criteriaFor(query);
+    // A query visits every occupied ZIP code in its bounds, and a city's center alone fills the limit.
+    const inner = await this.#queryPins(criteria, INNER_RADIUS_MI);
+    const needsWiderQuery = inner.isClipped && inner.rows.length <= MAX_PIN_COUNT;
+    const { rows, isClipped } = needsWiderQuery
+      ? await this.#queryPins(criteria, SEARCH_RADIUS_MI)
+      : inner;
+    const items = rows.slice(0, MAX_PIN_COUNT).map(({ count, ...pin }) => ({
       ...pin,
-      count: Math.min(count, MOST_COUNTED_AT_A_PIN),
-      more: count > MOST_COUNTED_AT_A_PIN,
+      count: Math.min(count, MAX_COUNT_PER_PIN),
+      more: count > MAX_COUNT_PER_PIN,
     }));
-    return { items, nextCursor: null, more: isClipped || rows.length > MOST_PINS };
+    return { items, nextCursor: null, more: isClipped || rows.length > MAX_PIN_COUNT };
   }
 
   async findAtPin(query) {
@@ -69,5 +74,12 @@ export class TrailerSearch {
       keyOf: (row) => [row.dayPriceCents, row.id],
       present: (row) => this.presenter.card(row, { days }),
     });
+  }
+
+  async #queryPins(criteria, radiusMi) {
+    const { bounds, isClipped } = clipView(criteria, radiusMi);
+    const limits = { pins: MAX_PIN_COUNT + 1, countUpTo: MAX_COUNT_PER_PIN + 1 };
+    const { rows } = await this.pool.query(buildPinsQuery(criteria, { bounds, ...limits }));
+    return { rows, isClipped };
   }
 }

@@ -29,6 +29,9 @@ export const blockReason = pgEnum('block_reason', ['owner', 'booking']);
 // Lifting each by up to four meters, in the order of its id, lets the index tell them apart.
 const RADIUS = sql`(1 + (get_byte(uuid_send(id), 0) * 256 + get_byte(uuid_send(id), 1)) * 1e-11::float8)`;
 
+// The tow check counts an unstated weight as zero.
+const EMPTY_WEIGHT = sql`coalesce(empty_weight_lb, 0)`;
+
 // A draft may be incomplete, so most columns are optional here; publishing checks them.
 export const listings = pgTable(
   'listings',
@@ -92,11 +95,12 @@ export const listings = pgTable(
         table.capacityLb,
         table.lengthFt,
         table.dayPriceCents,
+        EMPTY_WEIGHT,
       )
       .where(sql`status = 'active'`),
     // Without a type or a hitch, the index above is sixty trees to descend.
     index('listings_nearby')
-      .using('gist', table.pos, table.capacityLb, table.lengthFt, table.dayPriceCents)
+      .using('gist', table.pos, table.capacityLb, table.lengthFt, table.dayPriceCents, EMPTY_WEIGHT)
       .where(sql`status = 'active'`),
     index('listings_pins')
       .on(
