@@ -14,12 +14,12 @@ export async function findUnfinishedBusiness(db, userId) {
   const { id, title, startDate, endDate, startsAt, balanceDueCents } = bookings;
   const isOpen = and(isTripOf(userId), inArray(bookings.status, OPEN_STATUSES));
   // Trips come first: one that ends meanwhile may leave a balance, and that in turn a payout.
-  // The window count also keeps the planner off the table-wide index on starts_at.
   const tripRows = await db
     .select({ trip: { id, title, startDate, endDate }, tripCount: sql`(count(*) over ())::int` })
     .from(bookings)
     .where(isOpen)
-    .orderBy(startsAt, id)
+    // Sorted by starts_at alone, the planner would walk that table-wide index through all past trips.
+    .orderBy(startDate, startsAt, id)
     .limit(TRIPS_NAMED);
   const trips = tripRows.map(({ trip }) => trip);
   const tripCount = tripRows[0]?.tripCount ?? 0;
