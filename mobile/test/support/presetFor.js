@@ -20,7 +20,7 @@ module.exports = (platform) => ({
     '\\.[jt]sx?$': [
       'babel-jest',
       {
-        presets: ['babel-preset-expo'],
+        configFile: require.resolve('./babel.config'),
         caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
       },
     ],
