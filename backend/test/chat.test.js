@@ -32,6 +32,16 @@ describe('sending', () => {
     expect((await owner.say('Mine', same)).error.code).toBe('id_taken');
   });
 
+  test('a resent message makes the recipient refetch the thread', async () => {
+    const { renter, owner } = await startConversation(api);
+    const refetchRequest = new Promise((resolve) => {
+      owner.socket.on('changed', (event) => event.subjects.includes('messages') && resolve(event));
+    });
+    const { id } = await renter.say('Hi');
+    await renter.say('Hi', { id });
+    expect(await refetchRequest).toEqual({ subjects: ['messages', 'conversations'] });
+  });
+
   test('a burst keeps its order, and history pages back to what a client has', async () => {
     const { id, renter } = await startConversation(api);
     const texts = Array.from({ length: 12 }, (_, index) => `Part ${index + 1}`);

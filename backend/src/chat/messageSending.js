@@ -7,6 +7,7 @@ import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
 import { forbidden } from '../http/refusal.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
+import { Realtime } from '../realtime/realtime.js';
 import { Blocks } from './blocks.js';
 import { Conversations } from './conversations.js';
 import { MessageAlerts } from './messageAlerts.js';
@@ -23,10 +24,20 @@ import { SupportThreads } from './supportThreads.js';
   Blocks,
   SupportThreads,
   PhotoLibrary,
+  Realtime,
 )
 export class MessageSending {
-  constructor(database, conversations, log, alerts, blocks, support, photos) {
-    Object.assign(this, { database, conversations, log, alerts, blocks, support, photos });
+  constructor(database, conversations, log, alerts, blocks, support, photos, realtime) {
+    Object.assign(this, {
+      database,
+      conversations,
+      log,
+      alerts,
+      blocks,
+      support,
+      photos,
+      realtime,
+    });
   }
 
   send({ id: senderId }, { id, conversationId, text: typed, photoId }) {
@@ -34,7 +45,11 @@ export class MessageSending {
       const conversation = await this.conversations.lock(tx, conversationId, senderId);
       const draft = { id, kind: 'person', senderId };
       const repeat = await this.log.findRepeat(tx, conversation, draft);
-      if (repeat) return repeat;
+      if (repeat) {
+        // The server that stored the message may have died before it emitted `message:new`.
+        this.realtime.changed(tx, conversation.participantIds, ['messages', 'conversations']);
+        return repeat;
+      }
 
       // A socket's session is read once, at connection, and misses a later suspension or new name.
       const [sender] = await tx.select().from(users).where(eq(users.id, senderId));
