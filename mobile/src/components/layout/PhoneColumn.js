@@ -17,6 +17,7 @@ export function PhoneColumn({ children }) {
   const screenInsets = useMemo(() => (online ? insets : { ...insets, top: 0 }), [online, insets]);
   const [bannerHeight, setBannerHeight] = useState(0);
   const measureBanner = ({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height);
+  const visibleBannerHeight = online ? 0 : bannerHeight;
   // The banner's ground is the opposite of the page's.
   const isDarkUnderStatusBar = (useScheme() === 'dark') === online;
   return (
@@ -25,9 +26,9 @@ export function PhoneColumn({ children }) {
       <View style={styles.column}>
         {!online && <OfflineBanner onLayout={measureBanner} />}
         <SafeAreaInsetsContext value={screenInsets}>
-          <BannerHeight value={online ? 0 : bannerHeight}>{children}</BannerHeight>
+          <BannerHeight value={visibleBannerHeight}>{children}</BannerHeight>
         </SafeAreaInsetsContext>
-        <Toasts />
+        <Toasts bannerHeight={visibleBannerHeight} />
       </View>
     </GestureHandlerRootView>
   );

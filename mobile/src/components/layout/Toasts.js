@@ -9,7 +9,12 @@ function ToastCard({ tone, icon, title, detail, onPress }) {
     onPress?.();
   };
   return (
-    <Card onPress={dismiss} style={useStyles().toast}>
+    // A button takes no accessible name from a child with the alert role.
+    <Card
+      label={[title, detail].filter(Boolean).join('. ')}
+      onPress={dismiss}
+      style={useStyles().toast}
+    >
       <Row gap="md" role="alert">
         <Icon name={icon} size={22} color={TONES[tone].text} />
         <Titled title={title} detail={detail} />
@@ -21,9 +26,9 @@ function ToastCard({ tone, icon, title, detail, onPress }) {
 // A hidden toast is only moved off screen, where a screen reader would still find it.
 const config = { towfolk: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null) };
 
-export function Toasts() {
-  // Below the header, which keeps Back within reach.
-  const topOffset = useSafeAreaInsets().top + size.header;
+export function Toasts({ bannerHeight }) {
+  // Below the header, which keeps Back within reach. `bannerHeight` includes the top inset.
+  const topOffset = Math.max(useSafeAreaInsets().top, bannerHeight) + size.header;
   return <Toast type="towfolk" config={config} topOffset={topOffset} />;
 }
 
