@@ -100,7 +100,7 @@
   .count {
     position: absolute;
     top: 2px;
-    left: 42px;
+    left: 45px;
     scale: 0.9;
   }
 }

@@ -21,7 +21,7 @@ const Claimed = ({ trip: { claim, ...trip } }) => (
 const COLUMNS = [
   { title: 'Trip', cell: (trip) => <TripLink trip={trip} under={QUEUES.disputes.path} /> },
   RENTER_COLUMN,
-  { title: 'Reported', w: '19%', cell: (trip) => <Claimed trip={trip} /> },
+  { title: 'Claimed', w: '19%', cell: (trip) => <Claimed trip={trip} /> },
   { title: 'Status', w: 150, cell: ({ claim }) => <ClaimBadge status={claim.status} /> },
   {
     title: 'Waiting',

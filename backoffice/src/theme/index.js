@@ -51,6 +51,8 @@ export const theme = createTheme({
     Button: { size: 'md' },
     Checkbox: { size: 'md', radius: 'xs' },
     Drawer: { closeButtonProps: CLOSE_BUTTON },
+    // The placeholder is not a valid child of role="menu".
+    Menu: { withInitialFocusPlaceholder: false },
     Modal: {
       centered: true,
       radius: 'xl',

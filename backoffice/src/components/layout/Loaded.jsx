@@ -1,5 +1,6 @@
 import { Button, Group, Skeleton, Stack } from '@mantine/core';
 import { IconPlugConnectedX, IconZoomQuestion } from '@tabler/icons-react';
+import { Link } from 'react-router';
 import { Empty } from '../ui';
 import { Columns } from './Page';
 
@@ -33,9 +34,15 @@ export const DetailSkeleton = (props) => (
   </Stack>
 );
 
-function Failure({ query: { error, refetch } }) {
+export function QueryError({ query: { error, refetch } }) {
   if (MISSING_CODES.includes(error.code)) {
-    return <Empty icon={IconZoomQuestion} title="Nothing here" text={error.message} />;
+    return (
+      <Empty icon={IconZoomQuestion} title="Nothing here" text="This link matches no record.">
+        <Button component={Link} to="/look-up" variant="default">
+          Go to Look up
+        </Button>
+      </Empty>
+    );
   }
   return (
     <Empty
@@ -55,5 +62,5 @@ function Failure({ query: { error, refetch } }) {
 /** `children(data)` once the query has data; until then its skeleton, or its error with Retry. */
 export function Loaded({ query, skeleton = <DetailSkeleton />, children }) {
   if (query.data) return children(query.data);
-  return query.isError ? <Failure query={query} /> : skeleton;
+  return query.isError ? <QueryError query={query} /> : skeleton;
 }

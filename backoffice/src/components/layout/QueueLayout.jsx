@@ -2,7 +2,7 @@ import { Group, Stack, Text, Title } from '@mantine/core';
 import { Fragment } from 'react';
 import { Navigate, NavLink, useLocation, useParams } from 'react-router';
 import { Empty, NoneYet } from '../ui';
-import { DetailSkeleton } from './Loaded';
+import { DetailSkeleton, QueryError } from './Loaded';
 import { Page } from './Page';
 import { Paged } from './Paged';
 import classes from './QueueLayout.module.css';
@@ -25,15 +25,20 @@ export function QueueRow({ to, picture, title, aside, children }) {
   );
 }
 
+function DetailPlaceholder({ query, empty }) {
+  // Without cached data, the list beside this pane already shows the error.
+  if (query.isError) return query.data ? <QueryError query={query} /> : null;
+  return query.data?.length === 0 ? <Empty {...empty} /> : <DetailSkeleton />;
+}
+
 function FirstInLine({ queue, query, empty }) {
   const { search } = useLocation();
   // A cached list may still begin with something that has been dealt with.
   const first = query.isSuccess && !query.isFetching && query.data[0];
   if (first) return <Navigate to={{ pathname: `${queue.path}/${first.id}`, search }} replace />;
-  const isEmpty = query.data?.length === 0;
   return (
     <Page title={queue.name}>
-      {isEmpty ? <Empty {...empty} /> : !query.isError && <DetailSkeleton />}
+      <DetailPlaceholder query={query} empty={empty} />
     </Page>
   );
 }

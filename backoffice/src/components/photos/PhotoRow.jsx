@@ -1,8 +1,8 @@
-import { Modal, SimpleGrid, Text, UnstyledButton } from '@mantine/core';
+import { SimpleGrid, Text, UnstyledButton } from '@mantine/core';
 import { IconPhotoOff } from '@tabler/icons-react';
 import { useState } from 'react';
-import { Magnifier } from './Magnifier';
 import classes from './photos.module.css';
+import { PhotoViewer } from './PhotoViewer';
 
 function Tile({ photo, label, size, onOpen }) {
   if (!photo) {
@@ -23,33 +23,21 @@ function Tile({ photo, label, size, onOpen }) {
 
 /** Photos, as `{ photo, label }`, that open full screen. To `compare`, they open side by side. */
 export function PhotoRow({ title, items, compare, columns = items.length }) {
-  const [enlarged, setEnlarged] = useState([]);
-  const all = items.filter(({ photo }) => photo);
+  const [openIndex, setOpenIndex] = useState(null);
+  const slides = compare ? [items.filter(({ photo }) => photo)] : items.map((item) => [item]);
   return (
     <>
       <SimpleGrid cols={columns} spacing="xs">
-        {items.map((item) => (
+        {items.map((item, index) => (
           <Tile
             key={item.label}
             {...item}
             size={compare ? 'cardUrl' : 'thumbUrl'}
-            onOpen={() => setEnlarged(compare ? all : [item])}
+            onOpen={() => setOpenIndex(compare ? 0 : index)}
           />
         ))}
       </SimpleGrid>
-      <Modal
-        fullScreen
-        radius={0}
-        title={title}
-        opened={enlarged.length > 0}
-        onClose={() => setEnlarged([])}
-      >
-        <div className={classes.viewer}>
-          {enlarged.map((item) => (
-            <Magnifier key={item.label} {...item} />
-          ))}
-        </div>
-      </Modal>
+      <PhotoViewer title={title} slides={slides} index={openIndex} onIndexChange={setOpenIndex} />
     </>
   );
 }

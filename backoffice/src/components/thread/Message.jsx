@@ -1,6 +1,6 @@
 import { Badge, Box, Group, Text } from '@mantine/core';
 import { previewOf } from '@towfolk/domain/chat';
-import { formatMoment } from '@towfolk/domain/format';
+import { formatDateAndTime } from '../../utils/format';
 import { PhotoRow } from '../photos/PhotoRow';
 import classes from './Thread.module.css';
 
@@ -9,8 +9,7 @@ export function Message({ message, people }) {
   if (kind === 'event') {
     return (
       <Text className={classes.event}>
-        <b>{message.text}</b>
-        {formatMoment(sentAt)}
+        <b>{message.text}</b> <time dateTime={sentAt}>{formatDateAndTime(sentAt)}</time>
       </Text>
     );
   }
@@ -19,12 +18,12 @@ export function Message({ message, people }) {
   return (
     <div className={classes.message} data-side={senderId === people[0].id ? 'left' : 'right'}>
       <Text size="xs" c="dimmed" px={4}>
-        <b>{sender}</b> · {formatMoment(sentAt)}
+        <b>{sender}</b> · {formatDateAndTime(sentAt)}
       </Text>
       {photo && (
         <Box w={220}>
           <PhotoRow
-            title={formatMoment(sentAt)}
+            title={formatDateAndTime(sentAt)}
             items={[{ photo, label: `Photo from ${sender}` }]}
           />
         </Box>

@@ -57,8 +57,12 @@
   text-align: center;
 
   b {
-    display: block;
+    margin-right: 4px;
     color: var(--text);
     font-weight: 600;
+  }
+
+  time {
+    white-space: nowrap;
   }
 }

@@ -1,9 +1,17 @@
 import { Stack } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { tripQuery } from '../../api/trips';
 import { ListingBadge, TripBadge } from '../../components/records/badges';
 import { TicketsPanel } from '../../components/records/CasePanels';
 import { PersonPanel } from '../../components/records/PersonPanel';
 import { ListingLink, TripLink } from '../../components/records/trailers';
+import { HandoverPanel } from '../../components/trips/HandoverPanel';
 import { Panel } from '../../components/ui';
+
+function PendingHandover({ bookingId }) {
+  const { data: trip } = useQuery(tripQuery(bookingId));
+  return trip ? <HandoverPanel trip={trip} /> : null;
+}
 
 export const TicketContext = ({ ticket: { person, trip, listing } }) => (
   <Stack>
@@ -12,6 +20,7 @@ export const TicketContext = ({ ticket: { person, trip, listing } }) => (
         <TripLink trip={trip} />
       </Panel>
     )}
+    {trip && <PendingHandover bookingId={trip.id} />}
     {listing && !trip && (
       <Panel title="Listing" aside={<ListingBadge listing={listing} />}>
         <ListingLink listing={listing} />

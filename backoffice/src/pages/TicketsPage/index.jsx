@@ -55,7 +55,7 @@ const renderRow = ({ id, person, subject, preview, status, since, assignee }) =>
     </Text>
     <Group gap="xs" wrap="nowrap" justify="space-between">
       <Text size="sm" c="dimmed" truncate>
-        {preview}
+        {preview !== subject && preview}
       </Text>
       {assignee && (
         <Badge variant="default" title={`Assigned to ${assignee}`}>

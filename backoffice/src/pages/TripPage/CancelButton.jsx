@@ -6,7 +6,7 @@ import { PARTIES } from '@towfolk/domain/trips';
 import { useController } from 'react-hook-form';
 import { cancelTrip } from '../../api/trips';
 import { ReasonDialog } from '../../components/form/ReasonDialog';
-import { nameActor } from './actors';
+import { nameActor } from '../../components/trips/actors';
 
 function describeTerms({ status }, { refundCents, keptCents }) {
   if (status === 'requested') return 'The hold on the renter’s card is released.';

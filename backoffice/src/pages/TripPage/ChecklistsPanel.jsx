@@ -4,7 +4,7 @@ import { formatMoment } from '@towfolk/domain/format';
 import { checklistFor, INSPECTION_KINDS, INSPECTION_NAMES } from '@towfolk/domain/inspections';
 import { PARTIES } from '@towfolk/domain/trips';
 import { Panel } from '../../components/ui';
-import { ROLE_NAMES } from './actors';
+import { ROLE_NAMES } from '../../components/trips/actors';
 
 const IN_ORDER = (
   <Group gap={4} c="good" fw={500}>

@@ -4,7 +4,7 @@ import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { ClaimBadge } from '../../components/records/badges';
 import { Facts, Panel, Quote } from '../../components/ui';
-import { nameActor } from './actors';
+import { nameActor } from '../../components/trips/actors';
 import { whoPaysWhat } from './whoPaysWhat';
 
 const Figure = ({ label, children }) => (

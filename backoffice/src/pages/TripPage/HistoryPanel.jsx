@@ -3,7 +3,7 @@ import { formatMoment } from '@towfolk/domain/format';
 import { statusLabel } from '@towfolk/domain/trips';
 import { Panel } from '../../components/ui';
 import { joinDetails } from '../../utils/format';
-import { ROLE_NAMES } from './actors';
+import { ROLE_NAMES } from '../../components/trips/actors';
 
 const whoDid = ({ actor, byStaff }) =>
   byStaff && actor !== 'staff' ? `Support, as the ${actor}` : ROLE_NAMES[actor];

@@ -7,7 +7,7 @@ import { Link } from 'react-router';
 import { MessageButton } from '../../components/records/MessageButton';
 import { PersonLink } from '../../components/records/people';
 import { Facts, Panel, Quote } from '../../components/ui';
-import { ROLE_NAMES } from './actors';
+import { ROLE_NAMES } from '../../components/trips/actors';
 
 const COMPACT = { variant: 'subtle', size: 'sm', px: 'xs', mr: -10, leftSection: null };
 

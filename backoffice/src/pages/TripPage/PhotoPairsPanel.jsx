@@ -24,7 +24,14 @@ const Extras = ({ kind, photos }) => (
 );
 
 export function PhotoPairsPanel({ inspections }) {
-  const sets = INSPECTION_KINDS.map((kind) => inspections[kind]?.photos ?? []);
+  if (!inspections.return) {
+    return (
+      <Panel title="Pickup photos">
+        <PhotoGrid title="Pickup" photos={inspections.pickup.photos} />
+      </Panel>
+    );
+  }
+  const sets = INSPECTION_KINDS.map((kind) => inspections[kind].photos);
   const extras = sets.map((photos) => photosOf(photos, 'extra'));
   return (
     <Panel title="Pickup and return photos" note="Click a pair to zoom">

@@ -4,7 +4,7 @@ import { removeReviewText } from '../../api/trips';
 import { ReasonDialog } from '../../components/form/ReasonDialog';
 import { Panel, Quote } from '../../components/ui';
 import { joinDetails } from '../../utils/format';
-import { nameActor } from './actors';
+import { nameActor } from '../../components/trips/actors';
 
 const REMOVAL_REASONS = {
   Abusive: 'Your review was abusive or threatening, which our terms don’t allow.',

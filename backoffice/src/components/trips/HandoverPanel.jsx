@@ -5,8 +5,8 @@ import { formatDuration } from '@towfolk/domain/format';
 import { awaitedParties, inspectionDueIn } from '@towfolk/domain/inspections';
 import { CLAIM_HOURS } from '@towfolk/domain/trips';
 import { confirmHandover, openDispute } from '../../api/trips';
-import { ReasonDialog } from '../../components/form/ReasonDialog';
-import { Panel } from '../../components/ui';
+import { ReasonDialog } from '../form/ReasonDialog';
+import { Panel } from '../ui';
 import { useNow } from '../../stores/clock';
 import { nameActor } from './actors';
 
@@ -66,7 +66,7 @@ export function HandoverPanel({ trip }) {
       <Badge color="neutral">Due in {formatDuration(-lateBy)}</Badge>
     );
   return (
-    <Panel title={`Waiting for the ${kind}`} aside={timing}>
+    <Panel title={`Awaiting ${kind}`} aside={timing}>
       <Text c="dimmed">
         {inspection
           ? `The inspection is recorded, and waits for ${names} to confirm it.`
