@@ -88,6 +88,7 @@ describe('on a trailer’s page', () => {
     ['what size ball', '2-5/16″ ball'],
     ['wich hitch', '2-5/16″ ball'],
     ['what hitch do i need', '2-5/16″ ball'],
+    ['will a 2 5/16 ball work', '2-5/16″ ball'],
     ['how much wieght can it take', '7,000 lb'],
     ['capacity?', '7,000 lb'],
     ['can it carry 5000 lbs', '7,000 lb'],
@@ -102,6 +103,7 @@ describe('on a trailer’s page', () => {
     ['how long is it', '18 ft'],
     ['do i need a brake controller', 'electric brakes'],
     ['how heavy is it empty', 'hasn’t listed its empty weight'],
+    ['is it available saturday', 'See the calendar'],
   ])('"%s" is answered from the listing', (question, expected) => {
     const reply = replyTo(question, { listing });
     expect([reply.kind, replyAsText(reply)]).toEqual([

@@ -57,6 +57,7 @@ export const TRAILER_FACTS = [
     asks: [
       'what size ball does it take',
       'is it a 2 inch ball',
+      'will my 2-5/16 ball work',
       'is this a bumper pull, gooseneck or fifth wheel',
       'hitch type on this trailer',
     ],
@@ -194,6 +195,19 @@ export const TRAILER_FACTS = [
     slug: 'pickup-and-return',
     answer: ({ approxCity, handoverTime }) => ({
       text: `It’s in ${approxCity}. Pickup and return are at ${formatTime(handoverTime)} local time, and you get the address once the owner accepts.`,
+    }),
+  },
+  {
+    heading: 'Is it available on my dates?',
+    asks: [
+      'is this trailer still available',
+      'is it free this weekend',
+      'is it available today or tomorrow',
+      'is it open on Saturday',
+    ],
+    slug: 'requesting',
+    answer: () => ({
+      text: 'See the calendar under Availability on this trailer’s page. You can request any days that it lets you pick.',
     }),
   },
 ];

@@ -39,7 +39,7 @@ export default {
     },
     {
       heading: 'How do I delete my account?',
-      text: 'In Profile, tap Delete account. Open trips, unpaid payouts and any balance have to be settled first. We then erase your personal details, ID photos, messages and listings, and keep only the records of money. It can’t be undone.',
+      text: 'In Profile, tap Delete account. Open trips, unpaid payouts and any balance have to be settled first. We then erase your personal details, ID photos, messages and listings, and keep the records of past trips. It can’t be undone.',
       asks: [
         'close my account',
         'erase my data',
