@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Crypto from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -190,6 +191,21 @@ describe('Profile', () => {
     await press('Delete for good');
     await expectText('One account to rent and host');
     expect(useSession.getState()).toMatchObject({ token: null, expired: false });
+  });
+});
+
+describe('while offline', () => {
+  afterEach(() => act(() => onlineManager.setOnline(true)));
+
+  test.each([
+    ['support', 'Send to support'],
+    ['settings/details', 'Save'],
+  ])('%s disables %p and says why', async (path, name) => {
+    renderApp({ path, user: VERIFIED_USER });
+    await screen.findByRole('button', { name });
+    await act(async () => onlineManager.setOnline(false));
+    await expectText('This needs a connection.');
+    expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 });
 

@@ -116,6 +116,15 @@ test('a renter’s answer is kept through a failure, then shown', async () => {
   expect(screen.getByText('It was bent at pickup.')).toBeOnTheScreen();
 });
 
+test.each([
+  [['returned', 'disputed'], 'Return inspection'],
+  [['active', 'disputed'], 'Pickup inspection'],
+])('a claim on a trip with the history %j links to its %s', async (statuses, expectedTitle) => {
+  openTrip('/claim', { booking: tripThatWent(statuses), claim: CLAIM });
+  await press(/Inspection photos/);
+  await expectText(expectedTitle);
+});
+
 test('a decision shows who pays what and why, and the renter pays the balance', async () => {
   const decided = (balanceDueCents) => ({
     booking: tripThatWent(['disputed', 'completed'], {

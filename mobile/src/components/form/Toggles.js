@@ -1,6 +1,7 @@
 import { Switch } from 'react-native';
 import { useColors } from '../../theme';
-import { Icon, ListRow } from '../ui';
+import { ListRow } from '../ui';
+import { CheckMark } from './CheckMark';
 
 /** A checkbox row, for a RowGroup. */
 export function CheckRow({ label, detail, value, onChange, disabled }) {
@@ -9,13 +10,7 @@ export function CheckRow({ label, detail, value, onChange, disabled }) {
       role="checkbox"
       aria-checked={Boolean(value)}
       disabled={disabled}
-      leading={
-        <Icon
-          name={value ? 'checkbox' : 'square-outline'}
-          size={24}
-          color={value ? 'brandText' : 'outline'}
-        />
-      }
+      leading={<CheckMark checked={Boolean(value)} />}
       title={label}
       detail={detail}
       trailing={null}

@@ -1,5 +1,6 @@
+import { CheckMark } from '../../components/form';
 import { Screen } from '../../components/layout';
-import { Card, Icon, Row, Tappable, Text } from '../../components/ui';
+import { Card, Row, Tappable, Text } from '../../components/ui';
 import { APPEARANCES, usePreferences } from '../../stores/preferences';
 import { useStyles } from './AppearanceScreen.styles';
 import { ThemePreview } from './components/ThemePreview';
@@ -23,11 +24,7 @@ export function AppearanceScreen() {
               >
                 <ThemePreview appearance={appearance} selected={selected} />
                 <Text variant="strong">{label}</Text>
-                <Icon
-                  name={selected ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  color={selected ? 'brandText' : 'outline'}
-                />
+                <CheckMark round checked={selected} />
               </Tappable>
             );
           })}

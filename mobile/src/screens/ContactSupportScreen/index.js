@@ -1,8 +1,8 @@
 import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
 import { supportMessageSchema } from '@towfolk/domain/support';
-import { Field } from '../../components/form';
+import { Field, SubmitFooter } from '../../components/form';
 import { Screen } from '../../components/layout';
-import { Button, Column, IconLine, Illustration, Notice, Row, Text } from '../../components/ui';
+import { Column, IconLine, Illustration, Notice, Row, Text } from '../../components/ui';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTicketOpener } from '../../hooks/useTicketOpener';
@@ -24,7 +24,7 @@ export function ContactSupportScreen({ route }) {
     <Screen
       title="Talk to support"
       closes
-      footer={<Button title="Send to support" busy={form.busy} onPress={form.submit} />}
+      footer={<SubmitFooter title="Send to support" busy={form.busy} onPress={form.submit} />}
     >
       <Row>
         <Column grow gap="xs">
@@ -33,7 +33,7 @@ export function ContactSupportScreen({ route }) {
           </Text>
           <Text color="muted">The reply comes to your Inbox.</Text>
         </Column>
-        <Illustration name="support" width={120} />
+        <Illustration name="support" width={96} />
       </Row>
       <Field
         form={form}

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchClosingPreview } from '../../api/account';
+import { SubmitFooter } from '../../components/form';
 import { LoadedScreen, Screen } from '../../components/layout';
-import { Button, Column, Text } from '../../components/ui';
+import { Column, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { deleteAccount } from '../../services/account';
 import { confirm } from '../../stores/question';
@@ -32,26 +33,19 @@ export function DeleteAccountScreen({ navigation }) {
     onSuccess: () => navigation.popTo('Tabs', { screen: 'Profile' }),
   });
 
-  const footerFor = ({ ready }) => (
-    <>
-      <Button
-        title="Delete my account"
-        kind="danger"
-        busy={busy}
-        disabled={!ready}
-        onPress={async () => (await confirm(LAST_QUESTION)) && run()}
-      />
-      {!ready && (
-        <Text variant="caption" color="muted" center>
-          Available once everything above is settled.
-        </Text>
-      )}
-    </>
+  const renderFooter = ({ ready }) => (
+    <SubmitFooter
+      title="Delete my account"
+      kind="danger"
+      busy={busy}
+      disabledReason={!ready && 'Available once everything above is settled.'}
+      onPress={async () => (await confirm(LAST_QUESTION)) && run()}
+    />
   );
   return (
     <LoadedScreen title={TITLE} query={query} skeleton={[80, 240, 140]}>
       {(preview) => (
-        <Screen title={TITLE} footer={footerFor(preview)}>
+        <Screen title={TITLE} footer={renderFooter(preview)}>
           <Column gap="sm">
             <Text variant="title" role="heading" aria-level={2}>
               {preview.ready ? 'Before you go' : 'Settle up first'}

@@ -1,7 +1,7 @@
 import { makeStyles, size, space } from '../../theme';
 
 export const useStyles = makeStyles(() => ({
-  grid: { paddingVertical: 0, paddingRight: space.sm },
+  boxes: { marginHorizontal: -space.sm },
   channelNames: { marginRight: space.sm + size.line },
   channelName: { width: size.button },
   box: { width: size.button, height: size.target, alignItems: 'center', justifyContent: 'center' },

@@ -2,9 +2,9 @@ import {
   PersonalDetailsFields,
   usePersonalDetailsForm,
 } from '../../components/account/PersonalDetailsFields';
-import { FieldFrame } from '../../components/form';
+import { FieldFrame, SubmitFooter } from '../../components/form';
 import { Screen, useGoBack } from '../../components/layout';
-import { Button, ListRow, Notice, RowGroup } from '../../components/ui';
+import { ListRow, Notice, RowGroup } from '../../components/ui';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { saveProfile } from '../../services/account';
 import { showSuccess } from '../../services/toasts';
@@ -37,7 +37,7 @@ export function PersonalDetailsScreen() {
   return (
     <Screen
       title="Personal details"
-      footer={<Button title="Save" busy={form.busy} onPress={form.submit} />}
+      footer={<SubmitFooter title="Save" busy={form.busy} onPress={form.submit} />}
     >
       <ProfilePhoto viewer={viewer} />
       {viewer.verified && (

@@ -13,7 +13,8 @@ export function ProfileScreen() {
   const styles = useStyles();
   const viewer = useViewer();
   return (
-    <Screen tabTitle="Profile">
+    // The key resets the scroll offset after sign-out, whose row is at the bottom.
+    <Screen key={viewer?.id} tabTitle="Profile">
       {viewer ? (
         <>
           <IdentityCard viewer={viewer} />

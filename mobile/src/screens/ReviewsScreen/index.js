@@ -1,28 +1,15 @@
-import { formatCount, formatMonth } from '@towfolk/domain/format';
 import { PagedList, Screen } from '../../components/layout';
 import { ReviewCard } from '../../components/reviews/ReviewCard';
 import { StarSpread } from '../../components/reviews/StarSpread';
 import { NO_REVIEWS } from '../../components/reviews/TrailerReviews';
-import { Avatar, Column, EmptyState, IconLine, Row, Text } from '../../components/ui';
+import { EmptyState, IconLine } from '../../components/ui';
 import { usePublishedReviews } from '../../hooks/useReviews';
+import { PersonHeading, TrailerHeading } from './components/SubjectHeadings';
 
-const Person = ({ person }) => (
-  <Row gap="lg">
-    <Avatar person={person} size={64} />
-    <Column grow gap="xxs">
-      <Text variant="title" role="heading" aria-level={2}>
-        {person.name}
-      </Text>
-      <Text variant="caption" color="muted">
-        {`${formatCount(person.tripCount, 'trip')} · Joined ${formatMonth(person.createdAt)}`}
-      </Text>
-    </Column>
-  </Row>
-);
-
-const Summary = ({ summary, person }) => (
+const Summary = ({ summary, person, listingId }) => (
   <>
-    {person && <Person person={person} />}
+    {person && <PersonHeading person={person} />}
+    {listingId ? <TrailerHeading listingId={listingId} /> : null}
     <StarSpread summary={summary} />
     <IconLine icon="shield-checkmark" iconColor="good">
       Every review is from a completed trip.
@@ -40,7 +27,11 @@ export function ReviewsScreen({ route }) {
         query={query}
         rows={reviews}
         renderRow={(review) => <ReviewCard review={review} />}
-        header={summary?.ratingCount ? <Summary summary={summary} person={person} /> : undefined}
+        header={
+          summary?.ratingCount ? (
+            <Summary summary={summary} person={person} listingId={route.params.listingId} />
+          ) : undefined
+        }
         empty={
           <EmptyState icon="star-outline" title={NO_REVIEWS.title} message={NO_REVIEWS.detail} />
         }

@@ -28,6 +28,7 @@ export function Exchange({ question, reply, onLayout }) {
               params={{ slug: article.slug }}
               icon="document-text-outline"
               title={article.title}
+              detail="Read the article"
               label={`Read the article: ${article.title}`}
             />
           </View>

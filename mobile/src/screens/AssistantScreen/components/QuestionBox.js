@@ -1,4 +1,5 @@
 import { MAX_QUESTION_LENGTH } from '@towfolk/domain/help';
+import { countCharacters } from '@towfolk/domain/input';
 import { useState } from 'react';
 import { MessageInput } from '../../../components/chat/MessageInput';
 import { FieldFrame } from '../../../components/form';
@@ -7,7 +8,7 @@ import { IconButton, Row } from '../../../components/ui';
 export function QuestionBox({ onAsk }) {
   const [typed, setTyped] = useState('');
   const question = typed.trim();
-  const tooLong = question.length > MAX_QUESTION_LENGTH;
+  const tooLong = countCharacters(question) > MAX_QUESTION_LENGTH;
   const ready = question !== '' && !tooLong;
 
   function send() {

@@ -1,6 +1,7 @@
 import { ClaimStanding } from '../../../components/claims/ClaimStanding';
 import { Screen } from '../../../components/layout';
 import { TripSummary } from '../../../components/trips/TripSummary';
+import { InspectionLink } from './InspectionLink';
 import { Statement } from './Statement';
 
 /** The whole claim, as both people see it. `children` follow the report. */
@@ -12,6 +13,7 @@ export function ClaimPage({ booking, claim, offerPause, footer, children }) {
       <ClaimStanding {...{ booking, claim, offerPause }} />
       <Statement kind="report" party={reporter} at={createdAt} {...{ booking, text, photos }} />
       {answer && <Statement kind="answer" party={respondent} booking={booking} {...answer} />}
+      <InspectionLink booking={booking} />
       {children}
     </Screen>
   );

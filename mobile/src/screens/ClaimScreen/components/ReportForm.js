@@ -10,6 +10,7 @@ import { TripSummary } from '../../../components/trips/TripSummary';
 import { Notice } from '../../../components/ui';
 import { useEvidenceForm } from '../../../hooks/useEvidenceForm';
 import { confirm } from '../../../stores/question';
+import { InspectionLink } from './InspectionLink';
 import { SendFooter } from './SendFooter';
 
 function describeCoverage({ coverageTier, role }) {
@@ -76,6 +77,7 @@ export function ReportForm({ booking }) {
         inputMode="decimal"
       />
       <Notice icon="shield-outline" {...describeCoverage(booking)} />
+      <InspectionLink booking={booking} />
     </Screen>
   );
 }

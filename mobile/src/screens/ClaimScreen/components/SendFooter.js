@@ -1,20 +1,13 @@
 import { formatCount } from '@towfolk/domain/format';
-import { Button, Text } from '../../../components/ui';
-import { useOnline } from '../../../hooks/useOnline';
+import { SubmitFooter } from '../../../components/form';
 
-function findObstacle(online, { waitingCount }) {
-  if (!online) return 'Sending needs a connection.';
-  return waitingCount ? `${formatCount(waitingCount, 'photo')} still to upload.` : null;
-}
-
-export function SendFooter({ title, note, form, uploads }) {
-  const obstacle = findObstacle(useOnline(), uploads);
+export function SendFooter({ form, uploads: { waitingCount }, ...footerProps }) {
   return (
-    <>
-      <Button title={title} busy={form.busy} disabled={Boolean(obstacle)} onPress={form.submit} />
-      <Text variant="caption" color="muted" center>
-        {obstacle ?? note}
-      </Text>
-    </>
+    <SubmitFooter
+      disabledReason={waitingCount > 0 && `${formatCount(waitingCount, 'photo')} still to upload.`}
+      busy={form.busy}
+      onPress={form.submit}
+      {...footerProps}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { NOTIFICATION_CHANNELS } from '@towfolk/domain/notifications';
-import { Icon, ListRow, Row, RowGroup, Section, Tappable, Text } from '../../../components/ui';
+import { CheckMark } from '../../../components/form';
+import { ListRow, Row, RowGroup, Section, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../NotificationSettingsScreen.styles';
 
 const CHANNELS = Object.entries(NOTIFICATION_CHANNELS);
@@ -7,7 +8,7 @@ const CHANNELS = Object.entries(NOTIFICATION_CHANNELS);
 function ChannelBoxes({ kind, enabledBy, onChange }) {
   const styles = useStyles();
   return (
-    <Row gap={null}>
+    <Row gap={null} style={styles.boxes}>
       {CHANNELS.map(([channel, name]) => {
         const enabled = enabledBy[channel];
         return (
@@ -20,11 +21,7 @@ function ChannelBoxes({ kind, enabledBy, onChange }) {
             onPress={() => onChange({ kind: kind.id, channel, enabled: !enabled })}
             style={styles.box}
           >
-            <Icon
-              name={enabled ? 'checkbox' : 'square-outline'}
-              size={24}
-              color={enabled && !kind.alwaysOn ? 'brandText' : 'outline'}
-            />
+            <CheckMark checked={enabled} disabled={kind.alwaysOn} />
           </Tappable>
         );
       })}
@@ -53,7 +50,7 @@ export function SettingsGrid({ title, kinds, settings, onChange }) {
   );
   return (
     <Section title={title} action={channelNames}>
-      <RowGroup style={styles.grid}>
+      <RowGroup>
         {kinds.map((kind) => (
           <ListRow
             key={kind.id}

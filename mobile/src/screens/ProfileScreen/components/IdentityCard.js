@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayIn } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatMonth, formatNumber } from '@towfolk/domain/format';
+import { formatNumber } from '@towfolk/domain/format';
+import { formatJoinYear } from '../../../components/account/formatJoinYear';
 import { Avatar, Card, Column, Divider, Icon, IconLine, Row, Text } from '../../../components/ui';
 import { useStyles } from '../ProfileScreen.styles';
 
-const figuresOf = ({ tripCount, ratingAvg, ratingCount }) => [
+const getStatistics = ({ tripCount, ratingAvg, ratingCount }) => [
   { value: formatNumber(tripCount), label: tripCount === 1 ? 'Trip' : 'Trips' },
   { value: ratingCount ? ratingAvg.toFixed(1) : 'New', label: 'Rating' },
   { value: formatNumber(ratingCount), label: ratingCount === 1 ? 'Review' : 'Reviews' },
@@ -18,9 +18,11 @@ export function IdentityCard({ viewer }) {
       <Row gap="lg">
         <Avatar person={viewer} size={68} />
         <Column grow gap="xxs">
-          <Text variant="header">{viewer.name}</Text>
+          <Text variant="header" numberOfLines={2}>
+            {viewer.name}
+          </Text>
           <Text variant="caption" color="muted">
-            {`Joined ${formatMonth(dayIn(viewer.createdAt, deviceTimeZone()))}`}
+            {formatJoinYear(viewer)}
           </Text>
           {viewer.verified && (
             <IconLine icon="shield-checkmark" color="good">
@@ -32,7 +34,7 @@ export function IdentityCard({ viewer }) {
       </Row>
       <Divider />
       <Row gap={null}>
-        {figuresOf(viewer).map(({ value, label }, index) => (
+        {getStatistics(viewer).map(({ value, label }, index) => (
           <Column key={label} grow align="center" style={index > 0 && styles.laterFigure}>
             <Text variant="header">{value}</Text>
             <Text variant="caption" color="muted">

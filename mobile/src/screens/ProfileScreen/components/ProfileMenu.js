@@ -55,7 +55,7 @@ export function ProfileMenu({ viewer }) {
           to="TowVehicle"
           icon="car-outline"
           title="Tow vehicle"
-          detail={vehicle ? describeVehicle(vehicle) : 'Add it to see what you can tow'}
+          detail={vehicle ? describeVehicle(vehicle) : 'See what you can tow'}
         />
       </Group>
       <Group title="Settings">

@@ -1,11 +1,10 @@
 import { formatMoment } from '@towfolk/domain/format';
 import { MAX_REVIEW_LENGTH } from '@towfolk/domain/reviews';
-import { Field } from '../../../components/form';
+import { Field, SubmitFooter } from '../../../components/form';
 import { Screen } from '../../../components/layout';
 import { reviewQuestion } from '../../../components/reviews/TripReviews';
 import { TripSummary } from '../../../components/trips/TripSummary';
-import { Button, Card, Notice, Text } from '../../../components/ui';
-import { useOnline } from '../../../hooks/useOnline';
+import { Card, Notice, Text } from '../../../components/ui';
 import { styles } from '../ReviewScreen.styles';
 import { StarPicker } from './StarPicker';
 
@@ -15,15 +14,14 @@ const PROMPTS = {
 };
 
 export function ReviewForm({ booking, form, ...screen }) {
-  const online = useOnline();
   const closing = formatMoment(booking.reviewBy, booking.timeZone);
   const footer = (
-    <>
-      <Button title="Submit review" busy={form.busy} disabled={!online} onPress={form.submit} />
-      <Text variant="caption" color="muted" center>
-        {online ? 'Reviews are public, and can’t be changed.' : 'Submitting needs a connection.'}
-      </Text>
-    </>
+    <SubmitFooter
+      title="Submit review"
+      note="Reviews are public, and can’t be changed."
+      busy={form.busy}
+      onPress={form.submit}
+    />
   );
   return (
     <Screen {...screen} footer={footer}>

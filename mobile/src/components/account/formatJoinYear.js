@@ -1,0 +1,1 @@
+export const formatJoinYear = ({ createdAt }) => `Joined in ${new Date(createdAt).getFullYear()}`;
