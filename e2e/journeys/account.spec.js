@@ -52,7 +52,7 @@ test('a member adds a photo, deletes the account and comes back as someone new',
   await press(page, 'Delete account');
   await press(page, 'Delete my account');
   await press(page, 'Delete for good');
-  await press(page, 'Your account is deleted');
+  await expect(shown(page, 'One account to rent and host')).toBeInViewport();
   await press(page, 'Sign in');
   await signInWithGoogle(page, sam);
   await expect(shown(page, 'Welcome to Towfolk')).toBeVisible();

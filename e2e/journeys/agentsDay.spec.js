@@ -79,11 +79,11 @@ test('an agent gets stuck trips moving', async ({ signUp, openOffice, devConsole
   await goTo(office, 'Look up');
   await office.getByRole('link', { name: 'Stu Kendrick' }).click();
   await office.getByRole('link', { name: 'Unconfirmed pickup' }).click();
-  await office.getByRole('region', { name: 'Trip', exact: true }).getByRole('link').click();
   await press(office, 'Confirm for the owner');
   await giveReason(office, 'The owner confirmed by phone.', 'Confirm the pickup');
   await press(office, 'Trailer never came back');
   await giveReason(office, 'The renter can’t be reached.', 'Open dispute');
+  await office.getByRole('region', { name: 'Trip', exact: true }).getByRole('link').click();
   await expect(office.getByText('Awaiting answer')).toBeVisible();
 
   await office.goto(`trips/${noShow.booking.id}`);

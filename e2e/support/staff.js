@@ -61,8 +61,12 @@ export async function openBackOffice(
   return page;
 }
 
-export const goTo = (office, name) =>
-  office.getByRole('navigation', { name: 'Main' }).getByRole('link', { name }).click();
+/** Resolves once the router has replaced the previous page, whose links could match a locator. */
+export async function goTo(office, name) {
+  const link = office.getByRole('navigation', { name: 'Main' }).getByRole('link', { name });
+  await link.click();
+  await expect(link).toHaveAttribute('aria-current', 'page');
+}
 
 /** Pages through the queue as needed: earlier tests on this worker's database leave items in it. */
 export async function openInQueue(office, queue, name) {
