@@ -1,10 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
-import { LOADS } from '@towfolk/domain/catalog';
+import { LOADS, PLUGS } from '@towfolk/domain/catalog';
 import {
   DRAWN_TRAILER_TYPES,
   drawIllustration,
   drawLoad,
   drawMark,
+  drawPlug,
   drawSideOutline,
   drawTrailer,
   ILLUSTRATION_NAMES,
@@ -21,6 +22,7 @@ test.each([
   ['illustrations', ILLUSTRATION_NAMES.map((name) => drawIllustration(name, OPTIONS))],
   ['loads', Object.keys(LOADS).map((load) => drawLoad(load, OPTIONS))],
   ['side outlines', SIDES.map((side) => drawSideOutline(side, OPTIONS))],
+  ['plugs', Object.keys(PLUGS).map((plug) => drawPlug(plug, OPTIONS))],
   ['brand mark', [drawMark(OPTIONS)]],
 ])('react-native-svg has a native view for every shape of the %s', (_name, drawings) => {
   const consoleError = jest.spyOn(console, 'error');

@@ -10,7 +10,8 @@ const loading = choice('Loading', { ramps: 'Ramps', tilt: 'Tilt deck' });
 
 /**
  * The catalog, in the order to offer it. `usualFeet` and `usualPayloadLb` are rough guides, not
- * limits. `specs` are the type's own, and `checks` join the inspection's checklist.
+ * limits. `specs` are the type's own, and `checks` join the inspection's checklist. `hasRoof`
+ * selects the inspection's outlines.
  */
 export const TRAILER_TYPES = {
   utility: {
@@ -26,6 +27,7 @@ export const TRAILER_TYPES = {
     name: 'Enclosed',
     noun: 'enclosed trailer',
     hauls: 'Furniture, boxes, tools and anything that must stay dry',
+    hasRoof: true,
     usualFeet: [8, 24],
     usualPayloadLb: [1800, 6000],
     specs: {
@@ -151,6 +153,7 @@ export const TRAILER_TYPES = {
     name: 'Horse',
     noun: 'horse trailer',
     hauls: 'Horses, ponies and small livestock',
+    hasRoof: true,
     usualFeet: [12, 24],
     usualPayloadLb: [2500, 7000],
     specs: {

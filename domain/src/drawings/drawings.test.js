@@ -1,11 +1,12 @@
 import sharp from 'sharp';
-import { LOADS } from '../catalog/index.js';
+import { LOADS, PLUGS } from '../catalog/index.js';
 import { PALETTE } from '../palette/index.js';
 import {
   drawIllustration,
   drawLoad,
   drawMark,
   DRAWN_TRAILER_TYPES,
+  drawPlug,
   drawSideOutline,
   drawTrailer,
   ILLUSTRATION_NAMES,
@@ -23,6 +24,8 @@ describe.each(['light', 'dark'])('on the %s card', (scheme) => {
     ...Object.keys(LOADS).map((id) => [`the ${id} load`, drawLoad(id, { scheme })]),
     ...ILLUSTRATION_NAMES.map((name) => [name, drawIllustration(name, { scheme })]),
     ...SIDES.map((side) => [side, drawSideOutline(side, { color })]),
+    ...SIDES.map((side) => [`roofed ${side}`, drawSideOutline(side, { color, hasRoof: true })]),
+    ...Object.keys(PLUGS).map((plug) => [plug, drawPlug(plug, { scheme })]),
     ['mark', drawMark({ color })],
   ];
 

@@ -1,6 +1,7 @@
 export { drawIllustration, ILLUSTRATION_NAMES } from './illustrations/index.js';
 export { drawLoad } from './loads.js';
 export { drawMark } from './mark.js';
+export { drawPlug } from './plugs.js';
 export { drawSideOutline } from './sideOutline.js';
 export { DRAWN_TRAILER_TYPES, drawTrailer } from './trailers/index.js';
 

@@ -1,3 +1,4 @@
+import { TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { drawSideOutline } from '@towfolk/domain/drawings';
 import {
   MAX_INSPECTION_PHOTOS,
@@ -44,8 +45,9 @@ const PHOTO_MENU = [
   { value: 'remove', label: 'Remove', icon: 'trash-outline', destructive: true },
 ];
 
-function EmptySlot({ side, isNext, onPress }) {
+function EmptySlot({ type, side, isNext, onPress }) {
   const styles = useStyles();
+  const { hasRoof } = TRAILER_TYPES[type];
   const color = useColors()[isNext ? 'brandText' : 'outline'];
   return (
     <Tappable
@@ -53,7 +55,7 @@ function EmptySlot({ side, isNext, onPress }) {
       onPress={onPress}
       style={[styles.tile, styles.slot, isNext && styles.nextSlot]}
     >
-      <Drawing xml={drawSideOutline(side, { color })} width="78%" aspectRatio={3 / 2} />
+      <Drawing xml={drawSideOutline(side, { color, hasRoof })} width="78%" aspectRatio={3 / 2} />
       <View style={[styles.corner, isNext ? styles.nextShutter : styles.shutter]}>
         <Icon name="camera" size={14} color={isNext ? 'onBrand' : 'muted'} />
       </View>
@@ -70,7 +72,7 @@ const SideName = ({ side, separator }) => (
 );
 
 /** The four guided slots and the extras. `photos` are the draft's, then those already submitted. */
-export function DraftPhotos({ draft, photos: unnamed, pickup }) {
+export function DraftPhotos({ type, draft, photos: unnamed, pickup }) {
   const styles = useStyles();
   const zoom = usePhotoZoom();
   const photos = labelPhotos(unnamed, draft.kind);
@@ -112,7 +114,12 @@ export function DraftPhotos({ draft, photos: unnamed, pickup }) {
     const [photo] = photosOf(photos, side);
     if (photo) return tileOf(photo);
     return (
-      <EmptySlot side={side} isNext={side === missing[0]} onPress={() => add([side], 'camera')} />
+      <EmptySlot
+        type={type}
+        side={side}
+        isNext={side === missing[0]}
+        onPress={() => add([side], 'camera')}
+      />
     );
   }
 
@@ -127,7 +134,7 @@ export function DraftPhotos({ draft, photos: unnamed, pickup }) {
     <>
       <Section
         title="Walk around the trailer"
-        hint={pickup ? 'Match each pickup photo’s angle.' : 'Step back until the whole side fits.'}
+        hint={pickup ? 'Match each pickup photo’s angle.' : 'Get the whole side in view.'}
         action={progress}
       >
         <TileGrid columns={pickup ? 1 : 2}>

@@ -98,7 +98,7 @@ export function Recorder({ booking, handover }) {
     <Screen title={INSPECTION_NAMES[kind]} action={discard} footer={footer} scrollRef={scroll}>
       <EarlyNotice booking={booking} />
       <MergeNotice booking={booking} handover={handover} />
-      <DraftPhotos draft={draft} photos={photos} pickup={pickup} />
+      <DraftPhotos type={booking.type} draft={draft} photos={photos} pickup={pickup} />
       <ChecklistEditor
         type={booking.type}
         checklist={draft.checklist}

@@ -46,7 +46,7 @@ function describeReview(booking, { photos, checklist }) {
   const uncheckedCount = checklistFor(booking.type).filter(({ id }) => !checklist[id]).length;
   const condition = uncheckedCount
     ? `The checklist has ${formatCount(uncheckedCount, 'item')} left unchecked.`
-    : 'The whole checklist is marked as in order.';
+    : 'Every checklist item is checked.';
   return {
     tone: 'waiting',
     icon: isMerged ? 'git-merge' : 'eye',

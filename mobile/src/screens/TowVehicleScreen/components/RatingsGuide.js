@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Sheet } from '../../../components/layout';
 import { Button, Column, IconDisc, Row, Text } from '../../../components/ui';
+import { HitchLabelExample, PlugExamples } from './RatingExamples';
 
-const PLACES_TO_LOOK = [
+const TOPICS = [
   {
     icon: 'book-outline',
     title: 'Tow rating',
@@ -12,6 +13,7 @@ const PLACES_TO_LOOK = [
     icon: 'pricetag-outline',
     title: 'Tongue rating',
     text: 'It’s on the label on the hitch’s crossbar, as “max tongue weight” or “TW”. Read the “weight carrying” column. For a gooseneck or fifth wheel, look for “pin weight” or “vertical load”.',
+    example: <HitchLabelExample />,
   },
   {
     icon: 'link-outline',
@@ -22,6 +24,7 @@ const PLACES_TO_LOOK = [
     icon: 'flash-outline',
     title: 'Plug',
     text: 'Look beside the hitch. A flat strip with four or five pins is a 4-flat or 5-flat. A round socket under a lid is a 7-way.',
+    example: <PlugExamples />,
   },
   {
     icon: 'speedometer-outline',
@@ -42,14 +45,17 @@ export function RatingsGuide() {
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title="Where to find each rating">
-        {PLACES_TO_LOOK.map(({ icon, title, text }) => (
-          <Row key={title} gap="md" align="flex-start">
-            <IconDisc name={icon} />
-            <Column grow gap="xxs">
-              <Text variant="strong">{title}</Text>
-              <Text color="muted">{text}</Text>
-            </Column>
-          </Row>
+        {TOPICS.map(({ icon, title, text, example }) => (
+          <Column key={title} gap="sm">
+            <Row>
+              <IconDisc name={icon} size={32} />
+              <Text variant="section" role="heading" aria-level={2}>
+                {title}
+              </Text>
+            </Row>
+            <Text color="muted">{text}</Text>
+            {example}
+          </Column>
         ))}
       </Sheet>
     </>
