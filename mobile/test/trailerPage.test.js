@@ -11,6 +11,7 @@ import { Platform, Share } from 'react-native';
 import { refresh } from '../src/api/queryClient';
 import { DateRangeSheet, DayBox, TimeBox } from '../src/components/calendar';
 import { usePreferences } from '../src/stores/preferences';
+import { chooseDates } from '../src/stores/search';
 import { saveTowVehicle } from '../src/stores/towVehicle';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
 import { expectText, typeInto } from './support/steps';
@@ -74,7 +75,10 @@ const openTrailer = ({ query = '', replies, ...options } = {}) =>
     ...options,
   });
 
-beforeEach(() => saveTowVehicle(null));
+beforeEach(() => {
+  saveTowVehicle(null);
+  chooseDates(null);
+});
 
 describe('the trailer page', () => {
   test('shows the trailer, and prices tapped dates with the coverage that the owner adds', async () => {
@@ -146,6 +150,25 @@ test('a heart stays filled if the server refuses to remove it, and the row goes 
   await expectText('We couldn’t find that trailer.');
   await tap('Remove from saved');
   await expectText('Nothing saved yet');
+});
+
+test('a saved trailer opens with the dates of the current search', async () => {
+  chooseDates({ startDate: '2027-01-15', endDate: '2027-01-18' });
+  const savedPage = { items: [{ ...HAULER, available: true }], nextCursor: null };
+  openTrailer({
+    path: 'saved',
+    user: VERIFIED_USER,
+    replies: { 'GET /saved-trailers': savedPage },
+  });
+  await tapText(HAULER.title);
+  await expectText('$207 total');
+});
+
+test('switching accounts during profile completion returns to sign-in for the same request', async () => {
+  openTrailer({ user: { ...VERIFIED_USER, phone: null, idStatus: 'none', verified: false } });
+  await tapText('Request to book');
+  await tap('Switch account');
+  await expectText('Sign in to request this trailer');
 });
 
 test('a link opened on first launch reaches its screen, and the tour waits behind it', async () => {

@@ -6,7 +6,7 @@ import { useColumnWidth } from '../components/layout';
 import { moveSearchTo } from '../stores/search';
 import { useAction } from './useAction';
 
-const RADIUS_MI = { min: 5, max: 25 };
+const RADIUS_MI = { min: 10, max: 25 };
 // About as many price tags as fit on a phone without overlapping.
 const FRAMED_TRAILER_COUNT = 10;
 const MARGIN = 1.2;

@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { font, makeStyles, radius, size, space } from '../../theme';
 import { Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
 
+/** Skeleton heights for two cards: a photo and two lines each. */
+export const TRAILER_CARDS_SKELETON = [196, 20, 14, 196, 20, 14];
+
 const describeSize = ({ capacityLb, lengthFt, hitch }) =>
   formatFacts([
     capacityLb && `${formatPounds(capacityLb)} capacity`,

@@ -1,11 +1,9 @@
 import { formatCount, formatDayRange, formatShortDay } from '@towfolk/domain/format';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { makeStyles, radius, size, space } from '../../theme';
-import { useColumnWidth } from '../layout';
 import { Column, CountBadge, Icon, IconButton, Row, Tappable, Text } from '../ui';
-
-const NARROW_WIDTH = 360;
 
 /** On a narrow phone the range takes both lines, which leaves the place room for its name. */
 function describeDates(dates, narrow) {
@@ -36,7 +34,7 @@ function Choice({ caption, value, ...column }) {
 /** Place, dates and filters. `onOpen` gets the name of the one to change, for SearchSheets. */
 export function SearchBar({ search: { place, dates, activeFilters }, onOpen, leading }) {
   const styles = useStyles();
-  const narrow = useColumnWidth() < NARROW_WIDTH;
+  const narrow = useIsNarrowLayout();
   const range = dates && formatDayRange(dates.startDate, dates.endDate);
   const filterCount = activeFilters.length;
   return (

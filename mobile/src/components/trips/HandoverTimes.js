@@ -4,15 +4,17 @@ import { tripTimes } from '@towfolk/domain/trips';
 import { useNow } from '../../hooks/useNow';
 import { Column, Icon, IconLine, Row, Text } from '../ui';
 
-function Handover({ label, day, time, align }) {
+function Handover({ label, day, time, textAlign }) {
   const year = yearUnlessCurrent(day, useNow());
   return (
-    <Column grow align={align} accessible>
-      <Text variant="eyebrow" color="muted">
+    <Column grow accessible>
+      <Text variant="eyebrow" color="muted" style={{ textAlign }}>
         {label}
       </Text>
-      <Text variant="section">{formatDay(day)}</Text>
-      <Text variant="caption" color="muted">
+      <Text variant="section" style={{ textAlign }}>
+        {formatDay(day)}
+      </Text>
+      <Text variant="caption" color="muted" style={{ textAlign }}>
         {year ? `${year} · ${time}` : time}
       </Text>
     </Column>
@@ -26,14 +28,14 @@ export function HandoverTimes({ trip, between = <Icon name="arrow-forward" color
   const isLocal = wallClock(tripTimes(trip).startsAt, deviceTimeZone()).time === handoverTime;
   return (
     <Column gap="sm">
-      <Row>
+      <Row gap="xxs">
         <Handover label="Pickup" day={startDate} time={time} />
         {between}
         <Handover
           label="Return"
           day={endDate}
           time={startDate === endDate ? 'By midnight' : time}
-          align="flex-end"
+          textAlign="right"
         />
       </Row>
       {!isLocal && <IconLine icon="globe-outline">{`Times are local to ${approxCity}.`}</IconLine>}

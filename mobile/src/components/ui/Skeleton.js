@@ -8,7 +8,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import { makeStyles, radius, space } from '../../theme';
 
-/** Pulsing blocks of the given `heights`, in the shape of what is loading. */
+const MAX_TEXT_HEIGHT = 32;
+const TEXT_WIDTHS = ['45%', '75%'];
+
+function getBlockWidth(height, index) {
+  return height <= MAX_TEXT_HEIGHT ? TEXT_WIDTHS[index % TEXT_WIDTHS.length] : '100%';
+}
+
+/** Pulsing blocks of the given `heights`. Low blocks are drawn shorter, like lines of text. */
 export function Skeleton({ heights = [110, 110, 110] }) {
   const styles = useStyles();
   const opacity = useSharedValue(1);
@@ -19,7 +26,7 @@ export function Skeleton({ heights = [110, 110, 110] }) {
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.stack, pulse]}>
       {heights.map((height, index) => (
-        <View key={index} style={[styles.block, { height }]} />
+        <View key={index} style={[styles.block, { height, width: getBlockWidth(height, index) }]} />
       ))}
     </Animated.View>
   );

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { PagedList, Screen } from '../../components/layout';
 import { SaveButton } from '../../components/listing/SaveButton';
-import { TrailerCard } from '../../components/listing/TrailerCard';
+import { TRAILER_CARDS_SKELETON, TrailerCard } from '../../components/listing/TrailerCard';
 import { FilterChips, SearchBar, SearchSheets, TypeChips } from '../../components/search';
 import { Chip } from '../../components/ui';
 import { useSearch } from '../../hooks/useSearch';
@@ -62,7 +62,7 @@ export function ExploreScreen({ navigation }) {
           ref={list}
           query={trailers}
           header={chips}
-          skeleton={[310, 310]}
+          skeleton={TRAILER_CARDS_SKELETON}
           empty={<NoResults search={search} onChangePlace={askForPlace} />}
           renderRow={(trailer) => (
             <TrailerCard

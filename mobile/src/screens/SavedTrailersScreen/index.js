@@ -1,17 +1,19 @@
 import { PagedList, Screen } from '../../components/layout';
 import { SaveButton } from '../../components/listing/SaveButton';
-import { TrailerCard } from '../../components/listing/TrailerCard';
+import { TRAILER_CARDS_SKELETON, TrailerCard } from '../../components/listing/TrailerCard';
 import { EmptyState } from '../../components/ui';
 import { useSavedTrailers } from '../../hooks/useSavedTrailers';
+import { useSearch } from '../../hooks/useSearch';
 import { PausedTrailer } from './components/PausedTrailer';
 
 export function SavedTrailersScreen({ navigation }) {
+  const { dates } = useSearch();
   const renderRow = (trailer) =>
     trailer.available ? (
       <TrailerCard
         trailer={trailer}
-        action={<SaveButton listing={trailer} />}
-        onPress={() => navigation.navigate('Trailer', { listingId: trailer.id })}
+        action={<SaveButton key={trailer.id} listing={trailer} />}
+        onPress={() => navigation.navigate('Trailer', { listingId: trailer.id, ...dates })}
       />
     ) : (
       <PausedTrailer trailer={trailer} />
@@ -33,7 +35,7 @@ export function SavedTrailersScreen({ navigation }) {
         query={useSavedTrailers()}
         renderRow={renderRow}
         empty={empty}
-        skeleton={[320, 320]}
+        skeleton={TRAILER_CARDS_SKELETON}
       />
     </Screen>
   );

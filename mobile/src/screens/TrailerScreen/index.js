@@ -4,7 +4,7 @@ import { useTrailer } from '../../hooks/useTrailer';
 import { useViewer } from '../../stores/session';
 import { TrailerPage } from './components/TrailerPage';
 
-const SKELETON = [220, 72, 76, 88, 120];
+const SKELETON = [220, 28, 14, 76, 88, 120];
 
 const isRefused = ({ error }) => Boolean(error) && !error.isTemporary;
 

@@ -40,7 +40,7 @@ function Trip({ booking }) {
 export function TripScreen({ route }) {
   const query = useBooking(route.params.bookingId);
   return (
-    <LoadedScreen title="Trip" query={query} skeleton={[170, 56, 190, 140]}>
+    <LoadedScreen title="Trip" query={query} skeleton={[170, 28, 190, 140]}>
       {(booking) => <Trip key={booking.id} booking={booking} />}
     </LoadedScreen>
   );

@@ -9,16 +9,16 @@ export const TOUR_PAGES = [
     title: 'Rent the right trailer\nfrom a neighbor',
     points: {
       search: 'Search by place, dates and load',
-      'car-sport': 'See whether your vehicle can tow it',
-      card: 'Pay only when the owner says yes',
+      'car-sport': 'See if your vehicle can tow it',
+      card: 'Pay only if the owner says yes',
     },
   },
   {
     illustration: 'list',
     title: 'Put your parked\ntrailer to work',
     points: {
-      pricetag: 'List for free and keep all of the rent',
-      calendar: 'Set your own price, rules and days',
+      pricetag: 'List for free, keep all the rent',
+      calendar: 'Set your price, rules and days',
       wallet: `Get paid ${PAYOUT_DELAY_HOURS} hours after each trip starts`,
     },
   },

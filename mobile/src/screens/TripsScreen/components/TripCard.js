@@ -12,10 +12,11 @@ const isFeatured = ({ role, status }) =>
 export function TripCard({ booking, now, onPress }) {
   const styles = useStyles();
   const { otherPerson, role, status, actions } = booking;
-  const stay = describeStay(booking, now);
+  const isOpen = OPEN_STATUSES.includes(status);
+  // A past trip is listed under a heading with its year.
+  const stay = isOpen ? describeStay(booking, now) : describeStay(booking);
   const featured = isFeatured(booking);
-  const step =
-    (OPEN_STATUSES.includes(status) || actions.length > 0) && describeNextStep(booking, now);
+  const step = (isOpen || actions.length > 0) && describeNextStep(booking, now);
   const stepColor = statusLabel(booking).tone === 'bad' ? 'bad' : 'brandText';
   return (
     <Card gap={null} onPress={onPress} style={styles.card}>

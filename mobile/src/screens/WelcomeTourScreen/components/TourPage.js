@@ -1,4 +1,5 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, IconDisc, Illustration, Row, Text } from '../../../components/ui';
 import { useStyles } from '../WelcomeTourScreen.styles';
 
@@ -9,7 +10,9 @@ const MIN_ILLUSTRATION_HEIGHT = 135;
 
 export function TourPage({ page: { illustration, title, points } }) {
   const styles = useStyles();
-  const height = Math.max(MIN_ILLUSTRATION_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const height = Math.max(MIN_ILLUSTRATION_HEIGHT, safeHeight - RESERVED_HEIGHT);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
       <Column align="center" style={[styles.illustration, { height }]}>
