@@ -56,7 +56,12 @@ export const withSearchCriteria = (schema) =>
       startDate: dayField.optional(),
       endDate: dayField.optional(),
       maxPriceCents: numberField(TOP_PRICE_CENTS),
-      specs: jsonField('Give the specs as a JSON object.').optional(),
-      vehicle: jsonField('Give the vehicle as a JSON object.').pipe(towVehicleSchema).optional(),
+      specs: jsonField('Give the specs as a JSON object.')
+        .optional()
+        .describe('A JSON object of the type’s own specs. Numbers are minimums.'),
+      vehicle: jsonField('Give the vehicle as a JSON object.')
+        .pipe(towVehicleSchema)
+        .optional()
+        .describe('A JSON object like the `towVehicle` of `POST /bookings`.'),
     })
     .transform(checkCriteria);

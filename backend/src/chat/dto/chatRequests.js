@@ -8,7 +8,7 @@ export const openConversationSchema = z.object(
 
 export const conversationsQuerySchema = pageQuerySchema.extend({
   groupId: idField.optional(),
-  unread: z.stringbool({ error: 'Use true or false.' }).optional(),
+  unread: z.stringbool({ error: 'Use true or false.' }).optional().describe('`true` or `false`.'),
 });
 
 export const historyQuerySchema = pageQuerySchema.extend({
