@@ -1,5 +1,5 @@
 import { useContext, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasOpenSheet } from '../../stores/sheets';
 import { makeStyles, size, space } from '../../theme';
@@ -7,6 +7,9 @@ import { BannerHeight } from './OfflineBanner';
 import { revealFocusedInput } from './revealFocusedInput';
 import { TabTitle, TopBar } from './TopBar';
 import { useBottomRoom } from './useBottomRoom';
+
+/** In a browser, a keyboard can scroll text-only content only if its scroll view takes focus. */
+export const SCROLL_VIEW_TAB_INDEX = Platform.select({ web: 0 });
 
 /** The fixed strip that holds a screen's or a sheet's main action. */
 export function Footer({ children, ...props }) {
@@ -56,6 +59,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollView}
+          tabIndex={SCROLL_VIEW_TAB_INDEX}
           onLayout={() => revealFocusedInput(scrollView.current)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[!bleed && styles.content, { paddingBottom }]}

@@ -8,7 +8,7 @@ import { registerOpenSheet } from '../../stores/sheets';
 import { makeStyles, radius, size, space } from '../../theme';
 import { IconButton, Row, Text } from '../ui';
 import { revealFocusedInput } from './revealFocusedInput';
-import { Footer } from './Screen';
+import { Footer, SCROLL_VIEW_TAB_INDEX } from './Screen';
 
 export const InsideSheet = createContext(false);
 
@@ -95,6 +95,7 @@ function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }
           </Row>
           <BottomSheetScrollView
             ref={scrollView}
+            tabIndex={SCROLL_VIEW_TAB_INDEX}
             onLayout={() => revealFocusedInput(scrollView.current)}
             keyboardShouldPersistTaps="handled"
           >
