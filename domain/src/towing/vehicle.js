@@ -39,8 +39,9 @@ export const lacksBrakeWiring = ({ brakeController, plug }) =>
 
 export const listHitches = (hitches) => hitches.map((hitch) => HITCHES[hitch]).join(', ');
 
-/** "Ford F-150 · tows 9,000 lb · 2″ ball" */
-export function describeVehicle({ name, towRatingLb, hitches }) {
+/** "Ford F-150 · tows 9,000 lb · 2″ ball". `hitchSeparator` precedes the list of hitches. */
+export function describeVehicle({ name, towRatingLb, hitches }, { hitchSeparator = ' · ' } = {}) {
   const rating = towRatingLb && `${name ? 'tows' : 'Tows'} ${formatPounds(towRatingLb)}`;
-  return [name, rating, listHitches(hitches)].filter(Boolean).join(' · ');
+  const summary = [name, rating].filter(Boolean).join(' · ');
+  return [summary, listHitches(hitches)].filter(Boolean).join(hitchSeparator);
 }

@@ -21,7 +21,7 @@ export function OtherPerson({ booking }) {
         {towVehicle && (
           <Quote
             label={isRenter ? 'Your tow vehicle' : 'Their tow vehicle'}
-            text={describeVehicle(towVehicle)}
+            text={describeVehicle(towVehicle, { hitchSeparator: '\n' })}
           />
         )}
         <Row>
