@@ -6,17 +6,15 @@ import { acceptedTrip } from '../support/trips.js';
 
 const GATE_CODE = 'The gate code is 4471';
 
-const openTab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
-
 const lastMessage = async (person, { conversationId }) =>
   (await person.get(`/conversations/${conversationId}/messages`)).items[0];
 
-test('after a cold start without signal, what was seen is readable and a photo still goes out', async ({
+test('after a cold start without signal, results, trips and threads are readable and a photo still goes out', async ({
   openApp,
   signUp,
   servers,
 }) => {
-  const { renter, owner, booking } = await acceptedTrip(signUp);
+  const { renter, owner, listing, booking } = await acceptedTrip(signUp);
   await say(servers, owner, booking.conversationId, [GATE_CODE, 'See you then']);
   const signal = createSignal(servers);
   const page = await openApp({
@@ -25,14 +23,14 @@ test('after a cold start without signal, what was seen is readable and a photo s
     permissions: ['geolocation'],
     geolocation: { latitude: AUSTIN.lat, longitude: AUSTIN.lng },
   });
-  const firstResult = shown(page, /lb capacity/);
+  const firstResult = shown(page, /lb\scapacity/);
   await firstResult.click();
   await expect(shown(page, 'Message owner')).toBeVisible();
   await press(page, 'Back');
-  await openTab(page, 'Trips');
-  await expect(shown(page, booking.title)).toBeVisible();
-  await openTab(page, 'Inbox');
-  await expect.poll(() => savedOn(page)).toContain(GATE_CODE);
+  // Neither the Trips tab nor the Inbox has been opened.
+  for (const cachedText of [listing.description, booking.pickup.address, GATE_CODE]) {
+    await expect.poll(() => savedOn(page)).toContain(cachedText);
+  }
 
   await signal.lose();
   await page.goto('/');

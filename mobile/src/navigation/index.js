@@ -13,6 +13,7 @@ import { AccessGate } from './AccessGate';
 import { FloatingTabBar } from './FloatingTabBar';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import { OfflinePrefetch } from './OfflinePrefetch';
 import { PushAlerts } from './PushAlerts';
 import { ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
 import { STACK_OPTIONS, StackLayer } from './StackLayer';
@@ -87,6 +88,7 @@ export function Navigation() {
           ))}
         </Stack.Navigator>
         <QuestionSheet />
+        <OfflinePrefetch />
         {ready && <PushAlerts navigation={navigationRef} />}
       </BottomSheetModalProvider>
     </NavigationContainer>

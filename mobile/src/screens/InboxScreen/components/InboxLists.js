@@ -1,24 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { ThreadRow } from '../../../components/chat/ThreadRow';
 import { PagedList } from '../../../components/layout';
 import { EmptyState, RowGroup } from '../../../components/ui';
 import { useConversations, useInbox } from '../../../hooks/useConversations';
-import { catchUpThread } from '../../../services/liveMessages';
 import { GroupCard } from './GroupCard';
-
-const THREADS_KEPT_READY = 6;
 
 export function AllThreads() {
   const navigation = useNavigation();
-  const inbox = useInbox();
-  useEffect(() => {
-    const conversations = inbox.data?.flatMap((group) => group.conversations) ?? [];
-    conversations.slice(0, THREADS_KEPT_READY).forEach(catchUpThread);
-  }, [inbox.data]);
   return (
     <PagedList
-      query={inbox}
+      query={useInbox()}
       skeleton={[220, 150, 150]}
       renderRow={(group) => <GroupCard group={group} />}
       empty={
