@@ -21,7 +21,7 @@ test('3. Verified owner with no listings: a $40 utility listing is published and
   await expect(page.getByLabel('Uploading')).toHaveCount(0);
   await press(page, 'Next');
   await page.getByRole('button', { name: 'Start it for me' }).click();
-  await page.getByLabel('Title').fill('Olive’s garden hauler');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Olive’s garden hauler');
   await press(page, 'Next');
   await press(page, 'Enter a city or ZIP code');
   await page.getByLabel('City or ZIP code').fill('boise');

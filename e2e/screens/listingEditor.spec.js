@@ -38,7 +38,7 @@ test('listing editor, from the first step to publication', async ({ openApp }) =
 test('listing overview and its list of missing fields', async ({ openApp }) => {
   const draft = await owner.post('/listings', { type: 'dump' });
   const page = await openApp({ as: owner, path: `/host/listings/${draft.id}` });
-  await expect(shown(page, 'Untitled trailer')).toBeVisible();
+  await expect(shown(page, 'Untitled dump trailer')).toBeVisible();
   await checkScreen(page, 'editor-overview');
   await press(page, 'Publish');
   await expect(shown(page, 'Enter the length.')).toBeInViewport();

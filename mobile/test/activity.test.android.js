@@ -43,7 +43,7 @@ describe('the back button', () => {
   });
 
   test('returns from an editor step to the overview', async () => {
-    renderAt('host/listings/trailer-1?step=rules');
+    renderAt('host/listings/own-trailer?step=rules');
     await expectText('Your own rules');
     await pressBackButton();
 

@@ -11,6 +11,7 @@ const PHOTO_IDS = ['1', '2', '3'].map((last) => `3b0c6f0e-52a4-4a53-9d0c-6f2b8f6
 const LISTING = {
   ...BLANK_LISTING,
   id: ID,
+  ownerId: VERIFIED_USER.id,
   status: 'active',
   type: 'utility',
   title: '12 ft with ramp gate',
@@ -99,6 +100,12 @@ test('a price is checked at its field, and saving sends nothing else', async () 
   await press('Save changes');
   await expectText('Changes saved.');
   expect(sent(`PATCH /listings/${ID}`)).toEqual([{ dayPriceCents: 19_99 }]);
+});
+
+test('a link to another owner’s listing doesn’t open the editor', async () => {
+  open(PATH, { listing: { ownerId: 'another-user' } });
+  await expectText('This isn’t your listing');
+  expect(screen.queryByText('Delete')).toBeNull();
 });
 
 test('photos are reordered and removed', async () => {

@@ -68,8 +68,8 @@ const ROUTE_CASES = {
   Attention: { path: 'host/attention', expectedText: 'Request from Ana P.' },
   Earnings: { path: 'host/earnings', expectedText: '$120.00' },
   PayoutAccount: { path: 'payout-account', expectedText: /6789/ },
-  ListingEditor: { path: 'host/listings/trailer-1', expectedText: TITLE },
-  ListingCalendar: { path: 'host/listings/trailer-1/calendar', expectedText: 'January 2027' },
+  ListingEditor: { path: 'host/listings/own-trailer', expectedText: TITLE },
+  ListingCalendar: { path: 'host/listings/own-trailer/calendar', expectedText: 'January 2027' },
 
   Profile: { path: 'profile', expectedText: 'Sam Rivera' },
   SignIn: { path: 'sign-in', user: null, expectedText: 'Continue with Google' },
@@ -152,6 +152,6 @@ test.each(Object.entries(OTHER_CASES))('renders %s', async (_name, testCase) => 
 test.each(Object.entries(EDITOR_STEP_TEXTS))(
   'renders the editor step %s',
   async (step, expectedText) => {
-    await expectCleanRender({ path: `host/listings/trailer-1?step=${step}`, expectedText });
+    await expectCleanRender({ path: `host/listings/own-trailer?step=${step}`, expectedText });
   },
 );

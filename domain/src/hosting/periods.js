@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { addMonths, monthOf } from '../dates/index.js';
 import { dayField, idField, pageQuerySchema } from '../input/index.js';
 
-export const CHART_MONTHS = 12;
+const CHART_MONTHS = 12;
 export const RECENT_DAYS = 90;
 
 export const shiftMonth = (month, count) => monthOf(addMonths(`${month}-01`, count));

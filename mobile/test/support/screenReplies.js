@@ -3,6 +3,7 @@ import { BLANK_LISTING } from '@towfolk/domain/listings';
 import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
 import { bookingAs, photoNamed } from './bookings';
 import { CONVERSATION, HANK } from './conversations';
+import { VERIFIED_USER } from './renderApp';
 
 const createPage = (...items) => ({ items, nextCursor: null });
 
@@ -82,7 +83,8 @@ export const SCREEN_REPLIES = {
   }),
   'GET /listings/trailer-1': LISTING,
   'GET /listings/trailer-1/calendar': CALENDAR,
-  'GET /listings/trailer-1/schedule': { ...CALENDAR, trips: [] },
+  'GET /listings/own-trailer': { ...LISTING, id: 'own-trailer', ownerId: VERIFIED_USER.id },
+  'GET /listings/own-trailer/schedule': { ...CALENDAR, trips: [] },
   'GET /listings/trailer-1/reviews': REVIEWS,
   'GET /people/hank/reviews': { ...REVIEWS, person: HANK },
   'GET /saved-trailers': createPage({ ...LISTING, available: true }),

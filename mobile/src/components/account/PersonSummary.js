@@ -8,10 +8,10 @@ function describeExperience({ tripCount, createdAt }) {
 }
 
 /** A person's avatar, `title`, `rating` element and ID status. `children` are further lines. */
-export function PersonSummary({ person, title = person.name, rating, children }) {
+export function PersonSummary({ person, title = person.name, rating, avatarSize = 48, children }) {
   return (
     <Row gap="md">
-      <Avatar person={person} size={48} />
+      <Avatar person={person} size={avatarSize} />
       <Column grow gap="xxs">
         <Row spread wrap gap={null} style={styles.titleRow}>
           <Text variant="strong">{title}</Text>

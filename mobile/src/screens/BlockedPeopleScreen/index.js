@@ -13,7 +13,7 @@ function BlockedPerson({ person }) {
       <ListRow
         leading={<Avatar person={person} />}
         title={person.name}
-        detail={`Since ${formatFullDay(dayIn(person.blockedAt, deviceTimeZone()))}`}
+        detail={formatFullDay(dayIn(person.blockedAt, deviceTimeZone()))}
         trailing={
           <Button
             compact

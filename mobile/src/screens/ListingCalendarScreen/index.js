@@ -3,9 +3,21 @@ import { TrailerThumb } from '../../components/listing/TrailerThumb';
 import { DayBlocker } from '../../components/schedule/DayBlocker';
 import { TripRows } from '../../components/schedule/TripRows';
 import { Column, IconLine, Row, Section, Text } from '../../components/ui';
+import { useOnline } from '../../hooks/useOnline';
 import { useLiveSchedule, useOwnListing } from '../../hooks/useOwnListing';
 
 const TITLE = 'Calendar';
+
+function SaveStatus({ isSaving }) {
+  const isOnline = useOnline();
+  if (!isOnline) return <IconLine icon="cloud-offline-outline">Changes need a connection</IconLine>;
+  if (isSaving) return <IconLine icon="sync">Saving…</IconLine>;
+  return (
+    <IconLine icon="checkmark-circle" iconColor="good">
+      Tap a day to block or free it
+    </IconLine>
+  );
+}
 
 export function ListingCalendarScreen({ route }) {
   const { listingId } = route.params;
@@ -23,12 +35,7 @@ export function ListingCalendarScreen({ route }) {
               <Text variant="strong" numberOfLines={1}>
                 {listing?.title || 'Your trailer'}
               </Text>
-              <IconLine
-                icon={saving ? 'sync' : 'checkmark-circle'}
-                iconColor={saving ? 'muted' : 'good'}
-              >
-                {saving ? 'Saving…' : 'Tap a day to block or free it'}
-              </IconLine>
+              <SaveStatus isSaving={saving} />
             </Column>
           </Row>
           <DayBlocker schedule={schedule} onChange={change} />

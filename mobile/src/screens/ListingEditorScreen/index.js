@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { LoadedScreen, Screen } from '../../components/layout';
+import { EmptyState } from '../../components/ui';
 import { useOwnListing } from '../../hooks/useOwnListing';
 import { startListing, UNSENT_LISTING } from '../../services/listingDrafts';
 import { useListingDraft } from '../../stores/listingDrafts';
@@ -27,9 +29,30 @@ function Editor({ id, listing }) {
   return <StepPage key={flow.stepId} form={form} flow={flow} />;
 }
 
+function NotOwnerPage({ listingId }) {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Listing" closes>
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="neutral"
+        title="This isn’t your listing"
+        message="Only its owner can edit it."
+        action={{
+          title: 'See the trailer',
+          onPress: () => navigation.replace('Trailer', { listingId }),
+        }}
+      />
+    </Screen>
+  );
+}
+
 function LoadedEditor({ id }) {
+  const viewerId = useViewer()?.id;
   const unsent = useListingDraft(id)?.unsent;
   const query = useOwnListing(id, { enabled: !unsent });
+  // GET /listings/:id answers anyone for an active listing.
+  if (query.data && query.data.ownerId !== viewerId) return <NotOwnerPage listingId={id} />;
   return (
     <LoadedScreen
       query={unsent ? { data: UNSENT_LISTING } : query}

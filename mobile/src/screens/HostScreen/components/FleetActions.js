@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getListingTitle } from '../../../components/listing/getListingTitle';
 import { Button, IconButton, Row } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useListingActions } from '../../../hooks/useListingActions';
@@ -30,11 +31,11 @@ export function FleetActions({ trailer }) {
   const { run, busy } = useAction((name) => actions[name](trailer));
   const open = (route) => () => navigation.navigate(route, { listingId: trailer.id });
   const isDraft = trailer.status === 'draft';
-  const title = trailer.title || 'this draft';
+  const title = getListingTitle(trailer);
 
   async function showMenu() {
     const name = await choose({
-      title: trailer.title || 'Draft',
+      title,
       options: listMenuOptions(trailer),
     });
     if (name) await run(name);

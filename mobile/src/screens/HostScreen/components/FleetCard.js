@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatDayRange, formatPrice } from '@towfolk/domain/format';
 import { RECENT_DAYS } from '@towfolk/domain/hosting';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
+import { getListingTitle } from '../../../components/listing/getListingTitle';
 import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
 import { Card, Column, Divider, Notice, Rating, Row, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
@@ -64,7 +65,7 @@ export function FleetCard({ trailer }) {
           <TrailerThumb trailer={trailer} width={76} />
           <Column grow gap="xxs">
             <Text variant="strong" numberOfLines={2}>
-              {trailer.title || 'Untitled trailer'}
+              {getListingTitle(trailer)}
             </Text>
             {status !== 'draft' && <Rating of={trailer} />}
           </Column>

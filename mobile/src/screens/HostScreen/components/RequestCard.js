@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 import { describeVehicle } from '@towfolk/domain/towing';
+import { PersonSummary } from '../../../components/account/PersonSummary';
 import { PersonRating } from '../../../components/reviews/PersonRating';
 import { Quote } from '../../../components/trips/Quote';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { TimeLeft } from '../../../components/trips/TimeLeft';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import {
-  Avatar,
   Card,
   Column,
   Divider,
@@ -19,27 +19,6 @@ import {
   Text,
 } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
-
-function Renter({ person }) {
-  const trips = person.tripCount ? formatCount(person.tripCount, 'trip') : 'first trip';
-  return (
-    <Row gap="md" grow>
-      <Avatar person={person} size={36} />
-      <Column grow>
-        <Row wrap>
-          <Text variant="strong">{person.name}</Text>
-          <PersonRating of={person} />
-        </Row>
-        <IconLine
-          icon={person.verified ? 'shield-checkmark' : 'shield-outline'}
-          iconColor={person.verified ? 'good' : 'muted'}
-        >
-          {`${person.verified ? 'Verified' : 'Not verified'} · ${trips}`}
-        </IconLine>
-      </Column>
-    </Row>
-  );
-}
 
 export function RequestCard({ booking }) {
   const navigation = useNavigation();
@@ -61,7 +40,13 @@ export function RequestCard({ booking }) {
       </Tappable>
       <Divider />
       <Row>
-        <Renter person={otherPerson} />
+        <Column grow>
+          <PersonSummary
+            person={otherPerson}
+            avatarSize={36}
+            rating={<PersonRating of={otherPerson} />}
+          />
+        </Column>
         <IconButton
           kind="secondary"
           icon="chatbubble-outline"

@@ -21,7 +21,7 @@ export const TABS = {
 
 const NO_TRAILERS = {
   trailer: 'utility',
-  title: 'No trailers listed',
+  title: 'No published trailers',
   message: 'Listing is free, and takes about three minutes.',
   offersListing: true,
 };

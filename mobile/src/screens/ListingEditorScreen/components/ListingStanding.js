@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getListingTitle } from '../../../components/listing/getListingTitle';
 import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { Button, Column, Notice, Row, Text } from '../../../components/ui';
@@ -17,7 +18,7 @@ const DISCARD = {
 export function ListingStanding({ form }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { type, title, photos, takedownReason } = form.listing;
+  const { type, photos, takedownReason } = form.listing;
   const link = { kind: 'link', compact: true, style: styles.inlineButton };
   return (
     <>
@@ -25,7 +26,7 @@ export function ListingStanding({ form }) {
         <TrailerThumb trailer={{ type, photoUrl: photos[0]?.thumbUrl }} width={96} />
         <Column grow gap="xs" align="flex-start">
           <Text variant="header" numberOfLines={2}>
-            {title || 'Untitled trailer'}
+            {getListingTitle(form.listing)}
           </Text>
           <ListingStatusBadge listing={form.saved} />
         </Column>

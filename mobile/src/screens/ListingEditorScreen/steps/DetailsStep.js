@@ -7,6 +7,7 @@ import {
   specsOf,
   TRAILER_TYPES,
 } from '@towfolk/domain/catalog';
+import { preventLineBreaks } from '@towfolk/domain/format';
 import { ChipChoice } from '../../../components/form';
 import { Divider, Row, Section } from '../../../components/ui';
 import { EditorField } from '../components/EditorField';
@@ -66,7 +67,7 @@ function OwnSpecs({ form }) {
 export function DetailsStep({ form }) {
   const { type } = form.values;
   const usual = type ? describeUsualSize(type) : {};
-  const usually = (range) => (range ? ` Usually ${range}.` : '');
+  const formatUsualRange = (range) => (range ? ` Usually ${preventLineBreaks(range)}.` : '');
   return (
     <>
       <EditorField
@@ -75,7 +76,7 @@ export function DetailsStep({ form }) {
         label="Length"
         suffix="ft"
         inputMode="decimal"
-        hint={`The deck, without the tongue.${usually(usual.length)}`}
+        hint={`The deck, without the tongue.${formatUsualRange(usual.length)}`}
       />
       <EditorField
         form={form}
@@ -83,7 +84,7 @@ export function DetailsStep({ form }) {
         label="Capacity"
         suffix="lb"
         inputMode="numeric"
-        hint={`The load it can carry: GVWR minus empty weight.${usually(usual.payload)}`}
+        hint={`The load it can carry: GVWR minus empty weight.${formatUsualRange(usual.payload)}`}
       />
       <EditorField
         form={form}

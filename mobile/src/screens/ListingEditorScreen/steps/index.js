@@ -5,6 +5,7 @@ import {
   formatPounds,
   formatPrice,
   formatTime,
+  preventLineBreaks,
 } from '@towfolk/domain/format';
 import { CalendarStep } from './CalendarStep';
 import { DetailsStep } from './DetailsStep';
@@ -71,7 +72,8 @@ export const STEPS = {
     question: 'Where is it picked up?',
     lead: 'The spot is private until you accept.',
     fields: ['lat', 'lng', 'address', 'pickupNotes'],
-    summarize: ({ listing }) => joined(listing.address, listing.approxCity),
+    summarize: ({ listing }) =>
+      joined(listing.address, listing.approxCity && preventLineBreaks(listing.approxCity)),
     Fields: PickupStep,
   },
   price: {
