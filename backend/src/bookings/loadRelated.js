@@ -7,7 +7,7 @@ import { competesWith } from './competesWith.js';
 
 const request = alias(bookings, 'request');
 
-const selectRivals = (db, ids) =>
+const selectRivals = (db, requestIds) =>
   db
     .select({
       bookingId: request.id,
@@ -20,12 +20,13 @@ const selectRivals = (db, ids) =>
     .from(request)
     .innerJoin(bookings, and(competesWith(request), ne(bookings.id, request.id)))
     .innerJoin(users, eq(users.id, bookings.renterId))
-    .where(and(inArray(request.id, ids), eq(request.status, 'requested')))
+    .where(inArray(request.id, requestIds))
     .orderBy(bookings.startDate, bookings.id);
 
 /** Four queries for any number of bookings. Returns a function from a booking to its own rows. */
 export async function loadRelated(db, rows) {
   const ids = rows.map(({ id }) => id);
+  const requestIds = rows.filter(({ status }) => status === 'requested').map(({ id }) => id);
   const partyIds = rows.flatMap(({ renterId, ownerId }) => [renterId, ownerId]);
   const [people, steps, owed, rivals] = await Promise.all([
     db.select().from(users).where(inArray(users.id, partyIds)),
@@ -35,7 +36,7 @@ export async function loadRelated(db, rows) {
       .where(inArray(bookingHistory.bookingId, ids))
       .orderBy(bookingHistory.seq),
     db.select().from(payouts).where(inArray(payouts.bookingId, ids)).orderBy(payouts.kind),
-    selectRivals(db, ids),
+    selectRivals(db, requestIds),
   ]);
 
   return (booking) => {

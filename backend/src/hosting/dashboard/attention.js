@@ -5,7 +5,7 @@ import { OVERDUE_HOURS } from '@towfolk/domain/trips';
 import { sql } from 'drizzle-orm';
 import { CLOCK } from '../../config/parts.js';
 import { Database } from '../../database/database.js';
-import { fetchPage, sortKey } from '../../database/paging.js';
+import { fetchPage, sortKey, toPage } from '../../database/paging.js';
 import { users } from '../../database/schema/accounts.js';
 import { DashboardPresenter } from './dashboard.presenter.js';
 
@@ -27,7 +27,6 @@ const openTrips = (ownerId, now) => sql`
   select
     case
       when b.status = 'requested' then case when b.respond_by > ${now} then 'request' end
-      when b.status = 'returned' then case when b.claim_by > ${now} then 'damage_window' end
       when i.id is not null and i.owner_confirmed_at is null then 'confirm_' || i.kind
       when b.status = 'active' and b.due_at <= ${addHours(now, -OVERDUE_HOURS)} then 'overdue'
       when i.id is not null then null
@@ -36,8 +35,7 @@ const openTrips = (ownerId, now) => sql`
     end,
     b.id,
     case b.status
-      when 'requested' then b.respond_by when 'returned' then b.claim_by
-      when 'accepted' then b.starts_at else b.due_at
+      when 'requested' then b.respond_by when 'accepted' then b.starts_at else b.due_at
     end,
     b.title, b.renter_id, null::json
   from bookings b
@@ -47,7 +45,11 @@ const openTrips = (ownerId, now) => sql`
     where b.status in ('accepted', 'active') and booking_id = b.id
       and kind = (case b.status when 'accepted' then 'pickup' else 'return' end)::inspection_kind
     limit 1) i on true
-  where b.owner_id = ${ownerId} and b.status in ('requested', 'accepted', 'active', 'returned')`;
+  where b.owner_id = ${ownerId} and b.status in ('requested', 'accepted', 'active')`;
+
+const selectDamageWindows = (ownerId, now) => sql`
+  select 'damage_window', id, claim_by, title, renter_id, null from bookings
+  where owner_id = ${ownerId} and status = 'returned' and claim_by > ${now}`;
 
 const claimsToAnswer = (ownerId) => sql`
   select 'claim', b.id, c.answer_by, b.title, b.renter_id, null
@@ -85,6 +87,8 @@ function payoutAccount({ id, payoutAccountId, createdAt }) {
 const RENTER = sql`(
   select json_build_object('name', name, 'deletedAt', deleted_at) from users where id = task.renter_id)`;
 
+const getSortKey = ({ rank, at, id }) => [rank, at, id];
+
 /** What needs a host now. */
 @Injectable()
 @Dependencies(Database, DashboardPresenter, CLOCK)
@@ -93,12 +97,31 @@ export class Attention {
     Object.assign(this, { db: database.db, presenter, clock });
   }
 
-  page(owner, query) {
+  async page(owner, { cursor, limit }) {
     const now = this.clock.now();
-    const sources = [openTrips, claimsToAnswer, reviewsToWrite, unreadThreads].map((source) =>
-      source(owner.id, now),
-    );
-    const tasks = sql.join([...sources, payoutAccount(owner)], sql` union all `);
+    // Every kind in the first tier outranks the second, which is queried only if the page has room.
+    const sourceTiers = [
+      [openTrips(owner.id, now), claimsToAnswer(owner.id), payoutAccount(owner)],
+      [unreadThreads(owner.id), selectDamageWindows(owner.id, now), reviewsToWrite(owner.id, now)],
+    ];
+    const rows = [];
+    for (const sources of sourceTiers) {
+      const { items } = await this.#fetchTasks(sources, { cursor, limit: limit + 1 });
+      rows.push(...items);
+      if (rows.length > limit) break;
+    }
+    return toPage(rows, limit, {
+      keyOf: getSortKey,
+      present: ({ rank: _rank, renter, message, ...task }) => ({
+        ...task,
+        preview: message && previewOf(message),
+        renterName: renter && this.presenter.nameOf(renter),
+      }),
+    });
+  }
+
+  #fetchTasks(sources, query) {
+    const tasks = sql.join(sources, sql` union all `);
     const rank = sortKey(sql`(${RANKS}::jsonb ->> task.kind)::int`, 'PgInteger');
     const at = sortKey(sql`task.at`, 'PgTimestamp').mapWith(users.createdAt);
     const id = sortKey(sql`task.id`, 'PgUUID');
@@ -116,13 +139,8 @@ export class Attention {
     return fetchPage(selection, query, {
       where: sql`task.kind is not null`,
       by: [rank, at, id],
-      keyOf: (task) => [task.rank, task.at, task.id],
+      keyOf: getSortKey,
       ascending: true,
-      present: ({ rank: _rank, renter, message, ...task }) => ({
-        ...task,
-        preview: message && previewOf(message),
-        renterName: renter && this.presenter.nameOf(renter),
-      }),
     });
   }
 }
