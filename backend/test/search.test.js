@@ -1,4 +1,8 @@
-import { boundsAround } from '@towfolk/domain/places';
+import { boundsAround, isInBounds } from '@towfolk/domain/places';
+import { eq } from 'drizzle-orm';
+import { listings } from '../src/database/schema/listings.js';
+import { Gazetteer } from '../src/places/gazetteer.js';
+import { readZips } from '../src/places/placeTables.js';
 import { buildNearestQuery } from '../src/search/nearestQuery.js';
 import { AUSTIN, publishListing } from './support/listings.js';
 import { useTestApi } from './support/testApi.js';
@@ -9,6 +13,8 @@ const SEATTLE = { lat: 47.61, lng: -122.33 };
 const DENVER = { lat: 39.74, lng: -104.99 };
 const PUEBLO = { lat: 38.27, lng: -104.61 };
 const MIAMI = { lat: 25.77, lng: -80.2 };
+const NEW_YORK = { lat: 40.75, lng: -73.98 };
+const PHILADELPHIA = { lat: 39.95, lng: -75.16 };
 const FARGO = { lat: 46.86, lng: -96.81 };
 
 const api = useTestApi();
@@ -117,17 +123,47 @@ describe('a crowded city', () => {
   });
 });
 
-test('the database reads the nearest listings from an index, in order', async () => {
-  const criteria = { ...AUSTIN, type: 'dump', startDate: '2027-01-09', endDate: '2027-01-12' };
-  const { text, values } = buildNearestQuery(criteria, { count: 21 });
+test('a wide map view over many ZIP codes returns the 60 pins nearest to its center', async () => {
+  const gazetteer = api.app.get(Gazetteer);
+  const { id } = await publish(PHILADELPHIA);
+  const [{ id: _id, pos: _pos, ...template }] = await api.db
+    .select()
+    .from(listings)
+    .where(eq(listings.id, id));
+  const cityZips = readZips().filter((zip) => isInBounds(zip, boundsAround(NEW_YORK, 8)));
+  await api.db
+    .insert(listings)
+    .values(cityZips.map((zip) => ({ ...template, ...gazetteer.locate(zip) })));
+
+  const { items, more } = await read('/map/pins', boundsAround(NEW_YORK, 200));
+
+  expect(items).toHaveLength(60);
+  expect(items.map(({ approxCity }) => approxCity)).not.toContain('Philadelphia, PA');
+  expect(more).toBe(true);
+});
+
+async function explainSearch(criteria) {
+  const { text, values } = buildNearestQuery({ ...AUSTIN, ...criteria }, { count: 21 });
   const { rows } = await api.database.transaction(async ({ client }) => {
-    // A table this small would otherwise just be read whole.
+    // The planner would use a sequential scan for a table this small.
     await client.query('set local enable_seqscan = off');
     return client.query(`explain ${text}`, values);
   });
-  expect(JSON.stringify(rows)).toMatch(
-    /Index Scan using listings_(search|nearby).*Order By: \(pos <->/,
-  );
+  return rows.map((row) => row['QUERY PLAN']).join('\n');
+}
+
+test('the database reads the nearest listings from an index, in order', async () => {
+  const plan = await explainSearch({
+    type: 'dump',
+    startDate: '2027-01-09',
+    endDate: '2027-01-12',
+  });
+  expect(plan).toMatch(/Index Scan using listings_(search|nearby).*Order By: \(pos <->/s);
+});
+
+test('the index evaluates a vehicle’s tow rating', async () => {
+  const plan = await explainSearch({ vehicle: { towRatingLb: 1500, loadLb: 1400, hitches: [] } });
+  expect(plan).toMatch(/Index Cond: .*COALESCE\(empty_weight_lb, 0\) <= 100/);
 });
 
 test('places are suggested, named and listed for a map', async () => {
