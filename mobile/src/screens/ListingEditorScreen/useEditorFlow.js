@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { publishListing } from '../../api/ownListings';
 import { useAction } from '../../hooks/useAction';
 import { useDismissKey } from '../../hooks/useDismissKey';
@@ -95,11 +95,12 @@ export function useEditorFlow(form) {
 
   const settleChanges = useLeaving(form, { draftSave, changesSave });
   const previousId = form.isDraft ? STEP_IDS[position - 1] : undefined;
-  const goBack = useCallback(
-    () => navigation.setParams({ step: previousId }),
-    [navigation, previousId],
+  const leaveStep = async () => (await settleChanges()) && open(undefined);
+  const hasPreviousPage = !published && Boolean(form.isDraft ? previousId : stepId);
+  useDismissKey(
+    useIsFocused() && hasPreviousPage,
+    form.isDraft ? () => open(previousId) : leaveStep,
   );
-  useDismissKey(useIsFocused() && Boolean(form.isDraft ? previousId : stepId), goBack);
 
   return {
     stepId,
@@ -108,7 +109,7 @@ export function useEditorFlow(form) {
     published,
     open,
     openField,
-    leaveStep: async () => (await settleChanges()) && open(undefined),
+    leaveStep,
     draftSave,
     changesSave,
     publication,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Pager, Screen, useColumnWidth, useTabBarOffset } from '../../components/layout';
@@ -15,7 +16,7 @@ export function WelcomeTourScreen() {
   const pager = useRef(null);
   const [current, setCurrent] = useState(0);
   const isLast = current === TOUR_PAGES.length - 1;
-  useDismissKey(current > 0, () => pager.current.prev());
+  useDismissKey(useIsFocused() && current > 0, () => pager.current.prev());
 
   return (
     <Screen scroll={false}>
