@@ -132,6 +132,13 @@ test('a swipe back from a form with unsaved input asks first', async () => {
   await expectText('Discard your changes?');
 });
 
+test('large system text doubles the content, but not the fixed footer', async () => {
+  renderAt('trailers/trailer-1');
+
+  expect(await screen.findByText('Light and tidy.')).toHaveProp('maxFontSizeMultiplier', 2);
+  expect(screen.getByText('Add dates')).toHaveProp('maxFontSizeMultiplier', 1.4);
+});
+
 test('the chosen theme applies to native views', async () => {
   jest.spyOn(Appearance, 'setColorScheme');
   renderAt('settings/appearance');

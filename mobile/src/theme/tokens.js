@@ -20,6 +20,8 @@ export const font = {
   heavy: 'Inter_800ExtraBold',
 };
 
+export const maxFontScale = { body: 2, limited: 1.4 };
+
 const style = (fontFamily, fontSize, lineHeight, letterSpacing = 0) => ({
   fontFamily,
   fontSize,

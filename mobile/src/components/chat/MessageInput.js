@@ -1,5 +1,6 @@
 import { Platform, TextInput } from 'react-native';
 import { makeStyles, size, space, typography, useColors, useScheme } from '../../theme';
+import { useMaxFontScale } from '../ui';
 
 const TALLEST_INPUT = 132;
 
@@ -7,6 +8,7 @@ export const MessageInput = (props) => (
   <TextInput
     placeholderTextColor={useColors().muted}
     keyboardAppearance={useScheme()}
+    maxFontSizeMultiplier={useMaxFontScale()}
     style={useStyles().input}
     {...props}
   />

@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import { useMaskedInputProps } from 'react-native-mask-input';
 import { makeStyles, radius, size, space, typography, useColors, useScheme } from '../../theme';
 import { InsideSheet } from '../layout/Sheet';
-import { Icon, Row, Text } from '../ui';
+import { Icon, Row, Text, useMaxFontScale } from '../ui';
 import { FieldFrame } from './FieldFrame';
 import { SheetInput } from './SheetInput';
 
@@ -69,6 +69,7 @@ export function TextBox({
             onBlur?.();
           }}
           multiline={multiline}
+          maxFontSizeMultiplier={useMaxFontScale()}
           keyboardAppearance={useScheme()}
           placeholderTextColor={useColors().muted}
           style={[styles.input, multiline && styles.multiline, style]}

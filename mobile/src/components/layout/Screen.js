@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasOpenSheet } from '../../stores/sheets';
 import { makeStyles, size, space } from '../../theme';
+import { LimitedFontScale } from '../ui';
 import { BannerHeight } from './OfflineBanner';
 import { revealFocusedInput } from './revealFocusedInput';
 import { TabTitle, TopBar } from './TopBar';
@@ -16,7 +17,7 @@ export function Footer({ children, ...props }) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.lg);
   return (
     <View style={[useStyles().footer, { paddingBottom }]} {...props}>
-      {children}
+      <LimitedFontScale>{children}</LimitedFontScale>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { describeUsualSize, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { formatFacts } from '@towfolk/domain/format';
-import { Column, Row, Text, TrailerDrawing } from '../ui';
+import { Column, LimitedFontScale, Row, Text, TrailerDrawing } from '../ui';
 
 /** A type's drawing, what it hauls and its usual size. `badge` stands beside its name. */
 export function TypeSummary({ type, badge }) {
@@ -9,18 +9,20 @@ export function TypeSummary({ type, badge }) {
   return (
     <Row gap="md">
       <TrailerDrawing type={type} width="32%" />
-      <Column grow gap="xxs">
-        <Row wrap spread gap="xxs">
-          <Text variant="section">{name}</Text>
-          {badge}
-        </Row>
-        <Text variant="caption">{hauls}</Text>
-        {length && (
-          <Text variant="caption" color="muted">
-            {formatFacts([length, payload])}
-          </Text>
-        )}
-      </Column>
+      <LimitedFontScale>
+        <Column grow gap="xxs">
+          <Row wrap spread gap="xxs">
+            <Text variant="section">{name}</Text>
+            {badge}
+          </Row>
+          <Text variant="caption">{hauls}</Text>
+          {length && (
+            <Text variant="caption" color="muted">
+              {formatFacts([length, payload])}
+            </Text>
+          )}
+        </Column>
+      </LimitedFontScale>
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, radius, space, TONES, useColors } from '../../theme';
+import { makeStyles, maxFontScale, radius, space, TONES, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -9,7 +9,7 @@ export function Badge({ label, tone = 'neutral', icon, style }) {
   return (
     <Row gap="xs" style={[useStyles().badge, { backgroundColor: useColors()[ground] }, style]}>
       {icon && <Icon name={icon} size={12} color={text} />}
-      <Text variant="tag" color={text}>
+      <Text variant="tag" color={text} maxFontSizeMultiplier={maxFontScale.limited}>
         {label}
       </Text>
     </Row>

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { font, makeStyles, radius, size, space, useColors } from '../../theme';
+import { font, makeStyles, maxFontScale, radius, size, space, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -51,7 +51,13 @@ export function Button({
       {...props}
     >
       {busy ? spinner : icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="strong" color={color} center style={!compact && styles.title}>
+      <Text
+        variant="strong"
+        color={color}
+        center
+        maxFontSizeMultiplier={maxFontScale.limited}
+        style={!compact && styles.title}
+      >
         {title}
       </Text>
     </Tappable>

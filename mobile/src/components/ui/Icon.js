@@ -2,8 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 import { radius, TONES, useColors } from '../../theme';
 
-export function Icon({ name, size = 20, color = 'text', style }) {
-  return <Ionicons name={name} size={size} color={useColors()[color]} style={style} aria-hidden />;
+export function Icon({ name, size = 20, color = 'text', ...props }) {
+  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden {...props} />;
 }
 
 /** An icon on a tinted disc. */

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { typography } from '../../theme';
+import { useMaxFontScale } from './FontScale';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -8,7 +9,14 @@ import { Text } from './Text';
 export function IconLine({ icon, color = 'muted', iconColor = color, children }) {
   return (
     <Row gap="xs" align="flex-start" style={styles.line}>
-      <Icon name={icon} size={14} color={iconColor} style={styles.icon} />
+      <Icon
+        name={icon}
+        size={14}
+        color={iconColor}
+        allowFontScaling
+        maxFontSizeMultiplier={useMaxFontScale()}
+        style={styles.icon}
+      />
       <Text variant="caption" color={color}>
         {children}
       </Text>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme';
+import { LimitedFontScale } from './FontScale';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
@@ -38,10 +39,12 @@ export function ListRow({ icon, leading, title, detail, trailing, destructive, .
 export function ValueLine({ label, value, color }) {
   return (
     <Row spread align="flex-start" gap="lg">
-      <Text color="muted">{label}</Text>
-      <Text color={color} style={styles.value}>
-        {value}
-      </Text>
+      <LimitedFontScale>
+        <Text color="muted">{label}</Text>
+        <Text color={color} style={styles.value}>
+          {value}
+        </Text>
+      </LimitedFontScale>
     </Row>
   );
 }

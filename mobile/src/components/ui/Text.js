@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { typography, useColors } from '../../theme';
+import { maxFontScale, typography, useColors } from '../../theme';
+import { useMaxFontScale } from './FontScale';
 
 const styles = StyleSheet.create({
   ...typography,
@@ -11,9 +12,10 @@ const styles = StyleSheet.create({
 /** `variant` names a typography style and `color` a theme color. */
 export function Text({ variant = 'body', color = 'text', center, grow, style, ...props }) {
   const colors = useColors();
+  const maxScale = useMaxFontScale();
   return (
     <NativeText
-      maxFontSizeMultiplier={typography[variant].fontSize > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={typography[variant].fontSize > 20 ? maxFontScale.limited : maxScale}
       style={[
         styles.base,
         styles[variant],

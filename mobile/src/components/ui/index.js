@@ -5,6 +5,7 @@ export * from './Card';
 export * from './Chip';
 export * from './Drawing';
 export * from './EmptyState';
+export * from './FontScale';
 export * from './Icon';
 export * from './IconLine';
 export * from './ListRow';

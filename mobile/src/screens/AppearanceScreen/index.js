@@ -2,6 +2,7 @@ import { CheckMark } from '../../components/form';
 import { Screen } from '../../components/layout';
 import { Card, Row, Tappable, Text } from '../../components/ui';
 import { APPEARANCES, usePreferences } from '../../stores/preferences';
+import { maxFontScale } from '../../theme';
 import { useStyles } from './AppearanceScreen.styles';
 import { ThemePreview } from './components/ThemePreview';
 
@@ -23,7 +24,9 @@ export function AppearanceScreen() {
                 style={styles.option}
               >
                 <ThemePreview appearance={appearance} selected={selected} />
-                <Text variant="strong">{label}</Text>
+                <Text variant="strong" maxFontSizeMultiplier={maxFontScale.limited}>
+                  {label}
+                </Text>
                 <CheckMark round checked={selected} />
               </Tappable>
             );

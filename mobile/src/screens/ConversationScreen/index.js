@@ -1,4 +1,5 @@
 import { LoadedScreen, Screen } from '../../components/layout';
+import { LimitedFontScale } from '../../components/ui';
 import { useConversation } from '../../hooks/useConversations';
 import { useThread } from '../../hooks/useThread';
 import { ClosedNote } from './components/ClosedNote';
@@ -12,8 +13,10 @@ function Conversation({ conversation }) {
   const thread = useThread(conversation);
   return (
     <Screen scroll={false}>
-      <ConversationBar conversation={conversation} />
-      {conversation.trailer && <PinnedTrailer conversation={conversation} />}
+      <LimitedFontScale>
+        <ConversationBar conversation={conversation} />
+        {conversation.trailer && <PinnedTrailer conversation={conversation} />}
+      </LimitedFontScale>
       <MessageList conversation={conversation} {...thread} />
       {conversation.closedReason ? (
         <ClosedNote conversation={conversation} />

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatNumber } from '@towfolk/domain/format';
 import { formatJoinYear } from '../../../components/account/formatJoinYear';
-import { Avatar, Card, Column, Divider, Icon, IconLine, Row, Text } from '../../../components/ui';
+import {
+  Avatar,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  IconLine,
+  LimitedFontScale,
+  Row,
+  Text,
+} from '../../../components/ui';
 import { useStyles } from '../ProfileScreen.styles';
 
 const getStatistics = ({ tripCount, ratingAvg, ratingCount }) => [
@@ -33,16 +43,18 @@ export function IdentityCard({ viewer }) {
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
       <Divider />
-      <Row gap={null}>
-        {getStatistics(viewer).map(({ value, label }, index) => (
-          <Column key={label} grow align="center" style={index > 0 && styles.laterFigure}>
-            <Text variant="header">{value}</Text>
-            <Text variant="caption" color="muted">
-              {label}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <LimitedFontScale>
+        <Row gap={null}>
+          {getStatistics(viewer).map(({ value, label }, index) => (
+            <Column key={label} grow align="center" style={index > 0 && styles.laterFigure}>
+              <Text variant="header">{value}</Text>
+              <Text variant="caption" color="muted">
+                {label}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      </LimitedFontScale>
     </Card>
   );
 }
