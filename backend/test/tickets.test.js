@@ -78,6 +78,14 @@ describe('tickets', () => {
     ]);
   });
 
+  test('a deleted account’s ticket can’t be reopened', async () => {
+    const { path, read, person } = await openTicket();
+    await person.delete('/me').expect(204);
+    const { body } = await agent.post(`${path}/reopen`).expect(409);
+    expect(body.code).toBe('account_deleted');
+    expect((await read()).status).toBe('closed');
+  });
+
   test('two agents can’t both take a ticket', async () => {
     const { id, path, read } = await openTicket();
     await agent.post(`${path}/assign`, { from: null, to: 'outsider@towfolk.test' }).expect(400);

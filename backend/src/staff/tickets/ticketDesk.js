@@ -48,8 +48,10 @@ export class TicketDesk {
   }
 
   reopen(staffEmail, id) {
-    return this.audit.act(staffEmail, 'ticket_reopened', async (tx) =>
-      about(await this.tickets.reopen(tx, id)),
-    );
+    return this.audit.act(staffEmail, 'ticket_reopened', async (tx) => {
+      const ticket = await this.tickets.reopen(tx, id);
+      await assertHasAccount(tx, ticket.userId);
+      return about(ticket);
+    });
   }
 }

@@ -71,10 +71,15 @@ export function ClosedNotice({ ticket: { id, person } }) {
   return (
     <Paper withBorder className={classes.composer}>
       <Group justify="space-between" wrap="nowrap" pl={6}>
-        <Text c="dimmed">Closed. It reopens if {person.name} writes again.</Text>
+        <Text c="dimmed">
+          {person.deleted
+            ? 'Closed. This person has deleted their account.'
+            : `Closed. It reopens if ${person.name} writes again.`}
+        </Text>
         <Button
           variant="default"
           flex="none"
+          disabled={person.deleted}
           loading={reopen.isPending}
           onClick={() => reopen.mutate()}
         >
