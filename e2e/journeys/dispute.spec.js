@@ -53,6 +53,8 @@ test('a dispute goes from report to decision to published reviews', async ({
 
     await press(renter, 'Answer the claim');
     await renter.getByLabel('Your side').fill('I clipped a post, but it was rusty before.');
+    await renter.getByRole('button', { name: 'Inspection photos' }).click();
+    await press(renter, 'Done');
     await press(renter, 'Send answer');
     await expect(office.getByText('I clipped a post')).toBeVisible();
   });

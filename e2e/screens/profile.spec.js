@@ -1,5 +1,6 @@
 import { signUp } from '../support/people.js';
 import { checkScreen } from '../support/screenCheck.js';
+import { checkSheet } from '../support/sheetCheck.js';
 import { signInAsAgent } from '../support/staff.js';
 import { expect, press, shown, test } from '../support/test.js';
 
@@ -15,8 +16,7 @@ test('Profile, with its sign-out sheet', async ({ openApp }) => {
   await checkScreen(page, 'profile');
 
   await press(page, 'Sign out');
-  await expect(shown(page, 'Stay signed in')).toBeInViewport({ ratio: 1 });
-  await checkScreen(page, 'profile-sign-out');
+  await checkSheet(page, 'Sign out of Towfolk?', 'profile-sign-out');
 });
 
 test('Personal details', async ({ openApp }) => {
@@ -43,8 +43,7 @@ test('Delete account, with its confirmation sheet', async ({ openApp }) => {
   await checkScreen(page, 'delete-account');
 
   await press(page, 'Delete my account');
-  await expect(shown(page, 'Keep my account')).toBeInViewport({ ratio: 1 });
-  await checkScreen(page, 'delete-account-confirmation');
+  await checkSheet(page, 'Delete your account for good?', 'delete-account-confirmation');
 });
 
 test('Suspended account', async ({ servers, openApp }) => {

@@ -13,7 +13,7 @@ export function HelpArticleScreen({ route: { params }, navigation }) {
         <EmptyState
           illustration="support"
           title="We couldn’t find that article"
-          message="It may have moved. Try searching for it."
+          message="It may have moved. Try a search."
           action={{ title: 'Search Help', onPress: () => navigation.replace('Help') }}
         />
       </Screen>

@@ -15,12 +15,12 @@ function whyClosed({ status }, kind) {
   return `This trip has no ${kind} inspection.`;
 }
 
-function Inspection({ booking, kind, showTrip }) {
+function Inspection({ booking, kind, onDone }) {
   const handover = useHandover(booking, kind);
   const { stage, query } = handover;
   if (stage === 'blank' || stage === 'draft') return <Recorder {...{ booking, handover }} />;
   if (stage !== 'closed' && stage !== 'unloaded')
-    return <Report {...{ booking, handover, showTrip }} />;
+    return <Report {...{ booking, handover, onDone }} />;
   return (
     <Screen title={INSPECTION_NAMES[kind]}>
       <LeftoverDraft handover={handover} />
@@ -31,7 +31,7 @@ function Inspection({ booking, kind, showTrip }) {
           trailer={booking.type}
           title="Nothing to inspect"
           message={whyClosed(booking, kind)}
-          action={{ title: 'Go to the trip', onPress: showTrip }}
+          action={{ title: 'Go to the trip', onPress: onDone }}
         />
       )}
     </Screen>
@@ -42,10 +42,16 @@ export function InspectionScreen({ route, navigation }) {
   const { bookingId } = route.params;
   const kind = INSPECTION_KINDS.find((known) => known === route.params.kind) ?? 'pickup';
   const query = useBooking(bookingId);
-  const showTrip = () => navigation.popTo('Trip', { bookingId });
+
+  function closeScreen() {
+    // A claim form below this screen may hold unsent input.
+    if (navigation.getState().routes.at(-2)?.name === 'Claim') navigation.goBack();
+    else navigation.popTo('Trip', { bookingId });
+  }
+
   return (
     <LoadedScreen title={INSPECTION_NAMES[kind]} query={query} skeleton={SKELETON}>
-      {(booking) => <Inspection {...{ booking, kind, showTrip }} />}
+      {(booking) => <Inspection booking={booking} kind={kind} onDone={closeScreen} />}
     </LoadedScreen>
   );
 }

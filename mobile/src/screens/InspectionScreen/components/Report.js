@@ -111,7 +111,7 @@ function ConfirmButton({ booking, inspection }) {
   );
 }
 
-export function Report({ booking, handover, showTrip }) {
+export function Report({ booking, handover, onDone }) {
   const { kind, stage, inspection, pickup, draft } = handover;
   const record = withUnsent(handover, booking.role);
   const nameOf = (party) => (party === booking.role ? 'You' : booking.otherPerson.name);
@@ -120,7 +120,7 @@ export function Report({ booking, handover, showTrip }) {
     stage === 'toConfirm' ? (
       <ConfirmButton booking={booking} inspection={inspection} />
     ) : (
-      <Button title="Done" kind={stage === 'agreed' ? 'primary' : 'secondary'} onPress={showTrip} />
+      <Button title="Done" kind={stage === 'agreed' ? 'primary' : 'secondary'} onPress={onDone} />
     );
   return (
     // Each stage opens at the top, where its news is.

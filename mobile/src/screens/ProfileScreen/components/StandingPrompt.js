@@ -10,7 +10,7 @@ function promptFor({ suspended, idStatus, idRejectReason }) {
     return { icon: 'camera', tone: 'bad', title: 'Send new ID photos', detail: idRejectReason };
   }
   if (idStatus === 'none') {
-    const detail = 'Unlock booking and listing';
+    const detail = 'Needed to book or list';
     return { icon: 'shield-checkmark', tone: 'brand', title: 'Get verified', detail };
   }
   return null;
