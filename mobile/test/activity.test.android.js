@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Modal } from 'react-native';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { confirm } from '../src/stores/question';
 import { changeFilters } from '../src/stores/search';
@@ -11,6 +11,12 @@ import { expectText, press, typeInto } from './support/steps';
 
 const renderAt = (path) => renderApp({ path, user: VERIFIED_USER, replies: SCREEN_REPLIES });
 const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+async function openSecondTourPage() {
+  renderApp({ firstLaunch: true });
+  await press('Next');
+  await screen.findByLabelText('Page 2 of 3');
+}
 
 describe('the back button', () => {
   test('closes a sheet and stays on its screen', async () => {
@@ -48,6 +54,38 @@ describe('the back button', () => {
     await pressBackButton();
 
     await expectText('Your listing');
+  });
+
+  test('asks about unsaved changes before it leaves an editor step', async () => {
+    renderAt('host/listings/trailer-1?step=rules');
+    await typeInto('Your own rules', 'No gravel.');
+    await pressBackButton();
+
+    await expectText('Save your changes?');
+  });
+
+  test('closes the photo viewer', async () => {
+    renderAt('trailers/trailer-1');
+    await fireEventAsync.press(await screen.findByLabelText(/^Open photo 1/), { nativeEvent: {} });
+    // Android sends the press to the open Modal, and not to BackHandler.
+    await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.queryByLabelText('Close photos')).toBeNull();
+  });
+
+  test('returns to the previous page of the tour', async () => {
+    await openSecondTourPage();
+    await pressBackButton();
+
+    expect(await screen.findByLabelText('Page 1 of 3')).toBeOnTheScreen();
+  });
+
+  test('leaves a screen that a link opened above the tour', async () => {
+    await openSecondTourPage();
+    await act(async () => navigationRef.navigate('Help'));
+    await pressBackButton();
+
+    expect(navigationRef.getCurrentRoute().name).not.toBe('Help');
   });
 });
 

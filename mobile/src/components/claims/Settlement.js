@@ -22,7 +22,7 @@ export function Settlement({ booking, decision }) {
     <>
       <Divider />
       <Column gap="sm">
-        <Row spread>
+        <Row spread wrap>
           <Text variant="strong">{`Awarded to ${to('owner')}`}</Text>
           <Text variant="header">{formatMoney(damageCents)}</Text>
         </Row>

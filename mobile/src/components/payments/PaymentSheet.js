@@ -6,7 +6,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showError } from '../../services/toasts';
 import { makeStyles, radius, space } from '../../theme';
 import { Sheet } from '../layout';
-import { Button, IconDisc, IconLine, Notice, Row, Text } from '../ui';
+import { Button, IconDisc, IconLine, LimitedFontScale, Notice, Row, Text } from '../ui';
 import { CardFields, useTypedCard } from './CardFields';
 
 const NO_CARD = { number: '', expiry: '', cvc: '', zip: '' };
@@ -80,7 +80,9 @@ export function PaymentSheet({
   );
   return (
     <Sheet open={open} onClose={onClose} title="Payment" footer={footer}>
-      <AmountStrip form={form} amountCents={amountCents} />
+      <LimitedFontScale>
+        <AmountStrip form={form} amountCents={amountCents} />
+      </LimitedFontScale>
       <CardFields form={form} />
       <IconLine icon="lock-closed" iconColor="good">
         Towfolk keeps only the brand and last four digits.

@@ -26,10 +26,11 @@ export function Titled({ title, detail, color }) {
 export function ListRow({ icon, leading, title, detail, trailing, destructive, ...props }) {
   const Frame = props.onPress ? Tappable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" size={18} color="muted" />;
+  const titled = <Titled title={title} detail={detail} color={destructive ? 'bad' : 'text'} />;
   return (
     <Frame style={styles.row} {...props}>
       {icon ? <Icon name={icon} size={22} color={destructive ? 'bad' : 'muted'} /> : leading}
-      <Titled title={title} detail={detail} color={destructive ? 'bad' : 'text'} />
+      {trailing ? <LimitedFontScale>{titled}</LimitedFontScale> : titled}
       {trailing === undefined ? chevron : trailing}
     </Frame>
   );

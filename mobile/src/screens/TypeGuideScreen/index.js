@@ -3,6 +3,7 @@ import { Screen } from '../../components/layout';
 import { TypeSummary } from '../../components/search';
 import { Card, Column, LoadDrawing, Row, Section, Text } from '../../components/ui';
 import { useShowSearch } from '../../hooks/useShowSearch';
+import { maxFontScale } from '../../theme';
 import { styles } from './TypeGuideScreen.styles';
 
 export function TypeGuideScreen({ navigation }) {
@@ -24,7 +25,7 @@ export function TypeGuideScreen({ navigation }) {
             onPress={() => navigation.navigate('LoadGuide', { loadId })}
           >
             <LoadDrawing load={loadId} width={132} />
-            <Text variant="label" center>
+            <Text variant="label" center maxFontSizeMultiplier={maxFontScale.limited}>
               {name}
             </Text>
           </Card>
