@@ -57,7 +57,7 @@ describe('the back button', () => {
   });
 
   test('asks about unsaved changes before it leaves an editor step', async () => {
-    renderAt('host/listings/trailer-1?step=rules');
+    renderAt('host/listings/own-trailer?step=rules');
     await typeInto('Your own rules', 'No gravel.');
     await pressBackButton();
 
