@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
 import { File, Paths } from 'expo-file-system';
 import { persistOptions } from '../src/api/offlineCache';
+import { queryClient } from '../src/api/queryClient';
 import { sendMessages } from '../src/services/messages';
 import { pickPhotos } from '../src/services/pickPhotos';
 import { useOutbox } from '../src/stores/outbox';
@@ -235,4 +236,19 @@ test('a saved cache gives its private part only to the person who saved it', asy
   expect(await restored()).toEqual(['bookings', 'search']);
   await signIn(NORA);
   expect(await restored()).toEqual(['search']);
+});
+
+test('a thread that is being prefetched when the socket connects is still cached', async () => {
+  const fetchThread = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockReturnValue({ items: [CONVERSATION.lastMessage], nextCursor: null });
+  open('profile', { [`GET /${THREAD}/messages`]: fetchThread });
+  await waitFor(() => expect(fetchThread).toHaveBeenCalledTimes(1));
+  const [, handleConnect] = fakeSocket.on.mock.calls.findLast(([event]) => event === 'connect');
+  await act(async () => handleConnect());
+
+  await waitFor(() =>
+    expect(queryClient.getQueryData(['messages', CONVERSATION.id])).toBeDefined(),
+  );
 });

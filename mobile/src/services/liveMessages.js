@@ -20,6 +20,18 @@ async function refetchAfresh(queryKey) {
   await queryClient.invalidateQueries({ queryKey });
 }
 
+/** Invalidation refetches only open threads, so the prefetches that it cancels are restarted here. */
+async function refetchThreads() {
+  const queryKey = ['messages'];
+  const prefetches = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, type: 'inactive', fetchStatus: 'fetching' });
+  await refetchAfresh(queryKey);
+  await Promise.allSettled(
+    prefetches.map(({ queryKey: [, id] }) => queryClient.infiniteQuery(messagesQuery(id))),
+  );
+}
+
 /** Fetches a thread that is behind `lastSeq`, open or not, so that it can be read without signal. */
 export async function catchUpThread({ id, lastSeq }) {
   const query = messagesQuery(id);
@@ -62,7 +74,7 @@ export function followConversations() {
     }, BURST_MS);
   }
   const subscriptions = [
-    onSocketEvent('connect', () => refetchAfresh(['messages'])),
+    onSocketEvent('connect', refetchThreads),
     onSocketEvent('message:new', receiveMessage),
     onSocketEvent('message:new', refreshInbox),
     onSocketEvent('conversation:read', refreshInbox),
