@@ -74,20 +74,20 @@ export function FilterSheet({ open, onClose, search }) {
       </Row>
       <Field
         form={form}
-        name="hitch"
-        as={ChipChoice}
-        label="Hitch"
-        options={optionsOf(HITCHES)}
-        clearable
-      />
-      <Field
-        form={form}
         name="maxPriceCents"
         label="Top price"
         placeholder="Any"
         prefix="$"
         suffix="a day"
         inputMode="decimal"
+      />
+      <Field
+        form={form}
+        name="hitch"
+        as={ChipChoice}
+        label="Hitch"
+        options={optionsOf(HITCHES)}
+        clearable
       />
     </Sheet>
   );
