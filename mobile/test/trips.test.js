@@ -75,6 +75,16 @@ describe('checkout', () => {
     });
   });
 
+  test('leaves Trips behind the trip that it created', async () => {
+    const booking = bookingAs('renter');
+    openCheckout({}, { 'POST /bookings': booking, 'GET /bookings': { items: [booking] } });
+    await typeInto('Note to the host', 'Moving a mower.');
+    await press('Continue to payment');
+    await typeCard('4242 4242 4242 4242');
+    await press('Back');
+    await expectText('Coming up');
+  });
+
   test('reports a decline that arrives after the payment sheet was closed', async () => {
     let rejectRequest;
     const pendingResponse = new Promise((_resolve, reject) => (rejectRequest = reject));

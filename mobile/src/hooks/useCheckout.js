@@ -10,6 +10,18 @@ import { useStayOffer } from './useStayOffer';
 const staySchema = bookingRequestSchema.pick({ startDate: true, endDate: true });
 const noteSchema = bookingRequestSchema.pick({ note: true });
 
+/** Back then leads to Trips, and not to a trailer page that offers the same request again. */
+function resetStackToTrip(navigation, bookingId) {
+  const tabsRoute = navigation.getState().routes.find(({ name }) => name === 'Tabs');
+  navigation.reset({
+    index: 1,
+    routes: [
+      { ...tabsRoute, name: 'Tabs', params: { screen: 'Trips' } },
+      { name: 'Trip', params: { bookingId } },
+    ],
+  });
+}
+
 /** The renter's choices and their price. The dates live in the route, so they survive sign-in. */
 export function useCheckout({ listing, calendar, send }) {
   const navigation = useNavigation();
@@ -49,7 +61,7 @@ export function useCheckout({ listing, calendar, send }) {
     showTrip(bookingId) {
       allowLeaving();
       setSheet(null);
-      navigation.replace('Trip', { bookingId });
+      resetStackToTrip(navigation, bookingId);
     },
   };
 }
