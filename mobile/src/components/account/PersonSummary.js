@@ -2,9 +2,10 @@ import { formatCount, formatFacts } from '@towfolk/domain/format';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { Avatar, Column, IconLine, Row, Text } from '../ui';
+import { formatJoinYear } from './formatJoinYear';
 
-function describeExperience({ tripCount, createdAt }) {
-  return tripCount ? formatCount(tripCount, 'trip') : `Joined ${createdAt.slice(0, 4)}`;
+function describeExperience(person) {
+  return person.tripCount ? formatCount(person.tripCount, 'trip') : formatJoinYear(person);
 }
 
 /** A person's avatar, `title`, `rating` element and ID status. `children` are further lines. */

@@ -1,1 +1,1 @@
-export const formatJoinYear = ({ createdAt }) => `Joined in ${new Date(createdAt).getFullYear()}`;
+export const formatJoinYear = ({ createdAt }) => `Joined ${new Date(createdAt).getFullYear()}`;

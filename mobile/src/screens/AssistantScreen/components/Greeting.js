@@ -1,7 +1,7 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { Bubble } from '../../../components/chat/Bubble';
-import { Column, Illustration, ListRow, Picture, RowGroup, Text } from '../../../components/ui';
-import { styles } from '../AssistantScreen.styles';
+import { TrailerThumb } from '../../../components/listing/TrailerThumb';
+import { Column, Illustration, ListRow, RowGroup, Text } from '../../../components/ui';
 
 export function Greeting({ listing }) {
   const subject = listing ? 'this trailer, or how renting works' : 'renting, hosting or towing';
@@ -10,7 +10,7 @@ export function Greeting({ listing }) {
       {listing ? (
         <RowGroup>
           <ListRow
-            leading={<Picture uri={listing.photos[0].thumbUrl} style={styles.cover} />}
+            leading={<TrailerThumb trailer={{ photoUrl: listing.photos[0].thumbUrl }} width={76} />}
             title={listing.title}
             detail={`${formatPrice(listing.dayPriceCents)}/day · ${listing.approxCity}`}
           />

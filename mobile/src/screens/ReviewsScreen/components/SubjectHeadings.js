@@ -1,9 +1,8 @@
 import { formatCount } from '@towfolk/domain/format';
-import { StyleSheet } from 'react-native';
 import { formatJoinYear } from '../../../components/account/formatJoinYear';
-import { Avatar, Column, Picture, Row, Text } from '../../../components/ui';
+import { TrailerThumb } from '../../../components/listing/TrailerThumb';
+import { Avatar, Column, Row, Text } from '../../../components/ui';
 import { useTrailer } from '../../../hooks/useTrailer';
-import { radius } from '../../../theme';
 
 const SubjectHeading = ({ picture, title, detail }) => (
   <Row gap="lg">
@@ -32,13 +31,9 @@ export function TrailerHeading({ listingId }) {
   if (!listing) return null;
   return (
     <SubjectHeading
-      picture={<Picture uri={listing.photos[0].thumbUrl} style={styles.cover} />}
+      picture={<TrailerThumb trailer={{ photoUrl: listing.photos[0].thumbUrl }} width={76} />}
       title={listing.title}
       detail={listing.approxCity}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { width: 76, height: 60, borderRadius: radius.control },
-});
