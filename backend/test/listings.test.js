@@ -24,6 +24,12 @@ describe('drafts and publishing', () => {
     expect(draft).toMatchObject({ status: 'draft', missing });
   });
 
+  test('the reviews route doesn’t reveal that a draft exists', async () => {
+    const { id } = await draftListing(owner);
+    const reply = await api.guest.get(`/listings/${id}/reviews`);
+    expect(reply.status).toBe(404);
+  });
+
   test('the fields of the data model are enough to publish', async () => {
     expect(await publishListing(owner, { address: undefined })).toMatchObject({
       status: 'active',

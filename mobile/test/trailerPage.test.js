@@ -120,6 +120,13 @@ describe('the trailer page', () => {
     expect(screen.queryByText(/Request to book|Message owner/)).toBeNull();
   });
 
+  test('omits the reviews section from its owner’s draft', async () => {
+    const reply = ({ token }) => (token ? { ...HAULER, status: 'draft' } : notFound());
+    openTrailer({ user: OWNER, replies: { [`GET /listings/${ID}`]: reply } });
+    await screen.findAllByText(HAULER.title);
+    expect(screen.queryByText('Reviews')).toBeNull();
+  });
+
   test('checks a guest’s vehicle, and again as the load changes', async () => {
     openTrailer();
     await tapText('Can I tow it?');

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { hasReviewed, ratingOf } from '@towfolk/domain/reviews';
 import { otherParty } from '@towfolk/domain/trips';
-import { and, eq, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { BookingReader } from '../bookings/bookingReader.js';
 import { Database } from '../database/database.js';
@@ -20,9 +20,13 @@ export class ReviewReader {
     Object.assign(this, { db: database.db, bookings, presenter, people });
   }
 
-  async ofListing(listingId, query) {
-    const exists = and(eq(listings.id, listingId), ne(listings.status, 'deleted'));
-    if (!(await this.db.$count(listings, exists))) throw notFound('trailer');
+  async listListingReviews(listingId, query) {
+    const isPublished = inArray(listings.status, ['active', 'paused']);
+    const listingCount = await this.db.$count(
+      listings,
+      and(eq(listings.id, listingId), isPublished),
+    );
+    if (listingCount === 0) throw notFound('trailer');
     return this.#pagePublished(eq(reviews.listingId, listingId), query);
   }
 

@@ -37,7 +37,7 @@ export class ReviewsController {
   @OpenToGuests()
   @Bind(IdParam(), Query({ schema: pageQuerySchema }))
   ofListing(listingId, query) {
-    return this.reader.ofListing(listingId, query);
+    return this.reader.listListingReviews(listingId, query);
   }
 
   @Get('people/:id/reviews')

@@ -16,7 +16,7 @@ export function TrailerPage({ listing, asOwner }) {
   const navigation = useNavigation();
   const isOwn = useViewer()?.id === listing.ownerId;
   const calendar = useTrailerCalendar(listing.id, { asOwner });
-  const shown = { listing, blocked: calendar.data?.blocked, dates: useDatesInRoute() };
+  const listingProps = { listing, blocked: calendar.data?.blocked, dates: useDatesInRoute() };
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
     // A browser reports a covered screen as scrolled to its top.
@@ -28,7 +28,7 @@ export function TrailerPage({ listing, asOwner }) {
     <Screen
       bleed
       scroll={false}
-      footer={isOwn ? <OwnerFooter listing={listing} /> : <RequestFooter {...shown} />}
+      footer={isOwn ? <OwnerFooter listing={listing} /> : <RequestFooter {...listingProps} />}
     >
       <FloatingBar listing={listing} isOwn={isOwn} scrolled={scrolled} />
       <Animated.ScrollView
@@ -37,10 +37,10 @@ export function TrailerPage({ listing, asOwner }) {
         contentContainerStyle={useStyles().page}
       >
         <TrailerDetails
-          {...shown}
+          {...listingProps}
           calendarPending={<Pending query={calendar} skeleton={[340]} />}
           notice={isOwn && <OwnerNotice listing={listing} />}
-          reviews={<TrailerReviews listingId={listing.id} />}
+          reviews={listing.status !== 'draft' && <TrailerReviews listingId={listing.id} />}
           onMessageOwner={isOwn ? undefined : open('MessageOwner')}
           onAskAssistant={asOwner ? undefined : open('Assistant')}
         >
