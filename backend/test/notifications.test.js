@@ -28,18 +28,31 @@ test('a notice is listed, pushed and mailed with its link, once for its key', as
   await Promise.all([notify(sam, { onceKey: 'a' }), notify(sam, { onceKey: 'a' })]);
   expect(await pushed).toMatchObject([PAYOUT]);
   expect(await allPages(sam, '/notifications')).toMatchObject([{ ...PAYOUT, read: false }]);
-  const withLink = expect.stringContaining('towfolk://host');
+  const withLink = expect.stringContaining('https://api.towfolk.test/open?path=host');
   expect(await api.mailTo(sam.email)).toMatchObject([{ text: withLink, html: withLink }]);
 });
 
 test('a mailed notice links to the notification settings', async () => {
   const recipient = await api.signUp();
   await notify(recipient);
-  const settingsLink = expect.stringContaining('towfolk://settings/notifications');
+  const settingsLink = expect.stringContaining('/open?path=settings/notifications');
   expect(await api.mailTo(recipient.email)).toMatchObject([
     { text: settingsLink, html: settingsLink },
   ]);
 });
+
+test('a mail link redirects to its screen in the app', async () => {
+  const reply = await api.guest.get('/open?path=settings/notifications').expect(302);
+  expect(reply.headers.location).toBe('towfolk://settings/notifications');
+});
+
+test.each(['//other.test', 'https://other.test', 'host\r\nX-Header: 1'])(
+  'a mail link with the path %j is rejected',
+  async (path) => {
+    const reply = await api.guest.get('/open', { path });
+    expect(reply.status).toBe(400);
+  },
+);
 
 test('only its person can mark a notification read, alone or with all the others', async () => {
   const [sam, stranger] = [await api.signUp(), await api.signUp()];

@@ -65,6 +65,7 @@ const ACCESS_TABLE = [
   [200, 200, 200, 200, 'GET /listings/{id}/quote'],
   [200, 200, 200, 200, 'GET /listings/{id}/reviews'],
   [200, 200, 200, 200, 'GET /share/{id}'],
+  [302, 302, 302, 302, 'GET /open'],
 
   [401, 200, 200, 401, 'GET /saved-trailers'],
   [401, 200, 200, 401, 'GET /saved-trailers/ids'],

@@ -1,4 +1,5 @@
 import { Global, Module } from '@nestjs/common';
+import { AppLinkController } from './appLink.controller.js';
 import { NotificationFeed } from './notificationFeed.js';
 import { NotificationSettings } from './notificationSettings.js';
 import { NotificationsController } from './notifications.controller.js';
@@ -7,7 +8,7 @@ import { PushTokens } from './pushTokens.js';
 
 @Global()
 @Module({
-  controllers: [NotificationsController],
+  controllers: [NotificationsController, AppLinkController],
   providers: [Notifier, NotificationFeed, NotificationSettings, PushTokens],
   exports: [Notifier, NotificationFeed],
 })

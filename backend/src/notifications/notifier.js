@@ -81,17 +81,17 @@ export class Notifier {
       paragraphs: [body],
       action: {
         label: MAIL_ACTION_LABELS[kind] ?? 'Open in Towfolk',
-        url: this.#buildAppUrl(link),
+        url: this.#buildMailLinkUrl(link),
       },
       footnote: MAIL_FOOTNOTE,
       footerLink: {
         label: 'Choose what we mail you',
-        url: this.#buildAppUrl('/settings/notifications'),
+        url: this.#buildMailLinkUrl('/settings/notifications'),
       },
     });
   }
 
-  #buildAppUrl(path) {
-    return this.settings.APP_URL + path.replace(/^\//, '');
+  #buildMailLinkUrl(path) {
+    return `${this.settings.PUBLIC_URL}/open?path=${path.replace(/^\//, '')}`;
   }
 }

@@ -26,7 +26,7 @@ export async function sendRequest(api, client, request) {
   if (client.token) headers.Authorization = `Bearer ${client.token}`;
 
   const url = `${api.url}${path}?${stringify(Object.fromEntries(queryEntries))}`;
-  const response = await fetch(url, { method, headers, body });
+  const response = await fetch(url, { method, headers, body, redirect: 'manual' });
   const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
   return { status: response.status, body: await (isJson ? response.json() : response.text()) };
 }

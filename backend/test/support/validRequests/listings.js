@@ -34,6 +34,7 @@ export const LISTING_REQUESTS = {
   'GET /listings/{id}/quote': (fixtures) => ({ ...aboutListing(fixtures), query: DATES }),
   'GET /listings/{id}/reviews': aboutListing,
   'GET /share/{id}': aboutListing,
+  'GET /open': asOwner({ path: 'host' }),
 
   'GET /saved-trailers': asOwner(),
   'GET /saved-trailers/ids': asOwner(),
