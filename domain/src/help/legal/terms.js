@@ -51,5 +51,9 @@ export default {
       heading: 'Leaving',
       text: 'You can delete your account in Profile once your trips, payouts and any balance are settled.',
     },
+    {
+      heading: 'Place data',
+      text: 'Cities and ZIP codes come from GeoNames (geonames.org), under CC BY 4.0. Time zones are based on data © OpenStreetMap contributors, under the ODbL.',
+    },
   ],
 };
