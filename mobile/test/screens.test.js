@@ -88,7 +88,7 @@ const ROUTE_CASES = {
 
 /** Screens that have no route of their own. */
 const OTHER_CASES = {
-  'the tour': { firstLaunch: true, user: null, expectedText: 'Skip' },
+  'the tour': { user: null, expectedText: 'Skip' },
   'profile completion': {
     path: 'saved',
     user: { ...VERIFIED_USER, phone: null },
@@ -125,8 +125,9 @@ beforeEach(() => {
   useOutbox.setState({ items: [UNSENT_MESSAGE] });
 });
 
-async function expectCleanRender({ path, user = VERIFIED_USER, firstLaunch, expectedText }) {
-  renderApp({ path, user, firstLaunch, replies: SCREEN_REPLIES });
+async function expectCleanRender({ path, user = VERIFIED_USER, isTab, expectedText }) {
+  // On a first launch the tour lies under a linked screen, and it renders faster than the tabs.
+  renderApp({ path, user, firstLaunch: !isTab, replies: SCREEN_REPLIES });
   const [match] = await screen.findAllByText(expectedText);
   expect(match).toBeOnTheScreen();
   await act(() => jest.advanceTimersByTimeAsync(100));
@@ -141,7 +142,7 @@ test('every route has a test case', () => {
 });
 
 test.each(Object.entries(ROUTE_CASES))('renders the route %s', async (routeName, testCase) => {
-  await expectCleanRender(testCase);
+  await expectCleanRender({ ...testCase, isTab: Boolean(ROUTES[routeName].tab) });
   expect(navigationRef.getCurrentRoute().name).toBe(testCase.redirectsTo ?? routeName);
 });
 
