@@ -9,7 +9,7 @@ import { Sheet } from '../layout';
 import { Button, Divider, Row } from '../ui';
 import { FilterMatchCount } from './FilterMatchCount';
 import { SpecFilters } from './SpecFilters';
-import { TypeGrid } from './TypeChips';
+import { TypeGrid } from './TypePickers';
 
 const asTyped = (filters) => ({
   ...filters,
@@ -31,8 +31,8 @@ export function FilterSheet({ open, onClose, search }) {
   }, [open]);
 
   const type = form.watch('type');
-  function chooseType(chosen) {
-    form.setValue('type', chosen);
+  function toggleType(pressedType) {
+    form.setValue('type', pressedType === type ? null : pressedType);
     form.setValue('specs', {});
   }
 
@@ -48,7 +48,7 @@ export function FilterSheet({ open, onClose, search }) {
   return (
     <Sheet open={open} onClose={onClose} title="Filters" footer={footer} tall>
       <FieldFrame label="Type">
-        <TypeGrid value={type} onChange={chooseType} />
+        <TypeGrid value={type} onSelect={toggleType} />
       </FieldFrame>
       {type && <Field form={form} name="specs" as={SpecFilters} type={type} />}
       <Divider />

@@ -1,5 +1,5 @@
 export * from './FilterChips';
 export * from './SearchBar';
 export * from './SearchSheets';
-export * from './TypeChips';
+export * from './TypePickers';
 export * from './TypeSummary';

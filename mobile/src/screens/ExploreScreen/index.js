@@ -31,14 +31,15 @@ export function ExploreScreen({ navigation }) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
 
-  function chooseType(type) {
+  function toggleType(pressedType) {
+    const type = pressedType === filters.type ? null : pressedType;
     changeFilters(withType(filters, type));
     if (type && !place && !locating) askForPlace();
   }
 
   const chips = (
     <>
-      <TypeChips value={filters.type} onChange={chooseType} />
+      <TypeChips value={filters.type} onSelect={toggleType} />
       <FilterChips search={search}>
         <Chip
           title="Help me choose"
