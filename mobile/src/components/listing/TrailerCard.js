@@ -59,7 +59,12 @@ export function TrailerCard({ trailer, onPress, action }) {
           <Divider />
           <Row spread>
             <IconLine icon="location-outline">{describeWhere(trailer)}</IconLine>
-            <Row wrap gap={null} align="baseline" style={styles.prices}>
+            <Row
+              wrap
+              gap={null}
+              align="baseline"
+              style={trailer.totalCents ? styles.pricesWithTotal : null}
+            >
               <Prices trailer={trailer} />
             </Row>
           </Row>
@@ -104,7 +109,7 @@ const useStyles = makeStyles((colors) => ({
   },
   photo: { width: '100%', aspectRatio: 16 / 9 },
   words: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  prices: { flex: 1, minWidth: '48%', justifyContent: 'flex-end', columnGap: space.sm },
+  pricesWithTotal: { flex: 1, minWidth: '48%', justifyContent: 'flex-end', columnGap: space.sm },
   price: { fontFamily: font.heavy },
   rowCard: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm, padding: space.md },
   sidePhoto: { width: '40%', aspectRatio: 3 / 2, borderRadius: radius.control },
