@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,10 @@ import { useOnline } from '../../hooks/useOnline';
 import { makeStyles, size, useScheme } from '../../theme';
 import { BannerHeight, OfflineBanner } from './OfflineBanner';
 import { Toasts } from './Toasts';
+
+// StatusBar reads the system color scheme on every render. In Chromium, a read just after the scheme
+// changes suppresses the change event, which leaves the app in the previous theme.
+const MemoizedStatusBar = memo(StatusBar);
 
 /** The frame around every screen. On a wide window it is a centered column. */
 export function PhoneColumn({ children }) {
@@ -22,7 +26,7 @@ export function PhoneColumn({ children }) {
   const isDarkUnderStatusBar = (useScheme() === 'dark') === online;
   return (
     <GestureHandlerRootView style={styles.window}>
-      <StatusBar style={isDarkUnderStatusBar ? 'light' : 'dark'} />
+      <MemoizedStatusBar style={isDarkUnderStatusBar ? 'light' : 'dark'} />
       <View style={styles.column}>
         {!online && <OfflineBanner onLayout={measureBanner} />}
         <SafeAreaInsetsContext value={screenInsets}>
