@@ -13,6 +13,17 @@ test('Help article', async ({ openApp }) => {
   await checkScreen(page, 'help-article');
 });
 
+for (const [policy, title] of [
+  ['terms', 'Terms of use'],
+  ['privacy', 'Privacy policy'],
+]) {
+  test(title, async ({ openApp }) => {
+    const page = await openApp({ path: `/${policy}` });
+    await expect(shown(page, title)).toBeVisible();
+    await checkScreen(page, policy);
+  });
+}
+
 test('Assistant', async ({ openApp }) => {
   const page = await openApp({ path: '/assistant' });
   await press(page, 'How do I book a trailer?');

@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 const COLOR_SCHEMES = ['light', 'dark'];
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
-export const PHONE_VIEWPORTS = [
+const PHONE_VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
@@ -27,12 +27,25 @@ async function findAccessibilityViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
+/** Repeats the screenshot until two in a row are equal, as sheets animate after a resize. */
+async function saveStableScreenshot(page, path) {
+  const takeScreenshot = () => page.screenshot({ path, animations: 'disabled' });
+  let previousImage = await takeScreenshot();
+  await expect(async () => {
+    await waitForLayout(page);
+    const image = await takeScreenshot();
+    const isStable = image.equals(previousImage);
+    previousImage = image;
+    expect(isStable, `${path} is still changing`).toBe(true);
+  }).toPass({ intervals: [100], timeout: 20_000 });
+}
+
 async function saveScreenshots(page, filePrefix, viewports) {
   const originalViewport = page.viewportSize();
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await waitForLayout(page);
-    await page.screenshot({ path: `${filePrefix}-${viewport.width}.png`, animations: 'disabled' });
+    await saveStableScreenshot(page, `${filePrefix}-${viewport.width}.png`);
   }
   await page.setViewportSize(originalViewport);
 }
