@@ -1,4 +1,4 @@
 export { renderIdPicture } from './idPicture.js';
 export { renderInspectionPicture } from './inspectionPicture.js';
 export { renderPortrait } from './portrait.js';
-export { PICTURE_VIEWS, renderTrailerPicture } from './trailerPicture.js';
+export { renderTrailerPicture } from './trailerPicture.js';

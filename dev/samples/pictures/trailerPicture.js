@@ -45,7 +45,5 @@ function otherLoad(setting, finish) {
 
 const VIEWS = [parked, otherSide, hitched, wheelsCloseUp, otherLoad];
 
-export const PICTURE_VIEWS = [...VIEWS.keys()];
-
 export const renderTrailerPicture = ({ type, seed, view = 0 }) =>
   toJpeg(VIEWS[view]({ type, seed }, finishFor(type, seed)));

@@ -5,7 +5,7 @@ import { COVERAGE_TIERS } from '../pricing/index.js';
 
 /** An agent waits this long for the other side's answer before deciding without it. */
 export const ANSWER_HOURS = 48;
-export const MAX_CLAIM_CENTS = 100_000_00;
+const MAX_CLAIM_CENTS = 100_000_00;
 export const MAX_CLAIM_PHOTOS = 12;
 export const MAX_CLAIM_TEXT_LENGTH = 2000;
 

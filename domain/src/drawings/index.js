@@ -8,7 +8,7 @@ export { DRAWN_TRAILER_TYPES, drawTrailer } from './trailers/index.js';
 // For composing other pictures in the same style.
 export { channels, darken, HUES, lighten, mix } from './inks.js';
 export { markFigure } from './mark.js';
-export { GROUND_Y, markerLight, reflectiveTape, tailLight, tallTailLight } from './parts.js';
+export { GROUND_Y, markerLight, tailLight } from './parts.js';
 export * from './scenery.js';
 export * from './svg.js';
 export { axlesOf, rigFigure, TRAILER_WIDTH, trailerFigure } from './trailers/index.js';

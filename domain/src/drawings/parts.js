@@ -3,7 +3,7 @@ import { circle, line, place, rect, ring, shape, spread } from './svg.js';
 
 // Every vehicle faces left and stands on the same ground, so any two can be hitched.
 export const GROUND_Y = 112;
-export const DECK_Y = 85;
+const DECK_Y = 85;
 export const BUMPER_HITCH = { x: 10 };
 const WHEEL_RADIUS = 13;
 const AXLE_Y = GROUND_Y - WHEEL_RADIUS;
@@ -32,7 +32,7 @@ export function fenderedWheels(axles, style, color = HUES.alloy) {
   ];
 }
 
-export const jack = (x, { hitched }) => [
+const drawJack = (x, { hitched }) => [
   rect(x - 1.3, 90, 2.6, hitched ? 10 : 21, HUES.alloy),
   rect(x - 5, hitched ? 99 : 109.6, 10, 2.4, HUES.zinc, 1),
   rect(x - 2.2, 72, 4.4, 25, HUES.zinc, 1.2),
@@ -44,7 +44,7 @@ export const tongue = (toX, style) => [
   rect(16, 87.5, toX - 14, 5.5, style.ink.steel),
   shape('M5 92v-2.5a5 5 0 0 1 9.5-2.5H23v6.5H14l-1-1.5z', HUES.zinc),
   line('M14 85.5l7-2', HUES.zinc, 1.6),
-  jack(31, style),
+  drawJack(31, style),
 ];
 
 const lamp = (x, y, width, height, color) => [

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { allowNumericText } from './numbers.js';
 
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 50;
 export const BAD_CURSOR_MESSAGE = 'This page’s cursor isn’t valid. Load the list from its start.';
 

@@ -26,7 +26,7 @@ export const STAFF_ACTIONS = {
   payment_retried: 'Retried a payment',
 };
 
-export const MAX_STAFF_REASON_LENGTH = 500;
+const MAX_STAFF_REASON_LENGTH = 500;
 
 export const staffReasonSchema = z.object(
   { reason: textField({ max: MAX_STAFF_REASON_LENGTH, required: 'Give a reason.' }) },

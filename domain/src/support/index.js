@@ -5,10 +5,10 @@ import { choiceField, idField, textField } from '../input/index.js';
 /** `waiting` is support's turn; `answered` is the person's. */
 export const TICKET_STATUSES = ['waiting', 'answered', 'closed'];
 
-export const MAX_SUBJECT_LENGTH = 120;
+const MAX_SUBJECT_LENGTH = 120;
 export const MAX_TRANSCRIPT_TURNS = 40;
 export const MAX_WAITING_TICKETS = 10;
-export const GENERAL_SUBJECT = 'Question for support';
+const GENERAL_SUBJECT = 'Question for support';
 
 const subjectField = (required) => textField({ max: MAX_SUBJECT_LENGTH, required });
 const writtenField = textField({ max: MAX_MESSAGE_LENGTH, required: 'Write a message.' });
