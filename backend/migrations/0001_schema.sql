@@ -496,7 +496,7 @@ CREATE INDEX "blocked_dates_booking_id_index" ON "blocked_dates" USING btree ("b
 CREATE INDEX "listings_owner_id_created_at_id_index" ON "listings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_created_at_id_index" ON "listings" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_look_up" ON "listings" USING gin (translate(lower(title || ' ' || coalesce(approx_city, '')), 'áàâäãåéèêëíìîïóòôöõúùûüýñçÁÀÂÄÃÅÉÈÊËÍÌÎÏÓÒÔÖÕÚÙÛÜÝÑÇ’', 'aaaaaaeeeeiiiiooooouuuuyncaaaaaaeeeeiiiiooooouuuuync''') gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft","day_price_cents",coalesce(empty_weight_lb, 0)) WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_search" ON "listings" USING gist ("type","hitch","pos","capacity_lb","length_ft","day_price_cents",coalesce(empty_weight_lb, 0)) WHERE status = 'active' and (type is not null or hitch is not null);--> statement-breakpoint
 CREATE INDEX "listings_nearby" ON "listings" USING gist ("pos","capacity_lb","length_ft","day_price_cents",coalesce(empty_weight_lb, 0)) WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_pins" ON "listings" USING btree (floor(public_lng),"public_lat","public_lng","day_price_cents","id","type","hitch","capacity_lb","length_ft") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "notifications_user_id_serial_index" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint

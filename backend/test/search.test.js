@@ -161,6 +161,10 @@ test('the database reads the nearest listings from an index, in order', async ()
   expect(plan).toMatch(/Index Scan using listings_(search|nearby).*Order By: \(pos <->/s);
 });
 
+test('a search without a type or hitch uses the index that leads with the position', async () => {
+  expect(await explainSearch({})).toContain('Index Scan using listings_nearby');
+});
+
 test('the index evaluates a vehicle’s tow rating', async () => {
   const plan = await explainSearch({ vehicle: { towRatingLb: 1500, loadLb: 1400, hitches: [] } });
   expect(plan).toMatch(/Index Cond: .*COALESCE\(empty_weight_lb, 0\) <= 100/);

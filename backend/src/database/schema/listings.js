@@ -97,8 +97,9 @@ export const listings = pgTable(
         table.dayPriceCents,
         EMPTY_WEIGHT,
       )
-      .where(sql`status = 'active'`),
-    // Without a type or a hitch, the index above is sixty trees to descend.
+      // Only a filter on type or hitch implies this predicate. Without one, a scan descends all 60
+      // type and hitch subtrees, yet the planner estimates the same cost as for listings_nearby.
+      .where(sql`status = 'active' and (type is not null or hitch is not null)`),
     index('listings_nearby')
       .using('gist', table.pos, table.capacityLb, table.lengthFt, table.dayPriceCents, EMPTY_WEIGHT)
       .where(sql`status = 'active'`),
