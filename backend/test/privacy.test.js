@@ -19,7 +19,7 @@ const PICKUP = {
 };
 const APP_READ_ROUTES = Object.keys(OPERATIONS).filter((route) => /^GET (?!\/staff)/.test(route));
 
-const suspend = (user) =>
+const suspendUser = (user) =>
   agent.post(`/staff/people/${user.id}/suspend`, { reason: 'Fraud.' }).expect(204);
 
 /** A request with unread messages both ways, between people whose socket events are recorded. */
@@ -105,20 +105,20 @@ test('a draft doesn’t exist for anyone but its owner', async () => {
 describe('a suspension', () => {
   test('stops messages on a socket that was already open', async () => {
     const { renter } = await startConversation(api);
-    await suspend(renter);
+    await suspendUser(renter);
     expect((await renter.say('Still here')).error).toMatchObject({ code: 'account_suspended' });
   });
 
   test('stops new conversations about the owner’s listing', async () => {
     const { renter, owner, listing } = await setScene(api);
-    await suspend(owner);
+    await suspendUser(owner);
     await renter.post('/conversations', { listingId: listing.id }).expect(404);
   });
 
   test('shows the owner’s saved listing as unavailable', async () => {
     const { renter, owner, listing } = await setScene(api);
     await renter.put(`/saved-trailers/${listing.id}`).expect(204);
-    await suspend(owner);
+    await suspendUser(owner);
     const { body } = await renter.get('/saved-trailers').expect(200);
     expect(body.items).toMatchObject([{ id: listing.id, available: false }]);
   });

@@ -25,7 +25,7 @@ export class PhotoLinks {
     );
   }
 
-  record({ id, ownerId, purpose, width, height }) {
+  presentUpload({ id, ownerId, purpose, width, height }) {
     return {
       ...(isPublicPhoto(purpose) ? this.public(id) : this.signed(id)),
       ownerId,

@@ -39,7 +39,7 @@ export class PhotosController {
   async upload(viewer, file, form) {
     const { purpose } = parseOrRefuse(photoUploadSchema, form);
     const photo = await this.library.store(file?.buffer, { ownerId: viewer.id, purpose });
-    return this.links.record(photo);
+    return this.links.presentUpload(photo);
   }
 
   @Get(':id/:size')

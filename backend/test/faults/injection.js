@@ -4,7 +4,7 @@ import { waitUntil } from '../support/waitUntil.js';
 
 const SHORT_GATEWAY_TIMEOUT_MS = 200;
 
-const neverResolve = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 /** Each fault takes the intercepted gateway call. No fault lets the server see an outcome. */
 export const GATEWAY_FAULTS = {
@@ -26,7 +26,7 @@ export async function withGatewayFault(cluster, { faultName, method }, action) {
   cluster.gateway.interceptNext(method, (call) => {
     fault.hasOccurred = true;
     injection = GATEWAY_FAULTS[faultName](cluster, call);
-    return neverResolve();
+    return createPendingPromise();
   });
   if (faultName === 'a timeout after') {
     await cluster.runOnEveryServer('setGatewayTimeout', { timeoutMs: SHORT_GATEWAY_TIMEOUT_MS });

@@ -1,6 +1,6 @@
 import { dayIn, wallClock } from '@towfolk/domain/dates';
 import {
-  deviceTimeZone,
+  getDeviceTimeZone,
   formatCount,
   formatDayRange,
   formatFullDay,
@@ -8,11 +8,11 @@ import {
 } from '@towfolk/domain/format';
 
 /** "Jan 15, 2027", by the agent's own clock. */
-export const formatDate = (instant) => formatFullDay(dayIn(instant, deviceTimeZone()));
+export const formatDate = (instant) => formatFullDay(dayIn(instant, getDeviceTimeZone()));
 
 /** "Jan 15, 2027, 4:30 PM" */
 export const formatDateAndTime = (instant) =>
-  `${formatDate(instant)}, ${formatTime(wallClock(instant, deviceTimeZone()).time)}`;
+  `${formatDate(instant)}, ${formatTime(wallClock(instant, getDeviceTimeZone()).time)}`;
 
 /** "Jan 15 – 18, 2027" */
 export const formatTripDates = ({ startDate, endDate }) =>

@@ -10,7 +10,7 @@ const MONTH_NAMES =
 let deviceZone = {};
 
 /** For moments that belong to the reader, like a message's time, and not to a trailer. */
-export function deviceTimeZone() {
+export function getDeviceTimeZone() {
   // List rows call this, and on a phone each new formatter is a call into the platform's ICU.
   const offset = new Date().getTimezoneOffset();
   if (offset !== deviceZone.offset) {
@@ -48,7 +48,7 @@ export function formatDayRange(start, end) {
 /** A day's year, or null if it goes without saying. */
 export function yearUnlessCurrent(day, now) {
   const year = day.slice(0, 4);
-  return wallClock(now, deviceTimeZone()).day.startsWith(year) ? null : year;
+  return wallClock(now, getDeviceTimeZone()).day.startsWith(year) ? null : year;
 }
 
 /** "9 AM" or "4:30 PM", from HH:mm. */
@@ -59,7 +59,7 @@ export function formatTime(time) {
 }
 
 /** "Wed, Jan 13, 9 AM" */
-export function formatMoment(instant, timeZone = deviceTimeZone()) {
+export function formatMoment(instant, timeZone = getDeviceTimeZone()) {
   const { day, time } = wallClock(instant, timeZone);
   return `${formatDay(day)}, ${formatTime(time)}`;
 }

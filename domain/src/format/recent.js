@@ -1,6 +1,6 @@
 import { dayIn, daysBetween, wallClock } from '../dates/index.js';
 import {
-  deviceTimeZone,
+  getDeviceTimeZone,
   formatDay,
   formatFullDay,
   formatShortDay,
@@ -16,7 +16,7 @@ export function formatPastDay(day, today, formatThisYear = formatDay) {
 }
 
 /** When something happened, as short as a list's corner needs: "4:30 PM", "Yesterday", "Jan 15". */
-export function formatRecent(instant, now, timeZone = deviceTimeZone()) {
+export function formatRecent(instant, now, timeZone = getDeviceTimeZone()) {
   const { day, time } = wallClock(instant, timeZone);
   const today = dayIn(now, timeZone);
   return day === today ? formatTime(time) : formatPastDay(day, today, formatShortDay);

@@ -8,7 +8,7 @@ const FEET = String.raw`(?:ft\.?|feet|foot|')`;
 const INCHES = String.raw`(?:in\.?|inch|inches|"|'')`;
 const FEET_AND_INCHES = new RegExp(`^${DIGITS}[ -]?${FEET}(?:,?[ -]?${DIGITS} ?${INCHES}?)?$`, 'i');
 
-const followedBy = (words) => new RegExp(`^${DIGITS}(?:[ -]?(?:${words}))?$`, 'i');
+const buildUnitPattern = (words) => new RegExp(`^${DIGITS}(?:[ -]?(?:${words}))?$`, 'i');
 const DOLLARS = new RegExp(
   String.raw`^(?:(?:us)?\$|usd)? ?${DIGITS} ?(?:\$|usd|dollars?|bucks)? ?(?:(?:/|a|per) ?day|daily)?$`,
   'i',
@@ -16,15 +16,19 @@ const DOLLARS = new RegExp(
 
 const UNITS = {
   '': { pattern: new RegExp(`^${DIGITS}$`), example: '2' },
-  lb: { pattern: followedBy(String.raw`lbs?\.?|pounds?|#`), name: 'pounds', example: '3,500' },
-  ft: { pattern: followedBy(FEET), name: 'feet', example: '16', inches: 12 },
-  in: { pattern: followedBy(INCHES), name: 'inches', example: '82', inches: 1 },
+  lb: {
+    pattern: buildUnitPattern(String.raw`lbs?\.?|pounds?|#`),
+    name: 'pounds',
+    example: '3,500',
+  },
+  ft: { pattern: buildUnitPattern(FEET), name: 'feet', example: '16', inches: 12 },
+  in: { pattern: buildUnitPattern(INCHES), name: 'inches', example: '82', inches: 1 },
   yd: {
-    pattern: followedBy(String.raw`(?:cu\.? ?|cubic )?(?:yds?[.³]?|yards?)`),
+    pattern: buildUnitPattern(String.raw`(?:cu\.? ?|cubic )?(?:yds?[.³]?|yards?)`),
     name: 'yards',
     example: '7',
   },
-  days: { pattern: followedBy('days?'), name: 'days', example: '2' },
+  days: { pattern: buildUnitPattern('days?'), name: 'days', example: '2' },
 };
 
 const FRACTIONS = { '¼': '.25', '1/4': '.25', '½': '.5', '1/2': '.5', '¾': '.75', '3/4': '.75' };
@@ -104,7 +108,7 @@ export function centsField(limits) {
 }
 
 /** An amount that the client displayed, which the server compares with its own. */
-export const displayedCentsField = (amountName) =>
+export const createDisplayedCentsField = (amountName) =>
   z.int32({ error: `Give the ${amountName} that was shown, in whole cents.` }).min(0);
 
 /** The form's side of `centsField`, with the same limits: "$1,250" or "19.99" becomes cents. */

@@ -1,5 +1,10 @@
 import { INSPECTION_KINDS } from '../inspections/index.js';
-import { centsField, choiceField, displayedCentsField, dollarsField } from '../input/index.js';
+import {
+  centsField,
+  choiceField,
+  createDisplayedCentsField,
+  dollarsField,
+} from '../input/index.js';
 import { PARTIES } from '../trips/index.js';
 import { staffReasonSchema } from './actions.js';
 
@@ -12,7 +17,7 @@ export const staffCancellationFormSchema = staffReasonSchema.extend({
 });
 
 export const staffCancellationSchema = staffCancellationFormSchema.extend({
-  refundCents: displayedCentsField('refund'),
+  refundCents: createDisplayedCentsField('refund'),
 });
 
 // No trip costs this much; what was charged for it is the real limit.
@@ -24,5 +29,5 @@ export const refundFormSchema = (refundableCents) =>
 /** `refundedCents` is the total refunded that the agent saw, so the same refund can't go out twice. */
 export const refundSchema = staffReasonSchema.extend({
   amountCents: centsField(REFUND),
-  refundedCents: displayedCentsField('total refunded'),
+  refundedCents: createDisplayedCentsField('total refunded'),
 });

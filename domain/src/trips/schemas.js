@@ -3,7 +3,7 @@ import { cardSchema } from '../cards/index.js';
 import {
   choiceField,
   dayField,
-  displayedCentsField,
+  createDisplayedCentsField,
   idField,
   pageQuerySchema,
   textField,
@@ -23,7 +23,7 @@ export const bookingRequestSchema = z.object(
     startDate: dayField,
     endDate: dayField,
     coverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
-    totalCents: displayedCentsField('total'),
+    totalCents: createDisplayedCentsField('total'),
     card: cardSchema,
     note: noteField,
     towVehicle: towVehicleSchema.nullable().default(null),
@@ -38,7 +38,7 @@ export const declineSchema = optionalBody({ reason: noteField });
 
 export const cancelSchema = optionalBody({
   reason: noteField,
-  refundCents: displayedCentsField('refund').optional(),
+  refundCents: createDisplayedCentsField('refund').optional(),
 });
 
 export const bookingListSchema = pageQuerySchema.extend({

@@ -1,5 +1,5 @@
 import { dayIn } from '@towfolk/domain/dates';
-import { deviceTimeZone } from '@towfolk/domain/format';
+import { getDeviceTimeZone } from '@towfolk/domain/format';
 import { listActiveFilters, NO_FILTERS, toSearchCriteria } from '@towfolk/domain/search';
 import { changeFilters, chooseDates, useSearchStore } from '../stores/search';
 import { useTowVehicle } from '../stores/towVehicle';
@@ -9,7 +9,7 @@ import { useNow } from './useNow';
 export function useSearch() {
   const { place, recentPlaces, ...kept } = useSearchStore();
   const vehicle = useTowVehicle();
-  const today = dayIn(useNow(), place?.timeZone ?? deviceTimeZone());
+  const today = dayIn(useNow(), place?.timeZone ?? getDeviceTimeZone());
   const dates = kept.dates && kept.dates.startDate >= today ? kept.dates : null;
   const filters = vehicle ? kept.filters : { ...kept.filters, fitsVehicle: false };
   const activeFilters = listActiveFilters(filters);

@@ -1,5 +1,5 @@
 import { dayIn } from '@towfolk/domain/dates';
-import { deviceTimeZone } from '@towfolk/domain/format';
+import { getDeviceTimeZone } from '@towfolk/domain/format';
 import { countTripDays, priceTrip } from '@towfolk/domain/pricing';
 import { findStayProblem } from '@towfolk/domain/trips';
 import { stayOf } from '../components/calendar';
@@ -17,7 +17,7 @@ export function useStayOffer({
   coverageTier = listing.minCoverageTier,
 }) {
   const { dayPriceCents, minDays } = listing;
-  const today = dayIn(useNow(), listing.timeZone ?? deviceTimeZone());
+  const today = dayIn(useNow(), listing.timeZone ?? getDeviceTimeZone());
   const stay = stayOf(picked);
   const problem = stay && findStayProblem(stay, { today, minDays, blocked });
   if (!stay || problem || !dayPriceCents) return { today, stay, problem };

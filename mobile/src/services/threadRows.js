@@ -1,5 +1,5 @@
 import { MINUTE_MS, wallClock } from '@towfolk/domain/dates';
-import { deviceTimeZone } from '@towfolk/domain/format';
+import { getDeviceTimeZone } from '@towfolk/domain/format';
 
 // Messages this close together, from one sender, stand as one run with one time under it.
 const RUN_GAP_MS = 5 * MINUTE_MS;
@@ -35,7 +35,7 @@ function continuesRun(before, row) {
  * `stored` messages come newest first too; `unsent` outbox items count as later than all of them.
  */
 export function buildThreadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, online }) {
-  const timeZone = deviceTimeZone();
+  const timeZone = getDeviceTimeZone();
   const isMoving = online && unsent.every(({ attempts, refusal }) => refusal || !attempts);
   const storedIds = new Set(stored.map(({ id }) => id));
   const waiting = unsent.filter(({ id }) => !storedIds.has(id)).map(asMessage);

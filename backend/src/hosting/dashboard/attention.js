@@ -97,7 +97,7 @@ export class Attention {
     Object.assign(this, { db: database.db, presenter, clock });
   }
 
-  async page(owner, { cursor, limit }) {
+  async listTasks(owner, { cursor, limit }) {
     const now = this.clock.now();
     // Every kind in the first tier outranks the second, which is queried only if the page has room.
     const sourceTiers = [

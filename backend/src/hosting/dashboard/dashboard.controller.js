@@ -29,7 +29,7 @@ export class DashboardController {
   @ApiOperation({ summary: 'List what needs the host’s action' })
   @ViewersPage()
   listAttention(viewer, query) {
-    return this.attention.page(viewer, query);
+    return this.attention.listTasks(viewer, query);
   }
 
   @Get('listings')

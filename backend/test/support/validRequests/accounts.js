@@ -2,32 +2,38 @@ import { randomUUID } from 'node:crypto';
 import { plainJpeg } from '../pictures.js';
 import { TEST_BANK_ACCOUNTS } from '../trips.js';
 
-const asRenter = (input) => (fixtures) => ({ party: fixtures.renter, ...input });
+const defineRenterRequest = (input) => (fixtures) => ({ party: fixtures.renter, ...input });
 
 /** For the routes that end the caller's session. */
-const asNewUsers = async ({ api }) => ({ party: await api.signUp(), stranger: await api.signUp() });
+const createNewUserRequest = async ({ api }) => ({
+  party: await api.signUp(),
+  stranger: await api.signUp(),
+});
 
-const aboutOwner = ({ renter, owner }) => ({ party: renter, params: { personId: owner.id } });
+const buildPersonRequest = ({ renter, owner }) => ({
+  party: renter,
+  params: { personId: owner.id },
+});
 
-const aboutConversation = ({ renter, booking }) => ({
+const buildConversationRequest = ({ renter, booking }) => ({
   party: renter,
   params: { id: booking.conversationId },
 });
 
 export const ACCOUNT_REQUESTS = {
-  'GET /health': asRenter(),
+  'GET /health': defineRenterRequest(),
   'POST /auth/google': async ({ api, renter }) => ({
     party: renter,
     body: { idToken: await api.issuer.issueIdToken(renter) },
   }),
-  'POST /auth/sign-out': asNewUsers,
-  'GET /me': asRenter(),
+  'POST /auth/sign-out': createNewUserRequest,
+  'GET /me': defineRenterRequest(),
   'PATCH /me': async (fixtures) => ({
-    ...(await asNewUsers(fixtures)),
+    ...(await createNewUserRequest(fixtures)),
     body: { name: 'Sam Rivera', phone: '(512) 555-0199' },
   }),
-  'GET /me/closing': asRenter(),
-  'DELETE /me': asNewUsers,
+  'GET /me/closing': defineRenterRequest(),
+  'DELETE /me': createNewUserRequest,
   'POST /verification': async ({ api }) => {
     const party = await api.signUp({ idStatus: 'none' });
     const stranger = await api.signUp({ idStatus: 'none' });
@@ -44,34 +50,34 @@ export const ACCOUNT_REQUESTS = {
     params: { id: listing.photoIds[0], size: 'card' },
   }),
 
-  'GET /payout-account': asRenter(),
-  'PUT /payout-account': asRenter({ body: TEST_BANK_ACCOUNTS.good }),
+  'GET /payout-account': defineRenterRequest(),
+  'PUT /payout-account': defineRenterRequest({ body: TEST_BANK_ACCOUNTS.good }),
 
-  'GET /notifications': asRenter(),
-  'GET /notifications/unread': asRenter(),
-  'POST /notifications/read': asRenter({ body: {} }),
-  'GET /notifications/settings': asRenter(),
-  'PATCH /notifications/settings': asRenter({
+  'GET /notifications': defineRenterRequest(),
+  'GET /notifications/unread': defineRenterRequest(),
+  'POST /notifications/read': defineRenterRequest({ body: {} }),
+  'GET /notifications/settings': defineRenterRequest(),
+  'PATCH /notifications/settings': defineRenterRequest({
     body: { kind: 'reminder', channel: 'email', enabled: false },
   }),
-  'PUT /notifications/push-token': asRenter({ body: { token: 'device-1' } }),
+  'PUT /notifications/push-token': defineRenterRequest({ body: { token: 'device-1' } }),
 
   'POST /conversations': ({ renter, listing }) => ({
     party: renter,
     body: { listingId: listing.id },
   }),
-  'GET /conversations': asRenter(),
-  'GET /conversations/{id}': aboutConversation,
-  'GET /conversations/{id}/messages': aboutConversation,
-  'GET /inbox': asRenter(),
-  'GET /inbox/unread': asRenter(),
+  'GET /conversations': defineRenterRequest(),
+  'GET /conversations/{id}': buildConversationRequest,
+  'GET /conversations/{id}/messages': buildConversationRequest,
+  'GET /inbox': defineRenterRequest(),
+  'GET /inbox/unread': defineRenterRequest(),
 
-  'GET /blocks': asRenter(),
+  'GET /blocks': defineRenterRequest(),
   'PUT /blocks/{personId}': async (fixtures) => ({
-    ...aboutOwner(fixtures),
-    ...(await asNewUsers(fixtures)),
+    ...buildPersonRequest(fixtures),
+    ...(await createNewUserRequest(fixtures)),
   }),
-  'DELETE /blocks/{personId}': aboutOwner,
+  'DELETE /blocks/{personId}': buildPersonRequest,
   'POST /reports': ({ renter, owner, booking }) => ({
     party: renter,
     body: { personId: owner.id, conversationId: booking.conversationId, reason: 'harassment' },

@@ -10,60 +10,63 @@ const SEARCH_FILTERS = {
   vehicle: JSON.stringify({ towRatingLb: 9000 }),
 };
 
-const asOwner = (query) => (fixtures) => ({ party: fixtures.owner, query });
+const defineOwnerRequest = (query) => (fixtures) => ({ party: fixtures.owner, query });
 
-const aboutListing = ({ owner, listing }) => ({ party: owner, params: { id: listing.id } });
+const buildListingRequest = ({ owner, listing }) => ({ party: owner, params: { id: listing.id } });
 
-const aboutNewListing = (body) => async (fixtures) => ({
-  ...aboutListing(await createListing(fixtures.api)),
+const defineNewListingRequest = (body) => async (fixtures) => ({
+  ...buildListingRequest(await createListing(fixtures.api)),
   body,
 });
 
 export const LISTING_REQUESTS = {
-  'GET /places': asOwner({ q: 'Austin' }),
-  'GET /places/nearest': asOwner(AUSTIN),
-  'GET /places/largest': asOwner(AUSTIN_BOUNDS),
-  'GET /listings': asOwner({ ...AUSTIN, ...SEARCH_FILTERS }),
-  'GET /map/pins': asOwner({ ...AUSTIN_BOUNDS, ...SEARCH_FILTERS }),
-  'GET /map/listings': asOwner({ ...AUSTIN, ...SEARCH_FILTERS }),
-  'GET /top-cities': asOwner(),
-  'GET /price-help': asOwner({ ...AUSTIN, type: 'utility' }),
+  'GET /places': defineOwnerRequest({ q: 'Austin' }),
+  'GET /places/nearest': defineOwnerRequest(AUSTIN),
+  'GET /places/largest': defineOwnerRequest(AUSTIN_BOUNDS),
+  'GET /listings': defineOwnerRequest({ ...AUSTIN, ...SEARCH_FILTERS }),
+  'GET /map/pins': defineOwnerRequest({ ...AUSTIN_BOUNDS, ...SEARCH_FILTERS }),
+  'GET /map/listings': defineOwnerRequest({ ...AUSTIN, ...SEARCH_FILTERS }),
+  'GET /top-cities': defineOwnerRequest(),
+  'GET /price-help': defineOwnerRequest({ ...AUSTIN, type: 'utility' }),
 
-  'GET /listings/{id}': aboutListing,
-  'GET /listings/{id}/calendar': aboutListing,
-  'GET /listings/{id}/quote': (fixtures) => ({ ...aboutListing(fixtures), query: DATES }),
-  'GET /listings/{id}/reviews': aboutListing,
-  'GET /share/{id}': aboutListing,
-  'GET /open': asOwner({ path: 'host' }),
+  'GET /listings/{id}': buildListingRequest,
+  'GET /listings/{id}/calendar': buildListingRequest,
+  'GET /listings/{id}/quote': (fixtures) => ({ ...buildListingRequest(fixtures), query: DATES }),
+  'GET /listings/{id}/reviews': buildListingRequest,
+  'GET /share/{id}': buildListingRequest,
+  'GET /open': defineOwnerRequest({ path: 'host' }),
 
-  'GET /saved-trailers': asOwner(),
-  'GET /saved-trailers/ids': asOwner(),
-  'PUT /saved-trailers/{id}': aboutListing,
-  'DELETE /saved-trailers/{id}': aboutListing,
+  'GET /saved-trailers': defineOwnerRequest(),
+  'GET /saved-trailers/ids': defineOwnerRequest(),
+  'PUT /saved-trailers/{id}': buildListingRequest,
+  'DELETE /saved-trailers/{id}': buildListingRequest,
 
   'POST /listings': ({ owner }) => ({ party: owner, body: UTILITY_TRAILER }),
-  'PATCH /listings/{id}': (fixtures) => ({ ...aboutListing(fixtures), body: UTILITY_TRAILER }),
-  'DELETE /listings/{id}': aboutNewListing(),
-  'POST /listings/{id}/duplicate': (fixtures) => ({ ...aboutListing(fixtures), body: {} }),
+  'PATCH /listings/{id}': (fixtures) => ({
+    ...buildListingRequest(fixtures),
+    body: UTILITY_TRAILER,
+  }),
+  'DELETE /listings/{id}': defineNewListingRequest(),
+  'POST /listings/{id}/duplicate': (fixtures) => ({ ...buildListingRequest(fixtures), body: {} }),
   'POST /listings/{id}/publish': async ({ owner }) =>
-    aboutListing({ owner, listing: await draftListing(owner) }),
-  'POST /listings/{id}/pause': aboutNewListing(),
-  'GET /listings/{id}/schedule': aboutListing,
-  'POST /listings/{id}/blocked-dates': aboutNewListing({
+    buildListingRequest({ owner, listing: await draftListing(owner) }),
+  'POST /listings/{id}/pause': defineNewListingRequest(),
+  'GET /listings/{id}/schedule': buildListingRequest,
+  'POST /listings/{id}/blocked-dates': defineNewListingRequest({
     block: ['2027-02-01'],
     free: ['2027-02-02'],
   }),
 
-  'GET /host/summary': asOwner(),
-  'GET /host/attention': asOwner(),
-  'GET /host/listings': asOwner(),
-  'GET /host/calendar': asOwner({ firstDay: '2027-01-11' }),
-  'GET /host/requests': asOwner(),
-  'GET /host/requests/count': asOwner(),
-  'GET /host/agenda': asOwner(),
-  'GET /payouts': asOwner(),
-  'GET /payouts/total': asOwner(),
-  'GET /payouts/months': asOwner(),
-  'GET /payouts/trailers': asOwner(),
-  'GET /payouts/statement': asOwner({ year: '2027' }),
+  'GET /host/summary': defineOwnerRequest(),
+  'GET /host/attention': defineOwnerRequest(),
+  'GET /host/listings': defineOwnerRequest(),
+  'GET /host/calendar': defineOwnerRequest({ firstDay: '2027-01-11' }),
+  'GET /host/requests': defineOwnerRequest(),
+  'GET /host/requests/count': defineOwnerRequest(),
+  'GET /host/agenda': defineOwnerRequest(),
+  'GET /payouts': defineOwnerRequest(),
+  'GET /payouts/total': defineOwnerRequest(),
+  'GET /payouts/months': defineOwnerRequest(),
+  'GET /payouts/trailers': defineOwnerRequest(),
+  'GET /payouts/statement': defineOwnerRequest({ year: '2027' }),
 };

@@ -10,28 +10,31 @@ import {
   createReport,
   createTicket,
 } from './fixtures.js';
-import { aboutNewTrip } from './trips.js';
+import { defineNewTripRequest } from './trips.js';
 
 const REASON = { reason: 'Agreed by phone with both people.' };
 
-const withoutInput = ({ renter }) => ({ party: renter });
-const aboutIdCheck = ({ applicant, idCheckId }) => ({
+const buildEmptyRequest = ({ renter }) => ({ party: renter });
+const buildIdCheckRequest = ({ applicant, idCheckId }) => ({
   party: applicant,
   params: { id: idCheckId },
 });
-const aboutPerson = ({ owner }) => ({ party: owner, params: { id: owner.id } });
-const aboutListing = ({ owner, listing }) => ({ party: owner, params: { id: listing.id } });
-const aboutBooking = ({ renter, booking }) => ({ party: renter, params: { id: booking.id } });
-const aboutReport = ({ renter, report }) => ({ party: renter, params: { id: report.id } });
-const aboutTicket = ({ renter, ticket }) => ({ party: renter, params: { id: ticket.id } });
+const buildPersonRequest = ({ owner }) => ({ party: owner, params: { id: owner.id } });
+const buildListingRequest = ({ owner, listing }) => ({ party: owner, params: { id: listing.id } });
+const buildBookingRequest = ({ renter, booking }) => ({
+  party: renter,
+  params: { id: booking.id },
+});
+const buildReportRequest = ({ renter, report }) => ({ party: renter, params: { id: report.id } });
+const buildTicketRequest = ({ renter, ticket }) => ({ party: renter, params: { id: ticket.id } });
 
-const aboutNewTicket = (body) => async (fixtures) => {
+const defineNewTicketRequest = (body) => async (fixtures) => {
   const renter = await fixtures.api.signUp();
-  return { ...aboutTicket({ renter, ticket: await createTicket(renter) }), body };
+  return { ...buildTicketRequest({ renter, ticket: await createTicket(renter) }), body };
 };
 
-const aboutNewPerson = (columns) => async (fixtures) => ({
-  ...aboutPerson({ owner: await fixtures.api.signUp(columns) }),
+const defineNewPersonRequest = (columns) => async (fixtures) => ({
+  ...buildPersonRequest({ owner: await fixtures.api.signUp(columns) }),
   body: REASON,
 });
 
@@ -54,23 +57,23 @@ export const STAFF_REQUESTS = {
     party: renter,
     staff: await signInStaff(api, LEAD),
   }),
-  'GET /staff/agents': withoutInput,
-  'GET /staff/audit': withoutInput,
-  'GET /staff/queues': withoutInput,
+  'GET /staff/agents': buildEmptyRequest,
+  'GET /staff/audit': buildEmptyRequest,
+  'GET /staff/queues': buildEmptyRequest,
 
-  'GET /staff/ids': withoutInput,
-  'GET /staff/ids/{id}': aboutIdCheck,
-  'GET /staff/ids/{id}/photos': aboutIdCheck,
+  'GET /staff/ids': buildEmptyRequest,
+  'GET /staff/ids/{id}': buildIdCheckRequest,
+  'GET /staff/ids/{id}/photos': buildIdCheckRequest,
   'POST /staff/ids/{id}/approve': async ({ api }) => {
     const idCheck = await createIdCheck(api);
-    return { ...aboutIdCheck(idCheck), body: { name: idCheck.applicant.name } };
+    return { ...buildIdCheckRequest(idCheck), body: { name: idCheck.applicant.name } };
   },
   'POST /staff/ids/{id}/reject': async ({ api }) => ({
-    ...aboutIdCheck(await createIdCheck(api)),
+    ...buildIdCheckRequest(await createIdCheck(api)),
     body: REASON,
   }),
 
-  'GET /staff/payments': withoutInput,
+  'GET /staff/payments': buildEmptyRequest,
   'POST /staff/payments/{id}/retry': async ({ api, staff }) => {
     const owner = await api.signUp();
     await addPayoutAccount(owner, TEST_BANK_ACCOUNTS.failsAtPayout);
@@ -80,28 +83,28 @@ export const STAFF_REQUESTS = {
     return { party: owner, params: { id: operations.find(({ kind }) => kind === 'payout').id } };
   },
 
-  'GET /staff/people': withoutInput,
-  'GET /staff/people/{id}': aboutPerson,
-  'POST /staff/people/{id}/suspend': aboutNewPerson(),
-  'POST /staff/people/{id}/reinstate': aboutNewPerson({ suspendedAt: new Date() }),
+  'GET /staff/people': buildEmptyRequest,
+  'GET /staff/people/{id}': buildPersonRequest,
+  'POST /staff/people/{id}/suspend': defineNewPersonRequest(),
+  'POST /staff/people/{id}/reinstate': defineNewPersonRequest({ suspendedAt: new Date() }),
 
-  'GET /staff/listings': withoutInput,
-  'GET /staff/listings/{id}': aboutListing,
+  'GET /staff/listings': buildEmptyRequest,
+  'GET /staff/listings/{id}': buildListingRequest,
   'POST /staff/listings/{id}/take-down': async ({ api }) => ({
-    ...aboutListing(await createListing(api)),
+    ...buildListingRequest(await createListing(api)),
     body: REASON,
   }),
   'POST /staff/listings/{id}/restore': async ({ api, staff }) => {
     const { owner, listing } = await createListing(api);
     await staff.post(`/staff/listings/${listing.id}/take-down`, REASON).expect(204);
-    return { ...aboutListing({ owner, listing }), body: REASON };
+    return { ...buildListingRequest({ owner, listing }), body: REASON };
   },
 
-  'GET /staff/reports': withoutInput,
-  'GET /staff/reports/{id}': aboutReport,
-  'GET /staff/reports/{id}/messages': aboutReport,
+  'GET /staff/reports': buildEmptyRequest,
+  'GET /staff/reports/{id}': buildReportRequest,
+  'GET /staff/reports/{id}/messages': buildReportRequest,
   'POST /staff/reports/{id}/close': async ({ api, renter }) => ({
-    ...aboutReport({ renter, report: await createReport(renter, await api.signUp()) }),
+    ...buildReportRequest({ renter, report: await createReport(renter, await api.signUp()) }),
     body: REASON,
   }),
   'POST /staff/reviews/{id}/remove-text': async ({ api }) => {
@@ -112,42 +115,42 @@ export const STAFF_REQUESTS = {
     return { party: renter, params: { id: review.id }, body: REASON };
   },
 
-  'GET /staff/tickets': withoutInput,
+  'GET /staff/tickets': buildEmptyRequest,
   'POST /staff/tickets': ({ renter, booking }) => ({
     party: renter,
     body: { userId: renter.id, bookingId: booking.id, subject: 'Your claim', text: 'Hello.' },
   }),
-  'GET /staff/tickets/{id}': aboutTicket,
-  'GET /staff/tickets/{id}/messages': aboutTicket,
-  'POST /staff/tickets/{id}/answer': aboutNewTicket({ text: 'It was sent today.' }),
-  'POST /staff/tickets/{id}/assign': aboutNewTicket({ from: null, to: AGENT }),
-  'POST /staff/tickets/{id}/close': aboutNewTicket({}),
+  'GET /staff/tickets/{id}': buildTicketRequest,
+  'GET /staff/tickets/{id}/messages': buildTicketRequest,
+  'POST /staff/tickets/{id}/answer': defineNewTicketRequest({ text: 'It was sent today.' }),
+  'POST /staff/tickets/{id}/assign': defineNewTicketRequest({ from: null, to: AGENT }),
+  'POST /staff/tickets/{id}/close': defineNewTicketRequest({}),
   'POST /staff/tickets/{id}/reopen': async (fixtures) => {
-    const request = await aboutNewTicket()(fixtures);
+    const request = await defineNewTicketRequest()(fixtures);
     await fixtures.staff.post(`/staff/tickets/${request.params.id}/close`).expect(204);
     return request;
   },
 
-  'GET /staff/disputes': withoutInput,
-  'GET /staff/bookings': withoutInput,
-  'GET /staff/bookings/{id}': aboutBooking,
-  'GET /staff/bookings/{id}/messages': aboutBooking,
-  'POST /staff/bookings/{id}/confirm': aboutNewTrip(createInspectedTrip, 'owner', {
+  'GET /staff/disputes': buildEmptyRequest,
+  'GET /staff/bookings': buildEmptyRequest,
+  'GET /staff/bookings/{id}': buildBookingRequest,
+  'GET /staff/bookings/{id}/messages': buildBookingRequest,
+  'POST /staff/bookings/{id}/confirm': defineNewTripRequest(createInspectedTrip, 'owner', {
     ...REASON,
     kind: 'pickup',
   }),
-  'POST /staff/bookings/{id}/cancel': aboutNewTrip(acceptedTrip, 'owner', {
+  'POST /staff/bookings/{id}/cancel': defineNewTripRequest(acceptedTrip, 'owner', {
     ...REASON,
     party: 'owner',
     refundCents: 207_00,
   }),
-  'POST /staff/bookings/{id}/refund': aboutNewTrip(acceptedTrip, 'renter', {
+  'POST /staff/bookings/{id}/refund': defineNewTripRequest(acceptedTrip, 'renter', {
     ...REASON,
     amountCents: 20_00,
     refundedCents: 0,
   }),
-  'POST /staff/bookings/{id}/dispute': aboutNewTrip(createOverdueTrip, 'owner', REASON),
-  'POST /staff/bookings/{id}/decide': aboutNewTrip(disputedTrip, 'owner', {
+  'POST /staff/bookings/{id}/dispute': defineNewTripRequest(createOverdueTrip, 'owner', REASON),
+  'POST /staff/bookings/{id}/decide': defineNewTripRequest(disputedTrip, 'owner', {
     ...REASON,
     damageCents: 300_00,
   }),

@@ -2,11 +2,14 @@ import { acceptedTrip, requestBody, requestedTrip, TEST_CARDS } from '../trips.j
 import { damageReport, decideClaim, disputedTrip, returnedTrip } from '../tripStates.js';
 import { createClaimedTrip, createCompletedTrip, createInspectedTrip } from './fixtures.js';
 
-const aboutTrip = (role) => (trip) => ({ party: trip[role], params: { id: trip.booking.id } });
+const defineTripRequest = (role) => (trip) => ({
+  party: trip[role],
+  params: { id: trip.booking.id },
+});
 
 /** A request with `body` about a trip from `createTrip(api)`, with its `role` as the party. */
-export const aboutNewTrip = (createTrip, role, body) => async (fixtures) => ({
-  ...aboutTrip(role)(await createTrip(fixtures.api)),
+export const defineNewTripRequest = (createTrip, role, body) => async (fixtures) => ({
+  ...defineTripRequest(role)(await createTrip(fixtures.api)),
   body,
 });
 
@@ -26,10 +29,14 @@ export const TRIP_REQUESTS = {
     }),
   }),
   'GET /bookings': ({ renter }) => ({ party: renter }),
-  'GET /bookings/{id}': aboutTrip('renter'),
-  'POST /bookings/{id}/accept': aboutNewTrip(requestedTrip, 'owner'),
-  'POST /bookings/{id}/decline': aboutNewTrip(requestedTrip, 'owner', { reason: 'I’m away.' }),
-  'POST /bookings/{id}/cancel': aboutNewTrip(acceptedTrip, 'renter', { refundCents: 207_00 }),
+  'GET /bookings/{id}': defineTripRequest('renter'),
+  'POST /bookings/{id}/accept': defineNewTripRequest(requestedTrip, 'owner'),
+  'POST /bookings/{id}/decline': defineNewTripRequest(requestedTrip, 'owner', {
+    reason: 'I’m away.',
+  }),
+  'POST /bookings/{id}/cancel': defineNewTripRequest(acceptedTrip, 'renter', {
+    refundCents: 207_00,
+  }),
 
   'GET /inspections': ({ renter, booking }) => ({
     party: renter,
@@ -45,15 +52,15 @@ export const TRIP_REQUESTS = {
     return { party: owner, params: { id: inspection.id }, body: { revision: inspection.revision } };
   },
 
-  'GET /bookings/{id}/claim': aboutTrip('renter'),
+  'GET /bookings/{id}/claim': defineTripRequest('renter'),
   'POST /bookings/{id}/claim': async ({ api }) => {
     const trip = await returnedTrip(api);
-    return { ...aboutTrip('owner')(trip), body: await damageReport(trip.owner) };
+    return { ...defineTripRequest('owner')(trip), body: await damageReport(trip.owner) };
   },
-  'POST /bookings/{id}/claim/answer': aboutNewTrip(createClaimedTrip, 'renter', {
+  'POST /bookings/{id}/claim/answer': defineNewTripRequest(createClaimedTrip, 'renter', {
     text: 'It was bent at pickup.',
   }),
-  'POST /bookings/{id}/claim/pay': aboutNewTrip(createTripWithBalance, 'renter', {
+  'POST /bookings/{id}/claim/pay': defineNewTripRequest(createTripWithBalance, 'renter', {
     card: TEST_CARDS.good,
   }),
 
@@ -61,6 +68,6 @@ export const TRIP_REQUESTS = {
     const { renter, booking } = await createCompletedTrip(api);
     return { party: renter, body: { bookingId: booking.id, stars: 5, text: 'Towed well.' } };
   },
-  'GET /bookings/{id}/reviews': aboutTrip('renter'),
+  'GET /bookings/{id}/reviews': defineTripRequest('renter'),
   'GET /people/{id}/reviews': ({ owner }) => ({ party: owner, params: { id: owner.id } }),
 };

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { instantAt, wallClock } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatFullDay, formatTime } from '@towfolk/domain/format';
+import { getDeviceTimeZone, formatFullDay, formatTime } from '@towfolk/domain/format';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { serverNow } from '../../stores/serverClock';
@@ -9,8 +9,8 @@ import { FieldBox } from '../form';
 import { Icon, Tappable, Text } from '../ui';
 
 // The picker deals in instants, which are made and read in one zone, so that no day slips.
-const onPhone = (day, time) => instantAt(day, time, deviceTimeZone());
-const readOnPhone = (instant) => wallClock(instant, deviceTimeZone());
+const onPhone = (day, time) => instantAt(day, time, getDeviceTimeZone());
+const readOnPhone = (instant) => wallClock(instant, getDeviceTimeZone());
 const DAY_WITHOUT_CLOCK_CHANGE = '2027-01-15';
 
 const MODES = {

@@ -1,5 +1,5 @@
 import { dayIn } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatMonth } from '@towfolk/domain/format';
+import { getDeviceTimeZone, formatMonth } from '@towfolk/domain/format';
 import { Avatar, Card, Row, Text, Titled } from '../ui';
 import { Stars } from './Stars';
 
@@ -12,7 +12,7 @@ export function ReviewCard({
   lines,
   children,
 }) {
-  const month = formatMonth(dayIn(createdAt, deviceTimeZone()));
+  const month = formatMonth(dayIn(createdAt, getDeviceTimeZone()));
   return (
     <Card gap="sm">
       <Row gap="md">

@@ -1,5 +1,10 @@
 import { wallClock } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatDay, formatTime, yearUnlessCurrent } from '@towfolk/domain/format';
+import {
+  getDeviceTimeZone,
+  formatDay,
+  formatTime,
+  yearUnlessCurrent,
+} from '@towfolk/domain/format';
 import { tripTimes } from '@towfolk/domain/trips';
 import { useNow } from '../../hooks/useNow';
 import { Column, Icon, IconLine, Row, Text } from '../ui';
@@ -25,7 +30,7 @@ function Handover({ label, day, time, textAlign }) {
 export function HandoverTimes({ trip, between = <Icon name="arrow-forward" color="brandText" /> }) {
   const { startDate, endDate, handoverTime, approxCity } = trip;
   const time = formatTime(handoverTime);
-  const isLocal = wallClock(tripTimes(trip).startsAt, deviceTimeZone()).time === handoverTime;
+  const isLocal = wallClock(tripTimes(trip).startsAt, getDeviceTimeZone()).time === handoverTime;
   return (
     <Column gap="sm">
       <Row gap="xxs">

@@ -1,5 +1,5 @@
 import { dayIn } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatFullDay } from '@towfolk/domain/format';
+import { getDeviceTimeZone, formatFullDay } from '@towfolk/domain/format';
 import { fetchBlockedPeople } from '../../api/safety';
 import { PagedList, Screen } from '../../components/layout';
 import { Avatar, Button, EmptyState, ListRow, RowGroup, Text } from '../../components/ui';
@@ -13,7 +13,7 @@ function BlockedPerson({ person }) {
       <ListRow
         leading={<Avatar person={person} />}
         title={person.name}
-        detail={formatFullDay(dayIn(person.blockedAt, deviceTimeZone()))}
+        detail={formatFullDay(dayIn(person.blockedAt, getDeviceTimeZone()))}
         trailing={
           <Button
             compact

@@ -1,5 +1,5 @@
 import { dayIn } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatCount } from '@towfolk/domain/format';
+import { getDeviceTimeZone, formatCount } from '@towfolk/domain/format';
 import { applyDayChanges, findMissing, MAX_LISTING_PHOTOS } from '@towfolk/domain/listings';
 import { useMemo, useRef, useState } from 'react';
 import { useNow } from '../../hooks/useNow';
@@ -54,7 +54,7 @@ export function useListingForm(id, saved) {
     saved: { photos: values.photos, update: updatePhotos },
   });
   const area = usePublicArea(values, saved);
-  const today = dayIn(useNow(), area.timeZone ?? deviceTimeZone());
+  const today = dayIn(useNow(), area.timeZone ?? getDeviceTimeZone());
   const savedSchedule = useSchedule(id, { enabled: Boolean(saved.id) }).data ?? {
     today,
     blocked: {},

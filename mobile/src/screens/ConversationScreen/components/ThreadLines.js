@@ -1,5 +1,5 @@
 import { dayIn } from '@towfolk/domain/dates';
-import { deviceTimeZone, formatPastDay } from '@towfolk/domain/format';
+import { getDeviceTimeZone, formatPastDay } from '@towfolk/domain/format';
 import { View } from 'react-native';
 import { Row, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
@@ -19,7 +19,7 @@ function LabeledRule({ label, color }) {
 }
 
 export function DayDivider({ row }) {
-  const today = dayIn(useNow(), deviceTimeZone());
+  const today = dayIn(useNow(), getDeviceTimeZone());
   const dayLabel = formatPastDay(row.day, today);
   if (row.startsUnread) return <LabeledRule label={`${dayLabel} · New`} color="brandText" />;
   return <LabeledRule label={dayLabel} color="muted" />;
