@@ -4,7 +4,7 @@ import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LOCAL_ENVIRONMENT } from '../dev/api/localEnvironment.js';
-import { ROOT, UNATTENDED_EXPO } from '../dev/launch/commands.js';
+import { EXPO_EXPORT_COMMAND, ROOT, UNATTENDED_EXPO } from '../dev/launch/commands.js';
 
 const DEV_MARKS = [
   LOCAL_ENVIRONMENT.SESSION_SECRET,
@@ -26,7 +26,7 @@ const filesIn = (folder, pattern) =>
       text: readFileSync(join(ROOT, folder, name), 'utf8'),
     }));
 
-execSync('npx expo export --platform ios --platform android --no-bytecode --source-maps', {
+execSync(`${EXPO_EXPORT_COMMAND} --platform ios --platform android --no-bytecode --source-maps`, {
   cwd: join(ROOT, 'mobile'),
   env: { ...process.env, ...UNATTENDED_EXPO, EXPO_PUBLIC_API_URL: 'https://api.towfolk.example' },
   stdio: ['ignore', 'ignore', 'inherit'],

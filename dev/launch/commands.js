@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { LOOPBACK } from './addresses.js';
 
@@ -10,6 +11,9 @@ export const UNATTENDED_EXPO = {
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
 };
+
+// Metro's default is a single worker on a two-core machine.
+export const EXPO_EXPORT_COMMAND = `npx expo export --max-workers ${availableParallelism()}`;
 
 export const createApiCommand = ({ host, ports, urls, databaseUrl }) => ({
   name: 'api',

@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 import { join } from 'node:path';
-import { ROOT, UNATTENDED_EXPO } from '../../dev/launch/commands.js';
+import { EXPO_EXPORT_COMMAND, ROOT, UNATTENDED_EXPO } from '../../dev/launch/commands.js';
 
 export const APP_BUILD = join(ROOT, 'dev/app/dist');
 
@@ -12,5 +12,5 @@ export default function build() {
   run('npm run build -w backoffice', ROOT);
   if (process.env.E2E_APP_URL) return;
   run('npm run build -w backend', ROOT);
-  run('npx expo export --platform web', join(ROOT, 'dev/app'));
+  run(`${EXPO_EXPORT_COMMAND} --platform web`, join(ROOT, 'dev/app'));
 }
