@@ -181,7 +181,7 @@ describe('after a full life on Towfolk', () => {
   async function personalPhotoPaths({ id }) {
     const rows = await api.db.select().from(photos).where(eq(photos.ownerId, id));
     const personal = rows.filter(({ purpose }) => ['id', 'avatar'].includes(purpose));
-    return personal.map((photo) => pathOf(api.app.get(PhotoLinks).record(photo).url));
+    return personal.map((photo) => pathOf(api.app.get(PhotoLinks).presentUpload(photo).url));
   }
 
   test('a renter is erased from every table, and the owner keeps the records', async () => {
