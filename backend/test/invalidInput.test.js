@@ -28,6 +28,9 @@ function isClearRefusal({ status, code, message, fields = {} }, fieldName) {
   return status === 400 && typeof code === 'string' && isReadable && (!fieldName || namesField);
 }
 
+const getSuccessStatus = (route) =>
+  Number(Object.keys(OPERATIONS[route].responses).find((status) => status !== '4XX'));
+
 const describeFailure = ({ path, value }, reply) =>
   `${path.join('.')} = ${JSON.stringify(value)?.slice(0, 60)} → ${JSON.stringify(reply).slice(0, 200)}`;
 
@@ -44,7 +47,7 @@ test.each(ROUTES_WITH_INPUT)('%s refuses each invalid field', async (route) => {
   }
   expect(failures).toEqual([]);
   // Shows that each refusal was due to its mutation, and that none of them used up the record.
-  expect((await sendRequest(api, client, request)).status).toBeLessThan(400);
+  expect((await sendRequest(api, client, request)).status).toBe(getSuccessStatus(route));
 });
 
 test.each([
