@@ -39,7 +39,7 @@ export class AccountsPresenter {
   }
 
   /** What only the account's holder sees. */
-  ownAccount(user) {
+  presentOwnAccount(user) {
     return { ...this.account(user), googleSub: user.googleSub, pushTokens: user.pushTokens };
   }
 }

@@ -16,13 +16,13 @@ export class ProfileController {
   @ApiOperation({ summary: 'Get the caller’s account' })
   @Bind(Viewer())
   read(viewer) {
-    return this.presenter.ownAccount(viewer);
+    return this.presenter.presentOwnAccount(viewer);
   }
 
   @Patch()
   @ApiOperation({ summary: 'Update the caller’s name, phone or photo' })
   @Bind(Viewer(), Body({ schema: profileChangesSchema }))
   async change(viewer, changes) {
-    return this.presenter.ownAccount(await this.accounts.changeProfile(viewer.id, changes));
+    return this.presenter.presentOwnAccount(await this.accounts.changeProfile(viewer.id, changes));
   }
 }

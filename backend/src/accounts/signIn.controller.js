@@ -23,7 +23,7 @@ export class SignInController {
     const user = await this.accounts.findOrCreate(await this.googleTokens.verify(idToken));
     return {
       token: await this.sessions.startForUser(user.id),
-      user: this.presenter.ownAccount(user),
+      user: this.presenter.presentOwnAccount(user),
     };
   }
 

@@ -16,6 +16,6 @@ export class VerificationController {
   @ApiOperation({ summary: 'Submit an ID photo and a selfie for verification' })
   @Bind(Viewer(), Body({ schema: idSubmissionSchema }))
   async submit(viewer, photoIds) {
-    return this.presenter.ownAccount(await this.checks.submit(viewer.id, photoIds));
+    return this.presenter.presentOwnAccount(await this.checks.submit(viewer.id, photoIds));
   }
 }
