@@ -9,6 +9,8 @@ const ES_MODULE_PACKAGES = [
   'kdbush',
   'geokdbush',
   'tinyqueue',
+  'p-limit',
+  'yocto-queue',
 ];
 
 export default {

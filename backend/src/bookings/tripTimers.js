@@ -1,9 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoment } from '@towfolk/domain/format';
 import { formatDue, LAPSES, nextReminderAt, remindersOf } from '@towfolk/domain/trips';
-import { and, eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { Deadlines } from '../clock/deadlines.js';
-import { Database } from '../database/database.js';
 import { bookings } from '../database/schema/bookings.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { TripNews } from './tripNews.js';
@@ -43,32 +42,28 @@ const REMINDER_NOTICES = {
 
 /** Expiry, completion and reminders. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, TripNews, Deadlines)
+@Dependencies(BookingTransitions, TripNews, Deadlines)
 export class TripTimers {
-  constructor(database, transitions, news, deadlines) {
-    Object.assign(this, { database, transitions, news, deadlines });
+  constructor(transitions, news, deadlines) {
+    Object.assign(this, { transitions, news });
     for (const { event, from, after } of LAPSES) {
-      // Locking a booking is enough to apply a deadline that has passed.
-      deadlines.register(`bookings to ${event}`, (now) =>
-        this.#lockEach(and(eq(bookings.status, from), lte(bookings[after], now))),
-      );
+      deadlines.register(`bookings to ${event}`, {
+        table: bookings,
+        where: eq(bookings.status, from),
+        dueAt: bookings[after],
+        // Locking a booking is enough to apply a deadline that has passed.
+        settle: (tx, { id }) => transitions.lock(tx, id),
+      });
     }
-    deadlines.register('trip reminders', (now) =>
-      this.#lockEach(lte(bookings.remindAt, now), (tx, booking) => this.#remind(tx, booking, now)),
-    );
+    deadlines.register('trip reminders', {
+      table: bookings,
+      dueAt: bookings.remindAt,
+      settle: (tx, { id }, now) => this.#remind(tx, id, now),
+    });
   }
 
-  async #lockEach(isDue, settle) {
-    const due = await this.database.db.select({ id: bookings.id }).from(bookings).where(isDue);
-    await this.deadlines.settleEach(due, ({ id }) =>
-      this.database.transaction(async (tx) => {
-        const booking = await this.transitions.lock(tx, id);
-        await settle?.(tx, booking);
-      }),
-    );
-  }
-
-  async #remind(tx, booking, now) {
+  async #remind(tx, id, now) {
+    const booking = await this.transitions.lock(tx, id);
     // Another server may have sent it while this one waited for the lock.
     if (!booking.remindAt || booking.remindAt > now) return;
     await this.transitions.update(tx, booking, { remindAt: nextReminderAt(booking, now) });

@@ -39,11 +39,11 @@ const noticeAbout = ({ kind, conversationId }, userId) => ({
 export class MessageAlerts {
   constructor(database, notifier, feed, deadlines) {
     Object.assign(this, { database, notifier, feed });
-    deadlines.register('unread messages', async (now) => {
-      const due = await database.db.select().from(threads).where(lte(threads.mailDueAt, now));
-      await deadlines.settleEach(due, (thread) =>
-        database.transaction((tx) => this.#mailUnread(tx, thread, now)),
-      );
+    deadlines.register('unread messages', {
+      table: threads,
+      key: [threads.conversationId, threads.userId],
+      dueAt: threads.mailDueAt,
+      settle: (tx, thread, now) => this.#mailUnread(tx, thread, now),
     });
   }
 

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DAY_MS } from '@towfolk/domain/dates';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import { Deadlines } from '../clock/deadlines.js';
 import { Database } from '../database/database.js';
 import { paymentOperations } from '../database/schema/payments.js';
@@ -15,8 +15,14 @@ const NEVER_ARRIVED = { status: 'failed', failureReason: 'It never reached the g
 @Dependencies(Database, Payments, GatewayClient, Deadlines)
 export class Reconciler {
   constructor(database, payments, gateway, deadlines) {
-    Object.assign(this, { database, payments, gateway, deadlines });
-    deadlines.register('unsettled payments', () => this.#sweep());
+    Object.assign(this, { database, payments, gateway });
+    deadlines.register('unsettled payments', {
+      table: paymentOperations,
+      where: inArray(paymentOperations.status, UNSETTLED_STATUSES),
+      dueAt: paymentOperations.attemptedAt,
+      getCutoff: () => new Date(),
+      settleWithoutTransaction: (operation) => this.#reconcileIfReachable(operation),
+    });
   }
 
   /** Settles one person's earlier attempts at a payment, before they make another. */
@@ -30,27 +36,19 @@ export class Reconciler {
     for (const operation of earlier) await this.#reconcile(operation);
   }
 
-  async #sweep() {
-    const unsettled = await this.#select(inArray(paymentOperations.status, UNSETTLED_STATUSES));
-    // A gateway that hangs costs the other deadlines one time-out, not one for each operation.
-    let hanging = false;
-    await this.deadlines.settleEach(unsettled, async (operation) => {
-      try {
-        if (!hanging) await this.#reconcile(operation);
-      } catch (error) {
-        if (!(error instanceof GatewaySilence)) throw error;
-        hanging = error.timedOut;
-      }
-    });
+  async #reconcileIfReachable(operation) {
+    try {
+      await this.#reconcile(operation);
+    } catch (error) {
+      if (!(error instanceof GatewaySilence)) throw error;
+    }
   }
 
-  // In random order, so that an operation that always hangs can't starve those behind it.
   #select(...conditions) {
     return this.database.db
       .select()
       .from(paymentOperations)
-      .where(and(...conditions))
-      .orderBy(sql`random()`);
+      .where(and(...conditions));
   }
 
   async #reconcile(operation) {

@@ -14,13 +14,12 @@ import { failedNotice, paidNotice, PAYOUT_SUBJECTS } from './payoutNotices.js';
 
 const RELEASE_WAITING = 'release-waiting-payouts';
 
-const isDue = (now) =>
-  and(
-    eq(payouts.status, 'pending'),
-    isNull(payouts.waitingFor),
-    isNull(payouts.operationId),
-    lte(payouts.releaseAt, now),
-  );
+const isUnsent = and(
+  eq(payouts.status, 'pending'),
+  isNull(payouts.waitingFor),
+  isNull(payouts.operationId),
+);
+const isDue = (now) => and(isUnsent, lte(payouts.releaseAt, now));
 
 const attemptedBy = ({ id, bookingId }) =>
   and(eq(payouts.bookingId, bookingId), eq(payouts.operationId, id));
@@ -37,10 +36,14 @@ export class PayoutReleases {
       notifier,
       realtime,
       queue,
-      deadlines,
       clock,
     });
-    deadlines.register('payouts', (now) => this.#releaseAll(isDue(now)));
+    deadlines.register('payouts', {
+      table: payouts,
+      where: isUnsent,
+      dueAt: payouts.releaseAt,
+      settle: (tx, payout) => this.releaseIfDue(tx, payout),
+    });
     queue.handle(RELEASE_WAITING, ({ ownerId }) => this.#releaseWaiting(ownerId));
     payments.onSettled('payout', 'payout', (tx, operation) => this.#finish(tx, operation));
     payments.onRetry('payout', (tx, operation) => this.#sendAgain(tx, operation));
@@ -84,18 +87,14 @@ export class PayoutReleases {
     for (const operation of failedOperations) {
       await this.database.transaction((tx) => this.#replace(tx, operation));
     }
-    await this.#releaseAll(and(eq(payouts.ownerId, ownerId), isDue(this.clock.now())));
-  }
-
-  async #releaseAll(condition) {
     const due = await this.database.db
       .select({ id: payouts.id, ownerId: payouts.ownerId })
       .from(payouts)
-      .where(condition)
+      .where(and(eq(payouts.ownerId, ownerId), isDue(this.clock.now())))
       .orderBy(payouts.releaseAt);
-    await this.deadlines.settleEach(due, (payout) =>
-      this.database.transaction((tx) => this.releaseIfDue(tx, payout)),
-    );
+    for (const payout of due) {
+      await this.database.transaction((tx) => this.releaseIfDue(tx, payout));
+    }
   }
 
   async #finish(tx, operation) {

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addHours } from '@towfolk/domain/dates';
-import { and, eq, inArray, lt, not } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import { Deadlines } from '../clock/deadlines.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -20,7 +20,13 @@ export class PhotoLibrary {
   constructor(database, files, queue, clock, deadlines) {
     Object.assign(this, { database, files, queue, clock });
     queue.handle(REMOVE_FILES, (photo) => files.remove(photo));
-    deadlines.register('unused photos', (now) => this.#clearUnused(now));
+    deadlines.register('unused photos', {
+      table: photos,
+      where: not(photos.inUse),
+      dueAt: photos.createdAt,
+      getCutoff: (now) => addHours(now, -UNUSED_PHOTO_HOURS),
+      settle: (tx, { id }) => this.eraseWhere(tx, and(eq(photos.id, id), not(photos.inUse))),
+    });
   }
 
   async store(bytes, { ownerId, purpose }) {
@@ -59,10 +65,5 @@ export class PhotoLibrary {
       .where(condition)
       .returning({ id: photos.id, purpose: photos.purpose });
     for (const photo of erased) await this.queue.add(tx, REMOVE_FILES, photo);
-  }
-
-  #clearUnused(now) {
-    const isOld = lt(photos.createdAt, addHours(now, -UNUSED_PHOTO_HOURS));
-    return this.database.transaction((tx) => this.eraseWhere(tx, and(not(photos.inUse), isOld)));
   }
 }

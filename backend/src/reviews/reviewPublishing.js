@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { hasReviewed, ratingOf } from '@towfolk/domain/reviews';
-import { eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { TripNews } from '../bookings/tripNews.js';
@@ -25,8 +25,12 @@ function publishedNotice({ booking, names, trip }) {
 @Dependencies(Database, BookingTransitions, Accounts, TripNews, Deadlines)
 export class ReviewPublishing {
   constructor(database, transitions, accounts, news, deadlines) {
-    Object.assign(this, { database, transitions, accounts, news, deadlines });
-    deadlines.register('reviews', (now) => this.#publishDue(now));
+    Object.assign(this, { database, transitions, accounts, news });
+    deadlines.register('reviews', {
+      table: bookings,
+      dueAt: bookings.reviewBy,
+      settle: (tx, { id }) => this.#publishIfWaiting(tx, id),
+    });
   }
 
   /** Call with the listing and the booking locked. */
@@ -54,17 +58,9 @@ export class ReviewPublishing {
     await this.news.tell(tx, booking, publishedNotice);
   }
 
-  async #publishDue(now) {
-    const due = await this.database.db
-      .select({ id: bookings.id })
-      .from(bookings)
-      .where(lte(bookings.reviewBy, now));
-    await this.deadlines.settleEach(due, ({ id }) =>
-      this.database.transaction(async (tx) => {
-        await this.transitions.lockListingOf(tx, id);
-        const booking = await this.transitions.lock(tx, id);
-        if (booking.reviewBy) await this.publish(tx, booking);
-      }),
-    );
+  async #publishIfWaiting(tx, bookingId) {
+    await this.transitions.lockListingOf(tx, bookingId);
+    const booking = await this.transitions.lock(tx, bookingId);
+    if (booking.reviewBy) await this.publish(tx, booking);
   }
 }

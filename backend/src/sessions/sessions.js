@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { addHours } from '@towfolk/domain/dates';
-import { eq, lt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { Deadlines } from '../clock/deadlines.js';
 import { SETTINGS } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -25,7 +25,12 @@ export class Sessions {
       .leftJoin(users, eq(users.id, sessions.userId))
       .where(eq(sessions.id, sql.placeholder('id')))
       .prepare('session_by_id');
-    deadlines.register('expired sessions', () => this.#endNow(lt(sessions.expiresAt, new Date())));
+    deadlines.register('expired sessions', {
+      table: sessions,
+      dueAt: sessions.expiresAt,
+      getCutoff: () => new Date(),
+      settle: (tx, { id }) => this.#end(tx, eq(sessions.id, id)),
+    });
   }
 
   startForUser(userId) {
@@ -49,7 +54,7 @@ export class Sessions {
   }
 
   end(sessionId) {
-    return this.#endNow(eq(sessions.id, sessionId));
+    return this.database.transaction((tx) => this.#end(tx, eq(sessions.id, sessionId)));
   }
 
   endAllOf(tx, userId) {
@@ -67,10 +72,6 @@ export class Sessions {
       .values({ ...holder, expiresAt: addHours(new Date(), hours) })
       .returning();
     return this.jwt.signAsync({}, { subject: id, expiresIn: `${hours}h` });
-  }
-
-  #endNow(condition) {
-    return this.database.transaction((tx) => this.#end(tx, condition));
   }
 
   async #end(tx, condition) {

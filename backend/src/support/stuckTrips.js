@@ -3,9 +3,8 @@ import { addHours } from '@towfolk/domain/dates';
 import { formatMoment } from '@towfolk/domain/format';
 import { inspectionDueIn } from '@towfolk/domain/inspections';
 import { STUCK_HOURS } from '@towfolk/domain/trips';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Deadlines } from '../clock/deadlines.js';
-import { Database } from '../database/database.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
 import { inspections } from '../database/schema/inspections.js';
 import { Tickets } from './tickets.js';
@@ -14,22 +13,18 @@ const HANDOVER_DUE = { accepted: 'startsAt', active: 'dueAt' };
 
 /** Opens one ticket for each pickup or return that stays unconfirmed. */
 @Injectable()
-@Dependencies(Database, Tickets, Deadlines)
+@Dependencies(Tickets, Deadlines)
 export class StuckTrips {
-  constructor(database, tickets, deadlines) {
-    Object.assign(this, { database, tickets, deadlines });
-    deadlines.register('stuck trips', (now) => this.#sweep(now));
-  }
-
-  async #sweep(now) {
+  constructor(tickets, deadlines) {
+    this.tickets = tickets;
     for (const [status, due] of Object.entries(HANDOVER_DUE)) {
-      const stuck = await this.database.db
-        .select({ id: bookings.id })
-        .from(bookings)
-        .where(and(notYetStuckIn(status), lte(bookings[due], addHours(now, -STUCK_HOURS))));
-      await this.deadlines.settleEach(stuck, ({ id }) =>
-        this.database.transaction((tx) => this.#openTicket(tx, id, status)),
-      );
+      deadlines.register(`stuck ${status} trips`, {
+        table: bookings,
+        where: notYetStuckIn(status),
+        dueAt: bookings[due],
+        getCutoff: (now) => addHours(now, -STUCK_HOURS),
+        settle: (tx, { id }) => this.#openTicket(tx, id, status),
+      });
     }
   }
 

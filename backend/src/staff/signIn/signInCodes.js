@@ -28,11 +28,17 @@ export class SignInCodes {
   constructor(database, queue, mailer, audit, settings, deadlines) {
     Object.assign(this, { database, queue, mailer, audit, settings });
     queue.handle(MAIL_CODE, (request) => this.#mailCode(request));
-    deadlines.register('old sign-in codes', () =>
-      database.db
-        .delete(signInCodes)
-        .where(and(windowHasEnded(), lte(signInCodes.expiresAt, new Date()))),
-    );
+    deadlines.register('old sign-in codes', {
+      table: signInCodes,
+      key: [signInCodes.email],
+      where: windowHasEnded(),
+      dueAt: signInCodes.expiresAt,
+      getCutoff: () => new Date(),
+      settle: (tx, { email }) =>
+        tx
+          .delete(signInCodes)
+          .where(and(eq(signInCodes.email, email), lte(signInCodes.expiresAt, new Date()))),
+    });
   }
 
   request(email) {
