@@ -32,7 +32,7 @@ class TestApi {
   #apps = [];
   clock = { now: () => this.#now };
 
-  async start(environment) {
+  async start(environment, prepareDatabase) {
     [this.issuer, this.mailSink] = await Promise.all([startLocalIssuer(), startMailSink()]);
     this.settings = readSettings({
       ...LOCAL_ENVIRONMENT,
@@ -44,6 +44,7 @@ class TestApi {
       ...environment,
     });
     this.gateway = await createTestGateway(this.settings);
+    await prepareDatabase?.(this.settings.DATABASE_URL);
     Object.assign(this, await this.addServer());
     this.database = this.app.get(Database);
     this.db = this.database.db;
@@ -114,11 +115,15 @@ class TestApi {
   }
 }
 
-/** The real API on a throwaway database, for one test file. Each test starts at TEST_START. */
-export function useTestApi(environment) {
+/**
+ * The real API on a throwaway database, for one test file. Each test starts at `startTime`.
+ * `prepareDatabase(url)` runs before the server boots and migrates.
+ */
+export function useTestApi(environment, { startTime = TEST_START, prepareDatabase } = {}) {
   const api = new TestApi();
-  beforeAll(() => api.start(environment));
-  beforeEach(() => api.setClock(TEST_START));
+  api.setClock(startTime);
+  beforeAll(() => api.start(environment, prepareDatabase));
+  beforeEach(() => api.setClock(startTime));
   afterAll(() => api.stop());
   return api;
 }
