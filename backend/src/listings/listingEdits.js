@@ -72,7 +72,7 @@ export class ListingEdits {
     const place = lat === null ? {} : this.gazetteer.locate({ lat, lng });
     if (!place) throw invalid({ lat: 'Choose a pickup spot in the United States.' });
     const { approxCity = null, publicLat = null, publicLng = null, timeZone = null } = place;
-    return { approxCity, publicLat, publicLng, timeZone };
+    return { approxCity, state: place.state ?? null, publicLat, publicLng, timeZone };
   }
 
   async #replacePhotos(tx, { ownerId, photoIds: before }, photoIds) {

@@ -9,7 +9,7 @@ const PUBLIC_COLUMNS = [
   ...['id', 'ownerId', 'status', 'type', 'title', 'description', 'rules', 'photoIds'],
   ...['capacityLb', 'lengthFt', 'hitch', 'emptyWeightLb', 'deckWidthIn', 'axles', 'brakes', 'plug'],
   ...['gear', 'specs', 'dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
-  ...['approxCity', 'timeZone', 'ratingAvg', 'ratingCount'],
+  ...['approxCity', 'state', 'timeZone', 'ratingAvg', 'ratingCount'],
 ];
 const PRIVATE_COLUMNS = [
   ...['lat', 'lng', 'publicLat', 'publicLng', 'address', 'pickupNotes'],

@@ -30,8 +30,8 @@ export class Gazetteer {
   locate(point) {
     const nearest = this.#nearestZip(point);
     if (!nearest) return null;
-    const { lat: publicLat, lng: publicLng, timeZone, zip } = nearest;
-    return { approxCity: cityLabel(nearest), publicLat, publicLng, timeZone, zip };
+    const { lat: publicLat, lng: publicLng, state, timeZone, zip } = nearest;
+    return { approxCity: cityLabel(nearest), publicLat, publicLng, state, timeZone, zip };
   }
 
   /** The point as a place, named after its nearest ZIP code. Null far outside the US. */

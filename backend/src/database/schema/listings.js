@@ -64,11 +64,14 @@ export const listings = pgTable(
     // Private until a booking is accepted.
     lat: doublePrecision(),
     lng: doublePrecision(),
+    pickedCity: text().notNull().default(''),
     address: text().notNull().default(''),
     pickupNotes: text().notNull().default(''),
 
     // Public: the center of the nearest ZIP code. `pos` is that point on a unit sphere.
     approxCity: text(),
+    // The two-letter code of approxCity's state.
+    state: text(),
     timeZone: text(),
     publicLat: doublePrecision(),
     publicLng: doublePrecision(),
@@ -85,6 +88,9 @@ export const listings = pgTable(
   (table) => [
     index().on(table.ownerId, table.createdAt, table.id),
     index().on(table.createdAt, table.id),
+    index('listings_without_state')
+      .on(table.id)
+      .where(sql`state is null and lat is not null`),
     index('listings_look_up').using('gin', sql`${LISTING_TEXT} gin_trgm_ops`),
     index('listings_search')
       .using(
