@@ -21,6 +21,17 @@ const layerZones = BACKEND_LAYERS.slice(0, -1).map((layer, index) => ({
   from: backendPaths(BACKEND_LAYERS.slice(index + 1).flat()),
   message: 'A backend module imports only those before it.',
 }));
+const ACCOUNTS_ZONE = {
+  target: backendPaths(['accounts']),
+  from: backendPaths(['sessions', 'notifications', 'verification']),
+  message: 'These modules import accounts, so accounts must not import them.',
+};
+
+const USERS_TABLE_WRITES = {
+  selector:
+    "CallExpression[callee.property.name=/^(insert|update|delete)$/][arguments.0.name='users']",
+  message: 'The accounts module owns the users table. Write it through Accounts.',
+};
 
 const DEV_AND_TEST_CODE = {
   group: ['**/dev/**', '**/test/**', '@towfolk/dev', '@towfolk/dev/**', '@towfolk/dev-app'],
@@ -117,9 +128,14 @@ export default [
     rules: {
       'import-x/no-restricted-paths': [
         'error',
-        { basePath: import.meta.dirname, zones: layerZones },
+        { basePath: import.meta.dirname, zones: [...layerZones, ACCOUNTS_ZONE] },
       ],
     },
+  },
+  {
+    files: ['backend/src/**/*.js'],
+    ignores: ['backend/src/accounts/**'],
+    rules: { 'no-restricted-syntax': ['error', ENVIRONMENT_CHECKS, USERS_TABLE_WRITES] },
   },
   {
     files: ['{mobile,backoffice,dev/app}/**/*.{js,jsx}'],

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { GOOGLE } from './accounts/googleTokens.js';
+import { GOOGLE } from './sessions/googleTokens.js';
 import { systemClock } from './clock/systemClock.js';
 import {
   attributeToSetting,

@@ -3,7 +3,7 @@ import { users } from '../src/database/schema/accounts.js';
 import { bookings } from '../src/database/schema/bookings.js';
 import { photos } from '../src/database/schema/photos.js';
 import { PhotoLinks } from '../src/photos/photoLinks.js';
-import { joinConversation } from './support/chat.js';
+import { joinConversation, startConversation } from './support/chat.js';
 import { publishListing } from './support/listings.js';
 import { signInStaff, submitId } from './support/staff.js';
 import { pathOf, useTestApi } from './support/testApi.js';
@@ -248,4 +248,27 @@ test('a suspension outlives any number of deletions, until staff lift it', async
   await api.db.update(users).set({ suspendedAt: null }).where(eq(users.id, third.user.id));
   await third.delete('/me').expect(204);
   expect((await signInAgain(person)).user.suspended).toBe(false);
+});
+
+test('a carried-over suspension keeps its reason', async () => {
+  const suspensionReason = 'Threatened a host.';
+  const person = await api.signUp({ suspendedAt: api.clock.now(), suspensionReason });
+  await person.delete('/me').expect(204);
+  const { user } = await signInAgain(person);
+  const agent = await signInStaff(api);
+  expect((await agent.get(`/staff/people/${user.id}`)).body).toMatchObject({ suspensionReason });
+});
+
+test('a block outlives any number of deletions, until the blocker lifts it', async () => {
+  const { renter, owner, listing } = await startConversation(api);
+  await owner.put(`/blocks/${renter.id}`).expect(204);
+  await renter.delete('/me').expect(204);
+  await (await signInAgain(renter)).delete('/me').expect(204);
+  const third = await signInAgain(renter);
+  const openConversation = () => third.post('/conversations', { listingId: listing.id });
+  expect((await openConversation().expect(403)).body.code).toBe('blocked');
+
+  const [blocked] = (await owner.get('/blocks')).body.items;
+  await owner.delete(`/blocks/${blocked.id}`).expect(204);
+  await openConversation().expect(201);
 });

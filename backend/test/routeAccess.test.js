@@ -24,6 +24,8 @@ const ACCESS_TABLE = [
   [401, 200, 200, 401, 'GET /me/closing'],
   [401, 204, 204, 401, 'DELETE /me'],
   [401, 400, 201, 401, 'POST /verification'],
+  [401, 200, 200, 401, 'GET /verification/checkout'],
+  [401, 204, 204, 401, 'PUT /verification/checkout'],
 
   [401, 201, 201, 401, 'POST /photos'],
   [200, 200, 200, 200, 'GET /photos/{id}/{size}'],

@@ -7,9 +7,11 @@ export async function approveIds({ app }) {
   const desk = app.get(IdDesk);
   const { items, nextCursor } = await desk.listWaiting({ limit: MAX_PAGE_SIZE });
   for (const { id, person } of items) {
-    await desk.approve(DEV_STAFF_EMAILS[0], id, person).catch((error) => {
-      if (error.code !== 'already_decided') throw error;
-    });
+    await desk
+      .approve(DEV_STAFF_EMAILS[0], id, { name: person.name, isAdult: true })
+      .catch((error) => {
+        if (error.code !== 'already_decided') throw error;
+      });
   }
   return items.length + (nextCursor ? await approveIds({ app }) : 0);
 }

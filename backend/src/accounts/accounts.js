@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { personalDetailsSchema } from '@towfolk/domain/accounts';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
@@ -16,34 +16,54 @@ const NO_DETAILS = {
   photoId: null,
   idStatus: 'none',
   idRejectReason: null,
+  idExpiresOn: null,
+  idRenewalStatus: 'none',
+  towVehicle: null,
+  pushTokens: [],
   payoutAccountId: null,
   mutedNotifications: [],
-  suspensionReason: null,
 };
 
-// An account deleted while suspended keeps this in place of its Google id, so that the person's
-// next account starts out suspended too.
-const suspensionMark = (googleSub) =>
-  `suspended:${createHash('sha256').update(googleSub).digest('hex')}`;
-const bearsMarkOf = (googleSub) => eq(users.googleSub, suspensionMark(googleSub));
+// A deleted account that is suspended or blocked keeps this in place of its Google id, so that the
+// person's next account inherits those sanctions.
+const hashGoogleSub = (googleSub) =>
+  `deleted:${createHash('sha256').update(googleSub).digest('hex')}`;
+
+// A renewal that is in the agents' queue will be checked against the new name.
+const revokeVerification = ({ idRenewalStatus }) => ({
+  idStatus: idRenewalStatus,
+  idRenewalStatus: 'none',
+  idExpiresOn: null,
+});
 
 @Injectable()
 @Dependencies(Database, PhotoLibrary, Realtime, CLOCK)
 export class Accounts {
+  #recreationListeners = [];
+
   constructor(database, photos, realtime, clock) {
     Object.assign(this, { database, photos, realtime, clock });
   }
 
-  async findOrCreate(claims) {
+  /**
+   * Call from a constructor. `listener(tx, { deletedId, userId })` runs in the transaction that
+   * creates the next account of a person whose deleted one was suspended or blocked.
+   */
+  onRecreated(listener) {
+    this.#recreationListeners.push(listener);
+  }
+
+  findOrCreate(claims) {
     const email = claims.email_verified ? claims.email : null;
     const name = personalDetailsSchema.shape.name.catch('').parse(claims.name);
-    const suspendedAt = sql`(select ${users.suspendedAt} from ${users} where ${bearsMarkOf(claims.sub)})`;
-    const [user] = await this.database.db
-      .insert(users)
-      .values({ googleSub: claims.sub, email, name, suspendedAt, createdAt: this.clock.now() })
-      .onConflictDoUpdate({ target: users.googleSub, set: { email } })
-      .returning();
-    return user;
+    return this.database.transaction(async (tx) => {
+      const [user] = await tx
+        .insert(users)
+        .values({ googleSub: claims.sub, email, name, createdAt: this.clock.now() })
+        .onConflictDoUpdate({ target: users.googleSub, set: { email } })
+        .returning();
+      return this.#inheritSanctions(tx, user);
+    });
   }
 
   /** Doesn't hold up rows that only refer to this person. */
@@ -63,14 +83,18 @@ export class Accounts {
     return user;
   }
 
+  /** `pushTokens` may be an SQL expression. Unlike `update`, it accepts a deleted account. */
+  async setPushTokens(tx, userId, pushTokens) {
+    await tx.update(users).set({ pushTokens }).where(eq(users.id, userId));
+  }
+
   /** Leaves a nameless row for the money records to point at. */
-  async anonymize(tx, { id, googleSub, suspendedAt }) {
-    await tx.update(users).set({ googleSub: null }).where(bearsMarkOf(googleSub));
+  async anonymize(tx, { id, googleSub, suspendedAt }, { isBlocked }) {
     await tx
       .update(users)
       .set({
         ...NO_DETAILS,
-        googleSub: suspendedAt && suspensionMark(googleSub),
+        googleSub: suspendedAt || isBlocked ? hashGoogleSub(googleSub) : null,
         deletedAt: this.clock.now(),
       })
       .where(eq(users.id, id));
@@ -83,8 +107,22 @@ export class Accounts {
       if (photoId !== user.photoId) await this.#replaceAvatar(tx, user, photoId);
       // The ID was checked against the old name.
       const needsNewId = name !== user.name && user.idStatus === 'verified';
-      return this.update(tx, userId, { ...changes, idStatus: needsNewId ? 'none' : user.idStatus });
+      return this.update(tx, userId, { ...changes, ...(needsNewId && revokeVerification(user)) });
     });
+  }
+
+  async #inheritSanctions(tx, user) {
+    const [deleted] = await tx
+      .update(users)
+      .set({ googleSub: null })
+      .where(eq(users.googleSub, hashGoogleSub(user.googleSub)))
+      .returning();
+    if (!deleted) return user;
+    for (const listener of this.#recreationListeners) {
+      await listener(tx, { deletedId: deleted.id, userId: user.id });
+    }
+    const { suspendedAt, suspensionReason } = deleted;
+    return this.update(tx, user.id, { suspendedAt, suspensionReason });
   }
 
   async #replaceAvatar(tx, user, photoId) {

@@ -32,6 +32,8 @@ export class AccountsPresenter {
       phone: user.phone,
       idStatus: user.idStatus,
       idRejectReason: user.idRejectReason,
+      idExpiresOn: user.idExpiresOn,
+      idRenewalStatus: user.idRenewalStatus,
       payoutAccountId: user.payoutAccountId,
       suspended: Boolean(user.suspendedAt),
       suspensionReason: user.suspensionReason,
@@ -40,6 +42,7 @@ export class AccountsPresenter {
 
   /** What only the account's holder sees. */
   presentOwnAccount(user) {
-    return { ...this.account(user), googleSub: user.googleSub, pushTokens: user.pushTokens };
+    const { googleSub, pushTokens, towVehicle } = user;
+    return { ...this.account(user), googleSub, pushTokens, towVehicle };
   }
 }

@@ -20,7 +20,7 @@ export class ProfileController {
   }
 
   @Patch()
-  @ApiOperation({ summary: 'Update the caller’s name, phone or photo' })
+  @ApiOperation({ summary: 'Update the caller’s name, phone, photo or tow vehicle' })
   @Bind(Viewer(), Body({ schema: profileChangesSchema }))
   async change(viewer, changes) {
     return this.presenter.presentOwnAccount(await this.accounts.changeProfile(viewer.id, changes));

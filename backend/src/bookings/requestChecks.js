@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
 import { and, eq, gt, isNotNull, or } from 'drizzle-orm';
-import { assertVerified, isInGoodStanding } from '../accounts/standing.js';
+import { assertIdCoversTrip, assertVerified, isInGoodStanding } from '../accounts/standing.js';
 import { Blocks } from '../chat/blocks.js';
 import { CLOCK } from '../config/parts.js';
 import { users } from '../database/schema/accounts.js';
@@ -21,7 +21,7 @@ export class RequestChecks {
   /** Returns `{ listing, quote }`, or refuses. */
   async approve(tx, renterId, request) {
     const { listing, owner } = await this.listings.findActive(tx, request.listingId);
-    await this.#checkPeople(tx, renterId, owner);
+    await this.#checkPeople(tx, renterId, owner, request);
     await this.#checkBalance(tx, renterId);
     const quote = await this.quotes.price(tx, listing, request);
     if (quote.totalCents !== request.totalCents) {
@@ -32,11 +32,12 @@ export class RequestChecks {
     return { listing, quote };
   }
 
-  async #checkPeople(tx, renterId, owner) {
+  async #checkPeople(tx, renterId, owner, request) {
     // The lock keeps the account from being closed or suspended under a new booking.
     const [renter] = await tx.select().from(users).where(eq(users.id, renterId)).for('share');
     if (renter.deletedAt) throw forbidden('account_closed', 'This account is closed.');
     assertVerified(renter);
+    assertIdCoversTrip(renter, request);
     if (owner.id === renterId) throw forbidden('own_trailer', 'You can’t book your own trailer.');
     if (!isInGoodStanding(owner)) {
       throw conflict('host_unavailable', 'This host can’t take requests right now.');

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { Accounts } from '../accounts/accounts.js';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -23,10 +24,13 @@ export const standingWith = (viewerId) => ({
 });
 
 @Injectable()
-@Dependencies(Database, AccountsPresenter, Realtime, CLOCK)
+@Dependencies(Database, AccountsPresenter, Realtime, CLOCK, Accounts)
 export class Blocks {
-  constructor(database, people, realtime, clock) {
+  constructor(database, people, realtime, clock, accounts) {
     Object.assign(this, { database, people, realtime, clock });
+    accounts.onRecreated((tx, { deletedId, userId }) =>
+      tx.update(blocks).set({ blockedId: userId }).where(eq(blocks.blockedId, deletedId)),
+    );
   }
 
   async between(db, viewerId, otherId) {
@@ -46,6 +50,10 @@ export class Blocks {
     if (blockedByOther) {
       throw forbidden('blocked', 'This host isn’t taking messages or requests from you.');
     }
+  }
+
+  async isBlockedByAnyone(db, userId) {
+    return (await db.$count(blocks, eq(blocks.blockedId, userId))) > 0;
   }
 
   page(viewerId, query) {

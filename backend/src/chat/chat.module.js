@@ -13,12 +13,13 @@ import { MessageHistory } from './messageHistory.js';
 import { MessageLog } from './messageLog.js';
 import { MessageSending } from './messageSending.js';
 import { ReadMarks } from './readMarks.js';
+import { ReportEvidence } from './reportEvidence.js';
 import { Reports } from './reports.js';
 import { SafetyController } from './safety.controller.js';
 import { SupportThreads } from './supportThreads.js';
 import { TripThreads } from './tripThreads.js';
 
-const shared = [Blocks, Conversations, MessageHistory, SupportThreads, TripThreads];
+const shared = [Blocks, Conversations, MessageHistory, ReportEvidence, SupportThreads, TripThreads];
 
 @Module({
   imports: [ListingsModule],

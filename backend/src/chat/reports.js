@@ -8,6 +8,7 @@ import { reports } from '../database/schema/safety.js';
 import { conflict, notFound } from '../http/refusal.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 import { Conversations } from './conversations.js';
+import { ReportEvidence } from './reportEvidence.js';
 
 const hasValues = (values) =>
   Object.entries(values).map(([name, value]) =>
@@ -15,10 +16,10 @@ const hasValues = (values) =>
   );
 
 @Injectable()
-@Dependencies(Database, Conversations, Realtime, CLOCK)
+@Dependencies(Database, Conversations, ReportEvidence, Realtime, CLOCK)
 export class Reports {
-  constructor(database, conversations, realtime, clock) {
-    Object.assign(this, { database, conversations, realtime, clock });
+  constructor(database, conversations, evidence, realtime, clock) {
+    Object.assign(this, { database, conversations, evidence, realtime, clock });
   }
 
   /** Sending a report again while it is open adds nothing to the agents' queue. */
@@ -44,6 +45,7 @@ export class Reports {
         .insert(reports)
         .values({ ...values, createdAt: this.clock.now() })
         .returning({ id: reports.id });
+      await this.evidence.takeSnapshot(tx, { ...filed, subjectId, listingId });
       this.realtime.changed(tx, [STAFF], ['staff']);
       return filed;
     });

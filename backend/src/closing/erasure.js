@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, inArray, not, notInArray } from 'drizzle-orm';
 import { Conversations } from '../chat/conversations.js';
+import { ReportEvidence } from '../chat/reportEvidence.js';
 import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
 import { payoutAccounts } from '../database/schema/payouts.js';
@@ -13,12 +14,31 @@ import { SavedTrailers } from '../saved/savedTrailers.js';
 import { IdChecks } from '../verification/idChecks.js';
 import { eraseFromSupport, eraseFromTrips } from './copiedDetails.js';
 
-/** Removes a person from everything but their own row and the records behind money. */
+/** Removes a person from everything but their own row, money records and reports' evidence. */
 @Injectable()
-@Dependencies(ListingRemoval, Conversations, IdChecks, SavedTrailers, Notifier, PhotoLibrary, CLOCK)
+@Dependencies(
+  ReportEvidence,
+  ListingRemoval,
+  Conversations,
+  IdChecks,
+  SavedTrailers,
+  Notifier,
+  PhotoLibrary,
+  CLOCK,
+)
 export class Erasure {
-  constructor(listingRemoval, conversations, idChecks, saved, notifier, library, clock) {
+  constructor(
+    reportEvidence,
+    listingRemoval,
+    conversations,
+    idChecks,
+    saved,
+    notifier,
+    library,
+    clock,
+  ) {
     Object.assign(this, {
+      reportEvidence,
       listingRemoval,
       conversations,
       idChecks,
@@ -30,6 +50,7 @@ export class Erasure {
   }
 
   async eraseTracesOf(tx, userId) {
+    await this.reportEvidence.retainForDeletion(tx, userId);
     await this.listingRemoval.removeAllOf(tx, userId);
     await eraseFromTrips(tx, userId);
     await this.conversations.eraseAuthor(tx, userId);
@@ -46,7 +67,10 @@ export class Erasure {
       .select({ id: bookings.coverPhotoId })
       .from(bookings)
       .where(eq(bookings.ownerId, userId));
-    const isEvidence = and(inArray(photos.purpose, ['inspection', 'claim']), photos.inUse);
+    const isEvidence = and(
+      inArray(photos.purpose, ['inspection', 'claim', 'report']),
+      photos.inUse,
+    );
     return this.library.eraseWhere(
       tx,
       and(eq(photos.ownerId, userId), not(isEvidence), notInArray(photos.id, tripCovers)),

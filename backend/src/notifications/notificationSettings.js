@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { NOTIFICATION_CHANNELS, NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { Accounts } from '../accounts/accounts.js';
 import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
 
@@ -14,10 +15,10 @@ const forEachKey = (object, valueOf) =>
   Object.fromEntries(Object.keys(object).map((key) => [key, valueOf(key)]));
 
 @Injectable()
-@Dependencies(Database)
+@Dependencies(Database, Accounts)
 export class NotificationSettings {
-  constructor(database) {
-    this.database = database;
+  constructor(database, accounts) {
+    Object.assign(this, { database, accounts });
   }
 
   /** `{ [kind]: { push, email } }` */
@@ -30,11 +31,10 @@ export class NotificationSettings {
   async change(userId, { kind, channel, enabled }) {
     const key = muteKey(kind, channel);
     const others = sql`array_remove(${users.mutedNotifications}, ${key})`;
-    const [user] = await this.database.db
-      .update(users)
-      .set({ mutedNotifications: enabled ? others : sql`array_append(${others}, ${key})` })
-      .where(eq(users.id, userId))
-      .returning();
+    const mutedNotifications = enabled ? others : sql`array_append(${others}, ${key})`;
+    const user = await this.database.transaction((tx) =>
+      this.accounts.update(tx, userId, { mutedNotifications }),
+    );
     return this.of(user);
   }
 }

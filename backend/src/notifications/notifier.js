@@ -51,7 +51,6 @@ export class Notifier {
   /** Erases what a closed account leaves here. */
   async forget(tx, userId) {
     await tx.delete(notifications).where(eq(notifications.userId, userId));
-    await tx.update(users).set({ pushTokens: [] }).where(eq(users.id, userId));
   }
 
   async #recipient(tx, { userId }) {
@@ -92,6 +91,7 @@ export class Notifier {
   }
 
   #buildMailLinkUrl(path) {
-    return `${this.settings.PUBLIC_URL}/open?path=${path.replace(/^\//, '')}`;
+    const segments = path.replace(/^\//, '').split('/').map(encodeURIComponent);
+    return `${this.settings.PUBLIC_URL}/open?path=${segments.join('/')}`;
   }
 }

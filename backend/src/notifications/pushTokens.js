@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { Database } from '../database/database.js';
-import { sessions, users } from '../database/schema/accounts.js';
+import { sessions } from '../database/schema/accounts.js';
 import { Sessions } from '../sessions/sessions.js';
 
 /** A token belongs to the session that registered it, and leaves the account when that ends. */
@@ -32,6 +32,6 @@ export class PushTokens {
     await this.accounts.lock(tx, userId);
     const pushTokens = sql`array(
       select push_token from ${sessions} where user_id = ${userId} and push_token is not null)`;
-    await tx.update(users).set({ pushTokens }).where(eq(users.id, userId));
+    await this.accounts.setPushTokens(tx, userId, pushTokens);
   }
 }

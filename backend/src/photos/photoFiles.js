@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { isPublicPhoto, PHOTO_SIZES } from '@towfolk/domain/photos';
@@ -19,6 +19,13 @@ export class PhotoFiles {
   async write(photo, files) {
     await mkdir(dirname(this.#path(photo, 'full')), { recursive: true });
     await Promise.all(files.map(([size, bytes]) => writeFile(this.#path(photo, size), bytes)));
+  }
+
+  async copy(source, target) {
+    await mkdir(dirname(this.#path(target, 'full')), { recursive: true });
+    for (const size of Object.keys(PHOTO_SIZES)) {
+      await copyFile(this.#path(source, size), this.#path(target, size));
+    }
   }
 
   async remove(photo) {

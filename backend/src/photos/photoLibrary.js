@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addHours } from '@towfolk/domain/dates';
 import { and, eq, inArray, not } from 'drizzle-orm';
@@ -53,6 +54,22 @@ export class PhotoLibrary {
       throw invalid({ [field]: message }, 'photo_unknown');
     }
     return attached;
+  }
+
+  /** Copies photos for another `purpose`. Returns the copies' ids, in the order of `ids`. */
+  async copy(tx, ids, purpose) {
+    const rows = await tx.select().from(photos).where(inArray(photos.id, ids)).for('key share');
+    if (!rows.length) return [];
+    const sources = rows.toSorted((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
+    const copies = sources.map((source) => ({ ...source, id: randomUUID(), purpose, inUse: true }));
+    await tx.insert(photos).values(copies);
+    await Promise.all(sources.map((source, index) => this.files.copy(source, copies[index])));
+    return copies.map(({ id }) => id);
+  }
+
+  /** The files don't move, so the old and the new `purpose` must both be private. */
+  async changePurpose(tx, ids, purpose) {
+    await tx.update(photos).set({ purpose }).where(inArray(photos.id, ids));
   }
 
   erase(tx, ids) {

@@ -6,9 +6,11 @@ import { ThrottlerModule } from '@nestjs/throttler';
 import { MINUTE_MS } from '@towfolk/domain/dates';
 import { SETTINGS } from '../config/parts.js';
 import { AccessGuard } from './access.guard.js';
+import { GoogleTokens } from './googleTokens.js';
 import { RateLimitGuard } from './rateLimit.guard.js';
 import { Sessions } from './sessions.js';
 import { SessionsGateway } from './sessions.gateway.js';
+import { SignInController } from './signIn.controller.js';
 
 @Global()
 @Module({
@@ -26,7 +28,9 @@ import { SessionsGateway } from './sessions.gateway.js';
       useFactory: (settings) => [{ ttl: MINUTE_MS, limit: settings.REQUESTS_PER_MINUTE }],
     }),
   ],
+  controllers: [SignInController],
   providers: [
+    GoogleTokens,
     Sessions,
     SessionsGateway,
     { provide: APP_GUARD, useClass: AccessGuard },

@@ -36,9 +36,9 @@ export const statusesOf = async (calls) =>
   (await Promise.all(calls)).map(({ status }) => status).sort();
 
 /** Sends in an ID for an unverified person, and gives the id of its check in the queue. */
-export async function submitId(api, person) {
+export async function submitId(api, person, checkout) {
   const [frontPhotoId, selfiePhotoId] = await person.uploadPhotos('id', 2);
-  await person.post('/verification', { frontPhotoId, selfiePhotoId }).expect(201);
+  await person.post('/verification', { frontPhotoId, selfiePhotoId, checkout }).expect(201);
   const [check] = await api.db
     .select()
     .from(idChecks)

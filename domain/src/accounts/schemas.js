@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idField, textField } from '../input/index.js';
 import { hasContacts } from '../masking/index.js';
+import { towVehicleSchema } from '../towing/index.js';
 import { parsePhone } from './person.js';
 
 export const MAX_NAME_LENGTH = 80;
@@ -25,5 +26,5 @@ export const personalDetailsSchema = z.object({
 });
 
 export const profileChangesSchema = personalDetailsSchema
-  .extend({ photoId: idField.nullable() })
+  .extend({ photoId: idField.nullable(), towVehicle: towVehicleSchema.nullable() })
   .partial();

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { choiceField, idField, textField } from '../input/index.js';
 
 export const MAX_REPORT_LENGTH = 1000;
+/** Staff can read what a report points to until this long after it is closed. */
+export const REPORT_RETENTION_DAYS = 90;
 
 const EITHER = ['person', 'listing'];
 

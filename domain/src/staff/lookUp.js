@@ -6,6 +6,7 @@ export const MAX_MATCHES = 100;
 
 const MAX_WORDS = 8;
 const ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
+const TICKET_NUMBER = /^(?:ticket)?\s*#?\s*(\d{1,9})\.?$/i;
 const PHONE_LIKE = /^[\d\s().+-]+$/;
 // The index holds runs of three letters or digits, and can't narrow a search that has none.
 const INDEXED_RUN = /[\p{L}\d]{3}/u;
@@ -23,10 +24,16 @@ function splitWords(typed) {
 function readLookUp(typed) {
   if (!typed) return undefined;
   const [id] = typed.match(ID) ?? [];
-  return id ? { id: id.toLowerCase() } : { words: splitWords(typed.normalize()) };
+  if (id) return { id: id.toLowerCase() };
+  const words = splitWords(typed.normalize());
+  const [, digits] = normalizeNumericText(typed).match(TICKET_NUMBER) ?? [];
+  return digits ? { words, ticketNumber: Number(digits) } : { words };
 }
 
-/** What an agent typed or pasted, as `{ id }` for an id or a link, and otherwise as `{ words }`. */
+/**
+ * What an agent typed or pasted, as `{ id }` for an id or a link, and otherwise as `{ words }`,
+ * with a `ticketNumber` if it could be one.
+ */
 export const lookUpField = textField({ max: 300 })
   .transform(readLookUp)
   .refine(

@@ -1,6 +1,16 @@
 import { ID_STATUSES } from '@towfolk/domain/accounts';
 import { sql } from 'drizzle-orm';
-import { doublePrecision, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, optionalIdOf, primaryId } from '../columns.js';
 import { PERSON_TEXT } from '../lookUpText.js';
 
@@ -17,6 +27,10 @@ export const users = pgTable(
     photoId: uuid(),
     idStatus: idStatus().notNull().default('none'),
     idRejectReason: text(),
+    idExpiresOn: date(),
+    // The state of a verified person's newer ID: none, pending or rejected.
+    idRenewalStatus: idStatus().notNull().default('none'),
+    towVehicle: jsonb(),
     payoutAccountId: text(),
     pushTokens: text().array().notNull().default([]),
     mutedNotifications: text().array().notNull().default([]),

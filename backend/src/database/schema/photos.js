@@ -4,7 +4,8 @@ import { boolean, index, integer, pgEnum, pgTable } from 'drizzle-orm/pg-core';
 import { idOf, instant, primaryId } from '../columns.js';
 import { users } from './accounts.js';
 
-export const photoPurpose = pgEnum('photo_purpose', PHOTO_PURPOSES);
+// Nobody uploads a `report` photo: the server retains one as a report's evidence.
+export const photoPurpose = pgEnum('photo_purpose', [...PHOTO_PURPOSES, 'report']);
 
 export const photos = pgTable(
   'photos',

@@ -1,9 +1,9 @@
 import { REPORT_REASONS } from '@towfolk/domain/chat';
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idOf, instant, optionalIdOf, primaryId } from '../columns.js';
 import { users } from './accounts.js';
-import { conversations } from './chat.js';
+import { conversations, messages } from './chat.js';
 import { listings } from './listings.js';
 
 export const reportReason = pgEnum('report_reason', Object.keys(REPORT_REASONS));
@@ -14,6 +14,7 @@ export const blocks = pgTable(
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index().on(table.blockerId, table.createdAt, table.blockedId),
+    index().on(table.blockedId),
   ],
 );
 
@@ -32,12 +33,31 @@ export const reports = pgTable(
     resolvedAt: instant(),
     resolvedBy: text(),
     resolution: text(),
+    // `{ name, photoId, listing }` as they were when reported. Null once the retention period ends.
+    snapshot: jsonb(),
   },
   (table) => [
     index().on(table.subjectId),
+    index().on(table.reporterId),
     index().on(table.listingId),
+    index().on(table.conversationId),
+    index('reports_with_evidence')
+      .on(table.resolvedAt)
+      .where(sql`snapshot is not null`),
     index('reports_open')
       .on(table.createdAt, table.id)
       .where(sql`resolved_at is null`),
   ],
+);
+
+// What a deleted account wrote in a reported conversation. Only staff read it.
+export const retainedMessages = pgTable(
+  'retained_messages',
+  {
+    id: idOf(messages).primaryKey(),
+    conversationId: idOf(conversations),
+    text: text().notNull(),
+    photoId: uuid(),
+  },
+  (table) => [index().on(table.conversationId)],
 );

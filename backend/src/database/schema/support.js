@@ -24,6 +24,7 @@ export const tickets = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.conversationId),
+    uniqueIndex().on(table.number),
     index().on(table.status, table.since, table.number),
     index().on(table.userId, table.since, table.number),
     index().on(table.bookingId),

@@ -1,5 +1,4 @@
-import { MAX_NAME_LENGTH } from '@towfolk/domain/accounts';
-import { choiceField, idField, pageQuerySchema, textField } from '@towfolk/domain/input';
+import { choiceField, idField, pageQuerySchema } from '@towfolk/domain/input';
 import { lookUpField, STAFF_ACTIONS, staffEmailField } from '@towfolk/domain/staff';
 import { TICKET_STATUSES } from '@towfolk/domain/support';
 import { z } from 'zod';
@@ -20,6 +19,7 @@ export const tripListSchema = listSchema({
 export const reportListSchema = listSchema({ subjectId: idField, listingId: idField });
 
 export const ticketListSchema = listSchema({
+  q: lookUpField,
   view: choiceField([...TICKET_STATUSES, 'mine'], 'Ask for waiting, answered, closed or mine.'),
   userId: idField,
   bookingId: idField,
@@ -32,13 +32,6 @@ export const auditListSchema = listSchema({
   listingId: idField,
   bookingId: idField,
 });
-
-const NAME_MESSAGE = 'Give the name that you compared with the ID.';
-
-export const idApprovalSchema = z.object(
-  { name: textField({ max: MAX_NAME_LENGTH, required: NAME_MESSAGE }) },
-  { error: NAME_MESSAGE },
-);
 
 export const assignmentSchema = z.object(
   { from: staffEmailField.nullable(), to: staffEmailField.nullable() },

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, desc, eq } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
-import { fetchPage } from '../../database/paging.js';
+import { fetchPage, sortKey } from '../../database/paging.js';
 import { users } from '../../database/schema/accounts.js';
-import { idChecks } from '../../database/schema/verification.js';
+import { idChecks, NO_PICKUP_DATE, QUEUE_DATE } from '../../database/schema/verification.js';
 import { notFound } from '../../http/refusal.js';
 import { PhotoLinks } from '../../photos/photoLinks.js';
 import { IdChecks, isPendingCheck } from '../../verification/idChecks.js';
@@ -28,9 +28,9 @@ export class IdDesk {
   listWaiting(page) {
     return fetchPage(selectChecks(this.database.db), page, {
       where: isPendingCheck,
-      by: [idChecks.submittedAt, idChecks.id],
+      by: [sortKey(QUEUE_DATE, 'PgDateString'), idChecks.submittedAt, idChecks.id],
       ascending: true,
-      keyOf: ({ check }) => [check.submittedAt, check.id],
+      keyOf: ({ check }) => [check.startDate ?? NO_PICKUP_DATE, check.submittedAt, check.id],
       present: (row) => this.#present(row),
     });
   }
@@ -59,9 +59,9 @@ export class IdDesk {
     });
   }
 
-  approve(staffEmail, id, { name }) {
+  approve(staffEmail, id, approval) {
     return this.audit.act(staffEmail, 'id_approved', async (tx) => {
-      const user = await this.checks.approve(tx, id, name);
+      const user = await this.checks.approve(tx, id, approval);
       return { userId: user.id };
     });
   }
@@ -79,7 +79,16 @@ export class IdDesk {
     return row;
   }
 
-  #present({ check: { id, status, submittedAt }, user }) {
-    return { id, status, submittedAt, person: this.presenter.person(user) };
+  #present({ check, user }) {
+    const { id, status, submittedAt, startDate: pickupDate, expiresOn, isAdult } = check;
+    return {
+      id,
+      status,
+      submittedAt,
+      pickupDate,
+      expiresOn,
+      isAdult,
+      person: this.presenter.person(user),
+    };
   }
 }

@@ -2,10 +2,10 @@ import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { staffReasonSchema } from '@towfolk/domain/staff';
+import { idApprovalSchema } from '@towfolk/domain/verification';
 import { StaffEmail, StaffOnly } from '../../http/access.js';
 import { IdParam } from '../../http/validation.js';
 import { Action } from '../action.js';
-import { idApprovalSchema } from '../dto/staffRequests.js';
 import { IdDesk } from './idDesk.js';
 
 @Controller('staff/ids')
@@ -17,7 +17,7 @@ export class StaffIdsController {
   }
 
   @Get()
-  @ApiOperation({ summary: 'List the ID checks that await a decision' })
+  @ApiOperation({ summary: 'List the ID checks that await a decision, soonest pickup first' })
   @Bind(Query({ schema: pageQuerySchema }))
   list(page) {
     return this.desk.listWaiting(page);

@@ -1,11 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_MATCHES } from '@towfolk/domain/staff';
-import { and, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
 import { folded, LISTING_TEXT, PERSON_TEXT } from '../../database/lookUpText.js';
 import { users } from '../../database/schema/accounts.js';
 import { bookings } from '../../database/schema/bookings.js';
 import { listings } from '../../database/schema/listings.js';
+import { tickets } from '../../database/schema/support.js';
 
 const containing = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
@@ -38,6 +39,21 @@ export class LookUp {
         lateral ((${latestTripsAs(bookings.renterId)}) union all (${latestTripsAs(bookings.ownerId)})) as trip
       group by trip.id, trip.starts_at
       order by trip.starts_at desc, trip.id desc limit ${MAX_MATCHES}`);
+    return rows.map(({ id }) => id);
+  }
+
+  /** Words find a ticket through its person. */
+  async findTickets(sought) {
+    if (sought.id) return [sought.id];
+    const isMatch = sought.ticketNumber
+      ? eq(tickets.number, sought.ticketNumber)
+      : inArray(tickets.userId, await this.people(sought));
+    const rows = await this.database.db
+      .select({ id: tickets.id })
+      .from(tickets)
+      .where(isMatch)
+      .orderBy(desc(tickets.since))
+      .limit(MAX_MATCHES);
     return rows.map(({ id }) => id);
   }
 

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { ReportEvidence } from '../../chat/reportEvidence.js';
 import { CLOCK } from '../../config/parts.js';
 import { Database } from '../../database/database.js';
 import { fetchPage } from '../../database/paging.js';
@@ -9,6 +10,7 @@ import { listings } from '../../database/schema/listings.js';
 import { reports } from '../../database/schema/safety.js';
 import { conflict, notFound } from '../../http/refusal.js';
 import { Notifier } from '../../notifications/notifier.js';
+import { PhotoLinks } from '../../photos/photoLinks.js';
 import { AuditLog } from '../audit/auditLog.js';
 import { matching } from '../filters.js';
 import { StaffPresenter } from '../staff.presenter.js';
@@ -33,10 +35,10 @@ const selectReports = (db) =>
     .leftJoin(listings, eq(listings.id, reports.listingId));
 
 @Injectable()
-@Dependencies(Database, AuditLog, Notifier, StaffPresenter, CLOCK)
+@Dependencies(Database, ReportEvidence, AuditLog, Notifier, StaffPresenter, PhotoLinks, CLOCK)
 export class ReportDesk {
-  constructor(database, audit, notifier, presenter, clock) {
-    Object.assign(this, { database, audit, notifier, presenter, clock });
+  constructor(database, evidence, audit, notifier, presenter, photoLinks, clock) {
+    Object.assign(this, { database, evidence, audit, notifier, presenter, photoLinks, clock });
   }
 
   /** Every report about a person or a listing, newest first; or else the queue, oldest first. */
@@ -52,7 +54,17 @@ export class ReportDesk {
   }
 
   async read(id) {
-    return this.#present(await this.#find(this.database.db, id));
+    const row = await this.#find(this.database.db, id);
+    const { snapshot } = row.report;
+    return { ...this.#present(row), snapshot: snapshot && this.#presentSnapshot(snapshot) };
+  }
+
+  /** Fills in a page of a reported conversation with what deleted accounts had written. */
+  async restoreMessages({ items, ...page }) {
+    const messageIds = items.map(({ id }) => id);
+    const rows = await this.evidence.findRetainedMessages(this.database.db, messageIds);
+    const contentById = new Map(rows.map((row) => [row.id, this.#presentRetainedMessage(row)]));
+    return { ...page, items: items.map((item) => ({ ...item, ...contentById.get(item.id) })) };
   }
 
   close(staffEmail, id, { reason }) {
@@ -72,6 +84,21 @@ export class ReportDesk {
     const [row] = await selectReports(db).where(eq(reports.id, id));
     if (!row) throw notFound('report');
     return row;
+  }
+
+  #presentRetainedMessage({ text, photo }) {
+    if (!photo) return { text };
+    const { id, width, height } = photo;
+    return { text, photoId: id, photo: { ...this.photoLinks.signed(id), width, height } };
+  }
+
+  #presentSnapshot({ name, photoId, listing }) {
+    const presentPhoto = (id) => this.photoLinks.signed(id);
+    return {
+      name,
+      photo: photoId && presentPhoto(photoId),
+      listing: listing && { ...listing, photos: listing.photoIds.map(presentPhoto) },
+    };
   }
 
   #present({ report, reporter, ...subjects }) {

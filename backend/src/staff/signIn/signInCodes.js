@@ -1,13 +1,19 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addHours, MINUTE_MS } from '@towfolk/domain/dates';
-import { CODE_DIGITS, CODE_MINUTES, CODE_TRIES, CODES_PER_HOUR } from '@towfolk/domain/staff';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import {
+  CODE_DIGITS,
+  CODE_MINUTES,
+  CODE_TRIES,
+  CODES_PER_HOUR,
+  LONG_CODE_DIGITS,
+} from '@towfolk/domain/staff';
+import { and, eq, gt, lt, lte, not, or, sql } from 'drizzle-orm';
 import { Deadlines } from '../../clock/deadlines.js';
 import { SETTINGS } from '../../config/parts.js';
 import { Database } from '../../database/database.js';
 import { signInCodes } from '../../database/schema/staff.js';
-import { invalid, tooMany } from '../../http/refusal.js';
+import { invalid } from '../../http/refusal.js';
 import { Mailer } from '../../mail/mailer.js';
 import { JobQueue } from '../../queue/jobQueue.js';
 import { AuditLog } from '../audit/auditLog.js';
@@ -16,11 +22,17 @@ const MAIL_CODE = 'mail-sign-in-code';
 
 const isFor = (email) => eq(signInCodes.email, email);
 const isLive = () => gt(signInCodes.expiresAt, new Date());
+const isLongCode = gt(signInCodes.codesInWindow, CODES_PER_HOUR);
 const windowHasEnded = () => lte(signInCodes.windowEndsAt, new Date());
+
+const generateCode = (length) => Array.from({ length }, () => randomInt(10)).join('');
 
 /**
  * Every address takes the same steps and meets the same limits; only the job that mails the code
  * asks whether it is staff. Codes run on real time, not on the business clock.
+ *
+ * Anyone can use up an address's short codes and their tries. It then gets a long code, which no
+ * guess locks and no request replaces before it expires, so its agent can always sign in.
  */
 @Injectable()
 @Dependencies(Database, JobQueue, Mailer, AuditLog, SETTINGS, Deadlines)
@@ -53,12 +65,9 @@ export class SignInCodes {
         .onConflictDoUpdate({
           target: signInCodes.email,
           set: { ...fresh, codesInWindow: sql`${signInCodes.codesInWindow} + 1` },
-          setWhere: lt(signInCodes.codesInWindow, CODES_PER_HOUR),
+          setWhere: not(and(isLongCode, isLive())),
         });
-      if (!saved.rowCount) {
-        throw tooMany(`An address gets at most ${CODES_PER_HOUR} codes an hour. Try again later.`);
-      }
-      await this.queue.add(tx, MAIL_CODE, { email, requestId });
+      if (saved.rowCount) await this.queue.add(tx, MAIL_CODE, { email, requestId });
     });
   }
 
@@ -68,8 +77,8 @@ export class SignInCodes {
     const [attempt] = await this.database.db
       .update(signInCodes)
       .set({ tries: sql`${signInCodes.tries} + 1` })
-      .where(and(isFor(email), isLive(), lt(signInCodes.tries, CODE_TRIES)))
-      .returning();
+      .where(and(isFor(email), isLive(), or(isLongCode, lt(signInCodes.tries, CODE_TRIES))))
+      .returning({ requestId: signInCodes.requestId, tries: signInCodes.tries, isLongCode });
     if (!attempt) throw spent('This code no longer works. Ask for a new one.');
 
     await this.database.transaction(async (tx) => {
@@ -84,11 +93,14 @@ export class SignInCodes {
   // The code is made here so that the queue's table never holds it.
   async #mailCode({ email, requestId }) {
     if (!this.settings.STAFF_EMAILS.includes(email)) return;
-    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-    const saved = await this.database.db
+    const { db } = this.database;
+    const isCurrentRequest = and(isFor(email), eq(signInCodes.requestId, requestId), isLive());
+    const needsLongCode = await db.$count(signInCodes, and(isCurrentRequest, isLongCode));
+    const code = generateCode(needsLongCode ? LONG_CODE_DIGITS : CODE_DIGITS);
+    const saved = await db
       .update(signInCodes)
       .set({ codeHash: this.#hash(requestId, code) })
-      .where(and(isFor(email), eq(signInCodes.requestId, requestId), isLive()));
+      .where(isCurrentRequest);
     if (!saved.rowCount) return;
     await this.mailer.deliver({
       to: email,
@@ -110,7 +122,7 @@ export class SignInCodes {
 
 const spent = (message) => invalid({ code: message }, 'code_spent');
 
-const refuseWrongCode = ({ tries }) =>
-  tries < CODE_TRIES
+const refuseWrongCode = (attempt) =>
+  attempt.isLongCode || attempt.tries < CODE_TRIES
     ? invalid({ code: 'That code isn’t right. Check the newest e-mail.' }, 'code_wrong')
     : spent(`That was ${CODE_TRIES} wrong tries. Ask for a new code.`);

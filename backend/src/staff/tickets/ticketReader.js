@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { previewOf } from '@towfolk/domain/chat';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
 import { fetchPage } from '../../database/paging.js';
 import { users } from '../../database/schema/accounts.js';
@@ -10,6 +10,7 @@ import { listings } from '../../database/schema/listings.js';
 import { tickets } from '../../database/schema/support.js';
 import { notFound } from '../../http/refusal.js';
 import { matching } from '../filters.js';
+import { LookUp } from '../records/lookUp.js';
 import { StaffPresenter } from '../staff.presenter.js';
 
 const inView = (view, staffEmail) =>
@@ -18,15 +19,16 @@ const inView = (view, staffEmail) =>
     : eq(tickets.status, view);
 
 @Injectable()
-@Dependencies(Database, StaffPresenter)
+@Dependencies(Database, LookUp, StaffPresenter)
 export class TicketReader {
-  constructor(database, presenter) {
-    Object.assign(this, { database, presenter });
+  constructor(database, lookUp, presenter) {
+    Object.assign(this, { database, lookUp, presenter });
   }
 
-  /** All of a person's or a trip's tickets, or else one view. The queue runs oldest first. */
-  list(staffEmail, { view = 'waiting', userId, bookingId, ...page }) {
-    const ofSubject = matching(tickets, { userId, bookingId });
+  /** The tickets of a look-up, a person or a trip, or else one view. The queue runs oldest first. */
+  async list(staffEmail, { view = 'waiting', q, userId, bookingId, ...page }) {
+    const isMatch = q && inArray(tickets.id, await this.lookUp.findTickets(q));
+    const ofSubject = and(isMatch, matching(tickets, { userId, bookingId }));
     return fetchPage(this.#select(), page, {
       where: ofSubject ?? inView(view, staffEmail),
       by: [tickets.since, tickets.number],

@@ -40,6 +40,11 @@ export const ACCOUNT_REQUESTS = {
     const [frontPhotoId, selfiePhotoId] = await party.uploadPhotos('id', 2);
     return { party, stranger, body: { frontPhotoId, selfiePhotoId } };
   },
+  'GET /verification/checkout': ({ renter }) => ({ party: renter }),
+  'PUT /verification/checkout': ({ renter, listing }) => ({
+    party: renter,
+    body: { listingId: listing.id, startDate: '2027-01-15', endDate: '2027-01-17' },
+  }),
 
   'POST /photos': async ({ renter }) => ({
     party: renter,

@@ -1,11 +1,11 @@
 import { Bind, Body, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { googleSignInSchema } from '@towfolk/domain/accounts';
+import { Accounts } from '../accounts/accounts.js';
+import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { OpenToGuests, SessionId } from '../http/access.js';
-import { Sessions } from '../sessions/sessions.js';
-import { Accounts } from './accounts.js';
-import { AccountsPresenter } from './accounts.presenter.js';
 import { GoogleTokens } from './googleTokens.js';
+import { Sessions } from './sessions.js';
 
 @Controller('auth')
 @Dependencies(GoogleTokens, Accounts, Sessions, AccountsPresenter)
