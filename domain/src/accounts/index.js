@@ -1,2 +1,3 @@
 export * from './person.js';
+export * from './publicName.js';
 export * from './schemas.js';
