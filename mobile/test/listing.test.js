@@ -70,7 +70,7 @@ test('Publish lists what is missing, and an item leads to its field', async () =
   await press(/Give it a title/);
   await typeInto('Title', 'Call (512) 555-0142');
   await press('Next');
-  await expectText(/Take out the phone number/);
+  await expectText(/^Take out “.+”. Renters get your number/);
   await expectText('Describe the trailer.');
   expect(sent('POST /listings')).toEqual([]);
 });

@@ -8,7 +8,7 @@ import {
   TRAILER_TYPE_IDS,
 } from '../catalog/index.js';
 import { centsField, choiceField, idField, numberField, textField } from '../input/index.js';
-import { hasContacts } from '../masking/index.js';
+import { describePublicTextProblem, publicTextField } from '../masking/index.js';
 import { COVERAGE_TIER_IDS } from '../pricing/index.js';
 import { MAX_TRIP_DAYS } from '../trips/index.js';
 
@@ -22,13 +22,9 @@ export const LISTING_TEXT_LIMITS = {
   pickupNotes: 1000,
 };
 
-const CONTACTS_MESSAGE =
-  'Take out the phone number or e-mail address. Renters get your number once you accept their request.';
-
 const oneLine = (text) => text.replace(/\s+/g, ' ');
 const privateText = (name) => textField({ max: LISTING_TEXT_LIMITS[name] });
-const publicText = (name) =>
-  privateText(name).refine((text) => !hasContacts(text), CONTACTS_MESSAGE);
+const publicText = (name) => publicTextField({ max: LISTING_TEXT_LIMITS[name] });
 const degrees = (limit) =>
   z.number({ error: 'Choose the pickup spot on the map.' }).min(-limit).max(limit).nullable();
 
@@ -76,9 +72,8 @@ export const listingSpecsField = (type) =>
   (type ? specsSchemaFor(type) : NO_SPECS)
     .superRefine((specs, context) => {
       for (const [id, value] of Object.entries(specs)) {
-        if (typeof value === 'string' && hasContacts(value)) {
-          context.addIssue({ code: 'custom', path: [id], message: CONTACTS_MESSAGE });
-        }
+        const message = typeof value === 'string' && describePublicTextProblem(value);
+        if (message) context.addIssue({ code: 'custom', path: [id], message });
       }
     })
     .transform((specs) =>

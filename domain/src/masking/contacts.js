@@ -1,55 +1,42 @@
-import { normalizeDashes } from '../input/index.js';
 import { findEmailAddresses } from './emailAddresses.js';
+import { normalizeText } from './normalizedText.js';
 import { findPhoneNumbers } from './phoneNumbers.js';
 
 const HIDDEN_PHONE = '[phone hidden]';
 const HIDDEN_EMAIL = '[e-mail hidden]';
 
-const MARKS_AND_INVISIBLES = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
-
-/** Maps "５", "⑤" and "É" to "5", "5" and "e". The result can be empty or several characters. */
-function normalizeCharacter(character) {
-  const isAscii = character <= '\x7f';
-  if (isAscii) return character.toLowerCase();
-  return normalizeDashes(character.normalize('NFKD'))
-    .replace(MARKS_AND_INVISIBLES, '')
-    .toLowerCase();
-}
-
-/** `offsets[index]` is where the normalized text's character at `index` starts in `text`. */
-function normalizeWithOffsets(text) {
-  let normalized = '';
+/** `ranges` are ordered and don't overlap. */
+function replaceRanges(text, ranges, getReplacement) {
+  let result = '';
   let offset = 0;
-  const offsets = [];
-  for (const character of text) {
-    normalized += normalizeCharacter(character);
-    while (offsets.length < normalized.length) offsets.push(offset);
-    offset += character.length;
+  for (const range of ranges) {
+    result += text.slice(offset, range.start) + getReplacement(range);
+    offset = range.end;
   }
-  offsets.push(offset);
-  return { normalized, offsets };
+  return result + text.slice(offset);
 }
 
-function replaceMatches(text, findMatches, replacement) {
-  const { normalized, offsets } = normalizeWithOffsets(text);
-  let masked = '';
-  let offset = 0;
-  for (const { start, end } of findMatches(normalized)) {
-    masked += text.slice(offset, offsets[start]) + replacement;
-    offset = offsets[end];
-  }
-  return masked + text.slice(offset);
+/** The `{ start, end, mask }` of each phone number and e-mail address, in order, in linear time. */
+export function findContacts(text) {
+  const { normalized, toSourceRange } = normalizeText(text);
+  const addresses = findEmailAddresses(normalized);
+  const remainder = replaceRanges(normalized, addresses, ({ start, end }) =>
+    '='.repeat(end - start),
+  );
+  return [
+    ...addresses.map((range) => ({ mask: HIDDEN_EMAIL, ...toSourceRange(range) })),
+    ...findPhoneNumbers(remainder).map((range) => ({
+      mask: HIDDEN_PHONE,
+      ...toSourceRange(range),
+    })),
+  ].sort((a, b) => a.start - b.start);
 }
 
-/** Replaces phone numbers and e-mail addresses, obfuscated ones too, in linear time. */
-export function maskContacts(text) {
-  const withoutAddresses = replaceMatches(text, findEmailAddresses, HIDDEN_EMAIL);
-  return replaceMatches(withoutAddresses, findPhoneNumbers, HIDDEN_PHONE);
-}
+export const maskContacts = (text) => replaceRanges(text, findContacts(text), ({ mask }) => mask);
 
-export const hasContacts = (text) => maskContacts(text) !== text;
+export const hasContacts = (text) => findContacts(text).length > 0;
 
-/** Masked text in parts; those at odd places stand for what was hidden. */
+/** Masked text in parts; those at odd indexes stand for what was hidden. */
 export const splitAtMasks = (text) => text.split(/(\[(?:phone|e-mail) hidden\])/);
 
 export const wasMasked = (text) => splitAtMasks(text).length > 1;

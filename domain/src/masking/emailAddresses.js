@@ -1,63 +1,99 @@
-// Every repetition here has an upper bound, so the work at each position is bounded too.
-const either = (...patterns) => `(?:${patterns.join('|')})`;
-const SPACE = '\\s{1,3}';
-const MAYBE_SPACE = '\\s{0,3}';
-const bracketed = (word) => `${MAYBE_SPACE}[(\\[{<] ?${word} ?[)\\]}>]${MAYBE_SPACE}`;
+import { findAddressWords } from './addressWords.js';
+import { isMailbox } from './mailboxEvidence.js';
+import { createWordSet } from './words.js';
 
-const AT_SIGN = either(`${MAYBE_SPACE}@${MAYBE_SPACE}`, bracketed('(?:at|@)'));
-const AT_WORD = either(`${SPACE}at${SPACE}`, '[_-]at[_-]');
-const DOT_WORD = either(`${SPACE}dot${SPACE}`, '[_-]dot[_-]', bracketed('(?:dot|\\.)'));
-const DOT = either('\\.', `${SPACE}\\.${MAYBE_SPACE}`, DOT_WORD);
-const LABEL = '[a-z0-9][a-z0-9-]{0,62}';
-const HOST = `${LABEL}(?:${DOT}${LABEL}){0,3}`;
-const USUAL_ENDING = '(?:com|net|org|edu|gov|mil|us|io|co|me|biz|info)';
-const PROVIDER = '(?:g ?mail|yahoo|hotmail|icloud|aol|protonmail)';
+const AT_JOINERS = createWordSet('atSign looseAtSign atWord');
+const DOT_JOINERS = createWordSet('dot looseDot dotWord');
+const MAILBOX_JOINERS = createWordSet('dot dotWord hyphen');
 
-// "At" is also a plain word ("the specs are at bigtex.com"), so it takes more evidence than "@".
-const FROM_THE_AT = new RegExp(
-  either(
-    `@(?!\\d{1,5}\\.)(?:${LABEL}\\.){1,4}[a-z]{2,24}`,
-    `${AT_SIGN}${HOST}${DOT}${USUAL_ENDING}`,
-    `${AT_SIGN}${HOST}[.,] ?(?:com|org|edu)`,
-    `${AT_WORD}${HOST}${DOT_WORD}${USUAL_ENDING}`,
-    `${either(AT_SIGN, AT_WORD)}${PROVIDER}(?:${either(DOT, '[.,]? ')}com)?`,
-    '@(?:outlook|comcast|sbcglobal)',
-    `(?:at| on | )${PROVIDER}${either(DOT, 'dot')}com`,
-    // Without the endings that are also words, as in "at noon.Me too".
-    `(${AT_WORD})(?!www\\.)${HOST}${DOT}(?!us|me)${USUAL_ENDING}(?!/)`,
-  ) + '\\b',
-  'g',
-);
-const WORDS_BEFORE_A_WEBSITE =
-  /^(is|are|s|it|them|one|look|looked|looking|online|available|listed|found|out|up|more|info|details|specs|manual|work|check|bought|sold|video|reviews)$/;
+// Endings that are no English word, so they can follow a full stop or a comma too.
+const CERTAIN_ENDINGS = createWordSet('com org edu');
+const USUAL_ENDINGS = createWordSet('com org edu net gov mil io co biz info us me');
+const PRONOUN_ENDINGS = createWordSet('us me');
+const PROVIDERS = createWordSet('gmail yahoo ymail hotmail icloud aol protonmail sbcglobal');
+// Also the names of other things, so they count only after "@" or before an ending.
+const AMBIGUOUS_PROVIDERS = createWordSet('outlook comcast msn live proton');
+const UNSPACED_ADDRESS = new RegExp(`.at(?:${[...PROVIDERS].join('|')})(?:dotcom)?$`);
 
-const LONGEST_MAILBOX = 64;
-const MAILBOX_CHARACTER = /[\p{L}\d._%+-]/u;
-const SPELLED_JOINER = /\S( (?:dot|underscore|dash) )$/;
+const MAX_PART_WORDS = 12;
 
-function mailboxStart(text, at, earliest) {
-  const floor = Math.max(earliest, at - LONGEST_MAILBOX);
-  let start = at;
-  while (start > floor) {
-    const step = MAILBOX_CHARACTER.test(text[start - 1])
-      ? 1
-      : SPELLED_JOINER.exec(text.slice(floor, start))?.[1].length;
-    if (!step) break;
-    start -= step;
+const isProvider = ({ text }) => PROVIDERS.has(text) || AMBIGUOUS_PROVIDERS.has(text);
+
+/** The index of the last word of the domain that starts at `firstIndex`, if it has an ending. */
+function findDomainEnd(words, firstIndex) {
+  // After a bare "@", any ending counts, but "pickup@9.am" is a time.
+  let acceptsAnyEnding = words[firstIndex].joiner === 'atSign' && /\D/.test(words[firstIndex].text);
+  let endIndex;
+  const limit = Math.min(words.length, firstIndex + MAX_PART_WORDS);
+  for (let index = firstIndex + 1; index < limit; index += 1) {
+    const { text, joiner } = words[index];
+    if (joiner === 'hyphen') continue;
+    if (!DOT_JOINERS.has(joiner)) {
+      const isLooseEnding = ['punctuation', 'space'].includes(joiner) && CERTAIN_ENDINGS.has(text);
+      return endIndex ?? (isLooseEnding ? index : undefined);
+    }
+    acceptsAnyEnding &&= joiner === 'dot';
+    if (USUAL_ENDINGS.has(text) || (acceptsAnyEnding && /^[a-z]{2}/.test(text))) endIndex = index;
   }
-  return start;
+  return endIndex;
 }
 
-/** The `{ start, end }` of each address in lowercase text. */
+function findMailboxStart(words, lastIndex, earliestIndex) {
+  const limit = Math.max(earliestIndex, lastIndex - MAX_PART_WORDS);
+  let index = lastIndex;
+  while (index > limit && MAILBOX_JOINERS.has(words[index].joiner)) index -= 1;
+  return index;
+}
+
+/** "At" is also a plain word, so "<mailbox> at <domain>" takes more evidence than "@" does. */
+function isSpelledAddress(text, mailboxRange, domain) {
+  const [site, ending] = [domain[0], domain.at(-1)];
+  const isDotSpelled = ending.joiner === 'dotWord';
+  if (isProvider(site)) return true;
+  if (site.text === 'www' || text[ending.end] === '/') return false;
+  if (isDotSpelled) return true;
+  if (PRONOUN_ENDINGS.has(ending.text)) return false;
+  return isMailbox(text.slice(mailboxRange.start, mailboxRange.end), {
+    before: text.slice(0, mailboxRange.start),
+    siteName: site.text,
+  });
+}
+
+/** The `[firstIndex, lastIndex]` of the address whose domain starts at the word at `index`. */
+function matchAddress(text, words, index, earliestIndex) {
+  const word = words[index];
+  const namesProvider = PROVIDERS.has(word.text) || (word.joiner === 'atSign' && isProvider(word));
+  const hasAt = AT_JOINERS.has(word.joiner);
+  if (UNSPACED_ADDRESS.test(word.text)) {
+    return [findMailboxStart(words, index, earliestIndex), findDomainEnd(words, index) ?? index];
+  }
+  if (index === earliestIndex || !(hasAt || namesProvider)) return undefined;
+
+  const endIndex = findDomainEnd(words, index);
+  if (!endIndex && !(hasAt && namesProvider)) return undefined;
+  // "sam on gmail.com"
+  const skipsPreposition = !hasAt && words[index - 1].text === 'on' && index - 1 > earliestIndex;
+  const startIndex = findMailboxStart(words, index - (skipsPreposition ? 2 : 1), earliestIndex);
+  const mailboxRange = { start: words[startIndex].start, end: words[index - 1].end };
+  const isAddress =
+    namesProvider ||
+    word.joiner !== 'atWord' ||
+    isSpelledAddress(text, mailboxRange, words.slice(index, endIndex + 1));
+  return isAddress ? [startIndex, endIndex ?? index] : undefined;
+}
+
+/** The `{ start, end }` of each address in normalized text. Each word gets bounded work. */
 export function findEmailAddresses(text) {
+  const words = findAddressWords(text);
   const found = [];
-  for (const match of text.matchAll(FROM_THE_AT)) {
-    const [rest, mayBeWebsite] = match;
-    const start = mailboxStart(text, match.index, found.at(-1)?.end ?? 0);
-    const mailbox = text.slice(start, match.index);
-    if (mailbox && !(mayBeWebsite && WORDS_BEFORE_A_WEBSITE.test(mailbox))) {
-      found.push({ start, end: match.index + rest.length });
-    }
+  let earliestIndex = 0;
+  for (let index = 0; index < words.length; index += 1) {
+    const match = matchAddress(text, words, index, earliestIndex);
+    if (!match) continue;
+    const [firstIndex, lastIndex] = match;
+    found.push({ start: words[firstIndex].start, end: words[lastIndex].end });
+    index = lastIndex;
+    earliestIndex = lastIndex + 1;
   }
   return found;
 }

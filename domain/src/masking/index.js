@@ -1,2 +1,3 @@
 export * from './contacts.js';
 export * from './outsidePayment.js';
+export * from './publicText.js';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { hasContacts, maskContacts, mentionsOutsidePayment } from './index.js';
+import { hasContacts, maskContacts } from './index.js';
 
 test.each([
   '(512) 555-0142',
@@ -102,6 +102,25 @@ test.each([
   'pickup@9.am',
   'Twenty, thirty, maybe forty-five bales',
   '$120 + $75 + $12 = $207',
+  '4/3, 4/4, 4/5 (3 days)',
+  '3/20 8-10, 3/21 4-6',
+  'Jan 22-24 2027, 10 am',
+  '2-20-27 - 2-23-27',
+  '83x16 7000/14000',
+  '231.9/79.9/77.2',
+  'weighs 950-1175',
+  'F-350. 2021',
+  'RZR 570, 900, 1000',
+  'F-150 1500 2500',
+  '5x4.5, 6-5.5, 8-6.5',
+  'Stock 4412087',
+  'DOT 3456789',
+  'VIN ends in 2054321',
+  'My policy number is 5124419087',
+  'an adapter at walmart.com',
+  'posted at austintexas.gov',
+  'More info at bigtex.com',
+  'I got a cheap ball mount at hitchbarn.com',
 ])('%j is left alone', (text) => {
   expect(maskContacts(text)).toBe(text);
   expect(hasContacts(text)).toBe(false);
@@ -117,8 +136,16 @@ test('a number is found among figures, and each of several is masked', () => {
   );
 });
 
-test('a number is masked before a word that is also a unit', () => {
-  expect(maskContacts('817-555-1234 Ft Worth')).toBe('[phone hidden] Ft Worth');
+test.each([
+  ['817-555-1234 Ft Worth', '[phone hidden] Ft Worth'],
+  ['Sam 817 555 4142 Ft Worth', 'Sam [phone hidden] Ft Worth'],
+  ['512 555 4142 tons of room', '[phone hidden] tons of room'],
+  ['It weighs 512 555 4142 lbs', 'It weighs [phone hidden] lbs'],
+  ['VIN 512-555-4142', 'VIN [phone hidden]'],
+  ['info at riverahauling.com', '[e-mail hidden]'],
+  ['Thanks, dale at whitlockfarms.com', 'Thanks, [e-mail hidden]'],
+])('the words around the contact in %j don’t hide it', (text, expected) => {
+  expect(maskContacts(text)).toBe(expected);
 });
 
 test('masking leaves the surrounding accents and emoji intact', () => {
@@ -137,21 +164,92 @@ test('any US number is masked, however its three parts are joined', () => {
 });
 
 // At 100 times the longest message, quadratic work is 10,000 times as much and never finishes.
-test.each(['a', '1', '1 ', 'a.', 'a@', ' ', 'a at ', 'a dot ', 'one', '(', '-a'])(
-  'a worst case made of %j is handled at 200,000 characters',
-  (piece) => {
-    const filler = piece.repeat(200_000 / piece.length);
-    expect(maskContacts(`${filler}! 555-0142`) === `${filler}! [phone hidden]`).toBe(true);
-  },
-);
-
 test.each([
-  ['I can pay cash', true],
-  ['Do you take Venmo?', true],
-  ['zelle or CashApp works', true],
-  ['Cheaper if we go off the app', true],
-  ['I’m hauling cashews to Cashmere', false],
-  ['I’ll check the lights', false],
-])('%j mentions an outside payment: %s', (text, expected) => {
-  expect(mentionsOutsidePayment(text)).toBe(expected);
+  'a',
+  '1',
+  '1 ',
+  'a.',
+  'a@',
+  ' ',
+  'a at ',
+  'a dot ',
+  'one',
+  '(',
+  '-a',
+  '-at-dot-dot-dot-dot',
+])('a worst case made of %j is handled at 200,000 characters', (piece) => {
+  const filler = piece.repeat(200_000 / piece.length);
+  expect(maskContacts(`${filler}! 555-0142`) === `${filler}! [phone hidden]`).toBe(true);
+});
+
+describe('generated sentences', () => {
+  const OPTIONS = { seed: 13, numRuns: 1000 };
+  const integer = (min, max) => fc.noBias(fc.integer({ min, max }));
+  const oneOf = (...values) => fc.constantFrom(...values);
+  /** A template tag that fills each placeholder from its arbitrary. */
+  const template = (strings, ...arbitraries) =>
+    fc.tuple(...arbitraries).map((values) => String.raw(strings, ...values));
+
+  const [month, day, hour] = [integer(1, 12), integer(1, 28), integer(1, 12)];
+  const date = fc.oneof(
+    template`${month}/${day}`,
+    template`${month}-${day}-27`,
+    template`${month}/${day}/2027`,
+    template`${month}/${day} ${hour}-${hour}`,
+    template`Jan ${day}-${day} 2027, ${hour} am`,
+  );
+  const size = fc.oneof(
+    template`${integer(48, 102)}x${integer(8, 40)} ${integer(2, 9)}000/${integer(10, 24)}000`,
+    template`${integer(150, 260)}.${integer(0, 9)}/${integer(60, 99)}.${integer(0, 9)}`,
+  );
+  const weight = fc.oneof(
+    template`${integer(200, 999)}-${integer(1000, 9999)} lbs`,
+    template`weighs ${integer(200, 999)}-${integer(1000, 9999)}`,
+    template`${integer(1, 20)},${integer(100, 999)} lb`,
+  );
+  const price = template`$${integer(20, 2000)}${oneOf('', '.00', '.99')}`;
+  const figures = fc
+    .tuple(
+      fc.array(fc.oneof(date, size, weight, price), { minLength: 1, maxLength: 4 }),
+      oneOf(', ', ' ', ' - ', ' or '),
+    )
+    .map(([items, separator]) => items.join(separator));
+
+  const line = integer(0, 9999).map((number) => String(number).padStart(4, '0'));
+  const [area, exchange] = [integer(201, 989), integer(200, 999)];
+  const phone = fc.oneof(
+    template`(${area}) ${exchange}-${line}`,
+    ...['', ' ', '-', '.'].map((separator) =>
+      fc.tuple(area, exchange, line).map((parts) => parts.join(separator)),
+    ),
+  );
+  const mailbox = oneOf('sam', 'dale.whitlock', 'maria_88', 'info');
+  const domain = oneOf('gmail', 'riverahauling', 'hill-country-tow');
+  const address = template`${mailbox}${oneOf('@', ' @ ', ' at ', ' (at) ')}${domain}${oneOf('.', ' dot ')}${oneOf('com', 'net')}`;
+
+  const sentence = oneOf(
+    '%',
+    'Would % work for you?',
+    'Here you go: %. Thanks!',
+    'Sam % Ft Worth',
+    'It’s 16 ft, % tons of room',
+  );
+  const fill = (text, value) => text.split('%').join(value);
+
+  test('dates, sizes, weights and prices stay', () => {
+    const property = fc.property(sentence, figures, (text, value) => {
+      expect(maskContacts(fill(text, value))).toBe(fill(text, value));
+    });
+    fc.assert(property, OPTIONS);
+  });
+
+  test.each([
+    ['[phone hidden]', phone],
+    ['[e-mail hidden]', address],
+  ])('contacts become %s', (mask, contact) => {
+    const property = fc.property(sentence, contact, (text, value) => {
+      expect(maskContacts(fill(text, value))).toBe(fill(text, mask));
+    });
+    fc.assert(property, OPTIONS);
+  });
 });
