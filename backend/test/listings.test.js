@@ -159,6 +159,7 @@ describe('copies and photos', () => {
     expect(copy).toEqual({
       ...original,
       id: expect.not.stringContaining(original.id),
+      unbookableReason: 'draft',
       status: 'draft',
     });
     expect((await owner.get(`/listings/${copy.id}/calendar`)).body.blocked).toEqual({});

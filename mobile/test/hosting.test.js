@@ -53,6 +53,39 @@ test('a guest learns that listing is free, and is led to sign-in', async () => {
   expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
 });
 
+test('a listing hidden by a name change says so, with a way forward', async () => {
+  const hidden = {
+    ...trailer,
+    unbookableReason: 'owner_unverified',
+    earnedCents: 0,
+    bookedDays: 0,
+  };
+  openDashboard({ 'GET /host/listings': pageOf(hidden) });
+  await expectText('Verify your ID');
+  expect(screen.queryByText('Live')).toBeNull();
+});
+
+describe('edits kept on the phone', () => {
+  beforeEach(() => {
+    const edits = { title: 'Tandem utility', dayPriceCents: '55' };
+    useListingDrafts.setState({ [trailer.id]: { ownerId: VERIFIED_USER.id, edits } });
+  });
+
+  test('are flagged on a published listing, which shows what renters see', async () => {
+    openDashboard();
+    await expectText('Unsaved changes on this phone');
+    await expectText('$40/day');
+  });
+
+  test('show in a draft’s row', async () => {
+    openDashboard({
+      'GET /host/listings': pageOf({ ...trailer, status: 'draft', missingCount: 2 }),
+    });
+    await expectText('Tandem utility');
+    await expectText('$55/day');
+  });
+});
+
 test('a host sees what needs them, pauses a trailer and pages the calendar', async () => {
   const calls = openDashboard({ 'POST /listings/trailer-1/pause': trailer });
   expect(await screen.findByText('5 h left · 12 ft with ramp gate')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BLANK_LISTING } from '@towfolk/domain/listings';
+import { refresh } from '../src/api/queryClient';
 import { useListingDrafts } from '../src/stores/listingDrafts';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
 import { bodiesOf, expectText, press, typeInto } from './support/steps';
@@ -142,9 +143,84 @@ describe('a new handover time that waits on the phone', () => {
 });
 
 test('a listing that was taken down says why and offers no Resume', async () => {
-  open(PATH, { listing: { status: 'paused', takedownReason: 'The photos aren’t yours.' } });
+  open(PATH, {
+    listing: {
+      status: 'paused',
+      unbookableReason: 'taken_down',
+      takedownReason: 'The photos aren’t yours.',
+    },
+  });
   await expectText(/The photos aren’t yours/);
   expect(screen.queryByText('Resume')).toBeNull();
+});
+
+test.each([
+  ['owner_unverified', 'Verify your ID'],
+  ['owner_in_review', 'See your ID check'],
+  ['owner_suspended', 'Contact support'],
+])(
+  'a listing hidden by %s isn’t called live, and offers “%s”',
+  async (unbookableReason, action) => {
+    open(PATH, { listing: { unbookableReason } });
+    await expectText(action);
+    expect(screen.queryByText('Live')).toBeNull();
+  },
+);
+
+test('a price that was changed back doesn’t undo another phone’s price', async () => {
+  const listing = {};
+  const sent = open(`${PATH}?step=price`, {
+    replies: { [`GET /listings/${ID}`]: () => ({ ...LISTING, ...listing }) },
+  });
+  await typeInto('Price per day', '45');
+  await typeInto('Price per day', '40');
+  listing.dayPriceCents = 70_00;
+  await act(() => refresh('hosting'));
+  await press(/^Standard/, 'radio');
+  await press('Save changes');
+  await expectText('Changes saved.');
+  expect(sent(`PATCH /listings/${ID}`)).toEqual([{ minCoverageTier: 'standard' }]);
+});
+
+test.each([
+  ['editor', PATH],
+  ['calendar', `${PATH}/calendar`],
+])('the %s gives way once the listing is deleted on another phone', async (_, path) => {
+  const getListing = jest.fn(() => LISTING);
+  open(path, { replies: { [`GET /listings/${ID}`]: getListing } });
+  await screen.findAllByText(LISTING.title);
+  getListing.mockImplementation(refuse(404, { code: 'not_found', message: 'Not found.' }));
+  await act(() => refresh('hosting'));
+  await expectText('This listing is gone');
+  expect(screen.queryByText(LISTING.title)).toBeNull();
+});
+
+describe('moving the pickup to another city', () => {
+  const TULSA = { lat: 36.154, lng: -95.9928 };
+  const MOVE = { ...TULSA, pickedCity: 'Tulsa, OK' };
+
+  async function moveToTulsa(answer) {
+    const place = { ...TULSA, label: 'Tulsa, OK', city: 'Tulsa', state: 'OK' };
+    const sent = open(`${PATH}?step=pickup`, {
+      listing: { address: '1100 Congress Ave', pickupNotes: 'Side gate.' },
+      replies: { 'GET /places': { items: [place] }, 'GET /places/nearest': place },
+    });
+    await press(/Change/);
+    await typeInto('City or ZIP code', 'tulsa');
+    await press('Tulsa, OK');
+    await press(answer);
+    await press('Save changes');
+    await expectText('Changes saved.');
+    return sent(`PATCH /listings/${ID}`);
+  }
+
+  test('clears the old street and notes if the host agrees', async () => {
+    expect(await moveToTulsa(/^Clear/)).toEqual([{ ...MOVE, address: '', pickupNotes: '' }]);
+  });
+
+  test('keeps them if the host says that they still apply', async () => {
+    expect(await moveToTulsa(/^Keep/)).toEqual([MOVE]);
+  });
 });
 
 test('a refused Delete shows the trips in its way and offers to pause', async () => {

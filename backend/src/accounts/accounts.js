@@ -79,7 +79,8 @@ export class Accounts {
       .where(and(eq(users.id, userId), isNull(users.deletedAt)))
       .returning();
     if (!user) throw notFound('account');
-    this.realtime.changed(tx, [userId], ['me']);
+    const affectsListings = 'idStatus' in changes || 'suspendedAt' in changes;
+    this.realtime.changed(tx, [userId], affectsListings ? ['me', 'hosting', 'listing'] : ['me']);
     return user;
   }
 

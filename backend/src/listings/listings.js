@@ -1,10 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { findUnbookableReason } from '@towfolk/domain/listings';
 import { and, eq, ne } from 'drizzle-orm';
 import { Availability } from '../availability/availability.js';
 import { CLOCK } from '../config/parts.js';
 import { users } from '../database/schema/accounts.js';
 import { listings } from '../database/schema/listings.js';
-import { notFound } from '../http/refusal.js';
+import { conflict, notFound } from '../http/refusal.js';
 import { Realtime } from '../realtime/realtime.js';
 
 /** Finds listings for those who may see them, and stores changes that others have checked. */
@@ -16,17 +17,20 @@ export class Listings {
   }
 
   /** `{ listing, owner }` of a listing that takes requests. */
-  findActive(db, id) {
-    return this.#find(db, id, ({ listing }) => listing.status === 'active');
+  async findActive(db, id) {
+    const found = await this.#find(db, id, ({ listing }) => listing.status === 'active');
+    if (findUnbookableReason(found.listing, found.owner)) {
+      throw conflict('host_unavailable', 'This host can’t take requests right now.');
+    }
+    return found;
   }
 
-  /** The same for a page: owners also see their drafts, and no one else a suspended owner's. */
+  /** The same for a page: an owner also sees their own listing while it can't be booked. */
   findVisible(db, id, viewer) {
     return this.#find(
       db,
       id,
-      ({ listing, owner }) =>
-        owner.id === viewer?.id || (listing.status === 'active' && !owner.suspendedAt),
+      ({ listing, owner }) => owner.id === viewer?.id || !findUnbookableReason(listing, owner),
     );
   }
 

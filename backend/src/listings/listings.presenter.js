@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { findMissing } from '@towfolk/domain/listings';
+import { findMissing, findUnbookableReason } from '@towfolk/domain/listings';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { Availability } from '../availability/availability.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
@@ -12,7 +12,7 @@ const PUBLIC_COLUMNS = [
   ...['approxCity', 'state', 'timeZone', 'ratingAvg', 'ratingCount'],
 ];
 const PRIVATE_COLUMNS = [
-  ...['lat', 'lng', 'publicLat', 'publicLng', 'address', 'pickupNotes'],
+  ...['lat', 'lng', 'publicLat', 'publicLng', 'pickedCity', 'address', 'pickupNotes'],
   ...['takedownReason', 'createdAt', 'updatedAt'],
 ];
 
@@ -29,6 +29,7 @@ export class ListingsPresenter {
   public(listing, owner) {
     return {
       ...pick(listing, PUBLIC_COLUMNS),
+      unbookableReason: findUnbookableReason(listing, owner),
       lat: listing.publicLat,
       lng: listing.publicLng,
       photos: listing.photoIds.map((id) => this.photoLinks.public(id)),

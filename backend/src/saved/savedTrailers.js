@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { findUnbookableReason } from '@towfolk/domain/listings';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { Database } from '../database/database.js';
@@ -39,16 +40,16 @@ export class SavedTrailers {
   page(userId, query) {
     const rows = selectSaved(this.database.db, {
       listing: listings,
-      ownerSuspendedAt: users.suspendedAt,
+      owner: users,
       seq: savedTrailers.seq,
     }).innerJoin(users, eq(users.id, listings.ownerId));
     return fetchPage(rows, query, {
       where: shownTo(userId),
       by: [savedTrailers.seq],
       keyOf: ({ seq }) => [seq],
-      present: ({ listing, ownerSuspendedAt }) => ({
+      present: ({ listing, owner }) => ({
         ...this.presenter.card(listing),
-        available: listing.status === 'active' && !ownerSuspendedAt,
+        available: !findUnbookableReason(listing, owner),
       }),
     });
   }

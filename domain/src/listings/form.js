@@ -16,7 +16,7 @@ const mapValues = (object, change) =>
 /** A draft before anything is entered. */
 export const BLANK_LISTING = {
   ...mapValues(LISTING_FIELDS, () => null),
-  ...{ title: '', description: '', rules: '', address: '', pickupNotes: '' },
+  ...{ title: '', description: '', rules: '', pickedCity: '', address: '', pickupNotes: '' },
   ...{ gear: [], specs: {}, photoIds: [] },
   ...{ minDays: 1, handoverTime: '09:00', minCoverageTier: 'none' },
 };
@@ -28,6 +28,8 @@ export const formValuesOf = (listing) => ({
   ...withTypedNumbers(pickListingFields(listing)),
   lat: listing.lat,
   lng: listing.lng,
+  // A reply cached by version 1 has no pickedCity.
+  pickedCity: listing.pickedCity ?? '',
   specs: withTypedNumbers(listing.specs),
   dayPriceCents: asTypedDollars(listing.dayPriceCents),
   rules: splitRules(listing.rules),

@@ -9,6 +9,7 @@ import {
 } from '../catalog/index.js';
 import { centsField, choiceField, idField, numberField, textField } from '../input/index.js';
 import { describePublicTextProblem, publicTextField } from '../masking/index.js';
+import { MAX_PLACE_TEXT } from '../places/index.js';
 import { COVERAGE_TIER_IDS } from '../pricing/index.js';
 import { MAX_TRIP_DAYS } from '../trips/index.js';
 
@@ -51,6 +52,8 @@ export const LISTING_FIELDS = {
   description: publicText('description'),
   lat: degrees(90),
   lng: degrees(180),
+  // A label such as "Austin, TX". It names the listing while the pin is within that city's reach.
+  pickedCity: textField({ max: MAX_PLACE_TEXT }),
   address: privateText('address').overwrite(oneLine),
   pickupNotes: privateText('pickupNotes'),
   dayPriceCents: centsField(DAY_PRICE_LIMITS),

@@ -33,6 +33,14 @@ export const centerOf = ({ south, west, north, east }) => ({
 
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
+/** The great-circle distance between two points. */
+export function measureMiles(from, to) {
+  const haversine = (degrees) => Math.sin(toRadians(degrees) / 2) ** 2;
+  const cosines = Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat));
+  const sum = haversine(to.lat - from.lat) + cosines * haversine(to.lng - from.lng);
+  return 2 * EARTH_RADIUS_MI * Math.asin(Math.sqrt(sum));
+}
+
 /** The box that reaches `miles` from a point in each direction. */
 export function boundsAround({ lat, lng }, miles) {
   const latReach = miles / toRadians(EARTH_RADIUS_MI);

@@ -100,6 +100,28 @@ export function saveDraft(id) {
   return save;
 }
 
+export const isSameValue = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
+// The server takes these only as a pair.
+const POINT_FIELDS = ['lat', 'lng'];
+
+/**
+ * Forgets edits that equal the saved listing: a later save would send them over another phone's
+ * change. It waits for saves in flight, since an edit that reverts one of those is a real change.
+ */
+export async function dropUnchangedEdits(id) {
+  await earlierSaves;
+  const listing = queryClient.getQueryData(ownListingKey(id));
+  const draft = readListingDraft(id);
+  if (!listing || !draft) return;
+  const savedValues = readDraft(listing).values;
+  const isChanged = (name) => !isSameValue(draft.edits[name], savedValues[name]);
+  const edits = filterEntries(draft.edits, (name) =>
+    POINT_FIELDS.includes(name) ? POINT_FIELDS.some(isChanged) : isChanged(name),
+  );
+  if (!isSameValue(edits, draft.edits)) updateListingDraft(id, () => ({ ...draft, edits }));
+}
+
 /** True for a draft with edits whose listing doesn't exist on the server yet. */
 export const isLocalDraft = (draft) =>
   Boolean(draft?.unsent) && Object.keys(draft.edits).length > 0;

@@ -36,14 +36,14 @@ export class DashboardController {
   @ApiOperation({ summary: 'List the caller’s listings' })
   @ViewersPage()
   listFleet(viewer, query) {
-    return this.fleet.page(viewer.id, query);
+    return this.fleet.page(viewer, query);
   }
 
   @Get('calendar')
   @ApiOperation({ summary: 'Get one week of each listing’s calendar' })
   @ViewersPage(fleetCalendarSchema)
   readWeek(viewer, query) {
-    return this.calendar.page(viewer.id, query);
+    return this.calendar.page(viewer, query);
   }
 
   @Get('requests')

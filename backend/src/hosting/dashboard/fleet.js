@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { RECENT_DAYS } from '@towfolk/domain/hosting';
-import { findMissing } from '@towfolk/domain/listings';
+import { findMissing, findUnbookableReason } from '@towfolk/domain/listings';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { CLOCK } from '../../config/parts.js';
 import { Database } from '../../database/database.js';
@@ -38,10 +38,10 @@ export class Fleet {
     Object.assign(this, { db: database.db, presenter, clock });
   }
 
-  page(ownerId, query) {
+  page(owner, query) {
     const columns = { listing: listings, nextTrip: NEXT_TRIP, ...recentFigures(this.clock.now()) };
     return fetchPage(this.db.select(columns).from(listings), query, {
-      where: and(eq(listings.ownerId, ownerId), ne(listings.status, 'deleted')),
+      where: and(eq(listings.ownerId, owner.id), ne(listings.status, 'deleted')),
       by: listedKey(listings),
       keyOf: ({ listing }) => listedKey(listing),
       present: ({ listing, ...figures }) => ({
@@ -49,6 +49,7 @@ export class Fleet {
         ...figures,
         approxCity: listing.approxCity,
         dayPriceCents: listing.dayPriceCents,
+        unbookableReason: findUnbookableReason(listing, owner),
         takedownReason: listing.takedownReason,
         missingCount: Object.keys(findMissing(listing)).length,
         ratingAvg: listing.ratingAvg,

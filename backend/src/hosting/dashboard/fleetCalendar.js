@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addDays } from '@towfolk/domain/dates';
 import { FLEET_CALENDAR_DAYS } from '@towfolk/domain/hosting';
+import { findUnbookableReason } from '@towfolk/domain/listings';
 import { MAX_TRIP_DAYS, OPEN_STATUSES } from '@towfolk/domain/trips';
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
@@ -19,12 +20,16 @@ export class FleetCalendar {
     Object.assign(this, { db: database.db, presenter });
   }
 
-  async page(ownerId, { firstDay, ...query }) {
+  async page(owner, { firstDay, ...query }) {
     const selection = this.db
-      .select({ ...TRAILER_COLUMNS, createdAt: listings.createdAt })
+      .select({
+        ...TRAILER_COLUMNS,
+        takedownReason: listings.takedownReason,
+        createdAt: listings.createdAt,
+      })
       .from(listings);
     const page = await fetchPage(selection, query, {
-      where: and(eq(listings.ownerId, ownerId), inArray(listings.status, ['active', 'paused'])),
+      where: and(eq(listings.ownerId, owner.id), inArray(listings.status, ['active', 'paused'])),
       by: listedKey(listings),
       keyOf: listedKey,
     });
@@ -38,6 +43,7 @@ export class FleetCalendar {
       const isOwn = ({ listingId }) => listingId === listing.id;
       return {
         ...this.presenter.trailer(listing),
+        unbookableReason: findUnbookableReason(listing, owner),
         firstDay,
         trips: trips.filter(isOwn),
         blockedDays: blocks.filter(isOwn).map(({ date }) => date),

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { findUnbookableReason } from '@towfolk/domain/listings';
 import { and, eq, inArray } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../../database/database.js';
@@ -49,6 +50,7 @@ export class Directory {
       keyOf: ({ listing }) => [listing.createdAt, listing.id],
       present: ({ listing, owner }) => ({
         ...this.presenter.listing(listing),
+        unbookableReason: findUnbookableReason(listing, owner),
         owner: this.presenter.person(owner),
       }),
     });

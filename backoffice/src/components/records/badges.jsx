@@ -1,6 +1,8 @@
 import { Badge } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
 import { listingStatusLabel } from '@towfolk/domain/listings';
 import { statusLabel } from '@towfolk/domain/trips';
+import { listingQuery } from '../../api/listings';
 
 const Labeled = ({ label, tone }) => <Badge color={tone}>{label}</Badge>;
 
@@ -39,6 +41,12 @@ export const OperationBadge = badgeFor({
 });
 
 export const ListingBadge = ({ listing }) => <Labeled {...listingStatusLabel(listing)} />;
+
+/** For a report or a ticket, whose brief listing has no `unbookableReason`. */
+export function FetchedListingBadge({ listingId }) {
+  const { data: listing } = useQuery(listingQuery(listingId));
+  return listing ? <ListingBadge listing={listing} /> : null;
+}
 
 export const TripBadge = ({ trip }) => <Labeled {...statusLabel(trip)} />;
 

@@ -9,7 +9,7 @@ import { listingQuery } from '../../api/listings';
 import { closeReport, reportMessagesQuery, reportQuery } from '../../api/reports';
 import { ReasonDialog } from '../../components/form/ReasonDialog';
 import { Columns, Heading, Loaded, Page, RowsSkeleton } from '../../components/layout';
-import { ListingBadge, ReportBadge } from '../../components/records/badges';
+import { FetchedListingBadge, ReportBadge } from '../../components/records/badges';
 import { ReportsPanel } from '../../components/records/CasePanels';
 import { ListingContent } from '../../components/records/ListingContent';
 import { MessageButton } from '../../components/records/MessageButton';
@@ -62,7 +62,7 @@ const Complaint = ({ report: { reporter, details, resolvedAt, resolvedBy, resolu
 );
 
 const ReportedListing = ({ listing }) => (
-  <Panel title="Reported listing" aside={<ListingBadge listing={listing} />}>
+  <Panel title="Reported listing" aside={<FetchedListingBadge listingId={listing.id} />}>
     <Group justify="space-between" wrap="nowrap">
       <ListingLink listing={listing} />
       <TakedownButton listingId={listing.id} />

@@ -1,7 +1,7 @@
 import { Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { tripQuery } from '../../api/trips';
-import { ListingBadge, TripBadge } from '../../components/records/badges';
+import { FetchedListingBadge, TripBadge } from '../../components/records/badges';
 import { TicketsPanel } from '../../components/records/CasePanels';
 import { PersonPanel } from '../../components/records/PersonPanel';
 import { ListingLink, TripLink } from '../../components/records/trailers';
@@ -22,7 +22,7 @@ export const TicketContext = ({ ticket: { person, trip, listing } }) => (
     )}
     {trip && <PendingHandover bookingId={trip.id} />}
     {listing && !trip && (
-      <Panel title="Listing" aside={<ListingBadge listing={listing} />}>
+      <Panel title="Listing" aside={<FetchedListingBadge listingId={listing.id} />}>
         <ListingLink listing={listing} />
       </Panel>
     )}

@@ -1,4 +1,5 @@
 import { LoadedScreen, Screen } from '../../components/layout';
+import { OwnListingGone } from '../../components/listing/OwnListingGone';
 import { TrailerThumb } from '../../components/listing/TrailerThumb';
 import { DayBlocker } from '../../components/schedule/DayBlocker';
 import { TripRows } from '../../components/schedule/TripRows';
@@ -21,8 +22,9 @@ function SaveStatus({ isSaving }) {
 
 export function ListingCalendarScreen({ route }) {
   const { listingId } = route.params;
-  const { data: listing } = useOwnListing(listingId);
+  const { data: listing, error } = useOwnListing(listingId);
   const { query, schedule, change, saving } = useLiveSchedule(listingId);
+  if (error?.status === 404) return <OwnListingGone listingId={listingId} />;
   return (
     <LoadedScreen query={query} title={TITLE} skeleton={[48, 44, 360]}>
       {() => (

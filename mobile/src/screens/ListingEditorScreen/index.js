@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { LoadedScreen, Screen } from '../../components/layout';
+import { OwnListingGone } from '../../components/listing/OwnListingGone';
 import { EmptyState } from '../../components/ui';
 import { useOwnListing } from '../../hooks/useOwnListing';
 import { startListing, UNSENT_LISTING } from '../../services/listingDrafts';
@@ -51,6 +52,7 @@ function LoadedEditor({ id }) {
   const viewerId = useViewer()?.id;
   const unsent = useListingDraft(id)?.unsent;
   const query = useOwnListing(id, { enabled: !unsent });
+  if (!unsent && query.error?.status === 404) return <OwnListingGone listingId={id} />;
   // GET /listings/:id answers anyone for an active listing.
   if (query.data && query.data.ownerId !== viewerId) return <NotOwnerPage listingId={id} />;
   return (

@@ -1,16 +1,14 @@
 import { dayIn } from '@towfolk/domain/dates';
 import { getDeviceTimeZone, formatCount } from '@towfolk/domain/format';
 import { applyDayChanges, findMissing, MAX_LISTING_PHOTOS } from '@towfolk/domain/listings';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useOwnListing';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
-import { readDraft } from '../../services/listingDrafts';
+import { dropUnchangedEdits, isSameValue, readDraft } from '../../services/listingDrafts';
 import { updateListingDraft, useListingDraft } from '../../stores/listingDrafts';
 import { useViewer } from '../../stores/session';
 import { usePublicArea } from './usePublicArea';
-
-const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
 const withoutFields = (byField, changes) =>
   Object.fromEntries(Object.entries(byField).filter(([name]) => !(name.split('.')[0] in changes)));
@@ -29,6 +27,10 @@ export function useListingForm(id, saved) {
   const [sought, setSought] = useState(null);
   const scrollRef = useRef(null);
 
+  useEffect(() => {
+    dropUnchangedEdits(id);
+  }, [id, saved, edits]);
+
   const edit = (changesFor) =>
     updateListingDraft(id, (draft = { ownerId, edits: {} }) => ({
       ...draft,
@@ -43,7 +45,8 @@ export function useListingForm(id, saved) {
 
   function updatePhotos(change) {
     edit(
-      ({ photos = saved.photos }) => !isSame(change(photos), photos) && { photos: change(photos) },
+      ({ photos = saved.photos }) =>
+        !isSameValue(change(photos), photos) && { photos: change(photos) },
     );
     hideErrors({ photoIds: true });
   }
@@ -77,7 +80,7 @@ export function useListingForm(id, saved) {
     saved,
     isDraft: saved.status === 'draft',
     values,
-    hasChanges: !isSame(values, savedValues),
+    hasChanges: !isSameValue(values, savedValues),
     /** As it would be once saved. */
     listing: {
       ...saved,

@@ -1,29 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
+import { isListingActionAllowed } from '@towfolk/domain/listings';
 import { getListingTitle } from '../../../components/listing/getListingTitle';
 import { Button, IconButton, Row } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useListingActions } from '../../../hooks/useListingActions';
 import { choose } from '../../../stores/question';
 
-const listMenuOptions = ({ status, takedownReason }) =>
-  [
-    status === 'active' && { value: 'share', label: 'Share', icon: 'share-outline' },
-    status === 'active' && {
-      value: 'pause',
-      label: 'Pause',
-      detail: 'Hides it from search. Booked trips go ahead.',
-      icon: 'pause-circle-outline',
-    },
-    status === 'paused' &&
-      !takedownReason && {
-        value: 'resume',
-        label: 'Resume',
-        detail: 'Shows it in search again.',
-        icon: 'play-circle-outline',
-      },
-    !takedownReason && { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' },
-    { value: 'remove', label: 'Delete', icon: 'trash-outline', destructive: true },
-  ].filter(Boolean);
+const STATUS_OPTIONS = [
+  { value: 'share', label: 'Share', icon: 'share-outline' },
+  {
+    value: 'pause',
+    label: 'Pause',
+    detail: 'Hides it from search. Booked trips go ahead.',
+    icon: 'pause-circle-outline',
+  },
+  {
+    value: 'resume',
+    label: 'Resume',
+    detail: 'Shows it in search again.',
+    icon: 'play-circle-outline',
+  },
+  { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' },
+];
+
+const listMenuOptions = (trailer) => [
+  ...STATUS_OPTIONS.filter(({ value }) => isListingActionAllowed(trailer, value)),
+  { value: 'remove', label: 'Delete', icon: 'trash-outline', destructive: true },
+];
 
 export function FleetActions({ trailer }) {
   const navigation = useNavigation();

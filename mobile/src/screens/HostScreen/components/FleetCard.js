@@ -3,9 +3,11 @@ import { formatCount, formatDayRange, formatPrice } from '@towfolk/domain/format
 import { RECENT_DAYS } from '@towfolk/domain/hosting';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { getListingTitle } from '../../../components/listing/getListingTitle';
+import { HiddenListingNotice } from '../../../components/listing/HiddenListingNotice';
 import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
 import { Card, Column, Divider, Notice, Rating, Row, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
+import { useEditedTrailer } from '../useEditedTrailer';
 import { FleetActions } from './FleetActions';
 
 function Figure({ value, label, ...props }) {
@@ -47,9 +49,11 @@ const draftProgress = (missingCount) =>
     ? `${formatCount(missingCount, 'thing')} to add before you can publish.`
     : 'Ready to publish.';
 
-export function FleetCard({ trailer }) {
+export function FleetCard({ trailer: savedTrailer }) {
+  const trailer = useEditedTrailer(savedTrailer);
   const navigation = useNavigation();
-  const { id: listingId, status, takedownReason, dayPriceCents } = trailer;
+  const { id: listingId, status, dayPriceCents, hasLocalEdits } = trailer;
+  const isDraft = status === 'draft';
   const open = () =>
     navigation.navigate(status === 'active' ? 'Trailer' : 'ListingEditor', { listingId });
   return (
@@ -67,21 +71,26 @@ export function FleetCard({ trailer }) {
             <Text variant="strong" numberOfLines={2}>
               {getListingTitle(trailer)}
             </Text>
-            {status !== 'draft' && <Rating of={trailer} />}
+            {!isDraft && <Rating of={trailer} />}
           </Column>
         </Row>
         <Divider />
       </Tappable>
-      {takedownReason && (
-        <Notice tone="bad" title="Support took this listing down" message={takedownReason} />
+      <HiddenListingNotice listing={trailer} />
+      {hasLocalEdits && (
+        <Notice
+          tone="brand"
+          icon="phone-portrait-outline"
+          title="Unsaved changes on this phone"
+          message={isDraft ? undefined : 'Renters see them once you tap Edit and save.'}
+        />
       )}
-      {status === 'draft' ? (
+      {isDraft && !hasLocalEdits && (
         <Text variant="caption" color="muted">
           {draftProgress(trailer.missingCount)}
         </Text>
-      ) : (
-        <Performance trailer={trailer} />
       )}
+      {!isDraft && <Performance trailer={trailer} />}
       <FleetActions trailer={trailer} />
     </Card>
   );

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDayRange } from '@towfolk/domain/format';
 import { FLEET_CALENDAR_DAYS, weekSpans } from '@towfolk/domain/hosting';
 import { View } from 'react-native';
-import { Badge, Card, Icon, Row, Tappable, Text } from '../../../components/ui';
+import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
+import { Card, Icon, Row, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
 
 const MARKS = {
@@ -60,7 +61,7 @@ export function WeekRow({ trailer }) {
         <Text variant="label" grow numberOfLines={1}>
           {trailer.title}
         </Text>
-        {trailer.status === 'paused' && <Badge label="Paused" />}
+        {trailer.unbookableReason && <ListingStatusBadge listing={trailer} />}
         <Icon name="chevron-forward" size={16} color="muted" />
       </Tappable>
       <Row gap={null}>

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { getListingTitle } from '../../../components/listing/getListingTitle';
+import { HiddenListingNotice } from '../../../components/listing/HiddenListingNotice';
 import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { Button, Column, Notice, Row, Text } from '../../../components/ui';
@@ -17,9 +17,7 @@ const DISCARD = {
 /** The overview's head: what this listing is, and whether renters see it as it stands here. */
 export function ListingStanding({ form }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const { type, photos, takedownReason } = form.listing;
-  const link = { kind: 'link', compact: true, style: styles.inlineButton };
+  const { type, photos } = form.listing;
   return (
     <>
       <Row gap="md">
@@ -31,19 +29,7 @@ export function ListingStanding({ form }) {
           <ListingStatusBadge listing={form.saved} />
         </Column>
       </Row>
-      {takedownReason ? (
-        <Notice
-          tone="bad"
-          title="Towfolk took this listing down"
-          message={`“${takedownReason}” You can still edit it. Only support can restore it.`}
-        >
-          <Button
-            {...link}
-            title="Contact support"
-            onPress={() => navigation.navigate('ContactSupport', { listingId: form.id })}
-          />
-        </Notice>
-      ) : null}
+      <HiddenListingNotice listing={form.saved} />
       {form.hasChanges && !form.isDraft && (
         <Notice
           tone="brand"
@@ -51,7 +37,9 @@ export function ListingStanding({ form }) {
           message="They are kept on this phone. Renters see them once you save."
         >
           <Button
-            {...link}
+            kind="link"
+            compact
+            style={styles.inlineButton}
             title="Discard changes"
             onPress={async () => (await confirm(DISCARD)) && discardDraft(form.id)}
           />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isListingActionAllowed } from '@towfolk/domain/listings';
 import { Screen, useGoBack } from '../../../components/layout';
 import { Badge, Button, ListRow, Row, RowGroup } from '../../../components/ui';
 import { useListingActions } from '../../../hooks/useListingActions';
@@ -30,11 +31,12 @@ function StepRows({ form, flow }) {
 
 function ActionRows({ form }) {
   const actions = useListingActions({ onRemoved: useGoBack() });
-  const { id: savedId, status, takedownReason } = form.saved;
+  const { id: savedId, status } = form.saved;
+  const isAllowed = (action) => isListingActionAllowed(form.saved, action);
   const run = (action) => () => actions[action]({ id: form.id, title: form.listing.title, status });
   return (
     <RowGroup>
-      {status === 'active' && (
+      {isAllowed('pause') && (
         <ListRow
           icon="pause-circle-outline"
           title="Pause"
@@ -43,7 +45,7 @@ function ActionRows({ form }) {
           onPress={run('pause')}
         />
       )}
-      {status === 'paused' && !takedownReason && (
+      {isAllowed('resume') && (
         <ListRow
           icon="play-circle-outline"
           title="Resume"
@@ -52,7 +54,7 @@ function ActionRows({ form }) {
           onPress={run('resume')}
         />
       )}
-      {savedId && !takedownReason && (
+      {savedId && isAllowed('duplicate') && (
         <ListRow
           icon="copy-outline"
           title="Duplicate"

@@ -17,6 +17,7 @@ import {
 import { useAction } from '../../../hooks/useAction';
 import { findDevicePlace } from '../../../services/location';
 import { EditorField, FieldAnchor } from '../components/EditorField';
+import { usePickupMove } from '../usePickupMove';
 
 function Audience({ icon, tone, title, detail }) {
   return (
@@ -89,14 +90,14 @@ export function PickupStep({ form }) {
   const [searching, setSearching] = useState(false);
   const { lat, lng, approxCity, publicLat, publicLng, areaRefusal } = form.listing;
   const error = areaRefusal ?? form.errorAt('lat');
-  const movePin = (point) => form.change({ lat: point.lat, lng: point.lng });
+  const { pickPlace, movePin } = usePickupMove(form);
   const search = () => setSearching(true);
   return (
     <>
       {lat == null ? (
         <>
           <FieldAnchor form={form} name="lat">
-            <FirstPlace error={error} onPlace={movePin} onSearch={search} />
+            <FirstPlace error={error} onPlace={pickPlace} onSearch={search} />
           </FieldAnchor>
           <Card gap="lg">
             <Everyone />
@@ -135,7 +136,7 @@ export function PickupStep({ form }) {
         title="Pickup area"
         open={searching}
         onClose={() => setSearching(false)}
-        onPick={movePin}
+        onPick={pickPlace}
       />
     </>
   );

@@ -71,7 +71,7 @@ export const STEPS = {
     icon: 'location-outline',
     question: 'Where is it picked up?',
     lead: 'The spot is private until you accept.',
-    fields: ['lat', 'lng', 'address', 'pickupNotes'],
+    fields: ['lat', 'lng', 'pickedCity', 'address', 'pickupNotes'],
     summarize: ({ listing }) =>
       joined(listing.address, listing.approxCity && preventLineBreaks(listing.approxCity)),
     Fields: PickupStep,

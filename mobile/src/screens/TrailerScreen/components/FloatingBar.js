@@ -1,3 +1,4 @@
+import { isListingActionAllowed } from '@towfolk/domain/listings';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,7 +30,7 @@ export function FloatingBar({ listing, isOwn, scrolled }) {
           {listing.title}
         </Text>
       </Animated.View>
-      {listing.status === 'active' && (
+      {isListingActionAllowed(listing, 'share') && (
         <IconButton
           kind="floating"
           icon="share-outline"

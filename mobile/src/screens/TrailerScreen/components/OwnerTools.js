@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { getListingStanding, isListingActionAllowed } from '@towfolk/domain/listings';
+import { HiddenListingNotice } from '../../../components/listing/HiddenListingNotice';
 import { Button, Notice, Row } from '../../../components/ui';
 import { useListingActions } from '../../../hooks/useListingActions';
 
@@ -13,9 +15,9 @@ const NOTICES = {
   draft: { title: 'This is a draft', message: 'Only you can see it until you publish it.' },
 };
 
-export function OwnerNotice({ listing: { status, takedownReason } }) {
-  if (!takedownReason) return <Notice {...NOTICES[status]} />;
-  return <Notice tone="bad" title="Towfolk took this listing down" message={takedownReason} />;
+export function OwnerNotice({ listing }) {
+  const notice = NOTICES[getListingStanding(listing)];
+  return notice ? <Notice {...notice} /> : <HiddenListingNotice listing={listing} />;
 }
 
 export function OwnerFooter({ listing }) {
@@ -23,10 +25,9 @@ export function OwnerFooter({ listing }) {
   const { resume } = useListingActions();
   const open = (screen) => () => navigation.navigate(screen, { listingId: listing.id });
   const edit = { title: 'Edit listing', onPress: open('ListingEditor') };
-  const [second, main] =
-    listing.status === 'paused' && !listing.takedownReason
-      ? [edit, { title: 'Resume', onPress: () => resume(listing) }]
-      : [{ title: 'Calendar', onPress: open('ListingCalendar') }, edit];
+  const [second, main] = isListingActionAllowed(listing, 'resume')
+    ? [edit, { title: 'Resume', onPress: () => resume(listing) }]
+    : [{ title: 'Calendar', onPress: open('ListingCalendar') }, edit];
   return (
     <Row>
       <Button kind="secondary" grow {...second} />
