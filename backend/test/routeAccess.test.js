@@ -106,6 +106,7 @@ const ACCESS_TABLE = [
   [401, 404, 200, 401, 'GET /inspections'],
   [401, 404, 201, 401, 'POST /inspections'],
   [401, 404, 200, 401, 'POST /inspections/{id}/confirm'],
+  [401, 404, 200, 401, 'POST /inspections/{id}/not-returned'],
 
   [401, 404, 200, 401, 'GET /bookings/{id}/claim'],
   [401, 404, 201, 401, 'POST /bookings/{id}/claim'],
@@ -162,6 +163,7 @@ const ACCESS_TABLE = [
   [401, 401, 401, 200, 'GET /staff/bookings/{id}'],
   [401, 401, 401, 200, 'GET /staff/bookings/{id}/messages'],
   [401, 401, 401, 204, 'POST /staff/bookings/{id}/confirm'],
+  [401, 401, 401, 204, 'POST /staff/bookings/{id}/record'],
   [401, 401, 401, 204, 'POST /staff/bookings/{id}/cancel'],
   [401, 401, 401, 204, 'POST /staff/bookings/{id}/refund'],
   [401, 401, 401, 204, 'POST /staff/bookings/{id}/dispute'],

@@ -52,11 +52,15 @@ export class ClaimReports {
     });
   }
 
-  answer(bookingId, userId, { text, photoIds }) {
+  answer(bookingId, userId, { text, photoIds, amountCents = null }) {
     return this.database.transaction(async (tx) => {
       const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
       const claim = await findUndecidedClaim(tx, bookingId);
-      const columns = { answerText: text, answerPhotoIds: photoIds };
+      const columns = {
+        answerText: text,
+        answerPhotoIds: photoIds,
+        answerAmountCents: amountCents,
+      };
       if (role !== claim.respondent)
         throw forbidden('wrong_party', 'Only the other side can answer this claim.');
       if (alreadyHolds(claim, columns)) return;

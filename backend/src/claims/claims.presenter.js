@@ -40,6 +40,7 @@ export class ClaimsPresenter {
       answerBy: claim.answerBy,
       answer: claim.answeredAt && {
         text: claim.answerText,
+        amountCents: claim.answerAmountCents,
         photos: this.#photos(claim.answerPhotoIds),
         at: claim.answeredAt,
       },

@@ -1,15 +1,25 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { awaitedParties, isAgreed } from '@towfolk/domain/inspections';
-import { and, eq, or } from 'drizzle-orm';
+import {
+  awaitedParties,
+  findCurrentInspection,
+  inspectionDueIn,
+  isAgreed,
+} from '@towfolk/domain/inspections';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
-import { bookings } from '../database/schema/bookings.js';
-import { inspections } from '../database/schema/inspections.js';
-import { conflict, notFound } from '../http/refusal.js';
-import { assertOpen, findInspection } from './handoverRecord.js';
+import { conflict, forbidden } from '../http/refusal.js';
+import {
+  assertCurrentRevision,
+  assertOpen,
+  buildBlankInspection,
+  lockInspectionAsParty,
+  saveInspection,
+  selectInspections,
+} from './handoverRecord.js';
 import { InspectionNotices } from './inspectionNotices.js';
 
+/** The answers to a record: a party's or an agent's confirmation, or the owner's objection. */
 @Injectable()
 @Dependencies(Database, BookingTransitions, InspectionNotices, CLOCK)
 export class InspectionConfirmations {
@@ -19,59 +29,89 @@ export class InspectionConfirmations {
 
   confirm(userId, inspectionId, revision) {
     return this.database.transaction(async (tx) => {
-      const { bookingId, kind } = await this.#locateAsParty(tx, inspectionId, userId);
-      const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
-      const inspection = await findInspection(tx, bookingId, kind);
-      if (inspection.revision !== revision) {
-        const message = 'This inspection changed after you saw it. Look it over and confirm again.';
-        throw conflict('inspection_changed', message, { revision: inspection.revision });
-      }
+      const { booking, role, inspection } = await this.#lock(tx, inspectionId, userId);
+      assertCurrentRevision(inspection, revision);
       return this.confirmAs(tx, booking, inspection, role);
     });
   }
 
   /** With the booking locked. Confirming twice changes nothing. */
   confirmAs(tx, booking, inspection, role) {
-    return awaitedParties(inspection).includes(role)
-      ? this.#record(tx, booking, inspection, { parties: [role], actor: role })
-      : inspection;
+    if (!awaitedParties(inspection).includes(role)) return inspection;
+    assertOpen(booking, inspection);
+    const columns = { [`${role}ConfirmedAt`]: this.clock.now() };
+    return this.#saveConfirmation(tx, booking, inspection, columns, { actor: role });
   }
 
-  /** An agent confirms for whoever hasn't, which moves the trip on. */
-  async confirmForSilentParty(tx, bookingId, kind, reason) {
+  /** An agent confirms the `revision` that they were shown, for whoever hasn't. */
+  async confirmForSilentParty(tx, bookingId, { kind, revision, reason }) {
     const booking = await this.transitions.lock(tx, bookingId);
-    const inspection = await findInspection(tx, bookingId, kind);
+    const inspection = findCurrentInspection(await selectInspections(tx, bookingId), kind);
     if (!inspection) {
       const message = `No one has recorded the ${kind} inspection, so there is nothing to confirm.`;
       throw conflict('inspection_missing', message);
     }
-    const parties = awaitedParties(inspection);
-    return this.#record(tx, booking, inspection, { parties, actor: 'staff', reason });
+    assertOpen(booking, inspection);
+    assertCurrentRevision(inspection, revision);
+    return this.#confirmAsStaff(tx, booking, inspection, reason);
   }
 
-  async #record(tx, booking, inspection, { parties, actor, reason }) {
-    assertOpen(booking, inspection.kind, inspection);
-    const stamps = parties.map((party) => [`${party}ConfirmedAt`, this.clock.now()]);
-    const [confirmed] = await tx
-      .update(inspections)
-      .set({ ...Object.fromEntries(stamps), staffConfirmedFor: actor === 'staff' ? parties : [] })
-      .where(eq(inspections.id, inspection.id))
-      .returning();
-    if (isAgreed(confirmed)) {
-      await this.transitions.apply(tx, booking, inspection.kind, { actor, reason });
+  /** An agent records a handover that neither party did. It has no photos and no checklist. */
+  async recordAsStaff(tx, bookingId, { kind, reason }) {
+    const booking = await this.transitions.lock(tx, bookingId);
+    const rows = await selectInspections(tx, bookingId);
+    if (findCurrentInspection(rows, kind)) {
+      throw conflict('inspection_exists', `The ${kind} has been recorded. Look it over first.`);
     }
-    await this.notices.confirmed(tx, booking, confirmed);
+    const blank = buildBlankInspection(rows, { bookingId, kind }, this.clock.now());
+    assertOpen(booking, blank, { hasPickup: false });
+    return this.#confirmAsStaff(tx, booking, { ...blank, revision: blank.revision + 1 }, reason);
+  }
+
+  /** The owner's "It isn't back". `isRepeat` is true if the record was already set aside. */
+  async setReturnAside(tx, userId, inspectionId) {
+    const { booking, role, inspection } = await this.#lock(tx, inspectionId, userId);
+    if (role !== 'owner') {
+      throw forbidden('wrong_party', 'Only the host can say that the trailer isn’t back.');
+    }
+    if (inspection.kind !== 'return') {
+      throw conflict('inspection_not_return', 'Only a return inspection can be set aside.');
+    }
+    if (inspection.setAsideAt) return { booking, inspection, isRepeat: true };
+    assertOpen(booking, inspection);
+    const setAside = await saveInspection(tx, inspection, { setAsideAt: this.clock.now() });
+    await this.notices.announceSetAside(tx, booking, setAside);
+    return { booking, inspection: setAside, isRepeat: false };
+  }
+
+  #lock(tx, inspectionId, userId) {
+    return lockInspectionAsParty(tx, this.transitions, inspectionId, userId);
+  }
+
+  #confirmAsStaff(tx, booking, inspection, reason) {
+    const parties = awaitedParties(inspection);
+    const columns = {
+      ...Object.fromEntries(parties.map((party) => [`${party}ConfirmedAt`, this.clock.now()])),
+      staffConfirmedFor: parties,
+      staffReason: reason,
+    };
+    return this.#saveConfirmation(tx, booking, inspection, columns, { actor: 'staff', reason });
+  }
+
+  async #saveConfirmation(tx, booking, inspection, columns, step) {
+    const confirmed = await saveInspection(tx, inspection, columns);
+    if (isAgreed(confirmed)) await this.#advanceTrip(tx, booking, step);
+    await this.notices.announceConfirmation(tx, booking, confirmed);
     return confirmed;
   }
 
-  async #locateAsParty(tx, inspectionId, userId) {
-    const isParty = or(eq(bookings.renterId, userId), eq(bookings.ownerId, userId));
-    const [handover] = await tx
-      .select({ bookingId: inspections.bookingId, kind: inspections.kind })
-      .from(inspections)
-      .innerJoin(bookings, eq(bookings.id, inspections.bookingId))
-      .where(and(eq(inspections.id, inspectionId), isParty));
-    if (!handover) throw notFound('inspection');
-    return handover;
+  /** A return that both confirmed before the pickup is applied right after the pickup. */
+  async #advanceTrip(tx, lockedBooking, step) {
+    let booking = lockedBooking;
+    for (const inspection of await selectInspections(tx, booking.id)) {
+      if (isAgreed(inspection) && inspection.kind === inspectionDueIn(booking.status)) {
+        booking = await this.transitions.apply(tx, booking, inspection.kind, step);
+      }
+    }
   }
 }

@@ -7,26 +7,27 @@ import { inspectionQuerySchema } from './dto/inspectionQuery.js';
 import { InspectionConfirmations } from './inspectionConfirmations.js';
 import { Inspections } from './inspections.js';
 import { InspectionsPresenter } from './inspections.presenter.js';
+import { InspectionSubmissions } from './inspectionSubmissions.js';
 
 @Controller('inspections')
-@Dependencies(Inspections, InspectionConfirmations, InspectionsPresenter)
+@Dependencies(Inspections, InspectionSubmissions, InspectionConfirmations, InspectionsPresenter)
 export class InspectionsController {
-  constructor(inspections, confirmations, presenter) {
-    Object.assign(this, { inspections, confirmations, presenter });
+  constructor(inspections, submissions, confirmations, presenter) {
+    Object.assign(this, { inspections, submissions, confirmations, presenter });
   }
 
   @Get()
   @ApiOperation({ summary: 'List a booking’s inspections' })
   @Bind(Viewer(), Query({ schema: inspectionQuerySchema }))
   async list(viewer, { bookingId }) {
-    return { items: await this.inspections.listAsParty(bookingId, viewer.id), nextCursor: null };
+    return { ...(await this.inspections.listAsParty(bookingId, viewer.id)), nextCursor: null };
   }
 
   @Post()
-  @ApiOperation({ summary: 'Create or revise a pickup or return inspection' })
+  @ApiOperation({ summary: 'Create or revise an inspection, or add an addendum to a frozen one' })
   @Bind(Viewer(), Body({ schema: submissionSchema }))
   async submit(viewer, submission) {
-    return this.presenter.inspection(await this.inspections.submit(viewer.id, submission));
+    return this.presenter.inspection(await this.submissions.submit(viewer.id, submission));
   }
 
   @Post(':id/confirm')

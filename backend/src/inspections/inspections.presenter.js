@@ -17,16 +17,34 @@ export class InspectionsPresenter {
       kind: row.kind,
       revision: row.revision,
       photoIds: row.photos.map(({ id }) => id),
-      photos: row.photos.map(({ id, side, by }) => ({ ...this.photoLinks.signed(id), side, by })),
+      photos: this.#presentPhotos(row.photos),
       checklist: row.checklist,
+      markedBy: row.markedBy,
       notes: joinNotes(row),
       renterNotes: row.renterNotes,
       ownerNotes: row.ownerNotes,
+      revisions: row.revisions,
+      addenda: row.addenda.map((addendum) => ({
+        ...addendum,
+        photos: this.#presentPhotos(addendum.photos),
+      })),
       renterConfirmedAt: row.renterConfirmedAt,
       ownerConfirmedAt: row.ownerConfirmedAt,
       staffConfirmedFor: row.staffConfirmedFor,
+      staffReason: row.staffReason,
+      setAsideAt: row.setAsideAt,
+      recordedAt: row.recordedAt,
       createdAt: row.createdAt,
       updatedAt: row.updatedAt,
     };
+  }
+
+  #presentPhotos(photos) {
+    return photos.map(({ id, side, by, source = null }) => ({
+      ...this.photoLinks.signed(id),
+      side,
+      by,
+      source,
+    }));
   }
 }

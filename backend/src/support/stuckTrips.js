@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addHours } from '@towfolk/domain/dates';
 import { formatMoment } from '@towfolk/domain/format';
-import { inspectionDueIn } from '@towfolk/domain/inspections';
+import { findCurrentInspection, inspectionDueIn } from '@towfolk/domain/inspections';
 import { STUCK_HOURS } from '@towfolk/domain/trips';
 import { and, eq } from 'drizzle-orm';
 import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
-import { inspections } from '../database/schema/inspections.js';
+import { selectInspections } from '../inspections/handoverRecord.js';
 import { Tickets } from './tickets.js';
 
 const HANDOVER_DUE = { accepted: 'startsAt', active: 'dueAt' };
@@ -50,9 +50,6 @@ export class StuckTrips {
 
 /** The renter if they have done their part; otherwise the owner, whose trailer is tied up. */
 async function findWaitingParty(tx, booking, kind) {
-  const [inspection] = await tx
-    .select()
-    .from(inspections)
-    .where(and(eq(inspections.bookingId, booking.id), eq(inspections.kind, kind)));
+  const inspection = findCurrentInspection(await selectInspections(tx, booking.id), kind);
   return inspection?.renterConfirmedAt ? booking.renterId : booking.ownerId;
 }

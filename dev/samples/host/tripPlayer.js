@@ -9,7 +9,7 @@ import { ClaimReports } from '@towfolk/backend/claims/claimReports.js';
 import { Database } from '@towfolk/backend/database/database.js';
 import { users } from '@towfolk/backend/database/schema/accounts.js';
 import { InspectionConfirmations } from '@towfolk/backend/inspections/inspectionConfirmations.js';
-import { Inspections } from '@towfolk/backend/inspections/inspections.js';
+import { InspectionSubmissions } from '@towfolk/backend/inspections/inspectionSubmissions.js';
 import { ReviewWriting } from '@towfolk/backend/reviews/reviewWriting.js';
 import { checklistFor, SIDES } from '@towfolk/domain/inspections';
 import { priceTrip } from '@towfolk/domain/pricing';
@@ -130,9 +130,17 @@ export class TripPlayer {
       Boolean(damage) && kind === 'return',
     );
     const checklist = Object.fromEntries(checklistFor(listing.type).map(({ id }) => [id, true]));
+    const photoSources = Object.fromEntries(photoIds.map((id) => [id, 'camera']));
     return this.app
-      .get(Inspections)
-      .submit(renter.id, { bookingId: this.id, kind, photoIds, checklist, confirm: true });
+      .get(InspectionSubmissions)
+      .submit(renter.id, {
+        bookingId: this.id,
+        kind,
+        photoIds,
+        photoSources,
+        checklist,
+        confirm: true,
+      });
   }
 
   #confirm({ id, revision }) {

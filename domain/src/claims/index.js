@@ -40,10 +40,20 @@ export const claimReportFormSchema = claimReportSchema.extend({
   amountCents: dollarsField(AMOUNT),
 });
 
+const ANSWER_AMOUNT = { min: 0, max: MAX_CLAIM_CENTS };
+
 export const claimAnswerSchema = z.object(
-  { text: words('Tell your side of what happened.'), photoIds: photoIds.default([]) },
+  {
+    text: words('Tell your side of what happened.'),
+    photoIds: photoIds.default([]),
+    amountCents: centsField(ANSWER_AMOUNT),
+  },
   { error: 'Send your answer’s text.' },
 );
+
+export const claimAnswerFormSchema = claimAnswerSchema.extend({
+  amountCents: dollarsField(ANSWER_AMOUNT),
+});
 
 const AWARD = { min: 0, max: MAX_CLAIM_CENTS, required: 'Enter what the owner is owed, or 0.' };
 const REFUND = { ...AWARD, required: 'Enter the renter’s refund, or 0.' };

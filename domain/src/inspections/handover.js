@@ -22,6 +22,14 @@ const OPEN_WHILE = { pickup: 'accepted', return: 'active' };
 export const inspectionDueIn = (status) =>
   INSPECTION_KINDS.find((kind) => OPEN_WHILE[kind] === status);
 
+/** The return opens as soon as the pickup is recorded, and counts once the pickup is confirmed. */
+export const isInspectionOpen = (kind, { status, hasPickup }) =>
+  inspectionDueIn(status) === kind || (status === OPEN_WHILE.pickup && hasPickup);
+
+/** The one inspection of a kind that isn't set aside, if any. */
+export const findCurrentInspection = (inspections, kind) =>
+  inspections.find((inspection) => inspection.kind === kind && !inspection.setAsideAt);
+
 /** Which of 'renter' and 'owner' have yet to confirm the current revision. */
 export const awaitedParties = (inspection) =>
   PARTIES.filter((party) => !inspection[`${party}ConfirmedAt`]);

@@ -57,6 +57,29 @@ describe('merging', () => {
     });
   });
 
+  test('never lets one party clear a problem that the other marked', () => {
+    const submission = fc.record({
+      seenRevision: fc.nat(4),
+      checklist: fc.record({ jack: fc.boolean(), tires: fc.boolean() }),
+    });
+    fc.assert(
+      fc.property(fc.array(submission), (submissions) => {
+        const merged = submissions.reduce((held, details) => after(held, 'owner', details), first);
+        expect(merged.checklist.jack).toBe(false);
+      }),
+    );
+  });
+
+  test('clears a problem that both marked once each has checked it', () => {
+    const marked = after(first, 'owner', { seenRevision: 0, checklist: { jack: false } });
+    const clearedOnce = after(marked, 'owner', { seenRevision: 2, checklist: { jack: true } });
+    const clearedTwice = after(clearedOnce, 'renter', {
+      seenRevision: 3,
+      checklist: { jack: true },
+    });
+    expect([clearedOnce.checklist.jack, clearedTwice.checklist.jack]).toEqual([false, true]);
+  });
+
   test('keeps notes from a person’s other phone', () => {
     expect(after(first, 'renter', { seenRevision: 0, notes: 'Dent' }).renterNotes).toBe(
       'Scuff\n\nDent',

@@ -1,4 +1,10 @@
-import { SIDES } from './handover.js';
+import { SIDE_NAMES, SIDES } from './handover.js';
+
+export const PHOTO_SOURCE_NAMES = { camera: 'Camera', library: 'Library' };
+
+/** As "Front at pickup, from the library". A photo with no recorded `source` omits that part. */
+export const describePhoto = ({ side, source }, kind) =>
+  `${SIDE_NAMES[side]} at ${kind}${source ? `, from the ${source}` : ''}`;
 
 export const photosOf = (photos, side) => photos.filter((photo) => photo.side === side);
 
@@ -18,9 +24,9 @@ export const pairBySide = (pickupPhotos, returnPhotos) =>
   SIDES.flatMap((side) => {
     const before = photosOf(pickupPhotos, side);
     const after = photosOf(returnPhotos, side);
-    return Array.from({ length: Math.max(before.length, after.length) }, (_, place) => ({
+    return Array.from({ length: Math.max(before.length, after.length) }, (_, index) => ({
       side,
-      before: before[place] ?? before[0],
-      after: after[place] ?? after[0],
+      before: before[index] ?? before[0],
+      after: after[index] ?? after[0],
     }));
   });

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { choiceField, idField, textField } from '../input/index.js';
 import { INSPECTION_KINDS, SIDES } from './handover.js';
-import { missingSides } from './photos.js';
+import { missingSides, PHOTO_SOURCE_NAMES } from './photos.js';
 
 export const MAX_INSPECTION_PHOTOS = 40;
 export const MAX_INSPECTION_NOTES = 2000;
+/** How many revisions, and how many addenda, each party can add to one inspection. */
+export const MAX_ENTRIES_PER_PARTY = 20;
 const PHOTOS_REQUIRED_MESSAGE = `${SIDES.length} photos required`;
 export const TOO_MANY_PHOTOS_MESSAGE = `An inspection holds at most ${MAX_INSPECTION_PHOTOS} photos.`;
 
@@ -19,13 +21,25 @@ const checklistSchema = z
   .refine((items) => Object.keys(items).length <= MAX_CHECKLIST_ITEMS, CHECKLIST_MESSAGE);
 
 const REVISION_MESSAGE = 'Name the revision of the inspection that you saw.';
-const revisionField = z.int32({ error: REVISION_MESSAGE }).min(0, REVISION_MESSAGE);
+export const revisionField = z.int32({ error: REVISION_MESSAGE }).min(0, REVISION_MESSAGE);
 
 const photoIdsField = z
   .array(idField, { error: PHOTOS_REQUIRED_MESSAGE })
   .min(SIDES.length, PHOTOS_REQUIRED_MESSAGE)
   .max(MAX_INSPECTION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE)
   .refine((ids) => new Set(ids).size === ids.length, 'Use each photo only once.');
+
+const PHOTO_SOURCES_MESSAGE = 'Send each photo’s source by its id, as camera or library.';
+const photoSourcesField = z.record(
+  idField,
+  choiceField(Object.keys(PHOTO_SOURCE_NAMES), PHOTO_SOURCES_MESSAGE),
+  { error: PHOTO_SOURCES_MESSAGE },
+);
+
+const RECORDED_AT_MESSAGE = 'Send the time of recording as an ISO 8601 timestamp.';
+const recordedAtField = z.iso
+  .datetime({ offset: true, error: RECORDED_AT_MESSAGE })
+  .refine((timestamp) => timestamp.startsWith('20'), RECORDED_AT_MESSAGE);
 
 const notesField = textField({ max: MAX_INSPECTION_NOTES });
 
@@ -43,6 +57,8 @@ export const submissionSchema = z.object(
     bookingId: idField,
     kind: choiceField(INSPECTION_KINDS, 'Choose pickup or return.'),
     photoIds: photoIdsField,
+    photoSources: photoSourcesField.optional(),
+    recordedAt: recordedAtField.optional(),
     notes: notesField.optional(),
     checklist: checklistSchema.default({}),
     submissionId: idField.optional(),
@@ -56,3 +72,7 @@ export const confirmationSchema = z.object(
   { revision: revisionField },
   { error: REVISION_MESSAGE },
 );
+
+export const notReturnedSchema = z
+  .object({ text: notesField.optional() }, { error: 'Send any details as JSON.' })
+  .default({});

@@ -13,6 +13,7 @@ export const STAFF_ACTIONS = {
   ticket_closed: 'Closed a ticket',
   ticket_reopened: 'Reopened a ticket',
   handover_confirmed: 'Confirmed a handover',
+  handover_recorded: 'Recorded a handover',
   trip_cancelled: 'Cancelled a trip',
   trip_disputed: 'Opened a dispute',
   trip_refunded: 'Refunded a renter',

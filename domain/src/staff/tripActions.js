@@ -1,4 +1,4 @@
-import { INSPECTION_KINDS } from '../inspections/index.js';
+import { INSPECTION_KINDS, revisionField } from '../inspections/index.js';
 import {
   centsField,
   choiceField,
@@ -8,8 +8,13 @@ import {
 import { PARTIES } from '../trips/index.js';
 import { staffReasonSchema } from './actions.js';
 
-export const handoverConfirmationSchema = staffReasonSchema.extend({
+export const handoverRecordSchema = staffReasonSchema.extend({
   kind: choiceField(INSPECTION_KINDS, 'Choose pickup or return.'),
+});
+
+/** Without `revision`, only an inspection that was never revised can be confirmed. */
+export const handoverConfirmationSchema = handoverRecordSchema.extend({
+  revision: revisionField.default(1),
 });
 
 export const staffCancellationFormSchema = staffReasonSchema.extend({

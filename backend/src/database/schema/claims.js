@@ -22,6 +22,7 @@ export const claims = pgTable(
     respondent: tripActor().notNull(),
     answerBy: instant().notNull(),
     answerText: text(),
+    answerAmountCents: integer(),
     answerPhotoIds: uuid().array().notNull().default([]),
     answeredAt: instant(),
 

@@ -1,5 +1,15 @@
 import { INSPECTION_KINDS } from '@towfolk/domain/inspections';
-import { integer, jsonb, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idOf, instant, primaryId } from '../columns.js';
 import { bookings } from './bookings.js';
 
@@ -12,17 +22,33 @@ export const inspections = pgTable(
     bookingId: idOf(bookings),
     kind: inspectionKind().notNull(),
     revision: integer().notNull(),
-    // `{ id, side, by }`, in the order in which they were added.
+    // `{ id, side, by, source? }`, in the order in which they were added.
     photos: jsonb().notNull(),
     checklist: jsonb().notNull(),
+    // For each unchecked item, the parties who marked it: `{ itemId: ['renter'] }`.
+    markedBy: jsonb().notNull().default({}),
     renterNotes: text().notNull().default(''),
     ownerNotes: text().notNull().default(''),
+    // Append-only, and bounded by MAX_ENTRIES_PER_PARTY. `{ ...snapshotRevision(), by, at }`:
+    revisions: jsonb().notNull().default([]),
+    // `{ by, at, recordedAt, notes, checklist, photos }`:
+    addenda: jsonb().notNull().default([]),
     renterConfirmedAt: instant(),
     ownerConfirmedAt: instant(),
     staffConfirmedFor: text().array().notNull().default([]),
+    staffReason: text(),
+    // When the owner answered "It isn't back".
+    setAsideAt: instant(),
     submissionIds: uuid().array().notNull().default([]),
+    // The earliest time of recording that a phone reported. `createdAt` is the time of arrival.
+    recordedAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [unique('inspections_one_per_handover').on(table.bookingId, table.kind)],
+  (table) => [
+    index().on(table.bookingId),
+    uniqueIndex('inspections_current')
+      .on(table.bookingId, table.kind)
+      .where(sql`set_aside_at is null`),
+  ],
 );

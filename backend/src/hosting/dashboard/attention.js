@@ -42,7 +42,7 @@ const openTrips = (ownerId, now) => sql`
   cross join lateral (select (${now}::timestamptz at time zone b.time_zone)::date) local(today)
   left join lateral (
     select id, kind, owner_confirmed_at from inspections
-    where b.status in ('accepted', 'active') and booking_id = b.id
+    where b.status in ('accepted', 'active') and booking_id = b.id and set_aside_at is null
       and kind = (case b.status when 'accepted' then 'pickup' else 'return' end)::inspection_kind
     limit 1) i on true
   where b.owner_id = ${ownerId} and b.status in ('requested', 'accepted', 'active')`;

@@ -4,6 +4,7 @@ import { claimDecisionSchema } from '@towfolk/domain/claims';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import {
   handoverConfirmationSchema,
+  handoverRecordSchema,
   refundSchema,
   staffCancellationSchema,
   staffReasonSchema,
@@ -49,6 +50,12 @@ export class StaffBookingsController {
   @ApiOperation({ summary: 'Confirm a pickup or return for a party who hasn’t' })
   confirmHandover(staffEmail, id, confirmation) {
     return this.desk.confirmHandover(staffEmail, id, confirmation);
+  }
+
+  @Action('record', handoverRecordSchema)
+  @ApiOperation({ summary: 'Record a pickup or return that neither party recorded' })
+  recordHandover(staffEmail, id, record) {
+    return this.desk.recordHandover(staffEmail, id, record);
   }
 
   @Action('cancel', staffCancellationSchema)

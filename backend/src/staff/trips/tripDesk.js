@@ -24,9 +24,16 @@ export class TripDesk {
     Object.assign(this, { audit, transitions, cancellations, confirmations, claims, decisions });
   }
 
-  confirmHandover(staffEmail, bookingId, { kind, reason }) {
+  confirmHandover(staffEmail, bookingId, { kind, revision, reason }) {
     return this.audit.act(staffEmail, 'handover_confirmed', async (tx) => {
-      await this.confirmations.confirmForSilentParty(tx, bookingId, kind, reason);
+      await this.confirmations.confirmForSilentParty(tx, bookingId, { kind, revision, reason });
+      return { bookingId, note: `${INSPECTION_NAMES[kind]}. ${reason}` };
+    });
+  }
+
+  recordHandover(staffEmail, bookingId, { kind, reason }) {
+    return this.audit.act(staffEmail, 'handover_recorded', async (tx) => {
+      await this.confirmations.recordAsStaff(tx, bookingId, { kind, reason });
       return { bookingId, note: `${INSPECTION_NAMES[kind]}. ${reason}` };
     });
   }

@@ -40,13 +40,12 @@ export class TripReader {
 
   async read(id) {
     const { booking, renter, owner, claim } = await this.#find(id);
-    const inspections = await this.inspections.listFor(this.db, id);
+    const { items, setAside } = await this.inspections.listFor(this.db, id);
     return {
       ...(await this.trips.forStaff(booking)),
       ...this.presenter.tripWithParties({ booking, renter, owner }),
-      inspections: Object.fromEntries(
-        inspections.map((inspection) => [inspection.kind, inspection]),
-      ),
+      inspections: Object.fromEntries(items.map((inspection) => [inspection.kind, inspection])),
+      setAsideInspections: setAside,
       claim: claim && this.claimsPresenter.claim(claim, booking, 'staff'),
       reviews: await this.moderation.listReviews(id),
     };

@@ -139,6 +139,10 @@ export const STAFF_REQUESTS = {
     ...REASON,
     kind: 'pickup',
   }),
+  'POST /staff/bookings/{id}/record': defineNewTripRequest(acceptedTrip, 'owner', {
+    ...REASON,
+    kind: 'pickup',
+  }),
   'POST /staff/bookings/{id}/cancel': defineNewTripRequest(acceptedTrip, 'owner', {
     ...REASON,
     party: 'owner',

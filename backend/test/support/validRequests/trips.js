@@ -1,3 +1,4 @@
+import { recordInspection } from '../inspections.js';
 import { acceptedTrip, requestBody, requestedTrip, TEST_CARDS } from '../trips.js';
 import { damageReport, decideClaim, disputedTrip, returnedTrip } from '../tripStates.js';
 import { createClaimedTrip, createCompletedTrip, createInspectedTrip } from './fixtures.js';
@@ -50,6 +51,11 @@ export const TRIP_REQUESTS = {
   'POST /inspections/{id}/confirm': async ({ api }) => {
     const { owner, inspection } = await createInspectedTrip(api);
     return { party: owner, params: { id: inspection.id }, body: { revision: inspection.revision } };
+  },
+  'POST /inspections/{id}/not-returned': async ({ api }) => {
+    const { owner, renter, booking } = await createInspectedTrip(api);
+    const { id } = await recordInspection(renter, booking, 'return');
+    return { party: owner, params: { id }, body: { text: 'My driveway is empty.' } };
   },
 
   'GET /bookings/{id}/claim': defineTripRequest('renter'),
