@@ -455,6 +455,7 @@ describe('the list of trips', () => {
       return length;
     };
     await api.waitForJobs();
-    expect(await queriesFor(50)).toBe(await queriesFor(1));
+    // The first trip isn't a request, and all requests share one more query.
+    expect(await queriesFor(50)).toBe((await queriesFor(1)) + 1);
   });
 });

@@ -102,6 +102,7 @@ const ACCESS_TABLE = [
   [401, 404, 200, 401, 'POST /bookings/{id}/accept'],
   [401, 404, 200, 401, 'POST /bookings/{id}/decline'],
   [401, 404, 200, 401, 'POST /bookings/{id}/cancel'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/deny-pickup'],
 
   [401, 404, 200, 401, 'GET /inspections'],
   [401, 404, 201, 401, 'POST /inspections'],
@@ -167,6 +168,7 @@ const ACCESS_TABLE = [
   [401, 401, 401, 204, 'POST /staff/bookings/{id}/cancel'],
   [401, 401, 401, 204, 'POST /staff/bookings/{id}/refund'],
   [401, 401, 401, 204, 'POST /staff/bookings/{id}/dispute'],
+  [401, 401, 401, 204, 'POST /staff/bookings/{id}/withdraw-dispute'],
   [401, 401, 401, 204, 'POST /staff/bookings/{id}/decide'],
 ].map(([guest, stranger, party, staff, route]) => ({
   route,

@@ -1,10 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { dayIn } from '@towfolk/domain/dates';
-import { findStayProblem, occupiedDays } from '@towfolk/domain/trips';
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { findStayProblem, listOutDays, occupiedDays } from '@towfolk/domain/trips';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { blockedDates, listings } from '../database/schema/listings.js';
 import { Refusal } from '../http/refusal.js';
+import { isTrailerOut } from './trailerOut.js';
 
 // A draft has no zone of its own until its pickup area is set.
 const UNPLACED_TIME_ZONE = 'America/Los_Angeles';
@@ -35,16 +36,26 @@ export class Availability {
     return dayIn(this.clock.now(), listing.timeZone ?? UNPLACED_TIME_ZONE);
   }
 
-  /** What `findStayProblem` needs to judge any stay. */
-  async calendar(db, listing) {
+  /** What `findStayProblem` needs to judge any stay, or only `stay`. */
+  async calendar(db, listing, stay) {
+    const calendar = await this.readStoredCalendar(db, listing, stay);
+    const outDays = calendar.isOut ? listOutDays(calendar.today) : [];
+    const heldByTrip = Object.fromEntries(outDays.map((day) => [day, 'booking']));
+    return { ...calendar, blocked: { ...heldByTrip, ...calendar.blocked } };
+  }
+
+  /** The owner's view: `isOut` says that the trailer is overdue, and `blocked` is only what is stored. */
+  async readStoredCalendar(db, listing, stay) {
     const today = this.todayAt(listing);
-    const blocked = await this.#blockedDays(db, listing.id, { startDate: today });
-    return { today, minDays: listing.minDays, blocked };
+    const blocked = await this.#blockedDays(db, listing.id, stay ?? { startDate: today });
+    const { rows } = await db.execute(
+      sql`select ${isTrailerOut(listing.id, this.clock.now())} as "isOut"`,
+    );
+    return { today, minDays: listing.minDays, blocked, isOut: rows[0].isOut };
   }
 
   async assertBookable(db, listing, stay) {
-    const blocked = await this.#blockedDays(db, listing.id, stay);
-    assertNoProblem(stay, { today: this.todayAt(listing), minDays: listing.minDays, blocked });
+    assertNoProblem(stay, await this.calendar(db, listing, stay));
   }
 
   /** Takes a booking's days, or refuses if any is gone. Safe to repeat for one booking. */

@@ -16,7 +16,7 @@ export class OwnerBlocks {
 
   /** Changes all of the days or none. `listing` is locked, so no acceptance can come between. */
   async change(tx, listing, { block, free }) {
-    const { today, blocked } = await this.availability.calendar(tx, listing);
+    const { today, blocked } = await this.availability.readStoredCalendar(tx, listing);
     const lastDay = lastBlockableDay(today);
     if (block.some((day) => day < today || day > lastDay)) {
       throw invalid({ block: `Choose days from today to ${formatFullDay(lastDay)}.` });

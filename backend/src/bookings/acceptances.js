@@ -1,20 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
-import { isInGoodStanding } from '../accounts/standing.js';
 import { Availability } from '../availability/availability.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
-import { users } from '../database/schema/accounts.js';
 import { conflict, Refusal } from '../http/refusal.js';
 import { Payments } from '../payments/payments.js';
+import { loadAcceptObstacles } from './acceptObstacles.js';
 import { BookingReader } from './bookingReader.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { competesWith } from './competesWith.js';
 import { requireTransition } from './refusals.js';
+import { RequestClosures } from './requestClosures.js';
 import { TripNews } from './tripNews.js';
 import { tripPayment } from './tripPayment.js';
-
-const RIVAL_REASON = 'These dates went to another request.';
 
 const captureFailedNotice = ({ names, trip, failureReason }) => ({
   kind: 'payment',
@@ -30,10 +27,20 @@ const captureFailedNotice = ({ names, trip, failureReason }) => ({
 
 /** Reserve the dates, capture with no lock held, then make the transition or free the dates. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, BookingReader, Availability, Payments, TripNews, CLOCK)
+@Dependencies(
+  Database,
+  BookingTransitions,
+  BookingReader,
+  Availability,
+  Payments,
+  TripNews,
+  RequestClosures,
+  CLOCK,
+)
 export class Acceptances {
-  constructor(database, transitions, reader, availability, payments, news, clock) {
-    Object.assign(this, { database, transitions, reader, availability, payments, news, clock });
+  constructor(database, transitions, reader, availability, payments, news, closures, clock) {
+    Object.assign(this, { database, transitions, reader, availability, payments });
+    Object.assign(this, { news, closures, clock });
     payments.onSettled('capture', 'trip', (tx, capture) => this.#finish(tx, capture));
   }
 
@@ -57,13 +64,8 @@ export class Acceptances {
 
     const acceptedAt = this.clock.now();
     requireTransition(booking, 'accept', role, acceptedAt);
-    const [renter] = await tx.select().from(users).where(eq(users.id, booking.renterId));
-    if (!isInGoodStanding(renter)) {
-      throw conflict(
-        'renter_unverified',
-        'This renter’s ID isn’t verified right now, so the request can’t be accepted.',
-      );
-    }
+    const obstacle = (await loadAcceptObstacles(tx, [booking], acceptedAt)).get(id);
+    if (obstacle && !obstacle.canRetry) throw conflict(obstacle.code, obstacle.message);
     await this.availability.reserve(tx, booking);
     const capture = await this.payments.record(tx, {
       ...tripPayment(booking, 'capture'),
@@ -82,8 +84,9 @@ export class Acceptances {
 
     if (captureFailed) {
       await this.availability.free(tx, bookingId);
+      const request = await this.closures.endIfBlocked(tx, booking, new Date(details.acceptedAt));
       // Once is enough, however often the owner tries.
-      if (!stay.captureFailed)
+      if (request.status === 'requested' && !stay.captureFailed)
         await this.news.tell(tx, booking, captureFailedNotice, { failureReason });
       return;
     }
@@ -93,11 +96,7 @@ export class Acceptances {
     });
     for (const rival of contenders) {
       if (rival.id === bookingId || rival.status !== 'requested') continue;
-      await this.transitions.apply(tx, rival, 'decline', {
-        actor: 'system',
-        reason: RIVAL_REASON,
-        at: lockedAt,
-      });
+      await this.closures.decline(tx, rival, 'dates_taken', lockedAt);
     }
   }
 }

@@ -1,20 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { reviewDeadline } from '@towfolk/domain/reviews';
-import { claimDeadline, findLapse, nextReminderAt, roleIn } from '@towfolk/domain/trips';
-import { eq } from 'drizzle-orm';
+import { awaitsTrailer, findLapse, nextReminderAt, roleIn } from '@towfolk/domain/trips';
+import { and, eq } from 'drizzle-orm';
 import { Availability } from '../availability/availability.js';
+import { followsOutTrip } from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
 import { bookingHistory, bookings } from '../database/schema/bookings.js';
 import { notFound } from '../http/refusal.js';
 import { assertNoCapture, requireTransition } from './refusals.js';
+import { TRAILER_NOTICES } from './trailerNotices.js';
 import { TripEffects } from './tripEffects.js';
 import { TripNews } from './tripNews.js';
-
-const STAMPS = {
-  accepted: (at) => ({ acceptedAt: at }),
-  returned: (at) => ({ claimBy: claimDeadline(at) }),
-  completed: (at) => ({ completedAt: at, reviewBy: reviewDeadline(at) }),
-};
 
 /** The only writer of a booking's status. Lock the booking here, then apply an event to it. */
 @Injectable()
@@ -70,24 +65,34 @@ export class BookingTransitions {
     return this.update(tx, created, { conversationId: await this.#publish(tx, created, step) });
   }
 
-  /** `at` is when the event happened, if not now. `byStaff` marks an agent acting as a party. */
-  async apply(
-    tx,
-    before,
-    event,
-    { actor, reason, byStaff = actor === 'staff', at = this.clock.now() },
-  ) {
+  /**
+   * `at` is when the event happened, if not now. `byStaff` marks an agent acting as a party.
+   * `cause` is a code for history, and `reason` a person's own words.
+   */
+  async apply(tx, before, event, details) {
+    const { actor, reason, byStaff = actor === 'staff', at = this.clock.now() } = details;
     assertNoCapture(before);
-    const { to: status } = requireTransition(before, event, actor, at);
-    const step = { event, actor, reason, byStaff, at };
+    const transition = requireTransition(before, event, byStaff ? 'staff' : actor, at);
+    const { to: status, getCause, effects } = transition;
+    const cause = details.cause ?? getCause?.(before, actor, at) ?? null;
+    const step = { event, cause, actor, reason, byStaff, at };
     const booking = await this.update(tx, before, {
       status,
       remindAt: nextReminderAt({ ...before, status }, at),
-      ...STAMPS[status]?.(at),
-      ...(await this.effects.carryOut(tx, before, status, step)),
+      ...(await this.effects.run(tx, effects, before, step)),
     });
     await this.#publish(tx, booking, step);
     return booking;
+  }
+
+  /** Call when `role` submits or confirms the inspection of this `kind`. The booking must be locked. */
+  recordHandover(tx, booking, kind, role) {
+    return this.update(tx, booking, {
+      // Recording the return also says that the pickup happened.
+      [`${role}RecordedPickup`]: true,
+      ...(role === 'renter' && { pickupDeniedAt: null }),
+      ...(kind === 'return' && { returnRecordedAt: booking.returnRecordedAt ?? this.clock.now() }),
+    });
   }
 
   /** For what isn't a change of status. The booking must be locked. */
@@ -98,16 +103,24 @@ export class BookingTransitions {
   }
 
   #catchUp(tx, booking) {
-    const lapse = !booking.captureId && findLapse(booking, this.clock.now());
-    if (!lapse) return booking;
+    const now = this.clock.now();
+    const lapse = !booking.captureId && findLapse(booking, now);
+    if (!lapse) return this.#warnIfTrailerIsOut(tx, booking, now);
     return this.apply(tx, booking, lapse.event, { actor: 'system', at: booking[lapse.after] });
   }
 
+  async #warnIfTrailerIsOut(tx, booking, now) {
+    if (booking.lateFeeWaived || !awaitsTrailer(booking, now)) return booking;
+    const isOut = await tx.$count(bookings, and(eq(bookings.id, booking.id), followsOutTrip(now)));
+    if (!isOut) return booking;
+    await this.news.tell(tx, booking, TRAILER_NOTICES.stillOut);
+    return this.update(tx, booking, { lateFeeWaived: true });
+  }
+
   async #publish(tx, booking, step) {
-    const { actor, byStaff, reason, at } = step;
     await tx
       .insert(bookingHistory)
-      .values({ bookingId: booking.id, status: booking.status, actor, byStaff, reason, at });
+      .values({ ...step, bookingId: booking.id, status: booking.status });
     return this.news.announce(tx, booking, step);
   }
 }

@@ -11,17 +11,39 @@ import { BookingsController } from './bookings.controller.js';
 import { BookingsPresenter } from './bookings.presenter.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { Cancellations } from './cancellations.js';
+import { MoneyEffects } from './moneyEffects.js';
+import { PickupNotes } from './pickupNotes.js';
+import { RecordEffects } from './recordEffects.js';
 import { RequestChecks } from './requestChecks.js';
+import { RequestClosures } from './requestClosures.js';
+import { TrailerIncidents } from './trailerIncidents.js';
 import { TripEffects } from './tripEffects.js';
 import { TripNews } from './tripNews.js';
 import { TripTimers } from './tripTimers.js';
 
-const SHARED = [BookingReader, BookingsPresenter, BookingTransitions, Cancellations, TripNews];
+const SHARED = [
+  BookingReader,
+  BookingsPresenter,
+  BookingTransitions,
+  Cancellations,
+  RequestClosures,
+  TrailerIncidents,
+  TripNews,
+];
+const EFFECTS = [TripEffects, MoneyEffects, RecordEffects];
 
 @Module({
   imports: [AvailabilityModule, ListingsModule, PaymentsModule, PayoutsModule, ChatModule],
   controllers: [BookingsController],
-  providers: [...SHARED, Acceptances, BookingRequests, RequestChecks, TripEffects, TripTimers],
+  providers: [
+    ...SHARED,
+    ...EFFECTS,
+    Acceptances,
+    BookingRequests,
+    PickupNotes,
+    RequestChecks,
+    TripTimers,
+  ],
   exports: SHARED,
 })
 export class BookingsModule {}

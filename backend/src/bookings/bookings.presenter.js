@@ -9,6 +9,7 @@ import {
   refundableCents,
   roleIn,
   sharesContacts,
+  sharesPickupNotes,
 } from '@towfolk/domain/trips';
 import { eq } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
@@ -27,6 +28,7 @@ const OPEN_COLUMNS = [
   'startDate', 'endDate', 'days', 'coverageTier', 'dayPriceCents', 'subtotalCents',
   'coverageCents', 'serviceFeeCents', 'totalCents', 'payoutCents', 'refundCents', 'balanceDueCents',
   'paymentRef', 'createdAt', 'respondBy', 'startsAt', 'dueAt', 'claimBy', 'completedAt', 'reviewBy',
+  'renterRecordedPickup', 'ownerRecordedPickup', 'returnRecordedAt', 'lossCause',
 ];
 
 function paymentState({ status, acceptedAt, captureId }) {
@@ -48,23 +50,40 @@ const pickupOf = ({ address, pickupNotes, lat, lng }) => ({
   lng,
 });
 
-const presentStep = ({ status, actor, byStaff, reason, at }) => ({
-  status,
-  actor,
-  byStaff,
-  reason,
-  at,
+const presentPickupToParty = (booking) => ({
+  ...pickupOf(booking),
+  ...(!sharesPickupNotes(booking) && { notes: '' }),
+});
+
+function presentStep({ event, cause, status, actor, byStaff, reason, at }, viewer) {
+  // The blocked person sees an ordinary decline or withdrawal.
+  const hidesCause = cause === 'blocked' && viewer === otherParty(actor);
+  return { event, cause: hidesCause ? null : cause, status, actor, byStaff, reason, at };
+}
+
+function presentTrailerAlert({ status, takedownReason }, { isTrailerOut }) {
+  if (takedownReason && (status === 'accepted' || status === 'active')) {
+    return { cause: 'taken_down', reason: takedownReason };
+  }
+  return isTrailerOut ? { cause: 'out' } : null;
+}
+
+const presentPickupDenial = ({ pickupDeniedAt, pickupDenialConversationId }, viewer) =>
+  pickupDeniedAt && {
+    at: pickupDeniedAt,
+    conversationId: viewer === 'owner' ? null : pickupDenialConversationId,
+  };
+
+// The waiver holds from the moment the trailer is out, whether or not a sweep has stored it.
+const applyWaiver = (row, { isTrailerOut }) => ({
+  ...row,
+  lateFeeWaived: row.lateFeeWaived || isTrailerOut,
 });
 
 const presentRival = ({ bookingId, renterName, ...rival }) => ({
   ...rival,
   renterName: publicName(renterName),
 });
-
-const cancellationBy = (booking, party, now) =>
-  actionsFor(booking, party, now).includes('cancel')
-    ? cancellationTerms(booking, party, now)
-    : null;
 
 /** Runs its own queries, so call it after a transaction and not inside one. */
 @Injectable()
@@ -76,7 +95,7 @@ export class BookingsPresenter {
 
   /** The viewer must be a party to each. */
   async many(rows, viewerId) {
-    const relatedTo = await loadRelated(this.db, rows);
+    const relatedTo = await loadRelated(this.db, rows, this.clock.now());
     return rows.map((row) => this.#forParty(row, relatedTo(row), roleIn(row, viewerId)));
   }
 
@@ -84,59 +103,71 @@ export class BookingsPresenter {
     return (await this.many([row], viewerId))[0];
   }
 
-  async forStaff(booking) {
+  async forStaff(row) {
     const now = this.clock.now();
-    const related = (await loadRelated(this.db, [booking]))(booking);
+    const related = (await loadRelated(this.db, [row], now))(row);
+    const booking = applyWaiver(row, related);
+    const actions = actionsFor(booking, 'staff', now);
+    const canCancel = actions.includes('cancel');
     const operations = await this.db
       .select()
       .from(paymentOperations)
       .where(eq(paymentOperations.bookingId, booking.id))
       .orderBy(paymentOperations.seq);
     return {
-      ...this.#forEveryone(booking, related),
-      actions: actionsFor(booking, 'staff', now),
+      ...this.#forEveryone(booking, related, 'staff'),
+      actions,
+      acceptObstacle: related.acceptObstacle,
       renter: this.people.account(related.renter),
       owner: this.people.account(related.owner),
       pickup: pickupOf(booking),
       payment: paymentOf(booking, { withCard: true }),
       refundableCents: refundableCents(booking),
       cancellations: {
-        renter: cancellationBy(booking, 'renter', now),
-        owner: cancellationBy(booking, 'owner', now),
+        renter: canCancel ? cancellationTerms(booking, 'renter', now) : null,
+        owner: canCancel && booking.acceptedAt ? cancellationTerms(booking, 'owner', now) : null,
       },
       payouts: related.payouts.map(presentPayout),
       operations: operations.map(presentOperation),
     };
   }
 
-  #forParty(booking, related, role) {
+  #forParty(row, related, role) {
     const now = this.clock.now();
+    const booking = applyWaiver(row, related);
+    const actions = actionsFor(booking, role, now, related.acceptObstacle);
     const other = related[otherParty(role)];
     const isOwner = role === 'owner';
     return {
-      ...this.#forEveryone(booking, related),
+      ...this.#forEveryone(booking, related, role),
       role,
-      actions: actionsFor(booking, role, now),
+      actions,
+      acceptObstacle: isOwner ? related.acceptObstacle : null,
       otherPerson: {
         ...this.people.person(other),
         phone: sharesContacts(booking) ? other.phone : null,
       },
-      pickup: sharesContacts(booking) && !related.owner.deletedAt ? pickupOf(booking) : null,
+      pickup:
+        sharesContacts(booking) && !related.owner.deletedAt ? presentPickupToParty(booking) : null,
       payment: paymentOf(booking, { withCard: !isOwner }),
-      cancellation: cancellationBy(booking, role, now),
+      cancellation: actions.includes('cancel') ? cancellationTerms(booking, role, now) : null,
       payouts: isOwner ? related.payouts.map(presentPayout) : [],
       rivals: isOwner ? related.rivals.map(presentRival) : [],
     };
   }
 
-  #forEveryone(booking, { history }) {
+  #forEveryone(booking, related, viewer) {
+    const { history } = related;
     return {
       ...Object.fromEntries(OPEN_COLUMNS.map((column) => [column, booking[column]])),
       photo: this.photoLinks.public(booking.coverPhotoId),
       freeCancelUntil: freeCancelUntil(booking.startsAt),
       overdue: isOverdue(booking, this.clock.now()),
+      lateFeeWaived: booking.lateFeeWaived,
+      trailerAlert: presentTrailerAlert(booking, related),
+      pickupDenial: presentPickupDenial(booking, viewer),
       declineReason: history.find(({ status }) => status === 'declined')?.reason || null,
-      history: history.map(presentStep),
+      history: history.map((step) => presentStep(step, viewer)),
     };
   }
 }

@@ -2,10 +2,8 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
 import { maskContacts } from '@towfolk/domain/masking';
 import { cancellationTerms, refundableCents } from '@towfolk/domain/trips';
-import { and, eq, or } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
-import { bookings } from '../database/schema/bookings.js';
 import { conflict, invalid } from '../http/refusal.js';
 import { Payments } from '../payments/payments.js';
 import { BookingTransitions } from './bookingTransitions.js';
@@ -17,6 +15,14 @@ const refundNotice = ({ trip, amountCents, reason }) => ({
   kind: 'payment',
   renter: [`${formatMoney(amountCents)} is going back to your card`, `${trip}. ${reason}`],
 });
+
+function describeChangedRefund({ totalCents }, displayedCents, { refundCents }) {
+  const refund = formatMoney(refundCents);
+  // Only a request's withdrawal shows no refund.
+  return displayedCents === 0
+    ? `The host has just accepted your request, and your card was charged ${formatMoney(totalCents)}. Cancelling now refunds ${refund}.`
+    : `This trip has changed, and the refund is now ${refund}. Check it before you cancel.`;
+}
 
 /** The ways in which a booking ends early, or money goes back. */
 @Injectable()
@@ -45,7 +51,7 @@ export class Cancellations {
       requireTransition(booking, 'cancel', role, at);
       const cancellation = cancellationTerms(booking, role, at);
       if (refundCents !== undefined && refundCents !== cancellation.refundCents) {
-        const message = `This trip has changed, and the refund is now ${formatMoney(cancellation.refundCents)}. Check it before you cancel.`;
+        const message = describeChangedRefund(booking, refundCents, cancellation);
         throw conflict('refund_changed', message, { cancellation });
       }
       return this.transitions.apply(tx, booking, 'cancel', {
@@ -56,23 +62,12 @@ export class Cancellations {
     });
   }
 
-  /** For a listing that is deleted or taken down. Lock the listing first. */
-  declineAllFor(tx, listingId, reason) {
-    return this.#declineRequests(tx, eq(bookings.listingId, listingId), reason);
-  }
-
-  /** For a person who is suspended: the requests that they made, and those made to them. */
-  declineAllOf(tx, userId, reason) {
-    return this.#declineRequests(
-      tx,
-      or(eq(bookings.renterId, userId), eq(bookings.ownerId, userId)),
-      reason,
-    );
-  }
-
   /** The money follows the rule for `party`, as if they had cancelled. */
   async cancelAsStaff(tx, id, { party, reason }) {
     const booking = await this.transitions.lock(tx, id);
+    // A request is the renter's alone to withdraw.
+    if (booking.status === 'requested')
+      requireTransition(booking, 'cancel', party, this.clock.now());
     return this.transitions.apply(tx, booking, 'cancel', { actor: party, reason, byStaff: true });
   }
 
@@ -89,16 +84,5 @@ export class Cancellations {
     });
     await this.news.tell(tx, booking, refundNotice, { amountCents, reason });
     return this.transitions.update(tx, booking, { refundCents: booking.refundCents + amountCents });
-  }
-
-  async #declineRequests(tx, condition, reason) {
-    const at = this.clock.now();
-    const locked = await this.transitions.lockAll(
-      tx,
-      and(condition, eq(bookings.status, 'requested')),
-    );
-    for (const booking of locked.filter(({ status }) => status === 'requested')) {
-      await this.transitions.apply(tx, booking, 'decline', { actor: 'system', reason, at });
-    }
   }
 }

@@ -5,6 +5,7 @@ import { cancellationTerms, formatDue, otherParty } from '@towfolk/domain/trips'
 
 const when = (booking, deadline) => formatMoment(booking[deadline], booking.timeZone);
 const because = (reason) => (reason ? ` Reason: ${reason}` : '');
+const bySupport = (reason) => (reason ? ` Support confirmed it.${because(reason)}` : '');
 const released = (booking) =>
   `The ${formatMoney(booking.totalCents)} hold on your card is released, and you weren’t charged.`;
 const toBoth = (title, body) => ({ renter: [title, body], owner: [title, body] });
@@ -18,13 +19,21 @@ const withdrawal = ({ booking, names, trip, byStaff, reason }) => ({
   owner: [`${names.renter}’s request was withdrawn`, `${trip}. There’s nothing left to answer.`],
 });
 
-function cancellation({ booking, names, trip, actor, byStaff, reason, at }) {
+function cancellation({ booking, names, trip, actor, byStaff, cause, reason, at }) {
   const { keptCents } = cancellationTerms(booking, actor, at);
   const titleFor = (role) => {
-    if (byStaff) return 'Support cancelled your trip';
+    if (byStaff || actor === 'system') return 'Support cancelled your trip';
     return `${role === actor ? 'You' : names[actor]} cancelled the trip`;
   };
   const refund = `${formatMoney(booking.refundCents)} goes back to your card.`;
+  if (cause === 'trailer_lost') {
+    const body = `${trip}. The trailer didn’t come back from an earlier trip.`;
+    return {
+      kind: 'cancellation',
+      renter: [titleFor('renter'), `${body} ${refund}`],
+      owner: [titleFor('owner'), body],
+    };
+  }
   const share = keptCents ? ` You get ${formatMoney(keptCents)} for the late cancellation.` : '';
   return {
     kind: 'cancellation',
@@ -32,6 +41,20 @@ function cancellation({ booking, names, trip, actor, byStaff, reason, at }) {
     owner: [titleFor('owner'), `${trip}. The dates are open again.${share}${because(reason)}`],
   };
 }
+
+const LOST_TRAILERS = { never_returned: 'missing', wreck: 'wrecked', theft: 'stolen' };
+
+const announceLoss = ({ trip, cause }) => ({
+  kind: 'claim',
+  renter: [
+    `Support opened a claim for the ${LOST_TRAILERS[cause]} trailer`,
+    `${trip}. You have ${ANSWER_HOURS} hours to tell your side before support decides.`,
+  ],
+  owner: [
+    'Support opened a claim for your trailer',
+    `${trip}. Your listing is paused meanwhile. We’ll tell you as soon as it’s decided.`,
+  ],
+});
 
 /** For each event, what the renter and the owner are told: see TripNews.tell. */
 export const EVENT_NOTICES = {
@@ -53,24 +76,33 @@ export const EVENT_NOTICES = {
     kind: 'answer',
     renter: ['Your request was declined', `${trip}. ${released(booking)}${because(reason)}`],
   }),
-  expire: ({ booking, names, trip }) => ({
-    kind: 'expiry',
-    renter: [
-      'Your request expired',
-      `${trip}. The host didn’t confirm it in time. ${released(booking)}`,
-    ],
-    owner: [`${names.renter}’s request expired`, `${trip}. It wasn’t accepted in time.`],
-  }),
+  expire({ booking, names, trip, cause }) {
+    const hasFailedCharge = cause === 'capture_failed';
+    return {
+      kind: 'expiry',
+      renter: [
+        'Your request expired',
+        `${trip}. ${hasFailedCharge ? 'The host tried to accept, but your card couldn’t be charged.' : 'It wasn’t accepted in time.'} ${released(booking)}`,
+      ],
+      owner: [
+        `${names.renter}’s request expired`,
+        `${trip}. ${hasFailedCharge ? 'Their card couldn’t be charged.' : 'It wasn’t accepted in time.'}`,
+      ],
+    };
+  },
   cancel: (facts) => (facts.booking.acceptedAt ? cancellation(facts) : withdrawal(facts)),
-  pickup: ({ booking }) => ({
+  pickup: ({ booking, reason }) => ({
     kind: 'inspection',
-    ...toBoth('Pickup confirmed', `${booking.title} is due back ${formatDue(booking)}.`),
+    ...toBoth(
+      'Pickup confirmed',
+      `${booking.title} is due back ${formatDue(booking)}.${bySupport(reason)}`,
+    ),
   }),
-  return: ({ booking }) => ({
+  return: ({ booking, reason }) => ({
     kind: 'inspection',
     ...toBoth(
       'Return confirmed',
-      `${booking.title} is back. Any damage can be reported until ${when(booking, 'claimBy')}.`,
+      `${booking.title} is back. Any damage can be reported until ${when(booking, 'claimBy')}.${bySupport(reason)}`,
     ),
   }),
   claim: ({ names, trip, actor }) => ({
@@ -80,19 +112,19 @@ export const EVENT_NOTICES = {
       `${trip}. You have ${ANSWER_HOURS} hours to tell your side before support decides.`,
     ],
   }),
-  escalate: ({ trip }) => ({
-    kind: 'claim',
-    renter: [
-      'Support opened a claim for the missing trailer',
-      `${trip}. You have ${ANSWER_HOURS} hours to tell your side before support decides.`,
-    ],
-    owner: [
-      'Support opened a claim for your trailer',
-      `${trip}. We’ll tell you as soon as it’s decided.`,
-    ],
-  }),
-  resolve({ booking: { balanceDueCents }, trip }) {
-    const title = 'The damage claim is decided';
+  escalate: announceLoss,
+  reportLoss: announceLoss,
+  withdrawDispute({ trip, reason }) {
+    const title = 'Support withdrew the claim';
+    const body = `${trip}. Do the return inspection as usual.`;
+    return {
+      kind: 'claim',
+      renter: [title, body + because(reason)],
+      owner: [title, `${body} Resume your listing when the trailer is ready.${because(reason)}`],
+    };
+  },
+  resolve({ booking: { balanceDueCents, lossCause }, trip }) {
+    const title = lossCause ? 'The claim is decided' : 'The damage claim is decided';
     const body = `${trip}. See who pays what, and why, on your trip. You can leave a review there too.`;
     const balance = balanceDueCents
       ? ` You owe ${formatMoney(balanceDueCents)}, to be paid before you book again.`

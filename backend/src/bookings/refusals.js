@@ -10,13 +10,20 @@ const STATES = {
   active: 'This trip is under way.',
   returned: 'This trailer is already back.',
   completed: 'This trip is complete.',
-  disputed: 'This trip has an open damage claim.',
+  disputed: 'This trip has an open claim.',
 };
 
 const SPECIAL_CASES = {
   'cancel active': 'A trip that has started can’t be cancelled. Contact support if you need help.',
   'claim completed': `This trip is complete. Damage can be reported only within ${CLAIM_HOURS} hours of the return.`,
+  'withdrawDispute disputed': 'Only a dispute opened before the return can be withdrawn.',
   'escalate active': 'This trailer isn’t due back yet.',
+};
+
+const PICKUP_UNDER_WAY = {
+  renter:
+    'It’s too late to cancel this trip yourself. If you didn’t take the trailer, tell support.',
+  owner: 'The renter has recorded the pickup, so only support can cancel this trip now.',
 };
 
 const ACTOR_NAMES = {
@@ -41,9 +48,14 @@ export function requireTransition(booking, event, actor, now) {
   if (transition) return transition;
 
   const { status } = booking;
-  const { by } = TRANSITIONS.find((row) => row.event === event && row.from === status) ?? {};
-  if (by && !by.includes(actor)) {
-    throw forbidden('wrong_party', `Only ${ACTOR_NAMES[by[0]]} can do that.`);
+  const actors = TRANSITIONS.filter((row) => row.event === event && row.from === status).flatMap(
+    ({ by }) => by,
+  );
+  if (actors.length && !actors.includes(actor)) {
+    throw forbidden('wrong_party', `Only ${ACTOR_NAMES[actors[0]]} can do that.`);
+  }
+  if (event === 'cancel' && status === 'accepted') {
+    throw conflict('pickup_under_way', PICKUP_UNDER_WAY[actor]);
   }
   throw conflict('wrong_state', SPECIAL_CASES[`${event} ${status}`] ?? STATES[status]);
 }

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
-import { and, eq, gt, isNotNull, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, or } from 'drizzle-orm';
 import { assertIdCoversTrip, assertVerified, isInGoodStanding } from '../accounts/standing.js';
 import { Blocks } from '../chat/blocks.js';
 import { CLOCK } from '../config/parts.js';
@@ -20,8 +20,8 @@ export class RequestChecks {
 
   /** Returns `{ listing, quote }`, or refuses. */
   async approve(tx, renterId, request) {
-    const { listing, owner } = await this.listings.findActive(tx, request.listingId);
-    await this.#checkPeople(tx, renterId, owner, request);
+    const { listing } = await this.listings.findActive(tx, request.listingId);
+    await this.#checkPeople(tx, renterId, listing.ownerId, request);
     await this.#checkBalance(tx, renterId);
     const quote = await this.quotes.price(tx, listing, request);
     if (quote.totalCents !== request.totalCents) {
@@ -32,9 +32,16 @@ export class RequestChecks {
     return { listing, quote };
   }
 
-  async #checkPeople(tx, renterId, owner, request) {
-    // The lock keeps the account from being closed or suspended under a new booking.
-    const [renter] = await tx.select().from(users).where(eq(users.id, renterId)).for('share');
+  async #checkPeople(tx, renterId, ownerId, request) {
+    // The locks keep either account from being closed, suspended or blocked under a new booking.
+    const people = await tx
+      .select()
+      .from(users)
+      .where(inArray(users.id, [renterId, ownerId]))
+      .orderBy(users.id)
+      .for('share');
+    const renter = people.find(({ id }) => id === renterId);
+    const owner = people.find(({ id }) => id === ownerId);
     if (renter.deletedAt) throw forbidden('account_closed', 'This account is closed.');
     assertVerified(renter);
     assertIdCoversTrip(renter, request);

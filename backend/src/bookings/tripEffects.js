@@ -1,54 +1,34 @@
-import { Dependencies, Injectable } from '@nestjs/common';
-import { payoutReleaseAt } from '@towfolk/domain/payouts';
-import { cancellationTerms } from '@towfolk/domain/trips';
-import { sql } from 'drizzle-orm';
-import { Accounts } from '../accounts/accounts.js';
-import { Availability } from '../availability/availability.js';
-import { users } from '../database/schema/accounts.js';
-import { Payments } from '../payments/payments.js';
-import { Payouts } from '../payouts/payouts.js';
-import { tripPayment } from './tripPayment.js';
+import { Injectable } from '@nestjs/common';
+import { TRANSITIONS } from '@towfolk/domain/trips';
 
-/** What a change of status does to the money, the dates and the two people's records. */
+/** The handlers of the effects that the transition table names. */
 @Injectable()
-@Dependencies(Payments, Payouts, Availability, Accounts)
 export class TripEffects {
-  constructor(payments, payouts, availability, accounts) {
-    Object.assign(this, { payments, payouts, availability, accounts });
-  }
+  #handlers = new Map();
 
-  /** `booking` is as it was before. Returns any columns that change along with the status. */
-  async carryOut(tx, booking, status, step) {
-    if (status === 'accepted') await this.#oweOwner(tx, booking, 'trip', booking.payoutCents);
-    else if (booking.status === 'requested')
-      await this.payments.enqueue(tx, tripPayment(booking, 'void'));
-    else if (status === 'active') await this.payouts.confirmPickup(tx, booking);
-    else if (status === 'completed') await this.#countTrip(tx, booking);
-    else if (status === 'cancelled') return this.#unwind(tx, booking, step);
-    return {};
-  }
-
-  #oweOwner(tx, booking, kind, amountCents) {
-    return this.payouts.owe(tx, booking, {
-      kind,
-      amountCents,
-      releaseAt: payoutReleaseAt(booking.startsAt),
-    });
-  }
-
-  async #unwind(tx, booking, { actor, at }) {
-    const { refundCents, keptCents } = cancellationTerms(booking, actor, at);
-    await this.availability.free(tx, booking.id);
-    await this.payouts.withdraw(tx, booking.id);
-    if (keptCents) await this.#oweOwner(tx, booking, 'late_cancellation', keptCents);
-    if (refundCents) await this.payments.enqueue(tx, tripPayment(booking, 'refund', refundCents));
-    return { refundCents: booking.refundCents + refundCents };
-  }
-
-  async #countTrip(tx, { renterId, ownerId }) {
-    // In order of id, since two people can also rent from each other.
-    for (const userId of [renterId, ownerId].sort()) {
-      await this.accounts.update(tx, userId, { tripCount: sql`${users.tripCount} + 1` });
+  /**
+   * Call from a constructor, with `{ name: (tx, booking, step) => … }`. `booking` is as it was before
+   * the transition. A handler returns the booking's columns that change, or nothing.
+   */
+  register(handlers) {
+    for (const [name, handler] of Object.entries(handlers)) {
+      if (this.#handlers.has(name)) throw new Error(`The effect "${name}" has two handlers`);
+      this.#handlers.set(name, handler);
     }
+  }
+
+  onModuleInit() {
+    const names = TRANSITIONS.flatMap(({ effects }) => effects);
+    const unhandled = names.find((name) => !this.#handlers.has(name));
+    if (unhandled) throw new Error(`The effect "${unhandled}" has no handler`);
+  }
+
+  /** Returns the columns that change along with the status. */
+  async run(tx, names, booking, step) {
+    const changes = {};
+    for (const name of names) {
+      Object.assign(changes, await this.#handlers.get(name)(tx, booking, step));
+    }
+    return changes;
   }
 }

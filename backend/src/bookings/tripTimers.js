@@ -1,9 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { addHours } from '@towfolk/domain/dates';
 import { formatMoment } from '@towfolk/domain/format';
-import { formatDue, LAPSES, nextReminderAt, remindersOf } from '@towfolk/domain/trips';
-import { eq } from 'drizzle-orm';
+import {
+  formatDue,
+  LAPSES,
+  nextReminderAt,
+  OUT_WARNING_HOURS,
+  remindersOf,
+} from '@towfolk/domain/trips';
+import { and, eq, not } from 'drizzle-orm';
+import { followsOutTrip } from '../availability/trailerOut.js';
 import { Deadlines } from '../clock/deadlines.js';
-import { bookings } from '../database/schema/bookings.js';
+import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { TripNews } from './tripNews.js';
 
@@ -35,7 +43,7 @@ const REMINDER_NOTICES = {
     return {
       kind: 'reminder',
       renter: ['Your return is overdue', `${due} Tell ${names.owner} when to expect you.`],
-      owner: ['Your trailer is overdue', `${due} If it’s back, confirm the return inspection.`],
+      owner: ['Your trailer is overdue', `${due} If it’s back, record the return inspection.`],
     };
   },
 };
@@ -55,6 +63,18 @@ export class TripTimers {
         settle: (tx, { id }) => transitions.lock(tx, id),
       });
     }
+    deadlines.register('trips whose trailer is still out', {
+      table: bookings,
+      where: and(
+        notYetStuckIn('accepted'),
+        not(bookings.lateFeeWaived),
+        not(bookings.renterRecordedPickup),
+      ),
+      getCondition: followsOutTrip,
+      dueAt: bookings.startsAt,
+      getCutoff: (now) => addHours(now, OUT_WARNING_HOURS),
+      settle: (tx, { id }) => transitions.lock(tx, id),
+    });
     deadlines.register('trip reminders', {
       table: bookings,
       dueAt: bookings.remindAt,

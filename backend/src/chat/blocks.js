@@ -26,11 +26,18 @@ export const standingWith = (viewerId) => ({
 @Injectable()
 @Dependencies(Database, AccountsPresenter, Realtime, CLOCK, Accounts)
 export class Blocks {
+  #blockListeners = [];
+
   constructor(database, people, realtime, clock, accounts) {
     Object.assign(this, { database, people, realtime, clock });
     accounts.onRecreated((tx, { deletedId, userId }) =>
       tx.update(blocks).set({ blockedId: userId }).where(eq(blocks.blockedId, deletedId)),
     );
+  }
+
+  /** `listener(tx, blockerId, blockedId)` runs in the transaction that stores a block. */
+  onBlocked(listener) {
+    this.#blockListeners.push(listener);
   }
 
   async between(db, viewerId, otherId) {
@@ -77,6 +84,7 @@ export class Blocks {
         .insert(blocks)
         .values({ blockerId, blockedId, createdAt: this.clock.now() })
         .onConflictDoNothing();
+      for (const listener of this.#blockListeners) await listener(tx, blockerId, blockedId);
     });
   }
 

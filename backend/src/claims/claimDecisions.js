@@ -20,6 +20,7 @@ export class ClaimDecisions {
 
   /** An agent's decision moves the money and completes the trip. Returns the claim's row. */
   async decide(tx, bookingId, { damageCents, refundCents = 0, reason }) {
+    await this.transitions.lockListingOf(tx, bookingId);
     const disputed = await this.transitions.lock(tx, bookingId);
     const claim = await findUndecidedClaim(tx, bookingId);
     const decidedAt = this.clock.now();

@@ -1,10 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { claims } from '../database/schema/claims.js';
 import { conflict, notFound } from '../http/refusal.js';
 
+/** `bookingId` is a value or a column. A withdrawn claim is no longer its trip's claim. */
+export const isClaimOf = (bookingId) =>
+  and(eq(claims.bookingId, bookingId), isNull(claims.withdrawnAt));
+
+export const awaitsDecision = and(isNull(claims.decidedAt), isNull(claims.withdrawnAt));
+
 // A claim has no lock of its own: whoever changes it holds its booking's.
 export async function findClaim(db, bookingId) {
-  const [claim] = await db.select().from(claims).where(eq(claims.bookingId, bookingId));
+  const [claim] = await db.select().from(claims).where(isClaimOf(bookingId));
   return claim;
 }
 

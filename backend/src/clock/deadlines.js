@@ -20,7 +20,8 @@ export class Deadlines {
   /**
    * Call from a constructor. A row of `table` is due when it matches `where` and its indexed
    * `dueAt` column is at or before `getCutoff(now)` (default: `now`). `key` lists the primary key's
-   * columns (default: `id`). Give one of two handlers:
+   * columns (default: `id`). `getCondition(now)` adds a condition that depends on the time.
+   * Give one of two handlers:
    * - `settle(tx, row, now)` runs in the row's own transaction. `row` isn't locked, so the handler
    *   locks it and checks again.
    * - `settleWithoutTransaction(row, now)` is for work that waits on an outside service. Two servers

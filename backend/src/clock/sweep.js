@@ -6,11 +6,14 @@ const toRowValue = (items) => sql`(${sql.join(items, sql`, `)})`;
 
 /** The queries that find one kind of deadline's due rows. See `Deadlines.register`. */
 export class Sweep {
-  constructor(name, { table, key = [table.id], dueAt, where, getCutoff = (now) => now }) {
+  constructor(
+    name,
+    { table, key = [table.id], dueAt, where, getCondition, getCutoff = (now) => now },
+  ) {
     if (!dueAt || !key.every(Boolean)) {
       throw new Error(`The sweep "${name}" needs the columns dueAt and key`);
     }
-    Object.assign(this, { name, table, key, dueAt, where, getCutoff });
+    Object.assign(this, { name, table, key, dueAt, where, getCondition, getCutoff });
   }
 
   /** Yields the due rows' keys, oldest first. The cursor moves past rows that failed to settle. */
@@ -62,6 +65,6 @@ export class Sweep {
   }
 
   #isDue(now) {
-    return and(this.where, lte(this.dueAt, this.getCutoff(now)));
+    return and(this.where, this.getCondition?.(now), lte(this.dueAt, this.getCutoff(now)));
   }
 }

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { formatCount } from '@towfolk/domain/format';
 import { UNDER_WAY_STATUSES } from '@towfolk/domain/trips';
 import { and, eq, ne } from 'drizzle-orm';
-import { Cancellations } from '../bookings/cancellations.js';
+import { RequestClosures } from '../bookings/requestClosures.js';
 import { Database } from '../database/database.js';
 import { listings } from '../database/schema/listings.js';
 import { conflict } from '../http/refusal.js';
@@ -10,13 +10,11 @@ import { ListingEdits } from '../listings/listingEdits.js';
 import { Listings } from '../listings/listings.js';
 import { ListingTrips } from './listingTrips.js';
 
-const DECLINE_REASON = 'The host removed this listing.';
-
 @Injectable()
-@Dependencies(Database, Listings, ListingEdits, ListingTrips, Cancellations)
+@Dependencies(Database, Listings, ListingEdits, ListingTrips, RequestClosures)
 export class ListingRemoval {
-  constructor(database, listings, edits, trips, cancellations) {
-    Object.assign(this, { database, listings, edits, trips, cancellations });
+  constructor(database, listings, edits, trips, closures) {
+    Object.assign(this, { database, listings, edits, trips, closures });
   }
 
   remove(ownerId, id) {
@@ -41,7 +39,7 @@ export class ListingRemoval {
       const message = `This trailer has ${formatCount(trips.length, 'trip')} to finish or cancel first.`;
       throw conflict('listing_has_trips', message, { trips });
     }
-    await this.cancellations.declineAllFor(tx, listing.id, DECLINE_REASON);
+    await this.closures.declineAllFor(tx, listing.id, 'listing_removed');
     await this.edits.erase(tx, listing);
   }
 }

@@ -32,7 +32,7 @@ export class ListingSchedule {
 
   async #describe(db, listing) {
     return {
-      ...(await this.availability.calendar(db, listing)),
+      ...(await this.availability.readStoredCalendar(db, listing)),
       trips: await this.trips.inStatus(db, listing.id, SCHEDULED_STATUSES),
     };
   }

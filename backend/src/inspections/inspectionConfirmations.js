@@ -36,11 +36,12 @@ export class InspectionConfirmations {
   }
 
   /** With the booking locked. Confirming twice changes nothing. */
-  confirmAs(tx, booking, inspection, role) {
+  async confirmAs(tx, booking, inspection, role) {
     if (!awaitedParties(inspection).includes(role)) return inspection;
     assertOpen(booking, inspection);
     const columns = { [`${role}ConfirmedAt`]: this.clock.now() };
-    return this.#saveConfirmation(tx, booking, inspection, columns, { actor: role });
+    const recorded = await this.transitions.recordHandover(tx, booking, inspection.kind, role);
+    return this.#saveConfirmation(tx, recorded, inspection, columns, { actor: role });
   }
 
   /** An agent confirms the `revision` that they were shown, for whoever hasn't. */
@@ -80,6 +81,7 @@ export class InspectionConfirmations {
     if (inspection.setAsideAt) return { booking, inspection, isRepeat: true };
     assertOpen(booking, inspection);
     const setAside = await saveInspection(tx, inspection, { setAsideAt: this.clock.now() });
+    await this.transitions.update(tx, booking, { returnRecordedAt: null });
     await this.notices.announceSetAside(tx, booking, setAside);
     return { booking, inspection: setAside, isRepeat: false };
   }

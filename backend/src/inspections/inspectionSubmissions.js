@@ -98,6 +98,7 @@ export class InspectionSubmissions {
       recordedAt: recordedAt && findEarliest(recordedAt, previous.recordedAt, previous.createdAt),
       updatedAt: now,
     });
+    await this.transitions.recordHandover(tx, booking, inspection.kind, role);
     await this.notices.announceRevision(tx, booking, inspection, { by: role, combined: !asSeen });
     return inspection;
   }

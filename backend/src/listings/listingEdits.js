@@ -17,8 +17,15 @@ export const RELEASE_PHOTOS = 'release-listing-photos';
 @Injectable()
 @Dependencies(Database, Listings, Gazetteer, PhotoLibrary, JobQueue)
 export class ListingEdits {
+  #changeListeners = [];
+
   constructor(database, listings, gazetteer, photos, queue) {
     Object.assign(this, { database, listings, gazetteer, photos, queue });
+  }
+
+  /** `listener(tx, listing)` runs in the transaction that stores an edit. */
+  onChanged(listener) {
+    this.#changeListeners.push(listener);
   }
 
   create(ownerId, { id = randomUUID(), ...fields }) {
@@ -59,7 +66,9 @@ export class ListingEdits {
     const changes = { ...fields, ...this.#checkSpecs(listing, fields), ...this.#locate(fields) };
     if (listing.status !== 'draft') assertComplete({ ...listing, ...changes });
     if (changes.photoIds) await this.#replacePhotos(tx, listing, changes.photoIds);
-    return this.listings.update(tx, listing.id, changes);
+    const changed = await this.listings.update(tx, listing.id, changes);
+    for (const listener of this.#changeListeners) await listener(tx, changed);
+    return changed;
   }
 
   #checkSpecs(listing, { type = listing.type, specs }) {

@@ -2,6 +2,7 @@ import { HITCH_IDS, specsOf } from '@towfolk/domain/catalog';
 import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { lacksBrakeWiring, tonguePercentOf } from '@towfolk/domain/towing';
+import { KEEPS_TRAILER_OUT_AT } from '../availability/trailerOut.js';
 
 // Owners and blocked days are read by scalar subqueries: a join could lose the index's order.
 const OWNER_IN_GOOD_STANDING = `(select id_status = 'verified' and suspended_at is null
@@ -24,6 +25,11 @@ function freeFor(stay, bind) {
       limit 1) is null`,
   ];
 }
+
+const isBackInTime = ({ imminentZones, overdueCutoff }, bind) =>
+  `(time_zone <> all(${bind(imminentZones)}) or (select true from bookings out_trip
+    where out_trip.listing_id = listings.id and ${KEEPS_TRAILER_OUT_AT} ${bind(overdueCutoff)}
+    limit 1) is null)`;
 
 const hasSpecs = ({ type, specs }, bind) =>
   specsOf(type)
@@ -93,6 +99,7 @@ export function buildSearchConditions(criteria, bind) {
       criteria.specs && hasSpecs(criteria, bind),
       towConditions?.residual,
       criteria.startDate && freeFor(criteria, bind),
+      criteria.imminentZones?.length && isBackInTime(criteria, bind),
       OWNER_IN_GOOD_STANDING,
     ),
   };

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { dayIn, HOUR_MS } from '@towfolk/domain/dates';
-import { findRangeProblem } from '@towfolk/domain/trips';
+import { findRangeProblem, listOutDays } from '@towfolk/domain/trips';
+import { getOverdueCutoff } from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
 import { invalid } from '../http/refusal.js';
 import { Gazetteer } from '../places/gazetteer.js';
@@ -18,16 +19,25 @@ export class ZoneCalendar {
     Object.assign(this, { clock, gazetteer });
   }
 
-  /** The query with the `closedZones` for its dates. Refuses dates that work nowhere. */
+  /**
+   * The query with the `closedZones` for its dates, and the `imminentZones`, where it starts too soon
+   * for a trailer that is still out. Refuses dates that work nowhere.
+   */
   criteriaFor(query) {
     if (!query.startDate) return query;
     const days = this.#todays().map(([today, zones]) => ({
       zones,
       problem: findRangeProblem(query, today),
+      isImminent: listOutDays(today).includes(query.startDate),
     }));
     const closed = days.filter(({ problem }) => problem);
     if (closed.length === days.length) throw refusalFor(closed[0].problem);
-    return { ...query, closedZones: closed.flatMap(({ zones }) => zones) };
+    return {
+      ...query,
+      closedZones: closed.flatMap(({ zones }) => zones),
+      imminentZones: days.flatMap(({ zones, isImminent }) => (isImminent ? zones : [])),
+      overdueCutoff: getOverdueCutoff(this.clock.now()),
+    };
   }
 
   /** Names the cause of an empty result, if it is that the dates don't work at the place itself. */

@@ -1,6 +1,9 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module.js';
 import { ChatModule } from '../chat/chat.module.js';
 import { InspectionsModule } from '../inspections/inspections.module.js';
+import { PickupDenialsController } from './pickupDenials.controller.js';
+import { PickupDenials } from './pickupDenials.js';
 import { ReturnObjectionsController } from './returnObjections.controller.js';
 import { ReturnObjections } from './returnObjections.js';
 import { StuckTrips } from './stuckTrips.js';
@@ -9,9 +12,9 @@ import { TicketRequests } from './ticketRequests.js';
 import { Tickets } from './tickets.js';
 
 @Module({
-  imports: [ChatModule, InspectionsModule],
-  controllers: [SupportController, ReturnObjectionsController],
-  providers: [Tickets, TicketRequests, ReturnObjections, StuckTrips],
+  imports: [BookingsModule, ChatModule, InspectionsModule],
+  controllers: [SupportController, PickupDenialsController, ReturnObjectionsController],
+  providers: [Tickets, TicketRequests, PickupDenials, ReturnObjections, StuckTrips],
   exports: [Tickets],
 })
 export class SupportModule {}

@@ -16,7 +16,8 @@ export function splitDamage(damageCents, coverageTier) {
 }
 
 /** An answer is taken until the decision, but the decision waits for it only until `answerBy`. */
-export function claimStatus({ decidedAt, answeredAt, answerBy }, now) {
+export function claimStatus({ withdrawnAt, decidedAt, answeredAt, answerBy }, now) {
+  if (withdrawnAt) return 'withdrawn';
   if (decidedAt) return 'decided';
   return answeredAt || now >= answerBy ? 'in_review' : 'awaiting_answer';
 }

@@ -17,6 +17,7 @@ export const STAFF_ACTIONS = {
   trip_cancelled: 'Cancelled a trip',
   trip_disputed: 'Opened a dispute',
   trip_refunded: 'Refunded a renter',
+  dispute_withdrawn: 'Withdrew a dispute',
   dispute_decided: 'Decided a dispute',
   review_text_removed: 'Removed a review’s text',
   report_closed: 'Closed a report',

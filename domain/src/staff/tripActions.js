@@ -5,7 +5,7 @@ import {
   createDisplayedCentsField,
   dollarsField,
 } from '../input/index.js';
-import { PARTIES } from '../trips/index.js';
+import { LOSS_CAUSES, PARTIES } from '../trips/index.js';
 import { staffReasonSchema } from './actions.js';
 
 export const handoverRecordSchema = staffReasonSchema.extend({
@@ -23,6 +23,10 @@ export const staffCancellationFormSchema = staffReasonSchema.extend({
 
 export const staffCancellationSchema = staffCancellationFormSchema.extend({
   refundCents: createDisplayedCentsField('refund'),
+});
+
+export const disputeSchema = staffReasonSchema.extend({
+  cause: choiceField(LOSS_CAUSES, 'Choose what happened to the trailer.').default('never_returned'),
 });
 
 // No trip costs this much; what was charged for it is the real limit.

@@ -1,10 +1,10 @@
 import { addHours, endOfDayIn, instantAt } from '../dates/index.js';
 import { formatDay, formatTime } from '../format/index.js';
+import { OVERDUE_HOURS } from './custody.js';
 
 export const RESPONSE_HOURS = 24;
 export const FREE_CANCEL_HOURS = 48;
 export const CLAIM_HOURS = 48;
-export const OVERDUE_HOURS = 1;
 /** A handover still unconfirmed this long after it was due goes to support. */
 export const STUCK_HOURS = 24;
 
@@ -30,9 +30,6 @@ export const freeCancelUntil = (startsAt) => addHours(startsAt, -FREE_CANCEL_HOU
 
 export const isLateToCancel = (startsAt, now) => new Date(now) >= freeCancelUntil(startsAt);
 
-export const isOverdue = ({ status, dueAt }, now) =>
-  status === 'active' && new Date(now) >= addHours(dueAt, OVERDUE_HOURS);
-
 const REMINDERS = [
   { name: 'pickupSoon', status: 'accepted', from: 'startsAt', hours: -24 },
   { name: 'returnSoon', status: 'active', from: 'dueAt', hours: -15 },
@@ -41,11 +38,13 @@ const REMINDERS = [
 
 /** The reminders of a booking's present status, earliest first. Each is stale from `until`. */
 export const remindersOf = (booking) =>
-  REMINDERS.filter(({ status }) => status === booking.status).map(({ name, from, hours }) => ({
-    name,
-    at: addHours(booking[from], hours),
-    until: hours < 0 ? booking[from] : Infinity,
-  }));
+  REMINDERS.filter(({ status }) => status === booking.status && !booking.returnRecordedAt).map(
+    ({ name, from, hours }) => ({
+      name,
+      at: addHours(booking[from], hours),
+      until: hours < 0 ? booking[from] : Infinity,
+    }),
+  );
 
 export const nextReminderAt = (booking, now) =>
   remindersOf(booking).find(({ at }) => at > now)?.at ?? null;

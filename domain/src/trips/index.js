@@ -1,4 +1,7 @@
+export * from './acceptance.js';
+export * from './custody.js';
 export * from './deadlines.js';
+export * from './history.js';
 export * from './refunds.js';
 export * from './schemas.js';
 export * from './statuses.js';

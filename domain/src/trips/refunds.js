@@ -10,13 +10,19 @@ export const refundableCents = ({ acceptedAt, totalCents, refundCents }) =>
 export const lateCancellationCents = (subtotalCents) =>
   Math.floor((subtotalCents * (100 - LATE_REFUND_PERCENT)) / 100);
 
+/** 'late' costs the renter; 'fee_waived' would have, had the trailer not been in doubt. */
+export function getCancellationCause({ startsAt, lateFeeWaived }, party, now) {
+  if (party !== 'renter' || !isLateToCancel(startsAt, now)) return null;
+  return lateFeeWaived ? 'fee_waived' : 'late';
+}
+
 /**
  * What follows if `party` cancels at `now`: `refundCents` goes back to the card, and `keptCents`
  * to the owner. A request has only a hold, so withdrawing it moves nothing.
  */
 export function cancellationTerms(booking, party, now) {
   if (booking.status === 'requested') return { refundCents: 0, keptCents: 0, late: false };
-  const late = party === 'renter' && isLateToCancel(booking.startsAt, now);
+  const late = getCancellationCause(booking, party, now) === 'late';
   const keptCents = late ? lateCancellationCents(booking.subtotalCents) : 0;
   const refundCents = Math.min(booking.totalCents - keptCents, refundableCents(booking));
   return { refundCents, keptCents, late };

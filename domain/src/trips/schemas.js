@@ -36,6 +36,8 @@ const optionalBody = (shape) =>
 
 export const declineSchema = optionalBody({ reason: noteField });
 
+export const pickupDenialSchema = optionalBody({ reason: noteField });
+
 export const cancelSchema = optionalBody({
   reason: noteField,
   refundCents: createDisplayedCentsField('refund').optional(),

@@ -30,6 +30,11 @@ export function findRangeProblem(stay, today) {
   return null;
 }
 
+/** The first day in `blocked` that rules a stay out. The owner must be there on its return day. */
+export const findTakenDay = (stay, blocked) =>
+  occupiedDays(stay).find((day) => blocked[day]) ??
+  (blocked[stay.endDate] === 'owner' ? stay.endDate : undefined);
+
 /** Why one trailer can't be had for a stay, or null. `blocked` maps days to 'owner' or 'booking'. */
 export function findStayProblem(stay, { today, minDays, blocked }) {
   const rangeProblem = findRangeProblem(stay, today);
@@ -38,9 +43,7 @@ export function findStayProblem(stay, { today, minDays, blocked }) {
     const message = `This trailer rents for at least ${formatCount(minDays, 'day')}.`;
     return problem('trip_too_short', 'endDate', message);
   }
-  const takenDay =
-    occupiedDays(stay).find((day) => blocked[day]) ??
-    (blocked[stay.endDate] === 'owner' && stay.endDate);
+  const takenDay = findTakenDay(stay, blocked);
   if (!takenDay) return null;
   const message = `This trailer isn’t available on ${formatDay(takenDay)}.`;
   return problem('dates_unavailable', 'startDate', message);

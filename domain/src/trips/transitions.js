@@ -1,4 +1,6 @@
 import { canReview } from '../reviews/index.js';
+import { canDenyPickup, isPickupUnderWay, mayHaveTakenTrailer } from './custody.js';
+import { getCancellationCause } from './refunds.js';
 import { PARTIES } from './statuses.js';
 
 export const ACTORS = [...PARTIES, 'staff', 'system'];
@@ -6,28 +8,92 @@ export const ACTORS = [...PARTIES, 'staff', 'system'];
 // A handover's actor is whoever gives its inspection the second confirmation.
 const CONFIRMERS = [...PARTIES, 'staff'];
 
+const REQUEST_END = { from: 'requested', effects: ['voidHold'] };
+const CANCELLATION = {
+  event: 'cancel',
+  from: 'accepted',
+  to: 'cancelled',
+  getCause: getCancellationCause,
+  effects: ['freeDates', 'settleCancellation'],
+};
+const LOSS = {
+  from: 'active',
+  to: 'disputed',
+  by: ['staff'],
+  effects: ['recordLoss', 'pauseListing'],
+};
+const COMPLETION_EFFECTS = ['openReviews', 'countTrip'];
+
 /**
- * Every way in which a booking can change state. `before` and `after` name the booking's deadline
- * that closes or opens the way; the deadline's own instant counts as after.
+ * Every way in which a booking can change state.
+ * - `before` and `after` name the booking's deadline that closes or opens the row; the deadline's
+ *   own instant counts as after. `unless(booking, now)` closes it too.
+ * - `getCause(booking, actor, now)` gives history's cause where the caller names none.
+ * - `effects` name what the server does in the same transaction, in order.
  */
 export const TRANSITIONS = [
-  { event: 'accept', from: 'requested', to: 'accepted', by: ['owner'], before: 'respondBy' },
   {
-    event: 'decline',
+    event: 'accept',
     from: 'requested',
+    to: 'accepted',
+    by: ['owner'],
+    before: 'respondBy',
+    effects: ['recordAcceptance', 'schedulePayout'],
+  },
+  {
+    ...REQUEST_END,
+    event: 'decline',
     to: 'declined',
     by: ['owner', 'system'],
     before: 'respondBy',
   },
-  { event: 'cancel', from: 'requested', to: 'cancelled', by: ['renter'], before: 'respondBy' },
-  { event: 'expire', from: 'requested', to: 'expired', by: ['system'], after: 'respondBy' },
-  { event: 'cancel', from: 'accepted', to: 'cancelled', by: PARTIES },
-  { event: 'pickup', from: 'accepted', to: 'active', by: CONFIRMERS },
-  { event: 'return', from: 'active', to: 'returned', by: CONFIRMERS },
-  { event: 'escalate', from: 'active', to: 'disputed', by: ['staff'], after: 'dueAt' },
-  { event: 'claim', from: 'returned', to: 'disputed', by: PARTIES, before: 'claimBy' },
-  { event: 'complete', from: 'returned', to: 'completed', by: ['system'], after: 'claimBy' },
-  { event: 'resolve', from: 'disputed', to: 'completed', by: ['staff'] },
+  {
+    ...REQUEST_END,
+    event: 'cancel',
+    to: 'cancelled',
+    by: ['renter', 'staff'],
+    before: 'respondBy',
+  },
+  {
+    ...REQUEST_END,
+    event: 'expire',
+    to: 'expired',
+    by: ['system'],
+    after: 'respondBy',
+    getCause: ({ captureFailed }) => (captureFailed ? 'capture_failed' : null),
+  },
+  { ...CANCELLATION, by: ['renter'], unless: mayHaveTakenTrailer },
+  { ...CANCELLATION, by: ['owner'], unless: isPickupUnderWay },
+  { ...CANCELLATION, by: ['staff', 'system'] },
+  { event: 'pickup', from: 'accepted', to: 'active', by: CONFIRMERS, effects: ['unblockPayout'] },
+  { event: 'return', from: 'active', to: 'returned', by: CONFIRMERS, effects: ['openClaimWindow'] },
+  { ...LOSS, event: 'escalate', after: 'dueAt', getCause: () => 'never_returned' },
+  { ...LOSS, event: 'reportLoss' },
+  {
+    event: 'withdrawDispute',
+    from: 'disputed',
+    to: 'active',
+    by: ['staff'],
+    unless: ({ lossCause }) => !lossCause,
+    effects: ['clearLoss'],
+  },
+  { event: 'claim', from: 'returned', to: 'disputed', by: PARTIES, before: 'claimBy', effects: [] },
+  {
+    event: 'complete',
+    from: 'returned',
+    to: 'completed',
+    by: ['system'],
+    after: 'claimBy',
+    effects: COMPLETION_EFFECTS,
+  },
+  {
+    event: 'resolve',
+    from: 'disputed',
+    to: 'completed',
+    by: ['staff'],
+    getCause: ({ lossCause }) => lossCause,
+    effects: [...COMPLETION_EFFECTS, 'cancelTripsOfLostTrailer'],
+  },
 ];
 
 /** The transitions that time alone brings about. */
@@ -35,11 +101,12 @@ export const LAPSES = TRANSITIONS.filter(({ by, after }) => after && by.includes
 
 const openTransitions = (booking, actor, now) =>
   TRANSITIONS.filter(
-    ({ from, by, before, after }) =>
+    ({ from, by, before, after, unless }) =>
       from === booking.status &&
       by.includes(actor) &&
       (!before || now < booking[before]) &&
-      (!after || now >= booking[after]),
+      (!after || now >= booking[after]) &&
+      !unless?.(booking, now),
   );
 
 export const findTransition = (booking, event, actor, now) =>
@@ -49,10 +116,19 @@ export const findTransition = (booking, event, actor, now) =>
 export const findLapse = (booking, now) =>
   openTransitions(booking, 'system', now).find((transition) => LAPSES.includes(transition));
 
-/** What `actor` can do with a booking now. */
-export const actionsFor = (booking, actor, now) =>
-  [
-    ...openTransitions(booking, actor, now).map(({ event }) => event),
+/** What `actor` can do with a booking now. `acceptObstacle` comes from `findAcceptObstacle`. */
+export function actionsFor(booking, actor, now, acceptObstacle) {
+  // During a capture nothing else may happen; accepting again asks for its outcome.
+  if (booking.status === 'requested' && booking.captureId) {
+    return actor === 'owner' ? ['accept'] : [];
+  }
+  const canAccept = !acceptObstacle || acceptObstacle.canRetry;
+  return [
+    ...openTransitions(booking, actor, now)
+      .map(({ event }) => event)
+      .filter((event) => event !== 'accept' || canAccept),
+    actor === 'renter' && canDenyPickup(booking, now) && 'denyPickup',
     actor === 'renter' && booking.balanceDueCents > 0 && 'payBalance',
     PARTIES.includes(actor) && canReview(booking, actor, now) && 'review',
   ].filter(Boolean);
+}

@@ -25,14 +25,16 @@ const bookingThatIs = (status) => ({
 describe('the transition table', () => {
   const EVENTS = [...new Set(TRANSITIONS.map(({ event }) => event))];
   const ALWAYS = [
-    'accepted renter cancel cancelled',
     'accepted owner cancel cancelled',
+    'accepted staff cancel cancelled',
+    'accepted system cancel cancelled',
     'accepted renter pickup active',
     'accepted owner pickup active',
     'accepted staff pickup active',
     'active renter return returned',
     'active owner return returned',
     'active staff return returned',
+    'active staff reportLoss disputed',
     'disputed staff resolve completed',
   ];
 
@@ -55,6 +57,8 @@ describe('the transition table', () => {
         'requested owner decline declined',
         'requested system decline declined',
         'requested renter cancel cancelled',
+        'requested staff cancel cancelled',
+        'accepted renter cancel cancelled',
         'returned renter claim disputed',
         'returned owner claim disputed',
       ]),

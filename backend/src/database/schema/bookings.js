@@ -1,4 +1,4 @@
-import { ACTORS, BOOKING_STATUSES, OPEN_STATUSES } from '@towfolk/domain/trips';
+import { ACTORS, BOOKING_STATUSES, LOSS_CAUSES, OPEN_STATUSES } from '@towfolk/domain/trips';
 import { sql } from 'drizzle-orm';
 import {
   bigserial,
@@ -20,6 +20,7 @@ import { coverageTier, listings, trailerType } from './listings.js';
 
 export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
 export const tripActor = pgEnum('trip_actor', ACTORS);
+export const lossCause = pgEnum('loss_cause', LOSS_CAUSES);
 
 const isOpen = sql.raw(`status in ('${OPEN_STATUSES.join("', '")}')`);
 
@@ -58,7 +59,7 @@ export const bookings = pgTable(
     captureId: uuid(),
     captureFailed: boolean().notNull().default(false),
 
-    // Frozen from the listing: later edits don't reach a booking.
+    // Frozen from the listing: of later edits, only the pickup notes reach a booking.
     title: text().notNull(),
     type: trailerType().notNull(),
     coverPhotoId: uuid().notNull(),
@@ -70,6 +71,20 @@ export const bookings = pgTable(
     pickupNotes: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
+
+    // Each party has submitted or confirmed the pickup inspection.
+    renterRecordedPickup: boolean().notNull().default(false),
+    ownerRecordedPickup: boolean().notNull().default(false),
+    // The renter's "I didn't take it", and the support conversation that it opened.
+    pickupDeniedAt: instant(),
+    pickupDenialConversationId: uuid(),
+    // When the server received the return inspection.
+    returnRecordedAt: instant(),
+    // Set when an agent disputes the trip before its return.
+    lossCause: lossCause(),
+    // The renter was told that the trailer is in doubt, and may cancel for a full refund.
+    lateFeeWaived: boolean().notNull().default(false),
+    takedownReason: text(),
 
     createdAt: instant().notNull(),
     respondBy: instant().notNull(),
@@ -125,6 +140,8 @@ export const bookingHistory = pgTable(
   {
     seq: bigserial({ mode: 'number' }).primaryKey(),
     bookingId: idOf(bookings),
+    event: text().notNull(),
+    cause: text(),
     status: bookingStatus().notNull(),
     actor: tripActor().notNull(),
     // Also when an agent acted as one of the parties.

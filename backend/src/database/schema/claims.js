@@ -32,12 +32,17 @@ export const claims = pgTable(
     refundCents: integer(),
     decisionReason: text(),
     decidedAt: instant(),
+    // An agent withdrew it since the trailer turned up. The trip can have another claim.
+    withdrawnAt: instant(),
   },
   (table) => [
-    uniqueIndex().on(table.bookingId),
+    index('claims_by_booking').on(table.bookingId),
+    uniqueIndex('claims_one_per_booking')
+      .on(table.bookingId)
+      .where(sql`withdrawn_at is null`),
     index('claims_open')
       .on(table.createdAt, table.id)
-      .where(sql`decided_at is null`),
+      .where(sql`decided_at is null and withdrawn_at is null`),
     index('claims_open_by_owner')
       .on(table.ownerId)
       .where(sql`decided_at is null`),

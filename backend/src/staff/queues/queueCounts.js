@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_QUEUE_COUNT } from '@towfolk/domain/staff';
 import { count, eq, isNull, min, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
+import { awaitsDecision } from '../../claims/claimRows.js';
 import { Database } from '../../database/database.js';
 import { claims } from '../../database/schema/claims.js';
 import { paymentOperations } from '../../database/schema/payments.js';
@@ -14,7 +15,7 @@ import { isPendingCheck } from '../../verification/idChecks.js';
 const QUEUES = {
   ids: { since: idChecks.submittedAt, where: isPendingCheck },
   tickets: { since: tickets.since, where: eq(tickets.status, 'waiting') },
-  disputes: { since: claims.createdAt, where: isNull(claims.decidedAt) },
+  disputes: { since: claims.createdAt, where: awaitsDecision },
   reports: { since: reports.createdAt, where: isNull(reports.resolvedAt) },
   payments: {
     since: paymentOperations.createdAt,

@@ -1,21 +1,18 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Accounts } from '../../accounts/accounts.js';
-import { Cancellations } from '../../bookings/cancellations.js';
+import { RequestClosures } from '../../bookings/requestClosures.js';
 import { CLOCK } from '../../config/parts.js';
 import { conflict } from '../../http/refusal.js';
 import { Notifier } from '../../notifications/notifier.js';
 import { AuditLog } from '../audit/auditLog.js';
 import { assertHasAccount } from './people.js';
 
-// The other side of a request isn't told about the suspension.
-const DECLINE_REASON = 'Towfolk can’t go ahead with this request.';
-
 /** A suspension ends open requests, and leaves trips that are paid for to finish. */
 @Injectable()
-@Dependencies(AuditLog, Accounts, Cancellations, Notifier, CLOCK)
+@Dependencies(AuditLog, Accounts, RequestClosures, Notifier, CLOCK)
 export class Suspensions {
-  constructor(audit, accounts, cancellations, notifier, clock) {
-    Object.assign(this, { audit, accounts, cancellations, notifier, clock });
+  constructor(audit, accounts, closures, notifier, clock) {
+    Object.assign(this, { audit, accounts, closures, notifier, clock });
   }
 
   suspend(staffEmail, userId, reason) {
@@ -26,7 +23,7 @@ export class Suspensions {
         suspendedAt: this.clock.now(),
         suspensionReason: reason,
       });
-      await this.cancellations.declineAllOf(tx, userId, DECLINE_REASON);
+      await this.closures.declineAllOf(tx, userId);
       await this.#tell(tx, userId, {
         title: 'Your account is suspended',
         body: `You can’t book or list for now. If you think this is a mistake, contact support. Reason: ${reason}`,

@@ -1,19 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Cancellations } from '../../bookings/cancellations.js';
+import { TrailerIncidents } from '../../bookings/trailerIncidents.js';
 import { conflict } from '../../http/refusal.js';
 import { Listings } from '../../listings/listings.js';
 import { ListingStatus } from '../../listings/listingStatus.js';
 import { Notifier } from '../../notifications/notifier.js';
 import { AuditLog } from '../audit/auditLog.js';
 
-const DECLINE_REASON = 'This trailer is no longer listed.';
-
-/** A takedown ends open requests, and leaves trips that are paid for to finish. */
+/** A takedown ends open requests, and warns the renters of trips that are paid for. */
 @Injectable()
-@Dependencies(AuditLog, Listings, ListingStatus, Cancellations, Notifier)
+@Dependencies(AuditLog, Listings, ListingStatus, TrailerIncidents, Notifier)
 export class Takedowns {
-  constructor(audit, listings, status, cancellations, notifier) {
-    Object.assign(this, { audit, listings, status, cancellations, notifier });
+  constructor(audit, listings, status, incidents, notifier) {
+    Object.assign(this, { audit, listings, status, incidents, notifier });
   }
 
   takeDown(staffEmail, listingId, reason) {
@@ -21,7 +19,7 @@ export class Takedowns {
       const { ownerId, title, takedownReason } = await this.listings.lock(tx, listingId);
       if (takedownReason) throw conflict('already_decided', 'This listing is already taken down.');
       await this.status.takeDown(tx, listingId, reason);
-      await this.cancellations.declineAllFor(tx, listingId, DECLINE_REASON);
+      await this.incidents.announceTakedown(tx, listingId, reason);
       await this.#tell(tx, ownerId, {
         title: 'We took your listing down',
         body: `“${title}” is hidden until support restores it. Reason: ${reason}`,
@@ -35,6 +33,7 @@ export class Takedowns {
       const { ownerId, title, takedownReason } = await this.listings.lock(tx, listingId);
       if (!takedownReason) throw conflict('already_decided', 'This listing isn’t taken down.');
       await this.status.restore(tx, listingId);
+      await this.incidents.announceRestoration(tx, listingId);
       await this.#tell(tx, ownerId, {
         title: 'Your listing is restored',
         body: `Resume “${title}” whenever you’re ready. ${reason}`,

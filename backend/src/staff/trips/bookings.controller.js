@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { claimDecisionSchema } from '@towfolk/domain/claims';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import {
+  disputeSchema,
   handoverConfirmationSchema,
   handoverRecordSchema,
   refundSchema,
@@ -70,10 +71,20 @@ export class StaffBookingsController {
     return this.desk.refund(staffEmail, id, refund);
   }
 
-  @Action('dispute', staffReasonSchema)
-  @ApiOperation({ summary: 'Dispute an active booking whose trailer wasn’t returned' })
+  @Action('dispute', disputeSchema)
+  @ApiOperation({
+    summary: 'Dispute an active booking whose trailer is missing, wrecked or stolen',
+  })
   openDispute(staffEmail, id, report) {
     return this.desk.openDispute(staffEmail, id, report);
+  }
+
+  @Action('withdraw-dispute', staffReasonSchema)
+  @ApiOperation({
+    summary: 'Withdraw a dispute opened before the return; the booking is active again',
+  })
+  withdrawDispute(staffEmail, id, withdrawal) {
+    return this.desk.withdrawDispute(staffEmail, id, withdrawal);
   }
 
   @Action('decide', claimDecisionSchema)

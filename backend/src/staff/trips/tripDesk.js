@@ -65,9 +65,16 @@ export class TripDesk {
     });
   }
 
-  openDispute(staffEmail, bookingId, { reason }) {
+  openDispute(staffEmail, bookingId, { reason, cause }) {
     return this.audit.act(staffEmail, 'trip_disputed', async (tx) => {
-      await this.claims.openAsStaff(tx, bookingId, { reason });
+      await this.claims.openAsStaff(tx, bookingId, { reason, cause });
+      return { bookingId, note: reason };
+    });
+  }
+
+  withdrawDispute(staffEmail, bookingId, { reason }) {
+    return this.audit.act(staffEmail, 'dispute_withdrawn', async (tx) => {
+      await this.claims.withdrawAsStaff(tx, bookingId, { reason });
       return { bookingId, note: reason };
     });
   }

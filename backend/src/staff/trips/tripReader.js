@@ -1,7 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { BookingsPresenter } from '../../bookings/bookings.presenter.js';
 import { MessageHistory } from '../../chat/messageHistory.js';
+import { awaitsDecision, isClaimOf } from '../../claims/claimRows.js';
 import { ClaimsPresenter } from '../../claims/claims.presenter.js';
 import { Database } from '../../database/database.js';
 import { fetchPage } from '../../database/paging.js';
@@ -13,7 +14,7 @@ import { selectTrips } from '../records/directory.js';
 import { ReviewModeration } from '../reviews/reviewModeration.js';
 import { StaffPresenter } from '../staff.presenter.js';
 
-const isItsClaim = eq(claims.bookingId, bookings.id);
+const isItsClaim = isClaimOf(bookings.id);
 
 @Injectable()
 @Dependencies(
@@ -41,12 +42,20 @@ export class TripReader {
   async read(id) {
     const { booking, renter, owner, claim } = await this.#find(id);
     const { items, setAside } = await this.inspections.listFor(this.db, id);
+    const withdrawnClaims = await this.db
+      .select()
+      .from(claims)
+      .where(and(eq(claims.bookingId, id), isNotNull(claims.withdrawnAt)))
+      .orderBy(claims.createdAt);
     return {
       ...(await this.trips.forStaff(booking)),
       ...this.presenter.tripWithParties({ booking, renter, owner }),
       inspections: Object.fromEntries(items.map((inspection) => [inspection.kind, inspection])),
       setAsideInspections: setAside,
       claim: claim && this.claimsPresenter.claim(claim, booking, 'staff'),
+      withdrawnClaims: withdrawnClaims.map((row) =>
+        this.claimsPresenter.claim(row, booking, 'staff'),
+      ),
       reviews: await this.moderation.listReviews(id),
     };
   }
@@ -58,7 +67,7 @@ export class TripReader {
   /** The trips whose claims wait for a decision, oldest first. */
   listDisputes(page) {
     return fetchPage(selectTrips(this.db, { claim: claims }).innerJoin(claims, isItsClaim), page, {
-      where: isNull(claims.decidedAt),
+      where: awaitsDecision,
       by: [claims.createdAt, claims.id],
       ascending: true,
       keyOf: ({ claim }) => [claim.createdAt, claim.id],

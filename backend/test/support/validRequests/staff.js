@@ -154,6 +154,11 @@ export const STAFF_REQUESTS = {
     refundedCents: 0,
   }),
   'POST /staff/bookings/{id}/dispute': defineNewTripRequest(createOverdueTrip, 'owner', REASON),
+  'POST /staff/bookings/{id}/withdraw-dispute': async ({ api, staff }) => {
+    const { owner, booking } = await createOverdueTrip(api);
+    await staff.post(`/staff/bookings/${booking.id}/dispute`, REASON).expect(204);
+    return { party: owner, params: { id: booking.id }, body: REASON };
+  },
   'POST /staff/bookings/{id}/decide': defineNewTripRequest(disputedTrip, 'owner', {
     ...REASON,
     damageCents: 300_00,

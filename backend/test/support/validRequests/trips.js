@@ -20,6 +20,12 @@ async function createTripWithBalance(api) {
   return trip;
 }
 
+async function createUncollectedTrip(api) {
+  const trip = await acceptedTrip(api);
+  api.setClock(trip.booking.dueAt);
+  return trip;
+}
+
 export const TRIP_REQUESTS = {
   'POST /bookings': async ({ api, listing }) => ({
     party: await api.signUp(),
@@ -37,6 +43,9 @@ export const TRIP_REQUESTS = {
   }),
   'POST /bookings/{id}/cancel': defineNewTripRequest(acceptedTrip, 'renter', {
     refundCents: 207_00,
+  }),
+  'POST /bookings/{id}/deny-pickup': defineNewTripRequest(createUncollectedTrip, 'renter', {
+    reason: 'The host never came.',
   }),
 
   'GET /inspections': ({ renter, booking }) => ({

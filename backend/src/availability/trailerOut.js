@@ -1,0 +1,26 @@
+import { addHours } from '@towfolk/domain/dates';
+import { OVERDUE_HOURS } from '@towfolk/domain/trips';
+import { sql } from 'drizzle-orm';
+import { bookings } from '../database/schema/bookings.js';
+
+// A trailer is out while a trip on it is overdue (see `isOverdue`) or disputed before its return.
+// The text ends at the comparison's right operand, so that raw SQL and Drizzle can each bind it.
+export const KEEPS_TRAILER_OUT_AT = `out_trip.status in ('accepted', 'active', 'disputed')
+  and case
+    when out_trip.loss_cause is not null then '-infinity'
+    when out_trip.return_recorded_at is not null then null
+    when out_trip.status = 'active' then out_trip.due_at
+    when out_trip.status = 'accepted' and out_trip.renter_recorded_pickup
+      and out_trip.pickup_denied_at is null then out_trip.due_at
+  end <=`;
+
+export const getOverdueCutoff = (now) => addHours(now, -OVERDUE_HOURS);
+
+/** An SQL condition. `listingId` is a value or a column; `filter` may refer to `out_trip`. */
+export const isTrailerOut = (listingId, now, filter = sql`true`) =>
+  sql`exists (select from bookings out_trip where out_trip.listing_id = ${listingId}
+    and ${sql.raw(KEEPS_TRAILER_OUT_AT)} ${getOverdueCutoff(now)} and ${filter})`;
+
+/** An SQL condition on `bookings`: an earlier trip still has the trailer. */
+export const followsOutTrip = (now) =>
+  isTrailerOut(bookings.listingId, now, sql`out_trip.starts_at < ${bookings.startsAt}`);

@@ -1,0 +1,41 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { OPEN_STATUSES } from '@towfolk/domain/trips';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
+import { bookings } from '../database/schema/bookings.js';
+import { ListingEdits } from '../listings/listingEdits.js';
+import { BookingTransitions } from './bookingTransitions.js';
+
+// With a street address, moving the pin only corrects it. Without one, the pin is the address.
+const isAtAddressOf = ({ address, approxCity, lat, lng }) =>
+  and(
+    eq(bookings.address, address),
+    address
+      ? eq(bookings.approxCity, approxCity)
+      : and(eq(bookings.lat, lat), eq(bookings.lng, lng)),
+  );
+
+/** Copies a listing's new pickup notes to the trips that still have to go to that address. */
+@Injectable()
+@Dependencies(ListingEdits, BookingTransitions)
+export class PickupNotes {
+  constructor(edits, transitions) {
+    this.transitions = transitions;
+    edits.onChanged((tx, listing) => this.#copyToTrips(tx, listing));
+  }
+
+  async #copyToTrips(tx, listing) {
+    const { id, status, pickupNotes } = listing;
+    if (status === 'draft') return;
+    const outdated = await this.transitions.lockAll(
+      tx,
+      and(
+        eq(bookings.listingId, id),
+        inArray(bookings.status, OPEN_STATUSES),
+        isNull(bookings.claimBy),
+        ne(bookings.pickupNotes, pickupNotes),
+        isAtAddressOf(listing),
+      ),
+    );
+    for (const booking of outdated) await this.transitions.update(tx, booking, { pickupNotes });
+  }
+}

@@ -1,0 +1,37 @@
+import { formatDay } from '../format/index.js';
+import { listOutDays } from './custody.js';
+import { findTakenDay } from './stay.js';
+
+const createObstacle = (code, message, canRetry = false) => ({ code, message, canRetry });
+
+/**
+ * Why the owner can't accept a request, as `{ code, message, canRetry }`, or null. With `canRetry`,
+ * another attempt may succeed. `blocked` maps the listing's days to 'owner' or 'booking'.
+ */
+export function findAcceptObstacle(booking, facts) {
+  const { isOwnerEligible, isRenterEligible, blocked, isTrailerOut, today } = facts;
+  if (!isOwnerEligible) {
+    return createObstacle('verification_required', 'Verify your ID to accept this request.');
+  }
+  if (!isRenterEligible) {
+    const message = 'This renter’s ID isn’t verified right now, so the request can’t be accepted.';
+    return createObstacle('renter_unverified', message);
+  }
+  const takenDay = findTakenDay(booking, blocked);
+  if (takenDay) {
+    const message =
+      blocked[takenDay] === 'owner'
+        ? `You blocked ${formatDay(takenDay)}. Open that day on the calendar to accept this request.`
+        : `Another trip has ${formatDay(takenDay)}.`;
+    return createObstacle('dates_unavailable', message);
+  }
+  if (isTrailerOut && listOutDays(today).includes(booking.startDate)) {
+    const message = 'This trailer isn’t back from its last trip. Record its return to accept.';
+    return createObstacle('trailer_out', message);
+  }
+  if (booking.captureFailed) {
+    const message = 'The renter’s card couldn’t be charged. We’ve asked them to sort it out.';
+    return createObstacle('capture_failed', message, true);
+  }
+  return null;
+}

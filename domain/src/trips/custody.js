@@ -1,0 +1,44 @@
+// Who has the trailer, as far as a booking's records tell.
+import { addHours, listDays } from '../dates/index.js';
+
+export const OVERDUE_HOURS = 1;
+/** A renter is warned this long before their pickup if the trailer is still out. */
+export const OUT_WARNING_HOURS = 24;
+
+/** Why a trip is disputed before its return. */
+export const LOSS_CAUSES = ['never_returned', 'wreck', 'theft'];
+
+/** The renter has submitted or confirmed the pickup inspection. */
+export const isPickupUnderWay = ({ renterRecordedPickup }) => Boolean(renterRecordedPickup);
+
+/** The renter of an accepted trip may have left with the trailer, so they can't cancel alone. */
+export const mayHaveTakenTrailer = (booking, now) =>
+  isPickupUnderWay(booking) ||
+  (Boolean(booking.ownerRecordedPickup) && now >= new Date(booking.startsAt)) ||
+  now >= new Date(booking.dueAt);
+
+export const canDenyPickup = (booking, now) =>
+  booking.status === 'accepted' && !booking.pickupDeniedAt && mayHaveTakenTrailer(booking, now);
+
+const isWithRenter = (booking) =>
+  booking.status === 'active' ||
+  (booking.status === 'accepted' && isPickupUnderWay(booking) && !booking.pickupDeniedAt);
+
+/** The backend's availability/trailerOut.js mirrors this in SQL. */
+export const isOverdue = (booking, now) =>
+  isWithRenter(booking) &&
+  !booking.returnRecordedAt &&
+  new Date(now) >= addHours(booking.dueAt, OVERDUE_HOURS);
+
+/** The days for which a trailer that is still out can't be requested. */
+export const listOutDays = (today) => listDays(today, 2);
+
+/** Whether this trip's renter must hear that an earlier trip still has the trailer. */
+export const awaitsTrailer = (booking, now) =>
+  booking.status === 'accepted' &&
+  !isPickupUnderWay(booking) &&
+  now >= addHours(booking.startsAt, -OUT_WARNING_HOURS);
+
+/** Pickup notes may hold a gate code, so they leave the trip at the return. */
+export const sharesPickupNotes = ({ status, lossCause }) =>
+  status === 'accepted' || status === 'active' || (status === 'disputed' && Boolean(lossCause));
