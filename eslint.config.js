@@ -9,8 +9,8 @@ import globals from 'globals';
 const BACKEND_LAYERS = [
   ['config', 'http', 'clock', 'database', 'queue', 'mail', 'health'],
   ['accounts', 'sessions', 'realtime', 'photos', 'places', 'notifications', 'verification'],
-  ['availability', 'listings', 'search', 'saved'],
-  ['payments', 'payouts', 'chat'],
+  ['availability', 'tax', 'listings', 'search', 'saved'],
+  ['ledger', 'payments', 'payouts', 'chat'],
   ['bookings'],
   ['inspections', 'claims', 'reviews'],
   ['support', 'hosting', 'staff', 'closing', 'timers'],

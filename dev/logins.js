@@ -12,4 +12,5 @@ export const DEV_LOGINS = {
   newcomer: login('newcomer', 'Nora Bennett', 'New to Towfolk, no ID yet'),
 };
 
-export const DEV_STAFF_EMAILS = ['agent@towfolk.test', 'lead@towfolk.test'];
+export const DEV_LEAD_EMAIL = 'lead@towfolk.test';
+export const DEV_STAFF_EMAILS = ['agent@towfolk.test', DEV_LEAD_EMAIL];

@@ -133,6 +133,8 @@ const ACCESS_TABLE = [
 
   [401, 401, 401, 200, 'GET /staff/payments'],
   [401, 401, 401, 204, 'POST /staff/payments/{id}/retry'],
+  [401, 401, 401, 200, 'GET /staff/tax-rates'],
+  [401, 401, 401, 200, 'PUT /staff/tax-rates/{state}'],
 
   [401, 401, 401, 200, 'GET /staff/people'],
   [401, 401, 401, 200, 'GET /staff/people/{id}'],

@@ -25,6 +25,7 @@ const serverSettings = z.object({
   SESSION_SECRET: z.string().min(32, 'must be at least 32 characters'),
   GOOGLE_CLIENT_IDS: commaList(z.string()),
   STAFF_EMAILS: commaList(z.email().toLowerCase()),
+  STAFF_LEAD_EMAILS: commaList(z.email().toLowerCase()).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   PHOTO_DIR: z.string().transform((path) => resolve(path)),
@@ -56,6 +57,10 @@ export function readSettings(environment, schema = serverSettings) {
     Object.entries(environment).filter(([, value]) => value !== ''),
   );
   const { data, error } = schema.safeParse(values);
+  const unknownLead = data?.STAFF_LEAD_EMAILS?.find((email) => !data.STAFF_EMAILS.includes(email));
+  if (unknownLead) {
+    throw new SettingsError([`STAFF_LEAD_EMAILS: ${unknownLead} is not in STAFF_EMAILS`]);
+  }
   if (data) return data;
   throw new SettingsError(
     error.issues.map(({ path: [name], message }) =>

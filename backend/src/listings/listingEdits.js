@@ -8,7 +8,7 @@ import { parseOrRefuse } from '../http/validation.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { Gazetteer } from '../places/gazetteer.js';
 import { JobQueue } from '../queue/jobQueue.js';
-import { assertComplete, assertNotTakenDown } from './listingChecks.js';
+import { assertComplete, assertNotTakenDown, assertRatesInRange } from './listingChecks.js';
 import { Listings } from './listings.js';
 
 /** Handled in hosting, which can tell whether a trip still shows the photo. */
@@ -64,6 +64,7 @@ export class ListingEdits {
 
   async #apply(tx, listing, fields) {
     const changes = { ...fields, ...this.#checkSpecs(listing, fields), ...this.#locate(fields) };
+    assertRatesInRange({ ...listing, ...changes });
     if (listing.status !== 'draft') assertComplete({ ...listing, ...changes });
     if (changes.photoIds) await this.#replacePhotos(tx, listing, changes.photoIds);
     const changed = await this.listings.update(tx, listing.id, changes);

@@ -1,12 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { findUnbookableReason } from '@towfolk/domain/listings';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { Availability } from '../availability/availability.js';
 import { CLOCK } from '../config/parts.js';
 import { users } from '../database/schema/accounts.js';
 import { listings } from '../database/schema/listings.js';
 import { conflict, notFound } from '../http/refusal.js';
 import { Realtime } from '../realtime/realtime.js';
+import { LISTING_TAX_RATE } from '../tax/taxRates.js';
+
+const LISTING_WITH_TAX_RATE = { ...getTableColumns(listings), taxRate: sql.raw(LISTING_TAX_RATE) };
 
 /** Finds listings for those who may see them, and stores changes that others have checked. */
 @Injectable()
@@ -76,7 +79,7 @@ export class Listings {
 
   async #find(db, id, isAllowed) {
     const [found] = await db
-      .select({ listing: listings, owner: users })
+      .select({ listing: LISTING_WITH_TAX_RATE, owner: users })
       .from(listings)
       .innerJoin(users, eq(users.id, listings.ownerId))
       .where(and(eq(listings.id, id), ne(listings.status, 'deleted')));

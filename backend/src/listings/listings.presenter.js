@@ -9,6 +9,7 @@ const PUBLIC_COLUMNS = [
   ...['id', 'ownerId', 'status', 'type', 'title', 'description', 'rules', 'photoIds'],
   ...['capacityLb', 'lengthFt', 'hitch', 'emptyWeightLb', 'deckWidthIn', 'axles', 'brakes', 'plug'],
   ...['gear', 'specs', 'dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
+  ...['weekPriceCents', 'monthPriceCents'],
   ...['approxCity', 'state', 'timeZone', 'ratingAvg', 'ratingCount'],
 ];
 const PRIVATE_COLUMNS = [

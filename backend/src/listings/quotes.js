@@ -1,5 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { countTripDays, COVERAGE_TIERS, meetsCoverage, priceTrip } from '@towfolk/domain/pricing';
+import {
+  buildPriceTerms,
+  countTripDays,
+  COVERAGE_TIERS,
+  meetsCoverage,
+  priceTrip,
+} from '@towfolk/domain/pricing';
 import { Availability } from '../availability/availability.js';
 import { invalid } from '../http/refusal.js';
 
@@ -10,7 +16,10 @@ export class Quotes {
     this.availability = availability;
   }
 
-  /** What a stay costs. Refuses one that the listing's terms or calendar rule out. */
+  /**
+   * What a stay costs, for a `listing` from `Listings.find…`, which has its `taxRate`. Refuses a stay
+   * that the listing's terms or calendar rule out.
+   */
   async price(db, listing, { startDate, endDate, coverageTier = listing.minCoverageTier }) {
     const { dayPriceCents, minCoverageTier } = listing;
     const stay = { startDate, endDate };
@@ -19,7 +28,8 @@ export class Quotes {
       const message = `The host asks for at least ${COVERAGE_TIERS[minCoverageTier].name} coverage.`;
       throw invalid({ coverageTier: message }, 'coverage_too_low');
     }
-    const amounts = priceTrip({ dayPriceCents, days: countTripDays(stay), coverageTier });
-    return { ...stay, coverageTier, dayPriceCents, ...amounts };
+    const priceTerms = buildPriceTerms({ ...listing, coverageTier });
+    const amounts = priceTrip({ ...priceTerms, days: countTripDays(stay) });
+    return { ...stay, coverageTier, dayPriceCents, priceTerms, ...amounts };
   }
 }

@@ -1,10 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { priceTrip } from '@towfolk/domain/pricing';
 import { PhotoLinks } from '../photos/photoLinks.js';
+import { LISTING_TAX_RATE } from '../tax/taxRates.js';
 
 /** What a card needs of a listing's row. The exact point is never read. */
 export const CARD_COLUMNS = `id, type, title, photo_ids[1] as "coverPhotoId",
   day_price_cents as "dayPriceCents", min_coverage_tier as "minCoverageTier",
+  week_price_cents as "weekPriceCents", month_price_cents as "monthPriceCents",
+  ${LISTING_TAX_RATE} as "taxRate",
   capacity_lb as "capacityLb", length_ft as "lengthFt", hitch, approx_city as "approxCity",
   public_lat as "publicLat", public_lng as "publicLng",
   rating_avg as "ratingAvg", rating_count as "ratingCount"`;
@@ -18,13 +21,15 @@ export class SearchPresenter {
 
   /** From CARD_COLUMNS or a whole row. With `days`, it has the total that checkout would show. */
   card(row, { days, distanceMi } = {}) {
-    const { dayPriceCents, minCoverageTier: coverageTier } = row;
+    const price = days && priceTrip({ ...row, days, coverageTier: row.minCoverageTier });
     return {
       id: row.id,
       type: row.type,
       title: row.title,
       photoUrl: this.photoLinks.public(row.coverPhotoId ?? row.photoIds[0]).cardUrl,
-      dayPriceCents,
+      dayPriceCents: row.dayPriceCents,
+      weekPriceCents: row.weekPriceCents,
+      monthPriceCents: row.monthPriceCents,
       capacityLb: row.capacityLb,
       lengthFt: row.lengthFt,
       hitch: row.hitch,
@@ -32,7 +37,8 @@ export class SearchPresenter {
       ratingAvg: row.ratingAvg,
       ratingCount: row.ratingCount,
       distanceMi,
-      totalCents: days && priceTrip({ dayPriceCents, days, coverageTier }).totalCents,
+      totalCents: price?.totalCents,
+      savingCents: price?.savingCents,
     };
   }
 }

@@ -1,15 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { assertVerified } from '../accounts/standing.js';
-import { ACCESS } from '../http/access.js';
-import { Refusal } from '../http/refusal.js';
+import { isLead } from '../config/leads.js';
+import { SETTINGS } from '../config/parts.js';
+import { ACCESS, LEAD_ONLY } from '../http/access.js';
+import { forbidden, Refusal } from '../http/refusal.js';
 import { Sessions } from './sessions.js';
 
 @Injectable()
-@Dependencies(Reflector, Sessions)
+@Dependencies(Reflector, Sessions, SETTINGS)
 export class AccessGuard {
-  constructor(reflector, sessions) {
-    Object.assign(this, { reflector, sessions });
+  constructor(reflector, sessions, settings) {
+    Object.assign(this, { reflector, sessions, settings });
   }
 
   async canActivate(context) {
@@ -23,6 +25,10 @@ export class AccessGuard {
     if (holder) request.session = session;
     else if (access !== 'guest') throw new Refusal(401, 'signed_out', 'Sign in to continue.');
     if (access === 'verified') assertVerified(session.user);
+    const isLeadOnly = this.reflector.getAllAndOverride(LEAD_ONLY, route);
+    if (isLeadOnly && !isLead(this.settings, session.staffEmail)) {
+      throw forbidden('lead_only', 'Only a lead can do that.');
+    }
     return true;
   }
 }

@@ -6,10 +6,12 @@ import { InspectionsModule } from '../inspections/inspections.module.js';
 import { ListingsModule } from '../listings/listings.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { SupportModule } from '../support/support.module.js';
+import { TaxModule } from '../tax/tax.module.js';
 import { VerificationModule } from '../verification/verification.module.js';
 import { StaffAuditController } from './audit/audit.controller.js';
 import { AuditLog } from './audit/auditLog.js';
 import { AuditReader } from './audit/auditReader.js';
+import { StaffTaxRatesController } from './finance/taxRates.controller.js';
 import { IdDesk } from './ids/idDesk.js';
 import { StaffIdsController } from './ids/ids.controller.js';
 import { FailedPayments } from './payments/failedPayments.js';
@@ -47,10 +49,12 @@ import { TripReader } from './trips/tripReader.js';
     ListingsModule,
     PaymentsModule,
     SupportModule,
+    TaxModule,
     VerificationModule,
   ],
   controllers: [
     StaffAuditController,
+    StaffTaxRatesController,
     StaffIdsController,
     StaffPaymentsController,
     StaffQueuesController,

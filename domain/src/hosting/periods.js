@@ -13,7 +13,7 @@ export const chartMonths = (today) =>
     shiftMonth(monthOf(today), index + 1 - CHART_MONTHS),
   );
 
-const monthField = z
+export const monthField = z
   .string({ error: 'Enter a month, like 2027-01.' })
   .regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 

@@ -9,10 +9,16 @@ const INCHES = String.raw`(?:in\.?|inch|inches|"|'')`;
 const FEET_AND_INCHES = new RegExp(`^${DIGITS}[ -]?${FEET}(?:,?[ -]?${DIGITS} ?${INCHES}?)?$`, 'i');
 
 const buildUnitPattern = (words) => new RegExp(`^${DIGITS}(?:[ -]?(?:${words}))?$`, 'i');
-const DOLLARS = new RegExp(
-  String.raw`^(?:(?:us)?\$|usd)? ?${DIGITS} ?(?:\$|usd|dollars?|bucks)? ?(?:(?:/|a|per) ?day|daily)?$`,
-  'i',
-);
+const buildDollarsPattern = (nouns, adverb) =>
+  new RegExp(
+    String.raw`^(?:(?:us)?\$|usd)? ?${DIGITS} ?(?:\$|usd|dollars?|bucks)? ?(?:(?:/|a|per) ?(?:${nouns})|${adverb})?$`,
+    'i',
+  );
+const DOLLARS_BY_PERIOD = {
+  day: buildDollarsPattern('day', 'daily'),
+  week: buildDollarsPattern('week|wk', 'weekly'),
+  month: buildDollarsPattern('month|mo', 'monthly'),
+};
 
 const UNITS = {
   '': { pattern: new RegExp(`^${DIGITS}$`), example: '2' },
@@ -112,11 +118,11 @@ export const createDisplayedCentsField = (amountName) =>
   z.int32({ error: `Give the ${amountName} that was shown, in whole cents.` }).min(0);
 
 /** The form's side of `centsField`, with the same limits: "$1,250" or "19.99" becomes cents. */
-export function dollarsField(limits) {
+export function dollarsField({ period = 'day', ...limits }) {
   const unreadable = 'Enter dollars and cents, like 40 or 19.99.';
   return typedField(z.string(blankOr(limits.required, unreadable)), {
     required: limits.required,
-    read: (text) => Math.round(valueOf(text.match(DOLLARS)?.[1]) * 100),
+    read: (text) => Math.round(valueOf(text.match(DOLLARS_BY_PERIOD[period])?.[1]) * 100),
     checked: centsWithin(limits, unreadable),
   });
 }

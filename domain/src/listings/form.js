@@ -2,12 +2,15 @@
 // dollars, and the rules are split. They are read by the same fields that the API checks with.
 import { specsOf } from '../catalog/index.js';
 import { asTypedDollars, asTypedNumber, dollarsField, fieldErrors } from '../input/index.js';
+import { findRateErrors } from '../pricing/index.js';
 import { joinRules, splitRules } from './rules.js';
 import {
   DAY_PRICE_LIMITS,
   LISTING_FIELDS,
   listingSpecsField,
+  MONTH_PRICE_LIMITS,
   pickListingFields,
+  WEEK_PRICE_LIMITS,
 } from './schemas.js';
 
 const mapValues = (object, change) =>
@@ -32,10 +35,16 @@ export const formValuesOf = (listing) => ({
   pickedCity: listing.pickedCity ?? '',
   specs: withTypedNumbers(listing.specs),
   dayPriceCents: asTypedDollars(listing.dayPriceCents),
+  weekPriceCents: asTypedDollars(listing.weekPriceCents),
+  monthPriceCents: asTypedDollars(listing.monthPriceCents),
   rules: splitRules(listing.rules),
 });
 
-const typedPrice = dollarsField(DAY_PRICE_LIMITS);
+const TYPED_PRICES = {
+  dayPriceCents: dollarsField(DAY_PRICE_LIMITS),
+  weekPriceCents: dollarsField({ ...WEEK_PRICE_LIMITS, period: 'week' }),
+  monthPriceCents: dollarsField({ ...MONTH_PRICE_LIMITS, period: 'month' }),
+};
 
 // The form holds on to another type's specs, in case the owner switches back.
 const specsOfChosenType = ({ type, specs }) =>
@@ -47,7 +56,7 @@ export function readListingForm(values) {
   const schemas = {
     ...LISTING_FIELDS,
     specs: listingSpecsField(values.type),
-    dayPriceCents: typedPrice,
+    ...TYPED_PRICES,
   };
   const fields = {};
   const issues = [];
@@ -56,5 +65,10 @@ export function readListingForm(values) {
     if (error) issues.push(...error.issues.map((one) => ({ ...one, path: [name, ...one.path] })));
     else fields[name] = data;
   }
-  return { fields, errors: fieldErrors(issues) };
+  const rateErrors = findRateErrors(fields);
+  // The API refuses prices that disagree, so none is sent until they agree.
+  if (Object.keys(rateErrors).length) {
+    for (const name of Object.keys(TYPED_PRICES)) delete fields[name];
+  }
+  return { fields, errors: { ...fieldErrors(issues), ...rateErrors } };
 }

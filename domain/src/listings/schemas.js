@@ -10,11 +10,13 @@ import {
 import { centsField, choiceField, idField, numberField, textField } from '../input/index.js';
 import { describePublicTextProblem, publicTextField } from '../masking/index.js';
 import { MAX_PLACE_TEXT } from '../places/index.js';
-import { COVERAGE_TIER_IDS } from '../pricing/index.js';
+import { COVERAGE_TIER_IDS, MONTH_DAYS, WEEK_DAYS } from '../pricing/index.js';
 import { MAX_TRIP_DAYS } from '../trips/index.js';
 
 export const MAX_LISTING_PHOTOS = 20;
 export const DAY_PRICE_LIMITS = { min: 1_00, max: 2_000_00 };
+export const WEEK_PRICE_LIMITS = { ...DAY_PRICE_LIMITS, max: WEEK_DAYS * DAY_PRICE_LIMITS.max };
+export const MONTH_PRICE_LIMITS = { ...DAY_PRICE_LIMITS, max: MONTH_DAYS * DAY_PRICE_LIMITS.max };
 export const LISTING_TEXT_LIMITS = {
   title: 80,
   description: 2000,
@@ -57,6 +59,9 @@ export const LISTING_FIELDS = {
   address: privateText('address').overwrite(oneLine),
   pickupNotes: privateText('pickupNotes'),
   dayPriceCents: centsField(DAY_PRICE_LIMITS),
+  // Checked against the day price by `findRateErrors`.
+  weekPriceCents: centsField(WEEK_PRICE_LIMITS),
+  monthPriceCents: centsField(MONTH_PRICE_LIMITS),
   minDays: numberField({
     min: 1,
     max: MAX_TRIP_DAYS,

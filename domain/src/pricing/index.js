@@ -1,2 +1,5 @@
 export * from './coverage.js';
+export * from './lineItems.js';
 export * from './price.js';
+export * from './rent.js';
+export * from './tax.js';

@@ -26,6 +26,8 @@ export const STAFF_ACTIONS = {
   account_suspended: 'Suspended an account',
   account_reinstated: 'Reinstated an account',
   payment_retried: 'Retried a payment',
+  balance_lowered: 'Lowered a balance',
+  tax_rate_set: 'Set a tax rate',
 };
 
 const MAX_STAFF_REASON_LENGTH = 500;

@@ -22,5 +22,5 @@ export function useStayOffer({
   const problem = stay && findStayProblem(stay, { today, minDays, blocked });
   if (!stay || problem || !dayPriceCents) return { today, stay, problem };
   const terms = { dayPriceCents, coverageTier, days: countTripDays(stay) };
-  return { today, stay, price: { ...terms, ...priceTrip(terms) } };
+  return { today, stay, price: { ...terms, ...priceTrip({ ...listing, ...terms }) } };
 }

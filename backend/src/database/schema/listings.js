@@ -57,6 +57,8 @@ export const listings = pgTable(
     specs: jsonb().notNull().default({}),
 
     dayPriceCents: integer(),
+    weekPriceCents: integer(),
+    monthPriceCents: integer(),
     minDays: integer().notNull().default(1),
     handoverTime: text().notNull().default('09:00'),
     minCoverageTier: coverageTier().notNull().default('none'),

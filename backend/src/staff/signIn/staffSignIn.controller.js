@@ -2,6 +2,8 @@ import { Bind, Body, Controller, Dependencies, HttpCode, Post } from '@nestjs/co
 import { ApiOperation } from '@nestjs/swagger';
 import { Throttle } from '@nestjs/throttler';
 import { codeEntrySchema, codeRequestSchema } from '@towfolk/domain/staff';
+import { isLead } from '../../config/leads.js';
+import { SETTINGS } from '../../config/parts.js';
 import { OpenToGuests, SessionId, StaffOnly } from '../../http/access.js';
 import { Sessions } from '../../sessions/sessions.js';
 import { SignInCodes } from './signInCodes.js';
@@ -10,10 +12,10 @@ import { SignInCodes } from './signInCodes.js';
 const SIGN_IN_RATE = { default: { limit: 30 } };
 
 @Controller('staff/auth')
-@Dependencies(SignInCodes, Sessions)
+@Dependencies(SignInCodes, Sessions, SETTINGS)
 export class StaffSignInController {
-  constructor(codes, sessions) {
-    Object.assign(this, { codes, sessions });
+  constructor(codes, sessions, settings) {
+    Object.assign(this, { codes, sessions, settings });
   }
 
   @Post('code')
@@ -34,7 +36,11 @@ export class StaffSignInController {
   @Bind(Body({ schema: codeEntrySchema }))
   async signIn({ email, code }) {
     await this.codes.redeem(email, code);
-    return { token: await this.sessions.startForStaff(email), email };
+    return {
+      token: await this.sessions.startForStaff(email),
+      email,
+      isLead: isLead(this.settings, email),
+    };
   }
 
   @Post('sign-out')

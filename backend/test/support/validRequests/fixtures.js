@@ -1,7 +1,7 @@
 import { BookingTransitions } from '../../../src/bookings/bookingTransitions.js';
 import { recordInspection } from '../inspections.js';
 import { publishListing } from '../listings.js';
-import { signInStaff, submitId } from '../staff.js';
+import { LEAD, signInStaff, submitId } from '../staff.js';
 import { acceptedTrip } from '../trips.js';
 import { damageReport, disputedTrip, returnedTrip } from '../tripStates.js';
 
@@ -55,6 +55,7 @@ export function useSharedFixtures(api) {
     const trip = await disputedTrip(api);
     Object.assign(fixtures, trip, await createIdCheck(api), {
       staff: await signInStaff(api),
+      lead: await signInStaff(api, LEAD),
       stranger: await api.signUp({ name: 'Dana Stranger' }),
       ticket: await createTicket(trip.renter),
       report: await createReport(trip.renter, trip.owner, trip.booking.conversationId),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ACCOUNT_REQUESTS } from './accounts.js';
 import { LISTING_REQUESTS } from './listings.js';
+import { MONEY_REQUESTS } from './money.js';
 import { STAFF_REQUESTS } from './staff.js';
 import { TRIP_REQUESTS } from './trips.js';
 
@@ -15,6 +16,7 @@ export const VALID_REQUESTS = {
   ...ACCOUNT_REQUESTS,
   ...LISTING_REQUESTS,
   ...TRIP_REQUESTS,
+  ...MONEY_REQUESTS,
   ...STAFF_REQUESTS,
 };
 
