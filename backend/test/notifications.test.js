@@ -5,6 +5,7 @@ import { Mailer } from '../src/mail/mailer.js';
 import { Notifier } from '../src/notifications/notifier.js';
 import { allPages, startConversation } from './support/chat.js';
 import { useTestApi } from './support/testApi.js';
+import { acceptTrip, requestTrip } from './support/trips.js';
 
 const RATE_LIMIT = 25;
 const api = useTestApi({ REQUESTS_PER_MINUTE: String(RATE_LIMIT) });
@@ -85,8 +86,8 @@ test('a setting silences one kind on one channel, and never the list', async () 
   expect(await unreadOf(sam)).toBe(2);
 });
 
-test('messages are mailed only if they stay unread, once for each stretch', async () => {
-  const { renter, owner } = await startConversation(api);
+test('messages that stay unread are mailed together, once', async () => {
+  const { renter, owner, listing } = await startConversation(api);
   await renter.say('Read at once');
   await owner.read();
   expect(await unreadOf(owner)).toBe(0);
@@ -97,10 +98,38 @@ test('messages are mailed only if they stay unread, once for each stretch', asyn
   expect(await subjectsFor(owner)).toEqual([]);
 
   await Promise.all([api.advanceHours(0.1), api.advanceHours(0)]);
-  await renter.say('Still here');
   await api.advanceHours(1);
-  expect(await subjectsFor(owner)).toEqual(['2 unread messages from Riley C.']);
-  expect(await allPages(owner, '/notifications')).toMatchObject([{ body: 'Still here' }]);
+  expect(await subjectsFor(owner)).toEqual([
+    `2 unread messages from Riley C. about “${listing.title}”`,
+  ]);
+});
+
+test('a conversation has one notification, which names the trailer', async () => {
+  const { renter, owner, listing } = await startConversation(api);
+  await renter.say('Hello?');
+  await renter.say('Still here');
+  expect(await allPages(owner, '/notifications')).toMatchObject([
+    { title: `Message from Riley C. about “${listing.title}”`, body: 'Still here' },
+  ]);
+});
+
+test('a request’s note that was never opened doesn’t stop later mail', async () => {
+  const { renter, owner, listing } = await startConversation(api);
+  await acceptTrip(owner, await requestTrip(renter, listing, { note: 'For a sofa' }));
+  await api.advanceHours(1);
+  await renter.say('Which gate?');
+  await api.advanceHours(0.3);
+  const mails = await api.mailTo(owner.email);
+  expect(mails.filter(({ text }) => text.includes('Which gate?'))).toHaveLength(1);
+});
+
+test('reading a path marks the notifications of that screen and its parents', async () => {
+  const sam = await api.signUp();
+  const links = ['/trips/1', '/trips/1/review', '/trips/1/inspection/return', '/trips/2'];
+  for (const link of links) await notify(sam, { link });
+  await sam.post('/notifications/read', { path: '/trips/1/review' }).expect(204);
+  const readItems = (await allPages(sam, '/notifications')).filter(({ read }) => read);
+  expect(readItems.map(({ link }) => link)).toEqual(['/trips/1/review', '/trips/1']);
 });
 
 test('a mail server that is down delays the mail and nothing else', async () => {

@@ -12,7 +12,7 @@ test('a long thread pages back as it scrolls, with only the rows near the view m
   const { renter, owner, booking } = await requestedTrip(signUp);
   await say(servers, owner, booking.conversationId, LINES);
   const page = await openApp({ as: renter, path: '/notifications' });
-  await shown(page, 'Message from Olivia H.').click();
+  await shown(page, /^Message from Olivia H. about/).click();
   const thread = threadOn(page);
   await expect(thread.getByText(LINES.at(-1))).toBeInViewport();
 

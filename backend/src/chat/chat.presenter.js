@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { previewOf, whyClosed } from '@towfolk/domain/chat';
+import { getVisibleText, masksContacts, previewOf, whyClosed } from '@towfolk/domain/chat';
 import { mentionsOutsidePayment } from '@towfolk/domain/masking';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
@@ -29,13 +29,18 @@ export class ChatPresenter {
       kind: message.kind,
       senderId: message.senderId,
       senderName: message.senderName,
-      text: message.text,
+      text: getVisibleText(message),
       photoId,
       photo: photoId && { ...this.photoLinks.signed(photoId), width, height },
       masked: message.masked,
       paymentReminder: message.kind === 'person' && mentionsOutsidePayment(message.text),
       sentAt: message.sentAt,
     };
+  }
+
+  /** Staff read what was typed. `masked` tells them that the parties don't. */
+  messageForStaff(message) {
+    return { ...this.message(message), text: message.text };
   }
 
   conversation(row) {
@@ -56,7 +61,8 @@ export class ChatPresenter {
       readSeq: thread.readSeq,
       otherReadSeq: row.otherReadSeq ?? 0,
       unreadCount: thread.unreadCount,
-      masksContacts: conversation.masksContacts,
+      masksContacts: masksContacts(conversation),
+      otherHasLeft: standing.otherHasLeft,
       blockedByViewer: standing.blockedByViewer,
       closedReason: whyClosed({ ...standing, tripUnderWay: conversation.tripUnderWay }),
     };

@@ -5,17 +5,21 @@ import { conversations, messages, threads } from '../database/schema/chat.js';
 import { photos } from '../database/schema/photos.js';
 import { notFound } from '../http/refusal.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
+import { Realtime } from '../realtime/realtime.js';
 import { MessageAlerts } from './messageAlerts.js';
 
 const SUPPORT_GROUP_ID = '00000000-0000-0000-0000-000000000000';
 
 export const groupIdOf = ({ kind, listingId }) => (kind === 'owner' ? listingId : SUPPORT_GROUP_ID);
 
+const lockInbox = (tx, id) =>
+  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`inbox ${id}`}, 0))`);
+
 @Injectable()
-@Dependencies(PhotoLibrary, MessageAlerts, CLOCK)
+@Dependencies(PhotoLibrary, MessageAlerts, Realtime, CLOCK)
 export class Conversations {
-  constructor(library, alerts, clock) {
-    Object.assign(this, { library, alerts, clock });
+  constructor(library, alerts, realtime, clock) {
+    Object.assign(this, { library, alerts, realtime, clock });
   }
 
   /** With a `participantId`, refuses anyone else as if there were no such conversation. */
@@ -32,9 +36,14 @@ export class Conversations {
    */
   async lock(tx, id, participantId) {
     const { kind, listingId, starterId } = await this.find(tx, id, participantId);
-    const key = `inbox ${kind === 'owner' ? listingId : starterId}`;
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+    await lockInbox(tx, kind === 'owner' ? listingId : starterId);
     return this.find(tx, id);
+  }
+
+  /** Like `openWithOwner` followed by `lock`, in fewer statements. */
+  async lockWithOwner(tx, pair) {
+    await lockInbox(tx, pair.listingId);
+    return (await this.findWithOwner(tx, pair)) ?? this.openWithOwner(tx, pair);
   }
 
   async findWithOwner(db, { listingId, renterId }) {
@@ -53,7 +62,7 @@ export class Conversations {
 
   /** The one conversation of this renter about this trailer. */
   async openWithOwner(tx, { listingId, renterId, ownerId }) {
-    const created = await this.#create(tx, { kind: 'owner', listingId, masksContacts: true }, [
+    const created = await this.#create(tx, { kind: 'owner', listingId }, [
       { userId: renterId, role: 'renter' },
       { userId: ownerId, role: 'owner' },
     ]);
@@ -61,7 +70,7 @@ export class Conversations {
   }
 
   openWithSupport(tx, { userId, subject, listingId, bookingId }) {
-    const columns = { kind: 'support', subject, listingId, bookingId, masksContacts: false };
+    const columns = { kind: 'support', subject, listingId, bookingId };
     return this.#create(tx, columns, [{ userId }]);
   }
 
@@ -77,6 +86,12 @@ export class Conversations {
       .where(and(inArray(messages.conversationId, theirIds), eq(messages.senderId, userId)));
     await this.library.eraseWhere(tx, and(eq(photos.ownerId, userId), eq(photos.purpose, 'chat')));
     await this.alerts.withdraw(tx, theirIds);
+    const members = await tx
+      .selectDistinct({ id: threads.userId })
+      .from(threads)
+      .where(inArray(threads.conversationId, theirIds));
+    const memberIds = members.map(({ id }) => id);
+    this.realtime.changed(tx, memberIds, ['conversations', 'messages', 'notifications']);
   }
 
   async #create(tx, columns, members) {

@@ -6,7 +6,8 @@ import { and, desc, eq, gt, inArray, lte, ne, or, sql } from 'drizzle-orm';
 import { Deadlines } from '../clock/deadlines.js';
 import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
-import { messages, threads } from '../database/schema/chat.js';
+import { conversations, messages, threads } from '../database/schema/chat.js';
+import { listings } from '../database/schema/listings.js';
 import { notifications } from '../database/schema/notifications.js';
 import { NotificationFeed } from '../notifications/notificationFeed.js';
 import { Notifier } from '../notifications/notifier.js';
@@ -24,7 +25,16 @@ export const isUnreadIn = ({ conversationId, userId, readSeq }) =>
     or(eq(messages.kind, 'agent'), ne(messages.senderId, userId)),
   );
 
-const nameOf = (sender) => (sender ? publicName(sender.name) : SUPPORT_NAME);
+/** Who wrote, and about which trailer. `sender` is a person's row, or nothing for an agent. */
+async function describeSource(tx, sender, conversationId) {
+  if (!sender) return SUPPORT_NAME;
+  const [{ title }] = await tx
+    .select({ title: listings.title })
+    .from(conversations)
+    .innerJoin(listings, eq(listings.id, conversations.listingId))
+    .where(eq(conversations.id, conversationId));
+  return publicName(sender.name) + (title && ` about “${title}”`);
+}
 
 const noticeAbout = ({ kind, conversationId }, userId) => ({
   userId,
@@ -33,7 +43,7 @@ const noticeAbout = ({ kind, conversationId }, userId) => ({
   onceKey: conversationId,
 });
 
-/** A conversation has one entry in a person's notifications, and one mail per unread stretch. */
+/** A conversation has one entry in a person's notifications, and mails what stays unread. */
 @Injectable()
 @Dependencies(Database, Notifier, NotificationFeed, Deadlines)
 export class MessageAlerts {
@@ -47,13 +57,25 @@ export class MessageAlerts {
     });
   }
 
-  /** `sender` is a person's row, or nothing for an agent. */
-  announce(tx, message, { recipientId, sender }) {
+  async announce(tx, message, { recipientId, sender }) {
     return this.notifier.replace(tx, {
       ...noticeAbout(message, recipientId),
-      title: `Message from ${nameOf(sender)}`,
+      title: `Message from ${await describeSource(tx, sender, message.conversationId)}`,
       body: previewOf(message),
     });
+  }
+
+  /** Unmasks each person's notification if it previews one of `unmaskedMessages`. */
+  async restorePreviews(tx, { id, participantIds }, unmaskedMessages) {
+    for (const userId of participantIds) {
+      const message = unmaskedMessages.findLast(({ senderId }) => senderId !== userId);
+      if (!message) continue;
+      await this.feed.replaceBody(tx, userId, {
+        onceKey: id,
+        oldBody: previewOf({ ...message, masked: true }),
+        newBody: previewOf(message),
+      });
+    }
   }
 
   settle(tx, { conversationId, userId }) {
@@ -88,9 +110,10 @@ export class MessageAlerts {
     const [{ message, sender }] = latest;
     if (sender?.deletedAt) return;
     const previews = latest.map((row) => previewOf(row.message)).reverse();
+    const source = await describeSource(tx, sender, thread.conversationId);
     await this.notifier.mailOnly(tx, {
       ...noticeAbout(message, thread.userId),
-      title: `${formatCount(thread.unreadCount, 'unread message')} from ${nameOf(sender)}`,
+      title: `${formatCount(thread.unreadCount, 'unread message')} from ${source}`,
       body: previews.join('\n\n'),
     });
   }

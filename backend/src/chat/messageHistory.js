@@ -13,12 +13,20 @@ export class MessageHistory {
   }
 
   /** Newest first, back to `afterSeq`. The caller has checked who may read. */
-  page(conversationId, { afterSeq = 0, ...query }) {
+  page(conversationId, query) {
+    return this.#fetchPage(conversationId, query, (row) => this.presenter.message(row));
+  }
+
+  pageForStaff(conversationId, query) {
+    return this.#fetchPage(conversationId, query, (row) => this.presenter.messageForStaff(row));
+  }
+
+  #fetchPage(conversationId, { afterSeq = 0, ...query }, present) {
     return fetchPage(this.database.db.select().from(messages), query, {
       where: and(eq(messages.conversationId, conversationId), gt(messages.seq, afterSeq)),
       by: [messages.seq],
       keyOf: ({ seq }) => [seq],
-      present: (message) => this.presenter.message(message),
+      present,
     });
   }
 }

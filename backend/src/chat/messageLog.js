@@ -1,14 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { UNREAD_MAIL_MINUTES } from '@towfolk/domain/chat';
 import { addHours } from '@towfolk/domain/dates';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { conversations, inboxGroups, messages, threads } from '../database/schema/chat.js';
 import { conflict } from '../http/refusal.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 import { ChatPresenter } from './chat.presenter.js';
 import { groupIdOf } from './conversations.js';
-import { isThread } from './messageAlerts.js';
 
 /** The one for whom a message is news. Event lines and the assistant's words have none. */
 export const recipientOf = ({ participantIds }, { kind, senderId }) =>
@@ -32,10 +31,11 @@ export class MessageLog {
     return this.presenter.message(stored);
   }
 
-  async append(tx, conversation, columns) {
+  /** `conversationChanges` are saved by the statement that numbers the message. */
+  async append(tx, conversation, columns, conversationChanges) {
     const [{ seq }] = await tx
       .update(conversations)
-      .set({ lastSeq: sql`${conversations.lastSeq} + 1` })
+      .set({ ...conversationChanges, lastSeq: sql`${conversations.lastSeq} + 1` })
       .where(eq(conversations.id, conversation.id))
       .returning({ seq: conversations.lastSeq });
     const [row] = await tx
@@ -50,20 +50,33 @@ export class MessageLog {
     return message;
   }
 
+  /** Shows the parties what was typed in the masked messages. Returns those, oldest first. */
+  async unmask(tx, { id: conversationId, participantIds }) {
+    const rows = await tx
+      .update(messages)
+      .set({ masked: false })
+      .where(and(eq(messages.conversationId, conversationId), messages.masked))
+      .returning();
+    if (rows.length) {
+      this.realtime.emit(tx, participantIds, 'conversation:unmasked', { conversationId });
+    }
+    return rows.toSorted((a, b) => a.seq - b.seq);
+  }
+
   async #raiseInInboxes(tx, conversation, message) {
     const { serial: activity, conversationId } = message;
     const recipientId = recipientOf(conversation, message);
     const mailDueAt = addHours(message.sentAt, UNREAD_MAIL_MINUTES / 60);
-    const oneMoreUnread = {
-      unreadCount: sql`unread_count + 1`,
-      mailDueAt: sql`case when unread_count = 0 then ${mailDueAt} else mail_due_at end`,
-    };
-    for (const userId of conversation.participantIds) {
-      await tx
-        .update(threads)
-        .set({ activity, ...(userId === recipientId && oneMoreUnread) })
-        .where(isThread({ conversationId, userId }));
-    }
+    const isRecipient = recipientId ? eq(threads.userId, recipientId) : sql`false`;
+    await tx
+      .update(threads)
+      .set({
+        activity,
+        unreadCount: sql`unread_count + (${isRecipient})::int`,
+        // A mail that is already due covers this message too.
+        mailDueAt: sql`coalesce(mail_due_at, case when ${isRecipient} then ${mailDueAt}::timestamptz end)`,
+      })
+      .where(eq(threads.conversationId, conversationId));
 
     const groups = conversation.participantIds.map((userId) => ({
       userId,

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { whyClosed } from '@towfolk/domain/chat';
-import { maskContacts } from '@towfolk/domain/masking';
+import { masksContacts, whyClosed } from '@towfolk/domain/chat';
+import { hasContacts } from '@towfolk/domain/masking';
 import { eq } from 'drizzle-orm';
 import { assertNotSuspended } from '../accounts/standing.js';
 import { Database } from '../database/database.js';
@@ -40,7 +40,7 @@ export class MessageSending {
     });
   }
 
-  send({ id: senderId }, { id, conversationId, text: typed, photoId }) {
+  send({ id: senderId }, { id, conversationId, text, photoId }) {
     return this.database.transaction(async (tx) => {
       const conversation = await this.conversations.lock(tx, conversationId, senderId);
       const draft = { id, kind: 'person', senderId };
@@ -55,16 +55,15 @@ export class MessageSending {
       const [sender] = await tx.select().from(users).where(eq(users.id, senderId));
       const recipientId = recipientOf(conversation, draft);
       if (recipientId) await this.#assertOpen(tx, conversation, sender, recipientId);
-      const text = conversation.masksContacts ? maskContacts(typed) : typed;
       const message = await this.log.append(tx, conversation, {
         ...draft,
         ...(photoId && (await this.#attachPhoto(tx, sender, photoId))),
         text,
-        masked: text !== typed,
+        masked: masksContacts(conversation) && hasContacts(text),
       });
 
       if (recipientId) await this.alerts.announce(tx, message, { recipientId, sender });
-      else await this.support.notePersonWrote(tx, conversation, message);
+      else await this.support.notePersonWrote(tx, conversation);
       return message;
     });
   }

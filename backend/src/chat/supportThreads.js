@@ -1,10 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SUPPORT_NAME } from '@towfolk/domain/chat';
+import { getUndeliveredText } from '@towfolk/domain/support';
+import { and, eq, gte } from 'drizzle-orm';
+import { messages } from '../database/schema/chat.js';
 import { Conversations } from './conversations.js';
 import { MessageAlerts } from './messageAlerts.js';
 import { MessageLog } from './messageLog.js';
 
 const ASSISTANT_NAME = 'Help assistant';
+const MAX_COMPARED_MESSAGES = 50;
 
 /** The conversations that support tickets are held in. */
 @Injectable()
@@ -21,30 +25,51 @@ export class SupportThreads {
     return this.conversations.openWithSupport(tx, about);
   }
 
-  /** Writes as the 'person', an 'agent', the 'assistant' or an 'event'. An `id` makes it safe to repeat. */
+  /**
+   * Writes as the 'person', an 'agent', the 'assistant' or an 'event', and returns the message.
+   * A repeated `id` writes only what its text adds to the earlier attempts, if anything.
+   */
   async post(tx, conversationId, { kind, text, id, agentName = SUPPORT_NAME }) {
     const conversation = await this.conversations.lock(tx, conversationId);
     const { starterId } = conversation;
-    const draft = {
-      id,
+    const author = {
       kind,
-      text,
       senderId: kind === 'person' ? starterId : null,
       senderName: { agent: agentName, assistant: ASSISTANT_NAME }[kind],
     };
-    const repeat = id && (await this.log.findRepeat(tx, conversation, draft));
-    if (repeat) return repeat;
-    const message = await this.log.append(tx, conversation, draft);
+    const repeat = id && (await this.log.findRepeat(tx, conversation, { ...author, id }));
+    const content = repeat
+      ? { text: getUndeliveredText(text, await this.listTexts(tx, repeat)) }
+      : { id, text };
+    if (!content.text) return undefined;
+    const message = await this.log.append(tx, conversation, { ...author, ...content });
     if (kind === 'agent') await this.alerts.announce(tx, message, { recipientId: starterId });
     return message;
   }
 
-  /** Call from a constructor. `listener(tx, conversation, message)` commits with the message. */
+  /** The texts of one `kind` of author from `seq` on, oldest first. */
+  async listTexts(tx, { conversationId, kind, seq = 1 }) {
+    const rows = await tx
+      .select({ text: messages.text })
+      .from(messages)
+      .where(
+        and(
+          eq(messages.conversationId, conversationId),
+          eq(messages.kind, kind),
+          gte(messages.seq, seq),
+        ),
+      )
+      .orderBy(messages.seq)
+      .limit(MAX_COMPARED_MESSAGES);
+    return rows.map(({ text }) => text);
+  }
+
+  /** Call from a constructor. `listener(tx, conversation)` commits with the message. */
   onPersonWrote(listener) {
     this.#listeners.push(listener);
   }
 
-  async notePersonWrote(tx, conversation, message) {
-    for (const listener of this.#listeners) await listener(tx, conversation, message);
+  async notePersonWrote(tx, conversation) {
+    for (const listener of this.#listeners) await listener(tx, conversation);
   }
 }

@@ -1,49 +1,59 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { threadStateFor, tripEventLine } from '@towfolk/domain/chat';
-import { wasMasked } from '@towfolk/domain/masking';
-import { eq } from 'drizzle-orm';
-import { conversations, conversationTrips } from '../database/schema/chat.js';
+import { applyTripChange, threadStateFor, tripEventLine } from '@towfolk/domain/chat';
+import { hasContacts } from '@towfolk/domain/masking';
+import { eq, sql } from 'drizzle-orm';
+import { conversationTrips } from '../database/schema/chat.js';
 import { Conversations } from './conversations.js';
+import { MessageAlerts } from './messageAlerts.js';
 import { MessageLog } from './messageLog.js';
 
 /** How bookings keeps a renter's and an owner's conversation in step with their trips. */
 @Injectable()
-@Dependencies(Conversations, MessageLog)
+@Dependencies(Conversations, MessageLog, MessageAlerts)
 export class TripThreads {
-  constructor(conversationStore, log) {
-    Object.assign(this, { conversationStore, log });
+  constructor(conversations, log, alerts) {
+    Object.assign(this, { conversations, log, alerts });
   }
 
   /** Call with a new booking and after each change of its status. Gives the conversation's id. */
   async record(tx, booking, line = tripEventLine(booking)) {
-    const { id } = await this.conversationStore.openWithOwner(tx, booking);
-    const conversation = await this.conversationStore.lock(tx, id);
-    await this.#noteTrip(tx, id, booking);
-    await this.log.append(tx, conversation, { kind: 'event', text: line });
-    if (booking.status === 'requested' && booking.note) {
+    const conversation = await this.conversations.lockWithOwner(tx, booking);
+    const { trips, isNewTrip } = await saveTrip(tx, conversation.id, booking);
+    const state = threadStateFor(trips, booking.id);
+    if (state.tripUnderWay && !conversation.tripUnderWay) {
+      await this.alerts.restorePreviews(tx, conversation, await this.log.unmask(tx, conversation));
+    }
+    await this.log.append(tx, conversation, { kind: 'event', text: line }, state);
+    if (isNewTrip && booking.note) {
       await this.log.append(tx, conversation, {
         kind: 'person',
         senderId: booking.renterId,
         text: booking.note,
-        masked: wasMasked(booking.note),
+        masked: !state.tripUnderWay && hasContacts(booking.note),
       });
     }
-    return id;
+    return conversation.id;
   }
+}
 
-  async #noteTrip(tx, conversationId, { id, status, startDate, endDate }) {
-    await tx
-      .insert(conversationTrips)
-      .values({ id, conversationId, status, startDate, endDate })
-      .onConflictDoUpdate({ target: conversationTrips.id, set: { status } });
-    const trips = await tx
-      .select()
-      .from(conversationTrips)
-      .where(eq(conversationTrips.conversationId, conversationId))
-      .orderBy(conversationTrips.startDate);
-    await tx
-      .update(conversations)
-      .set(threadStateFor(trips, id))
-      .where(eq(conversations.id, conversationId));
-  }
+async function saveTrip(tx, conversationId, { id, status, startDate, endDate }) {
+  const storedTrips = await tx
+    .select()
+    .from(conversationTrips)
+    .where(eq(conversationTrips.conversationId, conversationId));
+  const trips = applyTripChange(storedTrips, { id, conversationId, status, startDate, endDate });
+  await tx
+    .insert(conversationTrips)
+    .values(trips)
+    .onConflictDoUpdate({
+      target: conversationTrips.id,
+      set: {
+        status: sql`excluded.status`,
+        startDate: sql`excluded.start_date`,
+        endDate: sql`excluded.end_date`,
+        requestMasked: sql`excluded.request_masked`,
+        reasonMasked: sql`excluded.reason_masked`,
+      },
+    });
+  return { trips, isNewTrip: trips.length > storedTrips.length };
 }

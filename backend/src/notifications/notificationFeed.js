@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, count, eq, isNull } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { fetchPage } from '../database/paging.js';
@@ -40,8 +40,23 @@ export class NotificationFeed {
     return total;
   }
 
-  /** Marks the one with this `id` or `onceKey`, or all of them. */
-  async markRead(tx, userId, { id, onceKey }) {
+  /** Changes the text of a notification without making it new. */
+  async replaceBody(tx, userId, { onceKey, oldBody, newBody }) {
+    const { rowCount } = await tx
+      .update(notifications)
+      .set({ body: newBody })
+      .where(
+        and(
+          eq(notifications.userId, userId),
+          eq(notifications.onceKey, onceKey),
+          eq(notifications.body, oldBody),
+        ),
+      );
+    if (rowCount) this.realtime.changed(tx, [userId], ['notifications']);
+  }
+
+  /** Marks the one with this `id` or `onceKey`, those that link to `path` or a parent of it, or all. */
+  async markRead(tx, userId, { id, onceKey, path }) {
     const { rowCount } = await tx
       .update(notifications)
       .set({ readAt: this.clock.now() })
@@ -50,6 +65,7 @@ export class NotificationFeed {
           unreadBy(userId),
           id && eq(notifications.id, id),
           onceKey && eq(notifications.onceKey, onceKey),
+          path && sql`starts_with(${`${path}/`}, ${notifications.link} || '/')`,
         ),
       );
     if (rowCount) this.realtime.changed(tx, [userId], ['notifications']);

@@ -42,7 +42,7 @@ export class NotificationsController {
   }
 
   @Post('read')
-  @ApiOperation({ summary: 'Mark one notification as read, or all without an id' })
+  @ApiOperation({ summary: 'Mark notifications as read: one, those of a screen, or all' })
   @HttpCode(204)
   @Bind(Viewer(), Body({ schema: readRequestSchema }))
   markRead(viewer, which) {

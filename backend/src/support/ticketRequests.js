@@ -1,43 +1,63 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { MAX_WAITING_TICKETS, ticketSubject } from '@towfolk/domain/support';
+import {
+  getUndeliveredText,
+  getUndeliveredTurns,
+  MAX_WAITING_TICKETS,
+  ticketSubject,
+} from '@towfolk/domain/support';
 import { and, eq } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
+import { SupportThreads } from '../chat/supportThreads.js';
 import { Database } from '../database/database.js';
 import { tickets } from '../database/schema/support.js';
-import { conflict, tooMany } from '../http/refusal.js';
+import { tooMany } from '../http/refusal.js';
 import { Tickets } from './tickets.js';
 import { findTopic } from './topics.js';
 
 const HANDOVER_LINE = 'Sent to the support team';
 
+const toMessage = ({ from, text }) => ({ kind: from, text });
+
 const openingMessages = ({ transcript, text }) => [
-  ...transcript.map((turn) => ({ kind: turn.from, text: turn.text })),
+  ...transcript.map(toMessage),
   ...(transcript.length || !text ? [{ kind: 'event', text: HANDOVER_LINE }] : []),
   ...(text ? [{ kind: 'person', text }] : []),
 ];
 
 /** The tickets that people open from the app. A suspended account can open them too. */
 @Injectable()
-@Dependencies(Database, Accounts, Tickets)
+@Dependencies(Database, Accounts, Tickets, SupportThreads)
 export class TicketRequests {
-  constructor(database, accounts, ticketStore) {
-    Object.assign(this, { database, accounts, ticketStore });
+  constructor(database, accounts, ticketStore, threads) {
+    Object.assign(this, { database, accounts, ticketStore, threads });
   }
 
-  /** With an `id`, a retry gives the same ticket. */
+  /** With an `id`, a retry gives the same ticket, and adds what was typed since. */
   file(userId, request) {
     const { id } = request;
     return this.database.transaction(async (tx) => {
       await this.accounts.lock(tx, userId);
-      const [earlier] = id ? await tx.select().from(tickets).where(eq(tickets.id, id)) : [];
-      if (earlier?.userId === userId) return earlier;
-      if (earlier) throw conflict('id_taken', 'Another ticket already has this id.');
+      const earlier = await this.ticketStore.findRepeat(tx, { id, userId });
+      if (earlier) {
+        await this.#postAdditions(tx, earlier, request);
+        return earlier;
+      }
 
       await assertRoomForTicket(tx, userId);
       const topic = await findTopic(tx, userId, request);
       const about = { id, userId, subject: ticketSubject(request), ...topic };
       return this.ticketStore.open(tx, about, openingMessages(request));
     });
+  }
+
+  async #postAdditions(tx, { conversationId }, { transcript, text = '' }) {
+    const deliveredTexts = await this.threads.listTexts(tx, { conversationId, kind: 'person' });
+    const additions = [
+      ...getUndeliveredTurns(transcript, deliveredTexts).map(toMessage),
+      { kind: 'person', text: getUndeliveredText(text, deliveredTexts) },
+    ].filter((message) => message.text);
+    for (const message of additions) await this.threads.post(tx, conversationId, message);
+    if (additions.length) await this.threads.notePersonWrote(tx, { id: conversationId });
   }
 }
 

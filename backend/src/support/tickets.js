@@ -35,6 +35,15 @@ export class Tickets {
     return ticket;
   }
 
+  /** The ticket that an earlier attempt with this `id` opened, if one did. Lock the account first. */
+  async findRepeat(tx, { id, userId }) {
+    const [ticket] = id ? await tx.select().from(tickets).where(eq(tickets.id, id)) : [];
+    if (ticket && ticket.userId !== userId) {
+      throw conflict('id_taken', 'Another ticket already has this id.');
+    }
+    return ticket;
+  }
+
   async find(db, id) {
     const [ticket] = await db.select().from(tickets).where(eq(tickets.id, id));
     if (!ticket) throw notFound('ticket');
@@ -45,14 +54,14 @@ export class Tickets {
   async answer(tx, id, staffEmail, { seenSeq, ...message }) {
     const { ticket, hasUnseen } = await this.#lock(tx, id, seenSeq);
     if (ticket.status === 'closed') throw conflict('ticket_closed', 'Reopen this ticket first.');
-    await this.threads.post(tx, ticket.conversationId, {
+    const posted = await this.threads.post(tx, ticket.conversationId, {
       ...message,
       kind: 'agent',
       agentName: `${agentName(staffEmail)} from Towfolk`,
     });
     return this.#update(tx, id, {
       assignee: ticket.assignee ?? staffEmail,
-      ...(!hasUnseen && this.#entering('answered')),
+      ...(posted && !hasUnseen && this.#entering('answered')),
     });
   }
 
@@ -66,11 +75,12 @@ export class Tickets {
     return this.#update(tx, id, { assignee: to });
   }
 
-  async close(tx, id, { seenSeq }) {
+  async close(tx, id, staffEmail, { seenSeq, reply }) {
     const { ticket, hasUnseen } = await this.#lock(tx, id, seenSeq);
     if (ticket.status === 'closed')
       throw conflict('ticket_closed', 'This ticket is already closed.');
     if (hasUnseen) throw conflict('ticket_changed', 'A new message just arrived. Read it first.');
+    if (reply) await this.answer(tx, id, staffEmail, reply);
     await this.threads.post(tx, ticket.conversationId, { kind: 'event', text: CLOSED_LINE });
     return this.#update(tx, id, this.#entering('closed'));
   }

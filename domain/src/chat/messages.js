@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField, textField } from '../input/index.js';
+import { getVisibleText } from './contactPolicy.js';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const UNREAD_MAIL_MINUTES = 15;
@@ -34,8 +35,9 @@ export const readMarkSchema = z.object(
 );
 
 /** One line that stands for a message in the inbox, a notification or a mail. */
-export function previewOf({ text, photoId }) {
-  if (!text) return photoId ? 'Sent a photo' : 'Message removed';
+export function previewOf(message) {
+  const text = getVisibleText(message);
+  if (!text) return message.photoId ? 'Sent a photo' : 'Message removed';
   const characters = [...text.replace(/\s+/g, ' ')];
   const ending = characters.length > PREVIEW_LENGTH ? '…' : '';
   return characters.slice(0, PREVIEW_LENGTH).join('') + ending;

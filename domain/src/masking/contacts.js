@@ -38,5 +38,3 @@ export const hasContacts = (text) => findContacts(text).length > 0;
 
 /** Masked text in parts; those at odd indexes stand for what was hidden. */
 export const splitAtMasks = (text) => text.split(/(\[(?:phone|e-mail) hidden\])/);
-
-export const wasMasked = (text) => splitAtMasks(text).length > 1;

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH, messageTextField } from '../chat/index.js';
 import { choiceField, idField, textField } from '../input/index.js';
 
+export * from './retries.js';
+
 /** `waiting` is support's turn; `answered` is the person's. */
 export const TICKET_STATUSES = ['waiting', 'answered', 'closed'];
 
@@ -41,6 +43,7 @@ export const supportMessageSchema = z.object({ text: writtenField });
 /** An agent's first message to someone who hasn't written. */
 export const outreachSchema = z.object(
   {
+    id: idField.optional(),
     userId: idField,
     bookingId: idField.optional(),
     subject: subjectField('Give the message a subject.'),
@@ -54,8 +57,12 @@ export const agentReplySchema = z.object(
   { error: 'Write a message.' },
 );
 
+/** A `reply` is sent as the ticket's last answer. */
 export const ticketClosingSchema = z
-  .object({ seenSeq: seenSeqField() }, { error: 'Send a JSON object, or no body.' })
+  .object(
+    { seenSeq: seenSeqField(), reply: agentReplySchema.omit({ seenSeq: true }).optional() },
+    { error: 'Send a JSON object, or no body.' },
+  )
   .prefault({});
 
 /** The last message on the agent's screen, so that a newer one is never passed over. */

@@ -31,7 +31,6 @@ export const conversations = pgTable(
     listingId: optionalIdOf(listings),
     bookingId: uuid(),
     subject: text(),
-    masksContacts: boolean().notNull(),
     tripUnderWay: boolean().notNull().default(false),
     lastSeq: integer().notNull().default(0),
     createdAt: instant().notNull(),
@@ -52,6 +51,9 @@ export const conversationTrips = pgTable(
     status: text().notNull(),
     startDate: date().notNull(),
     endDate: date().notNull(),
+    // Whether the parties get the request's text, and the reason it was called off, masked.
+    requestMasked: boolean().notNull().default(false),
+    reasonMasked: boolean().notNull().default(false),
   },
   (table) => [index().on(table.conversationId)],
 );
@@ -71,10 +73,16 @@ export const messages = pgTable(
     photoId: uuid(),
     photoWidth: integer(),
     photoHeight: integer(),
+    // `text` is as typed. While this is set, the parties get it without its contact details.
     masked: boolean().notNull().default(false),
     sentAt: instant().notNull(),
   },
-  (table) => [uniqueIndex().on(table.conversationId, table.seq)],
+  (table) => [
+    uniqueIndex().on(table.conversationId, table.seq),
+    index('messages_masked')
+      .on(table.conversationId)
+      .where(sql`masked`),
+  ],
 );
 
 // A person's side of a conversation. `activity` is its last message's serial, or 0 while empty.

@@ -38,7 +38,7 @@ export class StaffReportsController {
   async listMessages(id, page) {
     const { conversationId } = await this.desk.read(id);
     if (!conversationId) throw notFound('conversation');
-    return this.desk.restoreMessages(await this.history.page(conversationId, page));
+    return this.desk.restoreMessages(await this.history.pageForStaff(conversationId, page));
   }
 
   @Action('close', staffReasonSchema)

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Accounts } from '../../accounts/accounts.js';
 import { SETTINGS } from '../../config/parts.js';
 import { invalid } from '../../http/refusal.js';
 import { findTopic } from '../../support/topics.js';
@@ -9,18 +10,22 @@ import { assertHasAccount } from '../records/people.js';
 const about = ({ id, userId, bookingId }) => ({ ticketId: id, userId, bookingId });
 
 @Injectable()
-@Dependencies(Tickets, AuditLog, SETTINGS)
+@Dependencies(Tickets, Accounts, AuditLog, SETTINGS)
 export class TicketDesk {
-  constructor(tickets, audit, settings) {
-    Object.assign(this, { tickets, audit, settings });
+  constructor(tickets, accounts, audit, settings) {
+    Object.assign(this, { tickets, accounts, audit, settings });
   }
 
-  async reachOut(staffEmail, { userId, bookingId, subject, text }) {
+  /** With an `id`, a retry gives the same ticket, and adds what was typed since. */
+  async reachOut(staffEmail, { id, userId, bookingId, subject, text }) {
     const { ticketId } = await this.audit.act(staffEmail, 'ticket_opened', async (tx) => {
       await assertHasAccount(tx, userId);
+      await this.accounts.lock(tx, userId);
       const topic = await findTopic(tx, userId, { bookingId });
-      const { id } = await this.tickets.open(tx, { userId, subject, ...topic });
-      return about(await this.tickets.answer(tx, id, staffEmail, { text }));
+      const earlier = await this.tickets.findRepeat(tx, { id, userId });
+      const ticket = earlier ?? (await this.tickets.open(tx, { id, userId, subject, ...topic }));
+      await this.tickets.answer(tx, ticket.id, staffEmail, { id, text });
+      return { ...about(ticket), note: earlier && 'Sent again' };
     });
     return { id: ticketId };
   }
@@ -43,7 +48,7 @@ export class TicketDesk {
 
   close(staffEmail, id, closing) {
     return this.audit.act(staffEmail, 'ticket_closed', async (tx) =>
-      about(await this.tickets.close(tx, id, closing)),
+      about(await this.tickets.close(tx, id, staffEmail, closing)),
     );
   }
 

@@ -43,7 +43,7 @@ export class StaffTicketsController {
   @ApiOperation({ summary: 'List a ticket’s messages' })
   @Bind(IdParam(), Query({ schema: pageQuerySchema }))
   async listMessages(id, page) {
-    return this.history.page((await this.reader.read(id)).conversationId, page);
+    return this.history.pageForStaff((await this.reader.read(id)).conversationId, page);
   }
 
   @Action('answer', agentReplySchema)

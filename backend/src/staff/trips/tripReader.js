@@ -61,7 +61,7 @@ export class TripReader {
   }
 
   async listMessages(id, page) {
-    return this.history.page((await this.#find(id)).booking.conversationId, page);
+    return this.history.pageForStaff((await this.#find(id)).booking.conversationId, page);
   }
 
   /** The trips whose claims wait for a decision, oldest first. */
