@@ -22,9 +22,9 @@ afterAll(async () => {
   await rm(getPhotoDirectory(databaseUrl), { recursive: true, force: true });
 });
 
-function startLauncher(environment) {
+function startLauncher(environment, [command, ...args] = ['npm', 'run', '--silent', 'dev:api']) {
   const settings = { DATABASE_URL: databaseUrl, PORT: '0', DEV_PORT: '0', ISSUER_PORT: '0' };
-  return startProcess('npm', ['run', '--silent', 'dev:api'], {
+  return startProcess(command, args, {
     cwd: REPOSITORY_ROOT,
     env: { ...process.env, ...settings, SAMPLE_DATA: 'off', ...environment },
   });
@@ -54,6 +54,13 @@ test('the launcher exits with the API’s error if the API crashes at boot', asy
   const launcher = startLauncher({ SESSION_SECRET: 'short' });
   expect(await launcher.exited).toBe(1);
   expect(launcher.output).toContain('SESSION_SECRET: must be at least 32 characters');
+});
+
+test('a single SIGTERM stops the launcher and the API', async () => {
+  const launcher = startLauncher({}, [process.execPath, 'dev/launch/index.js', '--api-only']);
+  const [, apiUrl] = await launcher.waitForOutput(/API +(http\S+)\n/);
+  await launcher.kill('SIGTERM');
+  await expect(fetch(`${apiUrl}/health`)).rejects.toThrow('fetch failed');
 });
 
 describe('a launch after an interrupted first start', () => {

@@ -11,6 +11,8 @@ nodemon({
   delay: 1000,
   signal: 'SIGTERM',
 })
+  // Used as a module, nodemon catches SIGTERM and SIGINT but leaves exiting to its caller.
+  .on('quit', () => process.exit())
   .on('restart', () => (hasRestarted = true))
   .on('crash', () => {
     if (hasRestarted) {
