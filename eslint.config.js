@@ -7,13 +7,13 @@ import globals from 'globals';
 
 // A backend folder may import only from its own row and the rows above it.
 const BACKEND_LAYERS = [
-  ['config', 'http', 'clock', 'database', 'queue', 'mail', 'health'],
+  ['config', 'http', 'clock', 'database', 'queue', 'quotas', 'mail'],
   ['accounts', 'sessions', 'realtime', 'photos', 'places', 'notifications', 'verification'],
   ['availability', 'tax', 'listings', 'search', 'saved'],
   ['ledger', 'payments', 'payouts', 'chat'],
   ['bookings'],
   ['inspections', 'claims', 'reviews'],
-  ['support', 'hosting', 'staff', 'closing', 'timers'],
+  ['support', 'hosting', 'staff', 'closing', 'timers', 'health', 'metrics'],
 ];
 const backendPaths = (folders) => folders.map((folder) => `backend/src/${folder}`);
 const layerZones = BACKEND_LAYERS.slice(0, -1).map((layer, index) => ({

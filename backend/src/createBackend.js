@@ -1,5 +1,4 @@
 import 'reflect-metadata';
-import { access, constants, mkdir } from 'node:fs/promises';
 import { NestFactory } from '@nestjs/core';
 import { asNestLogger, createLog } from './config/log.js';
 import { attributeToSetting } from './config/settings.js';
@@ -9,11 +8,6 @@ import { HttpAdapter } from './http/httpAdapter.js';
 import { PostgresSockets } from './realtime/postgresSockets.js';
 import { serveBackOffice } from './staff/serveBackOffice.js';
 import { TowfolkModule } from './towfolk.module.js';
-
-async function ensureWritableDirectory(path) {
-  await mkdir(path, { recursive: true });
-  await access(path, constants.W_OK);
-}
 
 /** Builds the API around its outside parts and migrates its database. The caller listens. */
 export async function createBackend({
@@ -30,7 +24,6 @@ export async function createBackend({
     abortOnError: false,
   });
   const database = app.get(Database);
-  await attributeToSetting('PHOTO_DIR', () => ensureWritableDirectory(settings.PHOTO_DIR));
   await attributeToSetting('DATABASE_URL', () => database.pool.query('select 1'));
   await database.migrate();
   configureHttp(app, parts);

@@ -14,12 +14,14 @@ import { ListingUpkeepModule } from './hosting/listingUpkeep.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { MailModule } from './mail/mail.module.js';
+import { MetricsModule } from './metrics/metrics.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { PayoutsModule } from './payouts/payouts.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import { PlacesModule } from './places/places.module.js';
 import { QueueModule } from './queue/queue.module.js';
+import { QuotasModule } from './quotas/quotas.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SavedModule } from './saved/saved.module.js';
@@ -35,6 +37,7 @@ import { VerificationModule } from './verification/verification.module.js';
     ClockModule,
     DatabaseModule,
     QueueModule,
+    QuotasModule,
     MailModule,
     HealthModule,
     RealtimeModule,
@@ -61,6 +64,7 @@ import { VerificationModule } from './verification/verification.module.js';
     StaffModule,
     ClosingModule,
     TimersModule,
+    MetricsModule,
   ],
 })
 export class TowfolkModule {

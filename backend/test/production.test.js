@@ -1,8 +1,11 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LOCAL_ENVIRONMENT } from '../../dev/api/localEnvironment.js';
+import { Deadlines } from '../src/clock/deadlines.js';
+import { MinuteSweep } from '../src/timers/minuteSweep.js';
 import { buildBackend, REPOSITORY_ROOT } from './support/buildBackend.js';
 import { startGatewayServer } from './support/gatewayServer.js';
+import { startStalledUpload } from './support/stalledUpload.js';
 import { useTestApi } from './support/testApi.js';
 import { useTestProcesses } from './support/testProcess.js';
 import { requestBody, setScene, TEST_CARDS } from './support/trips.js';
@@ -97,6 +100,32 @@ test('SIGTERM to npm finishes the request in flight, then exits with 0', async (
 
   expect(await responseStatus).toBe(201);
   expect(await exitCode).toBe(0);
+});
+
+test('SIGTERM ends the process after SHUTDOWN_TIMEOUT_MS, despite a stalled upload', async () => {
+  const { token } = await api.signUp();
+  const server = await runNpmStart({ SHUTDOWN_TIMEOUT_MS: '200' });
+  startStalledUpload(await server.waitForServerUrl(), token);
+  const incomingDirectory = join(api.settings.PHOTO_DIR, 'incoming');
+  await waitUntil('the upload has begun', async () => (await readdir(incomingDirectory)).length);
+
+  expect(await server.kill('SIGTERM')).toBe(0);
+  expect(server.output).toContain('Exiting with unfinished work');
+});
+
+test('a server fails its health check while its shutdown waits for a sweep', async () => {
+  const server = await api.addServer();
+  let finishSweeps;
+  const sweep = new Promise((resolve) => (finishSweeps = resolve));
+  jest.spyOn(server.app.get(Deadlines), 'settleDue').mockReturnValue(sweep);
+  server.app.get(MinuteSweep).startIdleSweeps();
+
+  const stopped = api.stopServer(server);
+  const { status, body } = await api.clientFor(null, server.url).get('/health');
+  finishSweeps();
+  await stopped;
+
+  expect([status, body.code]).toEqual([503, 'stopping']);
 });
 
 test('an uncaught exception from the gateway module is logged without the card', async () => {

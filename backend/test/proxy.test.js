@@ -9,7 +9,11 @@ const APP_ORIGIN = 'https://app.towfolk.test';
 const RATE_LIMIT = 8;
 
 // `api.url` trusts no proxy; `proxiedUrl` is a second server, behind one.
-const api = useTestApi({ CORS_ORIGINS: APP_ORIGIN, REQUESTS_PER_MINUTE: String(RATE_LIMIT) });
+const api = useTestApi({
+  TRUSTED_PROXIES: '0',
+  CORS_ORIGINS: APP_ORIGIN,
+  REQUESTS_PER_MINUTE: String(RATE_LIMIT),
+});
 let proxiedUrl;
 
 beforeAll(async () => {

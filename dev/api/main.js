@@ -1,4 +1,6 @@
 // The backend's development entry point: the real API, with stand-ins handed in.
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { readSettings } from '@towfolk/backend/config/settings.js';
 import { createBackend } from '@towfolk/backend/createBackend.js';
 import { startServer } from '@towfolk/backend/startServer.js';
@@ -34,6 +36,8 @@ const settings = readSettings({
   LOG_LEVEL: 'warn',
   ...process.env,
 });
+// A fresh clone may meet an older database, and would otherwise pass for an unmounted volume.
+await mkdir(join(settings.PHOTO_DIR, 'public'), { recursive: true });
 const app = await createBackend({
   settings,
   clock,

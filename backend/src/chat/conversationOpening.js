@@ -3,15 +3,16 @@ import { assertNotSuspended } from '../accounts/standing.js';
 import { Database } from '../database/database.js';
 import { conflict } from '../http/refusal.js';
 import { Listings } from '../listings/listings.js';
+import { Quotas } from '../quotas/quotas.js';
 import { Blocks } from './blocks.js';
 import { Conversations } from './conversations.js';
 
 /** Finds or starts the conversation that "Message owner" leads to, and gives its id. */
 @Injectable()
-@Dependencies(Database, Conversations, Blocks, Listings)
+@Dependencies(Database, Conversations, Blocks, Listings, Quotas)
 export class ConversationOpening {
-  constructor(database, conversations, blocks, listings) {
-    Object.assign(this, { database, conversations, blocks, listings });
+  constructor(database, conversations, blocks, listings, quotas) {
+    Object.assign(this, { database, conversations, blocks, listings, quotas });
   }
 
   aboutListing(renter, listingId) {
@@ -24,6 +25,7 @@ export class ConversationOpening {
       const { owner } = await this.listings.findVisible(tx, listingId);
       if (owner.id === renter.id) throw conflict('own_listing', 'This is your own trailer.');
       await this.blocks.assertNoneBetween(tx, renter.id, owner.id);
+      await this.quotas.consume(tx, renter, 'conversations');
       return (await this.conversations.openWithOwner(tx, { ...pair, ownerId: owner.id })).id;
     });
   }

@@ -7,21 +7,37 @@ const commaList = (item) =>
     .transform((text) => text.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(item).min(1));
 const wholeNumber = (min) => z.coerce.number().int().min(min);
+const portNumber = wholeNumber(0).max(65535);
 const webAddress = z.url({ protocol: /^https?$/ });
+
+// Express's names for the ranges that the internet doesn't route.
+const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
+const network = z.union([z.enum(PRIVATE_NETWORKS), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxyCountOrNetworks = z.union([wholeNumber(0), commaList(network)], {
+  error: 'must be a number of proxies, or a list of their addresses or CIDR ranges',
+});
 
 const serverSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: wholeNumber(4).default(10),
+  DATABASE_TIMEOUT_MS: wholeNumber(100).default(10_000),
   HOST: z.string().default('127.0.0.1'),
-  PORT: wholeNumber(0).max(65535).default(4000),
+  PORT: portNumber.default(4000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portNumber.optional(),
   PUBLIC_URL: webAddress.transform((url) => url.replace(/\/$/, '')),
   APP_URL: z
     .url()
     .transform((url) => url.replace(/\/?$/, '/'))
     .default('towfolk://'),
   CORS_ORIGINS: commaList(webAddress.transform((url) => new URL(url).origin)).default([]),
-  TRUSTED_PROXIES: wholeNumber(0).default(0),
+  TRUSTED_PROXIES: proxyCountOrNetworks.default(PRIVATE_NETWORKS),
   REQUESTS_PER_MINUTE: wholeNumber(1).default(600),
+  // A phone carrier puts hundreds of people behind one address.
+  GUEST_REQUESTS_PER_MINUTE: wholeNumber(1).default(6000),
+  MAX_WAITING_REQUESTS: wholeNumber(4).default(400),
+  STALLED_CLIENT_TIMEOUT_MS: wholeNumber(1).default(60_000),
+  SHUTDOWN_TIMEOUT_MS: wholeNumber(1).default(25_000),
   SESSION_SECRET: z.string().min(32, 'must be at least 32 characters'),
   GOOGLE_CLIENT_IDS: commaList(z.string()),
   STAFF_EMAILS: commaList(z.email().toLowerCase()),
@@ -29,6 +45,7 @@ const serverSettings = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   PHOTO_DIR: z.string().transform((path) => resolve(path)),
+  PHOTO_DIR_MIN_FREE_MB: wholeNumber(0).default(200),
   GATEWAY_TIMEOUT_MS: wholeNumber(1).default(15_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -56,6 +73,7 @@ export function readSettings(environment, schema = serverSettings) {
   const values = Object.fromEntries(
     Object.entries(environment).filter(([, value]) => value !== ''),
   );
+  values.GUEST_REQUESTS_PER_MINUTE ??= values.REQUESTS_PER_MINUTE;
   const { data, error } = schema.safeParse(values);
   const unknownLead = data?.STAFF_LEAD_EMAILS?.find((email) => !data.STAFF_EMAILS.includes(email));
   if (unknownLead) {

@@ -2,16 +2,20 @@ import { fileURLToPath } from 'node:url';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pLimit from 'p-limit';
+import pg from 'pg';
 import { LOG, SETTINGS } from '../config/parts.js';
 import { openPool } from './openPool.js';
+import { DatabaseTimeout, getDriverError } from './outage.js';
 
 const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
+// Transactions that wait for a lock can't take these, so plain reads go on.
+const CONNECTIONS_RESERVED_FOR_READS = 2;
 
-// Drizzle wraps the driver's error; pg-boss doesn't.
-const isDeadlock = (error) => (error.cause ?? error).code === DEADLOCK_DETECTED;
+const isDeadlock = (error) => getDriverError(error).code === DEADLOCK_DETECTED;
 
 @Injectable()
 @Dependencies(SETTINGS, LOG)
@@ -19,12 +23,18 @@ export class Database {
   #drizzleByClient = new WeakMap();
 
   constructor(settings, log) {
-    this.log = log;
-    this.pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
+    Object.assign(this, { settings, log });
+    this.limitTransactions = pLimit(settings.DATABASE_POOL_SIZE - CONNECTIONS_RESERVED_FOR_READS);
+    this.pool = openPool(settings, settings.DATABASE_POOL_SIZE, log);
     this.pool.on('connect', (client) => {
       this.#drizzleByClient.set(client, drizzle(client, { casing: 'snake_case' }));
     });
     this.db = drizzle(this.pool, { casing: 'snake_case' });
+  }
+
+  /** How many queries and transactions are waiting for a connection. */
+  get waitingCount() {
+    return this.pool.waitingCount + this.limitTransactions.pendingCount;
   }
 
   /**
@@ -43,20 +53,29 @@ export class Database {
     }
   }
 
-  /** Runs start-up work on one server at a time. */
-  exclusively(name, work) {
-    return this.#withClient(async (client) => {
-      await client.query('select pg_advisory_lock(hashtext($1))', [name]);
-      try {
-        return await work();
-      } finally {
-        await client.query('select pg_advisory_unlock(hashtext($1))', [name]);
-      }
+  /** Runs start-up `work(client)` on one server at a time, on a connection without query timeouts. */
+  async exclusively(name, work) {
+    const client = new pg.Client({
+      connectionString: this.settings.DATABASE_URL,
+      connectionTimeoutMillis: this.settings.DATABASE_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: this.settings.DATABASE_TIMEOUT_MS,
     });
+    client.on('error', (err) => this.log.warn({ err }, 'The start-up connection was lost'));
+    await client.connect();
+    try {
+      await client.query('select pg_advisory_lock(hashtext($1))', [name]);
+      return await work(client);
+    } finally {
+      // Ending the session releases the lock.
+      await client.end();
+    }
   }
 
   migrate() {
-    return this.exclusively('migrations', () => migrate(this.db, { migrationsFolder }));
+    return this.exclusively('migrations', (client) =>
+      migrate(drizzle(client), { migrationsFolder }),
+    );
   }
 
   onApplicationShutdown() {
@@ -75,12 +94,18 @@ export class Database {
     return result;
   }
 
-  async #withClient(work) {
-    const client = await this.pool.connect();
-    try {
-      return await work(client);
-    } finally {
-      client.release();
-    }
+  #withClient(work) {
+    const queuedAtMs = performance.now();
+    return this.limitTransactions(async () => {
+      if (performance.now() - queuedAtMs > this.settings.DATABASE_TIMEOUT_MS) {
+        throw new DatabaseTimeout('A transaction waited longer than DATABASE_TIMEOUT_MS to start');
+      }
+      const client = await this.pool.connect();
+      try {
+        return await work(client);
+      } finally {
+        client.release();
+      }
+    });
   }
 }

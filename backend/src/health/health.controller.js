@@ -3,23 +3,36 @@ import { ApiOperation } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
 import { Database } from '../database/database.js';
 import { OpenToGuests } from '../http/access.js';
-import { Refusal } from '../http/refusal.js';
+import { unavailable } from '../http/refusal.js';
+import { PhotoVolume } from '../photos/photoVolume.js';
+import { coalesceCalls } from '../queue/coalesceCalls.js';
 
 @Controller('health')
-@Dependencies(Database)
+@Dependencies(Database, PhotoVolume)
 export class HealthController {
-  constructor(database) {
-    this.database = database;
+  #isStopping = false;
+
+  constructor(database, photoVolume) {
+    this.photoVolume = photoVolume;
+    // Every phone polls this route during an outage, and it is never shed.
+    this.pingDatabase = coalesceCalls(() => database.pool.query('select 1'));
+  }
+
+  onModuleDestroy() {
+    this.#isStopping = true;
   }
 
   @Get()
-  @ApiOperation({ summary: 'Check that the server can reach its database' })
+  @ApiOperation({ summary: 'Check that the server is ready for requests' })
   @OpenToGuests()
   @SkipThrottle()
   async check() {
-    await this.database.pool.query('select 1').catch(() => {
-      throw new Refusal(503, 'database_down', 'The database isn’t answering.');
+    if (this.#isStopping) throw unavailable('stopping', 'This server is stopping.');
+    await this.pingDatabase().catch(() => {
+      throw unavailable('database_down', 'The database isn’t answering.');
     });
+    // Not a 503: all servers share the volume, so a load balancer would drop every one of them.
+    if (!this.photoVolume.isWritable) return { status: 'degraded', problems: ['photo_volume'] };
     return { status: 'ok' };
   }
 }

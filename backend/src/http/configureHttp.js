@@ -1,8 +1,14 @@
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { LOG_SERIALIZERS } from '../config/log.js';
+import { Database } from '../database/database.js';
 import { ErrorReplies, JSON_LIMIT_KB } from './errorReplies.js';
+import { createLoadShedder } from './loadShedder.js';
 import { createValidationPipe } from './validation.js';
+
+// Longer than a load balancer keeps an idle connection (Google's, the longest, 600 s). Otherwise it
+// can send a request just as this server closes the connection, and answers 502.
+const KEEP_ALIVE_TIMEOUT_MS = 620_000;
 
 function createSecurityHeaders(publicUrl) {
   return helmet({
@@ -20,15 +26,19 @@ function createSecurityHeaders(publicUrl) {
 }
 
 export function configureHttp(app, { settings, clock, log }) {
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.getHttpServer().setTimeout(settings.STALLED_CLIENT_TIMEOUT_MS);
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
-  app.use(pinoHttp({ logger: log, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
-  app.use(createSecurityHeaders(new URL(settings.PUBLIC_URL)));
   app.enableCors({
     origin: settings.CORS_ORIGINS,
-    exposedHeaders: ['X-Server-Time'],
+    exposedHeaders: ['Retry-After', 'X-Server-Time'],
     maxAge: 7200,
   });
+  // Early, and unlogged, so that a refusal costs far less than an answer.
+  app.use(createLoadShedder(app.get(Database), settings.MAX_WAITING_REQUESTS));
+  app.use(pinoHttp({ logger: log, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
+  app.use(createSecurityHeaders(new URL(settings.PUBLIC_URL)));
   app.use((_request, response, next) => {
     response.setHeader('X-Server-Time', clock.now().toISOString());
     response.setHeader('Cache-Control', 'no-store');

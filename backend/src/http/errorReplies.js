@@ -1,5 +1,6 @@
 import { Catch } from '@nestjs/common';
-import { notFound, Refusal } from './refusal.js';
+import { isDatabaseOutage } from '../database/outage.js';
+import { notFound, Refusal, unavailable } from './refusal.js';
 
 export const JSON_LIMIT_KB = 100;
 
@@ -11,6 +12,10 @@ const frameworkRefusals = {
 /** Turns anything thrown into a reply. The framework's own messages can quote the request. */
 export function asRefusal(err, log) {
   if (err instanceof Refusal) return err;
+  if (isDatabaseOutage(err)) {
+    log.warn({ err }, 'The database was unreachable or too busy for a request');
+    return unavailable('unavailable', 'Towfolk is briefly unavailable. Try again in a moment.');
+  }
   const status = err.getStatus?.() ?? (err.expose ? err.status : 500);
   if (status < 500) {
     const malformed = 'This request is malformed: its address, JSON or form data can’t be read.';
@@ -20,6 +25,11 @@ export function asRefusal(err, log) {
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
 }
 
+export function sendRefusal(response, { status, body }) {
+  if (body.retryAfterSeconds) response.set('Retry-After', String(body.retryAfterSeconds));
+  response.status(status).json(body);
+}
+
 @Catch()
 export class ErrorReplies {
   constructor(log) {
@@ -27,9 +37,9 @@ export class ErrorReplies {
   }
 
   catch(error, host) {
-    const { status, body } = asRefusal(error, this.log);
+    const refusal = asRefusal(error, this.log);
     const response = host.switchToHttp().getResponse();
     if (response.headersSent) response.destroy();
-    else response.status(status).json(body);
+    else sendRefusal(response, refusal);
   }
 }

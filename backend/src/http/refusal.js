@@ -19,4 +19,8 @@ export const notFound = (thing) => new Refusal(404, 'not_found', `We couldn’t 
 
 export const conflict = (code, message, details) => new Refusal(409, code, message, details);
 
-export const tooMany = (message) => new Refusal(429, 'rate_limited', message);
+export const tooMany = (message, details) => new Refusal(429, 'rate_limited', message, details);
+
+/** The server can't do it now, and the same request may succeed after `retryAfterSeconds`. */
+export const unavailable = (code, message, retryAfterSeconds = 2) =>
+  new Refusal(503, code, message, { retryAfterSeconds });

@@ -4,6 +4,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { isPublicPhoto, PHOTO_SIZES } from '@towfolk/domain/photos';
 import { SETTINGS } from '../config/parts.js';
 
+export const PHOTO_TREES = ['public', 'private'];
+/** Holds each upload until its sizes are stored. */
+export const INCOMING_DIRECTORY = 'incoming';
+
 /** Public and private photos lie in separate trees, so serving one needs no query. */
 @Injectable()
 @Dependencies(SETTINGS)

@@ -9,6 +9,7 @@ import { photos } from '../database/schema/photos.js';
 import { invalid } from '../http/refusal.js';
 import { JobQueue } from '../queue/jobQueue.js';
 import { PhotoFiles } from './photoFiles.js';
+import { PhotoVolume } from './photoVolume.js';
 import { renderSizes } from './renderSizes.js';
 
 const REMOVE_FILES = 'remove-photo-files';
@@ -16,11 +17,11 @@ const REMOVE_FILES = 'remove-photo-files';
 const UNUSED_PHOTO_HOURS = 14 * 24;
 
 @Injectable()
-@Dependencies(Database, PhotoFiles, JobQueue, CLOCK, Deadlines)
+@Dependencies(Database, PhotoFiles, PhotoVolume, JobQueue, CLOCK, Deadlines)
 export class PhotoLibrary {
-  constructor(database, files, queue, clock, deadlines) {
-    Object.assign(this, { database, files, queue, clock });
-    queue.handle(REMOVE_FILES, (photo) => files.remove(photo));
+  constructor(database, files, volume, queue, clock, deadlines) {
+    Object.assign(this, { database, files, volume, queue, clock });
+    queue.handle(REMOVE_FILES, (photo) => volume.runOnVolume(() => files.remove(photo)));
     deadlines.register('unused photos', {
       table: photos,
       where: not(photos.inUse),
@@ -30,14 +31,15 @@ export class PhotoLibrary {
     });
   }
 
-  async store(bytes, { ownerId, purpose }) {
-    const { files, width, height } = await renderSizes(bytes);
+  /** `source` is a path or a buffer. */
+  async store(source, { ownerId, purpose }) {
+    const { files, width, height } = await this.volume.runOnVolume(() => renderSizes(source));
     // The row comes first, so that the sweep finds whatever a failed write leaves behind.
     const [photo] = await this.database.db
       .insert(photos)
       .values({ ownerId, purpose, width, height, createdAt: this.clock.now() })
       .returning();
-    await this.files.write(photo, files);
+    await this.volume.runOnVolume(() => this.files.write(photo, files));
     return photo;
   }
 
@@ -63,7 +65,9 @@ export class PhotoLibrary {
     const sources = rows.toSorted((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
     const copies = sources.map((source) => ({ ...source, id: randomUUID(), purpose, inUse: true }));
     await tx.insert(photos).values(copies);
-    await Promise.all(sources.map((source, index) => this.files.copy(source, copies[index])));
+    await this.volume.runOnVolume(() =>
+      Promise.all(sources.map((source, index) => this.files.copy(source, copies[index]))),
+    );
     return copies.map(({ id }) => id);
   }
 

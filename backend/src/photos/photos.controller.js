@@ -13,21 +13,25 @@ import {
   UseInterceptors,
 } from '@nestjs/common';
 import { ApiBody, ApiConsumes, ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
+import { SkipThrottle } from '@nestjs/throttler';
 import { photoUploadSchema } from '@towfolk/domain/photos';
+import { Database } from '../database/database.js';
 import { OpenToGuests, Viewer } from '../http/access.js';
 import { forbidden, notFound } from '../http/refusal.js';
 import { IdParam, parseOrRefuse } from '../http/validation.js';
+import { Quotas } from '../quotas/quotas.js';
 import { PHOTO_UPLOAD_FORM, photoSignatureSchema, photoSizeSchema } from './dto/photoRequests.js';
 import { PhotoFiles } from './photoFiles.js';
 import { PhotoLibrary } from './photoLibrary.js';
 import { PhotoLinks } from './photoLinks.js';
 import { PhotoUploadInterceptor } from './photoUpload.interceptor.js';
+import { createVolumeRefusal, PhotoVolume } from './photoVolume.js';
 
 @Controller('photos')
-@Dependencies(PhotoLibrary, PhotoLinks, PhotoFiles)
+@Dependencies(PhotoLibrary, PhotoLinks, PhotoFiles, PhotoVolume, Database, Quotas)
 export class PhotosController {
-  constructor(library, links, files) {
-    Object.assign(this, { library, links, files });
+  constructor(library, links, files, volume, database, quotas) {
+    Object.assign(this, { library, links, files, volume, database, quotas });
   }
 
   @Post()
@@ -38,7 +42,8 @@ export class PhotosController {
   @Bind(Viewer(), UploadedFile(), Body())
   async upload(viewer, file, form) {
     const { purpose } = parseOrRefuse(photoUploadSchema, form);
-    const photo = await this.library.store(file?.buffer, { ownerId: viewer.id, purpose });
+    await this.quotas.consume(this.database.db, viewer, 'photos');
+    const photo = await this.library.store(file?.path, { ownerId: viewer.id, purpose });
     return this.links.presentUpload(photo);
   }
 
@@ -47,6 +52,8 @@ export class PhotosController {
   @ApiProduces('image/jpeg')
   @ApiOkResponse({ description: 'The image.', schema: { type: 'string', format: 'binary' } })
   @OpenToGuests()
+  // One screen loads dozens, with no session to tell the people behind an address apart.
+  @SkipThrottle()
   @Bind(
     IdParam(),
     Param('size', { schema: photoSizeSchema }),
@@ -64,7 +71,7 @@ export class PhotosController {
       root: this.files.root,
       headers: { 'Cache-Control': caching },
     }).catch(() => {
-      throw notFound('photo');
+      throw this.volume.isWritable ? notFound('photo') : createVolumeRefusal();
     });
   }
 }

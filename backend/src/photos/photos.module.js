@@ -3,11 +3,12 @@ import { PhotoFiles } from './photoFiles.js';
 import { PhotoLibrary } from './photoLibrary.js';
 import { PhotoLinks } from './photoLinks.js';
 import { PhotosController } from './photos.controller.js';
+import { PhotoVolume } from './photoVolume.js';
 
 @Global()
 @Module({
   controllers: [PhotosController],
-  providers: [PhotoFiles, PhotoLibrary, PhotoLinks],
-  exports: [PhotoLibrary, PhotoLinks],
+  providers: [PhotoFiles, PhotoLibrary, PhotoLinks, PhotoVolume],
+  exports: [PhotoLibrary, PhotoLinks, PhotoVolume],
 })
 export class PhotosModule {}

@@ -8,6 +8,10 @@ import { JobWorker } from './jobWorker.js';
 const RETRY_POLICY = { retryLimit: 24, retryDelay: 1, retryBackoff: true, expireInSeconds: 120 };
 const EXPIRY_CHECK_SECONDS = 30;
 
+const COUNT_JOBS = `select name, state, count(job.id)::int as "jobCount"
+  from pgboss.queue cross join unnest('{created,retry,active,failed}'::pgboss.job_state[]) as state
+  left join pgboss.job using (name, state) group by name, state`;
+
 const through = (client) => ({ executeSql: (text, values) => client.query(text, values) });
 
 /** Effects that must happen at least once after a commit. Handlers must be safe to repeat. */
@@ -15,6 +19,7 @@ const through = (client) => ({ executeSql: (text, values) => client.query(text, 
 @Dependencies(Database, LOG)
 export class JobQueue {
   #handlers = new Map();
+  #workersStopped;
 
   constructor(database, log) {
     this.database = database;
@@ -29,6 +34,7 @@ export class JobQueue {
 
   /** Call from a constructor. A handler that throws is retried; `workers` run side by side. */
   handle(name, run, { workers = 1 } = {}) {
+    if (this.#handlers.has(name)) throw new Error(`The job "${name}" has two handlers`);
     this.#handlers.set(name, { run, workerCount: workers, workers: [] });
   }
 
@@ -39,11 +45,17 @@ export class JobQueue {
     tx.afterCommit(() => this.#notifyWorkers(name));
   }
 
+  /** `{ name, state, jobCount }` for each queue and each state of an unfinished job. */
+  async countJobs() {
+    return (await this.database.pool.query(COUNT_JOBS)).rows;
+  }
+
   async onApplicationBootstrap() {
     await this.database.exclusively('job queue', async () => {
       await this.boss.start();
       for (const name of this.#handlers.keys()) await this.boss.createQueue(name);
     });
+    await this.#assertEveryJobHasHandler();
     // Not pg-boss's `work`: it doesn't await the query that records a job's result, so a database
     // outage at that moment is an unhandled rejection, which terminates the process.
     for (const [name, { workerCount, workers }] of this.#handlers) {
@@ -53,21 +65,45 @@ export class JobQueue {
     }
   }
 
-  async beforeApplicationShutdown() {
+  onModuleDestroy() {
     const workers = [...this.#handlers.values()].flatMap((handler) => handler.workers);
-    await Promise.all(workers.map((worker) => worker.stop()));
+    this.#workersStopped = Promise.all(workers.map((worker) => worker.stop()));
+  }
+
+  async beforeApplicationShutdown() {
+    await this.#workersStopped;
     await this.boss.stop({ close: false });
   }
 
+  async #assertEveryJobHasHandler() {
+    for (const { name, state, jobCount } of await this.countJobs()) {
+      if (jobCount > 0 && state !== 'failed' && !this.#handlers.has(name)) {
+        throw new Error(`The queue holds "${name}" jobs, which have no handler`);
+      }
+    }
+  }
+
   async #runNextJob(name) {
+    const job = await this.#fetchJob(name);
+    if (!job) return false;
     try {
-      const [job] = await this.boss.fetch(name);
-      if (job) await this.#runJob(job);
-      return Boolean(job);
+      await this.#runJob(job);
+      return true;
     } catch (err) {
       this.log.warn({ err, job: { name } }, 'A job’s result was not saved; it reruns on expiry');
       return false;
     }
+  }
+
+  // pg-boss swallows a failed fetch, so a broken queue would look like an empty one.
+  async #fetchJob(name) {
+    const executeSql = (text, values) =>
+      this.database.pool.query(text, values).catch((err) => {
+        this.log.warn({ err, job: { name } }, 'The job queue could not be read');
+        throw err;
+      });
+    const [job] = await this.boss.fetch(name, { db: { executeSql } });
+    return job;
   }
 
   async #runJob({ id, name, data }) {
@@ -84,6 +120,8 @@ export class JobQueue {
   }
 
   #notifyWorkers(name) {
-    for (const worker of this.#handlers.get(name).workers) worker.notify();
+    const { workers } = this.#handlers.get(name);
+    const sleepingWorker = workers.find((worker) => worker.isSleeping);
+    for (const worker of sleepingWorker ? [sleepingWorker] : workers) worker.notify();
   }
 }

@@ -11,6 +11,10 @@ export class JobWorker {
     this.#loop = this.#runLoop(runNextJob);
   }
 
+  get isSleeping() {
+    return Boolean(this.#cancelSleep);
+  }
+
   /** Makes the worker poll now, instead of after POLL_INTERVAL_MS. */
   notify() {
     this.#wasNotified = true;
@@ -34,9 +38,10 @@ export class JobWorker {
 
   #sleep() {
     return new Promise((resolve) => {
-      const timer = setTimeout(resolve, POLL_INTERVAL_MS);
+      const timer = setTimeout(() => this.#cancelSleep(), POLL_INTERVAL_MS);
       this.#cancelSleep = () => {
         clearTimeout(timer);
+        this.#cancelSleep = undefined;
         resolve();
       };
     });

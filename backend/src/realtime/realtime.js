@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { MAX_SOCKETS_PER_ACCOUNT } from '@towfolk/domain/quotas';
 import { LOG } from '../config/parts.js';
 import { asRefusal } from '../http/errorReplies.js';
 import { Refusal } from '../http/refusal.js';
@@ -13,12 +14,22 @@ function refuseUnknownEvent() {
   throw new Refusal(404, 'not_found', 'The server doesn’t handle this event.');
 }
 
+// Counted by each server, since its own memory and file descriptors are what sockets use up.
+function limitSocketsPerAccount(socket, next) {
+  const { id, user } = socket.session;
+  const socketCount = socket.nsp.adapter.rooms.get(user?.id ?? sessionRoom(id))?.size ?? 0;
+  if (socketCount < MAX_SOCKETS_PER_ACCOUNT) return next();
+  const message = `An account can have ${MAX_SOCKETS_PER_ACCOUNT} connections open. Close one first.`;
+  return next(Object.assign(new Error('too_many_sockets'), { data: { message } }));
+}
+
 /** Socket events, in and out. Recipients are user ids or STAFF; events follow the commit. */
 @Injectable()
 @Dependencies(LOG)
 export class Realtime {
   #server;
   #listeners = new Map();
+  #changesByTransaction = new WeakMap();
 
   constructor(log) {
     this.log = log;
@@ -26,6 +37,7 @@ export class Realtime {
 
   serve(server) {
     this.#server = server;
+    server.use(limitSocketsPerAccount);
     server.on('connection', (socket) => {
       const { id, user } = socket.session;
       socket.join([sessionRoom(id), user?.id ?? STAFF]);
@@ -45,9 +57,20 @@ export class Realtime {
     if (recipients.length) tx.afterCommit(() => this.#server.to(recipients).emit(event, payload));
   }
 
-  /** Tells open screens to refetch. A subject is the first part of their query keys. */
+  /**
+   * Tells open screens to refetch. A subject is the first part of their query keys. A transaction
+   * sends the same recipients one event, with all its subjects.
+   */
   changed(tx, recipients, subjects) {
-    this.emit(tx, recipients, 'changed', { subjects });
+    if (!this.#changesByTransaction.has(tx)) this.#changesByTransaction.set(tx, new Map());
+    const payloads = this.#changesByTransaction.get(tx);
+    const key = recipients.toSorted().join();
+    if (!payloads.has(key)) {
+      payloads.set(key, { subjects: [] });
+      this.emit(tx, recipients, 'changed', payloads.get(key));
+    }
+    const payload = payloads.get(key);
+    payload.subjects = [...new Set([...payload.subjects, ...subjects])];
   }
 
   closeSession(tx, sessionId) {

@@ -25,7 +25,7 @@ export function createRelayPool(pool, onListenerRestored) {
       // The adapter doesn't release a dropped connection.
       client.release(true);
     });
-    // The adapter's own heartbeat causes a notification within five seconds.
+    // The adapter's own heartbeat soon causes a notification.
     if (hasMissedEvents) client.once('notification', onListenerRestored);
     return client;
   }

@@ -3,11 +3,10 @@ import { Global, Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { ThrottlerModule } from '@nestjs/throttler';
-import { MINUTE_MS } from '@towfolk/domain/dates';
 import { SETTINGS } from '../config/parts.js';
 import { AccessGuard } from './access.guard.js';
 import { GoogleTokens } from './googleTokens.js';
-import { RateLimitGuard } from './rateLimit.guard.js';
+import { createThrottlerOptions, RateLimitGuard } from './rateLimit.guard.js';
 import { Sessions } from './sessions.js';
 import { SessionsGateway } from './sessions.gateway.js';
 import { SignInController } from './signIn.controller.js';
@@ -23,10 +22,7 @@ import { SignInController } from './signIn.controller.js';
         verifyOptions: { algorithms: ['HS256'] },
       }),
     }),
-    ThrottlerModule.forRootAsync({
-      inject: [SETTINGS],
-      useFactory: (settings) => [{ ttl: MINUTE_MS, limit: settings.REQUESTS_PER_MINUTE }],
-    }),
+    ThrottlerModule.forRootAsync({ inject: [SETTINGS], useFactory: createThrottlerOptions }),
   ],
   controllers: [SignInController],
   providers: [

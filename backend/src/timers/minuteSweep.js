@@ -29,9 +29,12 @@ export class MinuteSweep {
     }
   }
 
-  async onModuleDestroy() {
+  onModuleDestroy() {
     clearInterval(this.#timer);
     this.#shutdown.abort();
+  }
+
+  async beforeApplicationShutdown() {
     await Promise.all(this.#runsByName.values());
   }
 }

@@ -65,6 +65,12 @@ class TestApi {
     return { app, url: await app.getUrl() };
   }
 
+  /** Stops a server from `addServer` before the test file ends. */
+  async stopServer({ app }) {
+    this.#apps = this.#apps.filter((other) => other !== app);
+    await app.close();
+  }
+
   async stop() {
     for (const socket of this.#sockets) socket.close();
     await Promise.all(this.#apps.map((app) => app.close()));

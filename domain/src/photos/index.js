@@ -4,6 +4,7 @@ import { choiceField } from '../input/index.js';
 export const PHOTO_PURPOSES = ['listing', 'avatar', 'inspection', 'claim', 'chat', 'id'];
 export const MAX_PHOTO_MEGABYTES = 20;
 export const MAX_PHOTO_MEGAPIXELS = 110;
+export const MAX_PHOTO_SIDE_PIXELS = 30_000;
 
 /** The longest side of each stored size, in pixels. */
 export const PHOTO_SIZES = { full: 2000, card: 900, thumb: 320 };

@@ -1,0 +1,44 @@
+import { EventEmitter, once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+import { runWithinDecodeBudget } from './decodeBudget.js';
+
+const SMALL_IMAGE = { format: 'jpeg', channels: 3, width: 2000, height: 1500 };
+const LARGE_IMAGE = {
+  format: 'png',
+  channels: 3,
+  width: 12_000,
+  height: 9000,
+  isProgressive: true,
+};
+const LARGE_QUEUE_CAPACITY = 13;
+
+describe('while the queue of large images is full', () => {
+  const gate = new EventEmitter();
+  const opened = once(gate, 'open');
+  const decodeLargeImage = jest.fn(() => opened);
+  const results = [];
+
+  beforeAll(async () => {
+    while (results.length < LARGE_QUEUE_CAPACITY) {
+      results.push(runWithinDecodeBudget(LARGE_IMAGE, decodeLargeImage));
+      await setImmediate();
+    }
+  });
+  afterAll(async () => {
+    gate.emit('open');
+    await Promise.all(results);
+  });
+
+  test('one is decoded at a time', () => {
+    expect(decodeLargeImage).toHaveBeenCalledTimes(1);
+  });
+
+  test('another is refused', async () => {
+    const result = runWithinDecodeBudget(LARGE_IMAGE, decodeLargeImage);
+    await expect(result).rejects.toMatchObject({ status: 503 });
+  });
+
+  test('a small image doesn’t wait', async () => {
+    expect(await runWithinDecodeBudget(SMALL_IMAGE, () => 'decoded')).toBe('decoded');
+  });
+});
