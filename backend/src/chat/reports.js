@@ -6,6 +6,7 @@ import { users } from '../database/schema/accounts.js';
 import { listings } from '../database/schema/listings.js';
 import { reports } from '../database/schema/safety.js';
 import { conflict, notFound } from '../http/refusal.js';
+import { Quotas } from '../quotas/quotas.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 import { Conversations } from './conversations.js';
 import { ReportEvidence } from './reportEvidence.js';
@@ -16,14 +17,15 @@ const hasValues = (values) =>
   );
 
 @Injectable()
-@Dependencies(Database, Conversations, ReportEvidence, Realtime, CLOCK)
+@Dependencies(Database, Conversations, ReportEvidence, Realtime, Quotas, CLOCK)
 export class Reports {
-  constructor(database, conversations, evidence, realtime, clock) {
-    Object.assign(this, { database, conversations, evidence, realtime, clock });
+  constructor(database, conversations, evidence, realtime, quotas, clock) {
+    Object.assign(this, { database, conversations, evidence, realtime, quotas, clock });
   }
 
   /** Sending a report again while it is open adds nothing to the agents' queue. */
-  file(reporterId, { personId, listingId, conversationId, reason, details }) {
+  file(reporter, { personId, listingId, conversationId, reason, details }) {
+    const reporterId = reporter.id;
     return this.database.transaction(async (tx) => {
       const subjectId = await this.#findSubjectId(tx, { personId, listingId });
       if (subjectId === reporterId) {
@@ -41,6 +43,7 @@ export class Reports {
         .from(reports)
         .where(and(isNull(reports.resolvedAt), ...hasValues(values)));
       if (open) return open;
+      await this.quotas.consume(tx, reporter, 'reports');
       const [filed] = await tx
         .insert(reports)
         .values({ ...values, createdAt: this.clock.now() })

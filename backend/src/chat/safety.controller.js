@@ -52,6 +52,6 @@ export class SafetyController {
   @ApiOperation({ summary: 'Report a person or a listing' })
   @Bind(Viewer(), Body({ schema: reportSchema }))
   report(viewer, report) {
-    return this.reports.file(viewer.id, report);
+    return this.reports.file(viewer, report);
   }
 }

@@ -28,8 +28,8 @@ export class PhotoUploadInterceptor {
   async intercept(context, next) {
     const request = context.switchToHttp().getRequest();
     await this.volume.assertWritable();
-    const reply = await this.#countUpload(request.session.user.id, () =>
-      this.volume.runOnVolume(() => this.#receiveFile(context, next)),
+    const reply = await this.volume.runOnVolume(() =>
+      this.#countUpload(request.session.user.id, () => this.#receiveFile(context, next)),
     );
     // PhotoVolume removes a file that this fails to.
     const removeFile = () => request.file && rm(request.file.path).catch(() => {});

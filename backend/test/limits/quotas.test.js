@@ -63,6 +63,17 @@ describe('an account that has started an unverified account’s quota of convers
   });
 });
 
+test('concurrent reports to two servers stop at the quota', async () => {
+  const { token } = await signUpUnverified();
+  const reports = Array.from({ length: QUOTAS.reports.unverified + 3 }, (_, index) =>
+    api
+      .clientFor(token, index % 2 ? api.url : secondUrl)
+      .post('/reports', { personId: owner.id, reason: 'scam', details: `Report ${index}` }),
+  );
+  const refusals = (await Promise.all(reports)).filter(({ ok }) => !ok);
+  expect(refusals.map(({ body }) => body.code)).toEqual(Array(3).fill('quota_exceeded'));
+});
+
 test('a photo past the quota is refused by any server', async () => {
   const user = await signUpUnverified();
   await user.uploadPhotos('listing');
