@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addHours } from '@towfolk/domain/dates';
@@ -43,6 +43,8 @@ class TestApi {
       REQUESTS_PER_MINUTE: '100000',
       ...environment,
     });
+    // A prepared database may have photos, and an empty directory would pass for an unmounted volume.
+    await mkdir(join(this.settings.PHOTO_DIR, 'public'));
     this.gateway = await createTestGateway(this.settings);
     await prepareDatabase?.(this.settings.DATABASE_URL);
     Object.assign(this, await this.addServer());

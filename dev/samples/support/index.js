@@ -53,13 +53,13 @@ async function reportOwner({ app, addPerson, findTrailer }, { serial, question, 
   await say(app, owner, conversationId, offer);
   await app
     .get(Reports)
-    .file(renter.id, { personId: owner.id, conversationId, reason: 'off_platform', details });
+    .file(renter, { personId: owner.id, conversationId, reason: 'off_platform', details });
 }
 
 async function reportListing({ app, addPerson, findTrailer }, { serial, details }) {
   const neighbor = await addPerson(inventPerson(serial));
   const { listingId } = await findTrailer('utility');
-  await app.get(Reports).file(neighbor.id, { listingId, reason: 'unsafe', details });
+  await app.get(Reports).file(neighbor, { listingId, reason: 'unsafe', details });
 }
 
 const EVENTS = [
