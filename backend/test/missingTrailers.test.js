@@ -78,6 +78,26 @@ describe('an overdue trailer', () => {
     expect(await checkAvailability(trip, trip.booking.endDate)).toEqual(everywhere(true));
   });
 
+  test('stays on the fleet calendar after its own dates', async () => {
+    const { owner, booking } = await createOverdueTrip();
+
+    const { body } = await owner.get('/host/calendar', { firstDay: booking.endDate }).expect(200);
+
+    expect(body.items).toMatchObject([
+      { today: booking.endDate, trips: [{ id: booking.id, isOut: true }] },
+    ]);
+  });
+
+  test('is marked in the host’s list and on the listing’s schedule', async () => {
+    const { owner, listing } = await createOverdueTrip();
+
+    const fleet = await owner.get('/host/listings').expect(200);
+    const schedule = await owner.get(`/listings/${listing.id}/schedule`).expect(200);
+
+    expect(fleet.body.items[0].nextTrip.overdue).toBe(true);
+    expect(schedule.body).toMatchObject({ isOut: true, trips: [{ overdue: true }] });
+  });
+
   test('can’t be accepted for tomorrow', async () => {
     const { owner, next } = await createConsecutiveTrips(requestedTrip);
 

@@ -24,3 +24,9 @@ export const isTrailerOut = (listingId, now, filter = sql`true`) =>
 /** An SQL condition on `bookings`: an earlier trip still has the trailer. */
 export const followsOutTrip = (now) =>
   isTrailerOut(bookings.listingId, now, sql`out_trip.starts_at < ${bookings.startsAt}`);
+
+/** An SQL condition: the trip in the table or alias named `tableName` keeps its trailer out. */
+export function keepsTrailerOut(tableName, now) {
+  const trip = sql.identifier(tableName);
+  return isTrailerOut(sql`${trip}.listing_id`, now, sql`out_trip.id = ${trip}.id`);
+}

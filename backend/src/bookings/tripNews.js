@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatDayRange } from '@towfolk/domain/format';
-import { PARTIES, partyId } from '@towfolk/domain/trips';
+import { formatThreadLine, PARTIES, partyId } from '@towfolk/domain/trips';
 import { inArray } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { TripThreads } from '../chat/tripThreads.js';
@@ -25,7 +25,7 @@ export class TripNews {
 
   /** Puts a change of status in the trip's thread, whose id it returns, and notifies. */
   async announce(tx, booking, step) {
-    const conversationId = await this.threads.record(tx, booking);
+    const conversationId = await this.threads.record(tx, booking, formatThreadLine(booking, step));
     await this.tell(tx, booking, EVENT_NOTICES[step.event], step);
     return conversationId;
   }

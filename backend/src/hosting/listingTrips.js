@@ -1,21 +1,24 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
+import { keepsTrailerOut } from '../availability/trailerOut.js';
+import { CLOCK } from '../config/parts.js';
 import { users } from '../database/schema/accounts.js';
 import { bookings } from '../database/schema/bookings.js';
 
 @Injectable()
-@Dependencies(AccountsPresenter)
+@Dependencies(AccountsPresenter, CLOCK)
 export class ListingTrips {
-  constructor(accounts) {
-    this.accounts = accounts;
+  constructor(accounts, clock) {
+    Object.assign(this, { accounts, clock });
   }
 
   /** One trailer's trips in brief, soonest first. Unpaged: only for open statuses, which stay few. */
   async inStatus(db, listingId, statuses) {
     const { id, status, startDate, endDate, handoverTime } = bookings;
+    const overdue = and(ne(status, 'disputed'), keepsTrailerOut('bookings', this.clock.now()));
     const trips = await db
-      .select({ id, status, startDate, endDate, handoverTime, renter: users })
+      .select({ id, status, startDate, endDate, handoverTime, overdue, renter: users })
       .from(bookings)
       .innerJoin(users, eq(users.id, bookings.renterId))
       .where(and(eq(bookings.listingId, listingId), inArray(status, statuses)))

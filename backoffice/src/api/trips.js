@@ -9,6 +9,8 @@ export const confirmHandover = (id, confirmation) => post(`/bookings/${id}/confi
 export const cancelTrip = (id, cancellation) => post(`/bookings/${id}/cancel`, cancellation);
 export const refundTrip = (id, refund) => post(`/bookings/${id}/refund`, refund);
 export const openDispute = (id, report) => post(`/bookings/${id}/dispute`, report);
+export const withdrawDispute = (id, withdrawal) =>
+  post(`/bookings/${id}/withdraw-dispute`, withdrawal);
 export const decideDispute = (id, decision) => post(`/bookings/${id}/decide`, decision);
 export const removeReviewText = (reviewId, removal) =>
   post(`/reviews/${reviewId}/remove-text`, removal);

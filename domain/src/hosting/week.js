@@ -1,25 +1,57 @@
 import { listDays } from '../dates/index.js';
-import { occupiedDays } from '../trips/index.js';
+import { listOutDays, occupiedDays } from '../trips/index.js';
 
 export const FLEET_CALENDAR_DAYS = 7;
 
-// A request holds no days, so a booking or a block shows over it.
-function describeDay(day, { trips, blockedDays }) {
-  const covering = trips.filter((trip) => occupiedDays(trip).includes(day));
-  const booked = covering.find(({ status }) => status !== 'requested');
-  if (booked) return { state: 'booked', trip: booked };
-  if (blockedDays.includes(day)) return { state: 'blocked' };
-  return covering.length ? { state: 'requested', trip: covering[0] } : { state: 'free' };
+/** What may fill a trailer's days, as `{ state, trip?, includes(day) }`, most binding first. */
+function listEntries({ today, trips, blockedDays }) {
+  const describeStay = (state) => (trip) => ({
+    state,
+    trip,
+    includes: (day) => occupiedDays(trip).includes(day),
+  });
+  const describeOverrun = (trip) => ({
+    state: 'out',
+    trip,
+    includes: (day) => day > occupiedDays(trip).at(-1) && day <= listOutDays(today).at(-1),
+  });
+  const isRequest = ({ status }) => status === 'requested';
+  return [
+    ...trips.filter(({ isOut }) => isOut).map(describeOverrun),
+    ...trips.filter((trip) => !isRequest(trip)).map(describeStay('booked')),
+    ...blockedDays.map((blockedDay) => ({
+      state: 'blocked',
+      includes: (day) => day === blockedDay,
+    })),
+    ...trips.filter(isRequest).map(describeStay('requested')),
+  ];
 }
 
-/** A trailer's week as runs of `{ state, days, trip? }`. Each free day stands alone. */
-export function weekSpans(trailer) {
+/** Joins a lane's neighboring days into runs. Each free day stands alone. */
+function joinSpans(week, lane, emptyState) {
   const spans = [];
-  for (const day of listDays(trailer.firstDay, FLEET_CALENDAR_DAYS)) {
-    const { state, trip } = describeDay(day, trailer);
+  for (const day of week) {
+    const { state = emptyState, trip } = lane.get(day) ?? {};
     const last = spans.at(-1);
     if (state !== 'free' && last?.state === state && last.trip === trip) last.days.push(day);
     else spans.push({ state, trip, days: [day] });
   }
   return spans;
+}
+
+/**
+ * A trailer's week as lanes of `{ state, days, trip? }` spans. Whatever overlaps something more
+ * binding goes to a further lane, whose empty days have the state 'gap'.
+ */
+export function listWeekLanes(trailer) {
+  const week = listDays(trailer.firstDay, FLEET_CALENDAR_DAYS);
+  const lanes = [new Map()];
+  for (const entry of listEntries(trailer)) {
+    const days = week.filter(entry.includes);
+    const hasRoom = (lane) => days.every((day) => !lane.has(day));
+    if (!lanes.some(hasRoom)) lanes.push(new Map());
+    const lane = lanes.find(hasRoom);
+    for (const day of days) lane.set(day, entry);
+  }
+  return lanes.map((lane, index) => joinSpans(week, lane, index === 0 ? 'free' : 'gap'));
 }

@@ -30,7 +30,7 @@ export function findAcceptObstacle(booking, facts) {
     return createObstacle('trailer_out', message);
   }
   if (booking.captureFailed) {
-    const message = 'The renter’s card couldn’t be charged. We’ve asked them to sort it out.';
+    const message = 'The renter has been told. You can try again until the request expires.';
     return createObstacle('capture_failed', message, true);
   }
   return null;

@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { DAY_MS } from '@towfolk/domain/dates';
+import { findStaleAt } from '@towfolk/domain/trips';
 import { fetchBooking, fetchBookings } from '../api/bookings';
 import { queryClient } from '../api/queryClient';
+import { NETWORK_JITTER_MS, serverNow } from '../stores/serverClock';
 import { useViewer } from '../stores/session';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -30,9 +33,22 @@ const findListed = (id) =>
 export const rememberBooking = (booking) =>
   queryClient.setQueryData(['bookings', booking.id], booking);
 
+/** Refetches a booking just after each deadline that changes its actions or its refund. */
+function getRefetchInterval({ state: { data: booking } }) {
+  // The phone knows the server's time only to within the jitter.
+  const now = serverNow() - NETWORK_JITTER_MS;
+  const staleAt = booking && findStaleAt(booking, now);
+  // A timer can't wait for more than 24 days.
+  return staleAt ? Math.min(staleAt - now, DAY_MS) : false;
+}
+
 /** A list's row is a whole Booking, so a trip that was only listed opens at once, and offline too. */
 export function useBooking(id) {
-  const query = useQuery({ queryKey: ['bookings', id], queryFn: () => fetchBooking(id) });
+  const query = useQuery({
+    queryKey: ['bookings', id],
+    queryFn: () => fetchBooking(id),
+    refetchInterval: getRefetchInterval,
+  });
   const listed = findListed(id);
   return listed?.dataUpdatedAt > query.dataUpdatedAt ? { ...query, ...listed } : query;
 }

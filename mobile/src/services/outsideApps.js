@@ -5,10 +5,12 @@ const open = (url, message) => Linking.openURL(url).catch(() => showError({ mess
 
 export const callPhone = (phone) => open(`tel:${phone}`, 'This device can’t place calls.');
 
-export function openDirections({ lat, lng }) {
+/** `destination` is an address, or "lat,lng". */
+export function openDirections(destination) {
+  const encoded = encodeURIComponent(destination);
   const url = Platform.select({
-    ios: `https://maps.apple.com/?daddr=${lat},${lng}&dirflg=d`,
-    default: `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`,
+    ios: `https://maps.apple.com/?daddr=${encoded}&dirflg=d`,
+    default: `https://www.google.com/maps/dir/?api=1&destination=${encoded}`,
   });
   return open(url, 'There is no maps app on this device.');
 }

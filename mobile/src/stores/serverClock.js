@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createSavedStore } from './createSavedStore';
 
-const NETWORK_JITTER_MS = 5000;
+export const NETWORK_JITTER_MS = 5000;
 
 export const useServerClock = createSavedStore(
   'clock',

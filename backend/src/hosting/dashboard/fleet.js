@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { RECENT_DAYS } from '@towfolk/domain/hosting';
 import { findMissing, findUnbookableReason } from '@towfolk/domain/listings';
 import { and, eq, ne, sql } from 'drizzle-orm';
+import { keepsTrailerOut } from '../../availability/trailerOut.js';
 import { CLOCK } from '../../config/parts.js';
 import { Database } from '../../database/database.js';
 import { fetchPage } from '../../database/paging.js';
@@ -25,8 +26,9 @@ function recentFigures(now) {
   };
 }
 
-const NEXT_TRIP = sql`(
-  select json_build_object('id', b.id, 'status', b.status, 'startDate', b.start_date, 'endDate', b.end_date)
+const selectNextTrip = (now) => sql`(
+  select json_build_object('id', b.id, 'status', b.status, 'startDate', b.start_date, 'endDate', b.end_date,
+    'overdue', ${keepsTrailerOut('b', now)})
   from bookings b where b.listing_id = listings.id and b.status in ('accepted', 'active')
   order by b.start_date limit 1)`;
 
@@ -39,7 +41,8 @@ export class Fleet {
   }
 
   page(owner, query) {
-    const columns = { listing: listings, nextTrip: NEXT_TRIP, ...recentFigures(this.clock.now()) };
+    const now = this.clock.now();
+    const columns = { listing: listings, nextTrip: selectNextTrip(now), ...recentFigures(now) };
     return fetchPage(this.db.select(columns).from(listings), query, {
       where: and(eq(listings.ownerId, owner.id), ne(listings.status, 'deleted')),
       by: listedKey(listings),

@@ -1,9 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { addDays } from '@towfolk/domain/dates';
+import { addDays, dayIn } from '@towfolk/domain/dates';
 import { FLEET_CALENDAR_DAYS } from '@towfolk/domain/hosting';
 import { findUnbookableReason } from '@towfolk/domain/listings';
-import { MAX_TRIP_DAYS, OPEN_STATUSES } from '@towfolk/domain/trips';
+import { MAX_TRIP_DAYS, OPEN_STATUSES, UNDER_WAY_STATUSES } from '@towfolk/domain/trips';
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
+import { keepsTrailerOut } from '../../availability/trailerOut.js';
+import { CLOCK } from '../../config/parts.js';
 import { Database } from '../../database/database.js';
 import { fetchPage } from '../../database/paging.js';
 import { users } from '../../database/schema/accounts.js';
@@ -14,10 +16,10 @@ import { listedKey } from './fleet.js';
 
 /** One week of each trailer: its trips, its requests and the days that its owner blocked. */
 @Injectable()
-@Dependencies(Database, DashboardPresenter)
+@Dependencies(Database, DashboardPresenter, CLOCK)
 export class FleetCalendar {
-  constructor(database, presenter) {
-    Object.assign(this, { db: database.db, presenter });
+  constructor(database, presenter, clock) {
+    Object.assign(this, { db: database.db, presenter, clock });
   }
 
   async page(owner, { firstDay, ...query }) {
@@ -25,6 +27,7 @@ export class FleetCalendar {
       .select({
         ...TRAILER_COLUMNS,
         takedownReason: listings.takedownReason,
+        timeZone: listings.timeZone,
         createdAt: listings.createdAt,
       })
       .from(listings);
@@ -34,6 +37,7 @@ export class FleetCalendar {
       keyOf: listedKey,
     });
     const week = {
+      now: this.clock.now(),
       ids: page.items.map(({ id }) => id),
       firstDay,
       lastDay: addDays(firstDay, FLEET_CALENDAR_DAYS - 1),
@@ -45,6 +49,7 @@ export class FleetCalendar {
         ...this.presenter.trailer(listing),
         unbookableReason: findUnbookableReason(listing, owner),
         firstDay,
+        today: dayIn(week.now, listing.timeZone),
         trips: trips.filter(isOwn),
         blockedDays: blocks.filter(isOwn).map(({ date }) => date),
       };
@@ -52,21 +57,33 @@ export class FleetCalendar {
     return { ...page, items };
   }
 
-  async #trips({ ids, firstDay, lastDay }) {
+  /** The trips that touch the week, and those that still have their trailer, however old. */
+  async #trips({ ids, firstDay, lastDay, now }) {
+    const isOut = keepsTrailerOut('bookings', now);
+    const touchesWeek = and(
+      inArray(bookings.status, [...OPEN_STATUSES, 'completed']),
+      between(bookings.startDate, addDays(firstDay, -MAX_TRIP_DAYS), lastDay),
+      sql`${bookings.startDate} + ${bookings.days} > ${firstDay}`,
+    );
+    const selectTrips = (condition) =>
+      this.db
+        .select({ id: bookings.id })
+        .from(bookings)
+        .where(and(inArray(bookings.listingId, ids), condition));
     const rows = await this.db
-      .select(TRIP_COLUMNS)
+      .select({ ...TRIP_COLUMNS, isOut })
       .from(bookings)
       .innerJoin(users, eq(users.id, bookings.renterId))
       .where(
-        and(
-          inArray(bookings.listingId, ids),
-          inArray(bookings.status, [...OPEN_STATUSES, 'completed']),
-          between(bookings.startDate, addDays(firstDay, -MAX_TRIP_DAYS), lastDay),
-          sql`${bookings.startDate} + ${bookings.days} > ${firstDay}`,
+        inArray(
+          bookings.id,
+          selectTrips(touchesWeek).union(
+            selectTrips(and(inArray(bookings.status, UNDER_WAY_STATUSES), isOut)),
+          ),
         ),
       )
       .orderBy(bookings.startDate, bookings.id);
-    return rows.map((row) => this.presenter.trip(row));
+    return rows.map((row) => ({ ...this.presenter.trip(row), isOut: row.isOut }));
   }
 
   #blocks({ ids, firstDay, lastDay }) {

@@ -31,6 +31,7 @@ export const ClaimBadge = badgeFor({
   awaiting_answer: ['Awaiting answer', 'waiting'],
   in_review: ['Ready to decide', 'brand'],
   decided: ['Decided', 'good'],
+  withdrawn: ['Withdrawn', 'neutral'],
 });
 
 export const OperationBadge = badgeFor({

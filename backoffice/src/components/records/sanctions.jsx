@@ -87,7 +87,7 @@ export function TakedownButton({ listingId }) {
       icon={IconEyeOff}
       title="Take this listing down?"
       explanation="Renters can’t see it, and its owner can’t resume it. You can undo this."
-      readers={readers}
+      readers={`${readers} So do renters with a paid trip, who may cancel for a full refund.`}
       usualReasons={TAKEDOWN_REASONS}
       confirm="Take listing down"
       save={(why) => takeListingDown(listingId, why)}

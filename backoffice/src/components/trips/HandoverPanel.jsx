@@ -40,7 +40,7 @@ const DisputeButton = ({ trip }) => (
     label="Trailer never came back"
     icon={IconScale}
     title="Open a dispute for the missing trailer?"
-    explanation={`The trip becomes disputed. The renter has ${ANSWER_HOURS} hours to answer before it can be decided.`}
+    explanation={`The trip becomes disputed and the listing is paused. The renter has ${ANSWER_HOURS} hours to answer before it can be decided.`}
     readers="Both people will read this."
     confirm="Open dispute"
     save={(why) => openDispute(trip.id, why)}

@@ -1,6 +1,7 @@
 import { Divider, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { formatMoment, formatMoney, formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { LOSS_TITLES } from '@towfolk/domain/trips';
 import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { ClaimBadge } from '../../components/records/badges';
 import { Facts, Panel, Quote } from '../../components/ui';
@@ -31,8 +32,8 @@ const Side = ({ trip, actor, did, statement: { text, photos, at } }) => (
   </Stack>
 );
 
-function Answer({ trip }) {
-  const { answer, answerBy, respondent, status } = trip.claim;
+function Answer({ trip, claim }) {
+  const { answer, answerBy, respondent, status } = claim;
   if (answer) return <Side trip={trip} actor={respondent} did="Answered" statement={answer} />;
   const deadline = formatMoment(answerBy, trip.timeZone);
   return (
@@ -41,20 +42,21 @@ function Answer({ trip }) {
       <Text size="sm" c="dimmed">
         {status === 'awaiting_answer'
           ? `Hasn’t answered yet. You can decide once they do, or after ${deadline}.`
-          : `Didn’t answer by ${deadline}.`}
+          : `Didn’t answer ${status === 'withdrawn' ? 'before it was withdrawn' : `by ${deadline}`}.`}
       </Text>
     </div>
   );
 }
 
-export function ClaimPanel({ trip }) {
-  const { claim } = trip;
+function getClaimTitle({ lossCause }, { status }) {
+  if (status === 'withdrawn') return 'Earlier dispute';
+  return LOSS_TITLES[lossCause] ?? 'Damage claim';
+}
+
+export function ClaimPanel({ trip, claim }) {
   const { capCents, name } = COVERAGE_TIERS[trip.coverageTier];
   return (
-    <Panel
-      title={claim.amountCents ? 'Damage claim' : 'Trailer not returned'}
-      aside={<ClaimBadge status={claim.status} />}
-    >
+    <Panel title={getClaimTitle(trip, claim)} aside={<ClaimBadge status={claim.status} />}>
       <Group gap={48}>
         {claim.amountCents && <Figure label="Claimed">{formatMoney(claim.amountCents)}</Figure>}
         {capCents ? (
@@ -74,7 +76,7 @@ export function ClaimPanel({ trip }) {
           did="Reported"
           statement={{ ...claim, at: claim.createdAt }}
         />
-        <Answer trip={trip} />
+        <Answer trip={trip} claim={claim} />
       </SimpleGrid>
       {claim.decision && (
         <>

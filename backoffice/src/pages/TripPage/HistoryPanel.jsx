@@ -1,6 +1,6 @@
 import { Text, Timeline } from '@mantine/core';
 import { formatMoment } from '@towfolk/domain/format';
-import { statusLabel } from '@towfolk/domain/trips';
+import { describeHistory } from '@towfolk/domain/trips';
 import { Panel } from '../../components/ui';
 import { joinDetails } from '../../utils/format';
 import { ROLE_NAMES } from '../../components/trips/actors';
@@ -11,10 +11,10 @@ const whoDid = ({ actor, byStaff }) =>
 export const HistoryPanel = ({ trip: { history, timeZone, approxCity } }) => (
   <Panel title="History" note={`${approxCity} time`}>
     <Timeline active={history.length} bulletSize={14} lineWidth={2}>
-      {history.map((step) => (
-        <Timeline.Item key={step.status} title={statusLabel(step).label}>
+      {describeHistory({ history }).map((step, index) => (
+        <Timeline.Item key={index} title={step.title}>
           <Text size="sm" c="dimmed">
-            {joinDetails(formatMoment(step.at, timeZone), whoDid(step))}
+            {joinDetails(formatMoment(step.at, timeZone), whoDid(step), step.causeLabel)}
           </Text>
           <Text size="sm">{step.reason}</Text>
         </Timeline.Item>

@@ -15,11 +15,13 @@ import { ChecklistsPanel } from './ChecklistsPanel';
 import { ClaimPanel } from './ClaimPanel';
 import { DecideButton } from './DecideButton';
 import { HistoryPanel } from './HistoryPanel';
+import { ReportLossButton, WithdrawDisputeButton } from './LossButtons';
 import { MoneyPanel } from './MoneyPanel';
 import { PartiesPanel } from './PartiesPanel';
 import { PhotoPairsPanel } from './PhotoPairsPanel';
 import { RefundButton } from './RefundButton';
 import { ReviewsPanel } from './ReviewsPanel';
+import { TripAlerts } from './TripAlerts';
 
 const Background = ({ trip }) => (
   <>
@@ -53,11 +55,17 @@ export function TripPage() {
             >
               {trip.refundableCents > 0 && <RefundButton trip={trip} />}
               {trip.cancellations.renter && <CancelButton trip={trip} />}
+              {trip.actions.includes('reportLoss') && <ReportLossButton trip={trip} />}
+              {trip.actions.includes('withdrawDispute') && <WithdrawDisputeButton trip={trip} />}
               {trip.claim?.actions.includes('decide') && <DecideButton trip={trip} />}
             </Heading>
             <Columns side={<Background trip={trip} />}>
+              <TripAlerts trip={trip} />
               <HandoverPanel trip={trip} />
-              {trip.claim && <ClaimPanel trip={trip} />}
+              {trip.claim && <ClaimPanel trip={trip} claim={trip.claim} />}
+              {trip.withdrawnClaims.map((claim) => (
+                <ClaimPanel key={claim.id} trip={trip} claim={claim} />
+              ))}
               {trip.reviews.length > 0 && <ReviewsPanel trip={trip} />}
               {trip.inspections.pickup && <PhotoPairsPanel inspections={trip.inspections} />}
               {trip.inspections.pickup && <ChecklistsPanel trip={trip} />}

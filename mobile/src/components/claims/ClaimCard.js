@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { hasClaim, LOSS_TITLES } from '@towfolk/domain/trips';
 import { useClaim } from '../../hooks/useClaim';
 import { Loaded } from '../layout';
 import { TimeLeft } from '../trips/TimeLeft';
@@ -33,7 +34,7 @@ function ExistingClaim({ booking }) {
   const claim = query.data?.claim;
   return (
     <Section
-      title="Damage claim"
+      title={LOSS_TITLES[booking.lossCause] ?? 'Damage claim'}
       action={claim?.status === 'awaiting_answer' && <TimeLeft until={claim.answerBy} />}
     >
       <Loaded query={query} skeleton={[150]}>
@@ -56,6 +57,5 @@ function ExistingClaim({ booking }) {
 /** Trip detail's section: the offer to report damage, the trip's claim, or nothing. */
 export function ClaimCard({ booking }) {
   if (booking.actions.includes('claim')) return <Invitation booking={booking} />;
-  const wasDisputed = booking.history.some(({ status }) => status === 'disputed');
-  return wasDisputed ? <ExistingClaim booking={booking} /> : null;
+  return hasClaim(booking) ? <ExistingClaim booking={booking} /> : null;
 }

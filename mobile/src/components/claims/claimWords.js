@@ -2,9 +2,11 @@ import { formatMoment, formatMoney } from '@towfolk/domain/format';
 
 const nameOf = (party, { role, otherPerson }) => (party === role ? 'You' : otherPerson.name);
 
+const LOSSES = { never_returned: 'didn’t come back', wreck: 'was wrecked', theft: 'was stolen' };
+
 const describeReport = (claim, booking) =>
   claim.reporter === 'staff'
-    ? 'Support opened a claim because the trailer didn’t come back.'
+    ? `Support opened a claim because the trailer ${LOSSES[booking.lossCause ?? 'never_returned']}.`
     : `${nameOf(claim.reporter, booking)} reported ${formatMoney(claim.amountCents)} of damage.`;
 
 /** Where a claim stands, as `{ icon, tone, title, detail }`. */
@@ -14,7 +16,10 @@ export function describeClaim(claim, booking) {
     return { icon: 'checkmark-done', tone: 'good', title: 'Support has decided', detail: report };
   }
   if (claim.status === 'in_review') {
-    const detail = `${report} An agent compares the pickup and return photos, then tells you both.`;
+    const review = booking.lossCause
+      ? 'looks at both sides'
+      : 'compares the pickup and return photos';
+    const detail = `${report} An agent ${review}, then tells you both.`;
     return { icon: 'search', tone: 'waiting', title: 'Support is reviewing it', detail };
   }
   const deadline = formatMoment(claim.answerBy, booking.timeZone);

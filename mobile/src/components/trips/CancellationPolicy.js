@@ -10,8 +10,10 @@ import { IconLine, Notice } from '../ui';
 
 /** What a renter gets back by cancelling a paid trip. `price` is a quote or a Booking. */
 export function CancellationPolicy({ price, startsAt, timeZone }) {
-  if (!isLateToCancel(startsAt, useNow())) {
-    const deadline = preventLineBreaks(formatMoment(freeCancelUntil(startsAt), timeZone));
+  if (!isLateToCancel(startsAt, useNow()) || price.lateFeeWaived) {
+    const deadline = price.lateFeeWaived
+      ? 'the pickup'
+      : preventLineBreaks(formatMoment(freeCancelUntil(startsAt), timeZone));
     return (
       <IconLine icon="time-outline" iconColor="good">
         {`Full refund if you cancel before ${deadline}.`}

@@ -49,15 +49,15 @@ export function RequestAnswerButtons({ booking, compact = true }) {
           kind="secondary"
           grow
           compact={compact}
-          disabled={!online || acceptance.busy}
+          disabled={!online || acceptance.busy || !booking.actions.includes('decline')}
           onPress={() => setDeclining(true)}
         />
         <Button
-          title="Accept"
+          title={booking.acceptObstacle?.canRetry ? 'Try again' : 'Accept'}
           grow
           compact={compact}
           busy={acceptance.busy}
-          disabled={!online}
+          disabled={!online || !booking.actions.includes('accept')}
           onPress={acceptRequest}
         />
       </Row>

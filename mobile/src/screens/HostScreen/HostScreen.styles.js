@@ -59,5 +59,6 @@ export const useStyles = makeStyles((colors) => ({
   free: { borderColor: colors.line },
   blocked: { borderColor: colors.raised, backgroundColor: colors.raised },
   booked: { borderColor: colors.goodTint, backgroundColor: colors.goodTint },
+  out: { borderColor: colors.badTint, backgroundColor: colors.badTint },
   requested: { borderColor: colors.waiting, borderStyle: 'dashed' },
 }));

@@ -24,6 +24,11 @@ function Figure({ value, label, ...props }) {
   );
 }
 
+function labelNextTrip({ status, overdue }) {
+  if (overdue) return 'Overdue';
+  return status === 'active' ? 'Out now' : 'Next trip';
+}
+
 function Performance({ trailer: { earnedCents, bookedDays, nextTrip } }) {
   const navigation = useNavigation();
   const bookedPercent = Math.round((100 * bookedDays) / RECENT_DAYS);
@@ -34,7 +39,7 @@ function Performance({ trailer: { earnedCents, bookedDays, nextTrip } }) {
       {nextTrip ? (
         <Figure
           value={formatDayRange(nextTrip.startDate, nextTrip.endDate)}
-          label={nextTrip.status === 'active' ? 'Out now' : 'Next trip'}
+          label={labelNextTrip(nextTrip)}
           onPress={() => navigation.navigate('Trip', { bookingId: nextTrip.id })}
         />
       ) : (

@@ -7,6 +7,7 @@ import { PersonRating } from '../../../components/reviews/PersonRating';
 import { Quote } from '../../../components/trips/Quote';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { TimeLeft } from '../../../components/trips/TimeLeft';
+import { TripAlert } from '../../../components/trips/TripAlert';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import {
   Card,
@@ -61,6 +62,7 @@ export function RequestCard({ booking }) {
           {`Overlaps ${formatCount(rivals.length, 'other request')}`}
         </IconLine>
       )}
+      <TripAlert booking={booking} />
       <RequestAnswerButtons booking={booking} />
     </Card>
   );

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDayRange } from '@towfolk/domain/format';
-import { FLEET_CALENDAR_DAYS, weekSpans } from '@towfolk/domain/hosting';
+import { FLEET_CALENDAR_DAYS, listWeekLanes } from '@towfolk/domain/hosting';
 import { View } from 'react-native';
 import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
-import { Card, Icon, Row, Tappable, Text } from '../../../components/ui';
+import { Card, Column, Icon, Row, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
 
 const MARKS = {
   booked: { name: 'Booked', icon: 'checkmark-circle', color: 'good' },
   requested: { name: 'Requested', icon: 'hourglass-outline', color: 'waiting' },
+  out: { name: 'Still out', icon: 'alarm', color: 'bad' },
   blocked: { name: 'Blocked', icon: 'lock-closed', color: 'muted' },
 };
 
@@ -48,6 +49,24 @@ function spanText({ state, days, trip }) {
   return days.length > 1 && (trip?.renterName ?? MARKS.blocked.name);
 }
 
+function Span({ span, onPress }) {
+  const styles = useStyles();
+  const { state, days, trip } = span;
+  const width = `${(100 * days.length) / FLEET_CALENDAR_DAYS}%`;
+  if (state === 'gap') return <View style={{ width }} />;
+  const stateName = MARKS[state]?.name.toLowerCase() ?? state;
+  const name = [formatDayRange(days[0], days.at(-1)), stateName, trip?.renterName];
+  return (
+    <Tappable
+      label={name.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.span, { width }]}
+    >
+      <SpanFace state={state} text={spanText(span)} />
+    </Tappable>
+  );
+}
+
 export function WeekRow({ trailer }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -64,23 +83,15 @@ export function WeekRow({ trailer }) {
         {trailer.unbookableReason && <ListingStatusBadge listing={trailer} />}
         <Icon name="chevron-forward" size={16} color="muted" />
       </Tappable>
-      <Row gap={null}>
-        {weekSpans(trailer).map((span) => {
-          const { state, days, trip } = span;
-          const name = [formatDayRange(days[0], days.at(-1)), state, trip?.renterName];
-          const width = `${(100 * days.length) / FLEET_CALENDAR_DAYS}%`;
-          return (
-            <Tappable
-              key={days[0]}
-              label={name.filter(Boolean).join(', ')}
-              onPress={() => open(trip)}
-              style={[styles.span, { width }]}
-            >
-              <SpanFace state={state} text={spanText(span)} />
-            </Tappable>
-          );
-        })}
-      </Row>
+      <Column gap="xxs">
+        {listWeekLanes(trailer).map((spans, index) => (
+          <Row key={index} gap={null}>
+            {spans.map((span) => (
+              <Span key={span.days[0]} span={span} onPress={() => open(span.trip)} />
+            ))}
+          </Row>
+        ))}
+      </Column>
     </Card>
   );
 }

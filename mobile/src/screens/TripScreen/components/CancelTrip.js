@@ -17,6 +17,7 @@ import { useOnline } from '../../../hooks/useOnline';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { payments } from '../../../services/payments';
 import { confirm } from '../../../stores/question';
+import { DenyPickup } from './DenyPickup';
 
 function WithdrawRequest({ booking, disabled }) {
   const withdrawal = useAction(() => payments.void(booking.id, { role: 'renter' }), {
@@ -46,10 +47,11 @@ function WithdrawRequest({ booking, disabled }) {
   );
 }
 
-function explainRefund({ role, cancellation, otherPerson }) {
+function explainRefund({ role, cancellation, otherPerson, lateFeeWaived }) {
   if (role === 'owner') {
     return `${otherPerson.name} gets a full refund, you earn nothing, and the dates open again.`;
   }
+  if (lateFeeWaived) return 'This trailer was in doubt for your trip, so you get everything back.';
   return cancellation.late
     ? `Pickup is within ${FREE_CANCEL_HOURS} hours, so you get back ${LATE_REFUND_PERCENT}% of the rent, and all of the coverage and the service fee.`
     : `Pickup is more than ${FREE_CANCEL_HOURS} hours away, so you get everything back.`;
@@ -106,17 +108,20 @@ function CancelPaidTrip({ booking, disabled }) {
   );
 }
 
+const CANCEL_CONTROLS = { requested: WithdrawRequest, accepted: CancelPaidTrip };
+
 export function CancelTrip({ booking }) {
   const online = useOnline();
-  if (!booking.actions.includes('cancel')) return null;
+  const canCancel = booking.actions.includes('cancel');
+  if (!canCancel && !booking.actions.includes('denyPickup')) return null;
+  const CancelControl = canCancel ? CANCEL_CONTROLS[booking.status] : DenyPickup;
   // A cached booking's refund may be out of date, so it is not offered offline.
-  const CancelControl = booking.status === 'requested' ? WithdrawRequest : CancelPaidTrip;
   return (
     <Column gap="sm">
       <CancelControl booking={booking} disabled={!online} />
       {!online && (
         <Text variant="caption" color="muted" center>
-          Cancelling needs a connection.
+          {`${canCancel ? 'Cancelling' : 'Telling support'} needs a connection.`}
         </Text>
       )}
     </Column>

@@ -1,4 +1,5 @@
 import { inspectionDueIn } from '@towfolk/domain/inspections';
+import { findStreetAddress, formatDestination } from '@towfolk/domain/trips';
 import { PinMap } from '../../../components/map';
 import { Quote } from '../../../components/trips/Quote';
 import { Button, Card, Column, IconDisc, Row, Section, Text, Titled } from '../../../components/ui';
@@ -6,7 +7,8 @@ import { openDirections } from '../../../services/outsideApps';
 
 const MAP_HEIGHT = 160;
 
-export function PickupPlace({ booking: { pickup, status, role, approxCity } }) {
+export function PickupPlace({ booking }) {
+  const { pickup, status, role, approxCity } = booking;
   if (status === 'requested' && role === 'renter') {
     return (
       <Section title="Pickup and return">
@@ -24,7 +26,8 @@ export function PickupPlace({ booking: { pickup, status, role, approxCity } }) {
   }
   if (!pickup) return null;
   const hasHandoverAhead = Boolean(inspectionDueIn(status));
-  const showsMap = hasHandoverAhead || !pickup.address;
+  // Beside a street address, a pin at the city's center would mislead.
+  const showsMap = !findStreetAddress(booking);
   return (
     <Section title="Pickup and return">
       <Card>
@@ -44,7 +47,7 @@ export function PickupPlace({ booking: { pickup, status, role, approxCity } }) {
             icon="navigate-outline"
             kind="secondary"
             compact
-            onPress={() => openDirections(pickup)}
+            onPress={() => openDirections(formatDestination(booking))}
           />
         )}
       </Card>

@@ -1,7 +1,7 @@
+import { listTimelineSteps } from '@towfolk/domain/trips';
 import { View } from 'react-native';
 import { Card, Column, Icon, Row, Section, Text } from '../../../components/ui';
 import { MARK_SIZE, useStyles } from '../TripScreen.styles';
-import { listTimelineSteps } from './timelineSteps';
 
 const MARKS = {
   done: { name: 'checkmark-circle', color: 'good' },
@@ -19,7 +19,7 @@ export function Timeline({ booking }) {
         {steps.map(({ title, detail, state }, index) => {
           const next = steps[index + 1];
           return (
-            <Row key={title} role="listitem" gap="md" align="stretch">
+            <Row key={index} role="listitem" gap="md" align="stretch">
               <Column align="center" style={styles.rail}>
                 <Icon size={MARK_SIZE} {...MARKS[state]} />
                 {next && (

@@ -1,22 +1,19 @@
 import { TRAILER_TYPES } from '@towfolk/domain/catalog';
+import { findStandingReason } from '@towfolk/domain/trips';
 import { View } from 'react-native';
 import { HandoverTimes } from '../../../components/trips/HandoverTimes';
+import { TripAlert } from '../../../components/trips/TripAlert';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
 import { Quote } from '../../../components/trips/Quote';
-import { Card, Column, Divider, Notice, Picture, Text } from '../../../components/ui';
+import { Card, Column, Divider, Picture, Text } from '../../../components/ui';
 import { useStyles } from '../TripScreen.styles';
+import { DenialTicketButton } from './DenyPickup';
 import { WhatIsNext } from './WhatIsNext';
-
-const FAILED_CHARGE_ADVICE = {
-  renter:
-    'The host tried to accept, but your bank refused the charge. Call your bank, or withdraw this request and send it again with another card.',
-  owner: 'The renter has been told. You can try Accept again until the request expires.',
-};
 
 export function TripHeading({ booking }) {
   const styles = useStyles();
-  const { reason } = booking.history.at(-1);
-  const hasEndedEarly = booking.status === 'declined' || booking.status === 'cancelled';
+  const reason = findStandingReason(booking);
+  const ticketId = booking.status === 'accepted' && booking.pickupDenial?.conversationId;
   return (
     <Column gap="lg">
       <View>
@@ -31,16 +28,11 @@ export function TripHeading({ booking }) {
           {booking.title}
         </Text>
       </Column>
-      {booking.status === 'requested' && booking.payment.captureFailed && (
-        <Notice
-          tone="bad"
-          title="The card couldn’t be charged"
-          message={FAILED_CHARGE_ADVICE[booking.role]}
-        />
-      )}
+      <TripAlert booking={booking} />
       <Card gap="lg">
         <WhatIsNext booking={booking} />
-        {hasEndedEarly && reason ? <Quote label="Reason" text={reason} /> : null}
+        {reason ? <Quote label="Reason" text={reason} /> : null}
+        {ticketId && <DenialTicketButton conversationId={ticketId} />}
         <Divider />
         <HandoverTimes trip={booking} />
       </Card>

@@ -1,6 +1,5 @@
 import { inspectionDueIn } from '@towfolk/domain/inspections';
-import { statusLabel } from '@towfolk/domain/trips';
-import { describeNextStep } from '../../../components/trips/nextStep';
+import { describeNextStep, statusLabel } from '@towfolk/domain/trips';
 import { Column, IconDisc, Row, Text } from '../../../components/ui';
 import { useHandover } from '../../../hooks/useHandover';
 import { useNow } from '../../../hooks/useNow';
@@ -54,6 +53,6 @@ function HandoverStep({ booking, kind, countdown }) {
 
 export function WhatIsNext({ booking }) {
   const countdown = { ...describeNextStep(booking, useNow()), tone: statusLabel(booking).tone };
-  const kind = inspectionDueIn(booking.status);
+  const kind = !countdown.outranksInspection && inspectionDueIn(booking.status);
   return kind ? <HandoverStep {...{ booking, kind, countdown }} /> : <Step {...countdown} />;
 }

@@ -20,7 +20,8 @@ function RentAgainButton({ booking: { status, listingId } }) {
 /** What the footer holds, or null. Claims and reviews have their buttons on their own cards. */
 export function mainActionOf(booking) {
   const { actions, role, status } = booking;
-  if (actions.includes('accept')) return <RequestAnswerButtons booking={booking} compact={false} />;
+  if (actions.includes('decline'))
+    return <RequestAnswerButtons booking={booking} compact={false} />;
   const kind = INSPECTION_KINDS.find((handover) => actions.includes(handover));
   if (kind) return <InspectionButton booking={booking} kind={kind} />;
   const isSettled = !OPEN_STATUSES.includes(status) && actions.length === 0;

@@ -1,5 +1,9 @@
-import { OPEN_STATUSES, statusLabel } from '@towfolk/domain/trips';
-import { describeNextStep } from '../../../components/trips/nextStep';
+import {
+  describeNextStep,
+  describeTripAlert,
+  OPEN_STATUSES,
+  statusLabel,
+} from '@towfolk/domain/trips';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
 import { describeStay, TripSummary } from '../../../components/trips/TripSummary';
 import { Avatar, Card, Column, Divider, Icon, Picture, Row, Text } from '../../../components/ui';
@@ -16,8 +20,10 @@ export function TripCard({ booking, now, onPress }) {
   // A past trip is listed under a heading with its year.
   const stay = isOpen ? describeStay(booking, now) : describeStay(booking);
   const featured = isFeatured(booking);
-  const step = (isOpen || actions.length > 0) && describeNextStep(booking, now);
-  const stepColor = statusLabel(booking).tone === 'bad' ? 'bad' : 'brandText';
+  const alert = describeTripAlert(booking);
+  const nextStep = (isOpen || actions.length > 0) && describeNextStep(booking, now);
+  const step = alert ? { ...alert, icon: 'alert-circle' } : nextStep;
+  const stepColor = alert || statusLabel(booking).tone === 'bad' ? 'bad' : 'brandText';
   return (
     <Card gap={null} onPress={onPress} style={styles.card}>
       {featured && <Picture uri={booking.photo.cardUrl} style={styles.cover} />}

@@ -1,17 +1,7 @@
-import { formatMoment } from '@towfolk/domain/format';
-import { CLAIM_HOURS, formatDue } from '@towfolk/domain/trips';
+import { formatMoment } from '../format/index.js';
+import { CLAIM_HOURS, formatDue } from './deadlines.js';
+import { describeHistory } from './history.js';
 
-const REACHED = {
-  requested: 'Request sent',
-  accepted: 'Accepted and paid',
-  active: 'Picked up',
-  returned: 'Trailer returned',
-  completed: 'Trip completed',
-  disputed: 'Sent to support',
-  declined: 'Request declined',
-  expired: 'Request expired',
-  cancelled: 'Cancelled',
-};
 const SETBACKS = ['disputed', 'declined', 'expired', 'cancelled'];
 
 const STEPS_AHEAD = {
@@ -41,9 +31,9 @@ export function listTimelineSteps(booking) {
     decision: { title: 'Support’s decision', detail: 'After both sides are heard' },
   };
   return [
-    ...booking.history.map(({ status, at: instant, byStaff }) => ({
-      title: REACHED[status],
-      detail: byStaff ? `${formatInstant(instant)} · by support` : formatInstant(instant),
+    ...describeHistory(booking).map(({ status, title, causeLabel, at, byStaff }) => ({
+      title,
+      detail: [formatInstant(at), causeLabel, byStaff && 'By support'].filter(Boolean).join(' · '),
       state: SETBACKS.includes(status) ? 'setback' : 'done',
     })),
     ...(STEPS_AHEAD[booking.status] ?? []).map((name, index) => ({

@@ -1,0 +1,202 @@
+import { DAY_MS, dayIn, daysBetween } from '../dates/index.js';
+import {
+  formatCount,
+  formatDuration,
+  formatMoment,
+  formatMoney,
+  preventLineBreaks,
+} from '../format/index.js';
+import { formatDue } from './deadlines.js';
+import { wasEverAccepted } from './history.js';
+
+const HOLD_RELEASED = 'The hold on your card is released, and you weren’t charged.';
+
+function requested({ booking, isRenter, other, at, until }) {
+  const deadline = at(booking.respondBy);
+  if (booking.payment.state === 'capturing') {
+    return {
+      icon: 'card',
+      title: isRenter ? 'Charging your card' : 'Charging the renter’s card',
+      message: `${isRenter ? other : 'You'} said yes. The trip is booked once the bank answers.`,
+    };
+  }
+  if (booking.payment.captureFailed || booking.acceptObstacle) {
+    return {
+      icon: 'hourglass',
+      title: `Expires in ${until(booking.respondBy)}`,
+      message: `Unless it is accepted by ${deadline}, it expires and ${isRenter ? 'you pay' : `${other} pays`} nothing.`,
+    };
+  }
+  if (isRenter) {
+    return {
+      icon: 'hourglass',
+      title: `${other} has ${until(booking.respondBy)} to answer`,
+      message: `With no answer by ${deadline}, the request expires and you pay nothing.`,
+    };
+  }
+  return {
+    icon: 'hourglass',
+    title: `${until(booking.respondBy)} left to answer`,
+    message: `Accept by ${deadline} to earn ${formatMoney(booking.payoutCents)}. The dates stay open to others until you do.`,
+  };
+}
+
+const describePickupDenial = ({ isRenter, other }) => ({
+  icon: 'help-buoy',
+  title: 'Support is looking into this trip',
+  message: `${isRenter ? 'You said that you' : `${other} said that they`} didn’t take the trailer. An agent will cancel the trip or confirm its pickup.`,
+  outranksInspection: true,
+});
+
+function describeMissedPickup({ booking, isRenter }) {
+  const remedy = isRenter ? 'tap “I didn’t take it” below' : 'cancel the trip or contact support';
+  return {
+    icon: 'alert',
+    title: 'The pickup was never confirmed',
+    message: `The trip was to end ${formatDue(booking)}. If the trailer went out, do the pickup inspection. If not, ${remedy}.`,
+  };
+}
+
+function describeOverdue({ booking, now, isRenter, other }) {
+  const advice = isRenter ? `Tell ${other} when to expect you` : `Ask ${other} where it is`;
+  return {
+    icon: 'alarm',
+    title: `Overdue by ${formatDuration(now - new Date(booking.dueAt))}`,
+    message: `The trailer was due ${formatDue(booking)}. ${advice}, or do the return inspection if it’s back.`,
+  };
+}
+
+function accepted(context) {
+  const { booking, now, other, at, until } = context;
+  if (booking.pickupDenial) return describePickupDenial(context);
+  if (booking.overdue) return { ...describeOverdue(context), outranksInspection: true };
+  if (now >= new Date(booking.dueAt)) return describeMissedPickup(context);
+  const isAhead = now < new Date(booking.startsAt);
+  return {
+    icon: 'calendar',
+    title: isAhead ? `Pickup in ${until(booking.startsAt)}` : 'Time for pickup',
+    message: `${isAhead ? `Meet ${other} on ${at(booking.startsAt)}. ` : ''}Photograph all four sides together. The trip starts once you both confirm.`,
+  };
+}
+
+function active(context) {
+  const { booking, now, isRenter, other, until } = context;
+  if (booking.overdue) return describeOverdue(context);
+  if (booking.returnRecordedAt) {
+    return {
+      icon: 'camera',
+      title: 'The return is recorded',
+      message: 'The trailer counts as returned once you both confirm.',
+    };
+  }
+  return {
+    icon: 'navigate',
+    title: now < new Date(booking.dueAt) ? `Due back in ${until(booking.dueAt)}` : 'Due back now',
+    message: `${isRenter ? 'Bring the trailer' : `${other} brings it`} back on ${formatDue(booking)}. Then you both confirm the return inspection.`,
+  };
+}
+
+const returned = ({ booking, at, until }) => ({
+  icon: 'checkmark-done',
+  title: `Completes in ${until(booking.claimBy)}`,
+  message: `The trailer is back. Unless one of you reports damage, the trip completes on ${at(booking.claimBy)}.`,
+});
+
+const disputed = () => ({
+  icon: 'shield-half',
+  title: 'A claim is open',
+  message: 'The trip completes once an agent has decided it.',
+});
+
+function completed({ booking, isRenter, other }) {
+  if (booking.actions.includes('payBalance')) {
+    return {
+      icon: 'card',
+      title: `${formatMoney(booking.balanceDueCents)} is left to pay`,
+      message: 'Pay the balance before you book again.',
+    };
+  }
+  const asksForReview = booking.actions.includes('review');
+  return {
+    icon: asksForReview ? 'star' : 'flag',
+    title: asksForReview ? `Review your trip with ${other}` : 'This trip is complete',
+    message: `Thanks for ${isRenter ? 'renting' : 'hosting'} with Towfolk.`,
+  };
+}
+
+/** Who took the trip's last step, as the subject of a sentence. */
+function nameLastActor({ booking, other }) {
+  const { actor, byStaff } = booking.history.at(-1);
+  if (byStaff) return 'Support';
+  if (actor === 'system') return 'Towfolk';
+  return actor === booking.role ? 'You' : other;
+}
+
+function declined(context) {
+  const { booking, isRenter, other } = context;
+  const verb = booking.history.at(-1).actor === 'system' ? 'closed' : 'declined';
+  return {
+    icon: 'close',
+    title: `${nameLastActor(context)} ${verb} this request`,
+    message: isRenter ? HOLD_RELEASED : `${other} wasn’t charged.`,
+  };
+}
+
+function expired({ booking, isRenter, other }) {
+  const outcome = isRenter ? HOLD_RELEASED : `${other} wasn’t charged, and can ask again.`;
+  if (booking.history.at(-1).cause !== 'capture_failed') {
+    return { icon: 'time', title: 'This request wasn’t accepted in time', message: outcome };
+  }
+  return {
+    icon: 'card',
+    title: `${isRenter ? 'Your' : 'The renter’s'} card couldn’t be charged`,
+    message: `${isRenter ? other : 'You'} tried to accept, and then the request expired. ${outcome}`,
+  };
+}
+
+function cancelled(context) {
+  const { booking, isRenter, other } = context;
+  if (!wasEverAccepted(booking)) {
+    return {
+      icon: 'close',
+      title: `${nameLastActor(context)} withdrew the request`,
+      message: isRenter ? HOLD_RELEASED : 'There is nothing for you to do.',
+    };
+  }
+  const amount = formatMoney(booking.refundCents);
+  const refund = isRenter ? `${amount} goes back to your card.` : `${other} gets ${amount} back.`;
+  const isTrailerLost = booking.history.at(-1).cause === 'trailer_lost';
+  return {
+    icon: 'close',
+    title: `${nameLastActor(context)} cancelled this trip`,
+    message: isTrailerLost
+      ? `The trailer didn’t come back from an earlier trip. ${refund}`
+      : refund,
+  };
+}
+
+const STEPS = {
+  ...{ requested, accepted, active, returned, disputed, completed },
+  ...{ declined, expired, cancelled },
+};
+
+/** From two days on, counts calendar days in `timeZone`: on Friday, Tuesday is always 4 days away. */
+function formatTimeUntil(instant, now, timeZone) {
+  const remainingMs = new Date(instant) - now;
+  if (remainingMs < 2 * DAY_MS) return formatDuration(remainingMs);
+  return formatCount(daysBetween(dayIn(now, timeZone), dayIn(instant, timeZone)), 'day');
+}
+
+/**
+ * What happens next on a Booking and by when, for its viewer: `{ icon, title, message }`. With
+ * `outranksInspection`, it matters more than where the awaited inspection stands.
+ */
+export const describeNextStep = (booking, now) =>
+  STEPS[booking.status]({
+    booking,
+    now,
+    isRenter: booking.role === 'renter',
+    other: booking.otherPerson.name,
+    at: (instant) => preventLineBreaks(formatMoment(instant, booking.timeZone)),
+    until: (instant) => formatTimeUntil(instant, now, booking.timeZone),
+  });
