@@ -35,7 +35,9 @@ test('a question goes from the assistant to an agent, who answers and closes it'
   await press(office, 'Assignee: You');
   await office.getByRole('menuitem', { name: 'lead@towfolk.test' }).click();
   await expect(office.getByRole('button', { name: 'Assignee: Lead' })).toBeVisible();
-  await press(office, 'Close ticket');
+  await reply.fill('Ask again in May.');
+  await press(office, 'Send and close ticket');
+  await expect(threadOn(app)).toContainText('Ask again in May.');
   await expect(threadOn(app)).toContainText('Support closed this ticket.');
 
   await typeAndSend(app, 'Call 512-555-0142 when you do.');

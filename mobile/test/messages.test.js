@@ -6,39 +6,22 @@ import { persistOptions } from '../src/api/offlineCache';
 import { queryClient } from '../src/api/queryClient';
 import { sendMessages } from '../src/services/messages';
 import { pickPhotos } from '../src/services/pickPhotos';
-import { useOutbox } from '../src/stores/outbox';
 import { endSession, startSession } from '../src/stores/session';
+import { emitFromServer, getEmitted, pageOf, renderChat, resetChat, THREAD } from './support/chat';
 import { CONVERSATION, HANK, messageFrom } from './support/conversations';
 import { fakeSocket } from './support/fakeSocket';
-import { refusal, renderApp, VERIFIED_USER as SAM } from './support/renderApp';
+import { refusal, VERIFIED_USER as SAM } from './support/renderApp';
 import { bodiesOf, expectText, press, typeInto } from './support/steps';
 
+jest.mock('../src/services/log');
 jest.mock('../src/services/pickPhotos');
 
 const NORA = { ...SAM, id: 'nora', name: 'Nora Bennett' };
-const THREAD = `conversations/${CONVERSATION.id}`;
-const pageOf = (...items) => ({ items, nextCursor: null });
-const { trailer, lastMessage } = CONVERSATION;
-
-const open = (path, replies, options) =>
-  renderApp({
-    path,
-    user: SAM,
-    ...options,
-    replies: {
-      'GET /inbox': pageOf({ id: trailer.id, trailer, conversations: [CONVERSATION] }),
-      'GET /inbox/unread': { messages: 1, threads: 1 },
-      [`GET /${THREAD}`]: CONVERSATION,
-      [`GET /${THREAD}/messages`]: pageOf(lastMessage),
-      ...replies,
-    },
-  });
+const { lastMessage } = CONVERSATION;
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const signIn = (user) => act(async () => startSession({ token: `token-of-${user.id}`, user }));
-const hear = (...event) => act(async () => fakeSocket.onAny.mock.lastCall[0](...event));
-const sends = () =>
-  fakeSocket.emitWithAck.mock.calls.filter(([event]) => event === 'message:send').map((c) => c[1]);
+const sends = () => getEmitted('message:send');
 
 function takePhoto() {
   const file = new File(Paths.cache, 'picked.jpg');
@@ -51,20 +34,12 @@ async function queue(text, pickedPhotos = []) {
   await act(() => sendMessages(CONVERSATION, { text, pickedPhotos }));
 }
 
-beforeEach(() => {
-  let seq = 1;
-  useOutbox.setState({ items: [] });
-  onlineManager.setOnline(true);
-  fakeSocket.connected = true;
-  fakeSocket.emitWithAck.mockReset().mockImplementation(async (event, { id, text }) => {
-    return event === 'message:send' ? { ...messageFrom(SAM, (seq += 1), text), id } : {};
-  });
-});
+beforeEach(resetChat);
 
 describe('conversations', () => {
   test('the inbox opens a thread, which is marked read and follows the socket past a gap', async () => {
     const stored = [lastMessage];
-    open('inbox', { [`GET /${THREAD}/messages`]: () => pageOf(...stored) });
+    renderChat('inbox', { [`GET /${THREAD}/messages`]: () => pageOf(...stored) });
     expect(await screen.findByRole('tab', { name: 'Inbox, 1 new' })).toBeOnTheScreen();
     await press(/^Hank M., 1 unread/);
     await expectText('Today');
@@ -72,20 +47,20 @@ describe('conversations', () => {
     expect(fakeSocket.emitWithAck).toHaveBeenCalledWith('conversation:read', mark);
 
     stored.unshift(messageFrom(HANK, 3, 'And straps'), messageFrom(HANK, 2, 'And a jack'));
-    await hear('message:new', stored[0]);
-    await hear('message:new', stored[0]);
+    await emitFromServer('message:new', stored[0]);
+    await emitFromServer('message:new', stored[0]);
     await expectText('And a jack');
     expect(screen.getAllByText('And straps')).toHaveLength(1);
   });
 
   test('an owner’s suggested reply fills the draft', async () => {
-    open(THREAD, { [`GET /${THREAD}`]: { ...CONVERSATION, role: 'owner' } });
+    renderChat(THREAD, { [`GET /${THREAD}`]: { ...CONVERSATION, role: 'owner' } });
     await press('What will you be hauling?');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('What will you be hauling?');
   });
 
   test('a message that is too long is kept and says so; a good one is sent', async () => {
-    open('trailers/listing-1/message', { 'POST /conversations': CONVERSATION });
+    renderChat('trailers/listing-1/message', { 'POST /conversations': CONVERSATION });
     await typeInto('Message', 'x'.repeat(2001));
     await expectText('Use at most 2,000 characters.');
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -98,7 +73,7 @@ describe('conversations', () => {
 
   test('a trailer’s own list leads to a thread, whose menu files a report', async () => {
     const replies = { 'GET /conversations': pageOf(CONVERSATION), 'POST /reports': {} };
-    const calls = open('inbox/listing-1', replies);
+    const calls = renderChat('inbox/listing-1', replies);
     for (const name of [/^Hank M./, 'Report or block', 'Report']) await press(name);
     await press('Scam or spam', 'radio');
     await press('Send report');
@@ -110,7 +85,7 @@ describe('conversations', () => {
 
   test('a blocked person can be unblocked', async () => {
     const blocked = [{ ...HANK, blockedAt: lastMessage.sentAt }];
-    open('settings/blocked', {
+    renderChat('settings/blocked', {
       'GET /blocks': () => pageOf(...blocked),
       [`DELETE /blocks/${HANK.id}`]: () => blocked.pop(),
     });
@@ -123,7 +98,7 @@ describe('the outbox', () => {
   test('it backs off while the server fails, and keeps the id and the order', async () => {
     const working = fakeSocket.emitWithAck.getMockImplementation();
     fakeSocket.emitWithAck.mockResolvedValue({ error: { status: 500, code: 'x', message: 'x' } });
-    open(THREAD);
+    renderChat(THREAD);
     await queue('First');
     await queue('Second');
     await pass(30_000);
@@ -139,7 +114,7 @@ describe('the outbox', () => {
   test('a refused photo holds nothing up, and can be retaken', async () => {
     const upload = jest.fn().mockResolvedValue({ id: 'retaken' });
     upload.mockRejectedValueOnce(refusal(400, { code: 'x', message: 'This photo can’t be read.' }));
-    open(THREAD, { 'POST /photos': upload });
+    renderChat(THREAD, { 'POST /photos': upload });
     await queue('The hitch', [takePhoto()]);
     await queue('Thanks');
     await expectText('Not sent. This photo can’t be read.');
@@ -156,7 +131,7 @@ describe('the outbox', () => {
   test('when the person changes mid-send, the rest waits for the author', async () => {
     let finishUpload;
     const upload = () => new Promise((resolve) => (finishUpload = resolve));
-    const calls = open(THREAD, { 'POST /photos': upload });
+    const calls = renderChat(THREAD, { 'POST /photos': upload });
     await queue('From Sam', [takePhoto()]);
     await act(async () => endSession());
     await signIn(NORA);
@@ -175,7 +150,7 @@ describe('the outbox', () => {
     const upload = jest.fn().mockResolvedValue({ id: 'photo-1' });
     upload.mockRejectedValueOnce(refusal(401, { code: 'signed_out', message: 'Sign in.' }));
     onlineManager.setOnline(false);
-    open('outbox', { 'POST /photos': upload });
+    renderChat('outbox', { 'POST /photos': upload });
     await expectText('Everything is sent');
     const photo = takePhoto();
     await act(() => sendMessages(CONVERSATION, { text: '', pickedPhotos: [photo] }));
@@ -195,7 +170,7 @@ describe('notifications', () => {
 
   test('one in the list opens its screen and is marked read', async () => {
     const listed = pageOf({ ...notice, createdAt: lastMessage.sentAt });
-    const calls = open('notifications', { 'GET /notifications': listed });
+    const calls = renderChat('notifications', { 'GET /notifications': listed });
     await press(/Message from Hank M./);
     await expectText('It has a spare');
     expect(bodiesOf(calls, 'POST /notifications/read')).toEqual([{ id: 'n1' }]);
@@ -203,7 +178,7 @@ describe('notifications', () => {
 
   test('the push token is stored on connecting, and a push opens its screen', async () => {
     const push = { registerToken: async () => 'phone-1', onNotification: jest.fn() };
-    const calls = open('outbox', { 'PUT /notifications/push-token': {} }, { push });
+    const calls = renderChat('outbox', { 'PUT /notifications/push-token': {} }, { push });
     await waitFor(() => expect(push.onNotification).toHaveBeenCalled());
     await act(async () => fakeSocket.on.mock.calls.findLast(([name]) => name === 'connect')[1]());
     await act(async () => push.onNotification.mock.lastCall[0](notice));
@@ -214,7 +189,7 @@ describe('notifications', () => {
 
   test('a setting that can’t be saved goes back, and says why', async () => {
     const allOn = Object.keys(NOTIFICATION_KINDS).map((id) => [id, { push: true, email: true }]);
-    open('settings/notifications', {
+    renderChat('settings/notifications', {
       'GET /notifications/settings': Object.fromEntries(allOn),
       'PATCH /notifications/settings': () => Promise.reject(refusal(502, 'Bad gateway')),
     });
@@ -243,7 +218,7 @@ test('a thread that is being prefetched when the socket connects is still cached
     .fn()
     .mockReturnValueOnce(new Promise(() => {}))
     .mockReturnValue({ items: [CONVERSATION.lastMessage], nextCursor: null });
-  open('profile', { [`GET /${THREAD}/messages`]: fetchThread });
+  renderChat('profile', { [`GET /${THREAD}/messages`]: fetchThread });
   await waitFor(() => expect(fetchThread).toHaveBeenCalledTimes(1));
   const [, handleConnect] = fakeSocket.on.mock.calls.findLast(([event]) => event === 'connect');
   await act(async () => handleConnect());

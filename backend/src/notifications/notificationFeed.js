@@ -65,7 +65,7 @@ export class NotificationFeed {
           unreadBy(userId),
           id && eq(notifications.id, id),
           onceKey && eq(notifications.onceKey, onceKey),
-          path && sql`starts_with(${`${path}/`}, ${notifications.link} || '/')`,
+          path && sql`starts_with(${`${path}/`}, split_part(${notifications.link}, '?', 1) || '/')`,
         ),
       );
     if (rowCount) this.realtime.changed(tx, [userId], ['notifications']);

@@ -10,7 +10,6 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { agentName } from '@towfolk/domain/staff';
 import { signOut } from '../api/auth';
-import { discardDrafts } from '../stores/drafts';
 import { endSession, useSession } from '../stores/session';
 import classes from './Sidebar.module.css';
 
@@ -26,7 +25,6 @@ export function AgentMenu() {
   // This browser forgets the session even when the server can't be told.
   const leave = useMutation({
     mutationFn: signOut,
-    onMutate: discardDrafts,
     onSettled: () => endSession(),
   });
   return (

@@ -9,14 +9,13 @@ const useDrafts = create(
 const BLANK = { text: '' };
 
 /**
- * An agent's unsent reply, which outlasts a reload and an expired session. Its id changes only with
- * its text, so sending it again after a lost answer makes no second message.
+ * An agent's unsent reply, which outlasts a reload and a sign-out. It keeps its id until it is
+ * emptied, so sending it again after a lost answer delivers only what was added.
  */
 export function useDraft(ticketId) {
   const key = `${useSession().email} ${ticketId}`;
+  const draft = useDrafts((drafts) => drafts[key] ?? BLANK);
   const write = (text) =>
-    useDrafts.setState({ [key]: text ? { id: crypto.randomUUID(), text } : undefined });
-  return [useDrafts((drafts) => drafts[key] ?? BLANK), write];
+    useDrafts.setState({ [key]: text ? { id: draft.id ?? crypto.randomUUID(), text } : undefined });
+  return [draft, write];
 }
-
-export const discardDrafts = () => useDrafts.setState({}, true);

@@ -32,11 +32,13 @@ export function useThread(conversation) {
   const stored = query.data ?? NO_MESSAGES;
   const unsent = useOutboxItems({ lane: id });
   const online = useOnline();
+  const [isScrolledAway, setIsScrolledAway] = useState(false);
   const [atOpening] = useState(conversation);
 
   const isTheirs = ({ kind, senderId }) => kind === 'agent' || (senderId && senderId !== viewerId);
   const hasUnread = stored.some((message) => message.seq > readSeq && isTheirs(message));
-  useReadMark(id, stored[0]?.seq, stored.length > 0 && (hasUnread || conversation.unreadCount > 0));
+  const isLatestInView = stored.length > 0 && !isScrolledAway;
+  useReadMark(id, stored[0]?.seq, isLatestInView && (hasUnread || conversation.unreadCount > 0));
   useEffect(() => () => forgetOldPages(id), [id]);
 
   // The divider stays where it was on opening, and isn't needed when everything is new.
@@ -47,5 +49,5 @@ export function useThread(conversation) {
     () => buildThreadRows({ stored, unsent, viewerId, otherReadSeq, firstNewId, online }),
     [stored, unsent, viewerId, otherReadSeq, firstNewId, online],
   );
-  return { rows, query, lastUnsentId: unsent.at(-1)?.id };
+  return { rows, query, lastUnsentId: unsent.at(-1)?.id, isScrolledAway, setIsScrolledAway };
 }

@@ -1,5 +1,6 @@
 import { changeProfile, closeAccount, exchangeGoogleToken } from '../api/account';
 import { uploadPhoto } from '../api/photos';
+import { discardMessageDraftsOf } from '../stores/messageDrafts';
 import { endSession, startSession, updateViewer, useSession } from '../stores/session';
 import { saveTowVehicle } from '../stores/towVehicle';
 import { closeWhenPossible } from './endedSessions';
@@ -28,6 +29,7 @@ export async function deleteAccount(userId) {
     discardAllOf(userId),
     discardDraftsOf(userId),
     discardInspectionDraftsOf(userId),
+    discardMessageDraftsOf(userId),
   ]);
 }
 

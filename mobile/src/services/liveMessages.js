@@ -2,6 +2,8 @@ import { fetchMessages } from '../api/conversations';
 import { firstPagesOf, pagedQuery } from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
 import { onSocketEvent } from '../api/socket';
+import { useOutbox } from '../stores/outbox';
+import { discardItem } from './outbox';
 
 // A burst of events refetches the inbox once.
 const BURST_MS = 150;
@@ -32,13 +34,17 @@ async function refetchThreads() {
   );
 }
 
-/** Fetches a thread that is behind `lastSeq`, open or not, so that it can be read without signal. */
-export async function catchUpThread({ id, lastSeq }) {
-  const query = messagesQuery(id);
-  if (newestSeqIn(queryClient.getQueryData(query.queryKey)) >= lastSeq) return;
+/** Fetches a thread, open or not, so that it can be read without signal. */
+async function refetchThread(conversationId) {
+  const query = messagesQuery(conversationId);
   await refetchAfresh(query.queryKey);
   // A failure shows when the thread is opened.
   await queryClient.infiniteQuery(query).catch(() => {});
+}
+
+export async function catchUpThread({ id, lastSeq }) {
+  const cachedSeq = newestSeqIn(queryClient.getQueryData(messagesQuery(id).queryKey));
+  if (cachedSeq < lastSeq) await refetchThread(id);
 }
 
 /** Adds a message to its cached thread if it is the next in sequence; a gap is fetched instead. */
@@ -56,6 +62,11 @@ export async function receiveMessage(message) {
   } else {
     await catchUpThread({ id, lastSeq: seq });
   }
+}
+
+/** `message:new` proves that a queued message was delivered, should its acknowledgment be lost. */
+function dequeueDelivered({ id }) {
+  if (useOutbox.getState().items.some((item) => item.id === id)) discardItem(id);
 }
 
 /** Otherwise the next visit would refetch every page that was scrolled through. */
@@ -76,8 +87,10 @@ export function followConversations() {
   const subscriptions = [
     onSocketEvent('connect', refetchThreads),
     onSocketEvent('message:new', receiveMessage),
+    onSocketEvent('message:new', dequeueDelivered),
     onSocketEvent('message:new', refreshInbox),
     onSocketEvent('conversation:read', refreshInbox),
+    onSocketEvent('conversation:unmasked', ({ conversationId }) => refetchThread(conversationId)),
   ];
   return () => {
     clearTimeout(timer);

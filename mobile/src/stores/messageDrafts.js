@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createSavedStore, keepValidValues } from './createSavedStore';
-import { useSession, useViewer } from './session';
+import { useViewer } from './session';
 
 const useMessageDrafts = createSavedStore(
   'messageDrafts',
@@ -8,18 +8,30 @@ const useMessageDrafts = createSavedStore(
   { schema: keepValidValues(z.string()) },
 );
 
-// An expired session keeps them: the person signs in again and goes on typing.
-useSession.subscribe(({ user, expired }, before) => {
-  if ((before.user || before.expired) && !user && !expired) useMessageDrafts.setState({}, true);
-});
+const getKey = (authorId, subjectId) => `${authorId} ${subjectId}`;
 
-/** Like useState, for what the signed-in person has typed in a conversation and not yet sent. */
-export function useMessageDraft(conversationId) {
-  const key = `${useViewer()?.id} ${conversationId}`;
-  const setDraft = (text) =>
-    useMessageDrafts.setState(
-      ({ [key]: earlier, ...others }) => (text ? { ...others, [key]: text } : others),
-      true,
-    );
-  return [useMessageDrafts((drafts) => drafts[key] ?? ''), setDraft];
+export function saveMessageDraft(authorId, subjectId, text) {
+  const key = getKey(authorId, subjectId);
+  useMessageDrafts.setState(
+    ({ [key]: earlier, ...others }) => (text ? { ...others, [key]: text } : others),
+    true,
+  );
+}
+
+export function discardMessageDraftsOf(authorId) {
+  const isKept = ([key]) => !key.startsWith(getKey(authorId, ''));
+  return useMessageDrafts.setState(
+    (drafts) => Object.fromEntries(Object.entries(drafts).filter(isKept)),
+    true,
+  );
+}
+
+/**
+ * Like useState, for what the signed-in person has typed and not yet sent. It outlasts a sign-out.
+ * `subjectId` names the conversation or form.
+ */
+export function useMessageDraft(subjectId) {
+  const authorId = useViewer()?.id;
+  const draft = useMessageDrafts((drafts) => drafts[getKey(authorId, subjectId)] ?? '');
+  return [draft, (text) => saveMessageDraft(authorId, subjectId, text)];
 }

@@ -1,6 +1,7 @@
 import { Textarea, TextInput } from '@mantine/core';
 import { IconMessage } from '@tabler/icons-react';
 import { outreachSchema } from '@towfolk/domain/support';
+import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { reachOut } from '../../api/tickets';
 import { ActionDialog } from '../form/ActionDialog';
@@ -8,6 +9,8 @@ import { ActionDialog } from '../form/ActionDialog';
 /** Starts a ticket with someone, about a `trip` if one is given. */
 export function MessageButton({ person, trip, button }) {
   const navigate = useNavigate();
+  // Kept until the server answers, so that a retry opens no second ticket.
+  const [ticketId, setTicketId] = useState(() => crypto.randomUUID());
   if (person.deleted) return null;
   return (
     <ActionDialog
@@ -24,8 +27,11 @@ export function MessageButton({ person, trip, button }) {
         subject: trip ? `Your trip: ${trip.title}` : '',
         text: '',
       }}
-      save={reachOut}
-      onDone={({ id }) => navigate(`/tickets/${id}?view=mine`)}
+      save={(outreach) => reachOut({ ...outreach, id: ticketId })}
+      onDone={({ id }) => {
+        setTicketId(crypto.randomUUID());
+        navigate(`/tickets/${id}?view=mine`);
+      }}
     >
       {(form) => (
         <>

@@ -35,7 +35,7 @@ export function Message({ message, people }) {
       )}
       {(message.masked || message.paymentReminder) && (
         <Group gap={4}>
-          {message.masked && <Badge color="neutral">Contact details hidden</Badge>}
+          {message.masked && <Badge color="neutral">Contact details hidden in the app</Badge>}
           {message.paymentReminder && <Badge color="bad">Mentions paying outside Towfolk</Badge>}
         </Group>
       )}

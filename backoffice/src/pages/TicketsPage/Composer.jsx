@@ -20,9 +20,12 @@ export function Composer({ ticket: { id, number, person, assignee }, seenSeq }) 
     onDone: () => write(''),
     onError: null,
   });
-  const close = useAction(() => closeTicket(id, { seenSeq }), {
+  const close = useAction(() => closeTicket(id, { seenSeq, ...(hasText && { reply: draft }) }), {
     done: `Ticket #${number} is closed.`,
-    onDone: () => navigate({ pathname: '/tickets', search }),
+    onDone() {
+      write('');
+      navigate({ pathname: '/tickets', search });
+    },
   });
   const send = () => hasText && !answer.isPending && answer.mutate();
 
@@ -38,7 +41,7 @@ export function Composer({ ticket: { id, number, person, assignee }, seenSeq }) 
         minRows={2}
         maxRows={10}
         value={draft.text}
-        readOnly={answer.isPending}
+        readOnly={answer.isPending || close.isPending}
         error={answer.error?.message}
         withErrorStyles={false}
         onChange={({ target }) => write(target.value)}
@@ -51,7 +54,7 @@ export function Composer({ ticket: { id, number, person, assignee }, seenSeq }) 
           loading={close.isPending}
           onClick={() => close.mutate()}
         >
-          Close ticket
+          {hasText ? 'Send and close ticket' : 'Close ticket'}
         </Button>
         <Button
           leftSection={<IconSend size={18} />}

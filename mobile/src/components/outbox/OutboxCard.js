@@ -2,7 +2,7 @@ import { formatCount } from '@towfolk/domain/format';
 import { useOnline } from '../../hooks/useOnline';
 import { countUploaded, useUploadProgress } from '../../services/outbox';
 import { askToDiscard } from '../../services/outbox/mending';
-import { SENDERS } from '../../services/outbox/senders';
+import { getSender, isDelivered } from '../../services/outbox/senders';
 import { makeStyles, radius, size, space } from '../../theme';
 import { KeptPicture } from '../photos/KeptPicture';
 import { Button, Card, Column, IconDisc, IconLine, ListRow, Notice, ProgressBar, Row } from '../ui';
@@ -22,6 +22,7 @@ function describeWait(item, online) {
 function Waiting({ item }) {
   const online = useOnline();
   const progress = useUploadProgress(item);
+  if (isDelivered(item)) return <IconLine icon="checkmark">Sent</IconLine>;
   const [icon, words] = describeWait(item, online);
   return (
     <>
@@ -51,7 +52,7 @@ function Thumbnails({ item: { photos, refusal } }) {
 export function OutboxCard({ item, onOpen }) {
   const { title, detail, refusal } = item;
   const styles = useStyles();
-  const icon = <IconDisc name={SENDERS[item.kind].icon} tone={refusal ? 'bad' : 'waiting'} />;
+  const icon = <IconDisc name={getSender(item).icon} tone={refusal ? 'bad' : 'waiting'} />;
   return (
     <Card gap={null} style={styles.card}>
       <ListRow leading={icon} title={title} detail={detail} onPress={onOpen} />

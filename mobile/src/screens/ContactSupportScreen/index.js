@@ -1,24 +1,12 @@
 import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
-import { supportMessageSchema } from '@towfolk/domain/support';
 import { Field, SubmitFooter } from '../../components/form';
 import { Screen } from '../../components/layout';
 import { Column, IconLine, Illustration, Notice, Row, Text } from '../../components/ui';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useTicketOpener } from '../../hooks/useTicketOpener';
+import { useSupportForm } from './useSupportForm';
 
 export function ContactSupportScreen({ route }) {
   const { bookingId, listingId } = route.params ?? {};
-  const ticket = useTicketOpener();
-  const form = useSchemaForm(supportMessageSchema, {
-    defaultValues: { text: '' },
-    save: ({ text }) => ticket.send({ text, bookingId, listingId }),
-    onSuccess(opened) {
-      allowLeaving();
-      ticket.show(opened);
-    },
-  });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const form = useSupportForm({ bookingId, listingId });
   const subject = bookingId ? 'trip' : listingId && 'trailer';
   return (
     <Screen

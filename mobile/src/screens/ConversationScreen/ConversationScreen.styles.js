@@ -33,6 +33,7 @@ export const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
+  toLatestCount: { position: 'absolute', top: -space.xxs, right: -space.xxs },
   divider: { paddingTop: space.lg, paddingBottom: space.xs },
   rule: { flex: 1, height: size.line, backgroundColor: colors.line },
   event: {

@@ -17,7 +17,7 @@ function Conversation({ conversation }) {
         <ConversationBar conversation={conversation} />
         {conversation.trailer && <PinnedTrailer conversation={conversation} />}
       </LimitedFontScale>
-      <MessageList conversation={conversation} {...thread} />
+      <MessageList conversation={conversation} thread={thread} />
       {conversation.closedReason ? (
         <ClosedNote conversation={conversation} />
       ) : (

@@ -3,23 +3,20 @@ import { fetchNotifications, markNotificationsRead } from '../../api/notificatio
 import { PagedList, Screen } from '../../components/layout';
 import { Button, EmptyState, IconButton, Row, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
+import { tryMarkRead } from '../../hooks/useNotificationReads';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useUnreadNotificationCount } from '../../hooks/useUnread';
 import { NotificationCard } from './components/NotificationCard';
-
-const refreshes = ['notifications'];
 
 export function NotificationsScreen({ navigation }) {
   const linkTo = useLinkTo();
   const query = usePagedQuery(['notifications', 'list'], fetchNotifications);
   const unread = useUnreadNotificationCount();
-  const markAll = useAction(markNotificationsRead, { refreshes });
-  // Without a connection the screen still opens, and the notification stays new.
-  const markOne = useAction(markNotificationsRead, { refreshes, inlineError: true });
+  const markAll = useAction(() => markNotificationsRead({}), { refreshes: ['notifications'] });
   const openSettings = () => navigation.navigate('NotificationSettings');
 
   function open({ id, link, read }) {
-    if (!read) markOne.run(id);
+    if (!read) tryMarkRead({ id });
     linkTo(link);
   }
 

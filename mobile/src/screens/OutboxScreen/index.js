@@ -16,7 +16,7 @@ export function OutboxScreen() {
             These are saved on your phone, and go out whenever Towfolk is open with a connection.
           </Text>
           {refusedFirst.map((item) => (
-            <OutboxCard key={item.id} item={item} onOpen={() => linkTo(item.link)} />
+            <OutboxCard key={item.id} item={item} onOpen={item.link && (() => linkTo(item.link))} />
           ))}
         </Column>
       ) : (

@@ -4,7 +4,7 @@ import { refresh } from '../../api/queryClient';
 import { updateItem, usePhotoInFlight } from '../../stores/outbox';
 import { storedPhotoUri } from '../photoStorage';
 import { discardItem } from './items';
-import { SENDERS } from './senders';
+import { getSender } from './senders';
 
 export const nextPhotoOf = ({ photos }) => photos.find(({ photoId }) => !photoId);
 
@@ -25,7 +25,7 @@ async function runStep(item, step) {
 
 /** Does an item's next piece of work and saves the result, so a restart repeats one piece at most. */
 export async function advanceItem(item) {
-  const { photoPurpose, steps, refreshes = [] } = SENDERS[item.kind];
+  const { photoPurpose, steps, refreshes = [] } = getSender(item);
   const photo = nextPhotoOf(item);
   const step = steps[item.stepsDone];
   if (photo || step) {

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { onSocketEvent } from '../../api/socket';
 import { updateItem, useOutbox } from '../../stores/outbox';
 import { useSession } from '../../stores/session';
+import { logError } from '../log';
 import { showError } from '../toasts';
 import { advanceItem, nextPhotoOf } from './advanceItem';
 
@@ -34,7 +35,10 @@ export function startDelivery(token) {
     sendWhatIsDue();
   }
 
-  function noteFailure(item, { status, code, message, isTemporary }) {
+  function noteFailure(item, error) {
+    const { status, code, message, isTemporary } = error;
+    const { id, kind, stepsDone, attempts } = item;
+    logError('Outbox item failed', error, { id, kind, stepsDone, attempts });
     // After a 401 the item waits, untouched, for its author to sign in again.
     if (stopped || status === 401) return;
     if (isTemporary) {

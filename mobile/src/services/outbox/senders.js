@@ -6,4 +6,14 @@ import { messageSender } from '../messages';
  * each step gets the item and makes one call that is safe to repeat. It must not wait before that
  * call, since the author is checked just before the step. What it returns joins the payload.
  */
-export const SENDERS = { ...INSPECTION_SENDERS, message: messageSender };
+const SENDERS = { ...INSPECTION_SENDERS, message: messageSender };
+
+const UNKNOWN_KIND_SENDER = {
+  icon: 'document-outline',
+  steps: [() => Promise.reject(new Error('This version of Towfolk can’t send this.'))],
+};
+
+export const getSender = ({ kind }) => SENDERS[kind] ?? UNKNOWN_KIND_SENDER;
+
+/** A delivered item stays in the outbox until its screens have been refetched. */
+export const isDelivered = (item) => item.stepsDone >= getSender(item).steps.length;

@@ -64,7 +64,9 @@ export function ConversationBar({ conversation }) {
         </Text>
         <Standing conversation={conversation} />
       </Column>
-      {conversation.otherPerson && <SafetyMenu conversation={conversation} />}
+      {conversation.otherPerson && !conversation.otherHasLeft && (
+        <SafetyMenu conversation={conversation} />
+      )}
     </Row>
   );
 }

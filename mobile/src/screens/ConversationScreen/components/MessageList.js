@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { PhotoViewer } from '../../../components/photos/PhotoViewer';
-import { IconButton } from '../../../components/ui';
+import { CountBadge, IconButton } from '../../../components/ui';
 import { useStyles } from '../ConversationScreen.styles';
 import { MessageBubble } from './MessageBubble';
 import { DayDivider, EventLine, NewDivider } from './ThreadLines';
@@ -18,10 +18,11 @@ const showLatest = (list) => list.current.scrollToOffset({ offset: 0 });
  * An inverted list, so that older pages join at its far end and move nothing in view. FlashList
  * can't invert, and it loses the reader's place when rows are put in front.
  */
-export function MessageList({ conversation, rows, query, lastUnsentId }) {
+export function MessageList({ conversation, thread }) {
+  const { rows, query, lastUnsentId, isScrolledAway, setIsScrolledAway } = thread;
+  const { unreadCount } = conversation;
   const styles = useStyles();
   const list = useRef(null);
-  const [scrolledAway, setScrolledAway] = useState(false);
   const [openPhoto, setOpenPhoto] = useState(null);
 
   useEffect(() => {
@@ -50,19 +51,21 @@ export function MessageList({ conversation, rows, query, lastUnsentId }) {
         maintainVisibleContentPosition={KEEP_THE_READING_PLACE}
         onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
         onScroll={({ nativeEvent }) =>
-          setScrolledAway(nativeEvent.contentOffset.y > NEAR_THE_LATEST)
+          setIsScrolledAway(nativeEvent.contentOffset.y > NEAR_THE_LATEST)
         }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.listContent}
       />
-      {scrolledAway && (
+      {isScrolledAway && (
         <IconButton
           kind="floating"
           icon="arrow-down"
-          label="Go to the latest message"
+          label={`Go to the latest message${unreadCount ? `, ${unreadCount} new` : ''}`}
           onPress={() => showLatest(list)}
           style={styles.toLatest}
-        />
+        >
+          <CountBadge count={unreadCount} style={styles.toLatestCount} />
+        </IconButton>
       )}
       <PhotoViewer photos={[openPhoto]} index={0} onClose={() => setOpenPhoto(null)} />
     </View>
