@@ -29,6 +29,8 @@ module.exports = {
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
+    // Built with the current iOS SDK, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-web-browser',
     [
       'expo-splash-screen',
@@ -51,7 +53,9 @@ module.exports = {
           'Towfolk uses your location to find trailers near you and to set a pickup area.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links the motion API, so the App Store rejects an upload without this string.
+        motionUsagePermission:
+          'Towfolk doesn’t read your motion or fitness activity. Its location library includes this feature, and you can decline.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],

@@ -1,7 +1,8 @@
 const { spawnSync } = require('node:child_process');
 const { existsSync, readFileSync } = require('node:fs');
 const { join } = require('node:path');
-const { dependencies } = require('./package.json');
+const { engines } = require('../package.json');
+const { dependencies, expo } = require('./package.json');
 
 const MAP_KEY = 'test-map-key';
 
@@ -56,12 +57,27 @@ beforeAll(() => {
   manifest = android.manifest.manifest;
 });
 
+describe('versions', () => {
+  test.each([
+    ['react-native-maps', '1.29.11'],
+    ['react-native-reanimated', '4.5.5'],
+  ])('%s stays at %s, which `expo install` would downgrade', (packageName, version) => {
+    expect(require(`${packageName}/package.json`).version).toBe(version);
+    expect(expo.install.exclude).toContain(packageName);
+  });
+
+  test('the minimum Node version is React Native’s', () => {
+    const [minimum] = require('react-native/package.json').engines.node.match(/[\d.]+/);
+    expect(engines.node).toBe(`>=${minimum}`);
+  });
+});
+
 describe('iOS', () => {
   test('has its bundle identifier', () => {
     expect(config.ios.bundleIdentifier).toBe('com.towfolk.app');
   });
 
-  test('explains the three permissions that it uses, and declares no other', () => {
+  test('explains each permission whose API it links, and declares no other', () => {
     const usageEntries = Object.entries(infoPlist).filter(([key]) =>
       key.endsWith('UsageDescription'),
     );
@@ -69,7 +85,15 @@ describe('iOS', () => {
       NSCameraUsageDescription: expect.stringContaining('Towfolk uses the camera'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('Towfolk uses the photos'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('Towfolk uses your location'),
+      NSMotionUsageDescription: expect.stringContaining('Towfolk doesn’t read'),
     });
+  });
+
+  test('adopts the scene life cycle, without which the current SDK’s build crashes at launch', () => {
+    const scenes = infoPlist.UIApplicationSceneManifest.UISceneConfigurations;
+    expect(scenes.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
   });
 
   test('registers the schemes of app links and of the sign-in redirect', () => {
