@@ -84,7 +84,7 @@ test('a whole trip, from search to payout, with renter, owner and agent', async 
   await test.step('they inspect it back', async () => {
     await advanceTo(booking.dueAt);
     await handOverOnScreen('return', ownerPage, renterPage, async () => {
-      await press(renterPage, 'Left at pickup');
+      await press(renterPage, 'Left at pickup, from the camera');
       await press(renterPage, 'Next photo');
       await expect(shown(renterPage, 'Left at return')).toBeVisible();
       await press(renterPage, 'Close photos');

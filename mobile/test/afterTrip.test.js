@@ -1,10 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { refresh } from '../src/api/queryClient';
+import { pickPhotos } from '../src/services/pickPhotos';
 import { bookingAs, photoNamed } from './support/bookings';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
 import { bodiesOf, expectText, press, typeInto } from './support/steps';
 
 jest.mock('../src/services/pickPhotos', () => ({
-  pickPhotos: async () => [{ uri: 'file:///fender.jpg', width: 800, height: 600 }],
+  pickPhotos: jest.fn(async () => [{ uri: 'file:///fender.jpg', width: 800, height: 600 }]),
 }));
 
 const PHOTO = photoNamed('0b9c1f0e-52a4-4a53-9d0c-6f2b8f6b1a77');
@@ -88,6 +90,46 @@ test('an owner reports damage, and then pauses the trailer', async () => {
 
   await press('Pause the trailer');
   await waitFor(() => expect(screen.queryByText('Does it need repairs?')).toBeNull());
+});
+
+describe('a damage report that is filled in', () => {
+  async function fillInReport() {
+    const state = { booking: tripThatWent(['returned'], { actions: ['claim'] }) };
+    const calls = openTrip('/claim', state, { 'POST /bookings/b1/claim/answer': () => ({}) });
+    await press('Add photos');
+    await typeInto('What happened', 'The jack is bent.');
+    await typeInto('Cost of the damage', '80');
+    async function changeTrip(changes) {
+      Object.assign(state, changes);
+      await act(() => refresh('bookings', 'claims'));
+      await act(() => jest.advanceTimersByTimeAsync(0));
+    }
+    return { calls, changeTrip };
+  }
+
+  test('becomes the answer, with its amount, when the other side files first', async () => {
+    const { calls, changeTrip } = await fillInReport();
+    await changeTrip({ booking: tripThatWent(['returned', 'disputed']) });
+    await changeTrip({ claim: { ...CLAIM, actions: ['answer'] } });
+    await press('Send answer');
+    expect(bodiesOf(calls, 'POST /bookings/b1/claim/answer')).toEqual([
+      { photoIds: [PHOTO.id], text: 'The jack is bent.', amountCents: 80_00 },
+    ]);
+  });
+
+  test('stays on screen when the time to report ends', async () => {
+    const { changeTrip } = await fillInReport();
+    await changeTrip({ booking: tripThatWent(['returned', 'completed']) });
+    await expectText('Contact support');
+    expect(screen.getByDisplayValue('The jack is bent.')).toBeOnTheScreen();
+  });
+
+  test('waits for a photo that is still being converted', async () => {
+    await fillInReport();
+    pickPhotos.mockImplementationOnce(({ onPicked }) => new Promise(() => onPicked(1)));
+    await press('Add photos');
+    expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+  });
 });
 
 test('a renter’s answer is kept through a failure, then shown', async () => {

@@ -1,8 +1,10 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
-import { AccessibilityInfo, Appearance, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, Share } from 'react-native';
 import { navigationRef } from '../src/navigation/navigationRef';
+import { discardInspectionDraftsOf } from '../src/services/inspectionDrafts';
+import { useSearchStore } from '../src/stores/search';
 import { NOT_GRANTED, PERMANENTLY_DENIED, GRANTED } from './support/fakeImagePicker';
 import { renderApp, VERIFIED_USER } from './support/renderApp';
 import { SCREEN_REPLIES } from './support/screenReplies';
@@ -16,9 +18,24 @@ async function receiveLink(url) {
   await act(async () => listener({ url }));
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(async () => {
+  jest.clearAllMocks();
+  useSearchStore.setState(useSearchStore.getInitialState());
+  await discardInspectionDraftsOf(VERIFIED_USER.id);
+});
 
 describe('camera permission', () => {
+  test('is requested at first use, and a grant leads to a photo marked as the camera’s', async () => {
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValueOnce(NOT_GRANTED);
+    renderAt('trips/trip-1/inspection/pickup');
+    await expectText('0 of 4');
+    expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+    await press('Take the front photo');
+
+    expect(await screen.findByLabelText('Change the front photo')).toHaveTextContent(/Camera/);
+    expect(ImagePicker.launchCameraAsync).toHaveBeenCalledWith({ cameraType: 'back' });
+  });
+
   test('a denial points to the library and does not offer Settings', async () => {
     ImagePicker.getCameraPermissionsAsync.mockResolvedValueOnce(NOT_GRANTED);
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce(PERMANENTLY_DENIED);
@@ -42,6 +59,20 @@ describe('camera permission', () => {
 });
 
 describe('location', () => {
+  test('a grant at the prompt searches from the phone’s position', async () => {
+    const coords = { latitude: 31.5, longitude: -97.1 };
+    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(GRANTED);
+    Location.getCurrentPositionAsync.mockResolvedValueOnce({ coords });
+    const calls = renderAt('', {
+      'GET /places/nearest': ({ params }) => ({ label: 'Waco, TX', ...params }),
+    });
+    await press('Use my location');
+
+    await expectText(/Waco, TX/);
+    const search = calls.findLast(({ route }) => route === 'GET /listings');
+    expect(search.params).toMatchObject({ lat: 31.5, lng: -97.1 });
+  });
+
   test('offers Settings once the system no longer prompts', async () => {
     renderAt('');
     await expectText('Use my location');
@@ -73,7 +104,38 @@ describe('location', () => {
   });
 });
 
+test('Share hands the system’s sheet a web link to the trailer', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  renderAt('trailers/trailer-1');
+  await press('Share');
+
+  expect(share.mock.lastCall[0].message).toMatch(/https:\/\/api\.test\/share\/trailer-1$/);
+});
+
+test('a pressed map marker is mounted again, since Android doesn’t redraw one', async () => {
+  useSearchStore.setState({ place: { label: 'Austin, TX', lat: 30.267, lng: -97.743 } });
+  renderAt('map');
+  const unselectedMarker = await waitFor(() => screen.UNSAFE_getByType('Marker'));
+  await fireEventAsync.press(unselectedMarker);
+
+  expect(screen.UNSAFE_getByType('Marker') === unselectedMarker).toBe(false);
+});
+
 describe('links', () => {
+  test('a cold start opens the link’s screen, with the tabs behind it', async () => {
+    renderAt('trips/trip-1');
+    await expectText('1100 Congress Ave');
+    await press('Back');
+
+    expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Tabs' }]);
+  });
+
+  test('a cold start on the first launch shows the linked trailer before the tour', async () => {
+    renderApp({ path: 'trailers/trailer-1', firstLaunch: true, replies: SCREEN_REPLIES });
+
+    await expectText('Light and tidy.');
+  });
+
   test('a link closes the open sheet and opens its screen', async () => {
     renderAt('');
     await press('Filters');

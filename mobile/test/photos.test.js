@@ -21,6 +21,7 @@ describe('picking', () => {
       uri: expect.stringMatching(/\.jpeg$/),
       width: 2000,
       height: 1500,
+      source: 'library',
     });
   });
 

@@ -7,7 +7,7 @@ import { usePhotoUploads } from './usePhotoUploads';
 import { useSchemaForm } from './useSchemaForm';
 
 /** One side of a claim: words, and photos that upload as they are picked. `send` may back out. */
-export function useEvidenceForm(schema, { defaultValues, send, success }) {
+export function useEvidenceForm(schema, { defaultValues, send, success, isVisible }) {
   const uploads = usePhotoUploads({ purpose: 'claim', limit: MAX_CLAIM_PHOTOS });
   const form = useSchemaForm(schema, {
     defaultValues: { text: '', photoIds: [], ...defaultValues },
@@ -21,6 +21,7 @@ export function useEvidenceForm(schema, { defaultValues, send, success }) {
     const photoIds = joinedIds ? joinedIds.split(',') : [];
     setValue('photoIds', photoIds, { shouldValidate: formState.isSubmitted });
   }, [joinedIds, setValue, formState.isSubmitted]);
-  useLeaveGuard(formState.isDirty || uploads.photos.length > 0);
-  return { form, uploads };
+  const hasInput = formState.isDirty || uploads.photos.length + uploads.convertingCount > 0;
+  useLeaveGuard(isVisible && hasInput);
+  return { form, uploads, hasInput };
 }

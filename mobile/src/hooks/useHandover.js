@@ -1,49 +1,79 @@
 import { useQuery } from '@tanstack/react-query';
-import { awaitedParties, checklistFor, isAgreed } from '@towfolk/domain/inspections';
+import {
+  awaitedParties,
+  BLANK_INSPECTION,
+  checklistFor,
+  findCurrentInspection,
+  isAgreed,
+  isInspectionOpen,
+} from '@towfolk/domain/inspections';
 import { fetchInspections } from '../api/inspections';
-import { handoverLane } from '../services/inspectionDelivery';
+import { getInspectionLink } from '../services/inspectionDelivery';
 import { useOutboxItems } from '../services/outbox';
 import { useSavedDraft } from '../stores/inspectionDrafts';
 import { useViewer } from '../stores/session';
 
-function stageOf({ query, inspection, unsent, savedDraft, isOpen }, role) {
+// A reply that version 1 cached has no revisions, addenda or marks.
+const fillMissingFields = (replies) => replies.map((reply) => ({ ...BLANK_INSPECTION, ...reply }));
+
+function getStage({ query, inspection, unsent, savedDraft, isOpen, isFrozen }, role) {
   if (unsent) return unsent.refusal ? 'refused' : 'sending';
+  if (isFrozen) return savedDraft ? 'addendum' : 'agreed';
   if (savedDraft && isOpen) return 'draft';
   if (!inspection) {
     // Not knowing is no reason to wait: a recording joins whatever the server has.
     if (isOpen) return 'blank';
     return query.data ? 'closed' : 'unloaded';
   }
-  if (isAgreed(inspection)) return 'agreed';
   if (!isOpen) return 'lapsed';
   return awaitedParties(inspection).includes(role) ? 'toConfirm' : 'awaitingOther';
 }
 
-const startingPoint = ({ type, role }, inspection) => ({
-  seenRevision: inspection?.revision ?? 0,
-  photos: [],
-  checklist:
-    inspection?.checklist ?? Object.fromEntries(checklistFor(type).map(({ id }) => [id, false])),
-  notes: inspection?.[`${role}Notes`] ?? '',
-});
+function buildInitialDraft({ type, role }, { inspection, isFrozen }) {
+  const empty = { seenRevision: inspection?.revision ?? 0, photos: [], checklist: {}, notes: '' };
+  if (isFrozen) return empty;
+  if (inspection) {
+    return { ...empty, checklist: inspection.checklist, notes: inspection[`${role}Notes`] };
+  }
+  return {
+    ...empty,
+    checklist: Object.fromEntries(checklistFor(type).map(({ id }) => [id, false])),
+  };
+}
 
-/** One handover as this phone knows it: the server's `inspection`, the `draft`, and what is `unsent`. */
+/**
+ * One handover as this phone knows it: the server's `inspection`, the `draft`, and what is `unsent`.
+ * A return also has its `setAside` records, and the `pickup` if that has photos to compare with.
+ */
 export function useHandover(booking, kind) {
   const identity = { authorId: useViewer()?.id, bookingId: booking.id, kind };
   const savedDraft = useSavedDraft(identity);
-  const [unsent] = useOutboxItems({ lane: handoverLane(booking.id, kind) });
+  const outboxItems = useOutboxItems();
+  const findUnsent = (itemKind) =>
+    outboxItems.find(({ link }) => link === getInspectionLink(booking.id, itemKind));
   const query = useQuery({
     queryKey: ['inspections', booking.id],
     queryFn: () => fetchInspections(booking.id),
+    select: fillMissingFields,
   });
-  const find = (wanted) => query.data?.find((one) => one.kind === wanted);
-  const inspection = find(kind);
-  const known = { query, inspection, unsent, savedDraft, isOpen: booking.actions.includes(kind) };
+  const inspections = query.data ?? [];
+  const inspection = findCurrentInspection(inspections, kind);
+  const pickup = findCurrentInspection(inspections, 'pickup');
+  const hasPickup = Boolean(pickup ?? findUnsent('pickup'));
+  const state = {
+    query,
+    inspection,
+    savedDraft,
+    unsent: findUnsent(kind),
+    isOpen: isInspectionOpen(kind, { status: booking.status, hasPickup }),
+    isFrozen: Boolean(inspection) && isAgreed(inspection),
+  };
   return {
-    ...known,
+    ...state,
     kind,
-    stage: stageOf(known, booking.role),
-    draft: savedDraft ?? { ...identity, ...startingPoint(booking, inspection) },
-    pickup: kind === 'return' ? find('pickup') : undefined,
+    stage: getStage(state, booking.role),
+    draft: savedDraft ?? { ...identity, ...buildInitialDraft(booking, state) },
+    pickup: kind === 'return' && pickup?.photos.length ? pickup : undefined,
+    setAside: inspections.filter((other) => other.kind === kind && other.setAsideAt),
   };
 }

@@ -20,6 +20,8 @@ export function usePhotoUploads({ purpose, limit, saved }) {
   const { photos, update } = saved ?? { photos: unsaved, update: updateUnsaved };
   const [sending, setSending] = useState(null);
   const [failures, setFailures] = useState({});
+  const [convertingCount, setConvertingCount] = useState(0);
+  const remainingCount = limit - photos.length - convertingCount;
   const online = useOnline();
   const waiting = photos.filter((photo) => !photo.id);
   const next = online && !sending ? waiting.find(({ key }) => !failures[key]) : undefined;
@@ -49,9 +51,18 @@ export function usePhotoUploads({ purpose, limit, saved }) {
   useEffect(() => setFailures({}), [online]);
 
   async function add(source) {
-    for (const picked of await pickPhotos({ source, limit: limit - photos.length })) {
-      const photo = saved ? await keepPhoto(picked) : { key: newId(), uri: picked.uri };
-      update((list) => [...list, photo]);
+    let pickedCount = 0;
+    function onPicked(count) {
+      pickedCount = count;
+      setConvertingCount((total) => total + count);
+    }
+    try {
+      for (const picked of await pickPhotos({ source, limit: remainingCount, onPicked })) {
+        const photo = saved ? await keepPhoto(picked) : { key: newId(), uri: picked.uri };
+        update((list) => [...list, photo]);
+      }
+    } finally {
+      setConvertingCount((total) => total - pickedCount);
     }
   }
 
@@ -71,8 +82,10 @@ export function usePhotoUploads({ purpose, limit, saved }) {
   return {
     photos,
     limit,
+    remainingCount,
+    convertingCount,
     photoIds: photos.map(({ id }) => id).filter(Boolean),
-    waitingCount: waiting.length,
+    waitingCount: waiting.length + convertingCount,
     stateOf: ({ id, key }) => ({
       failure: id ? undefined : failures[key],
       progress: sending && sending.key === key ? sending.progress : undefined,

@@ -4,12 +4,13 @@ import { forgetDraft, reviseDraft } from '../stores/inspectionDrafts';
 import { discardItem, enqueue } from './outbox';
 import { showError } from './toasts';
 
-export const handoverLane = (bookingId, kind) => `${bookingId}/${kind}`;
+export const getInspectionLink = (bookingId, kind) => `/trips/${bookingId}/inspection/${kind}`;
 
 const describeItem = (booking, kind) => ({
-  lane: handoverLane(booking.id, kind),
+  // A return uses its pickup's lane, because the server accepts it only after the pickup.
+  lane: `${booking.id}/pickup`,
   detail: booking.title,
-  link: `/trips/${booking.id}/inspection/${kind}`,
+  link: getInspectionLink(booking.id, kind),
 });
 
 /** Hands a draft to the outbox, with its author's confirmation. `heldPhotos` are on the server already. */
@@ -39,9 +40,17 @@ export async function reopenRecording({ id, authorId, photos, payload }) {
   await discardItem(id, { keepPhotos: true });
 }
 
-async function sendRecording({ id, photos, payload: { recording, heldPhotos } }) {
+async function sendRecording({ id, queuedAt, photos, payload: { recording, heldPhotos } }) {
   const photoIds = inSubmissionOrder([...photos, ...heldPhotos]).map(({ photoId }) => photoId);
-  await submitInspection({ ...recording, photoIds, submissionId: id, confirm: true });
+  const photoSources = Object.fromEntries(photos.map(({ photoId, source }) => [photoId, source]));
+  await submitInspection({
+    ...recording,
+    photoIds,
+    photoSources,
+    recordedAt: queuedAt,
+    submissionId: id,
+    confirm: true,
+  });
 }
 
 async function sendConfirmation({ payload: { inspectionId, revision } }) {

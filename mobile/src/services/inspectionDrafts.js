@@ -1,15 +1,48 @@
-import { draftsBy, forgetDraft, reviseDraft } from '../stores/inspectionDrafts';
+import { photosOf } from '@towfolk/domain/inspections';
+import {
+  addPlaceholders,
+  draftsBy,
+  forgetDraft,
+  hasPlaceholder,
+  removePlaceholders,
+  reviseDraft,
+} from '../stores/inspectionDrafts';
+import { newId } from './ids';
 import { dropPhotos, keepPhoto } from './keptPhotos';
-import { pickPhotos } from './pickPhotos';
+import { convertAsset, pickAssets } from './pickPhotos';
 
-/** Asks for photos, one for each of `sides` at most, and keeps them in the draft. Gives their count. */
+/** A draft holds one photo of each side, so a new one replaces it. */
+async function fillPlaceholder(draft, placeholder, asset) {
+  const converted = await convertAsset(asset);
+  if (!converted) return removePlaceholders([placeholder]);
+  const photo = { ...(await keepPhoto(converted)), side: placeholder.side };
+  const wasDraftDiscarded = !hasPlaceholder(placeholder);
+  if (wasDraftDiscarded) return dropPhotos([photo]);
+
+  let replacedPhotos;
+  const saving = reviseDraft(draft, ({ photos }) => {
+    replacedPhotos = photo.side === 'extra' ? [] : photosOf(photos, photo.side);
+    return { photos: [...photos.filter((other) => !replacedPhotos.includes(other)), photo] };
+  });
+  removePlaceholders([placeholder]);
+  await saving;
+  return dropPhotos(replacedPhotos);
+}
+
+/** Asks for at most one photo for each of `sides`. Each has a placeholder until it is in the draft. */
 export async function addDraftPhotos(draft, sides, source) {
-  const picked = await pickPhotos({ source, limit: sides.length });
-  for (const [place, photo] of picked.entries()) {
-    const kept = { ...(await keepPhoto(photo)), side: sides[place] };
-    await reviseDraft(draft, ({ photos }) => ({ photos: [...photos, kept] }));
+  const assets = await pickAssets({ source, limit: sides.length });
+  if (assets.length === 0) return;
+  const placeholders = assets.map((_, index) => ({ id: newId(), side: sides[index], draft }));
+  addPlaceholders(placeholders);
+  try {
+    await reviseDraft(draft);
+    for (const [index, asset] of assets.entries()) {
+      await fillPlaceholder(draft, placeholders[index], asset);
+    }
+  } finally {
+    removePlaceholders(placeholders);
   }
-  return picked.length;
 }
 
 export async function removeDraftPhoto(draft, photo) {
@@ -19,13 +52,8 @@ export async function removeDraftPhoto(draft, photo) {
   await dropPhotos([photo]);
 }
 
-export async function replaceDraftPhoto(draft, photo, source) {
-  if (await addDraftPhotos(draft, [photo.side], source)) await removeDraftPhoto(draft, photo);
-}
-
 export async function discardDraft(draft) {
-  await forgetDraft(draft);
-  await dropPhotos(draft.photos);
+  await dropPhotos((await forgetDraft(draft)).photos);
 }
 
 export const discardInspectionDraftsOf = (authorId) =>

@@ -46,14 +46,14 @@ async function shrinkToJpeg({ uri }) {
 
 async function openCamera(cameraType) {
   if (await requestPermission(CAMERA_PERMISSION)) {
-    return trackPicker(() => ImagePicker.launchCameraAsync({ cameraType }));
+    return trackPicker('camera', () => ImagePicker.launchCameraAsync({ cameraType }));
   }
   showError({ message: CAMERA_REFUSED });
-  return { assets: null };
+  return [];
 }
 
 const openLibrary = (limit) =>
-  trackPicker(() =>
+  trackPicker('library', () =>
     ImagePicker.launchImageLibraryAsync({
       allowsMultipleSelection: limit > 1,
       selectionLimit: limit,
@@ -67,25 +67,37 @@ function showPickerError(error) {
   showError({ message: isRefused ? CAMERA_REFUSED : UNREADABLE_PHOTO_MESSAGE });
 }
 
-async function pickAssets({ source, limit, cameraType }) {
+async function openPicker({ source, limit, cameraType }) {
   const chosen =
     source ?? (await choose({ title: limit > 1 ? 'Add photos' : 'Add a photo', options: SOURCES }));
   if (!chosen) return [];
   const picking = chosen === 'camera' ? openCamera(cameraType) : openLibrary(limit);
-  return (await picking.catch(showPickerError))?.assets ?? [];
+  return (await picking.catch(showPickerError)) ?? [];
 }
 
 /**
- * Up to `limit` photos as shrunken JPEGs, `{ uri, width, height }`; none if the person cancels.
+ * Up to `limit` unconverted assets, each with its `source`; none if the person cancels.
  * Without a `source` ('camera' or 'library') it asks for one. It shows its own errors.
  */
-export async function pickPhotos({ source, limit = 1, cameraType = 'back' } = {}) {
-  const assets = (await takeRecoveredAssets()) ?? (await pickAssets({ source, limit, cameraType }));
+export async function pickAssets({ source, limit = 1, cameraType = 'back' }) {
+  const assets = (await takeRecoveredAssets()) ?? (await openPicker({ source, limit, cameraType }));
   if (assets.length > limit)
     showError({ message: `There was room for only ${limit} of those photos.` });
+  return assets.slice(0, limit);
+}
+
+/**
+ * An asset as a shrunken JPEG, `{ uri, width, height, source }`, or undefined after showing an error.
+ * Convert one at a time: a decoded camera photo takes tens of megabytes.
+ */
+export const convertAsset = (asset) =>
+  shrinkToJpeg(asset).then((jpeg) => ({ ...jpeg, source: asset.source }), showPickerError);
+
+/** Picks and converts. `onPicked(count)` runs before the conversion, which can take seconds. */
+export async function pickPhotos({ onPicked, ...options } = {}) {
+  const assets = await pickAssets(options);
+  onPicked?.(assets.length);
   const photos = [];
-  // One at a time: a decoded camera photo takes tens of megabytes.
-  for (const asset of assets.slice(0, limit))
-    photos.push(await shrinkToJpeg(asset).catch(showPickerError));
+  for (const asset of assets) photos.push(await convertAsset(asset));
   return photos.filter(Boolean);
 }

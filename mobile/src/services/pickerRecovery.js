@@ -14,6 +14,7 @@ const MAX_REQUEST_AGE_MS = 15 * MINUTE_MS;
 const requestSchema = z.object({
   routeName: z.string(),
   params: z.looseObject({}).optional(),
+  source: z.string().optional(),
   startedAt: z.number(),
 });
 
@@ -26,13 +27,15 @@ const usePickerRequest = createSavedStore(
 /** `{ routeKey, assets }`: the result of an interrupted picker, and the screen that may use it. */
 let recovered = null;
 
-/** Runs `launchPicker`, and stores the current route for as long as the picker is open. */
-export async function trackPicker(launchPicker) {
-  if (Platform.OS !== 'android') return launchPicker();
+const listAssets = ({ assets }, source) => (assets ?? []).map((asset) => ({ ...asset, source }));
+
+/** Resolves with the assets of `launchPicker`, and stores the current route while the picker is open. */
+export async function trackPicker(source, launchPicker) {
+  if (Platform.OS !== 'android') return listAssets(await launchPicker(), source);
   const { name: routeName, params } = navigationRef.getCurrentRoute();
-  usePickerRequest.setState({ request: { routeName, params, startedAt: Date.now() } });
+  usePickerRequest.setState({ request: { routeName, params, source, startedAt: Date.now() } });
   try {
-    return await launchPicker();
+    return listAssets(await launchPicker(), source);
   } finally {
     usePickerRequest.setState({ request: null });
   }
@@ -48,7 +51,10 @@ export async function resumeInterruptedPicker() {
   navigationRef.navigate(request.routeName, request.params);
   const result = await getPendingResultAsync().catch(() => null);
   if (!result?.assets) return;
-  recovered = { routeKey: navigationRef.getCurrentRoute().key, assets: result.assets };
+  recovered = {
+    routeKey: navigationRef.getCurrentRoute().key,
+    assets: listAssets(result, request.source),
+  };
   showToast({
     tone: 'waiting',
     icon: 'image-outline',

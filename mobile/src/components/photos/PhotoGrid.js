@@ -5,6 +5,7 @@ import { makeStyles, radius, size, space } from '../../theme';
 import { FieldFrame } from '../form';
 import { Icon, Tappable, Text } from '../ui';
 import { DraggableCell } from './DraggableCell';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
 import { UploadTile } from './UploadTile';
 
 const COLUMNS = 3;
@@ -47,7 +48,7 @@ async function offerChanges(uploads, index, hasCover) {
 /** The photos of a usePhotoUploads, as a form field. With `hasCover`, their order matters and the first is large. */
 export function PhotoGrid({ uploads, hasCover, label, optional, hint, error }) {
   const styles = useStyles();
-  const { photos, limit } = uploads;
+  const { photos, convertingCount, remainingCount } = uploads;
   const [width, setWidth] = useState(0);
   const [drag, setDrag] = useState({});
   const grid = { width, count: photos.length };
@@ -84,7 +85,12 @@ export function PhotoGrid({ uploads, hasCover, label, optional, hint, error }) {
             </DraggableCell>
           );
         })}
-        {photos.length < limit && (
+        {Array.from({ length: convertingCount }, (_, index) => (
+          <View key={index} style={styles.cell}>
+            <PhotoPlaceholder />
+          </View>
+        ))}
+        {remainingCount > 0 && (
           <View style={styles.cell}>
             <Tappable onPress={uploads.add} style={styles.add}>
               <Icon name="add" size={24} color="brandText" />

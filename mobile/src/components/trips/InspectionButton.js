@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { dayIn } from '@towfolk/domain/dates';
 import { isBeforePickupDay } from '@towfolk/domain/inspections';
 import { useHandover } from '../../hooks/useHandover';
 import { useNow } from '../../hooks/useNow';
@@ -6,10 +7,14 @@ import { Button } from '../ui';
 
 const VERBS = { blank: 'Start', draft: 'Continue', refused: 'Fix', toConfirm: 'Review' };
 
-export function InspectionButton({ booking, kind, compact }) {
+/** From the return day it opens the return, unless the pickup still needs the viewer. */
+export function InspectionButton({ booking, kind: dueKind, compact }) {
   const navigation = useNavigation();
+  const now = useNow();
+  const isViewerDone = !VERBS[useHandover(booking, dueKind).stage];
+  const kind = isViewerDone && dayIn(now, booking.timeZone) >= booking.endDate ? 'return' : dueKind;
   const verb = VERBS[useHandover(booking, kind).stage];
-  const isEarly = isBeforePickupDay(booking, useNow());
+  const isEarly = isBeforePickupDay(booking, now);
   return (
     <Button
       title={`${verb ?? 'View'} ${kind} inspection`}

@@ -3,6 +3,7 @@ import { LoadedScreen, Screen } from '../../components/layout';
 import { EmptyState } from '../../components/ui';
 import { useBooking } from '../../hooks/useBookings';
 import { useClaim } from '../../hooks/useClaim';
+import { useClaimForm } from '../../hooks/useClaimForm';
 import { AnswerForm } from './components/AnswerForm';
 import { ClaimPage } from './components/ClaimPage';
 import { ReportForm } from './components/ReportForm';
@@ -20,30 +21,30 @@ const NothingToClaim = ({ onAskSupport }) => (
   </Screen>
 );
 
+function ClaimPages({ booking, claimQuery, onAskSupport }) {
+  const { claim, offerPause } = claimQuery.data;
+  const claimForm = useClaimForm(booking, claim);
+  const page = { booking, claim, offerPause };
+  if (claim?.actions.includes('answer')) return <AnswerForm {...page} {...claimForm} />;
+  if (claim) return <ClaimPage {...page} />;
+  // The trip can hear of its claim a moment before the claim itself arrives.
+  if (booking.status === 'disputed')
+    return <LoadedScreen query={{ ...claimQuery, data: undefined }} {...WHILE_LOADING} />;
+  if (booking.actions.includes('claim') || claimForm.hasInput)
+    return <ReportForm booking={booking} onAskSupport={onAskSupport} {...claimForm} />;
+  return <NothingToClaim onAskSupport={onAskSupport} />;
+}
+
 export function ClaimScreen({ navigation, route }) {
   const { bookingId } = route.params;
   const tripQuery = useBooking(bookingId);
   const claimQuery = useClaim(bookingId);
-
-  function pageFor(booking, reply) {
-    if (reply.claim) {
-      const Page = reply.claim.actions.includes('answer') ? AnswerForm : ClaimPage;
-      return <Page booking={booking} {...reply} />;
-    }
-    if (booking.actions.includes('claim')) return <ReportForm booking={booking} />;
-    // The trip can hear of its claim a moment before the claim itself arrives.
-    if (booking.status === 'disputed')
-      return <LoadedScreen query={{ ...claimQuery, data: undefined }} {...WHILE_LOADING} />;
-    return (
-      <NothingToClaim onAskSupport={() => navigation.navigate('ContactSupport', { bookingId })} />
-    );
-  }
-
+  const onAskSupport = () => navigation.navigate('ContactSupport', { bookingId });
   return (
     <LoadedScreen query={tripQuery} {...WHILE_LOADING}>
       {(booking) => (
         <LoadedScreen query={claimQuery} {...WHILE_LOADING}>
-          {(reply) => pageFor(booking, reply)}
+          {() => <ClaimPages key={bookingId} {...{ booking, claimQuery, onAskSupport }} />}
         </LoadedScreen>
       )}
     </LoadedScreen>

@@ -19,12 +19,13 @@ export const useStyles = makeStyles((colors) => {
     tag: {
       ...overPhoto,
       left: space.sm,
-      bottom: space.sm,
       maxWidth: '85%',
       paddingHorizontal: space.sm,
       paddingVertical: space.xxs,
       borderRadius: radius.small,
     },
+    upperTag: { top: space.sm },
+    lowerTag: { bottom: space.sm },
     corner: {
       ...overPhoto,
       top: space.sm,

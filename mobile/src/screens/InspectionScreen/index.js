@@ -4,26 +4,29 @@ import { EmptyState } from '../../components/ui';
 import { useBooking } from '../../hooks/useBookings';
 import { useHandover } from '../../hooks/useHandover';
 import { LeftoverDraft } from './components/LeftoverDraft';
+import { SetAsideNotice } from './components/NotReturned';
 import { Recorder } from './components/Recorder';
 import { Report } from './components/Report';
 
 const SKELETON = [60, 280, 220];
+const EDITING_STAGES = ['blank', 'draft', 'addendum'];
 
 function whyClosed({ status }, kind) {
   if (status === 'requested') return 'The pickup inspection opens once the host accepts.';
-  if (status === 'accepted') return 'The return inspection opens once you both confirm the pickup.';
+  if (status === 'accepted') return 'The return inspection opens once the pickup is recorded.';
   return `This trip has no ${kind} inspection.`;
 }
 
 function Inspection({ booking, kind, onDone }) {
   const handover = useHandover(booking, kind);
   const { stage, query } = handover;
-  if (stage === 'blank' || stage === 'draft') return <Recorder {...{ booking, handover }} />;
+  if (EDITING_STAGES.includes(stage)) return <Recorder {...{ booking, handover }} />;
   if (stage !== 'closed' && stage !== 'unloaded')
     return <Report {...{ booking, handover, onDone }} />;
   return (
     <Screen title={INSPECTION_NAMES[kind]}>
       <LeftoverDraft handover={handover} />
+      <SetAsideNotice booking={booking} handover={handover} />
       {stage === 'unloaded' ? (
         <Pending query={query} skeleton={SKELETON} />
       ) : (
@@ -51,7 +54,14 @@ export function InspectionScreen({ route, navigation }) {
 
   return (
     <LoadedScreen title={INSPECTION_NAMES[kind]} query={query} skeleton={SKELETON}>
-      {(booking) => <Inspection booking={booking} kind={kind} onDone={closeScreen} />}
+      {(booking) => (
+        <Inspection
+          key={`${bookingId}/${kind}`}
+          booking={booking}
+          kind={kind}
+          onDone={closeScreen}
+        />
+      )}
     </LoadedScreen>
   );
 }

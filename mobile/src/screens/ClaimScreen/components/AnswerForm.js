@@ -1,22 +1,29 @@
-import { claimAnswerSchema, MAX_CLAIM_TEXT_LENGTH } from '@towfolk/domain/claims';
-import { answerClaim } from '../../../api/claims';
+import { MAX_CLAIM_TEXT_LENGTH } from '@towfolk/domain/claims';
+import { useState } from 'react';
 import { Field } from '../../../components/form';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
-import { useEvidenceForm } from '../../../hooks/useEvidenceForm';
+import { Notice } from '../../../components/ui';
 import { ClaimPage } from './ClaimPage';
 import { SendFooter } from './SendFooter';
 
-export function AnswerForm({ booking, ...page }) {
-  const { form, uploads } = useEvidenceForm(claimAnswerSchema, {
-    send: (answer) => answerClaim(booking.id, answer),
-    success: 'Answer sent',
-  });
-  const note = 'You can answer only once.';
+export function AnswerForm({ booking, form, uploads, hasInput, ...page }) {
+  // Input that exists when this mounts was typed into the report form.
+  const [isCarriedOver] = useState(hasInput);
+  const notice = isCarriedOver && (
+    <Notice
+      tone="brand"
+      title={`${booking.otherPerson.name} reported first`}
+      message="What you filled in is now your answer, below. Read their report, then send it."
+    />
+  );
   return (
     <ClaimPage
       booking={booking}
       {...page}
-      footer={<SendFooter title="Send answer" {...{ note, form, uploads }} />}
+      notice={notice}
+      footer={
+        <SendFooter title="Send answer" note="You can answer only once." {...{ form, uploads }} />
+      }
     >
       <Field
         form={form}
@@ -26,6 +33,15 @@ export function AnswerForm({ booking, ...page }) {
         hint={`Support and ${booking.otherPerson.name} will read this.`}
         limit={MAX_CLAIM_TEXT_LENGTH}
         multiline
+      />
+      <Field
+        form={form}
+        name="amountCents"
+        label="Your estimate"
+        hint="What you think the damage costs, if you disagree."
+        prefix="$"
+        inputMode="decimal"
+        optional
       />
       <Field
         form={form}

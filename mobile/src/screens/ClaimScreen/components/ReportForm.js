@@ -1,15 +1,12 @@
-import { ANSWER_HOURS, claimReportFormSchema, MAX_CLAIM_TEXT_LENGTH } from '@towfolk/domain/claims';
-import { formatMoment, formatMoney, formatPrice } from '@towfolk/domain/format';
+import { MAX_CLAIM_TEXT_LENGTH } from '@towfolk/domain/claims';
+import { formatMoment, formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
-import { reportDamage } from '../../../api/claims';
-import { Field } from '../../../components/form';
+import { Field, SubmitFooter } from '../../../components/form';
 import { Screen } from '../../../components/layout';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { TimeLeft } from '../../../components/trips/TimeLeft';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import { Notice } from '../../../components/ui';
-import { useEvidenceForm } from '../../../hooks/useEvidenceForm';
-import { confirm } from '../../../stores/question';
 import { InspectionLink } from './InspectionLink';
 import { SendFooter } from './SendFooter';
 
@@ -27,31 +24,21 @@ function describeCoverage({ coverageTier, role }) {
       };
 }
 
-async function confirmAndReport(booking, report) {
-  const agreed = await confirm({
-    title: `Report ${formatMoney(report.amountCents)} of damage?`,
-    message: `${booking.otherPerson.name} gets ${ANSWER_HOURS} hours to answer, then support decides who pays what. A report can’t be changed.`,
-    confirmLabel: 'Report damage',
-    cancelLabel: 'Keep editing',
-  });
-  return agreed && reportDamage(booking.id, report);
-}
-
-export function ReportForm({ booking }) {
-  const { form, uploads } = useEvidenceForm(claimReportFormSchema, {
-    defaultValues: { amountCents: '' },
-    send: (report) => confirmAndReport(booking, report),
-    success: 'Damage reported',
-  });
-  const note = `Open until ${formatMoment(booking.claimBy, booking.timeZone)}.`;
+export function ReportForm({ booking, form, uploads, onAskSupport }) {
+  const deadline = formatMoment(booking.claimBy, booking.timeZone);
+  const isOpen = booking.actions.includes('claim');
+  const footer = isOpen ? (
+    <SendFooter title="Send report" note={`Open until ${deadline}.`} {...{ form, uploads }} />
+  ) : (
+    <SubmitFooter
+      title="Contact support"
+      note={`The time to report ended ${deadline}.`}
+      onPress={onAskSupport}
+    />
+  );
   return (
-    <Screen
-      title="Report damage"
-      footer={<SendFooter title="Send report" {...{ note, form, uploads }} />}
-    >
-      <TripSummary booking={booking}>
-        <TimeLeft until={booking.claimBy} />
-      </TripSummary>
+    <Screen title="Report damage" footer={footer}>
+      <TripSummary booking={booking}>{isOpen && <TimeLeft until={booking.claimBy} />}</TripSummary>
       <Field
         form={form}
         name="photoIds"

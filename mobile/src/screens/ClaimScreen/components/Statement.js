@@ -1,7 +1,7 @@
-import { formatMoment } from '@towfolk/domain/format';
+import { formatMoment, formatMoney } from '@towfolk/domain/format';
 import { useState } from 'react';
 import { PhotoViewer } from '../../../components/photos/PhotoViewer';
-import { Card, Picture, Row, Section, Tappable, Text } from '../../../components/ui';
+import { Card, Picture, Row, Section, Tappable, Text, ValueLine } from '../../../components/ui';
 import { styles } from '../ClaimScreen.styles';
 
 function whose(party, { role, otherPerson }) {
@@ -10,12 +10,13 @@ function whose(party, { role, otherPerson }) {
 }
 
 /** What one side said and showed. `kind` is 'report' or 'answer'. */
-export function Statement({ booking, party, kind, text, photos, at }) {
+export function Statement({ booking, party, kind, text, amountCents, photos, at }) {
   const [opened, setOpened] = useState(null);
   return (
     <Section title={`${whose(party, booking)} ${kind}`} hint={formatMoment(at, booking.timeZone)}>
       <Card>
         <Text selectable>{text}</Text>
+        {amountCents != null && <ValueLine label="Estimate" value={formatMoney(amountCents)} />}
         {photos.length > 0 && (
           <Row wrap gap={null} style={styles.photos}>
             {photos.map((photo, index) => (

@@ -1,4 +1,5 @@
 import { checklistFor } from '@towfolk/domain/inspections';
+import { otherParty } from '@towfolk/domain/trips';
 import { CheckRow } from '../../../components/form';
 import {
   Badge,
@@ -12,16 +13,36 @@ import {
   Text,
 } from '../../../components/ui';
 
-export function ChecklistEditor({ type, checklist, pickup, onChange }) {
+/** An item that only the other party marked as a problem is locked. */
+export function ChecklistEditor({ booking, checklist, markedBy = {}, pickup, onChange }) {
+  const { type, role, otherPerson } = booking;
   const items = checklistFor(type);
-  const allTicked = items.every(({ id }) => checklist[id]);
-  const toggleAll = () => onChange(Object.fromEntries(items.map(({ id }) => [id, !allTicked])));
+  const isMarkedBy = (id, party) => Boolean(markedBy[id]?.includes(party));
+  const isLocked = (id) => isMarkedBy(id, otherParty(role)) && !isMarkedBy(id, role);
+  const editableIds = items.map(({ id }) => id).filter((id) => !isLocked(id));
+  const areAllChecked = editableIds.every((id) => checklist[id]);
+  const toggleAll = () =>
+    onChange(Object.fromEntries(editableIds.map((id) => [id, !areAllChecked])));
+
+  function describeItem(id) {
+    if (isLocked(id)) return `${otherPerson.name} left this unchecked, and only they can clear it`;
+    if (isMarkedBy(id, otherParty(role))) return `${otherPerson.name} left this unchecked too`;
+    return pickup && !pickup.checklist[id] ? 'Left unchecked at pickup' : undefined;
+  }
+
   return (
     <Section
       title="Condition"
       hint="Check what’s in order."
       action={
-        <Button kind="link" compact title={allTicked ? 'Clear' : 'Check all'} onPress={toggleAll} />
+        editableIds.length > 0 && (
+          <Button
+            kind="link"
+            compact
+            title={areAllChecked ? 'Clear' : 'Check all'}
+            onPress={toggleAll}
+          />
+        )
       }
     >
       <RowGroup>
@@ -29,8 +50,9 @@ export function ChecklistEditor({ type, checklist, pickup, onChange }) {
           <CheckRow
             key={id}
             label={label}
-            detail={pickup && !pickup.checklist[id] ? 'Left unchecked at pickup' : undefined}
-            value={checklist[id]}
+            detail={describeItem(id)}
+            disabled={isLocked(id)}
+            value={checklist[id] && !isLocked(id)}
             onChange={(isGood) => onChange({ [id]: isGood })}
           />
         ))}

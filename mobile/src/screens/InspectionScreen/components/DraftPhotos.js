@@ -8,6 +8,7 @@ import {
   SIDES,
 } from '@towfolk/domain/inspections';
 import { View } from 'react-native';
+import { PhotoPlaceholder } from '../../../components/photos/PhotoPlaceholder';
 import {
   Badge,
   Button,
@@ -18,11 +19,7 @@ import {
   Tappable,
   Text,
 } from '../../../components/ui';
-import {
-  addDraftPhotos,
-  removeDraftPhoto,
-  replaceDraftPhoto,
-} from '../../../services/inspectionDrafts';
+import { addDraftPhotos, removeDraftPhoto } from '../../../services/inspectionDrafts';
 import { showError } from '../../../services/toasts';
 import { choose } from '../../../stores/question';
 import { useColors } from '../../../theme';
@@ -72,20 +69,21 @@ const SideName = ({ side, separator }) => (
 );
 
 /** The four guided slots and the extras. `photos` are the draft's, then those already submitted. */
-export function DraftPhotos({ type, draft, photos: unnamed, pickup }) {
+export function DraftPhotos({ type, draft, photos: unnamed, placeholders, pickup, extrasOnly }) {
   const styles = useStyles();
   const zoom = usePhotoZoom();
   const photos = labelPhotos(unnamed, draft.kind);
   const pickupPhotos = labelPhotos(pickup?.photos ?? [], 'pickup');
-  const missing = missingSides(photos);
-  const room = MAX_INSPECTION_PHOTOS - photos.length - missing.length;
+  const missing = missingSides([...photos, ...placeholders]);
+  const remainingCount =
+    MAX_INSPECTION_PHOTOS - photos.length - placeholders.length - missing.length;
   const add = (sides, source) => addDraftPhotos(draft, sides, source).catch(showError);
 
   async function change(photo) {
     const choice = await choose({ title: `${SIDE_NAMES[photo.side]} photo`, options: PHOTO_MENU });
     if (choice === 'view') zoom.open(photo);
     else if (choice === 'remove') await removeDraftPhoto(draft, photo);
-    else if (choice) await replaceDraftPhoto(draft, photo, choice);
+    else if (choice) await add([photo.side], choice);
   }
 
   const submittedTile = (photo, album, tag) => (
@@ -111,6 +109,7 @@ export function DraftPhotos({ type, draft, photos: unnamed, pickup }) {
     );
 
   function slotOf(side) {
+    if (photosOf(placeholders, side).length) return <PhotoPlaceholder style={styles.tile} />;
     const [photo] = photosOf(photos, side);
     if (photo) return tileOf(photo);
     return (
@@ -132,46 +131,51 @@ export function DraftPhotos({ type, draft, photos: unnamed, pickup }) {
   );
   return (
     <>
-      <Section
-        title="Walk around the trailer"
-        hint={pickup ? 'Match each pickup photo’s angle.' : 'Get the whole side in view.'}
-        action={progress}
-      >
-        <TileGrid columns={pickup ? 1 : 2}>
-          {SIDES.map((side) =>
-            pickup ? (
-              <Column key={side} gap="sm">
-                <SideName side={side} separator=" · " />
-                <TileGrid>
-                  {submittedTile(photosOf(pickupPhotos, side)[0], pickupPhotos, 'Pickup')}
+      {!extrasOnly && (
+        <Section
+          title="Walk around the trailer"
+          hint={pickup ? 'Match each pickup photo’s angle.' : 'Get the whole side in view.'}
+          action={progress}
+        >
+          <TileGrid columns={pickup ? 1 : 2}>
+            {SIDES.map((side) =>
+              pickup ? (
+                <Column key={side} gap="sm">
+                  <SideName side={side} separator=" · " />
+                  <TileGrid>
+                    {submittedTile(photosOf(pickupPhotos, side)[0], pickupPhotos, 'Pickup')}
+                    {slotOf(side)}
+                  </TileGrid>
+                </Column>
+              ) : (
+                <Column key={side} gap="xs">
                   {slotOf(side)}
-                </TileGrid>
-              </Column>
-            ) : (
-              <Column key={side} gap="xs">
-                {slotOf(side)}
-                <SideName side={side} separator={'\n'} />
-              </Column>
-            ),
+                  <SideName side={side} separator={'\n'} />
+                </Column>
+              ),
+            )}
+          </TileGrid>
+          {missing.length > 0 && (
+            <Button
+              title="Fill from your library"
+              icon="images-outline"
+              kind="secondary"
+              compact
+              onPress={() => add(missing, 'library')}
+            />
           )}
-        </TileGrid>
-        {missing.length > 0 && (
-          <Button
-            title="Fill from your library"
-            icon="images-outline"
-            kind="secondary"
-            compact
-            onPress={() => add(missing, 'library')}
-          />
-        )}
-      </Section>
+        </Section>
+      )}
       <Section title="Extra photos" hint="Close-ups of scratches, dents and included gear.">
         <TileGrid columns={3}>
           {photosOf(photos, 'extra').map(tileOf)}
-          {room > 0 && (
+          {photosOf(placeholders, 'extra').map(({ id }) => (
+            <PhotoPlaceholder key={id} style={styles.tile} />
+          ))}
+          {remainingCount > 0 && (
             <Tappable
               label="Add extra photos"
-              onPress={() => add(Array(room).fill('extra'))}
+              onPress={() => add(Array(remainingCount).fill('extra'))}
               style={[styles.tile, styles.slot]}
             >
               <Icon name="add" size={28} color="brandText" />

@@ -1,9 +1,12 @@
+import { formatCount } from '@towfolk/domain/format';
 import { fieldErrors } from '@towfolk/domain/input';
 import {
   INSPECTION_NAMES,
+  inspectionDueIn,
   MAX_INSPECTION_NOTES,
   missingSides,
   recordingSchema,
+  SIDES,
 } from '@towfolk/domain/inspections';
 import { useRef, useState } from 'react';
 import { TextBox } from '../../../components/form';
@@ -13,11 +16,12 @@ import { useAction } from '../../../hooks/useAction';
 import { useOnline } from '../../../hooks/useOnline';
 import { queueRecording } from '../../../services/inspectionDelivery';
 import { discardDraft } from '../../../services/inspectionDrafts';
-import { reviseDraft } from '../../../stores/inspectionDrafts';
+import { reviseDraft, useDraftPlaceholders } from '../../../stores/inspectionDrafts';
 import { confirm } from '../../../stores/question';
 import { ChecklistEditor } from './Checklist';
 import { DraftPhotos } from './DraftPhotos';
 import { EarlyNotice } from './EarlyNotice';
+import { SetAsideNotice } from './NotReturned';
 
 const SKIPPED_CHECKLIST_QUESTION = {
   title: 'Nothing is checked',
@@ -37,8 +41,17 @@ async function askToDiscard(draft) {
   if (isSure) await discardDraft(draft);
 }
 
-function MergeNotice({ booking, handover: { inspection, draft } }) {
+function MergeNotice({ booking, handover: { inspection, draft, isFrozen } }) {
   if (!inspection) return null;
+  if (isFrozen) {
+    return (
+      <Notice
+        icon="lock-closed"
+        title="This record is confirmed and locked"
+        message="What you submit now is kept beside it, as a dated addendum."
+      />
+    );
+  }
   return inspection.revision === draft.seenRevision ? (
     <Notice message="Submitted photos stay. Any change has to be confirmed again." />
   ) : (
@@ -51,17 +64,30 @@ function MergeNotice({ booking, handover: { inspection, draft } }) {
   );
 }
 
+function describeNextStep({ status, otherPerson }, { kind, isFrozen }, { online, placeholders }) {
+  if (placeholders.length > 0) return `Preparing ${formatCount(placeholders.length, 'photo')}…`;
+  if (!online) return 'No signal needed. It sends by itself later.';
+  if (isFrozen) return `${otherPerson.name} will see it.`;
+  if (kind !== inspectionDueIn(status)) return 'It counts once you have both confirmed the pickup.';
+  return `${otherPerson.name} confirms next.`;
+}
+
 /** Every photo, tick and letter is saved on the phone at once, so leaving loses nothing. */
 export function Recorder({ booking, handover }) {
-  const { kind, draft, savedDraft, inspection, pickup } = handover;
+  const { kind, draft, savedDraft, inspection, pickup, isFrozen } = handover;
+  const placeholders = useDraftPlaceholders(draft);
   const online = useOnline();
   const [hasTried, setHasTried] = useState(false);
-  const heldPhotos = inspection?.photos ?? [];
+  // An addendum names only the record's four sides, which leaves room for photos of its own.
+  const heldPhotos = (inspection?.photos ?? []).slice(0, isFrozen ? SIDES.length : undefined);
   const photos = [...draft.photos, ...heldPhotos];
   const { error } = recordingSchema.safeParse({ photos, notes: draft.notes });
   const errors = hasTried && error ? fieldErrors(error.issues) : {};
   const submission = useAction(() => queueRecording(booking, draft, heldPhotos));
   const missing = missingSides(photos);
+  const extrasOnly =
+    isFrozen && heldPhotos.length > 0 && draft.photos.every(({ side }) => side === 'extra');
+  const hasChecklist = !isFrozen || Object.keys(draft.checklist).length > 0;
   const scroll = useRef(null);
 
   async function submit() {
@@ -75,7 +101,7 @@ export function Recorder({ booking, handover }) {
 
   const footer = (
     <>
-      {errors.photos && (
+      {errors.photos && placeholders.length === 0 && (
         <Notice
           tone="bad"
           title={errors.photos}
@@ -83,11 +109,14 @@ export function Recorder({ booking, handover }) {
         />
       )}
       {errors.notes && <Notice tone="bad" title="Check your notes" message={errors.notes} />}
-      <Button title="Submit and confirm" busy={submission.busy} onPress={submit} />
+      <Button
+        title={isFrozen ? 'Submit addendum' : 'Submit and confirm'}
+        disabled={placeholders.length > 0}
+        busy={submission.busy}
+        onPress={submit}
+      />
       <Text variant="caption" color="muted" center>
-        {online
-          ? `${booking.otherPerson.name} confirms next.`
-          : 'No signal needed. It sends by itself later.'}
+        {describeNextStep(booking, handover, { online, placeholders })}
       </Text>
     </>
   );
@@ -97,16 +126,20 @@ export function Recorder({ booking, handover }) {
   return (
     <Screen title={INSPECTION_NAMES[kind]} action={discard} footer={footer} scrollRef={scroll}>
       <EarlyNotice booking={booking} />
+      <SetAsideNotice booking={booking} handover={handover} />
       <MergeNotice booking={booking} handover={handover} />
-      <DraftPhotos type={booking.type} draft={draft} photos={photos} pickup={pickup} />
-      <ChecklistEditor
-        type={booking.type}
-        checklist={draft.checklist}
-        pickup={pickup}
-        onChange={(ticks) =>
-          reviseDraft(draft, ({ checklist }) => ({ checklist: { ...checklist, ...ticks } }))
-        }
-      />
+      <DraftPhotos type={booking.type} {...{ draft, photos, placeholders, pickup, extrasOnly }} />
+      {hasChecklist && (
+        <ChecklistEditor
+          booking={booking}
+          markedBy={inspection?.markedBy}
+          checklist={draft.checklist}
+          pickup={pickup}
+          onChange={(ticks) =>
+            reviseDraft(draft, ({ checklist }) => ({ checklist: { ...checklist, ...ticks } }))
+          }
+        />
+      )}
       <TextBox
         label="Notes"
         optional

@@ -1,124 +1,53 @@
-import { formatCount } from '@towfolk/domain/format';
 import {
   BLANK_INSPECTION,
-  checklistFor,
+  diffChecklists,
   INSPECTION_NAMES,
-  photosOf,
-  SIDES,
+  joinNotes,
 } from '@towfolk/domain/inspections';
-import { CLAIM_HOURS, otherParty, PARTIES } from '@towfolk/domain/trips';
 import { Screen } from '../../../components/layout';
-import { OutboxCard } from '../../../components/outbox/OutboxCard';
-import { Quote } from '../../../components/trips/Quote';
-import { Button, Card, Notice, Section, Text } from '../../../components/ui';
-import { useAction } from '../../../hooks/useAction';
-import { queueConfirmation, reopenRecording } from '../../../services/inspectionDelivery';
+import { Button, Card, Section } from '../../../components/ui';
+import { useShownRevision } from '../../../hooks/useShownRevision';
 import { reviseDraft } from '../../../stores/inspectionDrafts';
+import { Addenda } from './Addenda';
 import { ChecklistReport } from './Checklist';
-import { Confirmations } from './Confirmations';
-import { EarlyNotice } from './EarlyNotice';
+import { ConfirmFooter } from './ConfirmFooter';
+import { History, LatestChange } from './History';
+import { InspectionStatus } from './InspectionStatus';
 import { LeftoverDraft } from './LeftoverDraft';
+import { NotReturnedButton, SetAsideNotice } from './NotReturned';
+import { PartyNotes } from './PartyNotes';
 import { ReportPhotos } from './ReportPhotos';
 
-const WHAT_FOLLOWS = {
-  pickup: 'Confirming starts the trip.',
-  return: `Damage can still be reported for ${CLAIM_HOURS} hours.`,
-};
-
 /** The inspection with what this phone has yet to send. */
-function withUnsent({ inspection = BLANK_INSPECTION, unsent }, role) {
+function applyUnsent({ inspection = BLANK_INSPECTION, unsent, isFrozen }, role) {
   const recording = unsent?.payload.recording;
   if (!recording) return inspection;
-  const added = unsent.photos
+  const photos = unsent.photos
     .filter(({ photoId }) => !inspection.photos.some(({ id }) => id === photoId))
     .map((photo) => ({ ...photo, by: role }));
+  if (isFrozen) {
+    const checklist = diffChecklists(inspection.checklist, recording.checklist);
+    const addenda = unsent.stepsDone
+      ? []
+      : [{ by: role, notes: recording.notes, checklist, photos }];
+    return { ...inspection, addenda: [...inspection.addenda, ...addenda] };
+  }
   return {
     ...inspection,
-    photos: [...inspection.photos, ...added],
+    photos: [...inspection.photos, ...photos],
     checklist: recording.checklist,
     [`${role}Notes`]: recording.notes,
   };
 }
 
-/** Notice props for the party that has yet to confirm. The checklist itself is below the fold. */
-function describeReview(booking, { photos, checklist }) {
-  const isMerged = photosOf(photos, SIDES[0]).length > 1;
-  const uncheckedCount = checklistFor(booking.type).filter(({ id }) => !checklist[id]).length;
-  const condition = uncheckedCount
-    ? `The checklist has ${formatCount(uncheckedCount, 'item')} left unchecked.`
-    : 'Every checklist item is checked.';
-  return {
-    tone: 'waiting',
-    icon: isMerged ? 'git-merge' : 'eye',
-    title: isMerged ? 'Two recordings are now one' : 'Look this over, then confirm',
-    message: isMerged ? `Every photo and note was kept. ${condition}` : condition,
-  };
-}
-
-function InspectionStatus({ booking, handover: { stage, unsent, inspection, isOpen } }) {
-  if (unsent) {
-    const canEdit = stage === 'refused' && isOpen && unsent.payload.recording;
-    return (
-      <>
-        <OutboxCard item={unsent} />
-        {canEdit && (
-          <Button
-            title="Edit and submit again"
-            kind="secondary"
-            onPress={() => reopenRecording(unsent)}
-          />
-        )}
-      </>
-    );
-  }
-  const other = booking.otherPerson.name;
-  const notices = {
-    toConfirm: describeReview(booking, inspection),
-    agreed: {
-      tone: 'good',
-      title: 'Confirmed by both sides',
-      message: 'This record is locked. If damage is reported, support goes by it.',
-    },
-    awaitingOther: {
-      tone: 'waiting',
-      title: `Waiting for ${other}`,
-      message: 'We’ve asked them to look this over and confirm.',
-    },
-  };
-  return (
-    <>
-      {notices[stage] && <Notice {...notices[stage]} />}
-      {stage === 'toConfirm' && <EarlyNotice booking={booking} />}
-      <Confirmations booking={booking} inspection={inspection} />
-    </>
-  );
-}
-
-function ConfirmButton({ booking, inspection }) {
-  const confirmation = useAction(() => queueConfirmation(booking, inspection));
-  const isLast = inspection[`${otherParty(booking.role)}ConfirmedAt`];
-  return (
-    <>
-      <Button
-        title={`Confirm ${inspection.kind}`}
-        busy={confirmation.busy}
-        onPress={confirmation.run}
-      />
-      <Text variant="caption" color="muted" center>
-        {isLast ? WHAT_FOLLOWS[inspection.kind] : `${booking.otherPerson.name} has to confirm too.`}
-      </Text>
-    </>
-  );
-}
-
 export function Report({ booking, handover, onDone }) {
   const { kind, stage, inspection, pickup, draft } = handover;
-  const record = withUnsent(handover, booking.role);
-  const nameOf = (party) => (party === booking.role ? 'You' : booking.otherPerson.name);
-  const writers = PARTIES.filter((party) => record[`${party}Notes`]);
+  const { shownRevision, unseen } = useShownRevision(inspection, booking.role);
+  const record = applyUnsent(handover, booking.role);
+  const awaitsConfirmation = stage === 'toConfirm' || stage === 'awaitingOther';
   const footer =
     stage === 'toConfirm' ? (
-      <ConfirmButton booking={booking} inspection={inspection} />
+      <ConfirmFooter {...{ booking, inspection, unseen }} />
     ) : (
       <Button title="Done" kind={stage === 'agreed' ? 'primary' : 'secondary'} onPress={onDone} />
     );
@@ -127,25 +56,32 @@ export function Report({ booking, handover, onDone }) {
     <Screen key={stage} title={INSPECTION_NAMES[kind]} footer={footer}>
       <LeftoverDraft handover={handover} />
       <InspectionStatus booking={booking} handover={handover} />
-      {writers.length > 0 && (
+      {awaitsConfirmation && kind === 'return' && booking.role === 'owner' && (
+        <NotReturnedButton booking={booking} inspection={inspection} />
+      )}
+      {stage === 'toConfirm' && <LatestChange booking={booking} inspection={inspection} />}
+      {joinNotes(record) !== '' && (
         <Section title="Notes">
           <Card>
-            {writers.map((party) => (
-              <Quote key={party} label={nameOf(party)} text={record[`${party}Notes`]} />
-            ))}
+            <PartyNotes booking={booking} inspection={record} />
           </Card>
         </Section>
       )}
+      <History booking={booking} inspection={record} />
+      <Addenda booking={booking} kind={kind} addenda={record.addenda} />
       {record.photos.length > 0 && (
-        <ReportPhotos photos={record.photos} {...{ kind, pickup, nameOf }} />
+        <>
+          <ReportPhotos photos={record.photos} {...{ booking, kind, pickup }} />
+          <ChecklistReport type={booking.type} checklist={record.checklist} pickup={pickup} />
+        </>
       )}
-      <ChecklistReport type={booking.type} checklist={record.checklist} pickup={pickup} />
-      {(stage === 'toConfirm' || stage === 'awaitingOther') && (
+      <SetAsideNotice booking={booking} handover={handover} />
+      {(awaitsConfirmation || stage === 'agreed') && (
         <Button
           title="Add photos or notes"
           icon="create-outline"
           kind="secondary"
-          onPress={() => reviseDraft(draft, () => ({}))}
+          onPress={() => reviseDraft({ ...draft, seenRevision: shownRevision })}
         />
       )}
     </Screen>

@@ -1,15 +1,17 @@
 import { pairBySide, photosOf, SIDE_NAMES } from '@towfolk/domain/inspections';
 import { Column, Section, Text } from '../../../components/ui';
+import { nameParty } from './nameParty';
 import { PhotoTile } from './PhotoTile';
 import { TileGrid } from './TileGrid';
 import { labelPhotos, usePhotoZoom } from './usePhotoZoom';
 
 const tagged = (photos, tagOf) => photos.map((photo) => ({ ...photo, tag: tagOf(photo) }));
 
-function oneHandover(photos, nameOf) {
+function oneHandover(photos, booking) {
   const hasTwoAuthors = photos.some(({ by }) => by !== photos[0].by);
   const bySide = Object.keys(SIDE_NAMES).flatMap((side) => photosOf(photos, side));
-  const tagOf = ({ side, by }) => SIDE_NAMES[side] + (hasTwoAuthors ? ` · ${nameOf(by)}` : '');
+  const tagOf = ({ side, by }) =>
+    SIDE_NAMES[side] + (hasTwoAuthors ? ` · ${nameParty(by, booking)}` : '');
   return [{ photos: tagged(bySide, tagOf) }];
 }
 
@@ -26,15 +28,15 @@ function besidePickup(photos, pickup) {
 }
 
 /** A handover's photos. With a `pickup`, each stands beside its twin, and they zoom in that order. */
-export function ReportPhotos({ photos: unnamed, kind, pickup, nameOf }) {
+export function ReportPhotos({ booking, photos: unnamed, kind, pickup }) {
   const zoom = usePhotoZoom();
   const photos = labelPhotos(unnamed, kind);
-  const groups = pickup ? besidePickup(photos, pickup) : oneHandover(photos, nameOf);
+  const groups = pickup ? besidePickup(photos, pickup) : oneHandover(photos, booking);
   const album = [...new Set(groups.flatMap((group) => group.photos))];
   return (
     <Section title={pickup ? 'Before and after' : 'Photos'} hint="Tap a photo to zoom in.">
-      {groups.map((group, place) => (
-        <Column key={place} gap="sm">
+      {groups.map((group, index) => (
+        <Column key={index} gap="sm">
           {group.title && <Text variant="label">{group.title}</Text>}
           <TileGrid>
             {group.photos.map((photo) => (

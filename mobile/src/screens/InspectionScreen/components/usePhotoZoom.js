@@ -1,11 +1,10 @@
-import { SIDE_NAMES } from '@towfolk/domain/inspections';
+import { describePhoto } from '@towfolk/domain/inspections';
 import { useState } from 'react';
 import { PhotoViewer } from '../../../components/photos/PhotoViewer';
 import { useKeptPhotoUri } from '../../../hooks/useKeptPhotoUri';
 
-/** Names each photo, as "Front at pickup". */
 export const labelPhotos = (photos, kind) =>
-  photos.map((photo) => ({ ...photo, label: `${SIDE_NAMES[photo.side]} at ${kind}` }));
+  photos.map((photo) => ({ ...photo, label: describePhoto(photo, kind) }));
 
 /** `open(photo, album)` shows a photo full screen. One that isn't sent yet opens alone. */
 export function usePhotoZoom() {

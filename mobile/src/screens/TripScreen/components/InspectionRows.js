@@ -5,7 +5,15 @@ import { IconDisc, ListRow, Picture, Row, RowGroup, Section } from '../../../com
 import { useHandover } from '../../../hooks/useHandover';
 import { useStyles } from '../TripScreen.styles';
 
-function lookOf({ stage, inspection }, { otherPerson, status }) {
+function describeAgreed({ photos, addenda, staffConfirmedFor }) {
+  const confirmation = staffConfirmedFor.length ? 'Confirmed by support' : 'Confirmed';
+  const summary = photos.length
+    ? `${confirmation} · ${formatCount(photos.length, 'photo')}`
+    : 'Recorded by support';
+  return addenda.length ? `${summary} · more added later` : summary;
+}
+
+function lookOf({ stage, inspection, setAside }, { otherPerson, status }) {
   const looks = {
     closed: [
       'lock-closed',
@@ -13,18 +21,19 @@ function lookOf({ stage, inspection }, { otherPerson, status }) {
       status === 'accepted' ? 'Opens after pickup' : 'Not recorded',
     ],
     unloaded: ['images', 'neutral', 'Photos, checklist and notes'],
-    blank: ['camera', 'brand', 'Not started'],
+    blank: [
+      'camera',
+      'brand',
+      setAside.length ? 'Set aside: the trailer wasn’t back' : 'Not started',
+    ],
     draft: ['create', 'brand', 'Started, not yet submitted'],
+    addendum: ['create', 'brand', 'Confirmed · your addendum isn’t submitted'],
     sending: ['cloud-upload', 'waiting', 'Saved on this phone, waiting to send'],
     refused: ['alert', 'bad', 'Couldn’t be sent'],
     toConfirm: ['checkmark', 'brand', 'Waiting for you to confirm'],
     awaitingOther: ['hourglass', 'waiting', `Waiting for ${otherPerson.name} to confirm`],
     lapsed: ['images', 'neutral', 'Never confirmed by both'],
-    agreed: [
-      'checkmark-done',
-      'good',
-      `Confirmed · ${formatCount(inspection?.photos.length, 'photo')}`,
-    ],
+    agreed: ['checkmark-done', 'good', inspection && describeAgreed(inspection)],
   };
   const [icon, tone, detail] = looks[stage];
   return { leading: <IconDisc name={icon} tone={tone} />, detail };
@@ -49,7 +58,7 @@ function InspectionRow({ booking, kind }) {
   return (
     <>
       <RouteRow {...row} to="Inspection" params={{ bookingId: booking.id, kind }} />
-      {handover.inspection && <SideStrip photos={handover.inspection.photos} />}
+      {handover.inspection?.photos.length > 0 && <SideStrip photos={handover.inspection.photos} />}
     </>
   );
 }

@@ -1,0 +1,2 @@
+export const nameParty = (party, { role, otherPerson }) =>
+  party === role ? 'You' : otherPerson.name;
