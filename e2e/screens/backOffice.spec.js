@@ -40,9 +40,32 @@ test.beforeAll(async ({ servers }) => {
   await publishReviews(completedTrip);
 });
 
+/** The dollar amounts that span more than one line at the narrowest supported width. */
+async function findWrappedAmounts(office) {
+  const originalViewport = office.viewportSize();
+  await office.setViewportSize({ width: 1024, height: 768 });
+  const amounts = await office.evaluate(() => {
+    const wrappedAmounts = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      for (const { 0: amount, index } of walker.currentNode.data.matchAll(/\$[\d,.]*\d/g)) {
+        const range = document.createRange();
+        range.setStart(walker.currentNode, index);
+        range.setEnd(walker.currentNode, index + amount.length);
+        const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (lineTops.size > 1) wrappedAmounts.push(amount);
+      }
+    }
+    return wrappedAmounts;
+  });
+  await office.setViewportSize(originalViewport);
+  return amounts;
+}
+
 async function checkPage(office, pageName) {
   await expect(office.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await checkScreen(office, `office-${pageName}`, DESKTOP_VIEWPORTS);
+  expect.soft(await findWrappedAmounts(office), `wrapped amounts on ${pageName}`).toEqual([]);
 }
 
 async function checkDialog(office, buttonName, dialogName) {
@@ -94,6 +117,58 @@ test('Back office: Tickets', async ({ openOffice }) => {
   await checkPage(office, 'tickets');
 });
 
+test('Back office: a ticket shows its trip’s handover action at 1280 px', async ({
+  openOffice,
+}) => {
+  const ticket = await owner.post('/support/tickets', {
+    text: 'I can’t confirm the pickup.',
+    bookingId: upcomingTrip.booking.id,
+  });
+  const office = await openOffice({ as: agent, path: `tickets/${ticket.id}` });
+  await office.setViewportSize({ width: 1280, height: 720 });
+  await expect(office.getByRole('button', { name: /^Confirm for/ })).toBeInViewport();
+  await checkPage(office, 'ticket-handover');
+});
+
+test('Back office: a double click runs an action once', async ({ servers, openOffice }) => {
+  const person = await signUp(servers, { name: 'Rex Dunmore' });
+  const office = await openOffice({ as: agent, path: `people/${person.id}` });
+  const postedUrls = [];
+  office.on('request', (request) => request.method() === 'POST' && postedUrls.push(request.url()));
+
+  await office.getByRole('button', { name: 'Suspend' }).dblclick();
+  await office.getByRole('textbox', { name: 'Reason' }).fill('Threatened a host.');
+  // Both clicks arrive before React renders the busy state, as on a slow computer.
+  await office
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Suspend' })
+    .evaluate((button) => {
+      button.click();
+      button.click();
+    });
+  await expect(office.getByRole('button', { name: 'Reinstate' })).toBeVisible();
+  expect(postedUrls).toHaveLength(1);
+});
+
+test('Back office: Look up finds a share link, a trip id and a ticket number', async ({
+  servers,
+  openOffice,
+}) => {
+  const { id: ticketId } = await renter.post('/support/tickets', { text: 'Where is my receipt?' });
+  const { number } = await agent.get(`/staff/tickets/${ticketId}`);
+  const { listing, booking } = upcomingTrip;
+  const office = await openOffice({ as: agent, path: 'look-up' });
+  for (const [query, recordPath] of [
+    [`${servers.apiUrl}/share/${listing.id}`, `/listings/${listing.id}`],
+    [booking.id, `/trips/${booking.id}`],
+    [`#${number}`, `/tickets/${ticketId}`],
+  ]) {
+    await office.getByRole('searchbox').fill(query);
+    await expect(office.locator(`table a[href*="${recordPath}"]`)).toBeVisible();
+  }
+  await checkPage(office, 'look-up-ticket');
+});
+
 test('Back office: a cached queue offers Retry while offline', async ({ openOffice }) => {
   await owner.post('/support/tickets', { text: 'Where is my payout?' });
   const office = await openOffice({ as: agent });
@@ -133,6 +208,16 @@ test('Back office: removing a review’s text', async ({ openOffice }) => {
   await press(office, 'Private details');
   await press(office, 'Remove the text');
   await expect(reviews).not.toContainText('Tracked straight at 65.');
+});
+
+test('Back office: a decision with a wide amount', async ({ signUp, openOffice }) => {
+  const trip = await createReturnedTrip(signUp, {});
+  await reportDamage(trip);
+  await answerClaim(trip);
+  await decideClaim(agent, trip, { damageCents: 4_840_00 });
+  const office = await openOffice({ as: agent, path: `trips/${trip.booking.id}` });
+  await expect(office.getByText('Coverage pays the owner')).toBeVisible();
+  expect(await findWrappedAmounts(office)).toEqual([]);
 });
 
 test('Back office: an upcoming trip', async ({ openOffice }) => {

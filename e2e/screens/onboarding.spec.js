@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { publishListing } from '../support/listings.js';
 import { checkScreen } from '../support/screenCheck.js';
+import { approveId } from '../support/staff.js';
 import { expect, press, shown, signInWithGoogle, supplyPhotos, test } from '../support/test.js';
+import { submitIdPhotos } from '../support/verification.js';
 
 test('sign-in and profile completion', async ({ openApp }) => {
   const page = await openApp({ path: '/sign-in' });
@@ -29,4 +32,42 @@ test('ID verification', async ({ openApp, signUp, devConsole }) => {
   await checkScreen(page, 'verification-pending');
   await devConsole.post('/approve-ids');
   await expect(shown(page, 'You’re verified')).toBeVisible();
+});
+
+test('a checkout outlasts a restart, an ID review and a renewal', async ({
+  openApp,
+  openOffice,
+  signUp,
+  devConsole,
+}) => {
+  const listing = await publishListing(await signUp());
+  const renter = await signUp({ name: 'Edna Pruitt', verified: false });
+  const [startDate, expiresOn, endDate] = await Promise.all(
+    [5, 6, 8].map(devConsole.daysFromToday),
+  );
+  const path = `/trailers/${listing.id}/book?startDate=${startDate}&endDate=${endDate}`;
+  const firstPage = await openApp({ as: renter, path });
+  await submitIdPhotos(firstPage);
+  await expect(shown(firstPage, listing.title)).toBeVisible();
+  await checkScreen(firstPage, 'verification-waiting-checkout');
+  await firstPage.close();
+
+  const office = await openOffice();
+  await approveId(office, renter.name, expiresOn);
+  const page = await openApp({ as: renter, path: '/notifications' });
+  await shown(page, 'Your ID is verified').click();
+  await expect(page.getByRole('button', { name: 'Add a new ID' })).toBeVisible();
+  await page.getByLabel('Note to the host').fill('Hauling a mower.');
+  await checkScreen(page, 'checkout-id-expires');
+
+  await press(page, 'Add a new ID');
+  await expect(shown(page, 'Start verification')).toBeVisible();
+  await checkScreen(page, 'verification-renewal');
+  await submitIdPhotos(page);
+  await devConsole.post('/approve-ids');
+  await expect(shown(page, 'You’re verified')).toBeVisible();
+  await checkScreen(page, 'verification-approved');
+  await press(page, 'Continue booking');
+  await expect(page.getByRole('button', { name: 'Continue to payment' })).toBeVisible();
+  await expect(page.getByLabel('Note to the host')).toHaveValue('Hauling a mower.');
 });

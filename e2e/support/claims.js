@@ -24,9 +24,9 @@ export async function answerClaim({ renter, booking }) {
 }
 
 /** Completes the trip, which opens its reviews. */
-export async function decideClaim(agent, { booking }) {
+export async function decideClaim(agent, { booking }, { damageCents = 1_250_00 } = {}) {
   await agent.post(`/staff/bookings/${booking.id}/decide`, {
-    damageCents: 1_250_00,
+    damageCents,
     reason: 'The dent is new, but the quote includes older rust.',
   });
 }

@@ -9,7 +9,11 @@ const PHONE_VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
-export const DESKTOP_VIEWPORTS = [{ width: 1440, height: 900 }];
+export const DESKTOP_VIEWPORTS = [
+  { width: 1024, height: 768 },
+  { width: 1280, height: 720 },
+  { width: 1440, height: 900 },
+];
 
 /** Two frames: React commits in the first, and `onLayout` handlers apply in the second. */
 async function waitForLayout(page) {

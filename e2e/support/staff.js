@@ -81,11 +81,17 @@ export async function openInQueue(office, queue, name) {
   await link.click();
 }
 
-/** Approves the waiting ID of the person with this full name. */
-export async function approveId(office, name) {
-  await openInQueue(office, 'ID checks', name);
+/** Completes the Decision panel of the open ID check, short of pressing Approve. */
+export async function completeIdChecklist(office, name, expiresOn = '2099-01-01') {
   await office.getByLabel(`The name on the ID is ${name}`).waitFor();
   for (const point of await office.getByRole('checkbox').all()) await point.check();
+  await office.getByLabel('Expiry date on the ID').fill(expiresOn);
+}
+
+/** Approves the waiting ID of the person with this full name. */
+export async function approveId(office, name, expiresOn) {
+  await openInQueue(office, 'ID checks', name);
+  await completeIdChecklist(office, name, expiresOn);
   await press(office, 'Approve');
   await office.getByText(`${name} is verified.`).waitFor();
 }

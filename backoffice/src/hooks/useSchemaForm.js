@@ -18,6 +18,6 @@ export function useSchemaForm(schema, { defaultValues, save, ...actionOptions })
     ...form,
     busy: isPending,
     field: (name) => ({ ...form.register(name), error: errors[name]?.message }),
-    submit: form.handleSubmit((values) => isPending || mutate(values)),
+    submit: form.handleSubmit(mutate),
   };
 }

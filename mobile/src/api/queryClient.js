@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { DAY_MS } from '@towfolk/domain/dates';
 import { Image } from 'expo-image';
-import { useSession } from '../stores/session';
+import { onSessionEnded } from '../stores/session';
 
 export const CACHE_LIFE_MS = 21 * DAY_MS;
 
@@ -22,10 +22,13 @@ export const queryClient = new QueryClient({
 export const refresh = (...subjects) =>
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => subjects.includes(queryKey[0]) });
 
-useSession.subscribe(({ user }, before) => {
-  if (before.user && user?.id !== before.user.id) {
-    queryClient.removeQueries({ predicate: ({ meta }) => !meta?.public });
-    // It holds their chat and inspection photos.
-    Image.clearDiskCache();
-  }
+// Their replies are public, but their keys hold the person's places and tow vehicle.
+const PERSONAL_SUBJECTS = ['search', 'places'];
+
+onSessionEnded(() => {
+  queryClient.removeQueries({
+    predicate: ({ meta, queryKey }) => !meta?.public || PERSONAL_SUBJECTS.includes(queryKey[0]),
+  });
+  // It holds their chat and inspection photos.
+  Image.clearDiskCache();
 });

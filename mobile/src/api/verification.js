@@ -1,3 +1,5 @@
 import { asViewer } from './client';
 
-export const submitVerification = (photoIds) => asViewer.post('/verification', photoIds);
+export const submitVerification = (submission) => asViewer.post('/verification', submission);
+export const fetchWaitingCheckout = () => asViewer.get('/verification/checkout');
+export const saveWaitingCheckout = (checkout) => asViewer.put('/verification/checkout', checkout);

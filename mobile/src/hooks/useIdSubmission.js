@@ -3,9 +3,11 @@ import { uploadPhoto } from '../api/photos';
 import { submitVerification } from '../api/verification';
 import { updateViewer } from '../stores/session';
 import { useAction } from './useAction';
+import { useCheckoutInRoute } from './useWaitingCheckout';
 
 /** Sends the local `front` and `selfie` photos for review. `progress` runs from 0 to 1. */
 export function useIdSubmission({ front, selfie }) {
+  const checkout = useCheckoutInRoute();
   const [progress, setProgress] = useState(0);
   // A retry on a weak signal sends only the photo that didn't get through.
   const idsByUri = useRef({});
@@ -20,7 +22,7 @@ export function useIdSubmission({ front, selfie }) {
     async () => {
       const frontPhotoId = await upload(front, 0);
       const selfiePhotoId = await upload(selfie, 1);
-      updateViewer(await submitVerification({ frontPhotoId, selfiePhotoId }));
+      updateViewer(await submitVerification({ frontPhotoId, selfiePhotoId, checkout }));
     },
     { refreshes: ['me'], inlineError: true },
   );

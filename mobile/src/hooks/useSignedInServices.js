@@ -7,6 +7,7 @@ import { saveUnsentDrafts } from '../services/listingDrafts';
 import { followConversations } from '../services/liveMessages';
 import { startDelivery } from '../services/outbox/delivery';
 import { registerForPush } from '../services/push';
+import { startTowVehicleSync } from '../services/towVehicleSync';
 import { updateViewer, useSession } from '../stores/session';
 
 // The socket replays nothing, so each connection catches up on what it missed.
@@ -34,6 +35,7 @@ export function useSignedInServices() {
       focusManager.subscribe((isFocused) => isFocused && reconnectSocket()),
       followConversations(),
       startDelivery(token),
+      startTowVehicleSync(token),
       registerForPush(),
     ];
     return () => stops.forEach((stop) => stop());

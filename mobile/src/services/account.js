@@ -2,7 +2,6 @@ import { changeProfile, closeAccount, exchangeGoogleToken } from '../api/account
 import { uploadPhoto } from '../api/photos';
 import { discardMessageDraftsOf } from '../stores/messageDrafts';
 import { endSession, startSession, updateViewer, useSession } from '../stores/session';
-import { saveTowVehicle } from '../stores/towVehicle';
 import { closeWhenPossible } from './endedSessions';
 import { askGoogleForIdToken } from './googleSignIn';
 import { discardInspectionDraftsOf } from './inspectionDrafts';
@@ -24,7 +23,6 @@ export async function signOut() {
 export async function deleteAccount(userId) {
   await closeAccount();
   endSession();
-  saveTowVehicle(null);
   await Promise.all([
     discardAllOf(userId),
     discardDraftsOf(userId),

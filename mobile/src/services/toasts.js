@@ -1,5 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { onSessionEnded } from '../stores/session';
+
+onSessionEnded(() => Toast.hide());
 
 export function showToast({ tone, icon, title, detail, onPress }) {
   Toast.show({ type: 'towfolk', props: { tone, icon, title, detail, onPress } });

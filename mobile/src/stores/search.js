@@ -1,6 +1,7 @@
 import { NO_FILTERS } from '@towfolk/domain/search';
 import { z } from 'zod';
 import { createSavedStore, keepValidItems } from './createSavedStore';
+import { onSessionEnded } from './session';
 
 const RECENT_PLACES = 5;
 
@@ -20,6 +21,8 @@ export const useSearchStore = createSavedStore(
   { place: null, recentPlaces: [], dates: null, filters: NO_FILTERS },
   { schema },
 );
+
+onSessionEnded(() => useSearchStore.setState(useSearchStore.getInitialState(), true));
 
 // About a city block, so that a position's jitter doesn't start a new search.
 const roughly = (degrees) => Number(degrees.toFixed(3));

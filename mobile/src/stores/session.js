@@ -24,3 +24,9 @@ export const endSession = ({ expired = false } = {}) =>
 
 export const updateViewer = (user) =>
   useSession.setState((session) => (session.user?.id === user.id ? { user } : session));
+
+/** Calls `listener` when a person's session ends, however it ends. Returns the unsubscriber. */
+export const onSessionEnded = (listener) =>
+  useSession.subscribe(({ user }, previous) => {
+    if (previous.user && user?.id !== previous.user.id) listener();
+  });

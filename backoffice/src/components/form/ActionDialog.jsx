@@ -1,6 +1,7 @@
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { ignoreRepeatedClicks } from '../../utils/ignoreRepeatedClicks';
 
 /**
  * A button that opens a form, says what will happen, and saves. `children(form)` draws the fields,
@@ -29,6 +30,12 @@ export function ActionDialog({
       onDone?.(result);
     },
   });
+
+  function openDialog() {
+    ignoreRepeatedClicks();
+    open();
+  }
+
   const color = danger ? 'bad' : 'brand';
   return (
     <>
@@ -36,7 +43,7 @@ export function ActionDialog({
         variant={danger ? 'light' : 'default'}
         color={color}
         leftSection={Icon && <Icon size={18} />}
-        onClick={open}
+        onClick={openDialog}
         {...button}
       >
         {label}

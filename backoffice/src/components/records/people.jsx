@@ -1,6 +1,6 @@
 import { Avatar } from '@mantine/core';
 import { formatPhone } from '@towfolk/domain/accounts';
-import { formatNumber } from '@towfolk/domain/format';
+import { formatFullDay, formatNumber } from '@towfolk/domain/format';
 import { formatDate, formatRating } from '../../utils/format';
 import { Facts } from '../ui';
 import { RecordLink } from './RecordLink';
@@ -31,6 +31,7 @@ export const PersonFacts = ({ person, more }) => (
     facts={{
       Phone: person.phone && formatPhone(person.phone),
       Joined: formatDate(person.createdAt),
+      'ID expires': person.idExpiresOn && formatFullDay(person.idExpiresOn),
       'Completed trips': formatNumber(person.tripCount),
       Rating: formatRating(person),
       ...more,

@@ -5,11 +5,13 @@ import { formatMoney, formatNumber, formatPrice } from '@towfolk/domain/format';
 import { Link } from 'react-router';
 import { listingsQuery } from '../../api/listings';
 import { peopleQuery } from '../../api/people';
+import { ticketsQuery } from '../../api/tickets';
 import { tripsQuery } from '../../api/trips';
 import { formatDate } from '../../utils/format';
 import { PagedTable } from '../layout';
-import { ListingBadge, StandingBadge, TripBadge } from './badges';
+import { ListingBadge, StandingBadge, TicketBadge, TripBadge } from './badges';
 import { PersonLink } from './people';
+import { RecordLink } from './RecordLink';
 import { ListingLink, TripLink } from './trailers';
 
 const partyColumn = (title, party) => ({
@@ -60,5 +62,17 @@ export const TripsTable = tableOf(tripsQuery, [
   RENTER_COLUMN,
   OWNER_COLUMN,
   { title: 'Status', w: 110, cell: (trip) => <TripBadge trip={trip} /> },
-  { title: 'Total', w: 110, ta: 'right', cell: ({ totalCents }) => formatMoney(totalCents) },
+  { title: 'Total', w: 130, ta: 'right', cell: ({ totalCents }) => formatMoney(totalCents) },
+]);
+
+export const TicketsTable = tableOf(ticketsQuery, [
+  {
+    title: 'Ticket',
+    cell: ({ id, number, subject, status }) => (
+      <RecordLink to={`/tickets/${id}?view=${status}`} title={subject} detail={`#${number}`} />
+    ),
+  },
+  partyColumn('Person', 'person'),
+  { title: 'Status', w: 130, cell: ({ status }) => <TicketBadge status={status} /> },
+  { title: 'Since', w: 150, ta: 'right', cell: ({ since }) => formatDate(since) },
 ]);

@@ -3,19 +3,19 @@
   gap: 8px;
   margin: 0;
 
+  /* A value that doesn't fit beside its label moves below it whole. */
   > div {
     display: flex;
-    justify-content: space-between;
-    gap: 16px;
+    flex-wrap: wrap;
+    column-gap: 16px;
   }
 
   dt {
-    flex-shrink: 0;
     color: var(--muted);
   }
 
   dd {
-    margin: 0;
+    margin: 0 0 0 auto;
     font-weight: 500;
     text-align: right;
     overflow-wrap: anywhere;

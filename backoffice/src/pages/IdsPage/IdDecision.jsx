@@ -1,11 +1,12 @@
-import { Alert, Button, Checkbox, Group, Stack } from '@mantine/core';
+import { Alert, Button, Checkbox, Group, Stack, TextInput } from '@mantine/core';
 import { IconCheck, IconX } from '@tabler/icons-react';
+import { idApprovalSchema, MIN_AGE_YEARS } from '@towfolk/domain/verification';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { approveId, rejectId } from '../../api/ids';
 import { ReasonDialog } from '../../components/form/ReasonDialog';
 import { Panel } from '../../components/ui';
-import { useAction } from '../../hooks/useAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const USUAL_REASONS = {
   'Hard to read':
@@ -15,13 +16,18 @@ const USUAL_REASONS = {
   'Face differs':
     'We couldn’t match your selfie to your ID. Face the camera, without a hat or sunglasses.',
   Expired: 'This ID has expired. Send one that is still valid.',
+  'Too young': `You must be ${MIN_AGE_YEARS} or over to book or list on Towfolk.`,
   'Not an ID': 'We need a government photo ID: a driver’s license, a state ID or a passport.',
 };
+
+const expirySchema = idApprovalSchema.pick({ expiresOn: true }).required();
 
 export function IdDecision({ check: { id, person } }) {
   const navigate = useNavigate();
   const onDone = () => navigate('/ids', { replace: true });
-  const approve = useAction((approval) => approveId(id, approval), {
+  const form = useSchemaForm(expirySchema, {
+    defaultValues: { expiresOn: '' },
+    save: ({ expiresOn }) => approveId(id, { name: person.name, expiresOn, isAdult: true }),
     done: `${person.name} is verified.`,
     onDone,
   });
@@ -31,13 +37,15 @@ export function IdDecision({ check: { id, person } }) {
   const points = [
     `The name on the ID is ${person.name}`,
     'The selfie shows the person on the ID',
-    'The ID is government-issued and hasn’t expired',
+    'The ID is government-issued',
+    `The person is ${MIN_AGE_YEARS} or over`,
   ];
   const [ticked, setTicked] = useState([]);
-  const allHold = points.every((point) => ticked.includes(point));
+  const isComplete =
+    Boolean(form.watch('expiresOn')) && points.every((point) => ticked.includes(point));
 
   return (
-    <Panel title="Decision" note={!allHold && 'Check all three to approve'}>
+    <Panel title="Decision" note={!isComplete && 'Check all four and enter the date'}>
       {nameAtFirst !== person.name && (
         <Alert color="bad">The name changed while you were looking. It was {nameAtFirst}.</Alert>
       )}
@@ -48,6 +56,13 @@ export function IdDecision({ check: { id, person } }) {
           ))}
         </Stack>
       </Checkbox.Group>
+      <TextInput
+        type="date"
+        label="Expiry date on the ID"
+        max="2099-12-31"
+        maw={220}
+        {...form.field('expiresOn')}
+      />
       <Group gap="xs" mt={4} grow>
         <ReasonDialog
           danger
@@ -64,9 +79,9 @@ export function IdDecision({ check: { id, person } }) {
         />
         <Button
           leftSection={<IconCheck size={18} />}
-          disabled={!allHold}
-          loading={approve.isPending}
-          onClick={() => approve.mutate({ name: person.name })}
+          disabled={!isComplete}
+          loading={form.busy}
+          onClick={form.submit}
         >
           Approve
         </Button>

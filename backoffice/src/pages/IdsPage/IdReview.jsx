@@ -1,6 +1,6 @@
 import { Alert, Anchor, SimpleGrid, Skeleton } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { formatMoment } from '@towfolk/domain/format';
+import { formatDay, formatMoment } from '@towfolk/domain/format';
 import { Link } from 'react-router';
 import { idCheckQuery, idPhotosQuery } from '../../api/ids';
 import { Columns, Heading, Loaded, Page } from '../../components/layout';
@@ -8,7 +8,7 @@ import { PhotoRow } from '../../components/photos/PhotoRow';
 import { IdBadge } from '../../components/records/badges';
 import { PersonPanel } from '../../components/records/PersonPanel';
 import { Panel, Quote } from '../../components/ui';
-import { formatDate } from '../../utils/format';
+import { formatDate, joinDetails } from '../../utils/format';
 import { IdDecision } from './IdDecision';
 
 const PHOTOS_SKELETON = (
@@ -61,7 +61,10 @@ export const IdReview = ({ id }) => (
           <Heading
             title={check.person.name}
             badges={<IdBadge status={check.status} />}
-            subtitle={`Sent ${formatMoment(check.submittedAt)}`}
+            subtitle={joinDetails(
+              `Sent ${formatMoment(check.submittedAt)}`,
+              check.pickupDate && `Waiting to book for ${formatDay(check.pickupDate)}`,
+            )}
           />
           <IdPhotos id={id} name={check.person.name} />
           <Columns side={<Applicant check={check} />}>

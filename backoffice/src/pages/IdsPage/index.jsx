@@ -1,5 +1,6 @@
 import { Text } from '@mantine/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { formatDay } from '@towfolk/domain/format';
 import { waitingIdsQuery } from '../../api/ids';
 import { QueueLayout, QueueRow } from '../../components/layout';
 import { PersonAvatar } from '../../components/records/people';
@@ -13,7 +14,7 @@ const EMPTY = {
   text: 'The next one opens here as soon as someone sends it.',
 };
 
-const renderRow = ({ id, person, submittedAt }) => (
+const renderRow = ({ id, person, submittedAt, pickupDate }) => (
   <QueueRow
     to={`/ids/${id}`}
     picture={<PersonAvatar person={person} />}
@@ -21,7 +22,7 @@ const renderRow = ({ id, person, submittedAt }) => (
     aside={<Waiting since={submittedAt} queue={QUEUES.ids} />}
   >
     <Text size="sm" c="dimmed" truncate>
-      {person.email}
+      {pickupDate ? `Pickup ${formatDay(pickupDate)}` : person.email}
     </Text>
   </QueueRow>
 );

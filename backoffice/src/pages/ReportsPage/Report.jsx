@@ -1,7 +1,7 @@
-import { Group, Stack } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import { IconCircleCheck } from '@tabler/icons-react';
 import { useQuery } from '@tanstack/react-query';
-import { REPORT_REASONS } from '@towfolk/domain/chat';
+import { REPORT_REASONS, REPORT_RETENTION_DAYS } from '@towfolk/domain/chat';
 import { formatMoment } from '@towfolk/domain/format';
 import { agentName } from '@towfolk/domain/staff';
 import { useNavigate } from 'react-router';
@@ -9,6 +9,7 @@ import { listingQuery } from '../../api/listings';
 import { closeReport, reportMessagesQuery, reportQuery } from '../../api/reports';
 import { ReasonDialog } from '../../components/form/ReasonDialog';
 import { Columns, Heading, Loaded, Page, RowsSkeleton } from '../../components/layout';
+import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { FetchedListingBadge, ReportBadge } from '../../components/records/badges';
 import { ReportsPanel } from '../../components/records/CasePanels';
 import { ListingContent } from '../../components/records/ListingContent';
@@ -61,19 +62,40 @@ const Complaint = ({ report: { reporter, details, resolvedAt, resolvedBy, resolu
   </Panel>
 );
 
-const ReportedListing = ({ listing }) => (
+const CurrentListingContent = ({ id }) => (
+  <Loaded query={useQuery(listingQuery(id))} skeleton={<RowsSkeleton />}>
+    {(listing) => <ListingContent listing={listing} />}
+  </Loaded>
+);
+
+const ReportedListing = ({ report: { listing, snapshot } }) => (
   <Panel title="Reported listing" aside={<FetchedListingBadge listingId={listing.id} />}>
     <Group justify="space-between" wrap="nowrap">
       <ListingLink listing={listing} />
       <TakedownButton listingId={listing.id} />
     </Group>
-    <Loaded query={useQuery(listingQuery(listing.id))} skeleton={<RowsSkeleton />}>
-      {(whole) => <ListingContent listing={whole} />}
-    </Loaded>
+    {snapshot ? (
+      <>
+        <Text fw={600}>As reported: {snapshot.listing.title}</Text>
+        <ListingContent listing={snapshot.listing} />
+      </>
+    ) : (
+      <CurrentListingContent id={listing.id} />
+    )}
   </Panel>
 );
 
-const ReportedPerson = ({ report: { person, listing } }) => (
+const ProfileSnapshot = ({ snapshot: { name, photo } }) => (
+  <Panel title="Profile as reported">
+    <Text fw={600}>{name}</Text>
+    {photo && <PhotoGrid title={name} photos={[photo]} columns={3} />}
+    <Text size="sm" c="dimmed">
+      What was reported stays here until {REPORT_RETENTION_DAYS} days after the report is closed.
+    </Text>
+  </Panel>
+);
+
+const ReportedPerson = ({ report: { person, listing, snapshot } }) => (
   <>
     <PersonPanel title={listing ? 'Its owner' : 'Reported person'} person={person}>
       <Stack gap="xs">
@@ -81,6 +103,7 @@ const ReportedPerson = ({ report: { person, listing } }) => (
         <SuspensionButton personId={person.id} />
       </Stack>
     </PersonPanel>
+    {snapshot?.name && <ProfileSnapshot snapshot={snapshot} />}
     <ReportsPanel title="All reports about them" filter={{ subjectId: person.id }} />
   </>
 );
@@ -99,7 +122,7 @@ export const Report = ({ id }) => (
           </Heading>
           <Columns side={<ReportedPerson report={report} />}>
             <Complaint report={report} />
-            {report.listing && <ReportedListing listing={report.listing} />}
+            {report.listing && <ReportedListing report={report} />}
             {report.conversationId && (
               <ConversationPanel
                 messagesQuery={reportMessagesQuery(id)}

@@ -10,7 +10,7 @@ import { joinDetails } from '../../utils/format';
 import { Assignee } from './Assignee';
 import { ClosedNotice, Composer } from './Composer';
 import classes from './Ticket.module.css';
-import { TicketContext } from './TicketContext';
+import { PendingHandover, TicketContext } from './TicketContext';
 
 export function Ticket({ id }) {
   usePageTitle('Tickets');
@@ -34,6 +34,11 @@ export function Ticket({ id }) {
             </Heading>
           </header>
           <div className={classes.conversation}>
+            {ticket.trip && (
+              <div className={classes.handover}>
+                <PendingHandover bookingId={ticket.trip.id} />
+              </div>
+            )}
             <Thread query={messages} people={[ticket.person]} />
             {ticket.status === 'closed' ? (
               <ClosedNotice ticket={ticket} />

@@ -18,6 +18,11 @@
   flex-direction: column;
 }
 
+/* Without the context column, a trip's pending action sits above the thread. */
+.handover:not(:empty) {
+  padding: 12px 20px 0;
+}
+
 .composer {
   margin: 0 20px 20px;
   padding: 12px;
@@ -39,7 +44,8 @@
     display: block;
   }
 
-  .narrowOnly {
+  .narrowOnly,
+  .handover {
     display: none;
   }
 }

@@ -8,7 +8,7 @@ import { ListingLink, TripLink } from '../../components/records/trailers';
 import { HandoverPanel } from '../../components/trips/HandoverPanel';
 import { Panel } from '../../components/ui';
 
-function PendingHandover({ bookingId }) {
+export function PendingHandover({ bookingId }) {
   const { data: trip } = useQuery(tripQuery(bookingId));
   return trip ? <HandoverPanel trip={trip} /> : null;
 }

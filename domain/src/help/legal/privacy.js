@@ -1,3 +1,5 @@
+import { REPORT_RETENTION_DAYS } from '../../chat/index.js';
+
 export default {
   title: 'Privacy policy',
   summary: 'What we keep about you, who sees it, and how to erase it.',
@@ -7,7 +9,8 @@ export default {
       text: 'Only what it takes to run a rental. We don’t sell it, and Towfolk has no ads or trackers.',
       points: [
         'Your name and e-mail address from Google, your phone number, and a photo if you add one',
-        'A photo of your ID and a selfie',
+        'A photo of your ID and a selfie, the ID’s expiry date, and that you’re an adult',
+        'Your tow vehicle, if you save one and sign in',
         'Your listings, trips, inspections, messages, reviews and reports',
         'The brand and last four digits of a card, and the last four of a payout account',
       ],
@@ -33,12 +36,16 @@ export default {
       text: 'We use your position, only while the app is open, to find trailers nearby or set a pickup area. You can type a city or ZIP instead. We get only the photos that you take or choose for Towfolk.',
     },
     {
+      heading: 'Your tow vehicle',
+      text: 'A vehicle that you save while signed in, or before signing in, is kept with your account, and leaves the phone when you sign out. When you search for trailers that fit it, its ratings, hitches and load go to our server with that search, even as a guest. A host sees it only if you share it with a request.',
+    },
+    {
       heading: 'What stays on your phone',
-      text: 'Your tow vehicle and what you ask the assistant stay on your phone, unless you send them with a request or to support. A copy of your trips and messages is kept for when you have no signal, and signing out clears it.',
+      text: 'What you ask the assistant stays on your phone, unless you send it to support. A copy of your trips, messages and searches is kept for when you have no signal, and signing out clears it.',
     },
     {
       heading: 'Deleting your account',
-      text: 'Deleting erases your name, contact details, photo, ID photos, listings, messages and notifications. We keep the dates and amounts of past trips, their inspections and claims, any reports, and the stars that you gave, under the name “Former member”. A suspension carries over to a new account.',
+      text: `Deleting erases your name, contact details, photo, ID photos, tow vehicle, listings, messages and notifications. We keep the dates and amounts of past trips, their inspections and claims, any reports, and the stars that you gave, under the name “Former member”. Our team can read the profile, listing or messages that a report points to until ${REPORT_RETENTION_DAYS} days after it’s closed. A suspension, its reason and other people’s blocks carry over to a new account.`,
     },
   ],
 };

@@ -4,6 +4,7 @@ import { createContext, useContext, useEffect, useEffectEvent, useRef, useState 
 import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '../../hooks/useDismissKey';
+import { onSessionEnded } from '../../stores/session';
 import { registerOpenSheet } from '../../stores/sheets';
 import { makeStyles, radius, size, space } from '../../theme';
 import { IconButton, Row, Text } from '../ui';
@@ -30,14 +31,15 @@ const Backdrop = (props) => (
 
 const Ground = ({ style }) => <View style={[style, useStyles().ground]} />;
 
-/** A sheet is drawn above every screen, so it closes when a link or a notification covers its own. */
-function useCloseOnBlur(open, onClose) {
+/** A sheet is drawn above every screen, so it closes when its own is covered or the session ends. */
+function useAutoClose(open, onClose) {
   const navigation = useContext(NavigationContext);
   const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
     if (!open) return undefined;
     return navigation?.addListener('blur', () => closeSheet());
   }, [navigation, open]);
+  useEffect(() => (open ? onSessionEnded(() => closeSheet()) : undefined), [open]);
 }
 
 function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }) {
@@ -53,7 +55,7 @@ function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }
   const needed = heights.header + heights.content + (footer ? heights.footer : 0);
 
   useDismissKey(open, onClose);
-  useCloseOnBlur(open, onClose);
+  useAutoClose(open, onClose);
   useEffect(() => (open ? registerOpenSheet() : undefined), [open]);
   useEffect(() => {
     Keyboard.dismiss();

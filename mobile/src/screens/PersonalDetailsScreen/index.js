@@ -43,7 +43,7 @@ export function PersonalDetailsScreen() {
       {viewer.verified && (
         <Notice
           icon="shield-checkmark"
-          message="Your ID was checked against this name. Changing it takes a new verification."
+          message="Your ID was checked against this name. Changing it hides your trailers and your badge, and locks booking, until you verify again."
         />
       )}
       <PersonalDetailsFields form={form} />

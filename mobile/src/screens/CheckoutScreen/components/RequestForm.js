@@ -1,6 +1,7 @@
 import { formatMoney } from '@towfolk/domain/format';
 import { describeVehicle } from '@towfolk/domain/towing';
 import { MAX_NOTE_LENGTH, tripTimes } from '@towfolk/domain/trips';
+import { IdExpiryGate } from '../../../components/account/IdExpiryGate';
 import { DateRangeSheet } from '../../../components/calendar';
 import { Field, SwitchRow } from '../../../components/form';
 import { Screen } from '../../../components/layout';
@@ -45,8 +46,13 @@ export function RequestForm({ frame, listing, calendar, send }) {
   const checkout = useCheckout({ listing, calendar, send });
   const { stay, problem, quote, vehicle, sheet, setSheet, showTrip } = checkout;
   const closeSheet = () => setSheet(null);
+  const footer = (
+    <IdExpiryGate listingId={listing.id} stay={problem ? null : stay}>
+      <NextStep checkout={checkout} />
+    </IdExpiryGate>
+  );
   return (
-    <Screen {...frame} footer={<NextStep checkout={checkout} />}>
+    <Screen {...frame} footer={footer}>
       <StayCard {...{ listing, stay, problem }} onChangeDates={() => setSheet('dates')} />
       <CoverageChoice
         minimum={listing.minCoverageTier}

@@ -1,3 +1,4 @@
+import { REPORT_RETENTION_DAYS } from '@towfolk/domain/chat';
 import { ListRow, RowGroup, Section } from '../../../components/ui';
 
 export const Consequences = () => (
@@ -7,7 +8,7 @@ export const Consequences = () => (
         <ListRow
           icon="person-outline"
           title="Your details"
-          detail="Name, photo, phone, e-mail and payout account"
+          detail="Name, photo, phone, e-mail, tow vehicle and payout account"
         />
         <ListRow icon="card-outline" title="Your ID photo and selfie" />
         <ListRow icon="key-outline" title="Your listings" detail="With their pickup addresses" />
@@ -24,6 +25,16 @@ export const Consequences = () => (
           icon="receipt-outline"
           title="Records of past trips"
           detail="Payments, inspections and claims, under “Former member”. A refund on its way still reaches your card."
+        />
+        <ListRow
+          icon="flag-outline"
+          title="Reports by or about you"
+          detail={`Our team can read the reported profile, listing or messages until ${REPORT_RETENTION_DAYS} days after the report is closed.`}
+        />
+        <ListRow
+          icon="ban-outline"
+          title="Suspensions and blocks"
+          detail="A suspension, its reason and other people’s blocks carry over if you sign in again."
         />
       </RowGroup>
     </Section>

@@ -6,7 +6,7 @@ import { confirm } from '../../../stores/question';
 const QUESTION = {
   title: 'Sign out of Towfolk?',
   message:
-    'Your trips and messages leave this phone. Anything unsent waits until you sign in again.',
+    'Your trips, messages, searches and tow vehicle leave this phone. Anything unsent waits until you sign in again.',
   confirmLabel: 'Sign out',
   cancelLabel: 'Stay signed in',
 };

@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { getSubmissionStatus, hasIdExpired } from '@towfolk/domain/verification';
 import { IconDisc, ListRow, RowGroup } from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
 
-function promptFor({ suspended, idStatus, idRejectReason }) {
+function getPrompt(viewer, now) {
+  const { suspended, idRejectReason } = viewer;
+  const idStatus = getSubmissionStatus(viewer);
   if (suspended) {
     const detail = 'Booking and listing are locked. Support can help.';
     return { icon: 'pause', tone: 'bad', title: 'Your account is suspended', detail };
@@ -13,13 +17,17 @@ function promptFor({ suspended, idStatus, idRejectReason }) {
     const detail = 'Needed to book or list';
     return { icon: 'shield-checkmark', tone: 'brand', title: 'Get verified', detail };
   }
+  if (idStatus === 'verified' && hasIdExpired(viewer, now)) {
+    const detail = 'Yours has expired. You need a valid one to book.';
+    return { icon: 'card', tone: 'brand', title: 'Add a new ID', detail };
+  }
   return null;
 }
 
 /** What stands between this person and booking or listing, if they can do something about it. */
 export function StandingPrompt({ viewer }) {
   const navigation = useNavigation();
-  const prompt = promptFor(viewer);
+  const prompt = getPrompt(viewer, useNow());
   if (!prompt) return null;
   return (
     <RowGroup>

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatDayRange, formatFullDay } from '@towfolk/domain/format';
+import { hasIdExpired, MIN_AGE_YEARS } from '@towfolk/domain/verification';
 import { useWindowDimensions } from 'react-native';
 import { Screen, useGoBack } from '../../../components/layout';
 import {
@@ -13,6 +15,8 @@ import {
   Text,
 } from '../../../components/ui';
 import { ID_STATUS_LOOKS } from '../../../components/account/idStatusLooks';
+import { useNow } from '../../../hooks/useNow';
+import { useSaveCheckoutInRoute, useWaitingCheckout } from '../../../hooks/useWaitingCheckout';
 import { useViewer } from '../../../stores/session';
 import { SCREEN_TITLE } from '../shots';
 import { useStyles } from '../VerificationScreen.styles';
@@ -47,11 +51,20 @@ const Point = ({ icon, tone, ...row }) => (
   <ListRow leading={<IconDisc name={icon} tone={tone} />} {...row} />
 );
 
-export const IdIntroduction = ({ onStart }) => (
+const CheckoutPoint = ({ checkout: { title, startDate, endDate }, tone }) => (
+  <Point
+    icon="calendar"
+    tone={tone}
+    title={title}
+    detail={`${startDate ? formatDayRange(startDate, endDate) : 'Saved'} · Not requested yet`}
+  />
+);
+
+const StartPage = ({ title, message, onStart }) => (
   <StatusPage
     illustration="idCard"
-    title="Verify your ID"
-    message="Everyone who books or lists on Towfolk does this once, so you always know who you’re meeting."
+    title={title}
+    message={message}
     footer={<Button title="Start verification" onPress={onStart} />}
   >
     <RowGroup>
@@ -62,13 +75,40 @@ export const IdIntroduction = ({ onStart }) => (
   </StatusPage>
 );
 
+export const IdIntroduction = ({ onStart }) => (
+  <StartPage
+    title="Verify your ID"
+    message={`Everyone who books or lists on Towfolk is verified and ${MIN_AGE_YEARS} or over, so you always know who you’re meeting.`}
+    onStart={onStart}
+  />
+);
+
+export function IdRenewal({ onStart }) {
+  const viewer = useViewer();
+  const verb = hasIdExpired(viewer, useNow()) ? 'expired' : 'expires';
+  return (
+    <StartPage
+      title="Add a new ID"
+      message={`Yours ${verb} on ${formatFullDay(viewer.idExpiresOn)}. To book, you need one that lasts until the trip ends.`}
+      onStart={onStart}
+    />
+  );
+}
+
 export function IdInReview() {
+  useSaveCheckoutInRoute();
+  const checkout = useWaitingCheckout();
+  const outcome = useViewer().verified ? 'It replaces your old ID' : 'Booking and listing unlock';
   return (
     <StatusPage
       illustration="idInReview"
       status="pending"
       title="We’re checking your ID"
-      message="This screen updates by itself. You can also leave, and we’ll notify you."
+      message={
+        checkout
+          ? 'You can close the app. We’ll notify you, and bring you back to this trailer.'
+          : 'This screen updates by itself. You can also leave, and we’ll notify you.'
+      }
       footer={<Button title="Keep browsing" kind="secondary" onPress={useGoBack()} />}
     >
       <RowGroup>
@@ -79,24 +119,57 @@ export function IdInReview() {
           title="A person compares them"
           detail="Our team works seven days a week"
         />
-        <Point icon="lock-closed" tone="neutral" title="Booking and listing unlock" />
+        {checkout ? (
+          <CheckoutPoint checkout={checkout} tone="neutral" />
+        ) : (
+          <Point icon="lock-closed" tone="neutral" title={outcome} />
+        )}
       </RowGroup>
     </StatusPage>
   );
 }
 
-export function IdVerified() {
+export function IdVerified({ onStart }) {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { idExpiresOn } = useViewer();
+  const checkout = useWaitingCheckout();
+
+  function openCheckout() {
+    const { listingId, startDate, endDate } = checkout;
+    // Returns to a checkout below this screen, with its choices, or else replaces this screen.
+    navigation.popTo('Checkout', startDate ? { listingId, startDate, endDate } : { listingId });
+  }
+
+  const footer = checkout ? (
+    <Button title="Continue booking" onPress={openCheckout} />
+  ) : (
+    <Button title="Done" onPress={goBack} />
+  );
   return (
     <StatusPage
       illustration="trust"
       status="verified"
       title="You’re verified"
       message="People now see “ID verified” beside your name."
-      footer={<Button title="Done" onPress={useGoBack()} />}
+      footer={footer}
     >
       <RowGroup>
-        <Point icon="calendar" tone="good" title="Book any trailer" />
+        {checkout ? (
+          <CheckoutPoint checkout={checkout} tone="good" />
+        ) : (
+          <Point icon="calendar" tone="good" title="Book any trailer" />
+        )}
         <Point icon="key" tone="good" title="List your own for free" />
+        {idExpiresOn && (
+          <Point
+            icon="card"
+            tone="neutral"
+            title="Add a new ID"
+            detail={`Yours expires on ${formatFullDay(idExpiresOn)}`}
+            onPress={onStart}
+          />
+        )}
       </RowGroup>
     </StatusPage>
   );
