@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addHours } from '@towfolk/domain/dates';
 import { MAX_ENTRIES_PER_PARTY } from '@towfolk/domain/inspections';
 import { useAgents } from './support/staff.js';
 import {
@@ -148,6 +149,20 @@ test('a return recorded while the pickup awaits a confirmation counts once that 
   expect(await getStatus(trip)).toBe('accepted');
   await confirmInspection(trip.owner, pickup).expect(200);
   expect(await getStatus(trip)).toBe('returned');
+});
+
+test('a return that was queued on a phone while the trip became disputed is kept, unconfirmed', async () => {
+  const trip = await acceptedTrip(api);
+  const { renter, booking } = trip;
+  await handOver(trip, 'pickup');
+  api.setClock(addHours(new Date(booking.dueAt), 30));
+  await agent.post(`${getStaffPath(booking)}/dispute`, { reason }).expect(204);
+  await recordInspection(renter, booking, 'return', { recordedAt: booking.dueAt, confirm: true });
+
+  expect((await agent.get(getStaffPath(booking))).body).toMatchObject({
+    status: 'disputed',
+    inspections: { return: { recordedAt: booking.dueAt, renterConfirmedAt: null } },
+  });
 });
 
 describe('“It isn’t back”', () => {

@@ -82,3 +82,20 @@ test('a return inspection to confirm', async ({ openApp }) => {
   await expect(shown(page, 'Before and after')).toBeVisible();
   await checkScreen(page, 'inspection-report');
 });
+
+test('a return that is rewritten while the host reads it', async ({ openApp }) => {
+  const booking = await createAcceptedBooking();
+  await handOver({ booking, renter, owner }, 'pickup');
+  const admission = { notes: 'I broke the left light.' };
+  const { photoIds } = await recordInspection(renter, booking, 'return', admission);
+  const page = await openApp({ as: owner, path: inspectionPath(booking, 'return') });
+  await expect(shown(page, admission.notes)).toBeVisible();
+  await recordInspection(renter, booking, 'return', { photoIds, notes: 'All good.' });
+
+  await expect(shown(page, 'Sam R. just changed this record')).toBeVisible();
+  await checkScreen(page, 'inspection-changed');
+  await press(page, 'See what changed');
+  await checkSheet(page, 'What changed', 'inspection-changes');
+  await press(page, 'It isn’t back');
+  await checkSheet(page, 'Your trailer isn’t back?', 'inspection-not-returned');
+});

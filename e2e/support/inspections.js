@@ -3,10 +3,12 @@ import { press, supplyPhotos } from './phone.js';
 
 /** `author` records and confirms an inspection through the API. */
 export async function recordInspection(author, booking, kind, details) {
+  const photoIds = await author.uploadPhotos('inspection', SIDES.length);
   return author.post('/inspections', {
     bookingId: booking.id,
     kind,
-    photoIds: await author.uploadPhotos('inspection', SIDES.length),
+    photoIds,
+    photoSources: Object.fromEntries(photoIds.map((id) => [id, 'camera'])),
     checklist: Object.fromEntries(checklistFor(booking.type).map(({ id }) => [id, true])),
     confirm: true,
     ...details,

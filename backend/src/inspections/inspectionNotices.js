@@ -28,8 +28,8 @@ export class InspectionNotices {
   announceAddendum(tx, booking, inspection, by) {
     return this.#notifyParties(tx, booking, inspection, [otherParty(by)], {
       title: `The ${inspection.kind} inspection has an addendum`,
-      body: `Notes or photos of “${booking.title}” came in after the record was locked. They are kept beside it.`,
-      eventKey: `addendum-${inspection.addenda.length}`,
+      body: `Notes or photos of “${booking.title}” came in after the inspection closed. They are kept with the trip.`,
+      eventKey: `addendum-${inspection.revision}-${inspection.addenda.length}`,
     });
   }
 

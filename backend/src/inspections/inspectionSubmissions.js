@@ -3,6 +3,7 @@ import {
   extractAddendum,
   findCurrentInspection,
   isAgreed,
+  isInspectionOpen,
   MAX_ENTRIES_PER_PARTY,
   MAX_INSPECTION_PHOTOS,
   mergeSubmission,
@@ -30,6 +31,12 @@ const findEarliest = (...instants) =>
 const findTarget = (rows, { kind, photoIds }) =>
   rows.find((row) => row.setAsideAt && row.photos.some(({ id }) => photoIds.includes(id))) ??
   findCurrentInspection(rows, kind);
+
+/** A recording that was queued on a phone while the trip was cancelled or disputed. It is stored unconfirmed. */
+const isLateArrival = ({ kind, recordedAt }, { booking: { status, acceptedAt }, hasPickup }) =>
+  Boolean(recordedAt && acceptedAt) &&
+  (kind === 'pickup' || hasPickup) &&
+  !isInspectionOpen(kind, { status, hasPickup });
 
 function assertBelowEntryLimit(entries, role) {
   if (entries.filter(({ by }) => by === role).length < MAX_ENTRIES_PER_PARTY) return;
@@ -72,18 +79,27 @@ export class InspectionSubmissions {
   }
 
   async #mergeAndConfirm(tx, previous, submission, context) {
-    const merge = mergeSubmission(previous, submission, context.role);
-    const inspection = merge.changed
-      ? await this.#appendRevision(tx, previous, { ...submission, ...merge }, context)
-      : previous;
-    return submission.confirm && merge.asSeen
-      ? this.confirmations.confirmAs(tx, context.booking, inspection, context.role)
+    const { booking, role, hasPickup } = context;
+    const merge = mergeSubmission(previous, submission, role);
+    const isLate = isLateArrival(submission, context);
+    let inspection = previous;
+    if (merge.changed) {
+      if (!isLate) assertOpen(booking, previous, { hasPickup });
+      inspection = await this.#appendRevision(tx, previous, { ...submission, ...merge }, context);
+      if (isLate) await this.notices.announceAddendum(tx, booking, inspection, role);
+      else
+        await this.notices.announceRevision(tx, booking, inspection, {
+          by: role,
+          combined: !merge.asSeen,
+        });
+    }
+    return submission.confirm && merge.asSeen && !isLate
+      ? this.confirmations.confirmAs(tx, booking, inspection, role)
       : inspection;
   }
 
-  async #appendRevision(tx, previous, change, { booking, role, userId, now, hasPickup }) {
-    const { content, addedPhotos, asSeen, submissionId, recordedAt } = change;
-    assertOpen(booking, previous, { hasPickup });
+  async #appendRevision(tx, previous, change, { booking, role, userId, now }) {
+    const { content, addedPhotos, submissionId, recordedAt } = change;
     assertBelowEntryLimit(previous.revisions, role);
     await this.#attachPhotos(tx, addedPhotos, content.photos.length, userId);
     const revision = previous.revision + 1;
@@ -99,7 +115,6 @@ export class InspectionSubmissions {
       updatedAt: now,
     });
     await this.transitions.recordHandover(tx, booking, inspection.kind, role);
-    await this.notices.announceRevision(tx, booking, inspection, { by: role, combined: !asSeen });
     return inspection;
   }
 

@@ -98,7 +98,12 @@ export class TripPlayer {
 
   answerClaim() {
     const text = 'I brushed a gate post backing out. The quote seems high for a scrape, though.';
-    return this.app.get(ClaimReports).answer(this.id, this.trip.renter.id, { text, photoIds: [] });
+    const answer = {
+      text,
+      photoIds: [],
+      amountCents: Math.round(this.trip.damage.amountCents / 2),
+    };
+    return this.app.get(ClaimReports).answer(this.id, this.trip.renter.id, answer);
   }
 
   decideClaim() {
@@ -131,16 +136,20 @@ export class TripPlayer {
     );
     const checklist = Object.fromEntries(checklistFor(listing.type).map(({ id }) => [id, true]));
     const photoSources = Object.fromEntries(photoIds.map((id) => [id, 'camera']));
-    return this.app
-      .get(InspectionSubmissions)
-      .submit(renter.id, {
-        bookingId: this.id,
-        kind,
-        photoIds,
-        photoSources,
-        checklist,
-        confirm: true,
-      });
+    const submission = {
+      bookingId: this.id,
+      kind,
+      photoIds,
+      photoSources,
+      checklist,
+      confirm: true,
+    };
+    const submit = (changes) =>
+      this.app.get(InspectionSubmissions).submit(renter.id, { ...submission, ...changes });
+    const inspection = await submit();
+    return damage && kind === 'return'
+      ? submit({ notes: 'There’s a new scrape on the left side.', checklist: { body: false } })
+      : inspection;
   }
 
   #confirm({ id, revision }) {

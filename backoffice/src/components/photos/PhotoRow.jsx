@@ -1,5 +1,6 @@
 import { SimpleGrid, Text, UnstyledButton } from '@mantine/core';
 import { IconPhotoOff } from '@tabler/icons-react';
+import { PHOTO_SOURCE_NAMES } from '@towfolk/domain/inspections';
 import { useState } from 'react';
 import classes from './photos.module.css';
 import { PhotoViewer } from './PhotoViewer';
@@ -17,6 +18,7 @@ function Tile({ photo, label, size, onOpen }) {
     <UnstyledButton className={classes.tile} aria-label={`Enlarge: ${label}`} onClick={onOpen}>
       <img src={photo[size]} alt={label} loading="lazy" />
       {size === 'cardUrl' && <span className={classes.caption}>{label}</span>}
+      {photo.source && <span className={classes.source}>{PHOTO_SOURCE_NAMES[photo.source]}</span>}
     </UnstyledButton>
   );
 }

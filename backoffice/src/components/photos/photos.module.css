@@ -29,8 +29,16 @@
 }
 
 .caption {
-  position: absolute;
   top: 8px;
+}
+
+.source {
+  bottom: 8px;
+}
+
+.caption,
+.source {
+  position: absolute;
   left: 8px;
   padding: 3px 8px;
   border-radius: var(--mantine-radius-xs);

@@ -14,20 +14,31 @@ const IN_ORDER = (
 
 const nothing = (words) => <Text c="dimmed">{words}</Text>;
 
-const tickOf = (isInOrder) => (isInOrder ? IN_ORDER : <Badge color="bad">Left unchecked</Badge>);
+function renderChecklistItem({ photos, checklist }, itemId) {
+  if (photos.length === 0) return nothing('Not inspected');
+  return checklist[itemId] ? IN_ORDER : <Badge color="bad">Left unchecked</Badge>;
+}
 
 function confirmationOf(inspection, party, timeZone) {
-  if (inspection.staffConfirmedFor.includes(party)) return 'By support';
+  if (inspection.staffConfirmedFor.includes(party)) return `By support: ${inspection.staffReason}`;
   const confirmedAt = inspection[`${party}ConfirmedAt`];
   return confirmedAt ? formatMoment(confirmedAt, timeZone) : nothing('Not yet');
 }
 
 const rowsFor = ({ type, timeZone }) => [
-  ...checklistFor(type).map(({ id, label }) => [label, ({ checklist }) => tickOf(checklist[id])]),
+  ...checklistFor(type).map(({ id, label }) => [
+    label,
+    (inspection) => renderChecklistItem(inspection, id),
+  ]),
   ...PARTIES.map((party) => [
     `${ROLE_NAMES[party]}’s notes`,
     (inspection) => inspection[`${party}Notes`] || nothing('None'),
   ]),
+  [
+    'Recorded, by the phone’s clock',
+    ({ recordedAt }) => (recordedAt ? formatMoment(recordedAt, timeZone) : nothing('Unknown')),
+  ],
+  ['Received', ({ createdAt }) => formatMoment(createdAt, timeZone)],
   ...PARTIES.map((party) => [
     `${ROLE_NAMES[party]} confirmed`,
     (inspection) => confirmationOf(inspection, party, timeZone),

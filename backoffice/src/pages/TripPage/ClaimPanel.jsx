@@ -5,7 +5,7 @@ import { LOSS_TITLES } from '@towfolk/domain/trips';
 import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { ClaimBadge } from '../../components/records/badges';
 import { Facts, Panel, Quote } from '../../components/ui';
-import { nameActor } from '../../components/trips/actors';
+import { nameActor, ROLE_NAMES } from '../../components/trips/actors';
 import { whoPaysWhat } from './whoPaysWhat';
 
 const Figure = ({ label, children }) => (
@@ -59,6 +59,11 @@ export function ClaimPanel({ trip, claim }) {
     <Panel title={getClaimTitle(trip, claim)} aside={<ClaimBadge status={claim.status} />}>
       <Group gap={48}>
         {claim.amountCents && <Figure label="Claimed">{formatMoney(claim.amountCents)}</Figure>}
+        {claim.answer?.amountCents != null && (
+          <Figure label={`${ROLE_NAMES[claim.respondent]}’s estimate`}>
+            {formatMoney(claim.answer.amountCents)}
+          </Figure>
+        )}
         {capCents ? (
           <Figure label={`${name} covers up to`}>{formatPrice(capCents)}</Figure>
         ) : (

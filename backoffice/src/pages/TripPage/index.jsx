@@ -11,14 +11,13 @@ import { ConversationPanel } from '../../components/thread/ConversationPanel';
 import { HandoverPanel } from '../../components/trips/HandoverPanel';
 import { formatTripDates, joinDetails } from '../../utils/format';
 import { CancelButton } from './CancelButton';
-import { ChecklistsPanel } from './ChecklistsPanel';
 import { ClaimPanel } from './ClaimPanel';
 import { DecideButton } from './DecideButton';
 import { HistoryPanel } from './HistoryPanel';
+import { InspectionPanels } from './InspectionPanels';
 import { ReportLossButton, WithdrawDisputeButton } from './LossButtons';
 import { MoneyPanel } from './MoneyPanel';
 import { PartiesPanel } from './PartiesPanel';
-import { PhotoPairsPanel } from './PhotoPairsPanel';
 import { RefundButton } from './RefundButton';
 import { ReviewsPanel } from './ReviewsPanel';
 import { TripAlerts } from './TripAlerts';
@@ -67,8 +66,7 @@ export function TripPage() {
                 <ClaimPanel key={claim.id} trip={trip} claim={claim} />
               ))}
               {trip.reviews.length > 0 && <ReviewsPanel trip={trip} />}
-              {trip.inspections.pickup && <PhotoPairsPanel inspections={trip.inspections} />}
-              {trip.inspections.pickup && <ChecklistsPanel trip={trip} />}
+              <InspectionPanels trip={trip} />
               <ConversationPanel
                 messagesQuery={tripMessagesQuery(id)}
                 people={[trip.renter, trip.owner]}
