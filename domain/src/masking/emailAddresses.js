@@ -1,5 +1,5 @@
 import { findAddressWords } from './addressWords.js';
-import { isMailbox } from './mailboxEvidence.js';
+import { isHandle, isMailbox } from './mailboxEvidence.js';
 import { createWordSet } from './words.js';
 
 const AT_JOINERS = createWordSet('atSign looseAtSign atWord');
@@ -46,17 +46,13 @@ function findMailboxStart(words, lastIndex, earliestIndex) {
 }
 
 /** "At" is also a plain word, so "<mailbox> at <domain>" takes more evidence than "@" does. */
-function isSpelledAddress(text, mailboxRange, domain) {
+function isSpelledAddress(text, { mailbox, before }, domain) {
   const [site, ending] = [domain[0], domain.at(-1)];
-  const isDotSpelled = ending.joiner === 'dotWord';
   if (isProvider(site)) return true;
   if (site.text === 'www' || text[ending.end] === '/') return false;
-  if (isDotSpelled) return true;
+  if (ending.joiner === 'dotWord') return true;
   if (PRONOUN_ENDINGS.has(ending.text)) return false;
-  return isMailbox(text.slice(mailboxRange.start, mailboxRange.end), {
-    before: text.slice(0, mailboxRange.start),
-    siteName: site.text,
-  });
+  return isMailbox(mailbox, { before, siteName: site.text });
 }
 
 /** The `[firstIndex, lastIndex]` of the address whose domain starts at the word at `index`. */
@@ -70,15 +66,17 @@ function matchAddress(text, words, index, earliestIndex) {
   if (index === earliestIndex || !(hasAt || namesProvider)) return undefined;
 
   const endIndex = findDomainEnd(words, index);
-  if (!endIndex && !(hasAt && namesProvider)) return undefined;
+  if (!endIndex && !namesProvider) return undefined;
   // "sam on gmail.com"
   const skipsPreposition = !hasAt && words[index - 1].text === 'on' && index - 1 > earliestIndex;
-  const startIndex = findMailboxStart(words, index - (skipsPreposition ? 2 : 1), earliestIndex);
-  const mailboxRange = { start: words[startIndex].start, end: words[index - 1].end };
-  const isAddress =
-    namesProvider ||
-    word.joiner !== 'atWord' ||
-    isSpelledAddress(text, mailboxRange, words.slice(index, endIndex + 1));
+  const mailboxEndIndex = index - (skipsPreposition ? 2 : 1);
+  const startIndex = findMailboxStart(words, mailboxEndIndex, earliestIndex);
+  const mailbox = text.slice(words[startIndex].start, words[mailboxEndIndex].end);
+  const before = text.slice(0, words[startIndex].start);
+  const isAddress = namesProvider
+    ? hasAt || endIndex || isHandle(mailbox)
+    : word.joiner !== 'atWord' ||
+      isSpelledAddress(text, { mailbox, before }, words.slice(index, endIndex + 1));
   return isAddress ? [startIndex, endIndex ?? index] : undefined;
 }
 

@@ -1,4 +1,10 @@
-import { createWordSet, FILLER_WORDS, getPrecedingWords } from './words.js';
+import {
+  CONTEXT_LENGTH,
+  createWordSet,
+  FILLER_WORDS,
+  getPrecedingWords,
+  splitClauses,
+} from './words.js';
 
 const MAIL_WORDS = createWordSet('address addy contact email emails mail message reach write');
 const ROLE_MAILBOXES = createWordSet(
@@ -7,7 +13,7 @@ const ROLE_MAILBOXES = createWordSet(
 const KNOWN_SITES = createWordSet(`
   amazon autozone craigslist ebay etrailer facebook google harborfreight homedepot lowes towfolk
   tractorsupply uhaul walmart youtube`);
-// Pronouns, particles and short verbs: the words of a sentence that its other rules can't tell from a name.
+// Pronouns, particles and short verbs, which no other rule here tells from a name.
 const FUNCTION_WORDS = createWordSet(`
   again all also and apply are be both but cheap cheaper even free here is it just less look me more
   much now off one online only or out over pay re register renew right s same sale shop sold some
@@ -21,19 +27,21 @@ const INFLECTED_WORD = /[^aeiosuy]s$|(?:[cgrtz]|ch|sh|ul)es$|.{4}ed$|.{3}ing$|ab
 const HANDLE = /^[a-z]+[._][a-z\d]|^[a-z]{3,}\d|\s/;
 const MAX_NOUN_PHRASE_WORDS = 4;
 
-function endsNounPhrase(precedingWords) {
-  const boundary = precedingWords
+function endsNounPhrase(before) {
+  const boundary = getPrecedingWords(splitClauses(before.slice(-CONTEXT_LENGTH)).at(-1))
     .slice(0, MAX_NOUN_PHRASE_WORDS)
     .find((word) => NOUN_PHRASE_STARTS.has(word) || NOUN_PHRASE_ENDS.has(word));
   return NOUN_PHRASE_STARTS.has(boundary);
 }
 
+/** Whether `mailbox` can be no word of a sentence: "dale62", "sam.rivera", "sam dot rivera". */
+export const isHandle = (mailbox) => HANDLE.test(mailbox);
+
 /** Tells the address "sam at example.com" from the sentence "an adapter at example.com". */
 export function isMailbox(mailbox, { before, siteName }) {
   if (FUNCTION_WORDS.has(mailbox) || !/^[a-z]{2}|^[a-z][._]/.test(mailbox)) return false;
-  const precedingWords = getPrecedingWords(before);
-  const cue = precedingWords.find((word) => !FILLER_WORDS.has(word));
-  if (MAIL_WORDS.has(cue) || HANDLE.test(mailbox)) return true;
-  if (KNOWN_SITES.has(siteName) || endsNounPhrase(precedingWords)) return false;
+  const cue = getPrecedingWords(before).find((word) => !FILLER_WORDS.has(word));
+  if (MAIL_WORDS.has(cue) || isHandle(mailbox)) return true;
+  if (KNOWN_SITES.has(siteName) || endsNounPhrase(before)) return false;
   return ROLE_MAILBOXES.has(mailbox) || !INFLECTED_WORD.test(mailbox);
 }

@@ -142,6 +142,10 @@ test.each([
   ['512 555 4142 tons of room', '[phone hidden] tons of room'],
   ['It weighs 512 555 4142 lbs', 'It weighs [phone hidden] lbs'],
   ['VIN 512-555-4142', 'VIN [phone hidden]'],
+  ['My husbands number 5128849910', 'My husbands number [phone hidden]'],
+  ['512, 884, 9910 call me', '[phone hidden] call me'],
+  ['I’m dale1962 on gmail', 'I’m [e-mail hidden]'],
+  ['Send a note: jen at jensgarden.org', 'Send a note: [e-mail hidden]'],
   ['info at riverahauling.com', '[e-mail hidden]'],
   ['Thanks, dale at whitlockfarms.com', 'Thanks, [e-mail hidden]'],
 ])('the words around the contact in %j don’t hide it', (text, expected) => {

@@ -1,14 +1,18 @@
 import { normalizeDashes } from '../input/index.js';
 
 const MARKS_AND_INVISIBLES = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
-// Some ligatures decompose into whole phrases, which would multiply the length to scan.
-const MAX_EXPANSION = 3;
+// Fractions and ligatures stay whole: decomposed, they would multiply the length to scan.
+const MAX_EXPANSION = 2;
+const PARENTHESIZED = /^\((.)\)$/;
 
 /** Maps "５", "⑤" and "É" to "5", "5" and "e". The result can be empty or several characters. */
 function normalizeCharacter(character) {
   const isAscii = character <= '\x7f';
   if (isAscii) return character.toLowerCase();
-  const decomposed = character.normalize('NFKD').replace(MARKS_AND_INVISIBLES, '');
+  const decomposed = character
+    .normalize('NFKD')
+    .replace(MARKS_AND_INVISIBLES, '')
+    .replace(PARENTHESIZED, '$1');
   return decomposed.length > MAX_EXPANSION ? character : decomposed.toLowerCase();
 }
 

@@ -1,5 +1,5 @@
 import { normalizeText } from './normalizedText.js';
-import { createWordSet, getPrecedingWords } from './words.js';
+import { CONTEXT_LENGTH, createWordSet, getPrecedingWords, splitClauses } from './words.js';
 
 const either = (...patterns) => `(?:${patterns.join('|')})`;
 
@@ -24,8 +24,6 @@ const MENTION = new RegExp(`\\b(?:${METHOD_LIST}|${DIRECT_DEAL}|(${OUTSIDE_APP})
 
 const DEAL =
   /\b(?:pay\w*|paid|cheaper|discount|fees?|deal|save|book|rent|settle|arrange|talk|chat|we go|(?:do|take|handle) this|do it)\b/;
-const CLAUSE_END = /[,.;!?\n]/;
-const CONTEXT_LENGTH = 40;
 
 const NEGATIONS = createWordSet('no not never t dont cant cannot wont');
 const NEGATED_VERBS = createWordSet(
@@ -47,11 +45,8 @@ export function findOutsidePayments(text) {
   const { normalized, toSourceRange } = normalizeText(text);
   return [...normalized.matchAll(MENTION)].flatMap(({ 0: mention, 1: ambiguous, index: start }) => {
     const end = start + mention.length;
-    const before = normalized
-      .slice(Math.max(0, start - CONTEXT_LENGTH), start)
-      .split(CLAUSE_END)
-      .at(-1);
-    const [after] = normalized.slice(end, end + CONTEXT_LENGTH).split(CLAUSE_END);
+    const before = splitClauses(normalized.slice(0, start).slice(-CONTEXT_LENGTH)).at(-1);
+    const [after] = splitClauses(normalized.slice(end, end + CONTEXT_LENGTH));
     const isAboutPayment = !ambiguous || DEAL.test(before + after);
     return isAboutPayment && !isDenied(before, after) ? toSourceRange({ start, end }) : [];
   });

@@ -18,7 +18,7 @@ const CONTACT_WORDS = createWordSet(`
   call calling cel cell cellphone contact dial digits hmu holler landline llama llamame message
   mobile msg numero ph phone reach reached sms tel telefono telephone text texting txt whatsapp`);
 const NUMBER_WORDS = createWordSet('# num number');
-// "My number" and "work number" are phones. Any other noun names an identifier: "permit number".
+// "My number" and "work number" are phones.
 const PHONE_OWNER_WORDS = createWordSet(`
   best business direct her his home my new office other our personal s shop that the this work your`);
 const IDENTIFIER_WORDS = createWordSet(`
@@ -27,13 +27,15 @@ const IDENTIFIER_WORDS = createWordSet(`
   serial sku sn stock tag ticket title tracking unit upc usdot vin`);
 const MEASURE_WORDS = createWordSet(`
   about approx around between capacity carries cost costs from gvwr holds like load maybe only
-  payload probably range rated roughly run runs tongue weigh weighed weighing weighs weight`);
+  paid payload price probably quoted range rated roughly run runs tongue weigh weighed weighing
+  weighs weight`);
 // Only units that fit a four-digit figure: no trailer is 4142 ft long or carries 4142 tons.
 const UNIT =
   /^ ?(?:lbs?|pounds?|kgs?|gvwr?|cc|mm|gal|gallons|watts?|dollars|bucks|miles|mi|sq|each|range|ish)\b/;
 // The digits continue a figure, as in "4,200", "1250.00" and "2027-01-09".
 const FIGURE_START = /^[.,:]$/;
 const FIGURE_END = /^(?:[.,]\d|-\d\d-)/;
+const FOLLOWING_CUE = /^[ ,.-]{1,3}(?:(?:call|text) me|is my)\b/;
 const MODEL_PREFIX = /(?:[a-z]|\b[a-z]{1,3}-)$/;
 const MODEL_YEAR = /^(?:19[5-9]|20[0-3])\d$/;
 const CLOCK_TIME = /^1?\d(?:00|15|30|45)$/;
@@ -46,7 +48,8 @@ function classifyLabel(words) {
   const [word, qualifier] = [words[index], words[index + 1]];
   if (NUMBER_WORDS.has(word)) {
     const isPhone = CONTACT_WORDS.has(qualifier) || PHONE_OWNER_WORDS.has(qualifier);
-    return isPhone || (!qualifier && word !== '#') ? 'contact' : qualifier && 'identifier';
+    if (isPhone || (!qualifier && word !== '#')) return 'contact';
+    return IDENTIFIER_WORDS.has(qualifier) ? 'identifier' : undefined;
   }
   if (CONTACT_WORDS.has(word)) return 'contact';
   if (IDENTIFIER_WORDS.has(word)) return 'identifier';
@@ -85,7 +88,7 @@ export function scoreCandidate({ groups, length, layout, after, isWholeText }) {
 
   let score = LAYOUT_SCORES[layout];
   if (label === 'contact') score += 4;
-  else if (hasNearbyCue || isWholeText) score += 1;
+  else if (hasNearbyCue || FOLLOWING_CUE.test(after) || isWholeText) score += 1;
   if (groups.length > 1 && last.digits.startsWith('0') && last.digits.length === 4) score += 2;
   if (label === 'identifier' && (isLocal || layout === 'unbroken')) score -= 4;
   if (isSeries(groups) || (prefix.endsWith('$') && layout !== 'unbroken')) score -= 3;

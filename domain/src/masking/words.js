@@ -1,6 +1,6 @@
 export const createWordSet = (words) => new Set(words.trim().split(/\s+/));
 
-const CONTEXT_LENGTH = 48;
+export const CONTEXT_LENGTH = 48;
 const SENTENCE_END = /(?<!\bno)[.!?]\s/;
 
 /** The last words of the unfinished sentence that `text` ends with, nearest first. */
@@ -12,6 +12,8 @@ export const getPrecedingWords = (text) =>
       .at(-1)
       .match(/[a-z]+|#/g) ?? []
   ).reverse();
+
+export const splitClauses = (text) => text.split(/[,.:;!?\n]/);
 
 /** Words that can stand between a cue and its subject, as in "call ME BACK AT". */
 export const FILLER_WORDS = createWordSet(`
