@@ -50,8 +50,9 @@ test('what needs the host comes most urgent first', async () => {
   await returnedTrip(api, { ...(await another()), ...stay('01-11', '01-12') });
   await api.advanceHours(1);
   await requestedTrip(api, { ...scene, ...stay('01-20', '01-21') });
-  await acceptedTrip(api, { ...scene, ...stay('01-13', '01-14') });
-  await acceptedTrip(api, { ...scene, ...stay('01-12', '01-13') });
+  const available = await another();
+  await acceptedTrip(api, { ...available, ...stay('01-13', '01-14') });
+  await acceptedTrip(api, { ...available, ...stay('01-12', '01-13') });
   const inspected = await acceptedTrip(api, { ...(await another()), ...stay('01-12', '01-13') });
   await recordInspection(scene.renter, inspected.booking, 'pickup', { confirm: true });
   await (await startConversation(api, scene)).renter.say('Running late!');

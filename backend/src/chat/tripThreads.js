@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { applyTripChange, threadStateFor, tripEventLine } from '@towfolk/domain/chat';
+import { applyTripChange, threadStateFor } from '@towfolk/domain/chat';
 import { hasContacts } from '@towfolk/domain/masking';
 import { eq, sql } from 'drizzle-orm';
 import { conversationTrips } from '../database/schema/chat.js';
@@ -16,7 +16,7 @@ export class TripThreads {
   }
 
   /** Call with a new booking and after each change of its status. Gives the conversation's id. */
-  async record(tx, booking, line = tripEventLine(booking)) {
+  async record(tx, booking, line) {
     const conversation = await this.conversations.lockWithOwner(tx, booking);
     const { trips, isNewTrip } = await saveTrip(tx, conversation.id, booking);
     const state = threadStateFor(trips, booking.id);

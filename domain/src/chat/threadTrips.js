@@ -1,20 +1,4 @@
-import { formatDayRange } from '../format/index.js';
 import { UNDER_WAY_STATUSES } from '../trips/index.js';
-
-const EVENT_LINES = {
-  requested: 'Trip requested',
-  accepted: 'Request accepted',
-  declined: 'Request declined',
-  expired: 'Request expired',
-  cancelled: 'Trip cancelled',
-  active: 'Trailer picked up',
-  returned: 'Trailer returned',
-  completed: 'Trip completed',
-  disputed: 'Claim opened',
-};
-
-export const tripEventLine = ({ status, startDate, endDate }) =>
-  `${EVENT_LINES[status]} · ${formatDayRange(startDate, endDate)}`;
 
 const isUnderWay = ({ status }) => UNDER_WAY_STATUSES.includes(status);
 

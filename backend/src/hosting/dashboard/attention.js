@@ -1,8 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { previewOf } from '@towfolk/domain/chat';
-import { addHours } from '@towfolk/domain/dates';
-import { OVERDUE_HOURS } from '@towfolk/domain/trips';
 import { sql } from 'drizzle-orm';
+import { keepsTrailerOut } from '../../availability/trailerOut.js';
 import { CLOCK } from '../../config/parts.js';
 import { Database } from '../../database/database.js';
 import { fetchPage, sortKey, toPage } from '../../database/paging.js';
@@ -28,7 +27,7 @@ const openTrips = (ownerId, now) => sql`
     case
       when b.status = 'requested' then case when b.respond_by > ${now} then 'request' end
       when i.id is not null and i.owner_confirmed_at is null then 'confirm_' || i.kind
-      when b.status = 'active' and b.due_at <= ${addHours(now, -OVERDUE_HOURS)} then 'overdue'
+      when b.due_at < ${now} and ${keepsTrailerOut('b', now)} then 'overdue'
       when i.id is not null then null
       when b.status = 'accepted' and b.start_date <= local.today then 'pickup'
       when b.status = 'active' and b.end_date <= local.today then 'return'

@@ -47,12 +47,17 @@ export class TripReader {
       .from(claims)
       .where(and(eq(claims.bookingId, id), isNotNull(claims.withdrawnAt)))
       .orderBy(claims.createdAt);
+    const trip = await this.trips.forStaff(booking);
+    const presentedClaim = claim && this.claimsPresenter.claim(claim, booking, 'staff');
+    // A decision also waits for the other side's answer, which only the claim knows of.
+    const canDecide = presentedClaim?.actions.includes('decide');
     return {
-      ...(await this.trips.forStaff(booking)),
+      ...trip,
+      actions: trip.actions.filter((action) => action !== 'resolve' || canDecide),
       ...this.presenter.tripWithParties({ booking, renter, owner }),
       inspections: Object.fromEntries(items.map((inspection) => [inspection.kind, inspection])),
       setAsideInspections: setAside,
-      claim: claim && this.claimsPresenter.claim(claim, booking, 'staff'),
+      claim: presentedClaim,
       withdrawnClaims: withdrawnClaims.map((row) =>
         this.claimsPresenter.claim(row, booking, 'staff'),
       ),

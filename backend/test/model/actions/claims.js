@@ -1,0 +1,78 @@
+import { addHours } from '@towfolk/domain/dates';
+import { TEST_CARDS } from '../../support/trips.js';
+import { completeTrip } from '../rules.js';
+import { writeOffTrailer } from './losses.js';
+import {
+  createUniqueText,
+  listParties,
+  listStaffTargets,
+  postAsParty,
+  postAsStaff,
+} from './targets.js';
+
+const COVERAGE_CAP_CENTS = { none: 0, standard: 15_000_00 };
+
+export const CLAIM_ACTIONS = [
+  {
+    name: 'report damage',
+    offer: 'claim',
+    weight: 16,
+    listTargets: listParties,
+    isAllowed: ({ trip }) => trip.status === 'returned',
+    async send({ trip, role }) {
+      const photoIds = (trip[role].claimPhotoIds ??= await trip[role].client.uploadPhotos('claim'));
+      const report = { photoIds, text: createUniqueText(), amountCents: 450_00 };
+      return postAsParty({ trip, role }, 'claim', report);
+    },
+    update({ trip, role }, { now }) {
+      trip.status = 'disputed';
+      const respondent = role === 'owner' ? 'renter' : 'owner';
+      trip.claim = { respondent, answerBy: addHours(now, 48) };
+    },
+  },
+  {
+    name: 'answer the claim',
+    weight: 25,
+    listTargets: listParties,
+    isAllowed: ({ trip, role }) =>
+      trip.status === 'disputed' && trip.claim.respondent === role && !trip.claim.isAnswered,
+    send: (target) => postAsParty(target, 'claim/answer', { text: createUniqueText() }),
+    update({ trip }) {
+      trip.claim.isAnswered = true;
+    },
+  },
+  {
+    name: 'agent decides',
+    offer: 'resolve',
+    weight: 35,
+    listTargets: (world) =>
+      listStaffTargets(world).map((target) => ({
+        ...target,
+        damageCents: world.pick([0, 300_00, 16_000_00]),
+      })),
+    isAllowed: ({ trip }, { now }) =>
+      trip.status === 'disputed' && (trip.claim.isAnswered || now >= trip.claim.answerBy),
+    send: ({ trip, damageCents }, world) => postAsStaff({ trip }, world, 'decide', { damageCents }),
+    update({ trip, damageCents }, world) {
+      const coveredCents = Math.min(damageCents, COVERAGE_CAP_CENTS[trip.coverageTier]);
+      trip.earnedCents += coveredCents;
+      trip.balanceCents = damageCents - coveredCents;
+      completeTrip(trip, world.now);
+      writeOffTrailer(trip, world);
+    },
+  },
+  {
+    name: 'pay the balance',
+    offer: 'payBalance',
+    weight: 25,
+    listTargets: (world) => listParties(world).filter(({ trip }) => !trip.isBalancePaid),
+    isAllowed: ({ trip, role }) => role === 'renter' && trip.balanceCents > 0,
+    send: (target) => postAsParty(target, 'claim/pay', { card: TEST_CARDS.good }),
+    update({ trip }) {
+      trip.chargedCents += trip.balanceCents;
+      trip.earnedCents += trip.balanceCents;
+      trip.balanceCents = 0;
+      trip.isBalancePaid = true;
+    },
+  },
+];

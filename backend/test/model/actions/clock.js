@@ -1,0 +1,54 @@
+import { addHours, MINUTE_MS } from '@towfolk/domain/dates';
+import { completeTrip, isOpen, listRequests } from '../rules.js';
+
+const NEAREST_DEADLINE_COUNT = 5;
+
+const listDeadlines = ({ respondBy, startsAt, dueAt, claimBy, claim }) => [
+  respondBy,
+  addHours(startsAt, -48),
+  startsAt,
+  dueAt,
+  addHours(dueAt, 1),
+  addHours(dueAt, 24),
+  claimBy,
+  claim?.answerBy,
+];
+
+const CLOCK_MOVE = {
+  isAllowed: () => true,
+  send({ instant }, { api }) {
+    api.setClock(instant);
+    return { ok: true };
+  },
+  update({ instant }, { trips }) {
+    for (const trip of trips) {
+      if (trip.status === 'requested' && instant >= trip.respondBy) trip.status = 'expired';
+      if (trip.status === 'returned' && instant >= trip.claimBy) completeTrip(trip, trip.claimBy);
+    }
+  },
+};
+
+export const CLOCK_ACTIONS = [
+  {
+    ...CLOCK_MOVE,
+    name: 'wait for a deadline',
+    // Otherwise most requests would expire.
+    getWeight: ({ trips }) => (listRequests(trips).length ? 6 : 30),
+    // Each deadline's own instant, and the minute before it.
+    listTargets: ({ trips, now }) =>
+      trips
+        .filter(isOpen)
+        .flatMap(listDeadlines)
+        .filter((deadline) => deadline > now)
+        .sort((a, b) => a - b)
+        .slice(0, NEAREST_DEADLINE_COUNT)
+        .flatMap((deadline) => [deadline, new Date(Math.max(now, deadline - MINUTE_MS))])
+        .map((instant) => ({ instant })),
+  },
+  {
+    ...CLOCK_MOVE,
+    name: 'wait three days',
+    weight: 4,
+    listTargets: ({ now }) => [{ instant: addHours(now, 72) }],
+  },
+];

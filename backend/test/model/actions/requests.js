@@ -1,0 +1,120 @@
+import { requestBody, TEST_CARDS } from '../../support/trips.js';
+import {
+  declineRequests,
+  isBookable,
+  isEligible,
+  isOpen,
+  isStayFree,
+  listOccupiedDays,
+  listRequests,
+  listTripsOn,
+  pickStay,
+} from '../rules.js';
+import { listParties, postAsParty } from './targets.js';
+
+export const PHONE_IN_NOTE = '817 555 4142';
+
+// More open trips than this leave too few steps for any of them to reach its end.
+const TARGET_OPEN_TRIP_COUNT = 3;
+
+function canRequest({ renter, listing, stay }, world) {
+  const pair = [renter, listing.owner];
+  const ownTrips = world.trips.filter((trip) => trip.renter === renter);
+  const isDuplicate = (trip) =>
+    trip.listing === listing && trip.startDate === stay.startDate && trip.endDate === stay.endDate;
+  return (
+    renter !== listing.owner &&
+    isEligible(renter) &&
+    isBookable(listing) &&
+    isStayFree(world, listing, stay) &&
+    !world.blocks.some(
+      ({ blocker, blocked }) => pair.includes(blocker) && pair.includes(blocked),
+    ) &&
+    !ownTrips.some(({ balanceCents }) => balanceCents) &&
+    !listRequests(ownTrips).some(isDuplicate)
+  );
+}
+
+function addTrip({ renter, listing, stay, coverageTier, card }, world, booking) {
+  world.trips.push({
+    ...{ renter, listing, coverageTier, card, ...stay },
+    id: booking.id,
+    label: `trip${world.trips.length}`,
+    conversationId: booking.conversationId,
+    owner: listing.owner,
+    status: 'requested',
+    address: listing.address,
+    pickupNotes: listing.pickupNotes,
+    respondBy: new Date(booking.respondBy),
+    startsAt: new Date(booking.startsAt),
+    dueAt: new Date(booking.dueAt),
+    totalCents: booking.totalCents,
+    subtotalCents: listing.dayPriceCents * listOccupiedDays(stay).length,
+    ...{ chargedCents: 0, refundedCents: 0, earnedCents: 0, paidOutCents: 0, balanceCents: 0 },
+    inspections: {},
+    pickupWitnesses: new Set(),
+    reviewers: new Set(),
+  });
+}
+
+const hasFailingCard = ({ card }) => card === 'failsAtCapture';
+const awaitsAnswerBy = ({ trip, role }) => role === 'owner' && trip.status === 'requested';
+
+export const REQUEST_ACTIONS = [
+  {
+    name: 'request',
+    getWeight: ({ trips }) => (trips.filter(isOpen).length < TARGET_OPEN_TRIP_COUNT ? 40 : 2),
+    listTargets: (world) =>
+      world.people.flatMap((renter) =>
+        world.listings.map((listing) => ({
+          renter,
+          listing,
+          stay: pickStay(world),
+          coverageTier: world.pick(['none', 'standard']),
+          card: world.pick([...Array(9).fill('good'), 'failsAtCapture']),
+        })),
+      ),
+    isAllowed: canRequest,
+    send({ renter, listing, stay, coverageTier, card }) {
+      const terms = {
+        ...stay,
+        coverageTier,
+        card: TEST_CARDS[card],
+        note: `Call ${PHONE_IN_NOTE}`,
+      };
+      return renter.client.post('/bookings', requestBody(listing, terms));
+    },
+    update: addTrip,
+  },
+  {
+    name: 'accept',
+    offer: 'accept',
+    getWeight: ({ trips }) => (listRequests(trips).every(hasFailingCard) ? 5 : 50),
+    listTargets: listParties,
+    isAllowed: ({ trip, role }, world) =>
+      awaitsAnswerBy({ trip, role }) &&
+      isEligible(trip.owner) &&
+      isEligible(trip.renter) &&
+      isStayFree(world, trip.listing, trip),
+    send: (target) => postAsParty(target, 'accept'),
+    getFailureStatus: ({ trip }) => hasFailingCard(trip) && 402,
+    update({ trip }, world) {
+      if (hasFailingCard(trip)) return;
+      trip.status = 'accepted';
+      trip.chargedCents = trip.totalCents;
+      trip.earnedCents = trip.subtotalCents;
+      const days = listOccupiedDays(trip);
+      const overlaps = (other) => listOccupiedDays(other).some((day) => days.includes(day));
+      declineRequests(listTripsOn(world, trip.listing).filter(overlaps));
+    },
+  },
+  {
+    name: 'decline',
+    offer: 'decline',
+    weight: 3,
+    listTargets: listParties,
+    isAllowed: awaitsAnswerBy,
+    send: (target) => postAsParty(target, 'decline'),
+    update: ({ trip }) => declineRequests([trip]),
+  },
+];
