@@ -28,6 +28,9 @@ test('Assistant', async ({ openApp }) => {
   const page = await openApp({ path: '/assistant' });
   await press(page, 'How do I book a trailer?');
   await expect(page.getByRole('button', { name: 'Read the article' })).toBeVisible();
+  await page.getByLabel('Your question').fill('change it');
+  await press(page, 'Send');
+  await expect(page.getByRole('group', { name: 'Did you mean' })).toBeVisible();
   await checkScreen(page, 'assistant');
 });
 

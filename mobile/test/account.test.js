@@ -221,6 +221,14 @@ describe('Help', () => {
     expect(calls).toHaveLength(callsBefore);
   });
 
+  test('an unsure assistant offers questions, and answers the one that is pressed', async () => {
+    renderApp({ path: 'assistant' });
+    await ask('change it');
+    await expectText(/Did you mean/);
+    await press('Can I change the dates of a trip?');
+    await expectText('Changing or extending your dates');
+  });
+
   test('a guest’s exchange with the assistant reaches support after signing in', async () => {
     playGoogle();
     const replies = { ...SIGN_IN, 'POST /support/tickets': { id: 't', conversationId: 'c' } };
@@ -234,7 +242,7 @@ describe('Help', () => {
     await waitFor(() => expect(bodiesOf(calls, 'POST /support/tickets')).toHaveLength(1));
     expect(bodiesOf(calls, 'POST /support/tickets')[0].transcript).toEqual([
       { from: 'person', text: 'when is my card chargd' },
-      { from: 'assistant', text: expect.stringContaining('Only when the owner accepts.') },
+      { from: 'assistant', text: expect.stringContaining('Only when the host accepts.') },
       { from: 'person', text: 'who won the world series' },
       { from: 'assistant', text: expect.stringContaining('seven days a week') },
     ]);

@@ -91,6 +91,14 @@ describe('the trailer page', () => {
     expect(new Set(browsing.map(({ token }) => token))).toEqual(new Set([undefined]));
   });
 
+  test('gives the chosen dates to the assistant', async () => {
+    openTrailer({ query: '?startDate=2027-01-15&endDate=2027-01-18' });
+    await tap('Ask assistant');
+    await typeInto('Your question', 'whats my total');
+    await tap('Send');
+    await expectText(/Your trip of 3 days.*\$207\.00/);
+  });
+
   test('opens its photos, shares a web link, and sends a guest to sign in', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     openTrailer();

@@ -1,21 +1,14 @@
-import { ARTICLES, findArticle } from './articles/index.js';
-import { createMatcher } from './matching/index.js';
-import { TRAILER_FACTS } from './trailerFacts.js';
+import { findArticleOf, findPassage, PASSAGES } from './articles/index.js';
+import { decideOutcome } from './decision.js';
+import { matchQuestion } from './helpMatcher.js';
+import { MAX_QUESTION_LENGTH } from './matching/index.js';
 
-const SURE_ENOUGH = 0.51;
-const WORTH_SUGGESTING = 0.35;
-// As shares of the best match's score.
-const FACT_PREFERRED_WITHIN = 0.8;
-const RESULT_SHOWN_WITHIN = 0.6;
 const SUGGESTION_COUNT = 3;
-const SEARCH_RESULT_COUNT = 6;
-
-const COMMON_ARTICLES = [
-  'requesting',
-  'cancellations-and-refunds',
-  'coverage',
-  'can-i-tow-it',
-  'listing-a-trailer',
+const OPENING_QUESTION_COUNT = 5;
+const GENERAL_PASSAGE_IDS = ['book', 'refund', 'coverage-plans', 'tow-vehicle', 'list'];
+const TRAILER_PASSAGE_IDS = [
+  ...['hitch', 'capacity', 'price', 'equipment', 'rules'],
+  ...['size', 'trip-length', 'empty-weight', 'brakes', 'plug', 'location', 'availability'],
 ];
 
 const COURTESIES = [
@@ -29,93 +22,68 @@ const COURTESIES = [
   ],
 ];
 
-const NO_ANSWER =
+const UNSURE_TEXT = 'I’m not sure that I understood. Did you mean one of these?';
+const NO_ANSWER_TEXT =
   'I don’t have a good answer for that. Our support team can help, and people answer seven days a week.';
 
-const matchArticles = createMatcher(ARTICLES);
-// On a trailer's page, each of its facts competes as one more passage of the article it links to.
-const matchArticlesAndFacts = createMatcher(
-  ARTICLES.map((article) => ({
-    ...article,
-    passages: [...TRAILER_FACTS.filter(({ slug }) => slug === article.slug), ...article.passages],
-  })),
-);
+const listHeadings = (passages) => passages.map(({ heading }) => heading);
 
-const closeToBest = (matches, share) =>
-  matches.filter(({ score }) => score >= share * matches[0].score);
-
-const headingsOf = (passages) => passages.map(({ heading }) => heading);
-
-const othersAmong = (passages, answered) =>
-  headingsOf(passages.filter((passage) => passage !== answered));
+const listCommonPassages = (listing) =>
+  (listing ? TRAILER_PASSAGE_IDS : GENERAL_PASSAGE_IDS).map(findPassage);
 
 /** Questions to start from, about a trailer if one is given. */
-export const openingQuestions = (listing) =>
-  headingsOf(
-    listing
-      ? TRAILER_FACTS.slice(0, COMMON_ARTICLES.length)
-      : COMMON_ARTICLES.map((slug) => findArticle(slug).passages[0]),
-  );
+export const listOpeningQuestions = (listing) =>
+  listHeadings(listCommonPassages(listing).slice(0, OPENING_QUESTION_COUNT));
 
-function findReply(question, listing) {
+function buildAnswer(passage, context) {
+  const { id, forTrailer, asks, covers, ...content } = passage;
+  const article = findArticleOf(passage);
+  const fact = context.listing && forTrailer?.({ ...context, passage });
+  const related = fact ? listCommonPassages(context.listing) : article.passages;
+  return {
+    ...(fact ? { kind: 'trailer', ...fact } : { kind: 'article', ...content }),
+    passageId: id,
+    article,
+    suggestions: listHeadings(related.filter((other) => other !== passage)),
+  };
+}
+
+function findReply(question, trailer) {
   const courtesy = COURTESIES.find(([pattern]) => pattern.test(question));
-  if (courtesy)
-    return { kind: 'courtesy', text: courtesy[1], suggestions: openingQuestions(listing) };
+  if (courtesy) {
+    const suggestions = listOpeningQuestions(trailer.listing);
+    return { kind: 'courtesy', text: courtesy[1], suggestions };
+  }
+  const suggested = PASSAGES.find(({ heading }) => heading === question);
+  if (suggested) return buildAnswer(suggested, { ...trailer, question: '', tokens: [] });
 
-  const matches = (listing ? matchArticlesAndFacts : matchArticles)(question);
-  const [best] = matches;
-  const fact = closeToBest(matches, FACT_PREFERRED_WITHIN).find(({ passage }) => passage.answer);
-  if (fact?.confidence >= Math.max(SURE_ENOUGH, best.confidence)) {
-    const { answer, slug } = fact.passage;
-    return {
-      kind: 'trailer',
-      ...answer(listing),
-      article: findArticle(slug),
-      suggestions: othersAmong(TRAILER_FACTS, fact.passage),
-    };
-  }
-  if (best.confidence >= SURE_ENOUGH) {
-    const { asks, ...shown } = best.passage;
-    const article = findArticle(best.article.slug);
-    return {
-      kind: 'article',
-      ...shown,
-      article,
-      suggestions: othersAmong(article.passages, best.passage),
-    };
-  }
-  const near = matches.filter((match) => match.confidence >= WORTH_SUGGESTING);
-  return { kind: 'none', text: NO_ANSWER, suggestions: near.map(({ passage }) => passage.heading) };
+  const { tokens, matches } = matchQuestion(question, { hasListing: Boolean(trailer.listing) });
+  const { answer, candidates } = decideOutcome(matches);
+  if (answer) return buildAnswer(answer, { ...trailer, question, tokens });
+  if (candidates.length === 0) return { kind: 'none', text: NO_ANSWER_TEXT, suggestions: [] };
+  return { kind: 'unsure', text: UNSURE_TEXT, suggestions: listHeadings(candidates) };
 }
 
 /**
- * `{ kind, heading?, text, steps?, points?, article?, suggestions }`. `kind` is 'article', 'trailer'
- * (from the facts of `listing`), 'courtesy' or 'none'. Nothing `askedBefore` is suggested again.
+ * `{ kind, text, suggestions }`, and for an answer `{ passageId, article, heading?, steps?, points? }`.
+ * `kind` is 'article' or 'trailer' (from `listing`) for an answer, 'unsure' when `suggestions` are the
+ * likeliest meanings, 'none' or 'courtesy'. `dates` is the chosen `{ startDate, endDate }`, and
+ * `blocked` the listing's calendar. No follow-up question repeats one of `askedBefore`.
  */
-export function replyTo(question, { listing, askedBefore = [] } = {}) {
-  const reply = findReply(question, listing);
-  const fresh = reply.suggestions.filter((suggestion) => !askedBefore.includes(suggestion));
-  return { ...reply, suggestions: fresh.slice(0, SUGGESTION_COUNT) };
-}
-
-/** The articles for what is being typed, each with its best passage, as `{ article, passage }`. */
-export function searchHelp(text) {
-  const matches = closeToBest(
-    matchArticles(text, { stillTyping: true }),
-    RESULT_SHOWN_WITHIN,
-  ).filter(({ confidence }) => confidence >= WORTH_SUGGESTING);
-  return matches
-    .filter((match) => match === matches.find(({ article }) => article === match.article))
-    .slice(0, SEARCH_RESULT_COUNT);
+export function replyTo(question, { listing, dates, blocked, askedBefore = [] } = {}) {
+  const reply = findReply(question.slice(0, MAX_QUESTION_LENGTH), { listing, dates, blocked });
+  if (reply.kind === 'unsure') return reply;
+  const unasked = reply.suggestions.filter((suggestion) => !askedBefore.includes(suggestion));
+  return { ...reply, suggestions: unasked.slice(0, SUGGESTION_COUNT) };
 }
 
 /** A reply as plain text, for a support ticket. */
-export const replyAsText = ({ heading, text, steps = [], points = [] }) =>
+export const replyAsText = ({ kind, heading, text, steps = [], points = [], suggestions }) =>
   [
     heading,
     text,
     ...steps.map((step, index) => `${index + 1}. ${step}`),
-    ...points.map((point) => `• ${point}`),
+    ...(kind === 'unsure' ? suggestions : points).map((point) => `• ${point}`),
   ]
     .filter(Boolean)
     .join('\n');

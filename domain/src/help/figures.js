@@ -1,3 +1,4 @@
+import { REPORT_RETENTION_DAYS } from '../chat/index.js';
 import { ANSWER_HOURS } from '../claims/index.js';
 import { formatCount, formatPrice } from '../format/index.js';
 import { MAX_INSPECTION_PHOTOS, SIDES } from '../inspections/index.js';
@@ -18,6 +19,7 @@ import {
   RESPONSE_HOURS,
   STUCK_HOURS,
 } from '../trips/index.js';
+import { MIN_AGE_YEARS } from '../verification/index.js';
 
 const hours = (count) => formatCount(count, 'hour');
 const { standard, premium } = COVERAGE_TIERS;
@@ -27,6 +29,8 @@ const example = priceTrip(EXAMPLE_TRIP);
 
 /** Every figure of Towfolk's that Help prints, in words, from the constants that the rules use. */
 export const figures = {
+  minimumAge: String(MIN_AGE_YEARS),
+  reportRetention: formatCount(REPORT_RETENTION_DAYS, 'day'),
   searchRadius: formatCount(SEARCH_RADIUS_MI, 'mile'),
   responseTime: hours(RESPONSE_HOURS),
   bookAhead: formatCount(MAX_MONTHS_AHEAD, 'month'),

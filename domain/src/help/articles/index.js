@@ -8,6 +8,7 @@ import coverage from './coverage.js';
 import damageClaims from './damageClaims.js';
 import declinedCards from './declinedCards.js';
 import drivingWithATrailer from './drivingWithATrailer.js';
+import dumpAndBoatTrailers from './dumpAndBoatTrailers.js';
 import findingATrailer from './findingATrailer.js';
 import hitchingUp from './hitchingUp.js';
 import holdsAndCharges from './holdsAndCharges.js';
@@ -26,18 +27,27 @@ import privacyAndMessages from './privacyAndMessages.js';
 import reportingAndBlocking from './reportingAndBlocking.js';
 import requesting from './requesting.js';
 import reviews from './reviews.js';
+import trailerDetails from './trailerDetails.js';
+import whoCanRent from './whoCanRent.js';
 import yourAccount from './yourAccount.js';
 
 /**
  * An article is `{ slug, title, summary, passages }`. A passage answers one question and stands
- * alone: `{ heading, illustration?, text, steps?, points?, asks }`, where `asks` are other ways to
- * put the question, which are searched and never shown.
+ * alone: `{ id, heading, illustration?, text, steps?, points?, forTrailer?, covers?, asks }`.
+ * docs/assistant.md describes each field.
  */
 export const HELP_TOPICS = [
   {
     id: 'renting',
     name: 'Renting',
-    articles: [findingATrailer, requesting, changingDates, cancellationsAndRefunds],
+    articles: [
+      findingATrailer,
+      trailerDetails,
+      whoCanRent,
+      requesting,
+      changingDates,
+      cancellationsAndRefunds,
+    ],
   },
   {
     id: 'paying',
@@ -57,7 +67,7 @@ export const HELP_TOPICS = [
   {
     id: 'towing',
     name: 'Towing safely',
-    articles: [canITowIt, hitchingUp, loading, drivingWithATrailer],
+    articles: [canITowIt, hitchingUp, loading, drivingWithATrailer, dumpAndBoatTrailers],
   },
   {
     id: 'hosting',
@@ -82,3 +92,10 @@ export const ARTICLES = HELP_TOPICS.flatMap((topic) => topic.articles);
 export const findArticle = (slug) => ARTICLES.find((article) => article.slug === slug);
 
 export const topicOf = (article) => HELP_TOPICS.find((topic) => topic.articles.includes(article));
+
+export const PASSAGES = ARTICLES.flatMap((article) => article.passages);
+
+export const findPassage = (id) => PASSAGES.find((passage) => passage.id === id);
+
+export const findArticleOf = (passage) =>
+  ARTICLES.find((article) => article.passages.includes(passage));

@@ -4,6 +4,7 @@ export default {
   summary: 'What works offline, and what waits.',
   passages: [
     {
+      id: 'offline',
       heading: 'What works when I’m offline?',
       text: 'Trips, addresses, phone numbers and conversations that you’ve opened stay readable, and so does all of Help. Open your trip once before you head out. Booking, accepting and cancelling need a connection.',
       asks: [
@@ -15,18 +16,33 @@ export default {
         'it says I’m offline',
         'no bars out in the country',
         'no phone service',
+        'will it work with no cell service',
+        'can I see the address offline',
+        'I’ll be in a dead zone',
+        'do I need internet to use the app',
+        'does it work offline',
+        'what if I have no service',
+        'does the app work without data',
       ],
     },
     {
+      id: 'offline-inspection',
       heading: 'Can I do an inspection with no signal?',
-      text: 'Yes. Take the photos and confirm as usual. Everything is kept on your phone, even if the app closes, and is sent when Towfolk is open and back online. If you both record one, they’re joined and you each confirm the result.',
+      text: 'Yes, at pickup and at return. Take the photos and confirm as usual. Everything is kept on your phone, even if the app closes, and is sent when Towfolk is open and back online. If you both record one, they’re joined and you each confirm the result.',
       asks: [
         'my photos won’t upload',
         'will I lose my pictures if the connection drops',
         'the upload is stuck',
+        'no service at the pickup spot, can we still do photos',
+        'inspection pictures stuck uploading',
+        'can I record the return offline',
+        'photo upload failed',
+        'no signal at the ranch for the inspection',
+        'theres no signal where we’re meeting, will the inspection work',
       ],
     },
     {
+      id: 'unsent-message',
       heading: 'Why hasn’t my message been sent?',
       text: 'It’s queued until your phone reaches Towfolk, and then it goes out once and in order. If something can’t be sent at all, the app says why and lets you fix or discard it.',
       asks: [
@@ -34,6 +50,9 @@ export default {
         'what does queued mean',
         'it says waiting to send',
         'my text didn’t go through or get delivered',
+        'message stuck on sending',
+        'chat failed to send',
+        'why is there a clock next to my message',
       ],
     },
   ],

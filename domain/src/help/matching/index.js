@@ -1,49 +1,79 @@
-import { bodyOf, createRanker, phrasingsOf } from './ranking.js';
-import { readIdeas, splitWords } from './reading.js';
+import { ExampleIndex } from './exampleIndex.js';
+import { extractFeatures, getBroadTerm } from './features.js';
 import { createSpeller } from './spelling.js';
+import { splitWords, tokenizeWords, UNKNOWN_WORD } from './tokens.js';
 
 export const MAX_QUESTION_LENGTH = 500;
 
-// How much each kind of idea counts in judging whether an answer fits. A word that Help never
-// uses is the best sign that a question is about something else.
-const IMPORTANCE = { weak: 0, plain: 0.6, topical: 1, foreign: 1.2 };
-// A long, chatty question is understood once this much of it is, whatever else it says.
-const ENOUGH_EXPLAINED = 5;
-const NEARLY_VERBATIM = 0.85;
-const CANDIDATE_COUNT = 20;
+// Fitted by softmax regression on questions that were not yet among the examples.
+const SIGNAL_WEIGHTS = { likelihood: 1, similarity: 11, keyword: 2, coverage: 3, frequency: 1.85 };
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-const importanceOf = ({ weight }) => IMPORTANCE[weight];
-const bestFirst = (a, b) => b.score - a.score;
+const getBody = ({ text = '', steps = [], points = [] }) => [text, ...steps, ...points].join(' ');
 
-const textsOf = ({ title, passages }) => [
-  title,
-  ...passages.flatMap(phrasingsOf),
-  ...passages.map(bodyOf),
-];
+const measureCoverage = (terms, vocabulary) =>
+  terms.length ? terms.filter((term) => vocabulary.has(term)).length / terms.length : 1;
+
+const weighSignals = (signals) =>
+  Object.entries(SIGNAL_WEIGHTS).reduce((sum, [name, weight]) => sum + weight * signals[name], 0);
+
+/** Sorts by `score`, and adds each match's softmax `probability`. */
+function rankMatches(matches) {
+  matches.sort((a, b) => b.score - a.score);
+  const odds = matches.map(({ score }) => Math.exp(score - matches[0].score));
+  const total = odds.reduce((sum, value) => sum + value);
+  return matches.map((match, index) => ({ ...match, probability: odds[index] / total }));
+}
 
 /**
- * Gives a function from a question to its likeliest passages, best first, each as
- * `{ article, passage, score, confidence }`. Confidence is the share of the question explained.
+ * Indexes `passages`, yielding after each small step. Returns a function from a question to
+ * `{ tokens, matches }`, where `matches` has every passage (none if no word is known), most probable first, as
+ * `{ passage, probability, coverage }`. `coverage` is the share of the question's content words that
+ * the passage or its examples use. `getBias(passage)` is added to a passage's log-odds.
  */
-export function createMatcher(articles) {
-  // Built on the first question, so that they cost nothing at launch.
-  let speller, rank;
+export function* buildMatcher(passages) {
+  const index = new ExampleIndex(passages.length);
+  const vocabularies = passages.map(() => new Set());
+  const allWords = [];
 
-  return (question, { stillTyping = false } = {}) => {
-    speller ??= createSpeller(articles.flatMap(textsOf));
-    rank ??= createRanker(articles);
-    const typed = splitWords(question.slice(0, MAX_QUESTION_LENGTH));
-    if (stillTyping && typed.length) typed.push(speller.complete(typed.pop()));
-    const words = typed.map(speller.correct);
-    const ideas = readIdeas(words, speller.knows);
-    const toExplain = Math.min(ENOUGH_EXPLAINED, sum(ideas.map(importanceOf))) || 1;
+  function learnWords(text, classIndex) {
+    const words = splitWords(text);
+    const tokens = tokenizeWords(words);
+    allWords.push(...words);
+    for (const token of tokens) vocabularies[classIndex].add(getBroadTerm(token));
+    return tokens;
+  }
 
-    function weigh({ article, passage, score, likeness, fit }) {
-      const explained = sum(ideas.map((idea) => importanceOf(idea) * fit(idea))) / toExplain;
-      const confidence = likeness >= NEARLY_VERBATIM ? 1 : Math.min(1, explained);
-      return { article, passage, confidence, score: score + confidence };
+  for (const [classIndex, passage] of passages.entries()) {
+    learnWords(getBody(passage), classIndex);
+    for (const question of [passage.heading, ...passage.asks].filter(Boolean)) {
+      index.addExample(extractFeatures(learnWords(question, classIndex)), classIndex);
+      yield;
     }
-    return rank(words, ideas).sort(bestFirst).slice(0, CANDIDATE_COUNT).map(weigh).sort(bestFirst);
+  }
+  yield* index.measureExamples();
+  const speller = createSpeller(allWords);
+
+  return (question, { isPartial = false, getBias = () => 0 } = {}) => {
+    const words = splitWords(question.slice(0, MAX_QUESTION_LENGTH));
+    if (isPartial && words.length) words.push(speller.completeWord(words.pop()));
+    const tokens = tokenizeWords(words.map(speller.correctWord));
+    const contentTokens = tokens.filter(({ role }) => role === 'content');
+    const contentTerms = contentTokens.map(getBroadTerm);
+    const keywordShares = index.scoreKeywords(contentTokens.map(({ term }) => term));
+    if (tokens.every(({ term }) => term === UNKNOWN_WORD)) return { tokens, matches: [] };
+    const features = extractFeatures(tokens);
+    const likelihoods = index.scoreLikelihood(features);
+    const similarities = index.scoreSimilarity(features);
+    const matches = passages.map((passage, classIndex) => {
+      const signals = {
+        likelihood: likelihoods[classIndex],
+        similarity: similarities[classIndex],
+        keyword: keywordShares[classIndex],
+        coverage: measureCoverage(contentTerms, vocabularies[classIndex]),
+        frequency: Math.log(index.classSizes[classIndex]),
+      };
+      return { passage, ...signals, score: weighSignals(signals) + getBias(passage) };
+    });
+    return { tokens, matches: rankMatches(matches) };
   };
 }

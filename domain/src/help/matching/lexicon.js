@@ -1,71 +1,58 @@
-const words = (list) => list.trim().split(/\s+/);
+const createWordSet = (list) => new Set(list.trim().split(/\s+/));
 
-/** Dropped before anything else, so "hook it up" reads as "hook up". */
-export const STOP_WORDS = words(`
-  a an the i im ive ill me my mine myself we us our you your youre yours yall he hes him his she
-  shes her they theyre them their it its itself this that thats these those there theres here is am
-  are was were be been being do does did doing have has had having will would shall should could can
-  may might and or but so if then than as at of with by from about just really very also too
-  please kindly hi hello hey ok okay um uh oh well actually basically literally like some any
-  whats hows guys lol
+/** Removed from every text. */
+export const FILLER_WORDS = createWordSet(`
+  a an the just really very also please kindly hi hello hey howdy yo um uh oh hmm actually basically
+  literally honestly so lol thanks thank sorry quick wondering curious bro sir exactly maybe probably
+  usually typically roughly approximately like some btw anyway pretty kinda actual realistically
+  generally normally currently wtf omg ugh damn yeah yep man folks perhaps possibly totally
 `);
 
-/** They tell two answers apart ("when", "why"), but are no sign that a question is about Towfolk. */
-export const WEAK_WORDS = words(`
-  what when where why who which how much many long far not no never cant cannot wont dont doesnt
-  didnt isnt arent wasnt hasnt havent wouldnt to for in on into onto up down out off over under back
-  away through after before while until still already again yet now ever even only all each every
-  other another more most less same one two three couple few get gets getting got go goes going gone
-  went come comes came take takes took make makes made put give gave need needs want wants know say
-  says saying said tell told think try trying tried use using used see look looks let supposed
-  happen happens work works thing things stuff something anything someone somebody anyone way good
-  best better new old big right able possible mean means question wondering
+/** A phrase may span them, so "hook it up" matches "hook up". */
+export const STOP_WORDS = createWordSet(`
+  i me my myself we us our you your yours he him his she her they them their it its this that these
+  those there here is am are was were be been being do does did doing have has had having will would
+  shall should could can may might and or but if then than as at of with by from about any
 `);
 
-/** Texting spellings that are too far from the word for spelling correction. */
+/** They tell two passages apart ("when", "why"), but say nothing about the subject. */
+export const WEAK_WORDS = createWordSet(`
+  what when where why who which how much many not no never to for in on into onto up down out off
+  over under back away through after before while until still already again yet now ever even only
+  all each every other another more most less same one get gets getting got go goes going gone went
+  come comes came take takes took make makes made put give gave need needs needed want wants wanted
+  know say says saying said tell told think try trying tried use using used see look looks let
+  supposed happen happens thing things something anything someone somebody anyone way good ok okay
+  alright fine well right able possible mean means question because too sure else whether since
+  once both either lot bit little enough plan planning hoping thinking problem cool big
+  coming whole supposed keeps looking having along around rather chance able ago
+`);
+
+/** Contractions, and texting spellings that are too far from the word for spelling correction. */
 export const SHORTHAND = new Map(
-  Object.entries({
-    acct: 'account',
-    addy: 'address',
-    abt: 'about',
-    asap: 'right now',
-    b4: 'before',
-    bc: 'because',
-    cc: 'card',
-    cuz: 'because',
-    dl: 'license',
-    gonna: 'going to',
-    gotta: 'have to',
-    hr: 'hour',
-    hrs: 'hours',
-    idk: 'dont know',
-    kinda: 'kind of',
-    lbs: 'pounds',
-    msg: 'message',
-    msgs: 'messages',
-    n: 'and',
-    pls: 'please',
-    plz: 'please',
-    ppl: 'people',
-    pw: 'password',
-    r: 'are',
-    rn: 'right now',
-    tho: 'but',
-    thru: 'through',
-    tmrw: 'tomorrow',
-    trlr: 'trailer',
-    txt: 'text',
-    u: 'you',
-    ur: 'your',
-    w: 'with',
-    wanna: 'want to',
-    wat: 'what',
-    wen: 'when',
-    wheres: 'where',
-    whens: 'when',
-    whos: 'who',
-    wknd: 'weekend',
-    wut: 'what',
-    y: 'why',
-  }),
+  `abt=about, acct=account, addy=address, amt=amount, arent=are not, asap=right now, avail=available,
+  b4=before, bc=because, bout=about, cannot=can not, cant=can not, cc=card, couldnt=could not,
+  cuz=because, da=the, didnt=did not, dims=dimensions, dis=this, dl=license, dmg=damage,
+  doesnt=does not, dont=do not, em=them, gonna=going to, gotta=have to, hasnt=has not,
+  havent=have not, hes=he is, hows=how is, hr=hour, hrs=hours, hw=how, idk=do not know,
+  ill=i will, im=i am, incl=included, info=information, ins=insurance, isnt=is not, itll=it will,
+  ive=i have, lb=pounds, lbs=pounds, mi=miles, mins=minutes, msg=message, msgs=messages, n=and,
+  nite=night, pic=photo, pics=photos, pls=please, plz=please, pmt=payment, ppl=people, pw=password,
+  r=are, req=request, rn=right now, sat=saturday, shes=she is, thats=that is, theres=there is,
+  theyre=they are, tho=but, thru=through, thx=thanks, til=until, till=until, tmr=tomorrow,
+  tmrw=tomorrow, trlr=trailer, txt=text, u=you, ur=your, w=with, wanna=want to, wasnt=was not,
+  wat=what, wats=what is, wen=when, whatll=what will, whats=what is, whens=when is, wheres=where is,
+  whos=who is, wk=week, wkend=weekend, elec=electric, yds=yards,
+  yd=yard, guys=you, ud=you would, itd=it would, wld=would, cud=could, cn=can, hv=have, wht=what,
+  wknd=weekend, wks=weeks, wont=will not, wouldnt=would not, wt=weight,
+  wut=what, wuts=what is, y=why, ya=you, yall=you, youre=you are, yr=year, yrs=years`
+    .split(/,\s+/)
+    .map((entry) => entry.split('='))
+    .map(([shorthand, words]) => [shorthand, words.split(' ')]),
+);
+
+export const NUMBER_WORDS = new Map(
+  'two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen'
+    .split(' ')
+    .map((word, index) => [word, index + 2]),
 );

@@ -1,41 +1,49 @@
 import editDistance from 'damerau-levenshtein';
-import { stemmer } from 'stemmer';
-import { STOP_WORDS, WEAK_WORDS } from './lexicon.js';
-import { splitWords } from './reading.js';
-import { SYNONYMS } from './synonyms.js';
+import { CONCEPTS } from './concepts.js';
+import { FILLER_WORDS, STOP_WORDS, WEAK_WORDS } from './lexicon.js';
+import { getStem, splitWords, UNKNOWN_WORD } from './tokens.js';
 
-// A short word is one slip away from too many others.
-const slipsAllowedIn = ({ length }) => (length < 4 ? 0 : length < 7 ? 1 : 2);
+// A short word is one edit away from too many others.
+const getMaxEdits = ({ length }) => (length < 3 ? 0 : length < 8 ? 1 : 2);
 
-// Trading a letter of a short word usually gives another real word, which is no slip at all.
-const couldBeSlipOf = (known, word) =>
-  known[0] === word[0] && (word.length > 5 || [...word].every((letter) => known.includes(letter)));
+const removeVowels = (word) => word.replace(/[aeiouy]/g, '');
 
-/** A speller that knows the words of `texts` and of the lexicon. */
-export function createSpeller(texts) {
+// Replacing a consonant of a short word usually gives another real word, which is no typo.
+const isPlausibleTypo = (word, known) =>
+  known[0] === word[0] &&
+  (word.length > 6 ||
+    (word.length > 4 && removeVowels(word) === removeVowels(known)) ||
+    [...word].every((letter) => known.includes(letter)));
+
+/** A speller that knows `words` and the words of the lexicon and the concepts. */
+export function createSpeller(words) {
   const counts = new Map();
-  const everyText = [...texts, ...Object.values(SYNONYMS), ...STOP_WORDS, ...WEAK_WORDS];
-  for (const word of everyText.flatMap(splitWords)) counts.set(word, (counts.get(word) ?? 0) + 1);
-  const commonestFirst = [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
-  const stems = new Set(commonestFirst.map(stemmer));
-  const knows = (word) => stems.has(stemmer(word));
+  const conceptWords = splitWords(Object.values(CONCEPTS).join(' '));
+  for (const word of [...words, ...conceptWords, ...FILLER_WORDS, ...STOP_WORDS, ...WEAK_WORDS]) {
+    counts.set(word, (counts.get(word) ?? 0) + 1);
+  }
+  const wordsByFrequency = [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
+  const stems = new Set(wordsByFrequency.map(getStem));
 
-  /** The nearest known word with the same first letter, or the word as it is. */
-  function correct(word) {
-    if (knows(word) || /\d/.test(word)) return word;
-    let nearest = { word, steps: slipsAllowedIn(word) + 1 };
-    for (const known of commonestFirst) {
-      if (Math.abs(known.length - word.length) >= nearest.steps || !couldBeSlipOf(known, word))
-        continue;
+  /** The nearest known word with the same first letter, or else UNKNOWN_WORD. */
+  function correctWord(word) {
+    if (stems.has(getStem(word))) return word;
+    if (word.endsWith('in') && stems.has(getStem(`${word}g`))) return `${word}g`;
+    let nearest = { word: UNKNOWN_WORD, steps: getMaxEdits(word) + 1 };
+    for (const known of wordsByFrequency) {
+      if (Math.abs(known.length - word.length) >= nearest.steps) continue;
+      if (!isPlausibleTypo(word, known)) continue;
       const { steps } = editDistance(word, known);
       if (steps < nearest.steps) nearest = { word: known, steps };
     }
     return nearest.word;
   }
 
-  /** The likeliest ending of a word that is still being typed. */
-  const complete = (start) =>
-    counts.has(start) ? start : (commonestFirst.find((word) => word.startsWith(start)) ?? start);
+  /** The most frequent word that begins with `prefix`. */
+  const completeWord = (prefix) =>
+    counts.has(prefix)
+      ? prefix
+      : (wordsByFrequency.find((word) => word.startsWith(prefix)) ?? prefix);
 
-  return { correct, complete, knows };
+  return { correctWord, completeWord };
 }

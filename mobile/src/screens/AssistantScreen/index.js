@@ -1,20 +1,18 @@
 import { useRef } from 'react';
 import { Screen } from '../../components/layout';
 import { Button, Chip, Column } from '../../components/ui';
-import { useTrailer } from '../../hooks/useTrailer';
 import { space } from '../../theme';
 import { styles } from './AssistantScreen.styles';
 import { Exchange } from './components/Exchange';
 import { Greeting } from './components/Greeting';
 import { QuestionBox } from './components/QuestionBox';
 import { useAssistant } from './useAssistant';
+import { useTrailerContext } from './useTrailerContext';
 
 export function AssistantScreen({ route }) {
-  const listingId = route.params?.listingId;
-  // Until the trailer loads, or without signal, the assistant still answers from Help.
-  const listing = useTrailer(listingId, { enabled: Boolean(listingId) }).data;
+  const trailer = useTrailerContext(route.params?.listingId);
   const scroller = useRef(null);
-  const { exchanges, suggestions, ask, support } = useAssistant(listing);
+  const { exchanges, suggestions, ask, support } = useAssistant(trailer);
   // A long answer is read from its start, so the newest question goes to the top.
   const scrollHere = ({ nativeEvent }) =>
     scroller.current.scrollTo({ y: nativeEvent.layout.y - space.sm });
@@ -34,11 +32,12 @@ export function AssistantScreen({ route }) {
   );
   return (
     <Screen title="Assistant" scrollRef={scroller} footer={footer}>
-      <Greeting listing={listing} />
+      <Greeting listing={trailer.listing} />
       {exchanges.map((exchange, index) => (
         <Exchange
           key={index}
           {...exchange}
+          onAsk={ask}
           onLayout={index === exchanges.length - 1 ? scrollHere : undefined}
         />
       ))}

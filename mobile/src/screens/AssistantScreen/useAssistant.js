@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
-import { openingQuestions, replyAsText, replyTo } from '@towfolk/domain/help';
+import { listOpeningQuestions, replyAsText, replyTo } from '@towfolk/domain/help';
 import { MAX_TRANSCRIPT_TURNS } from '@towfolk/domain/support';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useOnceSignedIn } from '../../hooks/useOnceSignedIn';
+import { usePreparedHelpMatcher } from '../../hooks/usePreparedHelpMatcher';
 import { useTicketOpener } from '../../hooks/useTicketOpener';
 
 // A listing's rules can outrun a message. The cut must not leave half of an emoji.
@@ -19,7 +20,8 @@ const transcriptOf = (exchanges) =>
     ])
     .slice(-MAX_TRANSCRIPT_TURNS);
 
-export function useAssistant(listing) {
+export function useAssistant({ listing, dates, blocked }) {
+  usePreparedHelpMatcher();
   const navigation = useNavigation();
   const [exchanges, setExchanges] = useState([]);
   const ticket = useTicketOpener();
@@ -31,14 +33,17 @@ export function useAssistant(listing) {
 
   function ask(question) {
     const askedBefore = exchanges.flatMap((earlier) => [earlier.question, earlier.reply.heading]);
-    const reply = replyTo(question, { listing, askedBefore });
+    const reply = replyTo(question, { listing, dates, blocked, askedBefore });
     setExchanges([...exchanges, { question, reply }]);
     AccessibilityInfo.announceForAccessibility(reply.text);
   }
 
+  const lastReply = exchanges.at(-1)?.reply;
+  const suggestions = lastReply?.suggestions ?? listOpeningQuestions(listing);
   return {
     exchanges,
-    suggestions: exchanges.at(-1)?.reply.suggestions ?? openingQuestions(listing),
+    // An unsure reply lists its suggestions in its own bubble.
+    suggestions: lastReply?.kind === 'unsure' ? [] : suggestions,
     ask,
     support: {
       busy: handover.busy,

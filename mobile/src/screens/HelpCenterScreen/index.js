@@ -4,6 +4,7 @@ import { TextBox } from '../../components/form';
 import { WaysToAsk } from '../../components/help/WaysToAsk';
 import { Screen } from '../../components/layout';
 import { Column, IconButton, Illustration, Row, Section, Text } from '../../components/ui';
+import { usePreparedHelpMatcher } from '../../hooks/usePreparedHelpMatcher';
 import { SearchResults } from './components/SearchResults';
 import { TopicList } from './components/TopicList';
 import { styles } from './HelpCenterScreen.styles';
@@ -11,6 +12,7 @@ import { styles } from './HelpCenterScreen.styles';
 const SHORTEST_SEARCH = 2;
 
 export function HelpCenterScreen() {
+  usePreparedHelpMatcher();
   const [typed, setTyped] = useState('');
   const sought = useDeferredValue(typed.trim());
   const clear = (

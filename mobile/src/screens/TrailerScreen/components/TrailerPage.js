@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Pending, Screen } from '../../../components/layout';
 import { TrailerDetails } from '../../../components/listing/TrailerDetails';
 import { TrailerReviews } from '../../../components/reviews/TrailerReviews';
+import { useDatesInRoute } from '../../../hooks/useDatesInRoute';
 import { useTrailerCalendar } from '../../../hooks/useTrailer';
 import { useViewer } from '../../../stores/session';
 import { useStyles } from '../TrailerScreen.styles';
-import { useDatesInRoute } from '../useDatesInRoute';
 import { FloatingBar } from './FloatingBar';
 import { OwnerFooter, OwnerNotice } from './OwnerTools';
 import { ReportButton } from './ReportButton';
@@ -17,12 +17,14 @@ export function TrailerPage({ listing, asOwner }) {
   const isOwn = useViewer()?.id === listing.ownerId;
   const calendar = useTrailerCalendar(listing.id, { asOwner });
   const listingProps = { listing, blocked: calendar.data?.blocked, dates: useDatesInRoute() };
+  const [pickedDates] = listingProps.dates;
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
     // A browser reports a covered screen as scrolled to its top.
     if (layoutMeasurement.height > 0) scrolled.value = contentOffset.y;
   });
-  const open = (screen) => () => navigation.navigate(screen, { listingId: listing.id });
+  const open = (screen, params) => () =>
+    navigation.navigate(screen, { listingId: listing.id, ...params });
 
   return (
     <Screen
@@ -42,7 +44,7 @@ export function TrailerPage({ listing, asOwner }) {
           notice={isOwn && <OwnerNotice listing={listing} />}
           reviews={listing.status !== 'draft' && <TrailerReviews listingId={listing.id} />}
           onMessageOwner={isOwn ? undefined : open('MessageOwner')}
-          onAskAssistant={asOwner ? undefined : open('Assistant')}
+          onAskAssistant={asOwner ? undefined : open('Assistant', pickedDates)}
         >
           {!isOwn && <ReportButton listingId={listing.id} />}
         </TrailerDetails>

@@ -1,0 +1,94 @@
+import { stemmer } from 'stemmer';
+import { CONCEPTS, PARENT_CONCEPTS } from './concepts.js';
+import { FILLER_WORDS, NUMBER_WORDS, SHORTHAND, STOP_WORDS, WEAK_WORDS } from './lexicon.js';
+
+/** Replaces a word that Help never uses. An example may hold it too: "does it have a ___". */
+export const UNKNOWN_WORD = '___';
+
+const MAX_PHRASE_LENGTH = 3;
+const OWN_TRAILER =
+  /\b(?:my|our) (?:(?:own|old|utility|dump|enclosed|horse|boat|car|cargo|equipment) )?(?:trailers?|hauler|flatbed)\b/g;
+
+/** Lowercase words, with shorthand spelled out and every number as `#`. */
+export function splitWords(text) {
+  const normalized = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\bi['‘’]d\b|\bid(?= (?:like|rather|love)\b)/g, 'i would')
+    .replace(/[\u0300-\u036f'‘’]/g, '')
+    .replace(/\be-mail/g, 'email')
+    .replace(/\d ?[ap]\.?m\b/g, '0 oclock')
+    .replace(/%/g, ' percent ')
+    .replace(/\$/g, ' dollar ')
+    .replace(OWN_TRAILER, 'mytrailer');
+  return (normalized.match(/\bb4\b|___|[a-z]+|\d+(?:[.,:]\d+)*/g) ?? []).flatMap((word) => {
+    const isNumber = NUMBER_WORDS.has(word) || (/^\d/.test(word) && word !== '1099');
+    return isNumber ? '#' : (SHORTHAND.get(word) ?? word);
+  });
+}
+
+const stemsByWord = new Map();
+
+export function getStem(word) {
+  if (!stemsByWord.has(word)) stemsByWord.set(word, stemmer(word));
+  return stemsByWord.get(word);
+}
+
+function indexConcepts() {
+  const entries = Object.entries(CONCEPTS).flatMap(([concept, phrases]) =>
+    phrases.split(/,\s+/).map((phrase) => [phrase.split(' ').map(getStem).join(' '), concept]),
+  );
+  const prefixes = entries.flatMap(([phrase]) =>
+    phrase.split(' ').map((_, index, stems) => stems.slice(0, index + 1).join(' ')),
+  );
+  return { conceptsByPhrase: new Map(entries), prefixes: new Set(prefixes) };
+}
+
+let conceptIndex;
+
+/** The longest phrase that begins at `start`, as `{ concept, end }`, or null. */
+function matchPhrase(words, start) {
+  const { conceptsByPhrase, prefixes } = (conceptIndex ??= indexConcepts());
+  const lastIndex = Math.min(words.length - 1, start + MAX_PHRASE_LENGTH);
+  let match = null;
+  let phrase = '';
+  for (let index = start; index <= lastIndex; index += 1) {
+    const extended = `${phrase} ${getStem(words[index])}`.trim();
+    if (prefixes.has(extended)) {
+      phrase = extended;
+      const concept = conceptsByPhrase.get(phrase);
+      if (concept) match = { concept, end: index + 1 };
+    } else if (!phrase || !STOP_WORDS.has(words[index])) {
+      break;
+    }
+  }
+  return match;
+}
+
+function getWordRole(word) {
+  if (STOP_WORDS.has(word)) return 'stop';
+  return WEAK_WORDS.has(word) || word.length === 1 ? 'weak' : 'content';
+}
+
+/**
+ * Groups words into `{ term, stems, role, parent? }`. `term` is `~concept`, or else the word's stem,
+ * and `role` is 'stop', 'weak' or 'content'.
+ */
+export function tokenizeWords(allWords) {
+  const words = allWords.filter((word) => !FILLER_WORDS.has(word));
+  const tokens = [];
+  for (let start = 0; start < words.length;) {
+    const { concept, end } = matchPhrase(words, start) ?? { end: start + 1 };
+    const stems = words.slice(start, end).map(getStem);
+    const parent = PARENT_CONCEPTS[concept];
+    tokens.push(
+      concept
+        ? { term: `~${concept}`, stems, role: 'content', parent: parent && `~${parent}` }
+        : { term: stems[0], stems, role: getWordRole(words[start]) },
+    );
+    start = end;
+  }
+  return tokens;
+}
+
+export const tokenizeText = (text) => tokenizeWords(splitWords(text));

@@ -1,0 +1,84 @@
+import { BRAKES, describeSpecs, GEAR, HITCHES, PLUGS, TRAILER_TYPES } from '../../catalog/index.js';
+import { formatCount, formatPounds } from '../../format/index.js';
+import { tonguePercentOf } from '../../towing/index.js';
+import { tokenizeText } from '../matching/tokens.js';
+import { describeUnlisted, joinSentences, prependToPassage, quoteSentences } from './wording.js';
+
+const describeIncluded = ({ gear }, gearId) =>
+  `A ${GEAR[gearId].toLowerCase()} ${gear.includes(gearId) ? 'is included' : 'isn’t listed as included'}.`;
+
+export const describeHitch = ({ listing }) => ({
+  text: `It takes a ${HITCHES[listing.hitch].toLowerCase()} hitch, and yours must match exactly. ${describeIncluded(listing, 'ball_mount')}`,
+});
+
+export const describePlug = ({ listing }) => ({
+  text: joinSentences(
+    listing.plug
+      ? `It has a ${PLUGS[listing.plug]} plug, so any other socket needs an adapter.`
+      : describeUnlisted('its plug'),
+    describeIncluded(listing, 'plug_adapter'),
+    listing.brakes === 'electric' && 'Its electric brakes work only from a 7-way socket.',
+  ),
+});
+
+export function describeBrakes({ listing: { brakes } }) {
+  if (!brakes) return { text: describeUnlisted('its brakes') };
+  if (brakes === 'none') {
+    return { text: 'It has no brakes of its own, so you don’t need a controller.' };
+  }
+  const needs = brakes === 'electric' ? 'a brake controller and a 7-way plug' : 'no controller';
+  return { text: `It has ${BRAKES[brakes].toLowerCase()} brakes, which need ${needs}.` };
+}
+
+export const describeAxles = ({ listing: { axles } }) => ({
+  text: axles ? `It has ${formatCount(axles, 'axle')}.` : describeUnlisted('its axles'),
+});
+
+export const describeWeight = ({ listing: { emptyWeightLb, capacityLb } }) => ({
+  text: emptyWeightLb
+    ? `It weighs ${formatPounds(emptyWeightLb)} empty and carries up to ${formatPounds(capacityLb)}, so it’s ${formatPounds(emptyWeightLb + capacityLb)} fully loaded. That is usually its GVWR; its plate has the exact rating.`
+    : `${describeUnlisted('its empty weight or GVWR')} It carries up to ${formatPounds(capacityLb)}.`,
+});
+
+export const describeWeightRatings = ({ listing, passage }) =>
+  prependToPassage(
+    `${describeWeight({ listing }).text} Allow for up to ${tonguePercentOf(listing.hitch)}% of its loaded weight on the hitch.`,
+    passage,
+  );
+
+export function describeTowNeeds({ listing }) {
+  const { emptyWeightLb, capacityLb, hitch, plug } = listing;
+  return {
+    text: 'That depends on your vehicle’s tow rating, which is in its manual. Add your vehicle in Profile, and this trailer’s page checks it for you. You need:',
+    points: [
+      emptyWeightLb
+        ? `A tow rating of ${formatPounds(emptyWeightLb)} plus your load, or ${formatPounds(emptyWeightLb + capacityLb)} with the trailer full`
+        : `A tow rating for your load, up to ${formatPounds(capacityLb)}, plus the trailer’s empty weight, which the host hasn’t listed`,
+      `A ${HITCHES[hitch].toLowerCase()} hitch`,
+      plug && `A socket for its ${PLUGS[plug]} plug`,
+      listing.brakes === 'electric' && 'A brake controller',
+    ].filter(Boolean),
+  };
+}
+
+export function describeEquipment({ listing, tokens }) {
+  const items = [
+    ...describeSpecs(listing).map(({ label, text }) => `${label}: ${text}`),
+    ...listing.gear.map((id) => `${GEAR[id]}: Included`),
+  ];
+  const askedStems = tokens
+    .filter(({ term, parent }) => (parent ?? term) === '~accessory')
+    .flatMap(({ stems }) => stems);
+  const isAsked = ({ role, stems }) => role === 'content' && askedStems.includes(stems.at(-1));
+  const askedItems = items.filter((item) => tokenizeText(item).some(isAsked));
+  const { noun } = TRAILER_TYPES[listing.type];
+  return {
+    text: joinSentences(
+      quoteSentences('The host writes', listing.description, isAsked),
+      items.length
+        ? `This is all that’s listed for this ${noun}. If something isn’t here, don’t count on it without asking the host.`
+        : describeUnlisted(`any features or gear for this ${noun}`),
+    ),
+    points: [...new Set([...askedItems, ...items])],
+  };
+}

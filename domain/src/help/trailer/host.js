@@ -1,0 +1,60 @@
+import { formatCount, formatMonth } from '../../format/index.js';
+import {
+  describeUnlisted,
+  joinSentences,
+  prependToPassage,
+  quoteRules,
+  splitLines,
+} from './wording.js';
+
+const formatRating = ({ ratingAvg, ratingCount }) =>
+  `${ratingAvg.toFixed(1)} out of 5, from ${formatCount(ratingCount, 'review')}`;
+
+export function describeHost({ listing: { owner } }) {
+  if (!owner) return null;
+  return {
+    text: `It belongs to ${owner.name}, whom you can reach with Message owner on the trailer’s page.`,
+    points: [
+      owner.verified && 'ID verified by Towfolk',
+      owner.ratingCount ? `Rated ${formatRating(owner)}` : 'No reviews yet',
+      owner.tripCount && formatCount(owner.tripCount, 'completed trip'),
+      owner.createdAt && `Joined in ${formatMonth(owner.createdAt)}`,
+    ].filter(Boolean),
+  };
+}
+
+export const describeRatings = ({ listing }) => ({
+  text: joinSentences(
+    listing.ratingCount
+      ? `Renters rate this trailer ${formatRating(listing)}, which you can read on its page.`
+      : 'This trailer has no reviews yet.',
+    listing.owner?.ratingCount && `Its host is rated ${formatRating(listing.owner)}.`,
+  ),
+});
+
+export function describeRules({ listing: { rules, specs } }) {
+  const points = splitLines(rules);
+  if (specs.saltWater != null) {
+    points.push(specs.saltWater ? 'Salt water allowed.' : 'No salt water.');
+  }
+  return points.length
+    ? { text: 'These are the host’s rules. For anything else, message them.', points }
+    : { text: describeUnlisted('any rules') };
+}
+
+export const describeTravelRules = ({ listing, passage }) =>
+  prependToPassage(
+    quoteRules(listing, ['~state', '~region', '~distance', 'state', 'local', 'counti']),
+    passage,
+  );
+
+export const describeReturnRules = ({ listing, passage }) =>
+  prependToPassage(quoteRules(listing, ['~clean', '~return', '~empty']), passage);
+
+export const describeCondition = ({ listing }) => ({
+  text: joinSentences(
+    'A listing states its year, make, materials or upkeep only in the host’s own words. Check the photos, and message the host to be sure.',
+    listing.description && 'This is their description:',
+  ),
+  points: splitLines(listing.description),
+});

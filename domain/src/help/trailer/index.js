@@ -1,0 +1,7 @@
+// A passage's `forTrailer` takes `{ listing, dates?, blocked?, question, tokens, passage }` and
+// returns `{ text, points? }`, or null to show the passage itself.
+export * from './hardware.js';
+export * from './host.js';
+export * from './load.js';
+export * from './money.js';
+export * from './schedule.js';

@@ -1,0 +1,70 @@
+import { describeSpecs, specsOf, TRAILER_TYPES } from '../../catalog/index.js';
+import { formatCount, formatFeet, formatPounds } from '../../format/index.js';
+import { readCubicYards, readLengthFt, readWeightLb } from './quantities.js';
+import { describeUnlisted, joinSentences, quoteRules } from './wording.js';
+
+/** The length, the width and the type's own numeric specs, with those that the host left out. */
+function listMeasurements(listing) {
+  const stated = new Map(describeSpecs(listing).map(({ id, text }) => [id, text]));
+  return [
+    ['Length', formatFeet(listing.lengthFt)],
+    ['Deck width', listing.deckWidthIn && `${listing.deckWidthIn} in`],
+    ...specsOf(listing.type)
+      .filter(({ id, kind }) => kind === 'number' || id === 'hull')
+      .map(({ id, label }) => [label, stated.get(id)]),
+  ].map(([label, text]) => `${label}: ${text ?? 'not listed'}`);
+}
+
+export const describeSize = ({ listing }) => ({
+  text: joinSentences(
+    `These are this ${TRAILER_TYPES[listing.type].noun}’s measurements.`,
+    describeUnlisted('any others'),
+  ),
+  points: listMeasurements(listing),
+});
+
+function judgeWeight({ listing: { capacityLb }, question }) {
+  const weightLb = readWeightLb(question);
+  if (!weightLb) return null;
+  const excessLb = weightLb - capacityLb;
+  const verdict = excessLb > 0 ? `${formatPounds(excessLb)} too heavy` : 'within its capacity';
+  return `A load of ${formatPounds(weightLb)} is ${verdict}.`;
+}
+
+function judgeLength({ listing: { lengthFt, specs }, question }) {
+  const loadFt = readLengthFt(question);
+  const limitFt = specs.longestBoatFt ?? lengthFt;
+  return loadFt > limitFt && `${formatFeet(loadFt)} is longer than its ${formatFeet(limitFt)}.`;
+}
+
+function judgeVolume({ listing: { specs }, question }) {
+  const yards = readCubicYards(question);
+  const isTooMuch = specs.cubicYards && yards > specs.cubicYards;
+  return isTooMuch && `${formatCount(yards, 'yard')} is more than its box holds.`;
+}
+
+export function describeCapacity(context) {
+  const { listing, tokens } = context;
+  const cargoTerms = tokens.filter(({ parent }) => parent === '~cargo').map(({ term }) => term);
+  return {
+    text: joinSentences(
+      judgeWeight(context),
+      judgeLength(context),
+      judgeVolume(context),
+      `It carries up to ${formatPounds(listing.capacityLb)} of cargo, as long as your vehicle can tow that plus the trailer.`,
+      cargoTerms.includes('~material') && 'A cubic yard of gravel or soil can weigh 3,000 lb.',
+      quoteRules(listing, cargoTerms),
+    ),
+    points: listMeasurements(listing),
+  };
+}
+
+export function describeFit(context) {
+  const { noun, hauls } = TRAILER_TYPES[context.listing.type];
+  const { text, points } = describeCapacity(context);
+  const purpose = `This ${noun} is meant for ${hauls[0].toLowerCase()}${hauls.slice(1)}.`;
+  return {
+    text: joinSentences(purpose, text, 'Check your load’s measurements against these:'),
+    points,
+  };
+}

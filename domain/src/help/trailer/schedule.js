@@ -1,0 +1,43 @@
+import { formatCount, formatDayRange, formatTime } from '../../format/index.js';
+import { findStayProblem, MAX_TRIP_DAYS } from '../../trips/index.js';
+import { figures } from '../figures.js';
+import { readDayCount } from './quantities.js';
+import { joinSentences } from './wording.js';
+
+function judgeDayCount(days, minDays) {
+  const trip = `A trip of ${formatCount(days, 'day')}`;
+  if (days < minDays) return `${trip} is too short.`;
+  return days > MAX_TRIP_DAYS ? `${trip} is too long.` : `${trip} is fine, if the days are free.`;
+}
+
+export function describeTripLength({ listing: { minDays }, question }) {
+  const days = readDayCount(question);
+  const shortest = minDays > 1 ? `at least ${formatCount(minDays, 'day')}` : 'as little as one day';
+  return {
+    text: joinSentences(
+      days && judgeDayCount(days, minDays),
+      `This trailer rents for ${shortest}, and up to ${figures.longestTrip}.`,
+    ),
+  };
+}
+
+function judgeDates({ listing: { today, minDays }, dates, blocked }) {
+  const problem = findStayProblem(dates, { today, minDays, blocked });
+  const subject = `The dates that you chose, ${formatDayRange(dates.startDate, dates.endDate)},`;
+  return problem ? `${subject} won’t work. ${problem.message}` : `${subject} are free.`;
+}
+
+export const describeAvailability = (context) => ({
+  text: joinSentences(
+    context.dates && context.blocked && judgeDates(context),
+    'See the calendar under Availability on this trailer’s page. You can request any days that it lets you pick, from today on.',
+  ),
+});
+
+export const describeLocation = ({ listing }) => ({
+  text: `It’s in ${listing.approxCity}. You get the address once the host accepts, and you pick it up and return it there.`,
+});
+
+export const describeTimes = ({ listing }) => ({
+  text: `Pickup and return are at ${formatTime(listing.handoverTime)}, local time in ${listing.approxCity}. A same-day trip is due by the end of that day. To meet at another hour, ask the host.`,
+});
