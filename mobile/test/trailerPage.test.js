@@ -14,7 +14,7 @@ import { usePreferences } from '../src/stores/preferences';
 import { chooseDates } from '../src/stores/search';
 import { saveTowVehicle } from '../src/stores/towVehicle';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
-import { expectText, typeInto } from './support/steps';
+import { expectText, press, typeInto } from './support/steps';
 
 const ID = '0b6f0c1e-3f55-4c1b-8a56-0f1f1f4f7a10';
 const OWNER = { ...VERIFIED_USER, id: '5c0e7c53-6a0b-4a8e-9a55-2f0f6f0b1c02', name: 'Hank M.' };
@@ -93,7 +93,7 @@ describe('the trailer page', () => {
 
   test('gives the chosen dates to the assistant', async () => {
     openTrailer({ query: '?startDate=2027-01-15&endDate=2027-01-18' });
-    await tap('Ask assistant');
+    await press('Ask assistant');
     await typeInto('Your question', 'whats my total');
     await tap('Send');
     await expectText(/Your trip of 3 days.*\$207\.00/);

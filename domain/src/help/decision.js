@@ -1,9 +1,7 @@
 import { OUT_OF_SCOPE } from './helpMatcher.js';
 
-const MIN_ANSWER_CONFIDENCE = 0.65;
-// With most of its words unexplained, a question needs more than one shared word to be answered.
-const LOW_COVERAGE = 0.5;
-const MIN_CONFIDENCE_AT_LOW_COVERAGE = 0.85;
+const MIN_ANSWER_CONFIDENCE = 0.7;
+const LOW_COVERAGE = 0.42;
 const MIN_CANDIDATE_CONFIDENCE = 0.2;
 const MIN_THIRD_CANDIDATE_PROBABILITY = 0.02;
 
@@ -12,15 +10,14 @@ const MIN_THIRD_CANDIDATE_PROBABILITY = 0.02;
  * three passages, or none when nothing is close.
  */
 export function decideOutcome(matches) {
-  const [{ passage: best, coverage } = {}] = matches;
+  const [{ passage: best, coverage, sharedTermCount } = {}] = matches;
   if (!coverage || best === OUT_OF_SCOPE) return { candidates: [] };
 
   const confidence = matches
     .filter(({ passage }) => passage === best || best.covers?.includes(passage.id))
     .reduce((sum, { probability }) => sum + probability, 0);
-  const minConfidence =
-    coverage < LOW_COVERAGE ? MIN_CONFIDENCE_AT_LOW_COVERAGE : MIN_ANSWER_CONFIDENCE;
-  if (confidence >= minConfidence) return { answer: best };
+  const restsOnOneWord = sharedTermCount === 1 && coverage < LOW_COVERAGE;
+  if (confidence >= MIN_ANSWER_CONFIDENCE && !restsOnOneWord) return { answer: best };
   if (confidence < MIN_CANDIDATE_CONFIDENCE) return { candidates: [] };
 
   const shown = matches.filter(({ passage }) => passage !== OUT_OF_SCOPE);

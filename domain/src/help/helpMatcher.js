@@ -3,7 +3,8 @@ import { buildMatcher } from './matching/index.js';
 import { OUT_OF_SCOPE_QUESTIONS } from './outOfScope.js';
 
 const STEPS_PER_SLICE = 50;
-const CONTEXT_BIAS = 0.85;
+// In log-odds. Out-of-scope questions are too varied for their examples to score as well as others.
+const BIASES = { outOfScope: 1.2, likelyInContext: 1.3, unlikelyInContext: -0.7 };
 
 /** Competes with the passages, and is never shown. */
 export const OUT_OF_SCOPE = { asks: OUT_OF_SCOPE_QUESTIONS };
@@ -14,8 +15,9 @@ const hostingPassages = new Set(
 
 /** On a trailer's page, a question is more likely about that trailer, and less about hosting. */
 function getContextBias(passage, hasListing) {
-  if (passage.forTrailer) return hasListing ? CONTEXT_BIAS : -CONTEXT_BIAS;
-  return hasListing && hostingPassages.has(passage) ? -CONTEXT_BIAS : 0;
+  if (passage === OUT_OF_SCOPE) return BIASES.outOfScope;
+  if (passage.forTrailer) return hasListing ? BIASES.likelyInContext : BIASES.unlikelyInContext;
+  return hasListing && hostingPassages.has(passage) ? BIASES.unlikelyInContext : 0;
 }
 
 const buildSteps = buildMatcher([...PASSAGES, OUT_OF_SCOPE]);

@@ -147,6 +147,10 @@ export default {
         'what’s the tongue weight on this',
         'explain GVWR',
         'where do I look up my hitch rating',
+        'what does GVWR mean',
+        'what is towing capacity',
+        'how do I figure out how much I can tow',
+        'where is my truck’s tow rating',
       ],
     },
     {

@@ -36,6 +36,11 @@ export default {
         'keeps saying card declined',
         'payment keeps failing',
         'it keeps rejecting my visa',
+        'why is my card not being accepted',
+        'my payment didn’t work',
+        'getting an error at checkout',
+        'card declined what do I do',
+        'my bank says it’s fine but the card fails',
       ],
     },
     {

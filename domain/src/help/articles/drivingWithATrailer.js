@@ -42,6 +42,12 @@ export default {
         'whats a safe speed with a loaded trailer',
         'first time towing, anything i should know',
         'how fast can i tow this',
+        'what should I know before towing for the first time',
+        'how do I tow safely',
+        'what’s the speed limit when towing',
+        'tips for driving with a trailer',
+        'can I tow in high winds',
+        'I’m new to towing',
       ],
     },
     {

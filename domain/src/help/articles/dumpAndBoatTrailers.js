@@ -40,6 +40,9 @@ export default {
         'is it power up and down',
         'how does the bed go up',
         'does the dump run off a battery',
+        'how does the bed lift',
+        'is it easy to dump',
+        'can it spread gravel',
       ],
     },
     {

@@ -155,6 +155,9 @@ export default {
         'remove a favorite',
         'can I come back to this listing later',
         'how do i see the trailers i saved',
+        'how do I save a listing',
+        'can I bookmark this',
+        'where are my saved trailers',
       ],
     },
     {

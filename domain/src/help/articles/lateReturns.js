@@ -43,6 +43,12 @@ export default {
         'what happens if im a day late',
         'whats the charge if im late getting it back',
         'im gonna be like 45 min late returning',
+        'late fee',
+        'what’s the late policy',
+        'do I get charged a whole day if I’m late',
+        'I can’t make the return time, what should I do',
+        'I won’t get back until tomorrow morning',
+        'am I in trouble if it’s overdue',
       ],
     },
     {

@@ -33,6 +33,10 @@ export default {
         'where should i put the heavy stuff',
         'how much tongue weight should i have',
         'should the load go more to the front or back',
+        'how do I balance the load',
+        'where should the heavy end go',
+        'how do I load it so it doesn’t sway',
+        'how do I load a trailer properly',
       ],
     },
     {

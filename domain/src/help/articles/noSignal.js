@@ -39,6 +39,10 @@ export default {
         'photo upload failed',
         'no signal at the ranch for the inspection',
         'theres no signal where we’re meeting, will the inspection work',
+        'my inspection photos won’t upload',
+        'can I do the inspection offline',
+        'what if there’s no cell service at pickup',
+        'pictures aren’t uploading',
       ],
     },
     {

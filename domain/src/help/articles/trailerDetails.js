@@ -316,6 +316,12 @@ export default {
         'is this ok for a cat 259',
         'can you haul sheep in it',
         'big enough for a 4 seat rzr',
+        'can I haul a car on it even though it’s a utility trailer',
+        'would this do the job for a small tractor',
+        'can I use it to move a couch',
+        'is this trailer big enough',
+        'can I put a horse in it',
+        'will it hold a full size truck',
       ],
     },
     {
@@ -630,6 +636,9 @@ export default {
         'do i need to supply my own tarp',
         'does it have drop down windows',
         'is the gate removable',
+        'what type of trailer is it',
+        'what kind of trailer is this',
+        'what is this exactly',
       ],
     },
     {
@@ -711,6 +720,11 @@ export default {
         'wood floor or aluminum',
         'are the bearings good',
         'does it have a wooden floor',
+        'is it a newer one',
+        'is it beat up',
+        'how’s the floor',
+        'what’s the condition like',
+        'do the brakes and lights work',
       ],
     },
     {
@@ -838,6 +852,7 @@ export default {
         'has the owner done a lot of rentals',
         'is the owner a real person',
         'whats the hosts name',
+        'is this a private owner or a dealer',
       ],
     },
     {

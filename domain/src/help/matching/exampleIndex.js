@@ -2,10 +2,9 @@ const NEIGHBOR_COUNT = 3;
 // Pseudo-counts, so that a feature seen once or twice isn't taken as proof.
 const CLASS_SMOOTHING = 4;
 const FEATURE_SMOOTHING = 15;
-const KEYWORD_SMOOTHING = 2;
 const IDF_SMOOTHING = 5;
 
-/** An inverted index of example questions, each of one class, with three ways to score a question. */
+/** An inverted index of example questions, each of one class, with two ways to score a question. */
 export class ExampleIndex {
   constructor(classCount) {
     this.classSizes = new Array(classCount).fill(0);
@@ -68,18 +67,6 @@ export class ExampleIndex {
       nearest.sort((a, b) => a - b);
     });
     return nearestByClass.map((nearest) => nearest.reduce((a, b) => a + b) / NEIGHBOR_COUNT);
-  }
-
-  /** For each class, its largest share of the examples that use any one of `terms`. */
-  scoreKeywords(terms) {
-    const scores = this.classSizes.map(() => 0);
-    for (const term of terms) {
-      const examples = this.findExamples(term);
-      this.countByClass(examples).forEach((count, index) => {
-        scores[index] = Math.max(scores[index], count / (examples.length + KEYWORD_SMOOTHING));
-      });
-    }
-    return scores;
   }
 
   /** For each class, the naive Bayes log-likelihood of the known `features`, scaled by their length. */

@@ -6,12 +6,21 @@ import { splitWords, tokenizeWords, UNKNOWN_WORD } from './tokens.js';
 export const MAX_QUESTION_LENGTH = 500;
 
 // Fitted by softmax regression on questions that were not yet among the examples.
-const SIGNAL_WEIGHTS = { likelihood: 1, similarity: 11, keyword: 2, coverage: 3, frequency: 1.85 };
+const SIGNAL_WEIGHTS = { likelihood: 1, similarity: 10, coverage: 2.7, frequency: 1.45 };
 
 const getBody = ({ text = '', steps = [], points = [] }) => [text, ...steps, ...points].join(' ');
 
-const measureCoverage = (terms, vocabulary) =>
-  terms.length ? terms.filter((term) => vocabulary.has(term)).length / terms.length : 1;
+const sumWeights = (terms) => terms.reduce((sum, { weight }) => sum + weight, 0);
+
+/** The content terms of `tokens`. The fewer passages use a term, the more it weighs. */
+const weighContentTerms = (tokens, vocabularies) =>
+  tokens
+    .filter(({ role }) => role === 'content')
+    .map(getBroadTerm)
+    .map((term) => {
+      const passageCount = vocabularies.filter((vocabulary) => vocabulary.has(term)).length;
+      return { term, weight: Math.log((vocabularies.length + 2) / (passageCount + 1)) };
+    });
 
 const weighSignals = (signals) =>
   Object.entries(SIGNAL_WEIGHTS).reduce((sum, [name, weight]) => sum + weight * signals[name], 0);
@@ -27,7 +36,7 @@ function rankMatches(matches) {
 /**
  * Indexes `passages`, yielding after each small step. Returns a function from a question to
  * `{ tokens, matches }`, where `matches` has every passage (none if no word is known), most probable first, as
- * `{ passage, probability, coverage }`. `coverage` is the share of the question's content words that
+ * `{ passage, probability, similarity, coverage, sharedTermCount }`. `coverage` is the weighted share of the question's content words that
  * the passage or its examples use. `getBias(passage)` is added to a passage's log-odds.
  */
 export function* buildMatcher(passages) {
@@ -57,22 +66,21 @@ export function* buildMatcher(passages) {
     const words = splitWords(question.slice(0, MAX_QUESTION_LENGTH));
     if (isPartial && words.length) words.push(speller.completeWord(words.pop()));
     const tokens = tokenizeWords(words.map(speller.correctWord));
-    const contentTokens = tokens.filter(({ role }) => role === 'content');
-    const contentTerms = contentTokens.map(getBroadTerm);
-    const keywordShares = index.scoreKeywords(contentTokens.map(({ term }) => term));
+    const contentTerms = weighContentTerms(tokens, vocabularies);
     if (tokens.every(({ term }) => term === UNKNOWN_WORD)) return { tokens, matches: [] };
     const features = extractFeatures(tokens);
     const likelihoods = index.scoreLikelihood(features);
     const similarities = index.scoreSimilarity(features);
     const matches = passages.map((passage, classIndex) => {
+      const sharedTerms = contentTerms.filter(({ term }) => vocabularies[classIndex].has(term));
       const signals = {
         likelihood: likelihoods[classIndex],
         similarity: similarities[classIndex],
-        keyword: keywordShares[classIndex],
-        coverage: measureCoverage(contentTerms, vocabularies[classIndex]),
+        coverage: contentTerms.length ? sumWeights(sharedTerms) / sumWeights(contentTerms) : 1,
         frequency: Math.log(index.classSizes[classIndex]),
       };
-      return { passage, ...signals, score: weighSignals(signals) + getBias(passage) };
+      const score = weighSignals(signals) + getBias(passage);
+      return { passage, ...signals, sharedTermCount: sharedTerms.length, score };
     });
     return { tokens, matches: rankMatches(matches) };
   };

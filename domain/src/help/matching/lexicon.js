@@ -13,6 +13,7 @@ export const STOP_WORDS = createWordSet(`
   i me my myself we us our you your yours he him his she her they them their it its this that these
   those there here is am are was were be been being do does did doing have has had having will would
   shall should could can may might and or but if then than as at of with by from about any
+  trailer trailers
 `);
 
 /** They tell two passages apart ("when", "why"), but say nothing about the subject. */

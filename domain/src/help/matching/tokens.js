@@ -6,6 +6,7 @@ import { FILLER_WORDS, NUMBER_WORDS, SHORTHAND, STOP_WORDS, WEAK_WORDS } from '.
 export const UNKNOWN_WORD = '___';
 
 const MAX_PHRASE_LENGTH = 3;
+const THIS_TRAILER = /\b(?:(?:the|that) trailer|this(?: trailer| one| thing| unit)?)\b/g;
 const OWN_TRAILER =
   /\b(?:my|our) (?:(?:own|old|utility|dump|enclosed|horse|boat|car|cargo|equipment) )?(?:trailers?|hauler|flatbed)\b/g;
 
@@ -20,7 +21,8 @@ export function splitWords(text) {
     .replace(/\d ?[ap]\.?m\b/g, '0 oclock')
     .replace(/%/g, ' percent ')
     .replace(/\$/g, ' dollar ')
-    .replace(OWN_TRAILER, 'mytrailer');
+    .replace(OWN_TRAILER, 'mytrailer')
+    .replace(THIS_TRAILER, 'it');
   return (normalized.match(/\bb4\b|___|[a-z]+|\d+(?:[.,:]\d+)*/g) ?? []).flatMap((word) => {
     const isNumber = NUMBER_WORDS.has(word) || (/^\d/.test(word) && word !== '1099');
     return isNumber ? '#' : (SHORTHAND.get(word) ?? word);
