@@ -140,7 +140,9 @@ describe('after a full life on Towfolk', () => {
     await submitId(api, person);
     await api.db.update(users).set({ idStatus: 'verified' }).where(eq(users.id, person.id));
     const [photoId] = await person.uploadPhotos('avatar');
-    await person.patch('/me', { photoId }).expect(200);
+    await person
+      .patch('/me', { photoId, towVehicle: { name: `${name}’s truck`, towRatingLb: 6400 } })
+      .expect(200);
     await person.put('/notifications/push-token', { token: `push-${name}` }).expect(204);
     return person;
   }

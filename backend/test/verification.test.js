@@ -79,6 +79,13 @@ describe('the checkout that waits for an ID', () => {
     expect(await readCheckout(applicant)).toBeNull();
   });
 
+  test('ends two weeks after the submission, once its dates have passed', async () => {
+    const applicant = await createApplicant(buildCheckout('2027-01-15'));
+    await approveId(applicant.checkId).expect(204);
+    api.setClock('2027-01-20T18:00:00Z');
+    expect(await readCheckout(applicant)).toBeNull();
+  });
+
   test('orders the agents’ queue by pickup date', async () => {
     const withoutTrip = await createApplicant();
     const later = await createApplicant(buildCheckout('2027-03-01'));

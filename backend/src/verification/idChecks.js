@@ -23,7 +23,7 @@ const buildStatusChange = (user, status) =>
 
 const describeNextStep = (checkout) =>
   checkout
-    ? { body: `You can now request “${checkout.title}”.`, link: buildCheckoutLink(checkout) }
+    ? { body: `Continue booking “${checkout.title}”.`, link: buildCheckoutLink(checkout) }
     : { body: 'You can now book and list trailers.', link: VERIFICATION_LINK };
 
 /** An ID's way from submission to decision. The person's row is the lock for both. */

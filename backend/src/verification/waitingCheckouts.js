@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { dayIn } from '@towfolk/domain/dates';
+import { DAY_MS, dayIn } from '@towfolk/domain/dates';
 import { and, desc, eq, gte, notExists } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
@@ -7,6 +7,7 @@ import { listings } from '../database/schema/listings.js';
 import { idChecks } from '../database/schema/verification.js';
 
 const NO_DATES = { startDate: null, endDate: null };
+const MAX_UNDATED_AGE_MS = 14 * DAY_MS;
 
 export function buildCheckoutLink({ listingId, startDate, endDate }) {
   const path = `/trailers/${listingId}/book`;
@@ -21,7 +22,7 @@ export class WaitingCheckouts {
     this.clock = clock;
   }
 
-  /** Null once the trailer is unlisted or requested. Dates that have passed are null. */
+  /** Null once it is stale, or the trailer is unlisted or requested. Past dates are null. */
   async find(db, userId) {
     const [check] = await db
       .select()
@@ -50,7 +51,9 @@ export class WaitingCheckouts {
       );
     if (!listing) return null;
 
-    const isUpcoming = startDate && startDate >= dayIn(this.clock.now(), listing.timeZone);
+    const now = this.clock.now();
+    const isUpcoming = startDate && startDate >= dayIn(now, listing.timeZone);
+    if (!isUpcoming && now - submittedAt > MAX_UNDATED_AGE_MS) return null;
     return { listingId, title: listing.title, ...(isUpcoming ? { startDate, endDate } : NO_DATES) };
   }
 }

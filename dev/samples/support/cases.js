@@ -1,7 +1,7 @@
 /** The last applicant's ID is in another name, so there is one to reject. */
 export const APPLICANTS = [
   { hoursAgo: 5.2, name: 'Teresa Whitfield', seed: 2 },
-  { hoursAgo: 1.4, name: 'Desmond Oyelaran', seed: 31 },
+  { hoursAgo: 1.4, name: 'Desmond Oyelaran', seed: 31, daysToPickup: 2 },
   { hoursAgo: 0.3, name: 'Skip Larsen', nameOnId: 'Gordon Larsen', seed: 10 },
 ];
 

@@ -9,7 +9,7 @@ import { PhotoLibrary } from '@towfolk/backend/photos/photoLibrary.js';
 import { TicketDesk } from '@towfolk/backend/staff/tickets/ticketDesk.js';
 import { TicketRequests } from '@towfolk/backend/support/ticketRequests.js';
 import { IdChecks } from '@towfolk/backend/verification/idChecks.js';
-import { HOUR_MS } from '@towfolk/domain/dates';
+import { HOUR_MS, addDays, dayIn } from '@towfolk/domain/dates';
 import { ticketRequestSchema } from '@towfolk/domain/support';
 import { eq, sql } from 'drizzle-orm';
 import { DEV_STAFF_EMAILS } from '../../logins.js';
@@ -22,7 +22,14 @@ const [AGENT] = DEV_STAFF_EMAILS;
 const say = (app, sender, conversationId, text) =>
   app.get(MessageSending).send(sender, { id: randomUUID(), conversationId, text });
 
-async function sendId({ app, clock, addPerson }, { name, nameOnId = name, seed }) {
+async function buildCheckout({ clock, findTrailer }, daysToPickup) {
+  const { listingId } = await findTrailer('dump');
+  const startDate = addDays(dayIn(clock.now(), 'America/Chicago'), daysToPickup);
+  return { listingId, startDate, endDate: addDays(startDate, 2) };
+}
+
+async function sendId(context, { name, nameOnId = name, seed, daysToPickup }) {
+  const { app, clock, addPerson } = context;
   const { id } = await addPerson({
     ...personNamed(name, seed),
     idStatus: 'none',
@@ -33,6 +40,7 @@ async function sendId({ app, clock, addPerson }, { name, nameOnId = name, seed }
   await app.get(IdChecks).submit(id, {
     frontPhotoId: await store(renderIdPicture({ name: nameOnId, seed })),
     selfiePhotoId: await store(renderPortrait({ seed })),
+    checkout: daysToPickup && (await buildCheckout(context, daysToPickup)),
   });
 }
 

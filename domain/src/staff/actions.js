@@ -5,6 +5,7 @@ import { textField } from '../input/index.js';
 export const STAFF_ACTIONS = {
   signed_in: 'Signed in',
   id_viewed: 'Viewed an ID',
+  conversation_read: 'Read a conversation',
   id_approved: 'Approved an ID',
   id_rejected: 'Rejected an ID',
   ticket_opened: 'Opened a ticket',

@@ -3,19 +3,20 @@ import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { staffReasonSchema } from '@towfolk/domain/staff';
 import { MessageHistory } from '../../chat/messageHistory.js';
-import { StaffOnly } from '../../http/access.js';
+import { StaffEmail, StaffOnly } from '../../http/access.js';
 import { notFound } from '../../http/refusal.js';
 import { IdParam } from '../../http/validation.js';
 import { Action } from '../action.js';
+import { AuditLog } from '../audit/auditLog.js';
 import { reportListSchema } from '../dto/staffRequests.js';
 import { ReportDesk } from './reportDesk.js';
 
 @Controller('staff/reports')
 @StaffOnly()
-@Dependencies(ReportDesk, MessageHistory)
+@Dependencies(ReportDesk, MessageHistory, AuditLog)
 export class StaffReportsController {
-  constructor(desk, history) {
-    Object.assign(this, { desk, history });
+  constructor(desk, history, audit) {
+    Object.assign(this, { desk, history, audit });
   }
 
   @Get()
@@ -33,11 +34,15 @@ export class StaffReportsController {
   }
 
   @Get(':id/messages')
-  @ApiOperation({ summary: 'List the messages of a reported conversation' })
-  @Bind(IdParam(), Query({ schema: pageQuerySchema }))
-  async listMessages(id, page) {
-    const { conversationId } = await this.desk.read(id);
+  @ApiOperation({ summary: 'List the messages of a reported conversation; audited' })
+  @Bind(StaffEmail(), IdParam(), Query({ schema: pageQuerySchema }))
+  async listMessages(staffEmail, id, page) {
+    const { conversationId, person } = await this.desk.read(id);
     if (!conversationId) throw notFound('conversation');
+    await this.audit.recordConversationRead(staffEmail, {
+      userId: person.id,
+      note: `Report ${id}`,
+    });
     return this.desk.restoreMessages(await this.history.pageForStaff(conversationId, page));
   }
 

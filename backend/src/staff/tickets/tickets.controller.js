@@ -6,16 +6,17 @@ import { MessageHistory } from '../../chat/messageHistory.js';
 import { StaffEmail, StaffOnly } from '../../http/access.js';
 import { IdParam } from '../../http/validation.js';
 import { Action } from '../action.js';
+import { AuditLog } from '../audit/auditLog.js';
 import { assignmentSchema, ticketListSchema } from '../dto/staffRequests.js';
 import { TicketDesk } from './ticketDesk.js';
 import { TicketReader } from './ticketReader.js';
 
 @Controller('staff/tickets')
 @StaffOnly()
-@Dependencies(TicketReader, TicketDesk, MessageHistory)
+@Dependencies(TicketReader, TicketDesk, MessageHistory, AuditLog)
 export class StaffTicketsController {
-  constructor(reader, desk, history) {
-    Object.assign(this, { reader, desk, history });
+  constructor(reader, desk, history, audit) {
+    Object.assign(this, { reader, desk, history, audit });
   }
 
   @Get()
@@ -40,10 +41,12 @@ export class StaffTicketsController {
   }
 
   @Get(':id/messages')
-  @ApiOperation({ summary: 'List a ticket’s messages' })
-  @Bind(IdParam(), Query({ schema: pageQuerySchema }))
-  async listMessages(id, page) {
-    return this.history.pageForStaff((await this.reader.read(id)).conversationId, page);
+  @ApiOperation({ summary: 'List a ticket’s messages; audited' })
+  @Bind(StaffEmail(), IdParam(), Query({ schema: pageQuerySchema }))
+  async listMessages(staffEmail, id, page) {
+    const { conversationId, person } = await this.reader.read(id);
+    await this.audit.recordConversationRead(staffEmail, { userId: person.id, ticketId: id });
+    return this.history.pageForStaff(conversationId, page);
   }
 
   @Action('answer', agentReplySchema)

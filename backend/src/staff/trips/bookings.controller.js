@@ -10,9 +10,10 @@ import {
   staffCancellationSchema,
   staffReasonSchema,
 } from '@towfolk/domain/staff';
-import { StaffOnly } from '../../http/access.js';
+import { StaffEmail, StaffOnly } from '../../http/access.js';
 import { IdParam } from '../../http/validation.js';
 import { Action } from '../action.js';
+import { AuditLog } from '../audit/auditLog.js';
 import { tripListSchema } from '../dto/staffRequests.js';
 import { Directory } from '../records/directory.js';
 import { TripDesk } from './tripDesk.js';
@@ -20,10 +21,10 @@ import { TripReader } from './tripReader.js';
 
 @Controller('staff/bookings')
 @StaffOnly()
-@Dependencies(Directory, TripReader, TripDesk)
+@Dependencies(Directory, TripReader, TripDesk, AuditLog)
 export class StaffBookingsController {
-  constructor(directory, reader, desk) {
-    Object.assign(this, { directory, reader, desk });
+  constructor(directory, reader, desk, audit) {
+    Object.assign(this, { directory, reader, desk, audit });
   }
 
   @Get()
@@ -41,10 +42,12 @@ export class StaffBookingsController {
   }
 
   @Get(':id/messages')
-  @ApiOperation({ summary: 'List the messages between a booking’s parties' })
-  @Bind(IdParam(), Query({ schema: pageQuerySchema }))
-  listMessages(id, page) {
-    return this.reader.listMessages(id, page);
+  @ApiOperation({ summary: 'List the messages between a booking’s parties; audited' })
+  @Bind(StaffEmail(), IdParam(), Query({ schema: pageQuerySchema }))
+  async listMessages(staffEmail, id, page) {
+    const messages = await this.reader.listMessages(id, page);
+    await this.audit.recordConversationRead(staffEmail, { bookingId: id });
+    return messages;
   }
 
   @Action('confirm', handoverConfirmationSchema)

@@ -25,7 +25,7 @@ export default {
     },
     {
       heading: 'What our team sees',
-      text: 'Support agents see your account, trips and conversations when they work on an ID check, a ticket, a report or a dispute. Only they can see your ID photos, and each look is logged.',
+      text: 'Support agents see your account, trips and conversations when they work on an ID check, a ticket, a report or a dispute. Only they can see your ID photos. Their looks at an ID or a conversation are logged.',
     },
     {
       heading: 'Cards and bank accounts',

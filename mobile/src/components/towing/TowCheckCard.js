@@ -38,7 +38,7 @@ function explain({ verdict, checks }, weight) {
   return [`${formatPounds(weight.figureLb)} loaded, of ${formatPounds(weight.limitLb)}`, adapter];
 }
 
-/** The verdict on towing `listing` with the vehicle kept on this phone. It opens the details. */
+/** The verdict on towing `listing` with the saved vehicle. It opens the details. */
 export function TowCheckCard({ listing }) {
   const navigation = useNavigation();
   const vehicle = useTowVehicle();

@@ -15,8 +15,7 @@ export function TowVehicleScreen() {
       <Column align="center" gap="md">
         <Illustration name="towVehicle" width={200} />
         <Text color="muted" center>
-          We check every trailer against these figures, which are kept on this phone. Leave blank
-          what you don’t know.
+          We check every trailer against these figures. Leave blank what you don’t know.
         </Text>
         <RatingsGuide />
       </Column>
