@@ -71,13 +71,16 @@ test('an agent acts on a report, and undoes it from the look-up', async ({
 test('an agent gets stuck trips moving', async ({ signUp, openOffice, devConsole }) => {
   const silent = await acceptedTrip(signUp, { renter: await signUp({ name: 'Stu Kendrick' }) });
   const noShow = await acceptedTrip(signUp, { renter: silent.renter, owner: silent.owner });
-  await recordInspection(silent.renter, silent.booking, 'pickup');
+  const { photoIds } = await recordInspection(silent.renter, silent.booking, 'pickup');
   await devConsole.advanceHours(15 * 24);
   const office = await openOffice();
 
   await goTo(office, 'Look up');
   await office.getByRole('link', { name: 'Stu Kendrick' }).click();
   await office.getByRole('link', { name: 'Unconfirmed pickup' }).click();
+  await expect(office.getByText('Checked every item')).toBeVisible();
+  await recordInspection(silent.renter, silent.booking, 'pickup', { photoIds, notes: 'A dent.' });
+  await press(office, 'I’ve read the changes');
   await press(office, 'Confirm for the owner');
   await giveReason(office, 'The owner confirmed by phone.', 'Confirm the pickup');
   await press(office, 'Trailer never came back');

@@ -358,6 +358,26 @@ test('a host answers a return with “It isn’t back”, and can still read the
   ]);
 });
 
+test('a queued confirmation of a record that was set aside is dropped, with the reason', async () => {
+  openPickup({
+    'GET /inspections': { items: [buildInspection('pickup')] },
+    'POST /inspections/pickup/confirm': refuse(409, 'inspection_set_aside', 'It is set aside.'),
+  });
+  await press('Confirm pickup');
+  await expectText('It is set aside.');
+  await waitFor(() => expect(useOutbox.getState().items).toEqual([]));
+});
+
+test('a complete draft can still be sent after the trip was cancelled', async () => {
+  let status = 'accepted';
+  const calls = openPickup({ 'GET /bookings/trip-1': () => bookingAs('renter', { status }) });
+  await photographSides(SIDES);
+  status = 'cancelled';
+  await act(() => refresh('bookings'));
+  await press('Send it anyway');
+  await waitFor(() => expect(bodiesOf(calls, 'POST /inspections')).toHaveLength(1));
+});
+
 describe('a pickup that support recorded', () => {
   const staffRecord = {
     staffConfirmedFor: ['renter', 'owner'],

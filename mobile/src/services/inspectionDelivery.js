@@ -53,10 +53,16 @@ async function sendRecording({ id, queuedAt, photos, payload: { recording, heldP
   });
 }
 
+// No retry can succeed after these, and the refetched inspection shows what to do next.
+const OBSOLETE_CONFIRMATION_CODES = [
+  'inspection_changed',
+  'inspection_closed',
+  'inspection_set_aside',
+];
+
 async function sendConfirmation({ payload: { inspectionId, revision } }) {
   await confirmInspection(inspectionId, revision).catch((error) => {
-    // There is nothing to mend: the inspection asks for a fresh look by itself.
-    if (error.code !== 'inspection_changed') throw error;
+    if (!OBSOLETE_CONFIRMATION_CODES.includes(error.code)) throw error;
     showError(error);
   });
 }

@@ -25,7 +25,7 @@ function Inspection({ booking, kind, onDone }) {
     return <Report {...{ booking, handover, onDone }} />;
   return (
     <Screen title={INSPECTION_NAMES[kind]}>
-      <LeftoverDraft handover={handover} />
+      <LeftoverDraft booking={booking} handover={handover} />
       <SetAsideNotice booking={booking} handover={handover} />
       {stage === 'unloaded' ? (
         <Pending query={query} skeleton={SKELETON} />

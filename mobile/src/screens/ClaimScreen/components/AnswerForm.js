@@ -9,22 +9,19 @@ import { SendFooter } from './SendFooter';
 export function AnswerForm({ booking, form, uploads, hasInput, ...page }) {
   // Input that exists when this mounts was typed into the report form.
   const [isCarriedOver] = useState(hasInput);
-  const notice = isCarriedOver && (
-    <Notice
-      tone="brand"
-      title={`${booking.otherPerson.name} reported first`}
-      message="What you filled in is now your answer, below. Read their report, then send it."
-    />
+  const footer = (
+    <>
+      {isCarriedOver && (
+        <Notice
+          tone="brand"
+          title={`${booking.otherPerson.name} reported first, so yours is now the answer`}
+        />
+      )}
+      <SendFooter title="Send answer" note="You can answer only once." {...{ form, uploads }} />
+    </>
   );
   return (
-    <ClaimPage
-      booking={booking}
-      {...page}
-      notice={notice}
-      footer={
-        <SendFooter title="Send answer" note="You can answer only once." {...{ form, uploads }} />
-      }
-    >
+    <ClaimPage booking={booking} {...page} footer={footer}>
       <Field
         form={form}
         name="text"

@@ -5,11 +5,10 @@ import { InspectionLink } from './InspectionLink';
 import { Statement } from './Statement';
 
 /** The whole claim, as both people see it. `children` follow the report. */
-export function ClaimPage({ booking, claim, offerPause, notice, footer, children }) {
+export function ClaimPage({ booking, claim, offerPause, footer, children }) {
   const { reporter, respondent, text, photos, createdAt, answer } = claim;
   return (
     <Screen title="Damage claim" footer={footer}>
-      {notice}
       <TripSummary booking={booking} />
       <ClaimStanding {...{ booking, claim, offerPause }} />
       <Statement kind="report" party={reporter} at={createdAt} {...{ booking, text, photos }} />

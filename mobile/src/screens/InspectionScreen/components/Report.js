@@ -54,7 +54,7 @@ export function Report({ booking, handover, onDone }) {
   return (
     // Each stage opens at the top, where its news is.
     <Screen key={stage} title={INSPECTION_NAMES[kind]} footer={footer}>
-      <LeftoverDraft handover={handover} />
+      <LeftoverDraft booking={booking} handover={handover} />
       <InspectionStatus booking={booking} handover={handover} />
       {awaitsConfirmation && kind === 'return' && booking.role === 'owner' && (
         <NotReturnedButton booking={booking} inspection={inspection} />
@@ -78,7 +78,7 @@ export function Report({ booking, handover, onDone }) {
       <SetAsideNotice booking={booking} handover={handover} />
       {(awaitsConfirmation || stage === 'agreed') && (
         <Button
-          title="Add photos or notes"
+          title={record.photos.length ? 'Add photos or notes' : 'Add your own photos'}
           icon="create-outline"
           kind="secondary"
           onPress={() => reviseDraft({ ...draft, seenRevision: shownRevision })}
