@@ -60,9 +60,19 @@ test('with location allowed, results start from the phone, and the call carries 
   await expectQuery(near(AUSTIN));
 });
 
+test('Enter asks for a choice unless the match is clear', async () => {
+  renderExplore({ replies: { 'GET /places': { ...pageOf(AUSTIN), isClearMatch: false } } });
+  await press('Type a city or ZIP');
+  await typeInto('City or ZIP code', 'aus');
+  await act(async () => fireEvent(screen.getByLabelText('City or ZIP code'), 'submitEditing'));
+  await expectText('Is this the place you mean?');
+});
+
 test('with location refused, a typed place works and an unknown one says so', async () => {
   const suggest = ({ params }) =>
-    params.q === 'austin' ? pageOf(AUSTIN) : { items: [], message: 'No such place.' };
+    params.q === 'austin'
+      ? { ...pageOf(AUSTIN), isClearMatch: true }
+      : { items: [], message: 'No such place.' };
   const expectQuery = renderExplore({ replies: { 'GET /places': suggest } });
   await press('Use my location');
   await expectText(/Location is turned off/);

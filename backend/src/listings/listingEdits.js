@@ -3,11 +3,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { BLANK_LISTING, listingSpecsField, pickListingFields } from '@towfolk/domain/listings';
 import { z } from 'zod';
 import { Database } from '../database/database.js';
-import { invalid } from '../http/refusal.js';
 import { parseOrRefuse } from '../http/validation.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
-import { Gazetteer } from '../places/gazetteer.js';
 import { JobQueue } from '../queue/jobQueue.js';
+import { ListingAreas } from './listingAreas.js';
 import { assertComplete, assertNotTakenDown, assertRatesInRange } from './listingChecks.js';
 import { Listings } from './listings.js';
 
@@ -15,12 +14,12 @@ import { Listings } from './listings.js';
 export const RELEASE_PHOTOS = 'release-listing-photos';
 
 @Injectable()
-@Dependencies(Database, Listings, Gazetteer, PhotoLibrary, JobQueue)
+@Dependencies(Database, Listings, ListingAreas, PhotoLibrary, JobQueue)
 export class ListingEdits {
   #changeListeners = [];
 
-  constructor(database, listings, gazetteer, photos, queue) {
-    Object.assign(this, { database, listings, gazetteer, photos, queue });
+  constructor(database, listings, areas, photos, queue) {
+    Object.assign(this, { database, listings, areas, photos, queue });
   }
 
   /** `listener(tx, listing)` runs in the transaction that stores an edit. */
@@ -63,7 +62,11 @@ export class ListingEdits {
   }
 
   async #apply(tx, listing, fields) {
-    const changes = { ...fields, ...this.#checkSpecs(listing, fields), ...this.#locate(fields) };
+    const changes = {
+      ...fields,
+      ...this.#checkSpecs(listing, fields),
+      ...this.areas.deriveChanges(listing, fields),
+    };
     assertRatesInRange({ ...listing, ...changes });
     if (listing.status !== 'draft') assertComplete({ ...listing, ...changes });
     if (changes.photoIds) await this.#replacePhotos(tx, listing, changes.photoIds);
@@ -75,14 +78,6 @@ export class ListingEdits {
   #checkSpecs(listing, { type = listing.type, specs }) {
     if (specs) return parseOrRefuse(z.object({ specs: listingSpecsField(type) }), { specs });
     return { specs: type === listing.type ? listing.specs : {} };
-  }
-
-  #locate({ lat, lng }) {
-    if (lat === undefined) return {};
-    const place = lat === null ? {} : this.gazetteer.locate({ lat, lng });
-    if (!place) throw invalid({ lat: 'Choose a pickup spot in the United States.' });
-    const { approxCity = null, publicLat = null, publicLng = null, timeZone = null } = place;
-    return { approxCity, state: place.state ?? null, publicLat, publicLng, timeZone };
   }
 
   async #replacePhotos(tx, { ownerId, photoIds: before }, photoIds) {

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AvailabilityModule } from '../availability/availability.module.js';
 import { PlacesModule } from '../places/places.module.js';
+import { ListingAreas } from './listingAreas.js';
 import { ListingEdits } from './listingEdits.js';
 import { Listings } from './listings.js';
 import { ListingsPresenter } from './listings.presenter.js';
@@ -13,7 +14,7 @@ import { TrailerPageController } from './trailerPage.controller.js';
 @Module({
   imports: [AvailabilityModule, PlacesModule],
   controllers: [OwnListingsController, TrailerPageController, ShareController],
-  providers: [Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
+  providers: [Listings, ListingAreas, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
   exports: [Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
 })
 export class ListingsModule {}

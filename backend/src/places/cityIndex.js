@@ -1,115 +1,120 @@
 import { distance } from 'fastest-levenshtein';
-import { keyOf } from './placeWords.js';
+import { cityLabel } from './places.presenter.js';
+import { keyOf, listSwaps, listTypos, wordsOf } from './placeWords.js';
 
 const NICKNAMES = new Map(
   Object.entries({
-    abq: 'albuquerque nm',
-    atl: 'atlanta ga',
-    atx: 'austin tx',
-    dc: 'washington dc',
-    dfw: 'dallas tx',
-    indy: 'indianapolis in',
-    kc: 'kansas city',
-    la: 'los angeles ca',
-    nola: 'new orleans la',
-    newyorkcity: 'new york ny',
-    newyorkcityny: 'new york ny',
-    newyorkcitynewyork: 'new york ny',
-    nyc: 'new york ny',
-    nycny: 'new york ny',
-    okc: 'oklahoma city ok',
-    pdx: 'portland or',
-    philly: 'philadelphia pa',
-    sf: 'san francisco ca',
-    slc: 'salt lake city ut',
-    stl: 'st louis mo',
-    vegas: 'las vegas nv',
+    '29palms': 'Twentynine Palms, CA',
+    abq: 'Albuquerque, NM',
+    atl: 'Atlanta, GA',
+    atx: 'Austin, TX',
+    cincy: 'Cincinnati, OH',
+    dc: 'Washington, DC',
+    dfw: 'Dallas, TX',
+    htx: 'Houston, TX',
+    indy: 'Indianapolis, IN',
+    jax: 'Jacksonville, FL',
+    la: 'Los Angeles, CA',
+    mpls: 'Minneapolis, MN',
+    nola: 'New Orleans, LA',
+    nyc: 'New York, NY',
+    okc: 'Oklahoma City, OK',
+    pdx: 'Portland, OR',
+    phila: 'Philadelphia, PA',
+    philly: 'Philadelphia, PA',
+    phx: 'Phoenix, AZ',
+    sf: 'San Francisco, CA',
+    slc: 'Salt Lake City, UT',
+    stl: 'St. Louis, MO',
+    twincities: 'Minneapolis, MN',
+    vegas: 'Las Vegas, NV',
   }),
 );
-const LONGEST_STATE_WORDS = 3;
+const MIN_POPULATION = { initials: 40_000, twoTypos: 5000 };
+const MIN_LENGTH = { swap: 4, typo: 4, twoTypos: 7 };
+const MAX_MISSPELLED_LENGTH = 22;
+const MAX_PREFIX_MATCHES = 8;
 
-const typosAllowed = (typed) => (typed.length > 6 ? 2 : Number(typed.length > 3));
-const isSame = (name, typed) => name === typed;
-const isStart = (name, typed) => name.startsWith(typed);
-const isClose = (name, typed) => distance(name, typed) <= typosAllowed(typed);
-const largestFirst = (cities) => cities.sort((a, b) => b.population - a.population);
-
-function groupBy(cities, groupOf) {
+function groupBy(cities, getGroup) {
   const groups = new Map();
   for (const city of cities) {
-    const group = groupOf(city);
-    if (!groups.has(group)) groups.set(group, []);
-    groups.get(group).push(city);
+    const group = getGroup(city);
+    if (groups.has(group)) groups.get(group).push(city);
+    else groups.set(group, [city]);
   }
   return groups;
 }
 
-/** Finds cities from text as it is being typed. */
+const getInitials = ({ city }) =>
+  wordsOf(city)
+    .map(([initial]) => initial)
+    .join('');
+
+/** Looks cities up by key (see `keyOf`). Every list is sorted largest first within one spelling. */
 export class CityIndex {
-  #states;
-  #byInitial;
-  #byState;
+  #byKey;
+  #byFirstLetters;
+  #byInitials;
+  #cities;
 
-  constructor(cities, states) {
-    this.#states = states;
-    this.#byInitial = groupBy(cities, ({ key }) => key[0]);
-    this.#byState = groupBy(cities, ({ state }) => state);
-  }
-
-  match(typedWords, limit) {
-    const words = NICKNAMES.get(typedWords.join(''))?.split(' ') ?? typedWords;
-    const readings = [{ words }, ...this.#splitOffState(words, isSame)];
-    const found = [
-      ...this.#withStateNamed(words, this.#find(readings, isSame)),
-      ...largestFirst([
-        ...this.#find(readings, isStart),
-        ...this.#find(this.#splitOffState(words, isStart), isSame),
-      ]),
-      ...this.#citiesOf(words.join('').toUpperCase()),
-    ];
-    const matches = found.length ? found : this.#find(readings, isClose);
-    return [...new Set(matches)].slice(0, limit);
-  }
-
-  /** Each way to read the words as a city followed by a state. */
-  #splitOffState(words, test) {
-    const readings = [];
-    for (let length = 1; length <= LONGEST_STATE_WORDS && length < words.length; length += 1) {
-      const states = this.#statesNamed(words.slice(-length), test);
-      if (states.length) readings.push({ words: words.slice(0, -length), states });
-    }
-    return readings;
-  }
-
-  #statesNamed(words, test) {
-    const spellings = [keyOf(words), words.join('')];
-    return this.#states
-      .filter(({ keys }) => keys.some((name) => spellings.some((typed) => test(name, typed))))
-      .map(({ code }) => code);
-  }
-
-  #citiesOf(state) {
-    return this.#byState.get(state) ?? [];
-  }
-
-  #find(readings, test) {
-    return largestFirst(readings.flatMap((reading) => this.#findReading(reading, test)));
-  }
-
-  /** The last word may be unfinished: "st" can be "Saint" or the start of "Stockton". */
-  #findReading({ words, states }, test) {
-    const spellings = new Set([keyOf(words.slice(0, -1)) + words.at(-1), keyOf(words)]);
-    return [...spellings].flatMap((typed) =>
-      (this.#byInitial.get(typed[0]) ?? []).filter(
-        (city) => (!states || states.includes(city.state)) && test(city.key, typed),
+  constructor(cities) {
+    this.#cities = cities;
+    this.#byKey = groupBy(cities, ({ key }) => key);
+    this.#byFirstLetters = groupBy(cities, ({ key }) => key.slice(0, 2));
+    this.#byInitials = groupBy(
+      cities.filter(
+        ({ city, population }) => population >= MIN_POPULATION.initials && city.includes(' '),
       ),
+      getInitials,
     );
   }
 
-  /** "Oregon" means Portland sooner than Oregon, Ohio, but "Washington" still means the capital. */
-  #withStateNamed(words, namesakes) {
-    const [state] = this.#statesNamed(words, (name, typed) => name === typed && name.length > 2);
-    const weight = (city) => city.population * (namesakes.includes(city) ? 2 : 1);
-    return [...namesakes, ...this.#citiesOf(state)].sort((a, b) => weight(b) - weight(a));
+  /** The city whose label is exactly `label`, such as "Austin, TX". */
+  findByLabel(label) {
+    const key = keyOf(wordsOf(label).slice(0, -1));
+    return this.listNamed(key).find((city) => cityLabel(city) === label);
+  }
+
+  listNamed(key) {
+    return this.#byKey.get(key) ?? [];
+  }
+
+  listNicknamed(key) {
+    return NICKNAMES.has(key) ? [this.findByLabel(NICKNAMES.get(key))] : [];
+  }
+
+  listWithInitials(key) {
+    return this.#byInitials.get(key) ?? [];
+  }
+
+  /** The largest few that `acceptsCity`. */
+  listStartingWith(prefix, acceptsCity) {
+    const candidates = prefix.length < 2 ? this.#cities : this.#listWithFirstLetters(prefix);
+    const matches = [];
+    for (const city of candidates) {
+      if (city.key.startsWith(prefix) && acceptsCity(city)) matches.push(city);
+      if (matches.length === MAX_PREFIX_MATCHES) break;
+    }
+    return matches;
+  }
+
+  /** `{ swap, typo, twoTypos }`: the cities that `key` would name without that mistake. */
+  listMisspelled(key) {
+    const allows = (kind) => key.length >= MIN_LENGTH[kind] && key.length <= MAX_MISSPELLED_LENGTH;
+    const lookUp = (spellings) =>
+      spellings
+        .filter((spelling) => this.#byKey.has(spelling))
+        .flatMap((spelling) => this.listNamed(spelling));
+    const hasTwoTypos = (city) =>
+      city.population >= MIN_POPULATION.twoTypos && distance(city.key, key) === 2;
+    return {
+      swap: allows('swap') ? lookUp(listSwaps(key)) : [],
+      typo: allows('typo') ? lookUp(listTypos(key)) : [],
+      twoTypos: allows('twoTypos') ? this.#listWithFirstLetters(key).filter(hasTwoTypos) : [],
+    };
+  }
+
+  #listWithFirstLetters(key) {
+    return this.#byFirstLetters.get(key.slice(0, 2)) ?? [];
   }
 }

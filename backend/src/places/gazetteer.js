@@ -1,62 +1,68 @@
 import { Injectable } from '@nestjs/common';
-import { isInBounds } from '@towfolk/domain/places';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
+import { isInBounds, measureMiles } from '@towfolk/domain/places';
 import { CityIndex } from './cityIndex.js';
+import { CityMatcher } from './cityMatcher.js';
 import { cityLabel, presentCity, presentZip } from './places.presenter.js';
 import { readCities, readStates, readZips } from './placeTables.js';
-import { wordsOf } from './placeWords.js';
+import { splitOffZip } from './placeText.js';
+import { PointNames } from './pointNames.js';
+import { StateNames } from './stateNames.js';
 
-const SUGGESTIONS = 8;
-const FARTHEST_ZIP_KM = 150;
-const COUNTRY = / (usa?|u s( a)?|united states( of america)?)$/;
-const FINAL_ZIP = /(?:^| )(\d{5})(?: ?\d{1,4})?$/;
+const MAX_SUGGESTIONS = 8;
+// A ZIP code farther than this from the city typed with it contradicts that city.
+const MAX_ZIP_TO_CITY_MI = 50;
 
 /** Every US ZIP code and city, held in memory. */
 @Injectable()
 export class Gazetteer {
   #zips = readZips();
-  #zipPoints = new KDBush(this.#zips.length);
   #cities = readCities();
-  #cityIndex = new CityIndex(this.#cities, readStates());
-  timeZones = [...new Set(this.#zips.map(({ timeZone }) => timeZone))];
+  #cityIndex = new CityIndex(this.#cities);
+  #cityMatcher = new CityMatcher(this.#cityIndex, new StateNames(readStates()));
+  #pointNames = new PointNames(this.#zips, this.#cities, this.#cityIndex);
+  timeZones = [...new Set([...this.#zips, ...this.#cities].map(({ timeZone }) => timeZone))];
 
-  constructor() {
-    for (const { lat, lng } of this.#zips) this.#zipPoints.add(lng, lat);
-    this.#zipPoints.finish();
+  /** What the public may know of a point: its town and nearest ZIP code. Null far outside the US. */
+  locate({ lat, lng, pickedCity }) {
+    const nearestZip = this.#pointNames.findNearestZip({ lat, lng });
+    if (!nearestZip) return null;
+    const town = this.#pointNames.findTown({ lat, lng }, pickedCity);
+    const { lat: publicLat, lng: publicLng, zip } = nearestZip;
+    const { state, timeZone } = town;
+    return { approxCity: cityLabel(town), state, timeZone, publicLat, publicLng, zip };
   }
 
-  /** What the public may know of a point: its nearest ZIP code. Null far outside the US. */
-  locate(point) {
-    const nearest = this.#nearestZip(point);
-    if (!nearest) return null;
-    const { lat: publicLat, lng: publicLng, state, timeZone, zip } = nearest;
-    return { approxCity: cityLabel(nearest), publicLat, publicLng, state, timeZone, zip };
-  }
-
-  /** The point as a place, named after its nearest ZIP code. Null far outside the US. */
+  /** The point as a place, named as `locate` names it. Null far outside the US. */
   name(point) {
-    const nearest = this.#nearestZip(point);
-    if (!nearest) return null;
-    return {
-      ...presentCity({ ...nearest, ...point }),
-      publicLat: nearest.lat,
-      publicLng: nearest.lng,
-    };
+    const area = this.locate(point);
+    if (!area) return null;
+    const { approxCity, timeZone, publicLat, publicLng } = area;
+    const place = presentCity({ ...this.#cityIndex.findByLabel(approxCity), ...point, timeZone });
+    return { ...place, publicLat, publicLng };
   }
 
-  /** The places that typed text may mean, likeliest first. */
-  suggest(text) {
-    const typed = wordsOf(text).join(' ').replace(COUNTRY, '');
-    const zips = this.#zipsStarting(typed.match(FINAL_ZIP)?.[1] ?? typed);
-    if (zips.length) return zips.map(presentZip);
+  hasCity(label) {
+    return Boolean(this.#cityIndex.findByLabel(label));
+  }
 
-    const words = typed.match(/[a-z]+/g);
-    const cities = words ? this.#cityIndex.match(words, SUGGESTIONS) : [];
-    // In a pasted address, the city follows the street.
-    const afterComma = text.match(/,(.+)/s)?.[1];
-    if (!cities.length && afterComma) return this.suggest(afterComma);
-    return cities.map((city) => presentCity({ ...this.#nearestZip(city), ...city }));
+  /** The `items` that typed text may mean, likeliest first, and whether the first `isClearMatch`. */
+  search(text) {
+    if (/^\d{1,4}$/.test(text)) return { items: this.#listZips(text), isClearMatch: false };
+    const { words, zip } = splitOffZip(text);
+    const { cities, isClearMatch, acceptsPlace } = this.#cityMatcher.match(words, text);
+    const items = cities.slice(0, MAX_SUGGESTIONS).map(presentCity);
+    const [zipPlace] = zip ? this.#listZips(zip).filter(acceptsPlace) : [];
+    if (!zipPlace) return { items, isClearMatch };
+
+    const agreesWithZip = (city) =>
+      city.city === zipPlace.city || measureMiles(city, zipPlace) <= MAX_ZIP_TO_CITY_MI;
+    return isClearMatch && !cities.some(agreesWithZip)
+      ? { items: [items[0], zipPlace], isClearMatch: false }
+      : { items: [zipPlace], isClearMatch: true };
+  }
+
+  suggest(text) {
+    return this.search(text).items;
   }
 
   largestCitiesIn(bounds, limit) {
@@ -66,13 +72,17 @@ export class Gazetteer {
       .map((city) => ({ ...presentCity(city), population: city.population }));
   }
 
-  #nearestZip({ lat, lng }) {
-    const [index] = around(this.#zipPoints, lng, lat, 1, FARTHEST_ZIP_KM);
-    return this.#zips[index];
-  }
-
-  #zipsStarting(digits) {
-    if (!/^\d+$/.test(digits)) return [];
-    return this.#zips.filter(({ zip }) => zip.startsWith(digits)).slice(0, SUGGESTIONS);
+  /** Binary search: the table is sorted by ZIP code. */
+  #listZips(prefix) {
+    let [low, high] = [0, this.#zips.length];
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (this.#zips[middle].zip < prefix) low = middle + 1;
+      else high = middle;
+    }
+    return this.#zips
+      .slice(low, low + MAX_SUGGESTIONS)
+      .filter(({ zip }) => zip.startsWith(prefix))
+      .map(presentZip);
   }
 }

@@ -1,6 +1,6 @@
 import { dayIn } from '@towfolk/domain/dates';
 import { Gazetteer } from './gazetteer.js';
-import { readZips } from './placeTables.js';
+import { readStates, readZips } from './placeTables.js';
 
 const gazetteer = new Gazetteer();
 const labelsFor = (text) => gazetteer.suggest(text).map(({ label }) => label);
@@ -32,6 +32,122 @@ test.each([
   ['dededo guam', 'Dededo, GU'],
 ])('"%s" puts %s first', (text, label) => {
   expect(labelsFor(text)[0]).toBe(label);
+});
+
+test.each([
+  ['SF, CA', 'San Francisco, CA'],
+  ['NY, NY', 'New York, NY'],
+  ['LA, CA', 'Los Angeles, CA'],
+  ['L.A.', 'Los Angeles, CA'],
+  ['KC, MO', 'Kansas City, MO'],
+  ['kc ks', 'Kansas City, KS'],
+  ['SLC, UT', 'Salt Lake City, UT'],
+  ['Philly PA', 'Philadelphia, PA'],
+  ['Vegas NV', 'Las Vegas, NV'],
+  ['VA Beach, VA', 'Virginia Beach, VA'],
+  ['Colo. Spgs', 'Colorado Springs, CO'],
+  ['WPB, FL', 'West Palm Beach, FL'],
+  ['Tampa, Fla.', 'Tampa, FL'],
+  ['Miami, Fla', 'Miami, FL'],
+  ['Charleston, W. Va.', 'Charleston, WV'],
+  ['Springfield, Illinios', 'Springfield, IL'],
+  ['Maine, Portland', 'Portland, ME'],
+  ['Port Washington', 'Port Washington, NY'],
+  ['12 Oak St Savannah, GA', 'Savannah, GA'],
+  ['12 Oak St Savanah GA', 'Savannah, GA'],
+  ['12 Oak St Helena', 'Helena, MT'],
+  ['300 Main St Tulsa OK', 'Tulsa, OK'],
+  ['300 Main St North Little Rock AR', 'North Little Rock, AR'],
+  ['12345 Austin St, Portland ME Apt 4', 'Portland, ME'],
+  ['downtown austin', 'Austin, TX'],
+  ['Downtown Denver, CO', 'Denver, CO'],
+  ['Denver metro area', 'Denver, CO'],
+  ['South Austin, TX', 'Austin, TX'],
+  ['Austin, TX 87701', 'Austin, TX'],
+  ['Tuscon', 'Tucson, AZ'],
+  ['Tuscon, AZ', 'Tucson, AZ'],
+  ['Autsin', 'Austin, TX'],
+  ['Uastin', 'Austin, TX'],
+  ['Dalals TX', 'Dallas, TX'],
+  ['Maimi', 'Miami, FL'],
+  ['Tusla', 'Tulsa, OK'],
+  ['Nwe York', 'New York, NY'],
+])('"%s" is read as %s', (text, label) => {
+  expect(labelsFor(text)[0]).toBe(label);
+});
+
+test.each(['Maui, ', 'Cape Cod, ', 'Xyzzyville ', '12 Oak St Denver ', 'Cape ', 'Portlnad, '])(
+  '"%s" followed by a state’s code never leaves that state',
+  (text) => {
+    const labelsElsewhere = readStates().flatMap(({ code }) =>
+      labelsFor(text + code).filter((label) => !label.endsWith(code)),
+    );
+    expect(labelsElsewhere).toEqual([]);
+  },
+);
+
+test('the start of a city’s second word isn’t taken for a state', () => {
+  expect(labelsFor('el pa')[0]).toBe('El Paso, TX');
+});
+
+test.each(['austin', 'new york', 'Portland, ME', '78701', 'Tuscon', '300 Main St Tulsa OK'])(
+  '"%s" is a clear match',
+  (text) => {
+    expect(gazetteer.search(text).isClearMatch).toBe(true);
+  },
+);
+
+test.each([
+  'Springfield',
+  'Kansas City',
+  'Texas',
+  'san',
+  '787',
+  'Austin 10001',
+  'London, England',
+  'Orange County, CA',
+])('"%s" needs a choice', (text) => {
+  expect(gazetteer.search(text).isClearMatch).toBe(false);
+});
+
+test('a box number isn’t a ZIP code', () => {
+  expect(labelsFor('PO Box 12345')).not.toContain('Schenectady, NY 12345');
+});
+
+describe.each([
+  ['San Antonio, TX', 'America/Chicago'],
+  ['Omaha, NE', 'America/Chicago'],
+  ['Washington, DC', 'America/New_York'],
+  ['Fayetteville, NC', 'America/New_York'],
+  ['Rock Island, IL', 'America/Chicago'],
+  ['Shreveport, LA', 'America/Chicago'],
+  ['Laughlin, NV', 'America/Los_Angeles'],
+  ['Farwell, TX', 'America/Chicago'],
+])('%s', (approxCity, timeZone) => {
+  const expected = { approxCity, state: approxCity.slice(-2), timeZone };
+  const [{ lat, lng }] = gazetteer.suggest(approxCity);
+
+  test('names its center', () => {
+    expect(gazetteer.locate({ lat, lng })).toMatchObject(expected);
+  });
+
+  test('names a point a block from its center', () => {
+    expect(gazetteer.locate({ lat: lat + 0.001, lng: lng + 0.001 })).toMatchObject(expected);
+  });
+});
+
+test.each(['Offutt AFB, NE', 'Fort Bragg, NC', '78236', 'Camp Pendleton, CA'])(
+  'a listing at %s isn’t named after the base',
+  (text) => {
+    const [{ city, state, lat, lng }] = gazetteer.suggest(text);
+    const { approxCity } = gazetteer.locate({ lat, lng, pickedCity: `${city}, ${state}` });
+    expect(approxCity).not.toMatch(/Offutt|Bragg|Pope|Lackland|Pendleton/);
+  },
+);
+
+test('a picked city doesn’t name a point well inside another state', () => {
+  const newark = { lat: 40.736, lng: -74.172, pickedCity: 'New York, NY' };
+  expect(gazetteer.locate(newark).approxCity).toBe('Newark, NJ');
 });
 
 test('an ambiguous name is a choice, the larger city first', () => {

@@ -1,5 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { keyOf, wordsOf } from './placeWords.js';
+
+const internedStrings = new Map();
+
+/** Lets rows share one copy of a value that thousands of them repeat. */
+function intern(value) {
+  if (!internedStrings.has(value)) internedStrings.set(value, value);
+  return internedStrings.get(value);
+}
 
 function readTable(name, toRow) {
   const text = readFileSync(new URL(`../../data/${name}.tsv`, import.meta.url), 'utf8');
@@ -9,21 +16,19 @@ function readTable(name, toRow) {
     .map((line) => toRow(line.split('\t')));
 }
 
-export const readStates = () =>
-  readTable('states', ([code, name]) => ({
-    code,
-    keys: [code.toLowerCase(), keyOf(wordsOf(name))],
-  }));
+export const readStates = () => readTable('states', ([code, name]) => ({ code, name }));
 
-/** Largest first. */
+/** Largest first. backend/data/README.md defines `kind`. */
 export const readCities = () =>
-  readTable('cities', ([key, city, state, lat, lng, population]) => ({
+  readTable('cities', ([key, city, state, lat, lng, population, timeZone, kind]) => ({
     key,
     city,
     state,
     lat: Number(lat),
     lng: Number(lng),
     population: Number(population),
+    timeZone: intern(timeZone),
+    kind: intern(kind),
   }));
 
 export const readZips = () =>
@@ -33,5 +38,5 @@ export const readZips = () =>
     state,
     lat: Number(lat),
     lng: Number(lng),
-    timeZone,
+    timeZone: intern(timeZone),
   }));

@@ -1,9 +1,9 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { boundsSchema, pointSchema } from '@towfolk/domain/places';
+import { boundsSchema } from '@towfolk/domain/places';
 import { OpenToGuests } from '../http/access.js';
 import { Refusal } from '../http/refusal.js';
-import { placeQuerySchema } from './dto/placeQuery.js';
+import { nearestQuerySchema, placeQuerySchema } from './dto/placeQuery.js';
 import { Gazetteer } from './gazetteer.js';
 
 const CITIES_ON_A_MAP = 50;
@@ -20,14 +20,14 @@ export class PlacesController {
   @ApiOperation({ summary: 'Look up a typed US city or ZIP code' })
   @Bind(Query({ schema: placeQuerySchema }))
   suggest({ q }) {
-    const items = this.gazetteer.suggest(q);
+    const { items, isClearMatch } = this.gazetteer.search(q);
     const unknown = `No US city or ZIP code matches “${q}”. Check the spelling, or try a town nearby.`;
-    return { items, nextCursor: null, message: items.length ? undefined : unknown };
+    return { items, isClearMatch, nextCursor: null, message: items.length ? undefined : unknown };
   }
 
   @Get('nearest')
   @ApiOperation({ summary: 'Get the place nearest to a point' })
-  @Bind(Query({ schema: pointSchema }))
+  @Bind(Query({ schema: nearestQuerySchema }))
   name(point) {
     const place = this.gazetteer.name(point);
     if (place) return place;

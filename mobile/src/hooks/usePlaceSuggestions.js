@@ -14,9 +14,14 @@ const suggestionsFor = (text) => ({
   meta: PUBLIC_DATA,
 });
 
-/** The likeliest place for the whole text, even if the suggestions lag behind the typing. */
-export const findBestPlace = async (text) =>
-  (await queryClient.fetchQuery({ ...suggestionsFor(text), networkMode: 'always' })).items[0];
+/** The place that the whole text clearly means, even if the suggestions lag behind the typing. */
+export async function findClearPlace(text) {
+  const { items, isClearMatch } = await queryClient.fetchQuery({
+    ...suggestionsFor(text),
+    networkMode: 'always',
+  });
+  return isClearMatch ? items[0] : undefined;
+}
 
 export function usePlaceSuggestions(text) {
   const debouncedText = useDebouncedValue(text, DEBOUNCE_MS);

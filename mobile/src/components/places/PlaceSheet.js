@@ -2,7 +2,7 @@ import { formatTrailerTally } from '@towfolk/domain/search';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { findBestPlace, usePlaceSuggestions } from '../../hooks/usePlaceSuggestions';
+import { findClearPlace, usePlaceSuggestions } from '../../hooks/usePlaceSuggestions';
 import { useTopCities } from '../../hooks/useSearchResults';
 import { findDevicePlace } from '../../services/location';
 import { radius, space, useColors } from '../../theme';
@@ -65,7 +65,10 @@ function PlaceFinder({ recent, showsTopCities, onPick }) {
   const [text, setText] = useState('');
   const typed = text.trim();
   const suggestions = usePlaceSuggestions(typed);
-  const submit = useAction(findBestPlace, { onSuccess: (place) => place && onPick(place) });
+  const [ambiguousText, setAmbiguousText] = useState();
+  const submit = useAction(findClearPlace, {
+    onSuccess: (place) => (place ? onPick(place) : setAmbiguousText(typed)),
+  });
   const clearButton = (
     <IconButton icon="close-circle" label="Clear text" color="muted" onPress={() => setText('')} />
   );
@@ -91,7 +94,18 @@ function PlaceFinder({ recent, showsTopCities, onPick }) {
               message ? (
                 <Notice icon="help-circle" message={message} />
               ) : (
-                <PlaceRows places={items} icon="location" onPick={onPick} />
+                <>
+                  {ambiguousText === typed && (
+                    <Notice
+                      tone="brand"
+                      icon="help-circle"
+                      message={
+                        items.length > 1 ? 'Which one do you mean?' : 'Is this the place you mean?'
+                      }
+                    />
+                  )}
+                  <PlaceRows places={items} icon="location" onPick={onPick} />
+                </>
               )
             }
           </Loaded>

@@ -1,0 +1,72 @@
+import { measureMiles } from '@towfolk/domain/places';
+import { indexPoints } from './indexPoints.js';
+import { cityLabel } from './places.presenter.js';
+
+const MAX_DISTANCE_KM = 150;
+const NEARBY_CENTER_COUNT = 4;
+// The tables have centers and no borders, so a point's state is uncertain by about this much.
+const BORDER_TOLERANCE_MI = 2;
+
+// Both grow with the square root of the population, as a city's radius does.
+const getCoreMiles = ({ population = 0 }) => Math.min(0.6, Math.sqrt(population) / 600);
+const getReachMiles = ({ population }) => Math.min(30, 8 + Math.sqrt(population) / 60);
+
+const findMinimum = (items, getValue) =>
+  items.reduce((best, item) => (getValue(item) < getValue(best) ? item : best));
+
+/** Names a point as a local would. */
+export class PointNames {
+  #cityIndex;
+  #listNearestZips;
+  #listNearestCities;
+
+  constructor(zips, cities, cityIndex) {
+    this.#cityIndex = cityIndex;
+    this.#listNearestZips = indexPoints(zips, MAX_DISTANCE_KM);
+    // A city without a population is a copy of one of its ZIP codes.
+    this.#listNearestCities = indexPoints(
+      cities.filter(({ population }) => population > 0),
+      MAX_DISTANCE_KM,
+    );
+  }
+
+  /** Undefined far outside the US. */
+  findNearestZip(point) {
+    return this.#listNearestZips(point, 1)[0];
+  }
+
+  /** Returns `{ city, state, timeZone }` for a point that has a nearest ZIP code. */
+  findTown(point, pickedCity) {
+    const centers = this.#listCenters(point, ({ kind }) => kind !== 'facility');
+    if (!centers.length) return this.findNearestZip(point);
+    const nearest = findMinimum(centers, (center) => measureMiles(point, center));
+    const picked = pickedCity && this.#cityIndex.findByLabel(pickedCity);
+    if (picked && this.#isWithinReach(point, picked, nearest)) return picked;
+    // Only a place that was picked from the suggestions has exactly its center's coordinates.
+    if (nearest.lat === point.lat && nearest.lng === point.lng) return nearest;
+
+    const measureToCore = (center) => measureMiles(point, center) - getCoreMiles(center);
+    const { state } = findMinimum(centers, measureToCore);
+    const towns = this.#listCenters(point, (city) => city.kind === 'town' && city.state === state);
+    return towns.length ? findMinimum(towns, measureToCore) : nearest;
+  }
+
+  #isWithinReach(point, city, nearest) {
+    if (city.kind === 'facility' || measureMiles(point, city) > getReachMiles(city)) return false;
+    const maxMiles = measureMiles(point, nearest) + BORDER_TOLERANCE_MI;
+    return this.#listCenters(point, ({ state }) => state === city.state).some(
+      (center) => measureMiles(point, center) <= maxMiles,
+    );
+  }
+
+  /** The nearest city centers, largest first, then the nearest ZIP code centers, of cities that `acceptsCity`. */
+  #listCenters(point, acceptsCity) {
+    const acceptsZip = (zip) => acceptsCity(this.#cityIndex.findByLabel(cityLabel(zip)));
+    return [
+      ...this.#listNearestCities(point, NEARBY_CENTER_COUNT, acceptsCity).sort(
+        (a, b) => b.population - a.population,
+      ),
+      ...this.#listNearestZips(point, 1, acceptsZip),
+    ];
+  }
+}
