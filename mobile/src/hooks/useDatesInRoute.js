@@ -7,7 +7,7 @@ const readDay = (param) => dayField.safeParse(param).data;
 export function useDatesInRoute() {
   const navigation = useNavigation();
   const { params } = useRoute();
-  const startDate = readDay(params.startDate);
+  const startDate = readDay(params?.startDate);
   return [
     startDate ? { startDate, endDate: readDay(params.endDate) } : null,
     (picked) => navigation.replaceParams({ listingId: params.listingId, ...picked }),
