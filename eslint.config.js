@@ -12,7 +12,7 @@ const BACKEND_LAYERS = [
   ['availability', 'tax', 'listings', 'search', 'saved'],
   ['ledger', 'payments', 'payouts', 'chat'],
   ['bookings'],
-  ['inspections', 'claims', 'reviews'],
+  ['inspections', 'balances', 'claims', 'reviews'],
   ['support', 'hosting', 'staff', 'closing', 'timers', 'health', 'metrics'],
 ];
 const backendPaths = (folders) => folders.map((folder) => `backend/src/${folder}`);

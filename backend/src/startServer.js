@@ -1,6 +1,6 @@
 import { LOG, SETTINGS } from './config/parts.js';
 import { attributeToSetting } from './config/settings.js';
-import { withoutNumbers } from './payments/gatewayInterface.js';
+import { redactNumbers } from './payments/gatewayInterface.js';
 
 const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];
 
@@ -9,7 +9,7 @@ const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];
 function exitOnUncaughtException(log) {
   process.on('uncaughtException', (error) => {
     const frames = String(error?.stack).match(/^ +at .+$/gm);
-    log.fatal({ cause: withoutNumbers(String(error)), frames }, 'Uncaught exception');
+    log.fatal({ cause: redactNumbers(String(error)), frames }, 'Uncaught exception');
     process.exit(1);
   });
 }

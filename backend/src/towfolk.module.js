@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { AvailabilityModule } from './availability/availability.module.js';
+import { BalancesModule } from './balances/balances.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { ChatModule } from './chat/chat.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
@@ -56,6 +57,7 @@ import { VerificationModule } from './verification/verification.module.js';
     ChatModule,
     BookingsModule,
     InspectionsModule,
+    BalancesModule,
     ClaimsModule,
     ReviewsModule,
     SupportModule,

@@ -127,6 +127,7 @@ describe('damage claims', () => {
     await pay(TEST_CARDS.declined).expect(402);
     await pay(TEST_CARDS.failsAtCapture).expect(402);
     await Promise.all(Array.from({ length: 6 }, () => pay(TEST_CARDS.good).expect(200)));
+    await api.advanceHours(24);
 
     expect((await movesOf(api, booking)).slice(4)).toEqual([
       'authorize 100000',

@@ -1,10 +1,12 @@
 import { addHours } from '@towfolk/domain/dates';
+import { ACCOUNT_CHANGE_HOLD_HOURS } from '@towfolk/domain/payouts';
 import { and, eq, sql } from 'drizzle-orm';
 import { Cancellations } from '../src/bookings/cancellations.js';
 import { Deadlines } from '../src/clock/deadlines.js';
 import { paymentOperations } from '../src/database/schema/payments.js';
 import { GatewayClient } from '../src/payments/gatewayClient.js';
-import { Payments } from '../src/payments/payments.js';
+import { PaymentOperations } from '../src/payments/paymentOperations.js';
+import { dropNextCall, interceptNextCall } from './support/gatewayFaults.js';
 import { publishListing } from './support/listings.js';
 import { useTestApi } from './support/testApi.js';
 import {
@@ -36,20 +38,6 @@ const failuresOf = ({ id }) =>
     .select()
     .from(paymentOperations)
     .where(and(eq(paymentOperations.bookingId, id), paymentOperations.needsAttention));
-
-/** `replace(act, request)` stands in for the gateway's next call of this kind. */
-function interceptNext(method, replace) {
-  const real = api.gateway[method];
-  jest
-    .spyOn(api.gateway, method)
-    .mockImplementationOnce((request) => replace(() => real(request), request));
-}
-
-const loseNext = (method, when) =>
-  interceptNext(method, async (act) => {
-    if (when === 'after') await act();
-    throw new Error('The connection was lost');
-  });
 
 describe('payouts', () => {
   test('are released 24 hours after the start, once, though two servers sweep together', async () => {
@@ -100,7 +88,7 @@ describe('payouts', () => {
       failureReason: 'The bank says that this account is closed.',
     });
     expect(await noticesOf(trip.owner)).toContain('Your $120.00 payout failed');
-    await asStaff(Payments, 'retry', (await failuresOf(trip.booking))[0].id);
+    await asStaff(PaymentOperations, 'retry', (await failuresOf(trip.booking))[0].id);
     await api.waitForJobs();
     expect(await failuresOf(trip.booking)).toHaveLength(1);
 
@@ -118,11 +106,12 @@ describe('payouts', () => {
   test('one that fails at an account that was just replaced goes to the new one', async () => {
     const trip = await activeTrip(api);
     await addPayoutAccount(trip.owner, TEST_BANK_ACCOUNTS.failsAtPayout);
-    interceptNext('payout', async (act) => {
+    interceptNextCall(api, 'payout', async (act) => {
       await addPayoutAccount(trip.owner);
       return act();
     });
     await api.advanceHours(24);
+    await api.advanceHours(ACCOUNT_CHANGE_HOLD_HOURS);
     expect(await movesOf(api, trip.booking)).toEqual([...PAID_FOR, 'payout 12000']);
   });
 });
@@ -144,15 +133,18 @@ describe('refunds', () => {
 
   test('one that the gateway refuses waits for an agent, who can retry it once', async () => {
     const { booking } = await acceptedTrip(api);
-    interceptNext('refund', () => ({ ok: false, reason: 'The merchant account is short.' }));
+    interceptNextCall(api, 'refund', () => ({
+      ok: false,
+      reason: 'The merchant account is short.',
+    }));
     await asStaff(Cancellations, 'cancelAsStaff', booking.id, {
       party: 'owner',
       reason: 'No show.',
     });
     expect(await movesOf(api, booking)).toEqual(PAID_FOR);
     const [failure] = await failuresOf(booking);
-    await asStaff(Payments, 'retry', failure.id);
-    await expect(asStaff(Payments, 'retry', failure.id)).rejects.toMatchObject({
+    await asStaff(PaymentOperations, 'retry', failure.id);
+    await expect(asStaff(PaymentOperations, 'retry', failure.id)).rejects.toMatchObject({
       code: 'nothing_to_retry',
     });
     expect(await movesOf(api, booking)).toEqual([...PAID_FOR, 'refund 20700']);
@@ -163,7 +155,7 @@ describe.each(['before', 'after'])('a connection lost %s the gateway acts', (whe
   test('on a request: the retry gives one booking and one hold', async () => {
     const { renter, listing } = await setScene(api);
     const request = requestBody(listing);
-    loseNext('authorize', when);
+    dropNextCall(api, 'authorize', when);
     expect((await renter.post('/bookings', request).expect(503)).body.code).toBe(
       'payment_unconfirmed',
     );
@@ -171,10 +163,10 @@ describe.each(['before', 'after'])('a connection lost %s the gateway acts', (whe
     expect(await movesOf(api, request)).toEqual(['authorize 20700']);
   });
 
-  test('on an acceptance: all else waits, and the sweep finishes it even past the deadline', async () => {
+  test('on an acceptance: all else waits, and the sweep finishes it', async () => {
     const { renter, owner, listing, booking } = await requestedTrip(api);
     const rival = await requestTrip(renter, listing, { startDate: '2027-01-16' });
-    loseNext('capture', when);
+    dropNextCall(api, 'capture', when);
     await owner.post(`/bookings/${booking.id}/accept`).expect(503);
     expect((await readTrip(renter, booking)).payment.state).toBe('capturing');
     expect((await renter.post(`/bookings/${booking.id}/cancel`)).body.code).toBe(
@@ -182,9 +174,6 @@ describe.each(['before', 'after'])('a connection lost %s the gateway acts', (whe
     );
     expect((await owner.post(`/bookings/${rival.id}/accept`)).body.code).toBe('dates_unavailable');
 
-    jest.spyOn(api.gateway, 'find').mockRejectedValueOnce(new Error('Still down'));
-    await api.advanceHours(25);
-    expect((await readTrip(renter, booking)).status).toBe('requested');
     await sweep();
     expect((await readTrip(renter, booking)).status).toBe('accepted');
     expect(await movesOf(api, booking)).toEqual(PAID_FOR);
@@ -193,7 +182,7 @@ describe.each(['before', 'after'])('a connection lost %s the gateway acts', (whe
   test('on a void, a refund or a payout: each happens once', async () => {
     const withdrawn = await requestedTrip(api);
     const { renter, booking } = await acceptedTrip(api, { startDate: '2027-01-06' });
-    for (const method of ['void', 'refund', 'payout']) loseNext(method, when);
+    for (const method of ['void', 'refund', 'payout']) dropNextCall(api, method, when);
     await withdrawn.renter.post(`/bookings/${withdrawn.booking.id}/cancel`).expect(200);
     await renter.post(`/bookings/${booking.id}/cancel`).expect(200);
     await api.advanceHours(48);
@@ -211,9 +200,10 @@ describe.each(['before', 'after'])('a connection lost %s the gateway acts', (whe
     await decideClaim(api, booking, { damageCents: 300_00 });
     await sweep();
     const pay = () => renter.post(`/bookings/${booking.id}/claim/pay`, { card: TEST_CARDS.good });
-    loseNext(method, when);
+    dropNextCall(api, method, when);
     await pay().expect(503);
     await pay().expect(200);
+    await api.advanceHours(24);
     expect((await movesOf(api, booking)).slice(3)).toEqual([
       'authorize 30000',
       'capture 30000',
@@ -231,7 +221,7 @@ describe('a hold that nobody comes back for', () => {
   }
 
   test('becomes its booking', async () => {
-    loseNext('authorize', 'after');
+    dropNextCall(api, 'authorize', 'after');
     const { renter, request } = await unansweredRequest();
     await sweep();
     expect(await readTrip(renter, request)).toMatchObject({
@@ -241,7 +231,7 @@ describe('a hold that nobody comes back for', () => {
   });
 
   test('is voided if the trailer can no longer be had', async () => {
-    loseNext('authorize', 'after');
+    dropNextCall(api, 'authorize', 'after');
     const { renter, owner, listing, request } = await unansweredRequest();
     await owner.post(`/listings/${listing.id}/pause`).expect(200);
     await sweep();
@@ -251,7 +241,7 @@ describe('a hold that nobody comes back for', () => {
 
   test('is voided if the call times out and lands only after it was given up', async () => {
     let landLate;
-    interceptNext('authorize', (act) => new Promise(() => (landLate = act)));
+    interceptNextCall(api, 'authorize', (act) => new Promise(() => (landLate = act)));
     const shortTimeout = jest.replaceProperty(api.app.get(GatewayClient), 'timeoutMs', 1);
     const { renter, request } = await unansweredRequest();
     shortTimeout.restore();
@@ -301,13 +291,13 @@ describe('cards and bank accounts', () => {
     const leak = (request) =>
       Object.assign(new Error(JSON.stringify(request)), { code: JSON.stringify(request), request });
     jest
-      .spyOn(api.gateway, 'authorize')
+      .spyOn(api.gateway, 'saveCard')
       .mockImplementationOnce(({ card }) => ({
         ok: false,
         reason: `Card ${card.number} is blocked.`,
       }))
       .mockImplementationOnce((request) => Promise.reject(leak(request)));
-    interceptNext('savePayoutAccount', (_act, request) => Promise.reject(leak(request)));
+    interceptNextCall(api, 'savePayoutAccount', (_act, request) => Promise.reject(leak(request)));
     const request = requestBody(listing, { startDate: '2027-03-01' });
     const replies = [
       await renter.post('/bookings', request).expect(402),

@@ -1,6 +1,6 @@
 import { CODE_TRIES, CODES_PER_HOUR } from '@towfolk/domain/staff';
 import supertest from 'supertest';
-import { MAX_DECLINES_AN_HOUR } from '../src/payments/cardHolds.js';
+import { MAX_DECLINES_PER_HOUR } from '../src/payments/authorizationAttempts.js';
 import { AGENT, LEAD, mailedCode } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
 import { requestBody, setScene, TEST_CARDS } from './support/trips.js';
@@ -142,12 +142,12 @@ describe('two servers share the limit', () => {
 
   test('on declined cards', async () => {
     const { renter, listing } = await setScene(api);
-    const counts = await countStatuses(MAX_DECLINES_AN_HOUR + 3, (index) =>
+    const counts = await countStatuses(MAX_DECLINES_PER_HOUR + 3, (index) =>
       createAlternatingClient(index, renter.token).post(
         '/bookings',
         requestBody(listing, { card: TEST_CARDS.declined }),
       ),
     );
-    expect(counts).toEqual({ 402: MAX_DECLINES_AN_HOUR, 429: 3 });
+    expect(counts).toEqual({ 402: MAX_DECLINES_PER_HOUR, 429: 3 });
   });
 });

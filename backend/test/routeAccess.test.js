@@ -32,6 +32,12 @@ const ACCESS_TABLE = [
 
   [401, 200, 200, 401, 'GET /payout-account'],
   [401, 200, 200, 401, 'PUT /payout-account'],
+  [401, 200, 200, 401, 'GET /payment-methods'],
+  [401, 404, 204, 401, 'DELETE /payment-methods/{id}'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/card'],
+  [401, 200, 200, 401, 'GET /balances'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/balance/pay'],
+  [401, 404, 204, 401, 'POST /balances/{id}/waive'],
 
   [401, 200, 200, 401, 'GET /notifications'],
   [401, 200, 200, 401, 'GET /notifications/unread'],
@@ -133,6 +139,9 @@ const ACCESS_TABLE = [
 
   [401, 401, 401, 200, 'GET /staff/payments'],
   [401, 401, 401, 204, 'POST /staff/payments/{id}/retry'],
+  [401, 401, 401, 204, 'POST /staff/balances/{id}/lower'],
+  [401, 401, 401, 200, 'GET /staff/ledger/balances'],
+  [401, 401, 401, 200, 'GET /staff/tax-export'],
   [401, 401, 401, 200, 'GET /staff/tax-rates'],
   [401, 401, 401, 200, 'PUT /staff/tax-rates/{state}'],
 

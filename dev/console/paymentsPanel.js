@@ -13,8 +13,11 @@ const TEST_NUMBERS = table([
   [card(TEST_CARDS.declined), 'Is declined'],
   [card(TEST_CARDS.noFunds), 'Has insufficient funds'],
   [card(TEST_CARDS.failsAtCapture), 'Is held, then fails at capture'],
+  [card(TEST_CARDS.settlesSlowly), 'Its refunds wait an hour for settlement'],
+  [card(TEST_CARDS.declinesOffSession), 'Is declined when charged without its holder'],
   [bank(TEST_BANK_ACCOUNTS.good), 'Receives payouts'],
   [bank(TEST_BANK_ACCOUNTS.failsAtPayout), 'Its payouts fail'],
+  [bank(TEST_BANK_ACCOUNTS.returnsPayout), 'Its payouts come back a day later'],
 ]);
 
 /** The numbers to try, and the latest entries of the gateway's ledger. */

@@ -9,6 +9,10 @@ const CREATE = `create table if not exists dev.gateway_ledger (
 const INSERT = `insert into dev.gateway_ledger (key, kind, booking_id, amount_cents, ref, ok, outcome)
   values ($1, $2, $3, $4, $5, $6, $7)`;
 
+const INSERT_RETURN = `insert into dev.gateway_ledger (key, kind, booking_id, amount_cents, ref, ok, outcome)
+  select key || ' return', 'payout_return', booking_id, amount_cents, ref, true, outcome
+  from dev.gateway_ledger where key = $1 on conflict do nothing`;
+
 const MOVED = `select kind, sum(amount_cents)::integer as cents
   from dev.gateway_ledger where ref = $1 and ok group by kind`;
 
@@ -31,7 +35,7 @@ async function enter(client, kind, { key, bookingId, amountCents, ref }, decide)
     kind,
     bookingId,
     amountCents,
-    ref ?? outcome.ref,
+    kind === 'authorize' ? outcome.ref : ref,
     outcome.ok,
     outcome,
   ]);
@@ -52,9 +56,7 @@ export async function openGatewayLedger(connectionString) {
       const client = await pool.connect();
       try {
         await client.query('begin');
-        await client.query('select pg_advisory_xact_lock(hashtext($1))', [
-          request.ref ?? request.key,
-        ]);
+        await client.query('select pg_advisory_xact_lock(hashtext($1))', [request.ref]);
         const outcome =
           (await findOutcome(client, request.key)) ?? (await enter(client, kind, request, decide));
         await client.query('commit');
@@ -65,6 +67,7 @@ export async function openGatewayLedger(connectionString) {
         throw error;
       }
     },
+    enterReturn: (payoutKey) => pool.query(INSERT_RETURN, [payoutKey]),
     find: (key) => findOutcome(pool, key),
     /** The calls that moved or held money, oldest first: all, or one booking's. */
     list: async (bookingId) => (await pool.query(LIST, [bookingId])).rows,

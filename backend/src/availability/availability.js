@@ -58,14 +58,9 @@ export class Availability {
     assertNoProblem(stay, await this.calendar(db, listing, stay));
   }
 
-  /** Takes a booking's days, or refuses if any is gone. Safe to repeat for one booking. */
+  /** Takes a booking's days, which the caller has found free under the listing's lock. */
   async reserve(tx, booking) {
     const { id: bookingId, listingId } = booking;
-    await this.lockListing(tx, listingId);
-    await this.free(tx, bookingId);
-    const blocked = await this.#blockedDays(tx, listingId, booking);
-    // The request met the listing's other terms when it was made; only its days are in question.
-    assertNoProblem(booking, { today: booking.startDate, minDays: 1, blocked });
     await tx
       .insert(blockedDates)
       .values(

@@ -1,6 +1,6 @@
 import { dayIn } from '@towfolk/domain/dates';
 import { findAcceptObstacle } from '@towfolk/domain/trips';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isInGoodStanding } from '../accounts/standing.js';
 import { isTrailerOut } from '../availability/trailerOut.js';
@@ -17,34 +17,34 @@ const blockedDays = sql`(
   where ${blockedDates.listingId} = ${bookings.listingId}
     and ${blockedDates.date} between ${bookings.startDate} and ${bookings.endDate})`;
 
-/** One query for any number of bookings. Maps each open request's id to its obstacle, or null. */
-export async function loadAcceptObstacles(db, rows, now) {
-  const requests = rows.filter(({ status, captureId }) => status === 'requested' && !captureId);
-  if (!requests.length) return new Map();
-  const requestsById = new Map(requests.map((request) => [request.id, request]));
-  const facts = await db
+const awaitsAnswer = sql`${bookings.status} = 'requested'`;
+
+/** A select of `fields` from bookings, with their `renter`, `owner` and what `getAcceptObstacle` reads. */
+export const selectWithAcceptFacts = (db, now, fields) =>
+  db
     .select({
-      id: bookings.id,
+      ...fields,
       renter,
       owner,
-      blocked: blockedDays,
-      isTrailerOut: isTrailerOut(bookings.listingId, now),
+      blocked: sql`case when ${awaitsAnswer} then ${blockedDays} end`,
+      isTrailerOut: sql`${awaitsAnswer} and ${isTrailerOut(bookings.listingId, now)}`,
     })
     .from(bookings)
     .innerJoin(renter, eq(renter.id, bookings.renterId))
-    .innerJoin(owner, eq(owner.id, bookings.ownerId))
-    .where(inArray(bookings.id, [...requestsById.keys()]));
+    .innerJoin(owner, eq(owner.id, bookings.ownerId));
 
-  return new Map(
-    facts.map((row) => {
-      const request = requestsById.get(row.id);
-      const obstacle = findAcceptObstacle(request, {
-        ...row,
-        isOwnerEligible: isInGoodStanding(row.owner),
-        isRenterEligible: isInGoodStanding(row.renter),
-        today: dayIn(now, request.timeZone),
-      });
-      return [row.id, obstacle];
-    }),
-  );
+/** Null unless `booking` is an open request with an obstacle. */
+export function getAcceptObstacle(booking, facts, now) {
+  if (booking.status !== 'requested' || booking.captureId) return null;
+  return findAcceptObstacle(booking, {
+    ...facts,
+    isOwnerEligible: isInGoodStanding(facts.owner),
+    isRenterEligible: isInGoodStanding(facts.renter),
+    today: dayIn(now, booking.timeZone),
+  });
+}
+
+export async function loadAcceptObstacle(db, request, now) {
+  const [facts] = await selectWithAcceptFacts(db, now).where(eq(bookings.id, request.id));
+  return getAcceptObstacle(request, facts, now);
 }

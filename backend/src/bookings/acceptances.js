@@ -1,23 +1,28 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { eq, or } from 'drizzle-orm';
 import { Availability } from '../availability/availability.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
+import { bookings } from '../database/schema/bookings.js';
 import { conflict, Refusal } from '../http/refusal.js';
-import { Payments } from '../payments/payments.js';
-import { loadAcceptObstacles } from './acceptObstacles.js';
-import { BookingReader } from './bookingReader.js';
+import { ChargePurposes } from '../payments/chargePurposes.js';
+import { Charges } from '../payments/charges.js';
+import { loadAcceptObstacle } from './acceptObstacles.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { competesWith } from './competesWith.js';
+import { NO_CAPTURE } from './recordEffects.js';
 import { requireTransition } from './refusals.js';
 import { RequestClosures } from './requestClosures.js';
 import { TripNews } from './tripNews.js';
-import { tripPayment } from './tripPayment.js';
 
-const captureFailedNotice = ({ names, trip, failureReason }) => ({
+const CAPTURE_FAILED_MESSAGE =
+  'The renter’s card couldn’t be charged, so the request isn’t accepted. We’ve told them.';
+
+const buildCaptureFailedNotice = ({ names, trip, failureReason }) => ({
   kind: 'payment',
   renter: [
     'We couldn’t charge your card',
-    `${trip}. ${names.owner} tried to accept. ${failureReason} Check with your bank, or withdraw the request and ask again with another card.`,
+    `${trip}. ${names.owner} tried to accept. ${failureReason} Your request is still open: change its card, or check with your bank.`,
   ],
   owner: [
     `${names.renter}’s card couldn’t be charged`,
@@ -25,78 +30,86 @@ const captureFailedNotice = ({ names, trip, failureReason }) => ({
   ],
 });
 
-/** Reserve the dates, capture with no lock held, then make the transition or free the dates. */
+/** Reserves the dates, captures with no lock held, then makes the transition or frees the dates. */
 @Injectable()
 @Dependencies(
   Database,
   BookingTransitions,
-  BookingReader,
   Availability,
-  Payments,
+  Charges,
+  ChargePurposes,
   TripNews,
   RequestClosures,
   CLOCK,
 )
 export class Acceptances {
-  constructor(database, transitions, reader, availability, payments, news, closures, clock) {
-    Object.assign(this, { database, transitions, reader, availability, payments });
-    Object.assign(this, { news, closures, clock });
-    payments.onSettled('capture', 'trip', (tx, capture) => this.#finish(tx, capture));
+  constructor(database, transitions, availability, charges, purposes, news, closures, clock) {
+    Object.assign(this, { database, transitions, availability, charges, news, closures, clock });
+    purposes.registerHandlers('trip', {
+      lockSubject: this.#lockWithRivals.bind(this),
+      onCaptured: this.#completeAcceptance.bind(this),
+      onCaptureFailed: this.#reopenRequest.bind(this),
+    });
   }
 
   async accept(id, userId) {
-    const captureId = await this.database.transaction((tx) => this.#reserve(tx, id, userId));
-    const { status } = await this.payments.performById(captureId);
-    if (status === 'failed') {
-      const message =
-        'The renter’s card couldn’t be charged, so the request isn’t accepted. We’ve told them.';
-      throw new Refusal(402, 'capture_failed', message);
-    }
-    return (await this.reader.findAsParty(id, userId)).booking;
-  }
-
-  async #reserve(tx, id, userId) {
-    await this.transitions.lockListingOf(tx, id);
-    const { booking, role } = await this.transitions.lockAsParty(tx, id, userId);
-    // Accepting again takes up the capture that is already under way.
-    if (role === 'owner' && booking.status === 'requested' && booking.captureId)
-      return booking.captureId;
-
-    const acceptedAt = this.clock.now();
-    requireTransition(booking, 'accept', role, acceptedAt);
-    const obstacle = (await loadAcceptObstacles(tx, [booking], acceptedAt)).get(id);
-    if (obstacle && !obstacle.canRetry) throw conflict(obstacle.code, obstacle.message);
-    await this.availability.reserve(tx, booking);
-    const capture = await this.payments.record(tx, {
-      ...tripPayment(booking, 'capture'),
-      details: { acceptedAt },
+    const capture = await this.database.transaction(async (tx) => {
+      await this.transitions.lockListingOf(tx, id);
+      const { booking, role } = await this.transitions.lockAsParty(tx, id, userId);
+      requireTransition(booking, 'accept', role, this.clock.now());
+      // Accepting again resumes the capture that is already under way.
+      return booking.captureId ? { id: booking.captureId } : this.startCapture(tx, booking);
     });
-    await this.transitions.update(tx, booking, { captureId: capture.id });
-    return capture.id;
+    const { status, result } = await this.charges.finishCapture(capture);
+    if (status === 'failed') throw new Refusal(402, 'capture_failed', CAPTURE_FAILED_MESSAGE);
+    if (result?.isRefunded) {
+      throw conflict('wrong_state', 'This request ended before the renter’s bank answered.');
+    }
   }
 
-  async #finish(tx, { bookingId, status, failureReason, details }) {
+  /** For a locked request whose listing is locked too. Returns the capture to finish. */
+  async startCapture(tx, request) {
+    const now = this.clock.now();
+    const obstacle = await loadAcceptObstacle(tx, request, now);
+    if (obstacle && !obstacle.canRetry) throw conflict(obstacle.code, obstacle.message);
+    await this.availability.reserve(tx, request);
+    const deadline = request.respondBy;
+    const capture = await this.charges.startCapture(tx, request.chargeId, { deadline });
+    await this.transitions.update(tx, request, { captureId: capture.id, captureStartedAt: now });
+    return capture;
+  }
+
+  /** Locking expires a request that is past `respondBy`, which releases its charge. */
+  async #lockWithRivals(tx, { bookingId }) {
     const stay = await this.transitions.lockListingOf(tx, bookingId);
     const lockedAt = this.clock.now();
-    const contenders = await this.transitions.lockAll(tx, competesWith(stay));
-    const captureFailed = status === 'failed';
-    const booking = await this.transitions.update(tx, stay, { captureId: null, captureFailed });
+    const locked = await this.transitions.lockAll(
+      tx,
+      or(eq(bookings.id, bookingId), competesWith(stay)),
+    );
+    return {
+      request: locked.find(({ id }) => id === bookingId),
+      rivals: locked.filter(({ id, status }) => id !== bookingId && status === 'requested'),
+      lockedAt,
+    };
+  }
 
-    if (captureFailed) {
-      await this.availability.free(tx, bookingId);
-      const request = await this.closures.endIfBlocked(tx, booking, new Date(details.acceptedAt));
-      // Once is enough, however often the owner tries.
-      if (request.status === 'requested' && !stay.captureFailed)
-        await this.news.tell(tx, booking, captureFailedNotice, { failureReason });
-      return;
-    }
-    await this.transitions.apply(tx, booking, 'accept', {
-      actor: 'owner',
-      at: new Date(details.acceptedAt),
+  async #completeAcceptance(tx, _charge, { request, rivals, lockedAt }) {
+    const step = { actor: 'owner', at: request.captureStartedAt };
+    await this.transitions.apply(tx, request, 'accept', step);
+    for (const rival of rivals) await this.closures.decline(tx, rival, 'dates_taken', lockedAt);
+  }
+
+  async #reopenRequest(tx, _charge, { request }, { failureReason }) {
+    await this.availability.free(tx, request.id);
+    const reopened = await this.transitions.update(tx, request, {
+      ...NO_CAPTURE,
+      captureFailed: true,
     });
-    for (const rival of contenders) {
-      if (rival.id === bookingId || rival.status !== 'requested') continue;
-      await this.closures.decline(tx, rival, 'dates_taken', lockedAt);
+    const { status } = await this.closures.endIfBlocked(tx, reopened, request.captureStartedAt);
+    // One notice for each card, however often the owner tries.
+    if (status === 'requested' && !request.captureFailed) {
+      await this.news.tell(tx, reopened, buildCaptureFailedNotice, { failureReason });
     }
   }
 }

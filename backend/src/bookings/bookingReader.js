@@ -5,21 +5,22 @@ import { Database } from '../database/database.js';
 import { encodeCursor, fetchPage } from '../database/paging.js';
 import { bookings } from '../database/schema/bookings.js';
 import { notFound } from '../http/refusal.js';
-import { BookingsPresenter } from './bookings.presenter.js';
+import { BookingViews } from './bookingViews.js';
 
 const WHEN = {
   upcoming: inArray(bookings.status, OPEN_STATUSES),
   past: notInArray(bookings.status, OPEN_STATUSES),
 };
 
+const getId = ({ id }) => id;
 const startKey = ({ startsAt, id }) => [startsAt, id];
 const byStart = (a, b) => a.startsAt - b.startsAt || (a.id < b.id ? -1 : 1);
 
 @Injectable()
-@Dependencies(Database, BookingsPresenter)
+@Dependencies(Database, BookingViews)
 export class BookingReader {
-  constructor(database, presenter) {
-    Object.assign(this, { db: database.db, presenter });
+  constructor(database, views) {
+    Object.assign(this, { db: database.db, views });
   }
 
   /** Takes no lock, and isn't for use inside a transaction. */
@@ -33,7 +34,7 @@ export class BookingReader {
   /** A page of the viewer's own bookings, presented. `options` are those of fetchPage. */
   async page(viewerId, query, options) {
     const { items, nextCursor } = await this.#fetch(query, options);
-    return { items: await this.presenter.many(items, viewerId), nextCursor };
+    return { items: await this.views.listForParty(items.map(getId), viewerId), nextCursor };
   }
 
   /** Upcoming trips come soonest first; past ones, or all, latest first. */
@@ -54,7 +55,7 @@ export class BookingReader {
     const rows = (ascending ? merged : merged.reverse()).slice(0, query.limit);
     const hasMore = merged.length > rows.length || pages.some(({ nextCursor }) => nextCursor);
     return {
-      items: await this.presenter.many(rows, viewerId),
+      items: await this.views.listForParty(rows.map(getId), viewerId),
       nextCursor: hasMore ? encodeCursor(startKey(rows.at(-1))) : null,
     };
   }

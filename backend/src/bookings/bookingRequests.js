@@ -1,27 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { maskContacts } from '@towfolk/domain/masking';
+import { splitPaymentSource } from '@towfolk/domain/payments';
 import { responseDeadline, tripTimes } from '@towfolk/domain/trips';
-import { eq } from 'drizzle-orm';
-import { Availability } from '../availability/availability.js';
 import { CLOCK } from '../config/parts.js';
-import { Database } from '../database/database.js';
-import { bookings } from '../database/schema/bookings.js';
-import { conflict, Refusal } from '../http/refusal.js';
-import { CardHolds } from '../payments/cardHolds.js';
-import { Payments } from '../payments/payments.js';
+import { conflict } from '../http/refusal.js';
+import { ChargePurposes } from '../payments/chargePurposes.js';
+import { Charges } from '../payments/charges.js';
+import { BookingAccounting } from './bookingAccounting.js';
 import { BookingTransitions } from './bookingTransitions.js';
+import { buildTripPayment, CardReplacements } from './cardReplacements.js';
 import { RequestChecks } from './requestChecks.js';
 
-const TERMS = ['listingId', 'startDate', 'endDate', 'coverageTier'];
-
-/** Masks the free text of a request, which the owner reads before accepting it. */
-const maskRequest = ({ note, towVehicle, ...request }) => ({
-  ...request,
-  note: maskContacts(note),
-  towVehicle: towVehicle && { ...towVehicle, name: maskContacts(towVehicle.name) },
-});
-
-const frozenFrom = (listing) => ({
+/** What a booking keeps of its listing, whatever the owner edits later. */
+const copyListingTerms = (listing) => ({
   listingId: listing.id,
   ownerId: listing.ownerId,
   title: listing.title,
@@ -39,73 +29,62 @@ const frozenFrom = (listing) => ({
 
 /** A request is a hold on a card, then a booking that commits with the hold's outcome. */
 @Injectable()
-@Dependencies(Database, RequestChecks, CardHolds, Payments, Availability, BookingTransitions, CLOCK)
+@Dependencies(
+  RequestChecks,
+  Charges,
+  ChargePurposes,
+  CardReplacements,
+  BookingTransitions,
+  BookingAccounting,
+  CLOCK,
+)
 export class BookingRequests {
-  constructor(database, checks, holds, payments, availability, transitions, clock) {
-    Object.assign(this, { database, checks, holds, payments, availability, transitions, clock });
-    payments.onSettled('authorize', 'trip', (tx, hold) => this.#finish(tx, hold));
-  }
-
-  async make(renterId, { card, ...typed }) {
-    const request = maskRequest(typed);
-    const findMadeOrRefuse = async (tx) => {
-      const booking = await this.#findMade(tx, renterId, request);
-      if (!booking) await this.checks.approve(tx, renterId, request);
-      return booking;
-    };
-
-    const payment = { bookingId: request.id, userId: renterId, purpose: 'trip' };
-    const due = { amountCents: request.totalCents, details: { request } };
-    await this.holds.place(payment, card, async (tx) =>
-      (await findMadeOrRefuse(tx)) ? null : due,
-    );
-
-    // If the hold led to no booking, checking again finds out why.
-    const booking = await this.database.transaction(findMadeOrRefuse);
-    if (booking) return booking;
-    throw conflict(
-      'request_interrupted',
-      'Your request didn’t go through, and its hold is released. Try again.',
-    );
-  }
-
-  async #findMade(tx, renterId, request) {
-    const [booking] = await tx.select().from(bookings).where(eq(bookings.id, request.id));
-    if (booking && booking.renterId !== renterId) {
-      throw conflict('id_taken', 'This request’s id is already in use. Start the request again.');
-    }
-    if (booking && TERMS.some((term) => booking[term] !== request[term])) {
-      const message = 'Your earlier request went through, with other details. Check it in Trips.';
-      throw conflict('duplicate_request', message, { bookingId: booking.id });
-    }
-    return booking;
-  }
-
-  async #finish(tx, hold) {
-    if (hold.status === 'succeeded' && !(await this.#tryToBook(tx, hold))) {
-      await this.payments.voidHold(tx, hold);
-    }
-  }
-
-  async #tryToBook(tx, { userId: renterId, resultRef: paymentRef, details }) {
-    const { request, cardBrand, cardLast4 } = details;
-    await this.availability.lockListing(tx, request.listingId);
-    const approval = await this.checks.approve(tx, renterId, request).catch((error) => {
-      if (!(error instanceof Refusal)) throw error;
+  constructor(checks, charges, purposes, replacements, transitions, accounting, clock) {
+    Object.assign(this, { checks, charges, transitions, accounting, clock });
+    // A trip's hold either opens a request or replaces the card of one.
+    purposes.registerHandlers('trip', {
+      verifyHold: (tx, payment) =>
+        payment.context.request
+          ? this.#verifyHold(tx, payment)
+          : replacements.verifyHold(tx, payment),
+      onHeld: (tx, charge, verified) =>
+        verified.request
+          ? this.#createBooking(tx, charge, verified)
+          : replacements.replaceCharge(tx, charge, verified),
     });
-    if (!approval) return undefined;
+  }
 
-    const terms = { ...request, ...approval.quote, ...frozenFrom(approval.listing) };
+  /** Repeating a request that has its booking does nothing. */
+  async createRequest(renterId, input) {
+    const [source, request] = splitPaymentSource(input);
+    await this.charges.placeHold(buildTripPayment(request.id, renterId), source, async (tx) => {
+      const { isRepeat } = await this.checks.checkRequest(tx, renterId, request);
+      return isRepeat ? null : { amountCents: request.totalCents, context: { request } };
+    });
+  }
+
+  // The listing, the people and the calendar may have changed while the gateway was being called.
+  async #verifyHold(tx, { userId, context: { request } }) {
+    const approval = await this.checks.checkRequest(tx, userId, request, { locksListing: true });
+    if (approval.isRepeat) {
+      const message = 'Your earlier request went through. Check it in Trips.';
+      throw conflict('duplicate_request', message, { bookingId: request.id });
+    }
+    return { ...approval, request };
+  }
+
+  async #createBooking(tx, charge, { request, listing, quote }) {
+    const terms = { ...request, ...quote, ...copyListingTerms(listing) };
     const createdAt = this.clock.now();
-    return this.transitions.create(tx, {
+    const booking = await this.transitions.create(tx, {
       ...terms,
       ...tripTimes(terms),
-      renterId,
-      paymentRef,
-      cardBrand,
-      cardLast4,
+      renterId: charge.userId,
+      chargeId: charge.id,
+      paymentMethodId: charge.paymentMethodId,
       createdAt,
       respondBy: responseDeadline(terms, createdAt),
     });
+    await this.accounting.storeTripPrice(tx, booking, quote.lineItems);
   }
 }

@@ -1,22 +1,22 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { awaitsTrailer, findLapse, nextReminderAt, roleIn } from '@towfolk/domain/trips';
 import { and, eq } from 'drizzle-orm';
-import { Availability } from '../availability/availability.js';
 import { followsOutTrip } from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
 import { bookingHistory, bookings } from '../database/schema/bookings.js';
+import { listings } from '../database/schema/listings.js';
 import { notFound } from '../http/refusal.js';
-import { assertNoCapture, requireTransition } from './refusals.js';
+import { requireTransition } from './refusals.js';
 import { TRAILER_NOTICES } from './trailerNotices.js';
 import { TripEffects } from './tripEffects.js';
 import { TripNews } from './tripNews.js';
 
 /** The only writer of a booking's status. Lock the booking here, then apply an event to it. */
 @Injectable()
-@Dependencies(Availability, TripEffects, TripNews, CLOCK)
+@Dependencies(TripEffects, TripNews, CLOCK)
 export class BookingTransitions {
-  constructor(availability, effects, news, clock) {
-    Object.assign(this, { availability, effects, news, clock });
+  constructor(effects, news, clock) {
+    Object.assign(this, { effects, news, clock });
   }
 
   /** Brings each up to date with its deadlines, so that a late timer changes no outcome. */
@@ -47,20 +47,21 @@ export class BookingTransitions {
 
   /** Work that touches the listing as well calls this before it locks the booking. */
   async lockListingOf(tx, id) {
-    const [unlocked] = await tx.select().from(bookings).where(eq(bookings.id, id));
-    if (!unlocked) throw notFound('trip');
-    await this.availability.lockListing(tx, unlocked.listingId);
-    return unlocked;
+    const [row] = await tx
+      .select({ booking: bookings })
+      .from(bookings)
+      .innerJoin(listings, eq(listings.id, bookings.listingId))
+      .where(eq(bookings.id, id))
+      .for('no key update', { of: listings });
+    if (!row) throw notFound('trip');
+    return row.booking;
   }
 
-  /** Returns undefined if the id is taken. */
   async create(tx, values) {
     const [created] = await tx
       .insert(bookings)
       .values({ ...values, status: 'requested' })
-      .onConflictDoNothing()
       .returning();
-    if (!created) return undefined;
     const step = { event: 'request', actor: 'renter', at: created.createdAt };
     return this.update(tx, created, { conversationId: await this.#publish(tx, created, step) });
   }
@@ -71,7 +72,6 @@ export class BookingTransitions {
    */
   async apply(tx, before, event, details) {
     const { actor, reason, byStaff = actor === 'staff', at = this.clock.now() } = details;
-    assertNoCapture(before);
     const transition = requireTransition(before, event, byStaff ? 'staff' : actor, at);
     const { to: status, getCause, effects } = transition;
     const cause = details.cause ?? getCause?.(before, actor, at) ?? null;
@@ -81,7 +81,7 @@ export class BookingTransitions {
       remindAt: nextReminderAt({ ...before, status }, at),
       ...(await this.effects.run(tx, effects, before, step)),
     });
-    await this.#publish(tx, booking, step);
+    await this.#publish(tx, booking, { ...step, before });
     return booking;
   }
 

@@ -1,5 +1,6 @@
 import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
+import { paymentSourceSchema } from '@towfolk/domain/payments';
 import {
   bookingListSchema,
   bookingRequestSchema,
@@ -11,14 +12,22 @@ import { IdParam } from '../http/validation.js';
 import { Acceptances } from './acceptances.js';
 import { BookingReader } from './bookingReader.js';
 import { BookingRequests } from './bookingRequests.js';
-import { BookingsPresenter } from './bookings.presenter.js';
+import { BookingViews } from './bookingViews.js';
 import { Cancellations } from './cancellations.js';
+import { CardReplacements } from './cardReplacements.js';
 
 @Controller('bookings')
-@Dependencies(BookingRequests, Acceptances, Cancellations, BookingReader, BookingsPresenter)
+@Dependencies(
+  BookingRequests,
+  Acceptances,
+  Cancellations,
+  CardReplacements,
+  BookingReader,
+  BookingViews,
+)
 export class BookingsController {
-  constructor(requests, acceptances, cancellations, reader, presenter) {
-    Object.assign(this, { requests, acceptances, cancellations, reader, presenter });
+  constructor(requests, acceptances, cancellations, replacements, reader, views) {
+    Object.assign(this, { requests, acceptances, cancellations, replacements, reader, views });
   }
 
   @Post()
@@ -26,7 +35,8 @@ export class BookingsController {
   @VerifiedOnly()
   @Bind(Viewer(), Body({ schema: bookingRequestSchema }))
   async request(viewer, request) {
-    return this.presenter.one(await this.requests.make(viewer.id, request), viewer.id);
+    await this.requests.createRequest(viewer.id, request);
+    return this.views.readForParty(request.id, viewer.id);
   }
 
   @Get()
@@ -39,9 +49,17 @@ export class BookingsController {
   @Get(':id')
   @ApiOperation({ summary: 'Get a booking with the actions open to the caller' })
   @Bind(Viewer(), IdParam())
-  async read(viewer, id) {
-    const { booking } = await this.reader.findAsParty(id, viewer.id);
-    return this.presenter.one(booking, viewer.id);
+  read(viewer, id) {
+    return this.views.readForParty(id, viewer.id);
+  }
+
+  @Post(':id/card')
+  @ApiOperation({ summary: 'Move a request whose charge failed to another card' })
+  @HttpCode(200)
+  @Bind(Viewer(), IdParam(), Body({ schema: paymentSourceSchema }))
+  async replaceCard(viewer, id, source) {
+    await this.replacements.replaceCard(id, viewer.id, source);
+    return this.views.readForParty(id, viewer.id);
   }
 
   @Post(':id/accept')
@@ -50,7 +68,8 @@ export class BookingsController {
   @VerifiedOnly()
   @Bind(Viewer(), IdParam())
   async accept(viewer, id) {
-    return this.presenter.one(await this.acceptances.accept(id, viewer.id), viewer.id);
+    await this.acceptances.accept(id, viewer.id);
+    return this.views.readForParty(id, viewer.id);
   }
 
   @Post(':id/decline')
@@ -58,7 +77,8 @@ export class BookingsController {
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: declineSchema }))
   async decline(viewer, id, answer) {
-    return this.presenter.one(await this.cancellations.decline(id, viewer.id, answer), viewer.id);
+    await this.cancellations.decline(id, viewer.id, answer);
+    return this.views.readForParty(id, viewer.id);
   }
 
   @Post(':id/cancel')
@@ -66,6 +86,7 @@ export class BookingsController {
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: cancelSchema }))
   async cancel(viewer, id, terms) {
-    return this.presenter.one(await this.cancellations.cancel(id, viewer.id, terms), viewer.id);
+    await this.cancellations.cancel(id, viewer.id, terms);
+    return this.views.readForParty(id, viewer.id);
   }
 }

@@ -1,16 +1,20 @@
 import { Module } from '@nestjs/common';
 import { AvailabilityModule } from '../availability/availability.module.js';
 import { ChatModule } from '../chat/chat.module.js';
+import { LedgerModule } from '../ledger/ledger.module.js';
 import { ListingsModule } from '../listings/listings.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { PayoutsModule } from '../payouts/payouts.module.js';
 import { Acceptances } from './acceptances.js';
+import { BookingAccounting } from './bookingAccounting.js';
 import { BookingReader } from './bookingReader.js';
 import { BookingRequests } from './bookingRequests.js';
 import { BookingsController } from './bookings.controller.js';
 import { BookingsPresenter } from './bookings.presenter.js';
 import { BookingTransitions } from './bookingTransitions.js';
+import { BookingViews } from './bookingViews.js';
 import { Cancellations } from './cancellations.js';
+import { CardReplacements } from './cardReplacements.js';
 import { MoneyEffects } from './moneyEffects.js';
 import { PickupNotes } from './pickupNotes.js';
 import { RecordEffects } from './recordEffects.js';
@@ -22,9 +26,10 @@ import { TripNews } from './tripNews.js';
 import { TripTimers } from './tripTimers.js';
 
 const SHARED = [
+  BookingAccounting,
   BookingReader,
-  BookingsPresenter,
   BookingTransitions,
+  BookingViews,
   Cancellations,
   RequestClosures,
   TrailerIncidents,
@@ -33,13 +38,22 @@ const SHARED = [
 const EFFECTS = [TripEffects, MoneyEffects, RecordEffects];
 
 @Module({
-  imports: [AvailabilityModule, ListingsModule, PaymentsModule, PayoutsModule, ChatModule],
+  imports: [
+    AvailabilityModule,
+    LedgerModule,
+    ListingsModule,
+    PaymentsModule,
+    PayoutsModule,
+    ChatModule,
+  ],
   controllers: [BookingsController],
   providers: [
     ...SHARED,
     ...EFFECTS,
     Acceptances,
     BookingRequests,
+    BookingsPresenter,
+    CardReplacements,
     PickupNotes,
     RequestChecks,
     TripTimers,

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { publicName } from '@towfolk/domain/accounts';
+import { getVisibleReason, getVisibleRequest } from '@towfolk/domain/chat';
 import {
   actionsFor,
   cancellationTerms,
@@ -7,19 +8,14 @@ import {
   isOverdue,
   otherParty,
   refundableCents,
-  roleIn,
   sharesContacts,
   sharesPickupNotes,
 } from '@towfolk/domain/trips';
-import { eq } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { CLOCK } from '../config/parts.js';
-import { Database } from '../database/database.js';
-import { paymentOperations } from '../database/schema/payments.js';
 import { presentOperation } from '../payments/payments.presenter.js';
-import { presentPayout } from '../payouts/payouts.presenter.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
-import { loadRelated } from './loadRelated.js';
+import { presentBookingMoney } from './bookingMoney.presenter.js';
 
 // prettier-ignore
 const OPEN_COLUMNS = [
@@ -27,23 +23,12 @@ const OPEN_COLUMNS = [
   'title', 'type', 'rules', 'approxCity', 'timeZone', 'handoverTime',
   'startDate', 'endDate', 'days', 'coverageTier', 'dayPriceCents', 'subtotalCents',
   'coverageCents', 'serviceFeeCents', 'totalCents', 'payoutCents', 'refundCents', 'balanceDueCents',
-  'paymentRef', 'createdAt', 'respondBy', 'startsAt', 'dueAt', 'claimBy', 'completedAt', 'reviewBy',
-  'renterRecordedPickup', 'ownerRecordedPickup', 'returnRecordedAt', 'lossCause',
+  'createdAt', 'respondBy', 'startsAt', 'dueAt', 'claimBy', 'completedAt', 'reviewBy',
+  'renterRecordedPickup', 'ownerRecordedPickup', 'returnRecordedAt', 'lossCause', 'keptByRenter',
+  'taxCents', 'priceTerms',
 ];
 
-function paymentState({ status, acceptedAt, captureId }) {
-  if (acceptedAt) return 'charged';
-  if (status !== 'requested') return 'released';
-  return captureId ? 'capturing' : 'held';
-}
-
-const paymentOf = (booking, { withCard }) => ({
-  state: paymentState(booking),
-  captureFailed: booking.captureFailed,
-  ...(withCard && { cardBrand: booking.cardBrand, cardLast4: booking.cardLast4 }),
-});
-
-const pickupOf = ({ address, pickupNotes, lat, lng }) => ({
+const presentPickup = ({ address, pickupNotes, lat, lng }) => ({
   address,
   notes: pickupNotes,
   lat,
@@ -51,7 +36,7 @@ const pickupOf = ({ address, pickupNotes, lat, lng }) => ({
 });
 
 const presentPickupToParty = (booking) => ({
-  ...pickupOf(booking),
+  ...presentPickup(booking),
   ...(!sharesPickupNotes(booking) && { notes: '' }),
 });
 
@@ -75,96 +60,85 @@ const presentPickupDenial = ({ pickupDeniedAt, pickupDenialConversationId }, vie
   };
 
 // The waiver holds from the moment the trailer is out, whether or not a sweep has stored it.
-const applyWaiver = (row, { isTrailerOut }) => ({
-  ...row,
-  lateFeeWaived: row.lateFeeWaived || isTrailerOut,
+const applyWaiver = ({ booking, isTrailerOut }) => ({
+  ...booking,
+  lateFeeWaived: booking.lateFeeWaived || isTrailerOut,
 });
 
-const presentRival = ({ bookingId, renterName, ...rival }) => ({
-  ...rival,
-  renterName: publicName(renterName),
-});
+const presentRival = (rival) => ({ ...rival, renterName: publicName(rival.renterName) });
 
-/** Runs its own queries, so call it after a transaction and not inside one. */
+/** The record with contact details masked in what the parties typed, as in their conversation. */
+function maskRecord(record) {
+  const { booking, history } = record;
+  const flags = record.threadTrip ?? { requestMasked: true, reasonMasked: true };
+  return {
+    ...record,
+    booking: { ...booking, ...getVisibleRequest(booking, flags) },
+    history: history.map((step) => ({ ...step, reason: getVisibleReason(step, flags) })),
+  };
+}
+
+/** Presents the records that BookingViews loads. */
 @Injectable()
-@Dependencies(Database, AccountsPresenter, PhotoLinks, CLOCK)
+@Dependencies(AccountsPresenter, PhotoLinks, CLOCK)
 export class BookingsPresenter {
-  constructor(database, people, photoLinks, clock) {
-    Object.assign(this, { db: database.db, people, photoLinks, clock });
+  constructor(people, photoLinks, clock) {
+    Object.assign(this, { people, photoLinks, clock });
   }
 
-  /** The viewer must be a party to each. */
-  async many(rows, viewerId) {
-    const relatedTo = await loadRelated(this.db, rows, this.clock.now());
-    return rows.map((row) => this.#forParty(row, relatedTo(row), roleIn(row, viewerId)));
-  }
-
-  async one(row, viewerId) {
-    return (await this.many([row], viewerId))[0];
-  }
-
-  async forStaff(row) {
+  presentToStaff(record) {
     const now = this.clock.now();
-    const related = (await loadRelated(this.db, [row], now))(row);
-    const booking = applyWaiver(row, related);
+    const booking = applyWaiver(record);
     const actions = actionsFor(booking, 'staff', now);
     const canCancel = actions.includes('cancel');
-    const operations = await this.db
-      .select()
-      .from(paymentOperations)
-      .where(eq(paymentOperations.bookingId, booking.id))
-      .orderBy(paymentOperations.seq);
     return {
-      ...this.#forEveryone(booking, related, 'staff'),
+      ...this.#presentShared({ ...record, booking }, 'staff'),
       actions,
-      acceptObstacle: related.acceptObstacle,
-      renter: this.people.account(related.renter),
-      owner: this.people.account(related.owner),
-      pickup: pickupOf(booking),
-      payment: paymentOf(booking, { withCard: true }),
+      acceptObstacle: record.acceptObstacle,
+      renter: this.people.account(record.renter),
+      owner: this.people.account(record.owner),
+      pickup: presentPickup(booking),
       refundableCents: refundableCents(booking),
       cancellations: {
         renter: canCancel ? cancellationTerms(booking, 'renter', now) : null,
         owner: canCancel && booking.acceptedAt ? cancellationTerms(booking, 'owner', now) : null,
       },
-      payouts: related.payouts.map(presentPayout),
-      operations: operations.map(presentOperation),
+      operations: record.operations.map(presentOperation),
     };
   }
 
-  #forParty(row, related, role) {
+  presentToParty(record, role) {
     const now = this.clock.now();
-    const booking = applyWaiver(row, related);
-    const actions = actionsFor(booking, role, now, related.acceptObstacle);
-    const other = related[otherParty(role)];
+    const booking = applyWaiver(record);
+    const actions = actionsFor(booking, role, now, record.acceptObstacle);
+    const other = record[otherParty(role)];
     const isOwner = role === 'owner';
     return {
-      ...this.#forEveryone(booking, related, role),
+      ...this.#presentShared(maskRecord({ ...record, booking }), role),
       role,
       actions,
-      acceptObstacle: isOwner ? related.acceptObstacle : null,
+      acceptObstacle: isOwner ? record.acceptObstacle : null,
       otherPerson: {
         ...this.people.person(other),
         phone: sharesContacts(booking) ? other.phone : null,
       },
       pickup:
-        sharesContacts(booking) && !related.owner.deletedAt ? presentPickupToParty(booking) : null,
-      payment: paymentOf(booking, { withCard: !isOwner }),
+        sharesContacts(booking) && !record.owner.deletedAt ? presentPickupToParty(booking) : null,
       cancellation: actions.includes('cancel') ? cancellationTerms(booking, role, now) : null,
-      payouts: isOwner ? related.payouts.map(presentPayout) : [],
-      rivals: isOwner ? related.rivals.map(presentRival) : [],
+      rivals: isOwner ? record.rivals.map(presentRival) : [],
     };
   }
 
-  #forEveryone(booking, related, viewer) {
-    const { history } = related;
+  #presentShared(record, viewer) {
+    const { booking, history } = record;
     return {
       ...Object.fromEntries(OPEN_COLUMNS.map((column) => [column, booking[column]])),
+      ...presentBookingMoney(record, viewer),
       photo: this.photoLinks.public(booking.coverPhotoId),
       freeCancelUntil: freeCancelUntil(booking.startsAt),
       overdue: isOverdue(booking, this.clock.now()),
       lateFeeWaived: booking.lateFeeWaived,
-      trailerAlert: presentTrailerAlert(booking, related),
+      trailerAlert: presentTrailerAlert(booking, record),
       pickupDenial: presentPickupDenial(booking, viewer),
       declineReason: history.find(({ status }) => status === 'declined')?.reason || null,
       history: history.map((step) => presentStep(step, viewer)),

@@ -1,17 +1,16 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
-import { maskContacts } from '@towfolk/domain/masking';
+import { createLineItem } from '@towfolk/domain/pricing';
 import { cancellationTerms, refundableCents } from '@towfolk/domain/trips';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { conflict, invalid } from '../http/refusal.js';
-import { Payments } from '../payments/payments.js';
+import { BookingAccounting } from './bookingAccounting.js';
 import { BookingTransitions } from './bookingTransitions.js';
-import { assertNoCapture, requireTransition } from './refusals.js';
+import { requireTransition } from './refusals.js';
 import { TripNews } from './tripNews.js';
-import { tripPayment } from './tripPayment.js';
 
-const refundNotice = ({ trip, amountCents, reason }) => ({
+const buildRefundNotice = ({ trip, amountCents, reason }) => ({
   kind: 'payment',
   renter: [`${formatMoney(amountCents)} is going back to your card`, `${trip}. ${reason}`],
 });
@@ -26,19 +25,16 @@ function describeChangedRefund({ totalCents }, displayedCents, { refundCents }) 
 
 /** The ways in which a booking ends early, or money goes back. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, Payments, TripNews, CLOCK)
+@Dependencies(Database, BookingTransitions, BookingAccounting, TripNews, CLOCK)
 export class Cancellations {
-  constructor(database, transitions, payments, news, clock) {
-    Object.assign(this, { database, transitions, payments, news, clock });
+  constructor(database, transitions, accounting, news, clock) {
+    Object.assign(this, { database, transitions, accounting, news, clock });
   }
 
   decline(id, userId, { reason }) {
     return this.database.transaction(async (tx) => {
       const { booking, role } = await this.transitions.lockAsParty(tx, id, userId);
-      return this.transitions.apply(tx, booking, 'decline', {
-        actor: role,
-        reason: maskContacts(reason),
-      });
+      return this.transitions.apply(tx, booking, 'decline', { actor: role, reason });
     });
   }
 
@@ -47,18 +43,13 @@ export class Cancellations {
     return this.database.transaction(async (tx) => {
       const { booking, role } = await this.transitions.lockAsParty(tx, id, userId);
       const at = this.clock.now();
-      assertNoCapture(booking);
       requireTransition(booking, 'cancel', role, at);
       const cancellation = cancellationTerms(booking, role, at);
       if (refundCents !== undefined && refundCents !== cancellation.refundCents) {
         const message = describeChangedRefund(booking, refundCents, cancellation);
         throw conflict('refund_changed', message, { cancellation });
       }
-      return this.transitions.apply(tx, booking, 'cancel', {
-        actor: role,
-        reason: maskContacts(reason),
-        at,
-      });
+      return this.transitions.apply(tx, booking, 'cancel', { actor: role, reason, at });
     });
   }
 
@@ -78,11 +69,11 @@ export class Cancellations {
       const message = `At most ${formatMoney(refundableCents(booking))} of this trip’s charge is left to refund.`;
       throw invalid({ [field]: message }, 'refund_too_large');
     }
-    await this.payments.enqueue(tx, {
-      ...tripPayment(booking, 'refund', amountCents),
-      purpose: 'goodwill',
+    await this.accounting.recordRefund(tx, booking, {
+      source: 'goodwill',
+      lineItems: [createLineItem('goodwill', 'Refund from Towfolk', -amountCents)],
     });
-    await this.news.tell(tx, booking, refundNotice, { amountCents, reason });
+    await this.news.tell(tx, booking, buildRefundNotice, { amountCents, reason });
     return this.transitions.update(tx, booking, { refundCents: booking.refundCents + amountCents });
   }
 }

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { bookings } from '../database/schema/bookings.js';
 
-/** The open requests that want any of the days that `stay` occupies. It may be a row or a table. */
-export const competesWith = ({ listingId, startDate, days }) =>
-  sql`(${bookings.listingId} = ${listingId} and ${bookings.status} = 'requested'
-    and ${bookings.startDate} < ${startDate}::date + ${days}::integer
-    and ${bookings.startDate} + ${bookings.days} > ${startDate})`;
+/** An SQL condition on `rival`: an open request for any day of `stay`, which is a row or a table. */
+export const competesWith = ({ listingId, startDate, days }, rival = bookings) =>
+  sql`(${rival.listingId} = ${listingId} and ${rival.status} = 'requested'
+    and ${rival.startDate} < ${startDate}::date + ${days}::integer
+    and ${rival.startDate} + ${rival.days} > ${startDate})`;

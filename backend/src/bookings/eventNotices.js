@@ -19,13 +19,16 @@ const withdrawal = ({ booking, names, trip, byStaff, reason }) => ({
   owner: [`${names.renter}’s request was withdrawn`, `${trip}. There’s nothing left to answer.`],
 });
 
-function cancellation({ booking, names, trip, actor, byStaff, cause, reason, at }) {
-  const { keptCents } = cancellationTerms(booking, actor, at);
+function cancellation({ before, names, trip, actor, byStaff, cause, reason, at }) {
+  const { refundCents, keptCents } = cancellationTerms(before, actor, at);
   const titleFor = (role) => {
     if (byStaff || actor === 'system') return 'Support cancelled your trip';
     return `${role === actor ? 'You' : names[actor]} cancelled the trip`;
   };
-  const refund = `${formatMoney(booking.refundCents)} goes back to your card.`;
+  const earlier = before.refundCents
+    ? `, besides the ${formatMoney(before.refundCents)} refunded earlier`
+    : '';
+  const refund = `${formatMoney(refundCents)} goes back to your card${earlier}.`;
   if (cause === 'trailer_lost') {
     const body = `${trip}. The trailer didn’t come back from an earlier trip.`;
     return {
@@ -123,13 +126,18 @@ export const EVENT_NOTICES = {
       owner: [title, `${body} Resume your listing when the trailer is ready.${because(reason)}`],
     };
   },
-  resolve({ booking: { balanceDueCents, lossCause }, trip }) {
+  resolve({ booking: { balanceDueCents, lossCause, keptByRenter }, trip }) {
     const title = lossCause ? 'The claim is decided' : 'The damage claim is decided';
-    const body = `${trip}. See who pays what, and why, on your trip. You can leave a review there too.`;
+    const body = `${trip}. See who pays what, and why, on your trip.`;
+    const review = ' You can leave a review there too.';
     const balance = balanceDueCents
       ? ` You owe ${formatMoney(balanceDueCents)}, to be paid before you book again.`
       : '';
-    return { kind: 'claim', renter: [title, body + balance], owner: [title, body] };
+    return {
+      kind: 'claim',
+      renter: [title, body + (keptByRenter ? '' : review) + balance],
+      owner: [title, body + review],
+    };
   },
   complete: ({ names, trip }) => ({
     kind: 'review',

@@ -1,4 +1,4 @@
-import { CLAIM_HOURS, findTransition, TRANSITIONS } from '@towfolk/domain/trips';
+import { CLAIM_HOURS, findTransition, isCaptureBlocking, TRANSITIONS } from '@towfolk/domain/trips';
 import { conflict, forbidden } from '../http/refusal.js';
 
 const STATES = {
@@ -33,15 +33,6 @@ const ACTOR_NAMES = {
   system: 'Towfolk',
 };
 
-export function assertNoCapture(booking) {
-  if (booking.captureId) {
-    throw conflict(
-      'acceptance_in_progress',
-      'This request is being accepted right now. Try again in a moment.',
-    );
-  }
-}
-
 /** The table's row for this event, or a refusal that says what stands in the way. */
 export function requireTransition(booking, event, actor, now) {
   const transition = findTransition(booking, event, actor, now);
@@ -53,6 +44,10 @@ export function requireTransition(booking, event, actor, now) {
   );
   if (actors.length && !actors.includes(actor)) {
     throw forbidden('wrong_party', `Only ${ACTOR_NAMES[actors[0]]} can do that.`);
+  }
+  if (isCaptureBlocking(booking, now)) {
+    const message = 'This request is being accepted right now. Try again in a moment.';
+    throw conflict('acceptance_in_progress', message);
   }
   if (event === 'cancel' && status === 'accepted') {
     throw conflict('pickup_under_way', PICKUP_UNDER_WAY[actor]);

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
-import { and, eq, gt, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, or } from 'drizzle-orm';
 import { assertIdCoversTrip, assertVerified, isInGoodStanding } from '../accounts/standing.js';
 import { Blocks } from '../chat/blocks.js';
 import { CLOCK } from '../config/parts.js';
@@ -10,6 +10,34 @@ import { conflict, forbidden } from '../http/refusal.js';
 import { Listings } from '../listings/listings.js';
 import { Quotes } from '../listings/quotes.js';
 
+const REPEATED_TERMS = ['listingId', 'startDate', 'endDate', 'coverageTier'];
+
+function assertSameRequest(booking, renterId, request) {
+  if (booking.renterId !== renterId) {
+    throw conflict('id_taken', 'This request’s id is already in use. Start the request again.');
+  }
+  if (REPEATED_TERMS.some((term) => booking[term] !== request[term])) {
+    const message = 'Your earlier request went through, with other details. Check it in Trips.';
+    throw conflict('duplicate_request', message, { bookingId: booking.id });
+  }
+}
+
+function assertNoBalanceDue(relatedBookings) {
+  const unpaid = relatedBookings.find(({ balanceDueCents }) => balanceDueCents > 0);
+  if (unpaid) {
+    const message = `Pay your ${formatMoney(unpaid.balanceDueCents)} balance before you book again.`;
+    throw conflict('balance_due', message, { bookingId: unpaid.id });
+  }
+}
+
+function assertNoDuplicate(relatedBookings) {
+  const duplicate = relatedBookings.find(({ status }) => status === 'requested');
+  if (duplicate) {
+    const message = 'You’ve already requested this trailer for these dates.';
+    throw conflict('duplicate_request', message, { bookingId: duplicate.id });
+  }
+}
+
 /** Whether a request may be made: asked before the card is held, and again after. */
 @Injectable()
 @Dependencies(Listings, Quotes, Blocks, CLOCK)
@@ -18,17 +46,24 @@ export class RequestChecks {
     Object.assign(this, { listings, quotes, blocks, clock });
   }
 
-  /** Returns `{ listing, quote }`, or refuses. */
-  async approve(tx, renterId, request) {
+  /** Returns `{ listing, quote }`, or `{ isRepeat }` if the request has its booking, or refuses. */
+  async checkRequest(tx, renterId, request, { locksListing = false } = {}) {
+    if (locksListing) await this.listings.lock(tx, request.listingId);
+    const relatedBookings = await this.#listRelatedBookings(tx, renterId, request);
+    const existing = relatedBookings.find(({ id }) => id === request.id);
+    if (existing) {
+      assertSameRequest(existing, renterId, request);
+      return { isRepeat: true };
+    }
     const { listing } = await this.listings.findActive(tx, request.listingId);
     await this.#checkPeople(tx, renterId, listing.ownerId, request);
-    await this.#checkBalance(tx, renterId);
+    assertNoBalanceDue(relatedBookings);
     const quote = await this.quotes.price(tx, listing, request);
     if (quote.totalCents !== request.totalCents) {
       const message = `The total is now ${formatMoney(quote.totalCents)}. Check the new price, then request again.`;
       throw conflict('price_changed', message, { quote });
     }
-    await this.#checkDuplicate(tx, renterId, request);
+    assertNoDuplicate(relatedBookings);
     return { listing, quote };
   }
 
@@ -52,36 +87,20 @@ export class RequestChecks {
     await this.blocks.assertNoneBetween(tx, renterId, owner.id);
   }
 
-  async #checkBalance(tx, renterId) {
-    const unpaid = await this.#findOwn(tx, renterId, gt(bookings.balanceDueCents, 0));
-    if (unpaid) {
-      const message = `Pay your ${formatMoney(unpaid.balanceDueCents)} damage balance before you book again.`;
-      throw conflict('balance_due', message, { bookingId: unpaid.id });
-    }
-  }
-
-  async #checkDuplicate(tx, renterId, { listingId, startDate, endDate }) {
-    const twin = await this.#findOwn(
-      tx,
-      renterId,
+  /** The booking with the request's id, and the renter's that are unpaid or open for the same stay. */
+  #listRelatedBookings(tx, renterId, { id, listingId, startDate, endDate }) {
+    const isDuplicate = and(
+      eq(bookings.renterId, renterId),
       eq(bookings.listingId, listingId),
       eq(bookings.status, 'requested'),
       eq(bookings.startDate, startDate),
       eq(bookings.endDate, endDate),
-      or(gt(bookings.respondBy, this.clock.now()), isNotNull(bookings.captureId)),
+      gt(bookings.respondBy, this.clock.now()),
     );
-    if (twin) {
-      const message = 'You’ve already requested this trailer for these dates.';
-      throw conflict('duplicate_request', message, { bookingId: twin.id });
-    }
-  }
-
-  async #findOwn(tx, renterId, ...conditions) {
-    const [booking] = await tx
+    const isUnpaid = and(eq(bookings.renterId, renterId), gt(bookings.balanceDueCents, 0));
+    return tx
       .select()
       .from(bookings)
-      .where(and(eq(bookings.renterId, renterId), ...conditions))
-      .limit(1);
-    return booking;
+      .where(or(eq(bookings.id, id), isUnpaid, isDuplicate));
   }
 }

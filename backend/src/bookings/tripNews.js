@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { getVisibleReason } from '@towfolk/domain/chat';
 import { formatDayRange } from '@towfolk/domain/format';
 import { formatThreadLine, PARTIES, partyId } from '@towfolk/domain/trips';
 import { inArray } from 'drizzle-orm';
@@ -26,7 +27,9 @@ export class TripNews {
   /** Puts a change of status in the trip's thread, whose id it returns, and notifies. */
   async announce(tx, booking, step) {
     const conversationId = await this.threads.record(tx, booking, formatThreadLine(booking, step));
-    await this.tell(tx, booking, EVENT_NOTICES[step.event], step);
+    const reason =
+      step.reason && getVisibleReason({ ...step, status: booking.status }, { reasonMasked: true });
+    await this.tell(tx, booking, EVENT_NOTICES[step.event], { ...step, reason });
     return conversationId;
   }
 

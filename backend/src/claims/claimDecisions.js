@@ -1,25 +1,26 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { claimStatus, splitDamage } from '@towfolk/domain/claims';
 import { formatDuration } from '@towfolk/domain/format';
+import { Balances } from '../balances/balances.js';
+import { BookingAccounting } from '../bookings/bookingAccounting.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { Cancellations } from '../bookings/cancellations.js';
 import { CLOCK } from '../config/parts.js';
-import { conflict } from '../http/refusal.js';
-import { Payouts } from '../payouts/payouts.js';
+import { conflict, invalid } from '../http/refusal.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 import { findUndecidedClaim, updateClaim } from './claimRows.js';
 
 const REFUND_REASON = 'It’s part of the decision on the damage claim.';
 
 @Injectable()
-@Dependencies(BookingTransitions, Cancellations, Payouts, Realtime, CLOCK)
+@Dependencies(BookingTransitions, Cancellations, BookingAccounting, Balances, Realtime, CLOCK)
 export class ClaimDecisions {
-  constructor(transitions, cancellations, payouts, realtime, clock) {
-    Object.assign(this, { transitions, cancellations, payouts, realtime, clock });
+  constructor(transitions, cancellations, accounting, balances, realtime, clock) {
+    Object.assign(this, { transitions, cancellations, accounting, balances, realtime, clock });
   }
 
   /** An agent's decision moves the money and completes the trip. Returns the claim's row. */
-  async decide(tx, bookingId, { damageCents, refundCents = 0, reason }) {
+  async decide(tx, bookingId, { damageCents, refundCents = 0, keptByRenter = false, reason }) {
     await this.transitions.lockListingOf(tx, bookingId);
     const disputed = await this.transitions.lock(tx, bookingId);
     const claim = await findUndecidedClaim(tx, bookingId);
@@ -29,8 +30,19 @@ export class ClaimDecisions {
       throw conflict('awaiting_answer', `The other side still has ${timeLeft} to answer.`);
     }
 
-    const { coveredCents, balanceCents } = splitDamage(damageCents, disputed.coverageTier);
-    const billed = await this.transitions.update(tx, disputed, { balanceDueCents: balanceCents });
+    if (keptByRenter && disputed.lossCause !== 'never_returned') {
+      throw invalid({ keptByRenter: 'This finding is only for a trailer that never came back.' });
+    }
+
+    const { coveredCents, balanceCents, balanceLines } = splitDamage(
+      { damageCents, keptByRenter },
+      disputed.priceTerms,
+    );
+    if (balanceCents) {
+      const entry = { source: 'claim', sourceId: claim.id, lineItems: balanceLines };
+      await this.balances.openBalance(tx, disputed, entry);
+    }
+    const billed = await this.transitions.update(tx, disputed, { keptByRenter });
     const booking = await this.transitions.apply(tx, billed, 'resolve', {
       actor: 'staff',
       at: decidedAt,
@@ -43,11 +55,8 @@ export class ClaimDecisions {
       });
     }
     if (coveredCents) {
-      await this.payouts.owe(tx, booking, {
-        kind: 'coverage',
-        amountCents: coveredCents,
-        releaseAt: decidedAt,
-      });
+      const award = { claimId: claim.id, amountCents: coveredCents };
+      await this.accounting.recordCoverageAward(tx, booking, award);
     }
     this.realtime.changed(tx, [STAFF], ['staff']);
     return updateClaim(tx, claim, {

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
+import { Balances } from '../balances/balances.js';
 import { BookingReader } from '../bookings/bookingReader.js';
 import { Database } from '../database/database.js';
 import { listings } from '../database/schema/listings.js';
@@ -7,10 +8,10 @@ import { findClaim } from './claimRows.js';
 import { ClaimsPresenter } from './claims.presenter.js';
 
 @Injectable()
-@Dependencies(Database, BookingReader, ClaimsPresenter)
+@Dependencies(Database, BookingReader, Balances, ClaimsPresenter)
 export class ClaimReader {
-  constructor(database, bookings, presenter) {
-    Object.assign(this, { db: database.db, bookings, presenter });
+  constructor(database, bookings, balances, presenter) {
+    Object.assign(this, { db: database.db, bookings, balances, presenter });
   }
 
   /** `claim` is null for a trip without one. */
@@ -18,8 +19,9 @@ export class ClaimReader {
     const { booking, role } = await this.bookings.findAsParty(bookingId, userId);
     const claim = await findClaim(this.db, bookingId);
     if (!claim) return { claim: null, offerPause: false };
+    const balance = await this.balances.findBySource(this.db, bookingId, claim.id);
     return {
-      claim: this.presenter.claim(claim, booking, role),
+      claim: this.presenter.claim(claim, booking, role, balance),
       offerPause: role === 'owner' && !claim.decidedAt && (await this.#isListed(booking.listingId)),
     };
   }

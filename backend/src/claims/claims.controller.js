@@ -1,9 +1,10 @@
 import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { balancePaymentSchema, claimAnswerSchema, claimReportSchema } from '@towfolk/domain/claims';
+import { balancePaymentSchema } from '@towfolk/domain/balances';
+import { claimAnswerSchema, claimReportSchema } from '@towfolk/domain/claims';
+import { BalancePayments } from '../balances/balancePayments.js';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
-import { BalancePayments } from './balancePayments.js';
 import { ClaimReader } from './claimReader.js';
 import { ClaimReports } from './claimReports.js';
 
@@ -42,8 +43,8 @@ export class ClaimsController {
   @ApiOperation({ summary: 'Pay the renter’s damage balance' })
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: balancePaymentSchema }))
-  async pay(viewer, bookingId, { card }) {
-    await this.balances.pay(bookingId, viewer.id, card);
+  async pay(viewer, bookingId, payment) {
+    await this.balances.payBalance(bookingId, viewer.id, payment);
     return this.read(viewer, bookingId);
   }
 }

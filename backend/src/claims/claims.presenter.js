@@ -3,10 +3,13 @@ import { claimStatus } from '@towfolk/domain/claims';
 import { CLOCK } from '../config/parts.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
 
-const presentDecision = (claim, booking) => ({
+const presentDecision = (claim, booking, balance) => ({
   damageCents: claim.damageCents,
   coveredCents: claim.coveredCents,
-  balanceCents: claim.balanceCents,
+  balanceCents: balance?.amountCents ?? 0,
+  loweredCents: balance?.loweredCents ?? 0,
+  waivedCents: balance?.waivedCents ?? 0,
+  keptByRenter: booking.keptByRenter,
   balanceDueCents: booking.balanceDueCents,
   refundCents: claim.refundCents,
   reason: claim.decisionReason,
@@ -20,8 +23,8 @@ export class ClaimsPresenter {
     Object.assign(this, { photoLinks, clock });
   }
 
-  /** `viewer` is renter, owner or staff. */
-  claim(claim, booking, viewer) {
+  /** `viewer` is renter, owner or staff. `balance` is the one that its decision opened, if any. */
+  claim(claim, booking, viewer, balance) {
     const status = claimStatus(claim, this.clock.now());
     return {
       id: claim.id,
@@ -44,7 +47,7 @@ export class ClaimsPresenter {
         photos: this.#photos(claim.answerPhotoIds),
         at: claim.answeredAt,
       },
-      decision: claim.decidedAt && presentDecision(claim, booking),
+      decision: claim.decidedAt && presentDecision(claim, booking, balance),
     };
   }
 

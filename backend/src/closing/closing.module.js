@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { ChatModule } from '../chat/chat.module.js';
 import { ListingUpkeepModule } from '../hosting/listingUpkeep.module.js';
+import { PaymentsModule } from '../payments/payments.module.js';
+import { PayoutsModule } from '../payouts/payouts.module.js';
 import { SavedModule } from '../saved/saved.module.js';
 import { VerificationModule } from '../verification/verification.module.js';
 import { AccountClosing } from './accountClosing.js';
@@ -8,7 +10,14 @@ import { ClosingController } from './closing.controller.js';
 import { Erasure } from './erasure.js';
 
 @Module({
-  imports: [ChatModule, ListingUpkeepModule, SavedModule, VerificationModule],
+  imports: [
+    ChatModule,
+    ListingUpkeepModule,
+    PaymentsModule,
+    PayoutsModule,
+    SavedModule,
+    VerificationModule,
+  ],
   controllers: [ClosingController],
   providers: [AccountClosing, Erasure],
 })

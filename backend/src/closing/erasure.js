@@ -4,11 +4,12 @@ import { Conversations } from '../chat/conversations.js';
 import { ReportEvidence } from '../chat/reportEvidence.js';
 import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
-import { payoutAccounts } from '../database/schema/payouts.js';
 import { photos } from '../database/schema/photos.js';
 import { blocks } from '../database/schema/safety.js';
 import { ListingRemoval } from '../hosting/listingRemoval.js';
 import { Notifier } from '../notifications/notifier.js';
+import { PaymentMethods } from '../payments/paymentMethods.js';
+import { PayoutAccounts } from '../payouts/payoutAccounts.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { SavedTrailers } from '../saved/savedTrailers.js';
 import { IdChecks } from '../verification/idChecks.js';
@@ -23,6 +24,8 @@ import { eraseFromSupport, eraseFromTrips } from './copiedDetails.js';
   IdChecks,
   SavedTrailers,
   Notifier,
+  PaymentMethods,
+  PayoutAccounts,
   PhotoLibrary,
   CLOCK,
 )
@@ -34,6 +37,8 @@ export class Erasure {
     idChecks,
     saved,
     notifier,
+    paymentMethods,
+    payoutAccounts,
     library,
     clock,
   ) {
@@ -44,6 +49,8 @@ export class Erasure {
       idChecks,
       saved,
       notifier,
+      paymentMethods,
+      payoutAccounts,
       library,
       clock,
     });
@@ -57,7 +64,8 @@ export class Erasure {
     await eraseFromSupport(tx, userId, this.clock.now());
     for (const keeper of [this.idChecks, this.saved, this.notifier])
       await keeper.forget(tx, userId);
-    await tx.delete(payoutAccounts).where(eq(payoutAccounts.userId, userId));
+    await this.paymentMethods.eraseAll(tx, userId);
+    await this.payoutAccounts.erase(tx, userId);
     await tx.delete(blocks).where(eq(blocks.blockerId, userId));
     await this.#erasePhotos(tx, userId);
   }

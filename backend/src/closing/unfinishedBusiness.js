@@ -1,6 +1,8 @@
 import { formatCount, formatMoney } from '@towfolk/domain/format';
+import { sumAmounts } from '@towfolk/domain/pricing';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
 import { and, eq, gt, inArray, ne, or, sql, sum } from 'drizzle-orm';
+import { balances as balanceTable } from '../database/schema/balances.js';
 import { bookings } from '../database/schema/bookings.js';
 import { payouts } from '../database/schema/payouts.js';
 
@@ -27,18 +29,25 @@ export async function findUnfinishedBusiness(db, userId) {
     .select({ bookingId: id, title, amountCents: balanceDueCents })
     .from(bookings)
     .where(and(eq(bookings.renterId, userId), gt(balanceDueCents, 0)));
-  // A renter's balance becomes the owner's payout only once it is collected.
-  const [awaited] = await db
-    .select({ cents: sum(balanceDueCents) })
-    .from(bookings)
-    .where(and(eq(bookings.ownerId, userId), gt(balanceDueCents, 0)));
+  // An owner's share of a balance counts as an unpaid payout, until it is collected or waived.
+  const waivableBalances = await db
+    .select({ id: balanceTable.id, bookingId: id, title, amountCents: balanceTable.ownerCents })
+    .from(balanceTable)
+    .innerJoin(bookings, eq(bookings.id, balanceTable.bookingId))
+    .where(
+      and(
+        eq(balanceTable.ownerId, userId),
+        eq(balanceTable.status, 'due'),
+        gt(balanceTable.ownerCents, 0),
+      ),
+    );
   const [unpaid] = await db
     .select({ cents: sum(payouts.amountCents) })
     .from(payouts)
     .where(and(eq(payouts.ownerId, userId), ne(payouts.status, 'paid')));
-  const unpaidPayoutCents = Number(awaited.cents) + Number(unpaid.cents);
+  const unpaidPayoutCents = sumAmounts(waivableBalances) + Number(unpaid.cents);
   const ready = !trips.length && !balances.length && !unpaidPayoutCents;
-  return { ready, trips, tripCount, balances, unpaidPayoutCents };
+  return { ready, trips, tripCount, balances, waivableBalances, unpaidPayoutCents };
 }
 
 /** "1 open trip and $120.00 in unpaid payouts" */

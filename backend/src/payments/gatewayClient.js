@@ -1,22 +1,21 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { defer, firstValueFrom, timeout, TimeoutError } from 'rxjs';
+import { defer, firstValueFrom, timeout } from 'rxjs';
 import { LOG, PAYMENT_GATEWAY, SETTINGS } from '../config/parts.js';
 import { Refusal } from '../http/refusal.js';
-import { outcomeSchema, withoutNumbers } from './gatewayInterface.js';
+import { outcomeSchema, redactNumbers, refundOutcomeSchema } from './gatewayInterface.js';
 
-/** The gateway gave no usable answer, so it may or may not have acted. */
-export class GatewaySilence extends Refusal {
-  constructor({ timedOut = false } = {}) {
+/** The gateway gave no usable response, so it may or may not have acted. */
+export class UnconfirmedPaymentError extends Refusal {
+  constructor() {
     super(
       503,
       'payment_unconfirmed',
       'The bank hasn’t answered yet. Try again in a moment: nothing is ever charged twice.',
     );
-    this.timedOut = timedOut;
   }
 }
 
-/** The only caller of the operator's gateway: every call is timed and every answer checked. */
+/** The only caller of the operator's gateway: every call has a timeout, and is validated. */
 @Injectable()
 @Dependencies(PAYMENT_GATEWAY, SETTINGS, LOG)
 export class GatewayClient {
@@ -24,30 +23,39 @@ export class GatewayClient {
     Object.assign(this, { gateway, log, timeoutMs: settings.GATEWAY_TIMEOUT_MS });
   }
 
-  /** Only an authorization takes a card. */
-  perform({ id, kind, bookingId, amountCents, targetRef }, card) {
-    const subject = kind === 'authorize' ? { card } : { ref: targetRef };
-    return this.#call(kind, { key: id, bookingId, amountCents, ...subject }, outcomeSchema);
+  sendOperation({ id, kind, bookingId, amountCents, targetRef, details }) {
+    const request = {
+      key: id,
+      bookingId,
+      amountCents,
+      ref: targetRef,
+      ...(kind === 'authorize' && { offSession: Boolean(details.offSession) }),
+    };
+    return this.#call(kind, request, kind === 'refund' ? refundOutcomeSchema : outcomeSchema);
   }
 
-  /** The operation's outcome, or null if it never reached the gateway. */
-  find({ id }) {
-    return this.#call('find', { key: id }, outcomeSchema.nullable());
+  /** The operation's current outcome, or null if it never reached the gateway. */
+  findOutcome({ id, kind, targetRef }) {
+    return this.#call('find', { key: id, kind, ref: targetRef }, outcomeSchema.nullable());
   }
 
-  savePayoutAccount(account) {
-    return this.#call('savePayoutAccount', account, outcomeSchema);
+  saveCard(userId, card) {
+    return this.#call('saveCard', { userId, card }, outcomeSchema);
+  }
+
+  savePayoutAccount(userId, bankAccount) {
+    return this.#call('savePayoutAccount', { userId, ...bankAccount }, outcomeSchema);
   }
 
   async #call(method, request, schema) {
     try {
-      const answer = defer(async () => this.gateway[method](request)).pipe(timeout(this.timeoutMs));
-      return schema.parse(await firstValueFrom(answer));
+      const response = defer(async () => this.gateway[method](request));
+      return schema.parse(await firstValueFrom(response.pipe(timeout(this.timeoutMs))));
     } catch (error) {
-      // The error itself goes no further: its message, stack or fields may hold the request.
-      const cause = withoutNumbers([error?.name, error?.code].filter(Boolean).join(' '));
+      // The error isn't logged or rethrown: its message, stack or fields may hold the request.
+      const cause = redactNumbers([error?.name, error?.code].filter(Boolean).join(' '));
       this.log.warn({ method, key: request.key, cause }, 'The payment gateway gave no answer');
-      throw new GatewaySilence({ timedOut: error instanceof TimeoutError });
+      throw new UnconfirmedPaymentError();
     }
   }
 }

@@ -2,6 +2,7 @@ import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
 
 export const GATEWAY_METHODS = [
+  'saveCard',
   'authorize',
   'capture',
   'void',
@@ -11,12 +12,21 @@ export const GATEWAY_METHODS = [
   'find',
 ];
 
-/** A gateway's words are stored and shown, and could quote the numbers that it was sent. */
-export const withoutNumbers = (text) => text.replace(/\d(?:[ .-]?\d){2,}|\0/g, '…').slice(0, 200);
+/** A gateway's messages are stored and shown, and could quote the numbers that it was sent. */
+export const redactNumbers = (text) => text.replace(/\d(?:[ .-]?\d){2,}|\0/g, '…').slice(0, 200);
 
-export const outcomeSchema = z.discriminatedUnion('ok', [
-  z.object({ ok: z.literal(true), ref: z.string().min(1) }),
-  z.object({ ok: z.literal(false), reason: z.string().min(1).overwrite(withoutNumbers) }),
+const successSchema = z.object({ ok: z.literal(true), ref: z.string().min(1) });
+const failureSchema = z.object({
+  ok: z.literal(false),
+  reason: z.string().min(1).overwrite(redactNumbers),
+});
+
+export const outcomeSchema = z.discriminatedUnion('ok', [successSchema, failureSchema]);
+
+/** `retryLater` says that the charge hasn't settled yet, and leaves the key unused. */
+export const refundOutcomeSchema = z.discriminatedUnion('ok', [
+  successSchema,
+  failureSchema.extend({ retryLater: z.boolean().optional() }),
 ]);
 
 /** Creates the gateway by calling the default export of the module at `modulePath`. */

@@ -1,14 +1,18 @@
 import { Module } from '@nestjs/common';
+import { LedgerModule } from '../ledger/ledger.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { PayoutAccountController } from './payoutAccount.controller.js';
 import { PayoutAccounts } from './payoutAccounts.js';
-import { PayoutReleases } from './payoutReleases.js';
-import { Payouts } from './payouts.js';
+import { PayoutReturns } from './payoutReturns.js';
+import { PayoutScheduler } from './payoutScheduler.js';
+import { PayoutTransfers } from './payoutTransfers.js';
+
+const EXPORTED = [PayoutAccounts, PayoutScheduler, PayoutTransfers];
 
 @Module({
-  imports: [PaymentsModule],
+  imports: [LedgerModule, PaymentsModule],
   controllers: [PayoutAccountController],
-  providers: [Payouts, PayoutReleases, PayoutAccounts],
-  exports: [Payouts, PayoutAccounts],
+  providers: [...EXPORTED, PayoutReturns],
+  exports: EXPORTED,
 })
 export class PayoutsModule {}

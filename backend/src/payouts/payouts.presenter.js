@@ -15,6 +15,12 @@ export const presentPayout = (payout) => ({
 
 export const presentPayoutAccount = (account) => ({
   account: account
-    ? { holder: account.holder, last4: account.last4, updatedAt: account.updatedAt }
+    ? {
+        holder: account.holder,
+        accountType: account.accountType,
+        last4: account.last4,
+        heldUntil: account.heldUntil,
+        updatedAt: account.updatedAt,
+      }
     : null,
 });

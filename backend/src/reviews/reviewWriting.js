@@ -23,6 +23,9 @@ function assertCanReview(booking, role, now) {
   if (booking.status !== 'completed') {
     throw conflict('trip_not_completed', 'You can review a trip once it’s completed.');
   }
+  if (role === 'renter' && booking.keptByRenter) {
+    throw conflict('reviews_closed', 'You can’t review a trip whose trailer you didn’t return.');
+  }
   if (!canReview(booking, role, now)) {
     throw conflict(
       'reviews_closed',

@@ -1,16 +1,22 @@
 import { Module } from '@nestjs/common';
+import { BalancesModule } from '../balances/balances.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
 import { ChatModule } from '../chat/chat.module.js';
 import { ClaimsModule } from '../claims/claims.module.js';
 import { InspectionsModule } from '../inspections/inspections.module.js';
+import { LedgerModule } from '../ledger/ledger.module.js';
 import { ListingsModule } from '../listings/listings.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
+import { PayoutsModule } from '../payouts/payouts.module.js';
 import { SupportModule } from '../support/support.module.js';
 import { TaxModule } from '../tax/tax.module.js';
 import { VerificationModule } from '../verification/verification.module.js';
 import { StaffAuditController } from './audit/audit.controller.js';
 import { AuditLog } from './audit/auditLog.js';
 import { AuditReader } from './audit/auditReader.js';
+import { StaffBalancesController } from './finance/balances.controller.js';
+import { StaffFinanceController } from './finance/finance.controller.js';
+import { TaxExport } from './finance/taxExport.js';
 import { StaffTaxRatesController } from './finance/taxRates.controller.js';
 import { IdDesk } from './ids/idDesk.js';
 import { StaffIdsController } from './ids/ids.controller.js';
@@ -42,18 +48,23 @@ import { TripReader } from './trips/tripReader.js';
 
 @Module({
   imports: [
+    BalancesModule,
     BookingsModule,
     ChatModule,
     ClaimsModule,
     InspectionsModule,
+    LedgerModule,
     ListingsModule,
     PaymentsModule,
+    PayoutsModule,
     SupportModule,
     TaxModule,
     VerificationModule,
   ],
   controllers: [
     StaffAuditController,
+    StaffBalancesController,
+    StaffFinanceController,
     StaffTaxRatesController,
     StaffIdsController,
     StaffPaymentsController,
@@ -70,6 +81,7 @@ import { TripReader } from './trips/tripReader.js';
   providers: [
     AuditLog,
     AuditReader,
+    TaxExport,
     IdDesk,
     FailedPayments,
     QueueCounts,

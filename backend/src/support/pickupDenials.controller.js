@@ -1,16 +1,16 @@
 import { Bind, Body, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { pickupDenialSchema } from '@towfolk/domain/trips';
-import { BookingsPresenter } from '../bookings/bookings.presenter.js';
+import { BookingViews } from '../bookings/bookingViews.js';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
 import { PickupDenials } from './pickupDenials.js';
 
 @Controller('bookings')
-@Dependencies(PickupDenials, BookingsPresenter)
+@Dependencies(PickupDenials, BookingViews)
 export class PickupDenialsController {
-  constructor(denials, presenter) {
-    Object.assign(this, { denials, presenter });
+  constructor(denials, views) {
+    Object.assign(this, { denials, views });
   }
 
   @Post(':id/deny-pickup')
@@ -18,6 +18,7 @@ export class PickupDenialsController {
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: pickupDenialSchema }))
   async denyPickup(viewer, id, denial) {
-    return this.presenter.one(await this.denials.deny(id, viewer.id, denial), viewer.id);
+    await this.denials.deny(id, viewer.id, denial);
+    return this.views.readForParty(id, viewer.id);
   }
 }

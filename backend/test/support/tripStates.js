@@ -55,3 +55,11 @@ export const decideClaim = (api, { id }, decision) =>
       .get(ClaimDecisions)
       .decide(tx, id, { reason: 'The photos show new damage.', ...decision }),
   );
+
+/** A completed trip without coverage, whose renter owes `damageCents`. Adds its `balance`. */
+export async function createTripWithBalance(api, { damageCents = 300_00, ...options } = {}) {
+  const disputed = await disputedTrip(api, { coverageTier: 'none', ...options });
+  await decideClaim(api, disputed.booking, { damageCents });
+  const trip = await reread(disputed);
+  return { ...trip, balance: trip.booking.balances[0] };
+}

@@ -1,5 +1,5 @@
 import { addHours } from '@towfolk/domain/dates';
-import { payoutReleaseAt } from '@towfolk/domain/payouts';
+import { getPayoutReleaseTime } from '@towfolk/domain/payouts';
 import { CLAIM_HOURS, RESPONSE_HOURS } from '@towfolk/domain/trips';
 
 const USUAL_NOTICE_HOURS = 100;
@@ -25,7 +25,10 @@ function afterRequest(trip, askedAt, now) {
   if (answer === 'none') return [[addHours(askedAt, RESPONSE_HOURS), 'settle']];
   const answered = [addHours(askedAt, 2), answer];
   if (answer === 'decline') return [answered];
-  const payout = [payoutReleaseAt(trip.startsAt), trip.payoutFails ? 'bouncePayout' : 'settle'];
+  const payout = [
+    getPayoutReleaseTime(trip.startsAt),
+    trip.payoutFails ? 'bouncePayout' : 'settle',
+  ];
   return [answered, payout, ...afterAcceptance(trip, now)];
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Acceptances } from '@towfolk/backend/bookings/acceptances.js';
 import { BookingRequests } from '@towfolk/backend/bookings/bookingRequests.js';
+import { BookingViews } from '@towfolk/backend/bookings/bookingViews.js';
 import { Cancellations } from '@towfolk/backend/bookings/cancellations.js';
 import { MessageSending } from '@towfolk/backend/chat/messageSending.js';
 import { ReadMarks } from '@towfolk/backend/chat/readMarks.js';
@@ -31,12 +32,17 @@ export class TripPlayer {
     const { listing, renter, days, coverageTier = 'standard' } = this.trip;
     const { totalCents } = priceTrip({ ...listing, days, coverageTier });
     const terms = { id: this.id, listingId: listing.id, coverageTier, totalCents };
-    const request = bookingRequestSchema.parse({ ...this.trip, ...terms, card: TEST_CARDS.good });
-    await this.app.get(BookingRequests).make(renter.id, request);
+    const request = bookingRequestSchema.parse({
+      ...this.trip,
+      ...terms,
+      card: TEST_CARDS.good,
+      saveCard: true,
+    });
+    await this.app.get(BookingRequests).createRequest(renter.id, request);
   }
 
-  async accept() {
-    this.booking = await this.app.get(Acceptances).accept(this.id, this.trip.owner.id);
+  accept() {
+    return this.app.get(Acceptances).accept(this.id, this.trip.owner.id);
   }
 
   decline() {
@@ -51,7 +57,7 @@ export class TripPlayer {
 
   async chat() {
     const { chat, renter, owner } = this.trip;
-    const { conversationId } = this.booking;
+    const { conversationId } = await this.app.get(BookingViews).readForParty(this.id, renter.id);
     for (const [turn, text] of chat.entries()) {
       const sender = turn % 2 ? owner : renter;
       await this.app.get(ReadMarks).advance(sender.id, { conversationId });

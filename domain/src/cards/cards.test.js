@@ -50,5 +50,5 @@ test('the first digits tell the brand and its shape', () => {
     maxLength: 15,
     cvcLength: 4,
   });
-  expect(summarizeCard(CARD)).toEqual({ cardBrand: 'Visa', cardLast4: '4242' });
+  expect(summarizeCard(CARD)).toEqual({ brand: 'Visa', last4: '4242', expMonth: 1, expYear: 2027 });
 });

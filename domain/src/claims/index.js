@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { cardSchema } from '../cards/index.js';
 import { centsField, dollarsField, idField, textField } from '../input/index.js';
-import { COVERAGE_TIERS } from '../pricing/index.js';
+import { createLineItem, sumAmounts } from '../pricing/index.js';
 
 /** An agent waits this long for the other side's answer before deciding without it. */
 export const ANSWER_HOURS = 48;
@@ -9,10 +8,25 @@ const MAX_CLAIM_CENTS = 100_000_00;
 export const MAX_CLAIM_PHOTOS = 12;
 export const MAX_CLAIM_TEXT_LENGTH = 2000;
 
-/** Towfolk pays the owner up to the coverage cap; the rest is the renter's balance. */
-export function splitDamage(damageCents, coverageTier) {
-  const coveredCents = Math.min(damageCents, COVERAGE_TIERS[coverageTier].capCents);
-  return { coveredCents, balanceCents: damageCents - coveredCents };
+/**
+ * Towfolk pays the owner up to the coverage cap; the rest is the renter's balance. A renter who kept
+ * the trailer also owes Towfolk what it paid.
+ */
+export function splitDamage({ damageCents, keptByRenter }, { coverageCapCents }) {
+  const coveredCents = Math.min(damageCents, coverageCapCents);
+  const balanceLines = [
+    createLineItem(
+      'damage',
+      keptByRenter ? 'Trailer not returned' : 'Damage',
+      damageCents - coveredCents,
+    ),
+    createLineItem(
+      'coverage_recovery',
+      'Paid to the host by Towfolk',
+      keptByRenter ? coveredCents : 0,
+    ),
+  ].filter(({ amountCents }) => amountCents > 0);
+  return { coveredCents, balanceCents: sumAmounts(balanceLines), balanceLines };
 }
 
 /** An answer is taken until the decision, but the decision waits for it only until `answerBy`. */
@@ -64,6 +78,7 @@ export const claimDecisionSchema = z.object(
   {
     damageCents: centsField(AWARD),
     refundCents: centsField(REFUND).default(0),
+    keptByRenter: z.boolean({ error: 'Say whether the renter kept the trailer.' }).default(false),
     reason: words('Explain the decision. Both people will read it.'),
   },
   { error: 'Send the amounts and the reason.' },
@@ -73,8 +88,3 @@ export const claimDecisionFormSchema = claimDecisionSchema.extend({
   damageCents: dollarsField(AWARD),
   refundCents: dollarsField(REFUND),
 });
-
-export const balancePaymentSchema = z.object(
-  { card: cardSchema },
-  { error: 'Enter a card to pay with.' },
-);

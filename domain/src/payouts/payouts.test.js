@@ -14,7 +14,7 @@ test('spaces and dashes are dropped, and leading zeros kept', () => {
     routingNumber: '1100-0000-0',
     accountNumber: '0001 2345 6789',
   };
-  expect(payoutAccountSchema.parse(typed)).toEqual(ACCOUNT);
+  expect(payoutAccountSchema.parse(typed)).toEqual({ ...ACCOUNT, accountType: 'checking' });
 });
 
 test('any one mistyped digit of a routing number is caught', () => {

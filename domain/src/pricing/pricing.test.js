@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { splitDamage } from '../claims/index.js';
 import { dollarsField } from '../input/index.js';
-import { countTripDays, COVERAGE_TIER_IDS, priceTrip } from './index.js';
+import { buildPriceTerms, countTripDays, COVERAGE_TIER_IDS, priceTrip } from './index.js';
 
 test('$40 for 3 days with Premium is $120 + $75 + $12', () => {
   expect(priceTrip({ dayPriceCents: 40_00, days: 3, coverageTier: 'premium' })).toMatchObject({
@@ -54,6 +54,10 @@ test.each([
 ])(
   'with %s coverage, damage of %i is %i covered and %i owed',
   (tier, damage, coveredCents, balanceCents) => {
-    expect(splitDamage(damage, tier)).toEqual({ coveredCents, balanceCents });
+    const terms = buildPriceTerms({ coverageTier: tier });
+    expect(splitDamage({ damageCents: damage }, terms)).toMatchObject({
+      coveredCents,
+      balanceCents,
+    });
   },
 );

@@ -14,7 +14,10 @@ export const hasReviewed = (booking, role) => booking[`${role}Reviewed`];
 
 /** `reviewBy` is set from completion until the reviews are published. */
 export const canReview = (booking, role, now) =>
-  Boolean(booking.reviewBy) && now < booking.reviewBy && !hasReviewed(booking, role);
+  Boolean(booking.reviewBy) &&
+  now < booking.reviewBy &&
+  !hasReviewed(booking, role) &&
+  !(role === 'renter' && booking.keptByRenter);
 
 export const reviewFormSchema = z.object(
   {

@@ -40,3 +40,12 @@ export const refundSchema = staffReasonSchema.extend({
   amountCents: centsField(REFUND),
   refundedCents: createDisplayedCentsField('total refunded'),
 });
+
+/** Only a lead can award more than this on a claim, or refund more than this on a trip. */
+export const MAX_AGENT_CENTS = 5_000_00;
+
+const LOWER_BALANCE = { min: 0, max: REFUND.max, required: 'Enter the new balance, or 0.' };
+
+export const balanceReductionSchema = staffReasonSchema.extend({
+  amountCents: centsField(LOWER_BALANCE),
+});

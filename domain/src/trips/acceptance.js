@@ -1,6 +1,15 @@
+import { MINUTE_MS } from '../dates/index.js';
 import { formatDay } from '../format/index.js';
+import { PAYMENT_ESCALATION_MINUTES } from '../payments/index.js';
 import { listOutDays } from './custody.js';
 import { findTakenDay } from './stay.js';
+
+/** A request can't be ended during its capture, until that has gone unanswered for too long. */
+export const isCaptureBlocking = ({ captureStartedAt }, now) =>
+  Boolean(captureStartedAt) && now - captureStartedAt < PAYMENT_ESCALATION_MINUTES * MINUTE_MS;
+
+export const canReplaceCard = ({ status, captureFailed, captureId }) =>
+  status === 'requested' && captureFailed && !captureId;
 
 const createObstacle = (code, message, canRetry = false) => ({ code, message, canRetry });
 

@@ -1,3 +1,9 @@
+import {
+  addTaxLine,
+  calculateTaxCents,
+  createLineItem,
+  negateLineItems,
+} from '../pricing/index.js';
 import { isLateToCancel } from './deadlines.js';
 
 export const LATE_REFUND_PERCENT = 50;
@@ -17,13 +23,29 @@ export function getCancellationCause({ startsAt, lateFeeWaived }, party, now) {
 }
 
 /**
- * What follows if `party` cancels at `now`: `refundCents` goes back to the card, and `keptCents`
- * to the owner. A request has only a hold, so withdrawing it moves nothing.
+ * What follows if `party` cancels at `now`: `refundCents` goes back to the card, `keptCents` goes to
+ * the owner, and `keptTaxCents` is the tax on that. A request has only a hold, so withdrawing it moves nothing.
  */
 export function cancellationTerms(booking, party, now) {
-  if (booking.status === 'requested') return { refundCents: 0, keptCents: 0, late: false };
+  if (booking.status === 'requested') {
+    return { refundCents: 0, keptCents: 0, keptTaxCents: 0, late: false };
+  }
   const late = getCancellationCause(booking, party, now) === 'late';
   const keptCents = late ? lateCancellationCents(booking.subtotalCents) : 0;
-  const refundCents = Math.min(booking.totalCents - keptCents, refundableCents(booking));
-  return { refundCents, keptCents, late };
+  const keptTaxCents = calculateTaxCents(keptCents, booking.priceTerms?.taxRate);
+  const dueCents = booking.totalCents - keptCents - keptTaxCents;
+  return {
+    refundCents: Math.min(dueCents, refundableCents(booking)),
+    keptCents,
+    keptTaxCents,
+    late,
+  };
+}
+
+/** The lines that reverse `tripLines`, and those for what a late cancellation keeps. */
+export function buildCancellationLines(tripLines, { keptCents }, taxRate) {
+  const keptLines = keptCents
+    ? addTaxLine([createLineItem('late_cancellation', 'Late cancellation', keptCents)], taxRate)
+    : [];
+  return [...negateLineItems(tripLines), ...keptLines];
 }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { cardSchema } from '../cards/index.js';
 import {
   choiceField,
   dayField,
@@ -8,6 +7,7 @@ import {
   pageQuerySchema,
   textField,
 } from '../input/index.js';
+import { checkPaymentSource, PAYMENT_SOURCE_FIELDS } from '../payments/index.js';
 import { COVERAGE_TIER_IDS } from '../pricing/index.js';
 import { towVehicleSchema } from '../towing/index.js';
 import { PARTIES } from './statuses.js';
@@ -16,7 +16,8 @@ export const MAX_NOTE_LENGTH = 500;
 
 const noteField = textField({ max: MAX_NOTE_LENGTH }).default('');
 
-export const bookingRequestSchema = z.object(
+/** A request without its way to pay. */
+export const tripRequestSchema = z.object(
   {
     id: idField,
     listingId: idField,
@@ -24,11 +25,14 @@ export const bookingRequestSchema = z.object(
     endDate: dayField,
     coverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
     totalCents: createDisplayedCentsField('total'),
-    card: cardSchema,
     note: noteField,
     towVehicle: towVehicleSchema.nullable().default(null),
   },
   { error: 'Send the trailer, dates, coverage, total and card.' },
+);
+
+export const bookingRequestSchema = checkPaymentSource(
+  tripRequestSchema.extend(PAYMENT_SOURCE_FIELDS),
 );
 
 const optionalBody = (shape) =>

@@ -1,4 +1,5 @@
 import { canReview } from '../reviews/index.js';
+import { canReplaceCard, isCaptureBlocking } from './acceptance.js';
 import { canDenyPickup, isPickupUnderWay, mayHaveTakenTrailer } from './custody.js';
 import { getCancellationCause } from './refunds.js';
 import { PARTIES } from './statuses.js';
@@ -8,7 +9,7 @@ export const ACTORS = [...PARTIES, 'staff', 'system'];
 // A handover's actor is whoever gives its inspection the second confirmation.
 const CONFIRMERS = [...PARTIES, 'staff'];
 
-const REQUEST_END = { from: 'requested', effects: ['voidHold'] };
+const REQUEST_END = { from: 'requested', effects: ['voidHold', 'abandonCapture'] };
 const CANCELLATION = {
   event: 'cancel',
   from: 'accepted',
@@ -28,6 +29,7 @@ const COMPLETION_EFFECTS = ['openReviews', 'countTrip'];
  * Every way in which a booking can change state.
  * - `before` and `after` name the booking's deadline that closes or opens the row; the deadline's
  *   own instant counts as after. `unless(booking, now)` closes it too.
+ * - Only a row marked `duringCapture` is open while `isCaptureBlocking`.
  * - `getCause(booking, actor, now)` gives history's cause where the caller names none.
  * - `effects` name what the server does in the same transaction, in order.
  */
@@ -38,7 +40,8 @@ export const TRANSITIONS = [
     to: 'accepted',
     by: ['owner'],
     before: 'respondBy',
-    effects: ['recordAcceptance', 'schedulePayout'],
+    duringCapture: true,
+    effects: ['recordAcceptance', 'recordSale'],
   },
   {
     ...REQUEST_END,
@@ -60,7 +63,9 @@ export const TRANSITIONS = [
     to: 'expired',
     by: ['system'],
     after: 'respondBy',
-    getCause: ({ captureFailed }) => (captureFailed ? 'capture_failed' : null),
+    duringCapture: true,
+    getCause: ({ captureFailed, captureId }) =>
+      captureFailed || captureId ? 'capture_failed' : null,
   },
   { ...CANCELLATION, by: ['renter'], unless: mayHaveTakenTrailer },
   { ...CANCELLATION, by: ['owner'], unless: isPickupUnderWay },
@@ -101,11 +106,12 @@ export const LAPSES = TRANSITIONS.filter(({ by, after }) => after && by.includes
 
 const openTransitions = (booking, actor, now) =>
   TRANSITIONS.filter(
-    ({ from, by, before, after, unless }) =>
+    ({ from, by, before, after, unless, duringCapture }) =>
       from === booking.status &&
       by.includes(actor) &&
       (!before || now < booking[before]) &&
       (!after || now >= booking[after]) &&
+      (duringCapture || !isCaptureBlocking(booking, now)) &&
       !unless?.(booking, now),
   );
 
@@ -118,16 +124,13 @@ export const findLapse = (booking, now) =>
 
 /** What `actor` can do with a booking now. `acceptObstacle` comes from `findAcceptObstacle`. */
 export function actionsFor(booking, actor, now, acceptObstacle) {
-  // During a capture nothing else may happen; accepting again asks for its outcome.
-  if (booking.status === 'requested' && booking.captureId) {
-    return actor === 'owner' ? ['accept'] : [];
-  }
   const canAccept = !acceptObstacle || acceptObstacle.canRetry;
   return [
     ...openTransitions(booking, actor, now)
       .map(({ event }) => event)
       .filter((event) => event !== 'accept' || canAccept),
     actor === 'renter' && canDenyPickup(booking, now) && 'denyPickup',
+    actor === 'renter' && canReplaceCard(booking) && now < booking.respondBy && 'changeCard',
     actor === 'renter' && booking.balanceDueCents > 0 && 'payBalance',
     PARTIES.includes(actor) && canReview(booking, actor, now) && 'review',
   ].filter(Boolean);

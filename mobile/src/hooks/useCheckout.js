@@ -1,14 +1,14 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { meetsCoverage } from '@towfolk/domain/pricing';
-import { bookingRequestSchema } from '@towfolk/domain/trips';
+import { tripRequestSchema } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { useTowVehicle } from '../stores/towVehicle';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSchemaForm } from './useSchemaForm';
 import { useStayOffer } from './useStayOffer';
 
-const staySchema = bookingRequestSchema.pick({ startDate: true, endDate: true });
-const noteSchema = bookingRequestSchema.pick({ note: true });
+const staySchema = tripRequestSchema.pick({ startDate: true, endDate: true });
+const noteSchema = tripRequestSchema.pick({ note: true });
 
 /** Back then leads to Trips, and not to a trailer page that offers the same request again. */
 function resetStackToTrip(navigation, bookingId) {

@@ -14,9 +14,10 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idOf, instant } from '../columns.js';
+import { idOf, instant, optionalIdOf } from '../columns.js';
 import { users } from './accounts.js';
 import { coverageTier, listings, trailerType } from './listings.js';
+import { charges, paymentMethods } from './payments.js';
 
 export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
 export const tripActor = pgEnum('trip_actor', ACTORS);
@@ -44,19 +45,24 @@ export const bookings = pgTable(
 
     coverageTier: coverageTier().notNull(),
     dayPriceCents: integer().notNull(),
+    // The frozen input of `priceTrip`: rates, coverage cap and tax rate.
+    priceTerms: jsonb().notNull(),
+    // From here to `payoutCents`: `summarizeLineItems` of the trip's lines.
     subtotalCents: integer().notNull(),
     coverageCents: integer().notNull(),
     serviceFeeCents: integer().notNull(),
+    taxCents: integer().notNull().default(0),
     totalCents: integer().notNull(),
     payoutCents: integer().notNull(),
     refundCents: integer().notNull().default(0),
-    paymentRef: text().notNull(),
-    cardBrand: text().notNull(),
-    cardLast4: text().notNull(),
-    // What a claim's decision left the renter to pay, until it is paid.
+    // The charge for the trip as requested, and its card. Version 1.0.0 kept no card.
+    chargeId: idOf(charges),
+    paymentMethodId: optionalIdOf(paymentMethods),
+    // The sum of its balances that are due.
     balanceDueCents: integer().notNull().default(0),
-    // The capture whose outcome is awaited. Nothing else may change the booking meanwhile.
+    // The acceptance's capture, while its outcome is awaited.
     captureId: uuid(),
+    captureStartedAt: instant(),
     captureFailed: boolean().notNull().default(false),
 
     // Frozen from the listing: of later edits, only the pickup notes reach a booking.
@@ -82,6 +88,8 @@ export const bookings = pgTable(
     returnRecordedAt: instant(),
     // Set when an agent disputes the trip before its return.
     lossCause: lossCause(),
+    // The agent's finding on a trailer that never came back.
+    keptByRenter: boolean().notNull().default(false),
     // The renter was told that the trailer is in doubt, and may cancel for a full refund.
     lateFeeWaived: boolean().notNull().default(false),
     takedownReason: text(),

@@ -7,7 +7,7 @@ import { Database } from '../../database/database.js';
 import { listings } from '../../database/schema/listings.js';
 import { payouts } from '../../database/schema/payouts.js';
 import { Earnings } from '../earnings/earnings.js';
-import { sumFailedCents, unpaidCents } from '../earnings/payoutFilter.js';
+import { sumFailedCents, sumOnTheWayCents } from '../earnings/payoutFilter.js';
 
 // Until a trailer has a place there are no earnings either, so any US zone will do.
 const ZONE_WITHOUT_TRAILERS = 'America/Chicago';
@@ -34,6 +34,8 @@ export class HostSummary {
           month,
           paidCents: 0,
           unpaidCents: 0,
+          onTheWayCents: 0,
+          failedCents: 0,
           payoutCount: 0,
         },
     );
@@ -43,6 +45,9 @@ export class HostSummary {
       isHost,
       today,
       earnedCents: months.at(-1).paidCents,
+      yearPaidCents: months
+        .filter(({ month }) => month.startsWith(today.slice(0, 4)))
+        .reduce((sum, { paidCents }) => sum + paidCents, 0),
       onTheWayCents,
       payoutFailure: failedCents > 0 ? { amountCents: failedCents, reason: failureReason } : null,
       months,
@@ -62,7 +67,7 @@ export class HostSummary {
       .select({
         timeZone: sql`${newestListing(isNotNull(listings.timeZone))}`,
         hasListings: sql`exists ${newestListing(ne(listings.status, 'deleted'))}`,
-        onTheWayCents: unpaidCents(),
+        onTheWayCents: sumOnTheWayCents(),
         failedCents: sumFailedCents(),
         // All failed payouts went to the current account, so any one reason describes it.
         failureReason: sql`max(${payouts.failureReason}) filter (where ${payouts.status} = 'failed')`,

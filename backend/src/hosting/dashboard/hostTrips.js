@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { BookingReader } from '../../bookings/bookingReader.js';
-import { BookingsPresenter } from '../../bookings/bookings.presenter.js';
+import { BookingViews } from '../../bookings/bookingViews.js';
 import { CLOCK } from '../../config/parts.js';
 import { Database } from '../../database/database.js';
 import { fetchPage, sortKey } from '../../database/paging.js';
@@ -13,10 +13,10 @@ const HANDOVERS = sql`lateral (values ('pickup', bookings.starts_at), ('return',
 
 /** The requests that wait for a host, and the handovers that lie ahead. */
 @Injectable()
-@Dependencies(Database, BookingReader, BookingsPresenter, CLOCK)
+@Dependencies(Database, BookingReader, BookingViews, CLOCK)
 export class HostTrips {
-  constructor(database, reader, presenter, clock) {
-    Object.assign(this, { db: database.db, reader, presenter, clock });
+  constructor(database, reader, views, clock) {
+    Object.assign(this, { db: database.db, reader, views, clock });
   }
 
   /** The closest to expiring first. */
@@ -47,8 +47,8 @@ export class HostTrips {
       keyOf: (row) => [row.at, row.booking.id],
       ascending: true,
     });
-    const presented = await this.presenter.many(
-      page.items.map(({ booking }) => booking),
+    const presented = await this.views.listForParty(
+      page.items.map(({ booking }) => booking.id),
       ownerId,
     );
     const items = page.items.map(({ kind, booking }, index) => ({

@@ -1,4 +1,4 @@
-import { Bind, Controller, Dependencies, Get, Query, StreamableFile } from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
 import {
   payoutFilterSchema,
@@ -8,6 +8,7 @@ import {
 } from '@towfolk/domain/hosting';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { Viewer } from '../../http/access.js';
+import { createCsvDownload } from '../../http/csv.js';
 import { Earnings } from './earnings.js';
 import { PayoutHistory } from './payoutHistory.js';
 import { Statement } from './statement.js';
@@ -53,9 +54,6 @@ export class EarningsController {
   @ApiOkResponse({ description: 'One row per payout.', schema: { type: 'string' } })
   @Bind(Viewer(), Query({ schema: statementSchema }))
   async download(viewer, { year }) {
-    return new StreamableFile(Buffer.from(await this.statement.csvFor(viewer.id, year)), {
-      type: 'text/csv; charset=utf-8',
-      disposition: `attachment; filename="${statementName(year)}"`,
-    });
+    return createCsvDownload(statementName(year), await this.statement.csvFor(viewer.id, year));
   }
 }

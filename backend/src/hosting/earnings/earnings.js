@@ -7,18 +7,26 @@ import { decodeCursor, encodeCursor, fetchPage, sortKey } from '../../database/p
 import { listings } from '../../database/schema/listings.js';
 import { payouts } from '../../database/schema/payouts.js';
 import { DashboardPresenter, TRAILER_COLUMNS } from '../dashboard/dashboard.presenter.js';
-import { matchesFilter, paidCents, unpaidCents } from './payoutFilter.js';
+import {
+  matchesFilter,
+  paidCents,
+  sumFailedCents,
+  sumOnTheWayCents,
+  unpaidCents,
+} from './payoutFilter.js';
 
 const sums = () => ({
   paidCents: paidCents().as('paid_cents'),
   unpaidCents: unpaidCents().as('unpaid_cents'),
+  onTheWayCents: sumOnTheWayCents().as('on_the_way_cents'),
+  failedCents: sumFailedCents().as('failed_cents'),
   payoutCount: count().as('payout_count'),
 });
 
 const sumsFrom = (subquery, combine = (column) => column) =>
   Object.fromEntries(Object.keys(sums()).map((name) => [name, combine(subquery[name])]));
 
-/** A host's totals, each `{ paidCents, unpaidCents, payoutCount }`, summed from the payouts. */
+/** A host's totals, summed from the payouts. `unpaidCents` is `onTheWayCents` plus `failedCents`. */
 @Injectable()
 @Dependencies(Database, DashboardPresenter)
 export class Earnings {

@@ -15,4 +15,5 @@ const sumWhere = (condition) =>
 
 export const paidCents = () => sumWhere(sql`${payouts.status} = 'paid'`);
 export const sumFailedCents = () => sumWhere(sql`${payouts.status} = 'failed'`);
+export const sumOnTheWayCents = () => sumWhere(sql`${payouts.status} = 'pending'`);
 export const unpaidCents = () => sumWhere(sql`${payouts.status} <> 'paid'`);

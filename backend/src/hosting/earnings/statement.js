@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PAYOUT_KINDS, PAYOUT_STATES } from '@towfolk/domain/payouts';
-import { stringify } from 'csv-stringify/sync';
+import { formatCsvDollars, formatCsvHeader, formatCsvRows } from '../../http/csv.js';
 import { PayoutHistory } from './payoutHistory.js';
 
 const COLUMNS = {
@@ -11,13 +11,12 @@ const COLUMNS = {
   Return: ({ trip }) => trip.endDate,
   For: ({ kind }) => PAYOUT_KINDS[kind],
   Status: ({ status }) => PAYOUT_STATES[status].label,
-  'Amount (USD)': ({ amountCents }) => (amountCents / 100).toFixed(2),
+  'Amount (USD)': ({ status, amountCents }) =>
+    formatCsvDollars(status === 'paid' ? amountCents : 0),
   Trip: ({ bookingId }) => bookingId,
+  'Unpaid (USD)': ({ status, amountCents }) =>
+    formatCsvDollars(status === 'paid' ? 0 : amountCents),
 };
-
-const CSV = { escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n;]/ };
-
-const rowOf = (payout) => Object.values(COLUMNS).map((cell) => cell(payout));
 
 @Injectable()
 @Dependencies(PayoutHistory)
@@ -27,10 +26,9 @@ export class Statement {
   }
 
   async csvFor(ownerId, year) {
-    // Excel takes a file for UTF-8 only if it starts with a byte order mark.
-    const parts = [stringify([Object.keys(COLUMNS)], { ...CSV, bom: true })];
+    const parts = [formatCsvHeader(COLUMNS)];
     await this.history.readYear(ownerId, year, (batch) =>
-      parts.push(stringify(batch.map(rowOf), CSV)),
+      parts.push(formatCsvRows(COLUMNS, batch)),
     );
     return parts.join('');
   }

@@ -6,16 +6,16 @@ import { fetchPage } from '../../database/paging.js';
 import { users } from '../../database/schema/accounts.js';
 import { bookings } from '../../database/schema/bookings.js';
 import { paymentOperations } from '../../database/schema/payments.js';
-import { Payments } from '../../payments/payments.js';
+import { PaymentOperations } from '../../payments/paymentOperations.js';
 import { presentOperation } from '../../payments/payments.presenter.js';
 import { AuditLog } from '../audit/auditLog.js';
 import { StaffPresenter } from '../staff.presenter.js';
 
 @Injectable()
-@Dependencies(Database, Payments, AuditLog, StaffPresenter)
+@Dependencies(Database, PaymentOperations, AuditLog, StaffPresenter)
 export class FailedPayments {
-  constructor(database, payments, audit, presenter) {
-    Object.assign(this, { database, payments, audit, presenter });
+  constructor(database, operations, audit, presenter) {
+    Object.assign(this, { database, operations, audit, presenter });
   }
 
   list(page) {
@@ -35,7 +35,7 @@ export class FailedPayments {
 
   retry(staffEmail, id) {
     return this.audit.act(staffEmail, 'payment_retried', async (tx) => {
-      const failed = await this.payments.retry(tx, id);
+      const failed = await this.operations.retry(tx, id);
       return {
         userId: failed.userId,
         bookingId: failed.bookingId,

@@ -1,6 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { MAX_PAGE_SIZE } from '@towfolk/domain/input';
 import { UNDER_WAY_STATUSES } from '@towfolk/domain/trips';
 import { and, desc, eq, inArray, or } from 'drizzle-orm';
+import { Balances } from '../../balances/balances.js';
 import { Database } from '../../database/database.js';
 import { bookings } from '../../database/schema/bookings.js';
 import { listings } from '../../database/schema/listings.js';
@@ -12,10 +14,10 @@ import { findPerson } from './people.js';
 
 /** A person or a listing in full, with the bookings that a suspension or takedown would touch. */
 @Injectable()
-@Dependencies(Database, StaffPresenter, ListingsPresenter)
+@Dependencies(Database, StaffPresenter, ListingsPresenter, Balances)
 export class RecordReader {
-  constructor(database, presenter, listingsPresenter) {
-    Object.assign(this, { db: database.db, presenter, listingsPresenter });
+  constructor(database, presenter, listingsPresenter, balances) {
+    Object.assign(this, { db: database.db, presenter, listingsPresenter, balances });
   }
 
   async person(id) {
@@ -29,6 +31,7 @@ export class RecordReader {
     return {
       ...this.presenter.person(user),
       idCheckId: latestCheck?.id,
+      balances: (await this.balances.listDueFor(id, { limit: MAX_PAGE_SIZE })).items,
       ...(await this.#countOpenBookings(or(eq(bookings.renterId, id), eq(bookings.ownerId, id)))),
     };
   }

@@ -4,15 +4,16 @@ import { RequestClosures } from '../../bookings/requestClosures.js';
 import { CLOCK } from '../../config/parts.js';
 import { conflict } from '../../http/refusal.js';
 import { Notifier } from '../../notifications/notifier.js';
+import { PayoutTransfers } from '../../payouts/payoutTransfers.js';
 import { AuditLog } from '../audit/auditLog.js';
 import { assertHasAccount } from './people.js';
 
-/** A suspension ends open requests, and leaves trips that are paid for to finish. */
+/** A suspension ends open requests, holds payouts, and leaves trips that are paid for to finish. */
 @Injectable()
-@Dependencies(AuditLog, Accounts, RequestClosures, Notifier, CLOCK)
+@Dependencies(AuditLog, Accounts, RequestClosures, PayoutTransfers, Notifier, CLOCK)
 export class Suspensions {
-  constructor(audit, accounts, closures, notifier, clock) {
-    Object.assign(this, { audit, accounts, closures, notifier, clock });
+  constructor(audit, accounts, closures, payouts, notifier, clock) {
+    Object.assign(this, { audit, accounts, closures, payouts, notifier, clock });
   }
 
   suspend(staffEmail, userId, reason) {
@@ -24,6 +25,7 @@ export class Suspensions {
         suspensionReason: reason,
       });
       await this.closures.declineAllOf(tx, userId);
+      await this.payouts.refreshWaits(tx, userId);
       await this.#tell(tx, userId, {
         title: 'Your account is suspended',
         body: `You can’t book or list for now. If you think this is a mistake, contact support. Reason: ${reason}`,
@@ -37,6 +39,7 @@ export class Suspensions {
       const { suspendedAt } = await this.#lock(tx, userId);
       if (!suspendedAt) throw conflict('already_decided', 'This account isn’t suspended.');
       await this.accounts.update(tx, userId, { suspendedAt: null, suspensionReason: null });
+      await this.payouts.refreshWaits(tx, userId);
       await this.#tell(tx, userId, { title: 'Your account is open again', body: reason });
       return { userId, note: reason };
     });

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { BookingsPresenter } from '../../bookings/bookings.presenter.js';
+import { BookingViews } from '../../bookings/bookingViews.js';
 import { MessageHistory } from '../../chat/messageHistory.js';
 import { awaitsDecision, isClaimOf } from '../../claims/claimRows.js';
 import { ClaimsPresenter } from '../../claims/claims.presenter.js';
@@ -20,7 +20,7 @@ const isItsClaim = isClaimOf(bookings.id);
 @Dependencies(
   Database,
   StaffPresenter,
-  BookingsPresenter,
+  BookingViews,
   ClaimsPresenter,
   Inspections,
   MessageHistory,
@@ -47,8 +47,9 @@ export class TripReader {
       .from(claims)
       .where(and(eq(claims.bookingId, id), isNotNull(claims.withdrawnAt)))
       .orderBy(claims.createdAt);
-    const trip = await this.trips.forStaff(booking);
-    const presentedClaim = claim && this.claimsPresenter.claim(claim, booking, 'staff');
+    const trip = await this.trips.readForStaff(id);
+    const balance = trip.balances.find(({ source }) => source === 'claim');
+    const presentedClaim = claim && this.claimsPresenter.claim(claim, booking, 'staff', balance);
     // A decision also waits for the other side's answer, which only the claim knows of.
     const canDecide = presentedClaim?.actions.includes('decide');
     return {

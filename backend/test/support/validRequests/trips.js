@@ -1,6 +1,6 @@
 import { recordInspection } from '../inspections.js';
 import { acceptedTrip, requestBody, requestedTrip, TEST_CARDS } from '../trips.js';
-import { damageReport, decideClaim, disputedTrip, returnedTrip } from '../tripStates.js';
+import { createTripWithBalance, damageReport, returnedTrip } from '../tripStates.js';
 import { createClaimedTrip, createCompletedTrip, createInspectedTrip } from './fixtures.js';
 
 const defineTripRequest = (role) => (trip) => ({
@@ -13,12 +13,6 @@ export const defineNewTripRequest = (createTrip, role, body) => async (fixtures)
   ...defineTripRequest(role)(await createTrip(fixtures.api)),
   body,
 });
-
-async function createTripWithBalance(api) {
-  const trip = await disputedTrip(api, { coverageTier: 'none' });
-  await decideClaim(api, trip.booking, { damageCents: 300_00 });
-  return trip;
-}
 
 async function createUncollectedTrip(api) {
   const trip = await acceptedTrip(api);

@@ -8,9 +8,12 @@ import { Consequences } from '../../components/form/Consequences';
 import { DollarsInput } from '../../components/form/DollarsInput';
 import { whoPaysWhat } from './whoPaysWhat';
 
-function outcomeOf(form, { coverageTier }) {
+function outcomeOf(form, { priceTerms }) {
   const typed = (name) => claimDecisionFormSchema.shape[name].safeParse(form.watch(name)).data ?? 0;
-  return { ...splitDamage(typed('damageCents'), coverageTier), refundCents: typed('refundCents') };
+  return {
+    ...splitDamage({ damageCents: typed('damageCents') }, priceTerms),
+    refundCents: typed('refundCents'),
+  };
 }
 
 export const DecideButton = ({ trip }) => (

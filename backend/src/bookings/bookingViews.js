@@ -1,0 +1,89 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { awaitsTrailer, roleIn } from '@towfolk/domain/trips';
+import { eq, inArray, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { followsOutTrip } from '../availability/trailerOut.js';
+import { CLOCK } from '../config/parts.js';
+import { Database } from '../database/database.js';
+import { selectJsonRows } from '../database/jsonRows.js';
+import { users } from '../database/schema/accounts.js';
+import { balances } from '../database/schema/balances.js';
+import { bookingHistory, bookings } from '../database/schema/bookings.js';
+import { conversationTrips } from '../database/schema/chat.js';
+import { lineItems } from '../database/schema/lineItems.js';
+import { charges, paymentOperations } from '../database/schema/payments.js';
+import { payouts } from '../database/schema/payouts.js';
+import { notFound } from '../http/refusal.js';
+import { getAcceptObstacle, selectWithAcceptFacts } from './acceptObstacles.js';
+import { BookingsPresenter } from './bookings.presenter.js';
+import { competesWith } from './competesWith.js';
+
+const rival = alias(bookings, 'rival');
+
+const selectChildren = (table, orderBy = table.seq) =>
+  selectJsonRows(table, { where: eq(table.bookingId, bookings.id), orderBy });
+
+const RELATED_ROWS = {
+  history: selectChildren(bookingHistory),
+  lineItems: selectChildren(lineItems),
+  charges: selectChildren(charges),
+  operations: selectChildren(paymentOperations),
+  balances: selectChildren(balances, balances.createdAt),
+  payouts: selectChildren(payouts, sql`${payouts.kind}, ${payouts.releaseAt}`),
+  rivals: sql`(
+    select coalesce(json_agg(json_build_object(
+      'id', rival.id, 'startDate', rival.start_date, 'endDate', rival.end_date,
+      'payoutCents', rival.payout_cents, 'renterName', ${users.name})
+      order by rival.start_date, rival.id), '[]')
+    from bookings rival join ${users} on ${users.id} = rival.renter_id
+    where ${bookings.status} = 'requested' and rival.id <> ${bookings.id}
+      and ${competesWith(bookings, rival)})`,
+};
+
+/** Loads bookings with all that their replies show, in one statement, and presents them. */
+@Injectable()
+@Dependencies(Database, BookingsPresenter, CLOCK)
+export class BookingViews {
+  constructor(database, presenter, clock) {
+    Object.assign(this, { db: database.db, presenter, clock });
+  }
+
+  async readForParty(id, viewerId) {
+    const [record] = await this.#loadRecords([id]);
+    const role = record && roleIn(record.booking, viewerId);
+    if (!role) throw notFound('trip');
+    return this.presenter.presentToParty(record, role);
+  }
+
+  /** In the order of `ids`. The viewer must be a party to each. */
+  async listForParty(ids, viewerId) {
+    const records = await this.#loadRecords(ids);
+    return records.map((record) =>
+      this.presenter.presentToParty(record, roleIn(record.booking, viewerId)),
+    );
+  }
+
+  async readForStaff(id) {
+    const [record] = await this.#loadRecords([id]);
+    return this.presenter.presentToStaff(record);
+  }
+
+  async #loadRecords(ids) {
+    if (ids.length === 0) return [];
+    const now = this.clock.now();
+    const rows = await selectWithAcceptFacts(this.db, now, {
+      booking: bookings,
+      threadTrip: conversationTrips,
+      isBehindOutTrip: sql`${bookings.status} = 'accepted' and ${followsOutTrip(now)}`,
+      ...RELATED_ROWS,
+    })
+      .leftJoin(conversationTrips, eq(conversationTrips.id, bookings.id))
+      .where(inArray(bookings.id, ids));
+    const records = rows.map((row) => ({
+      ...row,
+      acceptObstacle: getAcceptObstacle(row.booking, row, now),
+      isTrailerOut: row.isBehindOutTrip && awaitsTrailer(row.booking, now),
+    }));
+    return ids.flatMap((id) => records.find(({ booking }) => booking.id === id) ?? []);
+  }
+}

@@ -1,0 +1,49 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { getNextReturnCheckTime } from '@towfolk/domain/payouts';
+import { and, eq } from 'drizzle-orm';
+import { Deadlines } from '../clock/deadlines.js';
+import { Database } from '../database/database.js';
+import { payouts } from '../database/schema/payouts.js';
+import { Ledger } from '../ledger/ledger.js';
+import { GatewayClient } from '../payments/gatewayClient.js';
+import { hasIdAndStatus, PaymentOperations } from '../payments/paymentOperations.js';
+import { ignoreUnconfirmedPayment } from '../payments/paymentReconciler.js';
+import { PayoutTransfers } from './payoutTransfers.js';
+
+/** Polls the gateway about recently paid payouts, since a bank can return one days later. */
+@Injectable()
+@Dependencies(Database, GatewayClient, PaymentOperations, Ledger, PayoutTransfers, Deadlines)
+export class PayoutReturns {
+  constructor(database, gateway, operations, ledger, transfers, deadlines) {
+    Object.assign(this, { database, gateway, operations, ledger, transfers });
+    deadlines.register('returned payouts', {
+      table: payouts,
+      dueAt: payouts.returnCheckAt,
+      settleWithoutTransaction: (payout, now) =>
+        this.#checkPayout(payout, now).catch(ignoreUnconfirmedPayment),
+    });
+  }
+
+  async #checkPayout({ id, operationId, paidAt, returnCheckAt }, now) {
+    const { db } = this.database;
+    const outcome = await this.gateway.findOutcome(await this.operations.findById(db, operationId));
+    if (outcome?.ok === false) {
+      await this.database.transaction((tx) => this.#recordReturn(tx, operationId, outcome.reason));
+      return;
+    }
+    await db
+      .update(payouts)
+      .set({ returnCheckAt: getNextReturnCheckTime(paidAt, now) })
+      .where(and(eq(payouts.id, id), eq(payouts.returnCheckAt, returnCheckAt)));
+  }
+
+  async #recordReturn(tx, operationId, failureReason) {
+    const isPaid = hasIdAndStatus(operationId, 'succeeded');
+    const changes = { status: 'failed', failureReason };
+    const operation = await this.operations.setNeedsAttention(tx, isPaid, true, changes);
+    // Undefined if another server recorded the return first.
+    if (!operation) return;
+    await this.ledger.postOperation(tx, operation, 'payout_return');
+    await this.transfers.applyOutcome(tx, operation);
+  }
+}
