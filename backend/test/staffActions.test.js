@@ -91,7 +91,10 @@ describe('trips', () => {
       refundCents: 10_00,
     });
     expect(await queued()).not.toContain(booking.id);
-    expect(await agent.audited({ bookingId: booking.id })).toEqual(['dispute_decided']);
+    expect(await agent.audited({ bookingId: booking.id })).toEqual([
+      'conversation_read',
+      'dispute_decided',
+    ]);
   });
 
   test('failed payouts are listed, and each Retry makes one new attempt', async () => {
