@@ -19,5 +19,7 @@ export default {
   transform: { '\\.m?js$': ['@swc/jest', { ...swcrc, swcrc: false }] },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   moduleNameMapper: { '^@towfolk/backend/(.*)$': '<rootDir>/src/$1' },
+  // Reading a global is slow in Jest's sandbox, and Drizzle reads these for every column.
+  sandboxInjectedGlobals: ['Object', 'Array'],
   setupFiles: ['<rootDir>/../domain/test/seedProperties.js'],
 };

@@ -56,7 +56,7 @@ async function playMove(world, move) {
   const expectedStatus = action.getFailureStatus?.(target);
   assertStatus(move, reply, expectedStatus ? reply.status === expectedStatus : reply.ok);
   await action.update(target, world, reply.body);
-  await world.api.advanceHours(0);
+  await world.api.waitForJobs();
   await readLedgers(world);
 
   const moves = listMoves(world);

@@ -28,6 +28,17 @@ describe('a trailer’s week', () => {
     expect(formatLanes({ trips })).toEqual(['booked 2, requested 5', 'gap 4, requested 2, gap 1']);
   });
 
+  test('shows no day of a trip behind an overdue one as free', () => {
+    const trips = [
+      { ...ACTIVE_TRIP, isOut: true },
+      { status: 'accepted', startDate: '2027-01-09', endDate: '2027-01-11' },
+    ];
+    expect(formatLanes({ trips, today: '2027-01-08' })).toEqual([
+      'booked 2, out 4, gap 1',
+      'gap 5, booked 2',
+    ]);
+  });
+
   test('shows an overdue trailer as out through tomorrow', () => {
     const trips = [{ ...ACTIVE_TRIP, isOut: true }];
     expect(formatLanes({ trips, today: '2027-01-08' })).toEqual(['booked 2, out 4, free 1']);

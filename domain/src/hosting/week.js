@@ -28,10 +28,10 @@ function listEntries({ today, trips, blockedDays }) {
 }
 
 /** Joins a lane's neighboring days into runs. Each free day stands alone. */
-function joinSpans(week, lane, emptyState) {
+function joinSpans(week, lane, freeDays) {
   const spans = [];
   for (const day of week) {
-    const { state = emptyState, trip } = lane.get(day) ?? {};
+    const { state = freeDays.includes(day) ? 'free' : 'gap', trip } = lane.get(day) ?? {};
     const last = spans.at(-1);
     if (state !== 'free' && last?.state === state && last.trip === trip) last.days.push(day);
     else spans.push({ state, trip, days: [day] });
@@ -41,7 +41,7 @@ function joinSpans(week, lane, emptyState) {
 
 /**
  * A trailer's week as lanes of `{ state, days, trip? }` spans. Whatever overlaps something more
- * binding goes to a further lane, whose empty days have the state 'gap'.
+ * binding goes to a further lane, and leaves a 'gap' beside it. Only the first lane has 'free' days.
  */
 export function listWeekLanes(trailer) {
   const week = listDays(trailer.firstDay, FLEET_CALENDAR_DAYS);
@@ -53,5 +53,9 @@ export function listWeekLanes(trailer) {
     const lane = lanes.find(hasRoom);
     for (const day of days) lane.set(day, entry);
   }
-  return lanes.map((lane, index) => joinSpans(week, lane, index === 0 ? 'free' : 'gap'));
+  // A request holds no days.
+  const isTaken = (day) =>
+    lanes.some((lane) => lane.has(day) && lane.get(day).state !== 'requested');
+  const freeDays = week.filter((day) => !isTaken(day));
+  return lanes.map((lane, index) => joinSpans(week, lane, index === 0 ? freeDays : []));
 }

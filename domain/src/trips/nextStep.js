@@ -43,6 +43,7 @@ function requested({ booking, isRenter, other, at, until }) {
 
 const describePickupDenial = ({ isRenter, other }) => ({
   icon: 'help-buoy',
+  tone: 'waiting',
   title: 'Support is looking into this trip',
   message: `${isRenter ? 'You said that you' : `${other} said that they`} didn’t take the trailer. An agent will cancel the trip or confirm its pickup.`,
   outranksInspection: true,
@@ -52,6 +53,7 @@ function describeMissedPickup({ booking, isRenter }) {
   const remedy = isRenter ? 'tap “I didn’t take it” below' : 'cancel the trip or contact support';
   return {
     icon: 'alert',
+    tone: 'bad',
     title: 'The pickup was never confirmed',
     message: `The trip was to end ${formatDue(booking)}. If the trailer went out, do the pickup inspection. If not, ${remedy}.`,
   };
@@ -188,7 +190,7 @@ function formatTimeUntil(instant, now, timeZone) {
 }
 
 /**
- * What happens next on a Booking and by when, for its viewer: `{ icon, title, message }`. With
+ * What happens next on a Booking and by when, for its viewer: `{ icon, title, message, tone? }`. With
  * `outranksInspection`, it matters more than where the awaited inspection stands.
  */
 export const describeNextStep = (booking, now) =>

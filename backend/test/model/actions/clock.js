@@ -16,8 +16,9 @@ const listDeadlines = ({ respondBy, startsAt, dueAt, claimBy, claim }) => [
 
 const CLOCK_MOVE = {
   isAllowed: () => true,
-  send({ instant }, { api }) {
+  async send({ instant }, { api }) {
     api.setClock(instant);
+    await api.advanceHours(0);
     return { ok: true };
   },
   update({ instant }, { trips }) {

@@ -9,7 +9,7 @@ import { useStyles } from '../HostScreen.styles';
 const MARKS = {
   booked: { name: 'Booked', icon: 'checkmark-circle', color: 'good' },
   requested: { name: 'Requested', icon: 'hourglass-outline', color: 'waiting' },
-  out: { name: 'Still out', icon: 'alarm', color: 'bad' },
+  out: { name: 'Out', icon: 'alarm', color: 'bad' },
   blocked: { name: 'Blocked', icon: 'lock-closed', color: 'muted' },
 };
 
@@ -83,7 +83,7 @@ export function WeekRow({ trailer }) {
         {trailer.unbookableReason && <ListingStatusBadge listing={trailer} />}
         <Icon name="chevron-forward" size={16} color="muted" />
       </Tappable>
-      <Column gap="xxs">
+      <Column gap="xs">
         {listWeekLanes(trailer).map((spans, index) => (
           <Row key={index} gap={null}>
             {spans.map((span) => (

@@ -52,7 +52,7 @@ function HandoverStep({ booking, kind, countdown }) {
 }
 
 export function WhatIsNext({ booking }) {
-  const countdown = { ...describeNextStep(booking, useNow()), tone: statusLabel(booking).tone };
+  const countdown = { tone: statusLabel(booking).tone, ...describeNextStep(booking, useNow()) };
   const kind = !countdown.outranksInspection && inspectionDueIn(booking.status);
   return kind ? <HandoverStep {...{ booking, kind, countdown }} /> : <Step {...countdown} />;
 }
