@@ -2,7 +2,7 @@ import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LOCAL_ENVIRONMENT } from '../../dev/api/localEnvironment.js';
 import { Deadlines } from '../src/clock/deadlines.js';
-import { MinuteSweep } from '../src/timers/minuteSweep.js';
+import { SweepTimer } from '../src/timers/sweepTimer.js';
 import { buildBackend, REPOSITORY_ROOT } from './support/buildBackend.js';
 import { startGatewayServer } from './support/gatewayServer.js';
 import { startStalledUpload } from './support/stalledUpload.js';
@@ -118,7 +118,7 @@ test('a server fails its health check while its shutdown waits for a sweep', asy
   let finishSweeps;
   const sweep = new Promise((resolve) => (finishSweeps = resolve));
   jest.spyOn(server.app.get(Deadlines), 'settleDue').mockReturnValue(sweep);
-  server.app.get(MinuteSweep).startIdleSweeps();
+  server.app.get(SweepTimer).startIdleSweeps();
 
   const stopped = api.stopServer(server);
   const { status, body } = await api.clientFor(null, server.url).get('/health');

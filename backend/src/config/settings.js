@@ -37,6 +37,7 @@ const serverSettings = z.object({
   GUEST_REQUESTS_PER_MINUTE: wholeNumber(1).default(6000),
   MAX_WAITING_REQUESTS: wholeNumber(4).default(400),
   STALLED_CLIENT_TIMEOUT_MS: wholeNumber(1).default(60_000),
+  SWEEP_INTERVAL_MS: wholeNumber(100).default(60_000),
   SHUTDOWN_TIMEOUT_MS: wholeNumber(1).default(25_000),
   SESSION_SECRET: z.string().min(32, 'must be at least 32 characters'),
   GOOGLE_CLIENT_IDS: commaList(z.string()),

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { MinuteSweep } from './minuteSweep.js';
+import { SweepTimer } from './sweepTimer.js';
 
-@Module({ providers: [MinuteSweep] })
+@Module({ providers: [SweepTimer] })
 export class TimersModule {}

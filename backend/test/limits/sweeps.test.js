@@ -5,7 +5,7 @@ import { pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 import { Deadlines } from '../../src/clock/deadlines.js';
 import { createLog } from '../../src/config/log.js';
 import { primaryId } from '../../src/database/columns.js';
-import { MinuteSweep } from '../../src/timers/minuteSweep.js';
+import { SweepTimer } from '../../src/timers/sweepTimer.js';
 import { useTestApi } from '../support/testApi.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -83,7 +83,7 @@ test('a sweep that waits on an outside service delays no other', async () => {
   const otherName = await insertTasks(1);
   registerSweep(deadlines, otherName, { settle: deleteTask });
 
-  new MinuteSweep(deadlines).startIdleSweeps();
+  new SweepTimer(deadlines).startIdleSweeps();
 
   const isSettled = async () => (await countTasks(otherName)) === 0;
   await expect(waitUntil('the other sweep is done', isSettled)).resolves.toBe(true);
@@ -93,13 +93,13 @@ test('a shutdown finishes only the rows in progress', async () => {
   const sweepName = await insertTasks(MORE_THAN_A_BATCH);
   const { settle, unblock } = createBlockedHandler();
   const deadlines = registerSweep(createDeadlines(), sweepName, { settle });
-  const minuteSweep = new MinuteSweep(deadlines);
-  minuteSweep.startIdleSweeps();
+  const sweepTimer = new SweepTimer(deadlines);
+  sweepTimer.startIdleSweeps();
   await waitForCallCount(settle, deadlines.concurrency);
 
-  minuteSweep.onModuleDestroy();
+  sweepTimer.onModuleDestroy();
   unblock();
-  await minuteSweep.beforeApplicationShutdown();
+  await sweepTimer.beforeApplicationShutdown();
 
   expect(await countTasks(sweepName)).toBe(MORE_THAN_A_BATCH - deadlines.concurrency);
 });

@@ -15,8 +15,8 @@ export function startStalledUpload(url, token, bytes = Buffer.alloc(1000)) {
   });
   upload.on('error', () => {});
   upload.write(FILE_PART_HEADER);
-  upload.write(bytes);
   return {
+    sent: new Promise((resolve) => upload.write(bytes, resolve)),
     closed: new Promise((resolve) => upload.once('close', resolve)),
     abort: () => upload.destroy(),
   };

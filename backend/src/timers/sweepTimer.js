@@ -1,21 +1,21 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { MINUTE_MS } from '@towfolk/domain/dates';
 import { Deadlines } from '../clock/deadlines.js';
+import { SETTINGS } from '../config/parts.js';
 
-/** Starts every sweep once a minute, each on its own, so that a slow one delays no other. */
+/** Starts every sweep at intervals, each on its own, so that a slow one delays no other. */
 @Injectable()
-@Dependencies(Deadlines)
-export class MinuteSweep {
+@Dependencies(Deadlines, SETTINGS)
+export class SweepTimer {
   #timer;
   #runsByName = new Map();
   #shutdown = new AbortController();
 
-  constructor(deadlines) {
-    this.deadlines = deadlines;
+  constructor(deadlines, settings) {
+    Object.assign(this, { deadlines, settings });
   }
 
   onApplicationBootstrap() {
-    this.#timer = setInterval(() => this.startIdleSweeps(), MINUTE_MS);
+    this.#timer = setInterval(() => this.startIdleSweeps(), this.settings.SWEEP_INTERVAL_MS);
   }
 
   startIdleSweeps() {
