@@ -3,7 +3,7 @@ import { pinoHttp } from 'pino-http';
 import { LOG_SERIALIZERS } from '../config/log.js';
 import { Database } from '../database/database.js';
 import { ErrorReplies, JSON_LIMIT_KB } from './errorReplies.js';
-import { createLoadShedder } from './loadShedder.js';
+import { LoadShedder } from './loadShedder.js';
 import { createValidationPipe } from './validation.js';
 
 // Longer than a load balancer keeps an idle connection (Google's, the longest, 600 s). Otherwise it
@@ -26,8 +26,9 @@ function createSecurityHeaders(publicUrl) {
 }
 
 export function configureHttp(app, { settings, clock, log }) {
-  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  app.getHttpServer().setTimeout(settings.STALLED_CLIENT_TIMEOUT_MS);
+  const httpServer = app.getHttpServer();
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  httpServer.setTimeout(settings.STALLED_CLIENT_TIMEOUT_MS);
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
   app.enableCors({
@@ -36,7 +37,9 @@ export function configureHttp(app, { settings, clock, log }) {
     maxAge: 7200,
   });
   // Early, and unlogged, so that a refusal costs far less than an answer.
-  app.use(createLoadShedder(app.get(Database), settings.MAX_WAITING_REQUESTS));
+  app.use(
+    new LoadShedder(httpServer, app.get(Database), settings.MAX_WAITING_REQUESTS).admitRequest,
+  );
   app.use(pinoHttp({ logger: log, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
   app.use(createSecurityHeaders(new URL(settings.PUBLIC_URL)));
   app.use((_request, response, next) => {

@@ -8,28 +8,59 @@ const BROWSING_SHARE = 1 / 4;
 const SIGNED_IN_READ_SHARE = 1 / 2;
 const WRITE_SHARE = 1;
 
-function getShare({ method, path, headers }) {
-  if (method !== 'GET' && method !== 'HEAD') return WRITE_SHARE;
-  // A load balancer would take a busy server for a dead one, and an image view doesn't retry.
-  if (path === '/health' || path.startsWith('/photos/')) return Infinity;
-  return headers.authorization ? SIGNED_IN_READ_SHARE : BROWSING_SHARE;
+// A steady stream of new connections slows reads, but can't stop them.
+const MAX_CONSECUTIVE_YIELDS = 8;
+
+const isRead = ({ method }) => method === 'GET' || method === 'HEAD';
+
+// A load balancer would take a busy server for a dead one, and an image view doesn't retry.
+const isExempt = (request) =>
+  isRead(request) && (request.path === '/health' || request.path.startsWith('/photos/'));
+
+function getShare(request) {
+  if (!isRead(request)) return WRITE_SHARE;
+  return request.headers.authorization ? SIGNED_IN_READ_SHARE : BROWSING_SHARE;
 }
 
 /**
- * Middleware that refuses requests while too many are waiting: for a database connection, or for the
- * CPU, which shows as many arriving in one turn of the event loop. Slow clients count as neither.
+ * Refuses requests while too many wait for the CPU or the database. A slow client waits for neither.
+ *
+ * Reads start one in each turn of the event loop, which keeps turns short under load. A write needs
+ * a turn for each of its queries, and Node accepts only one connection a turn: with long turns, the
+ * backlog would build up in the kernel, where it can't be shed.
  */
-export function createLoadShedder(database, maxWaitingCount) {
-  let admittedThisTurn = 0;
+export class LoadShedder {
+  #waitingReads = [];
+  #hasNewConnection = false;
+  #yieldCount = 0;
 
-  return function shedLoad(request, response, next) {
-    const waitingCount = Math.max(database.waitingCount, admittedThisTurn);
-    if (waitingCount >= maxWaitingCount * getShare(request)) {
+  constructor(httpServer, database, maxWaitingCount) {
+    Object.assign(this, { database, maxWaitingCount });
+    httpServer.on('connection', () => (this.#hasNewConnection = true));
+  }
+
+  /** Express middleware. */
+  admitRequest = (request, response, next) => {
+    const waitingCount = this.#waitingReads.length + this.database.waitingCount;
+    if (isExempt(request)) next();
+    else if (waitingCount >= this.maxWaitingCount * getShare(request))
       sendRefusal(response, OVERLOADED);
-      return;
-    }
-    if (admittedThisTurn === 0) setImmediate(() => (admittedThisTurn = 0));
-    admittedThisTurn += 1;
-    next();
+    else if (isRead(request)) this.#enqueueRead(next);
+    else next();
+  };
+
+  #enqueueRead(start) {
+    this.#waitingReads.push(start);
+    if (this.#waitingReads.length === 1) setImmediate(this.#runTurn);
+  }
+
+  #runTurn = () => {
+    // More connections may be waiting behind the one just accepted.
+    const shouldYield = this.#hasNewConnection && this.#yieldCount < MAX_CONSECUTIVE_YIELDS;
+    this.#hasNewConnection = false;
+    this.#yieldCount = shouldYield ? this.#yieldCount + 1 : 0;
+    const startRead = shouldYield ? undefined : this.#waitingReads.shift();
+    if (this.#waitingReads.length) setImmediate(this.#runTurn);
+    startRead?.();
   };
 }

@@ -3,8 +3,8 @@ import { MAX_PHOTO_MEGAPIXELS, MAX_PHOTO_SIDE_PIXELS } from '@towfolk/domain/pho
 import pLimit from 'p-limit';
 import { invalid, unavailable } from '../http/refusal.js';
 
-// Enough for 110 megapixels of interlaced 8-bit RGBA.
-const MAX_DECODER_BYTES = 450e6;
+// Enough for 110 megapixels of interlaced 8-bit RGB.
+const MAX_DECODER_BYTES = 330e6;
 // A 12-megapixel camera photo fits, as does all that the app sends.
 const MAX_SMALL_IMAGE_BYTES = 40e6;
 

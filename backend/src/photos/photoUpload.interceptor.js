@@ -31,6 +31,8 @@ export class PhotoUploadInterceptor {
     const reply = await this.volume.runOnVolume(() =>
       this.#countUpload(request.session.user.id, () => this.#receiveFile(context, next)),
     );
+    // From here the client waits for the decoder's queue, so its silence isn't a stall.
+    request.setTimeout(0);
     // PhotoVolume removes a file that this fails to.
     const removeFile = () => request.file && rm(request.file.path).catch(() => {});
     return reply.pipe(finalize(removeFile));
