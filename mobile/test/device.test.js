@@ -209,6 +209,17 @@ test('the chosen theme applies to native views', async () => {
   expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
+test('a render error is logged', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  renderAt('settings/blocked', { 'GET /blocks': { items: [{ id: 'malformed' }] } });
+  await expectText('Something went wrong');
+
+  expect(consoleWarn.mock.calls.map(([message]) => message)).toContain('A screen failed to render');
+  consoleError.mockRestore();
+  consoleWarn.mockRestore();
+});
+
 test('a render error offers a restart, which drops the cached data that caused it', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const fetchBlocks = jest

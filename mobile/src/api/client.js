@@ -24,7 +24,7 @@ async function send(request, token) {
   if (response.status === 401 && token && token === useSession.getState().token) {
     endSession({ expired: true });
   }
-  throw new ApiError(response.status, response.data);
+  throw new ApiError(response.status, response.data, response.headers);
 }
 
 function callsWith(currentToken) {

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { DAY_MS } from '@towfolk/domain/dates';
 import { Image } from 'expo-image';
 import { onSessionEnded } from '../stores/session';
+import { getRetryDelayMs } from './backoff';
 
 export const CACHE_LIFE_MS = 21 * DAY_MS;
 
@@ -14,6 +15,7 @@ export const queryClient = new QueryClient({
       staleTime: 15_000,
       gcTime: CACHE_LIFE_MS,
       retry: (failures, error) => Boolean(error.isTemporary) && failures < 2,
+      retryDelay: getRetryDelayMs,
     },
   },
 });

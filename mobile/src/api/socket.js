@@ -3,9 +3,9 @@ import { parts } from '../config/parts';
 import { recheckConnectivity } from '../services/connectivity';
 import { endSession } from '../stores/session';
 import { ApiError } from './ApiError';
+import { getRetryDelayMs } from './backoff';
 
 const ANSWER_TIMEOUT_MS = 10_000;
-const REFUSED_RETRY_MS = 3000;
 
 const subscriptions = new Set();
 let socket;
@@ -34,13 +34,18 @@ export function openSocket(token) {
     reconnectionDelayMax: 30_000,
   });
   let retryTimer;
+  let retryCount = 0;
   // Socket.IO retries by itself, except after the server turned the connection away.
   const retryIfTurnedAway = (reason) => {
     if (reason.message === 'signed_out') endSession({ expired: true });
-    else if (!opened.active) retryTimer = setTimeout(() => opened.connect(), REFUSED_RETRY_MS);
+    else if (!opened.active) {
+      retryTimer = setTimeout(() => opened.connect(), getRetryDelayMs(retryCount));
+      retryCount += 1;
+    }
   };
   opened.onAny(dispatch);
   opened.on('connect', () => dispatch('connect'));
+  opened.on('connect', () => (retryCount = 0));
   opened.on('connect_error', retryIfTurnedAway);
   opened.on('disconnect', retryIfTurnedAway);
   opened.on('disconnect', recheckConnectivity);

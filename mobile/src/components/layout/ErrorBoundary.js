@@ -1,6 +1,7 @@
 import { Component } from 'react';
 import { StyleSheet } from 'react-native';
 import { queryClient } from '../../api/queryClient';
+import { logError } from '../../services/log';
 import { space } from '../../theme';
 import { Column, EmptyState } from '../ui';
 
@@ -10,6 +11,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error, { componentStack }) {
+    logError('A screen failed to render', error, { componentStack });
   }
 
   restartApp = () => {

@@ -1,17 +1,11 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { getRetryDelayMs } from '../../api/backoff';
 import { onSocketEvent } from '../../api/socket';
 import { updateItem, useOutbox } from '../../stores/outbox';
 import { useSession } from '../../stores/session';
 import { logError } from '../log';
 import { showError } from '../toasts';
 import { advanceItem, nextPhotoOf } from './advanceItem';
-
-const FIRST_WAIT_MS = 2000;
-const LONGEST_WAIT_MS = 60_000;
-
-// The random half keeps phones that failed together from coming back together.
-const waitAfter = (attempts) =>
-  Math.min(FIRST_WAIT_MS * 2 ** attempts, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2);
 
 /** Sends the items of the person with this `token`, until the returned function is called. */
 export function startDelivery(token) {
@@ -42,7 +36,7 @@ export function startDelivery(token) {
     // After a 401 the item waits, untouched, for its author to sign in again.
     if (stopped || status === 401) return;
     if (isTemporary) {
-      const timer = setTimeout(() => wake([item.lane]), waitAfter(item.attempts));
+      const timer = setTimeout(() => wake([item.lane]), getRetryDelayMs(item.attempts, error));
       restingLanes.set(item.lane, timer);
       updateItem(item, { attempts: item.attempts + 1 });
     } else {
