@@ -209,26 +209,33 @@ test('the chosen theme applies to native views', async () => {
   expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
-test('a render error is logged', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  renderAt('settings/blocked', { 'GET /blocks': { items: [{ id: 'malformed' }] } });
-  await expectText('Something went wrong');
+describe('a render error', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+  });
+  afterEach(() => {
+    console.error.mockRestore();
+    console.warn.mockRestore();
+  });
 
-  expect(consoleWarn.mock.calls.map(([message]) => message)).toContain('A screen failed to render');
-  consoleError.mockRestore();
-  consoleWarn.mockRestore();
-});
+  test('is logged', async () => {
+    renderAt('settings/blocked', { 'GET /blocks': { items: [{ id: 'malformed' }] } });
+    await expectText('Something went wrong');
 
-test('a render error offers a restart, which drops the cached data that caused it', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const fetchBlocks = jest
-    .fn()
-    .mockReturnValueOnce({ items: [{ id: 'malformed' }], nextCursor: null })
-    .mockReturnValue(SCREEN_REPLIES['GET /blocks']);
-  renderAt('settings/blocked', { 'GET /blocks': fetchBlocks });
-  await press('Restart Towfolk');
+    expect(console.warn.mock.calls.map(([message]) => message)).toContain(
+      'A screen failed to render',
+    );
+  });
 
-  await expectText('Hank M.');
-  consoleError.mockRestore();
+  test('offers a restart, which drops the cached data that caused it', async () => {
+    const fetchBlocks = jest
+      .fn()
+      .mockReturnValueOnce({ items: [{ id: 'malformed' }], nextCursor: null })
+      .mockReturnValue(SCREEN_REPLIES['GET /blocks']);
+    renderAt('settings/blocked', { 'GET /blocks': fetchBlocks });
+    await press('Restart Towfolk');
+
+    await expectText('Hank M.');
+  });
 });

@@ -44,8 +44,10 @@ export function openSocket(token) {
     }
   };
   opened.onAny(dispatch);
-  opened.on('connect', () => dispatch('connect'));
-  opened.on('connect', () => (retryCount = 0));
+  opened.on('connect', () => {
+    retryCount = 0;
+    dispatch('connect');
+  });
   opened.on('connect_error', retryIfTurnedAway);
   opened.on('disconnect', retryIfTurnedAway);
   opened.on('disconnect', recheckConnectivity);
