@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { allPages, startConversation } from './support/chat.js';
 import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
-import { acceptedTrip, acceptTrip, requestTrip } from './support/trips.js';
+import { acceptedTrip, acceptTrip, readTrip, requestedTrip, requestTrip } from './support/trips.js';
 import { completedTrip } from './support/tripStates.js';
 
 const api = useTestApi();
@@ -36,6 +36,25 @@ test('acceptance restores the typed text, and tells the apps', async () => {
   await acceptTrip(owner, await requestTrip(renter, listing));
   expect(await readCopies(owner)).toEqual({ thread: TYPED, notification: TYPED });
   expect(await unmaskEvent).toEqual([{ conversationId: id }]);
+});
+
+test('a declined request’s text is masked until the pair’s next acceptance', async () => {
+  const request = { note: TYPED, towVehicle: { name: TYPED, towRatingLb: 9000 } };
+  const { renter, owner, listing, booking } = await requestedTrip(api, request);
+  async function readTexts() {
+    const { note, towVehicle, declineReason, history } = await readTrip(renter, booking);
+    return [note, towVehicle.name, declineReason, history.at(-1).reason];
+  }
+  await owner.post(`/bookings/${booking.id}/decline`, { reason: TYPED }).expect(200);
+  expect(await readTexts()).toEqual(Array(4).fill(MASKED));
+  await acceptTrip(owner, await requestTrip(renter, listing));
+  expect(await readTexts()).toEqual(Array(4).fill(TYPED));
+});
+
+test('acceptance restores the request’s note in the thread', async () => {
+  const { renter, owner, listing } = await startConversation(api);
+  await acceptTrip(owner, await requestTrip(renter, listing, { note: TYPED }));
+  expect((await owner.history())[1]).toMatchObject({ text: TYPED, masked: false });
 });
 
 test('accepting one renter restores nothing for another', async () => {

@@ -123,6 +123,13 @@ test('a request’s note that was never opened doesn’t stop later mail', async
   expect(mails.filter(({ text }) => text.includes('Which gate?'))).toHaveLength(1);
 });
 
+test('answering a request marks only the host’s notification read', async () => {
+  const { renter, owner, listing } = await startConversation(api);
+  await acceptTrip(owner, await requestTrip(renter, listing));
+  const request = (await allPages(owner, '/notifications')).find(({ kind }) => kind === 'request');
+  expect([request.read, await unreadOf(renter)]).toEqual([true, 1]);
+});
+
 test('reading a path marks the notifications of that screen and its parents', async () => {
   const sam = await api.signUp();
   const links = ['/trips/1', '/trips/1/review', '/trips/1/inspection/return', '/trips/2'];

@@ -22,8 +22,11 @@ const APP_READ_ROUTES = Object.keys(OPERATIONS).filter((route) => /^GET (?!\/sta
 const suspendUser = (user) =>
   agent.post(`/staff/people/${user.id}/suspend`, { reason: 'Fraud.' }).expect(204);
 
-/** A request with unread messages both ways, between people whose socket events are recorded. */
-async function createObservedTrip() {
+/** A request and unread messages both ways, each holding its author's text. Socket events are recorded. */
+async function createObservedTrip({
+  renterText = 'Text 5125550172',
+  ownerText = 'Call 5125550171',
+} = {}) {
   const owner = await api.signUp({ name: 'Olivia Ostrowski', phone: '+15125550171' });
   const renter = await api.signUp({ name: 'Riley Rasmussen', phone: '+15125550172' });
   const listing = await publishListing(owner, PICKUP);
@@ -33,9 +36,15 @@ async function createObservedTrip() {
   for (const role of ['owner', 'renter']) {
     conversation[role].socket.onAny((...event) => events[role].push(event));
   }
-  const trip = await requestedTrip(api, { owner, renter, listing });
-  await conversation.renter.say('Is it free?');
-  await conversation.owner.say('It is.');
+  const trip = await requestedTrip(api, {
+    owner,
+    renter,
+    listing,
+    note: renterText,
+    towVehicle: { name: renterText, towRatingLb: 9000 },
+  });
+  await conversation.renter.say(renterText);
+  await conversation.owner.say(ownerText);
   await api.advanceHours(1);
   return { ...trip, events };
 }
@@ -71,11 +80,18 @@ describe('reads, socket events and mail', () => {
   });
 
   test('disclose nothing private after a cancellation', async () => {
-    const trip = await createObservedTrip();
+    const trip = await createObservedTrip({ renterText: 'Is it free?', ownerText: 'It is.' });
     await acceptTrip(trip.owner, trip.booking);
     await trip.renter.post(`/bookings/${trip.booking.id}/cancel`).expect(200);
     expect(await findDisclosures(trip, 'renter')).toEqual([]);
     expect(await findDisclosures(trip, 'owner')).toEqual([]);
+  });
+
+  test('disclose nothing private in the reason for a decline', async () => {
+    const trip = await createObservedTrip();
+    const reason = 'Call 5125550171 instead';
+    await trip.owner.post(`/bookings/${trip.booking.id}/decline`, { reason }).expect(200);
+    expect(await findDisclosures(trip, 'renter')).toEqual([]);
   });
 });
 

@@ -6,18 +6,21 @@ import { inArray } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { TripThreads } from '../chat/tripThreads.js';
 import { users } from '../database/schema/accounts.js';
+import { NotificationFeed } from '../notifications/notificationFeed.js';
 import { Notifier } from '../notifications/notifier.js';
 import { Realtime } from '../realtime/realtime.js';
 import { EVENT_NOTICES } from './eventNotices.js';
 
 const SUBJECTS = ['bookings', 'hosting', 'payouts', 'listing', 'claims', 'reviews'];
 
+const getTripPath = ({ id }) => `/trips/${id}`;
+
 /** Tells a trip's two people what has happened to it. */
 @Injectable()
-@Dependencies(Notifier, TripThreads, AccountsPresenter, Realtime)
+@Dependencies(Notifier, NotificationFeed, TripThreads, AccountsPresenter, Realtime)
 export class TripNews {
-  constructor(notifier, threads, people, realtime) {
-    Object.assign(this, { notifier, threads, people, realtime });
+  constructor(notifier, feed, threads, people, realtime) {
+    Object.assign(this, { notifier, feed, threads, people, realtime });
   }
 
   refreshScreens(tx, { renterId, ownerId }) {
@@ -27,6 +30,7 @@ export class TripNews {
   /** Puts a change of status in the trip's thread, whose id it returns, and notifies. */
   async announce(tx, booking, step) {
     const conversationId = await this.threads.record(tx, booking, formatThreadLine(booking, step));
+    await this.#markActedOn(tx, booking, step);
     const reason =
       step.reason && getVisibleReason({ ...step, status: booking.status }, { reasonMasked: true });
     await this.tell(tx, booking, EVENT_NOTICES[step.event], { ...step, reason });
@@ -48,9 +52,15 @@ export class TripNews {
         kind: notices.kind,
         title,
         body,
-        link: `/trips/${booking.id}`,
+        link: getTripPath(booking),
       });
     }
+  }
+
+  /** A party who acts on a trip has dealt with its earlier notifications. */
+  async #markActedOn(tx, booking, { event, actor, byStaff }) {
+    if (event === 'request' || byStaff || !PARTIES.includes(actor)) return;
+    await this.feed.markRead(tx, partyId(booking, actor), { path: getTripPath(booking) });
   }
 
   async #namesIn(tx, { renterId, ownerId }) {
