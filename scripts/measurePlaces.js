@@ -32,7 +32,9 @@ function swapLetters(name) {
   return name.slice(0, index) + name[index + 1] + name[index] + name.slice(index + 2);
 }
 
-const hasName = (place, row) => keyOf(wordsOf(place.city)) === keyOf(wordsOf(row.city));
+// The lists use legal names, such as "Boise City" and "Town of Rockingham".
+const getNameKey = ({ city }) => keyOf(wordsOf(city.replace(/^Town of | (City|Town)$/, '')));
+const hasName = (place, row) => getNameKey(place) === getNameKey(row);
 const hasNameAndState = (place, row) => hasName(place, row) && place.state === row.state;
 const hasZipOrName = (place, row) =>
   place.label.endsWith(row.postalCode) || hasNameAndState(place, row);
@@ -101,3 +103,37 @@ console.table([
   measure('name at the list’s center', cities, namePoint),
   measure('name at an address', addresses, ({ coordinates }) => namePoint(coordinates)),
 ]);
+
+/** The fastest of 30 searches for `text`, in milliseconds. */
+function timeSearch(text) {
+  const durations = Array.from({ length: 30 }, () => {
+    const start = performance.now();
+    gazetteer.search(text);
+    return performance.now() - start;
+  });
+  return Number(Math.min(...durations).toFixed(2));
+}
+
+const ORDINARY_TEXT =
+  'Rivera Hauling and Trailer Storage, 12345 North Lamar Boulevard Building 4 Suite 210 Round Rock Texas 78664, United States';
+const REPEATED_UNITS = [
+  's,',
+  's ',
+  'st ',
+  'a ',
+  'sa ',
+  'ma ',
+  'san ',
+  '1 ',
+  '1 ca ',
+  'us ',
+  'salem ',
+  'n,s ',
+];
+const repeatedTexts = REPEATED_UNITS.map((unit) => ''.padEnd(ORDINARY_TEXT.length, unit));
+console.table(
+  [ORDINARY_TEXT, ...repeatedTexts].map((text) => ({
+    text: text.slice(0, 20),
+    ms: timeSearch(text),
+  })),
+);

@@ -32,8 +32,9 @@ export const wordsOf = (text) =>
     .toLowerCase()
     .match(/[a-z]+|\d+/g) ?? [];
 
-/** The same for "St. Louis" and "Saint Louis", and for "McAllen" and "Mc Allen". */
-export const keyOf = (words) => words.map((word) => ABBREVIATIONS.get(word) ?? word).join('');
+/** The same for "St. Louis" and "Saint Louis", "McAllen" and "Mc Allen", "Foxboro" and "Foxborough". */
+export const keyOf = (words) =>
+  words.map((word) => ABBREVIATIONS.get(word) ?? word.replace(/borough$/, 'boro')).join('');
 
 /** `key` with each pair of adjacent letters exchanged. */
 export const listSwaps = (key) =>
