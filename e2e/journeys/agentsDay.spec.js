@@ -78,7 +78,7 @@ test('an agent gets stuck trips moving', async ({ signUp, openOffice, devConsole
   await goTo(office, 'Look up');
   await office.getByRole('link', { name: 'Stu Kendrick' }).click();
   await office.getByRole('link', { name: 'Unconfirmed pickup' }).click();
-  await expect(office.getByText('Checked every item')).toBeVisible();
+  await expect(office.getByRole('region', { name: 'Awaiting pickup' })).toBeVisible();
   await recordInspection(silent.renter, silent.booking, 'pickup', { photoIds, notes: 'A dent.' });
   await press(office, 'I’ve read the changes');
   await press(office, 'Confirm for the owner');
