@@ -20,6 +20,14 @@ const PICKUP_NOTES = [
   'Follow the gravel drive to the shop at the back.',
 ];
 
+const LONG_RATE_TYPES = ['dump', 'equipment', 'enclosed', 'flatbed', 'gooseneck'];
+
+/** Work trailers rent by the week and month too, at about a rental yard's ratios. */
+const buildLongRates = ({ type, dayPriceCents }) =>
+  dayPriceCents && LONG_RATE_TYPES.includes(type)
+    ? { weekPriceCents: 4 * dayPriceCents, monthPriceCents: 13 * dayPriceCents }
+    : {};
+
 /** Adds sample people and listings straight to the tables. Extra fields override the made-up ones. */
 export function createSampler({ app, clock }) {
   const gazetteer = app.get(Gazetteer);
@@ -50,10 +58,12 @@ export function createSampler({ app, clock }) {
     const views = VIEW_ORDERS[seed % VIEW_ORDERS.length].map((view) => ({ type, seed, view }));
     const owned = { ownerId: owner.id, createdAt };
     const photoIds = await pictures.addPhotos(db, views, { ...owned, purpose: 'listing' });
+    const trailer = { ...inventTrailer(type, serial), ...given };
     const [listing] = await db
       .insert(listings)
       .values({
-        ...inventTrailer(type, serial),
+        ...trailer,
+        ...buildLongRates(trailer),
         ...area,
         ...owned,
         status: 'active',

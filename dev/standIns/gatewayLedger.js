@@ -45,7 +45,12 @@ async function enter(client, kind, { key, bookingId, amountCents, ref }, decide)
 /** The test gateway's memory. It has its own connections, as a real gateway has its own database. */
 export async function openGatewayLedger(connectionString) {
   await createDevTable(connectionString, CREATE);
-  const pool = new pg.Pool({ connectionString, max: 4, allowExitOnIdle: true });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 4,
+    allowExitOnIdle: true,
+    application_name: 'test gateway',
+  });
   // A lost connection fails the call that uses it; unheard, it would also end the process.
   const ignoreLoss = () => {};
   pool.on('error', ignoreLoss).on('connect', (client) => client.on('error', ignoreLoss));

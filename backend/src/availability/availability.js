@@ -10,6 +10,14 @@ import { isTrailerOut } from './trailerOut.js';
 // A draft has no zone of its own until its pickup area is set.
 const UNPLACED_TIME_ZONE = 'America/Los_Angeles';
 
+/** SQL for a JSON object that maps each blocked day to its reason. The arguments may be columns. */
+export function selectBlockedDays(listingId, { startDate, endDate }) {
+  const { date, reason } = blockedDates;
+  const isInRange = and(gte(date, startDate), endDate && lte(date, endDate));
+  return sql`(select coalesce(json_object_agg(${date}, ${reason} order by ${date}), '{}')
+    from ${blockedDates} where ${eq(blockedDates.listingId, listingId)} and ${isInRange})`;
+}
+
 function assertNoProblem(stay, calendar) {
   const problem = findStayProblem(stay, calendar);
   if (!problem) return;
@@ -47,11 +55,11 @@ export class Availability {
   /** The owner's view: `isOut` says that the trailer is overdue, and `blocked` is only what is stored. */
   async readStoredCalendar(db, listing, stay) {
     const today = this.todayAt(listing);
-    const blocked = await this.#blockedDays(db, listing.id, stay ?? { startDate: today });
     const { rows } = await db.execute(
-      sql`select ${isTrailerOut(listing.id, this.clock.now())} as "isOut"`,
+      sql`select ${selectBlockedDays(listing.id, stay ?? { startDate: today })} as blocked,
+        ${isTrailerOut(listing.id, this.clock.now())} as "isOut"`,
     );
-    return { today, minDays: listing.minDays, blocked, isOut: rows[0].isOut };
+    return { today, minDays: listing.minDays, ...rows[0] };
   }
 
   async assertBookable(db, listing, stay) {
@@ -70,21 +78,5 @@ export class Availability {
 
   async free(tx, bookingId) {
     await tx.delete(blockedDates).where(eq(blockedDates.bookingId, bookingId));
-  }
-
-  async #blockedDays(db, listingId, { startDate, endDate }) {
-    const { date, reason } = blockedDates;
-    const rows = await db
-      .select({ date, reason })
-      .from(blockedDates)
-      .where(
-        and(
-          eq(blockedDates.listingId, listingId),
-          gte(date, startDate),
-          endDate && lte(date, endDate),
-        ),
-      )
-      .orderBy(date);
-    return Object.fromEntries(rows.map((row) => [row.date, row.reason]));
   }
 }

@@ -3,20 +3,15 @@ import { findAcceptObstacle } from '@towfolk/domain/trips';
 import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isInGoodStanding } from '../accounts/standing.js';
+import { selectBlockedDays } from '../availability/availability.js';
 import { isTrailerOut } from '../availability/trailerOut.js';
 import { users } from '../database/schema/accounts.js';
 import { bookings } from '../database/schema/bookings.js';
-import { blockedDates } from '../database/schema/listings.js';
 
 const renter = alias(users, 'renter');
 const owner = alias(users, 'owner');
 
-const blockedDays = sql`(
-  select coalesce(json_object_agg(${blockedDates.date}, ${blockedDates.reason}), '{}')
-  from ${blockedDates}
-  where ${blockedDates.listingId} = ${bookings.listingId}
-    and ${blockedDates.date} between ${bookings.startDate} and ${bookings.endDate})`;
-
+const blockedDays = selectBlockedDays(bookings.listingId, bookings);
 const awaitsAnswer = sql`${bookings.status} = 'requested'`;
 
 /** A select of `fields` from bookings, with their `renter`, `owner` and what `getAcceptObstacle` reads. */

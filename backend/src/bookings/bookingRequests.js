@@ -65,7 +65,7 @@ export class BookingRequests {
 
   // The listing, the people and the calendar may have changed while the gateway was being called.
   async #verifyHold(tx, { userId, context: { request } }) {
-    const approval = await this.checks.checkRequest(tx, userId, request, { locksListing: true });
+    const approval = await this.checks.lockAndCheckRequest(tx, userId, request);
     if (approval.isRepeat) {
       const message = 'Your earlier request went through. Check it in Trips.';
       throw conflict('duplicate_request', message, { bookingId: request.id });

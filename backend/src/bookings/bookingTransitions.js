@@ -58,12 +58,16 @@ export class BookingTransitions {
   }
 
   async create(tx, values) {
-    const [created] = await tx
+    const request = { ...values, status: 'requested' };
+    const step = { event: 'request', actor: 'renter', at: request.createdAt };
+    const conversationId = await this.news.announce(tx, request, step);
+    const [booking] = await tx
       .insert(bookings)
-      .values({ ...values, status: 'requested' })
+      .values({ ...request, conversationId })
       .returning();
-    const step = { event: 'request', actor: 'renter', at: created.createdAt };
-    return this.update(tx, created, { conversationId: await this.#publish(tx, created, step) });
+    await this.#recordStep(tx, booking, step);
+    this.news.refreshScreens(tx, booking);
+    return booking;
   }
 
   /**
@@ -81,7 +85,8 @@ export class BookingTransitions {
       remindAt: nextReminderAt({ ...before, status }, at),
       ...(await this.effects.run(tx, effects, before, step)),
     });
-    await this.#publish(tx, booking, { ...step, before });
+    await this.#recordStep(tx, booking, step);
+    await this.news.announce(tx, booking, { ...step, before });
     return booking;
   }
 
@@ -117,10 +122,9 @@ export class BookingTransitions {
     return this.update(tx, booking, { lateFeeWaived: true });
   }
 
-  async #publish(tx, booking, step) {
+  async #recordStep(tx, booking, step) {
     await tx
       .insert(bookingHistory)
       .values({ ...step, bookingId: booking.id, status: booking.status });
-    return this.news.announce(tx, booking, step);
   }
 }

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
-import { and, eq, gt, inArray, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, or } from 'drizzle-orm';
 import { assertIdCoversTrip, assertVerified, isInGoodStanding } from '../accounts/standing.js';
-import { Blocks } from '../chat/blocks.js';
+import { assertNotBlocked, standingWith } from '../chat/blocks.js';
 import { CLOCK } from '../config/parts.js';
 import { users } from '../database/schema/accounts.js';
 import { bookings } from '../database/schema/bookings.js';
@@ -40,22 +40,37 @@ function assertNoDuplicate(relatedBookings) {
 
 /** Whether a request may be made: asked before the card is held, and again after. */
 @Injectable()
-@Dependencies(Listings, Quotes, Blocks, CLOCK)
+@Dependencies(Listings, Quotes, CLOCK)
 export class RequestChecks {
-  constructor(listings, quotes, blocks, clock) {
-    Object.assign(this, { listings, quotes, blocks, clock });
+  constructor(listings, quotes, clock) {
+    Object.assign(this, { listings, quotes, clock });
+  }
+
+  /**
+   * Like `checkRequest`, under the locks that a new booking needs. They keep the listing from
+   * changing, and either account from being closed, suspended or blocked.
+   */
+  async lockAndCheckRequest(tx, renterId, request) {
+    const { listing } = await this.listings.findActive(tx, request.listingId, { lock: true });
+    await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(inArray(users.id, [renterId, listing.ownerId]))
+      .orderBy(users.id)
+      .for('share');
+    return this.checkRequest(tx, renterId, request, listing);
   }
 
   /** Returns `{ listing, quote }`, or `{ isRepeat }` if the request has its booking, or refuses. */
-  async checkRequest(tx, renterId, request, { locksListing = false } = {}) {
-    if (locksListing) await this.listings.lock(tx, request.listingId);
+  async checkRequest(tx, renterId, request, lockedListing) {
     const relatedBookings = await this.#listRelatedBookings(tx, renterId, request);
     const existing = relatedBookings.find(({ id }) => id === request.id);
     if (existing) {
       assertSameRequest(existing, renterId, request);
       return { isRepeat: true };
     }
-    const { listing } = await this.listings.findActive(tx, request.listingId);
+    const listing =
+      lockedListing ?? (await this.listings.findActive(tx, request.listingId)).listing;
     await this.#checkPeople(tx, renterId, listing.ownerId, request);
     assertNoBalanceDue(relatedBookings);
     const quote = await this.quotes.price(tx, listing, request);
@@ -68,13 +83,10 @@ export class RequestChecks {
   }
 
   async #checkPeople(tx, renterId, ownerId, request) {
-    // The locks keep either account from being closed, suspended or blocked under a new booking.
     const people = await tx
-      .select()
+      .select({ ...getTableColumns(users), ...standingWith(renterId) })
       .from(users)
-      .where(inArray(users.id, [renterId, ownerId]))
-      .orderBy(users.id)
-      .for('share');
+      .where(inArray(users.id, [renterId, ownerId]));
     const renter = people.find(({ id }) => id === renterId);
     const owner = people.find(({ id }) => id === ownerId);
     if (renter.deletedAt) throw forbidden('account_closed', 'This account is closed.');
@@ -84,7 +96,7 @@ export class RequestChecks {
     if (!isInGoodStanding(owner)) {
       throw conflict('host_unavailable', 'This host can’t take requests right now.');
     }
-    await this.blocks.assertNoneBetween(tx, renterId, owner.id);
+    assertNotBlocked(owner);
   }
 
   /** The booking with the request's id, and the renter's that are unpaid or open for the same stay. */

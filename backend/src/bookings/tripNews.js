@@ -43,12 +43,15 @@ export class TripNews {
    */
   async tell(tx, booking, write, facts) {
     const trip = `${booking.title}, ${formatDayRange(booking.startDate, booking.endDate)}`;
-    const notices = write({ booking, names: await this.#namesIn(tx, booking), trip, ...facts });
+    const parties = await this.#loadParties(tx, booking);
+    const names = {
+      renter: this.people.person(parties.renter).name,
+      owner: this.people.person(parties.owner).name,
+    };
+    const notices = write({ booking, names, trip, ...facts });
     for (const role of PARTIES.filter((party) => notices[party])) {
       const [title, body] = notices[role];
-      const userId = partyId(booking, role);
-      await this.notifier.notify(tx, {
-        userId,
+      await this.notifier.notifyUser(tx, parties[role], {
         kind: notices.kind,
         title,
         body,
@@ -63,12 +66,12 @@ export class TripNews {
     await this.feed.markRead(tx, partyId(booking, actor), { path: getTripPath(booking) });
   }
 
-  async #namesIn(tx, { renterId, ownerId }) {
+  async #loadParties(tx, { renterId, ownerId }) {
     const rows = await tx
       .select()
       .from(users)
       .where(inArray(users.id, [renterId, ownerId]));
-    const nameOf = (userId) => this.people.person(rows.find(({ id }) => id === userId)).name;
-    return { renter: nameOf(renterId), owner: nameOf(ownerId) };
+    const findUser = (userId) => rows.find(({ id }) => id === userId);
+    return { renter: findUser(renterId), owner: findUser(ownerId) };
   }
 }

@@ -23,6 +23,16 @@ export const standingWith = (viewerId) => ({
   blockedByOther: hasBlocked(users.id, viewerId),
 });
 
+/** Takes the owner's `standingWith` the renter. */
+export function assertNotBlocked({ blockedByViewer, blockedByOther }) {
+  if (blockedByViewer) {
+    throw forbidden('blocked', 'You blocked this host. Unblock them in Profile to continue.');
+  }
+  if (blockedByOther) {
+    throw forbidden('blocked', 'This host isn’t taking messages or requests from you.');
+  }
+}
+
 @Injectable()
 @Dependencies(Database, AccountsPresenter, Realtime, CLOCK, Accounts)
 export class Blocks {
@@ -50,13 +60,7 @@ export class Blocks {
   }
 
   async assertNoneBetween(db, renterId, ownerId) {
-    const { blockedByViewer, blockedByOther } = await this.between(db, renterId, ownerId);
-    if (blockedByViewer) {
-      throw forbidden('blocked', 'You blocked this host. Unblock them in Profile to continue.');
-    }
-    if (blockedByOther) {
-      throw forbidden('blocked', 'This host isn’t taking messages or requests from you.');
-    }
+    assertNotBlocked(await this.between(db, renterId, ownerId));
   }
 
   async isBlockedByAnyone(db, userId) {

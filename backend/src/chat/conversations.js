@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
@@ -40,12 +41,6 @@ export class Conversations {
     return this.find(tx, id);
   }
 
-  /** Like `openWithOwner` followed by `lock`, in fewer statements. */
-  async lockWithOwner(tx, pair) {
-    await lockInbox(tx, pair.listingId);
-    return (await this.findWithOwner(tx, pair)) ?? this.openWithOwner(tx, pair);
-  }
-
   async findWithOwner(db, { listingId, renterId }) {
     const [conversation] = await db
       .select()
@@ -60,13 +55,15 @@ export class Conversations {
     return conversation;
   }
 
-  /** The one conversation of this renter about this trailer. */
+  /** The one conversation of this renter about this trailer, locked. */
   async openWithOwner(tx, { listingId, renterId, ownerId }) {
-    const created = await this.#create(tx, { kind: 'owner', listingId }, [
+    await lockInbox(tx, listingId);
+    const existing = await this.findWithOwner(tx, { listingId, renterId });
+    if (existing) return existing;
+    return this.#create(tx, { kind: 'owner', listingId }, [
       { userId: renterId, role: 'renter' },
       { userId: ownerId, role: 'owner' },
     ]);
-    return created ?? this.findWithOwner(tx, { listingId, renterId });
   }
 
   openWithSupport(tx, { userId, subject, listingId, bookingId }) {
@@ -96,19 +93,22 @@ export class Conversations {
 
   async #create(tx, columns, members) {
     const participantIds = members.map(({ userId }) => userId);
+    const id = randomUUID();
+    const shared = { conversationId: id, groupId: groupIdOf(columns) };
+    const insertThreads = tx
+      .insert(threads)
+      .values(members.map((member) => ({ ...member, ...shared })));
     const [conversation] = await tx
+      .with(tx.$with('members').as(insertThreads))
       .insert(conversations)
       .values({
         ...columns,
+        id,
         participantIds,
         starterId: participantIds[0],
         createdAt: this.clock.now(),
       })
-      .onConflictDoNothing()
       .returning();
-    if (!conversation) return undefined;
-    const shared = { conversationId: conversation.id, groupId: groupIdOf(conversation) };
-    await tx.insert(threads).values(members.map((member) => ({ ...member, ...shared })));
     return conversation;
   }
 }

@@ -13,6 +13,10 @@ import { groupIdOf } from './conversations.js';
 export const recipientOf = ({ participantIds }, { kind, senderId }) =>
   ['person', 'agent'].includes(kind) ? participantIds.find((id) => id !== senderId) : undefined;
 
+// The new message's numbers, within the one statement that appends it.
+const NEW_SEQ = sql`(select last_seq from numbered)`;
+const NEW_SERIAL = sql`(select serial from inserted)`;
+
 /** The only writer of messages. Callers hold the conversation's lock. */
 @Injectable()
 @Dependencies(ChatPresenter, Realtime, CLOCK)
@@ -33,16 +37,25 @@ export class MessageLog {
 
   /** `conversationChanges` are saved by the statement that numbers the message. */
   async append(tx, conversation, columns, conversationChanges) {
-    const [{ seq }] = await tx
-      .update(conversations)
-      .set({ ...conversationChanges, lastSeq: sql`${conversations.lastSeq} + 1` })
-      .where(eq(conversations.id, conversation.id))
-      .returning({ seq: conversations.lastSeq });
+    const sentAt = this.clock.now();
+    const numbered = tx.$with('numbered').as(
+      tx
+        .update(conversations)
+        .set({ ...conversationChanges, lastSeq: sql`${conversations.lastSeq} + 1` })
+        .where(eq(conversations.id, conversation.id))
+        .returning({ lastSeq: conversations.lastSeq }),
+    );
+    const inserted = tx.$with('inserted').as(
+      tx
+        .insert(messages)
+        .values({ ...columns, conversationId: conversation.id, seq: NEW_SEQ, sentAt })
+        .returning(),
+    );
+    const inboxUpdates = this.#buildInboxUpdates(tx, conversation, { ...columns, sentAt });
     const [row] = await tx
-      .insert(messages)
-      .values({ ...columns, conversationId: conversation.id, seq, sentAt: this.clock.now() })
-      .returning();
-    await this.#raiseInInboxes(tx, conversation, row);
+      .with(numbered, inserted, ...inboxUpdates)
+      .select()
+      .from(inserted);
 
     const message = this.presenter.message(row);
     const staff = conversation.kind === 'support' ? [STAFF] : [];
@@ -63,12 +76,12 @@ export class MessageLog {
     return rows.toSorted((a, b) => a.seq - b.seq);
   }
 
-  async #raiseInInboxes(tx, conversation, message) {
-    const { serial: activity, conversationId } = message;
+  #buildInboxUpdates(tx, conversation, message) {
+    const activity = NEW_SERIAL;
     const recipientId = recipientOf(conversation, message);
     const mailDueAt = addHours(message.sentAt, UNREAD_MAIL_MINUTES / 60);
     const isRecipient = recipientId ? eq(threads.userId, recipientId) : sql`false`;
-    await tx
+    const updateThreads = tx
       .update(threads)
       .set({
         activity,
@@ -76,16 +89,16 @@ export class MessageLog {
         // A mail that is already due covers this message too.
         mailDueAt: sql`coalesce(mail_due_at, case when ${isRecipient} then ${mailDueAt}::timestamptz end)`,
       })
-      .where(eq(threads.conversationId, conversationId));
+      .where(eq(threads.conversationId, conversation.id));
 
     const groups = conversation.participantIds.map((userId) => ({
       userId,
       groupId: groupIdOf(conversation),
       activity,
-      threadCount: Number(message.seq === 1),
+      threadCount: sql`(${NEW_SEQ} = 1)::int`,
       unreadCount: Number(userId === recipientId),
     }));
-    await tx
+    const upsertGroups = tx
       .insert(inboxGroups)
       .values(groups)
       .onConflictDoUpdate({
@@ -96,5 +109,6 @@ export class MessageLog {
           unreadCount: sql`${inboxGroups.unreadCount} + excluded.unread_count`,
         },
       });
+    return [tx.$with('raised').as(updateThreads), tx.$with('grouped').as(upsertGroups)];
   }
 }

@@ -17,8 +17,8 @@ export class TripThreads {
 
   /** Call with a new booking and after each change of its status. Gives the conversation's id. */
   async record(tx, booking, line) {
-    const conversation = await this.conversations.lockWithOwner(tx, booking);
-    const { trips, isNewTrip } = await saveTrip(tx, conversation.id, booking);
+    const conversation = await this.conversations.openWithOwner(tx, booking);
+    const { trips, isNewTrip } = await saveTrip(tx, conversation, booking);
     const state = threadStateFor(trips, booking.id);
     if (state.tripUnderWay && !conversation.tripUnderWay) {
       await this.alerts.restorePreviews(tx, conversation, await this.log.unmask(tx, conversation));
@@ -36,11 +36,14 @@ export class TripThreads {
   }
 }
 
-async function saveTrip(tx, conversationId, { id, status, startDate, endDate }) {
-  const storedTrips = await tx
-    .select()
-    .from(conversationTrips)
-    .where(eq(conversationTrips.conversationId, conversationId));
+async function saveTrip(tx, { id: conversationId, bookingId }, { id, status, startDate, endDate }) {
+  // A conversation has a `bookingId` from its first trip on.
+  const storedTrips = !bookingId
+    ? []
+    : await tx
+        .select()
+        .from(conversationTrips)
+        .where(eq(conversationTrips.conversationId, conversationId));
   const trips = applyTripChange(storedTrips, { id, conversationId, status, startDate, endDate });
   await tx
     .insert(conversationTrips)

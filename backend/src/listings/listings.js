@@ -20,8 +20,8 @@ export class Listings {
   }
 
   /** `{ listing, owner }` of a listing that takes requests. */
-  async findActive(db, id) {
-    const found = await this.#find(db, id, ({ listing }) => listing.status === 'active');
+  async findActive(db, id, { lock = false } = {}) {
+    const found = await this.#find(db, id, ({ listing }) => listing.status === 'active', lock);
     if (findUnbookableReason(found.listing, found.owner)) {
       throw conflict('host_unavailable', 'This host can’t take requests right now.');
     }
@@ -77,12 +77,13 @@ export class Listings {
     return listing;
   }
 
-  async #find(db, id, isAllowed) {
-    const [found] = await db
+  async #find(db, id, isAllowed, lock = false) {
+    const query = db
       .select({ listing: LISTING_WITH_TAX_RATE, owner: users })
       .from(listings)
       .innerJoin(users, eq(users.id, listings.ownerId))
       .where(and(eq(listings.id, id), ne(listings.status, 'deleted')));
+    const [found] = await (lock ? query.for('no key update', { of: listings }) : query);
     if (!found || !isAllowed(found)) throw notFound('trailer');
     return found;
   }

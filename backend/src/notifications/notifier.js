@@ -30,7 +30,13 @@ export class Notifier {
    */
   async notify(tx, notice) {
     const user = await this.#recipient(tx, notice);
-    if (user && (await this.#show(tx, user, notice))) await this.#queueMail(tx, user, notice);
+    if (user) await this.notifyUser(tx, user, notice);
+  }
+
+  /** The same, for a caller that has the recipient's row. */
+  async notifyUser(tx, user, notice) {
+    if (user.deletedAt) return;
+    if (await this.#show(tx, user, notice)) await this.#queueMail(tx, user, notice);
   }
 
   /** Takes the place of the last notice with this `onceKey`, and sends no mail. */

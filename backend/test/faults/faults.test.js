@@ -19,7 +19,7 @@ import { createTripsInEveryStatus } from './tripFixtures.js';
 
 jest.setTimeout(180_000);
 
-// 16 or more runs every SIGKILL case. TEST_SEED selects other cases and another random workload.
+// Twice the number of GATEWAY_SCENARIOS runs every SIGKILL case. TEST_SEED selects other cases and another random workload.
 const ROUND_COUNT = Number(process.env.FAULT_ROUNDS ?? 2);
 
 const cluster = new Cluster();
@@ -166,7 +166,7 @@ test('mail queued during an SMTP outage is delivered after it', async () => {
 
 describe('a gateway error that quotes the request', () => {
   const scenarios = GATEWAY_SCENARIOS.filter(({ method }) =>
-    ['authorize', 'savePayoutAccount'].includes(method),
+    ['saveCard', 'savePayoutAccount'].includes(method),
   );
 
   test.each(scenarios)('of $name leaks no number to a log, job or table', async (scenario) => {

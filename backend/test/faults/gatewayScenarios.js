@@ -9,19 +9,28 @@ import {
 import { createDisputedTrip, sendClaimDecision } from './tripFixtures.js';
 
 const TRIP_CHARGE = ['authorize 20700', 'capture 20700'];
-const PAID_BALANCE = [
-  'authorize 13200',
-  'capture 13200',
-  'authorize 30000',
-  'capture 30000',
-  'payout 30000',
-];
+const PAID_BALANCE = ['authorize 13200', 'capture 13200', 'authorize 30000', 'capture 30000'];
 
 async function prepareBalancePayment(cluster, agent) {
   const { renter, booking } = await createDisputedTrip(cluster, { coverageTier: 'none' });
   await sendClaimDecision(agent, booking).expect(204);
   const path = `/bookings/${booking.id}/claim/pay`;
   return { booking, sendRequest: () => renter.post(path, { card: TEST_CARDS.good }) };
+}
+
+async function prepareCardReplacement(cluster) {
+  const { renter, owner, booking } = await requestedTrip(cluster, {
+    card: TEST_CARDS.failsAtCapture,
+  });
+  await owner.post(`/bookings/${booking.id}/accept`).expect(402);
+  const path = `/bookings/${booking.id}/card`;
+  return { booking, sendRequest: () => renter.post(path, { card: TEST_CARDS.good }) };
+}
+
+async function prepareRequest(cluster) {
+  const { renter, listing } = await setScene(cluster);
+  const booking = requestBody(listing);
+  return { booking, sendRequest: () => renter.post('/bookings', booking) };
 }
 
 /**
@@ -34,11 +43,19 @@ export const GATEWAY_SCENARIOS = [
     name: 'an authorization',
     method: 'authorize',
     expectedLedger: ['authorize 20700'],
-    async prepare(cluster) {
-      const { renter, listing } = await setScene(cluster);
-      const booking = requestBody(listing);
-      return { booking, sendRequest: () => renter.post('/bookings', booking) };
-    },
+    prepare: prepareRequest,
+  },
+  {
+    name: 'saving a card',
+    method: 'saveCard',
+    expectedLedger: ['authorize 20700'],
+    prepare: prepareRequest,
+  },
+  {
+    name: 'a replacement card’s authorization',
+    method: 'authorize',
+    expectedLedger: ['authorize 20700', 'authorize 20700', 'void 20700'],
+    prepare: prepareCardReplacement,
   },
   {
     name: 'a capture',

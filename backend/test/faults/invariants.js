@@ -1,7 +1,7 @@
+import { findLedgerViolations } from '../support/ledgerInvariants.js';
 import { TEST_BANK_ACCOUNTS, TEST_CARDS } from '../support/trips.js';
 
 const OCCUPIES_DATES = `status in ('accepted', 'active', 'returned', 'disputed', 'completed')`;
-const OPERATION_KINDS = ['authorize', 'capture', 'void', 'refund', 'payout'];
 
 const SECRET_PATTERN = new RegExp(
   [
@@ -47,36 +47,13 @@ async function findLedgerMismatches(cluster, ledger) {
   );
 }
 
-/** Compares the gateway's ledger with what each booking's state implies. */
-async function findWrongAmounts(cluster, ledger) {
-  const bookings = await cluster.queryRows(`
-    select bookings.id,
-      case when status = 'requested' then total_cents else 0 end as held,
-      case when accepted_at is null then 0 else total_cents end
-        + coalesce(claims.balance_cents, 0) - balance_due_cents as charged,
-      bookings.refund_cents as refunded,
-      (select coalesce(sum(amount_cents), 0)::integer from payouts
-        where booking_id = bookings.id and status = 'paid') as "paidOut"
-    from bookings left join claims on claims.booking_id = bookings.id`);
-  const expectedById = new Map(bookings.map((booking) => [booking.id, booking]));
-  const getCents = indexTotals(ledger);
-  const bookingIds = new Set([...expectedById.keys(), ...ledger.map(({ bookingId }) => bookingId)]);
-
-  const mismatches = [];
-  for (const bookingId of bookingIds) {
-    const [authorized, charged, voided, refunded, paidOut] = OPERATION_KINDS.map((kind) =>
-      getCents(bookingId, kind),
-    );
-    const actual = { held: authorized - charged - voided, charged, refunded, paidOut };
-    for (const [amount, actualCents] of Object.entries(actual)) {
-      const expectedCents = expectedById.get(bookingId)?.[amount] ?? 0;
-      if (actualCents !== expectedCents) {
-        mismatches.push({ bookingId, amount, expectedCents, actualCents });
-      }
-    }
-  }
-  return mismatches;
-}
+/** A hold is live exactly while it is the charge of an open request. */
+const findStrayHolds = (cluster) =>
+  cluster.queryRows(`
+    select charges.id, charges.status from charges
+    left join bookings on bookings.id = booking_id and bookings.charge_id = charges.id
+    where purpose in ('trip', 'balance')
+      and (charges.status = 'held') <> (bookings.status is not distinct from 'requested')`);
 
 /** Every notification is mailed at least once, except those for chat messages. */
 async function findLostMail(cluster) {
@@ -114,7 +91,8 @@ export async function findViolations(cluster) {
     doubleBookings: await findDoubleBookings(cluster),
     calendarMismatches: await findCalendarMismatches(cluster),
     ledgerMismatches: await findLedgerMismatches(cluster, ledger),
-    wrongAmounts: await findWrongAmounts(cluster, ledger),
+    wrongAmounts: await findLedgerViolations((text) => cluster.queryRows(text), ledger),
+    strayHolds: await findStrayHolds(cluster),
     lostMail: await findLostMail(cluster),
     leakedSecrets: await findLeakedSecrets(cluster),
   };
