@@ -53,17 +53,24 @@ test('a guest learns that listing is free, and is led to sign-in', async () => {
   expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
 });
 
-test('a listing hidden by a name change says so, with a way forward', async () => {
-  const hidden = {
-    ...trailer,
-    unbookableReason: 'owner_unverified',
-    earnedCents: 0,
-    bookedDays: 0,
-  };
-  openDashboard({ 'GET /host/listings': pageOf(hidden) });
-  await expectText('Verify your ID');
-  expect(screen.queryByText('Live')).toBeNull();
-});
+test.each([
+  ['owner_unverified', 'Verify your ID'],
+  ['owner_in_review', 'See your ID check'],
+  ['owner_suspended', 'Contact support'],
+])(
+  'a listing hidden by %s isn’t called live, and offers “%s”',
+  async (unbookableReason, action) => {
+    const hidden = {
+      ...trailer,
+      unbookableReason,
+      earnedCents: 0,
+      bookedDays: 0,
+    };
+    openDashboard({ 'GET /host/listings': pageOf(hidden) });
+    await expectText(action);
+    expect(screen.queryByText('Live')).toBeNull();
+  },
+);
 
 describe('edits kept on the phone', () => {
   beforeEach(() => {

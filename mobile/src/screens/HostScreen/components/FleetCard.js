@@ -87,7 +87,7 @@ export function FleetCard({ trailer: savedTrailer }) {
           tone="brand"
           icon="phone-portrait-outline"
           title="Unsaved changes on this phone"
-          message={isDraft ? undefined : 'Renters see them once you tap Edit and save.'}
+          message={isDraft ? undefined : 'Tap Edit to save or discard them.'}
         />
       )}
       {isDraft && !hasLocalEdits && (
