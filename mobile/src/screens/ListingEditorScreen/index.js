@@ -25,7 +25,7 @@ function NewListing({ navigation }) {
 function Editor({ id, listing }) {
   const form = useListingForm(id, listing);
   const flow = useEditorFlow(form);
-  if (flow.published) return <PublishedPage listing={listing} />;
+  if (flow.published) return <PublishedPage listing={listing} onOpenOptions={flow.openOptions} />;
   if (!flow.stepId) return <OverviewPage form={form} flow={flow} />;
   return <StepPage key={flow.stepId} form={form} flow={flow} />;
 }

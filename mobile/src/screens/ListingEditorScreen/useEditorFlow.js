@@ -7,7 +7,8 @@ import { LISTING_SUBJECTS } from '../../hooks/useListingActions';
 import { saveDraft } from '../../services/listingDrafts';
 import { showSuccess, showToast } from '../../services/toasts';
 import { chooseProblem } from './components/Problems';
-import { problemsIn, STEP_IDS, stepOfField } from './steps';
+import { findFieldPageId, listPageProblems, PAGES } from './pages';
+import { STEP_IDS } from './steps';
 import { useLeaving } from './useLeaving';
 
 const KEPT_ON_PHONE = {
@@ -22,7 +23,9 @@ export function useEditorFlow(form) {
   const navigation = useNavigation();
   const { step } = useRoute().params;
   const position = STEP_IDS.indexOf(step);
-  const stepId = STEP_IDS[position];
+  const stepId = PAGES[step]?.Fields ? step : undefined;
+  // Only a draft's steps follow one another; an option always returns to the overview.
+  const isGuided = form.isDraft && position >= 0;
   const [published, setPublished] = useState(false);
 
   /** Without a step it opens the overview. */
@@ -31,9 +34,14 @@ export function useEditorFlow(form) {
     navigation.setParams({ step: id });
   }
 
+  function openOptions() {
+    navigation.setParams({ step: undefined });
+    setPublished(false);
+  }
+
   function openField(name) {
-    const step = stepOfField(name);
-    form.pointOut([name, ...problemsIn(step, form)]);
+    const step = findFieldPageId(name);
+    form.pointOut([name, ...listPageProblems(step, form)]);
     form.seek(name);
     navigation.setParams({ step });
   }
@@ -51,7 +59,7 @@ export function useEditorFlow(form) {
   /** Leads to what stands in the way, if anything does. */
   function isReady(title) {
     const names = Object.keys(form.problems);
-    const [here] = problemsIn(stepId, form);
+    const [here] = listPageProblems(stepId, form);
     if (here) openField(here);
     else if (names.length)
       chooseProblem(title, form.problems).then((name) => name && openField(name));
@@ -94,21 +102,20 @@ export function useEditorFlow(form) {
   );
 
   const settleChanges = useLeaving(form, { draftSave, changesSave });
-  const previousId = form.isDraft ? STEP_IDS[position - 1] : undefined;
+  const previousId = isGuided ? STEP_IDS[position - 1] : undefined;
   const leaveStep = async () => (await settleChanges()) && open(undefined);
-  const hasPreviousPage = !published && Boolean(form.isDraft ? previousId : stepId);
-  useDismissKey(
-    useIsFocused() && hasPreviousPage,
-    form.isDraft ? () => open(previousId) : leaveStep,
-  );
+  const hasPreviousPage = !published && Boolean(isGuided ? previousId : stepId);
+  useDismissKey(useIsFocused() && hasPreviousPage, isGuided ? () => open(previousId) : leaveStep);
 
   return {
     stepId,
+    isGuided,
     previousId,
     nextId: STEP_IDS[position + 1],
     published,
     open,
     openField,
+    openOptions,
     leaveStep,
     draftSave,
     changesSave,

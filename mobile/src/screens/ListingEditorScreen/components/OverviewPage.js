@@ -1,32 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { isListingActionAllowed } from '@towfolk/domain/listings';
 import { Screen, useGoBack } from '../../../components/layout';
-import { Badge, Button, ListRow, Row, RowGroup } from '../../../components/ui';
+import { Badge, Button, ListRow, Row, RowGroup, Section } from '../../../components/ui';
 import { useListingActions } from '../../../hooks/useListingActions';
-import { problemsIn, STEP_IDS, STEPS } from '../steps';
+import { groupOptions } from '../options';
+import { listPageProblems, PAGES } from '../pages';
+import { STEP_IDS } from '../steps';
 import { ListingStanding } from './ListingStanding';
 
-function StepRows({ form, flow }) {
+const hasProblems = (pageId, form) => listPageProblems(pageId, form).length > 0;
+
+function PageRows({ pageIds, form, flow }) {
   const navigation = useNavigation();
-  // A published calendar saves tap by tap, since a request may be on its way for any open day.
-  const open = (id) =>
-    id === 'calendar' && !form.isDraft
-      ? navigation.navigate('ListingCalendar', { listingId: form.id })
-      : flow.open(id);
+  function openPage(id) {
+    const route = form.isDraft ? undefined : PAGES[id].route;
+    if (route) navigation.navigate(route, { listingId: form.id });
+    else flow.open(id);
+  }
   return (
     <RowGroup>
-      {STEP_IDS.map((id) => (
+      {pageIds.map((id) => (
         <ListRow
           key={id}
-          icon={STEPS[id].icon}
-          title={STEPS[id].name}
-          detail={STEPS[id].summarize(form)}
-          trailing={problemsIn(id, form).length ? <Badge tone="brand" label="To do" /> : undefined}
-          onPress={() => open(id)}
+          icon={PAGES[id].icon}
+          title={PAGES[id].name}
+          detail={PAGES[id].summarize(form)}
+          trailing={hasProblems(id, form) ? <Badge tone="brand" label="To do" /> : undefined}
+          onPress={() => openPage(id)}
         />
       ))}
     </RowGroup>
   );
+}
+
+function OptionSections({ form, flow }) {
+  // Options are offered after publishing. A duplicated draft shows only those that need a fix.
+  const groups = groupOptions((id) => !form.isDraft || hasProblems(id, form));
+  return groups.map(({ title, optionIds }) => (
+    <Section key={title} title={title}>
+      <PageRows pageIds={optionIds} form={form} flow={flow} />
+    </Section>
+  ));
 }
 
 function ActionRows({ form }) {
@@ -75,7 +89,7 @@ function ActionRows({ form }) {
 }
 
 function DraftButtons({ form, flow }) {
-  const resumeAt = STEP_IDS.find((id) => problemsIn(id, form).length > 0);
+  const resumeAt = STEP_IDS.find((id) => hasProblems(id, form));
   const { busy, run } = flow.publication;
   return (
     <Row>
@@ -104,7 +118,8 @@ export function OverviewPage({ form, flow }) {
   return (
     <Screen title="Your listing" closes footer={footer}>
       <ListingStanding form={form} />
-      <StepRows form={form} flow={flow} />
+      <PageRows pageIds={STEP_IDS} form={form} flow={flow} />
+      <OptionSections form={form} flow={flow} />
       <ActionRows form={form} />
     </Screen>
   );

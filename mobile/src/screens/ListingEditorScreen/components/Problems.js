@@ -1,13 +1,13 @@
 import { Icon, ListRow, RowGroup, Section } from '../../../components/ui';
 import { choose } from '../../../stores/question';
-import { stepOfField, STEPS } from '../steps';
+import { findFieldPageId, PAGES } from '../pages';
 
 const rowsOf = (problems) =>
   Object.entries(problems).map(([value, label]) => ({
     value,
     label,
-    detail: STEPS[stepOfField(value)].name,
-    icon: STEPS[stepOfField(value)].icon,
+    detail: PAGES[findFieldPageId(value)].name,
+    icon: PAGES[findFieldPageId(value)].icon,
     trailing: <Icon name="chevron-forward" size={18} color="muted" />,
   }));
 

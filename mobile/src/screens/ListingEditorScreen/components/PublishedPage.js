@@ -1,12 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { RESPONSE_HOURS } from '@towfolk/domain/trips';
 import { Screen } from '../../../components/layout';
-import { Button, Column, IconButton, IconDisc, Text } from '../../../components/ui';
+import {
+  Button,
+  Column,
+  IconButton,
+  IconDisc,
+  ListRow,
+  RowGroup,
+  Text,
+} from '../../../components/ui';
 import { useListingActions } from '../../../hooks/useListingActions';
 import { useViewer } from '../../../stores/session';
 import { SearchCard } from './SearchCard';
 
-export function PublishedPage({ listing }) {
+export function PublishedPage({ listing, onOpenOptions }) {
   const navigation = useNavigation();
   const { payoutAccountId } = useViewer();
   const { share } = useListingActions();
@@ -40,6 +48,14 @@ export function PublishedPage({ listing }) {
           {`Renters near ${listing.approxCity} can find it now. When one asks for it, you have up to ${RESPONSE_HOURS} hours to answer.`}
         </Text>
       </Column>
+      <RowGroup>
+        <ListRow
+          icon="options-outline"
+          title="Add options"
+          detail="Instant book, pickup hours, weekly rates and more"
+          onPress={onOpenOptions}
+        />
+      </RowGroup>
       <SearchCard
         listing={listing}
         onPress={() => navigation.navigate('Trailer', { listingId: listing.id })}

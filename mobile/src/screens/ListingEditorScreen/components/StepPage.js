@@ -1,7 +1,8 @@
 import { Screen } from '../../../components/layout';
 import { Button, Column, IconButton, ProgressBar, Row, Text } from '../../../components/ui';
 import { useStyles } from '../ListingEditorScreen.styles';
-import { problemsIn, STEP_IDS, STEPS } from '../steps';
+import { listPageProblems, PAGES } from '../pages';
+import { STEP_IDS } from '../steps';
 import { Problems } from './Problems';
 
 function Progress({ flow }) {
@@ -31,7 +32,7 @@ function DraftFooter({ form, flow }) {
   const { stepId, previousId, nextId, publication } = flow;
   // Photos go on uploading behind the later steps.
   const unfinished =
-    stepId === 'photos' && form.uploads.waitingCount ? [] : problemsIn(stepId, form);
+    stepId === 'photos' && form.uploads.waitingCount ? [] : listPageProblems(stepId, form);
   const next = {
     title: 'Next',
     onPress: () => (unfinished.length ? flow.openField(unfinished[0]) : flow.open(nextId)),
@@ -52,11 +53,11 @@ function DraftFooter({ form, flow }) {
   );
 }
 
-/** One step: with progress and Next for a draft, with Save changes for a published listing. */
+/** One step or option: with progress and Next for a draft's step, otherwise with Save changes. */
 export function StepPage({ form, flow }) {
-  const { name, question, lead, Fields } = STEPS[flow.stepId];
+  const { name, question, lead, Fields } = PAGES[flow.stepId];
   const { changesSave } = flow;
-  const frame = form.isDraft
+  const frame = flow.isGuided
     ? {
         title: 'List a trailer',
         closes: true,
@@ -75,7 +76,7 @@ export function StepPage({ form, flow }) {
   return (
     <Screen {...frame} scrollRef={form.scrollRef}>
       <Column gap="xs">
-        {form.isDraft && (
+        {flow.isGuided && (
           <Column>
             <Progress flow={flow} />
             <Text variant="title" role="heading" aria-level={2}>

@@ -108,6 +108,8 @@ export const STEPS = {
         'blocked day',
       ),
     Fields: CalendarStep,
+    // A published calendar saves tap by tap, since a request may be on its way for any open day.
+    route: 'ListingCalendar',
   },
   preview: {
     name: 'Preview',
@@ -121,13 +123,3 @@ export const STEPS = {
 };
 
 export const STEP_IDS = Object.keys(STEPS);
-
-/** The step that holds a field like 'title' or 'specs.stalls'. */
-export const stepOfField = (name) =>
-  STEP_IDS.find((id) => STEPS[id].fields.includes(name.split('.')[0]));
-
-/** The names of a step's fields that stand in the way of publishing, from the top down. */
-export const problemsIn = (stepId, { problems }) =>
-  (STEPS[stepId]?.fields ?? []).flatMap((field) =>
-    Object.keys(problems).filter((name) => name.split('.')[0] === field),
-  );
