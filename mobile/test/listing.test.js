@@ -71,7 +71,7 @@ test('Publish lists what is missing, and an item leads to its field', async () =
   await press(/Give it a title/);
   await typeInto('Title', 'Call (512) 555-0142');
   await press('Next');
-  await expectText(/^Take out “.+”. Renters get your number/);
+  await expectText(/^Take out “.+”. A listing can’t show a phone number/);
   await expectText('Describe the trailer.');
   expect(sent('POST /listings')).toEqual([]);
 });

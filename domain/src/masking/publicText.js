@@ -5,7 +5,11 @@ import { findOutsidePayments } from './outsidePayment.js';
 const MAX_QUOTE_COUNT = 3;
 
 const RULES = [
-  { findRanges: findContacts, reason: 'Renters get your number once you accept their request.' },
+  {
+    findRanges: findContacts,
+    reason:
+      'A listing can’t show a phone number or e-mail address. Renters get your number once you accept.',
+  },
   {
     findRanges: findOutsidePayments,
     reason: 'Renters pay only in Towfolk, which keeps you both covered.',

@@ -33,7 +33,7 @@ test.each([
 });
 
 test.each([
-  ['Call (512) 555-0142 today', 'Take out “(512) 555-0142”. Renters get your number'],
+  ['Call (512) 555-0142 today', 'Take out “(512) 555-0142”. A listing can’t show a phone number'],
   ['Sam@Example.com or 512.555.0142', 'Take out “Sam@Example.com” and “512.555.0142”.'],
   ['Cash or Venmo gets 20% off', 'Take out “Cash or Venmo”. Renters pay only in Towfolk'],
 ])('the refusal of the listing text %j quotes the words at fault', (text, expected) => {
