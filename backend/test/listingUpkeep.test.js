@@ -54,7 +54,12 @@ describe('quotes and the calendar', () => {
     const listing = await publishListing(owner);
     await changeDays(listing, { block: ['2027-01-10', '2027-01-10'] }).expect(200);
     const { body } = await api.guest.get(`/listings/${listing.id}/calendar`);
-    expect(body).toEqual({ today: '2027-01-05', minDays: 1, blocked: { '2027-01-10': 'owner' } });
+    expect(body).toEqual({
+      today: '2027-01-05',
+      minDays: 1,
+      blocked: { '2027-01-10': 'owner' },
+      isOut: false,
+    });
     await quote(listing, '2027-01-09', '2027-01-12').expect(409);
     await quote(listing, '2027-01-09', '2027-01-10').expect(409);
     await changeDays(listing, { free: ['2027-01-10'] }).expect(200);

@@ -79,10 +79,14 @@ describe('drafts and publishing', () => {
   });
 
   test.each([
-    ['title', { title: 'Call (512) 555-0142' }, /phone number or e-mail/],
-    ['description', { description: 'Write to sam at example dot com' }, /phone number or e-mail/],
-    ['rules', { rules: 'Text 512.555.0142 first' }, /phone number or e-mail/],
-    ['specs.whatItIs', { type: 'other', specs: { whatItIs: 'sam@example.com' } }, /e-mail/],
+    ['title', { title: 'Call (512) 555-0142' }, /“\(512\) 555-0142”/],
+    ['description', { description: 'Write to sam at example dot com' }, /“sam at example dot com”/],
+    ['rules', { rules: 'Text 512.555.0142 first' }, /“512.555.0142”/],
+    [
+      'specs.whatItIs',
+      { type: 'other', specs: { whatItIs: 'sam@example.com' } },
+      /“sam@example.com”/,
+    ],
     ['specs', { specs: { tarp: true } }, /Choose the type/],
     ['title', { title: 'x'.repeat(81) }, /at most 80/],
     ['title', { title: 'a\0b' }, /unreadable/],
