@@ -109,7 +109,7 @@ export class BookingTransitions {
 
   #catchUp(tx, booking) {
     const now = this.clock.now();
-    const lapse = !booking.captureId && findLapse(booking, now);
+    const lapse = findLapse(booking, now);
     if (!lapse) return this.#warnIfTrailerIsOut(tx, booking, now);
     return this.apply(tx, booking, lapse.event, { actor: 'system', at: booking[lapse.after] });
   }

@@ -59,22 +59,35 @@ export class Realtime {
 
   /**
    * Tells open screens to refetch. A subject is the first part of their query keys. A transaction
-   * sends the same recipients one event, with all its subjects.
+   * sends each recipient one event, with all their subjects.
    */
   changed(tx, recipients, subjects) {
-    if (!this.#changesByTransaction.has(tx)) this.#changesByTransaction.set(tx, new Map());
-    const payloads = this.#changesByTransaction.get(tx);
-    const key = recipients.toSorted().join();
-    if (!payloads.has(key)) {
-      payloads.set(key, { subjects: [] });
-      this.emit(tx, recipients, 'changed', payloads.get(key));
+    if (!this.#changesByTransaction.has(tx)) {
+      this.#changesByTransaction.set(tx, new Map());
+      tx.afterCommit(() => this.#emitChanges(this.#changesByTransaction.get(tx)));
     }
-    const payload = payloads.get(key);
-    payload.subjects = [...new Set([...payload.subjects, ...subjects])];
+    const subjectsByRecipient = this.#changesByTransaction.get(tx);
+    for (const recipient of recipients) {
+      const earlier = subjectsByRecipient.get(recipient) ?? [];
+      subjectsByRecipient.set(recipient, [...new Set([...earlier, ...subjects])]);
+    }
   }
 
   closeSession(tx, sessionId) {
     tx.afterCommit(() => this.#server.in(sessionRoom(sessionId)).disconnectSockets(true));
+  }
+
+  /** Recipients with the same subjects share one broadcast, which is one statement. */
+  #emitChanges(subjectsByRecipient) {
+    const broadcasts = new Map();
+    for (const [recipient, subjects] of subjectsByRecipient) {
+      const key = subjects.toSorted().join();
+      if (!broadcasts.has(key)) broadcasts.set(key, { subjects, recipients: [] });
+      broadcasts.get(key).recipients.push(recipient);
+    }
+    for (const { recipients, subjects } of broadcasts.values()) {
+      this.#server.to(recipients).emit('changed', { subjects });
+    }
   }
 
   async #answer(session, listener, args) {
