@@ -2,6 +2,7 @@ import { OUT_OF_SCOPE } from './helpMatcher.js';
 
 const MIN_ANSWER_CONFIDENCE = 0.7;
 const LOW_COVERAGE = 0.42;
+const LOW_SIMILARITY = 0.3;
 const MIN_CANDIDATE_CONFIDENCE = 0.2;
 const MIN_THIRD_CANDIDATE_PROBABILITY = 0.02;
 
@@ -10,14 +11,16 @@ const MIN_THIRD_CANDIDATE_PROBABILITY = 0.02;
  * three passages, or none when nothing is close.
  */
 export function decideOutcome(matches) {
-  const [{ passage: best, coverage, sharedTermCount } = {}] = matches;
-  if (!coverage || best === OUT_OF_SCOPE) return { candidates: [] };
+  const [{ passage: best, coverage, similarity, sharedTermCount } = {}] = matches;
+  if (!best || best === OUT_OF_SCOPE) return { candidates: [] };
 
   const confidence = matches
     .filter(({ passage }) => passage === best || best.covers?.includes(passage.id))
     .reduce((sum, { probability }) => sum + probability, 0);
-  const restsOnOneWord = sharedTermCount === 1 && coverage < LOW_COVERAGE;
-  if (confidence >= MIN_ANSWER_CONFIDENCE && !restsOnOneWord) return { answer: best };
+  const restsOnOneWord =
+    sharedTermCount <= 1 && coverage < LOW_COVERAGE && similarity < LOW_SIMILARITY;
+  if (confidence >= MIN_ANSWER_CONFIDENCE && coverage > 0 && !restsOnOneWord)
+    return { answer: best };
   if (confidence < MIN_CANDIDATE_CONFIDENCE) return { candidates: [] };
 
   const shown = matches.filter(({ passage }) => passage !== OUT_OF_SCOPE);

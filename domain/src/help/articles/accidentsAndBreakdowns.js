@@ -44,6 +44,11 @@ export default {
         'the trailer came unhooked and hit something',
         'got hit on the freeway',
         'who do I notify after a collision',
+        'someone backed into the trailer',
+        'I bumped a parked car',
+        'got in a minor crash',
+        'what should i do if im in a crash',
+        'lady backed into the trailer in the lowes parking lot',
       ],
     },
     {
@@ -94,6 +99,8 @@ export default {
         'the axle broke while driving',
         'what if I have trouble on the road',
         'can I change the tire myself',
+        'i blew a tire what do i do',
+        'One of the tires is losing air and I’m 100 miles from the owner',
       ],
     },
     {
@@ -126,6 +133,7 @@ export default {
         'my rental got stolen',
         'am I covered if it’s stolen',
         'who pays if it’s stolen',
+        'what if someone steals it while i have it',
       ],
     },
   ],

@@ -39,6 +39,8 @@ export default {
         'how do I know when someone wants my trailer',
         'can I vet renters first',
         'how do I turn down a booking',
+        'can i deny a request if i dont like the renter',
+        'dont want to rent to this one guy, do i have to',
       ],
     },
     {
@@ -52,6 +54,7 @@ export default {
         'conflicting bookings',
         'two people want my trailer the same weekend',
         'what happens to the other requests when I accept one',
+        'what if two people request the same dates',
       ],
     },
     {
@@ -78,6 +81,7 @@ export default {
         'I can’t provide my trailer anymore for a booked trip',
         'I double booked my trailer',
         'owner here, I need to cancel',
+        'what happens if i cancel as the host',
       ],
     },
   ],

@@ -9,7 +9,7 @@ export default {
     {
       id: 'refund',
       heading: 'What do I get back if I cancel?',
-      text: `Cancel more than ${figures.freeCancelTime} before the trip starts and you get a full refund. Within ${figures.freeCancelTime}, you get back ${figures.lateRefundShare} of the rent and its tax, plus all of the coverage and the service fee. On a ${figures.exampleTotal} trip with ${figures.exampleSubtotal} of rent, that’s ${figures.exampleLateRefund}. Tap Cancel on the trip to see your exact refund before you confirm.`,
+      text: `Cancel more than ${figures.freeCancelTime} before the trip starts and you get a full refund. Within ${figures.freeCancelTime}, you get back ${figures.lateRefundShare} of the rent and its tax, plus all of the coverage and the service fee, and the host gets the rest of the rent. On a ${figures.exampleTotal} trip with ${figures.exampleSubtotal} of rent, ${figures.exampleLateRefund} comes back. Tap Cancel on the trip to see your exact refund before you confirm.`,
       forTrailer: describeRefund,
       covers: ['cancel'],
       asks: [
@@ -69,6 +69,16 @@ export default {
         'what do i lose if i cancel friday for a saturday pickup',
         'is this refundable if i cancel',
         'whats ur refund policy',
+        'can I get out of the booking if things fall through',
+        'am I locked in once I book',
+        'what if something comes up',
+        'what if the weather is bad that day',
+        'if my move is called off do I get my money back',
+        'how much would i get back if i cancel',
+        'can i cancel the day before and get a full refund',
+        'Not 100% sure the sale will go through. If it doesn’t can I get out of the booking',
+        'whats the cancellation policy on this one',
+        'what happens if i just dont show up',
       ],
     },
     {
@@ -138,6 +148,7 @@ export default {
         'will you find me another trailer if the host cancels',
         'why did the host cancel my booking',
         'owner bailed on me',
+        'the guy cancelled on me the morning of',
       ],
     },
     {
@@ -178,6 +189,9 @@ export default {
         'why is my refund taking so long',
         'I was told I’d be refunded, when',
         'I never got my refund',
+        'after I cancel how long until the money comes back',
+        'how long for the money to come back after i cancel',
+        'Canceled on the 3rd, it’s now the 9th, and I still don’t see anything on my card',
       ],
     },
     {

@@ -50,6 +50,10 @@ export default {
         'I entered the wrong dates',
         'can I change my return date',
         'need to push my pickup to the next day',
+        'I booked the wrong day',
+        'I meant to book the following week',
+        'how do i reschedule',
+        'oops booked the 12th meant the 21st',
       ],
     },
     {
@@ -93,6 +97,8 @@ export default {
         'I need the trailer longer than planned',
         'how much to keep it another day',
         'can I extend from the app',
+        'can i add a couple more days to my rental',
+        'concrete guy rescheduled so i need the trailer 2 more days',
       ],
     },
     {
@@ -124,6 +130,7 @@ export default {
         'is it ok to drop it off early',
         'what if I don’t use all my days',
         'booked 3 days and only need 2',
+        'if i bring it back early do i get money back',
       ],
     },
   ],

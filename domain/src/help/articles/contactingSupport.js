@@ -6,7 +6,8 @@ export default {
     {
       id: 'support',
       heading: 'How do I reach a person?',
-      text: 'Tap Talk to support, in Help or in the assistant. It opens a thread in your Inbox, with anything that you’ve told the assistant, and a person answers there. We don’t have a phone line. In an emergency, call 911.',
+      text: 'Tap Talk to support, in Help or in the assistant. It opens a thread in your Inbox, with anything that you’ve told the assistant, and a person answers there, seven days a week. We don’t have a phone line. In an emergency, call 911.',
+      covers: ['support-hours'],
       asks: [
         'contact customer service',
         'speak to a human',
@@ -53,6 +54,10 @@ export default {
         'do you have a phone number',
         'what’s your email',
         'let me talk to a representative',
+        'just give me a person',
+        'I’d rather talk to a human',
+        'is there a phone number for help',
+        'ive asked 3 times just give me a person',
       ],
     },
     {

@@ -41,6 +41,7 @@ export default {
         'getting an error at checkout',
         'card declined what do I do',
         'my bank says it’s fine but the card fails',
+        'says my zip doesnt match my card',
       ],
     },
     {

@@ -71,6 +71,8 @@ export default {
         'trailer starts wiggling above 55',
         'what do i do when it starts fishtailing',
         'why does my trailer sway',
+        'how do i keep it from swaying',
+        'trailer felt really squirrely on the way home',
       ],
     },
     {
@@ -112,6 +114,7 @@ export default {
         'backing with surge brakes',
         'can’t back up, the brakes keep grabbing',
         'boat trailer locks up when i try to reverse',
+        'will it back up ok with a 4 pin',
       ],
     },
   ],

@@ -43,6 +43,8 @@ export default {
         'how does the bed lift',
         'is it easy to dump',
         'can it spread gravel',
+        'ive never run a dump trailer, is it complicated',
+        'does the battery charge from my truck',
       ],
     },
     {
@@ -106,6 +108,7 @@ export default {
         'should I unplug the lights before backing into the water',
         'how do I launch a boat',
         'how far do I back into the water',
+        'tips for launching a boat',
       ],
     },
     {
@@ -118,6 +121,7 @@ export default {
         'do I need a Coggins or health certificate',
         'tips for trailering horses',
         'should I tie my horse in the trailer',
+        'any tips for hauling horses first time',
       ],
     },
   ],

@@ -115,6 +115,8 @@ export default {
         'what trailer do I need for a ___',
         'what would i need to haul a golf cart',
         'which trailer for moving a piano',
+        'what kind of trailer do i need to move a car',
+        'got a pile of old fence boards to get rid of, what should i rent',
       ],
     },
     {
@@ -138,6 +140,7 @@ export default {
         'there’s nothing near me',
         'why is nothing available',
         'i dont see any trailers around here',
+        'why cant i find any trailers in my town',
       ],
     },
     {

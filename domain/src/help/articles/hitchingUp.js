@@ -40,6 +40,7 @@ export default {
         'never towed before how do i hook up',
         'hitch',
         'hitching',
+        'will the owner help hook it up',
       ],
     },
     {
@@ -61,6 +62,7 @@ export default {
         'are safety chains required',
         'what’s the breakaway cable',
         'why cross the chains',
+        'how do safety chains work',
       ],
     },
     {

@@ -6,8 +6,8 @@ export default {
     {
       id: 'charge-timing',
       heading: 'When is my card charged?',
-      text: 'Only when the host accepts. When you send a request, we place a hold for the total, which your bank may list as pending. Acceptance turns that same hold into the charge, so you pay once. If the host declines or doesn’t answer, you pay nothing.',
-      covers: ['request-declined'],
+      text: 'Only when the host accepts. When you send a request, we place a hold for the total, which your bank may list as pending. Acceptance turns that same hold into the charge, so you pay once. If the host declines or doesn’t answer, you pay nothing and we release the hold, which some banks take a few days to show.',
+      covers: ['request-declined', 'hold-release'],
       asks: [
         'when do I pay',
         'why was I charged before the owner accepted',
@@ -56,6 +56,10 @@ export default {
         'what’s this pending charge',
         'why was I billed already',
         'how does payment work',
+        'the money already left my bank but it’s not approved',
+        'does it take the money as soon as I hit request',
+        'when does the charge go through',
+        'My bank app shows 186 dollars gone but the owner hasn’t said yes yet. What gives',
       ],
     },
     {
@@ -82,6 +86,7 @@ export default {
         'pending charge still there after I withdrew the request',
         'when is the authorization released',
         'request was denied, when do I get my money',
+        'how long does the hold stay on my card',
       ],
     },
     {
@@ -124,6 +129,8 @@ export default {
         'no deposit right',
         'can I charge renters a deposit',
         'what is your deposit policy',
+        'do y’all require a deposit',
+        'deposit amount',
       ],
     },
     {
@@ -162,6 +169,8 @@ export default {
         'is there a rental agreement',
         'can I add my business name to the receipt',
         'where are my invoices',
+        'need a receipt for my expense report',
+        'can i see my old receipts',
       ],
     },
   ],

@@ -6,7 +6,7 @@ export default {
     {
       id: 'why-verify',
       heading: 'Why do I have to verify my ID?',
-      text: 'Trailers change hands between strangers, so every renter and host must pass an ID check before booking or listing. It confirms identity and age, and isn’t a background, driving record or credit check. Only our support team can see your ID photos, and each look is logged.',
+      text: 'Trailers change hands between strangers, so every renter and host must pass an ID check, once, before booking or listing: a photo of an ID and a selfie, sent from Profile. It confirms identity and age, and isn’t a background, driving record or credit check. Only our support team can see the photos, and each look is logged.',
       asks: [
         'is it safe to upload my license',
         'who sees my ID',
@@ -38,6 +38,8 @@ export default {
         'do you do background checks on renters',
         'why must I be verified to book',
         'are owners verified',
+        'why do i have to send a selfie',
+        'who sees my drivers license',
       ],
     },
     {
@@ -79,6 +81,8 @@ export default {
         'can I use my passport instead of a license',
         'what do I need for verification',
         'my ID has been under review for hours',
+        'how long does it take to verify my license',
+        'need the trailer tomorrow and my id is still being reviewed',
       ],
     },
     {
@@ -105,6 +109,7 @@ export default {
         'verification keeps failing',
         'my ID photo was too blurry',
         'my ID got declined, what now',
+        'tried 3 times and it keeps kicking back my license',
       ],
     },
     {
@@ -124,6 +129,7 @@ export default {
         'I got a new license',
         'my dl expires next month is that a problem',
         'can i use an expired license',
+        'do i need to verify every time',
       ],
     },
   ],

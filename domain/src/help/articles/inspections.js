@@ -57,6 +57,8 @@ export default {
         'what if there’s damage before I take it',
         'should I photograph existing damage',
         'how long does the inspection take',
+        'do i need to take pictures when i pick it up',
+        'theres already scratches all over it, how do i make sure i dont get blamed',
       ],
     },
     {
@@ -90,6 +92,7 @@ export default {
         'I don’t agree with the host’s inspection notes',
         'why did my inspection confirmation reset',
         'can I redo the inspection',
+        'forgot to take a pic of the back, can i add one',
       ],
     },
     {
@@ -118,6 +121,7 @@ export default {
         'I returned the trailer and the host hasn’t signed off',
         'trip still says active after I brought it back',
         'the renter left without confirming',
+        'what if the owner doesnt do the inspection',
       ],
     },
   ],

@@ -49,6 +49,9 @@ export default {
         'I can’t make the return time, what should I do',
         'I won’t get back until tomorrow morning',
         'am I in trouble if it’s overdue',
+        'what happens if i return it a few hours late',
+        'traffic is horrible theres no way im making it back by 5',
+        'is there a late fee on this',
       ],
     },
     {
@@ -80,6 +83,8 @@ export default {
         'what if the renter brings it back late',
         'renter was supposed to be back at 9 and isnt answering',
         'guy has had my trailer 3 days past the return date',
+        'what do i do if the renter doesnt bring it back',
+        'It’s been 2 days, renter’s phone goes to voicemail and I don’t have my trailer',
       ],
     },
     {

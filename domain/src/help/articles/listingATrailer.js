@@ -8,7 +8,7 @@ export default {
     {
       id: 'list',
       heading: 'How do I list my trailer?',
-      text: 'Start from the Host tab. Your draft is saved as you go.',
+      text: 'Start from the Host tab. It’s free, and your draft is saved as you go.',
       steps: [
         'Verify your ID, if you haven’t yet.',
         'Choose the type, and enter its size, capacity and hitch.',
@@ -61,12 +61,14 @@ export default {
         'do I need a business to list',
         'can I rent out my trailer on here',
         'what photos do I need for my listing',
+        'how do i rent out my own trailer',
+        'retired and have a gooseneck i barely use, how do i get it on here',
       ],
     },
     {
       id: 'listing-cost',
       heading: 'What does listing cost?',
-      text: 'Nothing. There’s no setup fee, monthly fee or commission. You get the whole rent of every trip, and the renter pays the service fee.',
+      text: `Nothing. There’s no setup fee, monthly fee or commission. You get the whole rent of every trip, and the renter pays a ${figures.serviceFee} service fee on top.`,
       asks: [
         'is it free to list',
         'what cut does Towfolk take from owners',
@@ -101,6 +103,10 @@ export default {
         'what commission do you take',
         'do you take a cut of my payout',
         'how much do I get from each rental',
+        'if I charge 100 a day what do I take home',
+        'do I get the full daily price',
+        'how much do u charge to list',
+        'if i list at 80 a day how much do i actually get',
       ],
     },
     {
@@ -132,6 +138,7 @@ export default {
         'how much money can I make a month',
         'what do similar trailers rent for',
         'can I pick my own rate',
+        'can i set my own prices',
       ],
     },
     {
@@ -179,6 +186,7 @@ export default {
         'are there requirements for my trailer',
         'can I list a camper or RV',
         'does my trailer need brakes to be listed',
+        'can i list a 30 year old trailer',
       ],
     },
     {

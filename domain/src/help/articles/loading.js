@@ -1,5 +1,5 @@
 import { figures } from '../figures.js';
-import { describeCapacity } from '../trailer/index.js';
+import { describeCapacity, describeLoadingAids } from '../trailer/index.js';
 
 export default {
   slug: 'loading',
@@ -43,6 +43,7 @@ export default {
       id: 'tie-down',
       heading: 'How do I tie down a load?',
       text: 'Use ratchet straps or chains on the trailer’s anchor points, never bungee cords. Give anything on wheels at least four, pulling toward the four corners. Their working load limits should add up to at least half of the cargo’s weight. Tarp loose material, and retighten after the first few miles.',
+      forTrailer: describeLoadingAids,
       asks: [
         'how many straps do I need',
         'secure the cargo',
@@ -66,12 +67,16 @@ export default {
         'how to tie down a mower',
         'whats the right way to tie down an atv',
         'how do i secure a fridge',
+        'how would I strap it down',
+        'how do I tie my bike down on this',
+        'how would i strap my car down on this',
       ],
     },
     {
       id: 'load-vehicle',
       heading: 'How do I load a car or a machine?',
       text: 'Line up on firm, level ground, set the parking brake and pin the ramps. With someone guiding you, drive on slowly, heavy end first, and stop once the weight is just ahead of the axles. Set its brake, lower any bucket and tie down all four corners.',
+      forTrailer: describeLoadingAids,
       asks: [
         'drive a vehicle up the ramps',
         'get a skid steer onto the trailer',
@@ -87,6 +92,7 @@ export default {
         'how do I load my ATV',
         'should I back the car on or pull it forward',
         'how do I drive a tractor onto it',
+        'which way should the car face on the trailer',
       ],
     },
     {
@@ -222,6 +228,32 @@ export default {
         'does it fit 2 bikes or just 1',
         'what’s the biggest boat that fits',
         'how many yards of concrete can i put in it',
+        'will they all go on',
+        'how much before it’s overloaded',
+        'can it take a yard of gravel',
+        'is a 14,000 lb machine too heavy',
+        'can I put two horses in it',
+        'is it a 3 horse',
+        'what’s the most weight it’ll hold',
+        'can it carry 6 tons',
+        'how much dirt can it hold',
+        'how many horses can go in it',
+        'how many bikes fit on this',
+        'is 7200 lbs over the limit',
+        'whats the payload capacity',
+        'The quarry says a load is about 2.5 tons. Am I okay',
+        'wats the max wieght',
+        'how much can i pile on before its overloaded',
+        'could it take a full cord of oak',
+        'we have 3 sleds between us, will they all go on',
+        'capacity in lbs',
+        'how many bags of mulch could i get on there',
+        'how many lbs can it take',
+        'can it handle a 10k excavator',
+        'how much rock can i put in',
+        'how many yards',
+        'what’s the max it can haul',
+        'can i take 4 horses',
       ],
     },
   ],

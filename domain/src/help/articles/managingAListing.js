@@ -34,6 +34,7 @@ export default {
         'how do I block my calendar',
         'I only want to rent it out on weekdays',
         'can I still use my own trailer',
+        'how do i black out some dates',
       ],
     },
     {
@@ -77,6 +78,7 @@ export default {
         'how do I add a rule to my listing',
         'can I set a minimum number of days',
         'I moved, how do I change my trailer’s address',
+        'can i offer a discount for weekly rentals on my listing',
       ],
     },
     {
@@ -112,6 +114,7 @@ export default {
         'how do I deactivate my listing',
         'how do I reactivate my listing',
         'can I delete a listing with upcoming bookings',
+        'can i pause my listing for a month',
       ],
     },
   ],

@@ -6,7 +6,8 @@ export default {
     {
       id: 'offline',
       heading: 'What works when I’m offline?',
-      text: 'Trips, addresses, phone numbers and conversations that you’ve opened stay readable, and so does all of Help. Open your trip once before you head out. Booking, accepting and cancelling need a connection.',
+      text: 'Trips, addresses, phone numbers and conversations that you’ve opened stay readable, and so does all of Help. Inspections and messages are kept on your phone and sent later. Open your trip once before you head out. Booking, accepting and cancelling need a connection.',
+      covers: ['offline-inspection'],
       asks: [
         'does the app work without internet',
         'there is no reception where I’m going',
@@ -23,6 +24,7 @@ export default {
         'does it work offline',
         'what if I have no service',
         'does the app work without data',
+        'what if i dont have signal at pickup',
       ],
     },
     {
@@ -57,6 +59,7 @@ export default {
         'message stuck on sending',
         'chat failed to send',
         'why is there a clock next to my message',
+        'my message wont send',
       ],
     },
   ],

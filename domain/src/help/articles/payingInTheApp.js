@@ -45,6 +45,7 @@ export default {
         'is it ok to pay the host outside the app',
         'the owner says to skip the app and pay him',
         'can I tip the host in cash',
+        'He texted me saying he’d do it for less if I brought cash. Is that allowed',
       ],
     },
     {
@@ -93,6 +94,8 @@ export default {
         'is Discover accepted',
         'can I use my wife’s card',
         'can I pay half now and half later',
+        'can i use paypal',
+        'do you take prepaid cards',
       ],
     },
     {

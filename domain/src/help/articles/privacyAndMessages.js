@@ -47,6 +47,9 @@ export default {
         'how do I get in contact with the renter',
         'where do I find the owner’s contact info',
         'can I ask the host a question',
+        'how do i contact the host before i book',
+        'id like to speak with the owner first',
+        'can i see it before i book',
       ],
     },
     {
@@ -77,6 +80,7 @@ export default {
         'why can’t I share contact info',
         'my number shows as hidden',
         'why did it block my phone number',
+        'why cant i put my phone # in a message',
       ],
     },
     {
@@ -109,6 +113,7 @@ export default {
         'is my address private',
         'will renters know my last name',
         'do you share my data',
+        'i dont want random ppl knowing where i live',
       ],
     },
     {

@@ -30,12 +30,13 @@ export default {
         'someone is scamming people',
         'a renter threatened me',
         'this seems like a fake listing',
+        'owner was super rude how do i report him',
       ],
     },
     {
       id: 'block',
       heading: 'How do I block someone?',
-      text: 'Choose Block in the conversation’s menu. That ends any open requests between you and stops new messages and requests, except on a trip that’s already booked. To undo it, open Blocked people in Profile.',
+      text: 'Choose Block in the conversation’s menu, and Report there too if they did something wrong. A block ends any open requests between you and stops new messages and requests, except on a trip that’s already booked. To undo it, open Blocked people in Profile.',
       asks: [
         'stop a user from messaging me',
         'someone is harassing or bothering me',

@@ -32,6 +32,7 @@ export default {
         'how do reviews work',
         'do renters get reviewed',
         'I can’t find where to rate the trip',
+        'how do i rate the owner',
       ],
     },
     {
@@ -52,6 +53,7 @@ export default {
         'why isn’t my review showing up',
         'why can’t I see their review',
         'how long until reviews appear',
+        'when will my review show up',
       ],
     },
     {
@@ -74,6 +76,7 @@ export default {
         'can I delete a review I wrote',
         'how do I get an unfair review removed',
         'can I change my rating',
+        'he gave me 2 stars for no reason',
       ],
     },
   ],

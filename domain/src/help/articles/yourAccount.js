@@ -40,6 +40,10 @@ export default {
         'can I register with just an email',
         'how do I sign out',
         'it won’t let me sign in',
+        'my trips are gone after I logged in',
+        'switched phones and lost my account',
+        'i cant log into my account',
+        'got a new phone and my trips are gone',
       ],
     },
     {
@@ -90,6 +94,7 @@ export default {
         'how do I stop the emails',
         'why don’t I get notifications',
         'is there a dark mode',
+        'can i turn off emails',
       ],
     },
     {
@@ -115,6 +120,7 @@ export default {
         'can I delete my account',
         'how do I permanently remove my account',
         'cancel my Towfolk account',
+        'how do i delete my account and data',
       ],
     },
   ],

@@ -27,6 +27,7 @@ export const WEAK_WORDS = createWordSet(`
   alright fine well right able possible mean means question because too sure else whether since
   once both either lot bit little enough plan planning hoping thinking problem cool big
   coming whole supposed keeps looking having along around rather chance able ago
+  taken seems felt
 `);
 
 /** Contractions, and texting spellings that are too far from the word for spelling correction. */
@@ -43,7 +44,7 @@ export const SHORTHAND = new Map(
   theyre=they are, tho=but, thru=through, thx=thanks, til=until, till=until, tmr=tomorrow,
   tmrw=tomorrow, trlr=trailer, txt=text, u=you, ur=your, w=with, wanna=want to, wasnt=was not,
   wat=what, wats=what is, wen=when, whatll=what will, whats=what is, whens=when is, wheres=where is,
-  whos=who is, wk=week, wkend=weekend, elec=electric, yds=yards,
+  whos=who is, wk=week, wud=would, duz=does, wkend=weekend, elec=electric, yds=yards,
   yd=yard, guys=you, ud=you would, itd=it would, wld=would, cud=could, cn=can, hv=have, wht=what,
   wknd=weekend, wks=weeks, wont=will not, wouldnt=would not, wt=weight,
   wut=what, wuts=what is, y=why, ya=you, yall=you, youre=you are, yr=year, yrs=years`

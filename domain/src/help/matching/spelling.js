@@ -9,11 +9,12 @@ const getMaxEdits = ({ length }) => (length < 3 ? 0 : length < 8 ? 1 : 2);
 const removeVowels = (word) => word.replace(/[aeiouy]/g, '');
 
 // Replacing a consonant of a short word usually gives another real word, which is no typo.
-const isPlausibleTypo = (word, known) =>
-  known[0] === word[0] &&
-  (word.length > 6 ||
-    (word.length > 4 && removeVowels(word) === removeVowels(known)) ||
-    [...word].every((letter) => known.includes(letter)));
+function isPlausibleTypo(word, known) {
+  if (known[0] !== word[0]) return false;
+  const strayLetterCount = [...word].filter((letter) => !known.includes(letter)).length;
+  if (word.length > 6) return strayLetterCount <= getMaxEdits(word);
+  return strayLetterCount === 0 || (word.length > 4 && removeVowels(word) === removeVowels(known));
+}
 
 /** A speller that knows `words` and the words of the lexicon and the concepts. */
 export function createSpeller(words) {
@@ -28,7 +29,8 @@ export function createSpeller(words) {
   /** The nearest known word with the same first letter, or else UNKNOWN_WORD. */
   function correctWord(word) {
     if (stems.has(getStem(word))) return word;
-    if (word.endsWith('in') && stems.has(getStem(`${word}g`))) return `${word}g`;
+    const respelled = word.replace(/in$/, 'ing').replace(/z$/, 's');
+    if (stems.has(getStem(respelled))) return respelled;
     let nearest = { word: UNKNOWN_WORD, steps: getMaxEdits(word) + 1 };
     for (const known of wordsByFrequency) {
       if (Math.abs(known.length - word.length) >= nearest.steps) continue;

@@ -6,23 +6,34 @@ import { FILLER_WORDS, NUMBER_WORDS, SHORTHAND, STOP_WORDS, WEAK_WORDS } from '.
 export const UNKNOWN_WORD = '___';
 
 const MAX_PHRASE_LENGTH = 3;
-const THIS_TRAILER = /\b(?:(?:the|that) trailer|this(?: trailer| one| thing| unit)?)\b/g;
-const OWN_TRAILER =
-  /\b(?:my|our) (?:(?:own|old|utility|dump|enclosed|horse|boat|car|cargo|equipment) )?(?:trailers?|hauler|flatbed)\b/g;
+
+/** `[pattern, replacement]`, applied in order to lowercase text. */
+const REWRITES = [
+  // Without its apostrophe, "I'd" would read as "ID".
+  [/\bi['‘’]d\b|\bid(?= (?:like|rather|love)\b)/g, 'i would'],
+  [/[\u0300-\u036f'‘’]/g, ''],
+  [/\be-mail/g, 'email'],
+  [/\d ?[ap]\.?m\b/g, '0 oclock'],
+  [/\d["”]/g, '0 inch '],
+  [/%/g, ' percent '],
+  [/\$/g, ' dollar '],
+  // "A 1500" is a truck.
+  [/\b(a|my) [123]500?\b(?! ?(?:lb|pound|mile))/g, '$1 truck'],
+  [/\b(?:kind|type|sort|style) of /g, ''],
+  // One word, since it marks a host's question.
+  [
+    /\b(?:my|our) (?:(?:own|old|utility|dump|enclosed|horse|boat|car|cargo|equipment) )?(?:trailers?|hauler|flatbed)\b/g,
+    'mytrailer',
+  ],
+  [/\b(?:(?:the|that) trailer|this(?: trailer| one| thing| unit)?)\b/g, 'it'],
+];
 
 /** Lowercase words, with shorthand spelled out and every number as `#`. */
 export function splitWords(text) {
-  const normalized = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\bi['‘’]d\b|\bid(?= (?:like|rather|love)\b)/g, 'i would')
-    .replace(/[\u0300-\u036f'‘’]/g, '')
-    .replace(/\be-mail/g, 'email')
-    .replace(/\d ?[ap]\.?m\b/g, '0 oclock')
-    .replace(/%/g, ' percent ')
-    .replace(/\$/g, ' dollar ')
-    .replace(OWN_TRAILER, 'mytrailer')
-    .replace(THIS_TRAILER, 'it');
+  const normalized = REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.normalize('NFKD').toLowerCase(),
+  );
   return (normalized.match(/\bb4\b|___|[a-z]+|\d+(?:[.,:]\d+)*/g) ?? []).flatMap((word) => {
     const isNumber = NUMBER_WORDS.has(word) || (/^\d/.test(word) && word !== '1099');
     return isNumber ? '#' : (SHORTHAND.get(word) ?? word);

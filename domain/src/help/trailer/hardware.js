@@ -61,22 +61,32 @@ export function describeTowNeeds({ listing }) {
   };
 }
 
+const listEquipment = (listing) => [
+  ...describeSpecs(listing).map(({ label, text }) => `${label}: ${text}`),
+  ...listing.gear.map((id) => `${GEAR[id]}: Included`),
+];
+
+export function describeLoadingAids({ listing, passage }) {
+  const items = listEquipment(listing).join('; ');
+  return prependToPassage(items && `Listed for this trailer: ${items}.`, passage);
+}
+
 export function describeEquipment({ listing, tokens }) {
-  const items = [
-    ...describeSpecs(listing).map(({ label, text }) => `${label}: ${text}`),
-    ...listing.gear.map((id) => `${GEAR[id]}: Included`),
-  ];
+  const items = listEquipment(listing);
   const askedStems = tokens
     .filter(({ term, parent }) => (parent ?? term) === '~accessory')
     .flatMap(({ stems }) => stems);
   const isAsked = ({ role, stems }) => role === 'content' && askedStems.includes(stems.at(-1));
   const askedItems = items.filter((item) => tokenizeText(item).some(isAsked));
   const { noun } = TRAILER_TYPES[listing.type];
+  const quotation = quoteSentences('The host writes', listing.description, isAsked);
+  const isUnlisted = askedStems.length > 0 && askedItems.length === 0 && !quotation;
   return {
     text: joinSentences(
-      quoteSentences('The host writes', listing.description, isAsked),
+      isUnlisted && 'I don’t see that in the listing.',
+      quotation,
       items.length
-        ? `This is all that’s listed for this ${noun}. If something isn’t here, don’t count on it without asking the host.`
+        ? `This is what’s listed for this ${noun}. Ask the host about anything else.`
         : describeUnlisted(`any features or gear for this ${noun}`),
     ),
     points: [...new Set([...askedItems, ...items])],

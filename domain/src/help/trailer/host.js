@@ -1,4 +1,4 @@
-import { formatCount, formatMonth } from '../../format/index.js';
+import { formatCount, formatMonth, formatPounds } from '../../format/index.js';
 import {
   describeUnlisted,
   joinSentences,
@@ -10,7 +10,8 @@ import {
 const formatRating = ({ ratingAvg, ratingCount }) =>
   `${ratingAvg.toFixed(1)} out of 5, from ${formatCount(ratingCount, 'review')}`;
 
-export function describeHost({ listing: { owner } }) {
+export function describeHost({ listing }) {
+  const { owner } = listing;
   if (!owner) return null;
   return {
     text: `It belongs to ${owner.name}, whom you can reach with Message owner on the trailer’s page.`,
@@ -19,6 +20,7 @@ export function describeHost({ listing: { owner } }) {
       owner.ratingCount ? `Rated ${formatRating(owner)}` : 'No reviews yet',
       owner.tripCount && formatCount(owner.tripCount, 'completed trip'),
       owner.createdAt && `Joined in ${formatMonth(owner.createdAt)}`,
+      listing.ratingCount && `This trailer is rated ${formatRating(listing)}`,
     ].filter(Boolean),
   };
 }
@@ -28,18 +30,26 @@ export const describeRatings = ({ listing }) => ({
     listing.ratingCount
       ? `Renters rate this trailer ${formatRating(listing)}, which you can read on its page.`
       : 'This trailer has no reviews yet.',
-    listing.owner?.ratingCount && `Its host is rated ${formatRating(listing.owner)}.`,
+    listing.owner?.ratingCount &&
+      `Its host, ${listing.owner.name}, is rated ${formatRating(listing.owner)}.`,
   ),
 });
 
-export function describeRules({ listing: { rules, specs } }) {
+export function describeRules({ listing: { rules, specs, capacityLb }, tokens }) {
   const points = splitLines(rules);
   if (specs.saltWater != null) {
     points.push(specs.saltWater ? 'Salt water allowed.' : 'No salt water.');
   }
-  return points.length
-    ? { text: 'These are the host’s rules. For anything else, message them.', points }
-    : { text: describeUnlisted('any rules') };
+  const namesCargo = tokens.some(({ parent }) => parent === '~cargo');
+  return {
+    text: joinSentences(
+      namesCargo && `It carries up to ${formatPounds(capacityLb)}.`,
+      points.length
+        ? 'These are the host’s rules. For anything else, message them.'
+        : describeUnlisted('any rules'),
+    ),
+    points,
+  };
 }
 
 export const describeTravelRules = ({ listing, passage }) =>

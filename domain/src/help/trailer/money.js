@@ -11,6 +11,10 @@ import { figures } from '../figures.js';
 import { readDayCount } from './quantities.js';
 import { joinSentences, prependToPassage } from './wording.js';
 
+// "How much a day" asks for the rate, not for a one-day trip.
+const readAskedDays = (question) =>
+  readDayCount(question.replace(/(for )?\ba day\b/gi, (match, prefix) => (prefix ? match : '')));
+
 /** The tier that the question names, or else the least that the host allows. */
 function chooseCoverageTier({ listing: { minCoverageTier }, question }) {
   const asksForCoverage = /\b(with|including|plus) (the )?(insurance|coverage)/i.test(question);
@@ -20,7 +24,7 @@ function chooseCoverageTier({ listing: { minCoverageTier }, question }) {
 }
 
 /** The price of the days in the question, else of the chosen dates, else of the shortest trip. */
-function quoteTrip(context, askedDays = readDayCount(context.question)) {
+function quoteTrip(context, askedDays = readAskedDays(context.question)) {
   const { listing, dates } = context;
   const requestedDays = askedDays ?? (dates ? countTripDays(dates) : listing.minDays);
   const days = Math.min(MAX_TRIP_DAYS, Math.max(listing.minDays, requestedDays));
@@ -73,7 +77,7 @@ export function describeDiscounts(context) {
       ? 'You always get the cheapest mix of this host’s prices.'
       : 'This host has no week or month price.';
   return {
-    text: joinSentences('Towfolk has no promo codes or bargaining.', longerTrips, text),
+    text: joinSentences(text, longerTrips, 'Towfolk has no promo codes or bargaining.'),
     points,
   };
 }
@@ -116,8 +120,8 @@ export function describeRefund(context) {
 }
 
 export function describeCoverageCost({ listing, dates, question, passage }) {
-  const days = readDayCount(question) ?? (dates && countTripDays(dates));
-  if (!days || days === 1) return null;
+  const days = readAskedDays(question) ?? (dates && countTripDays(dates));
+  if (!days) return null;
   const formatCost = (coverageTier) =>
     formatPrice(priceTrip({ ...listing, days, coverageTier }).coverageCents);
   const sentence = `For ${formatCount(days, 'day')}, Standard is ${formatCost('standard')} and Premium is ${formatCost('premium')}.`;

@@ -11,6 +11,7 @@ const AMOUNT_WORDS = new Map([
   ...Object.entries({ a: 1, one: 1, single: 1, couple: 2, twenty: 20, thirty: 30 }),
 ]);
 const AMOUNT = `\\d{1,6}(?:\\.\\d{1,2})?|${[...AMOUNT_WORDS.keys()].join('|')}`;
+const TRUCK_CLASS = /\b(?:3\/4[ -]?ton|[\w/]+[ -]ton (?:truck|pickup|dually|van))\b/gi;
 const WEEKDAY = '\\b(sun|mon|tue|wed|thu|fri|sat)(?:s|r|rs|nes|ur)?(?:day)?\\b';
 const WEEKDAY_RANGE = new RegExp(
   `${WEEKDAY}.{0,20}?(?:-|\\b(?:to|thru|through|till?|until|back|return|drop)\\b).{0,12}?${WEEKDAY}`,
@@ -62,7 +63,7 @@ export function readDayCount(question) {
 /** The weight that `question` names ("2 tons", "7k", "5,000 lbs"), in pounds, or null. */
 export function readWeightLb(question) {
   const units = { 'lbs?|pounds?': 1, 'tons?': TON_LB, k: 1000, 'kgs?|kilos?': KILOGRAM_LB };
-  return findLargest(readAmounts(question, units).map(Math.round));
+  return findLargest(readAmounts(question.replace(TRUCK_CLASS, ''), units).map(Math.round));
 }
 
 export const readLengthFt = (question) =>

@@ -1,8 +1,11 @@
-import { formatCount, formatDayRange, formatTime } from '../../format/index.js';
+import { listDays } from '../../dates/index.js';
+import { formatCount, formatDay, formatDayRange, formatTime } from '../../format/index.js';
 import { findStayProblem, MAX_TRIP_DAYS } from '../../trips/index.js';
 import { figures } from '../figures.js';
 import { readDayCount } from './quantities.js';
 import { joinSentences } from './wording.js';
+
+const PREVIEW_DAYS = 14;
 
 function judgeDayCount(days, minDays) {
   const trip = `A trip of ${formatCount(days, 'day')}`;
@@ -27,10 +30,19 @@ function judgeDates({ listing: { today, minDays }, dates, blocked }) {
   return problem ? `${subject} won’t work. ${problem.message}` : `${subject} are free.`;
 }
 
+function describeTakenDays({ listing, blocked }) {
+  const takenDays = listDays(listing.today, PREVIEW_DAYS).filter((day) => blocked[day]);
+  const period = `the next ${PREVIEW_DAYS} days`;
+  if (takenDays.length === 0) return `It’s open on each of ${period}.`;
+  if (takenDays.length === PREVIEW_DAYS) return `It’s taken for all of ${period}.`;
+  return `In ${period}, it’s taken on ${takenDays.map(formatDay).join('; ')}.`;
+}
+
 export const describeAvailability = (context) => ({
   text: joinSentences(
     context.dates && context.blocked && judgeDates(context),
-    'See the calendar under Availability on this trailer’s page. You can request any days that it lets you pick, from today on.',
+    context.blocked && describeTakenDays(context),
+    'See the calendar under Availability on this trailer’s page. You can request any days that it lets you pick.',
   ),
 });
 

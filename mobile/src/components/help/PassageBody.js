@@ -3,7 +3,7 @@ import { makeStyles, radius, space, typography } from '../../theme';
 import { Column, Illustration, Row, Text } from '../ui';
 
 function List({ items, markerFor }) {
-  if (!items) return null;
+  if (!items?.length) return null;
   return (
     <Column gap="sm" role="list">
       {items.map((item, index) => (
