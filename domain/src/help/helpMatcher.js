@@ -4,7 +4,7 @@ import { OUT_OF_SCOPE_QUESTIONS } from './outOfScope.js';
 
 const STEPS_PER_SLICE = 50;
 // In log-odds. Out-of-scope questions are too varied for their examples to score as well as others.
-const BIASES = { outOfScope: 1.2, likelyInContext: 1.4, unlikelyInContext: -0.7 };
+const BIASES = { outOfScope: 1.4, likelyInContext: 1.4, unlikelyInContext: -0.9 };
 
 /** Competes with the passages, and is never shown. */
 export const OUT_OF_SCOPE = { asks: OUT_OF_SCOPE_QUESTIONS };

@@ -26,6 +26,8 @@ describe('a question on a trailer’s page', () => {
     ['can it carry 2 tons', '4,000 lb is within its capacity'],
     ['can it carry 8,500 lbs', '1,500 lb too heavy'],
     ['will my 20 ft truck fit', '20 ft is longer than its 18 ft'],
+    ['how much gravel can it take', 'about 2.3 yards'],
+    ['does it have a tarp', 'I don’t see that in the listing'],
     ['can i haul concrete', '“No concrete.”'],
     ['can i leave the state', '“Stay in Texas.”'],
     ['How much for 3 days?', '$40 a day. A trip of 3 days comes to $207.00'],
@@ -63,6 +65,7 @@ describe('a question on a trailer’s page', () => {
   test.each([
     ['What’s my total?', {}, 'comes to $207.00'],
     ['What’s my total?', { taxRate: TAX_RATE }, 'comes to $219.00'],
+    ['how much a day', {}, 'Your trip of 3 days'],
     ['how much for a week', { weekPriceCents: 200_00 }, '7 days comes to $395.00'],
     ['If I cancel the day before, how much do I get back?', {}, '$147.00 back'],
     ['what if i cancel 1 day before', { taxRate: TAX_RATE }, '$153.00 back'],
@@ -125,6 +128,8 @@ test.each([
   ['a month', 30],
   ['Friday to Monday', 3],
   ['fri-sun', 2],
+  ['from the 5th to the 8th', 3],
+  ['March 12-16', 4],
   ['the weekend', 2],
   ['my total', null],
 ])('readDayCount reads "%s" as %s', (text, expected) => {
@@ -138,6 +143,7 @@ test.each([
   ['5,500lbs', 5500],
   ['7k', 7000],
   ['a car', null],
+  ['my 3/4 ton truck', null],
 ])('readWeightLb reads "%s" as %s', (text, expected) => {
   expect(readWeightLb(text)).toBe(expected);
 });

@@ -49,6 +49,7 @@ export default {
         'got in a minor crash',
         'what should i do if im in a crash',
         'lady backed into the trailer in the lowes parking lot',
+        'someone rear ended the trailer',
       ],
     },
     {
@@ -101,6 +102,7 @@ export default {
         'can I change the tire myself',
         'i blew a tire what do i do',
         'One of the tires is losing air and I’m 100 miles from the owner',
+        'what if i get a flat with it',
       ],
     },
     {
@@ -134,6 +136,7 @@ export default {
         'am I covered if it’s stolen',
         'who pays if it’s stolen',
         'what if someone steals it while i have it',
+        'the trailer got stolen what now',
       ],
     },
   ],

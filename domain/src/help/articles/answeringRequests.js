@@ -41,6 +41,7 @@ export default {
         'how do I turn down a booking',
         'can i deny a request if i dont like the renter',
         'dont want to rent to this one guy, do i have to',
+        'how long do i have to respond to a request',
       ],
     },
     {
@@ -82,6 +83,9 @@ export default {
         'I double booked my trailer',
         'owner here, I need to cancel',
         'what happens if i cancel as the host',
+        'my trailer is damaged and there’s an upcoming booking',
+        'I sold my trailer but it’s booked',
+        'my trailer is broken and someone has it booked',
       ],
     },
   ],

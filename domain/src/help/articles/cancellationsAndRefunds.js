@@ -79,6 +79,15 @@ export default {
         'Not 100% sure the sale will go through. If it doesn’t can I get out of the booking',
         'whats the cancellation policy on this one',
         'what happens if i just dont show up',
+        'do i get all my money back if i cancel a week before',
+        'do I get a refund if it rains',
+        'is it free to cancel',
+        'what if I need to cancel',
+        'can I cancel anytime',
+        'if I cancel a week out is there a penalty',
+        'if i cancel 24 hrs before what happens',
+        'do i get charged for cancelling',
+        'do i get the service fee back if i cancel',
       ],
     },
     {
@@ -149,6 +158,7 @@ export default {
         'why did the host cancel my booking',
         'owner bailed on me',
         'the guy cancelled on me the morning of',
+        'what happens if the host cancels last minute',
       ],
     },
     {
@@ -192,6 +202,8 @@ export default {
         'after I cancel how long until the money comes back',
         'how long for the money to come back after i cancel',
         'Canceled on the 3rd, it’s now the 9th, and I still don’t see anything on my card',
+        'how long do refunds usually take',
+        'still no refund',
       ],
     },
     {

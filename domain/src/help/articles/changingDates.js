@@ -54,6 +54,8 @@ export default {
         'I meant to book the following week',
         'how do i reschedule',
         'oops booked the 12th meant the 21st',
+        'can i change my pickup date',
+        'can i move my trip back 2 days',
       ],
     },
     {
@@ -99,6 +101,8 @@ export default {
         'can I extend from the app',
         'can i add a couple more days to my rental',
         'concrete guy rescheduled so i need the trailer 2 more days',
+        'what if i need the trailer longer',
+        'can i extend if the job runs over',
       ],
     },
     {
@@ -131,6 +135,7 @@ export default {
         'what if I don’t use all my days',
         'booked 3 days and only need 2',
         'if i bring it back early do i get money back',
+        'can i end my trip early',
       ],
     },
   ],

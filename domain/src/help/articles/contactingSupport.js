@@ -58,6 +58,7 @@ export default {
         'I’d rather talk to a human',
         'is there a phone number for help',
         'ive asked 3 times just give me a person',
+        'how can i reach a human',
       ],
     },
     {
@@ -79,6 +80,10 @@ export default {
         'can I get help on weekends',
         'how fast does support respond',
         'is anyone available at night',
+        'are you open now',
+        'are you open today',
+        'when are you open',
+        'are you guys open right now',
       ],
     },
   ],

@@ -42,6 +42,7 @@ export default {
         'card declined what do I do',
         'my bank says it’s fine but the card fails',
         'says my zip doesnt match my card',
+        'my card keeps getting rejected',
       ],
     },
     {

@@ -48,6 +48,8 @@ export default {
         'tips for driving with a trailer',
         'can I tow in high winds',
         'I’m new to towing',
+        'how fast should i go with a trailer',
+        'does it pull straight at highway speeds',
       ],
     },
     {
@@ -94,6 +96,7 @@ export default {
         'is it hard to back up',
         'any tips on backing a trailer into a tight spot',
         'how do you back a trailer',
+        'how do i not jackknife when backing up',
       ],
     },
     {

@@ -87,6 +87,7 @@ export default {
         'does the price include landfill fees',
         'can I return it full',
         'do i have to empty the dump trailer myself',
+        'does this include dump fees',
       ],
     },
     {

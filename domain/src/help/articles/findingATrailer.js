@@ -51,6 +51,10 @@ export default {
         'are you available in ___',
         'is this available in michigan',
         'any dump trailers near fort worth',
+        'how do i search in another city',
+        'where can I find a trailer',
+        'do you have trailers in Denver',
+        'is there one closer',
       ],
     },
     {
@@ -117,6 +121,11 @@ export default {
         'which trailer for moving a piano',
         'what kind of trailer do i need to move a car',
         'got a pile of old fence boards to get rid of, what should i rent',
+        'what size trailer for 2 atvs',
+        'what’s the best trailer for moving',
+        'what trailer can haul a car',
+        'which trailer for a dump run',
+        'i need to haul a skid steer what do i rent',
       ],
     },
     {
@@ -161,6 +170,9 @@ export default {
         'how do I save a listing',
         'can I bookmark this',
         'where are my saved trailers',
+        'is there a favorites list',
+        'can I make a wishlist',
+        'is there a wishlist',
       ],
     },
     {

@@ -90,6 +90,7 @@ export default {
         'only one side lights up',
         'the lights stopped working while driving',
         'no brake lights after hooking up',
+        'my trailer lights are flickering',
       ],
     },
     {
@@ -112,6 +113,7 @@ export default {
         'how do I disconnect the trailer',
         'how do I take it off the hitch',
         'it’s stuck on the ball',
+        'how do i unhook',
       ],
     },
   ],

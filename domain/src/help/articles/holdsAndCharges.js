@@ -60,6 +60,9 @@ export default {
         'does it take the money as soon as I hit request',
         'when does the charge go through',
         'My bank app shows 186 dollars gone but the owner hasn’t said yes yet. What gives',
+        'why is there a hold on my card',
+        'will i get charged right away if i request',
+        'i have two pending charges from you',
       ],
     },
     {
@@ -131,6 +134,7 @@ export default {
         'what is your deposit policy',
         'do y’all require a deposit',
         'deposit amount',
+        'do i need to put anything down',
       ],
     },
     {
@@ -171,6 +175,7 @@ export default {
         'where are my invoices',
         'need a receipt for my expense report',
         'can i see my old receipts',
+        'can i get an itemized invoice',
       ],
     },
   ],

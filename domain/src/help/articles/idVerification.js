@@ -40,6 +40,11 @@ export default {
         'are owners verified',
         'why do i have to send a selfie',
         'who sees my drivers license',
+        'can I check the renter’s ID',
+        'do renters have to show ID',
+        'how are renters screened',
+        'do I need an ID to sign up',
+        'can i check a renters license before handing over my trailer',
       ],
     },
     {
@@ -83,6 +88,9 @@ export default {
         'my ID has been under review for hours',
         'how long does it take to verify my license',
         'need the trailer tomorrow and my id is still being reviewed',
+        'what kind of id do you need',
+        'do i need a drivers license to sign up',
+        'how come my verification is taking so long',
       ],
     },
     {
@@ -110,6 +118,9 @@ export default {
         'my ID photo was too blurry',
         'my ID got declined, what now',
         'tried 3 times and it keeps kicking back my license',
+        'it couldn’t verify my identity',
+        'I failed the ID check',
+        'it says it couldnt verify me',
       ],
     },
     {

@@ -52,6 +52,8 @@ export default {
         'what happens if i return it a few hours late',
         'traffic is horrible theres no way im making it back by 5',
         'is there a late fee on this',
+        'whats the penalty for bringing it back late',
+        'im running late to drop off',
       ],
     },
     {
@@ -85,6 +87,10 @@ export default {
         'guy has had my trailer 3 days past the return date',
         'what do i do if the renter doesnt bring it back',
         'It’s been 2 days, renter’s phone goes to voicemail and I don’t have my trailer',
+        'my renter is a few hours late',
+        'the renter is overdue',
+        'renter hasn’t shown up with my trailer',
+        'renter is 3 hours late what do i do',
       ],
     },
     {

@@ -63,6 +63,8 @@ export default {
         'what photos do I need for my listing',
         'how do i rent out my own trailer',
         'retired and have a gooseneck i barely use, how do i get it on here',
+        'how do i put my trailer on the app',
+        'what do i need to become a host',
       ],
     },
     {
@@ -107,6 +109,7 @@ export default {
         'do I get the full daily price',
         'how much do u charge to list',
         'if i list at 80 a day how much do i actually get',
+        'what does towfolk take from each booking',
       ],
     },
     {
@@ -139,6 +142,9 @@ export default {
         'what do similar trailers rent for',
         'can I pick my own rate',
         'can i set my own prices',
+        'what do people usually earn',
+        'how much does the average host make',
+        'how much do people make on here',
       ],
     },
     {
@@ -165,6 +171,7 @@ export default {
         'my trailers vanished after I changed my name',
         'my listing wont go live',
         'i published my trailer but its not in search',
+        'why cant people see my listing',
       ],
     },
     {

@@ -35,6 +35,7 @@ export default {
         'I only want to rent it out on weekdays',
         'can I still use my own trailer',
         'how do i black out some dates',
+        'can i block off days i need my trailer',
       ],
     },
     {
@@ -79,6 +80,7 @@ export default {
         'can I set a minimum number of days',
         'I moved, how do I change my trailer’s address',
         'can i offer a discount for weekly rentals on my listing',
+        'how do i change my minimum days',
       ],
     },
     {
@@ -115,6 +117,7 @@ export default {
         'how do I reactivate my listing',
         'can I delete a listing with upcoming bookings',
         'can i pause my listing for a month',
+        'how do i take my listing down temporarily',
       ],
     },
   ],

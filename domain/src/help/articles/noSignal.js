@@ -31,6 +31,7 @@ export default {
       id: 'offline-inspection',
       heading: 'Can I do an inspection with no signal?',
       text: 'Yes, at pickup and at return. Take the photos and confirm as usual. Everything is kept on your phone, even if the app closes, and is sent when Towfolk is open and back online. If you both record one, they’re joined and you each confirm the result.',
+      covers: ['offline'],
       asks: [
         'my photos won’t upload',
         'will I lose my pictures if the connection drops',

@@ -46,6 +46,7 @@ export default {
         'the owner says to skip the app and pay him',
         'can I tip the host in cash',
         'He texted me saying he’d do it for less if I brought cash. Is that allowed',
+        'the owner asked me to pay with venmo',
       ],
     },
     {
@@ -96,6 +97,10 @@ export default {
         'can I pay half now and half later',
         'can i use paypal',
         'do you take prepaid cards',
+        'can i pay with apple pay',
+        'do you accept Visa',
+        'debit card ok',
+        'can i pay by debit',
       ],
     },
     {
@@ -133,6 +138,7 @@ export default {
         'can I store more than one card',
         'do you save my credit card',
         'switch the card on my account',
+        'how do i update my payment info',
       ],
     },
   ],

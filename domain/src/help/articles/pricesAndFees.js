@@ -14,7 +14,7 @@ export default {
   passages: [
     {
       id: 'price',
-      heading: 'How is my total worked out?',
+      heading: 'What does a rental cost?',
       text: `You see every line before you pay. For example, ${figures.exampleDays} at ${figures.exampleDayPrice} with Premium and no tax is ${figures.exampleSubtotal} + ${figures.exampleCoverage} + ${figures.exampleFee} = ${figures.exampleTotal}.`,
       points: [
         'Rent: the host’s day price times the days, or less with a week or month price',
@@ -169,6 +169,21 @@ export default {
         'whats 3 days gonna cost with tax',
         'how much for 1 week',
         'how much would it cost me from the 5th to the 8th',
+        'how is my total worked out',
+        'how much for 4 days total',
+        'whats it cost for two weeks',
+        'price w insurance',
+        'how much for Friday and Saturday',
+        'how much is the rental',
+        'what’s the cost for just a day',
+        'what’s the price for my dates',
+        'what does 3 days come to with coverage',
+        'how much am I paying',
+        'how much is it for 2 nights',
+        'what’s the weekly cost with fees',
+        'what will i pay in total for those dates',
+        'how much would three weeks run',
+        'why’s the total so much more than the day rate',
       ],
     },
     {
@@ -312,6 +327,11 @@ export default {
         'does he give discounts for longer rentals',
         'id need it about 3 weeks, can he do better than the daily rate',
         'is there a monthly discount',
+        'is there a weekly discount',
+        'is there a cheaper rate for a week',
+        'any off season pricing',
+        'can I get it cheaper for a longer time',
+        'can i get it any cheaper',
       ],
     },
     {

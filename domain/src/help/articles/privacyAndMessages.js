@@ -50,6 +50,10 @@ export default {
         'how do i contact the host before i book',
         'id like to speak with the owner first',
         'can i see it before i book',
+        'can I ask him myself',
+        'I need to ask the owner about it',
+        'can I get the owner’s contact',
+        'how do i ask the owner about it',
       ],
     },
     {
@@ -81,6 +85,7 @@ export default {
         'my number shows as hidden',
         'why did it block my phone number',
         'why cant i put my phone # in a message',
+        'why is the owners phone number hidden',
       ],
     },
     {
@@ -114,6 +119,7 @@ export default {
         'will renters know my last name',
         'do you share my data',
         'i dont want random ppl knowing where i live',
+        'when does the renter get my address',
       ],
     },
     {

@@ -57,6 +57,7 @@ export default {
         'how do I unblock someone',
         'this person keeps harassing me',
         'can I block someone',
+        'can i block a renter',
       ],
     },
     {
@@ -78,6 +79,7 @@ export default {
         'why was my account suspended',
         'my account got banned, why',
         'how do I appeal a ban',
+        'why cant i book anything, it says suspended',
       ],
     },
   ],

@@ -33,6 +33,7 @@ export default {
         'do renters get reviewed',
         'I can’t find where to rate the trip',
         'how do i rate the owner',
+        'can i leave a review for a renter',
       ],
     },
     {
@@ -77,6 +78,7 @@ export default {
         'how do I get an unfair review removed',
         'can I change my rating',
         'he gave me 2 stars for no reason',
+        'can i change a review after posting',
       ],
     },
   ],

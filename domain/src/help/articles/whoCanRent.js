@@ -84,12 +84,13 @@ export default {
         'do I have to be a certain age',
         'can a 20 yr old rent a trailer',
         'im in college (19) can i even rent',
+        'whats the youngest you can be to rent',
       ],
     },
     {
       id: 'license',
       heading: 'Do I need a special license or a CDL?',
-      text: 'A regular driver’s license is enough for most trailers. A CDL is generally needed for commercial use when the vehicle’s and trailer’s ratings add up to over 26,000 lb and the trailer’s is over 10,000 lb. The law varies by state, and some states ask for another class or a permit, so check with your DMV.',
+      text: 'You need a valid driver’s license to tow, and a regular one is enough for most trailers. A CDL is generally needed for commercial use when the vehicle’s and trailer’s ratings add up to over 26,000 lb and the trailer’s is over 10,000 lb. The law varies by state, and some states ask for another class or a permit, so check with your DMV.',
       asks: [
         'do I need a CDL',
         'can I pull this with a regular license',
@@ -125,6 +126,8 @@ export default {
         'does this require a commercial license',
         'is a cdl needed for the big trailers',
         'with my f350 would this put me over the cdl limit',
+        'do i need a special license for a gooseneck',
+        'do i need anything special license wise',
       ],
     },
     {
@@ -168,6 +171,8 @@ export default {
         'can someone else tow it if I book it',
         'who is allowed to drive',
         'can my dad tow it instead of me',
+        'can my husband pick it up if i book it',
+        'can my friend pick it up with his truck',
       ],
     },
     {
@@ -238,6 +243,13 @@ export default {
         'can i take a rental out of state',
         'my sons college is 3 states away, is that ok',
         'we’d be putting about 900 miles on it',
+        'can i go to florida with it',
+        'can I take it to the mountains in another state',
+        'does the owner allow out of state',
+        'is there a mileage fee on this one',
+        'how many miles do I get a day',
+        'can i take it 400 miles',
+        'allowed out of state',
       ],
     },
     {
@@ -290,6 +302,10 @@ export default {
         'what if I go through a toll',
         'who pays a ticket',
         'what if i get a ticket while towing',
+        'does it have a tag on it',
+        'does it have a valid plate',
+        'is it licensed and registered',
+        'does it have a tag',
       ],
     },
     {

@@ -44,6 +44,7 @@ export default {
         'switched phones and lost my account',
         'i cant log into my account',
         'got a new phone and my trips are gone',
+        'can i use facebook to log in',
       ],
     },
     {
@@ -70,6 +71,7 @@ export default {
         'how do I edit my profile',
         'my name is wrong on my account',
         'I changed my number',
+        'how do i update my phone number',
       ],
     },
     {
@@ -121,6 +123,7 @@ export default {
         'how do I permanently remove my account',
         'cancel my Towfolk account',
         'how do i delete my account and data',
+        'remove my account pls',
       ],
     },
   ],

@@ -6,7 +6,7 @@ import { splitWords, tokenizeWords, UNKNOWN_WORD } from './tokens.js';
 export const MAX_QUESTION_LENGTH = 500;
 
 // Fitted by softmax regression on questions that were not yet among the examples.
-const SIGNAL_WEIGHTS = { likelihood: 1, similarity: 10, coverage: 2.7, frequency: 1.45 };
+const SIGNAL_WEIGHTS = { likelihood: 1.2, similarity: 9, coverage: 2.8, frequency: 1.55 };
 
 const getBody = ({ text = '', steps = [], points = [] }) => [text, ...steps, ...points].join(' ');
 

@@ -27,7 +27,7 @@ export const WEAK_WORDS = createWordSet(`
   alright fine well right able possible mean means question because too sure else whether since
   once both either lot bit little enough plan planning hoping thinking problem cool big
   coming whole supposed keeps looking having along around rather chance able ago
-  taken seems felt
+  taken seems felt people
 `);
 
 /** Contractions, and texting spellings that are too far from the word for spelling correction. */

@@ -52,7 +52,7 @@ export function describeTowNeeds({ listing }) {
     text: 'That depends on your vehicle’s tow rating, which is in its manual. Add your vehicle in Profile, and this trailer’s page checks it for you. You need:',
     points: [
       emptyWeightLb
-        ? `A tow rating of ${formatPounds(emptyWeightLb)} plus your load, or ${formatPounds(emptyWeightLb + capacityLb)} with the trailer full`
+        ? `A tow rating of ${formatPounds(emptyWeightLb)} plus your load, or ${formatPounds(emptyWeightLb + capacityLb)} with its full ${formatPounds(capacityLb)} of cargo`
         : `A tow rating for your load, up to ${formatPounds(capacityLb)}, plus the trailer’s empty weight, which the host hasn’t listed`,
       `A ${HITCHES[hitch].toLowerCase()} hitch`,
       plug && `A socket for its ${PLUGS[plug]} plug`,

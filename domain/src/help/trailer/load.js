@@ -3,6 +3,9 @@ import { formatCount, formatFeet, formatPounds } from '../../format/index.js';
 import { readCubicYards, readLengthFt, readWeightLb } from './quantities.js';
 import { describeUnlisted, joinSentences, quoteRules } from './wording.js';
 
+const DENSE_MATERIAL = /\b(gravel|(top)?soil|sand|rock|stone|concrete|dirt(?! ?bike))/i;
+const DENSE_YARD_LB = 3000;
+
 /** The length, the width and the type's own numeric specs, with those that the host left out. */
 function listMeasurements(listing) {
   const stated = new Map(describeSpecs(listing).map(({ id, text }) => [id, text]));
@@ -43,6 +46,12 @@ function judgeVolume({ listing: { specs }, question }) {
   return isTooMuch && `${formatCount(yards, 'yard')} is more than its box holds.`;
 }
 
+function describeDenseLoad({ listing: { capacityLb }, question }) {
+  if (!DENSE_MATERIAL.test(question)) return null;
+  const yards = Math.floor((10 * capacityLb) / DENSE_YARD_LB) / 10;
+  return `Gravel or soil can weigh ${formatPounds(DENSE_YARD_LB)} a cubic yard, so that weight is reached at about ${formatCount(yards, 'yard')}.`;
+}
+
 export function describeCapacity(context) {
   const { listing, tokens } = context;
   const cargoTerms = tokens.filter(({ parent }) => parent === '~cargo').map(({ term }) => term);
@@ -52,7 +61,7 @@ export function describeCapacity(context) {
       judgeLength(context),
       judgeVolume(context),
       `It carries up to ${formatPounds(listing.capacityLb)} of cargo, as long as your vehicle can tow that plus the trailer.`,
-      cargoTerms.includes('~material') && 'A cubic yard of gravel or soil can weigh 3,000 lb.',
+      describeDenseLoad(context),
       quoteRules(listing, cargoTerms),
     ),
     points: listMeasurements(listing),

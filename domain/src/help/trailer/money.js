@@ -110,7 +110,7 @@ export function describeRefund(context) {
   const keptTaxCents = calculateTaxCents(keptCents, context.listing.taxRate);
   const lateRefundCents = quote.totalCents - keptCents - keptTaxCents;
   return {
-    text: `${quote.summary}, ${describeQuotedCoverage(quote, context.listing)}. If you book it, then tap Cancel on the trip:`,
+    text: `${quote.summary}, ${describeQuotedCoverage(quote, context.listing)}. If you book it and then cancel from the trip’s page:`,
     points: [
       `More than ${figures.freeCancelTime} before pickup, you get all ${formatMoney(quote.totalCents)} back.`,
       `Within ${figures.freeCancelTime}, such as the day before, you get ${formatMoney(lateRefundCents)} back.`,

@@ -17,6 +17,9 @@ const WEEKDAY_RANGE = new RegExp(
   `${WEEKDAY}.{0,20}?(?:-|\\b(?:to|thru|through|till?|until|back|return|drop)\\b).{0,12}?${WEEKDAY}`,
 );
 
+const DAY_OF_MONTH_RANGE =
+  /\b(?:the|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*) (\d\d?)(?:st|nd|rd|th)? ?(?:-|to|thru|through|until) ?(?:the )?(\d\d?)/i;
+
 const normalizeAmounts = (question) =>
   question
     .toLowerCase()
@@ -57,6 +60,8 @@ export function readDayCount(question) {
     const [first, last] = range.slice(1).map(findWeekdayIndex);
     return (last - first + WEEK_DAYS) % WEEK_DAYS || WEEK_DAYS;
   }
+  const [, firstDay, lastDay] = question.match(DAY_OF_MONTH_RANGE) ?? [];
+  if (lastDay - firstDay > 0) return lastDay - firstDay;
   return /\b(?:weekend|wknd)\b/i.test(question) ? WEEKEND_DAYS : null;
 }
 
