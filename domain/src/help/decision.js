@@ -1,6 +1,6 @@
 import { OUT_OF_SCOPE } from './helpMatcher.js';
 
-const MIN_ANSWER_CONFIDENCE = 0.71;
+const MIN_ANSWER_CONFIDENCE = 0.7;
 const LOW_COVERAGE = 0.42;
 const LOW_SIMILARITY = 0.3;
 const MIN_CANDIDATE_CONFIDENCE = 0.2;

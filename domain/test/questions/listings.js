@@ -26,6 +26,7 @@ export function buildListing({ type = 'utility', ...fields } = {}) {
     gear: ['straps', 'spare_tire'],
     specs: Object.fromEntries(specsOf(type).map((spec) => [spec.id, SPEC_VALUES[spec.kind](spec)])),
     dayPriceCents: 40_00,
+    taxRate: null,
     minDays: 1,
     minCoverageTier: 'none',
     handoverTime: '09:00',

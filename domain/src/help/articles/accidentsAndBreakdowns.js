@@ -103,6 +103,9 @@ export default {
         'i blew a tire what do i do',
         'One of the tires is losing air and I’m 100 miles from the owner',
         'what if i get a flat with it',
+        'I have a flat',
+        'it has a flat',
+        'what do I do about a flat',
       ],
     },
     {

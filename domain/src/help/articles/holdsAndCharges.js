@@ -176,6 +176,8 @@ export default {
         'need a receipt for my expense report',
         'can i see my old receipts',
         'can i get an itemized invoice',
+        'receipt',
+        'how do I find the receipt for my trip',
       ],
     },
   ],

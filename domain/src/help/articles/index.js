@@ -1,5 +1,6 @@
 import accidentsAndBreakdowns from './accidentsAndBreakdowns.js';
 import answeringRequests from './answeringRequests.js';
+import beforeYouBook from './beforeYouBook.js';
 import canITowIt from './canITowIt.js';
 import cancellationsAndRefunds from './cancellationsAndRefunds.js';
 import changingDates from './changingDates.js';
@@ -8,8 +9,9 @@ import coverage from './coverage.js';
 import damageClaims from './damageClaims.js';
 import declinedCards from './declinedCards.js';
 import drivingWithATrailer from './drivingWithATrailer.js';
-import dumpAndBoatTrailers from './dumpAndBoatTrailers.js';
+import dumpBoatAndHorseTrailers from './dumpBoatAndHorseTrailers.js';
 import findingATrailer from './findingATrailer.js';
+import gearAndCondition from './gearAndCondition.js';
 import hitchingUp from './hitchingUp.js';
 import holdsAndCharges from './holdsAndCharges.js';
 import idVerification from './idVerification.js';
@@ -27,7 +29,7 @@ import privacyAndMessages from './privacyAndMessages.js';
 import reportingAndBlocking from './reportingAndBlocking.js';
 import requesting from './requesting.js';
 import reviews from './reviews.js';
-import trailerDetails from './trailerDetails.js';
+import sizeAndWeight from './sizeAndWeight.js';
 import whoCanRent from './whoCanRent.js';
 import yourAccount from './yourAccount.js';
 
@@ -38,16 +40,14 @@ import yourAccount from './yourAccount.js';
  */
 export const HELP_TOPICS = [
   {
+    id: 'choosing',
+    name: 'Choosing a trailer',
+    articles: [findingATrailer, sizeAndWeight, gearAndCondition, beforeYouBook],
+  },
+  {
     id: 'renting',
     name: 'Renting',
-    articles: [
-      findingATrailer,
-      trailerDetails,
-      whoCanRent,
-      requesting,
-      changingDates,
-      cancellationsAndRefunds,
-    ],
+    articles: [whoCanRent, requesting, changingDates, cancellationsAndRefunds],
   },
   {
     id: 'paying',
@@ -67,7 +67,7 @@ export const HELP_TOPICS = [
   {
     id: 'towing',
     name: 'Towing safely',
-    articles: [canITowIt, hitchingUp, loading, drivingWithATrailer, dumpAndBoatTrailers],
+    articles: [canITowIt, hitchingUp, loading, drivingWithATrailer, dumpBoatAndHorseTrailers],
   },
   {
     id: 'hosting',

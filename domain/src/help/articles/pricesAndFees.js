@@ -184,6 +184,8 @@ export default {
         'what will i pay in total for those dates',
         'how much would three weeks run',
         'why’s the total so much more than the day rate',
+        'rental rates',
+        'rates',
       ],
     },
     {

@@ -95,7 +95,8 @@ export function describeServiceFee(context) {
 
 export function describeTax(context) {
   const { taxRate } = context.listing;
-  if (!taxRate) return { text: 'No tax is added to this trailer’s price at checkout.' };
+  if (taxRate === undefined) return null;
+  if (taxRate === null) return { text: 'No tax is added to this trailer’s price at checkout.' };
   const { summary, taxCents } = quoteTrip(context);
   return {
     text: `Tax of ${taxRate.ratePercent}% is added at checkout. ${summary}, including ${formatMoney(taxCents)} of tax.`,

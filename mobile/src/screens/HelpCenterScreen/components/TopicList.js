@@ -5,7 +5,8 @@ import { ArticleRow } from '../../../components/help/ArticleRow';
 import { Column, Icon, IconDisc, ListRow, RowGroup } from '../../../components/ui';
 
 const ICONS = {
-  renting: 'search',
+  choosing: 'search',
+  renting: 'receipt',
   paying: 'card',
   trips: 'calendar',
   protection: 'shield-checkmark',
