@@ -1,8 +1,8 @@
 import { OUT_OF_SCOPE } from './helpMatcher.js';
 
 const MIN_ANSWER_CONFIDENCE = 0.7;
-const LOW_COVERAGE = 0.42;
-const LOW_SIMILARITY = 0.3;
+const LOW_COVERAGE = 0.45;
+const LOW_SIMILARITY = 0.4;
 const MIN_CANDIDATE_CONFIDENCE = 0.2;
 const MIN_THIRD_CANDIDATE_PROBABILITY = 0.02;
 

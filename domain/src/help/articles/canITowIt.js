@@ -278,6 +278,9 @@ export default {
         'is it a 2 inch coupler',
         'i have a pintle will that work',
         'what if my car doesnt have a hitch',
+        'does it come with a ball mount',
+        'is a hitch ball included',
+        'does the rental come with the ball',
       ],
     },
     {

@@ -316,6 +316,8 @@ export default {
         'does it have ski glides',
         'are d-rings recessed',
         'can i lock it',
+        'is it for a V-hull or a flat bottom',
+        'is it a pontoon or V-hull trailer',
       ],
     },
     {
