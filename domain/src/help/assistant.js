@@ -58,7 +58,7 @@ function findReply(question, trailer) {
   if (suggested) return buildAnswer(suggested, { ...trailer, question: '', tokens: [] });
 
   const { tokens, matches } = matchQuestion(question, { hasListing: Boolean(trailer.listing) });
-  const { answer, candidates } = decideOutcome(matches);
+  const { answer, candidates } = decideOutcome({ tokens, matches });
   if (answer) return buildAnswer(answer, { ...trailer, question, tokens });
   if (candidates.length === 0) return { kind: 'none', text: NO_ANSWER_TEXT, suggestions: [] };
   return { kind: 'unsure', text: UNSURE_TEXT, suggestions: listHeadings(candidates) };

@@ -1,10 +1,11 @@
 import { REPORT_RETENTION_DAYS } from '../chat/index.js';
 import { ANSWER_HOURS } from '../claims/index.js';
-import { formatCount, formatPrice } from '../format/index.js';
+import { formatCount, formatNumber, formatPrice } from '../format/index.js';
 import { MAX_INSPECTION_PHOTOS, SIDES } from '../inspections/index.js';
 import { DAY_PRICE_LIMITS, MAX_LISTING_PHOTOS } from '../listings/index.js';
-import { PAYOUT_DELAY_HOURS } from '../payouts/index.js';
+import { ACCOUNT_CHANGE_HOLD_HOURS, PAYOUT_DELAY_HOURS } from '../payouts/index.js';
 import { COVERAGE_TIERS, priceTrip, SERVICE_FEE_PERCENT } from '../pricing/index.js';
+import { QUOTAS } from '../quotas/index.js';
 import { MAX_REVIEW_LENGTH, REVIEW_DAYS } from '../reviews/index.js';
 import { SEARCH_RADIUS_MI } from '../search/index.js';
 import { tonguePercentOf } from '../towing/index.js';
@@ -22,6 +23,8 @@ import {
 import { MIN_AGE_YEARS } from '../verification/index.js';
 
 const hours = (count) => formatCount(count, 'hour');
+const formatQuota = ({ unverified, verified, noun }) =>
+  `${formatNumber(unverified)} ${noun}, or ${formatNumber(verified)} once verified`;
 const { standard, premium } = COVERAGE_TIERS;
 
 const EXAMPLE_TRIP = { dayPriceCents: 40_00, days: 3, coverageTier: 'premium' };
@@ -31,6 +34,10 @@ const example = priceTrip(EXAMPLE_TRIP);
 export const figures = {
   minimumAge: String(MIN_AGE_YEARS),
   reportRetention: formatCount(REPORT_RETENTION_DAYS, 'day'),
+  conversationQuota: formatQuota(QUOTAS.conversations),
+  reportQuota: formatQuota(QUOTAS.reports),
+  photoQuota: formatQuota(QUOTAS.photos),
+
   searchRadius: formatCount(SEARCH_RADIUS_MI, 'mile'),
   responseTime: hours(RESPONSE_HOURS),
   bookAhead: formatCount(MAX_MONTHS_AHEAD, 'month'),
@@ -66,5 +73,6 @@ export const figures = {
   listingPhotos: formatCount(MAX_LISTING_PHOTOS, 'photo'),
   lowestDayPrice: formatPrice(DAY_PRICE_LIMITS.min),
   highestDayPrice: formatPrice(DAY_PRICE_LIMITS.max),
+  accountChangeHold: hours(ACCOUNT_CHANGE_HOLD_HOURS),
   payoutDelay: hours(PAYOUT_DELAY_HOURS),
 };

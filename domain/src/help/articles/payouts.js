@@ -52,7 +52,7 @@ export default {
     {
       id: 'payout-account',
       heading: 'How do I set up my payout account?',
-      text: 'In Profile, open Payout account and enter the holder’s name and the routing and account numbers of a checking or savings account. We keep only the last four digits. If you replace a working account, we e-mail you and payouts wait 24 hours, in case it wasn’t you.',
+      text: `In Profile, open Payout account and enter the holder’s name and the routing and account numbers of a checking or savings account. We keep only the last four digits. If you replace a working account, we e-mail you and payouts wait ${figures.accountChangeHold}, in case it wasn’t you.`,
       asks: [
         'add my bank account',
         'update my bank details',
@@ -82,7 +82,7 @@ export default {
     {
       id: 'payout-held',
       heading: 'Why is a payout pending or failed?',
-      text: `A payout is released ${figures.payoutDelay} after the trip starts, and the Host tab says why if it isn’t. It waits while the pickup is unconfirmed, you have no payout account or your account is suspended, and for 24 hours after you replace your bank account. If your bank refuses or returns it, correct the account and we send it again.`,
+      text: `A payout is released ${figures.payoutDelay} after the trip starts, and the Host tab says why if it isn’t. It waits while the pickup is unconfirmed, you have no payout account or your account is suspended, and for ${figures.accountChangeHold} after you replace your bank account. If your bank refuses or returns it, correct the account and we send it again.`,
       covers: ['payout-timing'],
       asks: [
         'I haven’t been paid',

@@ -126,5 +126,27 @@ export default {
         'remove my account pls',
       ],
     },
+    {
+      id: 'daily-limits',
+      heading: 'Are there daily limits?',
+      text: 'Yes, to stop spam, and a verified ID raises them. Booking requests and conversations that you’ve already started aren’t counted. In a day, you can:',
+      points: [
+        `Message hosts about ${figures.conversationQuota}`,
+        `Send ${figures.reportQuota}`,
+        `Add ${figures.photoQuota}`,
+      ],
+      asks: [
+        'it says I reached a daily limit',
+        'why can’t I message any more hosts today',
+        'how many owners can I message a day',
+        'it says try again in 5 hours',
+        'I can’t add more photos today',
+        'is there a cap on messages',
+        'how do I raise my limit',
+        'too many reports',
+        'am I rate limited',
+        'how many photos can I upload per day',
+      ],
+    },
   ],
 };
