@@ -184,4 +184,7 @@ export const OUT_OF_SCOPE_QUESTIONS = [
   'can you sing',
   'is uhaul open today',
   'how much is a used horse trailer worth',
+  'do you wash trailers',
+  'who sings jolene',
+  'how do i renew my tags',
 ];

@@ -106,6 +106,7 @@ export default {
         'I have a flat',
         'it has a flat',
         'what do I do about a flat',
+        'who do i call if a bearing fails',
       ],
     },
     {

@@ -42,6 +42,7 @@ export default {
         'can i deny a request if i dont like the renter',
         'dont want to rent to this one guy, do i have to',
         'how long do i have to respond to a request',
+        'what if i ignore a request',
       ],
     },
     {

@@ -105,6 +105,7 @@ export default {
         'can i haul livestock in this',
         'no-nos',
         'is it ok to take on gravel roads',
+        'can i put sheetrock scraps and old tile in it',
       ],
     },
     {
@@ -173,6 +174,8 @@ export default {
         'hows the owner rated',
         'is this owner reputable',
         'how many people have reviewed it',
+        'is the owner well reviewed',
+        'who’s listing is this',
       ],
     },
     {
@@ -326,6 +329,8 @@ export default {
         'can i get it for this friday',
         'is it booked on the 4th',
         'when is the next opening',
+        'anything open this week',
+        'could i grab it sunday',
       ],
     },
   ],

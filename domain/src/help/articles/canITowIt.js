@@ -140,6 +140,9 @@ export default {
         'will a frontier pull it with a car on it',
         'my suv is rated for 3500 is that enough',
         'what do i need to pull this',
+        'i have a 2012 pilot, can it tow this',
+        'is a tacoma gonna struggle',
+        'can a small suv handle it',
       ],
     },
     {
@@ -281,6 +284,8 @@ export default {
         'does it come with a ball mount',
         'is a hitch ball included',
         'does the rental come with the ball',
+        'what size ball should i bring',
+        'is this bumper pull or do i need a 5th wheel',
       ],
     },
     {
@@ -332,6 +337,7 @@ export default {
         'does it have brakes on both axles',
         'does it have any brakes',
         'is a brake controller necessary',
+        'any electric brakes on this one',
       ],
     },
     {
@@ -393,6 +399,7 @@ export default {
         'will my flat connector work',
         'does it use a standard 4 pin',
         'which electrical plug',
+        'will my 7 blade plug work',
       ],
     },
   ],

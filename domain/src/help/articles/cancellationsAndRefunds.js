@@ -88,6 +88,7 @@ export default {
         'if i cancel 24 hrs before what happens',
         'do i get charged for cancelling',
         'do i get the service fee back if i cancel',
+        'can i back out the day before',
       ],
     },
     {
@@ -204,6 +205,7 @@ export default {
         'Canceled on the 3rd, it’s now the 9th, and I still don’t see anything on my card',
         'how long do refunds usually take',
         'still no refund',
+        'cancelled yesterday when do i see the refund',
       ],
     },
     {

@@ -56,6 +56,7 @@ export default {
         'oops booked the 12th meant the 21st',
         'can i change my pickup date',
         'can i move my trip back 2 days',
+        'can the dates be changed after i pay',
       ],
     },
     {

@@ -59,6 +59,7 @@ export default {
         'is there a phone number for help',
         'ive asked 3 times just give me a person',
         'how can i reach a human',
+        'real person please',
       ],
     },
     {

@@ -151,6 +151,7 @@ export default {
         'the insurance seems pricey, can i leave it off',
         'do i have to buy the premium',
         'can i opt out of insurance',
+        'is the standard coverage mandatory here',
       ],
     },
     {
@@ -220,6 +221,7 @@ export default {
         'is my furniture covered',
         'does insurance cover my tractor on it',
         'will the coverage pay for my horse if he gets hurt',
+        'does coverage pay for my truck if the trailer damages it',
       ],
     },
     {
@@ -264,6 +266,7 @@ export default {
         'can i make renters buy insurance',
         'what if my trailer gets stolen by a renter',
         'do i need special insurance to rent out my trailer',
+        'whats my protection if someone wrecks it',
       ],
     },
     {

@@ -161,6 +161,7 @@ export default {
         'what if I damage the tires',
         'will I have to pay for scratches',
         'what if the damage is over 15000',
+        'what if i scrape a fender',
       ],
     },
   ],

@@ -50,6 +50,7 @@ export default {
         'I’m new to towing',
         'how fast should i go with a trailer',
         'does it pull straight at highway speeds',
+        'is it hard to drive with a trailer',
       ],
     },
     {

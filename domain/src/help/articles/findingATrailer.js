@@ -126,6 +126,7 @@ export default {
         'what trailer can haul a car',
         'which trailer for a dump run',
         'i need to haul a skid steer what do i rent',
+        'best trailer for hauling a golf cart',
       ],
     },
     {

@@ -63,6 +63,7 @@ export default {
         'why is there a hold on my card',
         'will i get charged right away if i request',
         'i have two pending charges from you',
+        'is my card charged immediately',
       ],
     },
     {
@@ -135,6 +136,7 @@ export default {
         'do y’all require a deposit',
         'deposit amount',
         'do i need to put anything down',
+        'do i have to pay a security deposit',
       ],
     },
     {

@@ -91,6 +91,7 @@ export default {
         'what kind of id do you need',
         'do i need a drivers license to sign up',
         'how come my verification is taking so long',
+        'whats taking so long with my id',
       ],
     },
     {

@@ -61,6 +61,7 @@ export default {
         'theres already scratches all over it, how do i make sure i dont get blamed',
         'what do i take pictures of',
         'is the inspection required',
+        'what sides do i photograph',
       ],
     },
     {
@@ -129,6 +130,7 @@ export default {
         'the trip won’t start',
         'trip is stuck',
         'my trip wont end',
+        'host forgot to confirm the return',
       ],
     },
   ],

@@ -54,6 +54,7 @@ export default {
         'is there a late fee on this',
         'whats the penalty for bringing it back late',
         'im running late to drop off',
+        'what if traffic makes me late',
       ],
     },
     {

@@ -65,6 +65,7 @@ export default {
         'retired and have a gooseneck i barely use, how do i get it on here',
         'how do i put my trailer on the app',
         'what do i need to become a host',
+        'can i rent out my horse trailer here',
       ],
     },
     {
@@ -110,6 +111,7 @@ export default {
         'how much do u charge to list',
         'if i list at 80 a day how much do i actually get',
         'what does towfolk take from each booking',
+        'any hidden fees for owners',
       ],
     },
     {

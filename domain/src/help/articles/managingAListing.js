@@ -81,6 +81,7 @@ export default {
         'I moved, how do I change my trailer’s address',
         'can i offer a discount for weekly rentals on my listing',
         'how do i change my minimum days',
+        'can i raise my price for summer',
       ],
     },
     {

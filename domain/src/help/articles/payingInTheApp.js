@@ -101,6 +101,7 @@ export default {
         'do you accept Visa',
         'debit card ok',
         'can i pay by debit',
+        'can i use two different cards',
       ],
     },
     {

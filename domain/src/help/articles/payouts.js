@@ -47,6 +47,7 @@ export default {
         'what do i get if the renter cancels last minute',
         'how long does it take to get my payout',
         'when’s payday',
+        'how fast do i get my earnings',
       ],
     },
     {

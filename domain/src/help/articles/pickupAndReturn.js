@@ -79,6 +79,7 @@ export default {
         'how far is the pickup',
         'is it in north austin',
         'how do i find out where it is',
+        'what town is it in',
       ],
     },
     {
@@ -160,6 +161,7 @@ export default {
         'can I drop it off early in the morning',
         'can i return it sunday night',
         'what time’s pickup',
+        'could i get it around 7 in the morning',
       ],
     },
     {
@@ -378,6 +380,7 @@ export default {
         'should I rinse off the salt',
         'do I need to charge the battery before I return it',
         'do i need to rinse it after the lake',
+        'does it need to come back clean',
       ],
     },
     {

@@ -186,6 +186,9 @@ export default {
         'why’s the total so much more than the day rate',
         'rental rates',
         'rates',
+        'what’s 2 days with fees',
+        'how much for nine days',
+        'whats the cost to have it fri thru mon',
       ],
     },
     {

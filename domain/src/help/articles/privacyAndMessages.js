@@ -120,6 +120,7 @@ export default {
         'do you share my data',
         'i dont want random ppl knowing where i live',
         'when does the renter get my address',
+        'do you sell my info',
       ],
     },
     {

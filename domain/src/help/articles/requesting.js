@@ -116,6 +116,7 @@ export default {
         'how soon will the owner get back to me',
         'does this host respond fast',
         'owner hasnt responded in a day',
+        'how long do i wait for the host',
       ],
     },
     {
@@ -268,6 +269,7 @@ export default {
         'minimum rental',
         'is there a 3 day minimum',
         'whats the longest you allow',
+        'can i book it for 5 weeks',
       ],
     },
     {

@@ -79,6 +79,7 @@ export default {
         'can I change my rating',
         'he gave me 2 stars for no reason',
         'can i change a review after posting',
+        'can i dispute a review',
       ],
     },
   ],

@@ -159,6 +159,10 @@ export default {
         'whats the height at the door',
         'how long is this thing overall',
         'is it a 7x14',
+        'whats the usable width',
+        'how many feet of deck do i get',
+        'is there 7 feet of headroom',
+        'how wide is the door',
       ],
     },
     {
@@ -432,6 +436,14 @@ export default {
         'can i put a rooftop tent and bikes in it',
         'is this overkill for one dirt bike',
         'will a 6ft bush hog fit width wise',
+        'Bought a 1965 Galaxie, they’re about 18 feet. Will it fit',
+        'can this do a kawasaki mule',
+        'is it big enough for a washer and dryer',
+        'can i put a paddle boat on it',
+        'would two ponies be ok in here',
+        'can i haul pine straw',
+        'will my trike fit',
+        'can i load a stump grinder',
       ],
     },
     {
@@ -501,6 +513,7 @@ export default {
         'whats the trailer weigh empty',
         'what does this weigh unloaded',
         'is it under 3000 lbs gross',
+        'what does it weigh bare',
       ],
     },
     {

@@ -173,6 +173,7 @@ export default {
         'can my dad tow it instead of me',
         'can my husband pick it up if i book it',
         'can my friend pick it up with his truck',
+        'my father would be the one towing is that ok',
       ],
     },
     {
@@ -250,6 +251,7 @@ export default {
         'how many miles do I get a day',
         'can i take it 400 miles',
         'allowed out of state',
+        'going to alabama and back, allowed',
       ],
     },
     {

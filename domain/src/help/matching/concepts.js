@@ -182,7 +182,7 @@ export const CONCEPTS = {
     wheel lock, hay net, manger, feeder, butt bar, window, fan, outlet, rub rail, sideboard,
     side board, ladder rack, guide, cradle, soft tie, wheel net, tire strap, axle strap, come along,
     lug wrench, stabilizer, headache rack, bulkhead, cabinet, l track, ski glide, load guide,
-    hay bag`,
+    hay bag, tongue box`,
   include: 'include, come with, provide, supply, equipped, throw in',
   cargo: 'cargo, belongings, freight, stuff, contents, items',
   furniture: `furniture, couch, sofa, sectional, mattress, fridge, refrigerator, appliance, dresser,

@@ -1,12 +1,6 @@
 import { formatCount, formatDayRange, formatMoney, formatPrice } from '../../format/index.js';
-import {
-  calculateTaxCents,
-  countTripDays,
-  COVERAGE_TIERS,
-  meetsCoverage,
-  priceTrip,
-} from '../../pricing/index.js';
-import { lateCancellationCents, MAX_TRIP_DAYS } from '../../trips/index.js';
+import { countTripDays, COVERAGE_TIERS, meetsCoverage, priceTrip } from '../../pricing/index.js';
+import { cancellationTerms, MAX_TRIP_DAYS } from '../../trips/index.js';
 import { figures } from '../figures.js';
 import { readDayCount } from './quantities.js';
 import { joinSentences, prependToPassage } from './wording.js';
@@ -103,13 +97,18 @@ export function describeTax(context) {
   };
 }
 
+/** What the renter would get back by cancelling the quoted trip at its start. */
+function calculateLateRefundCents(quote, { listing, dates }) {
+  const startsAt = new Date(dates.startDate);
+  const paid = { status: 'accepted', acceptedAt: startsAt, refundCents: 0, priceTerms: listing };
+  return cancellationTerms({ ...quote, ...paid, startsAt }, 'renter', startsAt).refundCents;
+}
+
 export function describeRefund(context) {
   if (!context.dates) return null;
   // A day count in this question is the notice given ("2 days before"), not the trip's length.
   const quote = quoteTrip(context, null);
-  const keptCents = lateCancellationCents(quote.subtotalCents);
-  const keptTaxCents = calculateTaxCents(keptCents, context.listing.taxRate);
-  const lateRefundCents = quote.totalCents - keptCents - keptTaxCents;
+  const lateRefundCents = calculateLateRefundCents(quote, context);
   return {
     text: `${quote.summary}, ${describeQuotedCoverage(quote, context.listing)}. If you book it and then cancel from the trip’s page:`,
     points: [
