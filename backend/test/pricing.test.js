@@ -75,6 +75,12 @@ describe('a tax rate', () => {
     expect(result.totalCents).toBe((await readQuote(listing)).totalCents);
   });
 
+  test('is on the public listing', async () => {
+    const { id } = await createListing(TULSA);
+    const { body: listing } = await api.guest.get(`/listings/${id}`).expect(200);
+    expect(listing.taxRate).toMatchObject({ name: 'Sales tax', ratePercent: 10 });
+  });
+
   test('is read as a lead would type it', async () => {
     await saveRate(lead, 'nm', { ratePercent: ' 4.875 %' }).expect(200);
     expect((await lead.get('/staff/tax-rates')).body.items).toContainEqual(

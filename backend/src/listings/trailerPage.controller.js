@@ -22,9 +22,9 @@ export class TrailerPageController {
   @Bind(Viewer(), IdParam())
   async read(viewer, id) {
     const { listing, owner } = await this.listings.findVisible(this.db, id, viewer);
-    return owner.id === viewer?.id
-      ? this.presenter.own(listing, owner)
-      : this.presenter.public(listing, owner);
+    if (owner.id === viewer?.id) return this.presenter.own(listing, owner);
+    // With the tax rate, the assistant can price a trip without signal.
+    return { ...this.presenter.public(listing, owner), taxRate: listing.taxRate };
   }
 
   @Get('calendar')

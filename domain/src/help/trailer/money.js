@@ -28,7 +28,9 @@ function quoteTrip(context, askedDays = readAskedDays(context.question)) {
       ? `Your trip of ${formatCount(days, 'day')}, ${formatDayRange(dates.startDate, dates.endDate)},`
       : `A trip of ${formatCount(days, 'day')}`;
   const price = priceTrip({ ...listing, days, coverageTier });
-  const summary = `${subject} comes to ${formatMoney(price.totalCents)}`;
+  // A listing cached by an earlier version has no `taxRate`.
+  const taxNote = listing.taxRate === undefined ? ' before any tax' : '';
+  const summary = `${subject} comes to ${formatMoney(price.totalCents)}${taxNote}`;
   return { ...price, coverageTier, requestedDays, summary };
 }
 
