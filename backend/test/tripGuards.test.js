@@ -1,4 +1,5 @@
 import { addHours } from '@towfolk/domain/dates';
+import { interceptNextCall } from './support/gatewayFaults.js';
 import { recordInspection } from './support/inspections.js';
 import { publishListing } from './support/listings.js';
 import { useAgents } from './support/staff.js';
@@ -110,6 +111,21 @@ describe('a block', () => {
     expect(await movesOf(api, trip.booking)).toEqual(['authorize 20700', 'void 20700']);
   });
 
+  test('during a capture that then fails ends the request', async () => {
+    const { renter, owner, booking } = await requestedTrip(api);
+    interceptNextCall(api, 'capture', async () => {
+      await renter.put(`/blocks/${owner.id}`).expect(204);
+      return { ok: false, reason: 'The bank refused the charge.' };
+    });
+
+    await postAction(owner, booking, 'accept');
+
+    expect(await readLastStep(renter, booking)).toMatchObject({
+      status: 'cancelled',
+      cause: 'blocked',
+    });
+  });
+
   test('leaves an accepted trip as it is', async () => {
     const { renter, owner, booking } = await acceptedTrip(api);
 
@@ -164,7 +180,10 @@ describe('pickup notes', () => {
     owner.patch(`/listings/${listing.id}`, changes).expect(200);
   const readNotes = async ({ renter, booking }) => (await readTrip(renter, booking)).pickup.notes;
 
-  test.each([acceptedTrip, activeTrip])('follow the listing for %p', async (createTrip) => {
+  test.each([
+    ['accepted', acceptedTrip],
+    ['active', activeTrip],
+  ])('follow the listing while the trip is %s', async (_status, createTrip) => {
     const trip = await createTripWithNotes(createTrip);
 
     await editListing(trip, { pickupNotes: 'Gate code papaya' });
@@ -203,7 +222,7 @@ describe('a request that can’t be accepted', () => {
     });
   });
 
-  test('says that the renter’s ID isn’t verified', async () => {
+  test('tells both that the renter’s ID isn’t verified', async () => {
     const { renter, owner, booking } = await requestedTrip(api);
     await renter.patch('/me', { name: 'Sam Other' }).expect(200);
 
@@ -211,6 +230,7 @@ describe('a request that can’t be accepted', () => {
       actions: ['decline'],
       acceptObstacle: { code: 'renter_unverified' },
     });
+    expect((await readTrip(renter, booking)).acceptObstacle.code).toBe('verification_required');
   });
 
   test('says that the charge failed, and lets the owner try it again', async () => {

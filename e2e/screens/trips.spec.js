@@ -65,6 +65,14 @@ test('an accepted trip as its renter sees it, and the cancellation sheet', async
   await checkSheet(page, 'Cancel this trip?', 'trip-cancel');
 });
 
+test('the sheet that takes Cancel’s place during the pickup', async ({ openApp }) => {
+  const booking = await createAcceptedBooking();
+  await recordInspection(renter, booking, 'pickup');
+  const page = await openApp({ as: renter, path: `/trips/${booking.id}` });
+  await press(page, 'I didn’t take it');
+  await checkSheet(page, 'Didn’t take the trailer?', 'trip-deny-pickup');
+});
+
 test('a pickup inspection in draft, and the photo menu', async ({ openApp }) => {
   const booking = await createAcceptedBooking();
   const page = await openApp({ as: renter, path: inspectionPath(booking, 'pickup') });

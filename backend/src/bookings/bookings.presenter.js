@@ -4,6 +4,7 @@ import { getVisibleReason, getVisibleRequest } from '@towfolk/domain/chat';
 import {
   actionsFor,
   cancellationTerms,
+  findRenterObstacle,
   freeCancelUntil,
   isOverdue,
   otherParty,
@@ -117,7 +118,7 @@ export class BookingsPresenter {
       ...this.#presentShared(maskRecord({ ...record, booking }), role),
       role,
       actions,
-      acceptObstacle: isOwner ? record.acceptObstacle : null,
+      acceptObstacle: isOwner ? record.acceptObstacle : findRenterObstacle(record.acceptObstacle),
       otherPerson: {
         ...this.people.person(other),
         phone: sharesContacts(booking) ? other.phone : null,

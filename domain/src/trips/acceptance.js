@@ -44,3 +44,9 @@ export function findAcceptObstacle(booking, facts) {
   }
   return null;
 }
+
+/** What the renter learns of `obstacle`: only what they can fix, and not the owner's own affairs. */
+export const findRenterObstacle = (obstacle) =>
+  obstacle?.code === 'renter_unverified'
+    ? createObstacle('verification_required', 'Your ID needs to be verified again first.')
+    : null;

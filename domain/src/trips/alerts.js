@@ -16,7 +16,9 @@ function describeRequestAlert({ status, role, payment, acceptObstacle }) {
     const { code, message, canRetry } = acceptObstacle;
     return {
       code,
-      title: canRetry ? 'The card couldn’t be charged' : 'You can’t accept this yet',
+      title: canRetry
+        ? 'The card couldn’t be charged'
+        : `${role === 'owner' ? 'You' : 'The host'} can’t accept this yet`,
       message,
     };
   }

@@ -13,8 +13,8 @@ const hasUnfinishedBusiness = (world, person) =>
   listTripsOf(world, person).some(
     (trip) =>
       isOpen(trip) ||
-      trip.balanceCents > 0 ||
-      (trip.owner === person && trip.paidOutCents < trip.earnedCents),
+      (trip.renter === person && trip.balanceCents > 0) ||
+      (trip.owner === person && (trip.ownerShareCents > 0 || trip.paidOutCents < trip.earnedCents)),
   );
 
 export const ACCOUNT_ACTIONS = [

@@ -14,7 +14,7 @@ export const CANCELLATION_ACTIONS = [
   {
     name: 'cancel',
     offer: 'cancel',
-    weight: 4,
+    weight: 9,
     listTargets: listParties,
     isAllowed: canCancel,
     send({ trip, role }, world) {

@@ -1,5 +1,4 @@
 import { addHours } from '@towfolk/domain/dates';
-import { TEST_CARDS } from '../../support/trips.js';
 import { completeTrip } from '../rules.js';
 import { writeOffTrailer } from './losses.js';
 import {
@@ -49,30 +48,20 @@ export const CLAIM_ACTIONS = [
       listStaffTargets(world).map((target) => ({
         ...target,
         damageCents: world.pick([0, 300_00, 16_000_00]),
+        keptByRenter: target.trip.lossCause === 'never_returned' && world.pick([true, false]),
       })),
     isAllowed: ({ trip }, { now }) =>
       trip.status === 'disputed' && (trip.claim.isAnswered || now >= trip.claim.answerBy),
-    send: ({ trip, damageCents }, world) => postAsStaff({ trip }, world, 'decide', { damageCents }),
-    update({ trip, damageCents }, world) {
+    send: ({ trip, damageCents, keptByRenter }, world) =>
+      postAsStaff({ trip }, world, 'decide', { damageCents, keptByRenter }),
+    update({ trip, damageCents, keptByRenter }, world) {
       const coveredCents = Math.min(damageCents, COVERAGE_CAP_CENTS[trip.coverageTier]);
       trip.earnedCents += coveredCents;
-      trip.balanceCents = damageCents - coveredCents;
+      trip.ownerShareCents = damageCents - coveredCents;
+      trip.balanceCents = keptByRenter ? damageCents : trip.ownerShareCents;
+      trip.keptByRenter = keptByRenter;
       completeTrip(trip, world.now);
       writeOffTrailer(trip, world);
-    },
-  },
-  {
-    name: 'pay the balance',
-    offer: 'payBalance',
-    weight: 25,
-    listTargets: (world) => listParties(world).filter(({ trip }) => !trip.isBalancePaid),
-    isAllowed: ({ trip, role }) => role === 'renter' && trip.balanceCents > 0,
-    send: (target) => postAsParty(target, 'claim/pay', { card: TEST_CARDS.good }),
-    update({ trip }) {
-      trip.chargedCents += trip.balanceCents;
-      trip.earnedCents += trip.balanceCents;
-      trip.balanceCents = 0;
-      trip.isBalancePaid = true;
     },
   },
 ];

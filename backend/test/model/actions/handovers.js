@@ -81,7 +81,7 @@ export const HANDOVER_ACTIONS = [
   },
   {
     name: 'say it isn’t back',
-    weight: 6,
+    weight: 18,
     listTargets: (world) => listParties(world).filter(({ trip }) => trip.inspections.return?.id),
     isAllowed: ({ trip, role }) =>
       role === 'owner' &&

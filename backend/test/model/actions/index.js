@@ -1,4 +1,5 @@
 import { ACCOUNT_ACTIONS } from './accounts.js';
+import { BALANCE_ACTIONS } from './balances.js';
 import { CANCELLATION_ACTIONS } from './cancellations.js';
 import { CLAIM_ACTIONS } from './claims.js';
 import { CLOCK_ACTIONS } from './clock.js';
@@ -25,6 +26,7 @@ export const ACTIONS = [
   ...HANDOVER_ACTIONS,
   ...LOSS_ACTIONS,
   ...CLAIM_ACTIONS,
+  ...BALANCE_ACTIONS,
   ...REVIEW_ACTIONS,
   ...LISTING_ACTIONS,
   ...ACCOUNT_ACTIONS,

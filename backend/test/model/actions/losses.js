@@ -1,5 +1,5 @@
 import { addHours } from '@towfolk/domain/dates';
-import { cancelTrip, declineRequests, listTripsOn } from '../rules.js';
+import { cancelTrip, declineRequests, isOverdue, listTripsOn } from '../rules.js';
 import { listStaffTargets, postAsStaff } from './targets.js';
 
 function pauseListing(world, listing) {
@@ -22,7 +22,7 @@ export const LOSS_ACTIONS = [
   {
     name: 'agent disputes',
     getOffer: ({ cause }) => (cause === 'never_returned' ? 'escalate' : 'reportLoss'),
-    weight: 10,
+    getWeight: (world) => (world.trips.some((trip) => isOverdue(trip, world)) ? 30 : 6),
     listTargets: (world) =>
       listStaffTargets(world).flatMap((target) =>
         ['never_returned', 'wreck', 'theft'].map((cause) => ({ ...target, cause })),

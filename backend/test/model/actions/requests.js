@@ -89,7 +89,7 @@ export const REQUEST_ACTIONS = [
   {
     name: 'accept',
     offer: 'accept',
-    getWeight: ({ trips }) => (listRequests(trips).every(hasFailingCard) ? 5 : 50),
+    getWeight: ({ trips }) => (listRequests(trips).every(hasFailingCard) ? 15 : 50),
     listTargets: listParties,
     isAllowed: ({ trip, role }, world) =>
       awaitsAnswerBy({ trip, role }) &&
@@ -99,13 +99,28 @@ export const REQUEST_ACTIONS = [
     send: (target) => postAsParty(target, 'accept'),
     getFailureStatus: ({ trip }) => hasFailingCard(trip) && 402,
     update({ trip }, world) {
-      if (hasFailingCard(trip)) return;
+      trip.hasFailedCharge = hasFailingCard(trip);
+      if (trip.hasFailedCharge) return;
       trip.status = 'accepted';
       trip.chargedCents = trip.totalCents;
       trip.earnedCents = trip.subtotalCents;
       const days = listOccupiedDays(trip);
       const overlaps = (other) => listOccupiedDays(other).some((day) => days.includes(day));
       declineRequests(listTripsOn(world, trip.listing).filter(overlaps));
+    },
+  },
+  {
+    name: 'change the card',
+    offer: 'changeCard',
+    weight: 30,
+    // With no failed charge, the API takes the renter's request for a repeat.
+    listTargets: (world) =>
+      listParties(world).filter(({ trip, role }) => trip.hasFailedCharge || role === 'owner'),
+    isAllowed: ({ trip, role }) =>
+      role === 'renter' && trip.status === 'requested' && trip.hasFailedCharge,
+    send: (target) => postAsParty(target, 'card', { card: TEST_CARDS.good }),
+    update({ trip }) {
+      Object.assign(trip, { card: 'good', hasFailedCharge: false });
     },
   },
   {

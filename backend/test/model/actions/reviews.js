@@ -7,7 +7,10 @@ export const REVIEW_ACTIONS = [
     weight: 8,
     listTargets: listParties,
     isAllowed: ({ trip, role }, { now }) =>
-      trip.status === 'completed' && now < trip.reviewBy && !trip.reviewers.has(role),
+      trip.status === 'completed' &&
+      now < trip.reviewBy &&
+      !trip.reviewers.has(role) &&
+      !(trip.keptByRenter && role === 'renter'),
     send: ({ trip, role }) =>
       trip[role].client.post('/reviews', {
         bookingId: trip.id,

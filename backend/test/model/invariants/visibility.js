@@ -55,7 +55,8 @@ async function checkConversation(world, trip) {
 }
 
 async function checkReviews({ now }, trip) {
-  const isPublished = trip.reviewers.size === ROLES.length || now >= trip.reviewBy;
+  const isPublished =
+    trip.reviewers.size === (trip.keptByRenter ? 1 : ROLES.length) || now >= trip.reviewBy;
   for (const author of trip.reviewers) {
     const reader = author === 'renter' ? trip.owner : trip.renter;
     if (reader.isDeleted) continue;

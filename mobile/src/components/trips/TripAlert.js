@@ -2,19 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import { describeTripAlert } from '@towfolk/domain/trips';
 import { Button, Notice } from '../ui';
 
+const REMEDIES = {
+  dates_unavailable: ({ listingId }) => ({
+    title: 'Open the calendar',
+    route: 'ListingCalendar',
+    params: { listingId },
+  }),
+  verification_required: () => ({ title: 'Open ID verification', route: 'Verification' }),
+};
+
 /** What stands in a trip's way, or nothing. */
 export function TripAlert({ booking }) {
   const navigation = useNavigation();
   const alert = describeTripAlert(booking);
   if (!alert) return null;
+  const remedy = REMEDIES[alert.code]?.(booking);
   return (
     <Notice tone="bad" title={alert.title} message={alert.message}>
-      {alert.code === 'dates_unavailable' && (
+      {remedy && (
         <Button
-          title="Open the calendar"
+          title={remedy.title}
           kind="secondary"
           compact
-          onPress={() => navigation.navigate('ListingCalendar', { listingId: booking.listingId })}
+          onPress={() => navigation.navigate(remedy.route, remedy.params)}
         />
       )}
     </Notice>
