@@ -11,6 +11,7 @@ import { balances } from '../database/schema/balances.js';
 import { bookingHistory, bookings } from '../database/schema/bookings.js';
 import { conversationTrips } from '../database/schema/chat.js';
 import { lineItems } from '../database/schema/lineItems.js';
+import { listings } from '../database/schema/listings.js';
 import { charges, paymentOperations } from '../database/schema/payments.js';
 import { payouts } from '../database/schema/payouts.js';
 import { notFound } from '../http/refusal.js';
@@ -30,6 +31,10 @@ const RELATED_ROWS = {
   operations: selectChildren(paymentOperations),
   balances: selectChildren(balances, balances.createdAt),
   payouts: selectChildren(payouts, sql`${payouts.kind}, ${payouts.releaseAt}`),
+  identification: sql`(
+    select json_build_object(
+      'plate', plate, 'vin', vin, 'tireSize', tire_size, 'spareLocation', spare_location)
+    from ${listings} where ${listings.id} = ${bookings.listingId})`,
   rivals: sql`(
     select coalesce(json_agg(json_build_object(
       'id', rival.id, 'startDate', rival.start_date, 'endDate', rival.end_date,

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { publicName } from '@towfolk/domain/accounts';
 import { getVisibleReason, getVisibleRequest } from '@towfolk/domain/chat';
+import { getVisibleIdentification } from '@towfolk/domain/listings';
 import {
   actionsFor,
   cancellationTerms,
@@ -99,6 +100,7 @@ export class BookingsPresenter {
       renter: this.people.account(record.renter),
       owner: this.people.account(record.owner),
       pickup: presentPickup(booking),
+      identification: record.identification,
       refundableCents: refundableCents(booking),
       cancellations: {
         renter: canCancel ? cancellationTerms(booking, 'renter', now) : null,
@@ -126,6 +128,7 @@ export class BookingsPresenter {
       pickup:
         sharesContacts(booking) && !record.owner.deletedAt ? presentPickupToParty(booking) : null,
       cancellation: actions.includes('cancel') ? cancellationTerms(booking, role, now) : null,
+      identification: getVisibleIdentification(record.identification, booking, now),
       rivals: isOwner ? record.rivals.map(presentRival) : [],
     };
   }

@@ -39,13 +39,13 @@ export class ListingEdits {
     );
   }
 
-  /** A draft with the same details and photos. Ratings and the calendar stay with the original. */
+  /** A draft with the same details and photos. Ratings, calendar, plate and VIN aren't copied. */
   duplicate(ownerId, originalId, { id = randomUUID() }) {
     return this.database.transaction(async (tx) => {
       const original = await this.listings.findOwn(tx, originalId, ownerId);
       assertNotTakenDown(original);
       const copy = await this.listings.lockOrStart(tx, id, ownerId);
-      return this.#apply(tx, copy, pickListingFields(original));
+      return this.#apply(tx, copy, { ...pickListingFields(original), plate: '', vin: '' });
     });
   }
 

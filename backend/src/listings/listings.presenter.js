@@ -15,6 +15,7 @@ const PUBLIC_COLUMNS = [
 const PRIVATE_COLUMNS = [
   ...['lat', 'lng', 'publicLat', 'publicLng', 'pickedCity', 'address', 'pickupNotes'],
   ...['takedownReason', 'createdAt', 'updatedAt'],
+  ...['plate', 'vin', 'tireSize', 'spareLocation'],
 ];
 
 const pick = (row, columns) => Object.fromEntries(columns.map((name) => [name, row[name]]));

@@ -3,6 +3,7 @@
 import { specsOf } from '../catalog/index.js';
 import { asTypedDollars, asTypedNumber, dollarsField, fieldErrors } from '../input/index.js';
 import { findRateErrors } from '../pricing/index.js';
+import { BLANK_IDENTIFICATION } from './identification.js';
 import { joinRules, splitRules } from './rules.js';
 import {
   DAY_PRICE_LIMITS,
@@ -19,6 +20,7 @@ const mapValues = (object, change) =>
 /** A draft before anything is entered. */
 export const BLANK_LISTING = {
   ...mapValues(LISTING_FIELDS, () => null),
+  ...BLANK_IDENTIFICATION,
   ...{ title: '', description: '', rules: '', pickedCity: '', address: '', pickupNotes: '' },
   ...{ gear: [], specs: {}, photoIds: [] },
   ...{ minDays: 1, handoverTime: '09:00', minCoverageTier: 'none' },
@@ -28,7 +30,7 @@ const withTypedNumbers = (object) =>
   mapValues(object, (value) => (typeof value === 'number' ? asTypedNumber(value) : value));
 
 export const formValuesOf = (listing) => ({
-  ...withTypedNumbers(pickListingFields(listing)),
+  ...withTypedNumbers(pickListingFields({ ...BLANK_LISTING, ...listing })),
   lat: listing.lat,
   lng: listing.lng,
   // A reply cached by version 1 has no pickedCity.

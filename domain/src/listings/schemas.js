@@ -12,6 +12,7 @@ import { describePublicTextProblem, publicTextField } from '../masking/index.js'
 import { MAX_PLACE_TEXT } from '../places/index.js';
 import { COVERAGE_TIER_IDS, MONTH_DAYS, WEEK_DAYS } from '../pricing/index.js';
 import { MAX_TRIP_DAYS } from '../trips/index.js';
+import { IDENTIFICATION_FIELDS } from './identification.js';
 
 export const MAX_LISTING_PHOTOS = 20;
 export const DAY_PRICE_LIMITS = { min: 1_00, max: 2_000_00 };
@@ -47,6 +48,7 @@ export const LISTING_FIELDS = {
     .overwrite((gear) => GEAR_IDS.filter((id) => gear.includes(id))),
   // Checked by `listingSpecsField`, once the type is known.
   specs: z.record(z.string(), z.unknown(), 'Give the specs by name.'),
+  ...IDENTIFICATION_FIELDS,
   photoIds: z
     .array(idField, 'Give the photos as a list of ids.')
     .max(MAX_LISTING_PHOTOS, `A listing can have at most ${MAX_LISTING_PHOTOS} photos.`),

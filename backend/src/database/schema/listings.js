@@ -56,6 +56,12 @@ export const listings = pgTable(
     gear: text().array().notNull().default([]),
     specs: jsonb().notNull().default({}),
 
+    // Private: see getVisibleIdentification.
+    plate: text().notNull().default(''),
+    vin: text().notNull().default(''),
+    tireSize: text().notNull().default(''),
+    spareLocation: text().notNull().default(''),
+
     dayPriceCents: integer(),
     weekPriceCents: integer(),
     monthPriceCents: integer(),
