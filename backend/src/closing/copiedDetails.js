@@ -1,10 +1,10 @@
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
-import { bookingHistory, bookings } from '../database/schema/bookings.js';
+import { eraseBookingDetails, isTripOf } from '../bookings/bookingWrites.js';
+import { bookings } from '../database/schema/bookings.js';
 import { conversations, messages } from '../database/schema/chat.js';
 import { notifications } from '../database/schema/notifications.js';
 import { reviews } from '../database/schema/reviews.js';
 import { tickets } from '../database/schema/support.js';
-import { isTripOf } from './unfinishedBusiness.js';
 
 /** Amounts, dates and stars stay. What a trip copied from a person, or said about them, goes. */
 export async function eraseFromTrips(tx, userId) {
@@ -12,21 +12,7 @@ export async function eraseFromTrips(tx, userId) {
   const ofTheirTrips = (columns) => tx.select(columns).from(bookings).where(isTripOf(userId));
   const tripIds = ofTheirTrips({ id: bookings.id });
 
-  await tx.update(bookings).set({ note: '', towVehicle: null }).where(isRenter);
-  await tx
-    .update(bookings)
-    .set({ address: '', pickupNotes: '', lat: sql`round(lat)`, lng: sql`round(lng)` })
-    .where(eq(bookings.ownerId, userId));
-  await tx
-    .update(bookingHistory)
-    .set({ reason: '' })
-    .where(
-      and(
-        inArray(bookingHistory.bookingId, tripIds),
-        eq(bookingHistory.byStaff, false),
-        ne(bookingHistory.reason, ''),
-      ),
-    );
+  await eraseBookingDetails(tx, userId);
   await tx.update(reviews).set({ text: '' }).where(inArray(reviews.bookingId, tripIds));
 
   // The other party's notices of a trip name this person.

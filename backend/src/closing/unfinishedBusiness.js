@@ -1,15 +1,14 @@
 import { formatCount, formatMoney } from '@towfolk/domain/format';
 import { sumAmounts } from '@towfolk/domain/pricing';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
-import { and, eq, gt, inArray, ne, or, sql, sum } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, sql, sum } from 'drizzle-orm';
+import { isTripOf } from '../bookings/bookingWrites.js';
 import { balances as balanceTable } from '../database/schema/balances.js';
 import { bookings } from '../database/schema/bookings.js';
 import { payouts } from '../database/schema/payouts.js';
 
 const TRIPS_NAMED = 3;
 const lists = new Intl.ListFormat('en-US');
-
-export const isTripOf = (userId) => or(eq(bookings.renterId, userId), eq(bookings.ownerId, userId));
 
 /** What deleting an account has to wait for. `trips` names the soonest of `tripCount`. */
 export async function findUnfinishedBusiness(db, userId) {

@@ -3,7 +3,7 @@ import { addHours } from '@towfolk/domain/dates';
 import { formatMoment } from '@towfolk/domain/format';
 import { findCurrentInspection, inspectionDueIn } from '@towfolk/domain/inspections';
 import { STUCK_HOURS } from '@towfolk/domain/trips';
-import { and, eq } from 'drizzle-orm';
+import { markStuck } from '../bookings/bookingWrites.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
 import { selectInspections } from '../inspections/handoverRecord.js';
@@ -29,11 +29,7 @@ export class StuckTrips {
   }
 
   async #openTicket(tx, bookingId, status) {
-    const [booking] = await tx
-      .update(bookings)
-      .set({ stuckIn: status })
-      .where(and(eq(bookings.id, bookingId), notYetStuckIn(status)))
-      .returning();
+    const booking = await markStuck(tx, bookingId, status);
     if (!booking) return;
 
     const { listingId, title, timeZone } = booking;

@@ -17,11 +17,10 @@ const STATE_MESSAGE = 'Give the state’s two-letter code, like TX.';
 const RATE_MESSAGE = `Enter a rate of 0 to ${MAX_TAX_PERCENT} percent with at most three decimals, like 8.25.`;
 const TYPED_PERCENT = /^(\d+(?:\.\d*)?|\.\d+) ?%?$/;
 
-export const stateCodeField = z
-  .string({ error: STATE_MESSAGE })
-  .trim()
-  .toUpperCase()
-  .pipe(z.enum(STATE_CODES, { error: STATE_MESSAGE }));
+export const stateCodeField = z.preprocess(
+  (value) => (typeof value === 'string' ? value.trim().toUpperCase() : value),
+  z.enum(STATE_CODES, { error: STATE_MESSAGE }),
+);
 
 const parsePercent = (value) =>
   typeof value === 'string' ? Number(normalizeNumericText(value).match(TYPED_PERCENT)?.[1]) : value;
