@@ -38,7 +38,7 @@ test('Decided claim', async ({ servers, openApp }) => {
   await answerClaim(trip);
   await decideClaim(await signInAsAgent(servers), trip);
   const page = await openApp({ as: trip.renter, path: claimPath });
-  await expect(page.getByRole('button', { name: 'Pay $1,250.00' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Pay the balance' })).toBeVisible();
   await checkScreen(page, 'claim-decided');
 });
 

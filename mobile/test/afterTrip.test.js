@@ -185,9 +185,11 @@ test('a decision shows who pays what and why, and the renter pays the balance', 
       },
     },
   });
-  const calls = openTrip('', decided(300_00), { 'POST /bookings/b1/claim/pay': () => decided(0) });
+  const calls = openTrip('', decided(300_00), {
+    'POST /bookings/b1/balance/pay': () => decided(0),
+  });
   for (const text of ['$15,000.00', 'You owe', 'It is new damage.']) await expectText(text);
-  await press('Pay $300.00');
+  await press('Pay the balance');
   const card = {
     'Card number': '4242424242424242',
     Expiry: '12/30',
@@ -197,7 +199,7 @@ test('a decision shows who pays what and why, and the renter pays the balance', 
   for (const [label, text] of Object.entries(card)) await typeInto(label, text);
   await press('Pay $300.00');
   await expectText('You paid');
-  expect(bodiesOf(calls, 'POST /bookings/b1/claim/pay')).toMatchObject([
+  expect(bodiesOf(calls, 'POST /bookings/b1/balance/pay')).toMatchObject([
     { card: { number: '4242424242424242', expMonth: 12, expYear: 2030 } },
   ]);
 });

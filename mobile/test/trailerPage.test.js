@@ -13,6 +13,7 @@ import { DateRangeSheet, DayBox, TimeBox } from '../src/components/calendar';
 import { usePreferences } from '../src/stores/preferences';
 import { chooseDates } from '../src/stores/search';
 import { saveTowVehicle } from '../src/stores/towVehicle';
+import { createQuoteReply } from './support/quotes';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
 import { expectText, press, typeInto } from './support/steps';
 
@@ -70,6 +71,7 @@ const openTrailer = ({ query = '', replies, ...options } = {}) =>
     replies: {
       [`GET /listings/${ID}`]: HAULER,
       [`GET /listings/${ID}/calendar`]: CALENDAR,
+      [`GET /listings/${ID}/quote`]: createQuoteReply(HAULER),
       ...replies,
     },
     ...options,

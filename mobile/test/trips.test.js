@@ -1,15 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { refresh } from '../src/api/queryClient';
 import { bookingAs } from './support/bookings';
-import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
-import { bodiesOf, expectText, press, typeInto } from './support/steps';
+import { renderApp, VERIFIED_USER } from './support/renderApp';
+import { bodiesOf, expectText, press } from './support/steps';
 
 const open = (path, replies) => renderApp({ path, user: VERIFIED_USER, replies });
-const refuse = (status, code, message) => () => {
-  throw refusal(status, { code, message });
-};
 
 const openTrip = (booking, replies, subpath = '') =>
   open(`trips/trip-1${subpath}`, {
@@ -17,103 +13,6 @@ const openTrip = (booking, replies, subpath = '') =>
     'GET /inspections': { items: [] },
     ...replies,
   });
-
-describe('checkout', () => {
-  const { title, type, approxCity, timeZone, handoverTime, dayPriceCents, otherPerson, photo } =
-    bookingAs('renter');
-  const trailer = {
-    ...{ title, type, approxCity, timeZone, handoverTime, dayPriceCents },
-    ...{ rules: '', minCoverageTier: 'none', photos: [photo], owner: otherPerson },
-  };
-  const openCheckout = ({ startDate = '2027-01-15', blocked = {}, ...changes } = {}, replies) =>
-    open(`trailers/trailer-1/book?startDate=${startDate}&endDate=2027-01-18`, {
-      'GET /listings/trailer-1': { ...trailer, ...changes },
-      'GET /listings/trailer-1/calendar': { today: '2027-01-05', minDays: 1, blocked },
-      ...replies,
-    });
-
-  async function typeCard(number) {
-    const typed = {
-      'Card number': number,
-      Expiry: '3/2031',
-      CVC: '1234',
-      'Billing ZIP': '78701-1234',
-    };
-    for (const [label, text] of Object.entries(typed)) {
-      await typeInto(label, text);
-    }
-    await press('Send request');
-  }
-
-  test('checks the card, keeps one id through a decline, and opens the trip', async () => {
-    const answer = jest
-      .fn(() => bookingAs('renter'))
-      .mockImplementationOnce(refuse(402, 'card_declined', 'Your card was declined.'));
-    const calls = openCheckout({}, { 'POST /bookings': answer });
-    await press(/Premium/, 'radio');
-    await press('Continue to payment');
-    await typeCard('4242 4242 4242 4241');
-    await expectText('Check the card number.');
-    await typeCard('4000-0000-0000-0002');
-    await expectText('Your card was declined.');
-    await typeCard('378282246310005');
-    await expectText('Waiting for the host');
-
-    const [declined, sent] = bodiesOf(calls, 'POST /bookings');
-    expect(sent).toMatchObject({
-      id: declined.id,
-      coverageTier: 'premium',
-      totalCents: 207_00,
-      card: { number: '378282246310005', expMonth: 3, expYear: 2031, cvc: '1234', zip: '78701' },
-    });
-  });
-
-  test('leaves Trips behind the trip that it created', async () => {
-    const booking = bookingAs('renter');
-    openCheckout({}, { 'POST /bookings': booking, 'GET /bookings': { items: [booking] } });
-    await typeInto('Note to the host', 'Moving a mower.');
-    await press('Continue to payment');
-    await typeCard('4242 4242 4242 4242');
-    await press('Back');
-    await expectText('Coming up');
-  });
-
-  test('reports a decline that arrives after the payment sheet was closed', async () => {
-    let rejectRequest;
-    const pendingResponse = new Promise((_resolve, reject) => (rejectRequest = reject));
-    openCheckout({}, { 'POST /bookings': () => pendingResponse });
-    await press('Continue to payment');
-    await typeCard('4000 0000 0000 0002');
-    await act(async () => fireEvent.press(screen.getAllByLabelText('Close').at(-1)));
-    const message = 'Your card has expired.';
-    await act(async () => rejectRequest(refusal(402, { code: 'card_declined', message })));
-    expect(await screen.findByRole('button', { name: message })).toBeOnTheScreen();
-  });
-
-  test('replaces its form with a notice when the trailer is paused', async () => {
-    const readTrailer = jest
-      .fn(refuse(404, 'not_found', 'We couldn’t find that trailer.'))
-      .mockReturnValueOnce(trailer);
-    openCheckout({}, { 'GET /listings/trailer-1': readTrailer });
-    await expectText('Continue to payment');
-    await act(() => refresh('listing'));
-    await expectText('This trailer isn’t available');
-  });
-
-  test('starts at the host’s coverage, and warns when the free cancellation has passed', async () => {
-    openCheckout({ startDate: '2027-01-07', minCoverageTier: 'standard' });
-    expect(await screen.findByRole('radio', { name: /None/ })).toBeDisabled();
-    await expectText('$616.00');
-    await expectText(/you get \$396\.00 back and the host keeps \$220\.00/);
-  });
-
-  test('names a day that is taken and offers other dates', async () => {
-    openCheckout({ blocked: { '2027-01-16': 'booking' } });
-    await expectText('This trailer isn’t available on Sat, Jan 16.');
-    await press('Choose other dates');
-    await expectText('Choose your dates');
-  });
-});
 
 describe('trips', () => {
   test('a guest is invited to sign in', async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pickPhotos } from '../src/services/pickPhotos';
 import { bookingAs } from './support/bookings';
+import { createQuoteReply } from './support/quotes';
 import { renderApp, VERIFIED_USER } from './support/renderApp';
 import { bodiesOf, expectText, press } from './support/steps';
 
@@ -28,6 +29,7 @@ function openApp(path, userChanges) {
   const replies = {
     [listingRoute]: TRAILER,
     [`${listingRoute}/calendar`]: { today: '2027-01-05', minDays: 1, blocked: {} },
+    [`${listingRoute}/quote`]: createQuoteReply(TRAILER),
     'POST /photos': { id: 'photo-1' },
     'POST /verification': user,
     'GET /verification/checkout': { checkout: { ...CHECKOUT, title: TRAILER.title } },

@@ -1,7 +1,10 @@
 import { Bind, Body, Controller, Dependencies, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { balancePaymentSchema, balanceWaiverSchema } from '@towfolk/domain/balances';
-import { pageQuerySchema } from '@towfolk/domain/input';
+import {
+  balanceListSchema,
+  balancePaymentSchema,
+  balanceWaiverSchema,
+} from '@towfolk/domain/balances';
 import { BookingViews } from '../bookings/bookingViews.js';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
@@ -17,7 +20,7 @@ export class BalancesController {
 
   @Get('balances')
   @ApiOperation({ summary: 'List the unpaid balances that the caller owes or is owed' })
-  @Bind(Viewer(), Query({ schema: pageQuerySchema }))
+  @Bind(Viewer(), Query({ schema: balanceListSchema }))
   listDue(viewer, query) {
     return this.balances.listDueFor(viewer.id, query);
   }

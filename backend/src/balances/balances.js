@@ -64,8 +64,9 @@ export class Balances {
       .select({ balance: balances, title: bookings.title })
       .from(balances)
       .innerJoin(bookings, eq(bookings.id, balances.bookingId));
+    const byRole = { renter: eq(balances.renterId, userId), owner: eq(balances.ownerId, userId) };
     return fetchPage(selection, query, {
-      where: and(isDue, or(eq(balances.renterId, userId), eq(balances.ownerId, userId))),
+      where: and(isDue, byRole[query.role] ?? or(byRole.renter, byRole.owner)),
       by: [balances.createdAt, balances.id],
       keyOf: ({ balance }) => [balance.createdAt, balance.id],
       ascending: true,

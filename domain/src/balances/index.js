@@ -1,6 +1,6 @@
 // A balance is what a renter owes on a trip beyond its price, as line items.
 import { z } from 'zod';
-import { createDisplayedCentsField } from '../input/index.js';
+import { choiceField, createDisplayedCentsField, pageQuerySchema } from '../input/index.js';
 import { checkPaymentSource, PAYMENT_SOURCE_FIELDS } from '../payments/index.js';
 import { addTaxLine, sumAmounts, sumForCode } from '../pricing/index.js';
 
@@ -33,6 +33,10 @@ export function removeOwnerShare(lineItems, taxRate) {
   const towfolkLines = lineItems.filter(({ payee }) => payee === 'towfolk');
   return addTaxLine(towfolkLines, isTaxed ? taxRate : null);
 }
+
+export const balanceListSchema = pageQuerySchema.extend({
+  role: choiceField(['renter', 'owner'], 'The role is renter or owner.').optional(),
+});
 
 export const balancePaymentSchema = checkPaymentSource(
   z.object(

@@ -23,6 +23,13 @@ export const summarizeCard = ({ number, expMonth, expYear }) => ({
   expYear,
 });
 
+/** "Visa ending in 4242". Version 1.0.0 kept neither for a balance's card. */
+export const formatCard = ({ brand, last4 }) =>
+  last4 ? `${brand ?? 'Card'} ending in ${last4}` : 'card';
+
+export const formatCardExpiry = ({ expMonth, expYear, isExpired }) =>
+  `${isExpired ? 'Expired' : 'Expires'} ${String(expMonth).padStart(2, '0')}/${expYear % 100}`;
+
 /** A card is valid through its expiry month, in every US time zone. */
 export const isCardExpired = ({ expMonth, expYear }, now) =>
   new Date(now) >= new Date(Date.UTC(expYear, expMonth, 1, 11));

@@ -7,6 +7,10 @@ export const formatNumber = (value) => numbers.format(value);
 /** "$207.00", for receipts and totals. */
 export const formatMoney = (cents) => dollars.format(cents / 100);
 
+/** "$12.00", or "−$12.00" for a credit. */
+export const formatSignedMoney = (cents) =>
+  `${cents < 0 ? '−' : ''}${formatMoney(Math.abs(cents))}`;
+
 /** "$40" or "$19.99", for price tags. */
 export const formatPrice = (cents) => formatMoney(cents).replace(/\.00$/, '');
 

@@ -17,12 +17,18 @@ function findCheapestMix([period, ...shorterPeriods], days) {
   return mixes.reduce((cheapest, mix) => (sumMix(mix) < sumMix(cheapest) ? mix : cheapest));
 }
 
-export function createRentLine({ dayPriceCents, weekPriceCents, monthPriceCents, days }) {
-  const periods = [
-    { name: 'month', days: MONTH_DAYS, priceCents: monthPriceCents },
+/** The week and month prices that are set, each with what it saves on the day price. */
+export const listLongRates = ({ dayPriceCents, weekPriceCents, monthPriceCents }) =>
+  [
     { name: 'week', days: WEEK_DAYS, priceCents: weekPriceCents },
-  ].filter(({ priceCents }) => priceCents);
-  const day = { name: 'day', days: 1, priceCents: dayPriceCents };
+    { name: 'month', days: MONTH_DAYS, priceCents: monthPriceCents },
+  ]
+    .filter(({ priceCents }) => priceCents)
+    .map((rate) => ({ ...rate, savingCents: dayPriceCents * rate.days - rate.priceCents }));
+
+export function createRentLine({ days, ...prices }) {
+  const periods = listLongRates(prices).reverse();
+  const day = { name: 'day', days: 1, priceCents: prices.dayPriceCents };
   const mix = findCheapestMix([...periods, day], days).filter(({ count }) => count > 0);
   const label = mix
     .map(

@@ -6,5 +6,3 @@ export const fetchClaim = (bookingId) => asViewer.get(pathOf(bookingId));
 export const reportDamage = (bookingId, report) => asViewer.post(pathOf(bookingId), report);
 export const answerClaim = (bookingId, answer) =>
   asViewer.post(`${pathOf(bookingId)}/answer`, answer);
-export const payClaimBalance = (bookingId, card) =>
-  asViewer.post(`${pathOf(bookingId)}/pay`, { card });

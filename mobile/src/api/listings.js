@@ -5,3 +5,7 @@ const caller = (asOwner) => (asOwner ? asViewer : asGuest);
 
 export const fetchTrailer = (id, asOwner) => caller(asOwner).get(`/listings/${id}`);
 export const fetchCalendar = (id, asOwner) => caller(asOwner).get(`/listings/${id}/calendar`);
+
+/** Checkout's quote carries the token, since its terms depend on the renter. */
+export const fetchQuote = (id, terms, isCheckout) =>
+  caller(isCheckout).get(`/listings/${id}/quote`, terms);

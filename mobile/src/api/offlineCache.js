@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { useSession } from '../stores/session';
+import { reviveRelease1Booking } from './cacheMigration';
 import { firstPagesOf } from './pagedQuery';
 import { CACHE_LIFE_MS } from './queryClient';
 
-// Increase it when a cached response changes shape. A cache with another version is discarded.
+// A cache with another version is discarded: increase it only for a change that can't be migrated.
 const CACHE_VERSION = '1';
+// Replies that were cached without it are version 1.0.0's, and are migrated.
+const REPLY_VERSION = 2;
 // Android can't read back a stored value past 2 MB.
 const BUDGET_CHARACTERS = 900_000;
 // What a handover without signal needs most is the last to be left out.
@@ -41,12 +44,22 @@ function serialize({ clientState, ...envelope }) {
     room -= length;
     queries.push(query);
   }
-  return JSON.stringify({ ...envelope, viewerId, clientState: { queries, mutations: [] } });
+  return JSON.stringify({
+    ...envelope,
+    viewerId,
+    replyVersion: REPLY_VERSION,
+    clientState: { queries, mutations: [] },
+  });
+}
+
+function parseCache(text) {
+  const cache = JSON.parse(text);
+  return cache.replyVersion ? cache : JSON.parse(text, reviveRelease1Booking);
 }
 
 /** The app may have been killed between a sign-out and the next save. */
 function deserialize(text) {
-  const { viewerId, clientState, ...envelope } = JSON.parse(text);
+  const { viewerId, clientState, ...envelope } = parseCache(text);
   const isTheirs = viewerId === currentViewerId();
   const queries = clientState.queries.filter(({ meta }) => isTheirs || meta?.public);
   return { ...envelope, clientState: { ...clientState, queries } };

@@ -32,5 +32,7 @@ export function useAction(perform, { refreshes = [], success, onSuccess, inlineE
     }
   }
 
-  return { ...state, run };
+  const clearError = () => setState((current) => ({ ...current, error: null }));
+
+  return { ...state, run, clearError };
 }

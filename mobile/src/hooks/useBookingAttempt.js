@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod';
 import { fetchBooking } from '../api/bookings';
+import { refresh } from '../api/queryClient';
 import { newId } from '../services/ids';
 import { payments } from '../services/payments';
 import { createSavedStore, keepValidValues } from '../stores/createSavedStore';
@@ -34,11 +35,14 @@ async function lookUp(slot, id) {
  */
 export function useBookingAttempt(listingId) {
   const slot = `${useViewer()?.id}/${listingId}`;
-  const [earlierId] = useState(() => savedId(slot));
+  const [initialId] = useState(() => savedId(slot));
+  const [earlierId, setEarlierId] = useState(initialId);
   const earlier = useQuery({
     queryKey: ['attempt', earlierId],
     queryFn: () => lookUp(slot, earlierId),
     enabled: Boolean(earlierId),
+    // Only the first lookup holds up the form.
+    placeholderData: earlierId === initialId ? undefined : null,
     gcTime: 0,
   });
 
@@ -53,6 +57,10 @@ export function useBookingAttempt(listingId) {
     } catch (error) {
       // This id did become a booking, on other terms than those just sent.
       if (error.bookingId === id) await saveId(slot, undefined);
+      if (error.isTemporary) {
+        setEarlierId(id);
+        refresh('attempt');
+      }
       throw error;
     }
   }

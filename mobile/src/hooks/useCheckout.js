@@ -1,14 +1,16 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { meetsCoverage } from '@towfolk/domain/pricing';
 import { tripRequestSchema } from '@towfolk/domain/trips';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTowVehicle } from '../stores/towVehicle';
 import { useLeaveGuard } from './useLeaveGuard';
-import { useSchemaForm } from './useSchemaForm';
+import { usePayment } from './usePayment';
 import { useStayOffer } from './useStayOffer';
 
 const staySchema = tripRequestSchema.pick({ startDate: true, endDate: true });
-const noteSchema = tripRequestSchema.pick({ note: true });
+const detailsSchema = tripRequestSchema.pick({ note: true });
 
 /** Back then leads to Trips, and not to a trailer page that offers the same request again. */
 function resetStackToTrip(navigation, bookingId) {
@@ -22,46 +24,74 @@ function resetStackToTrip(navigation, bookingId) {
   });
 }
 
-/** The renter's choices and their price. The dates live in the route, so they survive sign-in. */
+/**
+ * The renter's choices and their price. The dates live in the route, so they survive sign-in.
+ * `choices` go to both the quote and the request; the fields of `detailsForm`, to the request alone.
+ */
 export function useCheckout({ listing, calendar, send }) {
   const navigation = useNavigation();
-  const stay = staySchema.safeParse(useRoute().params).data ?? null;
-  const [sheet, setSheet] = useState(stay ? null : 'dates');
-  const [chosenTier, chooseTier] = useState('none');
+  const { params } = useRoute();
+  const stay = staySchema.safeParse(params).data ?? null;
+  const [isPickingDates, setIsPickingDates] = useState(!stay);
+  const [selections, setSelections] = useState({ coverageTier: params.coverageTier });
   const [sharesVehicle, setSharesVehicle] = useState(true);
   const vehicle = useTowVehicle();
-  const noteForm = useSchemaForm(noteSchema, {
-    defaultValues: { note: '' },
-    save: () => setSheet('payment'),
-  });
-  const allowLeaving = useLeaveGuard(noteForm.formState.isDirty);
 
   const { minCoverageTier } = listing;
-  const coverageTier = meetsCoverage(chosenTier, minCoverageTier) ? chosenTier : minCoverageTier;
-  const { blocked } = calendar;
-  const {
-    today,
-    problem,
-    price: quote,
-  } = useStayOffer({ listing, blocked, picked: stay, coverageTier });
+  const choices = {
+    ...selections,
+    ...(!meetsCoverage(selections.coverageTier, minCoverageTier) && {
+      coverageTier: minCoverageTier,
+    }),
+  };
+  const offer = useStayOffer({
+    listing,
+    blocked: calendar.blocked,
+    picked: stay,
+    choices,
+    isCheckout: true,
+  });
 
-  return {
-    ...{ today, stay, problem, quote, coverageTier, chooseTier, noteForm, sheet, setSheet },
-    ...{ vehicle, sharesVehicle, setSharesVehicle },
-    changeStay: (dates) => navigation.setParams(dates),
-    pay: (card) =>
+  const detailsForm = useForm({
+    resolver: zodResolver(detailsSchema),
+    defaultValues: { note: '' },
+  });
+  const allowLeaving = useLeaveGuard(detailsForm.formState.isDirty);
+
+  function showTrip(bookingId) {
+    allowLeaving();
+    resetStackToTrip(navigation, bookingId);
+  }
+
+  const payment = usePayment({
+    pay: (source) =>
       send({
         ...stay,
-        card,
-        coverageTier,
-        totalCents: quote.totalCents,
-        note: noteForm.getValues('note'),
+        ...choices,
+        ...detailsForm.getValues(),
+        ...source,
+        totalCents: offer.quote.totalCents,
         towVehicle: sharesVehicle ? vehicle : null,
       }),
-    showTrip(bookingId) {
-      allowLeaving();
-      setSheet(null);
-      resetStackToTrip(navigation, bookingId);
+    refreshes: ['listing', 'bookings'],
+    success: () => 'Request sent',
+    onPaid: ({ id }) => showTrip(id),
+  });
+
+  return {
+    ...offer,
+    ...{ listing, choices, detailsForm, payment, showTrip, isPickingDates },
+    ...{ vehicle, sharesVehicle, setSharesVehicle },
+    changeChoices(changes) {
+      payment.closeSheet();
+      setSelections((current) => ({ ...current, ...changes }));
     },
+    changeStay: (dates) => navigation.setParams(dates),
+    openDates() {
+      payment.closeSheet();
+      setIsPickingDates(true);
+    },
+    closeDates: () => setIsPickingDates(false),
+    submit: () => detailsForm.handleSubmit(payment.card ? payment.submit : payment.openSheet)(),
   };
 }

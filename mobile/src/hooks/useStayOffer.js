@@ -1,26 +1,29 @@
 import { dayIn } from '@towfolk/domain/dates';
 import { getDeviceTimeZone } from '@towfolk/domain/format';
-import { countTripDays, priceTrip } from '@towfolk/domain/pricing';
 import { findStayProblem } from '@towfolk/domain/trips';
 import { stayOf } from '../components/calendar';
 import { useNow } from './useNow';
+import { useQuote } from './useTrailer';
 
-/**
- * What the `picked` dates come to: the trailer's `today`, the `stay`, and either its `problem` or its
- * `price`, by default with the coverage that the owner adds. The server's own rules run here, so it
- * works offline.
- */
-export function useStayOffer({
-  listing,
-  blocked = {},
-  picked,
-  coverageTier = listing.minCoverageTier,
-}) {
-  const { dayPriceCents, minDays } = listing;
+/** The trailer's `today`, the `picked` dates as a `stay`, and any `problem` that its calendar shows. */
+export function useStayCheck({ listing, blocked = {}, picked }) {
   const today = dayIn(useNow(), listing.timeZone ?? getDeviceTimeZone());
   const stay = stayOf(picked);
-  const problem = stay && findStayProblem(stay, { today, minDays, blocked });
-  if (!stay || problem || !dayPriceCents) return { today, stay, problem };
-  const terms = { dayPriceCents, coverageTier, days: countTripDays(stay) };
-  return { today, stay, price: { ...terms, ...priceTrip({ ...listing, ...terms }) } };
+  const problem = stay && findStayProblem(stay, { today, minDays: listing.minDays, blocked });
+  return { today, stay, problem };
+}
+
+/**
+ * useStayCheck, with the server's `quote` for the stay and `choices` (further quote parameters). A
+ * refused quote is a `problem` too. `quote` is undefined until the one for these very terms is known.
+ */
+export function useStayOffer({ choices, isPreview, isCheckout, ...selection }) {
+  const { listing } = selection;
+  const { today, stay, problem } = useStayCheck(selection);
+  const isQuotable = stay && !problem && !isPreview && !listing.unbookableReason;
+  const quoteQuery = useQuote(listing.id, isQuotable ? { ...stay, ...choices } : null, isCheckout);
+  const { data, error, isPlaceholderData } = quoteQuery;
+  const refusal = error && !error.isTemporary ? error : null;
+  const quote = refusal || isPlaceholderData ? undefined : data;
+  return { today, stay, problem: problem || refusal, quote, quoteQuery };
 }

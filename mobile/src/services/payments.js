@@ -1,5 +1,5 @@
 import { acceptBooking, cancelBooking, declineBooking, requestBooking } from '../api/bookings';
-import { payClaimBalance } from '../api/claims';
+import { payBalance, replaceTripCard } from '../api/payments';
 
 /** The one way in which screens move a trip's money. Each call gives the Booking as it then stands. */
 export const payments = {
@@ -20,6 +20,9 @@ export const payments = {
   /** Cancels a paid trip, provided that `refundCents` is still what comes back. */
   refund: (bookingId, { refundCents, reason }) => cancelBooking(bookingId, { refundCents, reason }),
 
-  /** Charges what a damage claim left the renter to pay. This one gives the claim. */
-  payBalance: (bookingId, card) => payClaimBalance(bookingId, card),
+  /** Moves a request whose capture failed to the card in `source`. */
+  replaceCard: (bookingId, source) => replaceTripCard(bookingId, source),
+
+  /** Charges all that the renter owes on a trip, provided that it is still `amountCents`. */
+  payBalance: (bookingId, source, amountCents) => payBalance(bookingId, { ...source, amountCents }),
 };

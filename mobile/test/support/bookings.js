@@ -27,6 +27,21 @@ export const photoNamed = (id) => ({
   thumbUrl: `https://api.test/photos/${id}/thumb`,
 });
 
+function createReceipt({ totalCents }, isPaid) {
+  const chargedCents = isPaid ? totalCents : 0;
+  const charge = { id: 'charge-1', purpose: 'trip', amountCents: totalCents, at: NOW };
+  return {
+    charges: [
+      { ...charge, status: isPaid ? 'charged' : 'held', cardBrand: 'Visa', cardLast4: '4242' },
+    ],
+    refunds: [],
+    chargedCents,
+    refundedCents: 0,
+    refundPendingCents: 0,
+    paidCents: chargedCents,
+  };
+}
+
 /** The $207 trip as the API gives it to its 'renter' or 'owner'. It is a request, unless `changes` say otherwise. */
 export function bookingAs(role, changes = {}) {
   const row = {
@@ -63,6 +78,9 @@ export function bookingAs(role, changes = {}) {
     },
     pickup: isPaid ? { address: '1100 Congress Ave', notes: '', lat: 30.27, lng: -97.74 } : null,
     payment: { state: isPaid ? 'charged' : 'held', cardBrand: 'Visa', cardLast4: '4242' },
+    receipt: role === 'renter' ? createReceipt(row, isPaid) : null,
+    adjustments: [],
+    balances: [],
     payouts: [],
     rivals: [],
     ...changes,

@@ -3,6 +3,7 @@ import { BLANK_LISTING } from '@towfolk/domain/listings';
 import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
 import { bookingAs, photoNamed } from './bookings';
 import { CONVERSATION, HANK } from './conversations';
+import { createQuoteReply } from './quotes';
 import { VERIFIED_USER } from './renderApp';
 
 const createPage = (...items) => ({ items, nextCursor: null });
@@ -82,6 +83,7 @@ export const SCREEN_REPLIES = {
     lowestPriceCents: 35_00,
   }),
   'GET /listings/trailer-1': LISTING,
+  'GET /listings/trailer-1/quote': createQuoteReply(LISTING),
   'GET /listings/trailer-1/calendar': CALENDAR,
   'GET /listings/own-trailer': { ...LISTING, id: 'own-trailer', ownerId: VERIFIED_USER.id },
   'GET /listings/own-trailer/schedule': { ...CALENDAR, trips: [] },

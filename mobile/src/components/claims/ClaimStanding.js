@@ -1,5 +1,5 @@
+import { BalanceButton } from '../payments/BalanceButton';
 import { Card, IconDisc, Row, Titled } from '../ui';
-import { BalanceButton } from './BalanceButton';
 import { describeClaim } from './claimWords';
 import { PauseOffer } from './PauseOffer';
 import { Settlement } from './Settlement';
@@ -15,7 +15,13 @@ export function ClaimStanding({ booking, claim, offerPause, children }) {
         <Titled {...words} />
       </Row>
       {decision && <Settlement booking={booking} decision={decision} />}
-      {decision?.balanceCents > 0 && <BalanceButton booking={booking} decision={decision} />}
+      {booking.actions.includes('payBalance') && (
+        <BalanceButton
+          bookingId={booking.id}
+          amountCents={booking.balanceDueCents}
+          tripPayment={booking.payment}
+        />
+      )}
       {offerPause && <PauseOffer listingId={booking.listingId} />}
       {children}
     </Card>

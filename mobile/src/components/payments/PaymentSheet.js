@@ -1,70 +1,53 @@
-import { cardFormSchema } from '@towfolk/domain/cards';
+import { formatCard, formatCardExpiry } from '@towfolk/domain/cards';
 import { formatMoney } from '@towfolk/domain/format';
-import { useEffect, useEffectEvent } from 'react';
-import { useOnline } from '../../hooks/useOnline';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { showError } from '../../services/toasts';
+import { NEW_CARD_ID } from '../../hooks/usePayment';
 import { makeStyles, radius, space } from '../../theme';
+import { CardChoice, CheckRow, SubmitFooter } from '../form';
 import { Sheet } from '../layout';
-import { Button, IconDisc, IconLine, LimitedFontScale, Notice, Row, Text } from '../ui';
+import { Button, IconDisc, LimitedFontScale, Notice, Row, Text } from '../ui';
 import { CardFields, useTypedCard } from './CardFields';
 
-const NO_CARD = { number: '', expiry: '', cvc: '', zip: '' };
-
-function AmountStrip({ form, amountCents }) {
-  const { brand } = useTypedCard(form);
+function AmountStrip({ payment: { card, form }, amountCents }) {
+  const typedCard = useTypedCard(form);
   return (
     <Row gap="md" style={useStyles().strip}>
       <IconDisc name="card" size={36} />
       <Text variant="strong" grow aria-live="polite">
-        {brand ?? 'Credit or debit'}
+        {(card ?? typedCard).brand ?? 'Credit or debit'}
       </Text>
       <Text variant="header">{formatMoney(amountCents)}</Text>
     </Row>
   );
 }
 
+function StoredCardChoice({ payment: { cards, card, selectCard } }) {
+  if (cards.length === 0) return null;
+  const options = cards.map((storedCard) => ({
+    value: storedCard.id,
+    label: formatCard(storedCard),
+    detail: storedCard.expYear ? formatCardExpiry(storedCard) : 'This trip’s card',
+    disabled: storedCard.isExpired,
+  }));
+  return (
+    <CardChoice
+      options={[...options, { value: NEW_CARD_ID, label: 'Another card' }]}
+      value={card?.id ?? NEW_CARD_ID}
+      onChange={selectCard}
+    />
+  );
+}
+
 /**
- * Takes a card and hands it to `pay(card)`; the card lives nowhere but in this form. A refusal shows
- * above the button, with the Button whose props `remedyFor(error)` may give.
+ * Takes a stored or typed card for `payment`, from usePayment; a typed one lives nowhere but in its
+ * form. A refusal shows above the button, with the Button whose props `getRemedy(error)` may give.
  */
-export function PaymentSheet({
-  open,
-  onClose,
-  amountCents,
-  actionTitle,
-  note,
-  pay,
-  onPaid,
-  refreshes,
-  remedyFor,
-}) {
-  const online = useOnline();
-  const form = useSchemaForm(cardFormSchema, {
-    defaultValues: NO_CARD,
-    save: pay,
-    refreshes,
-    inlineError: true,
-    onSuccess(result) {
-      form.reset();
-      onClose();
-      onPaid?.(result);
-    },
-  });
-  const remedy = form.error && remedyFor?.(form.error);
-
-  // The sheet can be dismissed while `pay` is pending, which hides its inline error.
-  const showErrorIfClosed = useEffectEvent((error) => {
-    if (!open) showError(error);
-  });
-  useEffect(() => {
-    if (form.error) showErrorIfClosed(form.error);
-  }, [form.error]);
-
+export function PaymentSheet({ payment, amountCents, actionTitle, note, getRemedy }) {
+  const { error } = payment;
+  const remedy = error && getRemedy?.(error);
   const footer = (
     <>
-      {form.error && (
-        <Notice tone="bad" message={form.error.message}>
+      {error && (
+        <Notice tone="bad" message={error.message}>
           {remedy && (
             <Row>
               <Button kind="link" compact {...remedy} />
@@ -72,21 +55,26 @@ export function PaymentSheet({
           )}
         </Notice>
       )}
-      <Button title={actionTitle} busy={form.busy} disabled={!online} onPress={form.submit} />
-      <Text variant="caption" color="muted" center>
-        {online ? note : 'Paying needs a connection.'}
-      </Text>
+      <SubmitFooter title={actionTitle} note={note} busy={payment.busy} onPress={payment.submit} />
     </>
   );
   return (
-    <Sheet open={open} onClose={onClose} title="Payment" footer={footer}>
+    <Sheet open={payment.isSheetOpen} onClose={payment.closeSheet} title="Payment" footer={footer}>
       <LimitedFontScale>
-        <AmountStrip form={form} amountCents={amountCents} />
+        <AmountStrip payment={payment} amountCents={amountCents} />
       </LimitedFontScale>
-      <CardFields form={form} />
-      <IconLine icon="lock-closed" iconColor="good">
-        Towfolk keeps only the brand and last four digits.
-      </IconLine>
+      <StoredCardChoice payment={payment} />
+      {!payment.card && (
+        <>
+          <CardFields form={payment.form} />
+          <CheckRow
+            label="Save this card for next time"
+            detail="Towfolk keeps only its brand, expiry and last four digits."
+            value={payment.saveCard}
+            onChange={payment.setSaveCard}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

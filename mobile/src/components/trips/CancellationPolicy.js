@@ -1,16 +1,17 @@
 import { formatMoment, formatMoney, preventLineBreaks } from '@towfolk/domain/format';
 import {
+  cancellationTerms,
   FREE_CANCEL_HOURS,
   freeCancelUntil,
   isLateToCancel,
-  lateCancellationCents,
 } from '@towfolk/domain/trips';
 import { useNow } from '../../hooks/useNow';
 import { IconLine, Notice } from '../ui';
 
 /** What a renter gets back by cancelling a paid trip. `price` is a quote or a Booking. */
 export function CancellationPolicy({ price, startsAt, timeZone }) {
-  if (!isLateToCancel(startsAt, useNow()) || price.lateFeeWaived) {
+  const now = useNow();
+  if (!isLateToCancel(startsAt, now) || price.lateFeeWaived) {
     const deadline = price.lateFeeWaived
       ? 'the pickup'
       : preventLineBreaks(formatMoment(freeCancelUntil(startsAt), timeZone));
@@ -21,13 +22,14 @@ export function CancellationPolicy({ price, startsAt, timeZone }) {
     );
   }
   const when = price.status === 'accepted' ? 'now' : 'after the host accepts';
-  const keptCents = lateCancellationCents(price.subtotalCents);
+  const paidTrip = { refundCents: 0, ...price, startsAt, status: 'accepted', acceptedAt: now };
+  const { refundCents, keptCents } = cancellationTerms(paidTrip, 'renter', now);
   return (
     <Notice
       tone="brand"
       icon="time"
       title={`Pickup is within ${FREE_CANCEL_HOURS} hours`}
-      message={`If you cancel ${when}, you get ${formatMoney(price.totalCents - keptCents)} back and the host keeps ${formatMoney(keptCents)}.`}
+      message={`If you cancel ${when}, you get ${formatMoney(refundCents)} back and the host keeps ${formatMoney(keptCents)}.`}
     />
   );
 }

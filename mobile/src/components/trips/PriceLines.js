@@ -1,38 +1,35 @@
-import { formatCount, formatMoney, formatPrice } from '@towfolk/domain/format';
-import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
-import { Column, Divider, Row, Text, ValueLine } from '../ui';
+import { formatPrice, formatSignedMoney } from '@towfolk/domain/format';
+import { Badge, Column, Divider, Row, Text, ValueLine } from '../ui';
 
-export const RentLine = ({ price: { dayPriceCents, days, subtotalCents } }) => (
-  <ValueLine
-    label={`${formatPrice(dayPriceCents)} × ${formatCount(days, 'day')}`}
-    value={formatMoney(subtotalCents)}
-  />
-);
+/** What a week or month price saves on the day price. Nothing for zero. */
+export const SavingBadge = ({ cents }) =>
+  cents > 0 ? <Badge tone="good" label={`Saves ${formatPrice(cents)}`} /> : null;
 
-/** What a renter pays for, from a quote or a Booking. `children` are further lines. */
-export function PriceLines({ price, children }) {
+/** Draws the server's `lineItems`, whatever their codes. `children` are further lines. */
+export function PriceLines({ price: { lineItems, savingCents }, children }) {
   return (
     <Column gap="sm">
-      <RentLine price={price} />
-      {price.coverageCents > 0 && (
+      {lineItems.map(({ code, label, amountCents }, index) => (
         <ValueLine
-          label={`${COVERAGE_TIERS[price.coverageTier].name} coverage`}
-          value={formatMoney(price.coverageCents)}
+          key={index}
+          label={label}
+          badge={code === 'rent' && savingCents > 0 && <SavingBadge cents={savingCents} />}
+          value={formatSignedMoney(amountCents)}
+          color={amountCents < 0 ? 'good' : 'text'}
         />
-      )}
-      <ValueLine label="Service fee" value={formatMoney(price.serviceFeeCents)} />
+      ))}
       {children}
     </Column>
   );
 }
 
-export function TotalLine({ label = 'Total', cents }) {
+export function TotalLine({ label = 'Total', cents, isUpdating }) {
   return (
     <>
       <Divider />
       <Row spread wrap>
         <Text variant="strong">{label}</Text>
-        <Text variant="total">{formatMoney(cents)}</Text>
+        <Text variant="total">{isUpdating ? '…' : formatSignedMoney(cents)}</Text>
       </Row>
     </>
   );

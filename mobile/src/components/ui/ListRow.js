@@ -37,11 +37,19 @@ export function ListRow({ icon, leading, title, detail, trailing, destructive, .
 }
 
 /** A label on the left and its value on the right, as on a receipt. */
-export function ValueLine({ label, value, color }) {
+export function ValueLine({ label, badge, value, color }) {
+  const labelText = <Text color="muted">{label}</Text>;
   return (
     <Row spread align="flex-start" gap="lg">
       <LimitedFontScale>
-        <Text color="muted">{label}</Text>
+        {badge ? (
+          <Row wrap grow>
+            {labelText}
+            {badge}
+          </Row>
+        ) : (
+          labelText
+        )}
         <Text color={color} style={styles.value}>
           {value}
         </Text>

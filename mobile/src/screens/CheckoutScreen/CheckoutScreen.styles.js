@@ -1,6 +1,15 @@
-import { makeStyles, space } from '../../theme';
+import { makeStyles, radius, size, space } from '../../theme';
 
 export const useStyles = makeStyles(() => ({
-  // Keeps its full target without making the heading taller than its neighbors.
-  sectionLink: { marginVertical: -space.md },
+  rowContent: { paddingBottom: space.md },
+  field: { paddingVertical: space.md },
+  tier: {
+    flex: 1,
+    minHeight: size.target,
+    alignItems: 'center',
+    paddingHorizontal: space.xxs,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
+  unavailableTier: { borderStyle: 'dashed' },
 }));

@@ -1,6 +1,6 @@
 import { formatTime } from '@towfolk/domain/format';
 import { StyleSheet } from 'react-native';
-import { useStayOffer } from '../../../hooks/useStayOffer';
+import { useStayCheck } from '../../../hooks/useStayOffer';
 import { space } from '../../../theme';
 import { CalendarLegend, StayPicker } from '../../calendar';
 import { Button, Card, Notice, Section } from '../../ui';
@@ -9,7 +9,7 @@ const LEGEND = { chosen: 'Your dates', blocked: 'Unavailable' };
 
 /** `children` stand in for the calendar until `blocked` has loaded. */
 export function AvailabilitySection({ listing, blocked, picked, onPick, children }) {
-  const { today, problem } = useStayOffer({ listing, blocked, picked });
+  const { today, problem } = useStayCheck({ listing, blocked, picked });
   const terms = [
     listing.handoverTime && `Handover at ${formatTime(listing.handoverTime)}`,
     listing.minDays > 1 && `${listing.minDays}-day minimum`,

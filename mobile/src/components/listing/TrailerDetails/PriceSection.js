@@ -1,16 +1,24 @@
 import { formatPrice } from '@towfolk/domain/format';
-import { COVERAGE_TIERS, SERVICE_FEE_PERCENT } from '@towfolk/domain/pricing';
+import { COVERAGE_TIERS, listLongRates, SERVICE_FEE_PERCENT } from '@towfolk/domain/pricing';
 import { tripTimes } from '@towfolk/domain/trips';
 import { useStayOffer } from '../../../hooks/useStayOffer';
 import { CancellationPolicy } from '../../trips/CancellationPolicy';
 import { HandoverTimes } from '../../trips/HandoverTimes';
-import { PriceLines, TotalLine } from '../../trips/PriceLines';
+import { PriceLines, SavingBadge, TotalLine } from '../../trips/PriceLines';
 import { Card, Column, Divider, IconLine, Section, ValueLine } from '../../ui';
 
-function DayRates({ dayPriceCents, coverage }) {
+function Rates({ listing, coverage }) {
   return (
     <Column gap="sm">
-      <ValueLine label="Trailer" value={`${formatPrice(dayPriceCents)}/day`} />
+      <ValueLine label="Trailer" value={`${formatPrice(listing.dayPriceCents)}/day`} />
+      {listLongRates(listing).map(({ name, priceCents, savingCents }) => (
+        <ValueLine
+          key={name}
+          label={`By the ${name}`}
+          badge={<SavingBadge cents={savingCents} />}
+          value={`${formatPrice(priceCents)}/${name}`}
+        />
+      ))}
       {coverage.dayCents > 0 && (
         <ValueLine
           label={`${coverage.name} coverage`}
@@ -22,16 +30,15 @@ function DayRates({ dayPriceCents, coverage }) {
   );
 }
 
-export function PriceSection({ listing, blocked, picked }) {
-  const { stay, price } = useStayOffer({ listing, blocked, picked });
+export function PriceSection({ listing, blocked, picked, isPreview }) {
+  const { stay, quote } = useStayOffer({ listing, blocked, picked, isPreview });
   if (!listing.dayPriceCents) return null;
   const coverage = COVERAGE_TIERS[listing.minCoverageTier];
-  // A draft may not have its place or its handover time yet.
-  const trip = price && listing.timeZone && listing.handoverTime ? { ...listing, ...stay } : null;
+  const trip = quote && { ...listing, ...stay };
   return (
     <Section
-      title={price ? 'Price for your dates' : 'Price'}
-      hint={!price && 'Choose dates to see your total.'}
+      title={quote ? 'Price for your dates' : 'Price'}
+      hint={!stay && 'Choose dates to see your total.'}
     >
       <Card>
         {trip && (
@@ -40,13 +47,13 @@ export function PriceSection({ listing, blocked, picked }) {
             <Divider />
           </>
         )}
-        {price ? (
+        {quote ? (
           <>
-            <PriceLines price={price} />
-            <TotalLine cents={price.totalCents} />
+            <PriceLines price={quote} />
+            <TotalLine cents={quote.totalCents} />
           </>
         ) : (
-          <DayRates dayPriceCents={listing.dayPriceCents} coverage={coverage} />
+          <Rates listing={listing} coverage={coverage} />
         )}
         <IconLine icon="shield-checkmark-outline" iconColor="good">
           {coverage.dayCents > 0
@@ -56,7 +63,7 @@ export function PriceSection({ listing, blocked, picked }) {
       </Card>
       {trip && (
         <CancellationPolicy
-          price={price}
+          price={quote}
           startsAt={tripTimes(trip).startsAt}
           timeZone={trip.timeZone}
         />

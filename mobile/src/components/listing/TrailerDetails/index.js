@@ -49,7 +49,7 @@ export function TrailerDetails({
         <AvailabilitySection {...{ listing, blocked, picked }} onPick={setPicked}>
           {calendarPending}
         </AvailabilitySection>
-        <PriceSection {...{ listing, blocked, picked }} />
+        <PriceSection {...{ listing, blocked, picked }} isPreview={preview} />
         <Rules listing={listing} />
         {reviews}
         <PickupArea listing={listing} />

@@ -8,9 +8,9 @@ import { useStayOffer } from '../../../hooks/useStayOffer';
 import { useViewer } from '../../../stores/session';
 import { useStyles } from '../TrailerScreen.styles';
 
-function describeDates({ stay, price }, picked) {
+function describeDates({ stay, problem }, picked) {
   if (!stay) return { text: 'Add dates', color: 'brandText' };
-  if (price) return { text: formatDayRange(stay.startDate, stay.endDate), color: 'muted' };
+  if (!problem) return { text: formatDayRange(stay.startDate, stay.endDate), color: 'muted' };
   if (!picked.endDate) return { text: 'Add a return day', color: 'brandText' };
   return { text: 'Change your dates', color: 'bad' };
 }
@@ -22,7 +22,7 @@ export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) 
   const offer = useStayOffer({ listing, blocked, picked });
   const [sheet, setSheet] = useState({ open: false, thenRequest: false });
   const { text, color } = describeDates(offer, picked);
-  const showsDayPrice = !useIsNarrowLayout() && Boolean(offer.price);
+  const showsDayPrice = !useIsNarrowLayout() && Boolean(offer.quote);
 
   const openCheckout = (stay) =>
     navigation.navigate('Checkout', { listingId: listing.id, ...stay });
@@ -46,8 +46,8 @@ export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) 
         style={styles.offer}
       >
         <Text variant="header">
-          {formatPrice(offer.price?.totalCents ?? listing.dayPriceCents)}
-          <Text variant="label">{offer.price ? ' total' : '/day'}</Text>
+          {formatPrice(offer.quote?.totalCents ?? listing.dayPriceCents)}
+          <Text variant="label">{offer.quote ? ' total' : '/day + fees'}</Text>
         </Text>
         <Text variant="caption" color="muted">
           <Text variant="label" color={color} style={styles.datesLink}>

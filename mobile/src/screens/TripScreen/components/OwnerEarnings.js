@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatMoney } from '@towfolk/domain/format';
 import { PAYOUT_DELAY_HOURS, PAYOUT_KINDS } from '@towfolk/domain/payouts';
 import { PayoutLine } from '../../../components/trips/PayoutLine';
-import { RentLine, TotalLine } from '../../../components/trips/PriceLines';
+import { PriceLines, TotalLine } from '../../../components/trips/PriceLines';
 import { Button, Card, Column, IconLine, Section, ValueLine } from '../../../components/ui';
 import { CoverageLine } from './CoverageLine';
 
@@ -11,6 +11,7 @@ export function OwnerEarnings({ booking }) {
   const { payouts, status, timeZone } = booking;
   const isRequest = status === 'requested';
   if (!isRequest && payouts.length === 0) return null;
+  const lineItems = booking.lineItems.filter(({ payee }) => payee === 'owner');
   const earned = payouts.reduce((sum, { amountCents }) => sum + amountCents, 0);
   const needsAccount = payouts.some(
     (payout) => payout.status === 'failed' || payout.waitingFor === 'account',
@@ -19,7 +20,7 @@ export function OwnerEarnings({ booking }) {
     <Section title="Your earnings">
       <Card>
         <Column gap="sm">
-          {status !== 'cancelled' && <RentLine price={booking} />}
+          {status !== 'cancelled' && <PriceLines price={{ lineItems }} />}
           {payouts
             .filter(({ kind }) => kind !== 'trip')
             .map(({ id, kind, amountCents }) => (

@@ -5,10 +5,13 @@ import { InspectionButton } from '../../../components/trips/InspectionButton';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { Button } from '../../../components/ui';
 
-function RentAgainButton({ booking: { status, listingId } }) {
+function RentAgainButton({ booking: { status, listingId, coverageTier } }) {
   const navigation = useNavigation();
   return status === 'completed' ? (
-    <Button title="Book it again" onPress={() => navigation.navigate('Trailer', { listingId })} />
+    <Button
+      title="Book it again"
+      onPress={() => navigation.navigate('Checkout', { listingId, coverageTier })}
+    />
   ) : (
     <Button
       title="Find another trailer"
@@ -24,6 +27,7 @@ export function mainActionOf(booking) {
     return <RequestAnswerButtons booking={booking} compact={false} />;
   const kind = INSPECTION_KINDS.find((handover) => actions.includes(handover));
   if (kind) return <InspectionButton booking={booking} kind={kind} />;
-  const isSettled = !OPEN_STATUSES.includes(status) && actions.length === 0;
+  const isSettled =
+    !OPEN_STATUSES.includes(status) && actions.every((action) => action === 'review');
   return role === 'renter' && isSettled ? <RentAgainButton booking={booking} /> : null;
 }

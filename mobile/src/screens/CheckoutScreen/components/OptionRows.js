@@ -1,0 +1,35 @@
+import { formatCard } from '@towfolk/domain/cards';
+import { describeVehicle } from '@towfolk/domain/towing';
+import { SwitchRow } from '../../../components/form';
+import { ListRow, RowGroup } from '../../../components/ui';
+import { CoverageRow } from './CoverageRow';
+import { NoteRow } from './NoteRow';
+
+/** Everything that the renter can choose. An option that doesn't apply has no row. */
+export function OptionRows({ checkout }) {
+  const { payment, vehicle } = checkout;
+  return (
+    <RowGroup>
+      <CoverageRow checkout={checkout} />
+      {vehicle && (
+        <SwitchRow
+          icon="car-sport-outline"
+          label="Show the host my vehicle"
+          detail={describeVehicle(vehicle)}
+          value={checkout.sharesVehicle}
+          onChange={checkout.setSharesVehicle}
+        />
+      )}
+      <NoteRow checkout={checkout} />
+      {payment.card && (
+        <ListRow
+          icon="card-outline"
+          title={formatCard(payment.card)}
+          accessibilityHint="Changes the card"
+          disabled={!checkout.quote}
+          onPress={payment.openSheet}
+        />
+      )}
+    </RowGroup>
+  );
+}
