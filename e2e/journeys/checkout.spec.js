@@ -122,7 +122,7 @@ test('a repeat booking takes five taps and no typing, and keeps its coverage', a
 
   const counts = await countInputEvents(page);
   await press(page, 'Book it again');
-  const startDate = await devConsole.daysFromToday(1);
+  const startDate = booking.endDate;
   const endDate = addDays(startDate, 8);
   for (const day of [startDate, endDate]) await pickDay(page.getByRole('dialog'), day);
   await press(page, 'Save dates');

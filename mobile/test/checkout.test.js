@@ -1,5 +1,7 @@
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { refresh } from '../src/api/queryClient';
+import { navigationRef } from '../src/navigation/navigationRef';
+import * as ids from '../src/services/ids';
 import { bookingAs } from './support/bookings';
 import { closeSheet, openCheckout, SAVED_VISA, TRAILER, typeCard } from './support/checkout';
 import { createQuoteReply } from './support/quotes';
@@ -125,16 +127,29 @@ describe('a typed card', () => {
     await expectText(/Visa ending in 4242.*Mastercard ending in 4444 wasn’t used/);
   });
 
-  test('whose reply was lost is not announced on a checkout for other dates', async () => {
-    const calls = await openPaymentSheet({ 'POST /bookings': dropReply });
-    await payWithCard(VISA);
-    const [{ id }] = bodiesOf(calls, 'POST /bookings');
-    cleanup();
-    openCheckout(
-      { startDate: '2027-03-12', endDate: '2027-03-15' },
-      { [`GET /bookings/${id}`]: bookingAs('renter', { id }) },
-    );
-    await expectText('Continue to payment');
+  describe('whose reply was lost', () => {
+    async function loseReply(readBooking) {
+      await openPaymentSheet({ 'POST /bookings': dropReply, 'GET /bookings/trip-1': readBooking });
+      jest.spyOn(ids, 'newId').mockReturnValue('trip-1');
+      await payWithCard(VISA);
+      jest.mocked(ids.newId).mockRestore();
+    }
+
+    test('is announced as soon as the request is found', async () => {
+      await loseReply(bookingAs('renter'));
+      await expectText('Your request went through');
+    });
+
+    test('is not announced on a checkout for other dates', async () => {
+      const notFound = createRefusalReply(404, 'not_found', 'We couldn’t find that trip.');
+      await loseReply(jest.fn(() => bookingAs('renter')).mockImplementationOnce(notFound));
+      await act(async () => navigationRef.goBack());
+      const march = { listingId: 'trailer-1', startDate: '2027-03-12', endDate: '2027-03-15' };
+      await act(async () => navigationRef.navigate('Checkout', march));
+      await act(() => refresh('attempt'));
+      await act(() => jest.advanceTimersByTimeAsync(0));
+      await expectText('Continue to payment');
+    });
   });
 });
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient } from '@tanstack/react-query';
+import { dehydrate, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -14,6 +14,7 @@ import { useSearchStore } from '../src/stores/search';
 import { useServerClock } from '../src/stores/serverClock';
 import { startSession, useSession } from '../src/stores/session';
 import { enqueue } from '../src/services/outbox';
+import { bookingAs } from './support/bookings';
 
 const serializeState = (state, version = 1) => JSON.stringify({ state, version });
 
@@ -78,6 +79,19 @@ describe('the offline cache', () => {
     await persistQueryClientRestore({ queryClient, ...persistOptions, ...options });
     return queryClient.getQueryData(QUERY.queryKey);
   }
+
+  test('gives a booking cached by version 1.0.0 its line items and receipt', async () => {
+    const { lineItems, receipt, ...booking } = bookingAs('renter', { status: 'accepted' });
+    const queryClient = createClient();
+    await queryClient.prefetchQuery({ ...QUERY, queryFn: () => booking });
+    const cache = { buster: '1', timestamp: Date.now(), clientState: dehydrate(queryClient) };
+    await AsyncStorage.setItem('towfolk.cache', JSON.stringify(cache));
+
+    expect(await restoreCache()).toMatchObject({
+      lineItems,
+      receipt: { paidCents: receipt.paidCents },
+    });
+  });
 
   test('discards the data of another cache version', async () => {
     const queryClient = createClient();
