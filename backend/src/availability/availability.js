@@ -1,32 +1,45 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { dayIn } from '@towfolk/domain/dates';
-import { findStayProblem, listOutDays, occupiedDays } from '@towfolk/domain/trips';
+import { addDays, dayIn } from '@towfolk/domain/dates';
+import { findClosedDays, listOutDays, planStay } from '@towfolk/domain/trips';
 import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { blockedDates, listings } from '../database/schema/listings.js';
 import { Refusal } from '../http/refusal.js';
+import { selectReservedRanges } from './reservedTime.js';
 import { isTrailerOut } from './trailerOut.js';
 
 // A draft has no zone of its own until its pickup area is set.
 const UNPLACED_TIME_ZONE = 'America/Los_Angeles';
 
+const CONFLICT_CODES = ['dates_unavailable', 'slot_unavailable'];
+
+const getTimeZone = (listing) => listing.timeZone ?? UNPLACED_TIME_ZONE;
+
 /** SQL for a JSON object that maps each blocked day to its reason. The arguments may be columns. */
-export function selectBlockedDays(listingId, { startDate, endDate }) {
-  const { date, reason } = blockedDates;
-  const isInRange = and(gte(date, startDate), endDate && lte(date, endDate));
+export function selectBlockedDays(listingId, { startDate, endDate }, ignoredBookingId) {
+  const { date, reason, bookingId } = blockedDates;
+  const condition = and(
+    eq(blockedDates.listingId, listingId),
+    gte(date, startDate),
+    endDate && lte(date, endDate),
+    ignoredBookingId && sql`${bookingId} is distinct from ${ignoredBookingId}`,
+  );
   return sql`(select coalesce(json_object_agg(${date}, ${reason} order by ${date}), '{}')
-    from ${blockedDates} where ${eq(blockedDates.listingId, listingId)} and ${isInRange})`;
+    from ${blockedDates} where ${condition})`;
 }
 
-function assertNoProblem(stay, calendar) {
-  const problem = findStayProblem(stay, calendar);
-  if (!problem) return;
-  const { code, field, message } = problem;
-  const status = code === 'dates_unavailable' ? 409 : 400;
-  throw new Refusal(status, code, message, { fields: { [field]: message } });
+/** A range of instants that contains the dates in every time zone. */
+const widenToInstants = ({ startDate, endDate }) => ({
+  startsAt: new Date(addDays(startDate, -1)),
+  dueAt: endDate ? new Date(addDays(endDate, 2)) : sql`'infinity'`,
+});
+
+function addOutDays({ isOut, today, blocked }) {
+  const outDays = isOut ? listOutDays(today) : [];
+  return { ...Object.fromEntries(outDays.map((day) => [day, 'booking'])), ...blocked };
 }
 
-/** Which days a trailer can be had. Whoever changes them holds the listing's lock. */
+/** When a trailer can be had. Whoever changes that holds the listing's lock. */
 @Injectable()
 @Dependencies(CLOCK)
 export class Availability {
@@ -41,42 +54,64 @@ export class Availability {
   }
 
   todayAt(listing) {
-    return dayIn(this.clock.now(), listing.timeZone ?? UNPLACED_TIME_ZONE);
+    return dayIn(this.clock.now(), getTimeZone(listing));
   }
 
-  /** What `findStayProblem` needs to judge any stay, or only `stay`. */
-  async calendar(db, listing, stay) {
-    const calendar = await this.readStoredCalendar(db, listing, stay);
-    const outDays = calendar.isOut ? listOutDays(calendar.today) : [];
-    const heldByTrip = Object.fromEntries(outDays.map((day) => [day, 'booking']));
-    return { ...calendar, blocked: { ...heldByTrip, ...calendar.blocked } };
+  /** What `findStayProblem` needs to judge any stay. With `trip`, that booking's own days are free. */
+  async calendar(db, listing, trip) {
+    const calendar = await this.loadCalendar(db, listing, { ignoredBookingId: trip?.id });
+    const { today, minDays, blocked, isOut } = calendar;
+    return { today, minDays, blocked, isOut, closedDays: findClosedDays(calendar) };
   }
 
   /** The owner's view: `isOut` says that the trailer is overdue, and `blocked` is only what is stored. */
-  async readStoredCalendar(db, listing, stay) {
+  async readStoredCalendar(db, listing) {
     const today = this.todayAt(listing);
+    const { blocked, isOut } = await this.#readRows(db, listing.id, { startDate: today });
+    return { today, minDays: listing.minDays, blocked, isOut };
+  }
+
+  /** What `planStay` takes, for the days from `startDate` (default: today) to `endDate`, if given. */
+  async loadCalendar(db, listing, { startDate, endDate, ignoredBookingId }) {
+    const now = this.clock.now();
+    const timeZone = getTimeZone(listing);
+    const today = dayIn(now, timeZone);
+    const range = { startDate: startDate ?? today, endDate };
+    const rows = await this.#readRows(db, listing.id, range, ignoredBookingId);
+    const { minDays, handoverHours, handoverTime } = listing;
+    return {
+      ...{ now, today, timeZone, minDays, handoverHours, handoverTime },
+      isOut: rows.isOut,
+      blocked: addOutDays({ ...rows, today }),
+      reserved: rows.reserved.map(([startsAt, dueAt]) => ({
+        startsAt: new Date(startsAt),
+        dueAt: new Date(dueAt),
+      })),
+    };
+  }
+
+  /**
+   * Returns `planStay`'s times with `isTrailerOut`, or refuses. `trip` is the booking that a change
+   * would move. A request's `stay.id` keeps a repeat of it from competing with itself.
+   */
+  async checkStay(db, listing, stay, trip) {
+    const { startDate, endDate } = stay;
+    const ignoredBookingId = trip?.id ?? stay.id;
+    const calendar = await this.loadCalendar(db, listing, { startDate, endDate, ignoredBookingId });
+    const { problem, times } = planStay(stay, calendar, trip);
+    if (times) return { ...times, isTrailerOut: calendar.isOut };
+    const { code, field, message } = problem;
+    const status = CONFLICT_CODES.includes(code) ? 409 : 400;
+    throw new Refusal(status, code, message, { fields: { [field]: message } });
+  }
+
+  async #readRows(db, listingId, range, ignoredBookingId) {
+    const isOtherTrip = ignoredBookingId && sql`out_trip.id <> ${ignoredBookingId}`;
     const { rows } = await db.execute(
-      sql`select ${selectBlockedDays(listing.id, stay ?? { startDate: today })} as blocked,
-        ${isTrailerOut(listing.id, this.clock.now())} as "isOut"`,
+      sql`select ${selectBlockedDays(listingId, range, ignoredBookingId)} as blocked,
+        ${selectReservedRanges(listingId, widenToInstants(range), ignoredBookingId)} as reserved,
+        ${isTrailerOut(listingId, this.clock.now(), isOtherTrip)} as "isOut"`,
     );
-    return { today, minDays: listing.minDays, ...rows[0] };
-  }
-
-  async assertBookable(db, listing, stay) {
-    assertNoProblem(stay, await this.calendar(db, listing, stay));
-  }
-
-  /** Takes a booking's days, which the caller has found free under the listing's lock. */
-  async reserve(tx, booking) {
-    const { id: bookingId, listingId } = booking;
-    await tx
-      .insert(blockedDates)
-      .values(
-        occupiedDays(booking).map((date) => ({ listingId, date, reason: 'booking', bookingId })),
-      );
-  }
-
-  async free(tx, bookingId) {
-    await tx.delete(blockedDates).where(eq(blockedDates.bookingId, bookingId));
+    return rows[0];
   }
 }

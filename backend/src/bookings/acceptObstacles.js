@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isInGoodStanding } from '../accounts/standing.js';
 import { selectBlockedDays } from '../availability/availability.js';
+import { isTimeReserved } from '../availability/reservedTime.js';
 import { isTrailerOut } from '../availability/trailerOut.js';
 import { users } from '../database/schema/accounts.js';
 import { bookings } from '../database/schema/bookings.js';
@@ -22,6 +23,7 @@ export const selectWithAcceptFacts = (db, now, fields) =>
       renter,
       owner,
       blocked: sql`case when ${awaitsAnswer} then ${blockedDays} end`,
+      isTimeReserved: sql`${awaitsAnswer} and ${isTimeReserved(bookings)}`,
       isTrailerOut: sql`${awaitsAnswer} and ${isTrailerOut(bookings.listingId, now)}`,
     })
     .from(bookings)

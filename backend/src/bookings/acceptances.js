@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { eq, or } from 'drizzle-orm';
-import { Availability } from '../availability/availability.js';
+import { Reservations } from '../availability/reservations.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { bookings } from '../database/schema/bookings.js';
@@ -10,6 +10,7 @@ import { Charges } from '../payments/charges.js';
 import { loadAcceptObstacle } from './acceptObstacles.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { competesWith } from './competesWith.js';
+import { InstantBookings } from './instantBookings.js';
 import { NO_CAPTURE } from './recordEffects.js';
 import { requireTransition } from './refusals.js';
 import { RequestClosures } from './requestClosures.js';
@@ -35,20 +36,43 @@ const buildCaptureFailedNotice = ({ names, trip, failureReason }) => ({
 @Dependencies(
   Database,
   BookingTransitions,
-  Availability,
+  Reservations,
   Charges,
   ChargePurposes,
   TripNews,
   RequestClosures,
+  InstantBookings,
   CLOCK,
 )
 export class Acceptances {
-  constructor(database, transitions, availability, charges, purposes, news, closures, clock) {
-    Object.assign(this, { database, transitions, availability, charges, news, closures, clock });
+  constructor(
+    database,
+    transitions,
+    reservations,
+    charges,
+    purposes,
+    news,
+    closures,
+    instantBookings,
+    clock,
+  ) {
+    Object.assign(this, {
+      database,
+      transitions,
+      reservations,
+      charges,
+      news,
+      closures,
+      instantBookings,
+      clock,
+    });
     purposes.registerHandlers('trip', {
       lockSubject: this.#lockWithRivals.bind(this),
       onCaptured: this.#completeAcceptance.bind(this),
-      onCaptureFailed: this.#reopenRequest.bind(this),
+      onCaptureFailed: (tx, _charge, { pending, request }, payment) =>
+        pending
+          ? instantBookings.abandonBooking(tx, pending)
+          : this.#reopenRequest(tx, request, payment),
     });
   }
 
@@ -72,7 +96,7 @@ export class Acceptances {
     const now = this.clock.now();
     const obstacle = await loadAcceptObstacle(tx, request, now);
     if (obstacle && !obstacle.canRetry) throw conflict(obstacle.code, obstacle.message);
-    await this.availability.reserve(tx, request);
+    await this.reservations.reserveTrip(tx, request);
     const deadline = request.respondBy;
     const capture = await this.charges.startCapture(tx, request.chargeId, { deadline });
     await this.transitions.update(tx, request, { captureId: capture.id, captureStartedAt: now });
@@ -80,8 +104,9 @@ export class Acceptances {
   }
 
   /** Locking expires a request that is past `respondBy`, which releases its charge. */
-  async #lockWithRivals(tx, { bookingId }) {
-    const stay = await this.transitions.lockListingOf(tx, bookingId);
+  async #lockWithRivals(tx, { bookingId, chargeId }) {
+    const stay = await this.transitions.findAndLockListing(tx, bookingId);
+    if (!stay) return this.instantBookings.lockWithRivals(tx, bookingId, chargeId);
     const lockedAt = this.clock.now();
     const locked = await this.transitions.lockAll(
       tx,
@@ -94,14 +119,19 @@ export class Acceptances {
     };
   }
 
-  async #completeAcceptance(tx, _charge, { request, rivals, lockedAt }) {
-    const step = { actor: 'owner', at: request.captureStartedAt };
+  async #completeAcceptance(tx, charge, subject) {
+    const { rivals, lockedAt } = subject;
+    const request =
+      subject.request ?? (await this.instantBookings.createRequest(tx, charge, subject));
+    const step = request.isInstant
+      ? { actor: 'system', cause: 'instant_book', at: request.createdAt }
+      : { actor: 'owner', at: request.captureStartedAt };
     await this.transitions.apply(tx, request, 'accept', step);
     for (const rival of rivals) await this.closures.decline(tx, rival, 'dates_taken', lockedAt);
   }
 
-  async #reopenRequest(tx, _charge, { request }, { failureReason }) {
-    await this.availability.free(tx, request.id);
+  async #reopenRequest(tx, request, { failureReason }) {
+    await this.reservations.releaseTrip(tx, request.id);
     const reopened = await this.transitions.update(tx, request, {
       ...NO_CAPTURE,
       captureFailed: true,

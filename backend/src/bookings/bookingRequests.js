@@ -1,31 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { splitPaymentSource } from '@towfolk/domain/payments';
-import { responseDeadline, tripTimes } from '@towfolk/domain/trips';
-import { CLOCK } from '../config/parts.js';
 import { conflict } from '../http/refusal.js';
 import { ChargePurposes } from '../payments/chargePurposes.js';
 import { Charges } from '../payments/charges.js';
-import { BookingAccounting } from './bookingAccounting.js';
-import { BookingTransitions } from './bookingTransitions.js';
+import { BookingCreator } from './bookingCreator.js';
 import { buildTripPayment, CardReplacements } from './cardReplacements.js';
+import { InstantBookings } from './instantBookings.js';
 import { RequestChecks } from './requestChecks.js';
-
-/** What a booking keeps of its listing, whatever the owner edits later. */
-const copyListingTerms = (listing) => ({
-  listingId: listing.id,
-  ownerId: listing.ownerId,
-  title: listing.title,
-  type: listing.type,
-  coverPhotoId: listing.photoIds[0],
-  rules: listing.rules,
-  handoverTime: listing.handoverTime,
-  timeZone: listing.timeZone,
-  approxCity: listing.approxCity,
-  address: listing.address,
-  pickupNotes: listing.pickupNotes,
-  lat: listing.lat,
-  lng: listing.lng,
-});
 
 /** A request is a hold on a card, then a booking that commits with the hold's outcome. */
 @Injectable()
@@ -34,13 +15,12 @@ const copyListingTerms = (listing) => ({
   Charges,
   ChargePurposes,
   CardReplacements,
-  BookingTransitions,
-  BookingAccounting,
-  CLOCK,
+  BookingCreator,
+  InstantBookings,
 )
 export class BookingRequests {
-  constructor(checks, charges, purposes, replacements, transitions, accounting, clock) {
-    Object.assign(this, { checks, charges, transitions, accounting, clock });
+  constructor(checks, charges, purposes, replacements, creator, instantBookings) {
+    Object.assign(this, { checks, charges, creator, instantBookings });
     // A trip's hold either opens a request or replaces the card of one.
     purposes.registerHandlers('trip', {
       verifyHold: (tx, payment) =>
@@ -49,7 +29,7 @@ export class BookingRequests {
           : replacements.verifyHold(tx, payment),
       onHeld: (tx, charge, verified) =>
         verified.request
-          ? this.#createBooking(tx, charge, verified)
+          ? this.#openRequest(tx, charge, verified)
           : replacements.replaceCharge(tx, charge, verified),
     });
   }
@@ -57,10 +37,16 @@ export class BookingRequests {
   /** Repeating a request that has its booking does nothing. */
   async createRequest(renterId, input) {
     const [source, request] = splitPaymentSource(input);
-    await this.charges.placeHold(buildTripPayment(request.id, renterId), source, async (tx) => {
+    const payment = buildTripPayment(request.id, renterId);
+    const capture = await this.charges.placeHold(payment, source, async (tx) => {
       const { isRepeat } = await this.checks.checkRequest(tx, renterId, request);
       return isRepeat ? null : { amountCents: request.totalCents, context: { request } };
     });
+    if (capture?.result?.isRefunded) {
+      const message =
+        'This trailer can no longer be booked. Your payment is being refunded in full.';
+      throw conflict('host_unavailable', message);
+    }
   }
 
   // The listing, the people and the calendar may have changed while the gateway was being called.
@@ -73,18 +59,10 @@ export class BookingRequests {
     return { ...approval, request };
   }
 
-  async #createBooking(tx, charge, { request, listing, quote }) {
-    const terms = { ...request, ...quote, ...copyListingTerms(listing) };
-    const createdAt = this.clock.now();
-    const booking = await this.transitions.create(tx, {
-      ...terms,
-      ...tripTimes(terms),
-      renterId: charge.userId,
-      chargeId: charge.id,
-      paymentMethodId: charge.paymentMethodId,
-      createdAt,
-      respondBy: responseDeadline(terms, createdAt),
-    });
-    await this.accounting.storeTripPrice(tx, booking, quote.lineItems);
+  async #openRequest(tx, charge, { request, listing, quote }) {
+    const terms = { ...request, ...quote };
+    if (quote.isInstant) return this.instantBookings.startCapture(tx, charge, terms);
+    await this.creator.createBooking(tx, charge, listing, terms);
+    return undefined;
   }
 }

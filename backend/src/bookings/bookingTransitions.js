@@ -47,14 +47,20 @@ export class BookingTransitions {
 
   /** Work that touches the listing as well calls this before it locks the booking. */
   async lockListingOf(tx, id) {
+    const booking = await this.findAndLockListing(tx, id);
+    if (!booking) throw notFound('trip');
+    return booking;
+  }
+
+  /** Like `lockListingOf`, but returns undefined if there is no such booking. */
+  async findAndLockListing(tx, id) {
     const [row] = await tx
       .select({ booking: bookings })
       .from(bookings)
       .innerJoin(listings, eq(listings.id, bookings.listingId))
       .where(eq(bookings.id, id))
       .for('no key update', { of: listings });
-    if (!row) throw notFound('trip');
-    return row.booking;
+    return row?.booking;
   }
 
   async create(tx, values) {

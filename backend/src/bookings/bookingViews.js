@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { awaitsTrailer, roleIn } from '@towfolk/domain/trips';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { selectOverlappingTripId } from '../availability/reservedTime.js';
 import { followsOutTrip } from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -35,6 +36,7 @@ const RELATED_ROWS = {
     select json_build_object(
       'plate', plate, 'vin', vin, 'tireSize', tire_size, 'spareLocation', spare_location)
     from ${listings} where ${listings.id} = ${bookings.listingId})`,
+  overlappingTripId: selectOverlappingTripId('bookings'),
   rivals: sql`(
     select coalesce(json_agg(json_build_object(
       'id', rival.id, 'startDate', rival.start_date, 'endDate', rival.end_date,

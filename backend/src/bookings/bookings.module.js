@@ -7,6 +7,7 @@ import { PaymentsModule } from '../payments/payments.module.js';
 import { PayoutsModule } from '../payouts/payouts.module.js';
 import { Acceptances } from './acceptances.js';
 import { BookingAccounting } from './bookingAccounting.js';
+import { BookingCreator } from './bookingCreator.js';
 import { BookingReader } from './bookingReader.js';
 import { BookingRequests } from './bookingRequests.js';
 import { BookingsController } from './bookings.controller.js';
@@ -15,9 +16,11 @@ import { BookingTransitions } from './bookingTransitions.js';
 import { BookingViews } from './bookingViews.js';
 import { Cancellations } from './cancellations.js';
 import { CardReplacements } from './cardReplacements.js';
+import { InstantBookings } from './instantBookings.js';
 import { MoneyEffects } from './moneyEffects.js';
 import { PickupNotes } from './pickupNotes.js';
 import { RecordEffects } from './recordEffects.js';
+import { ReplyTimes } from './replyTimes.js';
 import { RequestChecks } from './requestChecks.js';
 import { RequestClosures } from './requestClosures.js';
 import { TrailerIncidents } from './trailerIncidents.js';
@@ -51,10 +54,13 @@ const EFFECTS = [TripEffects, MoneyEffects, RecordEffects];
     ...SHARED,
     ...EFFECTS,
     Acceptances,
+    BookingCreator,
     BookingRequests,
     BookingsPresenter,
     CardReplacements,
+    InstantBookings,
     PickupNotes,
+    ReplyTimes,
     RequestChecks,
     TripTimers,
   ],

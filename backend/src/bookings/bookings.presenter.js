@@ -7,6 +7,7 @@ import {
   cancellationTerms,
   findRenterObstacle,
   freeCancelUntil,
+  getSlotTimes,
   isOverdue,
   otherParty,
   refundableCents,
@@ -22,7 +23,7 @@ import { presentBookingMoney } from './bookingMoney.presenter.js';
 // prettier-ignore
 const OPEN_COLUMNS = [
   'id', 'listingId', 'renterId', 'ownerId', 'conversationId', 'status', 'note', 'towVehicle',
-  'title', 'type', 'rules', 'approxCity', 'timeZone', 'handoverTime',
+  'title', 'type', 'rules', 'approxCity', 'timeZone', 'isInstant',
   'startDate', 'endDate', 'days', 'coverageTier', 'dayPriceCents', 'subtotalCents',
   'coverageCents', 'serviceFeeCents', 'totalCents', 'payoutCents', 'refundCents', 'balanceDueCents',
   'createdAt', 'respondBy', 'startsAt', 'dueAt', 'claimBy', 'completedAt', 'reviewBy',
@@ -41,6 +42,11 @@ const presentPickupToParty = (booking) => ({
   ...presentPickup(booking),
   ...(!sharesPickupNotes(booking) && { notes: '' }),
 });
+
+function presentSlotTimes(booking) {
+  const times = getSlotTimes(booking);
+  return { ...times, handoverTime: times.pickupTime };
+}
 
 function presentStep({ event, cause, status, actor, byStaff, reason, at }, viewer) {
   // The blocked person sees an ordinary decline or withdrawal.
@@ -137,12 +143,14 @@ export class BookingsPresenter {
     const { booking, history } = record;
     return {
       ...Object.fromEntries(OPEN_COLUMNS.map((column) => [column, booking[column]])),
+      ...presentSlotTimes(booking),
       ...presentBookingMoney(record, viewer),
       photo: this.photoLinks.public(booking.coverPhotoId),
       freeCancelUntil: freeCancelUntil(booking.startsAt),
       overdue: isOverdue(booking, this.clock.now()),
       lateFeeWaived: booking.lateFeeWaived,
       trailerAlert: presentTrailerAlert(booking, record),
+      overlappingTripId: viewer === 'renter' ? null : record.overlappingTripId,
       pickupDenial: presentPickupDenial(booking, viewer),
       declineReason: history.find(({ status }) => status === 'declined')?.reason || null,
       history: history.map((step) => presentStep(step, viewer)),

@@ -63,7 +63,7 @@ const announceLoss = ({ trip, cause }) => ({
 export const EVENT_NOTICES = {
   request: ({ booking, names, trip }) => ({
     kind: 'request',
-    owner: [
+    owner: !booking.isInstant && [
       `${names.renter} wants to rent your trailer`,
       `${trip}. You’d earn ${formatMoney(booking.payoutCents)}. Answer by ${when(booking, 'respondBy')}.`,
     ],
@@ -71,8 +71,12 @@ export const EVENT_NOTICES = {
   accept: ({ booking, names, trip }) => ({
     kind: 'answer',
     renter: [
-      `${names.owner} accepted your request`,
+      booking.isInstant ? 'Your trip is booked' : `${names.owner} accepted your request`,
       `${trip}. Your card was charged ${formatMoney(booking.totalCents)}. Pickup is ${when(booking, 'startsAt')}; the address is on your trip.`,
+    ],
+    owner: booking.isInstant && [
+      `${names.renter} booked your trailer`,
+      `${trip}. Instant book accepted it for you, and you earn ${formatMoney(booking.payoutCents)}. Pickup is ${when(booking, 'startsAt')}.`,
     ],
   }),
   decline: ({ booking, trip, reason }) => ({

@@ -3,7 +3,7 @@ import { reviewDeadline } from '@towfolk/domain/reviews';
 import { claimDeadline } from '@towfolk/domain/trips';
 import { sql } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
-import { Availability } from '../availability/availability.js';
+import { Reservations } from '../availability/reservations.js';
 import { users } from '../database/schema/accounts.js';
 import { TripEffects } from './tripEffects.js';
 
@@ -11,9 +11,9 @@ export const NO_CAPTURE = { captureId: null, captureStartedAt: null };
 
 /** What transitions do to a booking's deadlines, its dates and the two people's records. */
 @Injectable()
-@Dependencies(TripEffects, Availability, Accounts)
+@Dependencies(TripEffects, Reservations, Accounts)
 export class RecordEffects {
-  constructor(effects, availability, accounts) {
+  constructor(effects, reservations, accounts) {
     this.accounts = accounts;
     effects.register({
       recordAcceptance: (tx, booking, { at }) => ({
@@ -21,11 +21,12 @@ export class RecordEffects {
         captureFailed: false,
         acceptedAt: at,
       }),
+      queueReplyCount: (tx, booking, { at }) => ({ replyUncountedSince: at }),
       async abandonCapture(tx, booking) {
-        if (booking.captureId) await availability.free(tx, booking.id);
+        if (booking.captureId) await reservations.releaseTrip(tx, booking.id);
         return NO_CAPTURE;
       },
-      freeDates: (tx, booking) => availability.free(tx, booking.id),
+      freeDates: (tx, booking) => reservations.releaseTrip(tx, booking.id),
       openClaimWindow: (tx, { returnRecordedAt }, { at }) => ({
         returnRecordedAt: returnRecordedAt ?? at,
         claimBy: claimDeadline(at),

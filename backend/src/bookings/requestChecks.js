@@ -1,22 +1,31 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
-import { and, eq, getTableColumns, gt, inArray, or } from 'drizzle-orm';
+import { getSlotTimes } from '@towfolk/domain/trips';
+import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
 import { assertIdCoversTrip, assertVerified, isInGoodStanding } from '../accounts/standing.js';
 import { assertNotBlocked, standingWith } from '../chat/blocks.js';
 import { CLOCK } from '../config/parts.js';
 import { users } from '../database/schema/accounts.js';
 import { bookings } from '../database/schema/bookings.js';
+import { pendingBookings } from '../database/schema/pendingBookings.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { Listings } from '../listings/listings.js';
 import { Quotes } from '../listings/quotes.js';
 
-const REPEATED_TERMS = ['listingId', 'startDate', 'endDate', 'coverageTier'];
+const REPEATED_TERMS = [
+  'listingId',
+  'startDate',
+  'endDate',
+  'pickupTime',
+  'returnTime',
+  'coverageTier',
+];
 
 function assertSameRequest(booking, renterId, request) {
   if (booking.renterId !== renterId) {
     throw conflict('id_taken', 'This request’s id is already in use. Start the request again.');
   }
-  if (REPEATED_TERMS.some((term) => booking[term] !== request[term])) {
+  if (REPEATED_TERMS.some((term) => request[term] && booking[term] !== request[term])) {
     const message = 'Your earlier request went through, with other details. Check it in Trips.';
     throw conflict('duplicate_request', message, { bookingId: booking.id });
   }
@@ -38,6 +47,19 @@ function assertNoDuplicate(relatedBookings) {
   }
 }
 
+function assertShownQuote(request, quote) {
+  if (quote.totalCents !== request.totalCents) {
+    const message = `The total is now ${formatMoney(quote.totalCents)}. Check the new price, then request again.`;
+    throw conflict('price_changed', message, { quote });
+  }
+  if (quote.isInstant !== (request.isInstant ?? quote.isInstant)) {
+    const message = quote.isInstant
+      ? 'This trip now books instantly, so your card is charged at once. Confirm to book it.'
+      : `${quote.instantObstacle?.message ?? 'The host turned off instant book.'} Confirm to send a request.`;
+    throw conflict('instant_book_changed', message, { quote });
+  }
+}
+
 /** Whether a request may be made: asked before the card is held, and again after. */
 @Injectable()
 @Dependencies(Listings, Quotes, CLOCK)
@@ -46,43 +68,42 @@ export class RequestChecks {
     Object.assign(this, { listings, quotes, clock });
   }
 
-  /**
-   * Like `checkRequest`, under the locks that a new booking needs. They keep the listing from
-   * changing, and either account from being closed, suspended or blocked.
-   */
+  /** Like `checkRequest`, under the locks that a new booking needs. */
   async lockAndCheckRequest(tx, renterId, request) {
+    const listing = await this.lockListingAndParties(tx, renterId, request);
+    return this.checkRequest(tx, renterId, request, listing);
+  }
+
+  /** Keeps the listing from changing, and either account from being closed, suspended or blocked. */
+  async lockListingAndParties(tx, renterId, request, lockStrength = 'share') {
     const { listing } = await this.listings.findActive(tx, request.listingId, { lock: true });
     await tx
       .select({ id: users.id })
       .from(users)
       .where(inArray(users.id, [renterId, listing.ownerId]))
       .orderBy(users.id)
-      .for('share');
-    return this.checkRequest(tx, renterId, request, listing);
+      .for(lockStrength);
+    return listing;
   }
 
   /** Returns `{ listing, quote }`, or `{ isRepeat }` if the request has its booking, or refuses. */
   async checkRequest(tx, renterId, request, lockedListing) {
-    const relatedBookings = await this.#listRelatedBookings(tx, renterId, request);
-    const existing = relatedBookings.find(({ id }) => id === request.id);
+    const { relatedBookings, existing } = await this.#loadRelatedBookings(tx, renterId, request);
     if (existing) {
       assertSameRequest(existing, renterId, request);
       return { isRepeat: true };
     }
     const listing =
       lockedListing ?? (await this.listings.findActive(tx, request.listingId)).listing;
-    await this.#checkPeople(tx, renterId, listing.ownerId, request);
+    await this.checkPeople(tx, renterId, listing.ownerId, request);
     assertNoBalanceDue(relatedBookings);
-    const quote = await this.quotes.price(tx, listing, request);
-    if (quote.totalCents !== request.totalCents) {
-      const message = `The total is now ${formatMoney(quote.totalCents)}. Check the new price, then request again.`;
-      throw conflict('price_changed', message, { quote });
-    }
+    const quote = await this.quotes.price(tx, listing, request, renterId);
+    assertShownQuote(request, quote);
     assertNoDuplicate(relatedBookings);
     return { listing, quote };
   }
 
-  async #checkPeople(tx, renterId, ownerId, request) {
+  async checkPeople(tx, renterId, ownerId, request) {
     const people = await tx
       .select({ ...getTableColumns(users), ...standingWith(renterId) })
       .from(users)
@@ -99,8 +120,8 @@ export class RequestChecks {
     assertNotBlocked(owner);
   }
 
-  /** The booking with the request's id, and the renter's that are unpaid or open for the same stay. */
-  #listRelatedBookings(tx, renterId, { id, listingId, startDate, endDate }) {
+  /** The `existing` terms under the request's id, and the renter's unpaid or duplicate bookings. */
+  async #loadRelatedBookings(tx, renterId, { id, listingId, startDate, endDate }) {
     const isDuplicate = and(
       eq(bookings.renterId, renterId),
       eq(bookings.listingId, listingId),
@@ -110,9 +131,18 @@ export class RequestChecks {
       gt(bookings.respondBy, this.clock.now()),
     );
     const isUnpaid = and(eq(bookings.renterId, renterId), gt(bookings.balanceDueCents, 0));
-    return tx
-      .select()
-      .from(bookings)
-      .where(or(eq(bookings.id, id), isUnpaid, isDuplicate));
+    // One statement sees an instant booking either as pending or as stored, never as neither.
+    const rows = await tx
+      .select({ booking: bookings, pending: pendingBookings })
+      .from(sql`(select) anchor`)
+      .leftJoin(bookings, or(eq(bookings.id, id), isUnpaid, isDuplicate))
+      .leftJoin(pendingBookings, eq(pendingBookings.id, id));
+    const relatedBookings = rows.flatMap(({ booking }) => booking ?? []);
+    const stored = relatedBookings.find((booking) => booking.id === id);
+    const [{ pending }] = rows;
+    const existing = stored
+      ? { ...stored, ...getSlotTimes(stored) }
+      : pending && { ...pending.terms, renterId: pending.renterId };
+    return { relatedBookings, existing };
   }
 }

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { getSlotTimes } from '@towfolk/domain/trips';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { keepsTrailerOut } from '../availability/trailerOut.js';
@@ -15,14 +16,18 @@ export class ListingTrips {
 
   /** One trailer's trips in brief, soonest first. Unpaged: only for open statuses, which stay few. */
   async inStatus(db, listingId, statuses) {
-    const { id, status, startDate, endDate, handoverTime } = bookings;
+    const { id, status, startDate, endDate, startsAt, dueAt, timeZone } = bookings;
     const overdue = and(ne(status, 'disputed'), keepsTrailerOut('bookings', this.clock.now()));
     const trips = await db
-      .select({ id, status, startDate, endDate, handoverTime, overdue, renter: users })
+      .select({ id, status, startDate, endDate, startsAt, dueAt, timeZone, overdue, renter: users })
       .from(bookings)
       .innerJoin(users, eq(users.id, bookings.renterId))
       .where(and(eq(bookings.listingId, listingId), inArray(status, statuses)))
       .orderBy(startDate, id);
-    return trips.map((trip) => ({ ...trip, renter: this.accounts.person(trip.renter) }));
+    return trips.map((trip) => ({
+      ...trip,
+      handoverTime: getSlotTimes(trip).pickupTime,
+      renter: this.accounts.person(trip.renter),
+    }));
   }
 }

@@ -10,6 +10,7 @@ const PUBLIC_COLUMNS = [
   ...['capacityLb', 'lengthFt', 'hitch', 'emptyWeightLb', 'deckWidthIn', 'axles', 'brakes', 'plug'],
   ...['gear', 'specs', 'dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
   ...['weekPriceCents', 'monthPriceCents'],
+  ...['handoverHours', 'instantBook'],
   ...['approxCity', 'state', 'timeZone', 'ratingAvg', 'ratingCount'],
 ];
 const PRIVATE_COLUMNS = [
@@ -37,6 +38,7 @@ export class ListingsPresenter {
       photos: listing.photoIds.map((id) => this.photoLinks.public(id)),
       today: this.availability.todayAt(listing),
       owner: this.accounts.person(owner),
+      usualReplyMinutes: owner.usualReplyMinutes,
     };
   }
 

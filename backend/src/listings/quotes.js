@@ -6,30 +6,45 @@ import {
   meetsCoverage,
   priceTrip,
 } from '@towfolk/domain/pricing';
+import { getResponseDeadline } from '@towfolk/domain/trips';
 import { Availability } from '../availability/availability.js';
+import { CLOCK } from '../config/parts.js';
 import { invalid } from '../http/refusal.js';
+import { decideInstantBooking } from './instantDecision.js';
 
 @Injectable()
-@Dependencies(Availability)
+@Dependencies(Availability, CLOCK)
 export class Quotes {
-  constructor(availability) {
-    this.availability = availability;
+  constructor(availability, clock) {
+    Object.assign(this, { availability, clock });
   }
 
   /**
-   * What a stay costs, for a `listing` from `Listings.find…`, which has its `taxRate`. Refuses a stay
-   * that the listing's terms or calendar rule out.
+   * A stay's price and times, for a `listing` from `Listings.find…`, which has its `taxRate`. Refuses
+   * a stay that the listing's terms or calendar rule out. A guest has no `renterId`.
    */
-  async price(db, listing, { startDate, endDate, coverageTier = listing.minCoverageTier }) {
+  async price(db, listing, request, renterId) {
+    const { startDate, endDate, coverageTier = listing.minCoverageTier } = request;
     const { dayPriceCents, minCoverageTier } = listing;
     const stay = { startDate, endDate };
-    await this.availability.assertBookable(db, listing, stay);
+    const schedule = await this.#planSchedule(db, listing, request, renterId);
     if (!meetsCoverage(coverageTier, minCoverageTier)) {
       const message = `The host asks for at least ${COVERAGE_TIERS[minCoverageTier].name} coverage.`;
       throw invalid({ coverageTier: message }, 'coverage_too_low');
     }
     const priceTerms = buildPriceTerms({ ...listing, coverageTier });
     const amounts = priceTrip({ ...priceTerms, days: countTripDays(stay) });
-    return { ...stay, coverageTier, dayPriceCents, priceTerms, ...amounts };
+    return { ...stay, ...schedule, coverageTier, dayPriceCents, priceTerms, ...amounts };
+  }
+
+  async #planSchedule(db, listing, request, renterId) {
+    const now = this.clock.now();
+    const { isTrailerOut, ...times } = await this.availability.checkStay(db, listing, request);
+    const facts = { now, renterId, isTrailerOut, startsAt: times.startsAt };
+    return {
+      ...times,
+      ...(await decideInstantBooking(db, listing, facts)),
+      respondBy: getResponseDeadline({ ...request, ...times, timeZone: listing.timeZone }, now),
+    };
   }
 }

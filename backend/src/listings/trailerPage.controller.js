@@ -36,10 +36,10 @@ export class TrailerPageController {
   }
 
   @Get('quote')
-  @ApiOperation({ summary: 'Price a trip' })
-  @Bind(IdParam(), Query({ schema: quoteQuerySchema }))
-  async quote(id, stay) {
+  @ApiOperation({ summary: 'Price a trip, and list its pickup and return times' })
+  @Bind(Viewer(), IdParam(), Query({ schema: quoteQuerySchema }))
+  async quote(viewer, id, stay) {
     const { listing } = await this.listings.findVisible(this.db, id);
-    return this.quotes.price(this.db, listing, stay);
+    return this.quotes.price(this.db, listing, stay, viewer?.id);
   }
 }

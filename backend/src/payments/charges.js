@@ -48,7 +48,7 @@ export class Charges {
   }
 
   /**
-   * Places a hold while the cardholder waits, and finishes any capture that `onHeld` starts.
+   * Places a hold while the cardholder waits, and finishes and returns any capture that `onHeld` starts.
    * `source` comes from `splitPaymentSource`. `prepare(tx)` throws a Refusal, or returns
    * `{ amountCents, context?, tripPaymentMethodId? }`, or null if an earlier attempt succeeded.
    * `context` is JSON for the handlers. Throws a decline's or `verifyHold`'s Refusal.
@@ -58,7 +58,10 @@ export class Charges {
     const charge = authorization
       ? await this.#requireHeld(authorization)
       : await this.#findCapturing(payment);
-    if (charge?.captureId) assertSucceeded(await this.operations.executeById(charge.captureId));
+    if (!charge?.captureId) return null;
+    const capture = await this.operations.executeById(charge.captureId);
+    assertSucceeded(capture);
+    return capture;
   }
 
   /** Queues a hold on a stored card, without its holder. A decline goes to `onDeclined`. */

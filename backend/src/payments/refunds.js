@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
 import { allocateInOrder, TRIP_PRICE_SOURCES } from '@towfolk/domain/pricing';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { bookings } from '../database/schema/bookings.js';
 import { charges } from '../database/schema/payments.js';
 import { Notifier } from '../notifications/notifier.js';
 import { Realtime } from '../realtime/realtime.js';
@@ -84,9 +85,11 @@ export class Refunds {
     if (delayedAt || details?.isRetry) await this.#notify(tx, refund, NOTICES.refunded);
   }
 
-  #notify(tx, { userId, bookingId, amountCents }, buildNotice) {
+  async #notify(tx, { userId, bookingId, amountCents }, buildNotice) {
     const notice = buildNotice(formatMoney(amountCents));
-    const link = `/trips/${bookingId}`;
+    // An instant booking that ended during its capture has no trip to open.
+    const hasTrip = await tx.$count(bookings, eq(bookings.id, bookingId));
+    const link = hasTrip ? `/trips/${bookingId}` : '/trips';
     return this.notifier.notify(tx, { userId, kind: 'payment', link, ...notice });
   }
 }

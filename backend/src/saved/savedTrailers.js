@@ -48,7 +48,7 @@ export class SavedTrailers {
       by: [savedTrailers.seq],
       keyOf: ({ seq }) => [seq],
       present: ({ listing, owner }) => ({
-        ...this.presenter.card(listing),
+        ...this.presenter.card({ ...listing, usualReplyMinutes: owner.usualReplyMinutes }),
         available: !findUnbookableReason(listing, owner),
       }),
     });

@@ -3,6 +3,7 @@ import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { lacksBrakeWiring, tonguePercentOf } from '@towfolk/domain/towing';
 import { KEEPS_TRAILER_OUT_AT } from '../availability/trailerOut.js';
+import { hasFreeSlots } from './slotConditions.js';
 
 // Owners and blocked days are read by scalar subqueries: a join could lose the index's order.
 const OWNER_IN_GOOD_STANDING = `(select id_status = 'verified' and suspended_at is null
@@ -23,6 +24,7 @@ function freeFor(stay, bind) {
       where listing_id = listings.id and date between ${bind(stay.startDate)} and ${bind(stay.endDate)}
         and (date < ${bind(addDays(stay.startDate, days))} or reason = 'owner')
       limit 1) is null`,
+    hasFreeSlots(stay, bind),
   ];
 }
 
@@ -92,6 +94,7 @@ export function buildSearchConditions(criteria, bind) {
       minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
       minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
       maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
+      criteria.instantBook && 'instant_book',
       towConditions?.indexed,
     ),
     residual: allOf(

@@ -10,6 +10,8 @@ export const CARD_COLUMNS = `id, type, title, photo_ids[1] as "coverPhotoId",
   ${LISTING_TAX_RATE} as "taxRate",
   capacity_lb as "capacityLb", length_ft as "lengthFt", hitch, approx_city as "approxCity",
   public_lat as "publicLat", public_lng as "publicLng",
+  instant_book as "instantBook",
+  (select usual_reply_minutes from users where users.id = owner_id) as "usualReplyMinutes",
   rating_avg as "ratingAvg", rating_count as "ratingCount"`;
 
 @Injectable()
@@ -34,6 +36,8 @@ export class SearchPresenter {
       lengthFt: row.lengthFt,
       hitch: row.hitch,
       approxCity: row.approxCity,
+      instantBook: row.instantBook,
+      usualReplyMinutes: row.usualReplyMinutes,
       ratingAvg: row.ratingAvg,
       ratingCount: row.ratingCount,
       distanceMi,

@@ -34,6 +34,7 @@ export class ZoneCalendar {
     if (closed.length === days.length) throw refusalFor(closed[0].problem);
     return {
       ...query,
+      now: this.clock.now(),
       closedZones: closed.flatMap(({ zones }) => zones),
       imminentZones: days.flatMap(({ zones, isImminent }) => (isImminent ? zones : [])),
       overdueCutoff: getOverdueCutoff(this.clock.now()),

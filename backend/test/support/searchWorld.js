@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { BRAKE_IDS, HITCH_IDS, PLUG_IDS, specsOf } from '@towfolk/domain/catalog';
-import { addDays } from '@towfolk/domain/dates';
+import { addDays, instantAt } from '@towfolk/domain/dates';
 import { COVERAGE_TIER_IDS } from '@towfolk/domain/pricing';
+import { handoverHoursField } from '@towfolk/domain/trips';
 import fc from 'fast-check';
 import { blockedDates, listings } from '../../src/database/schema/listings.js';
+import { reservations } from '../../src/database/schema/reservations.js';
 import { Gazetteer } from '../../src/places/gazetteer.js';
 
-const FIRST_DAY = '2027-01-05';
+// The clocks skip from 2 to 3 AM on March 14.
+const FIRST_DAY = '2027-03-12';
 const TYPES = ['utility', 'enclosed', 'dump'];
 
 const oneOf = (values) => fc.constantFrom(...values);
@@ -36,6 +40,28 @@ const specsFor = (type, maybe) =>
     Object.fromEntries(specsOf(type).map((spec) => [spec.id, maybe(SPEC_VALUES[spec.kind](spec))])),
   );
 
+const time = oneOf([
+  '00:00',
+  '01:30',
+  '02:00',
+  '02:30',
+  '08:00',
+  '09:00',
+  '11:30',
+  '12:00',
+  '18:00',
+]);
+const hoursWindow = fc
+  .tuple(
+    fc.nat(6),
+    fc.tuple(time, time).map((times) => times.toSorted()),
+  )
+  .map(([weekday, [from, to]]) => ({ weekday, from, to }));
+const handoverHours = fc
+  .array(hoursWindow, { minLength: 8, maxLength: 14 })
+  .map((windows) => handoverHoursField.safeParse(windows).data)
+  .filter(Boolean);
+
 const trailer = oneOf(TYPES).chain((type) =>
   fc.record({
     id: fc.uuid({ version: 4 }),
@@ -49,8 +75,13 @@ const trailer = oneOf(TYPES).chain((type) =>
     emptyWeightLb: fc.option(multiple(500, 1, 8)),
     brakes: fc.option(oneOf(BRAKE_IDS)),
     dayPriceCents: multiple(999, 2, 12),
+    instantBook: usually(false, true, true, true),
     minDays: usually(1, 2, 3),
     minCoverageTier: oneOf(COVERAGE_TIER_IDS),
+    handoverTime: time,
+    handoverHours: fc.option(handoverHours, { nil: [], freq: 2 }),
+    // When each booked day's trip starts, and is due on the next day.
+    bookedTime: oneOf(['00:00', '09:00', '12:00', '18:30']),
     point,
     blocked: fc.dictionary(day, oneOf(['owner', 'booking']), { maxKeys: 2 }),
   }),
@@ -71,7 +102,7 @@ const stay = fc
 
 export const anySearch = fc.record({
   // Noon, and the hour when the Eastern zone has begun the next day and the Central one hasn't.
-  now: oneOf(['2027-01-05T18:00:00Z', '2027-01-06T05:30:00Z']),
+  now: oneOf(['2027-03-12T18:00:00Z', '2027-03-13T05:30:00Z']),
   point,
   limit: fc.integer({ min: 7, max: 50 }),
   stay: fc.option(stay, { nil: undefined }),
@@ -85,11 +116,20 @@ export const anySearch = fc.record({
     minCapacityLb: seldom(multiple(1000, 1, 8)),
     minLengthFt: seldom(multiple(0.5, 16, 40)),
     hitch: seldom(oneOf(HITCH_IDS)),
+    instantBook: seldom(fc.constant(true)),
     maxPriceCents: seldom(multiple(999, 2, 12)),
   }),
 });
 
-/** Stores `count` random listings, and gives their rows with each one's `standing` and `blocked` days. */
+const listReservedRanges = ({ blocked, bookedTime, timeZone }) =>
+  Object.keys(blocked)
+    .filter((date) => blocked[date] === 'booking')
+    .map((date) => ({
+      startsAt: instantAt(date, bookedTime, timeZone),
+      dueAt: instantAt(addDays(date, 1), bookedTime, timeZone),
+    }));
+
+/** Stores `count` random listings, and returns their rows with `standing`, `blocked` and `reserved`. */
 export async function addRandomListings(api, count) {
   const owners = {
     good: await api.signUp(),
@@ -114,5 +154,10 @@ export async function addRandomListings(api, count) {
   );
   await api.db.insert(listings).values(rows);
   await api.db.insert(blockedDates).values(blockedDays);
-  return rows;
+  const world = rows.map((row) => ({ ...row, reserved: listReservedRanges(row) }));
+  const reservedRanges = world.flatMap(({ id, reserved }) =>
+    reserved.map((range) => ({ ...range, listingId: id, bookingId: randomUUID() })),
+  );
+  await api.db.insert(reservations).values(reservedRanges);
+  return world;
 }

@@ -21,6 +21,12 @@ export const dayField = z.iso
   .date({ error: 'Enter a real date, like 2027-01-15.', abort: true })
   .refine((day) => day >= '2000' && day < '2100', 'Enter a date between 2000 and 2099.');
 
+export const timeField = z.iso.time({
+  precision: -1,
+  error: 'Enter a time of day, like 09:00.',
+  abort: true,
+});
+
 /** One of `values`; `message` says what to choose. */
 export const choiceField = (values, message) => z.enum(values, { error: message });
 

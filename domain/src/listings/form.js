@@ -23,6 +23,7 @@ export const BLANK_LISTING = {
   ...BLANK_IDENTIFICATION,
   ...{ title: '', description: '', rules: '', pickedCity: '', address: '', pickupNotes: '' },
   ...{ gear: [], specs: {}, photoIds: [] },
+  ...{ handoverHours: [], instantBook: false },
   ...{ minDays: 1, handoverTime: '09:00', minCoverageTier: 'none' },
 };
 

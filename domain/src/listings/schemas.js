@@ -7,11 +7,18 @@ import {
   specsSchemaFor,
   TRAILER_TYPE_IDS,
 } from '../catalog/index.js';
-import { centsField, choiceField, idField, numberField, textField } from '../input/index.js';
+import {
+  centsField,
+  choiceField,
+  idField,
+  numberField,
+  textField,
+  timeField,
+} from '../input/index.js';
 import { describePublicTextProblem, publicTextField } from '../masking/index.js';
 import { MAX_PLACE_TEXT } from '../places/index.js';
 import { COVERAGE_TIER_IDS, MONTH_DAYS, WEEK_DAYS } from '../pricing/index.js';
-import { MAX_TRIP_DAYS } from '../trips/index.js';
+import { handoverHoursField, MAX_TRIP_DAYS } from '../trips/index.js';
 import { IDENTIFICATION_FIELDS } from './identification.js';
 
 export const MAX_LISTING_PHOTOS = 20;
@@ -70,7 +77,9 @@ export const LISTING_FIELDS = {
     unit: 'days',
     required: 'Enter the shortest trip, in days.',
   }),
-  handoverTime: z.iso.time({ precision: -1, error: 'Enter a time of day, like 09:00.' }),
+  handoverTime: timeField,
+  handoverHours: handoverHoursField,
+  instantBook: z.boolean('Say whether instant book is on or off.'),
   minCoverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
   rules: publicText('rules'),
 };

@@ -7,7 +7,7 @@ export const NOTIFICATION_KINDS = {
   message: kind('Messages', 'Messages', 'Mailed only if they stay unread'),
   support: kind('Messages', 'Support', 'Answers from our team'),
   request: kind('Trips', 'Requests', 'Someone asks for your trailer'),
-  answer: kind('Trips', 'Answers', 'A host accepts or declines'),
+  answer: kind('Trips', 'Answers', 'Accepted, declined or booked instantly'),
   expiry: kind('Trips', 'Expired requests', 'Time ran out for an answer'),
   cancellation: kind('Trips', 'Cancellations', 'A trip is called off'),
   reminder: kind('Trips', 'Reminders', 'Pickups and returns'),

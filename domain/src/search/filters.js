@@ -9,6 +9,7 @@ export const NO_FILTERS = {
   minLengthFt: null,
   hitch: null,
   maxPriceCents: null,
+  instantBook: false,
   fitsVehicle: false,
 };
 
@@ -34,6 +35,7 @@ const FILTER_LABELS = {
   minLengthFt: (feet) => formatAtLeast(feet, 'ft'),
   hitch: (hitch) => `${HITCHES[hitch]} hitch`,
   maxPriceCents: (cents) => `Up to ${formatPrice(cents)}/day`,
+  instantBook: () => 'Instant book',
   fitsVehicle: () => 'Fits my vehicle',
 };
 

@@ -23,6 +23,7 @@ const filterFields = {
 export const filterFormSchema = z.object({
   ...filterFields,
   maxPriceCents: dollarsField(TOP_PRICE_CENTS),
+  instantBook: z.boolean().optional(),
   specs: z.record(z.string(), z.unknown()),
 });
 
@@ -56,6 +57,7 @@ export const withSearchCriteria = (schema) =>
       startDate: dayField.optional(),
       endDate: dayField.optional(),
       maxPriceCents: numberField(TOP_PRICE_CENTS),
+      instantBook: z.stringbool('Send true or false.').optional(),
       specs: jsonField('Give the specs as a JSON object.')
         .optional()
         .describe('A JSON object of the type’s own specs. Numbers are minimums.'),

@@ -34,6 +34,9 @@ export function findAcceptObstacle(booking, facts) {
         : `Another trip has ${formatDay(takenDay)}.`;
     return createObstacle('dates_unavailable', message);
   }
+  if (facts.isTimeReserved) {
+    return createObstacle('dates_unavailable', 'Another trip overlaps this pickup or return time.');
+  }
   if (isTrailerOut && listOutDays(today).includes(booking.startDate)) {
     const message = 'This trailer isn’t back from its last trip. Record its return to accept.';
     return createObstacle('trailer_out', message);

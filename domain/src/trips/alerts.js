@@ -53,6 +53,15 @@ function describeTrailerAlert(booking) {
   };
 }
 
+function describeOverlapAlert({ overlappingTripId, otherPerson }) {
+  if (!overlappingTripId) return null;
+  return {
+    code: 'overlap',
+    title: 'This trip overlaps another',
+    message: `One is picked up before the other is due back. Both keep their times, so agree on a handover with ${otherPerson.name} or the other renter.`,
+  };
+}
+
 /** What stands in a trip's way, for its viewer: `{ code, title, message }`, or null. */
 export const describeTripAlert = (booking) =>
-  describeRequestAlert(booking) ?? describeTrailerAlert(booking);
+  describeRequestAlert(booking) ?? describeTrailerAlert(booking) ?? describeOverlapAlert(booking);

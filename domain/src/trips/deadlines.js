@@ -1,8 +1,10 @@
 import { addHours, endOfDayIn, instantAt } from '../dates/index.js';
 import { formatDay, formatTime } from '../format/index.js';
 import { OVERDUE_HOURS } from './custody.js';
+import { getSlotTimes } from './slots.js';
 
 export const RESPONSE_HOURS = 24;
+const MIN_RESPONSE_HOURS = 1;
 export const FREE_CANCEL_HOURS = 48;
 export const CLAIM_HOURS = 48;
 /** A handover still unconfirmed this long after it was due goes to support. */
@@ -18,11 +20,17 @@ export const tripTimes = ({ startDate, endDate, handoverTime, timeZone }) => ({
 });
 
 /** "Mon, Jan 18, 9 AM", or "Fri, Jan 15, by midnight" */
-export const formatDue = ({ startDate, endDate, handoverTime }) =>
-  `${formatDay(endDate)}, ${startDate === endDate ? 'by midnight' : formatTime(handoverTime)}`;
+export function formatDue(booking) {
+  const { returnTime } = getSlotTimes(booking);
+  return `${formatDay(booking.endDate)}, ${returnTime ? formatTime(returnTime) : 'by midnight'}`;
+}
 
-export const responseDeadline = ({ startDate, timeZone }, requestedAt) =>
-  new Date(Math.min(addHours(requestedAt, RESPONSE_HOURS), endOfDayIn(startDate, timeZone)));
+/** `isPickupAsap` marks a request for a handover time that has already passed today. */
+export function getResponseDeadline({ startDate, startsAt, isPickupAsap, timeZone }, requestedAt) {
+  if (isPickupAsap) return endOfDayIn(startDate, timeZone);
+  const latest = Math.min(addHours(requestedAt, RESPONSE_HOURS), startsAt);
+  return new Date(Math.max(latest, addHours(requestedAt, MIN_RESPONSE_HOURS)));
+}
 
 export const claimDeadline = (returnedAt) => addHours(returnedAt, CLAIM_HOURS);
 

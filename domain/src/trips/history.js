@@ -35,6 +35,7 @@ export const LOSS_TITLES = {
 /** History's causes, in a few words that both parties and agents read. */
 export const CAUSE_LABELS = {
   ...LOSS_TITLES,
+  instant_book: 'Instant book',
   dates_taken: 'Dates went to another request',
   listing_removed: 'Listing removed',
   listing_unavailable: 'No longer listed',
@@ -47,7 +48,8 @@ export const CAUSE_LABELS = {
 };
 
 /** What a step of history is called. A reply cached by version 1 has steps with no `event`. */
-export function getStepTitle({ event, status }, { wasAccepted }) {
+export function getStepTitle({ event, status, cause }, { wasAccepted }) {
+  if (cause === 'instant_book') return 'Trip booked';
   if (status === 'cancelled' && !wasAccepted) return 'Request withdrawn';
   return EVENT_TITLES[event] ?? statusLabel({ status }).label;
 }
@@ -74,7 +76,7 @@ export const hasClaim = ({ status, history }) =>
   status === 'disputed' || (status === 'completed' && history.at(-2)?.status === 'disputed');
 
 /** The line that a step adds to the trip's conversation. */
-export function formatThreadLine({ acceptedAt, startDate, endDate, status }, { event }) {
-  const title = getStepTitle({ event, status }, { wasAccepted: Boolean(acceptedAt) });
+export function formatThreadLine({ acceptedAt, startDate, endDate, status }, { event, cause }) {
+  const title = getStepTitle({ event, status, cause }, { wasAccepted: Boolean(acceptedAt) });
   return `${title} · ${formatDayRange(startDate, endDate)}`;
 }

@@ -6,6 +6,7 @@ import {
   idField,
   pageQuerySchema,
   textField,
+  timeField,
 } from '../input/index.js';
 import { checkPaymentSource, PAYMENT_SOURCE_FIELDS } from '../payments/index.js';
 import { COVERAGE_TIER_IDS } from '../pricing/index.js';
@@ -16,6 +17,9 @@ export const MAX_NOTE_LENGTH = 500;
 
 const noteField = textField({ max: MAX_NOTE_LENGTH }).default('');
 
+/** Either may be left out for its default slot. A null `returnTime` is a quote's "by midnight". */
+export const SLOT_FIELDS = { pickupTime: timeField.nullish(), returnTime: timeField.nullish() };
+
 /** A request without its way to pay. */
 export const tripRequestSchema = z.object(
   {
@@ -23,6 +27,8 @@ export const tripRequestSchema = z.object(
     listingId: idField,
     startDate: dayField,
     endDate: dayField,
+    ...SLOT_FIELDS,
+    isInstant: z.boolean('Send true or false, as the quote showed.').optional(),
     coverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
     totalCents: createDisplayedCentsField('total'),
     note: noteField,

@@ -9,7 +9,10 @@ export const ACTORS = [...PARTIES, 'staff', 'system'];
 // A handover's actor is whoever gives its inspection the second confirmation.
 const CONFIRMERS = [...PARTIES, 'staff'];
 
-const REQUEST_END = { from: 'requested', effects: ['voidHold', 'abandonCapture'] };
+const REQUEST_END = {
+  from: 'requested',
+  effects: ['voidHold', 'abandonCapture', 'queueReplyCount'],
+};
 const CANCELLATION = {
   event: 'cancel',
   from: 'accepted',
@@ -38,10 +41,10 @@ export const TRANSITIONS = [
     event: 'accept',
     from: 'requested',
     to: 'accepted',
-    by: ['owner'],
+    by: ['owner', 'system'],
     before: 'respondBy',
     duringCapture: true,
-    effects: ['recordAcceptance', 'recordSale'],
+    effects: ['recordAcceptance', 'queueReplyCount', 'recordSale'],
   },
   {
     ...REQUEST_END,

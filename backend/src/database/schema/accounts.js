@@ -37,6 +37,8 @@ export const users = pgTable(
     ratingAvg: doublePrecision(),
     ratingCount: integer().notNull().default(0),
     tripCount: integer().notNull().default(0),
+    // As a host. Null until they have answered enough requests.
+    usualReplyMinutes: integer(),
     suspendedAt: instant(),
     suspensionReason: text(),
     deletedAt: instant(),

@@ -28,6 +28,8 @@ const isOpen = sql.raw(`status in ('${OPEN_STATUSES.join("', '")}')`);
 export const notYetStuckIn = (status) =>
   sql.raw(`status = '${status}' and stuck_in is distinct from '${status}'`);
 
+export const isCancelledInstant = sql`is_instant and bookings.status = 'cancelled'`;
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -42,6 +44,8 @@ export const bookings = pgTable(
     note: text().notNull().default(''),
     towVehicle: jsonb(),
     conversationId: uuid(),
+    // Towfolk accepted it for the owner.
+    isInstant: boolean().notNull().default(false),
 
     coverageTier: coverageTier().notNull(),
     dayPriceCents: integer().notNull(),
@@ -70,7 +74,6 @@ export const bookings = pgTable(
     type: trailerType().notNull(),
     coverPhotoId: uuid().notNull(),
     rules: text().notNull(),
-    handoverTime: text().notNull(),
     timeZone: text().notNull(),
     approxCity: text().notNull(),
     address: text().notNull(),
@@ -99,6 +102,8 @@ export const bookings = pgTable(
     startsAt: instant().notNull(),
     dueAt: instant().notNull(),
     acceptedAt: instant(),
+    // Set from the end of the request until the owner's usual reply time includes it.
+    replyUncountedSince: instant(),
     remindAt: instant(),
     // The last status whose overdue handover opened a support ticket.
     stuckIn: bookingStatus(),
@@ -119,6 +124,13 @@ export const bookings = pgTable(
     index('bookings_requests_by_owner')
       .on(table.ownerId, table.respondBy, table.id)
       .where(sql`status = 'requested'`),
+    index('bookings_answered_by_owner')
+      .on(table.ownerId, table.createdAt)
+      .where(sql`not is_instant`),
+    index('bookings_with_uncounted_reply')
+      .on(table.replyUncountedSince)
+      .where(sql`reply_uncounted_since is not null`),
+    index('bookings_cancelled_instant').on(table.renterId).where(isCancelledInstant),
     index('bookings_with_balance')
       .on(table.renterId)
       .where(sql`balance_due_cents > 0`),

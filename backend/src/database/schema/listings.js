@@ -2,6 +2,7 @@ import { BRAKE_IDS, HITCH_IDS, PLUG_IDS, TRAILER_TYPE_IDS } from '@towfolk/domai
 import { COVERAGE_TIER_IDS } from '@towfolk/domain/pricing';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -67,6 +68,8 @@ export const listings = pgTable(
     monthPriceCents: integer(),
     minDays: integer().notNull().default(1),
     handoverTime: text().notNull().default('09:00'),
+    handoverHours: jsonb().notNull().default([]),
+    instantBook: boolean().notNull().default(false),
     minCoverageTier: coverageTier().notNull().default('none'),
 
     // Private until a booking is accepted.
@@ -117,6 +120,9 @@ export const listings = pgTable(
     index('listings_nearby')
       .using('gist', table.pos, table.capacityLb, table.lengthFt, table.dayPriceCents, EMPTY_WEIGHT)
       .where(sql`status = 'active'`),
+    index('listings_instant')
+      .using('gist', table.pos, table.type, table.hitch)
+      .where(sql`status = 'active' and instant_book`),
     index('listings_pins')
       .on(
         sql`floor(public_lng)`,
@@ -141,6 +147,8 @@ export const blockedDates = pgTable(
     date: date().notNull(),
     reason: blockReason().notNull(),
     bookingId: uuid(),
+    // Set on a change's extra dates until that change is applied.
+    changeId: uuid(),
   },
   (table) => [primaryKey({ columns: [table.listingId, table.date] }), index().on(table.bookingId)],
 );

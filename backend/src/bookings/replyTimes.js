@@ -1,0 +1,47 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { MINUTE_MS } from '@towfolk/domain/dates';
+import { findUsualReplyMinutes, REPLY_SAMPLE_SIZE } from '@towfolk/domain/trips';
+import { and, desc, eq, inArray, isNull, not, or } from 'drizzle-orm';
+import { Accounts } from '../accounts/accounts.js';
+import { Deadlines } from '../clock/deadlines.js';
+import { bookingHistory, bookings } from '../database/schema/bookings.js';
+
+const { event, actor, cause } = bookingHistory;
+const isAnswer = and(inArray(event, ['accept', 'decline']), eq(actor, 'owner'));
+// An expiry with a cause means that the host did try to accept.
+const isSilence = and(eq(event, 'expire'), isNull(cause));
+
+async function listReplyMinutes(tx, ownerId) {
+  const rows = await tx
+    .select({ event, requestedAt: bookings.createdAt, closedAt: bookingHistory.at })
+    .from(bookings)
+    .innerJoin(bookingHistory, eq(bookingHistory.bookingId, bookings.id))
+    .where(and(eq(bookings.ownerId, ownerId), not(bookings.isInstant), or(isAnswer, isSilence)))
+    .orderBy(desc(bookings.createdAt))
+    .limit(REPLY_SAMPLE_SIZE);
+  return rows.map((row) =>
+    row.event === 'expire' ? Infinity : (row.closedAt - row.requestedAt) / MINUTE_MS,
+  );
+}
+
+/** Stores each host's usual reply time. A sweep does it, so neither answering nor search pays for it. */
+@Injectable()
+@Dependencies(Accounts, Deadlines)
+export class ReplyTimes {
+  constructor(accounts, deadlines) {
+    this.accounts = accounts;
+    deadlines.register('reply times to update', {
+      table: bookings,
+      dueAt: bookings.replyUncountedSince,
+      settle: (tx, booking) => this.#countReply(tx, booking),
+    });
+  }
+
+  async #countReply(tx, { id, ownerId }) {
+    await tx.update(bookings).set({ replyUncountedSince: null }).where(eq(bookings.id, id));
+    const owner = await this.accounts.lock(tx, ownerId);
+    const usualReplyMinutes = findUsualReplyMinutes(await listReplyMinutes(tx, ownerId));
+    if (owner.deletedAt || owner.usualReplyMinutes === usualReplyMinutes) return;
+    await this.accounts.update(tx, ownerId, { usualReplyMinutes });
+  }
+}

@@ -1,0 +1,32 @@
+import { addHours } from '@towfolk/domain/dates';
+import { findInstantObstacle, INSTANT_CANCELLATION_DAYS } from '@towfolk/domain/trips';
+import { and, count, eq, gt } from 'drizzle-orm';
+import { bookingHistory, bookings, isCancelledInstant } from '../database/schema/bookings.js';
+
+async function countInstantCancellations(db, renterId, now) {
+  const [{ rowCount }] = await db
+    .select({ rowCount: count() })
+    .from(bookings)
+    .innerJoin(bookingHistory, eq(bookingHistory.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.renterId, renterId),
+        isCancelledInstant,
+        eq(bookingHistory.event, 'cancel'),
+        eq(bookingHistory.actor, 'renter'),
+        gt(bookingHistory.at, addHours(now, -24 * INSTANT_CANCELLATION_DAYS)),
+      ),
+    );
+  return rowCount;
+}
+
+/**
+ * Whether Towfolk would accept a stay for the owner: `{ isInstant, instantObstacle }`. The quote and
+ * the request both ask here. `facts` go to `findInstantObstacle`; a guest has no `renterId`.
+ */
+export async function decideInstantBooking(db, listing, { renterId, ...facts }) {
+  if (!listing.instantBook) return { isInstant: false, instantObstacle: null };
+  const cancellationCount = renterId ? await countInstantCancellations(db, renterId, facts.now) : 0;
+  const instantObstacle = findInstantObstacle({ ...facts, cancellationCount });
+  return { isInstant: !instantObstacle, instantObstacle };
+}

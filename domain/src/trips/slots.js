@@ -1,0 +1,95 @@
+// A slot is `{ time, at }`: HH:mm on the listing's clock, and that instant in epoch milliseconds.
+// A `calendar` has the listing's `timeZone`, `handoverHours` and `handoverTime`, `now`, `today`,
+// and the time ranges that trips have `reserved`, as `{ startsAt, dueAt }`.
+import {
+  dayIn,
+  DAY_MS,
+  endOfDayIn,
+  instantAt,
+  listDays,
+  MINUTE_MS,
+  wallClock,
+  weekdayOf,
+} from '../dates/index.js';
+import { listClosedWeekdays, listScheduledTimes } from './hours.js';
+
+const toOffsetMs = (time) => (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE_MS;
+
+/** A day's slots, ascending. A time that a clock change skips has none; a repeated one, its first. */
+export function listSlots(calendar, day) {
+  const { timeZone } = calendar;
+  const dayStart = instantAt(day, '00:00', timeZone).getTime();
+  const clockShiftMs = endOfDayIn(day, timeZone) - dayStart - DAY_MS;
+  return listScheduledTimes(calendar, day).flatMap((time) => {
+    const unshiftedAt = dayStart + toOffsetMs(time);
+    if (clockShiftMs === 0) return { time, at: unshiftedAt };
+    const at = [unshiftedAt, unshiftedAt + clockShiftMs].find(
+      (instant) => wallClock(instant, timeZone).time === time,
+    );
+    return at === undefined ? [] : { time, at };
+  });
+}
+
+/** When a one-day trip is due if its day has no later slot. */
+export const getEndOfDaySlot = ({ timeZone }, day) => ({
+  time: null,
+  at: endOfDayIn(day, timeZone).getTime(),
+});
+
+/** Ranges are half-open, so one trip may start at the instant when another is due. */
+export const isRangeFree = ({ reserved }, start, end) =>
+  start >= end || reserved.every(({ startsAt, dueAt }) => end <= startsAt || dueAt <= start);
+
+/** Without hours, today's slot stays open after its time: pickup is as soon as the host agrees. */
+export const canStartAt = ({ now, handoverHours }, slot) =>
+  slot.at >= now || handoverHours.length === 0;
+
+// Every trip covers the time from its first day's last slot to its last day's first slot, so each
+// day can be judged alone. The backend's search/slotConditions.js mirrors these two in SQL.
+function canStartOn(calendar, day) {
+  const lastSlot = listSlots(calendar, day).at(-1);
+  if (!lastSlot || !canStartAt(calendar, lastSlot)) return false;
+  return isRangeFree(calendar, lastSlot.at, endOfDayIn(day, calendar.timeZone));
+}
+
+function canEndOn(calendar, day) {
+  const [firstSlot] = listSlots(calendar, day);
+  if (!firstSlot) return false;
+  return isRangeFree(calendar, instantAt(day, '00:00', calendar.timeZone), firstSlot.at);
+}
+
+/** US clocks skip an hour on the second Sunday of March. Three years cover the booking horizon. */
+const listSpringForwardDays = (today) =>
+  [0, 1, 2].map((yearOffset) =>
+    listDays(`${Number(today.slice(0, 4)) + yearOffset}-03-08`, 7).find(
+      (day) => weekdayOf(day) === 0,
+    ),
+  );
+
+/**
+ * The days with no free slot, as `findStayProblem` takes them: the closed `weekdays`, and the
+ * other days on which no trip can start (`pickup`) or end (`return`).
+ */
+export function findClosedDays(calendar) {
+  const { today, timeZone, reserved, handoverHours } = calendar;
+  const weekdays = listClosedWeekdays(handoverHours);
+  const listFailingDays = (days, isOpen) =>
+    [...new Set([...days, ...listSpringForwardDays(today)])].filter(
+      (day) => day >= today && !weekdays.includes(weekdayOf(day)) && !isOpen(calendar, day),
+    );
+  const listEdgeDays = (edge) => reserved.map((range) => dayIn(range[edge], timeZone));
+  return {
+    weekdays,
+    pickup: listFailingDays([today, ...listEdgeDays('dueAt')], canStartOn),
+    return: listFailingDays(listEdgeDays('startsAt'), canEndOn),
+  };
+}
+
+/** A booking's times on its own clock. `returnTime` is null if it is due by the end of the day. */
+export function getSlotTimes({ startsAt, dueAt, endDate, timeZone }) {
+  const due = wallClock(dueAt, timeZone);
+  return {
+    pickupTime: wallClock(startsAt, timeZone).time,
+    returnTime: due.day > endDate ? null : due.time,
+  };
+}
