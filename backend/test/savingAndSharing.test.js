@@ -91,7 +91,7 @@ describe('a shared link', () => {
     const { id } = await publishListing(owner, { title: '"><b>x</b>' });
     const { text } = await api.guest.get(`/share/${id}`).expect(200).expect('Content-Type', /html/);
     expect(text).toContain('<h1>&quot;&gt;&lt;b&gt;x&lt;/b&gt;</h1>');
-    expect(text).toContain('$40/day in Austin, TX');
+    expect(text).toContain('$40/day + fees in Austin, TX');
     expect(text).toContain(`href="towfolk://trailers/${id}"`);
     expect(text).not.toMatch(/<b>|Congress/);
   });

@@ -46,7 +46,7 @@ test('the map with a pin’s preview', async ({ openApp }) => {
   const page = await openApp();
   await searchNear(page, 'bangor', 'Bangor, ME');
   await press(page, 'Map');
-  await page.getByRole('button', { name: /from \$40 a day$/ }).click();
+  await page.getByRole('button', { name: /from \$40 a day plus fees$/ }).click();
   await expect(shown(page, listing.title)).toBeVisible();
   await checkScreen(page, 'map');
 });

@@ -231,7 +231,9 @@ test('the map previews a pin’s trailers, and searches where it was moved to', 
       'GET /places/nearest': ({ params }) => ({ label: 'Waco, TX', ...params }),
     },
   });
-  fireEvent.press(await screen.findByLabelText('2 trailers in Austin, TX, from $35 a day'));
+  fireEvent.press(
+    await screen.findByLabelText('2 trailers in Austin, TX, from $35 a day plus fees'),
+  );
   await expectText('At the pin');
   expect(screen.queryByText('Search this area')).toBeNull();
 

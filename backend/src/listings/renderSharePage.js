@@ -17,7 +17,7 @@ const STYLE = `
 
 const summarize = ({ type, dayPriceCents, capacityLb, lengthFt, hitch, approxCity }) =>
   [
-    `${formatPrice(dayPriceCents)}/day in ${approxCity}`,
+    `${formatPrice(dayPriceCents)}/day + fees in ${approxCity}`,
     `${formatFeet(lengthFt)} ${TRAILER_TYPES[type].noun}`,
     `${formatPounds(capacityLb)} capacity`,
     HITCHES[hitch],

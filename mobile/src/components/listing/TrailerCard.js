@@ -3,6 +3,7 @@ import { formatFacts, formatFeet, formatPounds, formatPrice } from '@towfolk/dom
 import { View } from 'react-native';
 import { font, makeStyles, radius, size, space } from '../../theme';
 import { Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
+import { LongRateLine } from './LongRateLine';
 
 /** Skeleton heights for two cards: a photo and two lines each. */
 export const TRAILER_CARDS_SKELETON = [196, 20, 14, 196, 20, 14];
@@ -26,7 +27,7 @@ function Prices({ trailer: { dayPriceCents, totalCents } }) {
         <Text variant="header" color="brandText" style={styles.price}>
           {formatPrice(dayPriceCents)}
         </Text>
-        /day
+        {totalCents ? '/day' : '/day + fees'}
       </Text>
       {totalCents ? <Text variant="label">{`${formatPrice(totalCents)} total`}</Text> : null}
     </>
@@ -55,6 +56,7 @@ export function TrailerCard({ trailer, onPress, action }) {
             <Text variant="caption" color="muted">
               {describeSize(trailer)}
             </Text>
+            <LongRateLine trailer={trailer} />
           </Column>
           <Divider />
           <Row spread>
@@ -90,6 +92,7 @@ export function TrailerRowCard({ trailer, onPress }) {
             {formatFacts([TRAILER_TYPES[trailer.type].name, formatPounds(trailer.capacityLb)])}
           </Text>
           <Rating of={trailer} />
+          <LongRateLine trailer={trailer} />
         </Column>
       </Row>
       <Row wrap spread gap={null} align="baseline">

@@ -20,7 +20,7 @@ function sizeOfTag(pin) {
 export const keyOfPin = ({ lat, lng }) => `${lat},${lng}`;
 
 const describePin = (pin) =>
-  `${formatTrailerTally(pin)} in ${pin.approxCity}, from ${formatPrice(pin.lowestPriceCents)} a day`;
+  `${formatTrailerTally(pin)} in ${pin.approxCity}, from ${formatPrice(pin.lowestPriceCents)} a day plus fees`;
 
 function PriceTag({ pin, selected }) {
   const styles = useStyles();

@@ -12,7 +12,7 @@ export function Greeting({ listing }) {
           <ListRow
             leading={<TrailerThumb trailer={{ photoUrl: listing.photos[0].thumbUrl }} width={76} />}
             title={listing.title}
-            detail={`${formatPrice(listing.dayPriceCents)}/day · ${listing.approxCity}`}
+            detail={`${formatPrice(listing.dayPriceCents)}/day + fees · ${listing.approxCity}`}
           />
         </RowGroup>
       ) : (

@@ -6,7 +6,9 @@ import { Column, Icon, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../ConversationScreen.styles';
 
 const describeOffer = ({ listed, dayPriceCents, approxCity }) => ({
-  text: listed ? `${formatPrice(dayPriceCents)}/day · ${approxCity}` : 'Not listed right now',
+  text: listed
+    ? `${formatPrice(dayPriceCents)}/day + fees · ${approxCity}`
+    : 'Not listed right now',
   color: 'muted',
 });
 

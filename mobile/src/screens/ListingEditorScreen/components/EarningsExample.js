@@ -15,7 +15,7 @@ export function EarningsExample({ listing: { dayPriceCents, minDays, minCoverage
       tone="good"
       icon="wallet"
       title={`A renter pays ${formatPrice(totalCents)} for ${formatCount(days, 'day')}; you get ${formatPrice(payoutCents)}.`}
-      message={`The rest is their ${SERVICE_FEE_PERCENT}% service fee${coverageCents ? ' and damage coverage' : ''}.`}
+      message={`The rest is their ${SERVICE_FEE_PERCENT}% service fee${coverageCents ? ' and damage coverage' : ''}. Any sales tax is added.`}
     />
   );
 }

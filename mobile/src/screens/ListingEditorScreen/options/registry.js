@@ -1,2 +1,2 @@
 // One export per option; its name is the route's `step` param. See ./index.js for an option's shape.
-export {};
+export { longRates } from './longRates';
