@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { isPickupUnderWay } from '@towfolk/domain/trips';
+import { isPickupUnderWay, isWriteOff } from '@towfolk/domain/trips';
 import { and, eq, inArray } from 'drizzle-orm';
 import { bookings } from '../database/schema/bookings.js';
 import { Listings } from '../listings/listings.js';
@@ -8,9 +8,6 @@ import { RequestClosures } from './requestClosures.js';
 import { TRAILER_NOTICES } from './trailerNotices.js';
 import { TripEffects } from './tripEffects.js';
 import { TripNews } from './tripNews.js';
-
-// A wrecked trailer may be repaired in time, so its owner and renters decide about their trips.
-const WRITE_OFF_CAUSES = ['never_returned', 'theft'];
 
 /** What a trailer's loss or takedown does to its other trips. Callers lock the listing first. */
 @Injectable()
@@ -48,7 +45,7 @@ export class TrailerIncidents {
   }
 
   async #writeOff(tx, { listingId, lossCause }) {
-    if (!WRITE_OFF_CAUSES.includes(lossCause)) return;
+    if (!isWriteOff({ lossCause })) return;
     // The owner may have resumed it during the dispute.
     await this.#pauseListing(tx, listingId);
     for (const trip of await this.#lockTrips(tx, listingId, ['accepted'])) {

@@ -8,6 +8,10 @@ export const OUT_WARNING_HOURS = 24;
 /** Why a trip is disputed before its return. */
 export const LOSS_CAUSES = ['never_returned', 'wreck', 'theft'];
 
+/** Deciding the dispute cancels the trailer's later trips. A wrecked one may be repaired in time. */
+export const isWriteOff = ({ lossCause }) =>
+  lossCause === 'never_returned' || lossCause === 'theft';
+
 /** The renter has submitted or confirmed the pickup inspection. */
 export const isPickupUnderWay = ({ renterRecordedPickup }) => Boolean(renterRecordedPickup);
 

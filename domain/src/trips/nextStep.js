@@ -122,7 +122,9 @@ function completed({ booking, isRenter, other }) {
   return {
     icon: asksForReview ? 'star' : 'flag',
     title: asksForReview ? `Review your trip with ${other}` : 'This trip is complete',
-    message: `Thanks for ${isRenter ? 'renting' : 'hosting'} with Towfolk.`,
+    message: booking.lossCause
+      ? 'Support closed it with its decision on the claim.'
+      : `Thanks for ${isRenter ? 'renting' : 'hosting'} with Towfolk.`,
   };
 }
 

@@ -1,7 +1,8 @@
-import { SimpleGrid, Textarea } from '@mantine/core';
+import { Checkbox, SimpleGrid, Textarea } from '@mantine/core';
 import { IconScale } from '@tabler/icons-react';
 import { claimDecisionFormSchema, splitDamage } from '@towfolk/domain/claims';
 import { formatMoney } from '@towfolk/domain/format';
+import { isWriteOff } from '@towfolk/domain/trips';
 import { decideDispute } from '../../api/trips';
 import { ActionDialog } from '../../components/form/ActionDialog';
 import { Consequences } from '../../components/form/Consequences';
@@ -10,8 +11,10 @@ import { whoPaysWhat } from './whoPaysWhat';
 
 function outcomeOf(form, { priceTerms }) {
   const typed = (name) => claimDecisionFormSchema.shape[name].safeParse(form.watch(name)).data ?? 0;
+  const keptByRenter = form.watch('keptByRenter');
   return {
-    ...splitDamage({ damageCents: typed('damageCents') }, priceTerms),
+    ...splitDamage({ damageCents: typed('damageCents'), keptByRenter }, priceTerms),
+    keptByRenter,
     refundCents: typed('refundCents'),
   };
 }
@@ -22,10 +25,10 @@ export const DecideButton = ({ trip }) => (
     icon={IconScale}
     button={{ variant: 'filled' }}
     title="Decide this dispute"
-    explanation="The money moves and the trip completes. This can’t be undone."
+    explanation={`The money moves and the trip completes. ${isWriteOff(trip) ? 'This trailer’s later trips are cancelled and refunded. ' : ''}This can’t be undone.`}
     confirm="Send decision"
     schema={claimDecisionFormSchema}
-    defaultValues={{ damageCents: '', refundCents: '0', reason: '' }}
+    defaultValues={{ damageCents: '', refundCents: '0', keptByRenter: false, reason: '' }}
     save={(decision) => decideDispute(trip.id, decision)}
     done="The dispute is decided, and both people are told."
   >
@@ -37,7 +40,7 @@ export const DecideButton = ({ trip }) => (
             description={
               trip.claim.amountCents
                 ? `${formatMoney(trip.claim.amountCents)} was claimed`
-                : 'For the missing trailer'
+                : 'For the trailer'
             }
             data-autofocus
             {...form.field('damageCents')}
@@ -48,6 +51,13 @@ export const DecideButton = ({ trip }) => (
             {...form.field('refundCents')}
           />
         </SimpleGrid>
+        {trip.lossCause === 'never_returned' && (
+          <Checkbox
+            label="The renter kept the trailer"
+            description="They owe the whole award whatever the coverage, earn no trip and can’t review."
+            {...form.field('keptByRenter')}
+          />
+        )}
         <Consequences facts={whoPaysWhat(outcomeOf(form, trip))} />
         <Textarea
           label="Reason"

@@ -1,7 +1,8 @@
 import { formatMoney } from '@towfolk/domain/format';
 
-export const whoPaysWhat = ({ coveredCents, balanceCents, refundCents }) => ({
+export const whoPaysWhat = ({ coveredCents, balanceCents, refundCents, keptByRenter }) => ({
   'Coverage pays the owner': formatMoney(coveredCents),
-  'The renter pays the owner': formatMoney(balanceCents),
+  [keptByRenter ? 'The renter, who kept it, owes' : 'The renter pays the owner']:
+    formatMoney(balanceCents),
   'Towfolk refunds the renter': formatMoney(refundCents),
 });

@@ -7,7 +7,9 @@ function whoPays({ role, otherPerson }, { balanceDueCents }) {
   return `${otherPerson.name} ${balanceDueCents ? 'owes' : 'paid'}`;
 }
 
-function coverageNote({ coverageTier }) {
+function coverageNote({ coverageTier, keptByRenter }) {
+  if (keptByRenter)
+    return 'Support found that the trailer was kept, so the renter owes the whole award, whatever the coverage.';
   const { name, capCents } = COVERAGE_TIERS[coverageTier];
   return capCents
     ? `${name} coverage pays up to ${formatPrice(capCents)}.`

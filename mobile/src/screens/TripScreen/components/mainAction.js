@@ -5,9 +5,9 @@ import { InspectionButton } from '../../../components/trips/InspectionButton';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { Button } from '../../../components/ui';
 
-function RentAgainButton({ booking: { status, listingId, coverageTier } }) {
+function RentAgainButton({ booking: { status, lossCause, listingId, coverageTier } }) {
   const navigation = useNavigation();
-  return status === 'completed' ? (
+  return status === 'completed' && !lossCause ? (
     <Button
       title="Book it again"
       onPress={() => navigation.navigate('Checkout', { listingId, coverageTier })}
