@@ -3,6 +3,7 @@ import js from '@eslint/js';
 import importX, { createNodeResolver } from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
+import regexp from 'eslint-plugin-regexp';
 import globals from 'globals';
 
 // A backend folder may import only from its own row and the rows above it.
@@ -110,8 +111,11 @@ export default [
   },
   {
     files: ['*/src/**/*.{js,jsx}'],
+    plugins: { regexp },
     rules: {
       ...forbid(),
+      'regexp/no-super-linear-backtracking': ['error', { report: 'potential' }],
+      'regexp/no-super-linear-move': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-syntax': ['error', ENVIRONMENT_CHECKS],
     },

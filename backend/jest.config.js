@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'tinyqueue',
   'p-limit',
   'yocto-queue',
+  'stemmer',
 ];
 
 export default {

@@ -6,7 +6,7 @@ export const MAX_MATCHES = 100;
 
 const MAX_WORDS = 8;
 const ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
-const TICKET_NUMBER = /^(?:ticket)?\s*#?\s*(\d{1,9})\.?$/i;
+const TICKET_NUMBER = /^(?:ticket)? ?#? ?(\d{1,9})\.?$/i;
 const PHONE_LIKE = /^[\d\s().+-]+$/;
 // The index holds runs of three letters or digits, and can't narrow a search that has none.
 const INDEXED_RUN = /[\p{L}\d]{3}/u;

@@ -1,4 +1,4 @@
-const HAS_HOUSE_NUMBER = /^\S*\d\S*\s+\S/;
+const HAS_HOUSE_NUMBER = /^[^\s\d]*\d\S*\s+\S/;
 const ENDS_WITH_ZIP = /\s\d{5}(-\d{4})?$/;
 
 /** A Booking's pickup address in full, or null if it names no street. `approxCity` reads "Austin, TX". */

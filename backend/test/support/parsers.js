@@ -1,0 +1,69 @@
+import { Gazetteer } from '@towfolk/backend/places/gazetteer.js';
+import { MAX_NAME_LENGTH, parsePhone, publicName } from '@towfolk/domain/accounts';
+import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
+import { MAX_QUESTION_LENGTH, replyTo, searchHelp } from '@towfolk/domain/help';
+import { dollarsField, numberField, sanitizeText } from '@towfolk/domain/input';
+import { LISTING_TEXT_LIMITS, splitRules } from '@towfolk/domain/listings';
+import { maskContacts, mentionsOutsidePayment, splitAtMasks } from '@towfolk/domain/masking';
+import { MAX_PLACE_TEXT } from '@towfolk/domain/places';
+import { lookUpField } from '@towfolk/domain/staff';
+import { findStreetAddress } from '@towfolk/domain/trips';
+import fc from 'fast-check';
+import { buildListing } from '../../../domain/test/questions/listings.js';
+
+// Fields without a length limit of their own are bounded by the size of a JSON body.
+const MAX_BODY_LENGTH = 100_000;
+
+const SENTENCE = 'Is it free on 3/20? I have a 4,200 lb tractor to move and can pick up at 9 am. ';
+
+const gazetteer = new Gazetteer();
+const listing = buildListing();
+const parseWith = (schema) => (text) => schema.safeParse(text);
+
+/** Every parser of people's text, as `name: [parse, maxLength, ordinaryText]`. */
+export const PARSERS = {
+  places: [(text) => gazetteer.search(text), MAX_PLACE_TEXT, '12 Old Mill Road, Nowhereville, TX '],
+  contacts: [(text) => splitAtMasks(maskContacts(text)), MAX_MESSAGE_LENGTH, SENTENCE],
+  'outside payments': [mentionsOutsidePayment, MAX_MESSAGE_LENGTH, SENTENCE],
+  assistant: [(text) => replyTo(text, { listing }), MAX_QUESTION_LENGTH, SENTENCE],
+  'help search': [searchHelp, MAX_QUESTION_LENGTH, SENTENCE],
+  names: [publicName, MAX_NAME_LENGTH, 'Maria De La Cruz '],
+  rules: [splitRules, LISTING_TEXT_LIMITS.rules, 'Return it swept clean.\n'],
+  addresses: [
+    (address) => findStreetAddress({ pickup: { address }, approxCity: 'Austin, TX' }),
+    LISTING_TEXT_LIMITS.address,
+    'Behind the red barn, ',
+  ],
+  text: [sanitizeText, MAX_BODY_LENGTH, SENTENCE],
+  phones: [parsePhone, MAX_BODY_LENGTH, '(512) 555-0142 '],
+  measures: [
+    parseWith(numberField({ min: 1, max: 60, decimals: 1, unit: 'ft' })),
+    MAX_BODY_LENGTH,
+    '16’ 6” ',
+  ],
+  dollars: [parseWith(dollarsField({ min: 100, max: 200_000 })), MAX_BODY_LENGTH, '$40 a day '],
+  'staff look-up': [parseWith(lookUpField), MAX_BODY_LENGTH, SENTENCE],
+};
+
+// Pieces that mean something to a parser, and characters that case folding or normalizing resizes.
+const FRAGMENTS = [
+  ...' \n\r\t,.-/:@#$+()[]\'"\\_xsa0129',
+  ...'½⑵ﷺİßé１’—\u0301\u200b\u200d\u00a0\ud83d🚚',
+  ...'at dot com gmail five double cash no ft lb days weeks St Saint North TX Austin Jr ticket'.split(
+    ' ',
+  ),
+  ...['512', '78701', '1/2', ',000', 'constructor', '__proto__'],
+];
+
+/** A fast-check arbitrary for text of up to `maxFragmentCount` fragments. */
+export const anyFragmentText = (maxFragmentCount) =>
+  fc.string({
+    unit: fc
+      .tuple(fc.constantFrom(...FRAGMENTS), fc.constantFrom('', '', ' '))
+      .map((parts) => parts.join('')),
+    minLength: 1,
+    maxLength: maxFragmentCount,
+    size: 'max',
+  });
+
+export const repeatToLength = (text, length) => ''.padEnd(length, text);
