@@ -9,6 +9,7 @@ import { Cluster } from './cluster.js';
 import { GATEWAY_SCENARIOS } from './gatewayScenarios.js';
 import {
   dropConnections,
+  GATEWAY_FAULTS,
   withDatabaseOutage,
   withGatewayFault,
   withSmtpOutage,
@@ -19,7 +20,7 @@ import { createTripsInEveryStatus } from './tripFixtures.js';
 
 jest.setTimeout(180_000);
 
-// Twice the number of GATEWAY_SCENARIOS runs every SIGKILL case. TEST_SEED selects other cases and another random workload.
+// TEST_SEED selects another random workload.
 const ROUND_COUNT = Number(process.env.FAULT_ROUNDS ?? 2);
 
 const cluster = new Cluster();
@@ -46,25 +47,16 @@ async function findViolationsAfterRecovery() {
   return findViolations(cluster);
 }
 
-/** Every timeout case, and a seeded sample of the SIGKILL cases, which each cost a server start. */
-function selectGatewayCases() {
-  const listCases = (faultName) =>
-    GATEWAY_SCENARIOS.map((scenario) => ({ ...scenario, faultName }));
-  const killCases = [...listCases('SIGKILL before'), ...listCases('SIGKILL after')];
-  const sampleSize = Math.min(ROUND_COUNT, killCases.length);
-  const [sample] = fc.sample(
-    fc.noBias(fc.subarray(killCases, { minLength: sampleSize, maxLength: sampleSize })),
-    1,
-  );
-  return [...listCases('a timeout after'), ...sample];
-}
+const GATEWAY_CASES = Object.keys(GATEWAY_FAULTS).flatMap((faultName) =>
+  GATEWAY_SCENARIOS.map((scenario) => ({ ...scenario, faultName })),
+);
 
 test('the database starts with a trip in every status', async () => {
   const rows = await cluster.queryRows('select distinct status from bookings');
   expect(rows.map(({ status }) => status).sort()).toEqual([...BOOKING_STATUSES].sort());
 });
 
-describe.each(selectGatewayCases())('$faultName $name', (testCase) => {
+describe.each(GATEWAY_CASES)('$faultName $name', (testCase) => {
   let scenario;
   let chat;
 
