@@ -14,27 +14,22 @@ function refuseUnreadable() {
   throw invalid({ file: UNREADABLE_PHOTO_MESSAGE }, 'photo_unreadable');
 }
 
+const toJpeg = (image, side) => image.resize(within(side)).jpeg({ quality: 82 });
+
 async function encodeSizes(image) {
-  const { data, info } = await image
-    .resize(within(PHOTO_SIZES.full))
-    .flatten({ background: 'white' })
-    .raw()
+  const { full: fullSide, ...smallerSides } = PHOTO_SIZES;
+  const { data: fullJpeg, info } = await toJpeg(image.flatten({ background: 'white' }), fullSide)
     .toBuffer({ resolveWithObject: true })
     .catch(refuseUnreadable);
-  const { width, height, channels } = info;
-  const files = [];
+  const files = [['full', fullJpeg]];
   // One at a time, so that a photo occupies a single worker thread.
-  for (const [size, side] of Object.entries(PHOTO_SIZES)) {
-    const pixels = sharp(data, { raw: { width, height, channels } });
-    files.push([size, await pixels.resize(within(side)).jpeg({ quality: 82 }).toBuffer()]);
+  for (const [size, side] of Object.entries(smallerSides)) {
+    files.push([size, await toJpeg(sharp(fullJpeg), side).toBuffer()]);
   }
-  return { width, height, files };
+  return { width: info.width, height: info.height, files };
 }
 
-/**
- * Each stored size of `source`, a path or a buffer, as an upright JPEG. They are made from bare
- * pixels, so no metadata survives.
- */
+/** Each stored size of `source`, a path or a buffer, as an upright JPEG. sharp copies no metadata. */
 export async function renderSizes(source) {
   if (!source?.length) refuseUnreadable();
   const image = sharp(source, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
