@@ -23,8 +23,11 @@ const parseWith = (schema) => (text) => schema.safeParse(text);
 /** Every parser of people's text, as `name: [parse, maxLength, ordinaryText]`. */
 export const PARSERS = {
   places: [(text) => gazetteer.search(text), MAX_PLACE_TEXT, '12 Old Mill Road, Nowhereville, TX '],
-  contacts: [(text) => splitAtMasks(maskContacts(text)), MAX_MESSAGE_LENGTH, SENTENCE],
-  'outside payments': [mentionsOutsidePayment, MAX_MESSAGE_LENGTH, SENTENCE],
+  messages: [
+    (text) => [splitAtMasks(maskContacts(text)), mentionsOutsidePayment(text)],
+    MAX_MESSAGE_LENGTH,
+    SENTENCE,
+  ],
   assistant: [(text) => replyTo(text, { listing }), MAX_QUESTION_LENGTH, SENTENCE],
   'help search': [searchHelp, MAX_QUESTION_LENGTH, SENTENCE],
   names: [publicName, MAX_NAME_LENGTH, 'Maria De La Cruz '],

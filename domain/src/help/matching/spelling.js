@@ -8,10 +8,13 @@ const getMaxEdits = ({ length }) => (length < 3 ? 0 : length < 8 ? 1 : 2);
 
 const removeVowels = (word) => word.replace(/[aeiouy]/g, '');
 
+const countLettersNotIn = (other, word) =>
+  [...word].filter((letter) => !other.includes(letter)).length;
+
 // Replacing a consonant of a short word usually gives another real word, which is no typo.
 function isPlausibleTypo(word, known) {
   if (known[0] !== word[0]) return false;
-  const strayLetterCount = [...word].filter((letter) => !known.includes(letter)).length;
+  const strayLetterCount = countLettersNotIn(known, word);
   if (word.length > 6) return strayLetterCount <= getMaxEdits(word);
   return strayLetterCount === 0 || (word.length > 4 && removeVowels(word) === removeVowels(known));
 }
@@ -35,6 +38,8 @@ export function createSpeller(words) {
     for (const known of wordsByFrequency) {
       if (Math.abs(known.length - word.length) >= nearest.steps) continue;
       if (!isPlausibleTypo(word, known)) continue;
+      // Each missing letter takes an edit, and counting them is far cheaper than the distance.
+      if (countLettersNotIn(word, known) >= nearest.steps) continue;
       const { steps } = editDistance(word, known);
       if (steps < nearest.steps) nearest = { word: known, steps };
     }
