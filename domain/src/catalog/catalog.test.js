@@ -33,10 +33,10 @@ test('only the specs that a listing states are described, in plain words', () =>
 
 test.each(Object.values(LOADS).flatMap(({ sizes }) => sizes))(
   'the guide’s advice for "$name" is a usual trailer, with specs that the filter sheet shows',
-  ({ weightLb, deckFt, types, specs }) => {
+  ({ weightLb = 0, lengthFt = 0, types, specs }) => {
     for (const { usualFeet, usualPayloadLb } of types.map((type) => TRAILER_TYPES[type])) {
       expect(weightLb).toBeLessThanOrEqual(usualPayloadLb[1]);
-      expect(deckFt ?? 0).toBeLessThanOrEqual(usualFeet[1]);
+      expect(lengthFt).toBeLessThanOrEqual(usualFeet[1]);
     }
     for (const [id, asked] of Object.entries(specs)) {
       const { steps, options } = specsOf(types[0]).find((spec) => spec.key && spec.id === id);

@@ -37,6 +37,9 @@ const UNITS = {
   days: { pattern: buildUnitPattern('days?'), name: 'days', example: '2' },
 };
 
+const TONS = new RegExp(`^${DIGITS}[ -]?tons?$`, 'i');
+const POUNDS_PER_TON = 2000;
+
 const FRACTIONS = { '¼': '.25', '1/4': '.25', '½': '.5', '1/2': '.5', '¾': '.75', '3/4': '.75' };
 const TRAILING_FRACTION = /(?<=\d)(?: ?([¼½¾])|[ -](1\/4|1\/2|3\/4))(?!\d)/;
 const THOUSANDS_SHORTHAND = /^(\d{1,3}(?:\.\d{1,2})?) ?k\b/i;
@@ -50,6 +53,9 @@ const expandShorthand = (text) =>
 
 const valueOf = (digits) => Number(digits?.replace(/,/g, ''));
 const roundTo = (value, decimals) => Number(value.toFixed(decimals));
+
+const convertTons = (text) =>
+  text.replace(TONS, (_match, tons) => Math.round(valueOf(tons) * POUNDS_PER_TON));
 
 function readMeasure(text, { pattern, inches }, decimals) {
   const [, feet, extraInches = '0'] = (inches && text.match(FEET_AND_INCHES)) || [];
@@ -76,8 +82,9 @@ const blankOr = (required, unreadable) => ({
 /**
  * A number, or one as people type it: "7,000 lb", " 40 ", "16.5", "16' 6"".
  * `unit` is lb, ft, in, yd or days; `required` is the message for leaving it blank.
+ * With `acceptsTons`, "2 tons" is 4,000 lb.
  */
-export function numberField({ min, max, decimals = 0, unit = '', required }) {
+export function numberField({ min, max, decimals = 0, unit = '', required, acceptsTons }) {
   const { name, example } = UNITS[unit];
   const kind = `${decimals ? 'a' : 'a whole'} number${name ? ` of ${name}` : ''}`;
   const unreadable = `Enter ${kind}, like ${example}${decimals ? ` or ${example}.5` : ''}.`;
@@ -86,7 +93,10 @@ export function numberField({ min, max, decimals = 0, unit = '', required }) {
   const accepted = z.union([z.number().meta({ minimum: min, maximum: max }), z.string()], messages);
   return typedField(accepted, {
     required,
-    read: (text) => readMeasure(expandShorthand(text), UNITS[unit], decimals),
+    read(typed) {
+ const text = expandShorthand(typed);
+ return readMeasure(acceptsTons ? convertTons(text) : text, UNITS[unit], decimals);
+ },
     checked: z
       .number(messages)
       .min(min, range)

@@ -10,19 +10,12 @@ export const NO_FILTERS = {
   hitch: null,
   maxPriceCents: null,
   instantBook: false,
+  fitsLoad: false,
   fitsVehicle: false,
 };
 
 /** One type's specs mean nothing to another. */
 export const withType = (filters, type) => ({ ...filters, type, specs: {} });
-
-/** The search that the guide ends in, for one size of a load and one of its types. */
-export const filtersForLoad = ({ weightLb, deckFt, types, specs }, type) => ({
-  type,
-  specs: type === types[0] ? specs : {},
-  minCapacityLb: weightLb,
-  minLengthFt: deckFt,
-});
 
 const SPEC_FILTER_LABELS = {
   flag: ({ label }) => label,
@@ -36,6 +29,7 @@ const FILTER_LABELS = {
   hitch: (hitch) => `${HITCHES[hitch]} hitch`,
   maxPriceCents: (cents) => `Up to ${formatPrice(cents)}/day`,
   instantBook: () => 'Instant book',
+  fitsLoad: () => 'Fits my load',
   fitsVehicle: () => 'Fits my vehicle',
 };
 
@@ -64,11 +58,12 @@ export const listActiveFilters = (filters) => [
 const onlySet = (object) => Object.fromEntries(Object.entries(object).filter(([, value]) => value));
 
 /** The query string's side of `withSearchCriteria`. */
-export function toSearchCriteria({ dates, filters: { fitsVehicle, specs, ...filters }, vehicle }) {
+export function toSearchCriteria({ dates, filters: { fitsLoad, fitsVehicle, specs, ...filters }, load, vehicle }) {
   return onlySet({
     ...dates,
     ...filters,
     specs: Object.values(specs).some(Boolean) && JSON.stringify(onlySet(specs)),
+    load: fitsLoad && JSON.stringify(load),
     vehicle: fitsVehicle && JSON.stringify({ ...vehicle, name: undefined }),
   });
 }

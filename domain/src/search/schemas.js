@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { HITCH_IDS, specsSchemaFor, TRAILER_TYPE_IDS } from '../catalog/index.js';
 import { choiceField, dayField, dollarsField, numberField } from '../input/index.js';
+import { loadSchema } from '../loads/index.js';
 import { towVehicleSchema } from '../towing/index.js';
 
 export const SEARCH_RADIUS_MI = 250;
@@ -49,7 +50,7 @@ function checkCriteria(query, context) {
   return { ...query, specs };
 }
 
-/** Adds the dates and filters to a query string's schema. `specs` and `vehicle` are JSON. */
+/** Adds the dates and filters to a query string's schema. `specs`, `load` and `vehicle` are JSON. */
 export const withSearchCriteria = (schema) =>
   schema
     .safeExtend({
@@ -61,6 +62,8 @@ export const withSearchCriteria = (schema) =>
       specs: jsonField('Give the specs as a JSON object.')
         .optional()
         .describe('A JSON object of the type’s own specs. Numbers are minimums.'),
+      load: jsonField('Give the load as a JSON object.')
+.pipe(loadSchema).optional().describe('A JSON object with any of `preset`, `weightLb`, `lengthFt`, `widthIn`, `heightIn`, `needsRamp`, `material` and `cubicYards`.'),
       vehicle: jsonField('Give the vehicle as a JSON object.')
         .pipe(towVehicleSchema)
         .optional()

@@ -1,13 +1,19 @@
 import { HITCHES, PLUGS } from '../catalog/index.js';
+import { formatPounds } from '../format/index.js';
 import { lacksBrakeWiring, listHitches } from './vehicle.js';
+import { findGaps, getKnownWeightLb } from './weightChecks.js';
+
+export const UNBRAKED_LIMIT_LB = 1000;
 
 const within = (reason) => ({ status: 'within', reason });
 const over = (reason) => ({ status: 'over', reason });
+const warning = (reason) => ({ status: 'warning', reason });
 const unknown = (reason) => ({ status: 'unknown', reason });
 
-export function checkHitch({ hitches }, { hitch }) {
-  if (!hitch) return unknown('The owner hasn’t named the hitch.');
+export function checkHitch({ hitches, hasNoHitch }, { hitch }) {
+  if (!hitch) return unknown('The host hasn’t named the hitch.');
   const needed = `It needs a ${HITCHES[hitch].toLowerCase()} hitch`;
+  if (hasNoHitch) return over(`${needed}, and you have none.`);
   if (!hitches?.length) return unknown(`${needed}. Add the hitches you have.`);
   return hitches.includes(hitch)
     ? within(`${needed}, and you have one.`)
@@ -15,7 +21,7 @@ export function checkHitch({ hitches }, { hitch }) {
 }
 
 export function checkPlug(vehicle, { plug }) {
-  if (!plug) return unknown('Ask the owner which plug the trailer has.');
+  if (!plug) return unknown('Ask the host which plug the trailer has.');
   const has = `It has a ${PLUGS[plug]} plug`;
   if (!vehicle.plug) return unknown(`${has}. Add your vehicle’s.`);
   if (vehicle.plug === plug) return within(`${has}, like your vehicle.`);
@@ -23,12 +29,32 @@ export function checkPlug(vehicle, { plug }) {
   return { ...within(reason), needsAdapter: true };
 }
 
-export function checkBrakes(vehicle, { brakes }) {
-  if (!brakes) return unknown('Ask the owner whether the trailer has brakes.');
-  if (brakes === 'surge') return within('Surge brakes work by themselves, with no controller.');
-  if (brakes === 'none') {
-    return within('It has no brakes to connect. Your manual may limit unbraked trailers further.');
+function checkSurgeBrakes({ plug }) {
+  const summary = 'Surge brakes work by themselves, with no controller.';
+  if (!plug) return unknown(`${summary} Add your plug to see if they release in reverse.`);
+  if (plug !== 'flat_4') return within(summary);
+  return warning(
+    'Its surge brakes may lock when you back up: a 4-flat has no reverse wire, and an adapter adds none. Ask the host about a manual lockout.',
+  );
+}
+
+function checkUnbraked(vehicle, trailer) {
+  const limit = formatPounds(UNBRAKED_LIMIT_LB);
+  if (getKnownWeightLb(vehicle, trailer) > UNBRAKED_LIMIT_LB) {
+    return warning(
+      `It has no brakes and weighs over ${limit} loaded. Check your manual’s limit for unbraked trailers, which can be far below the tow rating.`,
+    );
   }
+  const gaps = findGaps({ loadLb: vehicle.loadLb, emptyWeightLb: trailer.emptyWeightLb });
+  return gaps
+    ? unknown(`It has no brakes, which matters over ${limit} loaded. ${gaps.reason}`)
+    : within(`It has no brakes, and weighs no more than ${limit} loaded.`);
+}
+
+export function checkBrakes(vehicle, trailer) {
+  if (!trailer.brakes) return unknown('Ask the host whether the trailer has brakes.');
+  if (trailer.brakes === 'surge') return checkSurgeBrakes(vehicle);
+  if (trailer.brakes === 'none') return checkUnbraked(vehicle, trailer);
   const need = 'Electric brakes need a brake controller and a 7-way plug';
   if (lacksBrakeWiring(vehicle)) {
     const lack = vehicle.brakeController === false ? 'no controller' : `a ${PLUGS[vehicle.plug]}`;

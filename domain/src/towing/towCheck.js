@@ -10,7 +10,7 @@ const CHECKS = [
   { id: 'brakes', label: 'Brakes', run: checkBrakes },
 ];
 
-const WORST_FIRST = ['over', 'unknown', 'within'];
+const WORST_FIRST = ['over', 'depends', 'warning', 'unknown', 'likely', 'within'];
 
 /**
  * Advice on towing `trailer` with `vehicle`. Each check is `{ id, label, status, reason }`, and a

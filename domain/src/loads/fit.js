@@ -1,0 +1,53 @@
+import { HITCHES } from '../catalog/index.js';
+import { formatPounds } from '../format/index.js';
+import { checkTow, getKnownWeightLb } from '../towing/index.js';
+import { canComputeBalance, findBalanceBand } from './balance.js';
+import { getLoadWeightLb } from './load.js';
+import { checkLoad } from './loadCheck.js';
+
+const findByStatus = (checks, status) => checks.find((check) => check.status === status);
+
+function getTowLabel(checkId, { hitch }) {
+  if (checkId === 'hitch') return `Needs a ${HITCHES[hitch].toLowerCase()}`;
+  return checkId === 'brakes' ? 'Needs brake wiring' : 'Too heavy to tow';
+}
+
+/** What is left to check about the vehicle, in a line short enough for a search card. */
+function describeTowDoubt({ checks }, vehicle, trailer) {
+  const doubts = checks.filter(({ status }) => status !== 'within');
+  if (doubts.some(({ id }) => id === 'weight') && trailer.emptyWeightLb && vehicle.loadLb != null) {
+    return `Check that your vehicle tows ${formatPounds(getKnownWeightLb(vehicle, trailer))}.`;
+  }
+  return `Still to check: ${doubts.map(({ label }) => label.toLowerCase()).join(', ')}.`;
+}
+
+/**
+ * Whether `trailer` (a search card or a listing) suits the renter's `load` and `vehicle`, either of
+ * which may be null. Returns `{ status, label, reason }` with a status of fits, unknown or over, or
+ * null if there is nothing to say. The label is "Fits" only if no check is in doubt.
+ */
+export function checkFit({ load, vehicle }, trailer) {
+  const loadChecks = load ? checkLoad(load, trailer) : [];
+  const misfit = findByStatus(loadChecks, 'over');
+  if (misfit) return { status: 'over', label: misfit.label, reason: misfit.reason };
+
+  // A renter without a hitch has the trailer delivered.
+  const towVehicle =
+    vehicle && !vehicle.hasNoHitch ? { ...vehicle, loadLb: load && getLoadWeightLb(load) } : null;
+  const tow = towVehicle && checkTow(towVehicle, trailer);
+  if (tow?.verdict === 'over') {
+    const { id, reason } = findByStatus(tow.checks, 'over');
+    return { status: 'over', label: getTowLabel(id, trailer), reason };
+  }
+  if (loadChecks.length === 0) return null;
+
+  const gap = findByStatus(loadChecks, 'unknown');
+  if (gap || getLoadWeightLb(load) == null) {
+    return { status: 'unknown', label: 'May fit', reason: gap?.reason ?? 'Add what your load weighs.' };
+  }
+  if (canComputeBalance(load, trailer) && !findBalanceBand({ load, vehicle: towVehicle }, trailer)) {
+    return { status: 'unknown', label: 'Hard to balance', reason: 'Your load can’t be balanced on it.' };
+  }
+  if (!tow || tow.verdict === 'within') return { status: 'fits', label: 'Fits', reason: null };
+  return { status: 'fits', label: 'Load fits', reason: describeTowDoubt(tow, towVehicle, trailer) };
+}
