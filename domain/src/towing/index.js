@@ -1,3 +1,4 @@
+export * from './driveOffSteps.js';
 export { UNBRAKED_LIMIT_LB } from './hookupChecks.js';
 export * from './towCheck.js';
 export * from './vehicle.js';

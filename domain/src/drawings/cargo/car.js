@@ -2,7 +2,7 @@ import { darken, HUES, lighten } from '../inks.js';
 import { strap, wheel } from '../parts.js';
 import { line, rect, shape } from '../svg.js';
 
-export const car = (color, { ink }) => [
+export const car = (color, { ink, hasStraps = true }) => [
   shape(
     'M62 74q-3-1-3-5v-5q0-5 7-7l33-5 17-14q4-3 10-3h22q7 0 13 4l20 12 20 2q5 1 5 6v10q0 5-5 5z',
     color,
@@ -19,5 +19,5 @@ export const car = (color, { ink }) => [
     shape(`M${x - 14} 76v-3a14 14 0 0 1 28 0v3z`, '#121317'),
     wheel(x, 72.5, 11.5, { ink, rim: HUES.alloy }),
   ]),
-  strap('M79 76l-11 8M186 76l11 8'),
+  hasStraps && strap('M79 76l-11 8M186 76l11 8'),
 ];

@@ -10,7 +10,7 @@ const spokedWheel = (x, ink) =>
     circle(0, 0, 4, HUES.zinc),
   ]);
 
-export const motorbike = (color, { ink }) => [
+export const motorbike = (color, { ink, hasStraps = true }) => [
   [84, 180].map((x) => spokedWheel(x, ink)),
   line('M103 32l9 37h38l30-4-22-19-10 22', ink.steel, 3.2),
   rect(116, 56, 33, 14, HUES.zinc, 6),
@@ -26,5 +26,5 @@ export const motorbike = (color, { ink }) => [
   shape('M92 22q10 0 10 5.5T92 33z', HUES.alloy),
   ellipse(92, 27.5, 2.2, 5.5, HUES.amber),
   line('M118 56q-4 17 10 17h34l32-4', HUES.alloy, 3.6),
-  strap('M102 30l6 54M190 44l16 40'),
+  hasStraps && strap('M102 30l6 54M190 44l16 40'),
 ];

@@ -10,6 +10,7 @@ import {
 import { circle, line, place, rect, shape, spread } from '../svg.js';
 
 const axles = [142, 170];
+export const DUMP_PAINT = '#f08a24';
 const GRAVEL = '#9b948b';
 
 // Drawn from its hinge, at the rear of the floor, so that it can tip.
@@ -33,7 +34,7 @@ const gravelHeap = () => [
 
 export const dump = {
   axles,
-  draw({ color = '#f08a24', loaded, ...style }) {
+  draw({ color = DUMP_PAINT, loaded, ...style }) {
     // A parked dump trailer shows off by tipping; on the road its load lies level.
     const tipped = loaded && !style.hitched;
     return [

@@ -1,0 +1,80 @@
+import { LOAD_PRESETS, LOADS } from '../catalog/index.js';
+import { formatNumber, formatPounds } from '../format/index.js';
+import { getLoadingAdvice } from './advice.js';
+import { canComputeBalance, findBalanceBand, hasBalanceModel } from './balance.js';
+import { describeFill, findFillLimit } from './fill.js';
+import { checkFit } from './fit.js';
+import { formatInches, getLoadWeightLb } from './load.js';
+import { checkLoad } from './loadCheck.js';
+
+const STRAPPED_OVER_FIGURES = ['furniture', 'lumber', 'crate'];
+
+/** "1½" */
+const formatHalfFeet = (feet) => `${Math.floor(feet) || ''}${feet % 1 ? '½' : ''}`;
+
+function describeMargins(load, trailer) {
+  const weights = `${formatNumber(getLoadWeightLb(load))} of ${formatPounds(trailer.capacityLb)}`;
+  const spareIn = Math.floor(checkLoad(load, trailer).find(({ id }) => id === 'width')?.spare);
+  if (Number.isNaN(spareIn)) return `${weights}.`;
+  return `${weights}, with ${spareIn ? formatInches(spareIn) : 'nothing'} to spare across.`;
+}
+
+function describeVerdict({ load, vehicle }, trailer) {
+  const fit = load && checkFit({ load, vehicle }, trailer);
+  if (!fit) return null;
+  if (fit.status !== 'fits') return { status: fit.status, title: fit.label, text: fit.reason };
+  const noun = LOAD_PRESETS[load.preset]?.noun ?? 'load';
+  const text = [describeMargins(load, trailer), fit.reason].filter(Boolean).join(' ');
+  return { status: 'fits', title: `Your ${noun} fits`, text };
+}
+
+function describeBand({ minFt, maxFt, tongueLb }, { isRearrangeable }) {
+  const range = [...new Set([minFt, maxFt])].map(formatHalfFeet).join(' to ');
+  return {
+    title: `Center ${isRearrangeable ? 'the weight' : 'it'} ${range} ft ahead of the axle`,
+    text: `That puts about ${formatPounds(tongueLb)} on your hitch. Too far back and the trailer sways. This is an estimate.`,
+  };
+}
+
+function describeStraps({ figure, grid, isStrappedOver }, weightLb) {
+  const text = `Their working load limits should add up to ${formatPounds(Math.ceil(weightLb / 2))} or more. Check them after your first 15 minutes.`;
+  if (isStrappedOver) return { title: 'At least two straps over each stack', text };
+  const ties = figure === 'machine' ? 'chains' : 'straps';
+  return { title: `Four ${ties}${grid[0] * grid[1] > 1 ? ' each' : ''}, pulling apart`, text };
+}
+
+function planBalance({ load, vehicle }, trailer) {
+  const band = canComputeBalance(load, trailer) && findBalanceBand({ load, vehicle }, trailer);
+  if (!band) return null;
+  const { figure = 'crate', grid = [1, 1], isRearrangeable } = LOAD_PRESETS[load.preset] ?? {};
+  const cargo = { figure, grid, isStrappedOver: STRAPPED_OVER_FIGURES.includes(figure) };
+  return {
+    load,
+    band,
+    cargo,
+    placement: describeBand(band, { isRearrangeable }),
+    straps: describeStraps(cargo, load.weightLb),
+  };
+}
+
+/**
+ * How to load `trailer`. `load` and `vehicle` may be null; `material` overrides the load's. Returns the
+ * `verdict` on the load, a `balance` or a `fill` where they can be computed, and otherwise `advice`,
+ * with a `note` if a missing figure is the cause. A load that is over gets no `balance`.
+ */
+export function planLoad({ load, vehicle, material = load?.material }, trailer) {
+  const verdict = describeVerdict({ load, vehicle }, trailer);
+  const isLoadable = Boolean(verdict) && verdict.status !== 'over';
+  const balance = isLoadable && planBalance({ load, vehicle }, trailer);
+  if (balance) return { verdict, balance };
+
+  const isBulk = material ? LOADS.gravel.carriers.includes(trailer.type) : trailer.type === 'dump' && !isLoadable;
+  const advice = getLoadingAdvice(trailer, { isBulk });
+  if (isBulk) {
+    const limit = findFillLimit({ material: material ?? 'gravel', vehicle }, trailer);
+    return { verdict, advice, fill: { ...limit, ...describeFill(limit, trailer) } };
+  }
+  const lacksEmptyWeight = isLoadable && hasBalanceModel(trailer) && !trailer.emptyWeightLb;
+  const note = lacksEmptyWeight ? 'The host hasn’t given the trailer’s empty weight, so we can’t work out where your load goes.' : null;
+  return { verdict, advice, note };
+}
