@@ -156,7 +156,7 @@ export const LOADS = {
     needsRamp: true,
     sizes: [
       defineSize('one_sled', 'One sled', 'sled', [700, 10, 48, 52], ['snowmobile', 'utility']),
-      defineSize('two_sleds', 'Two sleds', 'load', [1200, 10, 96, 52], ['snowmobile', 'enclosed'], { specs: { sledPlaces: 2 }, grid: [1, 2] }),
+      defineSize('two_sleds', 'Two sleds', 'load', [1200, 10, 96, 52], ['snowmobile'], { specs: { sledPlaces: 2 }, grid: [1, 2] }),
       defineSize('four_sleds', 'Four sleds', 'load', [2400, 20, 96, 52], ['snowmobile'], { specs: { sledPlaces: 4 }, grid: [2, 2] }),
     ],
   },

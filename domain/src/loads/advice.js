@@ -1,5 +1,7 @@
 import { isBedHitch, tonguePercentOf } from '../towing/index.js';
 
+const TYPES_ARTICLE_SLUG = 'dump-boat-and-horse-trailers';
+
 // `point` is where the tip's number goes on the 240×120 drawing of `drawnType`.
 const defineTip = (point, title, text) => ({ point, title, text });
 
@@ -7,6 +9,7 @@ const defineTip = (point, title, text) => ({ point, title, text });
 const ADVICE = {
   boat: {
     drawnType: 'boat',
+    articleSlug: TYPES_ARTICLE_SLUG,
     tips: [
       defineTip([24, 54], 'Winch the bow to its stop', 'Then clip on the bow’s safety chain. The winch alone won’t hold it.'),
       defineTip([112, 72], 'Seat the hull evenly', 'The bunks or rollers should reach the transom, under the motor’s weight.'),
@@ -15,6 +18,7 @@ const ADVICE = {
   },
   horse: {
     drawnType: 'horse',
+    articleSlug: TYPES_ARTICLE_SLUG,
     tips: [
       defineTip([18, 74], 'Hitch up before you load', 'An unhitched trailer can tip as a horse steps in.'),
       defineTip([168, 60], 'Heaviest horse on the driver’s side', 'A lone horse rides there too. In a slant load, it takes the front stall.'),
@@ -39,6 +43,7 @@ const ADVICE = {
   },
   bulk: {
     drawnType: 'dump',
+    articleSlug: TYPES_ARTICLE_SLUG,
     tips: [
       defineTip([104, 42], 'Spread it evenly', 'Start just ahead of the axles, and never pile it at the back.'),
       defineTip([176, 34], 'Cover it', 'Tarp the load, and latch the gate before you move.'),
@@ -55,7 +60,7 @@ const ADVICE = {
   },
 };
 
-/** Pictured tips for where the balance formula gives no figures: `{ drawnType, tips }`. */
+/** Pictured tips for where the balance formula gives no figures: `{ drawnType, tips, articleSlug? }`. */
 export function getLoadingAdvice({ type, hitch }, { isBulk }) {
   if (isBulk) return ADVICE.bulk;
   return ADVICE[type] ?? (isBedHitch(hitch) ? ADVICE.bedHitch : ADVICE.deck);

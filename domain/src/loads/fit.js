@@ -7,6 +7,10 @@ import { checkLoad } from './loadCheck.js';
 
 const findByStatus = (checks, status) => checks.find((check) => check.status === status);
 
+/** `vehicle` with the load's weight, or null without a hitch: that renter has the trailer delivered. */
+export const getTowingVehicle = ({ load, vehicle }) =>
+  vehicle && !vehicle.hasNoHitch ? { ...vehicle, loadLb: load && getLoadWeightLb(load) } : null;
+
 function getTowLabel(checkId, { hitch }) {
   if (checkId === 'hitch') return `Needs a ${HITCHES[hitch].toLowerCase()}`;
   return checkId === 'brakes' ? 'Needs brake wiring' : 'Too heavy to tow';
@@ -31,9 +35,7 @@ export function checkFit({ load, vehicle }, trailer) {
   const misfit = findByStatus(loadChecks, 'over');
   if (misfit) return { status: 'over', label: misfit.label, reason: misfit.reason };
 
-  // A renter without a hitch has the trailer delivered.
-  const towVehicle =
-    vehicle && !vehicle.hasNoHitch ? { ...vehicle, loadLb: load && getLoadWeightLb(load) } : null;
+  const towVehicle = getTowingVehicle({ load, vehicle });
   const tow = towVehicle && checkTow(towVehicle, trailer);
   if (tow?.verdict === 'over') {
     const { id, reason } = findByStatus(tow.checks, 'over');

@@ -49,12 +49,14 @@ const FIGURE_FORMATS = {
   heightIn: (inches) => `${formatInches(inches)} tall`,
 };
 
+export const LOAD_FIGURE_NAMES = Object.keys(FIGURE_FORMATS);
+
 const listFigureNames = (figures) =>
-  Object.keys(FIGURE_FORMATS).filter((name) => figures[name] != null);
+  LOAD_FIGURE_NAMES.filter((name) => figures[name] != null);
 
 /** "1,000 lb · 6.5 ft long · 54 in wide" */
 export const formatLoadFigures = (figures) =>
-  formatFacts(listFigureNames(figures).map((name) => FIGURE_FORMATS[name](figures[name])));
+  formatFacts([...listFigureNames(figures).map((name) => FIGURE_FORMATS[name](figures[name])), figures.needsRamp && 'needs a ramp']);
 
 /** The typed figures of `load` that `nextLoad` would change. A preset's own figure is not typed. */
 export function findOverwrittenFigures(load, nextLoad) {

@@ -1,13 +1,20 @@
 import { LOAD_PRESETS, LOADS } from '../catalog/index.js';
 import { formatNumber, formatPounds } from '../format/index.js';
+import { checkTow } from '../towing/index.js';
 import { getLoadingAdvice } from './advice.js';
 import { canComputeBalance, findBalanceBand, hasBalanceModel } from './balance.js';
 import { describeFill, findFillLimit } from './fill.js';
-import { checkFit } from './fit.js';
+import { checkFit, getTowingVehicle } from './fit.js';
 import { formatInches, getLoadWeightLb } from './load.js';
 import { checkLoad } from './loadCheck.js';
 
 const STRAPPED_OVER_FIGURES = ['furniture', 'lumber', 'crate'];
+
+// For loads whose weight is not centered in their outline.
+const CENTERING_HINTS = {
+  machine: 'Go by where its weight is, which is nearer the engine than the bucket.',
+  furniture: 'Put the heaviest pieces there.',
+};
 
 /** "1½" */
 const formatHalfFeet = (feet) => `${Math.floor(feet) || ''}${feet % 1 ? '½' : ''}`;
@@ -28,12 +35,15 @@ function describeVerdict({ load, vehicle }, trailer) {
   return { status: 'fits', title: `Your ${noun} fits`, text };
 }
 
-function describeBand({ minFt, maxFt, tongueLb }, { isRearrangeable }) {
+function describeBand({ minFt, maxFt, tongueLb }, { figure }, { axles }) {
   const range = [...new Set([minFt, maxFt])].map(formatHalfFeet).join(' to ');
-  return {
-    title: `Center ${isRearrangeable ? 'the weight' : 'it'} ${range} ft ahead of the axle`,
-    text: `That puts about ${formatPounds(tongueLb)} on your hitch. Too far back and the trailer sways. This is an estimate.`,
-  };
+  const sentences = [
+    `That puts about ${formatPounds(tongueLb)} on your hitch.`,
+    CENTERING_HINTS[figure],
+    axles > 1 && 'Measure from the middle of the axles.',
+    'Too far back and the trailer sways. This is an estimate.',
+  ];
+  return { title: `Center it ${range} ft ahead of the axle`, text: sentences.filter(Boolean).join(' ') };
 }
 
 function describeStraps({ figure, grid, isStrappedOver }, weightLb) {
@@ -46,35 +56,40 @@ function describeStraps({ figure, grid, isStrappedOver }, weightLb) {
 function planBalance({ load, vehicle }, trailer) {
   const band = canComputeBalance(load, trailer) && findBalanceBand({ load, vehicle }, trailer);
   if (!band) return null;
-  const { figure = 'crate', grid = [1, 1], isRearrangeable } = LOAD_PRESETS[load.preset] ?? {};
+  const { figure = 'crate', grid = [1, 1] } = LOAD_PRESETS[load.preset] ?? {};
   const cargo = { figure, grid, isStrappedOver: STRAPPED_OVER_FIGURES.includes(figure) };
   return {
     load,
     band,
     cargo,
-    placement: describeBand(band, { isRearrangeable }),
+    placement: describeBand(band, cargo, trailer),
     straps: describeStraps(cargo, load.weightLb),
   };
 }
 
+function listNotes({ load, vehicle }, trailer) {
+  const towVehicle = getTowingVehicle({ load, vehicle });
+  const checks = towVehicle ? checkTow(towVehicle, trailer).checks : [];
+  const warnings = checks.filter(({ status }) => status === 'warning').map(({ reason }) => reason);
+  if (trailer.emptyWeightLb || load.material || !hasBalanceModel(trailer)) return warnings;
+  return ['The host hasn’t given the trailer’s empty weight, so we can’t work out where your load goes.', ...warnings];
+}
+
 /**
  * How to load `trailer`. `load` and `vehicle` may be null; `material` overrides the load's. Returns the
- * `verdict` on the load, a `balance` or a `fill` where they can be computed, and otherwise `advice`,
- * with a `note` if a missing figure is the cause. A load that is over gets no `balance`.
+ * `verdict` on the load, a `balance` or a `fill` where they can be computed, and otherwise `advice`.
+ * `notes` are cautions in words. A load that is over gets no `balance`.
  */
 export function planLoad({ load, vehicle, material = load?.material }, trailer) {
   const verdict = describeVerdict({ load, vehicle }, trailer);
   const isLoadable = Boolean(verdict) && verdict.status !== 'over';
   const balance = isLoadable && planBalance({ load, vehicle }, trailer);
-  if (balance) return { verdict, balance };
+  const notes = isLoadable ? listNotes({ load, vehicle }, trailer) : [];
+  if (balance) return { verdict, notes, balance };
 
   const isBulk = material ? LOADS.gravel.carriers.includes(trailer.type) : trailer.type === 'dump' && !isLoadable;
   const advice = getLoadingAdvice(trailer, { isBulk });
-  if (isBulk) {
-    const limit = findFillLimit({ material: material ?? 'gravel', vehicle }, trailer);
-    return { verdict, advice, fill: { ...limit, ...describeFill(limit, trailer) } };
-  }
-  const lacksEmptyWeight = isLoadable && hasBalanceModel(trailer) && !trailer.emptyWeightLb;
-  const note = lacksEmptyWeight ? 'The host hasn’t given the trailer’s empty weight, so we can’t work out where your load goes.' : null;
-  return { verdict, advice, note };
+  if (!isBulk) return { verdict, notes, advice };
+  const limit = findFillLimit({ material: material ?? 'gravel', vehicle }, trailer);
+  return { verdict, notes, advice, fill: { ...limit, ...describeFill(limit, trailer) } };
 }

@@ -43,6 +43,11 @@ export const towVehicleSchema = z
     error: 'A tongue rating is lower than the tow rating. Are the two swapped?',
   });
 
+const serializeVehicle = (vehicle) => JSON.stringify(towVehicleSchema.safeParse({ ...vehicle, loadLb: null }).data);
+
+/** Compares every field but the load. */
+export const isSameVehicle = (first, second) => serializeVehicle(first) === serializeVehicle(second);
+
 /** Whether the vehicle is known to be unable to work electric brakes. */
 export const lacksBrakeWiring = ({ brakeController, plug }) =>
   brakeController === false || (plug != null && plug !== 'way_7');

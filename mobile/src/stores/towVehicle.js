@@ -36,10 +36,12 @@ onSessionEnded(() => useTowVehicleStore.setState(useTowVehicleStore.getInitialSt
 /** What this phone's person hauls, in the shape of `loadSchema`, or null. */
 export const useLoad = () => useTowVehicleStore((state) => state.load);
 
+export const useLoadWeight = () => useTowVehicleStore(({ load }) => load && getLoadWeightLb(load));
+
 /** What they tow with, in the shape of `towVehicleSchema` with the load's weight, or null. */
 export function useTowVehicle() {
   const vehicle = useTowVehicleStore((state) => state.vehicle);
-  const loadLb = useTowVehicleStore(({ load }) => load && getLoadWeightLb(load));
+  const loadLb = useLoadWeight();
   return useMemo(() => vehicle && { ...vehicle, loadLb }, [vehicle, loadLb]);
 }
 

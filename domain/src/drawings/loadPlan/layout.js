@@ -1,9 +1,12 @@
 import { AXLE_DECK_SHARE, TONGUE_LENGTH_FT } from '../../loads/index.js';
 import { BUMPER_HITCH } from '../parts.js';
+import { CARGO_FIGURES } from './sideCargo.js';
 
 /** At this scale the shared wheel is a 26-inch tire. */
-export const UNITS_PER_FOOT = 12;
+const UNITS_PER_FOOT = 12;
 export const STRAP_COLOR = '#f0562e';
+/** Where straps cross a stack, as shares of its length. */
+export const OVER_STRAP_SHARES = [0.2, 0.7];
 
 const AXLE_SPACING = 29;
 const REAR_MARGIN = 20;
@@ -33,10 +36,11 @@ export function layOutTrailer({ lengthFt, axles, capacityLb }) {
 const DEFAULT_CARGO_LENGTH_FT = 4;
 
 /** The cargo's extent along the deck, centered on the band as far as the deck allows. */
-export function layOutCargo({ front, rear, axleX }, { load, band }) {
+export function layOutCargo({ front, rear, axleX }, { load, band, cargo }) {
+  const { massCenterShare = 0.5 } = CARGO_FIGURES[cargo.figure];
   const length = (load.lengthFt ?? DEFAULT_CARGO_LENGTH_FT) * UNITS_PER_FOOT;
   const [bandStart, bandEnd] = [band.maxFt, band.minFt].map((feet) => axleX - feet * UNITS_PER_FOOT);
-  const start = Math.max(front, Math.min((bandStart + bandEnd - length) / 2, rear - length));
+  const start = Math.max(front, Math.min((bandStart + bandEnd) / 2 - length * massCenterShare, rear - length));
   return { start, length, bandStart, bandEnd };
 }
 

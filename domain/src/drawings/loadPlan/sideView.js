@@ -2,9 +2,9 @@ import { PALETTE } from '../../palette/index.js';
 import { darken, inksFor, lighten } from '../inks.js';
 import { GROUND_Y } from '../parts.js';
 import { circle, ellipse, faded, line, place, rect, shape, spread, svg } from '../svg.js';
-import { layOutCargo, layOutTrailer, splitExtent, STRAP_COLOR } from './layout.js';
+import { layOutCargo, layOutTrailer, OVER_STRAP_SHARES, splitExtent, STRAP_COLOR } from './layout.js';
 import { drawSideBody } from './sideBodies.js';
-import { drawSideCargo } from './sideCargo.js';
+import { CARGO_FIGURES, drawSideCargo } from './sideCargo.js';
 
 const MIN_BAND_WIDTH = 4;
 const DASH_PERIOD = 6;
@@ -25,9 +25,10 @@ function frameSideView({ canvasWidth, offsetX, rear }, { topY, ink }, content) {
   };
 }
 
-function drawStraps({ start, size }, { height, deckY, layout, isStrappedOver }) {
-  if (isStrappedOver) {
-    return [0.25, 0.7].map((share) => line(`M${start + size * share} ${deckY - height * (share < 0.5 ? 0.88 : 0.76)}V${deckY + 4}`, STRAP_COLOR, 1.8));
+function drawStraps({ start, size }, { height, deckY, layout, cargo }) {
+  if (cargo.isStrappedOver) {
+ const { strapHeightShares = [1, 1] } = CARGO_FIGURES[cargo.figure];
+    return OVER_STRAP_SHARES.map((share, index) => line(`M${start + size * share} ${deckY - height * strapHeightShares[index]}V${deckY + 4}`, STRAP_COLOR, 1.8));
   }
   const reach = Math.min(height * 0.4, 18);
   const frontAnchor = Math.max(layout.front + 3, start - reach);
@@ -46,7 +47,7 @@ export function drawPlanSide(trailer, plan, { scheme = 'light' } = {}) {
   const body = drawSideBody(trailer, layout, ink);
   const { deckY } = body;
   const { start, length, bandStart, bandEnd } = layOutCargo(layout, plan);
-  const { figure, grid, isStrappedOver } = plan.cargo;
+  const { figure, grid } = plan.cargo;
   const items = splitExtent(start, length, grid[0]).map((cell) => ({
     cell,
     ...drawSideCargo(figure, { cell, deckY, maxHeight: body.maxCargoHeight, scheme }),
@@ -60,7 +61,7 @@ export function drawPlanSide(trailer, plan, { scheme = 'light' } = {}) {
     ...frameSideView(layout, { topY, ink }, [
       body.behind,
       drawBand(0.1),
-      items.map(({ cell, height, markup }) => [markup, drawStraps(cell, { height, deckY, layout, isStrappedOver })]),
+      items.map(({ cell, height, markup }) => [markup, drawStraps(cell, { height, deckY, layout, cargo: plan.cargo })]),
       drawBand(0.16),
       drawDashes([layout.axleX, topY + 2], [layout.axleX, deckY], muted, strokeWidth * 0.7),
       body.inFront,

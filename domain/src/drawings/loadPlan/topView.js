@@ -3,7 +3,7 @@ import { darken, HUES, inksFor, lighten } from '../inks.js';
 import { BUMPER_HITCH } from '../parts.js';
 import { circle, crossbars, faded, line, place, rect, spread, svg } from '../svg.js';
 import { DUMP_PAINT } from '../trailers/dump.js';
-import { layOutCargo, layOutTrailer, splitExtent, STRAP_COLOR } from './layout.js';
+import { layOutCargo, layOutTrailer, OVER_STRAP_SHARES, splitExtent, STRAP_COLOR } from './layout.js';
 import { isDeckOver } from './sideBodies.js';
 import { drawTopCargo } from './topCargo.js';
 
@@ -30,7 +30,7 @@ function drawDeck(trailer, { front, length, rear, wheelXs }, { halfWidth, ink })
 /** Each strap as a path and the anchors that it hooks to. */
 function listStraps({ row, column }, { front, rear }, { halfWidth, isStrappedOver }) {
   if (isStrappedOver) {
-    return [0.25, 0.7].map((share) => {
+    return OVER_STRAP_SHARES.map((share) => {
       const x = row.start + row.size * share;
       return { path: `M${x} ${-halfWidth}V${halfWidth}`, anchors: [[x, -halfWidth], [x, halfWidth]] };
     });

@@ -1,41 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatPounds } from '@towfolk/domain/format';
-import { checkTow } from '@towfolk/domain/towing';
+import { checkTow, getEstimatingClass } from '@towfolk/domain/towing';
 import { useState } from 'react';
 import { useTowVehicle } from '../../stores/towVehicle';
-import { Card, Column, Icon, IconDisc, Row, Text } from '../ui';
+import { SummaryCard } from './SummaryCard';
 import { TowCheckSheet, WeightBar } from './TowCheckSheet';
 import { TOW_STATUSES } from './towStatuses';
 
-function Summary({ icon, tone, title, lines, onPress, children }) {
-  return (
-    <Card onPress={onPress}>
-      <Row gap="md">
-        <IconDisc name={icon} tone={tone} size={44} />
-        <Column grow gap="xs">
-          <Text variant="strong">{title}</Text>
-          {lines.filter(Boolean).map((line) => (
-            <Text key={line} variant="caption" color="muted">
-              {line}
-            </Text>
-          ))}
-          {children}
-        </Column>
-        <Icon name="chevron-forward" size={18} color="muted" />
-      </Row>
-    </Card>
-  );
-}
-
-function explain({ verdict, checks }, weight) {
+function explainVerdict({ verdict, checks }, weight, vehicle) {
   const deciding = checks.filter(({ status }) => status === verdict);
-  if (verdict === 'over') return deciding.map(({ reason }) => reason);
+  const reasons = deciding.map(({ reason }) => reason);
+  if (verdict === 'over') return reasons;
   const adapter = checks.some(({ needsAdapter }) => needsAdapter) && 'You need a plug adapter.';
-  if (verdict === 'unknown') {
-    const labels = deciding.map(({ label }) => label.toLowerCase());
-    return [`Not checked: ${labels.join(', ')}.`, adapter];
+  if (verdict === 'within') {
+    return [`${formatPounds(weight.figureLb)} loaded, of ${formatPounds(weight.limitLb)}`, adapter];
   }
-  return [`${formatPounds(weight.figureLb)} loaded, of ${formatPounds(weight.limitLb)}`, adapter];
+  if (verdict === 'likely') return [weight.reason, adapter];
+  const classEstimate = getEstimatingClass(vehicle) && weight.reason;
+  if (verdict !== 'unknown') return [classEstimate, ...reasons];
+  const labels = deciding.map(({ label }) => label.toLowerCase());
+  return [classEstimate, `Not checked: ${labels.join(', ')}.`, adapter];
 }
 
 /** The verdict on towing `listing` with the saved vehicle. It opens the details. */
@@ -51,7 +35,7 @@ export function TowCheckCard({ listing }) {
 
   if (!vehicle) {
     return (
-      <Summary
+      <SummaryCard
         icon="car-sport"
         title="Can I tow it?"
         lines={['Describe your vehicle once, and we check every trailer against it.']}
@@ -64,14 +48,14 @@ export function TowCheckCard({ listing }) {
   const weight = result.checks.find(({ id }) => id === 'weight');
   return (
     <>
-      <Summary
+      <SummaryCard
         {...{ icon, tone }}
         title={verdict}
-        lines={explain(result, weight)}
+        lines={explainVerdict(result, weight, vehicle)}
         onPress={() => setOpen(true)}
       >
         {result.verdict === 'within' && <WeightBar check={weight} />}
-      </Summary>
+      </SummaryCard>
       <TowCheckSheet
         open={open}
         onClose={() => setOpen(false)}

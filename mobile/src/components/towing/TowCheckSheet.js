@@ -1,8 +1,9 @@
+import { formatPounds } from '@towfolk/domain/format';
 import { asTypedNumber } from '@towfolk/domain/input';
 import { describeVehicle, towLoadField } from '@towfolk/domain/towing';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { saveTowVehicle } from '../../stores/towVehicle';
+import { saveLoad, saveLoadWeight, useLoad } from '../../stores/towVehicle';
 import { TextBox } from '../form';
 import { Sheet } from '../layout';
 import { Badge, Button, Column, Divider, Notice, ProgressBar, Row, Text, Titled } from '../ui';
@@ -17,13 +18,14 @@ export function WeightBar({ check: { figureLb, limitLb, status } }) {
   );
 }
 
-function badgeOf({ status, limitLb, needsAdapter }) {
+// For the checks that compare hardware, not weights.
+const MATCH_LABELS = { within: 'Match', over: 'No match' };
+const HARDWARE_CHECK_IDS = ['hitch', 'plug', 'brakes'];
+
+function getBadgeProps({ id, status, needsAdapter }) {
   if (needsAdapter) return { tone: 'brand', icon: 'swap-horizontal', label: 'Needs an adapter' };
-  const { tone, icon } = TOW_STATUSES[status];
-  const labels = limitLb
-    ? { within: 'Within', over: 'Over' }
-    : { within: 'Match', over: 'No match', unknown: 'Unknown' };
-  return { tone, icon, label: labels[status] };
+  const { tone, icon, label } = TOW_STATUSES[status];
+  return { tone, icon, label: (HARDWARE_CHECK_IDS.includes(id) && MATCH_LABELS[status]) || label };
 }
 
 function CheckResult({ check }) {
@@ -31,7 +33,7 @@ function CheckResult({ check }) {
     <Column gap="sm" accessible>
       <Row spread>
         <Text variant="strong">{check.label}</Text>
-        <Badge {...badgeOf(check)} />
+        <Badge {...getBadgeProps(check)} />
       </Row>
       {check.limitLb ? <WeightBar check={check} /> : null}
       <Text variant="caption" color="muted">
@@ -43,22 +45,25 @@ function CheckResult({ check }) {
 
 // The load changes from job to job, so it can be tried out here, beside its effect.
 function LoadBox({ vehicle }) {
+  const [initialLoad] = useState(useLoad());
   const [typed, setTyped] = useState(asTypedNumber(vehicle.loadLb));
-  const [error, setError] = useState();
-  function change(text) {
+  function changeText(text) {
     setTyped(text);
-    setError(undefined);
-    saveTowVehicle({ ...vehicle, loadLb: towLoadField.safeParse(text).data ?? null });
+    const { success, data } = towLoadField.safeParse(text);
+    // The keystrokes before unreadable text saved a prefix of it, which is not the load's weight.
+    if (success) saveLoadWeight(data);
+    else saveLoad(initialLoad);
   }
+  const error = towLoadField.safeParse(typed).error?.issues[0].message;
+  const fallback = vehicle.loadLb == null ? '' : ` Still using ${formatPounds(vehicle.loadLb)}.`;
   return (
     <TextBox
       label="What your load weighs"
       suffix="lb"
       inputMode="numeric"
       value={typed}
-      onChange={change}
-      onBlur={() => setError(towLoadField.safeParse(typed).error?.issues[0].message)}
-      error={error}
+      onChange={changeText}
+      error={error && `${error}${fallback}`}
     />
   );
 }
@@ -85,7 +90,7 @@ export function TowCheckSheet({ open, onClose, vehicle, result, onEditVehicle })
           <CheckResult check={check} />
         </Column>
       ))}
-      <Notice message="This is advice from your figures and the owner’s. It never stops a booking, and your vehicle’s manual has the last word." />
+      <Notice message="This is advice from your figures and the host’s. It never stops a booking, and your vehicle’s manual has the last word." />
     </Sheet>
   );
 }

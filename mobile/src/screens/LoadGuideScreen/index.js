@@ -1,84 +1,55 @@
 import { LOADS, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { formatPounds } from '@towfolk/domain/format';
-import { filtersForLoad, listActiveFilters } from '@towfolk/domain/search';
-import { useState } from 'react';
+import { createLoad, formatLoadFigures, getLoadWeightLb } from '@towfolk/domain/loads';
 import { CardChoice } from '../../components/form';
 import { Screen } from '../../components/layout';
 import { TypeSummary } from '../../components/search';
-import {
-  Button,
-  Card,
-  Column,
-  Icon,
-  IconLine,
-  LoadDrawing,
-  Notice,
-  Section,
-} from '../../components/ui';
-import { useShowSearch } from '../../hooks/useShowSearch';
-import { saveTowVehicle, useTowVehicle } from '../../stores/towVehicle';
+import { Button, Card, Column, Icon, ListRow, LoadDrawing, Notice, RowGroup, Section } from '../../components/ui';
 import { TypeGuideScreen } from '../TypeGuideScreen';
+import { GuideVehicle } from './components/GuideVehicle';
+import { useLoadGuide } from './useLoadGuide';
 
-function LoadGuide({ loadId }) {
-  const showSearch = useShowSearch();
-  const vehicle = useTowVehicle();
-  const { name, question, sizes, tip } = LOADS[loadId];
-  const [{ sizeIndex, typeIndex }, setChoice] = useState({ sizeIndex: 0, typeIndex: 0 });
-  const { types, weightLb } = sizes[sizeIndex];
-  const filters = filtersForLoad(sizes[sizeIndex], types[typeIndex]);
-  const filterLabels = listActiveFilters(filters).map(({ label }) => label);
-
-  function showTrailers() {
-    // Otherwise the tow check would approve these trailers against the previous load's weight.
-    if (vehicle) saveTowVehicle({ ...vehicle, loadLb: weightLb });
-    showSearch(filters);
-  }
-
-  const footer = (
-    <>
-      <IconLine icon="options-outline">{filterLabels.join(' · ')}</IconLine>
-      {vehicle && (
-        <IconLine icon="car-outline">{`Your tow check will use a ${formatPounds(weightLb)} load.`}</IconLine>
-      )}
-      <Button title={`Show ${TRAILER_TYPES[filters.type].noun}s`} onPress={showTrailers} />
-    </>
-  );
+function TypeChoice({ types, value, onChange }) {
   return (
-    <Screen title={name} footer={footer}>
+    <Column gap="sm" role="radiogroup" aria-label="Trailer type">
+      {types.map((type) => {
+        const selected = type === value;
+        return (
+          <Card key={type} role="radio" aria-checked={selected} selected={selected} onPress={() => onChange(type)}>
+            <TypeSummary type={type} badge={selected && <Icon name="checkmark-circle" color="brandText" />} />
+          </Card>
+        );
+      })}
+    </Column>
+  );
+}
+
+function LoadGuide({ category }) {
+  const { name, question, sizes, tip } = LOADS[category];
+  const { load, types, type, choosePreset, chooseType, editFigures, showTrailers } = useLoadGuide(category);
+  const sizeOptions = sizes.map((size) => {
+    const weightLb = getLoadWeightLb(size.id === load.preset ? load : createLoad(size.id));
+    return { value: size.id, label: size.name, trailing: weightLb && formatPounds(weightLb) };
+  });
+  return (
+    <Screen title={name} footer={<Button title={`Show ${TRAILER_TYPES[type].noun}s`} onPress={showTrailers} />}>
       <Column align="center">
-        <LoadDrawing load={loadId} width={200} />
+        <LoadDrawing load={category} width={168} />
       </Column>
-      <Section title={question} hint="These weights are rough. Check yours before you book.">
-        <CardChoice
-          options={sizes.map((size, value) => ({
-            value,
-            label: size.name,
-            trailing: formatPounds(size.weightLb),
-          }))}
-          value={sizeIndex}
-          onChange={(index) => setChoice({ sizeIndex: index, typeIndex: 0 })}
-        />
+      <Section title={question} hint="These figures are rough. Check yours before you book.">
+        <CardChoice options={sizeOptions} value={load.preset} onChange={choosePreset} />
+        <RowGroup>
+          <ListRow
+            icon="create-outline"
+            title="Edit size and weight"
+            detail={formatLoadFigures(load)}
+            onPress={editFigures}
+          />
+        </RowGroup>
       </Section>
+      <GuideVehicle />
       <Section title={types.length > 1 ? 'Trailers for it, best first' : 'The trailer for it'}>
-        <Column gap="sm" role="radiogroup" aria-label="Trailer type">
-          {types.map((type, index) => {
-            const selected = index === typeIndex;
-            return (
-              <Card
-                key={type}
-                role="radio"
-                aria-checked={selected}
-                selected={selected}
-                onPress={() => setChoice({ sizeIndex, typeIndex: index })}
-              >
-                <TypeSummary
-                  type={type}
-                  badge={selected && <Icon name="checkmark-circle" color="brandText" />}
-                />
-              </Card>
-            );
-          })}
-        </Column>
+        <TypeChoice types={types} value={type} onChange={chooseType} />
       </Section>
       <Notice icon="bulb" title="Good to know" message={tip} />
     </Screen>
@@ -89,5 +60,5 @@ function LoadGuide({ loadId }) {
 export function LoadGuideScreen({ route, navigation }) {
   const { loadId } = route.params;
   if (!LOADS[loadId]?.sizes) return <TypeGuideScreen navigation={navigation} />;
-  return <LoadGuide key={loadId} loadId={loadId} />;
+  return <LoadGuide key={loadId} category={loadId} />;
 }

@@ -4,9 +4,9 @@ import { towVehicleSchema } from '@towfolk/domain/towing';
 import { useGoBack } from '../../components/layout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { changeTowVehicle } from '../../services/vehicleChanges';
 import { confirm } from '../../stores/question';
-import { changeFilters, useSearchStore } from '../../stores/search';
-import { saveTowVehicle, useTowVehicle } from '../../stores/towVehicle';
+import { saveLoadWeight, useLoadWeight, useTowVehicle } from '../../stores/towVehicle';
 
 const REMOVAL = {
   title: 'Remove this vehicle?',
@@ -17,7 +17,9 @@ const REMOVAL = {
 
 const asTyped = (vehicle) => ({
   name: '',
+  vehicleClass: null,
   hitches: [],
+  hasNoHitch: false,
   plug: null,
   brakeController: null,
   ...vehicle,
@@ -31,18 +33,17 @@ export function useVehicleForm() {
   const vehicle = useTowVehicle();
   const goBack = useGoBack();
   const enablesFilter = Boolean(useRoute().params?.enablesFilter);
-  // The minimum capacity is the load's weight, whether it was typed or set by the load guide.
-  const minCapacityLb = useSearchStore((search) => search.filters.minCapacityLb);
+  const loadLb = useLoadWeight();
   const form = useSchemaForm(towVehicleSchema, {
-    defaultValues: asTyped(vehicle ?? { loadLb: minCapacityLb }),
+    defaultValues: asTyped(vehicle ?? { loadLb }),
     save: saveAndGoBack,
     success: 'Vehicle saved',
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   function saveAndGoBack(nextVehicle) {
-    if (!vehicle) changeFilters({ fitsVehicle: enablesFilter });
-    saveTowVehicle(nextVehicle);
+    if (nextVehicle) saveLoadWeight(nextVehicle.loadLb);
+    changeTowVehicle(nextVehicle, { enablesFilter });
     allowLeaving();
     goBack();
   }

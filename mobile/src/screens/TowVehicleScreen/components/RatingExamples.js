@@ -1,7 +1,5 @@
-import { PLUGS } from '@towfolk/domain/catalog';
-import { drawPlug } from '@towfolk/domain/drawings';
-import { Column, Drawing, Row, Text } from '../../../components/ui';
-import { makeStyles, radius, space, useScheme } from '../../../theme';
+import { Column, Row, Text } from '../../../components/ui';
+import { makeStyles, radius, space } from '../../../theme';
 
 const HITCH_LABEL_ROWS = [
   { name: 'Example label', carrying: 'Weight carrying', distributing: 'Weight distributing' },
@@ -38,21 +36,6 @@ export function HitchLabelExample() {
         </Row>
       ))}
     </Column>
-  );
-}
-
-export function PlugExamples() {
-  const styles = useStyles();
-  const scheme = useScheme();
-  return (
-    <Row aria-hidden style={styles.frame}>
-      {Object.entries(PLUGS).map(([plug, name]) => (
-        <Column key={plug} grow gap="xs" align="center">
-          <Drawing xml={drawPlug(plug, { scheme })} width={75} aspectRatio={3 / 2} />
-          <Text variant="label">{name}</Text>
-        </Column>
-      ))}
-    </Row>
   );
 }
 

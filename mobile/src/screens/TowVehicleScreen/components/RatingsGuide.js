@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Sheet } from '../../../components/layout';
 import { Button, Column, IconDisc, Row, Text } from '../../../components/ui';
-import { HitchLabelExample, PlugExamples } from './RatingExamples';
+import { HitchLabelExample } from './RatingExamples';
 
 const TOPICS = [
   {
@@ -24,7 +24,6 @@ const TOPICS = [
     icon: 'flash-outline',
     title: 'Plug',
     text: 'Look beside the hitch. A flat strip with four or five pins is a 4-flat or 5-flat. A round socket under a lid is a 7-way.',
-    example: <PlugExamples />,
   },
   {
     icon: 'speedometer-outline',

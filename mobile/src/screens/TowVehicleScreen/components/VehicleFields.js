@@ -1,6 +1,8 @@
-import { HITCHES, PLUGS } from '@towfolk/domain/catalog';
-import { ChipChoice, Field, optionsOf } from '../../../components/form';
-import { Divider } from '../../../components/ui';
+import { ChipChoice, Field } from '../../../components/form';
+import { VehicleClassChoice } from '../../../components/towing/VehicleClassChoice';
+import { Divider, Section } from '../../../components/ui';
+import { HitchChoice, PlugChoice } from './HardwareChoices';
+import { RatingsGuide } from './RatingsGuide';
 
 const YES_OR_NO = [
   { value: true, label: 'Yes' },
@@ -12,6 +14,16 @@ const PoundsField = (props) => <Field suffix="lb" inputMode="numeric" {...props}
 export function VehicleFields({ form }) {
   return (
     <>
+      <Section title="What do you drive?" hint="Pick the nearest, and skip what you don’t know.">
+        <Field form={form} name="vehicleClass" as={VehicleClassChoice} />
+      </Section>
+      <HitchChoice form={form} />
+      <Field form={form} name="plug" as={PlugChoice} />
+      <Field form={form} name="brakeController" as={ChipChoice} label="Brake controller" options={YES_OR_NO} clearable />
+      <Divider />
+      <Section title="Your own ratings" hint="These replace our estimate for your kind of vehicle.">
+        <RatingsGuide />
+      </Section>
       <Field
         form={form}
         name="name"
@@ -31,37 +43,12 @@ export function VehicleFields({ form }) {
         label="Tongue rating"
         hint="On the hitch’s label, as “max tongue weight”."
       />
-      <Field
-        form={form}
-        name="hitches"
-        as={ChipChoice}
-        label="Hitches you have"
-        options={optionsOf(HITCHES)}
-        multiple
-      />
-      <Field
-        form={form}
-        name="plug"
-        as={ChipChoice}
-        label="Plug"
-        hint="If you have a 7-way and a flat one, choose 7-way."
-        options={optionsOf(PLUGS)}
-        clearable
-      />
-      <Field
-        form={form}
-        name="brakeController"
-        as={ChipChoice}
-        label="Brake controller"
-        options={YES_OR_NO}
-        clearable
-      />
       <Divider />
       <PoundsField
         form={form}
         name="loadLb"
         label="What your load weighs"
-        hint="Roughly: a riding mower 600 lb, a one-bedroom move 2,000 lb, a yard of gravel 2,800 lb, a midsize car 3,500 lb."
+        hint="At most, roughly: a riding mower 1,000 lb, a one-bedroom move 2,000 lb, a yard of gravel 3,000 lb, a sedan 4,500 lb."
       />
     </>
   );

@@ -1,0 +1,102 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+import { createLoad } from '@towfolk/domain/loads';
+import { changeFilters, useSearchStore } from '../src/stores/search';
+import { startSession } from '../src/stores/session';
+import { saveLoad, saveLoadWeight, saveTowVehicle, useTowVehicleStore } from '../src/stores/towVehicle';
+import { renderApp, VERIFIED_USER } from './support/renderApp';
+import { SCREEN_REPLIES } from './support/screenReplies';
+import { bodiesOf, expectText, press, typeInto } from './support/steps';
+
+const TACOMA = { name: 'Tacoma', towRatingLb: 6400, hitches: [] };
+
+const getLoad = () => useTowVehicleStore.getState().load;
+
+beforeEach(() => {
+  useTowVehicleStore.setState(useTowVehicleStore.getInitialState());
+  useSearchStore.setState(useSearchStore.getInitialState());
+});
+
+describe('the guide, after a typed load of 4,900 lb', () => {
+  async function chooseSmallCar() {
+    renderApp({ path: 'guide/car' });
+    await act(async () => saveLoadWeight(4900));
+    await press('Show car haulers');
+  }
+
+  test('asks before lowering it', async () => {
+    await chooseSmallCar();
+    await expectText(/You entered 4,900\slb.*3,200\slb/);
+    expect(getLoad().weightLb).toBe(4900);
+  });
+
+  test.each([
+    ['Keep what I entered', 4900],
+    ['Use the estimate', 3200],
+  ])('"%s" leaves a small car of %i lb', async (answer, weightLb) => {
+    await chooseSmallCar();
+    await press(answer);
+    expect(getLoad()).toMatchObject({ preset: 'small_car', weightLb });
+  });
+});
+
+test('the guide keeps typed filters', async () => {
+  renderApp({ path: 'guide/car' });
+  await act(async () => changeFilters({ minCapacityLb: 4900 }));
+  await press('Show car haulers');
+  expect(useSearchStore.getState().filters.minCapacityLb).toBe(4900);
+});
+
+describe('the tow check’s load', () => {
+  async function openTowCheck() {
+    renderApp({ path: 'trailers/trailer-1', replies: SCREEN_REPLIES });
+    await act(async () => {
+      saveTowVehicle(TACOMA);
+      saveLoadWeight(9000);
+    });
+    await press(/Not a match for your setup/);
+  }
+
+  test('reads tons', async () => {
+    await openTowCheck();
+    await typeInto('What your load weighs', '2 tons');
+    expect(getLoad().weightLb).toBe(4000);
+  });
+
+  test('keeps its weight, and says so, if the text is unreadable', async () => {
+    await openTowCheck();
+    await typeInto('What your load weighs', '2');
+    await typeInto('What your load weighs', '2 cars');
+    await expectText(/Enter a whole number of pounds.*Still using 9,000 lb/);
+    expect(getLoad().weightLb).toBe(9000);
+  });
+});
+
+describe('a guest’s vehicle, at sign-in to an account that has another', () => {
+  async function signIn() {
+    const user = { ...VERIFIED_USER, towVehicle: { name: 'F-150', towRatingLb: 9000, hitches: [] } };
+    const replies = { 'GET /me': user, 'PATCH /me': ({ body }) => ({ ...user, ...body }) };
+    const calls = renderApp({ path: 'profile', replies });
+    await expectText('Appearance');
+    await act(async () => saveTowVehicle(TACOMA));
+    await act(async () => startSession({ token: 'token', user }));
+    return calls;
+  }
+
+  test('replaces nothing before an answer', async () => {
+    expect(bodiesOf(await signIn(), 'PATCH /me')).toEqual([]);
+  });
+
+  test('replaces the account’s if chosen', async () => {
+    const calls = await signIn();
+    await press(/The one on this phone/);
+    expect(bodiesOf(calls, 'PATCH /me')).toEqual([{ towVehicle: TACOMA }]);
+  });
+
+  test('is dropped if the account’s is chosen', async () => {
+    const calls = await signIn();
+    await press(/The one on your account/);
+    expect(useTowVehicleStore.getState().vehicle.name).toBe('F-150');
+    expect(bodiesOf(calls, 'PATCH /me')).toEqual([]);
+  });
+});
