@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createLoad } from '@towfolk/domain/loads';
 import * as Location from 'expo-location';
 import { useSearchStore } from '../src/stores/search';
-import { saveTowVehicle } from '../src/stores/towVehicle';
+import { saveLoad, saveTowVehicle } from '../src/stores/towVehicle';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
 import { expectText, press, typeInto } from './support/steps';
 
@@ -27,6 +28,7 @@ const pageOf = (...items) => ({ items, nextCursor: null });
 function renderExplore({ search, replies, ...options } = {}) {
   useSearchStore.setState({ ...useSearchStore.getInitialState(), ...search });
   saveTowVehicle(null);
+  saveLoad(null);
   const calls = renderApp({
     ...options,
     replies: {
@@ -117,7 +119,7 @@ test('the filter sheet reads typed numbers and a type’s own specs, and chips r
 });
 
 test('"Fits my vehicle" sends its ratings, until the vehicle is removed', async () => {
-  const vehicle = { towRatingLb: 5000, hitches: ['ball_2in'] };
+  const vehicle = { towRatingLb: 5000, hitches: ['ball_2in'], loadLb: null };
   const expectQuery = renderExplore({ search: { place: AUSTIN } });
   await act(async () => saveTowVehicle(vehicle));
   await press('Fits my vehicle');
@@ -193,12 +195,14 @@ async function chooseSedanInGuide() {
 test('the guide goes from a load to a filtered search', async () => {
   const expectQuery = renderExplore({ path: 'guide', search: { place: AUSTIN } });
   await chooseSedanInGuide();
-  await expectQuery(near(AUSTIN, { type: 'car_hauler', minCapacityLb: 4500, minLengthFt: 16 }));
-  expect(await screen.findByLabelText('Remove filter: 4,500+ lb')).toBeOnTheScreen();
+  await expectQuery(
+    near(AUSTIN, { type: 'car_hauler', load: JSON.stringify(createLoad('sedan')) }),
+  );
+  expect(await screen.findByLabelText('Remove filter: Fits my load')).toBeOnTheScreen();
 });
 
-test('the guide replaces the load of a saved vehicle', async () => {
-  const vehicle = { towRatingLb: 5000, hitches: [], loadLb: 600 };
+test('"Fits my vehicle" counts the guide’s load', async () => {
+  const vehicle = { towRatingLb: 5000, hitches: [] };
   const expectQuery = renderExplore({ path: 'guide', search: { place: AUSTIN } });
   await act(async () => saveTowVehicle(vehicle));
   await chooseSedanInGuide();

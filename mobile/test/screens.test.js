@@ -35,6 +35,8 @@ const ROUTE_CASES = {
   Trailer: { path: 'trailers/trailer-1', expectedText: 'Light and tidy.' },
   Reviews: { path: 'trailers/trailer-1/reviews', expectedText: 'Towed straight.' },
   PersonReviews: { path: 'people/hank/reviews', expectedText: 'Towed straight.' },
+  LoadPlan: { path: 'trailers/trailer-1/load-plan', expectedText: 'How to load it' },
+  Load: { path: 'load', expectedText: 'Something else' },
   TowVehicle: { path: 'tow-vehicle', expectedText: 'Tongue rating' },
   SavedTrailers: { path: 'saved', expectedText: TITLE },
   Checkout: {

@@ -94,10 +94,18 @@ describe('the tow vehicle', () => {
     expect(bodiesOf(calls, 'PATCH /me')).toHaveLength(2);
   });
 
-  test('stored by version 1 is kept, and marked for the account', async () => {
-    const storedText = JSON.stringify({ state: { vehicle: VEHICLE }, version: 1 });
+  test('stored by version 1 is kept with its load, and marked for the account', async () => {
+    const storedText = JSON.stringify({
+      state: { vehicle: { ...VEHICLE, loadLb: 4900 } },
+      version: 1,
+    });
     await AsyncStorage.setItem('towfolk.towVehicle', storedText);
     await useTowVehicleStore.persist.rehydrate();
-    expect(useTowVehicleStore.getState()).toEqual({ vehicle: VEHICLE, isUnsent: true });
+    expect(useTowVehicleStore.getState()).toEqual({
+      vehicle: VEHICLE,
+      load: expect.objectContaining({ weightLb: 4900 }),
+      isUnsent: true,
+      isFromGuest: true,
+    });
   });
 });

@@ -1,9 +1,13 @@
-import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { createLoad } from '@towfolk/domain/loads';
 import { changeFilters, useSearchStore } from '../src/stores/search';
 import { startSession } from '../src/stores/session';
-import { saveLoad, saveLoadWeight, saveTowVehicle, useTowVehicleStore } from '../src/stores/towVehicle';
+import {
+  saveLoad,
+  saveLoadWeight,
+  saveTowVehicle,
+  useTowVehicleStore,
+} from '../src/stores/towVehicle';
 import { renderApp, VERIFIED_USER } from './support/renderApp';
 import { SCREEN_REPLIES } from './support/screenReplies';
 import { bodiesOf, expectText, press, typeInto } from './support/steps';
@@ -74,7 +78,10 @@ describe('the tow check’s load', () => {
 
 describe('a guest’s vehicle, at sign-in to an account that has another', () => {
   async function signIn() {
-    const user = { ...VERIFIED_USER, towVehicle: { name: 'F-150', towRatingLb: 9000, hitches: [] } };
+    const user = {
+      ...VERIFIED_USER,
+      towVehicle: { name: 'F-150', towRatingLb: 9000, hitches: [] },
+    };
     const replies = { 'GET /me': user, 'PATCH /me': ({ body }) => ({ ...user, ...body }) };
     const calls = renderApp({ path: 'profile', replies });
     await expectText('Appearance');
@@ -98,5 +105,56 @@ describe('a guest’s vehicle, at sign-in to an account that has another', () =>
     await press(/The one on your account/);
     expect(useTowVehicleStore.getState().vehicle.name).toBe('F-150');
     expect(bodiesOf(calls, 'PATCH /me')).toEqual([]);
+  });
+});
+
+describe('the load plan', () => {
+  function openPlan(changes) {
+    const route = 'GET /listings/trailer-1';
+    const listing = {
+      ...SCREEN_REPLIES[route],
+      lengthFt: 14,
+      emptyWeightLb: 1500,
+      deckWidthIn: 78,
+      specs: { rampGate: true },
+      ...changes,
+    };
+    renderApp({ path: 'trailers/trailer-1/load-plan', replies: { [route]: listing } });
+  }
+
+  test('places a load that is picked from it', async () => {
+    openPlan();
+    await press('Add your load');
+    await press('Riding mower');
+    await press('Save load');
+    await expectText('Your mower fits');
+    await expectText('Center it 1½ to 2½ ft ahead of the axle');
+  });
+
+  test('follows an edited width', async () => {
+    saveLoad(createLoad('riding_mower'));
+    openPlan();
+    await press('Change the load');
+    await typeInto('Width', '7 ft');
+    await press('Save load');
+    await expectText('Its deck width is 78 in, and you need 84 in.');
+  });
+
+  test('asks before another preset replaces an unsaved figure', async () => {
+    saveLoad(createLoad('riding_mower'));
+    openPlan();
+    await press('Change the load');
+    await typeInto('What your load weighs', '1400');
+    await press('Choose another load');
+    await press('ATV');
+    await press('Keep what I entered');
+    expect(await screen.findByLabelText('What your load weighs')).toHaveDisplayValue('1,400');
+  });
+
+  test('gives a dump trailer’s limit for each material', async () => {
+    openPlan({ type: 'dump', capacityLb: 9500, specs: { cubicYards: 15 } });
+    await expectText('Stop at 3.1 yards of gravel');
+    await press('Mulch', 'radio');
+    await expectText('Stop at 9.5 yards of mulch');
   });
 });

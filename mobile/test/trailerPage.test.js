@@ -12,7 +12,7 @@ import { refresh } from '../src/api/queryClient';
 import { DateRangeSheet, DayBox, TimeBox } from '../src/components/calendar';
 import { usePreferences } from '../src/stores/preferences';
 import { chooseDates } from '../src/stores/search';
-import { saveTowVehicle } from '../src/stores/towVehicle';
+import { saveLoad, saveTowVehicle } from '../src/stores/towVehicle';
 import { createQuoteReply } from './support/quotes';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
 import { expectText, press, typeInto } from './support/steps';
@@ -79,6 +79,7 @@ const openTrailer = ({ query = '', replies, ...options } = {}) =>
 
 beforeEach(() => {
   saveTowVehicle(null);
+  saveLoad(null);
   chooseDates(null);
 });
 
@@ -144,10 +145,10 @@ describe('the trailer page', () => {
     await typeInto('Tongue rating', '600');
     await typeInto('What your load weighs', '4200');
     await tapText('Save vehicle');
-    await tapText(/^Up to 960 lb .* 360 lb over your 600 lb tongue rating/);
+    await tapText(/^At least 640 lb .* 40 lb over your 600 lb tongue rating/);
     await typeInto('What your load weighs', '1,500');
     await tap('Close');
-    await expectText('Not checked: hitch, lights plug.');
+    await expectText('Not checked: hitch, lights plug, brakes.');
   });
 });
 

@@ -1,8 +1,8 @@
-import { HITCH_IDS, specsOf } from '@towfolk/domain/catalog';
+import { specsOf } from '@towfolk/domain/catalog';
 import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
-import { lacksBrakeWiring, tonguePercentOf } from '@towfolk/domain/towing';
 import { KEEPS_TRAILER_OUT_AT } from '../availability/trailerOut.js';
+import { buildLoadConditions, buildTowConditions } from './fitConditions.js';
 import { hasFreeSlots } from './slotConditions.js';
 
 // Owners and blocked days are read by scalar subqueries: a join could lose the index's order.
@@ -42,40 +42,6 @@ const hasSpecs = ({ type, specs }, bind) =>
         : `specs @> ${bind({ [id]: specs[id] })}`,
     );
 
-const TONGUE_PERCENT = `case hitch ${HITCH_IDS.map((hitch) => `when '${hitch}' then ${tonguePercentOf(hitch)}`).join(' ')} end`;
-
-const MIN_TONGUE_PERCENT = Math.min(...HITCH_IDS.map(tonguePercentOf));
-
-// Must equal the expression in the listings_search and listings_nearby indexes.
-const EMPTY_WEIGHT = 'coalesce(empty_weight_lb, 0)';
-
-/**
- * Mirrors checkTow: a trailer fits unless some check is known to be over. The `indexed` conditions
- * let a light vehicle's search skip heavy trailers without reading their rows.
- */
-function buildTowConditions(vehicle, bind) {
-  const { towRatingLb, tongueRatingLb, hitches } = vehicle;
-  const loadLb = vehicle.loadLb ?? 0;
-  const maxLoadedWeightLb = Math.min(
-    towRatingLb ?? Infinity,
-    Math.floor(((tongueRatingLb ?? Infinity) * 100) / MIN_TONGUE_PERCENT),
-  );
-  return {
-    indexed: [
-      loadLb && `capacity_lb >= ${bind(loadLb)}`,
-      maxLoadedWeightLb < Infinity && `${EMPTY_WEIGHT} <= ${bind(maxLoadedWeightLb - loadLb)}`,
-      hitches.length === 1 && `hitch = ${bind(hitches[0])}`,
-    ],
-    residual: [
-      // GiST can't evaluate `= any(...)` in an ordered scan.
-      hitches.length > 1 && `hitch = any(${bind(hitches)})`,
-      tongueRatingLb &&
-        `(${EMPTY_WEIGHT} + ${bind(loadLb)}) * ${TONGUE_PERCENT} <= ${bind(tongueRatingLb * 100)}`,
-      lacksBrakeWiring(vehicle) && `brakes is distinct from 'electric'`,
-    ],
-  };
-}
-
 const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ');
 
 /**
@@ -86,6 +52,7 @@ const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ')
 export function buildSearchConditions(criteria, bind) {
   const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, vehicle, closedZones } = criteria;
   const towConditions = vehicle && buildTowConditions(vehicle, bind);
+  const loadConditions = criteria.load && buildLoadConditions(criteria, bind);
   return {
     indexed: allOf(
       `status = 'active'`,
@@ -96,11 +63,13 @@ export function buildSearchConditions(criteria, bind) {
       maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
       criteria.instantBook && 'instant_book',
       towConditions?.indexed,
+      loadConditions?.indexed,
     ),
     residual: allOf(
       closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
       criteria.specs && hasSpecs(criteria, bind),
       towConditions?.residual,
+      loadConditions?.residual,
       criteria.startDate && freeFor(criteria, bind),
       criteria.imminentZones?.length && isBackInTime(criteria, bind),
       OWNER_IN_GOOD_STANDING,

@@ -1,7 +1,10 @@
 import sharp from 'sharp';
-import { LOADS, PLUGS } from '../catalog/index.js';
+import { HITCH_IDS, LOADS, PLUGS } from '../catalog/index.js';
 import { PALETTE } from '../palette/index.js';
+import { VEHICLE_CLASSES } from '../towing/index.js';
 import {
+  drawHitch,
+  drawHookupPart,
   drawIllustration,
   drawLoad,
   drawMark,
@@ -9,6 +12,8 @@ import {
   drawPlug,
   drawSideOutline,
   drawTrailer,
+  drawVehicle,
+  HOOKUP_PARTS,
   ILLUSTRATION_NAMES,
 } from './index.js';
 
@@ -26,6 +31,9 @@ describe.each(['light', 'dark'])('on the %s card', (scheme) => {
     ...SIDES.map((side) => [side, drawSideOutline(side, { color })]),
     ...SIDES.map((side) => [`roofed ${side}`, drawSideOutline(side, { color, hasRoof: true })]),
     ...Object.keys(PLUGS).map((plug) => [plug, drawPlug(plug, { scheme })]),
+    ...HITCH_IDS.map((hitch) => [`the ${hitch} hitch`, drawHitch(hitch, { scheme })]),
+    ...HOOKUP_PARTS.map((part) => [part, drawHookupPart(part, { scheme })]),
+    ...Object.keys(VEHICLE_CLASSES).map((id) => [id, drawVehicle(id, { scheme })]),
     ['mark', drawMark({ color })],
   ];
 

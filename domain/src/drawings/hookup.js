@@ -33,12 +33,14 @@ const drawInTruckBed = (ink, content) => [
 const HITCH_FIGURES = {
   ball_2in: drawBallMount(11),
   ball_2_5_16in: drawBallMount(15),
-  gooseneck: (ink) => drawInTruckBed(ink, [rect(38, 58, 46, 4, ink.steel, 1.5), drawBall(61, 58, 14, HUES.amber)]),
-  fifth_wheel: (ink) => drawInTruckBed(ink, [
-    line('M40 59l14-19h14l14 19M34 59h54', ink.steel, 6),
-    shape('M36 26q0-12 24-12h28l-20 9h-9a4 3 0 0 0 0 6h9l24 9H60q-24 0-24-12z', HUES.amber),
-    shape('M36 26q0 12 24 12h32v4H60q-24 0-24-12z', darken(HUES.amber, 0.25)),
-  ]),
+  gooseneck: (ink) =>
+    drawInTruckBed(ink, [rect(38, 58, 46, 4, ink.steel, 1.5), drawBall(61, 58, 14, HUES.amber)]),
+  fifth_wheel: (ink) =>
+    drawInTruckBed(ink, [
+      line('M40 59l14-19h14l14 19M34 59h54', ink.steel, 6),
+      shape('M36 26q0-12 24-12h28l-20 9h-9a4 3 0 0 0 0 6h9l24 9H60q-24 0-24-12z', HUES.amber),
+      shape('M36 26q0 12 24 12h32v4H60q-24 0-24-12z', darken(HUES.amber, 0.25)),
+    ]),
   pintle: (ink) => [
     rect(12, 34, 28, 16, HUES.zinc, 3),
     rect(36, 14, 10, 54, ink.steel, 3),
@@ -62,7 +64,9 @@ const drawCoupler = (ink, latchColor) => [
 ];
 
 const drawChain = (fromY, toY, color) =>
-  spread(0, 1, 11).map((share) => ring(26 + share * 62, fromY + share * (toY - fromY), 3, color, 2));
+  spread(0, 1, 11).map((share) =>
+    ring(26 + share * 62, fromY + share * (toY - fromY), 3, color, 2),
+  );
 
 const STEP_FIGURES = {
   coupler: (ink) => [drawCoupler(ink, HUES.amber), line('M72 4v10m-4-4l4 4 4-4', HUES.amber, 2.6)],
@@ -82,10 +86,15 @@ const STEP_FIGURES = {
     rect(22, 37, 12, 6, HUES.zinc),
     circle(37, 40, 7, ink.steel),
   ],
-  bedChains: (ink) => drawInTruckBed(ink, [
-    [28, 94].map((anchorX) => spread(0, 1, 9).map((share) => ring(61 + (anchorX - 61) * share, 20 + 39 * Math.sqrt(share), 3, HUES.amber, 2))),
-    line('M61 54V10h60', ink.steel, 12),
-  ]),
+  bedChains: (ink) =>
+    drawInTruckBed(ink, [
+      [28, 94].map((anchorX) =>
+        spread(0, 1, 9).map((share) =>
+          ring(61 + (anchorX - 61) * share, 20 + 39 * Math.sqrt(share), 3, HUES.amber, 2),
+        ),
+      ),
+      line('M61 54V10h60', ink.steel, 12),
+    ]),
   breakaway: (ink) => [
     place({ x: 22, y: 22, scale: 0.8 }, drawCoupler(ink, HUES.alloy)),
     rect(4, 14, 16, 46, HUES.blue, 4),
@@ -108,7 +117,10 @@ const STEP_FIGURES = {
     line('M30 46V16h60v30M45 16v30M60 16v30M75 16v30', ink.steel, 3),
     rect(18, 44, 84, 14, ink.steel, 3),
     rect(52, 47, 16, 8, HUES.white, 1.5),
-    [[29, HUES.amber], [91, HUES.red]].map(([x, color]) => [
+    [
+      [29, HUES.amber],
+      [91, HUES.red],
+    ].map(([x, color]) => [
       faded(0.3, circle(x, 51, 15, color)),
       rect(x - 8, 46.5, 16, 9, color, 3),
     ]),

@@ -6,7 +6,10 @@ import { circle, ellipse, faded, line, place, rect, shape, spread, svg } from '.
 const CANVAS = { width: 240, height: 100, groundY: 94 };
 
 /** A closed body from its profile: where the hood ends and the roof runs, and their heights. */
-function drawClosedBody({ color, length, hood, roof, rearWindowX, beltY, roofY, wheelRadius, windowCount, hasRack }, ink) {
+function drawClosedBody(
+  { color, length, hood, roof, rearWindowX, beltY, roofY, wheelRadius, windowCount, hasRack },
+  ink,
+) {
   const [roofStart, roofEnd] = roof;
   const axleY = GROUND_Y - wheelRadius;
   const sillY = axleY + 3;
@@ -24,7 +27,10 @@ function drawClosedBody({ color, length, hood, roof, rearWindowX, beltY, roofY, 
       `M${hood + 8} ${beltY}L${roofStart - 2} ${roofY + 6}q3-2 8-2H${roofEnd - 7}q4 0 6 3L${rearWindowX - 8} ${beltY - 2}z`,
       HUES.tintedGlass,
     ),
-    shape(`M${roofStart - 8} ${beltY - 0.5}L${roofStart + 6} ${roofY + 4}h6L${roofStart - 2} ${beltY - 0.5}z`, lighten(HUES.tintedGlass, 0.18)),
+    shape(
+      `M${roofStart - 8} ${beltY - 0.5}L${roofStart + 6} ${roofY + 4}h6L${roofStart - 2} ${beltY - 0.5}z`,
+      lighten(HUES.tintedGlass, 0.18),
+    ),
     pillars.map((x) => [
       rect(x - 2, roofY + 2, 4, beltY - roofY, color),
       line(`M${x} ${beltY + 2}V${sillY - 9}`, darken(color, 0.35), 0.9),
@@ -35,7 +41,10 @@ function drawClosedBody({ color, length, hood, roof, rearWindowX, beltY, roofY, 
     rect(1, beltY + 9, 12, 4.5, '#fff3c9', 2),
     rect(length - 7, beltY + 5, 7, 5, HUES.red, 1.6),
     [length * 0.19, length * 0.79].map((x) => [
-      shape(`M${x - wheelRadius - 3} ${sillY}v-3a${wheelRadius + 3} ${wheelRadius + 3} 0 0 1 ${2 * wheelRadius + 6} 0v3z`, '#121317'),
+      shape(
+        `M${x - wheelRadius - 3} ${sillY}v-3a${wheelRadius + 3} ${wheelRadius + 3} 0 0 1 ${2 * wheelRadius + 6} 0v3z`,
+        '#121317',
+      ),
       wheel(x, axleY, wheelRadius, { ink, rim: HUES.alloy }),
     ]),
   ];
@@ -74,7 +83,13 @@ const VEHICLES = {
 export function drawVehicle(vehicleClass, { scheme = 'light' } = {}) {
   const { draw, width, scale = 1 } = VEHICLES[vehicleClass];
   return svg(CANVAS.width, CANVAS.height, [
-    faded(0.14, ellipse(CANVAS.width / 2, CANVAS.groundY, (width * scale) / 2, 3.5, inksFor(scheme).steel)),
-    place({ x: (CANVAS.width - width * scale) / 2, y: CANVAS.groundY - GROUND_Y * scale, scale }, draw(scheme)),
+    faded(
+      0.14,
+      ellipse(CANVAS.width / 2, CANVAS.groundY, (width * scale) / 2, 3.5, inksFor(scheme).steel),
+    ),
+    place(
+      { x: (CANVAS.width - width * scale) / 2, y: CANVAS.groundY - GROUND_Y * scale, scale },
+      draw(scheme),
+    ),
   ]);
 }

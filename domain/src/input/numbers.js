@@ -94,9 +94,9 @@ export function numberField({ min, max, decimals = 0, unit = '', required, accep
   return typedField(accepted, {
     required,
     read(typed) {
- const text = expandShorthand(typed);
- return readMeasure(acceptsTons ? convertTons(text) : text, UNITS[unit], decimals);
- },
+      const text = expandShorthand(typed);
+      return readMeasure(acceptsTons ? convertTons(text) : text, UNITS[unit], decimals);
+    },
     checked: z
       .number(messages)
       .min(min, range)

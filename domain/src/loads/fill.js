@@ -30,7 +30,9 @@ export function findFillLimit({ material, vehicle }, trailer) {
     ['payload', capacityLb / lbPerYard],
     [tow.name, Math.max(0, (tow.ratingLb ?? Infinity) - (emptyWeightLb ?? 0)) / lbPerYard],
   ];
-  const [limitedBy, exactYards] = limits.reduce((least, limit) => (limit[1] < least[1] ? limit : least));
+  const [limitedBy, exactYards] = limits.reduce((least, limit) =>
+    limit[1] < least[1] ? limit : least,
+  );
   const yards = Math.floor(exactYards * 10 + EPSILON) / 10;
   return {
     material,
@@ -38,7 +40,9 @@ export function findFillLimit({ material, vehicle }, trailer) {
     limitedBy,
     weightLb: Math.round(yards * lbPerYard),
     boxShare: boxYards && yards / boxYards,
-    depthIn: deckWidthIn ? Math.floor((yards * CUBIC_YARD_FT_IN_IN) / (lengthFt * deckWidthIn)) : null,
+    depthIn: deckWidthIn
+      ? Math.floor((yards * CUBIC_YARD_FT_IN_IN) / (lengthFt * deckWidthIn))
+      : null,
   };
 }
 
@@ -67,14 +71,18 @@ const LIMIT_REASONS = {
   volume: 'The box fills before the weight runs out.',
   payload: 'Any more is over the trailer’s capacity.',
   towRating: 'Any more is over your tow rating.',
-  vehicleClass: 'The lowest-rated vehicles like yours tow no more. Your own tow rating may allow more.',
+  vehicleClass:
+    'The lowest-rated vehicles like yours tow no more. Your own tow rating may allow more.',
 };
 
 /** `{ title, text }` for a result of findFillLimit. */
 export function describeFill({ material, yards, weightLb, limitedBy, boxShare, depthIn }, trailer) {
   if (yards === 0) {
     return limitedBy === 'vehicleClass'
-      ? { title: 'Enter your tow rating first', text: 'Some vehicles like yours are at their limit with this trailer empty.' }
+      ? {
+          title: 'Enter your tow rating first',
+          text: 'Some vehicles like yours are at their limit with this trailer empty.',
+        }
       : { title: `No room for ${material}`, text: 'The empty trailer leaves no weight to spare.' };
   }
   const level =
@@ -82,7 +90,9 @@ export function describeFill({ material, yards, weightLb, limitedBy, boxShare, d
       ? ['level with the sides']
       : [boxShare && describeShare(boxShare), depthIn && `${formatInches(depthIn)} deep`];
   const amount = [`up to ${formatPounds(weightLb)}`, ...level].filter(Boolean).join(', ');
-  const caveat = trailer.emptyWeightLb ? '' : ' Your vehicle may allow less: ask the host what the trailer weighs empty.';
+  const caveat = trailer.emptyWeightLb
+    ? ''
+    : ' Your vehicle may allow less: ask the host what the trailer weighs empty.';
   return {
     title: `Stop at ${formatYards(yards)} of ${material}`,
     text: `That’s ${amount}. ${LIMIT_REASONS[limitedBy]}${caveat} This is an estimate.`,

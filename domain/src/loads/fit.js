@@ -45,10 +45,21 @@ export function checkFit({ load, vehicle }, trailer) {
 
   const gap = findByStatus(loadChecks, 'unknown');
   if (gap || getLoadWeightLb(load) == null) {
-    return { status: 'unknown', label: 'May fit', reason: gap?.reason ?? 'Add what your load weighs.' };
+    return {
+      status: 'unknown',
+      label: 'May fit',
+      reason: gap?.reason ?? 'Add what your load weighs.',
+    };
   }
-  if (canComputeBalance(load, trailer) && !findBalanceBand({ load, vehicle: towVehicle }, trailer)) {
-    return { status: 'unknown', label: 'Hard to balance', reason: 'Your load can’t be balanced on it.' };
+  if (
+    canComputeBalance(load, trailer) &&
+    !findBalanceBand({ load, vehicle: towVehicle }, trailer)
+  ) {
+    return {
+      status: 'unknown',
+      label: 'Hard to balance',
+      reason: 'Your load can’t be balanced on it.',
+    };
   }
   if (!tow || tow.verdict === 'within') return { status: 'fits', label: 'Fits', reason: null };
   return { status: 'fits', label: 'Load fits', reason: describeTowDoubt(tow, towVehicle, trailer) };

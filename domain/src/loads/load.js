@@ -1,17 +1,26 @@
 import { z } from 'zod';
 import { BULK_MATERIALS, LOAD_PRESETS } from '../catalog/index.js';
-import { formatCount, formatFacts, formatFeet, formatNumber, formatPounds } from '../format/index.js';
+import {
+  formatCount,
+  formatFacts,
+  formatFeet,
+  formatNumber,
+  formatPounds,
+} from '../format/index.js';
 import { choiceField, numberField } from '../input/index.js';
 import { MAX_LOAD_LB, towLoadField } from '../towing/index.js';
 
-const createSizeField = (min, max, unit) => numberField({ min, max, decimals: 2, unit }).default(null);
+const createSizeField = (min, max, unit) =>
+  numberField({ min, max, decimals: 2, unit }).default(null);
 const createKeyField = (table, message) =>
   choiceField(Object.keys(table), message).nullable().default(null);
 
 /** The typed weight, or else a bulk load's estimated one. Null if neither is known. */
 export function getLoadWeightLb({ weightLb, material, cubicYards }) {
   if (weightLb != null) return weightLb;
-  return material && cubicYards ? Math.round(cubicYards * BULK_MATERIALS[material].lbPerYard) : null;
+  return material && cubicYards
+    ? Math.round(cubicYards * BULK_MATERIALS[material].lbPerYard)
+    : null;
 }
 
 /** What a renter hauls. `preset` is the guide's choice that it began as; unknown figures are null. */
@@ -51,12 +60,14 @@ const FIGURE_FORMATS = {
 
 export const LOAD_FIGURE_NAMES = Object.keys(FIGURE_FORMATS);
 
-const listFigureNames = (figures) =>
-  LOAD_FIGURE_NAMES.filter((name) => figures[name] != null);
+const listFigureNames = (figures) => LOAD_FIGURE_NAMES.filter((name) => figures[name] != null);
 
 /** "1,000 lb · 6.5 ft long · 54 in wide" */
 export const formatLoadFigures = (figures) =>
-  formatFacts([...listFigureNames(figures).map((name) => FIGURE_FORMATS[name](figures[name])), figures.needsRamp && 'needs a ramp']);
+  formatFacts([
+    ...listFigureNames(figures).map((name) => FIGURE_FORMATS[name](figures[name])),
+    figures.needsRamp && 'needs a ramp',
+  ]);
 
 /** The typed figures of `load` that `nextLoad` would change. A preset's own figure is not typed. */
 export function findOverwrittenFigures(load, nextLoad) {

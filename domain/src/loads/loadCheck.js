@@ -28,7 +28,10 @@ function compareSize({ needed, available, format, label, limitName }) {
   if (needed == null) return null;
   if (available == null) return createUnknown(`for its ${limitName}`);
   if (needed <= available) return { ...WITHIN, spare: available - needed };
-  return createOver(label, `Its ${limitName} is ${format(available)}, and you need ${format(needed)}.`);
+  return createOver(
+    label,
+    `Its ${limitName} is ${format(available)}, and you need ${format(needed)}.`,
+  );
 }
 
 function checkType(load, { type }) {
@@ -116,11 +119,20 @@ function checkSpec(load, { type, specs }) {
   const [available, name] = [specs[specId], spec.label.toLowerCase()];
   const format = (value) => formatSpec(spec, value);
   if (spec.kind === 'number') {
-    return compareSize({ needed, available, format, label: 'Too small', limitName: `number of ${name}` });
+    return compareSize({
+      needed,
+      available,
+      format,
+      label: 'Too small',
+      limitName: `number of ${name}`,
+    });
   }
   if (available == null) return createUnknown(`for its ${name}`);
   if (available === needed) return WITHIN;
-  return createOver(`Wrong ${name}`, `Its ${name} is ${format(available)}, and you need ${format(needed)}.`);
+  return createOver(
+    `Wrong ${name}`,
+    `Its ${name} is ${format(available)}, and you need ${format(needed)}.`,
+  );
 }
 
 const CHECKS = {

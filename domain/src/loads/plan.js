@@ -43,7 +43,10 @@ function describeBand({ minFt, maxFt, tongueLb }, { figure }, { axles }) {
     axles > 1 && 'Measure from the middle of the axles.',
     'Too far back and the trailer sways. This is an estimate.',
   ];
-  return { title: `Center it ${range} ft ahead of the axle`, text: sentences.filter(Boolean).join(' ') };
+  return {
+    title: `Center it ${range} ft ahead of the axle`,
+    text: sentences.filter(Boolean).join(' '),
+  };
 }
 
 function describeStraps({ figure, grid, isStrappedOver }, weightLb) {
@@ -72,7 +75,10 @@ function listNotes({ load, vehicle }, trailer) {
   const checks = towVehicle ? checkTow(towVehicle, trailer).checks : [];
   const warnings = checks.filter(({ status }) => status === 'warning').map(({ reason }) => reason);
   if (trailer.emptyWeightLb || load.material || !hasBalanceModel(trailer)) return warnings;
-  return ['The host hasn’t given the trailer’s empty weight, so we can’t work out where your load goes.', ...warnings];
+  return [
+    'The host hasn’t given the trailer’s empty weight, so we can’t work out where your load goes.',
+    ...warnings,
+  ];
 }
 
 /**
@@ -87,7 +93,9 @@ export function planLoad({ load, vehicle, material = load?.material }, trailer) 
   const notes = isLoadable ? listNotes({ load, vehicle }, trailer) : [];
   if (balance) return { verdict, notes, balance };
 
-  const isBulk = material ? LOADS.gravel.carriers.includes(trailer.type) : trailer.type === 'dump' && !isLoadable;
+  const isBulk = material
+    ? LOADS.gravel.carriers.includes(trailer.type)
+    : trailer.type === 'dump' && !isLoadable;
   const advice = getLoadingAdvice(trailer, { isBulk });
   if (!isBulk) return { verdict, notes, advice };
   const limit = findFillLimit({ material: material ?? 'gravel', vehicle }, trailer);

@@ -58,7 +58,12 @@ export const listActiveFilters = (filters) => [
 const onlySet = (object) => Object.fromEntries(Object.entries(object).filter(([, value]) => value));
 
 /** The query string's side of `withSearchCriteria`. */
-export function toSearchCriteria({ dates, filters: { fitsLoad, fitsVehicle, specs, ...filters }, load, vehicle }) {
+export function toSearchCriteria({
+  dates,
+  filters: { fitsLoad, fitsVehicle, specs, ...filters },
+  load,
+  vehicle,
+}) {
   return onlySet({
     ...dates,
     ...filters,

@@ -63,7 +63,11 @@ export const withSearchCriteria = (schema) =>
         .optional()
         .describe('A JSON object of the type’s own specs. Numbers are minimums.'),
       load: jsonField('Give the load as a JSON object.')
-.pipe(loadSchema).optional().describe('A JSON object with any of `preset`, `weightLb`, `lengthFt`, `widthIn`, `heightIn`, `needsRamp`, `material` and `cubicYards`.'),
+        .pipe(loadSchema)
+        .optional()
+        .describe(
+          'A JSON object with any of `preset`, `weightLb`, `lengthFt`, `widthIn`, `heightIn`, `needsRamp`, `material` and `cubicYards`.',
+        ),
       vehicle: jsonField('Give the vehicle as a JSON object.')
         .pipe(towVehicleSchema)
         .optional()

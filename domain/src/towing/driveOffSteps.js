@@ -21,7 +21,8 @@ const OTHER_COUPLERS = {
   },
 };
 
-const BREAKAWAY_TEXT = 'Clip it to your vehicle, not to a chain or the ball, with enough slack to turn.';
+const BREAKAWAY_TEXT =
+  'Clip it to your vehicle, not to a chain or the ball, with enough slack to turn.';
 
 const BRAKE_TESTS = {
   electric: 'Roll slowly and squeeze the controller’s lever: the trailer should hold you back.',
@@ -36,18 +37,47 @@ export function listDriveOffSteps({ hitch, plug, brakes }) {
     OTHER_COUPLERS[hitch]
       ? { id: 'coupler', picture: { hitch }, ...OTHER_COUPLERS[hitch] }
       : { id: 'coupler', picture: { part: 'coupler' }, ...describeBallCoupler(hitch) },
-    createStep('pin', 'Safety pin through the latch', 'A pin or a lock keeps the latch from bouncing open.'),
+    createStep(
+      'pin',
+      'Safety pin through the latch',
+      'A pin or a lock keeps the latch from bouncing open.',
+    ),
     // A fifth wheel has no safety chains.
-    hitch === 'gooseneck' && { ...createStep('chains', 'Chains on the bed’s anchors', 'Hook one on each side of the ball, with enough slack to turn.'), picture: { part: 'bedChains' } },
-    !isBedHitch(hitch) && createStep('chains', 'Chains crossed under the tongue', 'Hook them to the hitch’s frame, slack enough to turn and clear of the road.'),
-    brakes !== 'none' && createStep('breakaway', brakes ? 'Breakaway cable clipped on' : 'Breakaway cable, if it has one', BREAKAWAY_TEXT),
-    createStep('jack', isBedHitch(hitch) ? 'Landing legs all the way up' : 'Jack all the way up', 'Stow the handle, and pick up the wheel chocks.'),
+    hitch === 'gooseneck' && {
+      ...createStep(
+        'chains',
+        'Chains on the bed’s anchors',
+        'Hook one on each side of the ball, with enough slack to turn.',
+      ),
+      picture: { part: 'bedChains' },
+    },
+    !isBedHitch(hitch) &&
+      createStep(
+        'chains',
+        'Chains crossed under the tongue',
+        'Hook them to the hitch’s frame, slack enough to turn and clear of the road.',
+      ),
+    brakes !== 'none' &&
+      createStep(
+        'breakaway',
+        brakes ? 'Breakaway cable clipped on' : 'Breakaway cable, if it has one',
+        BREAKAWAY_TEXT,
+      ),
+    createStep(
+      'jack',
+      isBedHitch(hitch) ? 'Landing legs all the way up' : 'Jack all the way up',
+      'Stow the handle, and pick up the wheel chocks.',
+    ),
     {
       id: 'plug',
       picture: { plug: plug ?? (brakes === 'electric' ? 'way_7' : 'flat_4') },
       title: plug ? `${PLUGS[plug]} plug pushed in` : 'Plug pushed in',
       text: ['Keep its cord off the road.', BRAKE_TESTS[brakes]].filter(Boolean).join(' '),
     },
-    createStep('lights', 'Lights working', 'Have someone watch the running lights, the brake lights and both turn signals.'),
+    createStep(
+      'lights',
+      'Lights working',
+      'Have someone watch the running lights, the brake lights and both turn signals.',
+    ),
   ].filter(Boolean);
 }

@@ -194,7 +194,9 @@ describe('a vehicle class', () => {
     fc.assert(
       fc.property(anyClass, anyHitch, fc.nat(9000), (vehicleClass, hitch, loadLb) => {
         const result = check({ ...PICKUP, vehicleClass, loadLb }, { hitch, emptyWeightLb: 300 });
-        expect([result.verdict, result.weight.status, result.tongue.status]).not.toContain('within');
+        expect([result.verdict, result.weight.status, result.tongue.status]).not.toContain(
+          'within',
+        );
       }),
     );
   });

@@ -1,6 +1,11 @@
 import { formatNumber, formatPounds } from '../format/index.js';
 
-const defineClass = (name, plural, examples, towRangeLb) => ({ name, plural, examples, towRangeLb });
+const defineClass = (name, plural, examples, towRangeLb) => ({
+  name,
+  plural,
+  examples,
+  towRangeLb,
+});
 
 /** `towRangeLb` spans the class's usual tow ratings. docs/towing.md lists the sources. */
 export const VEHICLE_CLASSES = {
@@ -9,9 +14,24 @@ export const VEHICLE_CLASSES = {
   minivan: defineClass('Minivan', 'minivans', 'Odyssey, Sienna', [1500, 3500]),
   mid_size_suv: defineClass('Mid-size SUV', 'mid-size SUVs', 'Highlander, Pilot', [1500, 5000]),
   full_size_suv: defineClass('Full-size SUV', 'full-size SUVs', 'Tahoe, Expedition', [5000, 9300]),
-  mid_size_pickup: defineClass('Mid-size pickup', 'mid-size pickups', 'Tacoma, Ranger', [2000, 7500]),
-  full_size_pickup: defineClass('Full-size pickup', 'full-size pickups', 'F-150, Ram 1500', [5000, 14_000]),
-  heavy_duty_pickup: defineClass('Heavy-duty pickup', 'heavy-duty pickups', 'F-250, Ram 2500', [10_000, 22_000]),
+  mid_size_pickup: defineClass(
+    'Mid-size pickup',
+    'mid-size pickups',
+    'Tacoma, Ranger',
+    [2000, 7500],
+  ),
+  full_size_pickup: defineClass(
+    'Full-size pickup',
+    'full-size pickups',
+    'F-150, Ram 1500',
+    [5000, 14_000],
+  ),
+  heavy_duty_pickup: defineClass(
+    'Heavy-duty pickup',
+    'heavy-duty pickups',
+    'F-250, Ram 2500',
+    [10_000, 22_000],
+  ),
 };
 
 /** The class that stands in for the vehicle's ratings. A typed tow rating overrides it. */

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { NO_FILTERS } from '@towfolk/domain/search';
-import { changeFilters, useSearchStore } from '../stores/search';
+import { changeFilters } from '../stores/search';
 
-/** Goes to Explore with a fresh set of filters. What the person drives still holds. */
+/** Goes to Explore with a `type` and any other `filters`. Filters that aren't the old type's still hold. */
 export function useShowSearch() {
   const navigation = useNavigation();
   return (filters) => {
-    const { fitsVehicle } = useSearchStore.getState().filters;
-    changeFilters({ ...NO_FILTERS, fitsVehicle, ...filters });
+    changeFilters({ specs: {}, fitsLoad: false, ...filters });
     navigation.popTo('Tabs', { screen: 'Explore' });
   };
 }

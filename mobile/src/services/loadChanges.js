@@ -1,4 +1,9 @@
-import { findOverwrittenFigures, formatLoadFigures, getLoadName, getLoadWeightLb } from '@towfolk/domain/loads';
+import {
+  findOverwrittenFigures,
+  formatLoadFigures,
+  getLoadName,
+  getLoadWeightLb,
+} from '@towfolk/domain/loads';
 import { choose } from '../stores/question';
 
 /**

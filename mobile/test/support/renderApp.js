@@ -19,6 +19,7 @@ export const VERIFIED_USER = {
   ratingAvg: null,
   ratingCount: 0,
   tripCount: 0,
+  towVehicle: null,
   createdAt: '2027-01-01T12:00:00.000Z',
 };
 

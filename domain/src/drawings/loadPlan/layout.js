@@ -27,7 +27,10 @@ export function layOutTrailer({ lengthFt, axles, capacityLb }) {
     rear,
     length,
     axleX,
-    wheelXs: Array.from({ length: axleCount }, (_, index) => axleX + (index - (axleCount - 1) / 2) * AXLE_SPACING),
+    wheelXs: Array.from(
+      { length: axleCount },
+      (_, index) => axleX + (index - (axleCount - 1) / 2) * AXLE_SPACING,
+    ),
     canvasWidth,
     offsetX: (canvasWidth - rear - REAR_MARGIN) / 2,
   };
@@ -39,11 +42,19 @@ const DEFAULT_CARGO_LENGTH_FT = 4;
 export function layOutCargo({ front, rear, axleX }, { load, band, cargo }) {
   const { massCenterShare = 0.5 } = CARGO_FIGURES[cargo.figure];
   const length = (load.lengthFt ?? DEFAULT_CARGO_LENGTH_FT) * UNITS_PER_FOOT;
-  const [bandStart, bandEnd] = [band.maxFt, band.minFt].map((feet) => axleX - feet * UNITS_PER_FOOT);
-  const start = Math.max(front, Math.min((bandStart + bandEnd) / 2 - length * massCenterShare, rear - length));
+  const [bandStart, bandEnd] = [band.maxFt, band.minFt].map(
+    (feet) => axleX - feet * UNITS_PER_FOOT,
+  );
+  const start = Math.max(
+    front,
+    Math.min((bandStart + bandEnd) / 2 - length * massCenterShare, rear - length),
+  );
   return { start, length, bandStart, bandEnd };
 }
 
 /** Splits an extent into `count` equal cells, each `{ start, size }`. */
 export const splitExtent = (start, size, count) =>
-  Array.from({ length: count }, (_, index) => ({ start: start + (size * index) / count, size: size / count }));
+  Array.from({ length: count }, (_, index) => ({
+    start: start + (size * index) / count,
+    size: size / count,
+  }));

@@ -8,7 +8,8 @@ const LOW_DECK_Y = 84;
 const HIGH_DECK_Y = 73;
 const DEFAULT_HEIGHTS_IN = { rail: 14, roof: 76, dumpSide: 30, sledCover: 58 };
 
-const listPostXs = ({ front, rear, length }) => spread(front + 2, rear - 2, Math.max(2, Math.round(length / 36) + 1));
+const listPostXs = ({ front, rear, length }) =>
+  spread(front + 2, rear - 2, Math.max(2, Math.round(length / 36) + 1));
 
 /** A covered body with its near wall removed. */
 function drawCutaway(layout, { deckY, ink }, height) {
@@ -17,7 +18,10 @@ function drawCutaway(layout, { deckY, ink }, height) {
   return {
     height: height + 4,
     maxCargoHeight: height - 2,
-    behind: faded(0.28, [shape(`${outline}z`, mix(ink.panel, HUES.zinc, 0.5)), uprights(listPostXs(layout).slice(1, -1), deckY - height, deckY, HUES.zinc, 1.4)]),
+    behind: faded(0.28, [
+      shape(`${outline}z`, mix(ink.panel, HUES.zinc, 0.5)),
+      uprights(listPostXs(layout).slice(1, -1), deckY - height, deckY, HUES.zinc, 1.4),
+    ]),
     inFront: line(outline, HUES.zinc, 3.2),
   };
 }
@@ -36,7 +40,8 @@ const BODIES = {
       ],
     };
   },
-  enclosed: (layout, style) => drawCutaway(layout, style, style.specs.insideHeightIn ?? DEFAULT_HEIGHTS_IN.roof),
+  enclosed: (layout, style) =>
+    drawCutaway(layout, style, style.specs.insideHeightIn ?? DEFAULT_HEIGHTS_IN.roof),
   car_hauler: ({ front }, { deckY, ink }) => ({
     inFront: [tongueBox(front - 17), line(`M${front + 2} ${deckY + 2}v-12h4`, ink.steel, 3)],
   }),
@@ -48,10 +53,16 @@ const BODIES = {
       height: height + 7,
       boxHeight: height,
       behind: [
-        faded(0.3, [rect(front, top, length, height, DUMP_PAINT), uprights(listPostXs(layout), top + 2, deckY, darken(DUMP_PAINT, 0.3), 3)]),
+        faded(0.3, [
+          rect(front, top, length, height, DUMP_PAINT),
+          uprights(listPostXs(layout), top + 2, deckY, darken(DUMP_PAINT, 0.3), 3),
+        ]),
         line(`M${front} ${top}H${rear}`, lighten(DUMP_PAINT, 0.2), 3),
       ],
-      inFront: [tongueBox(front - 19), line(`M${front + 8} ${top - 6}h-8V${deckY + 1}H${rear}V${top}`, DUMP_PAINT, 4.5)],
+      inFront: [
+        tongueBox(front - 19),
+        line(`M${front + 8} ${top - 6}h-8V${deckY + 1}H${rear}V${top}`, DUMP_PAINT, 4.5),
+      ],
     };
   },
   flatbed: ({ front }, { deckY, ink }) => ({
@@ -62,17 +73,25 @@ const BODIES = {
     height: 50,
     inFront: [
       line(`M${front + 1} ${deckY + 2}v-12h4v12`, ink.steel, 2.6),
-      specs.loading !== 'tilt' && line(`M${rear - 1} ${deckY + 4}l7-52 9 36-14 9M${rear + 3} ${deckY - 20}l12 8`, ink.steel, 3),
+      specs.loading !== 'tilt' &&
+        line(
+          `M${rear - 1} ${deckY + 4}l7-52 9 36-14 9M${rear + 3} ${deckY - 20}l12 8`,
+          ink.steel,
+          3,
+        ),
     ],
   }),
   motorcycle: ({ front }, { deckY }) => ({
     inFront: shape(`M${front - 3} ${deckY + 3}v-12l6-9h3v21z`, HUES.alloy),
   }),
   snowmobile: (layout, style) =>
-    style.specs.covered ? drawCutaway(layout, style, DEFAULT_HEIGHTS_IN.sledCover) : BODIES.motorcycle(layout, style),
+    style.specs.covered
+      ? drawCutaway(layout, style, DEFAULT_HEIGHTS_IN.sledCover)
+      : BODIES.motorcycle(layout, style),
 };
 
-export const isDeckOver = ({ type, specs }) => specs.deckOver ?? ['flatbed', 'gooseneck', 'snowmobile'].includes(type);
+export const isDeckOver = ({ type, specs }) =>
+  specs.deckOver ?? ['flatbed', 'gooseneck', 'snowmobile'].includes(type);
 
 /** The trailer from its left side at the layout's scale, at which a unit is an inch. */
 export function drawSideBody(trailer, layout, ink) {
@@ -87,7 +106,8 @@ export function drawSideBody(trailer, layout, ink) {
     deckY,
     inFront: [
       tongue(front + 2, { ink }),
-      hasHighDeck && shape(`M${front + 2} 82H${rear - 12}l-12 11H${front + 2}z`, darken(ink.steel, 0.3)),
+      hasHighDeck &&
+        shape(`M${front + 2} 82H${rear - 12}l-12 11H${front + 2}z`, darken(ink.steel, 0.3)),
       deck(front, rear, ink.steel, deckY + 1),
       reflectiveTape(front + 18, deckY + 5.7, tapeCount),
       body?.inFront,

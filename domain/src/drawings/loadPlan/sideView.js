@@ -2,7 +2,13 @@ import { PALETTE } from '../../palette/index.js';
 import { darken, inksFor, lighten } from '../inks.js';
 import { GROUND_Y } from '../parts.js';
 import { circle, ellipse, faded, line, place, rect, shape, spread, svg } from '../svg.js';
-import { layOutCargo, layOutTrailer, OVER_STRAP_SHARES, splitExtent, STRAP_COLOR } from './layout.js';
+import {
+  layOutCargo,
+  layOutTrailer,
+  OVER_STRAP_SHARES,
+  splitExtent,
+  STRAP_COLOR,
+} from './layout.js';
 import { drawSideBody } from './sideBodies.js';
 import { CARGO_FIGURES, drawSideCargo } from './sideCargo.js';
 
@@ -12,7 +18,10 @@ const DASH_PERIOD = 6;
 function drawDashes([fromX, fromY], [toX, toY], color, width) {
   const count = Math.ceil(Math.hypot(toX - fromX, toY - fromY) / DASH_PERIOD);
   const [stepX, stepY] = [(toX - fromX) / count, (toY - fromY) / count];
-  const dashes = Array.from({ length: count }, (_, index) => `M${fromX + stepX * index} ${fromY + stepY * index}l${stepX / 2} ${stepY / 2}`);
+  const dashes = Array.from(
+    { length: count },
+    (_, index) => `M${fromX + stepX * index} ${fromY + stepY * index}l${stepX / 2} ${stepY / 2}`,
+  );
   return line(dashes.join(''), color, width);
 }
 
@@ -27,13 +36,23 @@ function frameSideView({ canvasWidth, offsetX, rear }, { topY, ink }, content) {
 
 function drawStraps({ start, size }, { height, deckY, layout, cargo }) {
   if (cargo.isStrappedOver) {
- const { strapHeightShares = [1, 1] } = CARGO_FIGURES[cargo.figure];
-    return OVER_STRAP_SHARES.map((share, index) => line(`M${start + size * share} ${deckY - height * strapHeightShares[index]}V${deckY + 4}`, STRAP_COLOR, 1.8));
+    const { strapHeightShares = [1, 1] } = CARGO_FIGURES[cargo.figure];
+    return OVER_STRAP_SHARES.map((share, index) =>
+      line(
+        `M${start + size * share} ${deckY - height * strapHeightShares[index]}V${deckY + 4}`,
+        STRAP_COLOR,
+        1.8,
+      ),
+    );
   }
   const reach = Math.min(height * 0.4, 18);
   const frontAnchor = Math.max(layout.front + 3, start - reach);
   const rearAnchor = Math.min(layout.rear - 3, start + size + reach);
-  return line(`M${start + size * 0.1} ${deckY - reach}L${frontAnchor} ${deckY}M${start + size * 0.92} ${deckY - reach}L${rearAnchor} ${deckY}`, STRAP_COLOR, 1.8);
+  return line(
+    `M${start + size * 0.1} ${deckY - reach}L${frontAnchor} ${deckY}M${start + size * 0.92} ${deckY - reach}L${rearAnchor} ${deckY}`,
+    STRAP_COLOR,
+    1.8,
+  );
 }
 
 /**
@@ -56,12 +75,16 @@ export function drawPlanSide(trailer, plan, { scheme = 'light' } = {}) {
   const topY = deckY - Math.max(body.height, items[0].height + 6) - 6;
   const bandWidth = Math.max(bandEnd - bandStart, MIN_BAND_WIDTH);
   const bandX = (bandStart + bandEnd - bandWidth) / 2;
-  const drawBand = (opacity) => faded(opacity, rect(bandX, topY + 2, bandWidth, deckY - topY - 2, good));
+  const drawBand = (opacity) =>
+    faded(opacity, rect(bandX, topY + 2, bandWidth, deckY - topY - 2, good));
   return {
     ...frameSideView(layout, { topY, ink }, [
       body.behind,
       drawBand(0.1),
-      items.map(({ cell, height, markup }) => [markup, drawStraps(cell, { height, deckY, layout, cargo: plan.cargo })]),
+      items.map(({ cell, height, markup }) => [
+        markup,
+        drawStraps(cell, { height, deckY, layout, cargo: plan.cargo }),
+      ]),
       drawBand(0.16),
       drawDashes([layout.axleX, topY + 2], [layout.axleX, deckY], muted, strokeWidth * 0.7),
       body.inFront,
@@ -72,7 +95,13 @@ export function drawPlanSide(trailer, plan, { scheme = 'light' } = {}) {
   };
 }
 
-const MATERIAL_COLORS = { gravel: '#9b948b', soil: '#7d5a3c', mulch: '#a4522d', shingles: '#5f6672', concrete: '#b4b6b8' };
+const MATERIAL_COLORS = {
+  gravel: '#9b948b',
+  soil: '#7d5a3c',
+  mulch: '#a4522d',
+  shingles: '#5f6672',
+  concrete: '#b4b6b8',
+};
 
 /** A fill plan from the side, with the near wall removed: `{ xml, aspectRatio }`. */
 export function drawFillLine(trailer, { material, boxShare }, { scheme = 'light' } = {}) {
@@ -86,7 +115,12 @@ export function drawFillLine(trailer, { material, boxShare }, { scheme = 'light'
   const { good } = PALETTE[scheme];
   const grains = Array.from({ length: Math.floor(depth / 5) }, (_, row) =>
     spread(front + 7, rear - 10, Math.max(2, Math.round(length / 9))).map((x, column) =>
-      circle(x + (row % 2) * 4, fillY + 2 + row * 5 + ((column * 7) % 3) * 0.7, 1.1, (row + column) % 2 ? lighten(color, 0.35) : darken(color, 0.3)),
+      circle(
+        x + (row % 2) * 4,
+        fillY + 2 + row * 5 + ((column * 7) % 3) * 0.7,
+        1.1,
+        (row + column) % 2 ? lighten(color, 0.35) : darken(color, 0.3),
+      ),
     ),
   );
   return frameSideView(layout, { topY: body.deckY - Math.max(body.height, 20) - 6, ink }, [

@@ -61,9 +61,17 @@ const TOP_PARTS = {
 /** One item from above, facing left, that fills the `row` along the deck and the `column` across it. */
 export function drawTopCargo(figure, { row, column }) {
   const centerY = column.start + column.size / 2;
-  return TOP_PARTS[figure](CARGO_FIGURES[figure].color).map(([start, end, width, color, radius, offset]) =>
-    (offset ? [-offset, offset] : [0]).map((shift) =>
-      rect(row.start + row.size * start, centerY + column.size * (shift - width / 2), row.size * (end - start), column.size * width, color, Math.min(column.size * radius, (row.size * (end - start)) / 2)),
-    ),
+  return TOP_PARTS[figure](CARGO_FIGURES[figure].color).map(
+    ([start, end, width, color, radius, offset]) =>
+      (offset ? [-offset, offset] : [0]).map((shift) =>
+        rect(
+          row.start + row.size * start,
+          centerY + column.size * (shift - width / 2),
+          row.size * (end - start),
+          column.size * width,
+          color,
+          Math.min(column.size * radius, (row.size * (end - start)) / 2),
+        ),
+      ),
   );
 }

@@ -23,7 +23,7 @@ export function FilterChips({ search: { activeFilters, filters, vehicle }, child
         />
       ))}
       {children}
-      {!filters.fitsVehicle && (
+      {!filters.fitsVehicle && !vehicle?.hasNoHitch && (
         <Chip title="Fits my vehicle" icon="car-outline" onPress={fitVehicle} />
       )}
     </SideScroller>

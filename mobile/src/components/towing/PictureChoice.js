@@ -7,12 +7,25 @@ import { Card, Icon, LimitedFontScale, Row, Text } from '../ui';
  * A grid of pictured cards. `options` are `{ value, label, detail?, picture }`, and `onPress(value)` is
  * also called for one of `selectedValues`.
  */
-export function PictureChoice({ options, selectedValues, onPress, columnCount, multiple, groupLabel, ...frame }) {
+export function PictureChoice({
+  options,
+  selectedValues,
+  onPress,
+  columnCount,
+  multiple,
+  groupLabel,
+  ...frame
+}) {
   // Wide enough that one more card can't fit in the row.
   const flexBasis = `${Math.ceil(100 / (columnCount + 1))}%`;
   return (
     <FieldFrame {...frame}>
-      <Row wrap align="stretch" role={multiple ? 'group' : 'radiogroup'} aria-label={groupLabel ?? frame.label}>
+      <Row
+        wrap
+        align="stretch"
+        role={multiple ? 'group' : 'radiogroup'}
+        aria-label={groupLabel ?? frame.label}
+      >
         {options.map(({ value, label, detail, picture }) => {
           const selected = selectedValues.includes(value);
           return (
@@ -36,7 +49,9 @@ export function PictureChoice({ options, selectedValues, onPress, columnCount, m
                   </Text>
                 ) : null}
               </LimitedFontScale>
-              {selected && <Icon name="checkmark-circle" color="brandText" style={styles.checkMark} />}
+              {selected && (
+                <Icon name="checkmark-circle" color="brandText" style={styles.checkMark} />
+              )}
             </Card>
           );
         })}
@@ -46,6 +61,11 @@ export function PictureChoice({ options, selectedValues, onPress, columnCount, m
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: space.sm },
+  option: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
   checkMark: { position: 'absolute', top: space.xs, left: space.xs },
 });

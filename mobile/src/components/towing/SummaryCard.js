@@ -19,4 +19,3 @@ export function SummaryCard({ icon, tone, title, lines, onPress, children }) {
     </Card>
   );
 }
-

@@ -6,7 +6,13 @@ import { Drawing } from '../ui';
 export const HARDWARE_DRAWING_SIZE = { width: 78, aspectRatio: 3 / 2 };
 
 export const VehicleDrawing = memo(function VehicleDrawing({ vehicleClass, width }) {
-  return <Drawing xml={drawVehicle(vehicleClass, { scheme: useScheme() })} width={width} aspectRatio={12 / 5} />;
+  return (
+    <Drawing
+      xml={drawVehicle(vehicleClass, { scheme: useScheme() })}
+      width={width}
+      aspectRatio={12 / 5}
+    />
+  );
 });
 
 /** A close-up of one of a `hitch`, a `plug` or a hookup `part`. */

@@ -15,7 +15,10 @@ export function VehicleClassChoice({ value, onChange }) {
   return (
     <PictureChoice
       groupLabel="Kind of vehicle"
-      hint={value && `Most ${plural} tow ${formatPoundRange(towRangeLb)}. Your own label has the last word.`}
+      hint={
+        value &&
+        `Most ${plural} tow ${formatPoundRange(towRangeLb)}. Your own label has the last word.`
+      }
       options={OPTIONS}
       columnCount={2}
       selectedValues={[value]}

@@ -4,7 +4,17 @@ import { createLoad, formatLoadFigures, getLoadWeightLb } from '@towfolk/domain/
 import { CardChoice } from '../../components/form';
 import { Screen } from '../../components/layout';
 import { TypeSummary } from '../../components/search';
-import { Button, Card, Column, Icon, ListRow, LoadDrawing, Notice, RowGroup, Section } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  Icon,
+  ListRow,
+  LoadDrawing,
+  Notice,
+  RowGroup,
+  Section,
+} from '../../components/ui';
 import { TypeGuideScreen } from '../TypeGuideScreen';
 import { GuideVehicle } from './components/GuideVehicle';
 import { useLoadGuide } from './useLoadGuide';
@@ -15,8 +25,17 @@ function TypeChoice({ types, value, onChange }) {
       {types.map((type) => {
         const selected = type === value;
         return (
-          <Card key={type} role="radio" aria-checked={selected} selected={selected} onPress={() => onChange(type)}>
-            <TypeSummary type={type} badge={selected && <Icon name="checkmark-circle" color="brandText" />} />
+          <Card
+            key={type}
+            role="radio"
+            aria-checked={selected}
+            selected={selected}
+            onPress={() => onChange(type)}
+          >
+            <TypeSummary
+              type={type}
+              badge={selected && <Icon name="checkmark-circle" color="brandText" />}
+            />
           </Card>
         );
       })}
@@ -26,13 +45,17 @@ function TypeChoice({ types, value, onChange }) {
 
 function LoadGuide({ category }) {
   const { name, question, sizes, tip } = LOADS[category];
-  const { load, types, type, choosePreset, chooseType, editFigures, showTrailers } = useLoadGuide(category);
+  const { load, types, type, choosePreset, chooseType, editFigures, showTrailers } =
+    useLoadGuide(category);
   const sizeOptions = sizes.map((size) => {
     const weightLb = getLoadWeightLb(size.id === load.preset ? load : createLoad(size.id));
     return { value: size.id, label: size.name, trailing: weightLb && formatPounds(weightLb) };
   });
   return (
-    <Screen title={name} footer={<Button title={`Show ${TRAILER_TYPES[type].noun}s`} onPress={showTrailers} />}>
+    <Screen
+      title={name}
+      footer={<Button title={`Show ${TRAILER_TYPES[type].noun}s`} onPress={showTrailers} />}
+    >
       <Column align="center">
         <LoadDrawing load={category} width={168} />
       </Column>

@@ -12,7 +12,9 @@ export function useLoadGuide(category) {
   const showSearch = useShowSearch();
   const savedLoad = useLoad();
   const savedPreset = LOAD_PRESETS[savedLoad?.preset];
-  const [presetId, setPresetId] = useState(savedPreset?.category === category ? savedPreset.id : LOADS[category].sizes[0].id);
+  const [presetId, setPresetId] = useState(
+    savedPreset?.category === category ? savedPreset.id : LOADS[category].sizes[0].id,
+  );
   const [chosenType, chooseType] = useState(null);
   const { types } = LOAD_PRESETS[presetId];
   const type = types.includes(chosenType) ? chosenType : types[0];

@@ -17,7 +17,9 @@ function PresetCard({ form, onChange }) {
       <Row gap="md">
         {preset && <LoadDrawing load={preset.category} width={72} />}
         <Titled title={title ?? 'Something else'} />
-        {onChange && <Button title="Change" label="Choose another load" kind="link" onPress={onChange} />}
+        {onChange && (
+          <Button title="Change" label="Choose another load" kind="link" onPress={onChange} />
+        )}
       </Row>
     </Card>
   );
@@ -37,13 +39,23 @@ export function LoadScreen({ route }) {
   if (page !== 'figures') {
     const isFirst = page === 'firstPreset';
     return (
-      <Screen key={page} title="Your load" closes={isFirst} onBack={isFirst ? undefined : () => setPage('figures')}>
+      <Screen
+        key={page}
+        title="Your load"
+        closes={isFirst}
+        onBack={isFirst ? undefined : () => setPage('figures')}
+      >
         <PresetChoices trailerType={trailerType} onChoose={applyPreset} />
       </Screen>
     );
   }
   return (
-    <Screen key={page} title="Your load" closes footer={<Button title="Save load" busy={form.busy} onPress={form.submit} />}>
+    <Screen
+      key={page}
+      title="Your load"
+      closes
+      footer={<Button title="Save load" busy={form.busy} onPress={form.submit} />}
+    >
       <PresetCard form={form} onChange={keepsPreset ? undefined : () => setPage('otherPreset')} />
       <LoadFields form={form} />
       {remove && !keepsPreset && <Button title="Remove load" kind="danger" onPress={remove} />}

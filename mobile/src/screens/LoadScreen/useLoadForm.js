@@ -1,5 +1,11 @@
 import { asTypedNumber } from '@towfolk/domain/input';
-import { createLoad, EMPTY_LOAD, findOverwrittenFigures, LOAD_FIGURE_NAMES, loadSchema } from '@towfolk/domain/loads';
+import {
+  createLoad,
+  EMPTY_LOAD,
+  findOverwrittenFigures,
+  LOAD_FIGURE_NAMES,
+  loadSchema,
+} from '@towfolk/domain/loads';
 import { useGoBack } from '../../components/layout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -23,7 +29,10 @@ const toFormValues = (load) => ({
 export function useLoadForm() {
   const load = useLoad();
   const goBack = useGoBack();
-  const form = useSchemaForm(loadSchema, { defaultValues: toFormValues(load ?? EMPTY_LOAD), save: saveAndGoBack });
+  const form = useSchemaForm(loadSchema, {
+    defaultValues: toFormValues(load ?? EMPTY_LOAD),
+    save: saveAndGoBack,
+  });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   function saveAndGoBack(nextLoad) {

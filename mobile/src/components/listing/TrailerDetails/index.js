@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
+import { LoadPlanCard } from '../../towing/LoadPlanLinks';
 import { TowCheckCard } from '../../towing/TowCheckCard';
 import { Column } from '../../ui';
 import { AvailabilitySection } from './AvailabilitySection';
@@ -41,6 +42,7 @@ export function TrailerDetails({
           <Headline listing={listing} />
           <KeyFacts listing={listing} />
           {!preview && <TowCheckCard listing={listing} />}
+          {!preview && <LoadPlanCard listing={listing} />}
           <OwnerCard owner={listing.owner} preview={preview} onMessage={onMessageOwner} />
         </Column>
         <Description listing={listing} />

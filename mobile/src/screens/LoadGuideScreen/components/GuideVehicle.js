@@ -15,8 +15,15 @@ export function GuideVehicle() {
   if (!vehicle) {
     return (
       <Section title="What will tow it?" hint="Optional. We check each trailer against it.">
-        <VehicleClassChoice value={null} onChange={(vehicleClass) => createVehicle({ vehicleClass })} />
-        <Button title="I have no hitch" kind="secondary" onPress={() => createVehicle({ hasNoHitch: true })} />
+        <VehicleClassChoice
+          value={null}
+          onChange={(vehicleClass) => createVehicle({ vehicleClass })}
+        />
+        <Button
+          title="I have no hitch"
+          kind="secondary"
+          onPress={() => createVehicle({ hasNoHitch: true })}
+        />
       </Section>
     );
   }
@@ -27,7 +34,9 @@ export function GuideVehicle() {
         <ListRow
           leading={vehicleClass && <VehicleDrawing vehicleClass={vehicleClass} width={84} />}
           title={describeVehicle(vehicle)}
-          detail={hasNoHitch ? 'We’ll show trailers that their hosts deliver.' : 'Hitch, plug and ratings'}
+          detail={
+            hasNoHitch ? 'We’ll show trailers that their hosts deliver.' : 'Hitch, plug and ratings'
+          }
           onPress={() => navigation.navigate('TowVehicle')}
         />
       </RowGroup>

@@ -26,7 +26,10 @@ export function AdviceCard({ advice: { drawnType, tips } }) {
           <NumberMarker
             key={title}
             number={index + 1}
-            style={[styles.overlay, { left: `${(x / TRAILER_WIDTH) * 100}%`, top: `${(y / DRAWING_HEIGHT) * 100}%` }]}
+            style={[
+              styles.overlay,
+              { left: `${(x / TRAILER_WIDTH) * 100}%`, top: `${(y / DRAWING_HEIGHT) * 100}%` },
+            ]}
           />
         ))}
       </View>

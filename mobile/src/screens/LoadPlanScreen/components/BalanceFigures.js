@@ -6,7 +6,10 @@ import { PlanFigure } from './PlanFigure';
 
 // The band is always ahead of the axle, so labels that end at one and start at the other can't overlap.
 function SideLabels({ bandEndShare, axleShare }) {
-  const bandLabelLayout = { width: `${bandEndShare * 100}%`, marginRight: `${(axleShare - bandEndShare) * 100}%` };
+  const bandLabelLayout = {
+    width: `${bandEndShare * 100}%`,
+    marginRight: `${(axleShare - bandEndShare) * 100}%`,
+  };
   return (
     <Row gap={null} aria-hidden>
       <LimitedFontScale>

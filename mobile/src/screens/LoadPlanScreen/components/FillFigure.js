@@ -19,9 +19,17 @@ export function FillFigure({ trailer, fill, onChangeMaterial }) {
         <PlanFigure drawing={drawFillLine(trailer, fill, { scheme })} title={title} text={text} />
       )}
       {fill.limitedBy === 'vehicleClass' && (
-        <Button title="Enter my tow rating" kind="secondary" onPress={() => navigation.navigate('TowVehicle')} />
+        <Button
+          title="Enter my tow rating"
+          kind="secondary"
+          onPress={() => navigation.navigate('TowVehicle')}
+        />
       )}
-      <MaterialChoice label="Show the limit for" value={fill.material} onChange={onChangeMaterial} />
+      <MaterialChoice
+        label="Show the limit for"
+        value={fill.material}
+        onChange={onChangeMaterial}
+      />
     </>
   );
 }

@@ -19,12 +19,17 @@ export function LoadFields({ form }) {
   return (
     <>
       {material && <Field form={form} name="material" as={MaterialChoice} label="Material" />}
-      {hasVolume && <DecimalField form={form} name="cubicYards" label="Amount" suffix="cubic yards" />}
+      {hasVolume && (
+        <DecimalField form={form} name="cubicYards" label="Amount" suffix="cubic yards" />
+      )}
       <Field
         form={form}
         name="weightLb"
         label="What your load weighs"
-        hint={material && `If this is blank, we count ${formatPounds(BULK_MATERIALS[material].lbPerYard)} a yard.`}
+        hint={
+          material &&
+          `If this is blank, we count ${formatPounds(BULK_MATERIALS[material].lbPerYard)} a yard.`
+        }
         suffix="lb"
         inputMode="numeric"
       />
@@ -34,7 +39,13 @@ export function LoadFields({ form }) {
             <DecimalField form={form} name="lengthFt" label="Length" suffix="ft" grow />
             <DecimalField form={form} name="widthIn" label="Width" suffix="in" grow />
           </Row>
-          <DecimalField form={form} name="heightIn" label="Height" hint="It matters only under a roof." suffix="in" />
+          <DecimalField
+            form={form}
+            name="heightIn"
+            label="Height"
+            hint="It matters only under a roof."
+            suffix="in"
+          />
           <RowGroup>
             <Field form={form} name="needsRamp" as={SwitchRow} label="It needs a ramp" />
           </RowGroup>

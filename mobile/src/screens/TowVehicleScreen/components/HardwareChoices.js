@@ -13,7 +13,10 @@ const styles = StyleSheet.create({
 const NO_HITCH = 'none';
 
 const HITCH_OPTIONS = [
-  ...optionsOf(HITCHES).map((option) => ({ ...option, picture: <HardwareDrawing hitch={option.value} /> })),
+  ...optionsOf(HITCHES).map((option) => ({
+    ...option,
+    picture: <HardwareDrawing hitch={option.value} />,
+  })),
   {
     value: NO_HITCH,
     label: 'I have no hitch',
@@ -25,7 +28,10 @@ const HITCH_OPTIONS = [
   },
 ];
 
-const PLUG_OPTIONS = optionsOf(PLUGS).map((option) => ({ ...option, picture: <HardwareDrawing plug={option.value} /> }));
+const PLUG_OPTIONS = optionsOf(PLUGS).map((option) => ({
+  ...option,
+  picture: <HardwareDrawing plug={option.value} />,
+}));
 
 /** Edits the form's `hitches` and `hasNoHitch`, which exclude each other. */
 export function HitchChoice({ form: { control } }) {
@@ -42,7 +48,11 @@ export function HitchChoice({ form: { control } }) {
   return (
     <PictureChoice
       label="Hitches you have"
-      hint={hasNoHitch.value ? 'We’ll show you trailers that their hosts deliver.' : 'A ball’s size is stamped on its top.'}
+      hint={
+        hasNoHitch.value
+          ? 'We’ll show you trailers that their hosts deliver.'
+          : 'A ball’s size is stamped on its top.'
+      }
       options={HITCH_OPTIONS}
       columnCount={3}
       selectedValues={hasNoHitch.value ? [NO_HITCH] : hitches.value}

@@ -19,7 +19,14 @@ export function VehicleFields({ form }) {
       </Section>
       <HitchChoice form={form} />
       <Field form={form} name="plug" as={PlugChoice} />
-      <Field form={form} name="brakeController" as={ChipChoice} label="Brake controller" options={YES_OR_NO} clearable />
+      <Field
+        form={form}
+        name="brakeController"
+        as={ChipChoice}
+        label="Brake controller"
+        options={YES_OR_NO}
+        clearable
+      />
       <Divider />
       <Section title="Your own ratings" hint="These replace our estimate for your kind of vehicle.">
         <RatingsGuide />
