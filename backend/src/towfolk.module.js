@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { AvailabilityModule } from './availability/availability.module.js';
 import { BalancesModule } from './balances/balances.module.js';
+import { BillsModule } from './bills/bills.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { ChatModule } from './chat/chat.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
@@ -27,6 +28,7 @@ import { RealtimeModule } from './realtime/realtime.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SavedModule } from './saved/saved.module.js';
 import { SearchModule } from './search/search.module.js';
+import { SelfServiceModule } from './selfService/selfService.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
 import { StaffModule } from './staff/staff.module.js';
 import { SupportModule } from './support/support.module.js';
@@ -57,7 +59,9 @@ import { VerificationModule } from './verification/verification.module.js';
     ChatModule,
     BookingsModule,
     InspectionsModule,
+    SelfServiceModule,
     BalancesModule,
+    BillsModule,
     ClaimsModule,
     ReviewsModule,
     SupportModule,

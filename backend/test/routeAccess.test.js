@@ -120,6 +120,14 @@ const ACCESS_TABLE = [
   [401, 404, 200, 401, 'POST /bookings/{id}/claim/answer'],
   [401, 404, 200, 401, 'POST /bookings/{id}/claim/pay'],
 
+  [401, 404, 200, 401, 'POST /bookings/{id}/access-code'],
+  [401, 404, 200, 401, 'GET /bookings/{id}/bill'],
+  [401, 404, 201, 401, 'POST /bookings/{id}/bill'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/bill/pay'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/bill/dispute'],
+  [401, 401, 401, 200, 'GET /staff/bills'],
+  [401, 401, 401, 204, 'POST /staff/bills/{id}/decide'],
+
   [401, 404, 201, 401, 'POST /reviews'],
   [401, 404, 200, 401, 'GET /bookings/{id}/reviews'],
   [200, 200, 200, 200, 'GET /people/{id}/reviews'],

@@ -30,3 +30,8 @@ export function keepsTrailerOut(tableName, now) {
   const trip = sql.identifier(tableName);
   return isTrailerOut(sql`${trip}.listing_id`, now, sql`out_trip.id = ${trip}.id`);
 }
+
+/** An SQL condition on `bookings`: an earlier trip has the trailer, overdue or not. */
+export const followsUnreturnedTrip = sql`exists (select from bookings out_trip
+  where out_trip.listing_id = ${bookings.listingId} and out_trip.starts_at < ${bookings.startsAt}
+    and ${sql.raw(KEEPS_TRAILER_OUT_AT)} 'infinity')`;

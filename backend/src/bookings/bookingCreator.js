@@ -16,6 +16,8 @@ const copyListingTerms = (listing) => ({
   approxCity: listing.approxCity,
   address: listing.address,
   pickupNotes: listing.pickupNotes,
+  selfService: listing.selfService,
+  accessCode: listing.accessCode,
   lat: listing.lat,
   lng: listing.lng,
 });
@@ -30,7 +32,7 @@ export class BookingCreator {
 
   /** `terms` are the request and its quote. */
   async createBooking(tx, charge, listing, terms) {
-    const values = { ...terms, ...copyListingTerms(listing) };
+    const values = { fees: listing.fees, ...terms, ...copyListingTerms(listing) };
     const createdAt = this.clock.now();
     const booking = await this.transitions.create(tx, {
       ...values,

@@ -15,8 +15,15 @@ import { TripNews } from './tripNews.js';
 @Injectable()
 @Dependencies(TripEffects, TripNews, CLOCK)
 export class BookingTransitions {
+  #catchUpSteps = [];
+
   constructor(effects, news, clock) {
     Object.assign(this, { effects, news, clock });
+  }
+
+  /** `step(tx, booking, now)` applies another module's deadline at each lock, and returns the booking. */
+  registerCatchUp(step) {
+    this.#catchUpSteps.push(step);
   }
 
   /** Brings each up to date with its deadlines, so that a late timer changes no outcome. */
@@ -113,8 +120,10 @@ export class BookingTransitions {
     return booking;
   }
 
-  #catchUp(tx, booking) {
+  async #catchUp(tx, lockedBooking) {
     const now = this.clock.now();
+    let booking = lockedBooking;
+    for (const step of this.#catchUpSteps) booking = await step(tx, booking, now);
     const lapse = findLapse(booking, now);
     if (!lapse) return this.#warnIfTrailerIsOut(tx, booking, now);
     return this.apply(tx, booking, lapse.event, { actor: 'system', at: booking[lapse.after] });

@@ -3,12 +3,13 @@ import { awaitsTrailer, roleIn } from '@towfolk/domain/trips';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { selectOverlappingTripId } from '../availability/reservedTime.js';
-import { followsOutTrip } from '../availability/trailerOut.js';
+import { followsOutTrip, followsUnreturnedTrip } from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { selectJsonRows } from '../database/jsonRows.js';
 import { users } from '../database/schema/accounts.js';
 import { balances } from '../database/schema/balances.js';
+import { bills } from '../database/schema/bills.js';
 import { bookingHistory, bookings } from '../database/schema/bookings.js';
 import { conversationTrips } from '../database/schema/chat.js';
 import { lineItems } from '../database/schema/lineItems.js';
@@ -31,6 +32,8 @@ const RELATED_ROWS = {
   charges: selectChildren(charges),
   operations: selectChildren(paymentOperations),
   balances: selectChildren(balances, balances.createdAt),
+  bills: selectChildren(bills, bills.createdAt),
+  isEarlierTripOut: sql`${bookings.selfService} and ${followsUnreturnedTrip}`,
   payouts: selectChildren(payouts, sql`${payouts.kind}, ${payouts.releaseAt}`),
   identification: sql`(
     select json_build_object(

@@ -23,7 +23,13 @@ export async function eraseBookingDetails(tx, userId) {
     .where(eq(bookings.renterId, userId));
   await tx
     .update(bookings)
-    .set({ address: '', pickupNotes: '', lat: sql`round(lat)`, lng: sql`round(lng)` })
+    .set({
+      address: '',
+      pickupNotes: '',
+      accessCode: '',
+      lat: sql`round(lat)`,
+      lng: sql`round(lng)`,
+    })
     .where(eq(bookings.ownerId, userId));
   await tx
     .update(bookingHistory)

@@ -19,6 +19,7 @@ import { CLOCK } from '../config/parts.js';
 import { presentOperation } from '../payments/payments.presenter.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
 import { presentBookingMoney } from './bookingMoney.presenter.js';
+import { presentAccess, presentBillSummary } from './bookingOptions.presenter.js';
 
 // prettier-ignore
 const OPEN_COLUMNS = [
@@ -28,6 +29,7 @@ const OPEN_COLUMNS = [
   'coverageCents', 'serviceFeeCents', 'totalCents', 'payoutCents', 'refundCents', 'balanceDueCents',
   'createdAt', 'respondBy', 'startsAt', 'dueAt', 'claimBy', 'completedAt', 'reviewBy',
   'renterRecordedPickup', 'ownerRecordedPickup', 'returnRecordedAt', 'lossCause', 'keptByRenter',
+  'selfService', 'accessCodeOpenedAt', 'autoConfirmAt', 'fees', 'lateDays',
   'taxCents', 'priceTerms',
 ];
 
@@ -145,6 +147,8 @@ export class BookingsPresenter {
       ...Object.fromEntries(OPEN_COLUMNS.map((column) => [column, booking[column]])),
       ...presentSlotTimes(booking),
       ...presentBookingMoney(record, viewer),
+      ...presentBillSummary(record, viewer, this.clock.now()),
+      access: presentAccess(record, viewer, this.clock.now()),
       photo: this.photoLinks.public(booking.coverPhotoId),
       freeCancelUntil: freeCancelUntil(booking.startsAt),
       overdue: isOverdue(booking, this.clock.now()),

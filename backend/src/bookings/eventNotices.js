@@ -109,9 +109,11 @@ export const EVENT_NOTICES = {
     kind: 'inspection',
     ...toBoth(
       'Return confirmed',
-      `${booking.title} is back. Any damage can be reported until ${when(booking, 'claimBy')}.${bySupport(reason)}`,
+      `${booking.title} is back. Damage can be reported, and any late days or listed fees billed, until ${when(booking, 'claimBy')}.${bySupport(reason)}`,
     ),
   }),
+  // The inspection that is set aside has its own notice.
+  denyReturn: () => ({}),
   claim: ({ names, trip, actor }) => ({
     kind: 'claim',
     [otherParty(actor)]: [

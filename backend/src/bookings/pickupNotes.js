@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
-import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { bookings } from '../database/schema/bookings.js';
 import { ListingEdits } from '../listings/listingEdits.js';
 import { BookingTransitions } from './bookingTransitions.js';
@@ -14,6 +14,14 @@ const isAtAddressOf = ({ address, approxCity, lat, lng }) =>
       : and(eq(bookings.lat, lat), eq(bookings.lng, lng)),
   );
 
+/** The condition on `bookings` for the trips that get a listing's new pickup details. */
+export const followsListing = (listing) =>
+  and(
+    eq(bookings.listingId, listing.id),
+    inArray(bookings.status, OPEN_STATUSES),
+    isAtAddressOf(listing),
+  );
+
 /** Copies a listing's new pickup notes to the trips that still have to go to that address. */
 @Injectable()
 @Dependencies(ListingEdits, BookingTransitions)
@@ -24,17 +32,11 @@ export class PickupNotes {
   }
 
   async #copyToTrips(tx, listing) {
-    const { id, status, pickupNotes } = listing;
+    const { status, pickupNotes } = listing;
     if (status === 'draft') return;
     const outdated = await this.transitions.lockAll(
       tx,
-      and(
-        eq(bookings.listingId, id),
-        inArray(bookings.status, OPEN_STATUSES),
-        isNull(bookings.claimBy),
-        ne(bookings.pickupNotes, pickupNotes),
-        isAtAddressOf(listing),
-      ),
+      and(followsListing(listing), ne(bookings.pickupNotes, pickupNotes)),
     );
     for (const booking of outdated) await this.transitions.update(tx, booking, { pickupNotes });
   }

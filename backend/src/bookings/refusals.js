@@ -17,13 +17,14 @@ const SPECIAL_CASES = {
   'cancel active': 'A trip that has started can’t be cancelled. Contact support if you need help.',
   'claim completed': `This trip is complete. Damage can be reported only within ${CLAIM_HOURS} hours of the return.`,
   'withdrawDispute disputed': 'Only a dispute opened before the return can be withdrawn.',
+  'denyReturn completed': 'This trip is complete. If the trailer isn’t back, contact support.',
   'escalate active': 'This trailer isn’t due back yet.',
 };
 
 const PICKUP_UNDER_WAY = {
   renter:
     'It’s too late to cancel this trip yourself. If you didn’t take the trailer, tell support.',
-  owner: 'The renter has recorded the pickup, so only support can cancel this trip now.',
+  owner: 'The renter has begun the pickup, so only support can cancel this trip now.',
 };
 
 const ACTOR_NAMES = {

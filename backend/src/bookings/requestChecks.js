@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
 import { getSlotTimes } from '@towfolk/domain/trips';
@@ -37,6 +38,14 @@ function assertNoBalanceDue(relatedBookings) {
     const message = `Pay your ${formatMoney(unpaid.balanceDueCents)} balance before you book again.`;
     throw conflict('balance_due', message, { bookingId: unpaid.id });
   }
+}
+
+function assertFeesUnchanged(listing, { fees = listing.fees }) {
+  if (isDeepStrictEqual(fees, listing.fees)) return;
+  throw conflict(
+    'fees_changed',
+    'The host has just changed “Possible fees”. Check them, then try again.',
+  );
 }
 
 function assertNoDuplicate(relatedBookings) {
@@ -99,6 +108,7 @@ export class RequestChecks {
     assertNoBalanceDue(relatedBookings);
     const quote = await this.quotes.price(tx, listing, request, renterId);
     assertShownQuote(request, quote);
+    assertFeesUnchanged(listing, request);
     assertNoDuplicate(relatedBookings);
     return { listing, quote };
   }

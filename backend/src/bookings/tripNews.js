@@ -39,7 +39,7 @@ export class TripNews {
 
   /**
    * `write({ booking, names, trip, ...facts })` gives `{ kind, renter, owner }`, with a
-   * `[title, body]` for each party who should hear of it.
+   * `[title, body]` for each party who should hear of it. A `subpath` links to a page of the trip.
    */
   async tell(tx, booking, write, facts) {
     const trip = `${booking.title}, ${formatDayRange(booking.startDate, booking.endDate)}`;
@@ -55,7 +55,7 @@ export class TripNews {
         kind: notices.kind,
         title,
         body,
-        link: getTripPath(booking),
+        link: getTripPath(booking) + (notices.subpath ?? ''),
       });
     }
   }

@@ -8,7 +8,7 @@ import {
   OUT_WARNING_HOURS,
   remindersOf,
 } from '@towfolk/domain/trips';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, isNull, not } from 'drizzle-orm';
 import { followsOutTrip } from '../availability/trailerOut.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
@@ -22,7 +22,7 @@ const REMINDER_NOTICES = {
       kind: 'reminder',
       renter: [
         'Your pickup is coming up',
-        `${pickup} Bring your ID, and take the inspection photos before you drive off.`,
+        `${pickup} ${booking.selfService ? 'Unlock it with the access code on your trip' : 'Bring your ID'}, and take the inspection photos before you drive off.`,
       ],
       owner: [
         `${names.renter} picks up soon`,
@@ -30,8 +30,15 @@ const REMINDER_NOTICES = {
       ],
     };
   },
+  accessCodeReady: ({ trip }) => ({
+    kind: 'reminder',
+    renter: [
+      'Your access code is ready',
+      `${trip}. Open it on your trip while you have signal, and your phone keeps it.`,
+    ],
+  }),
   returnSoon({ booking, names }) {
-    const body = `${booking.title} is due back ${formatDue(booking)}. Do the return inspection together.`;
+    const body = `${booking.title} is due back ${formatDue(booking)}. Do the return inspection ${booking.selfService ? 'in the app' : 'together'}.`;
     return {
       kind: 'reminder',
       renter: ['Your return is coming up', body],
@@ -69,6 +76,7 @@ export class TripTimers {
         notYetStuckIn('accepted'),
         not(bookings.lateFeeWaived),
         not(bookings.renterRecordedPickup),
+        isNull(bookings.accessCodeOpenedAt),
       ),
       getCondition: followsOutTrip,
       dueAt: bookings.startsAt,
@@ -87,7 +95,7 @@ export class TripTimers {
     // Another server may have sent it while this one waited for the lock.
     if (!booking.remindAt || booking.remindAt > now) return;
     await this.transitions.update(tx, booking, { remindAt: nextReminderAt(booking, now) });
-    const reminder = remindersOf(booking).find(({ at, until }) => at <= now && now < until);
+    const reminder = remindersOf(booking).findLast(({ at, until }) => at <= now && now < until);
     if (reminder) await this.news.tell(tx, booking, REMINDER_NOTICES[reminder.name]);
   }
 }

@@ -1,9 +1,11 @@
+import { OPEN_BILL_STATUSES } from '@towfolk/domain/bills';
 import { formatCount, formatMoney } from '@towfolk/domain/format';
 import { sumAmounts } from '@towfolk/domain/pricing';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
-import { and, eq, gt, inArray, ne, sql, sum } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, or, sql, sum } from 'drizzle-orm';
 import { isTripOf } from '../bookings/bookingWrites.js';
 import { balances as balanceTable } from '../database/schema/balances.js';
+import { bills as billTable } from '../database/schema/bills.js';
 import { bookings } from '../database/schema/bookings.js';
 import { payouts } from '../database/schema/payouts.js';
 
@@ -14,7 +16,7 @@ const lists = new Intl.ListFormat('en-US');
 export async function findUnfinishedBusiness(db, userId) {
   const { id, title, startDate, endDate, startsAt, balanceDueCents } = bookings;
   const isOpen = and(isTripOf(userId), inArray(bookings.status, OPEN_STATUSES));
-  // Trips come first: one that ends meanwhile may leave a balance, and that in turn a payout.
+  // Trips come first: one that ends meanwhile may leave a bill, that a balance, and that a payout.
   const tripRows = await db
     .select({ trip: { id, title, startDate, endDate }, tripCount: sql`(count(*) over ())::int` })
     .from(bookings)
@@ -24,6 +26,16 @@ export async function findUnfinishedBusiness(db, userId) {
     .limit(TRIPS_NAMED);
   const trips = tripRows.map(({ trip }) => trip);
   const tripCount = tripRows[0]?.tripCount ?? 0;
+  const bills = await db
+    .select({ bookingId: id, title, amountCents: billTable.totalCents })
+    .from(billTable)
+    .innerJoin(bookings, eq(bookings.id, billTable.bookingId))
+    .where(
+      and(
+        or(eq(billTable.renterId, userId), eq(billTable.ownerId, userId)),
+        inArray(billTable.status, OPEN_BILL_STATUSES),
+      ),
+    );
   const balances = await db
     .select({ bookingId: id, title, amountCents: balanceDueCents })
     .from(bookings)
@@ -45,15 +57,16 @@ export async function findUnfinishedBusiness(db, userId) {
     .from(payouts)
     .where(and(eq(payouts.ownerId, userId), ne(payouts.status, 'paid')));
   const unpaidPayoutCents = sumAmounts(waivableBalances) + Number(unpaid.cents);
-  const ready = !trips.length && !balances.length && !unpaidPayoutCents;
-  return { ready, trips, tripCount, balances, waivableBalances, unpaidPayoutCents };
+  const ready = !trips.length && !bills.length && !balances.length && !unpaidPayoutCents;
+  return { ready, trips, tripCount, bills, balances, waivableBalances, unpaidPayoutCents };
 }
 
 /** "1 open trip and $120.00 in unpaid payouts" */
-export const describeUnfinishedBusiness = ({ tripCount, balances, unpaidPayoutCents }) =>
+export const describeUnfinishedBusiness = ({ tripCount, bills, balances, unpaidPayoutCents }) =>
   lists.format(
     [
       tripCount && formatCount(tripCount, 'open trip'),
+      bills.length && formatCount(bills.length, 'open bill'),
       ...balances.map(({ amountCents }) => `a damage balance of ${formatMoney(amountCents)}`),
       unpaidPayoutCents && `${formatMoney(unpaidPayoutCents)} in unpaid payouts`,
     ].filter(Boolean),

@@ -4,7 +4,9 @@ import {
   findCurrentInspection,
   inspectionDueIn,
   isAgreed,
+  wasConfirmedForOwner,
 } from '@towfolk/domain/inspections';
+import { findAutoConfirmation } from '@towfolk/domain/selfService';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -41,7 +43,9 @@ export class InspectionConfirmations {
     assertOpen(booking, inspection);
     const columns = { [`${role}ConfirmedAt`]: this.clock.now() };
     const recorded = await this.transitions.recordHandover(tx, booking, inspection.kind, role);
-    return this.#saveConfirmation(tx, recorded, inspection, columns, { actor: role });
+    const confirmed = await saveInspection(tx, inspection, columns);
+    await this.#applyConfirmation(tx, recorded, confirmed, { actor: role });
+    return confirmed;
   }
 
   /** An agent confirms the `revision` that they were shown, for whoever hasn't. */
@@ -69,6 +73,22 @@ export class InspectionConfirmations {
     return this.#confirmAsStaff(tx, booking, { ...blank, revision: blank.revision + 1 }, reason);
   }
 
+  /** Confirms for a self-service owner as of `at`, with the booking locked. Returns the booking. */
+  async confirmBySilence(tx, booking, inspection, at) {
+    const columns = { ownerConfirmedAt: at, autoConfirmed: true };
+    const confirmed = await saveInspection(tx, inspection, columns);
+    const step = { actor: 'system', cause: 'silence', at };
+    return this.#applyConfirmation(tx, booking, confirmed, step);
+  }
+
+  /** Stores when the owner's silence next confirms a record, if it does. Returns the locked booking. */
+  async scheduleAutoConfirmation(tx, booking, notBefore = this.clock.now()) {
+    if (!booking.selfService && !booking.autoConfirmAt) return booking;
+    const next = findAutoConfirmation(booking, await selectInspections(tx, booking.id));
+    const autoConfirmAt = next ? new Date(Math.max(next.at, notBefore)) : null;
+    return this.transitions.update(tx, booking, { autoConfirmAt });
+  }
+
   /** The owner's "It isn't back". `isRepeat` is true if the record was already set aside. */
   async setReturnAside(tx, userId, inspectionId) {
     const { booking, role, inspection } = await this.#lock(tx, inspectionId, userId);
@@ -79,9 +99,14 @@ export class InspectionConfirmations {
       throw conflict('inspection_not_return', 'Only a return inspection can be set aside.');
     }
     if (inspection.setAsideAt) return { booking, inspection, isRepeat: true };
-    assertOpen(booking, inspection);
+    // A return that silence or an agent confirmed for the owner is frozen, yet not the owner's word.
+    if (!wasConfirmedForOwner(inspection)) assertOpen(booking, inspection);
+    else if (booking.status !== 'accepted') {
+      await this.transitions.apply(tx, booking, 'denyReturn', { actor: role });
+    }
     const setAside = await saveInspection(tx, inspection, { setAsideAt: this.clock.now() });
-    await this.transitions.update(tx, booking, { returnRecordedAt: null });
+    const reopened = await this.transitions.update(tx, booking, { returnRecordedAt: null });
+    await this.scheduleAutoConfirmation(tx, reopened);
     await this.notices.announceSetAside(tx, booking, setAside);
     return { booking, inspection: setAside, isRepeat: false };
   }
@@ -90,21 +115,23 @@ export class InspectionConfirmations {
     return lockInspectionAsParty(tx, this.transitions, inspectionId, userId);
   }
 
-  #confirmAsStaff(tx, booking, inspection, reason) {
+  async #confirmAsStaff(tx, booking, inspection, reason) {
     const parties = awaitedParties(inspection);
     const columns = {
       ...Object.fromEntries(parties.map((party) => [`${party}ConfirmedAt`, this.clock.now()])),
       staffConfirmedFor: parties,
       staffReason: reason,
     };
-    return this.#saveConfirmation(tx, booking, inspection, columns, { actor: 'staff', reason });
+    const confirmed = await saveInspection(tx, inspection, columns);
+    await this.#applyConfirmation(tx, booking, confirmed, { actor: 'staff', reason });
+    return confirmed;
   }
 
-  async #saveConfirmation(tx, booking, inspection, columns, step) {
-    const confirmed = await saveInspection(tx, inspection, columns);
-    if (isAgreed(confirmed)) await this.#advanceTrip(tx, booking, step);
-    await this.notices.announceConfirmation(tx, booking, confirmed);
-    return confirmed;
+  async #applyConfirmation(tx, booking, inspection, step) {
+    const advanced = isAgreed(inspection) ? await this.#advanceTrip(tx, booking, step) : booking;
+    const scheduled = await this.scheduleAutoConfirmation(tx, advanced, step.at);
+    await this.notices.announceConfirmation(tx, scheduled, inspection);
+    return scheduled;
   }
 
   /** A return that both confirmed before the pickup is applied right after the pickup. */
@@ -113,7 +140,11 @@ export class InspectionConfirmations {
     for (const inspection of await selectInspections(tx, booking.id)) {
       if (isAgreed(inspection) && inspection.kind === inspectionDueIn(booking.status)) {
         booking = await this.transitions.apply(tx, booking, inspection.kind, step);
+        if (inspection.kind === 'return' && wasConfirmedForOwner(inspection)) {
+          booking = await this.transitions.update(tx, booking, { returnConfirmedForOwner: true });
+        }
       }
     }
+    return booking;
   }
 }

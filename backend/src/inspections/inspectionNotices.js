@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { awaitedParties } from '@towfolk/domain/inspections';
+import { AUTO_CONFIRM_HOURS } from '@towfolk/domain/selfService';
 import { otherParty, partyId } from '@towfolk/domain/trips';
 import { Notifier } from '../notifications/notifier.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
@@ -43,9 +44,13 @@ export class InspectionNotices {
 
   #askToConfirm(tx, booking, inspection, parties, news) {
     const { kind, revision } = inspection;
+    const deadline =
+      booking.selfService && parties.join() === 'owner'
+        ? ` With self-service, it can count as confirmed after ${AUTO_CONFIRM_HOURS} hours without your answer.`
+        : '';
     return this.#notifyParties(tx, booking, inspection, parties, {
       title: `Confirm the ${kind} inspection`,
-      body: `The ${kind} inspection of “${booking.title}” ${news}. Look over the photos and confirm it.`,
+      body: `The ${kind} inspection of “${booking.title}” ${news}. Look over the photos and confirm it.${deadline}`,
       eventKey: revision,
     });
   }

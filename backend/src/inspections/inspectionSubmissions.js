@@ -114,7 +114,8 @@ export class InspectionSubmissions {
       recordedAt: recordedAt && findEarliest(recordedAt, previous.recordedAt, previous.createdAt),
       updatedAt: now,
     });
-    await this.transitions.recordHandover(tx, booking, inspection.kind, role);
+    const recorded = await this.transitions.recordHandover(tx, booking, inspection.kind, role);
+    await this.confirmations.scheduleAutoConfirmation(tx, recorded);
     return inspection;
   }
 

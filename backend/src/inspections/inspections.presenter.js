@@ -32,6 +32,7 @@ export class InspectionsPresenter {
       ownerConfirmedAt: row.ownerConfirmedAt,
       staffConfirmedFor: row.staffConfirmedFor,
       staffReason: row.staffReason,
+      autoConfirmed: row.autoConfirmed,
       setAsideAt: row.setAsideAt,
       recordedAt: row.recordedAt,
       createdAt: row.createdAt,

@@ -11,11 +11,12 @@ const PUBLIC_COLUMNS = [
   ...['gear', 'specs', 'dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
   ...['weekPriceCents', 'monthPriceCents'],
   ...['handoverHours', 'instantBook'],
+  ...['selfService', 'fees'],
   ...['approxCity', 'state', 'timeZone', 'ratingAvg', 'ratingCount'],
 ];
 const PRIVATE_COLUMNS = [
   ...['lat', 'lng', 'publicLat', 'publicLng', 'pickedCity', 'address', 'pickupNotes'],
-  ...['takedownReason', 'createdAt', 'updatedAt'],
+  ...['accessCode', 'takedownReason', 'createdAt', 'updatedAt'],
   ...['plate', 'vin', 'tireSize', 'spareLocation'],
 ];
 

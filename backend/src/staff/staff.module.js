@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BalancesModule } from '../balances/balances.module.js';
+import { BillsModule } from '../bills/bills.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
 import { ChatModule } from '../chat/chat.module.js';
 import { ClaimsModule } from '../claims/claims.module.js';
@@ -14,6 +15,8 @@ import { VerificationModule } from '../verification/verification.module.js';
 import { StaffAuditController } from './audit/audit.controller.js';
 import { AuditLog } from './audit/auditLog.js';
 import { AuditReader } from './audit/auditReader.js';
+import { BillDesk } from './bills/billDesk.js';
+import { StaffBillsController } from './bills/bills.controller.js';
 import { StaffBalancesController } from './finance/balances.controller.js';
 import { StaffFinanceController } from './finance/finance.controller.js';
 import { TaxExport } from './finance/taxExport.js';
@@ -49,6 +52,7 @@ import { TripReader } from './trips/tripReader.js';
 @Module({
   imports: [
     BalancesModule,
+    BillsModule,
     BookingsModule,
     ChatModule,
     ClaimsModule,
@@ -64,6 +68,7 @@ import { TripReader } from './trips/tripReader.js';
   controllers: [
     StaffAuditController,
     StaffBalancesController,
+    StaffBillsController,
     StaffFinanceController,
     StaffTaxRatesController,
     StaffIdsController,
@@ -81,6 +86,7 @@ import { TripReader } from './trips/tripReader.js';
   providers: [
     AuditLog,
     AuditReader,
+    BillDesk,
     TaxExport,
     IdDesk,
     FailedPayments,

@@ -41,6 +41,7 @@ export class PickupDenials {
       await this.news.tell(tx, booking, writeDenialNotice);
       return this.transitions.update(tx, booking, {
         pickupDeniedAt: now,
+        autoConfirmAt: null,
         pickupDenialConversationId: ticket.conversationId,
         // This ticket takes the place of the one that an unconfirmed pickup opens.
         stuckIn: 'accepted',

@@ -1,16 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { InspectionConfirmations } from '../inspections/inspectionConfirmations.js';
+import { AccessUpdates } from '../selfService/accessUpdates.js';
 import { Tickets } from './tickets.js';
 
 const OPENING_TEXT = 'The return was recorded, but the trailer isn’t back.';
 
 /** An owner's "It isn't back": sets the return record aside and opens one ticket. */
 @Injectable()
-@Dependencies(Database, InspectionConfirmations, Tickets)
+@Dependencies(Database, InspectionConfirmations, AccessUpdates, Tickets)
 export class ReturnObjections {
-  constructor(database, confirmations, tickets) {
-    Object.assign(this, { database, confirmations, tickets });
+  constructor(database, confirmations, accessUpdates, tickets) {
+    Object.assign(this, { database, confirmations, accessUpdates, tickets });
   }
 
   reportNotReturned(userId, inspectionId, { text }) {
@@ -20,7 +21,9 @@ export class ReturnObjections {
         userId,
         inspectionId,
       );
-      if (!isRepeat) await this.#openTicket(tx, booking, text);
+      if (isRepeat) return inspection;
+      await this.accessUpdates.refreshTrip(tx, booking);
+      await this.#openTicket(tx, booking, text);
       return inspection;
     });
   }

@@ -3,6 +3,7 @@ import { addHours } from '@towfolk/domain/dates';
 import { formatMoment } from '@towfolk/domain/format';
 import { findCurrentInspection, inspectionDueIn } from '@towfolk/domain/inspections';
 import { STUCK_HOURS } from '@towfolk/domain/trips';
+import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { markStuck } from '../bookings/bookingWrites.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
@@ -13,10 +14,10 @@ const HANDOVER_DUE = { accepted: 'startsAt', active: 'dueAt' };
 
 /** Opens one ticket for each pickup or return that stays unconfirmed. */
 @Injectable()
-@Dependencies(Tickets, Deadlines)
+@Dependencies(Tickets, BookingTransitions, Deadlines)
 export class StuckTrips {
-  constructor(tickets, deadlines) {
-    this.tickets = tickets;
+  constructor(tickets, transitions, deadlines) {
+    Object.assign(this, { tickets, transitions });
     for (const [status, due] of Object.entries(HANDOVER_DUE)) {
       deadlines.register(`stuck ${status} trips`, {
         table: bookings,
@@ -29,6 +30,8 @@ export class StuckTrips {
   }
 
   async #openTicket(tx, bookingId, status) {
+    // The lock applies any confirmation by silence that is due.
+    await this.transitions.lock(tx, bookingId);
     const booking = await markStuck(tx, bookingId, status);
     if (!booking) return;
 

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { BookingsModule } from '../bookings/bookings.module.js';
 import { ChatModule } from '../chat/chat.module.js';
 import { InspectionsModule } from '../inspections/inspections.module.js';
+import { SelfServiceModule } from '../selfService/selfService.module.js';
 import { PickupDenialsController } from './pickupDenials.controller.js';
 import { PickupDenials } from './pickupDenials.js';
 import { ReturnObjectionsController } from './returnObjections.controller.js';
@@ -12,7 +13,7 @@ import { TicketRequests } from './ticketRequests.js';
 import { Tickets } from './tickets.js';
 
 @Module({
-  imports: [BookingsModule, ChatModule, InspectionsModule],
+  imports: [SelfServiceModule, BookingsModule, ChatModule, InspectionsModule],
   controllers: [SupportController, PickupDenialsController, ReturnObjectionsController],
   providers: [Tickets, TicketRequests, PickupDenials, ReturnObjections, StuckTrips],
   exports: [Tickets],

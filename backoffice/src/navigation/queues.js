@@ -1,4 +1,11 @@
-import { IconCreditCardOff, IconFlag, IconId, IconMessages, IconScale } from '@tabler/icons-react';
+import {
+  IconCreditCardOff,
+  IconFlag,
+  IconId,
+  IconMessages,
+  IconReceipt,
+  IconScale,
+} from '@tabler/icons-react';
 
 /** The queues, keyed as the server counts them. A wait past `targetHours` is marked as late. */
 export const QUEUES = {
@@ -17,6 +24,7 @@ export const QUEUES = {
     icon: IconScale,
     targetHours: 72,
   },
+  bills: { path: '/bills', name: 'Bills', task: 'to decide', icon: IconReceipt, targetHours: 48 },
   reports: {
     path: '/reports',
     name: 'Reports',

@@ -1,5 +1,6 @@
 import { createBrowserRouter } from 'react-router';
 import { AuditPage } from '../pages/AuditPage';
+import { BillsPage } from '../pages/BillsPage';
 import { DisputesPage } from '../pages/DisputesPage';
 import { IdsPage } from '../pages/IdsPage';
 import { ListingPage } from '../pages/ListingPage';
@@ -19,6 +20,8 @@ const pages = [
   { path: 'tickets/:id?', Component: TicketsPage },
   { path: 'disputes', Component: DisputesPage },
   { path: 'disputes/:id', Component: TripPage },
+  { path: 'bills', Component: BillsPage },
+  { path: 'bills/:id', Component: TripPage },
   { path: 'reports/:id?', Component: ReportsPage },
   { path: 'payments', Component: PaymentsPage },
   { path: 'look-up', Component: LookUpPage },

@@ -36,6 +36,10 @@ export const awaitedParties = (inspection) =>
 
 export const isAgreed = (inspection) => awaitedParties(inspection).length === 0;
 
+/** The owner's confirmation came from their silence or from an agent. */
+export const wasConfirmedForOwner = ({ autoConfirmed, staffConfirmedFor }) =>
+  Boolean(autoConfirmed) || staffConfirmedFor.includes('owner');
+
 /** The pickup is open from acceptance, but its day hasn't come where the trailer is. */
 export const isBeforePickupDay = ({ status, startDate, timeZone }, now) =>
   status === 'accepted' && dayIn(now, timeZone) < startDate;

@@ -1,3 +1,5 @@
+import { findSelfServiceErrors } from './selfService.js';
+
 const NEEDED_TO_PUBLISH = {
   type: 'Choose the type of trailer.',
   lengthFt: 'Enter the length.',
@@ -13,7 +15,9 @@ const NEEDED_TO_PUBLISH = {
 const isBlank = (value) => value == null || value.length === 0;
 
 /** What keeps a listing from being published, as `{ field: message }`. */
-export const findMissing = (listing) =>
-  Object.fromEntries(
+export const findMissing = (listing) => ({
+  ...Object.fromEntries(
     Object.entries(NEEDED_TO_PUBLISH).filter(([field]) => isBlank(listing[field])),
-  );
+  ),
+  ...findSelfServiceErrors(listing),
+});

@@ -2,7 +2,7 @@
 // dollars, and the rules are split. They are read by the same fields that the API checks with.
 import { specsOf } from '../catalog/index.js';
 import { asTypedDollars, asTypedNumber, dollarsField, fieldErrors } from '../input/index.js';
-import { findRateErrors } from '../pricing/index.js';
+import { findRateErrors, typedFeesField } from '../pricing/index.js';
 import { BLANK_IDENTIFICATION } from './identification.js';
 import { joinRules, splitRules } from './rules.js';
 import {
@@ -22,6 +22,7 @@ export const BLANK_LISTING = {
   ...mapValues(LISTING_FIELDS, () => null),
   ...BLANK_IDENTIFICATION,
   ...{ title: '', description: '', rules: '', pickedCity: '', address: '', pickupNotes: '' },
+  ...{ selfService: false, accessCode: '', fees: [] },
   ...{ gear: [], specs: {}, photoIds: [] },
   ...{ handoverHours: [], instantBook: false },
   ...{ minDays: 1, handoverTime: '09:00', minCoverageTier: 'none' },
@@ -40,6 +41,7 @@ export const formValuesOf = (listing) => ({
   dayPriceCents: asTypedDollars(listing.dayPriceCents),
   weekPriceCents: asTypedDollars(listing.weekPriceCents),
   monthPriceCents: asTypedDollars(listing.monthPriceCents),
+  fees: (listing.fees ?? []).map((fee) => ({ ...fee, priceCents: asTypedDollars(fee.priceCents) })),
   rules: splitRules(listing.rules),
 });
 
@@ -59,6 +61,7 @@ export function readListingForm(values) {
   const schemas = {
     ...LISTING_FIELDS,
     specs: listingSpecsField(values.type),
+    fees: typedFeesField,
     ...TYPED_PRICES,
   };
   const fields = {};

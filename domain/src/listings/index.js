@@ -5,4 +5,5 @@ export * from './form.js';
 export * from './identification.js';
 export * from './rules.js';
 export * from './schemas.js';
+export * from './selfService.js';
 export * from './suggestions.js';

@@ -17,9 +17,10 @@ import {
 } from '../input/index.js';
 import { describePublicTextProblem, publicTextField } from '../masking/index.js';
 import { MAX_PLACE_TEXT } from '../places/index.js';
-import { COVERAGE_TIER_IDS, MONTH_DAYS, WEEK_DAYS } from '../pricing/index.js';
+import { COVERAGE_TIER_IDS, feesField, MONTH_DAYS, WEEK_DAYS } from '../pricing/index.js';
 import { handoverHoursField, MAX_TRIP_DAYS } from '../trips/index.js';
 import { IDENTIFICATION_FIELDS } from './identification.js';
+import { SELF_SERVICE_FIELDS } from './selfService.js';
 
 export const MAX_LISTING_PHOTOS = 20;
 export const DAY_PRICE_LIMITS = { min: 1_00, max: 2_000_00 };
@@ -67,10 +68,12 @@ export const LISTING_FIELDS = {
   pickedCity: textField({ max: MAX_PLACE_TEXT }),
   address: privateText('address').overwrite(oneLine),
   pickupNotes: privateText('pickupNotes'),
+  ...SELF_SERVICE_FIELDS,
   dayPriceCents: centsField(DAY_PRICE_LIMITS),
   // Checked against the day price by `findRateErrors`.
   weekPriceCents: centsField(WEEK_PRICE_LIMITS),
   monthPriceCents: centsField(MONTH_PRICE_LIMITS),
+  fees: feesField,
   minDays: numberField({
     min: 1,
     max: MAX_TRIP_DAYS,

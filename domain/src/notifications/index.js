@@ -15,6 +15,7 @@ export const NOTIFICATION_KINDS = {
   review: kind('Trips', 'Reviews', 'To write, and to read'),
   payment: kind('Money', 'Payments', 'Refunds and card problems'),
   payout: kind('Money', 'Payouts', 'Sent, waiting or failed'),
+  bill: kind('Money', 'Bills', 'Late days and fees after a trip'),
   claim: kind('Money', 'Damage claims', 'Reports and decisions'),
   verification: kind('Account', 'ID results', 'Verified, or what to fix'),
   account: { ...kind('Account', 'Account notices', 'Always on'), alwaysOn: true },

@@ -1,4 +1,5 @@
 export * from './coverage.js';
+export * from './fees.js';
 export * from './lineItems.js';
 export * from './price.js';
 export * from './rent.js';

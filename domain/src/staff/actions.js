@@ -20,6 +20,7 @@ export const STAFF_ACTIONS = {
   trip_refunded: 'Refunded a renter',
   dispute_withdrawn: 'Withdrew a dispute',
   dispute_decided: 'Decided a dispute',
+  bill_decided: 'Decided a bill',
   review_text_removed: 'Removed a review’s text',
   report_closed: 'Closed a report',
   listing_taken_down: 'Took a listing down',

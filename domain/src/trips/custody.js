@@ -4,6 +4,8 @@ import { addHours, listDays } from '../dates/index.js';
 export const OVERDUE_HOURS = 1;
 /** A renter is warned this long before their pickup if the trailer is still out. */
 export const OUT_WARNING_HOURS = 24;
+/** A self-service trip's access code opens this long before its pickup. */
+export const ACCESS_CODE_HOURS = 1;
 
 /** Why a trip is disputed before its return. */
 export const LOSS_CAUSES = ['never_returned', 'wreck', 'theft'];
@@ -12,8 +14,9 @@ export const LOSS_CAUSES = ['never_returned', 'wreck', 'theft'];
 export const isWriteOff = ({ lossCause }) =>
   lossCause === 'never_returned' || lossCause === 'theft';
 
-/** The renter has submitted or confirmed the pickup inspection. */
-export const isPickupUnderWay = ({ renterRecordedPickup }) => Boolean(renterRecordedPickup);
+/** The renter has submitted or confirmed the pickup inspection, or opened the access code. */
+export const isPickupUnderWay = ({ renterRecordedPickup, accessCodeOpenedAt }) =>
+  Boolean(renterRecordedPickup || accessCodeOpenedAt);
 
 /** The renter of an accepted trip may have left with the trailer, so they can't cancel alone. */
 export const mayHaveTakenTrailer = (booking, now) =>
@@ -26,7 +29,7 @@ export const canDenyPickup = (booking, now) =>
 
 const isWithRenter = (booking) =>
   booking.status === 'active' ||
-  (booking.status === 'accepted' && isPickupUnderWay(booking) && !booking.pickupDeniedAt);
+  (booking.status === 'accepted' && booking.renterRecordedPickup && !booking.pickupDeniedAt);
 
 /** The backend's availability/trailerOut.js mirrors this in SQL. */
 export const isOverdue = (booking, now) =>

@@ -1,6 +1,6 @@
 import { addHours, endOfDayIn, instantAt } from '../dates/index.js';
 import { formatDay, formatTime } from '../format/index.js';
-import { OVERDUE_HOURS } from './custody.js';
+import { ACCESS_CODE_HOURS, OVERDUE_HOURS } from './custody.js';
 import { getSlotTimes } from './slots.js';
 
 export const RESPONSE_HOURS = 24;
@@ -40,19 +40,26 @@ export const isLateToCancel = (startsAt, now) => new Date(now) >= freeCancelUnti
 
 const REMINDERS = [
   { name: 'pickupSoon', status: 'accepted', from: 'startsAt', hours: -24 },
+  {
+    name: 'accessCodeReady',
+    status: 'accepted',
+    from: 'startsAt',
+    hours: -ACCESS_CODE_HOURS,
+    needsSelfService: true,
+  },
   { name: 'returnSoon', status: 'active', from: 'dueAt', hours: -15 },
   { name: 'overdue', status: 'active', from: 'dueAt', hours: OVERDUE_HOURS },
 ];
 
 /** The reminders of a booking's present status, earliest first. Each is stale from `until`. */
 export const remindersOf = (booking) =>
-  REMINDERS.filter(({ status }) => status === booking.status && !booking.returnRecordedAt).map(
-    ({ name, from, hours }) => ({
+  REMINDERS.filter(({ status }) => status === booking.status && !booking.returnRecordedAt)
+    .filter(({ needsSelfService }) => !needsSelfService || booking.selfService)
+    .map(({ name, from, hours }) => ({
       name,
       at: addHours(booking[from], hours),
       until: hours < 0 ? booking[from] : Infinity,
-    }),
-  );
+    }));
 
 export const nextReminderAt = (booking, now) =>
   remindersOf(booking).find(({ at }) => at > now)?.at ?? null;

@@ -18,6 +18,7 @@ const EVENT_TITLES = {
   cancel: 'Trip cancelled',
   pickup: 'Trailer picked up',
   return: 'Trailer returned',
+  denyReturn: 'Return set aside',
   escalate: 'Claim opened',
   reportLoss: 'Claim opened',
   claim: 'Claim opened',
@@ -44,6 +45,7 @@ export const CAUSE_LABELS = {
   capture_failed: 'Card couldn’t be charged',
   late: 'Late cancellation',
   fee_waived: 'Late, at no cost',
+  silence: 'Confirmed automatically',
   trailer_lost: 'Trailer lost on an earlier trip',
 };
 

@@ -6,6 +6,7 @@ export * from './directions.js';
 export * from './history.js';
 export * from './hours.js';
 export * from './instantBook.js';
+export * from './lateDays.js';
 export * from './nextStep.js';
 export * from './refunds.js';
 export * from './replyTime.js';

@@ -9,7 +9,7 @@ import {
   timeField,
 } from '../input/index.js';
 import { checkPaymentSource, PAYMENT_SOURCE_FIELDS } from '../payments/index.js';
-import { COVERAGE_TIER_IDS } from '../pricing/index.js';
+import { COVERAGE_TIER_IDS, feesField } from '../pricing/index.js';
 import { towVehicleSchema } from '../towing/index.js';
 import { PARTIES } from './statuses.js';
 
@@ -31,6 +31,8 @@ export const tripRequestSchema = z.object(
     isInstant: z.boolean('Send true or false, as the quote showed.').optional(),
     coverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
     totalCents: createDisplayedCentsField('total'),
+    // The listing's fees as checkout showed them.
+    fees: feesField.optional(),
     note: noteField,
     towVehicle: towVehicleSchema.nullable().default(null),
   },

@@ -16,8 +16,17 @@ const DEADLINES = {
   completed: ({ reviewBy }) => [reviewBy],
 };
 
+const listOptionDeadlines = ({ access, autoConfirmAt, canBill, claimBy, bill }) => [
+  access?.opensAt,
+  autoConfirmAt,
+  canBill && claimBy,
+  bill?.status === 'sent' && bill.respondBy,
+];
+
 /** When time alone next changes the actions or terms of a Booking read at `readAt`, if ever. */
 export const findStaleAt = (booking, readAt) =>
-  DEADLINES[booking.status]?.(booking)
+  [...(DEADLINES[booking.status]?.(booking) ?? []), ...listOptionDeadlines(booking)]
+    .filter(Boolean)
     .map((deadline) => new Date(deadline))
+    .sort((first, second) => first - second)
     .find((deadline) => deadline > readAt);

@@ -6,8 +6,9 @@ import { PARTIES } from './statuses.js';
 
 export const ACTORS = [...PARTIES, 'staff', 'system'];
 
-// A handover's actor is whoever gives its inspection the second confirmation.
-const CONFIRMERS = [...PARTIES, 'staff'];
+// A handover's actor is whoever gives its inspection the second confirmation, or Towfolk for a
+// self-service owner who stays silent.
+const CONFIRMERS = ACTORS;
 
 const REQUEST_END = {
   from: 'requested',
@@ -74,7 +75,22 @@ export const TRANSITIONS = [
   { ...CANCELLATION, by: ['owner'], unless: isPickupUnderWay },
   { ...CANCELLATION, by: ['staff', 'system'] },
   { event: 'pickup', from: 'accepted', to: 'active', by: CONFIRMERS, effects: ['unblockPayout'] },
-  { event: 'return', from: 'active', to: 'returned', by: CONFIRMERS, effects: ['openClaimWindow'] },
+  {
+    event: 'return',
+    from: 'active',
+    to: 'returned',
+    by: CONFIRMERS,
+    effects: ['openClaimWindow', 'countLateDays'],
+  },
+  {
+    event: 'denyReturn',
+    from: 'returned',
+    to: 'active',
+    by: ['owner'],
+    before: 'claimBy',
+    unless: ({ returnConfirmedForOwner }) => !returnConfirmedForOwner,
+    effects: ['revertReturn'],
+  },
   { ...LOSS, event: 'escalate', after: 'dueAt', getCause: () => 'never_returned' },
   { ...LOSS, event: 'reportLoss' },
   {

@@ -71,6 +71,7 @@ export function useCheckout({ listing, calendar, send }) {
         ...detailsForm.getValues(),
         ...source,
         totalCents: offer.quote.totalCents,
+        fees: listing.fees,
         towVehicle: sharesVehicle ? vehicle : null,
       }),
     refreshes: ['listing', 'bookings'],

@@ -1,4 +1,11 @@
-import { acceptBooking, cancelBooking, declineBooking, requestBooking } from '../api/bookings';
+import { payBill } from '../api/bills';
+import {
+  acceptBooking,
+  cancelBooking,
+  declineBooking,
+  fetchBooking,
+  requestBooking,
+} from '../api/bookings';
 import { payBalance, replaceTripCard } from '../api/payments';
 
 /** The one way in which screens move a trip's money. Each call gives the Booking as it then stands. */
@@ -22,6 +29,9 @@ export const payments = {
 
   /** Moves a request whose capture failed to the card in `source`. */
   replaceCard: (bookingId, source) => replaceTripCard(bookingId, source),
+
+  /** Charges the host's bill for late days and fees. */
+  payBill: (bookingId, source) => payBill(bookingId, source).then(() => fetchBooking(bookingId)),
 
   /** Charges all that the renter owes on a trip, provided that it is still `amountCents`. */
   payBalance: (bookingId, source, amountCents) => payBalance(bookingId, { ...source, amountCents }),

@@ -69,7 +69,7 @@ export const bookings = pgTable(
     captureStartedAt: instant(),
     captureFailed: boolean().notNull().default(false),
 
-    // Frozen from the listing: of later edits, only the pickup notes reach a booking.
+    // Frozen from the listing: of later edits, only pickup notes and self-service reach a booking.
     title: text().notNull(),
     type: trailerType().notNull(),
     coverPhotoId: uuid().notNull(),
@@ -78,17 +78,26 @@ export const bookings = pgTable(
     approxCity: text().notNull(),
     address: text().notNull(),
     pickupNotes: text().notNull(),
+    selfService: boolean().notNull().default(false),
+    accessCode: text().notNull().default(''),
+    fees: jsonb().notNull().default([]),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
 
     // Each party has submitted or confirmed the pickup inspection.
     renterRecordedPickup: boolean().notNull().default(false),
     ownerRecordedPickup: boolean().notNull().default(false),
+    accessCodeOpenedAt: instant(),
+    // When a self-service owner's silence next confirms an inspection.
+    autoConfirmAt: instant(),
     // The renter's "I didn't take it", and the support conversation that it opened.
     pickupDeniedAt: instant(),
     pickupDenialConversationId: uuid(),
     // When the server received the return inspection.
     returnRecordedAt: instant(),
+    lateDays: integer().notNull().default(0),
+    // Silence or an agent confirmed the return, so the owner can still say that it isn't back.
+    returnConfirmedForOwner: boolean().notNull().default(false),
     // Set when an agent disputes the trip before its return.
     lossCause: lossCause(),
     // The agent's finding on a trailer that never came back.
@@ -140,6 +149,9 @@ export const bookings = pgTable(
     index('bookings_to_complete')
       .on(table.claimBy)
       .where(sql`status = 'returned'`),
+    index('bookings_to_confirm')
+      .on(table.autoConfirmAt)
+      .where(sql`auto_confirm_at is not null`),
     index('bookings_to_remind')
       .on(table.remindAt)
       .where(sql`remind_at is not null`),

@@ -1,6 +1,7 @@
 import { INSPECTION_KINDS } from '@towfolk/domain/inspections';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   jsonb,
@@ -37,6 +38,8 @@ export const inspections = pgTable(
     ownerConfirmedAt: instant(),
     staffConfirmedFor: text().array().notNull().default([]),
     staffReason: text(),
+    // The silence of a self-service owner gave `ownerConfirmedAt`.
+    autoConfirmed: boolean().notNull().default(false),
     // When the owner answered "It isn't back".
     setAsideAt: instant(),
     submissionIds: uuid().array().notNull().default([]),

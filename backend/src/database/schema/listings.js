@@ -66,6 +66,9 @@ export const listings = pgTable(
     dayPriceCents: integer(),
     weekPriceCents: integer(),
     monthPriceCents: integer(),
+    // `[{ id, name, priceCents }]`, which the owner may bill after a return.
+    fees: jsonb().notNull().default([]),
+    selfService: boolean().notNull().default(false),
     minDays: integer().notNull().default(1),
     handoverTime: text().notNull().default('09:00'),
     handoverHours: jsonb().notNull().default([]),
@@ -78,6 +81,7 @@ export const listings = pgTable(
     pickedCity: text().notNull().default(''),
     address: text().notNull().default(''),
     pickupNotes: text().notNull().default(''),
+    accessCode: text().notNull().default(''),
 
     // Public: the center of the nearest ZIP code. `pos` is that point on a unit sphere.
     approxCity: text(),

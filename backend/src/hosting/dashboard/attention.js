@@ -12,7 +12,7 @@ import { DashboardPresenter } from './dashboard.presenter.js';
 const URGENCY = [
   ['overdue'],
   ['confirm_pickup', 'confirm_return'],
-  ['request', 'pickup', 'return', 'claim'],
+  ['request', 'pickup', 'return', 'claim', 'bill'],
   ['payout_failed', 'payout_account'],
   ['message'],
   ['damage_window', 'review'],
@@ -28,7 +28,7 @@ const openTrips = (ownerId, now) => sql`
       when b.status = 'requested' then case when b.respond_by > ${now} then 'request' end
       when i.id is not null and i.owner_confirmed_at is null then 'confirm_' || i.kind
       when b.due_at < ${now} and ${keepsTrailerOut('b', now)} then 'overdue'
-      when i.id is not null then null
+      when i.id is not null or b.self_service then null
       when b.status = 'accepted' and b.start_date <= local.today then 'pickup'
       when b.status = 'active' and b.end_date <= local.today then 'return'
     end,
@@ -49,6 +49,12 @@ const openTrips = (ownerId, now) => sql`
 const selectDamageWindows = (ownerId, now) => sql`
   select 'damage_window', id, claim_by, title, renter_id, null from bookings
   where owner_id = ${ownerId} and status = 'returned' and claim_by > ${now}`;
+
+const selectLateReturns = (ownerId, now) => sql`
+  select 'bill', b.id, b.claim_by, b.title, b.renter_id, null from bookings b
+  where b.owner_id = ${ownerId} and b.status in ('returned', 'disputed')
+    and b.late_days > 0 and b.claim_by > ${now}
+    and not exists (select from bills where booking_id = b.id)`;
 
 const claimsToAnswer = (ownerId) => sql`
   select 'claim', b.id, c.answer_by, b.title, b.renter_id, null
@@ -100,7 +106,12 @@ export class Attention {
     const now = this.clock.now();
     // Every kind in the first tier outranks the second, which is queried only if the page has room.
     const sourceTiers = [
-      [openTrips(owner.id, now), claimsToAnswer(owner.id), payoutAccount(owner)],
+      [
+        openTrips(owner.id, now),
+        claimsToAnswer(owner.id),
+        selectLateReturns(owner.id, now),
+        payoutAccount(owner),
+      ],
       [unreadThreads(owner.id), selectDamageWindows(owner.id, now), reviewsToWrite(owner.id, now)],
     ];
     const rows = [];

@@ -2,8 +2,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_QUEUE_COUNT } from '@towfolk/domain/staff';
 import { count, eq, isNull, min, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
+import { isBillInReview } from '../../bills/billRows.js';
 import { awaitsDecision } from '../../claims/claimRows.js';
 import { Database } from '../../database/database.js';
+import { bills } from '../../database/schema/bills.js';
 import { claims } from '../../database/schema/claims.js';
 import { paymentOperations } from '../../database/schema/payments.js';
 import { reports } from '../../database/schema/safety.js';
@@ -16,6 +18,7 @@ const QUEUES = {
   ids: { since: idChecks.submittedAt, where: isPendingCheck },
   tickets: { since: tickets.since, where: eq(tickets.status, 'waiting') },
   disputes: { since: claims.createdAt, where: awaitsDecision },
+  bills: { since: bills.escalatedAt, where: isBillInReview },
   reports: { since: reports.createdAt, where: isNull(reports.resolvedAt) },
   payments: {
     since: paymentOperations.createdAt,

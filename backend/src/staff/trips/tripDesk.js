@@ -1,15 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { formatMoney, formatPrice } from '@towfolk/domain/format';
+import { formatMoney } from '@towfolk/domain/format';
 import { INSPECTION_NAMES } from '@towfolk/domain/inspections';
-import { MAX_AGENT_CENTS } from '@towfolk/domain/staff';
 import { BookingTransitions } from '../../bookings/bookingTransitions.js';
 import { Cancellations } from '../../bookings/cancellations.js';
 import { ClaimDecisions } from '../../claims/claimDecisions.js';
 import { ClaimReports } from '../../claims/claimReports.js';
-import { isLead } from '../../config/leads.js';
 import { SETTINGS } from '../../config/parts.js';
-import { conflict, forbidden } from '../../http/refusal.js';
+import { conflict } from '../../http/refusal.js';
 import { InspectionConfirmations } from '../../inspections/inspectionConfirmations.js';
+import { assertWithinAgentLimit } from '../agentLimit.js';
 import { AuditLog } from '../audit/auditLog.js';
 
 /** What an agent can do to a trip. The rules are those of the services that it calls. */
@@ -72,7 +71,7 @@ export class TripDesk {
         const message = `${formatMoney(refundCents)} has already been refunded. Check that more is due.`;
         throw conflict('refund_changed', message, { refundedCents: refundCents });
       }
-      this.#assertWithinLimit(staffEmail, refundCents + amountCents);
+      assertWithinAgentLimit(this.settings, staffEmail, refundCents + amountCents);
       await this.cancellations.refundAsStaff(tx, bookingId, { amountCents, reason });
       return { bookingId, note: `${formatMoney(amountCents)}. ${reason}` };
     });
@@ -94,21 +93,14 @@ export class TripDesk {
 
   decide(staffEmail, bookingId, decision) {
     return this.audit.act(staffEmail, 'dispute_decided', async (tx) => {
-      this.#assertWithinLimit(staffEmail, decision.damageCents);
+      assertWithinAgentLimit(this.settings, staffEmail, decision.damageCents);
       await this.decisions.decide(tx, bookingId, decision);
       if (decision.refundCents) {
         const { refundCents } = await this.transitions.lock(tx, bookingId);
-        this.#assertWithinLimit(staffEmail, refundCents);
+        assertWithinAgentLimit(this.settings, staffEmail, refundCents);
       }
       const amounts = `${formatMoney(decision.damageCents)} to the owner, ${formatMoney(decision.refundCents)} to the renter`;
       return { bookingId, note: `${amounts}. ${decision.reason}` };
     });
-  }
-
-  /** A trip's refunds count together, so that splitting one doesn't pass the limit. */
-  #assertWithinLimit(staffEmail, amountCents) {
-    if (amountCents <= MAX_AGENT_CENTS || isLead(this.settings, staffEmail)) return;
-    const message = `Only a lead can award or refund more than ${formatPrice(MAX_AGENT_CENTS)} on a trip.`;
-    throw forbidden('lead_only', message);
   }
 }

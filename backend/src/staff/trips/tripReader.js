@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, isNotNull } from 'drizzle-orm';
+import { BillReader } from '../../bills/billReader.js';
 import { BookingViews } from '../../bookings/bookingViews.js';
 import { MessageHistory } from '../../chat/messageHistory.js';
 import { awaitsDecision, isClaimOf } from '../../claims/claimRows.js';
@@ -25,9 +26,19 @@ const isItsClaim = isClaimOf(bookings.id);
   Inspections,
   MessageHistory,
   ReviewModeration,
+  BillReader,
 )
 export class TripReader {
-  constructor(database, presenter, trips, claimsPresenter, inspections, history, moderation) {
+  constructor(
+    database,
+    presenter,
+    trips,
+    claimsPresenter,
+    inspections,
+    history,
+    moderation,
+    bills,
+  ) {
     Object.assign(this, {
       db: database.db,
       presenter,
@@ -36,6 +47,7 @@ export class TripReader {
       inspections,
       history,
       moderation,
+      bills,
     });
   }
 
@@ -58,6 +70,7 @@ export class TripReader {
       ...this.presenter.tripWithParties({ booking, renter, owner }),
       inspections: Object.fromEntries(items.map((inspection) => [inspection.kind, inspection])),
       setAsideInspections: setAside,
+      bill: trip.bill && (await this.bills.readForStaff(id)),
       claim: presentedClaim,
       withdrawnClaims: withdrawnClaims.map((row) =>
         this.claimsPresenter.claim(row, booking, 'staff'),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ACCOUNT_REQUESTS } from './accounts.js';
+import { BILL_REQUESTS } from './bills.js';
 import { LISTING_REQUESTS } from './listings.js';
 import { MONEY_REQUESTS } from './money.js';
 import { STAFF_REQUESTS } from './staff.js';
@@ -17,6 +18,7 @@ export const VALID_REQUESTS = {
   ...LISTING_REQUESTS,
   ...TRIP_REQUESTS,
   ...MONEY_REQUESTS,
+  ...BILL_REQUESTS,
   ...STAFF_REQUESTS,
 };
 

@@ -1,11 +1,11 @@
 import { Badge } from '@mantine/core';
 import { IconScale } from '@tabler/icons-react';
 import { ANSWER_HOURS } from '@towfolk/domain/claims';
-import { formatDuration } from '@towfolk/domain/format';
+import { formatDuration, formatMoment } from '@towfolk/domain/format';
 import { inspectionDueIn } from '@towfolk/domain/inspections';
 import { openDispute } from '../../api/trips';
 import { ReasonDialog } from '../form/ReasonDialog';
-import { Panel } from '../ui';
+import { Facts, Panel } from '../ui';
 import { useNow } from '../../stores/clock';
 import { HandoverActions } from './HandoverActions';
 
@@ -25,6 +25,13 @@ const DisputeButton = ({ trip }) => (
   />
 );
 
+const listSelfServiceFacts = ({ accessCodeOpenedAt, autoConfirmAt, timeZone }) => ({
+  'Self-service code': accessCodeOpenedAt
+    ? `Opened ${formatMoment(accessCodeOpenedAt, timeZone)}`
+    : 'Not opened',
+  'The host’s silence confirms': autoConfirmAt && formatMoment(autoConfirmAt, timeZone),
+});
+
 /** The pickup or return that a trip waits for, with the ways to get it moving. */
 export function HandoverPanel({ trip }) {
   const now = useNow();
@@ -40,6 +47,7 @@ export function HandoverPanel({ trip }) {
     );
   return (
     <Panel title={`Awaiting ${kind}`} aside={timing}>
+      {trip.selfService && <Facts facts={listSelfServiceFacts(trip)} />}
       <HandoverActions trip={trip} kind={kind}>
         {trip.actions.includes('escalate') && <DisputeButton trip={trip} />}
       </HandoverActions>

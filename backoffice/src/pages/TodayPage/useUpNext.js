@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { REPORT_REASONS } from '@towfolk/domain/chat';
 import { addHours } from '@towfolk/domain/dates';
 import { describeOperation } from '@towfolk/domain/staff';
+import { billsQuery } from '../../api/bills';
 import { waitingIdsQuery } from '../../api/ids';
 import { failedPaymentsQuery } from '../../api/payments';
 import { reportsQuery } from '../../api/reports';
@@ -21,6 +22,11 @@ const TASKS = {
   tickets: ({ since, subject, person }) => ({ since, title: subject, people: [person] }),
   disputes: ({ claim, title, renter, owner }) =>
     claim.actions.includes('decide') && { since: claim.createdAt, title, people: [renter, owner] },
+  bills: ({ bill, title, renter, owner }) => ({
+    since: bill.escalatedAt,
+    title,
+    people: [renter, owner],
+  }),
   reports: ({ createdAt, reason, person }) => ({
     since: createdAt,
     title: REPORT_REASONS[reason].label,
@@ -48,6 +54,7 @@ export function useUpNext() {
     ids: useInfiniteQuery(waitingIdsQuery),
     tickets: useInfiniteQuery(ticketsQuery({ view: 'waiting' })),
     disputes: useInfiniteQuery(disputesQuery),
+    bills: useInfiniteQuery(billsQuery),
     reports: useInfiniteQuery(reportsQuery()),
     payments: useInfiniteQuery(failedPaymentsQuery),
   });

@@ -21,6 +21,7 @@ function renderChecklistItem({ photos, checklist }, itemId) {
 
 function confirmationOf(inspection, party, timeZone) {
   if (inspection.staffConfirmedFor.includes(party)) return `By support: ${inspection.staffReason}`;
+  if (party === 'owner' && inspection.autoConfirmed) return 'By silence (self-service)';
   const confirmedAt = inspection[`${party}ConfirmedAt`];
   return confirmedAt ? formatMoment(confirmedAt, timeZone) : nothing('Not yet');
 }

@@ -10,8 +10,10 @@ import { Cover } from '../../components/records/trailers';
 import { ConversationPanel } from '../../components/thread/ConversationPanel';
 import { HandoverPanel } from '../../components/trips/HandoverPanel';
 import { formatTripDates, joinDetails } from '../../utils/format';
+import { BillPanel } from './BillPanel';
 import { CancelButton } from './CancelButton';
 import { ClaimPanel } from './ClaimPanel';
+import { DecideBillButton } from './DecideBillButton';
 import { DecideButton } from './DecideButton';
 import { HistoryPanel } from './HistoryPanel';
 import { InspectionPanels } from './InspectionPanels';
@@ -57,10 +59,12 @@ export function TripPage() {
               {trip.actions.includes('reportLoss') && <ReportLossButton trip={trip} />}
               {trip.actions.includes('withdrawDispute') && <WithdrawDisputeButton trip={trip} />}
               {trip.claim?.actions.includes('decide') && <DecideButton trip={trip} />}
+              {trip.bill?.actions.includes('decide') && <DecideBillButton trip={trip} />}
             </Heading>
             <Columns side={<Background trip={trip} />}>
               <TripAlerts trip={trip} />
               <HandoverPanel trip={trip} />
+              {trip.bill && <BillPanel trip={trip} />}
               {trip.claim && <ClaimPanel trip={trip} claim={trip.claim} />}
               {trip.withdrawnClaims.map((claim) => (
                 <ClaimPanel key={claim.id} trip={trip} claim={claim} />

@@ -12,6 +12,7 @@ const CATEGORIES = {
   pickup: { icon: 'log-out', tone: 'brand', nouns: ['pickup'] },
   return: { icon: 'log-in', tone: 'brand', nouns: ['return'] },
   claim: { icon: 'construct', tone: 'bad', nouns: ['claim'] },
+  bill: { icon: 'receipt', tone: 'brand', nouns: ['late return'] },
   payoutFailure: { icon: 'wallet', tone: 'bad', label: 'Payout failed' },
   payoutSetup: { icon: 'wallet', tone: 'brand', label: 'Payout account' },
   message: { icon: 'chatbubble', tone: 'waiting', nouns: ['unread', 'unread'] },
@@ -54,6 +55,12 @@ const DESCRIBERS = {
     title: 'Answer a damage report',
     formatTiming: formatTimeLeft,
     link: `/trips/${id}/claim`,
+  }),
+  bill: ({ id, renterName }) => ({
+    category: CATEGORIES.bill,
+    title: `Bill ${renterName} for late days?`,
+    formatTiming: formatTimeLeft,
+    link: `/trips/${id}/bill`,
   }),
   payout_failed: () => ({
     category: CATEGORIES.payoutFailure,

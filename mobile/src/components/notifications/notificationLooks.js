@@ -10,6 +10,7 @@ export const NOTIFICATION_LOOKS = {
   review: { icon: 'star-outline', tone: 'brand' },
   payment: { icon: 'card-outline', tone: 'waiting' },
   payout: { icon: 'wallet-outline', tone: 'good' },
+  bill: { icon: 'receipt-outline', tone: 'waiting' },
   claim: { icon: 'construct-outline', tone: 'bad' },
   verification: { icon: 'id-card-outline', tone: 'waiting' },
   account: { icon: 'person-outline', tone: 'neutral' },

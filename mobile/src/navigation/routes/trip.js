@@ -1,3 +1,4 @@
+import { BillScreen } from '../../screens/BillScreen';
 import { CheckoutScreen } from '../../screens/CheckoutScreen';
 import { InspectionScreen } from '../../screens/InspectionScreen';
 import { TripScreen } from '../../screens/TripScreen';
@@ -11,6 +12,7 @@ export const tripRoutes = {
     path: 'trips/:bookingId/inspection/:kind',
     needs: 'account',
   },
+  Bill: { screen: BillScreen, path: 'trips/:bookingId/bill', needs: 'account' },
   Checkout: {
     screen: CheckoutScreen,
     path: 'trailers/:listingId/book',

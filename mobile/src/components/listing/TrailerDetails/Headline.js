@@ -20,6 +20,7 @@ export function Headline({ listing }) {
       <Row wrap gap="md">
         <Rating of={listing} />
         {approxCity && <IconLine icon="location-outline">{approxCity}</IconLine>}
+        {listing.selfService && <IconLine icon="key-outline">Self-service pickup</IconLine>}
       </Row>
     </Column>
   );

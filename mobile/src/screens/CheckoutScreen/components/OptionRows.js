@@ -1,5 +1,6 @@
 import { formatCard } from '@towfolk/domain/cards';
 import { describeVehicle } from '@towfolk/domain/towing';
+import { FeeListRow } from '../../../components/bills/FeeListRow';
 import { SwitchRow } from '../../../components/form';
 import { ListRow, RowGroup } from '../../../components/ui';
 import { CoverageRow } from './CoverageRow';
@@ -7,7 +8,7 @@ import { NoteRow } from './NoteRow';
 
 /** Everything that the renter can choose. An option that doesn't apply has no row. */
 export function OptionRows({ checkout }) {
-  const { payment, vehicle } = checkout;
+  const { listing, payment, vehicle } = checkout;
   return (
     <RowGroup>
       <CoverageRow checkout={checkout} />
@@ -21,6 +22,7 @@ export function OptionRows({ checkout }) {
         />
       )}
       <NoteRow checkout={checkout} />
+      {listing.fees?.length > 0 && <FeeListRow fees={listing.fees} />}
       {payment.card && (
         <ListRow
           icon="card-outline"

@@ -4,7 +4,7 @@ import { Field } from '../../../components/form';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { Notice } from '../../../components/ui';
 import { ClaimPage } from './ClaimPage';
-import { SendFooter } from './SendFooter';
+import { SendFooter } from '../../../components/claims/SendFooter';
 
 export function AnswerForm({ booking, form, uploads, hasInput, ...page }) {
   // Input that exists when this mounts was typed into the report form.

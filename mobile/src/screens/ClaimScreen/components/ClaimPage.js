@@ -1,7 +1,7 @@
 import { ClaimStanding } from '../../../components/claims/ClaimStanding';
 import { Screen } from '../../../components/layout';
 import { TripSummary } from '../../../components/trips/TripSummary';
-import { InspectionLink } from './InspectionLink';
+import { InspectionLink } from '../../../components/claims/InspectionLink';
 import { Statement } from './Statement';
 
 /** The whole claim, as both people see it. `children` follow the report. */

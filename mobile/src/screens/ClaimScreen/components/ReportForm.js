@@ -7,8 +7,8 @@ import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { TimeLeft } from '../../../components/trips/TimeLeft';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import { Notice } from '../../../components/ui';
-import { InspectionLink } from './InspectionLink';
-import { SendFooter } from './SendFooter';
+import { InspectionLink } from '../../../components/claims/InspectionLink';
+import { SendFooter } from '../../../components/claims/SendFooter';
 
 function describeCoverage({ coverageTier, role }) {
   const { name, capCents } = COVERAGE_TIERS[coverageTier];

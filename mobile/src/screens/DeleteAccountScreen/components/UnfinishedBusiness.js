@@ -5,7 +5,7 @@ import { IconDisc, ListRow, RowGroup } from '../../../components/ui';
 
 const disc = (name, tone = 'waiting') => <IconDisc name={name} tone={tone} />;
 
-export function UnfinishedBusiness({ trips, tripCount, balances, unpaidPayoutCents }) {
+export function UnfinishedBusiness({ trips, tripCount, bills = [], balances, unpaidPayoutCents }) {
   const navigation = useNavigation();
   return (
     <RowGroup>
@@ -26,6 +26,16 @@ export function UnfinishedBusiness({ trips, tripCount, balances, unpaidPayoutCen
           onPress={() => navigation.popTo('Tabs', { screen: 'Trips' })}
         />
       )}
+      {bills.map(({ bookingId, title, amountCents }) => (
+        <RouteRow
+          key={`bill ${bookingId}`}
+          to="Bill"
+          params={{ bookingId }}
+          leading={disc('receipt')}
+          title={`${formatMoney(amountCents)} bill to settle`}
+          detail={title}
+        />
+      ))}
       {balances.map(({ bookingId, title, amountCents }) => (
         <RouteRow
           key={bookingId}

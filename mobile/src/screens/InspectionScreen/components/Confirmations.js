@@ -3,9 +3,14 @@ import { otherParty } from '@towfolk/domain/trips';
 import { Avatar, Icon, ListRow, RowGroup } from '../../../components/ui';
 import { useViewer } from '../../../stores/session';
 
+function getConfirmationVerb({ staffConfirmedFor, autoConfirmed }, party) {
+  if (staffConfirmedFor.includes(party)) return 'Support confirmed';
+  return autoConfirmed && party === 'owner' ? 'Confirmed automatically' : 'Confirmed';
+}
+
 function Confirmation({ person, name, party, inspection, timeZone }) {
   const confirmedAt = inspection[`${party}ConfirmedAt`];
-  const verb = inspection.staffConfirmedFor.includes(party) ? 'Support confirmed' : 'Confirmed';
+  const verb = getConfirmationVerb(inspection, party);
   return (
     <ListRow
       leading={<Avatar person={person} size={36} />}

@@ -1,5 +1,6 @@
-import { formatCount } from '@towfolk/domain/format';
+import { formatCount, formatMoment } from '@towfolk/domain/format';
 import { checklistFor, photosOf, SIDES } from '@towfolk/domain/inspections';
+import { getAutoConfirmTime } from '@towfolk/domain/selfService';
 import { OutboxCard } from '../../../components/outbox/OutboxCard';
 import { Button, Notice } from '../../../components/ui';
 import { reopenRecording } from '../../../services/inspectionDelivery';
@@ -23,8 +24,16 @@ function describeReview(booking, { photos, checklist }) {
 
 function describeAgreement(
   { role, otherPerson },
-  { kind, photos, staffConfirmedFor, staffReason },
+  { kind, photos, staffConfirmedFor, staffReason, autoConfirmed },
 ) {
+  if (autoConfirmed) {
+    return {
+      tone: 'good',
+      title: 'Confirmed automatically',
+      message:
+        'With self-service, a record that the host doesn’t answer counts as confirmed. It is now locked.',
+    };
+  }
   if (staffConfirmedFor.length === 0) {
     return {
       tone: 'good',
@@ -41,6 +50,13 @@ function describeAgreement(
       : `Support recorded this ${kind}, without photos`,
     message: staffReason,
   };
+}
+
+function describeAutoConfirmation(booking, inspection) {
+  const deadline = formatMoment(getAutoConfirmTime(booking, inspection), booking.timeZone);
+  return booking.role === 'owner'
+    ? `Unless you answer by ${deadline}, this counts as confirmed.`
+    : `You don’t have to wait here. With no answer by ${deadline}, this counts as confirmed.`;
 }
 
 export function InspectionStatus({ booking, handover }) {
@@ -74,6 +90,13 @@ export function InspectionStatus({ booking, handover }) {
     <>
       {notices[stage] && <Notice {...notices[stage]} />}
       {stage === 'toConfirm' && <EarlyNotice booking={booking} />}
+      {booking.autoConfirmAt && inspection.renterConfirmedAt && !isFrozen && (
+        <Notice
+          icon="key"
+          title="This trip is self-service"
+          message={describeAutoConfirmation(booking, inspection)}
+        />
+      )}
       <Confirmations booking={booking} inspection={inspection} />
     </>
   );

@@ -45,6 +45,10 @@ export function Report({ booking, handover, onDone }) {
   const { shownRevision, unseen } = useShownRevision(inspection, booking.role);
   const record = applyUnsent(handover, booking.role);
   const awaitsConfirmation = stage === 'toConfirm' || stage === 'awaitingOther';
+  const canDenyReturn =
+    kind === 'return' &&
+    booking.role === 'owner' &&
+    (awaitsConfirmation || (stage === 'agreed' && booking.actions.includes('denyReturn')));
   const footer =
     stage === 'toConfirm' ? (
       <ConfirmFooter {...{ booking, inspection, unseen }} />
@@ -56,9 +60,7 @@ export function Report({ booking, handover, onDone }) {
     <Screen key={stage} title={INSPECTION_NAMES[kind]} footer={footer}>
       <LeftoverDraft booking={booking} handover={handover} />
       <InspectionStatus booking={booking} handover={handover} />
-      {awaitsConfirmation && kind === 'return' && booking.role === 'owner' && (
-        <NotReturnedButton booking={booking} inspection={inspection} />
-      )}
+      {canDenyReturn && <NotReturnedButton booking={booking} inspection={inspection} />}
       {stage === 'toConfirm' && <LatestChange booking={booking} inspection={inspection} />}
       {joinNotes(record) !== '' && (
         <Section title="Notes">

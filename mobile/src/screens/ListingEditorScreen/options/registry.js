@@ -1,2 +1,4 @@
 // One export per option; its name is the route's `step` param. See ./index.js for an option's shape.
+export { fees } from './fees';
 export { longRates } from './longRates';
+export { selfService } from './selfService';

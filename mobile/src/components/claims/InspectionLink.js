@@ -1,5 +1,5 @@
-import { RouteRow } from '../../../components/account/RouteRow';
-import { RowGroup } from '../../../components/ui';
+import { RouteRow } from '../account/RouteRow';
+import { RowGroup } from '../ui';
 
 /** A trailer that never came back has only a pickup inspection. */
 export function InspectionLink({ booking }) {

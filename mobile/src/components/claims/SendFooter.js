@@ -1,5 +1,5 @@
 import { formatCount } from '@towfolk/domain/format';
-import { SubmitFooter } from '../../../components/form';
+import { SubmitFooter } from '../form';
 
 export function SendFooter({ form, uploads: { waitingCount }, ...footerProps }) {
   return (

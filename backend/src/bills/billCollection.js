@@ -1,0 +1,79 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { findReviewCause, getBillStatus } from '@towfolk/domain/bills';
+import { and, eq, isNull } from 'drizzle-orm';
+import { Balances } from '../balances/balances.js';
+import { BookingTransitions } from '../bookings/bookingTransitions.js';
+import { Deadlines } from '../clock/deadlines.js';
+import { CLOCK } from '../config/parts.js';
+import { bills } from '../database/schema/bills.js';
+import { forbidden, notFound } from '../http/refusal.js';
+import { Charges } from '../payments/charges.js';
+import { BillNotices } from './billNotices.js';
+import { findBill, updateBill } from './billRows.js';
+
+/** A booking has one bill, so the booking is the payment's subject. */
+export const buildBillPayment = (bookingId, userId) => ({
+  purpose: 'bill',
+  bookingId,
+  subjectId: bookingId,
+  userId,
+});
+
+/** Collects a bill without the renter: from the trip's card or, failing that, as a balance. */
+@Injectable()
+@Dependencies(BookingTransitions, Charges, Balances, BillNotices, Deadlines, CLOCK)
+export class BillCollection {
+  constructor(transitions, charges, balances, notices, deadlines, clock) {
+    Object.assign(this, { transitions, charges, balances, notices, clock });
+    deadlines.register('unanswered bills', {
+      table: bills,
+      where: and(eq(bills.status, 'sent'), isNull(bills.chargeId)),
+      dueAt: bills.respondBy,
+      settle: (tx, { bookingId }) => this.lockBill(tx, bookingId),
+    });
+  }
+
+  /** Returns `{ booking, bill }`. A deadline that has passed is applied, whatever the timer does. */
+  async lockBill(tx, bookingId) {
+    return this.#loadCurrentBill(tx, await this.transitions.lock(tx, bookingId));
+  }
+
+  async lockBillAsRenter(tx, bookingId, userId) {
+    const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
+    if (role !== 'renter') throw forbidden('wrong_party', 'Only the renter can answer a bill.');
+    return this.#loadCurrentBill(tx, booking);
+  }
+
+  async chargeTripCard(tx, booking, bill) {
+    const { id, renterId, paymentMethodId } = booking;
+    if (!paymentMethodId) return this.convertToBalance(tx, booking, bill);
+    await this.charges.enqueueHold(tx, buildBillPayment(id, renterId), {
+      paymentMethodId,
+      amountCents: bill.totalCents,
+      context: { isAutomatic: true },
+    });
+    this.notices.refreshScreens(tx, booking);
+    return updateBill(tx, bill, { status: 'charging' });
+  }
+
+  async convertToBalance(tx, booking, bill) {
+    const entry = { source: 'bill', sourceId: bill.id, lineItems: bill.lineItems };
+    await this.balances.openBalance(tx, booking, entry);
+    await this.notices.announce(tx, booking, bill, 'unpaid');
+    return updateBill(tx, bill, { status: 'balance' });
+  }
+
+  async #loadCurrentBill(tx, booking) {
+    const bill = await findBill(tx, booking.id);
+    if (!bill) throw notFound('bill');
+    const isUnanswered = getBillStatus(bill) === 'sent' && this.clock.now() >= bill.respondBy;
+    return { booking, bill: isUnanswered ? await this.#settleUnanswered(tx, booking, bill) : bill };
+  }
+
+  async #settleUnanswered(tx, booking, bill) {
+    const reviewCause = findReviewCause(bill, booking);
+    if (!reviewCause) return this.chargeTripCard(tx, booking, bill);
+    await this.notices.announce(tx, booking, bill, 'escalated');
+    return updateBill(tx, bill, { status: 'in_review', reviewCause, escalatedAt: bill.respondBy });
+  }
+}

@@ -1,0 +1,58 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { formatMoment } from '@towfolk/domain/format';
+import { getAccessOpensAt, getAccessState } from '@towfolk/domain/selfService';
+import { and, eq } from 'drizzle-orm';
+import { followsUnreturnedTrip } from '../availability/trailerOut.js';
+import { BookingTransitions } from '../bookings/bookingTransitions.js';
+import { TripNews } from '../bookings/tripNews.js';
+import { TripThreads } from '../chat/tripThreads.js';
+import { CLOCK } from '../config/parts.js';
+import { Database } from '../database/database.js';
+import { bookings } from '../database/schema/bookings.js';
+import { conflict, forbidden } from '../http/refusal.js';
+
+const buildOpenedNotice = ({ names, trip }) => ({
+  kind: 'inspection',
+  owner: [`${names.renter} opened the access code`, `${trip}. Their pickup photos come next.`],
+});
+
+function assertAccessible(booking, state) {
+  if (!state) throw conflict('no_access_code', 'This trip has no access code now.');
+  if (state === 'scheduled') {
+    const opensAt = formatMoment(getAccessOpensAt(booking), booking.timeZone);
+    throw conflict('access_code_not_open', `The access code opens ${opensAt}.`);
+  }
+  if (state === 'trailer_out') {
+    const message = 'The trailer isn’t back from its last trip. The code opens once it is.';
+    throw conflict('trailer_out', message);
+  }
+}
+
+@Injectable()
+@Dependencies(Database, BookingTransitions, TripThreads, TripNews, CLOCK)
+export class AccessCodes {
+  constructor(database, transitions, threads, news, clock) {
+    Object.assign(this, { database, transitions, threads, news, clock });
+  }
+
+  /** Returns the current code. The first opening ends cancelling for both parties. */
+  openAccessCode(bookingId, userId) {
+    return this.database.transaction(async (tx) => {
+      const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
+      if (role !== 'renter') throw forbidden('wrong_party', 'Only the renter can open the code.');
+      const now = this.clock.now();
+      const outCount = await tx.$count(
+        bookings,
+        and(eq(bookings.id, bookingId), followsUnreturnedTrip),
+      );
+      const state = getAccessState(booking, { isEarlierTripOut: outCount > 0 }, now);
+      assertAccessible(booking, state);
+      if (state === 'available') {
+        await this.transitions.update(tx, booking, { accessCodeOpenedAt: now });
+        await this.threads.record(tx, booking, 'Access code opened');
+        if (booking.status === 'accepted') await this.news.tell(tx, booking, buildOpenedNotice);
+      }
+      return { accessCode: booking.accessCode };
+    });
+  }
+}

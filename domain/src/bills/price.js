@@ -1,0 +1,40 @@
+import {
+  addTaxLine,
+  createLineItem,
+  priceTrip,
+  sumAmounts,
+  sumForPayee,
+} from '../pricing/index.js';
+
+/** A late day costs the day price, whatever a week costs, and only what is charged by the day. */
+function createLateDayLines(priceTerms, lateDays) {
+  const { lineItems } = priceTrip({
+    ...priceTerms,
+    ...{ weekPriceCents: null, monthPriceCents: null, selectedDelivery: null, taxRate: null },
+    selectedExtras: priceTerms.selectedExtras.filter(({ per }) => per === 'day'),
+    days: lateDays,
+  });
+  return lineItems.map((line) =>
+    line.code === 'rent' ? { ...line, label: `Late return, ${line.label}` } : line,
+  );
+}
+
+/** Prices `lateDays` and `fees` (`[{ name, priceCents }]`) at a booking's frozen `priceTerms`. */
+export function priceBill(priceTerms, { lateDays, fees }) {
+  const untaxedLines = [
+    ...createLateDayLines(priceTerms, lateDays),
+    ...fees.map(({ name, priceCents }) => createLineItem('fee', name, priceCents)),
+  ];
+  const lineItems = addTaxLine(untaxedLines, priceTerms.taxRate);
+  return {
+    lineItems,
+    totalCents: sumAmounts(lineItems),
+    payoutCents: sumForPayee(lineItems, 'owner'),
+  };
+}
+
+/** The late days and fees of `bill` that an agent's decision upholds. */
+export const selectUpheldItems = (bill, { lateDays, feeIds }) => ({
+  lateDays,
+  fees: bill.fees.filter(({ id }) => feeIds.includes(id)),
+});

@@ -1,0 +1,3 @@
+import { asViewer } from './client';
+
+export const openAccessCode = (bookingId) => asViewer.post(`/bookings/${bookingId}/access-code`);

@@ -1,0 +1,91 @@
+import { BILL_STATUSES, describeBill } from '@towfolk/domain/bills';
+import { formatCount, formatMoment, formatMoney } from '@towfolk/domain/format';
+import { InspectionLink } from '../../../components/claims/InspectionLink';
+import { Screen } from '../../../components/layout';
+import { BalanceButton } from '../../../components/payments/BalanceButton';
+import { EvidencePhotos } from '../../../components/photos/EvidencePhotos';
+import { Quote } from '../../../components/trips/Quote';
+import { TimeLeft } from '../../../components/trips/TimeLeft';
+import { TripSummary } from '../../../components/trips/TripSummary';
+import { Badge, Card, Column, Notice, Section, Text } from '../../../components/ui';
+import { BillAnswer } from './BillAnswer';
+import { BillTotal } from './BillTotal';
+import { ReturnTimes } from './ReturnTimes';
+
+function Headline({ booking, bill }) {
+  const { title, message } = describeBill(booking, bill);
+  return (
+    <Column gap="sm" align="flex-start">
+      {bill.status === 'sent' ? (
+        <TimeLeft until={bill.respondBy} />
+      ) : (
+        <Badge {...BILL_STATUSES[bill.status]} />
+      )}
+      <Text variant="title" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
+    </Column>
+  );
+}
+
+function ReductionNotice({ booking }) {
+  const balance = booking.balances.find(({ source }) => source === 'bill');
+  const reductionCents = balance ? balance.loweredCents + balance.waivedCents : 0;
+  if (!reductionCents) return null;
+  return <Notice message={`${formatMoney(reductionCents)} was later taken off this total.`} />;
+}
+
+function renderFooter(booking, bill) {
+  if (bill.actions.includes('pay')) return <BillAnswer booking={booking} bill={bill} />;
+  if (bill.status !== 'balance' || !booking.actions.includes('payBalance')) return null;
+  return (
+    <BalanceButton
+      bookingId={booking.id}
+      amountCents={booking.balanceDueCents}
+      tripPayment={booking.payment}
+    />
+  );
+}
+
+/** A sent bill, as both people see it. */
+export function BillPage({ booking, bill }) {
+  const { role, timeZone, otherPerson } = booking;
+  const { dispute, decision } = bill;
+  return (
+    <Screen title="Bill" footer={renderFooter(booking, bill)}>
+      <TripSummary booking={booking} />
+      <Headline booking={booking} bill={bill} />
+      {decision && (
+        <Quote
+          label={`Support’s decision on the ${formatMoney(bill.billedCents)} billed`}
+          text={decision.reason}
+        />
+      )}
+      <BillTotal price={bill} role={role} />
+      <ReductionNotice booking={booking} />
+      {bill.lateDays > 0 && (
+        <Section title={`${formatCount(bill.lateDays, 'late day')} billed`}>
+          <Card>
+            <ReturnTimes bill={bill} timeZone={timeZone} />
+          </Card>
+        </Section>
+      )}
+      {bill.fees.map(({ id, name, priceCents, photos }) => (
+        <Section key={id} title={name} hint={`${formatMoney(priceCents)}, as listed at checkout`}>
+          <EvidencePhotos photos={photos} subject={name} />
+        </Section>
+      ))}
+      {dispute && (
+        <Section
+          title={role === 'renter' ? 'Your dispute' : `${otherPerson.name}’s dispute`}
+          hint={formatMoment(dispute.at, timeZone)}
+        >
+          {dispute.reason ? <Text selectable>{dispute.reason}</Text> : null}
+          <EvidencePhotos photos={dispute.photos} subject="the dispute" />
+        </Section>
+      )}
+      <InspectionLink booking={booking} />
+    </Screen>
+  );
+}
