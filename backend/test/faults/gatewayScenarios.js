@@ -1,3 +1,4 @@
+import { CLEANING_FEE, getBillPath } from '../support/bills.js';
 import {
   acceptedTrip,
   requestBody,
@@ -6,7 +7,7 @@ import {
   TEST_BANK_ACCOUNTS,
   TEST_CARDS,
 } from '../support/trips.js';
-import { createDisputedTrip, sendClaimDecision } from './tripFixtures.js';
+import { createDisputedTrip, createTripWithFeeBill, sendClaimDecision } from './tripFixtures.js';
 
 const TRIP_CHARGE = ['authorize 20700', 'capture 20700'];
 const PAID_BALANCE = ['authorize 13200', 'capture 13200', 'authorize 30000', 'capture 30000'];
@@ -17,6 +18,28 @@ async function prepareBalancePayment(cluster, agent) {
   const path = `/bookings/${booking.id}/claim/pay`;
   return { booking, sendRequest: () => renter.post(path, { card: TEST_CARDS.good }) };
 }
+
+async function prepareBillPayment(cluster) {
+  const trip = await createTripWithFeeBill(cluster);
+  return { booking: trip.booking, sendRequest: () => trip.renter.post(`${getBillPath(trip)}/pay`) };
+}
+
+/** An agent's decision charges the trip's card without the renter. */
+async function prepareBillDecision(cluster, agent) {
+  const trip = await createTripWithFeeBill(cluster);
+  const { renter, booking } = trip;
+  await renter.post(`${getBillPath(trip)}/dispute`, { reason: 'It was clean.' }).expect(200);
+  const decision = { lateDays: 0, feeIds: [CLEANING_FEE.id], reason: 'The photo shows mud.' };
+  return { booking, sendRequest: () => agent.post(`/staff/bills/${booking.id}/decide`, decision) };
+}
+
+const listBillScenarios = (subject, prepare) =>
+  Object.entries({ authorize: 'authorization', capture: 'capture' }).map(([method, noun]) => ({
+    name: `${subject} ${noun}`,
+    method,
+    expectedLedger: [...TRIP_CHARGE, 'authorize 5000', 'capture 5000'],
+    prepare,
+  }));
 
 async function prepareCardReplacement(cluster) {
   const { renter, owner, booking } = await requestedTrip(cluster, {
@@ -104,6 +127,8 @@ export const GATEWAY_SCENARIOS = [
       return { booking, sendRequest: () => owner.put('/payout-account', TEST_BANK_ACCOUNTS.good) };
     },
   },
+  ...listBillScenarios('a bill', prepareBillPayment),
+  ...listBillScenarios('an automatic bill', prepareBillDecision),
   {
     name: 'a balance authorization',
     method: 'authorize',

@@ -1,3 +1,9 @@
+import {
+  buildBilledFee,
+  CLEANING_FEE,
+  createTripOnListing,
+  getBillPath,
+} from '../support/bills.js';
 import { handOver } from '../support/inspections.js';
 import { acceptedTrip, requestedTrip } from '../support/trips.js';
 
@@ -26,6 +32,17 @@ export async function fileClaim({ owner, renter, booking }) {
 export async function createDisputedTrip(cluster, options) {
   const trip = await createReturnedTrip(cluster, options);
   await fileClaim(trip);
+  return trip;
+}
+
+/** A returned trip whose owner has billed a $50 fee. */
+export async function createTripWithFeeBill(cluster) {
+  const trip = await createTripOnListing(cluster, { fees: [CLEANING_FEE] });
+  await handOver(trip, 'pickup');
+  await handOver(trip, 'return');
+  await trip.owner
+    .post(getBillPath(trip), { fees: [await buildBilledFee(trip, CLEANING_FEE)] })
+    .expect(201);
   return trip;
 }
 

@@ -1,3 +1,4 @@
+import { confirmBySilence } from './actions/handovers.js';
 import { ACTIONS } from './actions/index.js';
 import { checkInvariants } from './invariants/index.js';
 import { readLedgers } from './invariants/money.js';
@@ -56,6 +57,9 @@ async function playMove(world, move) {
   const expectedStatus = action.getFailureStatus?.(target);
   assertStatus(move, reply, expectedStatus ? reply.status === expectedStatus : reply.ok);
   await action.update(target, world, reply.body);
+  // A withdrawn denial or dispute can make a confirmation by silence due at once.
+  if (target.trip && confirmBySilence(target.trip, world.now, world.now))
+    await world.api.advanceHours(0);
   await world.api.waitForJobs();
   await readLedgers(world);
 

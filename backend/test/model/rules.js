@@ -27,12 +27,15 @@ export function declineRequests(trips) {
   for (const request of listRequests(trips)) request.status = 'declined';
 }
 
-export function isOverdue(trip, { now }) {
-  const isTaken =
-    trip.status === 'active' ||
-    (trip.status === 'accepted' && trip.pickupWitnesses.has('renter') && !trip.isPickupDenied);
-  return isTaken && !trip.inspections.return && now >= addHours(trip.dueAt, 1);
-}
+export const hasBegunPickup = (trip) =>
+  trip.pickupWitnesses.has('renter') || Boolean(trip.isCodeOpened);
+
+export const isTaken = (trip) =>
+  trip.status === 'active' ||
+  (trip.status === 'accepted' && trip.pickupWitnesses.has('renter') && !trip.isPickupDenied);
+
+export const isOverdue = (trip, { now }) =>
+  isTaken(trip) && !trip.inspections.return && now >= addHours(trip.dueAt, 1);
 
 export const listOutTrips = (world, listing) =>
   listTripsOn(world, listing).filter(

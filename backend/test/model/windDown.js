@@ -9,6 +9,7 @@ const ACTION_NAMES = [
   'agent confirms a handover',
   'agent records a handover',
   'agent decides',
+  'agent decides the bill',
   'pay the balance',
   'reinstate',
   'delete the account',

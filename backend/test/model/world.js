@@ -3,6 +3,7 @@ import { dayIn } from '@towfolk/domain/dates';
 import { allPages } from '../support/chat.js';
 import { publishListing } from '../support/listings.js';
 import { addPayoutAccount } from '../support/trips.js';
+import { LISTED_FEES } from './actions/bills.js';
 
 const NAMES = ['Ann Archer', 'Bob Baker', 'Cy Carter'];
 const TIME_ZONE = 'America/Chicago';
@@ -32,10 +33,15 @@ export async function addListing(world, owner) {
   if (!world.listings.some((listing) => listing.owner === owner)) {
     await addPayoutAccount(owner.client);
   }
-  const published = await publishListing(owner.client, { pickupNotes: 'Gate code mango' });
-  const { id, status, dayPriceCents, address, pickupNotes } = published;
+  const published = await publishListing(owner.client, {
+    pickupNotes: 'Gate code mango',
+    accessCode: 'Lockbox quince',
+    selfService: world.listings.length % 2 === 0,
+    fees: LISTED_FEES,
+  });
+  const { id, status, dayPriceCents, address, pickupNotes, selfService, accessCode } = published;
   world.listings.push({
-    ...{ id, status, dayPriceCents, address, pickupNotes, owner },
+    ...{ id, status, dayPriceCents, address, pickupNotes, selfService, accessCode, owner },
     label: `listing${world.listings.length}`,
     blockedDays: new Set(),
   });

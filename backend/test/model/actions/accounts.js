@@ -1,5 +1,6 @@
 import { declineRequests, isOpen, listRequests, listTripsOf } from '../rules.js';
 import { signUp, verifyId } from '../world.js';
+import { isBillOpen } from './bills.js';
 import { REASON } from './targets.js';
 
 const listPeople = ({ people }) => people.map((person) => ({ person }));
@@ -13,6 +14,7 @@ const hasUnfinishedBusiness = (world, person) =>
   listTripsOf(world, person).some(
     (trip) =>
       isOpen(trip) ||
+      isBillOpen(trip) ||
       (trip.renter === person && trip.balanceCents > 0) ||
       (trip.owner === person && (trip.ownerShareCents > 0 || trip.paidOutCents < trip.earnedCents)),
   );

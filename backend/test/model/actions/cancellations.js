@@ -1,11 +1,11 @@
-import { cancelTrip, priceCancellation, ROLES } from '../rules.js';
+import { cancelTrip, hasBegunPickup, priceCancellation, ROLES } from '../rules.js';
 import { listParties, listStaffTargets, postAsParty, postAsStaff } from './targets.js';
 
 const GOODWILL_CENTS = 15_00;
 
 function canCancel({ trip, role }, { now }) {
   if (trip.status === 'requested') return role === 'renter';
-  if (trip.status !== 'accepted' || trip.pickupWitnesses.has('renter')) return false;
+  if (trip.status !== 'accepted' || hasBegunPickup(trip)) return false;
   const mayHaveLeft = now >= (trip.pickupWitnesses.has('owner') ? trip.startsAt : trip.dueAt);
   return role === 'owner' || !mayHaveLeft;
 }

@@ -1,9 +1,11 @@
 import { addHours, MINUTE_MS } from '@towfolk/domain/dates';
 import { completeTrip, isOpen, listRequests } from '../rules.js';
+import { isBillOpen, settleUnansweredBill } from './bills.js';
+import { confirmBySilence, listSilenceDeadlines } from './handovers.js';
 
 const NEAREST_DEADLINE_COUNT = 5;
 
-const listDeadlines = ({ respondBy, startsAt, dueAt, claimBy, claim }) => [
+const listDeadlines = ({ respondBy, startsAt, dueAt, claimBy, claim, bill }) => [
   respondBy,
   addHours(startsAt, -48),
   startsAt,
@@ -12,6 +14,7 @@ const listDeadlines = ({ respondBy, startsAt, dueAt, claimBy, claim }) => [
   addHours(dueAt, 24),
   claimBy,
   claim?.answerBy,
+  bill?.respondBy,
 ];
 
 const CLOCK_MOVE = {
@@ -24,6 +27,8 @@ const CLOCK_MOVE = {
   update({ instant }, { trips }) {
     for (const trip of trips) {
       if (trip.status === 'requested' && instant >= trip.respondBy) trip.status = 'expired';
+      confirmBySilence(trip, instant);
+      settleUnansweredBill(trip, instant);
       if (trip.status === 'returned' && instant >= trip.claimBy) completeTrip(trip, trip.claimBy);
     }
   },
@@ -38,8 +43,11 @@ export const CLOCK_ACTIONS = [
     // Each deadline's own instant, and the minute before it.
     listTargets: ({ trips, now }) =>
       trips
-        .filter(isOpen)
-        .flatMap(listDeadlines)
+        .filter((trip) => isOpen(trip) || isBillOpen(trip))
+        .flatMap((trip) => [
+          ...listDeadlines(trip),
+          ...listSilenceDeadlines(trip).map(({ at }) => at),
+        ])
         .filter((deadline) => deadline > now)
         .sort((a, b) => a - b)
         .slice(0, NEAREST_DEADLINE_COUNT)

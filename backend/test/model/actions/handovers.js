@@ -1,5 +1,6 @@
 import { addHours } from '@towfolk/domain/dates';
-import { ROLES } from '../rules.js';
+import { isTaken, ROLES } from '../rules.js';
+import { readBody } from '../world.js';
 import { listParties, listStaffTargets, postAsStaff } from './targets.js';
 
 const KINDS = ['pickup', 'return'];
@@ -32,8 +33,35 @@ function advanceTrip(trip, { now }) {
 }
 
 function confirmForBoth({ trip, kind }, world) {
-  trip.inspections[kind] = { ...trip.inspections[kind], confirmers: new Set(ROLES) };
+  const isConfirmedForOwner = !trip.inspections[kind].confirmers.has('owner');
+  Object.assign(trip.inspections[kind], { isConfirmedForOwner, confirmers: new Set(ROLES) });
   advanceTrip(trip, world);
+}
+
+/** When a self-service owner's silence confirms each of the renter's records, earliest first. */
+export function listSilenceDeadlines(trip) {
+  if (!trip.listing.selfService || !isTaken(trip)) return [];
+  return Object.entries(trip.inspections)
+    .filter(([, { confirmers }]) => !confirmers.has('owner'))
+    .map(([kind, { revisedAt }]) => {
+      const dueAt = kind === 'pickup' ? trip.startsAt : trip.dueAt;
+      return { kind, at: addHours(Math.max(revisedAt, dueAt), 12) };
+    })
+    .sort((first, second) => first.at - second.at);
+}
+
+/** Applies the confirmations that are due by `now`, none dated before `notBefore`. Returns their count. */
+export function confirmBySilence(trip, now, notBefore = 0) {
+  const due = listSilenceDeadlines(trip).filter(({ at }) => at <= now);
+  for (const { kind, at } of due) confirmForBoth({ trip, kind }, { now: Math.max(at, notBefore) });
+  return due.length;
+}
+
+function canDenyReturn({ trip, role }) {
+  const inspection = trip.inspections.return;
+  if (role !== 'owner') return false;
+  if (!isAgreed(inspection)) return isRecordable({ trip, kind: 'return' });
+  return inspection.isConfirmedForOwner && ['accepted', 'returned'].includes(trip.status);
 }
 
 export const HANDOVER_ACTIONS = [
@@ -57,7 +85,14 @@ export const HANDOVER_ACTIONS = [
     },
     update({ trip, role, kind }, world, { id, revision }) {
       trip[role].unusedPhotoIds = null;
-      trip.inspections[kind] = { id, revision, confirmers: new Set([role]) };
+      const { receivedAt = world.now } = trip.inspections[kind] ?? {};
+      trip.inspections[kind] = {
+        id,
+        revision,
+        receivedAt,
+        revisedAt: world.now,
+        confirmers: new Set([role]),
+      };
       addWitness(trip, role);
     },
   },
@@ -83,14 +118,13 @@ export const HANDOVER_ACTIONS = [
     name: 'say it isn’t back',
     weight: 18,
     listTargets: (world) => listParties(world).filter(({ trip }) => trip.inspections.return?.id),
-    isAllowed: ({ trip, role }) =>
-      role === 'owner' &&
-      isRecordable({ trip, kind: 'return' }) &&
-      !isAgreed(trip.inspections.return),
+    isAllowed: canDenyReturn,
+    getOffer: ({ trip }) => trip.status === 'returned' && 'denyReturn',
     send: ({ trip, role }) =>
       trip[role].client.post(`/inspections/${trip.inspections.return.id}/not-returned`),
     update({ trip }) {
       delete trip.inspections.return;
+      if (trip.status === 'returned') Object.assign(trip, { status: 'active', claimBy: undefined });
     },
   },
   {
@@ -110,6 +144,10 @@ export const HANDOVER_ACTIONS = [
     listTargets: (world) => expandByKind(listStaffTargets(world)),
     isAllowed: ({ trip, kind }) => !trip.inspections[kind] && isAwaited({ trip, kind }),
     send: ({ trip, kind }, world) => postAsStaff({ trip }, world, 'record', { kind }),
-    update: confirmForBoth,
+    async update({ trip, kind }, world) {
+      const { inspections } = await readBody(world.staff, `/staff/bookings/${trip.id}`);
+      trip.inspections[kind] = { id: inspections[kind].id, confirmers: new Set() };
+      confirmForBoth({ trip, kind }, world);
+    },
   },
 ];

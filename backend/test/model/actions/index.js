@@ -1,5 +1,6 @@
 import { ACCOUNT_ACTIONS } from './accounts.js';
 import { BALANCE_ACTIONS } from './balances.js';
+import { BILL_ACTIONS } from './bills.js';
 import { CANCELLATION_ACTIONS } from './cancellations.js';
 import { CLAIM_ACTIONS } from './claims.js';
 import { CLOCK_ACTIONS } from './clock.js';
@@ -8,6 +9,7 @@ import { LISTING_ACTIONS } from './listings.js';
 import { LOSS_ACTIONS } from './losses.js';
 import { REQUEST_ACTIONS } from './requests.js';
 import { REVIEW_ACTIONS } from './reviews.js';
+import { SELF_SERVICE_ACTIONS } from './selfService.js';
 
 /**
  * Everything that anyone can do. An action has:
@@ -24,6 +26,8 @@ export const ACTIONS = [
   ...REQUEST_ACTIONS,
   ...CANCELLATION_ACTIONS,
   ...HANDOVER_ACTIONS,
+  ...SELF_SERVICE_ACTIONS,
+  ...BILL_ACTIONS,
   ...LOSS_ACTIONS,
   ...CLAIM_ACTIONS,
   ...BALANCE_ACTIONS,

@@ -48,6 +48,7 @@ function addTrip({ renter, listing, stay, coverageTier, card }, world, booking) 
     respondBy: new Date(booking.respondBy),
     startsAt: new Date(booking.startsAt),
     dueAt: new Date(booking.dueAt),
+    dayPriceCents: listing.dayPriceCents,
     totalCents: booking.totalCents,
     subtotalCents: listing.dayPriceCents * listOccupiedDays(stay).length,
     ...{ chargedCents: 0, refundedCents: 0, earnedCents: 0, paidOutCents: 0, balanceCents: 0 },

@@ -1,5 +1,6 @@
 import { addHours } from '@towfolk/domain/dates';
-import { isOpen, isOverdue, listOutTrips } from '../rules.js';
+import { canBill } from '../actions/bills.js';
+import { hasBegunPickup, isOpen, isOverdue, listOutTrips } from '../rules.js';
 
 const FORWARD_OFFERS = ['cancel', 'pickup', 'return', 'resolve'];
 
@@ -24,8 +25,7 @@ function checkWayForward({ now }, { status, actions, claimBy, claim }) {
  * stays only if the renter was notified, so the model takes that from the reply.
  */
 function checkWaiver(world, trip, view) {
-  const isWaiting =
-    !trip.pickupWitnesses.has('renter') && world.now >= addHours(trip.startsAt, -24);
+  const isWaiting = !hasBegunPickup(trip) && world.now >= addHours(trip.startsAt, -24);
   const isOut = listOutTrips(world, trip.listing).some(({ startsAt }) => startsAt < trip.startsAt);
   const isInDoubt = Boolean(trip.listing.isTakenDown) || (isWaiting && isOut);
   expect({ hasAlert: Boolean(view.trailerAlert) }).toEqual({ hasAlert: isInDoubt });
@@ -37,6 +37,10 @@ export function checkLifecycle(world, trip, views, moves) {
   for (const [role, view] of Object.entries(views)) {
     expect(view).toMatchObject({ status: trip.status, overdue: isOverdue(trip, world) });
     expect(view.history.at(-1)).toMatchObject({ status: trip.status });
+    expect(view).toMatchObject({
+      canBill: canBill({ trip, role }, world),
+      bill: trip.bill ? { status: trip.bill.status } : null,
+    });
     checkOffers(trip, role, view, moves);
   }
   if (isOpen(trip)) checkWayForward(world, views.staff);

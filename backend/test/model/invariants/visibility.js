@@ -20,6 +20,8 @@ export function checkPartyViews(world, trip, views) {
       otherPerson: { phone: isBooked(trip) && !other.isDeleted ? expect.any(String) : null },
     });
   }
+  if (!trip.isCodeOpened || trip.claimBy)
+    expect(JSON.stringify(views)).not.toContain(trip.listing.accessCode);
   if (!views.owner) return;
   expect(views.owner.payment).not.toHaveProperty('cardLast4');
   if (!hasEverBooked(world, trip)) expect(JSON.stringify(views.owner)).not.toContain(PHONE_IN_NOTE);
@@ -28,6 +30,7 @@ export function checkPartyViews(world, trip, views) {
 async function checkStranger(world, { id, conversationId, renter, owner }) {
   const path = world.pick([
     `/bookings/${id}`,
+    `/bookings/${id}/bill`,
     `/bookings/${id}/claim`,
     `/bookings/${id}/reviews`,
     `/inspections?bookingId=${id}`,
@@ -43,6 +46,7 @@ async function checkPublicListing({ api }, { listing }) {
   const { text } = await api.guest.get(`/listings/${listing.id}`);
   expect(text).not.toContain(listing.address);
   expect(text).not.toContain(listing.pickupNotes);
+  expect(text).not.toContain(listing.accessCode);
 }
 
 async function checkConversation(world, trip) {
