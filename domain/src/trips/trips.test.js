@@ -30,9 +30,11 @@ describe('the transition table', () => {
     'accepted renter pickup active',
     'accepted owner pickup active',
     'accepted staff pickup active',
+    'accepted system pickup active',
     'active renter return returned',
     'active owner return returned',
     'active staff return returned',
+    'active system return returned',
     'active staff reportLoss disputed',
     'disputed staff resolve completed',
   ];
@@ -53,6 +55,7 @@ describe('the transition table', () => {
       new Set([
         ...ALWAYS,
         'requested owner accept accepted',
+        'requested system accept accepted',
         'requested owner decline declined',
         'requested system decline declined',
         'requested renter cancel cancelled',
