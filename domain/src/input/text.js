@@ -7,7 +7,8 @@ const CONTROL_CHARACTERS = /(?![\0\t\n])\p{Cc}/gu;
 const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
-const FULL_WIDTH_RUNS = /[\uff01-\uff5e][ \uff01-\uff5e]*/g;
+const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
 /** Trims `text`, converts its line breaks to `\n`, and removes invisible and control characters. */
@@ -19,6 +20,8 @@ export function sanitizeText(text) {
   return VISIBLE_CHARACTER.test(sanitized) ? sanitized.trim() : '';
 }
 
+const toAscii = (fullWidth) => String.fromCharCode(fullWidth.charCodeAt(0) - FULL_WIDTH_OFFSET);
+
 export const normalizeDashes = (text) => text.replace(DASHES, '-');
 
 /**
@@ -27,7 +30,7 @@ export const normalizeDashes = (text) => text.replace(DASHES, '-');
  */
 export const normalizeNumericText = (text) =>
   normalizeDashes(sanitizeText(text))
-    .replace(FULL_WIDTH_RUNS, (run) => run.normalize('NFKC'))
+    .replace(FULL_WIDTH_CHARACTERS, toAscii)
     .replace(/[‘’′´`]/g, "'")
     .replace(/[“”″]/g, '"')
     .replace(/\s+/g, ' ');
