@@ -89,6 +89,8 @@ const ACCESS_TABLE = [
   [401, 404, 200, 401, 'GET /listings/{id}/schedule'],
   [401, 404, 200, 401, 'POST /listings/{id}/blocked-dates'],
 
+  [401, 200, 200, 401, 'GET /host/listing-defaults'],
+  [401, 204, 204, 401, 'PUT /host/handover-hours'],
   [401, 200, 200, 401, 'GET /host/summary'],
   [401, 200, 200, 401, 'GET /host/attention'],
   [401, 200, 200, 401, 'GET /host/listings'],

@@ -138,7 +138,7 @@ describe('a new handover time that waits on the phone', () => {
   test('isn’t shown to another person', async () => {
     leaveEdit('someone-else');
     open(PATH);
-    await expectText('$40/day · 1-day min. · 9 AM');
+    await expectText('Daily at 9 AM');
   });
 });
 

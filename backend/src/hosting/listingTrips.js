@@ -24,10 +24,9 @@ export class ListingTrips {
       .innerJoin(users, eq(users.id, bookings.renterId))
       .where(and(eq(bookings.listingId, listingId), inArray(status, statuses)))
       .orderBy(startDate, id);
-    return trips.map((trip) => ({
-      ...trip,
-      handoverTime: getSlotTimes(trip).pickupTime,
-      renter: this.accounts.person(trip.renter),
-    }));
+    return trips.map((trip) => {
+      const { pickupTime: handoverTime, returnTime } = getSlotTimes(trip);
+      return { ...trip, handoverTime, returnTime, renter: this.accounts.person(trip.renter) };
+    });
   }
 }

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { AvailabilityModule } from '../availability/availability.module.js';
 import { PlacesModule } from '../places/places.module.js';
+import { FleetSettingsController } from './fleetSettings.controller.js';
+import { FleetSettings } from './fleetSettings.js';
 import { ListingAreas } from './listingAreas.js';
 import { ListingEdits } from './listingEdits.js';
 import { Listings } from './listings.js';
@@ -13,8 +15,21 @@ import { TrailerPageController } from './trailerPage.controller.js';
 
 @Module({
   imports: [AvailabilityModule, PlacesModule],
-  controllers: [OwnListingsController, TrailerPageController, ShareController],
-  providers: [Listings, ListingAreas, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
+  controllers: [
+    FleetSettingsController,
+    OwnListingsController,
+    TrailerPageController,
+    ShareController,
+  ],
+  providers: [
+    FleetSettings,
+    Listings,
+    ListingAreas,
+    ListingEdits,
+    ListingStatus,
+    ListingsPresenter,
+    Quotes,
+  ],
   exports: [Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
 })
 export class ListingsModule {}

@@ -42,6 +42,12 @@ export const formValuesOf = (listing) => ({
   weekPriceCents: asTypedDollars(listing.weekPriceCents),
   monthPriceCents: asTypedDollars(listing.monthPriceCents),
   fees: (listing.fees ?? []).map((fee) => ({ ...fee, priceCents: asTypedDollars(fee.priceCents) })),
+  // In the editor's key order, since values are compared as JSON.
+  handoverHours: (listing.handoverHours ?? []).map(({ weekday, from, to }) => ({
+    weekday,
+    from,
+    to,
+  })),
   rules: splitRules(listing.rules),
 });
 

@@ -12,3 +12,5 @@ export const fetchSchedule = (id) => asViewer.get(`/listings/${id}/schedule`);
 export const changeBlockedDays = (id, changes) =>
   asViewer.post(`/listings/${id}/blocked-dates`, changes);
 export const fetchPriceHelp = (typeAndPoint) => asViewer.get('/price-help', typeAndPoint);
+export const fetchListingDefaults = () => asViewer.get('/host/listing-defaults');
+export const applyHoursToAllListings = (hours) => asViewer.put('/host/handover-hours', hours);

@@ -12,6 +12,8 @@ import { useStayOffer } from './useStayOffer';
 const staySchema = tripRequestSchema.pick({ startDate: true, endDate: true });
 const detailsSchema = tripRequestSchema.pick({ note: true });
 
+const DEFAULT_TIMES = { pickupTime: undefined, returnTime: undefined };
+
 /** Back then leads to Trips, and not to a trailer page that offers the same request again. */
 function resetStackToTrip(navigation, bookingId) {
   const tabsRoute = navigation.getState().routes.find(({ name }) => name === 'Tabs');
@@ -47,6 +49,7 @@ export function useCheckout({ listing, calendar, send }) {
   const offer = useStayOffer({
     listing,
     blocked: calendar.blocked,
+    closedDays: calendar.closedDays,
     picked: stay,
     choices,
     isCheckout: true,
@@ -63,31 +66,56 @@ export function useCheckout({ listing, calendar, send }) {
     resetStackToTrip(navigation, bookingId);
   }
 
+  const updateSelections = (changes) => setSelections((current) => ({ ...current, ...changes }));
+
+  // The payment sheet hides the times, so a quote that arrives behind it must not move them.
+  const [seenQuote, setSeenQuote] = useState(null);
+  async function sendWithSeenTimes(request) {
+    const times = { pickupTime: seenQuote.pickupTime, returnTime: seenQuote.returnTime };
+    try {
+      return await send({ ...request, ...times });
+    } catch (error) {
+      // Its quote is then refused too, which asks for another time.
+      if (error.code === 'slot_unavailable') updateSelections(times);
+      throw error;
+    }
+  }
+
   const payment = usePayment({
     pay: (source) =>
-      send({
+      sendWithSeenTimes({
         ...stay,
         ...choices,
         ...detailsForm.getValues(),
         ...source,
         totalCents: offer.quote.totalCents,
         fees: listing.fees,
+        isInstant: offer.quote.isInstant,
         towVehicle: sharesVehicle ? vehicle : null,
       }),
     refreshes: ['listing', 'bookings'],
-    success: () => 'Request sent',
+    success: ({ isInstant }) => (isInstant ? 'Your trip is booked' : 'Request sent'),
     onPaid: ({ id }) => showTrip(id),
   });
+
+  if (offer.quote && offer.quote !== seenQuote && (!payment.isSheetOpen || !seenQuote))
+    setSeenQuote(offer.quote);
+
+  function changeChoices(changes) {
+    payment.closeSheet();
+    updateSelections(changes);
+  }
 
   return {
     ...offer,
     ...{ listing, choices, detailsForm, payment, showTrip, isPickingDates },
     ...{ vehicle, sharesVehicle, setSharesVehicle },
-    changeChoices(changes) {
-      payment.closeSheet();
-      setSelections((current) => ({ ...current, ...changes }));
+    changeChoices,
+    clearTimes: () => changeChoices(DEFAULT_TIMES),
+    changeStay(dates) {
+      updateSelections(DEFAULT_TIMES);
+      navigation.setParams(dates);
     },
-    changeStay: (dates) => navigation.setParams(dates),
     openDates() {
       payment.closeSheet();
       setIsPickingDates(true);

@@ -1,6 +1,11 @@
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { applyDayChanges } from '@towfolk/domain/listings';
-import { changeBlockedDays, fetchOwnListing, fetchSchedule } from '../api/ownListings';
+import {
+  changeBlockedDays,
+  fetchListingDefaults,
+  fetchOwnListing,
+  fetchSchedule,
+} from '../api/ownListings';
 import { cacheReply, ownListingKey, scheduleKey } from '../services/listingDrafts';
 import { showError } from '../services/toasts';
 
@@ -32,3 +37,7 @@ export function useLiveSchedule(id) {
   };
   return { query, schedule, change: mutate, saving: unconfirmed.length > 0 };
 }
+
+/** `{ listingCount, fields }`, where `fields` are what a new listing starts with. */
+export const useListingDefaults = (options) =>
+  useQuery({ queryKey: ['hosting', 'listingDefaults'], queryFn: fetchListingDefaults, ...options });

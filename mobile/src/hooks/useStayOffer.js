@@ -6,10 +6,11 @@ import { useNow } from './useNow';
 import { useQuote } from './useTrailer';
 
 /** The trailer's `today`, the `picked` dates as a `stay`, and any `problem` that its calendar shows. */
-export function useStayCheck({ listing, blocked = {}, picked }) {
+export function useStayCheck({ listing, blocked = {}, closedDays, picked }) {
   const today = dayIn(useNow(), listing.timeZone ?? getDeviceTimeZone());
   const stay = stayOf(picked);
-  const problem = stay && findStayProblem(stay, { today, minDays: listing.minDays, blocked });
+  const problem =
+    stay && findStayProblem(stay, { today, minDays: listing.minDays, blocked, closedDays });
   return { today, stay, problem };
 }
 

@@ -13,7 +13,7 @@ function useListingQuery(key, fetch, { asOwner = false, enabled = true } = {}) {
 
 export const useTrailer = (id, options) => useListingQuery([id], fetchTrailer, options);
 
-/** Its data is what findStayProblem takes: `{ today, minDays, blocked }`. */
+/** Its data is what findStayProblem takes: `{ today, minDays, blocked, closedDays }`. */
 export const useTrailerCalendar = (id, options) =>
   useListingQuery([id, 'calendar'], fetchCalendar, options);
 

@@ -1,11 +1,18 @@
 import { BLANK_LISTING, formValuesOf, readListingForm } from '@towfolk/domain/listings';
+import { DEFAULT_HANDOVER_HOURS } from '@towfolk/domain/trips';
 import { changeBlockedDays, changeListing, createListing, fetchSchedule } from '../api/ownListings';
 import { queryClient } from '../api/queryClient';
 import { readListingDraft, updateListingDraft, useListingDrafts } from '../stores/listingDrafts';
 import { newId } from './ids';
 import { dropPhotos } from './keptPhotos';
 
-export const UNSENT_LISTING = { ...BLANK_LISTING, status: 'draft', photos: [], ratingCount: 0 };
+export const getUnsentListing = (defaults) => ({
+  ...BLANK_LISTING,
+  ...defaults,
+  status: 'draft',
+  photos: [],
+  ratingCount: 0,
+});
 
 export const ownListingKey = (id) => ['hosting', 'listing', id];
 export const scheduleKey = (id) => ['hosting', 'schedule', id];
@@ -34,7 +41,8 @@ const draftIdsOf = (ownerId) =>
 /** The id to list a trailer under: that of a draft which never reached the server, or a new one. */
 export function startListing(ownerId) {
   const id = draftIdsOf(ownerId).find((draftId) => readListingDraft(draftId).unsent) ?? newId();
-  updateListingDraft(id, (draft) => draft ?? { ownerId, unsent: true, edits: {} });
+  const defaults = { handoverHours: DEFAULT_HANDOVER_HOURS };
+  updateListingDraft(id, (draft) => draft ?? { ownerId, unsent: true, defaults, edits: {} });
   return id;
 }
 
@@ -64,12 +72,16 @@ async function settle(id, sent, queryKey, reply) {
 }
 
 async function sendFields(id) {
-  const { edits, unsent } = readListingDraft(id) ?? { edits: {} };
+  const { edits, unsent, defaults } = readListingDraft(id) ?? { edits: {} };
   const { fields } = readDraft(
-    queryClient.getQueryData(ownListingKey(id)) ?? UNSENT_LISTING,
+    queryClient.getQueryData(ownListingKey(id)) ?? getUnsentListing(defaults),
     edits,
   );
-  const changes = filterEntries(fields, (name) => (name === 'photoIds' ? 'photos' : name) in edits);
+  const unsaved = { ...defaults, ...edits };
+  const changes = filterEntries(
+    fields,
+    (name) => (name === 'photoIds' ? 'photos' : name) in unsaved,
+  );
   if (!unsent && !Object.keys(changes).length) return;
   const listing = await (unsent ? createListing : changeListing)(id, changes);
   const sent = filterEntries(edits, (name, value) =>

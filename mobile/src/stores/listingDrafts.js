@@ -4,7 +4,8 @@ import { useSession, useViewer } from './session';
 
 /**
  * What people entered in the listing editor and the server doesn't have yet, by listing id:
- * `{ ownerId, edits, unsent? }`. An `unsent` listing exists only here.
+ * `{ ownerId, edits, unsent?, defaults? }`. An `unsent` listing exists only here, and starts with
+ * the fields in `defaults`.
  */
 export const useListingDrafts = createSavedStore(
   'listingDrafts',

@@ -1,4 +1,10 @@
 import { buildPriceTerms, countTripDays, priceTrip } from '@towfolk/domain/pricing';
+import { planStay } from '@towfolk/domain/trips';
+
+const EMPTY_CALENDAR = {
+  ...{ now: new Date('2027-01-05T18:00:00Z'), today: '2027-01-05', minDays: 1 },
+  ...{ handoverHours: [], blocked: {}, reserved: [] },
+};
 
 /** A reply function for `GET /listings/:id/quote`. `listing` may have a `taxRate`. */
 export const createQuoteReply =
@@ -7,5 +13,13 @@ export const createQuoteReply =
     const { coverageTier = listing.minCoverageTier } = params;
     const priceTerms = buildPriceTerms({ ...listing, coverageTier });
     const amounts = priceTrip({ ...priceTerms, days: countTripDays(params) });
-    return { ...params, coverageTier, priceTerms, ...amounts };
+    const { times } = planStay(params, { ...EMPTY_CALENDAR, ...listing });
+    return {
+      ...params,
+      ...times,
+      isInstant: Boolean(listing.instantBook),
+      coverageTier,
+      priceTerms,
+      ...amounts,
+    };
   };

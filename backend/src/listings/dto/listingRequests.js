@@ -13,3 +13,11 @@ export const quoteQuerySchema = z.object({
 export const duplicateSchema = z
   .object({ id: newListingIdField.optional() }, 'Send the copy’s id as a JSON object, or no body.')
   .default({});
+
+export const fleetHoursSchema = z.object(
+  {
+    handoverHours: LISTING_FIELDS.handoverHours,
+    handoverTime: LISTING_FIELDS.handoverTime.optional(),
+  },
+  'Send the hours as a JSON object.',
+);

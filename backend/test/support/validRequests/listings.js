@@ -57,6 +57,10 @@ export const LISTING_REQUESTS = {
     free: ['2027-02-02'],
   }),
 
+  'GET /host/listing-defaults': defineOwnerRequest(),
+  'PUT /host/handover-hours': defineNewListingRequest({
+    handoverHours: [{ weekday: 1, from: '08:00', to: '18:00' }],
+  }),
   'GET /host/summary': defineOwnerRequest(),
   'GET /host/attention': defineOwnerRequest(),
   'GET /host/listings': defineOwnerRequest(),

@@ -28,7 +28,7 @@ function adviceOn(picked, minDays) {
   return `Tap your return day${minimum ? `.${minimum}` : ', or save for one day.'}`;
 }
 
-/** `value` is `{ startDate, endDate }` or null. `blocked` and `minDays` are one trailer's. */
+/** `value` is `{ startDate, endDate }` or null. `blocked`, `closedDays` and `minDays` are one trailer's. */
 export function DateRangeSheet({
   open,
   onClose,
@@ -36,6 +36,7 @@ export function DateRangeSheet({
   value,
   onChange,
   blocked = {},
+  closedDays,
   minDays = 1,
   clearable,
 }) {
@@ -43,7 +44,8 @@ export function DateRangeSheet({
   const [draft, setDraft] = useState({ open, picked: value });
   if (open !== draft.open) setDraft({ open, picked: open ? value : draft.picked });
   const { picked } = draft;
-  const problem = picked && findStayProblem(stayOf(picked), { today, minDays, blocked });
+  const problem =
+    picked && findStayProblem(stayOf(picked), { today, minDays, blocked, closedDays });
   const complaint = picked?.endDate && problem?.message;
   const awaitsReturn = Boolean(picked) && !picked.endDate;
 
@@ -84,6 +86,7 @@ export function DateRangeSheet({
       <StayPicker
         today={today}
         blocked={blocked}
+        closedDays={closedDays}
         value={picked}
         onChange={(next) => setDraft({ open, picked: next })}
       />

@@ -1,9 +1,10 @@
 import { HITCHES, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { formatFacts, formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
+import { formatReplyTime } from '@towfolk/domain/trips';
 import { View } from 'react-native';
 import { font, makeStyles, radius, size, space } from '../../theme';
-import { Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
 import { LongRateLine } from './LongRateLine';
+import { Badge, Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
 
 /** Skeleton heights for two cards: a photo and two lines each. */
 export const TRAILER_CARDS_SKELETON = [196, 20, 14, 196, 20, 14];
@@ -37,11 +38,15 @@ function Prices({ trailer: { dayPriceCents, totalCents } }) {
 /** A search result. `action` is a button that floats over the photo. */
 export function TrailerCard({ trailer, onPress, action }) {
   const styles = useStyles();
+  const replyTime = !trailer.instantBook && formatReplyTime(trailer.usualReplyMinutes);
   const Frame = onPress ? Tappable : View;
   return (
     <View>
       <Frame onPress={onPress} style={styles.card}>
         <Picture uri={trailer.photoUrl} style={styles.photo} />
+        <Row gap="xs" style={styles.badges}>
+          {trailer.instantBook && <Badge tone="brand" icon="flash" label="Instant" />}
+        </Row>
         <Column gap="sm" style={styles.words}>
           <Column gap="xxs">
             <Row spread>
@@ -57,6 +62,7 @@ export function TrailerCard({ trailer, onPress, action }) {
               {describeSize(trailer)}
             </Text>
             <LongRateLine trailer={trailer} />
+            {replyTime && <IconLine icon="time-outline">{replyTime}</IconLine>}
           </Column>
           <Divider />
           <Row spread>
@@ -116,5 +122,6 @@ const useStyles = makeStyles((colors) => ({
   price: { fontFamily: font.heavy },
   rowCard: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm, padding: space.md },
   sidePhoto: { width: '40%', aspectRatio: 3 / 2, borderRadius: radius.control },
+  badges: { position: 'absolute', top: space.md, left: space.md },
   action: { position: 'absolute', top: space.sm, right: space.sm },
 }));

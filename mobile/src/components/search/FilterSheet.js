@@ -4,9 +4,9 @@ import { filterFormSchema, NO_FILTERS } from '@towfolk/domain/search';
 import { useEffect, useEffectEvent } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { changeFilters } from '../../stores/search';
-import { ChipChoice, Field, FieldFrame, optionsOf } from '../form';
+import { ChipChoice, Field, FieldFrame, optionsOf, SwitchRow } from '../form';
 import { Sheet } from '../layout';
-import { Button, Divider, Row } from '../ui';
+import { Button, Column, Divider, Row } from '../ui';
 import { FilterMatchCount } from './FilterMatchCount';
 import { SpecFilters } from './SpecFilters';
 import { TypeGrid } from './TypePickers';
@@ -51,7 +51,18 @@ export function FilterSheet({ open, onClose, search }) {
         <TypeGrid value={type} onSelect={toggleType} />
       </FieldFrame>
       {type && <Field form={form} name="specs" as={SpecFilters} type={type} />}
-      <Divider />
+      <Column>
+        <Divider />
+        <Field
+          form={form}
+          name="instantBook"
+          as={SwitchRow}
+          icon="flash-outline"
+          label="Instant book"
+          detail="No waiting for the host’s answer"
+        />
+        <Divider />
+      </Column>
       <Row align="flex-start" gap="md">
         <Field
           form={form}

@@ -5,7 +5,7 @@ import {
   formatTime,
   yearUnlessCurrent,
 } from '@towfolk/domain/format';
-import { tripTimes } from '@towfolk/domain/trips';
+import { getSlotTimes } from '@towfolk/domain/trips';
 import { useNow } from '../../hooks/useNow';
 import { Column, Icon, IconLine, Row, Text } from '../ui';
 
@@ -26,24 +26,36 @@ function Handover({ label, day, time, textAlign }) {
   );
 }
 
-/** Pickup and return, by the clock where the trailer is. */
+/** Says whose clock a trip's times are on, unless the phone's agrees with it. */
+export function LocalTimeNote({ trip: { startsAt, timeZone, approxCity } }) {
+  const isLocal =
+    wallClock(startsAt, getDeviceTimeZone()).time === wallClock(startsAt, timeZone).time;
+  return isLocal ? null : (
+    <IconLine icon="globe-outline">{`Times are local to ${approxCity}.`}</IconLine>
+  );
+}
+
+/** Pickup and return, by the clock where the trailer is. `trip` is a Booking, or a listing with a quote. */
 export function HandoverTimes({ trip, between = <Icon name="arrow-forward" color="brandText" /> }) {
-  const { startDate, endDate, handoverTime, approxCity } = trip;
-  const time = formatTime(handoverTime);
-  const isLocal = wallClock(tripTimes(trip).startsAt, getDeviceTimeZone()).time === handoverTime;
+  const { startDate, endDate } = trip;
+  const { pickupTime, returnTime } = getSlotTimes(trip);
   return (
     <Column gap="sm">
       <Row gap="xxs">
-        <Handover label="Pickup" day={startDate} time={time} />
+        <Handover
+          label="Pickup"
+          day={startDate}
+          time={trip.isPickupAsap ? 'Once the host agrees' : formatTime(pickupTime)}
+        />
         {between}
         <Handover
           label="Return"
           day={endDate}
-          time={startDate === endDate ? 'By midnight' : time}
+          time={returnTime ? formatTime(returnTime) : 'By midnight'}
           textAlign="right"
         />
       </Row>
-      {!isLocal && <IconLine icon="globe-outline">{`Times are local to ${approxCity}.`}</IconLine>}
+      <LocalTimeNote trip={trip} />
     </Column>
   );
 }

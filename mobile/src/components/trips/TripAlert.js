@@ -8,6 +8,11 @@ const REMEDIES = {
     route: 'ListingCalendar',
     params: { listingId },
   }),
+  overlap: ({ overlappingTripId }) => ({
+    title: 'Open the other trip',
+    route: 'Trip',
+    params: { bookingId: overlappingTripId },
+  }),
   verification_required: () => ({ title: 'Open ID verification', route: 'Verification' }),
 };
 

@@ -1,4 +1,4 @@
-import { readDraft, UNSENT_LISTING } from '../../services/listingDrafts';
+import { getUnsentListing, readDraft } from '../../services/listingDrafts';
 import { useListingDraft } from '../../stores/listingDrafts';
 
 const ROW_FIELDS = ['title', 'type', 'dayPriceCents'];
@@ -8,7 +8,7 @@ export function useEditedTrailer(trailer) {
   const edits = useListingDraft(trailer.id)?.edits;
   if (!edits) return trailer;
   if (trailer.status !== 'draft') return { ...trailer, hasLocalEdits: true };
-  const { fields } = readDraft(UNSENT_LISTING, edits);
+  const { fields } = readDraft(getUnsentListing(), edits);
   const editedNames = ROW_FIELDS.filter((name) => name in edits && name in fields);
   return {
     ...trailer,

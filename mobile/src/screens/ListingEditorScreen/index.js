@@ -4,8 +4,7 @@ import { LoadedScreen, Screen } from '../../components/layout';
 import { OwnListingGone } from '../../components/listing/OwnListingGone';
 import { EmptyState } from '../../components/ui';
 import { useOwnListing } from '../../hooks/useOwnListing';
-import { startListing, UNSENT_LISTING } from '../../services/listingDrafts';
-import { useListingDraft } from '../../stores/listingDrafts';
+import { startListing } from '../../services/listingDrafts';
 import { useViewer } from '../../stores/session';
 import { OverviewPage } from './components/OverviewPage';
 import { PublishedPage } from './components/PublishedPage';
@@ -13,6 +12,7 @@ import { StepPage } from './components/StepPage';
 import { STEP_IDS } from './steps';
 import { useEditorFlow } from './useEditorFlow';
 import { useListingForm } from './useListingForm';
+import { useUnsentListing } from './useUnsentListing';
 
 function NewListing({ navigation }) {
   const ownerId = useViewer().id;
@@ -50,14 +50,14 @@ function NotOwnerPage({ listingId }) {
 
 function LoadedEditor({ id }) {
   const viewerId = useViewer()?.id;
-  const unsent = useListingDraft(id)?.unsent;
+  const unsent = useUnsentListing(id);
   const query = useOwnListing(id, { enabled: !unsent });
   if (!unsent && query.error?.status === 404) return <OwnListingGone listingId={id} />;
   // GET /listings/:id answers anyone for an active listing.
   if (query.data && query.data.ownerId !== viewerId) return <NotOwnerPage listingId={id} />;
   return (
     <LoadedScreen
-      query={unsent ? { data: UNSENT_LISTING } : query}
+      query={unsent ? { data: unsent } : query}
       title="Your listing"
       closes
       skeleton={[110, 440]}

@@ -1,4 +1,4 @@
-import { formatTime } from '@towfolk/domain/format';
+import { describeHandoverHours } from '@towfolk/domain/trips';
 import { StyleSheet } from 'react-native';
 import { useStayCheck } from '../../../hooks/useStayOffer';
 import { space } from '../../../theme';
@@ -8,10 +8,10 @@ import { Button, Card, Notice, Section } from '../../ui';
 const LEGEND = { chosen: 'Your dates', blocked: 'Unavailable' };
 
 /** `children` stand in for the calendar until `blocked` has loaded. */
-export function AvailabilitySection({ listing, blocked, picked, onPick, children }) {
-  const { today, problem } = useStayCheck({ listing, blocked, picked });
+export function AvailabilitySection({ listing, blocked, closedDays, picked, onPick, children }) {
+  const { today, problem } = useStayCheck({ listing, blocked, closedDays, picked });
   const terms = [
-    listing.handoverTime && `Handover at ${formatTime(listing.handoverTime)}`,
+    `Pickup and return: ${describeHandoverHours(listing)}`,
     listing.minDays > 1 && `${listing.minDays}-day minimum`,
   ];
   return (
@@ -32,7 +32,13 @@ export function AvailabilitySection({ listing, blocked, picked, onPick, children
     >
       {blocked ? (
         <Card style={styles.card}>
-          <StayPicker today={today} blocked={blocked} value={picked} onChange={onPick} />
+          <StayPicker
+            today={today}
+            blocked={blocked}
+            closedDays={closedDays}
+            value={picked}
+            onChange={onPick}
+          />
           {picked && !picked.endDate && (
             <Notice tone="brand" icon="calendar-outline" message="Now tap your return day." />
           )}

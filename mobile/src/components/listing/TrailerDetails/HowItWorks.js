@@ -1,6 +1,11 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS, meetsCoverage } from '@towfolk/domain/pricing';
-import { FREE_CANCEL_HOURS, LATE_REFUND_PERCENT, RESPONSE_HOURS } from '@towfolk/domain/trips';
+import {
+  FREE_CANCEL_HOURS,
+  INSTANT_NOTICE_HOURS,
+  LATE_REFUND_PERCENT,
+  RESPONSE_HOURS,
+} from '@towfolk/domain/trips';
 import { Button, Card, IconDisc, Row, Section, Titled } from '../../ui';
 
 function describeCoverage(minimum) {
@@ -17,11 +22,13 @@ function describeCoverage(minimum) {
   return [...offers, choice].join(' ');
 }
 
-const topicsFor = ({ minCoverageTier }) => [
+const INSTANT_BOOK_TERMS = `With ${INSTANT_NOTICE_HOURS} hours’ notice, this trailer usually books instantly and you’re charged at once. Checkout tells you if it needs a request instead. `;
+
+const topicsFor = ({ minCoverageTier, instantBook }) => [
   {
     icon: 'paper-plane-outline',
     title: 'Requesting',
-    detail: `A request puts a hold on your card, and the owner has up to ${RESPONSE_HOURS} hours to answer. You’re charged only if they accept. Always pay in Towfolk, never in cash.`,
+    detail: `${instantBook ? INSTANT_BOOK_TERMS : ''}A request puts a hold on your card, and the owner has up to ${RESPONSE_HOURS} hours to answer. You’re charged only if they accept. Always pay in Towfolk, never in cash.`,
   },
   {
     icon: 'arrow-undo-outline',

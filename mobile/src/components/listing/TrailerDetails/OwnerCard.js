@@ -1,8 +1,22 @@
+import { formatReplyTime } from '@towfolk/domain/trips';
 import { PersonSummary } from '../../account/PersonSummary';
 import { PersonRating } from '../../reviews/PersonRating';
-import { Button, Card, Rating } from '../../ui';
+import { Button, Card, IconLine, Rating } from '../../ui';
 
-export function OwnerCard({ owner, preview, onMessage }) {
+function BookingSpeed({ listing: { instantBook, usualReplyMinutes } }) {
+  if (instantBook) {
+    return (
+      <IconLine icon="flash" iconColor="brandText">
+        Instant book: no waiting for an answer
+      </IconLine>
+    );
+  }
+  const replyTime = formatReplyTime(usualReplyMinutes);
+  return replyTime && <IconLine icon="time-outline">{replyTime}</IconLine>;
+}
+
+export function OwnerCard({ listing, preview, onMessage }) {
+  const { owner } = listing;
   const OwnerRating = preview ? Rating : PersonRating;
   return (
     <Card>
@@ -11,6 +25,7 @@ export function OwnerCard({ owner, preview, onMessage }) {
         title={`Hosted by ${owner.name}`}
         rating={owner.ratingCount > 0 && <OwnerRating of={owner} />}
       />
+      <BookingSpeed listing={listing} />
       {onMessage && (
         <Button
           title="Message owner"

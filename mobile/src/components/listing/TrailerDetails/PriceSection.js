@@ -1,6 +1,5 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS, listLongRates, SERVICE_FEE_PERCENT } from '@towfolk/domain/pricing';
-import { tripTimes } from '@towfolk/domain/trips';
 import { useStayOffer } from '../../../hooks/useStayOffer';
 import { FeeListRow } from '../../bills/FeeListRow';
 import { CancellationPolicy } from '../../trips/CancellationPolicy';
@@ -31,11 +30,11 @@ function Rates({ listing, coverage }) {
   );
 }
 
-export function PriceSection({ listing, blocked, picked, isPreview }) {
-  const { stay, quote } = useStayOffer({ listing, blocked, picked, isPreview });
+export function PriceSection({ listing, blocked, closedDays, picked, isPreview }) {
+  const { stay, quote } = useStayOffer({ listing, blocked, closedDays, picked, isPreview });
   if (!listing.dayPriceCents) return null;
   const coverage = COVERAGE_TIERS[listing.minCoverageTier];
-  const trip = quote && { ...listing, ...stay };
+  const trip = quote && { ...listing, ...quote };
   return (
     <Section
       title={quote ? 'Price for your dates' : 'Price'}
@@ -68,11 +67,7 @@ export function PriceSection({ listing, blocked, picked, isPreview }) {
         </RowGroup>
       )}
       {trip && (
-        <CancellationPolicy
-          price={quote}
-          startsAt={tripTimes(trip).startsAt}
-          timeZone={trip.timeZone}
-        />
+        <CancellationPolicy price={quote} startsAt={quote.startsAt} timeZone={trip.timeZone} />
       )}
     </Section>
   );

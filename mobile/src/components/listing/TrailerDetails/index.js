@@ -22,6 +22,7 @@ export { useCarouselSize } from './PhotoCarousel';
 export function TrailerDetails({
   listing,
   blocked,
+  closedDays,
   calendarPending,
   dates,
   preview,
@@ -43,15 +44,15 @@ export function TrailerDetails({
           <KeyFacts listing={listing} />
           {!preview && <TowCheckCard listing={listing} />}
           {!preview && <LoadPlanCard listing={listing} />}
-          <OwnerCard owner={listing.owner} preview={preview} onMessage={onMessageOwner} />
+          <OwnerCard listing={listing} preview={preview} onMessage={onMessageOwner} />
         </Column>
         <Description listing={listing} />
         <Specs listing={listing} />
         <IncludedGear listing={listing} />
-        <AvailabilitySection {...{ listing, blocked, picked }} onPick={setPicked}>
+        <AvailabilitySection {...{ listing, blocked, closedDays, picked }} onPick={setPicked}>
           {calendarPending}
         </AvailabilitySection>
-        <PriceSection {...{ listing, blocked, picked }} isPreview={preview} />
+        <PriceSection {...{ listing, blocked, closedDays, picked }} isPreview={preview} />
         <Rules listing={listing} />
         {reviews}
         <PickupArea listing={listing} />

@@ -2,14 +2,19 @@ import { formatMoney } from '@towfolk/domain/format';
 import { IdExpiryGate } from '../../../components/account/IdExpiryGate';
 import { SubmitFooter } from '../../../components/form';
 import { Button } from '../../../components/ui';
+import { getBookingWords } from '../bookingWords';
 
-function getButtonTitle({ payment, quote }) {
+function getButtonTitle({ payment, quote }, words) {
   if (!payment.card) return 'Continue to payment';
-  return quote ? `Send request · ${formatMoney(quote.totalCents)}` : 'Send request';
+  return quote ? words.formatAction(formatMoney(quote.totalCents)) : words.action;
 }
 
 export function CheckoutFooter({ checkout }) {
   const { listing, stay, problem, quote, quoteQuery, payment } = checkout;
+  const words = getBookingWords(checkout);
+  if (problem?.code === 'slot_unavailable') {
+    return <Button title="Choose another time" onPress={checkout.clearTimes} />;
+  }
   if (!stay || problem) {
     const title = problem ? 'Choose other dates' : 'Choose dates';
     return <Button title={title} onPress={checkout.openDates} />;
@@ -18,8 +23,9 @@ export function CheckoutFooter({ checkout }) {
   return (
     <IdExpiryGate listingId={listing.id} stay={stay}>
       <SubmitFooter
-        title={getButtonTitle(checkout)}
-        note={`You pay${amount} only if the host accepts.`}
+        title={getButtonTitle(checkout, words)}
+        icon={payment.card ? words.icon : undefined}
+        note={words.formatFooterNote(amount)}
         busy={payment.busy || (!quote && quoteQuery.isFetching)}
         disabledReason={!quote && !quoteQuery.isFetching && 'The price hasn’t loaded yet.'}
         onPress={checkout.submit}

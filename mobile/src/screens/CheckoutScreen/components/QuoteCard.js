@@ -1,11 +1,10 @@
-import { tripTimes } from '@towfolk/domain/trips';
 import { Pending } from '../../../components/layout';
 import { CancellationPolicy } from '../../../components/trips/CancellationPolicy';
 import { PriceLines, TotalLine } from '../../../components/trips/PriceLines';
 import { Card, Column, IconLine } from '../../../components/ui';
 
 /** The server's price, and the terms that come with paying it. */
-export function QuoteCard({ checkout: { listing, stay, quoteQuery } }) {
+export function QuoteCard({ checkout: { listing, quoteQuery } }) {
   const { data: quote, isPlaceholderData, isPaused } = quoteQuery;
   if (!quote || (isPlaceholderData && isPaused)) {
     return <Pending query={quoteQuery} skeleton={[150]} />;
@@ -17,11 +16,7 @@ export function QuoteCard({ checkout: { listing, stay, quoteQuery } }) {
         <TotalLine cents={quote.totalCents} isUpdating={isPlaceholderData} />
       </Card>
       <Column gap="sm">
-        <CancellationPolicy
-          price={quote}
-          startsAt={tripTimes({ ...listing, ...stay }).startsAt}
-          timeZone={listing.timeZone}
-        />
+        <CancellationPolicy price={quote} startsAt={quote.startsAt} timeZone={listing.timeZone} />
         <IconLine icon="card-outline">
           This trip’s card also pays for any late days and listed fees.
         </IconLine>

@@ -5,6 +5,7 @@ import { Rules } from '../../../components/listing/TrailerDetails/OwnerSections'
 import { PaymentSheet } from '../../../components/payments/PaymentSheet';
 import { TowCheckCard } from '../../../components/towing/TowCheckCard';
 import { useCheckout } from '../../../hooks/useCheckout';
+import { getBookingWords } from '../bookingWords';
 import { CheckoutFooter } from './CheckoutFooter';
 import { OptionRows } from './OptionRows';
 import { QuoteCard } from './QuoteCard';
@@ -13,8 +14,9 @@ import { StaySummary } from './StaySummary';
 export function RequestForm({ frame, listing, calendar, send }) {
   const checkout = useCheckout({ listing, calendar, send });
   const { stay, problem, quote } = checkout;
+  const words = getBookingWords(checkout);
   return (
-    <Screen {...frame} footer={<CheckoutFooter checkout={checkout} />}>
+    <Screen {...frame} title={words.title} footer={<CheckoutFooter checkout={checkout} />}>
       <StaySummary checkout={checkout} />
       <OptionRows checkout={checkout} />
       {stay && !problem && <QuoteCard checkout={checkout} />}
@@ -32,8 +34,8 @@ export function RequestForm({ frame, listing, calendar, send }) {
         <PaymentSheet
           payment={checkout.payment}
           amountCents={quote.totalCents}
-          actionTitle="Send request"
-          note={`We hold ${formatMoney(quote.totalCents)} until the host answers.`}
+          actionTitle={words.action}
+          note={words.formatSheetNote(formatMoney(quote.totalCents))}
           getRemedy={({ bookingId }) =>
             bookingId && { title: 'View that trip', onPress: () => checkout.showTrip(bookingId) }
           }

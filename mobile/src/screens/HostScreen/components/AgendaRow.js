@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayIn, daysBetween } from '@towfolk/domain/dates';
 import { formatDay, formatDayRange, formatFacts, formatTime } from '@towfolk/domain/format';
+import { getSlotTimes } from '@towfolk/domain/trips';
 import { InspectionButton } from '../../../components/trips/InspectionButton';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
 import { TripSummary } from '../../../components/trips/TripSummary';
@@ -25,7 +26,8 @@ export const withDayHeadings = (entries) =>
 function Handover({ kind, booking, isDue }) {
   const navigation = useNavigation();
   const { name, ...badge } = HANDOVERS[kind];
-  const endsAtMidnight = kind === 'return' && booking.startDate === booking.endDate;
+  const { pickupTime, returnTime } = getSlotTimes(booking);
+  const time = kind === 'pickup' ? pickupTime : returnTime;
   const isNext = booking.actions.includes(kind);
   return (
     <Card>
@@ -34,10 +36,7 @@ function Handover({ kind, booking, isDue }) {
         style={useStyles().cardTop}
       >
         <Row gap="xs" wrap>
-          <Badge
-            {...badge}
-            label={`${name} ${endsAtMidnight ? 'by midnight' : `at ${formatTime(booking.handoverTime)}`}`}
-          />
+          <Badge {...badge} label={`${name} ${time ? `at ${formatTime(time)}` : 'by midnight'}`} />
           {booking.overdue && <TripStatusBadge booking={booking} />}
         </Row>
         <TripSummary

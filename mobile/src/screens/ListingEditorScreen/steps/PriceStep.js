@@ -1,10 +1,8 @@
-import { formatCount, formatPrice } from '@towfolk/domain/format';
+import { formatPrice } from '@towfolk/domain/format';
 import { asTypedDollars, asTypedNumber } from '@towfolk/domain/input';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 import { MAX_TRIP_DAYS } from '@towfolk/domain/trips';
-import { TimeBox } from '../../../components/calendar';
 import { CardChoice } from '../../../components/form';
-import { TripsNotice } from '../../../components/schedule/TripsNotice';
 import { Column, Divider, IconButton, Row } from '../../../components/ui';
 import { EarningsExample } from '../components/EarningsExample';
 import { EditorField } from '../components/EditorField';
@@ -45,8 +43,7 @@ function DaySteppers({ form }) {
 }
 
 export function PriceStep({ form }) {
-  const { listing, schedule, mistakes } = form;
-  const keptTrips = schedule.trips.filter((trip) => trip.handoverTime !== listing.handoverTime);
+  const { listing, mistakes } = form;
   return (
     <>
       <Column gap="md">
@@ -75,18 +72,6 @@ export function PriceStep({ form }) {
         label="Minimum days"
         inputMode="numeric"
         hint="The shortest trip that is worth your while."
-      />
-      <EditorField
-        form={form}
-        name="handoverTime"
-        as={TimeBox}
-        label="Handover time"
-        hint="Trips start, and are due back, at this time."
-      />
-      <TripsNotice
-        trips={keptTrips}
-        title={`${formatCount(keptTrips.length, 'trip keeps its', 'trips keep their')} handover time`}
-        message="A new time applies to new requests. Message the renter if you need to meet at another."
       />
       <EditorField
         form={form}

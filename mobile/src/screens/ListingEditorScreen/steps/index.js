@@ -4,7 +4,6 @@ import {
   formatFeet,
   formatPounds,
   formatPrice,
-  formatTime,
   preventLineBreaks,
 } from '@towfolk/domain/format';
 import { CalendarStep } from './CalendarStep';
@@ -81,10 +80,9 @@ export const STEPS = {
     icon: 'pricetag-outline',
     question: 'Set your price',
     lead: 'You keep all of it. Owners pay no fee.',
-    fields: ['dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
-    summarize: ({ listing: { dayPriceCents, minDays, handoverTime } }) =>
-      dayPriceCents &&
-      joined(`${formatPrice(dayPriceCents)}/day`, `${minDays}-day min.`, formatTime(handoverTime)),
+    fields: ['dayPriceCents', 'minDays', 'minCoverageTier'],
+    summarize: ({ listing: { dayPriceCents, minDays } }) =>
+      dayPriceCents && joined(`${formatPrice(dayPriceCents)}/day`, `${minDays}-day min.`),
     Fields: PriceStep,
   },
   rules: {

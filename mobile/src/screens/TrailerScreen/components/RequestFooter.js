@@ -15,13 +15,14 @@ function describeDates({ stay, problem }, picked) {
   return { text: 'Change your dates', color: 'bad' };
 }
 
-export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) {
+export function RequestFooter({ listing, blocked, closedDays, dates: [picked, setPicked] }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const viewer = useViewer();
-  const offer = useStayOffer({ listing, blocked, picked });
+  const offer = useStayOffer({ listing, blocked, closedDays, picked });
   const [sheet, setSheet] = useState({ open: false, thenRequest: false });
   const { text, color } = describeDates(offer, picked);
+  const isInstant = offer.quote?.isInstant ?? listing.instantBook;
   const showsDayPrice = !useIsNarrowLayout() && Boolean(offer.quote);
 
   const openCheckout = (stay) =>
@@ -56,7 +57,12 @@ export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) 
           {showsDayPrice && ` · ${formatPrice(listing.dayPriceCents)}/day`}
         </Text>
       </Tappable>
-      <Button title="Request to book" style={styles.request} onPress={startRequest} />
+      <Button
+        title={isInstant ? 'Book now' : 'Request to book'}
+        icon={isInstant ? 'flash' : undefined}
+        style={styles.request}
+        onPress={startRequest}
+      />
       <DateRangeSheet
         open={sheet.open}
         onClose={() => setSheet({ ...sheet, open: false })}
@@ -64,6 +70,7 @@ export function RequestFooter({ listing, blocked, dates: [picked, setPicked] }) 
         value={picked}
         onChange={changeDates}
         blocked={blocked}
+        closedDays={closedDays}
         minDays={listing.minDays}
         clearable
       />

@@ -16,7 +16,8 @@ export function TrailerPage({ listing, asOwner }) {
   const navigation = useNavigation();
   const isOwn = useViewer()?.id === listing.ownerId;
   const calendar = useTrailerCalendar(listing.id, { asOwner });
-  const listingProps = { listing, blocked: calendar.data?.blocked, dates: useDatesInRoute() };
+  const { blocked, closedDays } = calendar.data ?? {};
+  const listingProps = { listing, blocked, closedDays, dates: useDatesInRoute() };
   const [pickedDates] = listingProps.dates;
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
