@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { SELF_SERVICE } from './support/bills.js';
 import { startConversation } from './support/chat.js';
 import { draftListing, publishListing } from './support/listings.js';
 import { OPERATIONS } from './support/openApi.js';
@@ -29,7 +30,7 @@ async function createObservedTrip({
 } = {}) {
   const owner = await api.signUp({ name: 'Olivia Ostrowski', phone: '+15125550171' });
   const renter = await api.signUp({ name: 'Riley Rasmussen', phone: '+15125550172' });
-  const listing = await publishListing(owner, PICKUP);
+  const listing = await publishListing(owner, { ...PICKUP, ...SELF_SERVICE });
   await renter.put(`/saved-trailers/${listing.id}`).expect(204);
   const conversation = await startConversation(api, { owner, renter, listing });
   const events = { owner: [], renter: [] };
@@ -60,7 +61,13 @@ async function findDisclosures(trip, role) {
   const received = JSON.stringify([replies, mail, trip.events[role]]);
   const privateValues =
     role === 'renter'
-      ? { lastName: 'Ostrowski', email: trip.owner.email, phone: '5125550171', ...PICKUP }
+      ? {
+          lastName: 'Ostrowski',
+          email: trip.owner.email,
+          phone: '5125550171',
+          ...PICKUP,
+          accessCode: SELF_SERVICE.accessCode,
+        }
       : { lastName: 'Rasmussen', email: trip.renter.email, phone: '5125550172', card: '"4242"' };
   return Object.keys(privateValues).filter((name) => received.includes(privateValues[name]));
 }

@@ -1,9 +1,20 @@
 // The dev host's trailers and trips. `start` is in days from today; `renter` 0 is the dev renter.
 import { diceFor } from '../pictures/dice.js';
 
+const CLEANING_FEE = { id: 'cleaning', name: 'Cleaning', priceCents: 40_00 };
+const DUMP_FEES = [CLEANING_FEE, { id: 'dumping', name: 'Dumping a load', priceCents: 150_00 }];
+
 export const FLEET = [
   { type: 'utility', lat: 30.2622, lng: -97.7186, dayPriceCents: 40_00 },
-  { type: 'dump', lat: 30.2283, lng: -97.7729, dayPriceCents: 125_00 },
+  {
+    type: 'dump',
+    lat: 30.2283,
+    lng: -97.7729,
+    dayPriceCents: 125_00,
+    selfService: true,
+    accessCode: '4821',
+    fees: DUMP_FEES,
+  },
   { type: 'car_hauler', lat: 30.3215, lng: -97.7394, dayPriceCents: 85_00 },
   { type: 'enclosed', lat: 30.2622, lng: -97.7186, dayPriceCents: 70_00 },
   { type: 'boat', lat: 30.3652, lng: -97.8871, dayPriceCents: 55_00, endsPaused: true },
@@ -68,7 +79,9 @@ const RECENT_TRIPS = [
   { trailer: 3, renter: 6, start: -12, days: 2, payoutFails: true },
   { trailer: 0, renter: 0, start: -9, days: 3, unreviewed: true },
   { trailer: 2, renter: 7, start: -7, days: 3, damage: { amountCents: 640_00 } },
-  { trailer: 1, renter: 8, start: -4, days: 3 },
+  { trailer: 1, renter: 2, start: -13, days: 2, lateHours: 27, billAnswer: 'payBill' },
+  { trailer: 1, renter: 5, start: -8, days: 2, lateHours: 3, billAnswer: 'disputeBill' },
+  { trailer: 1, renter: 8, start: -4, days: 3, lateHours: 4 },
   { trailer: 3, renter: 9, start: -3, days: 2, stillOut: true },
   { trailer: 2, renter: 0, start: -1, days: 3 },
   { trailer: 0, renter: 10, start: 0, days: 2, unconfirmedPickup: true },

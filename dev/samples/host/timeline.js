@@ -4,20 +4,21 @@ import { CLAIM_HOURS, RESPONSE_HOURS } from '@towfolk/domain/trips';
 
 const USUAL_NOTICE_HOURS = 100;
 
-function afterReturn({ dueAt, damage, unreviewed }) {
-  const later = (hours, step) => [addHours(dueAt, hours), step];
+function afterReturn({ dueAt, lateHours = 0, billAnswer, damage, unreviewed }) {
+  const later = (hours, step) => [addHours(dueAt, lateHours + hours), step];
   const ending = later(CLAIM_HOURS + 1, unreviewed ? 'settle' : 'review');
+  if (billAnswer) return [later(2, 'sendBill'), later(5, billAnswer), ending];
   if (!damage) return [ending];
   const dispute = [later(3, 'reportDamage'), later(8, 'answerClaim')];
   return damage.decided ? [...dispute, later(30, 'decideClaim'), ending] : dispute;
 }
 
 function afterAcceptance(trip, now) {
-  const { startsAt, dueAt } = trip;
+  const { startsAt, dueAt, lateHours = 0 } = trip;
   if (trip.cancelsLate) return [[addHours(startsAt, -20), 'cancel']];
   if (trip.unconfirmedPickup) return [[Math.min(startsAt, now), 'recordPickup']];
   if (trip.stillOut) return [[startsAt, 'pickUp']];
-  return [[startsAt, 'pickUp'], [dueAt, 'bringBack'], ...afterReturn(trip)];
+  return [[startsAt, 'pickUp'], [addHours(dueAt, lateHours), 'bringBack'], ...afterReturn(trip)];
 }
 
 function afterRequest(trip, askedAt, now) {

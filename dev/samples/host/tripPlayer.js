@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { BillDisputes } from '@towfolk/backend/bills/billDisputes.js';
+import { BillPayments } from '@towfolk/backend/bills/billPayments.js';
+import { BillSending } from '@towfolk/backend/bills/billSending.js';
 import { Acceptances } from '@towfolk/backend/bookings/acceptances.js';
 import { BookingRequests } from '@towfolk/backend/bookings/bookingRequests.js';
 import { BookingViews } from '@towfolk/backend/bookings/bookingViews.js';
@@ -91,6 +94,24 @@ export class TripPlayer {
     );
     await this.settle();
     await payInto(usual);
+  }
+
+  async sendBill() {
+    const { owner, listing } = this.trip;
+    const photoIds = await this.#photograph(owner, 'claim', ['rear']);
+    const fees = [{ id: listing.fees[0].id, photoIds }];
+    await this.app.get(BillSending).sendBill(this.id, owner.id, { fees });
+  }
+
+  payBill() {
+    return this.app.get(BillPayments).payBill(this.id, this.trip.renter.id, {});
+  }
+
+  disputeBill() {
+    const reason = 'I was late, but I hosed it out. That stain is in my pickup photos.';
+    return this.app
+      .get(BillDisputes)
+      .disputeBill(this.id, this.trip.renter.id, { reason, photoIds: [] });
   }
 
   async reportDamage() {

@@ -1,3 +1,4 @@
+import { BILL_RESPONSE_HOURS, MAX_UNREVIEWED_FEE_CENTS } from '../bills/index.js';
 import { REPORT_RETENTION_DAYS } from '../chat/index.js';
 import { ANSWER_HOURS } from '../claims/index.js';
 import { formatCount, formatNumber, formatPrice } from '../format/index.js';
@@ -8,8 +9,10 @@ import { COVERAGE_TIERS, priceTrip, SERVICE_FEE_PERCENT } from '../pricing/index
 import { QUOTAS } from '../quotas/index.js';
 import { MAX_REVIEW_LENGTH, REVIEW_DAYS } from '../reviews/index.js';
 import { SEARCH_RADIUS_MI } from '../search/index.js';
+import { AUTO_CONFIRM_HOURS } from '../selfService/index.js';
 import { tonguePercentOf } from '../towing/index.js';
 import {
+  ACCESS_CODE_HOURS,
   CLAIM_HOURS,
   FREE_CANCEL_HOURS,
   LATE_REFUND_PERCENT,
@@ -64,6 +67,10 @@ export const figures = {
   mostInspectionPhotos: formatCount(MAX_INSPECTION_PHOTOS, 'photo'),
   overdueTime: hours(OVERDUE_HOURS),
   stuckTime: hours(STUCK_HOURS),
+  accessCodeTime: hours(ACCESS_CODE_HOURS),
+  autoConfirmTime: hours(AUTO_CONFIRM_HOURS),
+  billResponseTime: hours(BILL_RESPONSE_HOURS),
+  unreviewedFees: formatPrice(MAX_UNREVIEWED_FEE_CENTS),
   claimTime: hours(CLAIM_HOURS),
   answerTime: hours(ANSWER_HOURS),
   reviewTime: formatCount(REVIEW_DAYS, 'day'),

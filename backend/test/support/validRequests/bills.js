@@ -11,7 +11,7 @@ import { defineNewTripRequest } from './trips.js';
 
 export const BILL_REQUESTS = {
   'POST /bookings/{id}/access-code': defineNewTripRequest(createSelfServiceTrip, 'renter'),
-  'GET /bookings/{id}/bill': defineNewTripRequest(createBilledTrip, 'renter'),
+  'GET /bookings/{id}/bill': ({ owner, booking }) => ({ party: owner, params: { id: booking.id } }),
   'POST /bookings/{id}/bill': async ({ api }) => {
     const trip = await createLateTrip(api);
     const body = { lateDays: 1, fees: [await buildBilledFee(trip, CLEANING_FEE)] };

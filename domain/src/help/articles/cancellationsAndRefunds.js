@@ -211,7 +211,7 @@ export default {
     {
       id: 'cannot-cancel',
       heading: 'Why can’t I cancel any more?',
-      text: 'Neither of you can cancel alone once the renter has submitted or confirmed the pickup inspection. Nor can the renter once the pickup time has come and the host has recorded the pickup, or once the return is due. If you never got the trailer, tap “I didn’t take it” on the trip, and an agent looks into it.',
+      text: 'Neither of you can cancel alone once the renter has submitted or confirmed the pickup inspection, or opened the access code. Nor can the renter once the pickup time has come and the host has recorded the pickup, or once the return is due. If you never got the trailer, tap “I didn’t take it” on the trip, and an agent looks into it.',
       asks: [
         'the cancel button is gone',
         'it won’t let me cancel',

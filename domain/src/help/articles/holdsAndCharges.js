@@ -96,7 +96,7 @@ export default {
     {
       id: 'deposit',
       heading: 'Is there a security deposit?',
-      text: 'No, there’s no deposit. We hold only the total that you saw at checkout. If a damage claim leaves you a balance, you pay it yourself in the app.',
+      text: 'No, there’s no deposit. We hold only the total that you saw at checkout. The same card pays for any late days or listed fees that the host bills afterwards. If a damage claim leaves you a balance, you pay it yourself in the app.',
       asks: [
         'do I have to put money down',
         'how much is the deposit',

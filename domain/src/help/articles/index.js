@@ -1,6 +1,7 @@
 import accidentsAndBreakdowns from './accidentsAndBreakdowns.js';
 import answeringRequests from './answeringRequests.js';
 import beforeYouBook from './beforeYouBook.js';
+import bills from './bills.js';
 import canITowIt from './canITowIt.js';
 import cancellationsAndRefunds from './cancellationsAndRefunds.js';
 import changingDates from './changingDates.js';
@@ -29,6 +30,7 @@ import privacyAndMessages from './privacyAndMessages.js';
 import reportingAndBlocking from './reportingAndBlocking.js';
 import requesting from './requesting.js';
 import reviews from './reviews.js';
+import selfService from './selfService.js';
 import sizeAndWeight from './sizeAndWeight.js';
 import whoCanRent from './whoCanRent.js';
 import yourAccount from './yourAccount.js';
@@ -52,12 +54,12 @@ export const HELP_TOPICS = [
   {
     id: 'paying',
     name: 'Paying',
-    articles: [pricesAndFees, holdsAndCharges, declinedCards, payingInTheApp],
+    articles: [pricesAndFees, holdsAndCharges, declinedCards, bills, payingInTheApp],
   },
   {
     id: 'trips',
     name: 'On a trip',
-    articles: [pickupAndReturn, inspections, lateReturns, noSignal, reviews],
+    articles: [pickupAndReturn, selfService, inspections, lateReturns, noSignal, reviews],
   },
   {
     id: 'protection',

@@ -8,7 +8,7 @@ export default {
     {
       id: 'late',
       heading: 'What if I’m running late?',
-      text: `Message or call the host as early as you can, since someone else may have the trailer next. The trip shows as overdue to you both ${figures.overdueTime} after it was due. No late fee is added automatically. If you need another day, request it.`,
+      text: `Message or call the host as early as you can, since someone else may have the trailer next. Less than ${figures.overdueTime} late costs nothing. After that the trip is overdue, and the host can bill each late day that has begun: the day price, daily extras, coverage, service fee and any tax. Late days count until your return inspection reaches us. If you need another day, ask for it on your trip.`,
       asks: [
         'is there a late fee',
         'I can’t get it back on time',
@@ -60,7 +60,7 @@ export default {
     {
       id: 'not-returned',
       heading: 'What if my trailer hasn’t come back?',
-      text: `Call and message the renter from the trip, and don’t confirm the return. If they record one anyway, answer “It isn’t back”. We open a support ticket ${figures.stuckTime} after it was due, and you can talk to support sooner. An agent can then open a claim: coverage pays you up to its limit, and a renter who kept the trailer owes the whole amount. If you believe that it was stolen, tell the police too.`,
+      text: `Call and message the renter from the trip, and don’t confirm the return. If they record one anyway, answer “It isn’t back”. Once it’s back, you can bill the late days. We open a support ticket ${figures.stuckTime} after it was due, and you can talk to support sooner. An agent can then open a claim: coverage pays you up to its limit, and a renter who kept the trailer owes the whole amount. If you believe that it was stolen, tell the police too.`,
       asks: [
         'the renter hasn’t returned my trailer',
         'the renter is late and not answering',

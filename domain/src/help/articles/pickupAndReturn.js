@@ -1,5 +1,10 @@
 import { figures } from '../figures.js';
-import { describeLocation, describeReturnRules, describeTimes } from '../trailer/index.js';
+import {
+  describeHandover,
+  describeLocation,
+  describeReturnRules,
+  describeTimes,
+} from '../trailer/index.js';
 
 export default {
   slug: 'pickup-and-return',
@@ -305,7 +310,8 @@ export default {
     {
       id: 'in-person',
       heading: 'Do we have to meet in person?',
-      text: 'Plan to. You inspect the trailer together at pickup and at return, and each of you confirms on your own phone. If one of you can’t be there, agree on it in your thread first: the trip moves on only when you’ve both confirmed.',
+      text: 'Usually you inspect the trailer together at pickup and at return, and each of you confirms on your own phone. If a listing is self-service, the renter unlocks it with an access code from the trip and takes the photos alone.',
+      forTrailer: describeHandover,
       asks: [
         'is contactless pickup possible',
         'does the owner have to be there',
@@ -333,7 +339,7 @@ export default {
     {
       id: 'return',
       heading: 'How do I return a trailer?',
-      text: 'Bring it back to where you picked it up by the due time, empty and as clean as you found it, with all of its gear. Do the return inspection with the host, and each confirm it. Towfolk adds no cleaning fee, but check the host’s rules.',
+      text: 'Bring it back to where you picked it up by the due time, empty and as clean as you found it, with all of its gear. Then do the return inspection. A host can bill for cleaning only if it was under Possible fees when you booked.',
       forTrailer: describeReturnRules,
       asks: [
         'do I have to clean or wash it before returning',

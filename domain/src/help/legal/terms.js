@@ -40,6 +40,14 @@ export default {
       text: `A renter who cancels more than ${figures.freeCancelTime} before the start gets a full refund. After that they get back ${figures.lateRefundShare} of the rental price, and all of the coverage and service fee. If the owner cancels, the renter gets a full refund.`,
     },
     {
+      heading: 'Late days and fees',
+      text: `Within ${figures.claimTime} of the return, the owner may send one bill for late days and the fees listed at checkout. Unless the renter pays or disputes it within ${figures.billResponseTime}, we may charge the trip’s card. An agent decides a dispute. Coverage doesn’t pay a bill.`,
+    },
+    {
+      heading: 'Self-service',
+      text: `An owner who turns on self-service agrees that a renter’s inspection counts as confirmed if they don’t answer within ${figures.autoConfirmTime} of its arrival or due time, whichever is later. Opening the access code ends cancelling.`,
+    },
+    {
       heading: 'Damage',
       text: `Damage must be reported within ${figures.claimTime} of the return. An agent hears both sides and decides. Coverage pays for damage to the trailer up to ${figures.standardCap} with Standard or ${figures.premiumCap} with Premium, and the renter owes the rest. It doesn’t cover vehicles, cargo, injuries or other property.`,
     },
@@ -49,7 +57,7 @@ export default {
     },
     {
       heading: 'Leaving',
-      text: 'You can delete your account in Profile once your trips, payouts and any balance are settled.',
+      text: 'You can delete your account in Profile once your trips, bills, payouts and any balance are settled.',
     },
     {
       heading: 'Place data',

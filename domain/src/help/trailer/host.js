@@ -1,4 +1,5 @@
 import { formatCount, formatMonth, formatPounds } from '../../format/index.js';
+import { formatFeeList } from './afterTrip.js';
 import {
   describeUnlisted,
   joinSentences,
@@ -59,7 +60,10 @@ export const describeTravelRules = ({ listing, passage }) =>
   );
 
 export const describeReturnRules = ({ listing, passage }) =>
-  prependToPassage(quoteRules(listing, ['~clean', '~return', '~empty']), passage);
+  prependToPassage(
+    joinSentences(quoteRules(listing, ['~clean', '~return', '~empty']), formatFeeList(listing)),
+    passage,
+  );
 
 export const describeCondition = ({ listing }) => ({
   text: joinSentences(

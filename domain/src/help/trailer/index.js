@@ -1,5 +1,6 @@
 // A passage's `forTrailer` takes `{ listing, dates?, blocked?, question, tokens, passage }` and
 // returns `{ text, points? }`, or null to show the passage itself.
+export * from './afterTrip.js';
 export * from './hardware.js';
 export * from './host.js';
 export * from './load.js';

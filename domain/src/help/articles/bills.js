@@ -1,0 +1,68 @@
+import { figures } from '../figures.js';
+import { describeFees } from '../trailer/index.js';
+
+export default {
+  slug: 'bills',
+  title: 'Bills after a trip',
+  summary: 'Late days and listed fees, and how to pay or dispute them.',
+  passages: [
+    {
+      id: 'listed-fees',
+      heading: 'What can a host bill me for afterwards?',
+      text: `Only late days, and the fees under Possible fees when you booked, each once and with a photo. A trip has at most one bill, sent within ${figures.claimTime} of the return. Coverage doesn’t pay a bill.`,
+      forTrailer: describeFees,
+      asks: [
+        'what are possible fees',
+        'can the host charge me after the trip',
+        'can the owner add charges after I return it',
+        'is there a dumping fee',
+        'is there a fee for missing gear',
+        'what’s the fee for a lost key',
+        'what fees does this host list',
+        'could I get a bill later',
+        'can the host make up a fee afterwards',
+        'does coverage pay a bill',
+        'how long does the host have to bill me',
+        'what can I be billed for after the return',
+      ],
+    },
+    {
+      id: 'answer-bill',
+      heading: 'How do I pay or dispute a bill?',
+      text: `Open it from your trip within ${figures.billResponseTime}, and tap Pay the bill or Dispute. An agent decides a dispute, and nothing is charged until then. If you don’t answer, the trip’s card is charged; an agent checks first if the fees pass ${figures.unreviewedFees}, or the late days are more than your phone recorded. If the card is declined, you pay that balance before you book again.`,
+      asks: [
+        'I got a bill from the host',
+        'how do I dispute a bill',
+        'the host billed me for cleaning but it was clean',
+        'I was billed for a late day but I was on time',
+        'how do I pay my bill',
+        'what if I ignore the bill',
+        'this bill is unfair',
+        'can I pay the bill with another card',
+        'how long do I have to answer a bill',
+        'I don’t agree with the fee the owner billed',
+        'my card was charged for a bill I never answered',
+        'who decides a disputed bill',
+      ],
+    },
+    {
+      id: 'send-bill',
+      heading: 'How do I bill a renter?',
+      text: `Within ${figures.claimTime} of the return, tap Send a bill on the trip. The late days are worked out for you, and you can bill fewer. Add any of your fees, each with a photo. To list fees, edit your listing and open Fees after a trip; they apply to trips booked from then on. Your share goes out ${figures.payoutDelay} after the bill is paid. For damage, use Report damage instead.`,
+      asks: [
+        'how do I send a bill',
+        'how do I bill my renter for late days',
+        'my trailer came back filthy, can I charge them',
+        'how do I add a cleaning fee to my listing',
+        'the renter left a load in my dump trailer',
+        'my renter lost my straps, how do I bill them',
+        'how do I get paid for the extra days they kept it',
+        'can I waive the late days for my renter',
+        'can I send a second bill',
+        'what if my renter doesn’t pay the bill',
+        'how do I set up fees for my trailer',
+        'how long do I have to send a bill',
+      ],
+    },
+  ],
+};
