@@ -47,6 +47,7 @@ const ROUTE_CASES = {
   Trips: { path: 'trips', expectedText: TITLE },
   Trip: { path: 'trips/trip-1', expectedText: '1100 Congress Ave' },
   Inspection: { path: 'trips/trip-1/inspection/pickup', expectedText: 'Walk around the trailer' },
+  Bill: { path: 'trips/trip-2/bill', expectedText: '2 late days' },
   Claim: { path: 'trips/trip-2/claim', expectedText: 'Cost of the damage' },
   Review: { path: 'trips/trip-3/review', expectedText: 'How was the trailer?' },
 

@@ -11,10 +11,11 @@ const CACHE_VERSION = '1';
 const REPLY_VERSION = 2;
 // Android can't read back a stored value past 2 MB.
 const BUDGET_CHARACTERS = 900_000;
-// What a handover without signal needs most is the last to be left out.
+// What a handover without signal needs most is the last to be left out: above all, an access code.
 const RISING_PRIORITY = ['messages', 'conversations', 'inspections', 'bookings'];
 
-const priority = ({ queryKey }) => RISING_PRIORITY.indexOf(queryKey[0]);
+const priority = ({ queryKey, state }) =>
+  state.data?.access?.code ? RISING_PRIORITY.length : RISING_PRIORITY.indexOf(queryKey[0]);
 const currentViewerId = () => useSession.getState().user?.id;
 
 // What changed while the app was closed went unheard, so restored data counts as stale.

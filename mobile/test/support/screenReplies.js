@@ -1,6 +1,7 @@
 import { chartMonths } from '@towfolk/domain/hosting';
 import { BLANK_LISTING } from '@towfolk/domain/listings';
 import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
+import { DRAFT_BILL, LATE_RETURN } from './bills';
 import { bookingAs, photoNamed } from './bookings';
 import { CONVERSATION, HANK } from './conversations';
 import { createQuoteReply } from './quotes';
@@ -46,8 +47,8 @@ const LISTING = {
 const ACCEPTED_TRIP = bookingAs('renter', { status: 'accepted' });
 const RETURNED_TRIP = bookingAs('owner', {
   id: 'trip-2',
-  status: 'returned',
-  claimBy: '2027-01-07T15:00:00Z',
+  ...LATE_RETURN,
+  canBill: true,
   actions: ['claim'],
 });
 const COMPLETED_TRIP = bookingAs('renter', {
@@ -95,6 +96,7 @@ export const SCREEN_REPLIES = {
   'GET /bookings': createPage(ACCEPTED_TRIP),
   'GET /bookings/trip-1': ACCEPTED_TRIP,
   'GET /bookings/trip-2': RETURNED_TRIP,
+  'GET /bookings/trip-2/bill': DRAFT_BILL,
   'GET /bookings/trip-2/claim': { claim: null },
   'GET /bookings/trip-3': COMPLETED_TRIP,
   'GET /bookings/trip-3/reviews': { mine: null, theirs: null, theirsWritten: false },

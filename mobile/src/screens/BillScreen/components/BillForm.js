@@ -39,7 +39,7 @@ export function BillForm({ booking, draft }) {
   const form = useBillForm(booking, draft);
   const footer = (
     <SubmitFooter
-      title="Send bill"
+      title="Review and send"
       note={`Open until ${formatMoment(draft.sendBy, booking.timeZone)}.`}
       disabledReason={booking.canBill ? form.disabledReason : 'This trip can no longer be billed.'}
       busy={form.sending.busy}

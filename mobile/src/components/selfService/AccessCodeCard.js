@@ -1,0 +1,48 @@
+import { formatMoment, preventLineBreaks } from '@towfolk/domain/format';
+import { useAccessCodeOpening } from '../../hooks/useAccessCode';
+import { SubmitFooter } from '../form';
+import { Card, Column, IconDisc, Row, Text, Titled } from '../ui';
+
+const TITLE = 'Access code';
+
+function describeAccess({ access, accessCodeOpenedAt, role, otherPerson, timeZone }) {
+  const formatInstant = (instant) => preventLineBreaks(formatMoment(instant, timeZone));
+  if (access.state === 'scheduled') return `Opens ${formatInstant(access.opensAt)}`;
+  if (access.state === 'trailer_out') return 'Opens once the trailer is back from its last trip';
+  if (access.state === 'opened')
+    return `${otherPerson.name} opened it ${formatInstant(accessCodeOpenedAt)}`;
+  return role === 'owner' ? `${otherPerson.name} can open it now` : 'Open it while you have signal';
+}
+
+function OpenButton({ booking }) {
+  const opening = useAccessCodeOpening(booking);
+  return (
+    <SubmitFooter title="Open the access code" busy={opening.busy} onPress={() => opening.run()} />
+  );
+}
+
+/** A self-service trip's code, or when it opens. Nothing for any other trip. */
+export function AccessCodeCard({ booking }) {
+  const { access, role } = booking;
+  if (!access) return null;
+  return (
+    <Card selected={Boolean(access.code)}>
+      <Row gap="md">
+        <IconDisc name="key" size={36} />
+        {access.code ? (
+          <Column grow>
+            <Text variant="label" color="muted">
+              {TITLE}
+            </Text>
+            <Text variant="total" selectable>
+              {access.code}
+            </Text>
+          </Column>
+        ) : (
+          <Titled title={TITLE} detail={describeAccess(booking)} />
+        )}
+      </Row>
+      {role === 'renter' && access.state === 'available' && <OpenButton booking={booking} />}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { DRAFT_BILL, LATE_RETURN, SENT_BILL } from './support/bills';
+import { bookingAs } from './support/bookings';
+import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
+import { bodiesOf, expectText, press, typeInto } from './support/steps';
+
+const BILL_PATH = '/bookings/trip-1/bill';
+
+function openBill(role, bill, replies) {
+  const standing = bill.status === 'draft' ? { canBill: true } : { bill };
+  return renderApp({
+    path: 'trips/trip-1/bill',
+    user: VERIFIED_USER,
+    replies: {
+      'GET /bookings/trip-1': bookingAs(role, { id: 'trip-1', ...LATE_RETURN, ...standing }),
+      'GET /payment-methods': { items: [] },
+      [`GET ${BILL_PATH}`]: bill,
+      ...replies,
+    },
+  });
+}
+
+test('a host bills fewer days than were worked out', async () => {
+  const calls = openBill('owner', DRAFT_BILL, { [`POST ${BILL_PATH}`]: SENT_BILL });
+  await press('Bill one day fewer');
+  await press('Review and send');
+  await expectText(/\$69\.00\?/);
+  await press('Send bill');
+  expect(bodiesOf(calls, `POST ${BILL_PATH}`)).toEqual([{ lateDays: 1, fees: [] }]);
+});
+
+test('a fee without a photo disables sending, and says so', async () => {
+  openBill('owner', DRAFT_BILL);
+  await press(/Cleaning/, 'checkbox');
+  await expectText('Add a photo for “Cleaning”.');
+  expect(screen.getByRole('button', { name: 'Review and send' })).toBeDisabled();
+});
+
+test('a host sees that the phone recorded the return earlier', async () => {
+  openBill('owner', { ...DRAFT_BILL, recordedAt: '2027-01-04T17:00:00Z', recordedLateDays: 1 });
+  await expectText(/By the phone, it makes 1 late day\./);
+});
+
+test('a dispute that fails keeps its text', async () => {
+  openBill('renter', SENT_BILL, {
+    [`POST ${BILL_PATH}/dispute`]: () =>
+      Promise.reject(refusal(503, { code: 'unavailable', message: 'Try again in a moment.' })),
+  });
+  await press('Dispute');
+  await typeInto('What’s wrong with it?', 'I was on time.');
+  await press('Send to support');
+  await expectText(/Try again/);
+  expect(screen.getByLabelText('What’s wrong with it?')).toHaveDisplayValue('I was on time.');
+});

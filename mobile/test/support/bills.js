@@ -1,0 +1,30 @@
+import { priceBill } from '@towfolk/domain/bills';
+import { buildPriceTerms } from '@towfolk/domain/pricing';
+
+/** What a Booking has once it is returned two days late. A late day costs $69. */
+export const LATE_RETURN = {
+  status: 'returned',
+  claimBy: '2027-01-07T15:00:00Z',
+  priceTerms: buildPriceTerms({ dayPriceCents: 40_00, coverageTier: 'premium' }),
+  fees: [{ id: 'cleaning', name: 'Cleaning', priceCents: 50_00 }],
+  lateDays: 2,
+};
+
+export const DRAFT_BILL = {
+  status: 'draft',
+  actions: [],
+  sendBy: LATE_RETURN.claimBy,
+  ...{ lateDays: 2, maxLateDays: 2, recordedLateDays: 2, fees: [] },
+  ...priceBill(LATE_RETURN.priceTerms, { lateDays: 2, fees: [] }),
+  dueAt: '2027-01-04T14:00:00Z',
+  receivedAt: '2027-01-05T15:00:00Z',
+  recordedAt: null,
+};
+
+export const SENT_BILL = {
+  ...DRAFT_BILL,
+  status: 'sent',
+  actions: ['pay', 'dispute'],
+  respondBy: '2027-01-07T17:00:00Z',
+  chargesAutomatically: true,
+};
