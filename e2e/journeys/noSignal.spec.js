@@ -39,6 +39,7 @@ test('after a cold start without signal, results, trips and threads are readable
   await expect(shown(page, 'Message owner')).toBeVisible();
   await page.goto(`/trips/${booking.id}`);
   await expect(shown(page, '1100 Congress Ave')).toBeVisible();
+  await press(page, 'More');
   await expect(shown(page, '(512) 555-0142')).toBeVisible();
   await page.goto(`/conversations/${booking.conversationId}`);
   await expect(threadOn(page)).toContainText(GATE_CODE);

@@ -46,6 +46,9 @@ const ROUTE_CASES = {
 
   Trips: { path: 'trips', expectedText: TITLE },
   Trip: { path: 'trips/trip-1', expectedText: '1100 Congress Ave' },
+  TripDetails: { path: 'trips/trip-1/details', expectedText: '2″ ball' },
+  TripTimeline: { path: 'trips/trip-1/timeline', expectedText: 'Next: Pickup' },
+  TripEarnings: { path: 'trips/trip-1/earnings', expectedText: 'You earn' },
   Inspection: { path: 'trips/trip-1/inspection/pickup', expectedText: 'Walk around the trailer' },
   Bill: { path: 'trips/trip-2/bill', expectedText: '2 late days' },
   Claim: { path: 'trips/trip-2/claim', expectedText: 'Cost of the damage' },

@@ -30,7 +30,8 @@ describe('trips', () => {
     await press(/12 ft with ramp gate/);
     await expectText('1100 Congress Ave');
     jest.mocked(Linking.openURL).mockResolvedValue();
-    await press('Call');
+    await press('More');
+    await press(/^Call Hank M\./);
     expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+15125550199');
   });
 
@@ -48,7 +49,7 @@ describe('trips', () => {
       ['owner', 'Accept', 'Answering needs a connection.'],
     ])('the %s’s "%s" is disabled, with the reason', async (role, buttonName, reason) => {
       openTrip(bookingAs(role));
-      await expectText('Timeline');
+      await expectText('Rules and timeline');
       act(() => onlineManager.setOnline(false));
       await expectText(reason);
       expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();

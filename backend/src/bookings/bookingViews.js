@@ -26,6 +26,14 @@ const rival = alias(bookings, 'rival');
 const selectChildren = (table, orderBy = table.seq) =>
   selectJsonRows(table, { where: eq(table.bookingId, bookings.id), orderBy });
 
+// Not frozen with the booking: a host's correction of a weight must reach the trip's load plan.
+const TRAILER_SPECS = sql`(
+  select json_build_object(
+    'type', type, 'hitch', hitch, 'plug', plug, 'brakes', brakes, 'axles', axles,
+    'capacityLb', capacity_lb, 'emptyWeightLb', empty_weight_lb,
+    'lengthFt', length_ft, 'deckWidthIn', deck_width_in, 'gear', gear, 'specs', specs)
+  from ${listings} where ${listings.id} = ${bookings.listingId})`;
+
 const RELATED_ROWS = {
   history: selectChildren(bookingHistory),
   lineItems: selectChildren(lineItems),
@@ -39,6 +47,7 @@ const RELATED_ROWS = {
     select json_build_object(
       'plate', plate, 'vin', vin, 'tireSize', tire_size, 'spareLocation', spare_location)
     from ${listings} where ${listings.id} = ${bookings.listingId})`,
+  trailer: TRAILER_SPECS,
   overlappingTripId: selectOverlappingTripId('bookings'),
   rivals: sql`(
     select coalesce(json_agg(json_build_object(

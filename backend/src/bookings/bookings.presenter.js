@@ -150,6 +150,7 @@ export class BookingsPresenter {
       ...presentBillSummary(record, viewer, this.clock.now()),
       access: presentAccess(record, viewer, this.clock.now()),
       photo: this.photoLinks.public(booking.coverPhotoId),
+      trailer: record.trailer,
       freeCancelUntil: freeCancelUntil(booking.startsAt),
       overdue: isOverdue(booking, this.clock.now()),
       lateFeeWaived: booking.lateFeeWaived,

@@ -72,3 +72,9 @@ export const payoutAccountSchema = z.object(
   },
   { error: 'Send the holder, routing number and account number.' },
 );
+
+/** What the host of a Booking earns, or would earn by accepting it. */
+export const sumEarnings = ({ status, payoutCents, payouts }) =>
+  status === 'requested'
+    ? payoutCents
+    : payouts.reduce((sum, { amountCents }) => sum + amountCents, 0);

@@ -1,11 +1,5 @@
-import { DAY_MS, dayIn, daysBetween } from '../dates/index.js';
-import {
-  formatCount,
-  formatDuration,
-  formatMoment,
-  formatMoney,
-  preventLineBreaks,
-} from '../format/index.js';
+import { formatDuration, formatMoment, formatMoney, preventLineBreaks } from '../format/index.js';
+import { formatTimeUntil, formatUpcomingHandover } from './countdown.js';
 import { formatDue } from './deadlines.js';
 import { wasEverAccepted } from './history.js';
 
@@ -69,20 +63,20 @@ function describeOverdue({ booking, now, isRenter, other }) {
 }
 
 function accepted(context) {
-  const { booking, now, other, at, until } = context;
+  const { booking, now, other } = context;
   if (booking.pickupDenial) return describePickupDenial(context);
   if (booking.overdue) return { ...describeOverdue(context), outranksInspection: true };
   if (now >= new Date(booking.dueAt)) return describeMissedPickup(context);
   const isAhead = now < new Date(booking.startsAt);
   return {
     icon: 'calendar',
-    title: isAhead ? `Pickup in ${until(booking.startsAt)}` : 'Time for pickup',
-    message: `${isAhead ? `Meet ${other} on ${at(booking.startsAt)}. ` : ''}Photograph all four sides together. The trip starts once you both confirm.`,
+    title: isAhead ? `Pickup ${formatUpcomingHandover(booking, 'pickup', now)}` : 'Time for pickup',
+    message: `Meet ${other} and photograph all four sides. The trip starts once you both confirm.`,
   };
 }
 
 function active(context) {
-  const { booking, now, isRenter, other, until } = context;
+  const { booking, now, other } = context;
   if (booking.overdue) return describeOverdue(context);
   if (booking.returnRecordedAt) {
     return {
@@ -91,10 +85,11 @@ function active(context) {
       message: 'The trailer counts as returned once you both confirm.',
     };
   }
+  const isAhead = now < new Date(booking.dueAt);
   return {
     icon: 'navigate',
-    title: now < new Date(booking.dueAt) ? `Due back in ${until(booking.dueAt)}` : 'Due back now',
-    message: `${isRenter ? 'Bring the trailer' : `${other} brings it`} back on ${formatDue(booking)}. Then you both confirm the return inspection.`,
+    title: `Due back ${isAhead ? formatUpcomingHandover(booking, 'return', now) : 'now'}`,
+    message: `The trip ends once you and ${other} confirm the return inspection.`,
   };
 }
 
@@ -179,24 +174,23 @@ function cancelled(context) {
   };
 }
 
+const describeUnknownStatus = () => ({
+  icon: 'information',
+  title: 'This trip has changed',
+  message: 'Update Towfolk to see what happens next.',
+});
+
 const STEPS = {
   ...{ requested, accepted, active, returned, disputed, completed },
   ...{ declined, expired, cancelled },
 };
-
-/** From two days on, counts calendar days in `timeZone`: on Friday, Tuesday is always 4 days away. */
-function formatTimeUntil(instant, now, timeZone) {
-  const remainingMs = new Date(instant) - now;
-  if (remainingMs < 2 * DAY_MS) return formatDuration(remainingMs);
-  return formatCount(daysBetween(dayIn(now, timeZone), dayIn(instant, timeZone)), 'day');
-}
 
 /**
  * What happens next on a Booking and by when, for its viewer: `{ icon, title, message, tone? }`. With
  * `outranksInspection`, it matters more than where the awaited inspection stands.
  */
 export const describeNextStep = (booking, now) =>
-  STEPS[booking.status]({
+  (STEPS[booking.status] ?? describeUnknownStatus)({
     booking,
     now,
     isRenter: booking.role === 'renter',

@@ -20,6 +20,11 @@ const TERMS = {
   coverageTier: 'premium',
 };
 
+const TRAILER_SPECS = {
+  ...{ type: 'utility', hitch: 'ball_2in', plug: null, brakes: 'none', axles: 1 },
+  ...{ capacityLb: 3000, emptyWeightLb: 1100, lengthFt: 12, deckWidthIn: 77, gear: [], specs: {} },
+};
+
 export const photoNamed = (id) => ({
   id,
   url: `https://api.test/photos/${id}/full`,
@@ -54,6 +59,7 @@ export function bookingAs(role, changes = {}) {
     approxCity: 'Austin, TX',
     rules: '',
     refundCents: 0,
+    createdAt: NOW,
     acceptedAt: NOW,
     respondBy: new Date('2027-01-06T18:00:00Z'),
     ...TERMS,
@@ -66,6 +72,7 @@ export function bookingAs(role, changes = {}) {
     ...row,
     role,
     photo: photoNamed('cover'),
+    trailer: TRAILER_SPECS,
     actions: actionsFor(row, role, NOW),
     overdue: isOverdue(row, NOW),
     cancellation: cancellationTerms(row, role, NOW),

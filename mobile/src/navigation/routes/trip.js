@@ -1,12 +1,18 @@
 import { BillScreen } from '../../screens/BillScreen';
 import { CheckoutScreen } from '../../screens/CheckoutScreen';
 import { InspectionScreen } from '../../screens/InspectionScreen';
+import { TripDetailsScreen } from '../../screens/TripDetailsScreen';
+import { TripEarningsScreen } from '../../screens/TripEarningsScreen';
 import { TripScreen } from '../../screens/TripScreen';
 import { TripsScreen } from '../../screens/TripsScreen';
+import { TripTimelineScreen } from '../../screens/TripTimelineScreen';
 
 export const tripRoutes = {
   Trips: { screen: TripsScreen, path: 'trips', tab: { icon: 'calendar' } },
   Trip: { screen: TripScreen, path: 'trips/:bookingId', needs: 'account' },
+  TripDetails: { screen: TripDetailsScreen, path: 'trips/:bookingId/details', needs: 'account' },
+  TripTimeline: { screen: TripTimelineScreen, path: 'trips/:bookingId/timeline', needs: 'account' },
+  TripEarnings: { screen: TripEarningsScreen, path: 'trips/:bookingId/earnings', needs: 'account' },
   Inspection: {
     screen: InspectionScreen,
     path: 'trips/:bookingId/inspection/:kind',

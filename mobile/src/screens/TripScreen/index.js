@@ -1,38 +1,34 @@
-import { sharesContacts } from '@towfolk/domain/trips';
-import { ClaimCard } from '../../components/claims/ClaimCard';
 import { LoadedScreen, Screen } from '../../components/layout';
-import { Rules } from '../../components/listing/TrailerDetails/OwnerSections';
-import { TripReviews } from '../../components/reviews/TripReviews';
+import { Column, IconButton } from '../../components/ui';
 import { useBooking } from '../../hooks/useBookings';
 import { CancelTrip } from './components/CancelTrip';
-import { InspectionRows } from './components/InspectionRows';
-import { mainActionOf } from './components/mainAction';
-import { OtherPerson } from './components/OtherPerson';
-import { OwnerEarnings } from './components/OwnerEarnings';
-import { PickupPlace } from './components/PickupPlace';
+import { getMainAction } from './components/mainAction';
+import { QuickActions } from './components/QuickActions';
 import { Receipt } from './components/Receipt';
-import { Timeline } from './components/Timeline';
+import { TrailerAndTimes } from './components/TrailerAndTimes';
+import { StateCards, UrgentCards } from './components/TripCards';
 import { TripHeading } from './components/TripHeading';
-import { TripLinks } from './components/TripLinks';
+import { TripProgress } from './components/TripProgress';
+import { TripRows } from './components/TripRows';
+import { useTripActions } from './components/useTripActions';
 
 function Trip({ booking }) {
+  const { tiles, openMenu, sheet } = useTripActions(booking);
+  const menuButton = <IconButton icon="ellipsis-horizontal" label="More" onPress={openMenu} />;
   return (
-    <Screen title="Trip" footer={mainActionOf(booking)}>
+    <Screen title="Trip" action={menuButton} footer={getMainAction(booking)}>
       <TripHeading booking={booking} />
-      <ClaimCard booking={booking} />
-      <TripReviews booking={booking} />
-      <OtherPerson booking={booking} />
-      <PickupPlace booking={booking} />
-      {sharesContacts(booking) && <InspectionRows booking={booking} />}
-      <Timeline booking={booking} />
-      {booking.role === 'renter' ? (
-        <Receipt booking={booking} />
-      ) : (
-        <OwnerEarnings booking={booking} />
-      )}
-      <Rules listing={booking} title={booking.role === 'owner' ? 'Your rules' : undefined} />
-      <TripLinks booking={booking} />
+      <TripProgress booking={booking} />
+      <UrgentCards booking={booking} />
+      <QuickActions tiles={tiles} />
+      <StateCards booking={booking} />
+      <Column gap="md">
+        <TrailerAndTimes booking={booking} />
+        <TripRows booking={booking} />
+      </Column>
+      {booking.role === 'renter' && <Receipt booking={booking} />}
       <CancelTrip booking={booking} />
+      {sheet}
     </Screen>
   );
 }
@@ -40,7 +36,7 @@ function Trip({ booking }) {
 export function TripScreen({ route }) {
   const query = useBooking(route.params.bookingId);
   return (
-    <LoadedScreen title="Trip" query={query} skeleton={[170, 28, 190, 140]}>
+    <LoadedScreen title="Trip" query={query} skeleton={[100, 24, 72, 160, 170]}>
       {(booking) => <Trip key={booking.id} booking={booking} />}
     </LoadedScreen>
   );

@@ -108,13 +108,14 @@ function CancelPaidTrip({ booking, disabled }) {
   );
 }
 
-const CANCEL_CONTROLS = { requested: WithdrawRequest, accepted: CancelPaidTrip };
+const getCancelControl = ({ status }) =>
+  status === 'requested' ? WithdrawRequest : CancelPaidTrip;
 
 export function CancelTrip({ booking }) {
   const online = useOnline();
   const canCancel = booking.actions.includes('cancel');
   if (!canCancel && !booking.actions.includes('denyPickup')) return null;
-  const CancelControl = canCancel ? CANCEL_CONTROLS[booking.status] : DenyPickup;
+  const CancelControl = canCancel ? getCancelControl(booking) : DenyPickup;
   // A cached booking's refund may be out of date, so it is not offered offline.
   return (
     <Column gap="sm">

@@ -1,7 +1,7 @@
 import { formatMoney } from '@towfolk/domain/format';
 import { PriceLines, TotalLine } from '../../../components/trips/PriceLines';
 import { Card, Column, IconLine, Section, ValueLine } from '../../../components/ui';
-import { CoverageLine } from './CoverageLine';
+import { CoverageLine } from '../../../components/trips/CoverageLine';
 
 function standingOf({ payment, totalCents, refundCents }) {
   const card = `${payment.cardBrand} ending in ${payment.cardLast4}`;

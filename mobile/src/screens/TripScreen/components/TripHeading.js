@@ -1,41 +1,30 @@
-import { TRAILER_TYPES } from '@towfolk/domain/catalog';
-import { findStandingReason } from '@towfolk/domain/trips';
-import { View } from 'react-native';
-import { HandoverTimes } from '../../../components/trips/HandoverTimes';
-import { TripAlert } from '../../../components/trips/TripAlert';
+import { inspectionDueIn } from '@towfolk/domain/inspections';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
-import { Quote } from '../../../components/trips/Quote';
-import { Card, Column, Divider, Picture, Text } from '../../../components/ui';
-import { useStyles } from '../TripScreen.styles';
-import { DenialTicketButton } from './DenyPickup';
-import { WhatIsNext } from './WhatIsNext';
+import { Column, Row, Text } from '../../../components/ui';
+import { useTripHeadline } from '../../../hooks/useTripHeadline';
+
+/** Where the viewer has to go for the next handover, if anywhere. */
+function findHandoverAddress({ role, status, pickup }) {
+  return role === 'renter' && inspectionDueIn(status) ? pickup?.address : null;
+}
 
 export function TripHeading({ booking }) {
-  const styles = useStyles();
-  const reason = findStandingReason(booking);
-  const ticketId = booking.status === 'accepted' && booking.pickupDenial?.conversationId;
+  const { title, message } = useTripHeadline(booking);
+  const address = findHandoverAddress(booking);
   return (
-    <Column gap="lg">
-      <View>
-        <Picture uri={booking.photo.cardUrl} style={styles.cover} />
-        <TripStatusBadge booking={booking} style={styles.status} />
-      </View>
-      <Column gap="xxs">
-        <Text variant="eyebrow" color="brandText">
-          {`${TRAILER_TYPES[booking.type].name} · ${booking.approxCity}`}
+    <Column gap="sm">
+      <Row>
+        <TripStatusBadge booking={booking} />
+      </Row>
+      <Column gap="xs">
+        <Text variant="title" role="heading" aria-level={2}>
+          {title}
         </Text>
-        <Text variant="title" role="heading" aria-level={2} numberOfLines={2}>
-          {booking.title}
+        {address ? <Text selectable>{address}</Text> : null}
+        <Text variant={address ? 'caption' : 'body'} color="muted">
+          {message}
         </Text>
       </Column>
-      <TripAlert booking={booking} />
-      <Card gap="lg">
-        <WhatIsNext booking={booking} />
-        {reason ? <Quote label="Reason" text={reason} /> : null}
-        {ticketId && <DenialTicketButton conversationId={ticketId} />}
-        <Divider />
-        <HandoverTimes trip={booking} />
-      </Card>
     </Column>
   );
 }

@@ -21,7 +21,7 @@ function RentAgainButton({ booking: { status, lossCause, listingId, coverageTier
 }
 
 /** What the footer holds, or null. Claims and reviews have their buttons on their own cards. */
-export function mainActionOf(booking) {
+export function getMainAction(booking) {
   const { actions, role, status } = booking;
   if (actions.includes('decline'))
     return <RequestAnswerButtons booking={booking} compact={false} />;

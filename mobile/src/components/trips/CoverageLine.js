@@ -1,7 +1,7 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
-import { IconLine } from '../../../components/ui';
+import { IconLine } from '../ui';
 
 export function CoverageLine({ booking: { coverageTier, status, role } }) {
   if (!OPEN_STATUSES.includes(status)) return null;

@@ -1,7 +1,9 @@
 import { listTimelineSteps } from '@towfolk/domain/trips';
 import { View } from 'react-native';
-import { Card, Column, Icon, Row, Section, Text } from '../../../components/ui';
-import { MARK_SIZE, useStyles } from '../TripScreen.styles';
+import { makeStyles, size, space } from '../../theme';
+import { Card, Column, Icon, Row, Section, Text } from '../ui';
+
+const MARK_SIZE = 22;
 
 const MARKS = {
   done: { name: 'checkmark-circle', color: 'good' },
@@ -41,3 +43,10 @@ export function Timeline({ booking }) {
     </Section>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  rail: { width: MARK_SIZE },
+  railLine: { flex: 1, width: 2 * size.line, backgroundColor: colors.line },
+  railLineDone: { backgroundColor: colors.good },
+  stepWithNext: { paddingBottom: space.lg },
+}));

@@ -1,8 +1,9 @@
 import { formatCount } from '@towfolk/domain/format';
-import { INSPECTION_KINDS, INSPECTION_NAMES, SIDES } from '@towfolk/domain/inspections';
+import { INSPECTION_NAMES, inspectionDueIn, SIDES } from '@towfolk/domain/inspections';
 import { RouteRow } from '../../../components/account/RouteRow';
-import { IconDisc, ListRow, Picture, Row, RowGroup, Section } from '../../../components/ui';
+import { Icon, ListRow, Picture, Row } from '../../../components/ui';
 import { useHandover } from '../../../hooks/useHandover';
+import { TONES } from '../../../theme';
 import { useStyles } from '../TripScreen.styles';
 
 function describeAgreed({ photos, addenda, staffConfirmedFor }) {
@@ -16,27 +17,27 @@ function describeAgreed({ photos, addenda, staffConfirmedFor }) {
 function lookOf({ stage, inspection, setAside }, { otherPerson, status }) {
   const looks = {
     closed: [
-      'lock-closed',
+      'lock-closed-outline',
       'neutral',
       status === 'accepted' ? 'Opens after pickup' : 'Not recorded',
     ],
     unloaded: ['images', 'neutral', 'Photos, checklist and notes'],
     blank: [
-      'camera',
-      'brand',
+      'camera-outline',
+      'neutral',
       setAside.length ? 'Set aside: the trailer wasn’t back' : 'Not started',
     ],
     draft: ['create', 'brand', 'Started, not yet submitted'],
     addendum: ['create', 'brand', 'Confirmed · your addendum isn’t submitted'],
     sending: ['cloud-upload', 'waiting', 'Saved on this phone, waiting to send'],
-    refused: ['alert', 'bad', 'Couldn’t be sent'],
-    toConfirm: ['checkmark', 'brand', 'Waiting for you to confirm'],
+    refused: ['alert-circle', 'bad', 'Couldn’t be sent'],
+    toConfirm: ['eye', 'brand', 'Waiting for you to confirm'],
     awaitingOther: ['hourglass', 'waiting', `Waiting for ${otherPerson.name} to confirm`],
     lapsed: ['images', 'neutral', 'Never confirmed by both'],
-    agreed: ['checkmark-done', 'good', inspection && describeAgreed(inspection)],
+    agreed: ['checkmark-circle', 'good', inspection && describeAgreed(inspection)],
   };
   const [icon, tone, detail] = looks[stage];
-  return { leading: <IconDisc name={icon} tone={tone} />, detail };
+  return { leading: <Icon name={icon} size={22} color={TONES[tone].text} />, detail };
 }
 
 // At the size that the inspection shows, so the pickup's photos are cached for a return without signal.
@@ -51,24 +52,16 @@ function SideStrip({ photos }) {
   );
 }
 
-function InspectionRow({ booking, kind }) {
+export function InspectionRow({ booking, kind }) {
   const handover = useHandover(booking, kind);
   const row = { title: INSPECTION_NAMES[kind], ...lookOf(handover, booking) };
   if (handover.stage === 'closed') return <ListRow {...row} />;
+  const awaitsComparison = kind === 'pickup' && inspectionDueIn(booking.status);
+  const photos = (awaitsComparison && handover.inspection?.photos) || [];
   return (
     <>
       <RouteRow {...row} to="Inspection" params={{ bookingId: booking.id, kind }} />
-      {handover.inspection?.photos.length > 0 && <SideStrip photos={handover.inspection.photos} />}
+      {photos.length > 0 && <SideStrip photos={photos} />}
     </>
   );
 }
-
-export const InspectionRows = ({ booking }) => (
-  <Section title="Inspections">
-    <RowGroup>
-      {INSPECTION_KINDS.map((kind) => (
-        <InspectionRow key={kind} booking={booking} kind={kind} />
-      ))}
-    </RowGroup>
-  </Section>
-);

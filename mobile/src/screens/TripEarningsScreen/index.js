@@ -1,23 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMoney } from '@towfolk/domain/format';
-import { PAYOUT_DELAY_HOURS, PAYOUT_KINDS } from '@towfolk/domain/payouts';
-import { PayoutLine } from '../../../components/trips/PayoutLine';
-import { PriceLines, TotalLine } from '../../../components/trips/PriceLines';
-import { Button, Card, Column, IconLine, Section, ValueLine } from '../../../components/ui';
-import { CoverageLine } from './CoverageLine';
+import { PAYOUT_DELAY_HOURS, PAYOUT_KINDS, sumEarnings } from '@towfolk/domain/payouts';
+import { CoverageLine } from '../../components/trips/CoverageLine';
+import { LoadedTrip } from '../../components/trips/LoadedTrip';
+import { PayoutLine } from '../../components/trips/PayoutLine';
+import { PriceLines, TotalLine } from '../../components/trips/PriceLines';
+import { TripSummary } from '../../components/trips/TripSummary';
+import { Button, Card, Column, IconLine, ValueLine } from '../../components/ui';
 
-export function OwnerEarnings({ booking }) {
+function Earnings({ booking }) {
   const navigation = useNavigation();
   const { payouts, status, timeZone } = booking;
   const isRequest = status === 'requested';
-  if (!isRequest && payouts.length === 0) return null;
   const lineItems = booking.lineItems.filter(({ payee }) => payee === 'owner');
-  const earned = payouts.reduce((sum, { amountCents }) => sum + amountCents, 0);
   const needsAccount = payouts.some(
     (payout) => payout.status === 'failed' || payout.waitingFor === 'account',
   );
   return (
-    <Section title="Your earnings">
+    <>
+      <TripSummary booking={booking} />
       <Card>
         <Column gap="sm">
           {status !== 'cancelled' && <PriceLines price={{ lineItems }} />}
@@ -28,7 +29,7 @@ export function OwnerEarnings({ booking }) {
             ))}
           <ValueLine label="Host fee" value="None" color="good" />
         </Column>
-        <TotalLine label="You earn" cents={isRequest ? booking.payoutCents : earned} />
+        <TotalLine label="You earn" cents={sumEarnings(booking)} />
         <Column gap="xs">
           {isRequest && (
             <IconLine icon="time-outline">
@@ -54,6 +55,10 @@ export function OwnerEarnings({ booking }) {
           />
         )}
       </Card>
-    </Section>
+    </>
   );
 }
+
+export const TripEarningsScreen = () => (
+  <LoadedTrip title="Your earnings">{(booking) => <Earnings booking={booking} />}</LoadedTrip>
+);

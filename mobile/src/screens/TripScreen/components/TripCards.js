@@ -1,0 +1,34 @@
+import { findStandingReason } from '@towfolk/domain/trips';
+import { ClaimCard } from '../../../components/claims/ClaimCard';
+import { TripReviews } from '../../../components/reviews/TripReviews';
+import { OtherPerson } from '../../../components/trips/OtherPerson';
+import { Quote } from '../../../components/trips/Quote';
+import { TripAlert } from '../../../components/trips/TripAlert';
+import { DenialTicketButton } from './DenyPickup';
+
+/** What must be read or answered first, above the quick actions. Each is null unless it applies. */
+export function UrgentCards({ booking }) {
+  const reason = findStandingReason(booking);
+  const ticketId = booking.status === 'accepted' && booking.pickupDenial?.conversationId;
+  return (
+    <>
+      <TripAlert booking={booking} />
+      {reason ? <Quote label="Reason" text={reason} /> : null}
+      {ticketId && <DenialTicketButton conversationId={ticketId} />}
+    </>
+  );
+}
+
+/** What belongs to the trip's present state, below the quick actions. */
+export function StateCards({ booking }) {
+  const { role, status, pickup } = booking;
+  const pickupNotes = role === 'renter' && status === 'accepted' && pickup?.notes;
+  return (
+    <>
+      {role === 'owner' && status === 'requested' && <OtherPerson booking={booking} />}
+      {pickupNotes ? <Quote label="Pickup notes" text={pickupNotes} /> : null}
+      <ClaimCard booking={booking} />
+      <TripReviews booking={booking} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { formatMoney } from '@towfolk/domain/format';
+import { sumEarnings } from '@towfolk/domain/payouts';
+import { sharesContacts } from '@towfolk/domain/trips';
+import { RouteRow } from '../../../components/account/RouteRow';
+import { RowGroup } from '../../../components/ui';
+import { InspectionRow } from './InspectionRow';
+
+function describeEarnings(booking) {
+  const { status, payouts } = booking;
+  const amount = formatMoney(sumEarnings(booking));
+  if (status === 'requested') return `${amount} if you accept`;
+  if (payouts.some((payout) => payout.status === 'failed')) return `${amount} · a payout failed`;
+  if (payouts.some(({ waitingFor }) => waitingFor === 'account')) {
+    return `${amount} · needs a payout account`;
+  }
+  return payouts.every((payout) => payout.status === 'paid') ? `${amount} paid` : amount;
+}
+
+/** RowGroup draws a line for every child, so a row's condition belongs here and not in the row. */
+export function TripRows({ booking }) {
+  const { id: bookingId, role, status, payouts } = booking;
+  const hasInspections = sharesContacts(booking);
+  const hasEarnings = role === 'owner' && (status === 'requested' || payouts.length > 0);
+  return (
+    <RowGroup>
+      {hasInspections && <InspectionRow booking={booking} kind="pickup" />}
+      {hasInspections && <InspectionRow booking={booking} kind="return" />}
+      {hasEarnings && (
+        <RouteRow
+          icon="wallet-outline"
+          title="Your earnings"
+          detail={describeEarnings(booking)}
+          to="TripEarnings"
+          params={{ bookingId }}
+        />
+      )}
+      <RouteRow
+        icon="list-outline"
+        title="Rules and timeline"
+        to="TripTimeline"
+        params={{ bookingId }}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatPhone } from '@towfolk/domain/accounts';
+import { inspectionDueIn, isBeforePickupDay } from '@towfolk/domain/inspections';
+import { formatDestination } from '@towfolk/domain/trips';
+import { callPhone, openDirections } from '../../../services/outsideApps';
+
+/**
+ * What the viewer can do on a trip, most urgent first: `{ icon, label, detail?, tileTitle? }`, and
+ * either `onPress` or a `Sheet` component that takes `{ booking, open, onClose }`.
+ * The first few that have a `tileTitle` are the tiles under the headline; the menu lists them all.
+ */
+export function listTripActions({ booking, now, navigation }) {
+  const { id: bookingId, role, status, conversationId, listingId, otherPerson } = booking;
+  const isRenter = role === 'renter';
+  const hasHandoverAhead = Boolean(inspectionDueIn(status));
+  const isHandoverNear = hasHandoverAhead && !isBeforePickupDay(booking, now);
+  return [
+    isRenter &&
+      hasHandoverAhead &&
+      booking.pickup && {
+        icon: 'navigate-outline',
+        label: 'Directions',
+        tileTitle: 'Directions',
+        onPress: () => openDirections(formatDestination(booking)),
+      },
+    {
+      icon: 'chatbubble-outline',
+      label: 'Message',
+      tileTitle: 'Message',
+      onPress: () => navigation.navigate('Conversation', { conversationId }),
+    },
+    otherPerson.phone && {
+      icon: 'call-outline',
+      label: `Call ${otherPerson.name}`,
+      detail: formatPhone(otherPerson.phone),
+      tileTitle: (isHandoverNear || !isRenter) && 'Call',
+      onPress: () => callPhone(otherPerson.phone),
+    },
+    {
+      icon: 'eye-outline',
+      label: 'View the listing',
+      tileTitle: 'Listing',
+      onPress: () => navigation.navigate('Trailer', { listingId }),
+    },
+    {
+      icon: 'help-buoy-outline',
+      label: 'Get help with this trip',
+      detail: 'People answer seven days a week.',
+      tileTitle: 'Help',
+      onPress: () => navigation.navigate('ContactSupport', { bookingId }),
+    },
+    {
+      icon: 'arrow-undo-outline',
+      label: 'How refunds work',
+      onPress: () => navigation.navigate('HelpArticle', { slug: 'cancellations-and-refunds' }),
+    },
+  ].filter(Boolean);
+}

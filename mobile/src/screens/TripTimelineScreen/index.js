@@ -1,0 +1,16 @@
+import { Rules } from '../../components/listing/TrailerDetails/OwnerSections';
+import { CoverageLine } from '../../components/trips/CoverageLine';
+import { LoadedTrip } from '../../components/trips/LoadedTrip';
+import { Timeline } from '../../components/trips/Timeline';
+
+export const TripTimelineScreen = () => (
+  <LoadedTrip title="Rules and timeline">
+    {(booking) => (
+      <>
+        <Rules listing={booking} title={booking.role === 'owner' ? 'Your rules' : undefined} />
+        <Timeline booking={booking} />
+        <CoverageLine booking={booking} />
+      </>
+    )}
+  </LoadedTrip>
+);
