@@ -1,5 +1,5 @@
 import { BULK_MATERIALS } from '../catalog/index.js';
-import { formatPounds } from '../format/index.js';
+import { formatPounds, preventLineBreaks } from '../format/index.js';
 import { getEstimatingClass } from '../towing/index.js';
 import { formatInches, formatYards } from './load.js';
 import { CUBIC_YARD_FT_IN_IN, getBoxYards } from './loadCheck.js';
@@ -88,7 +88,10 @@ export function describeFill({ material, yards, weightLb, limitedBy, boxShare, d
   const level =
     limitedBy === 'volume'
       ? ['level with the sides']
-      : [boxShare && describeShare(boxShare), depthIn && `${formatInches(depthIn)} deep`];
+      : [
+          depthIn && preventLineBreaks(`${formatInches(depthIn)} deep`),
+          boxShare ? describeShare(boxShare) : 'and never above the sides',
+        ];
   const amount = [`up to ${formatPounds(weightLb)}`, ...level].filter(Boolean).join(', ');
   const caveat = trailer.emptyWeightLb
     ? ''

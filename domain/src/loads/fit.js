@@ -1,6 +1,5 @@
 import { HITCHES } from '../catalog/index.js';
-import { formatPounds } from '../format/index.js';
-import { checkTow, getKnownWeightLb } from '../towing/index.js';
+import { checkTow } from '../towing/index.js';
 import { canComputeBalance, findBalanceBand } from './balance.js';
 import { getLoadWeightLb } from './load.js';
 import { checkLoad } from './loadCheck.js';
@@ -17,12 +16,10 @@ function getTowLabel(checkId, { hitch }) {
 }
 
 /** What is left to check about the vehicle, in a line short enough for a search card. */
-function describeTowDoubt({ checks }, vehicle, trailer) {
+function describeTowDoubt({ checks }) {
   const doubts = checks.filter(({ status }) => status !== 'within');
-  if (doubts.some(({ id }) => id === 'weight') && trailer.emptyWeightLb && vehicle.loadLb != null) {
-    return `Check that your vehicle tows ${formatPounds(getKnownWeightLb(vehicle, trailer))}.`;
-  }
-  return `Still to check: ${doubts.map(({ label }) => label.toLowerCase()).join(', ')}.`;
+  const labels = doubts.map(({ label }) => label.toLowerCase());
+  return doubts.find(({ summary }) => summary)?.summary ?? `Still to check: ${labels.join(', ')}.`;
 }
 
 /**
@@ -62,5 +59,5 @@ export function checkFit({ load, vehicle }, trailer) {
     };
   }
   if (!tow || tow.verdict === 'within') return { status: 'fits', label: 'Fits', reason: null };
-  return { status: 'fits', label: 'Load fits', reason: describeTowDoubt(tow, towVehicle, trailer) };
+  return { status: 'fits', label: 'Load fits', reason: describeTowDoubt(tow) };
 }

@@ -5,14 +5,14 @@ import { getLoadingAdvice } from './advice.js';
 import { canComputeBalance, findBalanceBand, hasBalanceModel } from './balance.js';
 import { describeFill, findFillLimit } from './fill.js';
 import { checkFit, getTowingVehicle } from './fit.js';
-import { formatInches, getLoadWeightLb } from './load.js';
+import { formatInches, getLoadName, getLoadWeightLb } from './load.js';
 import { checkLoad } from './loadCheck.js';
 
 const STRAPPED_OVER_FIGURES = ['furniture', 'lumber', 'crate'];
 
 // For loads whose weight is not centered in their outline.
 const CENTERING_HINTS = {
-  machine: 'Go by where its weight is, which is nearer the engine than the bucket.',
+  machine: 'Its center is nearer the engine than the bucket.',
   furniture: 'Put the heaviest pieces there.',
 };
 
@@ -31,16 +31,17 @@ function describeVerdict({ load, vehicle }, trailer) {
   if (!fit) return null;
   if (fit.status !== 'fits') return { status: fit.status, title: fit.label, text: fit.reason };
   const noun = LOAD_PRESETS[load.preset]?.noun ?? 'load';
-  const text = [describeMargins(load, trailer), fit.reason].filter(Boolean).join(' ');
+  const namePrefix = load.preset && noun === 'load' && `${getLoadName(load)}:`;
+  const text = [namePrefix, describeMargins(load, trailer), fit.reason].filter(Boolean).join(' ');
   return { status: 'fits', title: `Your ${noun} fits`, text };
 }
 
 function describeBand({ minFt, maxFt, tongueLb }, { figure }, { axles }) {
   const range = [...new Set([minFt, maxFt])].map(formatHalfFeet).join(' to ');
   const sentences = [
-    `That puts about ${formatPounds(tongueLb)} on your hitch.`,
     CENTERING_HINTS[figure],
-    axles > 1 && 'Measure from the middle of the axles.',
+    axles > 1 && 'Measure from the axles’ midpoint.',
+    `That puts about ${formatPounds(tongueLb)} on your hitch.`,
     'Too far back and the trailer sways. This is an estimate.',
   ];
   return {
@@ -81,23 +82,38 @@ function listNotes({ load, vehicle }, trailer) {
   ];
 }
 
+function listOverloadNotes(load, { capacityLb }) {
+  const excessLb = load ? getLoadWeightLb(load) - capacityLb : 0;
+  if (excessLb <= 0) return [];
+  return [
+    `No way of loading makes this safe. Leave ${formatPounds(excessLb)} for another trip, or choose a trailer that carries more.`,
+  ];
+}
+
+function planFill({ material, vehicle }, trailer) {
+  const carriesBulk = material
+    ? LOADS.gravel.carriers.includes(trailer.type)
+    : trailer.type === 'dump';
+  if (!carriesBulk) return null;
+  const limit = findFillLimit({ material: material ?? 'gravel', vehicle }, trailer);
+  return { ...limit, ...describeFill(limit, trailer) };
+}
+
 /**
  * How to load `trailer`. `load` and `vehicle` may be null; `material` overrides the load's. Returns the
- * `verdict` on the load, a `balance` or a `fill` where they can be computed, and otherwise `advice`.
- * `notes` are cautions in words. A load that is over gets no `balance`.
+ * `verdict` on the load, cautions as `notes`, a `fill` for loose material, and either a `balance` or,
+ * where none can be computed or the load is over, `advice`.
  */
 export function planLoad({ load, vehicle, material = load?.material }, trailer) {
   const verdict = describeVerdict({ load, vehicle }, trailer);
   const isLoadable = Boolean(verdict) && verdict.status !== 'over';
-  const balance = isLoadable && planBalance({ load, vehicle }, trailer);
-  const notes = isLoadable ? listNotes({ load, vehicle }, trailer) : [];
-  if (balance) return { verdict, notes, balance };
-
-  const isBulk = material
-    ? LOADS.gravel.carriers.includes(trailer.type)
-    : trailer.type === 'dump' && !isLoadable;
-  const advice = getLoadingAdvice(trailer, { isBulk });
-  if (!isBulk) return { verdict, notes, advice };
-  const limit = findFillLimit({ material: material ?? 'gravel', vehicle }, trailer);
-  return { verdict, notes, advice, fill: { ...limit, ...describeFill(limit, trailer) } };
+  const balance = isLoadable ? planBalance({ load, vehicle }, trailer) : null;
+  const fill = planFill({ material, vehicle }, trailer);
+  return {
+    verdict,
+    notes: isLoadable ? listNotes({ load, vehicle }, trailer) : listOverloadNotes(load, trailer),
+    balance,
+    fill,
+    advice: balance ? null : getLoadingAdvice(trailer, { isBulk: Boolean(fill) }),
+  };
 }

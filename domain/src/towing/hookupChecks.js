@@ -7,7 +7,7 @@ export const UNBRAKED_LIMIT_LB = 1000;
 
 const within = (reason) => ({ status: 'within', reason });
 const over = (reason) => ({ status: 'over', reason });
-const warning = (reason) => ({ status: 'warning', reason });
+const warning = (summary, reason) => ({ status: 'warning', summary, reason });
 const unknown = (reason) => ({ status: 'unknown', reason });
 
 export function checkHitch({ hitches, hasNoHitch }, { hitch }) {
@@ -34,6 +34,7 @@ function checkSurgeBrakes({ plug }) {
   if (!plug) return unknown(`${summary} Add your plug to see if they release in reverse.`);
   if (plug !== 'flat_4') return within(summary);
   return warning(
+    'On your 4-flat, its brakes may lock in reverse.',
     'Its surge brakes may lock when you back up: a 4-flat has no reverse wire, and an adapter adds none. Ask the host about a manual lockout.',
   );
 }
@@ -42,6 +43,7 @@ function checkUnbraked(vehicle, trailer) {
   const limit = formatPounds(UNBRAKED_LIMIT_LB);
   if (getKnownWeightLb(vehicle, trailer) > UNBRAKED_LIMIT_LB) {
     return warning(
+      'No brakes: check your vehicle’s unbraked limit.',
       `It has no brakes and weighs over ${limit} loaded. Check your manual’s limit for unbraked trailers, which can be far below the tow rating.`,
     );
   }

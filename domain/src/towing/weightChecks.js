@@ -48,9 +48,10 @@ function compareWithClass({ subject, figureLb, gaps }, { plural, towRangeLb }) {
     return { status: 'over', reason: `${estimate}. If your label says more, enter its rating.` };
   }
   if (gaps) return gaps;
+  const summary = `Check that your vehicle tows ${formatPounds(figureLb)}.`;
   return figureLb <= minLb
-    ? { status: 'likely', reason: `${estimate}, so yours likely can. Check your label.` }
-    : { status: 'unknown', reason: `${estimate}, so only your own label can tell.` };
+    ? { status: 'likely', summary, reason: `${estimate}, so yours likely can. Check your label.` }
+    : { status: 'unknown', summary, reason: `${estimate}, so only your own label can tell.` };
 }
 
 export const checkPayload = ({ loadLb }, { capacityLb }) =>
@@ -115,6 +116,7 @@ function compareTongueWeight(vehicle, trailer) {
   return {
     ...worstCase,
     status: 'depends',
+    summary: 'Loaded too far forward, it is over your tongue rating.',
     reason: `${range} rests on the hitch, depending on where the load sits. Your tongue rating is ${formatPounds(tongueRatingLb)}.`,
   };
 }

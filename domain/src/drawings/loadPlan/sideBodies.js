@@ -45,7 +45,7 @@ const BODIES = {
   car_hauler: ({ front }, { deckY, ink }) => ({
     inFront: [tongueBox(front - 17), line(`M${front + 2} ${deckY + 2}v-12h4`, ink.steel, 3)],
   }),
-  dump(layout, { deckY, specs }) {
+  dump(layout, { deckY, ink, specs }) {
     const { front, rear, length } = layout;
     const height = specs.sideHeightIn ?? DEFAULT_HEIGHTS_IN.dumpSide;
     const top = deckY - height;
@@ -53,9 +53,9 @@ const BODIES = {
       height: height + 7,
       boxHeight: height,
       behind: [
-        faded(0.3, [
-          rect(front, top, length, height, DUMP_PAINT),
-          uprights(listPostXs(layout), top + 2, deckY, darken(DUMP_PAINT, 0.3), 3),
+        faded(0.16, [
+          rect(front, top, length, height, HUES.zinc),
+          uprights(listPostXs(layout), top + 2, deckY, ink.steel, 2),
         ]),
         line(`M${front} ${top}H${rear}`, lighten(DUMP_PAINT, 0.2), 3),
       ],

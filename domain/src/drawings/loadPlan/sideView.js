@@ -100,7 +100,7 @@ const MATERIAL_COLORS = {
   soil: '#7d5a3c',
   mulch: '#a4522d',
   shingles: '#5f6672',
-  concrete: '#b4b6b8',
+  concrete: '#96999d',
 };
 
 /** A fill plan from the side, with the near wall removed: `{ xml, aspectRatio }`. */

@@ -1,25 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatPounds } from '@towfolk/domain/format';
-import { checkTow, getEstimatingClass } from '@towfolk/domain/towing';
+import { checkTow } from '@towfolk/domain/towing';
 import { useState } from 'react';
 import { useTowVehicle } from '../../stores/towVehicle';
 import { SummaryCard } from './SummaryCard';
 import { TowCheckSheet, WeightBar } from './TowCheckSheet';
 import { TOW_STATUSES } from './towStatuses';
 
-function explainVerdict({ verdict, checks }, weight, vehicle) {
+function explainVerdict({ verdict, checks }, weight) {
   const deciding = checks.filter(({ status }) => status === verdict);
-  const reasons = deciding.map(({ reason }) => reason);
-  if (verdict === 'over') return reasons;
-  const adapter = checks.some(({ needsAdapter }) => needsAdapter) && 'You need a plug adapter.';
-  if (verdict === 'within') {
-    return [`${formatPounds(weight.figureLb)} loaded, of ${formatPounds(weight.limitLb)}`, adapter];
-  }
-  if (verdict === 'likely') return [weight.reason, adapter];
-  const classEstimate = getEstimatingClass(vehicle) && weight.reason;
-  if (verdict !== 'unknown') return [classEstimate, ...reasons];
+  if (verdict === 'over') return deciding.map(({ reason }) => reason);
   const labels = deciding.map(({ label }) => label.toLowerCase());
-  return [classEstimate, `Not checked: ${labels.join(', ')}.`, adapter];
+  return [
+    verdict === 'within' &&
+      `${formatPounds(weight.figureLb)} loaded, of ${formatPounds(weight.limitLb)}`,
+    ...checks.map(({ summary }) => summary),
+    verdict === 'unknown' && `Not checked: ${labels.join(', ')}.`,
+    checks.some(({ needsAdapter }) => needsAdapter) && 'You need a plug adapter.',
+  ];
 }
 
 /** The verdict on towing `listing` with the saved vehicle. It opens the details. */
@@ -51,7 +49,7 @@ export function TowCheckCard({ listing }) {
       <SummaryCard
         {...{ icon, tone }}
         title={verdict}
-        lines={explainVerdict(result, weight, vehicle)}
+        lines={explainVerdict(result, weight)}
         onPress={() => setOpen(true)}
       >
         {result.verdict === 'within' && <WeightBar check={weight} />}
