@@ -16,7 +16,7 @@ export default {
       id: 'tow-vehicle',
       heading: 'How do I know if my vehicle can tow a trailer?',
       illustration: 'towVehicle',
-      text: 'Add your tow vehicle in Profile, and each trailer’s page checks its weight, hitch, plug and brakes against it. The trailer’s empty weight plus your load must be within your tow rating. The check is advice, and a missing figure shows as unknown.',
+      text: 'Pick your kind of vehicle by its picture in Profile, or enter its ratings, and each trailer’s page checks its weight, hitch, plug and brakes against it. The trailer’s empty weight plus your load must be within your tow rating. The check is advice, and a missing figure shows as unknown.',
       forTrailer: describeTowNeeds,
       asks: [
         'can my truck pull it',
@@ -291,7 +291,7 @@ export default {
     {
       id: 'brakes',
       heading: 'Do I need a brake controller?',
-      text: 'For electric brakes, yes, along with a 7-way plug. Surge brakes work by themselves and need no controller. Each listing says which kind it has. The weight at which the law requires trailer brakes varies by state.',
+      text: 'For electric brakes, yes, along with a 7-way plug. Surge brakes work by themselves and need no controller, but may lock in reverse on a 4-flat socket. Each listing says which kind it has. The weight at which the law requires trailer brakes varies by state.',
       forTrailer: describeBrakes,
       asks: [
         'electric or surge brakes',
@@ -400,6 +400,25 @@ export default {
         'does it use a standard 4 pin',
         'which electrical plug',
         'will my 7 blade plug work',
+      ],
+    },
+    {
+      id: 'tow-check-results',
+      heading: 'What do the tow check’s answers mean?',
+      text: '“Within” needs the ratings from your own labels. If you only picked a kind of vehicle, we compare with its usual range: under it is “likely”, inside it is “unknown” and above it is “over”. “Depends on loading” means that the load could put too much on your hitch if it sits too far forward.',
+      asks: [
+        'what does likely check your label mean',
+        'why does the tow check say unknown',
+        'what does depends on loading mean',
+        'the tow check says some figures are missing',
+        'why does it say not a match for your setup',
+        'how do I get the tow check to say within',
+        'why is the tow check only an estimate',
+        'it says check the braking first, why',
+        'where does the estimate for my kind of vehicle come from',
+        'the tow check says over but my label says otherwise',
+        'does a failed tow check stop me from booking',
+        'explain the tow check result',
       ],
     },
   ],

@@ -1,11 +1,14 @@
 import { BRAKES, describeSpecs, GEAR, HITCHES, PLUGS, TRAILER_TYPES } from '../../catalog/index.js';
 import { formatCount, formatPounds } from '../../format/index.js';
-import { tonguePercentOf } from '../../towing/index.js';
+import { tonguePercentOf, UNBRAKED_LIMIT_LB } from '../../towing/index.js';
 import { tokenizeText } from '../matching/tokens.js';
 import { describeUnlisted, joinSentences, prependToPassage, quoteSentences } from './wording.js';
 
 const describeIncluded = ({ gear }, gearId) =>
   `A ${GEAR[gearId].toLowerCase()} ${gear.includes(gearId) ? 'is included' : 'isn’t listed as included'}.`;
+
+const warnOfSurgeBrakes = (brakes) =>
+  brakes === 'surge' && 'On a 4-flat socket, even with an adapter, its brakes may lock in reverse.';
 
 export const describeHitch = ({ listing }) => ({
   text: `It takes a ${HITCHES[listing.hitch].toLowerCase()} hitch, and yours must match exactly. ${describeIncluded(listing, 'ball_mount')}`,
@@ -18,16 +21,24 @@ export const describePlug = ({ listing }) => ({
       : describeUnlisted('its plug'),
     describeIncluded(listing, 'plug_adapter'),
     listing.brakes === 'electric' && 'Its electric brakes work only from a 7-way socket.',
+    warnOfSurgeBrakes(listing.brakes),
   ),
 });
 
 export function describeBrakes({ listing: { brakes } }) {
   if (!brakes) return { text: describeUnlisted('its brakes') };
   if (brakes === 'none') {
-    return { text: 'It has no brakes of its own, so you don’t need a controller.' };
+    return {
+      text: `It has no brakes of its own, so you don’t need a controller. Over ${formatPounds(UNBRAKED_LIMIT_LB)} loaded, check your vehicle’s limit for unbraked trailers.`,
+    };
   }
   const needs = brakes === 'electric' ? 'a brake controller and a 7-way plug' : 'no controller';
-  return { text: `It has ${BRAKES[brakes].toLowerCase()} brakes, which need ${needs}.` };
+  return {
+    text: joinSentences(
+      `It has ${BRAKES[brakes].toLowerCase()} brakes, which need ${needs}.`,
+      warnOfSurgeBrakes(brakes),
+    ),
+  };
 }
 
 export const describeAxles = ({ listing: { axles } }) => ({

@@ -1,10 +1,16 @@
-import { describeSpecs, specsOf, TRAILER_TYPES } from '../../catalog/index.js';
+import { BULK_MATERIALS, describeSpecs, specsOf, TRAILER_TYPES } from '../../catalog/index.js';
 import { formatCount, formatFeet, formatPounds } from '../../format/index.js';
+import { findFillLimit } from '../../loads/index.js';
 import { readCubicYards, readLengthFt, readWeightLb } from './quantities.js';
 import { describeUnlisted, joinSentences, quoteRules } from './wording.js';
 
-const DENSE_MATERIAL = /\b(gravel|(top)?soil|sand|rock|stone|concrete|dirt(?! ?bike))/i;
-const DENSE_YARD_LB = 3000;
+const MATERIAL_PATTERNS = {
+  concrete: /\bconcrete/i,
+  gravel: /\b(gravel|sand|rock|stone)/i,
+  soil: /\b((top)?soil|dirt(?! ?bike))/i,
+  shingles: /\bshingle/i,
+  mulch: /\bmulch/i,
+};
 
 /** The length, the width and the type's own numeric specs, with those that the host left out. */
 function listMeasurements(listing) {
@@ -46,10 +52,15 @@ function judgeVolume({ listing: { specs }, question }) {
   return isTooMuch && `${formatCount(yards, 'yard')} is more than its box holds.`;
 }
 
-function describeDenseLoad({ listing: { capacityLb }, question }) {
-  if (!DENSE_MATERIAL.test(question)) return null;
-  const yards = Math.floor((10 * capacityLb) / DENSE_YARD_LB) / 10;
-  return `Gravel or soil can weigh ${formatPounds(DENSE_YARD_LB)} a cubic yard, so that weight is reached at about ${formatCount(yards, 'yard')}.`;
+function describeBulkLimit({ listing, question }) {
+  const material = Object.keys(MATERIAL_PATTERNS).find((id) =>
+    MATERIAL_PATTERNS[id].test(question),
+  );
+  if (!material) return null;
+  const { name, lbPerYard } = BULK_MATERIALS[material];
+  const { yards, limitedBy } = findFillLimit({ material }, listing);
+  const limit = limitedBy === 'volume' ? 'and its box is full' : 'so that weight is reached';
+  return `${name} can weigh ${formatPounds(lbPerYard)} a cubic yard, ${limit} at about ${formatCount(yards, 'yard')}.`;
 }
 
 export function describeCapacity(context) {
@@ -61,7 +72,7 @@ export function describeCapacity(context) {
       judgeLength(context),
       judgeVolume(context),
       `It carries up to ${formatPounds(listing.capacityLb)} of cargo, as long as your vehicle can tow that plus the trailer.`,
-      describeDenseLoad(context),
+      describeBulkLimit(context),
       quoteRules(listing, cargoTerms),
     ),
     points: listMeasurements(listing),
