@@ -1,6 +1,8 @@
 const APP_ID = 'com.towfolk.app';
 const { GOOGLE_MAPS_ANDROID_KEY } = process.env;
 
+const CALENDAR_USAGE = 'Towfolk adds a trip to your calendar when you ask, and never reads it.';
+
 const splash = { image: './assets/splash-icon.png', imageWidth: 160 };
 
 module.exports = {
@@ -25,6 +27,8 @@ module.exports = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
     ],
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
@@ -50,12 +54,23 @@ module.exports = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Towfolk uses your location to find trailers near you and to set a pickup area.',
+          'Towfolk uses your location to find trailers near you, to set a pickup area, and when you send it to a host or to support.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // expo-location links the motion API, so the App Store rejects an upload without this string.
         motionUsagePermission:
           'Towfolk doesn’t read your motion or fitness activity. Its location library includes this feature, and you can decline.',
+      },
+    ],
+    [
+      'expo-calendar',
+      // The system's event form needs no permission, but the App Store requires these of EventKit.
+      {
+        writeOnlyAccess: true,
+        calendarPermission: CALENDAR_USAGE,
+        writeOnlyCalendarPermission: CALENDAR_USAGE,
+        remindersPermission:
+          'Towfolk doesn’t read your reminders. Its calendar library includes this feature, and you can decline.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],

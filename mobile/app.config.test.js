@@ -85,6 +85,10 @@ describe('iOS', () => {
       NSCameraUsageDescription: expect.stringContaining('Towfolk uses the camera'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('Towfolk uses the photos'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('Towfolk uses your location'),
+      NSCalendarsUsageDescription: expect.stringContaining('Towfolk adds a trip'),
+      NSCalendarsWriteOnlyAccessUsageDescription: expect.stringContaining('Towfolk adds a trip'),
+      NSRemindersUsageDescription: expect.stringContaining('Towfolk doesn’t read'),
+      NSRemindersFullAccessUsageDescription: expect.stringContaining('Towfolk doesn’t read'),
       NSMotionUsageDescription: expect.stringContaining('Towfolk doesn’t read'),
     });
   });
