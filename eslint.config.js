@@ -13,7 +13,7 @@ const BACKEND_LAYERS = [
   ['availability', 'tax', 'listings', 'search', 'saved'],
   ['ledger', 'payments', 'payouts', 'chat'],
   ['bookings'],
-  ['inspections', 'selfService', 'balances', 'bills', 'claims', 'reviews'],
+  ['inspections', 'selfService', 'balances', 'bills', 'claims', 'reviews', 'receipts'],
   ['support', 'hosting', 'staff', 'closing', 'timers', 'health', 'metrics'],
 ];
 const backendPaths = (folders) => folders.map((folder) => `backend/src/${folder}`);

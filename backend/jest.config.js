@@ -12,6 +12,16 @@ const ES_MODULE_PACKAGES = [
   'p-limit',
   'yocto-queue',
   'stemmer',
+  // pdfkit's dependencies
+  ...[
+    '@noble/ciphers',
+    'fontkit',
+    'brotli',
+    'dfa',
+    'unicode-properties',
+    'unicode-trie',
+    'linebreak',
+  ],
 ];
 
 export default {

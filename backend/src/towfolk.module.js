@@ -25,6 +25,7 @@ import { PlacesModule } from './places/places.module.js';
 import { QueueModule } from './queue/queue.module.js';
 import { QuotasModule } from './quotas/quotas.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
+import { ReceiptsModule } from './receipts/receipts.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SavedModule } from './saved/saved.module.js';
 import { SearchModule } from './search/search.module.js';
@@ -64,6 +65,7 @@ import { VerificationModule } from './verification/verification.module.js';
     BillsModule,
     ClaimsModule,
     ReviewsModule,
+    ReceiptsModule,
     SupportModule,
     HostingModule,
     ListingUpkeepModule,

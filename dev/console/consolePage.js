@@ -10,8 +10,11 @@ const post = (path, body) => fetch(path, { method: 'POST', headers: { 'content-t
 const action = (label, path, body = {}) =>
   `<button onclick="post('${path}', ${escape(JSON.stringify(body))})">${label}</button>`;
 
-const mailEntry = ({ to, subject, text }) =>
-  `<details class="card"><summary><b>${escape(subject)}</b><small>To ${escape(to)}</small></summary><pre>${escape(text)}</pre></details>`;
+const renderAttachment = ({ filename, contentType, base64 }) =>
+  `<a download="${escape(filename)}" href="data:${escape(contentType)};base64,${base64}">${escape(filename)}</a>`;
+
+const mailEntry = ({ to, subject, text, attachments }) =>
+  `<details class="card"><summary><b>${escape(subject)}</b><small>To ${escape(to)}</small></summary><pre>${escape(text)}</pre>${attachments.map(renderAttachment).join('')}</details>`;
 
 const CLOCK_STEPS = { '+1 hour': 1, '+1 day': 24, '+2 days': 48, '+2 weeks': 336 };
 

@@ -2,14 +2,27 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+const encodeAttachment = ({ filename, contentType, content }) => ({
+  filename,
+  contentType,
+  base64: content.toString('base64'),
+});
+
 /** An SMTP server that keeps what it receives, oldest first, in `messages`. */
 export async function startMailSink() {
   const messages = [];
   let server;
 
   async function keep(stream) {
-    const { to, subject, text, html, date } = await simpleParser(stream);
-    messages.push({ to: to.text, subject, text, html, sentAt: date });
+    const { to, subject, text, html, date, attachments } = await simpleParser(stream);
+    messages.push({
+      to: to.text,
+      subject,
+      text,
+      html,
+      sentAt: date,
+      attachments: attachments.map(encodeAttachment),
+    });
   }
 
   async function open(port) {

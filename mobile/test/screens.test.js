@@ -49,6 +49,8 @@ const ROUTE_CASES = {
   TripDetails: { path: 'trips/trip-1/details', expectedText: '2″ ball' },
   TripTimeline: { path: 'trips/trip-1/timeline', expectedText: 'Next: Pickup' },
   TripEarnings: { path: 'trips/trip-1/earnings', expectedText: 'You earn' },
+  Receipt: { path: 'trips/trip-1/receipt', expectedText: 'Receipt TF-000042' },
+  SavedCards: { path: 'settings/cards', expectedText: 'Expires 03/31' },
   Inspection: { path: 'trips/trip-1/inspection/pickup', expectedText: 'Walk around the trailer' },
   Bill: { path: 'trips/trip-2/bill', expectedText: '2 late days' },
   Claim: { path: 'trips/trip-2/claim', expectedText: 'Cost of the damage' },

@@ -5,6 +5,7 @@ import { conversations, messages } from '../database/schema/chat.js';
 import { notifications } from '../database/schema/notifications.js';
 import { reviews } from '../database/schema/reviews.js';
 import { tickets } from '../database/schema/support.js';
+import { eraseReceiptDetails } from '../receipts/receipts.js';
 
 /** Amounts, dates and stars stay. What a trip copied from a person, or said about them, goes. */
 export async function eraseFromTrips(tx, userId) {
@@ -13,6 +14,7 @@ export async function eraseFromTrips(tx, userId) {
   const tripIds = ofTheirTrips({ id: bookings.id });
 
   await eraseBookingDetails(tx, userId);
+  await eraseReceiptDetails(tx, userId);
   await tx.update(reviews).set({ text: '' }).where(inArray(reviews.bookingId, tripIds));
 
   // The other party's notices of a trip name this person.

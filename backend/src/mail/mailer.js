@@ -33,8 +33,8 @@ export class Mailer {
     return this.queue.add(tx, SEND_MAIL, mail);
   }
 
-  /** Sends at once and stores nothing, for a mail that holds a secret. Call it from a job. */
-  deliver({ to, ...content }) {
-    return this.transport.sendMail({ to: { address: to }, ...renderMail(content) });
+  /** Sends at once and stores nothing, for a mail that holds a secret or a file. Call it from a job. */
+  deliver({ to, attachments, ...content }) {
+    return this.transport.sendMail({ to: { address: to }, attachments, ...renderMail(content) });
   }
 }

@@ -83,10 +83,15 @@ export class ChargeSettlements {
     const payment = toPayment(capture);
     const subject = await handlers.lockSubject(tx, payment);
     const isCaptured = capture.status === 'succeeded';
+    const now = this.clock.now();
     const charge = await updateCharge(tx, capture.chargeId, {
       status: setStatusUnlessReleased(isCaptured ? 'captured' : 'held'),
       captureId: null,
-      ...(isCaptured && { capturedCents: capture.amountCents, capturedAt: this.clock.now() }),
+      ...(isCaptured && {
+        capturedCents: capture.amountCents,
+        capturedAt: now,
+        unreceiptedSince: now,
+      }),
     });
     if (charge.status !== 'released') {
       const handle = isCaptured ? handlers.onCaptured : handlers.onCaptureFailed;

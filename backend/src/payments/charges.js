@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { charges } from '../database/schema/payments.js';
 import { Refusal } from '../http/refusal.js';
@@ -29,6 +29,23 @@ export async function updateCharge(tx, id, changes, condition) {
     .where(and(eq(charges.id, id), condition))
     .returning();
   return charge;
+}
+
+/**
+ * Clears `unreceiptedSince` on a booking's charges, and returns how many had it. It skips a locked
+ * one, which a later sweep finds: waiting could deadlock with a refund that spans two charges.
+ */
+export async function markChargesReceipted(tx, bookingId) {
+  const unreceiptedIds = tx
+    .select({ id: charges.id })
+    .from(charges)
+    .where(and(eq(charges.bookingId, bookingId), isNotNull(charges.unreceiptedSince)))
+    .for('no key update', { skipLocked: true });
+  const { rowCount } = await tx
+    .update(charges)
+    .set({ unreceiptedSince: null })
+    .where(inArray(charges.id, unreceiptedIds));
+  return rowCount;
 }
 
 function assertSucceeded({ status, failureReason }) {

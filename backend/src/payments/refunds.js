@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
 import { allocateInOrder, TRIP_PRICE_SOURCES } from '@towfolk/domain/pricing';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
 import { charges } from '../database/schema/payments.js';
 import { Notifier } from '../notifications/notifier.js';
@@ -29,10 +30,10 @@ const getRefundableCents = ({ capturedCents, refundedCents, refundPendingCents }
 
 /** Refunds charges. An amount counts as refunded only once the gateway has confirmed it. */
 @Injectable()
-@Dependencies(PaymentOperations, Notifier, Realtime)
+@Dependencies(PaymentOperations, Notifier, Realtime, CLOCK)
 export class Refunds {
-  constructor(operations, notifier, realtime) {
-    Object.assign(this, { operations, notifier, realtime });
+  constructor(operations, notifier, realtime, clock) {
+    Object.assign(this, { operations, notifier, realtime, clock });
     operations.registerHandlers('refund', { onSettled: this.#settleRefund.bind(this) });
   }
 
@@ -81,6 +82,7 @@ export class Refunds {
     await updateCharge(tx, chargeId, {
       refundPendingCents: sql`refund_pending_cents - ${amountCents}`,
       refundedCents: sql`refunded_cents + ${amountCents}`,
+      unreceiptedSince: this.clock.now(),
     });
     if (delayedAt || details?.isRetry) await this.#notify(tx, refund, NOTICES.refunded);
   }

@@ -13,7 +13,7 @@ export const NOTIFICATION_KINDS = {
   reminder: kind('Trips', 'Reminders', 'Pickups and returns'),
   inspection: kind('Trips', 'Inspections', 'Photos for you to confirm'),
   review: kind('Trips', 'Reviews', 'To write, and to read'),
-  payment: kind('Money', 'Payments', 'Refunds and card problems'),
+  payment: kind('Money', 'Payments', 'Receipts, refunds and card problems'),
   payout: kind('Money', 'Payouts', 'Sent, waiting or failed'),
   bill: kind('Money', 'Bills', 'Late days and fees after a trip'),
   claim: kind('Money', 'Damage claims', 'Reports and decisions'),

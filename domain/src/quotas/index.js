@@ -9,6 +9,7 @@ export const QUOTAS = {
   conversations: { unverified: 25, verified: 200, verb: 'message hosts about', noun: 'trailers' },
   reports: { unverified: 10, verified: 50, verb: 'send', noun: 'reports' },
   photos: { unverified: 150, verified: 2000, verb: 'add', noun: 'photos' },
+  receiptMails: { unverified: 20, verified: 100, verb: 'e-mail yourself', noun: 'receipts' },
 };
 
 const isVerified = (user) => user.idStatus === 'verified';

@@ -47,3 +47,7 @@ export const inSession = (token = useSession.getState().token) => callsWith(() =
 
 /** Browsing calls, which carry no token. */
 export const asGuest = callsWith(() => null);
+
+/** A file for the signed-in person, as bytes: reading a CSV as text would drop its byte order mark. */
+export const fetchBytes = async (url, params) =>
+  new Uint8Array(await asViewer.get(url, params, { responseType: 'arraybuffer' }));

@@ -1,4 +1,7 @@
-import { fetchSavedCards } from '../api/payments';
+import { formatCard } from '@towfolk/domain/cards';
+import { fetchSavedCards, removeSavedCard } from '../api/payments';
+import { confirm } from '../stores/question';
+import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 export const SAVED_CARDS_SUBJECT = 'paymentMethods';
@@ -6,3 +9,24 @@ export const SAVED_CARDS_SUBJECT = 'paymentMethods';
 /** Newest first. */
 export const useSavedCards = () =>
   usePagedQuery([SAVED_CARDS_SUBJECT], (cursor) => fetchSavedCards({ cursor }));
+
+export function useCardRemoval(card) {
+  const { run, busy } = useAction(() => removeSavedCard(card.id), {
+    refreshes: [SAVED_CARDS_SUBJECT],
+    success: 'Card removed',
+  });
+
+  async function removeCard() {
+    const isConfirmed = await confirm({
+      title: `Remove your ${formatCard(card)}?`,
+      message:
+        'Trips that you already booked with it stay on it, along with their late days and fees.',
+      confirmLabel: 'Remove card',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (isConfirmed) await run();
+  }
+
+  return { removeCard, busy };
+}

@@ -1,6 +1,6 @@
 import { statementName } from '@towfolk/domain/hosting';
 import { fetchStatement } from '../api/payouts';
-import { handOverCsv } from '../services/handOverCsv';
+import { exportFile } from '../services/exportFile';
 import { choose } from '../stores/question';
 import { useAction } from './useAction';
 
@@ -12,7 +12,11 @@ function yearsOf({ from, to }) {
 /** Asks for one of the years that `payoutMonths` spans, then downloads or shares its statement. */
 export function useStatement(payoutMonths) {
   const { run, busy } = useAction(async (year) =>
-    handOverCsv(statementName(year), await fetchStatement(year)),
+    exportFile({
+      name: statementName(year),
+      mimeType: 'text/csv',
+      bytes: await fetchStatement(year),
+    }),
   );
 
   async function request() {

@@ -1,4 +1,4 @@
-import { priceTrip } from '@towfolk/domain/pricing';
+import { buildPriceTerms, priceTrip } from '@towfolk/domain/pricing';
 import {
   actionsFor,
   cancellationTerms,
@@ -64,6 +64,7 @@ export function bookingAs(role, changes = {}) {
     respondBy: new Date('2027-01-06T18:00:00Z'),
     ...TERMS,
     ...priceTrip(TERMS),
+    priceTerms: buildPriceTerms(TERMS),
     ...tripTimes({ ...TERMS, ...changes }),
     ...changes,
   };

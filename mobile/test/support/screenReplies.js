@@ -3,6 +3,7 @@ import { BLANK_LISTING } from '@towfolk/domain/listings';
 import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
 import { DRAFT_BILL, LATE_RETURN } from './bills';
 import { bookingAs, photoNamed } from './bookings';
+import { SAVED_VISA } from './checkout';
 import { CONVERSATION, HANK } from './conversations';
 import { createQuoteReply } from './quotes';
 import { VERIFIED_USER } from './renderApp';
@@ -95,6 +96,13 @@ export const SCREEN_REPLIES = {
 
   'GET /bookings': createPage(ACCEPTED_TRIP),
   'GET /bookings/trip-1': ACCEPTED_TRIP,
+  'GET /bookings/trip-1/receipt/details': {
+    number: 'TF-000042',
+    companyName: '',
+    jobReference: '',
+  },
+  'GET /payment-methods': createPage(SAVED_VISA),
+  'GET /balances': createPage(),
   'GET /bookings/trip-2': RETURNED_TRIP,
   'GET /bookings/trip-2/bill': DRAFT_BILL,
   'GET /bookings/trip-2/claim': { claim: null },

@@ -87,8 +87,13 @@ export const charges = pgTable(
     refusal: jsonb(),
     createdAt: instant().notNull(),
     capturedAt: instant(),
+    // The time of a capture or refund that no mailed receipt shows yet.
+    unreceiptedSince: instant(),
   },
   (table) => [
+    index('charges_to_receipt')
+      .on(table.unreceiptedSince)
+      .where(sql`unreceipted_since is not null`),
     index().on(table.bookingId, table.seq),
     check(
       'charges_refunds_within_capture',

@@ -6,6 +6,10 @@ const defineLeadRequest =
   (request) =>
   ({ renter, lead }) => ({ party: renter, staff: lead, ...request });
 
+const defineReceiptRequest =
+  (body) =>
+  ({ renter, booking }) => ({ party: renter, params: { id: booking.id }, body });
+
 async function createRequestWithFailedCapture(api) {
   const trip = await requestedTrip(api, { card: TEST_CARDS.failsAtCapture });
   await trip.owner.post(`/bookings/${trip.booking.id}/accept`).expect(402);
@@ -21,6 +25,14 @@ export const MONEY_REQUESTS = {
   'POST /bookings/{id}/card': defineNewTripRequest(createRequestWithFailedCapture, 'renter', {
     card: TEST_CARDS.good,
   }),
+
+  'GET /bookings/{id}/receipt': defineReceiptRequest(),
+  'GET /bookings/{id}/receipt/details': defineReceiptRequest(),
+  'PUT /bookings/{id}/receipt/details': defineReceiptRequest({
+    companyName: 'Acme',
+    jobReference: 'PO 7',
+  }),
+  'POST /bookings/{id}/receipt/mail': defineReceiptRequest(),
 
   'GET /balances': ({ renter }) => ({ party: renter }),
   'POST /bookings/{id}/balance/pay': defineNewTripRequest(createTripWithBalance, 'renter', {

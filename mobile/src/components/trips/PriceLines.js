@@ -7,13 +7,14 @@ export const SavingBadge = ({ cents }) =>
 
 /** Draws the server's `lineItems`, whatever their codes. `children` are further lines. */
 export function PriceLines({ price: { lineItems, savingCents }, children }) {
+  const rentIndex = lineItems.findIndex(({ code }) => code === 'rent');
   return (
     <Column gap="sm">
-      {lineItems.map(({ code, label, amountCents }, index) => (
+      {lineItems.map(({ label, amountCents }, index) => (
         <ValueLine
           key={index}
           label={label}
-          badge={code === 'rent' && savingCents > 0 && <SavingBadge cents={savingCents} />}
+          badge={index === rentIndex && savingCents > 0 && <SavingBadge cents={savingCents} />}
           value={formatSignedMoney(amountCents)}
           color={amountCents < 0 ? 'good' : 'text'}
         />

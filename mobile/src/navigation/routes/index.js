@@ -4,6 +4,7 @@ import { helpRoutes } from './help';
 import { hostingRoutes } from './hosting';
 import { listingRoutes } from './listing';
 import { messageRoutes } from './message';
+import { paymentRoutes } from './payment';
 import { reviewRoutes } from './review';
 import { trailerRoutes } from './trailer';
 import { tripRoutes } from './trip';
@@ -20,6 +21,7 @@ export const ROUTES = {
   ...accountRoutes,
   ...trailerRoutes,
   ...listingRoutes,
+  ...paymentRoutes,
   ...reviewRoutes,
   ...helpRoutes,
 };

@@ -3,6 +3,7 @@ import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { Screen } from '../../components/layout';
 import { BrandMark, Card, Column, Text } from '../../components/ui';
 import { useViewer } from '../../stores/session';
+import { BalancePrompt } from './components/BalancePrompt';
 import { IdentityCard } from './components/IdentityCard';
 import { LeavingRows } from './components/LeavingRows';
 import { ProfileMenu } from './components/ProfileMenu';
@@ -19,6 +20,7 @@ export function ProfileScreen() {
         <>
           <IdentityCard viewer={viewer} />
           <StandingPrompt viewer={viewer} />
+          <BalancePrompt />
         </>
       ) : (
         <Card style={styles.invitation}>

@@ -38,6 +38,7 @@ export function ProfileMenu({ viewer }) {
             title="ID verification"
             trailing={<Badge {...ID_STATUS_LOOKS[viewer.idStatus]} />}
           />
+          <RouteRow to="SavedCards" icon="card-outline" title="Saved cards" />
           <RouteRow to="PayoutAccount" icon="wallet-outline" title="Payout account" />
           {viewer.ratingCount > 0 && (
             <RouteRow

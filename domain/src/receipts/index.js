@@ -1,0 +1,3 @@
+export * from './amounts.js';
+export * from './details.js';
+export * from './terms.js';

@@ -1,0 +1,37 @@
+import { formatMoney } from '@towfolk/domain/format';
+import { waiveBalance } from '../../api/payments';
+import { useAction } from '../../hooks/useAction';
+import { CLAIM_SUBJECTS } from '../../hooks/useClaim';
+import { confirm } from '../../stores/question';
+import { Button } from '../ui';
+
+/** Lets a host give up `shareCents`, their share of an unpaid balance. Other props are Button's. */
+export function WaiveButton({ balanceId, shareCents, ...buttonProps }) {
+  const amount = formatMoney(shareCents);
+  const { run, busy } = useAction(() => waiveBalance(balanceId, { amountCents: shareCents }), {
+    refreshes: CLAIM_SUBJECTS,
+    success: `${amount} waived`,
+  });
+
+  async function confirmWaiver() {
+    const isConfirmed = await confirm({
+      title: `Waive ${amount}?`,
+      message: 'The renter no longer owes it, and you won’t be paid it. This can’t be undone.',
+      confirmLabel: 'Waive for good',
+      cancelLabel: 'Keep waiting',
+      destructive: true,
+    });
+    if (isConfirmed) run();
+  }
+
+  return (
+    <Button
+      kind="link"
+      compact
+      title={`Waive your ${amount}`}
+      busy={busy}
+      onPress={confirmWaiver}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,9 +1,0 @@
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-
-export async function handOverCsv(name, bytes) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(bytes);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
-}
