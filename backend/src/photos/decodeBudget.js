@@ -41,12 +41,13 @@ function assertWithinLimits(metadata) {
   }
 }
 
+export const isLargeImage = (metadata) =>
+  metadata.width * metadata.height * getBytesPerPixel(metadata) > MAX_SMALL_IMAGE_BYTES;
+
 /** Runs `decode` once the process has memory for an image with this sharp `metadata`. */
 export async function runWithinDecodeBudget(metadata, decode) {
   assertWithinLimits(metadata);
-  const byteCount = metadata.width * metadata.height * getBytesPerPixel(metadata);
-  const { limit, maxWaitingCount } =
-    byteCount <= MAX_SMALL_IMAGE_BYTES ? SMALL_IMAGE_QUEUE : LARGE_IMAGE_QUEUE;
+  const { limit, maxWaitingCount } = isLargeImage(metadata) ? LARGE_IMAGE_QUEUE : SMALL_IMAGE_QUEUE;
   if (limit.pendingCount >= maxWaitingCount) {
     throw unavailable('overloaded', 'We’re busy with other photos. Try again in a moment.');
   }

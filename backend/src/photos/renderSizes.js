@@ -1,39 +1,37 @@
-import { PHOTO_SIZES, UNREADABLE_PHOTO_MESSAGE } from '@towfolk/domain/photos';
-import sharp from 'sharp';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { UNREADABLE_PHOTO_MESSAGE } from '@towfolk/domain/photos';
 import { invalid } from '../http/refusal.js';
-import { runWithinDecodeBudget } from './decodeBudget.js';
+import { isLargeImage, runWithinDecodeBudget } from './decodeBudget.js';
+import { encodeSizes, openImage } from './encodeSizes.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
-
-// No upload is seen twice, so a cache would only hold memory.
-sharp.cache(false);
-
-const within = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
+const ENCODER_PATH = fileURLToPath(new URL('encoderProcess.js', import.meta.url));
 
 function refuseUnreadable() {
   throw invalid({ file: UNREADABLE_PHOTO_MESSAGE }, 'photo_unreadable');
 }
 
-const toJpeg = (image, side) => image.resize(within(side)).jpeg({ quality: 82 });
-
-async function encodeSizes(image) {
-  const { full: fullSide, ...smallerSides } = PHOTO_SIZES;
-  const { data: fullJpeg, info } = await toJpeg(image.flatten({ background: 'white' }), fullSide)
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuseUnreadable);
-  const files = [['full', fullJpeg]];
-  // One at a time, so that a photo occupies a single worker thread.
-  for (const [size, side] of Object.entries(smallerSides)) {
-    files.push([size, await toJpeg(sharp(fullJpeg), side).toBuffer()]);
-  }
-  return { width: info.width, height: info.height, files };
+// glibc's allocator keeps about 60 MB for each thread that has resized a large image.
+async function encodeInChildProcess(source) {
+  const child = fork(ENCODER_PATH, { execArgv: [], serialization: 'advanced' });
+  let reply;
+  child.once('message', (message) => {
+    reply = message;
+    child.disconnect();
+  });
+  child.send(source);
+  const [exitCode, signal] = await once(child, 'exit');
+  if (!reply) throw new Error(`The photo encoder exited with ${signal ?? exitCode}`);
+  return reply.sizes;
 }
 
-/** Each stored size of `source`, a path or a buffer, as an upright JPEG. sharp copies no metadata. */
+/** Each stored size of `source`, a path or a buffer, as an upright JPEG without metadata. */
 export async function renderSizes(source) {
   if (!source?.length) refuseUnreadable();
-  const image = sharp(source, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
-  const metadata = await image.metadata().catch(refuseUnreadable);
+  const metadata = await openImage(source).metadata().catch(refuseUnreadable);
   if (!FORMATS.includes(metadata.format)) refuseUnreadable();
-  return runWithinDecodeBudget(metadata, () => encodeSizes(image));
+  const encode = isLargeImage(metadata) ? encodeInChildProcess : encodeSizes;
+  return (await runWithinDecodeBudget(metadata, () => encode(source))) ?? refuseUnreadable();
 }

@@ -64,6 +64,20 @@ test('an account’s concurrent uploads are limited until they end', async () =>
   await waitUntil('an upload succeeds', async () => (await uploadPhoto()).ok);
 });
 
+describe('a large photo', () => {
+  const createLargeJpeg = () => blankImage(5000, 4000).jpeg().toBuffer();
+
+  test('is stored', async () => {
+    const { body } = await sam.upload('listing', await createLargeJpeg()).expect(201);
+    expect(body).toMatchObject({ width: 2000, height: 1600 });
+  });
+
+  test('is refused if it is truncated', async () => {
+    const { body } = await sam.upload('listing', (await createLargeJpeg()).subarray(0, 5000));
+    expect(body.code).toBe('photo_unreadable');
+  });
+});
+
 describe('a photo that would take too much memory is refused by its header', () => {
   async function createPngDeclaring(width, height) {
     const image = blankImage().ensureAlpha().toColourspace('rgb16');
