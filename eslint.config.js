@@ -14,6 +14,7 @@ const BACKEND_LAYERS = [
   ['ledger', 'payments', 'payouts', 'chat'],
   ['bookings'],
   ['inspections', 'selfService', 'balances', 'bills', 'claims', 'reviews', 'receipts'],
+  ['calendars', 'maintenance'],
   ['support', 'hosting', 'staff', 'closing', 'timers', 'health', 'metrics'],
 ];
 const backendPaths = (folders) => folders.map((folder) => `backend/src/${folder}`);

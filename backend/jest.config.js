@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   'kdbush',
   'geokdbush',
   'tinyqueue',
+  'request-filtering-agent',
   'p-limit',
   'yocto-queue',
   'stemmer',

@@ -15,9 +15,10 @@ export async function createBackend({
   clock,
   identityProvider,
   paymentGateway,
+  calendarFetcher,
   log = createLog(settings.LOG_LEVEL),
 }) {
-  const parts = { settings, clock, identityProvider, paymentGateway, log };
+  const parts = { settings, clock, identityProvider, paymentGateway, calendarFetcher, log };
   const app = await NestFactory.create(TowfolkModule.using(parts), new HttpAdapter(), {
     logger: asNestLogger(log),
     bodyParser: false,

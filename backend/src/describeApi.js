@@ -43,7 +43,14 @@ function completeOperation({ requestBody, responses }) {
 /** Builds the OpenAPI document from the controllers and their zod schemas. */
 export async function describeApi() {
   // Preview mode instantiates no provider, so the parts can be empty.
-  const parts = { settings: {}, clock: {}, identityProvider: {}, paymentGateway: {}, log: {} };
+  const parts = {
+    settings: {},
+    clock: {},
+    identityProvider: {},
+    paymentGateway: {},
+    calendarFetcher: {},
+    log: {},
+  };
   const app = await NestFactory.create(TowfolkModule.using(parts), {
     preview: true,
     logger: ['error'],

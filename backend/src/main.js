@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { GOOGLE } from './sessions/googleTokens.js';
+import { createCalendarFetcher } from './calendars/calendarFetcher.js';
 import { systemClock } from './clock/systemClock.js';
 import {
   attributeToSetting,
@@ -22,6 +23,7 @@ try {
     clock: systemClock,
     identityProvider: GOOGLE,
     paymentGateway,
+    calendarFetcher: createCalendarFetcher(),
   });
   await startServer(app);
 } catch (error) {

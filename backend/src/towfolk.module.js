@@ -4,6 +4,7 @@ import { AvailabilityModule } from './availability/availability.module.js';
 import { BalancesModule } from './balances/balances.module.js';
 import { BillsModule } from './bills/bills.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
+import { CalendarsModule } from './calendars/calendars.module.js';
 import { ChatModule } from './chat/chat.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
 import { ClockModule } from './clock/clock.module.js';
@@ -12,10 +13,11 @@ import { PartsModule } from './config/parts.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HostingModule } from './hosting/hosting.module.js';
-import { ListingUpkeepModule } from './hosting/listingUpkeep.module.js';
+import { ListingManagementModule } from './hosting/listingManagement.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { MailModule } from './mail/mail.module.js';
+import { MaintenanceModule } from './maintenance/maintenance.module.js';
 import { MetricsModule } from './metrics/metrics.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
@@ -66,9 +68,11 @@ import { VerificationModule } from './verification/verification.module.js';
     ClaimsModule,
     ReviewsModule,
     ReceiptsModule,
+    CalendarsModule,
+    MaintenanceModule,
     SupportModule,
     HostingModule,
-    ListingUpkeepModule,
+    ListingManagementModule,
     StaffModule,
     ClosingModule,
     TimersModule,

@@ -217,9 +217,15 @@ test('each tab makes no more queries for 200 trailers and 20,000 trips than for 
     [accepted, 200],
     [requested, 200],
   ]) {
+    await copyRows('charges', sql`booking_id = ${id}`, count, {
+      id: nth(id),
+      booking_id: nth(id),
+      subject_id: nth(id),
+    });
     await copyRows('bookings', sql`id = ${id}`, count, {
       id: nth(id),
       listing_id,
+      charge_id: nth(id),
       review_by: 'null',
       remind_at: 'null',
     });

@@ -18,6 +18,7 @@ const PICKUP = {
   lat: 30.271234,
   lng: -97.745678,
 };
+const NUMBERS = { plate: 'QZ 4471', vin: '4ZEDT1428K1234567' };
 const APP_READ_ROUTES = Object.keys(OPERATIONS).filter((route) => /^GET (?!\/staff)/.test(route));
 
 const suspendUser = (user) =>
@@ -30,7 +31,7 @@ async function createObservedTrip({
 } = {}) {
   const owner = await api.signUp({ name: 'Olivia Ostrowski', phone: '+15125550171' });
   const renter = await api.signUp({ name: 'Riley Rasmussen', phone: '+15125550172' });
-  const listing = await publishListing(owner, { ...PICKUP, ...SELF_SERVICE });
+  const listing = await publishListing(owner, { ...PICKUP, ...SELF_SERVICE, ...NUMBERS });
   await renter.put(`/saved-trailers/${listing.id}`).expect(204);
   const conversation = await startConversation(api, { owner, renter, listing });
   const events = { owner: [], renter: [] };
@@ -55,7 +56,9 @@ async function findDisclosures(trip, role) {
   const viewer = trip[role];
   const replies = [];
   for (const route of APP_READ_ROUTES) {
-    replies.push(await sendRequest(api, viewer, { route, ...(await VALID_REQUESTS[route](trip)) }));
+    replies.push(
+      await sendRequest(api, viewer, { route, ...(await VALID_REQUESTS[route]({ ...trip, api })) }),
+    );
   }
   const mail = await api.mailTo(viewer.email);
   const received = JSON.stringify([replies, mail, trip.events[role]]);
@@ -67,6 +70,7 @@ async function findDisclosures(trip, role) {
           phone: '5125550171',
           ...PICKUP,
           accessCode: SELF_SERVICE.accessCode,
+          ...NUMBERS,
         }
       : { lastName: 'Rasmussen', email: trip.renter.email, phone: '5125550172', card: '"4242"' };
   return Object.keys(privateValues).filter((name) => received.includes(privateValues[name]));

@@ -1,6 +1,7 @@
 // The backend's development entry point: the real API, with stand-ins handed in.
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createCalendarFetcher } from '@towfolk/backend/calendars/calendarFetcher.js';
 import { readSettings } from '@towfolk/backend/config/settings.js';
 import { createBackend } from '@towfolk/backend/createBackend.js';
 import { startServer } from '@towfolk/backend/startServer.js';
@@ -9,6 +10,7 @@ import { addSampleData, isSampleDataIncomplete } from '../samples/index.js';
 import { startLocalIssuer } from '../standIns/localIssuer.js';
 import { startMailSink } from '../standIns/mailSink.js';
 import { createMovableClock } from '../standIns/movableClock.js';
+import { createSampleCalendarFetcher } from '../standIns/sampleCalendars.js';
 import createTestGateway from '../standIns/testGateway.js';
 import { getPhotoDirectory, resetDevData } from './devData.js';
 import { openDevState } from './devState.js';
@@ -43,6 +45,11 @@ const app = await createBackend({
   clock,
   identityProvider: issuer.identityProvider,
   paymentGateway,
+  calendarFetcher: createSampleCalendarFetcher({
+    clock,
+    state,
+    realFetcher: createCalendarFetcher(),
+  }),
 });
 await app.init();
 

@@ -13,7 +13,7 @@ const UNPLACED_TIME_ZONE = 'America/Los_Angeles';
 
 const CONFLICT_CODES = ['dates_unavailable', 'slot_unavailable'];
 
-const getTimeZone = (listing) => listing.timeZone ?? UNPLACED_TIME_ZONE;
+export const getTimeZone = (listing) => listing.timeZone ?? UNPLACED_TIME_ZONE;
 
 /** SQL for a JSON object that maps each blocked day to its reason. The arguments may be columns. */
 export function selectBlockedDays(listingId, { startDate, endDate }, ignoredBookingId) {

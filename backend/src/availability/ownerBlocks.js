@@ -5,6 +5,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { blockedDates } from '../database/schema/listings.js';
 import { conflict, invalid } from '../http/refusal.js';
 import { Availability } from './availability.js';
+import { restoreImportedBlocks } from './importedBlocks.js';
 
 /** The days that owners keep for themselves. */
 @Injectable()
@@ -15,7 +16,7 @@ export class OwnerBlocks {
   }
 
   /** Changes all of the days or none. `listing` is locked, so no acceptance can come between. */
-  async change(tx, listing, { block, free }) {
+  async change(tx, listing, { block, free, note }) {
     const { today, blocked } = await this.availability.readStoredCalendar(tx, listing);
     const lastDay = lastBlockableDay(today);
     if (block.some((day) => day < today || day > lastDay)) {
@@ -30,7 +31,22 @@ export class OwnerBlocks {
     await tx
       .delete(blockedDates)
       .where(and(eq(blockedDates.listingId, listing.id), inArray(blockedDates.date, free)));
-    const rows = block.map((date) => ({ listingId: listing.id, date, reason: 'owner' }));
-    if (rows.length) await tx.insert(blockedDates).values(rows).onConflictDoNothing();
+    await restoreImportedBlocks(tx, listing.id);
+    if (block.length === 0) return;
+    await tx
+      .insert(blockedDates)
+      .values(
+        [...new Set(block)].map((date) => ({ listingId: listing.id, date, reason: 'owner', note })),
+      )
+      .onConflictDoUpdate({
+        target: [blockedDates.listingId, blockedDates.date],
+        set: { isImported: false, note },
+      });
+  }
+
+  async eraseForListing(tx, listingId) {
+    await tx
+      .delete(blockedDates)
+      .where(and(eq(blockedDates.listingId, listingId), eq(blockedDates.reason, 'owner')));
   }
 }

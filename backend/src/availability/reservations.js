@@ -1,8 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { listAddedRanges, occupiedDays } from '@towfolk/domain/trips';
 import { and, eq, gte, lte, notInArray, or, sql } from 'drizzle-orm';
+import { bookings } from '../database/schema/bookings.js';
 import { blockedDates } from '../database/schema/listings.js';
 import { reservations } from '../database/schema/reservations.js';
+import { restoreImportedBlocks } from './importedBlocks.js';
+
+const selectListingId = (bookingId) =>
+  sql`(select listing_id from ${bookings} where id = ${bookingId})`;
 
 /** Runs two writes as one statement. */
 const executeTogether = (tx, firstWrite, secondWrite) =>
@@ -32,7 +37,7 @@ export class Reservations {
 
   /** Also frees what a change of the trip has reserved. */
   async releaseTrip(tx, bookingId) {
-    await this.#deleteRows(tx, (table) => eq(table.bookingId, bookingId));
+    await this.#deleteRows(tx, bookingId);
   }
 
   /** Reserves the dates and time of `stay` that `booking` doesn't hold yet. */
@@ -49,9 +54,7 @@ export class Reservations {
 
   /** Frees only what `reserveChange` added. */
   async releaseChange(tx, bookingId, changeId) {
-    await this.#deleteRows(tx, (table) =>
-      and(eq(table.bookingId, bookingId), eq(table.changeId, changeId)),
-    );
+    await this.#deleteRows(tx, bookingId, (table) => eq(table.changeId, changeId));
   }
 
   /** After `reserveChange`: leaves the trip holding exactly `stay`. */
@@ -69,6 +72,7 @@ export class Reservations {
         .where(and(isOwnDay, notInArray(blockedDates.date, occupiedDays(stay)))),
       tx.delete(reservations).where(and(isOwnRange, isOutsideStay)),
     );
+    await restoreImportedBlocks(tx, selectListingId(bookingId));
     const clippedRange = {
       startsAt: sql`greatest(${reservations.startsAt}, ${stay.startsAt})`,
       dueAt: sql`least(${reservations.dueAt}, ${stay.dueAt})`,
@@ -83,11 +87,10 @@ export class Reservations {
     );
   }
 
-  #deleteRows(tx, buildCondition) {
-    return executeTogether(
-      tx,
-      tx.delete(blockedDates).where(buildCondition(blockedDates)),
-      tx.delete(reservations).where(buildCondition(reservations)),
-    );
+  async #deleteRows(tx, bookingId, buildCondition) {
+    const deleteFrom = (table) =>
+      tx.delete(table).where(and(eq(table.bookingId, bookingId), buildCondition?.(table)));
+    await executeTogether(tx, deleteFrom(blockedDates), deleteFrom(reservations));
+    await restoreImportedBlocks(tx, selectListingId(bookingId));
   }
 }

@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ChatModule } from '../chat/chat.module.js';
-import { ListingUpkeepModule } from '../hosting/listingUpkeep.module.js';
+import { ListingManagementModule } from '../hosting/listingManagement.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { PayoutsModule } from '../payouts/payouts.module.js';
 import { SavedModule } from '../saved/saved.module.js';
@@ -12,7 +12,7 @@ import { Erasure } from './erasure.js';
 @Module({
   imports: [
     ChatModule,
-    ListingUpkeepModule,
+    ListingManagementModule,
     PaymentsModule,
     PayoutsModule,
     SavedModule,

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { BalancesModule } from '../balances/balances.module.js';
 import { BillsModule } from '../bills/bills.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
+import { CalendarsModule } from '../calendars/calendars.module.js';
 import { ChatModule } from '../chat/chat.module.js';
 import { ClaimsModule } from '../claims/claims.module.js';
 import { InspectionsModule } from '../inspections/inspections.module.js';
@@ -54,6 +55,7 @@ import { TripReader } from './trips/tripReader.js';
     BalancesModule,
     BillsModule,
     BookingsModule,
+    CalendarsModule,
     ChatModule,
     ClaimsModule,
     InspectionsModule,

@@ -25,6 +25,7 @@ const app = await createBackend({
   clock,
   identityProvider: JSON.parse(IDENTITY_PROVIDER),
   paymentGateway: createRemoteGateway(process.env),
+  calendarFetcher: { fetchText: () => Promise.reject(new Error('Fault tests import no calendar')) },
 });
 
 const COMMANDS = {

@@ -47,8 +47,9 @@ export function mapUnavailableDays(world, listing) {
   const outDays = listOutTrips(world, listing).length ? [world.today, addDays(world.today, 1)] : [];
   const bookedDays = listTripsOn(world, listing).filter(isBooked).flatMap(listOccupiedDays);
   const entries = [
-    ...[...outDays, ...bookedDays].map((day) => [day, 'booking']),
-    ...[...listing.blockedDays].map((day) => [day, 'owner']),
+    ...outDays.map((day) => [day, 'booking']),
+    ...[...listing.blockedDays, ...listing.importedDays].map((day) => [day, 'owner']),
+    ...bookedDays.map((day) => [day, 'booking']),
   ];
   return Object.fromEntries(entries.filter(([day]) => day >= world.today));
 }

@@ -44,6 +44,7 @@ export async function addListing(world, owner) {
     ...{ id, status, dayPriceCents, address, pickupNotes, selfService, accessCode, owner },
     label: `listing${world.listings.length}`,
     blockedDays: new Set(),
+    importedDays: [],
   });
 }
 

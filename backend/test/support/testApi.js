@@ -8,6 +8,7 @@ import { LOCAL_ENVIRONMENT } from '../../../dev/api/localEnvironment.js';
 import { settle } from '../../../dev/api/settle.js';
 import { waitForJobs } from '../../../dev/api/waitForJobs.js';
 import { createThrowawayDatabase, dropDatabase } from '../../../dev/databases.js';
+import { createCalendarSites } from '../../../dev/standIns/calendarSites.js';
 import { startLocalIssuer } from '../../../dev/standIns/localIssuer.js';
 import { startMailSink } from '../../../dev/standIns/mailSink.js';
 import createTestGateway from '../../../dev/standIns/testGateway.js';
@@ -27,6 +28,7 @@ export const pathOf = (link) => link.replace(PUBLIC_URL, '');
 
 class TestApi {
   logLines = [];
+  calendarSites = createCalendarSites();
   #now = new Date(TEST_START);
   #sockets = [];
   #apps = [];
@@ -60,6 +62,7 @@ class TestApi {
       clock: this.clock,
       identityProvider: this.issuer.identityProvider,
       paymentGateway: this.gateway,
+      calendarFetcher: this.calendarSites,
       log: createLog('info', { write: (line) => this.#keepLogLine(JSON.parse(line)) }),
     });
     this.#apps.push(app);

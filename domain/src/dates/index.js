@@ -48,3 +48,17 @@ export function instantAt(day, time, timeZone) {
 }
 
 export const endOfDayIn = (day, timeZone) => instantAt(addDays(day, 1), '00:00', timeZone);
+
+/**
+ * Joins `entries`, which are sorted by `day`, into ranges of consecutive days with the same
+ * `getKey(entry)`. A range is its first entry with `firstDay` and `lastDay` in place of `day`.
+ */
+export function groupConsecutiveDays(entries, getKey) {
+  const ranges = [];
+  for (const { day, ...entry } of entries) {
+    const range = ranges.at(-1);
+    if (range?.lastDay === addDays(day, -1) && getKey(range) === getKey(entry)) range.lastDay = day;
+    else ranges.push({ ...entry, firstDay: day, lastDay: day });
+  }
+  return ranges;
+}

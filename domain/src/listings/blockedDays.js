@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { addDays, daysBetween, listDays, weekdayOf } from '../dates/index.js';
-import { dayField } from '../input/index.js';
+import { dayField, textField } from '../input/index.js';
 import { lastStartDay, MAX_MONTHS_AHEAD, MAX_TRIP_DAYS, occupiedDays } from '../trips/index.js';
 
+export const MAX_BLOCK_NOTE = 120;
 const MAX_DAYS_AT_ONCE = MAX_MONTHS_AHEAD * 31 + MAX_TRIP_DAYS;
 
 /** The last day that any trip could reach. */
@@ -13,8 +14,14 @@ const daysField = z
   .max(MAX_DAYS_AT_ONCE, `Change at most ${MAX_DAYS_AT_ONCE} days at once.`)
   .default([]);
 
+export const blockNoteSchema = z.object({ note: textField({ max: MAX_BLOCK_NOTE }) });
+
+/** `note` replaces the private note of each day in `block`. Without it, a blocked day keeps its note. */
 export const dayChangesSchema = z
-  .object({ block: daysField, free: daysField }, 'Send the days to block and the days to free.')
+  .object(
+    { block: daysField, free: daysField, note: blockNoteSchema.shape.note.optional() },
+    'Send the days to block and the days to free.',
+  )
   .refine(({ block, free }) => !block.some((day) => free.includes(day)), {
     path: ['free'],
     error: 'A day can’t be both blocked and freed.',
@@ -30,7 +37,7 @@ export const daysFromTo = (first, last, weekdays) =>
 /** A calendar's `blocked` once the changes are made. Booked days stay as they are. */
 export function applyDayChanges(blocked, { block = [], free = [] }) {
   const changed = { ...blocked };
-  for (const day of block) changed[day] ??= 'owner';
+  for (const day of block) if (changed[day] !== 'booking') changed[day] = 'owner';
   for (const day of free) if (changed[day] === 'owner') delete changed[day];
   return changed;
 }
@@ -47,7 +54,7 @@ export function mergeDayChanges(earlier, { block = [], free = [] }) {
 
 /** Booked trips that come back on a day since blocked, and requests that a block keeps from being accepted. */
 export function findTripsAgainstBlocks({ blocked, trips }) {
-  const isBlocked = (day) => blocked[day] === 'owner';
+  const isBlocked = (day) => blocked[day] === 'owner' || blocked[day] === 'import';
   return {
     returns: trips.filter((trip) => trip.status !== 'requested' && isBlocked(trip.endDate)),
     requests: trips.filter(

@@ -14,6 +14,8 @@ export const NOTIFICATION_KINDS = {
   inspection: kind('Trips', 'Inspections', 'Photos for you to confirm'),
   review: kind('Trips', 'Reviews', 'To write, and to read'),
   payment: kind('Money', 'Payments', 'Receipts, refunds and card problems'),
+  calendar: kind('Hosting', 'Calendar sync', 'A failed sync or a double booking'),
+  maintenance: kind('Hosting', 'Upkeep', 'Registration, tires and bearings'),
   payout: kind('Money', 'Payouts', 'Sent, waiting or failed'),
   bill: kind('Money', 'Bills', 'Late days and fees after a trip'),
   claim: kind('Money', 'Damage claims', 'Reports and decisions'),

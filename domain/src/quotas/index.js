@@ -8,6 +8,7 @@ export const MAX_CONCURRENT_UPLOADS = 50;
 export const QUOTAS = {
   conversations: { unverified: 25, verified: 200, verb: 'message hosts about', noun: 'trailers' },
   reports: { unverified: 10, verified: 50, verb: 'send', noun: 'reports' },
+  calendarSyncs: { unverified: 20, verified: 200, verb: 'add or refresh', noun: 'calendars' },
   photos: { unverified: 150, verified: 2000, verb: 'add', noun: 'photos' },
   receiptMails: { unverified: 20, verified: 100, verb: 'e-mail yourself', noun: 'receipts' },
 };

@@ -30,7 +30,7 @@ export function findAcceptObstacle(booking, facts) {
   if (takenDay) {
     const message =
       blocked[takenDay] === 'owner'
-        ? `You blocked ${formatDay(takenDay)}. Open that day on the calendar to accept this request.`
+        ? `${formatDay(takenDay)} is blocked on your calendar. Free that day to accept this request.`
         : `Another trip has ${formatDay(takenDay)}.`;
     return createObstacle('dates_unavailable', message);
   }

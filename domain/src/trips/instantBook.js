@@ -17,6 +17,11 @@ const INSTANT_OBSTACLES = [
     message: 'This trailer isn’t back from its last trip, so the host confirms this one.',
   },
   {
+    code: 'calendar_failing',
+    applies: ({ hasFailingCalendar }) => hasFailingCalendar,
+    message: 'This trailer’s calendar may be out of date, so the host confirms this one.',
+  },
+  {
     code: 'short_notice',
     applies: ({ startsAt, now }) => startsAt < addHours(now, INSTANT_NOTICE_HOURS),
     message: `Pickup is less than ${INSTANT_NOTICE_HOURS} hours away, so the host confirms this one.`,

@@ -153,6 +153,10 @@ export const blockedDates = pgTable(
     bookingId: uuid(),
     // Set on a change's extra dates until that change is applied.
     changeId: uuid(),
+    // The row exists only because an imported calendar has the day.
+    isImported: boolean().notNull().default(false),
+    // Only the owner reads it.
+    note: text().notNull().default(''),
   },
   (table) => [primaryKey({ columns: [table.listingId, table.date] }), index().on(table.bookingId)],
 );

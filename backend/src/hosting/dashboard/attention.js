@@ -7,14 +7,26 @@ import { Database } from '../../database/database.js';
 import { fetchPage, sortKey, toPage } from '../../database/paging.js';
 import { users } from '../../database/schema/accounts.js';
 import { DashboardPresenter } from './dashboard.presenter.js';
+import {
+  selectCalendarClashes,
+  selectDueReminders,
+  selectFailingCalendars,
+  selectOpenServiceItems,
+} from './listingTasks.js';
 
 // From the most urgent. Within a row, the earliest time comes first.
 const URGENCY = [
   ['overdue'],
   ['confirm_pickup', 'confirm_return'],
   ['request', 'pickup', 'return', 'claim', 'bill'],
-  ['payout_failed', 'payout_account'],
+  ['calendar_clash'],
+  ['payout_failed', 'payout_account', 'calendar_failed'],
   ['message'],
+  // One row each, because a listing's reminders can share their time and id.
+  ['registration_due'],
+  ['tires_due'],
+  ['bearings_due'],
+  ['service_needed'],
   ['damage_window', 'review'],
 ];
 const RANKS = JSON.stringify(
@@ -111,8 +123,16 @@ export class Attention {
         claimsToAnswer(owner.id),
         selectLateReturns(owner.id, now),
         payoutAccount(owner),
+        selectCalendarClashes(owner.id),
+        selectFailingCalendars(owner.id),
       ],
-      [unreadThreads(owner.id), selectDamageWindows(owner.id, now), reviewsToWrite(owner.id, now)],
+      [
+        unreadThreads(owner.id),
+        selectDamageWindows(owner.id, now),
+        reviewsToWrite(owner.id, now),
+        selectDueReminders(owner.id, now),
+        selectOpenServiceItems(owner.id),
+      ],
     ];
     const rows = [];
     for (const sources of sourceTiers) {

@@ -19,6 +19,8 @@ function recentFigures(now) {
       where p.listing_id = listings.id and p.status = 'paid' and p.counts_on ${recently})`.mapWith(
       Number,
     ),
+    serviceCents: sql`(select coalesce(sum(s.cost_cents), 0) from service_items s
+      where s.listing_id = listings.id and s.done_on ${recently})`.mapWith(Number),
     bookedDays: sql`(select count(*) from blocked_dates d
       where d.listing_id = listings.id and d.reason = 'booking' and d.date ${recently})`.mapWith(
       Number,

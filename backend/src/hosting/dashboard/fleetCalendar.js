@@ -52,6 +52,9 @@ export class FleetCalendar {
         today: dayIn(week.now, listing.timeZone),
         trips: trips.filter(isOwn),
         blockedDays: blocks.filter(isOwn).map(({ date }) => date),
+        importedDays: blocks
+          .filter((block) => isOwn(block) && block.isImported)
+          .map(({ date }) => date),
       };
     });
     return { ...page, items };

@@ -5,6 +5,7 @@ import { count, desc, eq, max, min, sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
 import { decodeCursor, encodeCursor, fetchPage, sortKey } from '../../database/paging.js';
 import { listings } from '../../database/schema/listings.js';
+import { serviceItems } from '../../database/schema/maintenance.js';
 import { payouts } from '../../database/schema/payouts.js';
 import { DashboardPresenter, TRAILER_COLUMNS } from '../dashboard/dashboard.presenter.js';
 import {
@@ -14,6 +15,7 @@ import {
   sumOnTheWayCents,
   unpaidCents,
 } from './payoutFilter.js';
+import { matchesServiceFilter, sumServiceCents } from './serviceCosts.js';
 
 const sums = () => ({
   paidCents: paidCents().as('paid_cents'),
@@ -26,6 +28,8 @@ const sums = () => ({
 const sumsFrom = (subquery, combine = (column) => column) =>
   Object.fromEntries(Object.keys(sums()).map((name) => [name, combine(subquery[name])]));
 
+const coalesceToZero = (column) => sql`coalesce(${column}, 0)`.mapWith(Number);
+
 /** A host's totals, summed from the payouts. `unpaidCents` is `onTheWayCents` plus `failedCents`. */
 @Injectable()
 @Dependencies(Database, DashboardPresenter)
@@ -35,8 +39,12 @@ export class Earnings {
   }
 
   async total(ownerId, filter) {
+    const serviceCosts = this.db
+      .select({ cents: sumServiceCents() })
+      .from(serviceItems)
+      .where(matchesServiceFilter(ownerId, filter));
     const [total] = await this.db
-      .select(sums())
+      .select({ ...sums(), serviceCents: sql`${serviceCosts}`.mapWith(Number) })
       .from(payouts)
       .where(matchesFilter(ownerId, filter));
     return total;
@@ -79,14 +87,28 @@ export class Earnings {
       .where(matchesFilter(ownerId, query))
       .groupBy(payouts.listingId)
       .as('totals');
+    const costs = this.db
+      .select({
+        listingId: serviceItems.listingId,
+        serviceCents: sumServiceCents().as('service_cents'),
+      })
+      .from(serviceItems)
+      .where(matchesServiceFilter(ownerId, query))
+      .groupBy(serviceItems.listingId)
+      .as('costs');
     const selection = this.db
-      .select({ trailer: TRAILER_COLUMNS, ...sumsFrom(totals) })
+      .select({
+        trailer: TRAILER_COLUMNS,
+        ...sumsFrom(totals, coalesceToZero),
+        serviceCents: coalesceToZero(costs.serviceCents),
+      })
       .from(totals)
-      .innerJoin(listings, eq(listings.id, totals.listingId));
+      .fullJoin(costs, eq(costs.listingId, totals.listingId))
+      .innerJoin(listings, eq(listings.id, sql`coalesce(${totals.listingId}, ${costs.listingId})`));
     return fetchPage(selection, query, {
       // Implied by the join, but without it the planner scans every listing for a large host.
       where: eq(listings.ownerId, ownerId),
-      by: [sortKey(totals.paidCents, 'PgBigInt53'), listings.id],
+      by: [sortKey(coalesceToZero(totals.paidCents), 'PgBigInt53'), listings.id],
       keyOf: (row) => [row.paidCents, row.trailer.id],
       present: ({ trailer, ...total }) => ({ ...this.presenter.trailer(trailer), ...total }),
     });

@@ -2,12 +2,17 @@ import { shiftMonth } from '@towfolk/domain/hosting';
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { payouts } from '../../database/schema/payouts.js';
 
-export const matchesFilter = (ownerId, { from, to, listingId }) =>
+export const matchesFilter = (
+  ownerId,
+  { from, to, listingId },
+  table = payouts,
+  dayColumn = payouts.countsOn,
+) =>
   and(
-    eq(payouts.ownerId, ownerId),
-    from && gte(payouts.countsOn, `${from}-01`),
-    to && lt(payouts.countsOn, `${shiftMonth(to, 1)}-01`),
-    listingId && eq(payouts.listingId, listingId),
+    eq(table.ownerId, ownerId),
+    from && gte(dayColumn, `${from}-01`),
+    to && lt(dayColumn, `${shiftMonth(to, 1)}-01`),
+    listingId && eq(table.listingId, listingId),
   );
 
 const sumWhere = (condition) =>

@@ -1,7 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { SERVICE_KIND_NAMES } from '@towfolk/domain/maintenance';
 import { PAYOUT_KINDS, PAYOUT_STATES } from '@towfolk/domain/payouts';
+import { Database } from '../../database/database.js';
 import { formatCsvDollars, formatCsvHeader, formatCsvRows } from '../../http/csv.js';
 import { PayoutHistory } from './payoutHistory.js';
+import { readServiceYear } from './serviceCosts.js';
 
 const COLUMNS = {
   Date: ({ countsOn }) => countsOn,
@@ -16,13 +19,26 @@ const COLUMNS = {
   Trip: ({ bookingId }) => bookingId,
   'Unpaid (USD)': ({ status, amountCents }) =>
     formatCsvDollars(status === 'paid' ? 0 : amountCents),
+  'Service cost (USD)': () => formatCsvDollars(0),
+};
+
+// The same columns in the same order, for a service item's row.
+const SERVICE_COLUMNS = {
+  ...Object.fromEntries(Object.keys(COLUMNS).map((heading) => [heading, () => ''])),
+  Date: ({ item }) => item.doneOn,
+  Trailer: ({ title }) => title,
+  For: ({ item }) => [SERVICE_KIND_NAMES[item.kind], item.description].filter(Boolean).join(': '),
+  Status: () => 'Service',
+  'Amount (USD)': () => formatCsvDollars(0),
+  'Unpaid (USD)': () => formatCsvDollars(0),
+  'Service cost (USD)': ({ item }) => formatCsvDollars(item.costCents ?? 0),
 };
 
 @Injectable()
-@Dependencies(PayoutHistory)
+@Dependencies(PayoutHistory, Database)
 export class Statement {
-  constructor(history) {
-    this.history = history;
+  constructor(history, database) {
+    Object.assign(this, { history, db: database.db });
   }
 
   async csvFor(ownerId, year) {
@@ -30,6 +46,9 @@ export class Statement {
     await this.history.readYear(ownerId, year, (batch) =>
       parts.push(formatCsvRows(COLUMNS, batch)),
     );
+    for await (const batch of readServiceYear(this.db, ownerId, year)) {
+      parts.push(formatCsvRows(SERVICE_COLUMNS, batch));
+    }
     return parts.join('');
   }
 }

@@ -3,6 +3,7 @@ import { MAX_PAGE_SIZE } from '@towfolk/domain/input';
 import { UNDER_WAY_STATUSES } from '@towfolk/domain/trips';
 import { and, desc, eq, inArray, or } from 'drizzle-orm';
 import { Balances } from '../../balances/balances.js';
+import { CalendarImports } from '../../calendars/calendarImports.js';
 import { Database } from '../../database/database.js';
 import { bookings } from '../../database/schema/bookings.js';
 import { listings } from '../../database/schema/listings.js';
@@ -14,10 +15,16 @@ import { findPerson } from './people.js';
 
 /** A person or a listing in full, with the bookings that a suspension or takedown would touch. */
 @Injectable()
-@Dependencies(Database, StaffPresenter, ListingsPresenter, Balances)
+@Dependencies(Database, StaffPresenter, ListingsPresenter, Balances, CalendarImports)
 export class RecordReader {
-  constructor(database, presenter, listingsPresenter, balances) {
-    Object.assign(this, { db: database.db, presenter, listingsPresenter, balances });
+  constructor(database, presenter, listingsPresenter, balances, calendarImports) {
+    Object.assign(this, {
+      db: database.db,
+      presenter,
+      listingsPresenter,
+      balances,
+      calendarImports,
+    });
   }
 
   async person(id) {
@@ -44,6 +51,7 @@ export class RecordReader {
       ...this.listingsPresenter.own(listing, owner),
       ...this.presenter.listing(listing),
       owner: this.presenter.person(owner),
+      calendarImports: await this.calendarImports.listForListing(this.db, listing),
       ...(await this.#countOpenBookings(eq(bookings.listingId, id))),
     };
   }

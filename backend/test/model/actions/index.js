@@ -1,6 +1,7 @@
 import { ACCOUNT_ACTIONS } from './accounts.js';
 import { BALANCE_ACTIONS } from './balances.js';
 import { BILL_ACTIONS } from './bills.js';
+import { CALENDAR_ACTIONS } from './calendars.js';
 import { CANCELLATION_ACTIONS } from './cancellations.js';
 import { CLAIM_ACTIONS } from './claims.js';
 import { CLOCK_ACTIONS } from './clock.js';
@@ -33,6 +34,7 @@ export const ACTIONS = [
   ...BALANCE_ACTIONS,
   ...REVIEW_ACTIONS,
   ...LISTING_ACTIONS,
+  ...CALENDAR_ACTIONS,
   ...ACCOUNT_ACTIONS,
   ...CLOCK_ACTIONS,
 ];

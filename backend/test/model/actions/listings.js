@@ -20,9 +20,9 @@ const EDITS = [
   { address: '9 Elm St', pickupNotes: 'Gate code lychee' },
 ];
 
-const exists = ({ listing }) => listing.status !== 'deleted';
+export const exists = ({ listing }) => listing.status !== 'deleted';
 
-const listListings = ({ listings }) =>
+export const listListings = ({ listings }) =>
   listings.filter(({ owner }) => !owner.isDeleted).map((listing) => ({ listing }));
 
 const postAsOwner = ({ listing }, path, body) =>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ACCOUNT_REQUESTS } from './accounts.js';
 import { BILL_REQUESTS } from './bills.js';
+import { FLEET_REQUESTS } from './fleet.js';
 import { LISTING_REQUESTS } from './listings.js';
 import { MONEY_REQUESTS } from './money.js';
 import { STAFF_REQUESTS } from './staff.js';
@@ -16,6 +17,7 @@ export { useSharedFixtures } from './fixtures.js';
 export const VALID_REQUESTS = {
   ...ACCOUNT_REQUESTS,
   ...LISTING_REQUESTS,
+  ...FLEET_REQUESTS,
   ...TRIP_REQUESTS,
   ...MONEY_REQUESTS,
   ...BILL_REQUESTS,

@@ -1,4 +1,5 @@
-import { formatCount, formatDuration } from '@towfolk/domain/format';
+import { formatCount, formatDuration, formatShortDay } from '@towfolk/domain/format';
+import { REMINDER_KINDS } from '@towfolk/domain/maintenance';
 
 const formatTimeLeft = (ms) => ms > 0 && `${formatDuration(ms)} left`;
 const formatDueTime = (ms) =>
@@ -15,6 +16,9 @@ const CATEGORIES = {
   bill: { icon: 'receipt', tone: 'brand', nouns: ['late return'] },
   payoutFailure: { icon: 'wallet', tone: 'bad', label: 'Payout failed' },
   payoutSetup: { icon: 'wallet', tone: 'brand', label: 'Payout account' },
+  calendarClash: { icon: 'calendar', tone: 'bad', nouns: ['clash', 'clashes'] },
+  calendarFailure: { icon: 'sync', tone: 'bad', label: 'Sync failed' },
+  maintenance: { icon: 'build', tone: 'brand', nouns: ['upkeep', 'upkeep'] },
   message: { icon: 'chatbubble', tone: 'waiting', nouns: ['unread', 'unread'] },
   damageCheck: { icon: 'search', tone: 'neutral', nouns: ['damage check'] },
   review: { icon: 'star', tone: 'neutral', nouns: ['review'] },
@@ -25,6 +29,18 @@ const describeConfirmation = (kind, { id, renterName, title }) => ({
   title: `Confirm the ${kind}`,
   detail: `${renterName} · ${title}`,
   link: `/trips/${id}/inspection/${kind}`,
+});
+
+const describeMaintenance = (title, { id }) => ({
+  category: CATEGORIES.maintenance,
+  title,
+  link: `/host/listings/${id}/upkeep`,
+});
+
+// A reminder's `at` is midnight UTC of its due date.
+const describeReminder = (kind, task) => ({
+  ...describeMaintenance(REMINDER_KINDS[kind].task, task),
+  formatTiming: () => `Due ${formatShortDay(task.at.slice(0, 10))}`,
 });
 
 const DESCRIBERS = {
@@ -80,6 +96,20 @@ const DESCRIBERS = {
     detail: preview,
     link: `/conversations/${id}`,
   }),
+  calendar_clash: ({ id }) => ({
+    category: CATEGORIES.calendarClash,
+    title: 'Possible double booking',
+    link: `/host/listings/${id}/calendar`,
+  }),
+  calendar_failed: ({ id }) => ({
+    category: CATEGORIES.calendarFailure,
+    title: 'A calendar isn’t syncing',
+    link: `/host/listings/${id}/calendar-sync`,
+  }),
+  registration_due: (task) => describeReminder('registration', task),
+  tires_due: (task) => describeReminder('tires', task),
+  bearings_due: (task) => describeReminder('bearings', task),
+  service_needed: (task) => describeMaintenance('Service to do', task),
   damage_window: () => ({
     category: CATEGORIES.damageCheck,
     title: 'Any damage to report?',

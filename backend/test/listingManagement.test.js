@@ -56,6 +56,7 @@ describe('quotes and the calendar', () => {
     const { body } = await api.guest.get(`/listings/${listing.id}/calendar`);
     expect(body).toEqual({
       today: '2027-01-05',
+      closedDays: { pickup: [], return: [], weekdays: [] },
       minDays: 1,
       blocked: { '2027-01-10': 'owner' },
       isOut: false,

@@ -8,7 +8,7 @@ import { ListingSchedule } from './listingSchedule.js';
 
 @Controller('listings/:id')
 @Dependencies(ListingSchedule, ListingRemoval)
-export class ListingUpkeepController {
+export class ListingManagementController {
   constructor(schedule, removal) {
     Object.assign(this, { schedule, removal });
   }

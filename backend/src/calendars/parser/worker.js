@@ -1,0 +1,4 @@
+import workerpool from 'workerpool';
+import { parseCalendar } from './parseCalendar.js';
+
+workerpool.worker({ parseCalendar });

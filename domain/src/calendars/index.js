@@ -1,0 +1,3 @@
+export * from './clashes.js';
+export * from './failures.js';
+export * from './schemas.js';
