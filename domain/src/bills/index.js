@@ -1,4 +1,4 @@
 export * from './price.js';
 export * from './schemas.js';
 export * from './statuses.js';
-export * from './wording.js';
+export { describeBill } from '../trips/billStep.js';

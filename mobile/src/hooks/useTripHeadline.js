@@ -1,3 +1,4 @@
+import { formatMoment, preventLineBreaks } from '@towfolk/domain/format';
 import { inspectionDueIn } from '@towfolk/domain/inspections';
 import { describeNextStep } from '@towfolk/domain/trips';
 import { useHandover } from './useHandover';
@@ -6,6 +7,9 @@ import { useNow } from './useNow';
 function describeHandoverStage(booking, { kind, stage }) {
   const other = booking.otherPerson.name;
   const outcome = kind === 'pickup' ? 'The trip starts' : 'The trailer counts as returned';
+  const orBySilence = booking.autoConfirmAt
+    ? `, or by itself on ${preventLineBreaks(formatMoment(booking.autoConfirmAt, booking.timeZone))}`
+    : '';
   const steps = {
     sending: {
       title: `Your ${kind} record is on its way`,
@@ -17,11 +21,11 @@ function describeHandoverStage(booking, { kind, stage }) {
     },
     toConfirm: {
       title: `Confirm the ${kind}`,
-      message: `Look over the photos and the checklist. ${outcome} once you both confirm.`,
+      message: `Look over the photos and the checklist. ${outcome} once you both confirm${orBySilence}.`,
     },
     awaitingOther: {
       title: `${other} confirms next`,
-      message: `Your part of the ${kind} is done. ${outcome} once they confirm.`,
+      message: `Your part of the ${kind} is done. ${outcome} once they confirm${orBySilence}.`,
     },
   };
   return steps[stage];

@@ -38,7 +38,7 @@ export function BillPanel({ trip: { bill, timeZone, renter } }) {
           BILL_REVIEW_CAUSES[bill.reviewCause],
         )}
       </Text>
-      <SimpleGrid cols={2} spacing="lg">
+      <SimpleGrid cols={2} spacing={48} verticalSpacing="lg" style={{ alignItems: 'start' }}>
         <Facts facts={listAmountFacts(bill)} />
         <Facts facts={listLateFacts(bill, timeZone)} />
         {bill.fees.map(({ id, name, priceCents, photos }) => (

@@ -3,7 +3,7 @@ import { formatMoney } from '@towfolk/domain/format';
 import { CLAIM_HOURS } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { Sheet } from '../layout';
-import { Column, Divider, ListRow, Text, ValueLine } from '../ui';
+import { Column, Divider, ListRow, RowGroup, Text, ValueLine } from '../ui';
 
 const TITLE = 'Possible fees';
 
@@ -32,3 +32,11 @@ export function FeeListRow({ fees }) {
     </>
   );
 }
+
+/** The row on a card of its own. Nothing without fees. */
+export const FeeListCard = ({ fees = [] }) =>
+  fees.length > 0 && (
+    <RowGroup>
+      <FeeListRow fees={fees} />
+    </RowGroup>
+  );

@@ -14,16 +14,24 @@ function describeAccess({ access, accessCodeOpenedAt, role, otherPerson, timeZon
   return role === 'owner' ? `${otherPerson.name} can open it now` : 'Open it while you have signal';
 }
 
-function OpenButton({ booking }) {
+export const canOpenAccessCode = ({ role, access }) =>
+  role === 'renter' && access?.state === 'available';
+
+export function OpenCodeButton({ booking, kind }) {
   const opening = useAccessCodeOpening(booking);
   return (
-    <SubmitFooter title="Open the access code" busy={opening.busy} onPress={() => opening.run()} />
+    <SubmitFooter
+      title="Open the access code"
+      kind={kind}
+      busy={opening.busy}
+      onPress={() => opening.run()}
+    />
   );
 }
 
 /** A self-service trip's code, or when it opens. Nothing for any other trip. */
 export function AccessCodeCard({ booking }) {
-  const { access, role } = booking;
+  const { access, status } = booking;
   if (!access) return null;
   return (
     <Card selected={Boolean(access.code)}>
@@ -42,7 +50,10 @@ export function AccessCodeCard({ booking }) {
           <Titled title={TITLE} detail={describeAccess(booking)} />
         )}
       </Row>
-      {role === 'renter' && access.state === 'available' && <OpenButton booking={booking} />}
+      {/* Before the pickup, it is the trip's main button. */}
+      {canOpenAccessCode(booking) && status !== 'accepted' && (
+        <OpenCodeButton booking={booking} kind="secondary" />
+      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { FeeListCard } from '../../components/bills/FeeListRow';
 import { Rules } from '../../components/listing/TrailerDetails/OwnerSections';
 import { CoverageLine } from '../../components/trips/CoverageLine';
 import { LoadedTrip } from '../../components/trips/LoadedTrip';
@@ -8,6 +9,7 @@ export const TripTimelineScreen = () => (
     {(booking) => (
       <>
         <Rules listing={booking} title={booking.role === 'owner' ? 'Your rules' : undefined} />
+        <FeeListCard fees={booking.fees} />
         <Timeline booking={booking} />
         <CoverageLine booking={booking} />
       </>

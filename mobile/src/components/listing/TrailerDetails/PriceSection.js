@@ -1,11 +1,11 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS, listLongRates, SERVICE_FEE_PERCENT } from '@towfolk/domain/pricing';
 import { useStayOffer } from '../../../hooks/useStayOffer';
-import { FeeListRow } from '../../bills/FeeListRow';
+import { FeeListCard } from '../../bills/FeeListRow';
 import { CancellationPolicy } from '../../trips/CancellationPolicy';
 import { HandoverTimes } from '../../trips/HandoverTimes';
 import { PriceLines, SavingBadge, TotalLine } from '../../trips/PriceLines';
-import { Card, Column, Divider, IconLine, RowGroup, Section, ValueLine } from '../../ui';
+import { Card, Column, Divider, IconLine, Section, ValueLine } from '../../ui';
 
 function Rates({ listing, coverage }) {
   return (
@@ -61,11 +61,7 @@ export function PriceSection({ listing, blocked, closedDays, picked, isPreview }
             : 'Add damage coverage at checkout.'}
         </IconLine>
       </Card>
-      {listing.fees?.length > 0 && (
-        <RowGroup>
-          <FeeListRow fees={listing.fees} />
-        </RowGroup>
-      )}
+      <FeeListCard fees={listing.fees} />
       {trip && (
         <CancellationPolicy price={quote} startsAt={quote.startsAt} timeZone={trip.timeZone} />
       )}

@@ -1,6 +1,7 @@
 import { findStandingReason } from '@towfolk/domain/trips';
 import { ClaimCard } from '../../../components/claims/ClaimCard';
 import { TripReviews } from '../../../components/reviews/TripReviews';
+import { AccessCodeCard } from '../../../components/selfService/AccessCodeCard';
 import { OtherPerson } from '../../../components/trips/OtherPerson';
 import { Quote } from '../../../components/trips/Quote';
 import { TripAlert } from '../../../components/trips/TripAlert';
@@ -13,6 +14,7 @@ export function UrgentCards({ booking }) {
   return (
     <>
       <TripAlert booking={booking} />
+      <AccessCodeCard booking={booking} />
       {reason ? <Quote label="Reason" text={reason} /> : null}
       {ticketId && <DenialTicketButton conversationId={ticketId} />}
     </>

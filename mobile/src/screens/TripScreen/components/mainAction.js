@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { INSPECTION_KINDS } from '@towfolk/domain/inspections';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
+import { BillButton, getBillActionTitle } from '../../../components/bills/BillLinks';
+import { canOpenAccessCode, OpenCodeButton } from '../../../components/selfService/AccessCodeCard';
 import { InspectionButton } from '../../../components/trips/InspectionButton';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { Button } from '../../../components/ui';
@@ -25,6 +27,9 @@ export function getMainAction(booking) {
   const { actions, role, status } = booking;
   if (actions.includes('decline'))
     return <RequestAnswerButtons booking={booking} compact={false} />;
+  if (getBillActionTitle(booking)) return <BillButton booking={booking} />;
+  if (status === 'accepted' && canOpenAccessCode(booking))
+    return <OpenCodeButton booking={booking} />;
   const kind = INSPECTION_KINDS.find((handover) => actions.includes(handover));
   if (kind) return <InspectionButton booking={booking} kind={kind} />;
   const isSettled =
