@@ -56,6 +56,13 @@ async function prepareRequest(cluster) {
   return { booking, sendRequest: () => renter.post('/bookings', booking) };
 }
 
+async function prepareInstantBooking(cluster) {
+  const { renter, owner, listing } = await setScene(cluster);
+  await owner.patch(`/listings/${listing.id}`, { instantBook: true }).expect(200);
+  const booking = requestBody(listing);
+  return { booking, sendRequest: () => renter.post('/bookings', booking) };
+}
+
 /**
  * One scenario for each kind of gateway call. `prepare(cluster, agent)` returns the booking and
  * `sendRequest`, the API request that leads to a call of `method`. `expectedLedger` is the booking's
@@ -88,6 +95,12 @@ export const GATEWAY_SCENARIOS = [
       const { owner, booking } = await requestedTrip(cluster);
       return { booking, sendRequest: () => owner.post(`/bookings/${booking.id}/accept`) };
     },
+  },
+  {
+    name: 'an instant booking’s capture',
+    method: 'capture',
+    expectedLedger: TRIP_CHARGE,
+    prepare: prepareInstantBooking,
   },
   {
     name: 'a void',

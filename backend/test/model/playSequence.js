@@ -54,7 +54,7 @@ async function probeRefusals(world, moves, trip) {
 async function playMove(world, move) {
   const { action, target } = move;
   const reply = await action.send(target, world);
-  const expectedStatus = action.getFailureStatus?.(target);
+  const expectedStatus = action.getFailureStatus?.(target, world);
   assertStatus(move, reply, expectedStatus ? reply.status === expectedStatus : reply.ok);
   await action.update(target, world, reply.body);
   // A withdrawn denial or dispute can make a confirmation by silence due at once.
@@ -92,6 +92,7 @@ export async function playSequence(world, { stepCount, increment }) {
       increment(`action: ${move.action.name}`);
       for (const trip of world.trips) {
         countOnce(trip, `status: ${trip.status}`);
+        if (trip.isInstant) countOnce(trip, 'instant booking');
         if (isOverdue(trip, world)) countOnce(trip, 'status: overdue');
       }
     }

@@ -81,6 +81,7 @@ export function cancelTrip(trip, party, world) {
   trip.refundedCents += refundCents;
   trip.earnedCents = keptCents;
   trip.status = 'cancelled';
+  if (party === 'renter') trip.renterCancelledAt = world.now;
 }
 
 export function completeTrip(trip, at) {

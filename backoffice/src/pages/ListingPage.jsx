@@ -2,6 +2,7 @@ import { Alert } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { BRAKES, describeSpecs, HITCHES, PLUGS } from '@towfolk/domain/catalog';
 import { formatCount, formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
+import { describeHandoverHours } from '@towfolk/domain/trips';
 import { useParams } from 'react-router';
 import { listingQuery } from '../api/listings';
 import { Columns, Heading, Loaded, Page } from '../components/layout';
@@ -20,6 +21,8 @@ import { formatDate, formatRating } from '../utils/format';
 const factsOf = (listing) => ({
   'Per day': listing.dayPriceCents && formatPrice(listing.dayPriceCents),
   'Shortest trip': formatCount(listing.minDays, 'day'),
+  Hours: describeHandoverHours(listing),
+  'Instant book': listing.instantBook ? 'On' : 'Off',
   Capacity: listing.capacityLb && formatPounds(listing.capacityLb),
   Length: listing.lengthFt && formatFeet(listing.lengthFt),
   Hitch: HITCHES[listing.hitch],

@@ -1,10 +1,11 @@
 import { Database } from '@towfolk/backend/database/database.js';
 import { users } from '@towfolk/backend/database/schema/accounts.js';
 import { notifications } from '@towfolk/backend/database/schema/notifications.js';
+import { ListingEdits } from '@towfolk/backend/listings/listingEdits.js';
 import { ListingStatus } from '@towfolk/backend/listings/listingStatus.js';
 import { PayoutAccounts } from '@towfolk/backend/payouts/payoutAccounts.js';
-import { addDays, addHours, dayIn } from '@towfolk/domain/dates';
-import { tripTimes } from '@towfolk/domain/trips';
+import { addDays, addHours, dayIn, instantAt } from '@towfolk/domain/dates';
+import { DEFAULT_HANDOVER_HOURS } from '@towfolk/domain/trips';
 import { eq, lt } from 'drizzle-orm';
 import { settle } from '../../api/settle.js';
 import { DEV_LOGINS } from '../../logins.js';
@@ -45,6 +46,8 @@ async function addFleet({ sampler }, db, { owner, now, today }) {
       minDays: 1,
       minCoverageTier: 'none',
       handoverTime: '09:00',
+      handoverHours: DEFAULT_HANDOVER_HOURS,
+      instantBook: false,
     };
     fleet.push({ ...(await sampler.addListing(db, owner, fields)), seed, endsPaused });
   }
@@ -61,7 +64,8 @@ function planSteps(dev, { owner, renters, fleet, now, today }) {
     const trip = {
       ...plan,
       ...stay,
-      ...tripTimes({ ...listing, ...stay }),
+      startsAt: instantAt(stay.startDate, listing.handoverTime, listing.timeZone),
+      dueAt: instantAt(stay.endDate, listing.handoverTime, listing.timeZone),
       serial,
       listing,
       owner,
@@ -100,6 +104,7 @@ export async function addHostHistory(dev) {
   await settle(app);
   await setEmails(({ email }) => email);
 
+  await app.get(ListingEdits).change(scene.owner.id, scene.fleet[0].id, { instantBook: true });
   await app
     .get(ListingStatus)
     .pause(scene.owner.id, scene.fleet.find(({ endsPaused }) => endsPaused).id);

@@ -3,6 +3,7 @@ import { diceFor } from '../pictures/dice.js';
 import { carHauler, enclosed, motorcycle, utility } from './everyday.js';
 import * as outdoors from './outdoors.js';
 import * as work from './work.js';
+import { inventSchedule } from './schedules.js';
 
 // Each model's `sizes` are [feet, payload lb, empty lb, dollars a day].
 const MODELS = { utility, enclosed, car_hauler: carHauler, motorcycle, ...work, ...outdoors };
@@ -64,6 +65,7 @@ export function inventTrailer(type, serial) {
     dayPriceCents: Math.round(dollars * dice.between(0.88, 1.15)) * 100,
     minDays: dice.pick([1, 1, 1, 1, 1, 2, 2, 3]),
     handoverTime: dice.pick(['07:30', '08:00', '09:00', '09:00', '09:00', '10:00']),
+    ...inventSchedule(type, serial),
     minCoverageTier: dollars >= 80 && dice.chance(0.3) ? 'standard' : 'none',
   };
 }

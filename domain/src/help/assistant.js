@@ -68,10 +68,15 @@ function findReply(question, trailer) {
  * `{ kind, text, suggestions }`, and for an answer `{ passageId, article, heading?, steps?, points? }`.
  * `kind` is 'article' or 'trailer' (from `listing`) for an answer, 'unsure' when `suggestions` are the
  * likeliest meanings, 'none' or 'courtesy'. `dates` is the chosen `{ startDate, endDate }`, and
- * `blocked` the listing's calendar. No follow-up question repeats one of `askedBefore`.
+ * `blocked` and `closedDays` the listing's calendar. No follow-up question repeats one of `askedBefore`.
  */
-export function replyTo(question, { listing, dates, blocked, askedBefore = [] } = {}) {
-  const reply = findReply(question.slice(0, MAX_QUESTION_LENGTH), { listing, dates, blocked });
+export function replyTo(question, { listing, dates, blocked, closedDays, askedBefore = [] } = {}) {
+  const reply = findReply(question.slice(0, MAX_QUESTION_LENGTH), {
+    listing,
+    dates,
+    blocked,
+    closedDays,
+  });
   if (reply.kind === 'unsure') return reply;
   const unasked = reply.suggestions.filter((suggestion) => !askedBefore.includes(suggestion));
   return { ...reply, suggestions: unasked.slice(0, SUGGESTION_COUNT) };

@@ -15,6 +15,9 @@ import {
   ACCESS_CODE_HOURS,
   CLAIM_HOURS,
   FREE_CANCEL_HOURS,
+  INSTANT_CANCELLATION_DAYS,
+  INSTANT_CANCELLATION_LIMIT,
+  INSTANT_NOTICE_HOURS,
   LATE_REFUND_PERCENT,
   lateCancellationCents,
   MAX_MONTHS_AHEAD,
@@ -43,6 +46,8 @@ export const figures = {
 
   searchRadius: formatCount(SEARCH_RADIUS_MI, 'mile'),
   responseTime: hours(RESPONSE_HOURS),
+  instantNotice: hours(INSTANT_NOTICE_HOURS),
+  instantCancellations: `${INSTANT_CANCELLATION_LIMIT} instant bookings in ${INSTANT_CANCELLATION_DAYS} days`,
   bookAhead: formatCount(MAX_MONTHS_AHEAD, 'month'),
   longestTrip: formatCount(MAX_TRIP_DAYS, 'day'),
 

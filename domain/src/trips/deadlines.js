@@ -1,4 +1,4 @@
-import { addHours, endOfDayIn, instantAt } from '../dates/index.js';
+import { addHours, endOfDayIn } from '../dates/index.js';
 import { formatDay, formatTime } from '../format/index.js';
 import { ACCESS_CODE_HOURS, OVERDUE_HOURS } from './custody.js';
 import { getSlotTimes } from './slots.js';
@@ -9,15 +9,6 @@ export const FREE_CANCEL_HOURS = 48;
 export const CLAIM_HOURS = 48;
 /** A handover still unconfirmed this long after it was due goes to support. */
 export const STUCK_HOURS = 24;
-
-/** A trip that starts and ends on one date is due by the end of that day. */
-export const tripTimes = ({ startDate, endDate, handoverTime, timeZone }) => ({
-  startsAt: instantAt(startDate, handoverTime, timeZone),
-  dueAt:
-    startDate === endDate
-      ? endOfDayIn(endDate, timeZone)
-      : instantAt(endDate, handoverTime, timeZone),
-});
 
 /** "Mon, Jan 18, 9 AM", or "Fri, Jan 15, by midnight" */
 export function formatDue(booking) {

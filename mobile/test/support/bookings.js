@@ -1,11 +1,6 @@
+import { instantAt } from '@towfolk/domain/dates';
 import { buildPriceTerms, priceTrip } from '@towfolk/domain/pricing';
-import {
-  actionsFor,
-  cancellationTerms,
-  isOverdue,
-  sharesContacts,
-  tripTimes,
-} from '@towfolk/domain/trips';
+import { actionsFor, cancellationTerms, isOverdue, sharesContacts } from '@towfolk/domain/trips';
 import { VERIFIED_USER } from './renderApp';
 
 const NOW = new Date('2027-01-05T18:00:00Z');
@@ -24,6 +19,11 @@ const TRAILER_SPECS = {
   ...{ type: 'utility', hitch: 'ball_2in', plug: null, brakes: 'none', axles: 1 },
   ...{ capacityLb: 3000, emptyWeightLb: 1100, lengthFt: 12, deckWidthIn: 77, gear: [], specs: {} },
 };
+
+const getTripInstants = ({ startDate, endDate, handoverTime, timeZone }) => ({
+  startsAt: instantAt(startDate, handoverTime, timeZone),
+  dueAt: instantAt(endDate, startDate === endDate ? '24:00' : handoverTime, timeZone),
+});
 
 export const photoNamed = (id) => ({
   id,
@@ -65,7 +65,7 @@ export function bookingAs(role, changes = {}) {
     ...TERMS,
     ...priceTrip(TERMS),
     priceTerms: buildPriceTerms(TERMS),
-    ...tripTimes({ ...TERMS, ...changes }),
+    ...getTripInstants({ ...TERMS, ...changes }),
     ...changes,
   };
   const isPaid = sharesContacts(row);

@@ -10,6 +10,7 @@ import { LISTING_ACTIONS } from './listings.js';
 import { LOSS_ACTIONS } from './losses.js';
 import { REQUEST_ACTIONS } from './requests.js';
 import { REVIEW_ACTIONS } from './reviews.js';
+import { SCHEDULE_ACTIONS } from './schedules.js';
 import { SELF_SERVICE_ACTIONS } from './selfService.js';
 
 /**
@@ -21,10 +22,11 @@ import { SELF_SERVICE_ACTIONS } from './selfService.js';
  * - `send(target, world)`: the HTTP request.
  * - `update(target, world, replyBody)`: its effect on the model.
  * - `offer` or `getOffer(target)`, optionally: its name in the `actions` of `target.role`'s Booking.
- * - `getFailureStatus(target)`, optionally: the status of an allowed request that the gateway fails.
+ * - `getFailureStatus(target, world)`, optionally: the status of an allowed request that the gateway fails.
  */
 export const ACTIONS = [
   ...REQUEST_ACTIONS,
+  ...SCHEDULE_ACTIONS,
   ...CANCELLATION_ACTIONS,
   ...HANDOVER_ACTIONS,
   ...SELF_SERVICE_ACTIONS,

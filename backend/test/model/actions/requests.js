@@ -10,6 +10,7 @@ import {
   listTripsOn,
   pickStay,
 } from '../rules.js';
+import { booksInstantly, findTripTimes, overlapsInTime } from '../slots.js';
 import { listParties, postAsParty } from './targets.js';
 
 export const PHONE_IN_NOTE = '817 555 4142';
@@ -26,7 +27,7 @@ function canRequest({ renter, listing, stay }, world) {
     renter !== listing.owner &&
     isEligible(renter) &&
     isBookable(listing) &&
-    isStayFree(world, listing, stay) &&
+    findTripTimes(world, listing, stay) &&
     !world.blocks.some(
       ({ blocker, blocked }) => pair.includes(blocker) && pair.includes(blocked),
     ) &&
@@ -46,8 +47,7 @@ function addTrip({ renter, listing, stay, coverageTier, card }, world, booking) 
     address: listing.address,
     pickupNotes: listing.pickupNotes,
     respondBy: new Date(booking.respondBy),
-    startsAt: new Date(booking.startsAt),
-    dueAt: new Date(booking.dueAt),
+    ...findTripTimes(world, listing, stay),
     dayPriceCents: listing.dayPriceCents,
     totalCents: booking.totalCents,
     subtotalCents: listing.dayPriceCents * listOccupiedDays(stay).length,
@@ -59,6 +59,25 @@ function addTrip({ renter, listing, stay, coverageTier, card }, world, booking) 
 }
 
 const hasFailingCard = ({ card }) => card === 'failsAtCapture';
+
+function acceptTrip(trip, world) {
+  trip.status = 'accepted';
+  trip.chargedCents = trip.totalCents;
+  trip.earnedCents = trip.subtotalCents;
+  const days = listOccupiedDays(trip);
+  const overlaps = (other) =>
+    overlapsInTime(other, trip) || listOccupiedDays(other).some((day) => days.includes(day));
+  declineRequests(listTripsOn(world, trip.listing).filter(overlaps));
+}
+
+function recordRequest(target, world, booking) {
+  const isInstant = booksInstantly(target, world);
+  if (isInstant && hasFailingCard(target)) return;
+  addTrip(target, world, booking);
+  const trip = Object.assign(world.trips.at(-1), { isInstant });
+  if (isInstant) acceptTrip(trip, world);
+}
+
 const awaitsAnswerBy = ({ trip, role }) => role === 'owner' && trip.status === 'requested';
 
 export const REQUEST_ACTIONS = [
@@ -70,7 +89,10 @@ export const REQUEST_ACTIONS = [
         world.listings.map((listing) => ({
           renter,
           listing,
-          stay: pickStay(world),
+          stay: {
+            ...pickStay(world),
+            pickupTime: world.pick([null, null, null, '13:00', '18:00']),
+          },
           coverageTier: world.pick(['none', 'standard']),
           card: world.pick([...Array(9).fill('good'), 'failsAtCapture']),
         })),
@@ -85,7 +107,9 @@ export const REQUEST_ACTIONS = [
       };
       return renter.client.post('/bookings', requestBody(listing, terms));
     },
-    update: addTrip,
+    getFailureStatus: (target, world) =>
+      hasFailingCard(target) && booksInstantly(target, world) && 402,
+    update: recordRequest,
   },
   {
     name: 'accept',
@@ -101,13 +125,7 @@ export const REQUEST_ACTIONS = [
     getFailureStatus: ({ trip }) => hasFailingCard(trip) && 402,
     update({ trip }, world) {
       trip.hasFailedCharge = hasFailingCard(trip);
-      if (trip.hasFailedCharge) return;
-      trip.status = 'accepted';
-      trip.chargedCents = trip.totalCents;
-      trip.earnedCents = trip.subtotalCents;
-      const days = listOccupiedDays(trip);
-      const overlaps = (other) => listOccupiedDays(other).some((day) => days.includes(day));
-      declineRequests(listTripsOn(world, trip.listing).filter(overlaps));
+      if (!trip.hasFailedCharge) acceptTrip(trip, world);
     },
   },
   {

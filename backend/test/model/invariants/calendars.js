@@ -1,12 +1,13 @@
 import { AUSTIN } from '../../support/listings.js';
-import { isBookable, isStayFree, mapUnavailableDays, pickStay } from '../rules.js';
+import { isBookable, mapUnavailableDays, pickStay } from '../rules.js';
+import { findTripTimes } from '../slots.js';
 import { readBody } from '../world.js';
 
 async function checkListing(world, listing, stay, foundIds) {
   const { guest } = world.api;
   const { id, label } = listing;
   const quote = await guest.get(`/listings/${id}/quote`, stay);
-  const isAvailable = Boolean(isBookable(listing)) && isStayFree(world, listing, stay);
+  const isAvailable = Boolean(isBookable(listing) && findTripTimes(world, listing, stay));
   expect({ label, stay, isFound: foundIds.includes(id), isQuoted: quote.ok }).toEqual({
     label,
     stay,

@@ -17,6 +17,7 @@ import hitchingUp from './hitchingUp.js';
 import holdsAndCharges from './holdsAndCharges.js';
 import idVerification from './idVerification.js';
 import inspections from './inspections.js';
+import instantBookAndHours from './instantBookAndHours.js';
 import lateReturns from './lateReturns.js';
 import listingATrailer from './listingATrailer.js';
 import loading from './loading.js';
@@ -49,7 +50,7 @@ export const HELP_TOPICS = [
   {
     id: 'renting',
     name: 'Renting',
-    articles: [whoCanRent, requesting, changingDates, cancellationsAndRefunds],
+    articles: [whoCanRent, requesting, instantBookAndHours, changingDates, cancellationsAndRefunds],
   },
   {
     id: 'paying',

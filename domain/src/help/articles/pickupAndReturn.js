@@ -90,7 +90,7 @@ export default {
     {
       id: 'times',
       heading: 'What time are pickup and return?',
-      text: 'Each trailer has a handover time, in its own time zone. Your trip starts at that time on the first day, and the trailer is due back at the same time on the return day. A same-day trip is due by the end of that day. To meet at another hour, ask the host in your thread.',
+      text: 'You choose both at checkout, from the host’s hours and in the trailer’s time zone. It’s due back by the time of day that you picked it up, or the host’s nearest time; a same-day trip can end at any later time that day. Some hosts offer just one time a day, and a same-day trip is then due by midnight.',
       forTrailer: describeTimes,
       asks: [
         'when is the trailer due back',

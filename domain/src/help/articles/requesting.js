@@ -1,5 +1,5 @@
 import { figures } from '../figures.js';
-import { describeTripLength } from '../trailer/index.js';
+import { describeReplyTime, describeTripLength } from '../trailer/index.js';
 
 export default {
   slug: 'requesting',
@@ -9,7 +9,7 @@ export default {
     {
       id: 'book',
       heading: 'How do I book a trailer?',
-      text: 'You send a request, and the host accepts it. You’re charged only if they do. Then you meet, inspect the trailer together and tow it away.',
+      text: 'You send a request, and the host accepts it. You’re charged only if they do. With instant book, it’s accepted at once. Then you meet, inspect the trailer together and tow it away.',
       steps: [
         'Open a trailer, pick your dates and tap Request to book.',
         'Sign in and verify your ID, if you haven’t yet.',
@@ -23,15 +23,12 @@ export default {
         'I want to rent a trailer',
         'steps to book',
         'how do I rent this one',
-        'is booking instant or does the owner approve it',
         'how do I reserve it',
         'I’ll take it',
         'ready to book, what now',
         'what is the rental process',
         'can I book online',
         'what happens after I send a request',
-        'does the host have to approve me',
-        'can I book it instantly',
         'how do I request this trailer',
         'do I need a reservation',
         'walk me through renting',
@@ -49,7 +46,6 @@ export default {
         'how does booking work',
         'how do I send a request',
         'what are the steps to rent',
-        'is it instant booking',
         'can you hold it for me',
         'book it',
         'how do I get this trailer',
@@ -59,14 +55,12 @@ export default {
         'how do i go about reserving this',
         'how do i rent it',
         'how can i lock this in for saturday',
-        'is this instant book',
         'what do I have to do to reserve it',
         'how do I book one',
         'I’d like to reserve this one',
         'sign me up for this trailer',
         'can I book this right now',
         'can I request it',
-        'does the owner need to approve first',
         'where do I click to book',
         'what do i do to reserve',
       ],
@@ -75,6 +69,7 @@ export default {
       id: 'response-time',
       heading: 'How long does the host have to answer?',
       text: `Up to ${figures.responseTime}, and less if pickup is sooner; your trip shows the deadline. We notify you the moment they answer. With no answer by then, the request expires, the hold on your card is released and you pay nothing.`,
+      forTrailer: describeReplyTime,
       asks: [
         'the owner hasn’t responded to my request',
         'still waiting to hear back',

@@ -1,4 +1,4 @@
-// A passage's `forTrailer` takes `{ listing, dates?, blocked?, question, tokens, passage }` and
+// A passage's `forTrailer` takes `{ listing, dates?, blocked?, closedDays?, question, tokens, passage }` and
 // returns `{ text, points? }`, or null to show the passage itself.
 export * from './afterTrip.js';
 export * from './hardware.js';

@@ -1,9 +1,14 @@
 import { listDays } from '../../dates/index.js';
 import { formatCount, formatDay, formatDayRange, formatTime } from '../../format/index.js';
-import { findStayProblem, MAX_TRIP_DAYS } from '../../trips/index.js';
+import {
+  describeHandoverHours,
+  findStayProblem,
+  formatReplyTime,
+  MAX_TRIP_DAYS,
+} from '../../trips/index.js';
 import { figures } from '../figures.js';
 import { readDayCount } from './quantities.js';
-import { joinSentences } from './wording.js';
+import { joinSentences, prependToPassage } from './wording.js';
 
 const PREVIEW_DAYS = 14;
 
@@ -24,8 +29,8 @@ export function describeTripLength({ listing: { minDays }, question }) {
   };
 }
 
-function judgeDates({ listing: { today, minDays }, dates, blocked }) {
-  const problem = findStayProblem(dates, { today, minDays, blocked });
+function judgeDates({ listing: { today, minDays }, dates, blocked, closedDays }) {
+  const problem = findStayProblem(dates, { today, minDays, blocked, closedDays });
   const subject = `The dates that you chose, ${formatDayRange(dates.startDate, dates.endDate)},`;
   return problem ? `${subject} won’t work. ${problem.message}` : `${subject} are free.`;
 }
@@ -51,5 +56,23 @@ export const describeLocation = ({ listing }) => ({
 });
 
 export const describeTimes = ({ listing }) => ({
-  text: `Pickup and return are at ${formatTime(listing.handoverTime)}, local time in ${listing.approxCity}. A same-day trip is due by the end of that day. To meet at another hour, ask the host.`,
+  text: listing.handoverHours?.length
+    ? `Its hours are ${describeHandoverHours(listing)}, local time in ${listing.approxCity}. You choose your pickup and return times at checkout.`
+    : `Pickup and return are at ${formatTime(listing.handoverTime)}, local time in ${listing.approxCity}. A same-day trip is due by the end of that day. To meet at another hour, ask the host.`,
 });
+
+export const describeInstantBook = ({ listing, passage }) =>
+  prependToPassage(
+    listing.instantBook
+      ? 'This trailer has instant book.'
+      : 'This trailer’s host answers each request, so it doesn’t book instantly.',
+    passage,
+  );
+
+export function describeReplyTime({ listing, passage }) {
+  const replyTime = formatReplyTime(listing.usualReplyMinutes);
+  const fact = listing.instantBook
+    ? 'This trailer has instant book, so most trips need no answer.'
+    : replyTime && `This host ${replyTime.toLowerCase()}.`;
+  return prependToPassage(fact, passage);
+}

@@ -20,7 +20,7 @@ const transcriptOf = (exchanges) =>
     ])
     .slice(-MAX_TRANSCRIPT_TURNS);
 
-export function useAssistant({ listing, dates, blocked }) {
+export function useAssistant({ listing, dates, blocked, closedDays }) {
   usePreparedHelpMatcher();
   const navigation = useNavigation();
   const [exchanges, setExchanges] = useState([]);
@@ -33,7 +33,7 @@ export function useAssistant({ listing, dates, blocked }) {
 
   function ask(question) {
     const askedBefore = exchanges.flatMap((earlier) => [earlier.question, earlier.reply.heading]);
-    const reply = replyTo(question, { listing, dates, blocked, askedBefore });
+    const reply = replyTo(question, { listing, dates, blocked, closedDays, askedBefore });
     setExchanges([...exchanges, { question, reply }]);
     AccessibilityInfo.announceForAccessibility(reply.text);
   }

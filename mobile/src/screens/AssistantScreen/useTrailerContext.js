@@ -6,9 +6,11 @@ export function useTrailerContext(listingId) {
   const options = { enabled: Boolean(listingId) };
   const [picked] = useDatesInRoute();
   const hasDates = picked?.endDate >= picked?.startDate;
+  const { blocked, closedDays } = useTrailerCalendar(listingId, options).data ?? {};
   return {
     listing: useTrailer(listingId, options).data,
-    blocked: useTrailerCalendar(listingId, options).data?.blocked,
+    blocked,
+    closedDays,
     dates: hasDates ? picked : undefined,
   };
 }
