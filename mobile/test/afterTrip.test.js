@@ -171,6 +171,7 @@ test('a decision shows who pays what and why, and the renter pays the balance', 
   const decided = (balanceDueCents) => ({
     booking: tripThatWent(['disputed', 'completed'], {
       balanceDueCents,
+      balances: [{ source: 'claim', status: balanceDueCents ? 'due' : 'paid' }],
       actions: balanceDueCents ? ['payBalance'] : [],
     }),
     claim: {

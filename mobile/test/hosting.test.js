@@ -11,7 +11,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const pageOf = (...items) => ({ items, nextCursor: null });
 
-const total = { paidCents: 120_00, unpaidCents: 0, payoutCount: 1 };
+const total = { paidCents: 120_00, onTheWayCents: 0, failedCents: 0, payoutCount: 1 };
 const trailer = {
   id: 'trailer-1',
   title: '12 ft with ramp gate',
@@ -26,6 +26,7 @@ const DASHBOARD = {
     today: '2027-01-05',
     earnedCents: 120_00,
     onTheWayCents: 0,
+    yearPaidCents: 120_00,
     months: chartMonths('2027-01-05').map((month) => ({ month, ...total })),
     payoutMonths: { from: '2026-02', to: '2027-01' },
   },

@@ -27,7 +27,7 @@ function describeRequestAlert({ status, role, payment, acceptObstacle }) {
     code: 'capture_failed',
     title: 'The card couldn’t be charged',
     message:
-      'The host tried to accept, but your bank refused the charge. Call your bank, or withdraw this request and send it again with another card.',
+      'The host tried to accept, but your bank refused the charge. Call your bank, or change the card so that they can try again.',
   };
 }
 

@@ -2,6 +2,7 @@ import { formatDuration, formatMoment, formatMoney, preventLineBreaks } from '..
 import { formatTimeUntil, formatUpcomingHandover } from './countdown.js';
 import { formatDue } from './deadlines.js';
 import { wasEverAccepted } from './history.js';
+import { describeCancellationRefund } from './refundWording.js';
 
 const HOLD_RELEASED = 'The hold on your card is released, and you weren’t charged.';
 
@@ -154,7 +155,7 @@ function expired({ booking, isRenter, other }) {
 }
 
 function cancelled(context) {
-  const { booking, isRenter, other } = context;
+  const { booking, isRenter } = context;
   if (!wasEverAccepted(booking)) {
     return {
       icon: 'close',
@@ -162,8 +163,7 @@ function cancelled(context) {
       message: isRenter ? HOLD_RELEASED : 'There is nothing for you to do.',
     };
   }
-  const amount = formatMoney(booking.refundCents);
-  const refund = isRenter ? `${amount} goes back to your card.` : `${other} gets ${amount} back.`;
+  const refund = describeCancellationRefund(booking);
   const isTrailerLost = booking.history.at(-1).cause === 'trailer_lost';
   return {
     icon: 'close',

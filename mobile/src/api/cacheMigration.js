@@ -15,17 +15,30 @@ function buildReceipt({ payment, totalCents, refundCents, createdAt, history }) 
   };
 }
 
-/** A JSON reviver that gives each Booking cached by version 1.0.0 the money fields of today's. */
-export function reviveRelease1Booking(_key, value) {
-  if (!value?.payment || !value.coverageTier || value.lineItems) return value;
+function migrateBooking(booking) {
   return {
-    ...value,
-    priceTerms: buildPriceTerms(value),
-    lineItems: priceTrip(value).lineItems,
-    adjustments: value.refundCents
-      ? [createLineItem('goodwill', 'Refund', -value.refundCents)]
+    ...booking,
+    priceTerms: buildPriceTerms(booking),
+    lineItems: priceTrip(booking).lineItems,
+    adjustments: booking.refundCents
+      ? [createLineItem('goodwill', 'Refund', -booking.refundCents)]
       : [],
     balances: [],
-    receipt: value.role === 'renter' ? buildReceipt(value) : null,
+    receipt: booking.role === 'renter' ? buildReceipt(booking) : null,
   };
+}
+
+function migrateHostSummary(summary) {
+  const yearPaidCents = summary.months
+    .filter(({ month }) => month.startsWith(summary.today.slice(0, 4)))
+    .reduce((sum, { paidCents }) => sum + paidCents, 0);
+  return { ...summary, yearPaidCents };
+}
+
+/** A JSON reviver that gives the replies cached by version 1.0.0 the fields that screens now read. */
+export function reviveRelease1Reply(_key, value) {
+  if (value?.payment && value.coverageTier) return migrateBooking(value);
+  if (value?.months && value.today) return migrateHostSummary(value);
+  if (value?.unpaidCents !== undefined) return { ...value, onTheWayCents: value.unpaidCents };
+  return value;
 }

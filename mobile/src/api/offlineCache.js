@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { useSession } from '../stores/session';
-import { reviveRelease1Booking } from './cacheMigration';
+import { reviveRelease1Reply } from './cacheMigration';
 import { firstPagesOf } from './pagedQuery';
 import { CACHE_LIFE_MS } from './queryClient';
 
@@ -55,7 +55,7 @@ function serialize({ clientState, ...envelope }) {
 
 function parseCache(text) {
   const cache = JSON.parse(text);
-  return cache.replyVersion ? cache : JSON.parse(text, reviveRelease1Booking);
+  return cache.replyVersion ? cache : JSON.parse(text, reviveRelease1Reply);
 }
 
 /** The app may have been killed between a sign-out and the next save. */

@@ -60,7 +60,13 @@ const COMPLETED_TRIP = bookingAs('renter', {
 });
 
 const CALENDAR = { today: '2027-01-05', minDays: 1, blocked: { '2027-01-25': 'owner' } };
-const PAYOUT_TOTAL = { paidCents: 120_00, unpaidCents: 0, payoutCount: 1 };
+const PAYOUT_TOTAL = {
+  paidCents: 120_00,
+  unpaidCents: 0,
+  onTheWayCents: 0,
+  failedCents: 0,
+  payoutCount: 1,
+};
 
 const REVIEWS = {
   ...createPage({
@@ -142,6 +148,7 @@ export const SCREEN_REPLIES = {
     today: CALENDAR.today,
     earnedCents: 120_00,
     onTheWayCents: 0,
+    yearPaidCents: 120_00,
     months: chartMonths(CALENDAR.today).map((month) => ({ month, ...PAYOUT_TOTAL })),
     payoutMonths: { from: '2026-02', to: '2027-01' },
   },

@@ -1,4 +1,4 @@
-import { BalanceButton } from '../payments/BalanceButton';
+import { BalanceActions } from '../payments/BalanceActions';
 import { Card, IconDisc, Row, Titled } from '../ui';
 import { describeClaim } from './claimWords';
 import { PauseOffer } from './PauseOffer';
@@ -15,13 +15,7 @@ export function ClaimStanding({ booking, claim, offerPause, children }) {
         <Titled {...words} />
       </Row>
       {decision && <Settlement booking={booking} decision={decision} />}
-      {booking.actions.includes('payBalance') && (
-        <BalanceButton
-          bookingId={booking.id}
-          amountCents={booking.balanceDueCents}
-          tripPayment={booking.payment}
-        />
-      )}
+      <BalanceActions booking={booking} source="claim" />
       {offerPause && <PauseOffer listingId={booking.listingId} />}
       {children}
     </Card>

@@ -1,4 +1,4 @@
-import { formatMoney, formatPrice } from '@towfolk/domain/format';
+import { formatMoney, formatPrice, formatSignedMoney } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 import { Column, Divider, IconLine, Row, Text, ValueLine } from '../ui';
 
@@ -19,6 +19,7 @@ function coverageNote({ coverageTier, keptByRenter }) {
 /** A decision: who pays what, and why. */
 export function Settlement({ booking, decision }) {
   const { damageCents, coveredCents, balanceCents, refundCents, reason } = decision;
+  const { loweredCents, waivedCents } = decision;
   const to = (party) => (party === booking.role ? 'you' : booking.otherPerson.name);
   return (
     <>
@@ -29,6 +30,12 @@ export function Settlement({ booking, decision }) {
           <Text variant="header">{formatMoney(damageCents)}</Text>
         </Row>
         {coveredCents > 0 && <ValueLine label="Towfolk pays" value={formatMoney(coveredCents)} />}
+        {loweredCents > 0 && (
+          <ValueLine label="Lowered by support" value={formatSignedMoney(-loweredCents)} />
+        )}
+        {waivedCents > 0 && (
+          <ValueLine label={`Waived by ${to('owner')}`} value={formatSignedMoney(-waivedCents)} />
+        )}
         {balanceCents > 0 && (
           <ValueLine label={whoPays(booking, decision)} value={formatMoney(balanceCents)} />
         )}

@@ -1,7 +1,11 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { Column, Row, Text } from '../ui';
 
-export function EarningsFigures({ label, paidCents, unpaidCents }) {
+/** Nothing for zero. */
+export const FailedAmount = ({ cents }) =>
+  cents > 0 ? <Text variant="caption" color="bad">{`${formatPrice(cents)} failed`}</Text> : null;
+
+export function EarningsFigures({ label, paidCents, onTheWayCents, failedCents }) {
   return (
     <Row spread wrap align="flex-start">
       <Column accessible>
@@ -14,7 +18,8 @@ export function EarningsFigures({ label, paidCents, unpaidCents }) {
         <Text variant="caption" color="muted">
           On the way
         </Text>
-        <Text variant="section">{formatPrice(unpaidCents)}</Text>
+        <Text variant="section">{formatPrice(onTheWayCents)}</Text>
+        <FailedAmount cents={failedCents} />
       </Column>
     </Row>
   );

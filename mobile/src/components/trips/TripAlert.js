@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeTripAlert } from '@towfolk/domain/trips';
+import { ChangeCardButton } from '../payments/ChangeCardButton';
 import { Button, Notice } from '../ui';
 
 const REMEDIES = {
@@ -32,6 +33,7 @@ export function TripAlert({ booking }) {
           onPress={() => navigation.navigate(remedy.route, remedy.params)}
         />
       )}
+      {booking.actions.includes('changeCard') && <ChangeCardButton booking={booking} />}
     </Notice>
   );
 }

@@ -16,11 +16,7 @@ export function PayoutAccountScreen() {
         account && !isEditing ? (
           <SavedAccount title={TITLE} account={account} onChange={() => setIsEditing(true)} />
         ) : (
-          <BankAccountForm
-            title={TITLE}
-            holder={account?.holder}
-            onSaved={() => setIsEditing(false)}
-          />
+          <BankAccountForm title={TITLE} account={account} onSaved={() => setIsEditing(false)} />
         )
       }
     </LoadedScreen>

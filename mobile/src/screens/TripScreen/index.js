@@ -4,7 +4,6 @@ import { useBooking } from '../../hooks/useBookings';
 import { CancelTrip } from './components/CancelTrip';
 import { getMainAction } from './components/mainAction';
 import { QuickActions } from './components/QuickActions';
-import { Receipt } from './components/Receipt';
 import { TrailerAndTimes } from './components/TrailerAndTimes';
 import { StateCards, UrgentCards } from './components/TripCards';
 import { TripHeading } from './components/TripHeading';
@@ -26,7 +25,6 @@ function Trip({ booking }) {
         <TrailerAndTimes booking={booking} />
         <TripRows booking={booking} />
       </Column>
-      {booking.role === 'renter' && <Receipt booking={booking} />}
       <CancelTrip booking={booking} />
       {sheet}
     </Screen>

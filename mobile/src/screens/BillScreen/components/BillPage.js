@@ -2,7 +2,7 @@ import { BILL_STATUSES, describeBill } from '@towfolk/domain/bills';
 import { formatCount, formatMoment, formatMoney } from '@towfolk/domain/format';
 import { InspectionLink } from '../../../components/claims/InspectionLink';
 import { Screen } from '../../../components/layout';
-import { BalanceButton } from '../../../components/payments/BalanceButton';
+import { BalanceActions } from '../../../components/payments/BalanceActions';
 import { EvidencePhotos } from '../../../components/photos/EvidencePhotos';
 import { Quote } from '../../../components/trips/Quote';
 import { TimeLeft } from '../../../components/trips/TimeLeft';
@@ -38,14 +38,7 @@ function ReductionNotice({ booking }) {
 
 function renderFooter(booking, bill) {
   if (bill.actions.includes('pay')) return <BillAnswer booking={booking} bill={bill} />;
-  if (bill.status !== 'balance' || !booking.actions.includes('payBalance')) return null;
-  return (
-    <BalanceButton
-      bookingId={booking.id}
-      amountCents={booking.balanceDueCents}
-      tripPayment={booking.payment}
-    />
-  );
+  return bill.status === 'balance' ? <BalanceActions booking={booking} source="bill" /> : null;
 }
 
 /** A sent bill, as both people see it. */

@@ -1,12 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatDayRange, formatMoney } from '@towfolk/domain/format';
+import { sumAmounts } from '@towfolk/domain/pricing';
 import { RouteRow } from '../../../components/account/RouteRow';
+import { WaiveButton } from '../../../components/payments/WaiveButton';
 import { IconDisc, ListRow, RowGroup } from '../../../components/ui';
 
 const disc = (name, tone = 'waiting') => <IconDisc name={name} tone={tone} />;
 
-export function UnfinishedBusiness({ trips, tripCount, bills = [], balances, unpaidPayoutCents }) {
+export function UnfinishedBusiness({
+  trips,
+  tripCount,
+  bills = [],
+  balances,
+  waivableBalances = [],
+  unpaidPayoutCents,
+}) {
   const navigation = useNavigation();
+  const payoutCents = unpaidPayoutCents - sumAmounts(waivableBalances);
   return (
     <RowGroup>
       {trips.map(({ id, title, startDate, endDate }) => (
@@ -42,14 +52,23 @@ export function UnfinishedBusiness({ trips, tripCount, bills = [], balances, unp
           to="Trip"
           params={{ bookingId }}
           leading={disc('card', 'bad')}
-          title={`${formatMoney(amountCents)} damage balance to pay`}
+          title={`${formatMoney(amountCents)} balance to pay`}
           detail={title}
         />
       ))}
-      {unpaidPayoutCents > 0 && (
+      {waivableBalances.map(({ id, title, amountCents }) => (
+        <ListRow
+          key={id}
+          leading={disc('hourglass')}
+          title={`A renter owes you ${formatMoney(amountCents)}`}
+          detail={title}
+          trailing={<WaiveButton balanceId={id} shareCents={amountCents} title="Waive" />}
+        />
+      ))}
+      {payoutCents > 0 && (
         <ListRow
           leading={disc('wallet', 'good')}
-          title={`${formatMoney(unpaidPayoutCents)} still to be paid to you`}
+          title={`${formatMoney(payoutCents)} still to be paid to you`}
           detail="From trips and any damage claims"
           onPress={() => navigation.popTo('Tabs', { screen: 'Host' })}
         />

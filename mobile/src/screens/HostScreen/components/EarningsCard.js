@@ -52,13 +52,15 @@ function EarningsChart({ months }) {
   );
 }
 
-export function EarningsCard({ summary: { today, earnedCents, onTheWayCents, months } }) {
+export function EarningsCard({ summary }) {
+  const { today, earnedCents, onTheWayCents, payoutFailure, months } = summary;
   return (
     <Card>
       <EarningsFigures
         label={`Earned in ${formatMonthName(today)}`}
         paidCents={earnedCents}
-        unpaidCents={onTheWayCents}
+        onTheWayCents={onTheWayCents}
+        failedCents={payoutFailure?.amountCents}
       />
       <EarningsChart months={months} />
     </Card>

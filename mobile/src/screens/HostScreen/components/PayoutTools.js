@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { PayoutFailureNotice } from '../../../components/hosting/PayoutFailureNotice';
 import { Button, Row } from '../../../components/ui';
 import { useStatement } from '../../../hooks/useStatement';
+import { YearTotal } from './TotalCards';
 
-export function PayoutTools({ summary: { payoutMonths, payoutFailure } }) {
+export function PayoutTools({ summary: { today, yearPaidCents, payoutMonths, payoutFailure } }) {
   const navigation = useNavigation();
   const statement = useStatement(payoutMonths);
   return (
     <>
       <PayoutFailureNotice failure={payoutFailure} />
+      {payoutMonths && <YearTotal today={today} paidCents={yearPaidCents} />}
       <Row spread wrap>
         <Button
           kind="link"

@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatMoney, formatMonth, formatPrice } from '@towfolk/domain/format';
+import { FailedAmount } from '../../../components/hosting/EarningsFigures';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { Card, Column, Icon, Row, Text } from '../../../components/ui';
 
-function UnpaidAmount({ cents }) {
-  if (cents === 0) return null;
-  return <Text variant="caption" color="waiting">{`${formatPrice(cents)} on the way`}</Text>;
-}
+const UnpaidAmounts = ({ total: { onTheWayCents, failedCents } }) => (
+  <Column align="flex-end">
+    {onTheWayCents > 0 && (
+      <Text variant="caption" color="waiting">{`${formatPrice(onTheWayCents)} on the way`}</Text>
+    )}
+    <FailedAmount cents={failedCents} />
+  </Column>
+);
 
 /** Opens the payouts that match `filter`. */
 function TotalCard({ filter, children }) {
@@ -21,7 +26,20 @@ function TotalCard({ filter, children }) {
   );
 }
 
-export function MonthTotal({ total: { month, paidCents, unpaidCents, payoutCount } }) {
+export function YearTotal({ today, paidCents }) {
+  const year = today.slice(0, 4);
+  return (
+    <TotalCard filter={{ from: `${year}-01`, to: `${year}-12` }}>
+      <Row grow spread wrap gap="xxs">
+        <Text variant="strong">{`Paid in ${year}`}</Text>
+        <Text variant="header">{formatMoney(paidCents)}</Text>
+      </Row>
+    </TotalCard>
+  );
+}
+
+export function MonthTotal({ total }) {
+  const { month, paidCents, payoutCount } = total;
   return (
     <TotalCard filter={{ from: month, to: month }}>
       <Column grow gap="xxs">
@@ -33,7 +51,7 @@ export function MonthTotal({ total: { month, paidCents, unpaidCents, payoutCount
           <Text variant="caption" color="muted">
             {formatCount(payoutCount, 'payout')}
           </Text>
-          <UnpaidAmount cents={unpaidCents} />
+          <UnpaidAmounts total={total} />
         </Row>
       </Column>
     </TotalCard>
@@ -41,7 +59,7 @@ export function MonthTotal({ total: { month, paidCents, unpaidCents, payoutCount
 }
 
 export function TrailerTotal({ total, from }) {
-  const { id, title, paidCents, unpaidCents, payoutCount } = total;
+  const { id, title, paidCents, payoutCount } = total;
   return (
     <TotalCard filter={{ from, listingId: id }}>
       <TrailerThumb trailer={total} />
@@ -51,7 +69,7 @@ export function TrailerTotal({ total, from }) {
         </Text>
         <Row spread wrap gap="xxs">
           <Text variant="header">{formatMoney(paidCents)}</Text>
-          <UnpaidAmount cents={unpaidCents} />
+          <UnpaidAmounts total={total} />
         </Row>
         <Text variant="caption" color="muted">
           {`${formatCount(payoutCount, 'payout')}, past year`}

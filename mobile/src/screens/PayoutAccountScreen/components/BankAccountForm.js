@@ -1,6 +1,10 @@
-import { payoutAccountSchema } from '@towfolk/domain/payouts';
+import {
+  ACCOUNT_CHANGE_HOLD_HOURS,
+  BANK_ACCOUNT_TYPES,
+  payoutAccountSchema,
+} from '@towfolk/domain/payouts';
 import { savePayoutAccount } from '../../../api/payouts';
-import { Field } from '../../../components/form';
+import { ChipChoice, Field, optionsOf } from '../../../components/form';
 import { Screen } from '../../../components/layout';
 import { Button, Column, IconLine, Text } from '../../../components/ui';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -9,10 +13,15 @@ import { useViewer } from '../../../stores/session';
 
 const DIGITS = { inputMode: 'numeric', autoComplete: 'off', autoCorrect: false };
 
-export function BankAccountForm({ title, holder, onSaved }) {
+export function BankAccountForm({ title, account, onSaved }) {
   const viewer = useViewer();
   const form = useSchemaForm(payoutAccountSchema, {
-    defaultValues: { holder: holder ?? viewer.name, routingNumber: '', accountNumber: '' },
+    defaultValues: {
+      holder: account?.holder ?? viewer.name,
+      accountType: account?.accountType ?? 'checking',
+      routingNumber: '',
+      accountNumber: '',
+    },
     save: savePayoutAccount,
     refreshes: ['payouts', 'hosting', 'me'],
     success: 'Payout account saved',
@@ -27,7 +36,9 @@ export function BankAccountForm({ title, holder, onSaved }) {
       <Column gap="sm">
         <Text variant="title">Where should we pay you?</Text>
         <Text color="muted">
-          Any US checking or savings account. Payouts that were waiting for it go out when you save.
+          {account
+            ? `To keep your money safe, payouts wait ${ACCOUNT_CHANGE_HOLD_HOURS} hours after you replace an account that works.`
+            : 'Any US checking or savings account. Payouts that were waiting for it go out when you save.'}
         </Text>
       </Column>
       <Field
@@ -36,6 +47,13 @@ export function BankAccountForm({ title, holder, onSaved }) {
         label="Account holder"
         autoComplete="name"
         autoCapitalize="words"
+      />
+      <Field
+        form={form}
+        name="accountType"
+        as={ChipChoice}
+        label="Account type"
+        options={optionsOf(BANK_ACCOUNT_TYPES)}
       />
       <Field
         form={form}

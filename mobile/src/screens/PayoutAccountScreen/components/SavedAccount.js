@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoney } from '@towfolk/domain/format';
-import { PAYOUT_DELAY_HOURS } from '@towfolk/domain/payouts';
+import { formatMoment, formatMoney } from '@towfolk/domain/format';
+import { BANK_ACCOUNT_TYPES, PAYOUT_DELAY_HOURS } from '@towfolk/domain/payouts';
 import { PayoutFailureNotice } from '../../../components/hosting/PayoutFailureNotice';
 import { Screen } from '../../../components/layout';
-import { Button, IconDisc, ListRow, RowGroup, Section } from '../../../components/ui';
+import { Button, IconDisc, ListRow, Notice, RowGroup, Section } from '../../../components/ui';
 import { useHostSummary } from '../../../hooks/useHosting';
+import { useNow } from '../../../hooks/useNow';
 
 const PAYOUT_TERMS = [
   {
@@ -12,10 +13,12 @@ const PAYOUT_TERMS = [
     title: `${PAYOUT_DELAY_HOURS} hours after a trip starts`,
     detail: 'Once you and the renter have confirmed the pickup.',
   },
-  { icon: 'pricetag-outline', title: 'Your whole day price', detail: 'Owners pay no fee.' },
+  { icon: 'pricetag-outline', title: 'Your whole day price', detail: 'Hosts pay no fee.' },
 ];
 
-export function SavedAccount({ title, account: { holder, last4 }, onChange }) {
+export function SavedAccount({ title, account, onChange }) {
+  const { holder, last4, accountType, heldUntil } = account;
+  const isHeld = useNow() < new Date(heldUntil);
   const navigation = useNavigation();
   const { data: summary } = useHostSummary();
   const openPayouts = () =>
@@ -23,10 +26,17 @@ export function SavedAccount({ title, account: { holder, last4 }, onChange }) {
   return (
     <Screen title={title} footer={<Button title="Change account" onPress={onChange} />}>
       <PayoutFailureNotice failure={summary?.payoutFailure} />
+      {isHeld && (
+        <Notice
+          tone="waiting"
+          title={`Payouts wait until ${formatMoment(heldUntil)}`}
+          message="That’s because this account was just changed. If it wasn’t you, tell support now."
+        />
+      )}
       <RowGroup>
         <ListRow
           leading={<IconDisc name="business" />}
-          title={`Account ending in ${last4}`}
+          title={`${BANK_ACCOUNT_TYPES[accountType] ?? 'Account'} ending in ${last4}`}
           detail={holder}
         />
         {summary?.payoutMonths && (

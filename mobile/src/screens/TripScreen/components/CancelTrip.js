@@ -60,7 +60,7 @@ function explainRefund({ role, cancellation, otherPerson, lateFeeWaived }) {
 function CancelPaidTrip({ booking, disabled }) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const { refundCents, keptCents } = booking.cancellation;
+  const { refundCents, keptCents, keptTaxCents } = booking.cancellation;
   const isRenter = booking.role === 'renter';
   const form = useSchemaForm(cancelSchema, {
     defaultValues: { reason: '' },
@@ -100,6 +100,7 @@ function CancelPaidTrip({ booking, disabled }) {
             <ValueLine label="Refunded earlier" value={formatMoney(booking.refundCents)} />
           )}
           {keptCents > 0 && <ValueLine label="The host keeps" value={formatMoney(keptCents)} />}
+          {keptTaxCents > 0 && <ValueLine label="Tax on that" value={formatMoney(keptTaxCents)} />}
           <TotalLine label={isRenter ? 'Your refund' : 'Their refund'} cents={refundCents} />
         </Card>
         <Field form={form} name="reason" label="Reason" optional limit={MAX_NOTE_LENGTH} />

@@ -2,6 +2,7 @@ import { formatMoney } from '@towfolk/domain/format';
 import { sumEarnings } from '@towfolk/domain/payouts';
 import { sharesContacts } from '@towfolk/domain/trips';
 import { RouteRow } from '../../../components/account/RouteRow';
+import { ReceiptRow } from '../../../components/payments/ReceiptRow';
 import { RowGroup } from '../../../components/ui';
 import { InspectionRow } from './InspectionRow';
 
@@ -25,6 +26,7 @@ export function TripRows({ booking }) {
     <RowGroup>
       {hasInspections && <InspectionRow booking={booking} kind="pickup" />}
       {hasInspections && <InspectionRow booking={booking} kind="return" />}
+      {role === 'renter' && <ReceiptRow booking={booking} />}
       {hasEarnings && (
         <RouteRow
           icon="wallet-outline"
