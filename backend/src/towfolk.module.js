@@ -5,6 +5,7 @@ import { BalancesModule } from './balances/balances.module.js';
 import { BillsModule } from './bills/bills.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { CalendarsModule } from './calendars/calendars.module.js';
+import { ChangesModule } from './changes/changes.module.js';
 import { ChatModule } from './chat/chat.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
 import { ClockModule } from './clock/clock.module.js';
@@ -65,6 +66,7 @@ import { VerificationModule } from './verification/verification.module.js';
     SelfServiceModule,
     BalancesModule,
     BillsModule,
+    ChangesModule,
     ClaimsModule,
     ReviewsModule,
     ReceiptsModule,

@@ -140,6 +140,13 @@ const ACCESS_TABLE = [
   [401, 404, 200, 401, 'POST /bookings/{id}/claim/answer'],
   [401, 404, 200, 401, 'POST /bookings/{id}/claim/pay'],
 
+  [401, 404, 200, 401, 'GET /bookings/{id}/change-options'],
+  [401, 404, 200, 401, 'GET /bookings/{id}/change-quote'],
+  [401, 404, 201, 401, 'POST /bookings/{id}/changes'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/changes/{changeId}/accept'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/changes/{changeId}/decline'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/changes/{changeId}/withdraw'],
+
   [401, 404, 200, 401, 'POST /bookings/{id}/access-code'],
   [401, 404, 200, 401, 'GET /bookings/{id}/bill'],
   [401, 404, 201, 401, 'POST /bookings/{id}/bill'],

@@ -15,6 +15,11 @@ const CONFLICT_CODES = ['dates_unavailable', 'slot_unavailable'];
 
 export const getTimeZone = (listing) => listing.timeZone ?? UNPLACED_TIME_ZONE;
 
+export function createStayRefusal({ code, field, message }) {
+  const status = CONFLICT_CODES.includes(code) ? 409 : 400;
+  return new Refusal(status, code, message, { fields: { [field]: message } });
+}
+
 /** SQL for a JSON object that maps each blocked day to its reason. The arguments may be columns. */
 export function selectBlockedDays(listingId, { startDate, endDate }, ignoredBookingId) {
   const { date, reason, bookingId } = blockedDates;
@@ -100,9 +105,7 @@ export class Availability {
     const calendar = await this.loadCalendar(db, listing, { startDate, endDate, ignoredBookingId });
     const { problem, times } = planStay(stay, calendar, trip);
     if (times) return { ...times, isTrailerOut: calendar.isOut };
-    const { code, field, message } = problem;
-    const status = CONFLICT_CODES.includes(code) ? 409 : 400;
-    throw new Refusal(status, code, message, { fields: { [field]: message } });
+    throw createStayRefusal(problem);
   }
 
   async #readRows(db, listingId, range, ignoredBookingId) {

@@ -9,7 +9,7 @@ import { ChargePurposes } from '../payments/chargePurposes.js';
 import { Charges } from '../payments/charges.js';
 import { loadAcceptObstacle } from './acceptObstacles.js';
 import { BookingTransitions } from './bookingTransitions.js';
-import { competesWith } from './competesWith.js';
+import { isRivalOf } from './competesWith.js';
 import { InstantBookings } from './instantBookings.js';
 import { NO_CAPTURE } from './recordEffects.js';
 import { requireTransition } from './refusals.js';
@@ -110,11 +110,11 @@ export class Acceptances {
     const lockedAt = this.clock.now();
     const locked = await this.transitions.lockAll(
       tx,
-      or(eq(bookings.id, bookingId), competesWith(stay)),
+      or(eq(bookings.id, bookingId), isRivalOf(stay)),
     );
     return {
       request: locked.find(({ id }) => id === bookingId),
-      rivals: locked.filter(({ id, status }) => id !== bookingId && status === 'requested'),
+      rivals: locked.filter(({ id }) => id !== bookingId),
       lockedAt,
     };
   }
@@ -127,7 +127,7 @@ export class Acceptances {
       ? { actor: 'system', cause: 'instant_book', at: request.createdAt }
       : { actor: 'owner', at: request.captureStartedAt };
     await this.transitions.apply(tx, request, 'accept', step);
-    for (const rival of rivals) await this.closures.decline(tx, rival, 'dates_taken', lockedAt);
+    await this.closures.declineRequestsAndChanges(tx, rivals, 'dates_taken', lockedAt);
   }
 
   async #reopenRequest(tx, request, { failureReason }) {

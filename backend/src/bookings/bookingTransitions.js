@@ -16,6 +16,7 @@ import { TripNews } from './tripNews.js';
 @Dependencies(TripEffects, TripNews, CLOCK)
 export class BookingTransitions {
   #catchUpSteps = [];
+  #followUpSteps = [];
 
   constructor(effects, news, clock) {
     Object.assign(this, { effects, news, clock });
@@ -24,6 +25,11 @@ export class BookingTransitions {
   /** `step(tx, booking, now)` applies another module's deadline at each lock, and returns the booking. */
   registerCatchUp(step) {
     this.#catchUpSteps.push(step);
+  }
+
+  /** `step(tx, booking)` runs after each update of a booking, and returns the booking. */
+  registerFollowUp(step) {
+    this.#followUpSteps.push(step);
   }
 
   /** Brings each up to date with its deadlines, so that a late timer changes no outcome. */
@@ -115,7 +121,8 @@ export class BookingTransitions {
 
   /** For what isn't a change of status. The booking must be locked. */
   async update(tx, { id }, changes) {
-    const [booking] = await tx.update(bookings).set(changes).where(eq(bookings.id, id)).returning();
+    let [booking] = await tx.update(bookings).set(changes).where(eq(bookings.id, id)).returning();
+    for (const step of this.#followUpSteps) booking = await step(tx, booking);
     this.news.refreshScreens(tx, booking);
     return booking;
   }

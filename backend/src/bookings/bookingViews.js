@@ -16,6 +16,7 @@ import { lineItems } from '../database/schema/lineItems.js';
 import { listings } from '../database/schema/listings.js';
 import { charges, paymentOperations } from '../database/schema/payments.js';
 import { payouts } from '../database/schema/payouts.js';
+import { tripChanges } from '../database/schema/tripChanges.js';
 import { notFound } from '../http/refusal.js';
 import { getAcceptObstacle, selectWithAcceptFacts } from './acceptObstacles.js';
 import { BookingsPresenter } from './bookings.presenter.js';
@@ -41,6 +42,7 @@ const RELATED_ROWS = {
   operations: selectChildren(paymentOperations),
   balances: selectChildren(balances, balances.createdAt),
   bills: selectChildren(bills, bills.createdAt),
+  changes: selectChildren(tripChanges),
   isEarlierTripOut: sql`${bookings.selfService} and ${followsUnreturnedTrip}`,
   payouts: selectChildren(payouts, sql`${payouts.kind}, ${payouts.releaseAt}`),
   identification: sql`(

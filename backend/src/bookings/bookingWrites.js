@@ -1,6 +1,7 @@
 // Writes to bookings that other modules need, and that change neither a status nor money.
 import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { bookingHistory, bookings, notYetStuckIn } from '../database/schema/bookings.js';
+import { tripChanges } from '../database/schema/tripChanges.js';
 
 export const isTripOf = (userId) => or(eq(bookings.renterId, userId), eq(bookings.ownerId, userId));
 
@@ -31,6 +32,7 @@ export async function eraseBookingDetails(tx, userId) {
       lng: sql`round(lng)`,
     })
     .where(eq(bookings.ownerId, userId));
+  await tx.update(tripChanges).set({ reason: '' }).where(inArray(tripChanges.bookingId, tripIds));
   await tx
     .update(bookingHistory)
     .set({ reason: '' })

@@ -16,6 +16,7 @@ import { BookingTransitions } from './bookingTransitions.js';
 import { BookingViews } from './bookingViews.js';
 import { Cancellations } from './cancellations.js';
 import { CardReplacements } from './cardReplacements.js';
+import { ChangeRecords } from './changeRecords.js';
 import { InstantBookings } from './instantBookings.js';
 import { MoneyEffects } from './moneyEffects.js';
 import { PickupNotes } from './pickupNotes.js';
@@ -34,6 +35,7 @@ const SHARED = [
   BookingTransitions,
   BookingViews,
   Cancellations,
+  ChangeRecords,
   RequestClosures,
   TrailerIncidents,
   TripNews,

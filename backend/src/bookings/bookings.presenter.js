@@ -18,6 +18,7 @@ import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { CLOCK } from '../config/parts.js';
 import { presentOperation } from '../payments/payments.presenter.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
+import { presentBookingChanges } from './bookingChanges.presenter.js';
 import { presentBookingMoney } from './bookingMoney.presenter.js';
 import { presentAccess, presentBillSummary } from './bookingOptions.presenter.js';
 
@@ -148,10 +149,11 @@ export class BookingsPresenter {
       ...presentSlotTimes(booking),
       ...presentBookingMoney(record, viewer),
       ...presentBillSummary(record, viewer, this.clock.now()),
+      ...presentBookingChanges(record, viewer, this.clock.now()),
       access: presentAccess(record, viewer, this.clock.now()),
       photo: this.photoLinks.public(booking.coverPhotoId),
       trailer: record.trailer,
-      freeCancelUntil: freeCancelUntil(booking.startsAt),
+      freeCancelUntil: booking.changedLateAt ?? freeCancelUntil(booking.startsAt),
       overdue: isOverdue(booking, this.clock.now()),
       lateFeeWaived: booking.lateFeeWaived,
       trailerAlert: presentTrailerAlert(booking, record),

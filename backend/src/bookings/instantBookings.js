@@ -9,7 +9,7 @@ import { Refusal } from '../http/refusal.js';
 import { Charges } from '../payments/charges.js';
 import { BookingCreator } from './bookingCreator.js';
 import { BookingTransitions } from './bookingTransitions.js';
-import { competesWith } from './competesWith.js';
+import { isRivalOf } from './competesWith.js';
 import { RequestChecks } from './requestChecks.js';
 
 const reviveTerms = (terms) => ({
@@ -69,13 +69,12 @@ export class InstantBookings {
     const pending = await this.#takePending(tx, bookingId, chargeId);
     if (!pending) return null;
     const lockedAt = this.clock.now();
-    const locked = await this.transitions.lockAll(tx, competesWith(pending.terms));
+    const rivals = await this.transitions.lockAll(tx, isRivalOf(pending.terms));
     const listing = lockedAt < pending.respondBy && (await this.#findBookableListing(tx, pending));
     if (!listing) {
       await this.abandonBooking(tx, pending);
       return null;
     }
-    const rivals = locked.filter(({ status }) => status === 'requested');
     return { pending, listing, rivals, lockedAt };
   }
 

@@ -1,20 +1,23 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DECLINE_REASONS, roleIn } from '@towfolk/domain/trips';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { Blocks } from '../chat/blocks.js';
 import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
 import { BookingTransitions } from './bookingTransitions.js';
+import { ChangeRecords } from './changeRecords.js';
+
+const awaitsOwner = or(eq(bookings.status, 'requested'), isNotNull(bookings.openChangeId));
 
 const BLOCK_EVENTS = { renter: 'cancel', owner: 'decline' };
 
-/** Ends the open requests that something else has made impossible. */
+/** Ends the open requests and changes that something else has made impossible. */
 @Injectable()
-@Dependencies(BookingTransitions, Blocks, Accounts, CLOCK)
+@Dependencies(BookingTransitions, ChangeRecords, Blocks, Accounts, CLOCK)
 export class RequestClosures {
-  constructor(transitions, blocks, accounts, clock) {
-    Object.assign(this, { transitions, blocks, accounts, clock });
+  constructor(transitions, changes, blocks, accounts, clock) {
+    Object.assign(this, { transitions, changes, blocks, accounts, clock });
     blocks.onBlocked((tx, blockerId, blockedId) => this.#endBetween(tx, blockerId, blockedId));
   }
 
@@ -23,16 +26,22 @@ export class RequestClosures {
     return this.#declineWhere(tx, eq(bookings.listingId, listingId), cause);
   }
 
-  /** For a person who is suspended: the requests that they made, and those made to them. */
+  /** For a person who is suspended: the requests and changes that they made, and those made to them. */
   declineAllOf(tx, userId) {
     const isParty = or(eq(bookings.renterId, userId), eq(bookings.ownerId, userId));
     return this.#declineWhere(tx, isParty, 'account_unavailable');
   }
 
-  /** `at` is an instant before `request` was locked, at which it hadn't expired. */
-  decline(tx, request, cause, at) {
+  /** `at` is an instant before `lockedBookings` were locked, at which no open request had expired. */
+  async declineRequestsAndChanges(tx, lockedBookings, cause, at) {
     const step = { actor: 'system', cause, reason: DECLINE_REASONS[cause], at };
-    return this.transitions.apply(tx, request, 'decline', step);
+    for (const booking of lockedBookings) {
+      if (booking.status === 'requested') {
+        await this.transitions.apply(tx, booking, 'decline', step);
+      } else if (booking.openChangeId) {
+        await this.changes.abandonChange(tx, booking, { status: 'declined', cause });
+      }
+    }
   }
 
   /** A block skips a request that is being captured, so a failed capture calls this. */
@@ -45,9 +54,8 @@ export class RequestClosures {
 
   async #declineWhere(tx, condition, cause) {
     const at = this.clock.now();
-    for (const request of await this.#lockRequests(tx, condition)) {
-      await this.decline(tx, request, cause, at);
-    }
+    const locked = await this.transitions.lockAll(tx, and(condition, awaitsOwner));
+    await this.declineRequestsAndChanges(tx, locked, cause, at);
   }
 
   async #endBetween(tx, blockerId, blockedId) {

@@ -24,14 +24,16 @@ export class StuckTrips {
         where: notYetStuckIn(status),
         dueAt: bookings[due],
         getCutoff: (now) => addHours(now, -STUCK_HOURS),
-        settle: (tx, { id }) => this.#openTicket(tx, id, status),
+        settle: (tx, { id }, now) => this.#openTicket(tx, id, status, now),
       });
     }
   }
 
-  async #openTicket(tx, bookingId, status) {
+  async #openTicket(tx, bookingId, status, now) {
     // The lock applies any confirmation by silence that is due.
-    await this.transitions.lock(tx, bookingId);
+    const locked = await this.transitions.lock(tx, bookingId);
+    // A change may have moved the handover since the sweep read it.
+    if (now < addHours(locked[HANDOVER_DUE[status]], STUCK_HOURS)) return;
     const booking = await markStuck(tx, bookingId, status);
     if (!booking) return;
 

@@ -1,5 +1,11 @@
 import { CLEANING_FEE, getBillPath } from '../support/bills.js';
 import {
+  answerChange,
+  buildExtension,
+  createTripWithChange,
+  sendChange,
+} from '../support/changes.js';
+import {
   acceptedTrip,
   requestBody,
   requestedTrip,
@@ -40,6 +46,53 @@ const listBillScenarios = (subject, prepare) =>
     expectedLedger: [...TRIP_CHARGE, 'authorize 5000', 'capture 5000'],
     prepare,
   }));
+
+const CHANGE_HOLD = [...TRIP_CHARGE, 'authorize 6900'];
+
+const createChangeProposalPreparer = (listingFields) => async (cluster) => {
+  const trip = await acceptedTrip(cluster);
+  await trip.owner.patch(`/listings/${trip.listing.id}`, listingFields).expect(200);
+  const change = await buildExtension(trip, 1);
+  return { booking: trip.booking, sendRequest: () => sendChange(trip, change) };
+};
+
+const createChangeAnswerPreparer = (action, addedDays) => async (cluster) => {
+  const trip = await createTripWithChange(cluster, { addedDays });
+  return { booking: trip.booking, sendRequest: () => answerChange(trip, action) };
+};
+
+const CHANGE_SCENARIOS = [
+  {
+    name: 'a change’s authorization',
+    method: 'authorize',
+    expectedLedger: CHANGE_HOLD,
+    prepare: createChangeProposalPreparer({ instantBook: false }),
+  },
+  {
+    name: 'an instant change’s capture',
+    method: 'capture',
+    expectedLedger: [...CHANGE_HOLD, 'capture 6900'],
+    prepare: createChangeProposalPreparer({ instantBook: true }),
+  },
+  {
+    name: 'a change’s capture',
+    method: 'capture',
+    expectedLedger: [...CHANGE_HOLD, 'capture 6900'],
+    prepare: createChangeAnswerPreparer('accept', 1),
+  },
+  {
+    name: 'a change’s void',
+    method: 'void',
+    expectedLedger: [...CHANGE_HOLD, 'void 6900'],
+    prepare: createChangeAnswerPreparer('decline', 1),
+  },
+  {
+    name: 'a change’s refund',
+    method: 'refund',
+    expectedLedger: [...TRIP_CHARGE, 'refund 6900'],
+    prepare: createChangeAnswerPreparer('accept', -1),
+  },
+];
 
 async function prepareCardReplacement(cluster) {
   const { renter, owner, booking } = await requestedTrip(cluster, {
@@ -140,6 +193,7 @@ export const GATEWAY_SCENARIOS = [
       return { booking, sendRequest: () => owner.put('/payout-account', TEST_BANK_ACCOUNTS.good) };
     },
   },
+  ...CHANGE_SCENARIOS,
   ...listBillScenarios('a bill', prepareBillPayment),
   ...listBillScenarios('an automatic bill', prepareBillDecision),
   {

@@ -3,7 +3,7 @@ import { cardSchema } from '../cards/index.js';
 import { idField } from '../input/index.js';
 
 /** What a card can be charged for. The server refuses to boot without each one's handlers. */
-export const CHARGE_PURPOSES = ['trip', 'bill', 'balance'];
+export const CHARGE_PURPOSES = ['trip', 'change', 'bill', 'balance'];
 
 /** A gateway call that is unanswered for this long goes to the agents. */
 export const PAYMENT_ESCALATION_MINUTES = 15;

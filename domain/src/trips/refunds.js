@@ -17,8 +17,10 @@ export const lateCancellationCents = (subtotalCents) =>
   Math.floor((subtotalCents * (100 - LATE_REFUND_PERCENT)) / 100);
 
 /** 'late' costs the renter; 'fee_waived' would have, had the trailer not been in doubt. */
-export function getCancellationCause({ startsAt, lateFeeWaived }, party, now) {
-  if (party !== 'renter' || !isLateToCancel(startsAt, now)) return null;
+export function getCancellationCause({ startsAt, changedLateAt, lateFeeWaived }, party, now) {
+  // Moving a trip at short notice doesn't win back its free cancellation.
+  const isLate = Boolean(changedLateAt) || isLateToCancel(startsAt, now);
+  if (party !== 'renter' || !isLate) return null;
   return lateFeeWaived ? 'fee_waived' : 'late';
 }
 

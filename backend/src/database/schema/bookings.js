@@ -105,6 +105,9 @@ export const bookings = pgTable(
     // The renter was told that the trailer is in doubt, and may cancel for a full refund.
     lateFeeWaived: boolean().notNull().default(false),
     takedownReason: text(),
+    openChangeId: uuid(),
+    // When the renter first proposed, within 48 h of the start, a change that was accepted.
+    changedLateAt: instant(),
 
     createdAt: instant().notNull(),
     respondBy: instant().notNull(),

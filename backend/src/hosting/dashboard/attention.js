@@ -18,6 +18,7 @@ import {
 const URGENCY = [
   ['overdue'],
   ['confirm_pickup', 'confirm_return'],
+  ['change'],
   ['request', 'pickup', 'return', 'claim', 'bill'],
   ['calendar_clash'],
   ['payout_failed', 'payout_account', 'calendar_failed'],
@@ -67,6 +68,11 @@ const selectLateReturns = (ownerId, now) => sql`
   where b.owner_id = ${ownerId} and b.status in ('returned', 'disputed')
     and b.late_days > 0 and b.claim_by > ${now}
     and not exists (select from bills where booking_id = b.id)`;
+
+const selectOpenChanges = (ownerId, now) => sql`
+  select 'change', b.id, c.respond_by, b.title, b.renter_id, null
+  from trip_changes c join bookings b on b.id = c.booking_id
+  where c.owner_id = ${ownerId} and c.status = 'requested' and c.respond_by > ${now}`;
 
 const claimsToAnswer = (ownerId) => sql`
   select 'claim', b.id, c.answer_by, b.title, b.renter_id, null
@@ -120,6 +126,7 @@ export class Attention {
     const sourceTiers = [
       [
         openTrips(owner.id, now),
+        selectOpenChanges(owner.id, now),
         claimsToAnswer(owner.id),
         selectLateReturns(owner.id, now),
         payoutAccount(owner),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ACCOUNT_REQUESTS } from './accounts.js';
 import { BILL_REQUESTS } from './bills.js';
 import { FLEET_REQUESTS } from './fleet.js';
+import { CHANGE_REQUESTS } from './changes.js';
 import { LISTING_REQUESTS } from './listings.js';
 import { MONEY_REQUESTS } from './money.js';
 import { STAFF_REQUESTS } from './staff.js';
@@ -21,6 +22,7 @@ export const VALID_REQUESTS = {
   ...TRIP_REQUESTS,
   ...MONEY_REQUESTS,
   ...BILL_REQUESTS,
+  ...CHANGE_REQUESTS,
   ...STAFF_REQUESTS,
 };
 

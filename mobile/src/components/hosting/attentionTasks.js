@@ -10,6 +10,7 @@ const CATEGORIES = {
   overdue: { icon: 'warning', tone: 'bad', nouns: ['overdue', 'overdue'] },
   inspection: { icon: 'camera', tone: 'brand', nouns: ['inspection'] },
   request: { icon: 'hourglass', tone: 'waiting', nouns: ['request'] },
+  change: { icon: 'time', tone: 'waiting', nouns: ['change'] },
   pickup: { icon: 'log-out', tone: 'brand', nouns: ['pickup'] },
   return: { icon: 'log-in', tone: 'brand', nouns: ['return'] },
   claim: { icon: 'construct', tone: 'bad', nouns: ['claim'] },
@@ -54,6 +55,11 @@ const DESCRIBERS = {
   request: ({ renterName }) => ({
     category: CATEGORIES.request,
     title: `Request from ${renterName}`,
+    formatTiming: formatTimeLeft,
+  }),
+  change: ({ renterName }) => ({
+    category: CATEGORIES.change,
+    title: `${renterName} asks for a change`,
     formatTiming: formatTimeLeft,
   }),
   pickup: ({ renterName }) => ({

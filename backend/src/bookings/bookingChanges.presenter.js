@@ -1,0 +1,42 @@
+import {
+  canMovePickup,
+  findExpiryCause,
+  isChangeable,
+  listChangeActions,
+} from '@towfolk/domain/changes';
+import { getSlotTimes } from '@towfolk/domain/trips';
+
+// prettier-ignore
+const OPEN_COLUMNS = [
+  'id', 'status', 'cause', 'reason', 'isInstant', 'startDate', 'endDate', 'days', 'startsAt', 'dueAt',
+  'previous', 'differenceCents', 'payoutDifferenceCents', 'createdAt', 'respondBy', 'closedAt',
+];
+
+/** An expiry shows from its deadline, whether or not a sweep has stored it. */
+function applyExpiry(change, booking, now) {
+  const cause = change.status === 'requested' && findExpiryCause(change, booking, now);
+  return cause ? { ...change, status: 'expired', cause, closedAt: change.respondBy } : change;
+}
+
+const presentChange = (change, { timeZone }, viewer, now) => ({
+  ...Object.fromEntries(OPEN_COLUMNS.map((column) => [column, change[column]])),
+  ...getSlotTimes({ ...change, timeZone }),
+  isCapturing: change.status === 'requested' && Boolean(change.captureId),
+  actions: listChangeActions(change, viewer, now),
+});
+
+/** The fields of a Booking about changing it. `viewer` is renter, owner or staff. */
+export function presentBookingChanges({ booking, changes: rows }, viewer, now) {
+  const changes = rows.map((row) =>
+    presentChange(applyExpiry(row, booking, now), booking, viewer, now),
+  );
+  const openChange = changes.find(({ status }) => status === 'requested') ?? null;
+  const canChange = viewer === 'renter' && isChangeable(booking) && !openChange;
+  return {
+    changes,
+    openChange,
+    canChange,
+    canMovePickup: canChange && canMovePickup(booking, now),
+    changedLateAt: booking.changedLateAt,
+  };
+}

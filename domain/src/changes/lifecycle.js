@@ -1,0 +1,57 @@
+import { addHours } from '../dates/index.js';
+import { isCaptureBlocking, isPickupUnderWay, RESPONSE_HOURS } from '../trips/index.js';
+
+export const CHANGE_STATUSES = [
+  'requested',
+  'accepted',
+  'declined',
+  'withdrawn',
+  'expired',
+  'unpaid',
+];
+
+/** How many of a trip's changes may end without an acceptance. */
+export const MAX_UNACCEPTED_CHANGES = 30;
+
+export const movesPickup = (change, booking) =>
+  change.startsAt.getTime() !== booking.startsAt.getTime();
+
+export const isExtension = (change, booking) =>
+  !movesPickup(change, booking) && change.dueAt > booking.dueAt;
+
+/** A recorded return closes changes, since a later `dueAt` would erase its late days. */
+export const isChangeable = ({ status, returnRecordedAt, takedownReason }) =>
+  (status === 'accepted' || status === 'active') && !returnRecordedAt && !takedownReason;
+
+const isPickupRecorded = (booking) =>
+  booking.status !== 'accepted' || isPickupUnderWay(booking) || booking.ownerRecordedPickup;
+
+export const canMovePickup = (booking, now) => !isPickupRecorded(booking) && now < booking.startsAt;
+
+export function getChangeDeadline(change, booking, now) {
+  const pickupTimes = movesPickup(change, booking) ? [booking.startsAt, change.startsAt] : [];
+  return new Date(Math.min(addHours(now, RESPONSE_HOURS), ...pickupTimes));
+}
+
+/** Whether Towfolk accepts `change` for the owner. */
+export const isInstantChange = (change, booking, { listing, isBlocked, now }) =>
+  listing.instantBook &&
+  listing.status === 'active' &&
+  !isBlocked &&
+  now <= booking.dueAt &&
+  isExtension(change, booking);
+
+/** Why an open `change` has expired, whether or not that is stored yet, or null. */
+export function findExpiryCause(change, booking, now) {
+  if (now >= change.respondBy) return 'no_answer';
+  if (booking.takedownReason) return 'listing_unavailable';
+  if (!isChangeable(booking)) return 'trip_ended';
+  if (movesPickup(change, booking) && isPickupRecorded(booking)) return 'picked_up';
+  // An early return refunds nothing, so an active trip can't be shortened.
+  return booking.status === 'active' && !isExtension(change, booking) ? 'picked_up' : null;
+}
+
+export const CHANGE_ACTIONS = { renter: ['withdraw'], owner: ['accept', 'decline'], staff: [] };
+
+export const listChangeActions = (change, role, now) =>
+  change.status === 'requested' && !isCaptureBlocking(change, now) ? CHANGE_ACTIONS[role] : [];

@@ -1,0 +1,116 @@
+// A `context` is `{ booking, tripLines, listing, isBlocked, calendar }`. Its `calendar` is what
+// `planStay` takes, without the trip's own days and time.
+import { addDays, daysBetween, listDays } from '../dates/index.js';
+import { formatDay } from '../format/index.js';
+import { countTripDays } from '../pricing/index.js';
+import {
+  createProblem,
+  findTakenDay,
+  getSlotTimes,
+  isLateToCancel,
+  isRangeFree,
+  listAddedRanges,
+  MAX_TRIP_DAYS,
+  occupiedDays,
+  planStay,
+} from '../trips/index.js';
+import { canMovePickup, getChangeDeadline, isInstantChange, movesPickup } from './lifecycle.js';
+import { priceChange } from './price.js';
+
+const EXTENSION_CHOICE_COUNT = 3;
+
+const PICKUP_FIXED = createProblem(
+  'pickup_fixed',
+  'startDate',
+  'It’s too late to move the pickup. You can still change the return.',
+);
+const EARLY_RETURN = createProblem(
+  'return_too_early',
+  'endDate',
+  'A trip that has started can only end later. You can bring the trailer back early, without a refund.',
+);
+
+/** Fills what `requested` leaves out from `booking`. A time on a new date is left to `planStay`. */
+export function completeStay(requested, booking) {
+  const startDate = requested.startDate ?? booking.startDate;
+  const keptPickupTime = startDate === booking.startDate ? getSlotTimes(booking).pickupTime : null;
+  return {
+    startDate,
+    endDate: requested.endDate ?? booking.endDate,
+    pickupTime: requested.pickupTime ?? keptPickupTime,
+    returnTime: requested.returnTime,
+  };
+}
+
+function planChange(stay, { booking, calendar }) {
+  const keepsPickup =
+    stay.startDate === booking.startDate && stay.pickupTime === getSlotTimes(booking).pickupTime;
+  if (!keepsPickup && !canMovePickup(booking, calendar.now)) return { problem: PICKUP_FIXED };
+  const plan = planStay(stay, calendar, booking);
+  const endsEarlier = plan.times && plan.times.dueAt < booking.dueAt;
+  return booking.status === 'active' && endsEarlier ? { problem: EARLY_RETURN } : plan;
+}
+
+/** `stay` comes from `completeStay`. Returns `{ problem }` or `{ quote }`. */
+export function quoteChange(stay, context) {
+  const { problem, times } = planChange(stay, context);
+  if (problem) return { problem };
+
+  const { booking, tripLines, calendar } = context;
+  const { now } = calendar;
+  const { isPickupAsap: _isPickupAsap, ...slots } = times;
+  const days = countTripDays(stay);
+  const { ledgerLines: _ledgerLines, amounts, ...price } = priceChange(booking, tripLines, days);
+  return {
+    quote: {
+      ...{ ...stay, ...slots, days, ...price },
+      totalCents: amounts.totalCents,
+      isUnchanged:
+        !movesPickup(times, booking) && times.dueAt.getTime() === booking.dueAt.getTime(),
+      isInstant: isInstantChange(times, booking, { ...context, now }),
+      isLate: isLateToCancel(booking.startsAt, now),
+      respondBy: getChangeDeadline(times, booking, now),
+    },
+  };
+}
+
+/**
+ * "Keep it longer": quotes for the next few possible return days, and `availableUntil`, the last
+ * day before the trailer is taken, or null if only the limit on a trip's length ends them.
+ */
+export function listExtensions(context) {
+  const { booking, calendar } = context;
+  const { startDate, endDate } = booking;
+  const laterDays = listDays(addDays(endDate, 1), MAX_TRIP_DAYS - daysBetween(startDate, endDate));
+  const takenIndex = laterDays.findIndex((day) =>
+    findTakenDay({ startDate: addDays(day, -1), endDate: day }, calendar.blocked),
+  );
+  const freeDays = takenIndex < 0 ? laterDays : laterDays.slice(0, takenIndex);
+  const extensions = [];
+  for (const day of freeDays.filter((freeDay) => freeDay >= calendar.today)) {
+    const { quote } = quoteChange(completeStay({ endDate: day }, booking), context);
+    if (quote) extensions.push(quote);
+    if (extensions.length === EXTENSION_CHOICE_COUNT) break;
+  }
+  return { extensions, availableUntil: takenIndex < 0 ? null : (freeDays.at(-1) ?? endDate) };
+}
+
+/** The message that tells the owner what has taken an open change's time, or null. */
+export function findChangeClash(change, booking, calendar) {
+  const keepsReturnDay = change.endDate === booking.endDate && change.startDate < change.endDate;
+  const keptDays = [...occupiedDays(booking), ...(keepsReturnDay ? [booking.endDate] : [])];
+  const blocked = {
+    ...calendar.blocked,
+    ...Object.fromEntries(keptDays.map((day) => [day, null])),
+  };
+  const takenDay = findTakenDay(change, blocked);
+  if (takenDay) {
+    return blocked[takenDay] === 'booking'
+      ? `Another trip has ${formatDay(takenDay)}.`
+      : `${formatDay(takenDay)} is blocked on your calendar. Open that day to accept this change.`;
+  }
+  const isTimeFree = listAddedRanges(change, booking).every(({ startsAt, dueAt }) =>
+    isRangeFree(calendar, startsAt, dueAt),
+  );
+  return isTimeFree ? null : 'Another trip overlaps this pickup or return time.';
+}
