@@ -5,6 +5,7 @@ import {
   recordInspection,
   recordOnScreen,
 } from '../support/inspections.js';
+import { checkScreen } from '../support/screenCheck.js';
 import { createSignal, savedOn } from '../support/signal.js';
 import { expect, press, shown, supplyPhotos, test } from '../support/test.js';
 import { acceptedTrip } from '../support/trips.js';
@@ -24,6 +25,9 @@ test('a pickup recorded offline survives restarts, syncs, and starts the trip', 
   await expect(shown(page, 'You’re offline.')).toBeVisible();
   await page.getByRole('button', { name: booking.title }).click();
   await expect(shown(page, booking.pickup.address)).toBeVisible();
+  await shown(page, 'Load plan').click();
+  await expect(shown(page, 'Put 60% ahead of the axle')).toBeVisible();
+  await press(page, 'Back');
   await press(page, 'Start pickup inspection');
   await photographSides(page, ['left', 'front']);
   await page.getByLabel('Notes', { exact: true }).fill('Scuff on the left fender');
@@ -38,6 +42,12 @@ test('a pickup recorded offline survives restarts, syncs, and starts the trip', 
   await page.reload();
   await expect(shown(page, 'Saved on this phone.')).toBeVisible();
   expect((await owner.get(`/inspections?bookingId=${booking.id}`)).items).toEqual([]);
+
+  await shown(page, 'Before you drive off').click();
+  await page.getByRole('checkbox', { name: 'Coupler locked on a 2″ ball' }).click();
+  await expect(shown(page, /^1 of \d checked$/)).toBeVisible();
+  await checkScreen(page, 'drive-off');
+  await press(page, 'Done');
 
   signal.regain();
   await expect(shown(page, 'Waiting for Olivia H.')).toBeVisible();

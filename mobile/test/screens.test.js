@@ -36,6 +36,8 @@ const ROUTE_CASES = {
   Reviews: { path: 'trailers/trailer-1/reviews', expectedText: 'Towed straight.' },
   PersonReviews: { path: 'people/hank/reviews', expectedText: 'Towed straight.' },
   LoadPlan: { path: 'trailers/trailer-1/load-plan', expectedText: 'How to load it' },
+  TripLoadPlan: { path: 'trips/trip-1/load-plan', expectedText: 'How to load it' },
+  DriveOff: { path: 'trips/trip-1/drive-off', expectedText: 'Lights working' },
   Load: { path: 'load', expectedText: 'Something else' },
   TowVehicle: { path: 'tow-vehicle', expectedText: 'Tongue rating' },
   SavedTrailers: { path: 'saved', expectedText: TITLE },

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createLoad } from '@towfolk/domain/loads';
-import { changeFilters, useSearchStore } from '../src/stores/search';
+import { changeFilters, choosePlace, useSearchStore } from '../src/stores/search';
 import { startSession } from '../src/stores/session';
 import {
   saveLoad,
@@ -9,7 +9,7 @@ import {
   useTowVehicleStore,
 } from '../src/stores/towVehicle';
 import { renderApp, VERIFIED_USER } from './support/renderApp';
-import { SCREEN_REPLIES } from './support/screenReplies';
+import { AUSTIN, SCREEN_REPLIES } from './support/screenReplies';
 import { bodiesOf, expectText, press, typeInto } from './support/steps';
 
 const TACOMA = { name: 'Tacoma', towRatingLb: 6400, hitches: [] };
@@ -157,4 +157,13 @@ describe('the load plan', () => {
     await press('Mulch', 'radio');
     await expectText('Stop at 9.5 yards of mulch');
   });
+});
+
+test('a result says why the load doesn’t fit', async () => {
+  const card = { ...SCREEN_REPLIES['GET /listings/trailer-1'], deckWidthIn: 48 };
+  saveLoad(createLoad('riding_mower'));
+  choosePlace(AUSTIN);
+  renderApp({ replies: { 'GET /listings': { items: [card], nextCursor: null } } });
+  await expectText('Too narrow');
+  await expectText('Its deck width is 48 in, and you need 54 in.');
 });

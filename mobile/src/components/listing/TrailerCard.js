@@ -3,6 +3,7 @@ import { formatFacts, formatFeet, formatPounds, formatPrice } from '@towfolk/dom
 import { formatReplyTime } from '@towfolk/domain/trips';
 import { View } from 'react-native';
 import { font, makeStyles, radius, size, space } from '../../theme';
+import { FitBadge, FitReason } from '../towing/FitBadge';
 import { LongRateLine } from './LongRateLine';
 import { Badge, Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
 
@@ -45,6 +46,7 @@ export function TrailerCard({ trailer, onPress, action }) {
       <Frame onPress={onPress} style={styles.card}>
         <Picture uri={trailer.photoUrl} style={styles.photo} />
         <Row gap="xs" style={styles.badges}>
+          <FitBadge trailer={trailer} />
           {trailer.instantBook && <Badge tone="brand" icon="flash" label="Instant" />}
         </Row>
         <Column gap="sm" style={styles.words}>
@@ -61,6 +63,7 @@ export function TrailerCard({ trailer, onPress, action }) {
             <Text variant="caption" color="muted">
               {describeSize(trailer)}
             </Text>
+            <FitReason trailer={trailer} />
             <LongRateLine trailer={trailer} />
             {replyTime && <IconLine icon="time-outline">{replyTime}</IconLine>}
           </Column>
@@ -97,7 +100,10 @@ export function TrailerRowCard({ trailer, onPress }) {
           <Text variant="caption" color="muted">
             {formatFacts([TRAILER_TYPES[trailer.type].name, formatPounds(trailer.capacityLb)])}
           </Text>
-          <Rating of={trailer} />
+          <Row wrap>
+            <FitBadge trailer={trailer} />
+            <Rating of={trailer} />
+          </Row>
           <LongRateLine trailer={trailer} />
         </Column>
       </Row>

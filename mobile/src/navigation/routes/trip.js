@@ -1,6 +1,8 @@
 import { BillScreen } from '../../screens/BillScreen';
 import { CheckoutScreen } from '../../screens/CheckoutScreen';
+import { DriveOffScreen } from '../../screens/DriveOffScreen';
 import { InspectionScreen } from '../../screens/InspectionScreen';
+import { TripLoadPlanScreen } from '../../screens/LoadPlanScreen';
 import { TripDetailsScreen } from '../../screens/TripDetailsScreen';
 import { TripEarningsScreen } from '../../screens/TripEarningsScreen';
 import { TripScreen } from '../../screens/TripScreen';
@@ -16,6 +18,12 @@ export const tripRoutes = {
   Inspection: {
     screen: InspectionScreen,
     path: 'trips/:bookingId/inspection/:kind',
+    needs: 'account',
+  },
+  DriveOff: { screen: DriveOffScreen, path: 'trips/:bookingId/drive-off', needs: 'account' },
+  TripLoadPlan: {
+    screen: TripLoadPlanScreen,
+    path: 'trips/:bookingId/load-plan',
     needs: 'account',
   },
   Bill: { screen: BillScreen, path: 'trips/:bookingId/bill', needs: 'account' },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
-import { LoadPlanCard } from '../../towing/LoadPlanLinks';
+import { LoadPlanCard } from '../../towing/TowingLinks';
 import { TowCheckCard } from '../../towing/TowCheckCard';
 import { Column } from '../../ui';
 import { AvailabilitySection } from './AvailabilitySection';

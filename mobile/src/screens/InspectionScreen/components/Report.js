@@ -5,7 +5,8 @@ import {
   joinNotes,
 } from '@towfolk/domain/inspections';
 import { Screen } from '../../../components/layout';
-import { Button, Card, Section } from '../../../components/ui';
+import { DriveOffRow, isTowingTrip } from '../../../components/towing/TowingLinks';
+import { Button, Card, RowGroup, Section } from '../../../components/ui';
 import { useShownRevision } from '../../../hooks/useShownRevision';
 import { reviseDraft } from '../../../stores/inspectionDrafts';
 import { Addenda } from './Addenda';
@@ -60,6 +61,11 @@ export function Report({ booking, handover, onDone }) {
     <Screen key={stage} title={INSPECTION_NAMES[kind]} footer={footer}>
       <LeftoverDraft booking={booking} handover={handover} />
       <InspectionStatus booking={booking} handover={handover} />
+      {kind === 'pickup' && isTowingTrip(booking) && (
+        <RowGroup>
+          <DriveOffRow booking={booking} />
+        </RowGroup>
+      )}
       {canDenyReturn && <NotReturnedButton booking={booking} inspection={inspection} />}
       {stage === 'toConfirm' && <LatestChange booking={booking} inspection={inspection} />}
       {joinNotes(record) !== '' && (

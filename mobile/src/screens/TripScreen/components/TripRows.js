@@ -3,6 +3,7 @@ import { sumEarnings } from '@towfolk/domain/payouts';
 import { sharesContacts } from '@towfolk/domain/trips';
 import { RouteRow } from '../../../components/account/RouteRow';
 import { ReceiptRow } from '../../../components/payments/ReceiptRow';
+import { DriveOffRow, isTowingTrip, LoadPlanRow } from '../../../components/towing/TowingLinks';
 import { RowGroup } from '../../../components/ui';
 import { InspectionRow } from './InspectionRow';
 
@@ -27,6 +28,8 @@ export function TripRows({ booking }) {
       {hasInspections && <InspectionRow booking={booking} kind="pickup" />}
       {hasInspections && <InspectionRow booking={booking} kind="return" />}
       {role === 'renter' && <ReceiptRow booking={booking} />}
+      {isTowingTrip(booking) && <DriveOffRow booking={booking} />}
+      {isTowingTrip(booking) && <LoadPlanRow booking={booking} />}
       {hasEarnings && (
         <RouteRow
           icon="wallet-outline"
