@@ -1,5 +1,9 @@
 import { checkFit } from '@towfolk/domain/loads';
 import { useLoad, useTowVehicle } from '../stores/towVehicle';
 
-/** `checkFit` for the saved load and vehicle. `trailer` is a search card or a listing. */
-export const useFit = (trailer) => checkFit({ load: useLoad(), vehicle: useTowVehicle() }, trailer);
+/** `checkFit` for the saved load and vehicle. A host's preview, which may be unfinished, gets null. */
+export function useFit(trailer) {
+  const load = useLoad();
+  const vehicle = useTowVehicle();
+  return trailer.isPreview ? null : checkFit({ load, vehicle }, trailer);
+}

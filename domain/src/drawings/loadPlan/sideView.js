@@ -15,14 +15,9 @@ import { CARGO_FIGURES, drawSideCargo } from './sideCargo.js';
 const MIN_BAND_WIDTH = 4;
 const DASH_PERIOD = 6;
 
-function drawDashes([fromX, fromY], [toX, toY], color, width) {
-  const count = Math.ceil(Math.hypot(toX - fromX, toY - fromY) / DASH_PERIOD);
-  const [stepX, stepY] = [(toX - fromX) / count, (toY - fromY) / count];
-  const dashes = Array.from(
-    { length: count },
-    (_, index) => `M${fromX + stepX * index} ${fromY + stepY * index}l${stepX / 2} ${stepY / 2}`,
-  );
-  return line(dashes.join(''), color, width);
+function drawVerticalDashes(x, [topY, bottomY], color, width) {
+  const dashYs = spread(topY, bottomY, Math.ceil((bottomY - topY) / DASH_PERIOD) + 1).slice(0, -1);
+  return line(dashYs.map((y) => `M${x} ${y}v${DASH_PERIOD / 2}`).join(''), color, width);
 }
 
 function frameSideView({ canvasWidth, offsetX, rear }, { topY, ink }, content) {
@@ -86,7 +81,7 @@ export function drawPlanSide(trailer, plan, { scheme = 'light' } = {}) {
         drawStraps(cell, { height, deckY, layout, cargo: plan.cargo }),
       ]),
       drawBand(0.16),
-      drawDashes([layout.axleX, topY + 2], [layout.axleX, deckY], muted, strokeWidth * 0.7),
+      drawVerticalDashes(layout.axleX, [topY + 2, deckY], muted, strokeWidth * 0.7),
       body.inFront,
       line(`M${bandX} ${topY + 7}v-5h${bandWidth}v5`, good, strokeWidth),
     ]),
@@ -128,7 +123,7 @@ export function drawFillLine(trailer, { material, boxShare }, { scheme = 'light'
     rect(front + 1, fillY, length - 2, depth, color),
     grains,
     body.inFront,
-    drawDashes([front + 4, fillY], [rear, fillY], good, 1.8),
+    line(`M${front + 3} ${fillY}H${rear + 6}`, good, 1.8),
     shape(`M${rear + 5} ${fillY}l9-5v10z`, good),
   ]);
 }

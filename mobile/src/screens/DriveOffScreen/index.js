@@ -4,12 +4,31 @@ import { CheckMark } from '../../components/form';
 import { LoadedScreen, Screen, useGoBack } from '../../components/layout';
 import { ArticleLinks } from '../../components/towing/ArticleLinks';
 import { HardwareDrawing } from '../../components/towing/TowingDrawings';
-import { Button, ListRow, RowGroup, Text } from '../../components/ui';
+import { Button, Card, Column, Row, Text } from '../../components/ui';
 import { useTripTrailer } from '../../hooks/useTripTrailer';
 
 const TITLE = 'Before you drive off';
 const SKELETON = [22, 84, 84, 84];
 const ARTICLE_SLUGS = ['hitching-up', 'loading', 'driving-with-a-trailer'];
+
+function StepCard({ step: { picture, title, text }, isChecked, onPress }) {
+  return (
+    <Card role="checkbox" aria-checked={isChecked} gap="sm" onPress={onPress}>
+      <Row>
+        <Text variant="strong" grow>
+          {title}
+        </Text>
+        <CheckMark checked={isChecked} />
+      </Row>
+      <Row gap="md">
+        <HardwareDrawing {...picture} />
+        <Text variant="caption" color="muted" grow>
+          {text}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
 
 function DriveOffCheck({ trailer }) {
   const goBack = useGoBack();
@@ -18,6 +37,7 @@ function DriveOffCheck({ trailer }) {
   const steps = listDriveOffSteps(trailer);
   const checkedCount = steps.filter(({ id }) => checkedById[id]).length;
   const isComplete = checkedCount === steps.length;
+  const toggleStep = (id) => setCheckedById((current) => ({ ...current, [id]: !current[id] }));
   const footer = (
     <>
       <Text variant="label" color={isComplete ? 'good' : 'muted'} center aria-live="polite">
@@ -33,20 +53,16 @@ function DriveOffCheck({ trailer }) {
       <Text color="muted">
         It takes a minute. Start at the hitch, and tap each one as you check it.
       </Text>
-      <RowGroup>
-        {steps.map(({ id, picture, title, text }) => (
-          <ListRow
-            key={id}
-            role="checkbox"
-            aria-checked={Boolean(checkedById[id])}
-            leading={<HardwareDrawing {...picture} />}
-            title={title}
-            detail={text}
-            trailing={<CheckMark checked={checkedById[id]} />}
-            onPress={() => setCheckedById((current) => ({ ...current, [id]: !current[id] }))}
+      <Column gap="sm">
+        {steps.map((step) => (
+          <StepCard
+            key={step.id}
+            step={step}
+            isChecked={Boolean(checkedById[step.id])}
+            onPress={() => toggleStep(step.id)}
           />
         ))}
-      </RowGroup>
+      </Column>
       <ArticleLinks slugs={ARTICLE_SLUGS} />
     </Screen>
   );

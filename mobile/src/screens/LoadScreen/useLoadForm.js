@@ -11,6 +11,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { confirmLoadChange } from '../../services/loadChanges';
 import { confirm } from '../../stores/question';
+import { changeFilters } from '../../stores/search';
 import { saveLoad, useLoad } from '../../stores/towVehicle';
 
 const REMOVAL = {
@@ -52,7 +53,9 @@ export function useLoadForm() {
   }
 
   async function removeLoad() {
-    if (await confirm(REMOVAL)) saveAndGoBack(null);
+    if (!(await confirm(REMOVAL))) return;
+    changeFilters({ fitsLoad: false });
+    saveAndGoBack(null);
   }
 
   return { form, choosePreset, remove: load && removeLoad };
