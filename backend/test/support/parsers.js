@@ -7,6 +7,7 @@ import { LISTING_TEXT_LIMITS, splitRules } from '@towfolk/domain/listings';
 import { maskContacts, mentionsOutsidePayment, splitAtMasks } from '@towfolk/domain/masking';
 import { MAX_PLACE_TEXT } from '@towfolk/domain/places';
 import { lookUpField } from '@towfolk/domain/staff';
+import { towLoadField } from '@towfolk/domain/towing';
 import { findStreetAddress } from '@towfolk/domain/trips';
 import fc from 'fast-check';
 import { buildListing } from '../../../domain/test/questions/listings.js';
@@ -44,6 +45,7 @@ export const PARSERS = {
     MAX_BODY_LENGTH,
     '16’ 6” ',
   ],
+  'load weights': [parseWith(towLoadField), MAX_BODY_LENGTH, '2 tons '],
   dollars: [parseWith(dollarsField({ min: 100, max: 200_000 })), MAX_BODY_LENGTH, '$40 a day '],
   'staff look-up': [parseWith(lookUpField), MAX_BODY_LENGTH, SENTENCE],
 };
