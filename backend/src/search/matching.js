@@ -3,7 +3,7 @@ import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { KEEPS_TRAILER_OUT_AT } from '../availability/trailerOut.js';
 import { buildLoadConditions, buildTowConditions } from './fitConditions.js';
-import { hasFreeSlots } from './slotConditions.js';
+import { buildSlotConditions, selectTimeConflict } from './slotConditions.js';
 
 // Owners and blocked days are read by scalar subqueries: a join could lose the index's order.
 const OWNER_IN_GOOD_STANDING = `(select id_status = 'verified' and suspended_at is null
@@ -15,16 +15,19 @@ export function buildQuery(write) {
   return { text: write((value) => `$${values.push(value)}`), values };
 }
 
-/** Mirrors findStayProblem: another trip may start on the return day, but the owner must be there. */
+/** Mirrors planStay: another trip may share either end's date if the times allow, but an owner's block can't. */
 function freeFor(stay, bind) {
+  const { startDate, endDate } = stay;
   const days = countTripDays(stay);
+  const start = `${bind(startDate)}::date`;
   return [
     `min_days <= ${bind(days)}`,
+    ...buildSlotConditions(stay, bind),
     `(select true from blocked_dates
-      where listing_id = listings.id and date between ${bind(stay.startDate)} and ${bind(stay.endDate)}
-        and (date < ${bind(addDays(stay.startDate, days))} or reason = 'owner')
+      where listing_id = listings.id and date between ${start} - 1 and ${bind(endDate)}
+        and case when date >= ${start} and (date < ${bind(addDays(startDate, days))} or reason = 'owner') then true
+          when reason = 'booking' then ${selectTimeConflict(stay, bind)} end
       limit 1) is null`,
-    hasFreeSlots(stay, bind),
   ];
 }
 

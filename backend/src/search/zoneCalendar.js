@@ -20,14 +20,16 @@ export class ZoneCalendar {
   }
 
   /**
-   * The query with the `closedZones` for its dates, and the `imminentZones`, where it starts too soon
-   * for a trailer that is still out. Refuses dates that work nowhere.
+   * The query with the `closedZones` for its dates, the `todayZones`, where it starts today, and the
+   * `imminentZones`, where it starts too soon for a trailer that is still out. Refuses dates that
+   * work nowhere.
    */
   criteriaFor(query) {
     if (!query.startDate) return query;
     const days = this.#todays().map(([today, zones]) => ({
       zones,
       problem: findRangeProblem(query, today),
+      isToday: today === query.startDate,
       isImminent: listOutDays(today).includes(query.startDate),
     }));
     const closed = days.filter(({ problem }) => problem);
@@ -36,6 +38,7 @@ export class ZoneCalendar {
       ...query,
       now: this.clock.now(),
       closedZones: closed.flatMap(({ zones }) => zones),
+      todayZones: days.flatMap(({ zones, isToday }) => (isToday ? zones : [])),
       imminentZones: days.flatMap(({ zones, isImminent }) => (isImminent ? zones : [])),
       overdueCutoff: getOverdueCutoff(this.clock.now()),
     };

@@ -58,12 +58,14 @@ function canEndOn(calendar, day) {
   return isRangeFree(calendar, instantAt(day, '00:00', calendar.timeZone), firstSlot.at);
 }
 
-/** US clocks skip an hour on the second Sunday of March. Three years cover the booking horizon. */
+/** US clocks change on the second Sunday of March and the first of November. */
+export const isClockChangeDay = (day) =>
+  weekdayOf(day) === 0 && /-(?:03-(?:0[89]|1[0-4])|11-0[1-7])$/.test(day);
+
+/** Three years cover the booking horizon. */
 const listSpringForwardDays = (today) =>
   [0, 1, 2].map((yearOffset) =>
-    listDays(`${Number(today.slice(0, 4)) + yearOffset}-03-08`, 7).find(
-      (day) => weekdayOf(day) === 0,
-    ),
+    listDays(`${Number(today.slice(0, 4)) + yearOffset}-03-01`, 14).find(isClockChangeDay),
   );
 
 /**
