@@ -10,6 +10,12 @@ const findByStatus = (checks, status) => checks.find((check) => check.status ===
 export const getTowingVehicle = ({ load, vehicle }) =>
   vehicle && !vehicle.hasNoHitch ? { ...vehicle, loadLb: load && getLoadWeightLb(load) } : null;
 
+function findLoadGap(load) {
+  if (getLoadWeightLb(load) == null) return 'Add what your load weighs.';
+  const hasSize = load.preset || load.material || (load.lengthFt && load.widthIn);
+  return hasSize ? null : 'It carries the weight. Add your load’s size to be sure.';
+}
+
 function getTowLabel(checkId, { hitch }) {
   if (checkId === 'hitch') return `Needs a ${HITCHES[hitch].toLowerCase()}`;
   return checkId === 'brakes' ? 'Needs brake wiring' : 'Too heavy to tow';
@@ -40,14 +46,8 @@ export function checkFit({ load, vehicle }, trailer) {
   }
   if (loadChecks.length === 0) return null;
 
-  const gap = findByStatus(loadChecks, 'unknown');
-  if (gap || getLoadWeightLb(load) == null) {
-    return {
-      status: 'unknown',
-      label: 'May fit',
-      reason: gap?.reason ?? 'Add what your load weighs.',
-    };
-  }
+  const gap = findByStatus(loadChecks, 'unknown')?.reason ?? findLoadGap(load);
+  if (gap) return { status: 'unknown', label: 'May fit', reason: gap };
   if (
     canComputeBalance(load, trailer) &&
     !findBalanceBand({ load, vehicle: towVehicle }, trailer)

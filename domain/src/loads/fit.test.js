@@ -54,6 +54,10 @@ test('there is no verdict without a load, unless the vehicle is over', () => {
   expect(checkFit({ load: null, vehicle: RATED_SUV }, UTILITY)).toBeNull();
 });
 
+test('a weight alone only may fit', () => {
+  expect(checkFit({ load: { ...EMPTY_LOAD, weightLb: 1000 } }, UTILITY).label).toBe('May fit');
+});
+
 test('a search card cached by release 1 may fit', () => {
   const card = { type: 'utility', capacityLb: 1900, lengthFt: 12, hitch: 'ball_2in' };
   expect(checkFit({ load: MOWER, vehicle: RATED_SUV }, card).status).toBe('unknown');

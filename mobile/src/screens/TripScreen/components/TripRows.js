@@ -27,9 +27,9 @@ export function TripRows({ booking }) {
     <RowGroup>
       {hasInspections && <InspectionRow booking={booking} kind="pickup" />}
       {hasInspections && <InspectionRow booking={booking} kind="return" />}
-      {role === 'renter' && <ReceiptRow booking={booking} />}
       {isTowingTrip(booking) && <DriveOffRow booking={booking} />}
       {isTowingTrip(booking) && <LoadPlanRow booking={booking} />}
+      {role === 'renter' && <ReceiptRow booking={booking} />}
       {hasEarnings && (
         <RouteRow
           icon="wallet-outline"
