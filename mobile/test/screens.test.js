@@ -53,6 +53,8 @@ const ROUTE_CASES = {
   TripEarnings: { path: 'trips/trip-1/earnings', expectedText: 'You earn' },
   Receipt: { path: 'trips/trip-1/receipt', expectedText: 'Receipt TF-000042' },
   SavedCards: { path: 'settings/cards', expectedText: 'Expires 03/31' },
+  Trouble: { path: 'trips/trip-1/trouble', expectedText: 'Spare tire' },
+  UrgentTicket: { path: 'trips/trip-1/urgent', expectedText: 'Add a photo or receipt' },
   Inspection: { path: 'trips/trip-1/inspection/pickup', expectedText: 'Walk around the trailer' },
   Bill: { path: 'trips/trip-2/bill', expectedText: '2 late days' },
   Claim: { path: 'trips/trip-2/claim', expectedText: 'Cost of the damage' },

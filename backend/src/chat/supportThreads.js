@@ -1,8 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SUPPORT_NAME } from '@towfolk/domain/chat';
 import { getUndeliveredText } from '@towfolk/domain/support';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, inArray } from 'drizzle-orm';
 import { messages } from '../database/schema/chat.js';
+import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { Conversations } from './conversations.js';
 import { MessageAlerts } from './messageAlerts.js';
 import { MessageLog } from './messageLog.js';
@@ -12,12 +13,12 @@ const MAX_COMPARED_MESSAGES = 50;
 
 /** The conversations that support tickets are held in. */
 @Injectable()
-@Dependencies(Conversations, MessageLog, MessageAlerts)
+@Dependencies(Conversations, MessageLog, MessageAlerts, PhotoLibrary)
 export class SupportThreads {
   #listeners = [];
 
-  constructor(conversations, log, alerts) {
-    Object.assign(this, { conversations, log, alerts });
+  constructor(conversations, log, alerts, photos) {
+    Object.assign(this, { conversations, log, alerts, photos });
   }
 
   /** `about` is `{ userId, subject, listingId?, bookingId? }`. */
@@ -45,6 +46,29 @@ export class SupportThreads {
     const message = await this.log.append(tx, conversation, { ...author, ...content });
     if (kind === 'agent') await this.alerts.announce(tx, message, { recipientId: starterId });
     return message;
+  }
+
+  /** Posts the person's chat photos, one message each, except those that the thread already has. */
+  async postPhotos(tx, conversationId, photoIds) {
+    if (photoIds.length === 0) return;
+    const conversation = await this.conversations.lock(tx, conversationId);
+    const postedRows = await tx
+      .select({ photoId: messages.photoId })
+      .from(messages)
+      .where(and(eq(messages.conversationId, conversationId), inArray(messages.photoId, photoIds)));
+    const postedIds = postedRows.map(({ photoId }) => photoId);
+    const newIds = [...new Set(photoIds)].filter((id) => !postedIds.includes(id));
+    if (newIds.length === 0) return;
+
+    const senderId = conversation.starterId;
+    const rule = { ownerId: senderId, purpose: 'chat', field: 'photoIds' };
+    const attachedPhotos = await this.photos.attach(tx, newIds, rule);
+    for (const photoId of newIds) {
+      const { width, height } = attachedPhotos.find(({ id }) => id === photoId);
+      const photo = { photoId, photoWidth: width, photoHeight: height };
+      await this.log.append(tx, conversation, { kind: 'person', senderId, text: '', ...photo });
+    }
+    await this.notePersonWrote(tx, conversation);
   }
 
   /** The texts of one `kind` of author from `seq` on, oldest first. */

@@ -32,22 +32,23 @@ export class TicketRequests {
     Object.assign(this, { database, accounts, ticketStore, threads });
   }
 
-  /** With an `id`, a retry gives the same ticket, and adds what was typed since. */
+  /** With an `id`, a retry gives the same ticket, and adds what was typed or attached since. */
   file(userId, request) {
-    const { id } = request;
     return this.database.transaction(async (tx) => {
       await this.accounts.lock(tx, userId);
-      const earlier = await this.ticketStore.findRepeat(tx, { id, userId });
-      if (earlier) {
-        await this.#postAdditions(tx, earlier, request);
-        return earlier;
-      }
-
-      await assertRoomForTicket(tx, userId);
-      const topic = await findTopic(tx, userId, request);
-      const about = { id, userId, subject: ticketSubject(request), ...topic };
-      return this.ticketStore.open(tx, about, openingMessages(request));
+      const earlier = await this.ticketStore.findRepeat(tx, { id: request.id, userId });
+      if (earlier) await this.#postAdditions(tx, earlier, request);
+      const ticket = earlier ?? (await this.#openTicket(tx, userId, request));
+      await this.threads.postPhotos(tx, ticket.conversationId, request.photoIds);
+      return ticket;
     });
+  }
+
+  async #openTicket(tx, userId, request) {
+    const topic = await findTopic(tx, userId, request);
+    await assertRoomForTicket(tx, userId, topic);
+    const about = { id: request.id, userId, subject: ticketSubject(request), ...topic };
+    return this.ticketStore.open(tx, about, openingMessages(request));
   }
 
   async #postAdditions(tx, { conversationId }, { transcript, text = '' }) {
@@ -61,10 +62,11 @@ export class TicketRequests {
   }
 }
 
-async function assertRoomForTicket(tx, userId) {
+/** Urgent tickets are counted apart, so that unanswered questions never block one. */
+async function assertRoomForTicket(tx, userId, { isUrgent = false }) {
   const waiting = await tx.$count(
     tickets,
-    and(eq(tickets.userId, userId), eq(tickets.status, 'waiting')),
+    and(eq(tickets.userId, userId), eq(tickets.status, 'waiting'), eq(tickets.isUrgent, isUrgent)),
   );
   if (waiting >= MAX_WAITING_TICKETS) {
     throw tooMany(

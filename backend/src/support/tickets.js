@@ -24,13 +24,20 @@ export class Tickets {
     );
   }
 
-  /** `about` is `{ userId, subject, listingId?, bookingId? }`; `messages` begin the thread. */
-  async open(tx, { id, ...about }, messages = []) {
+  /** `about` is `{ userId, subject, listingId?, bookingId?, isUrgent? }`; `messages` begin the thread. */
+  async open(tx, { id, isUrgent, ...about }, messages = []) {
     const { id: conversationId, bookingId } = await this.threads.open(tx, about);
     for (const message of messages) await this.threads.post(tx, conversationId, message);
     const [ticket] = await tx
       .insert(tickets)
-      .values({ id, userId: about.userId, conversationId, bookingId, ...this.#entering('waiting') })
+      .values({
+        id,
+        userId: about.userId,
+        conversationId,
+        bookingId,
+        isUrgent,
+        ...this.#entering('waiting'),
+      })
       .returning();
     return ticket;
   }
@@ -82,7 +89,7 @@ export class Tickets {
     if (hasUnseen) throw conflict('ticket_changed', 'A new message just arrived. Read it first.');
     if (reply) await this.answer(tx, id, staffEmail, reply);
     await this.threads.post(tx, ticket.conversationId, { kind: 'event', text: CLOSED_LINE });
-    return this.#update(tx, id, this.#entering('closed'));
+    return this.#update(tx, id, { ...this.#entering('closed'), isUrgent: false });
   }
 
   async reopen(tx, id) {

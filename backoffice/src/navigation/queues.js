@@ -40,3 +40,7 @@ export const QUEUES = {
     targetHours: 24,
   },
 };
+
+const URGENT_TICKETS = { ...QUEUES.tickets, name: 'Urgent ticket', targetHours: 0.25 };
+
+export const getTicketQueue = ({ isUrgent }) => (isUrgent ? URGENT_TICKETS : QUEUES.tickets);

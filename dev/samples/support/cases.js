@@ -57,3 +57,10 @@ export const WORN_TIRES = {
   details:
     'I live down the road from this one. Both tires are worn to the cords, which the photos don’t show.',
 };
+
+export const FLAT_TIRE = {
+  hoursAgo: 0.1,
+  kind: 'flat',
+  text: 'The right tire blew on I-35 near Kyle, and the spare is low. A shop wants $140 for a new one, and the host isn’t picking up. Can I go ahead?',
+  position: { lat: 29.98911, lng: -97.87013 },
+};

@@ -4,18 +4,19 @@ import { MessageSending } from '@towfolk/backend/chat/messageSending.js';
 import { Reports } from '@towfolk/backend/chat/reports.js';
 import { Database } from '@towfolk/backend/database/database.js';
 import { users } from '@towfolk/backend/database/schema/accounts.js';
+import { bookings } from '@towfolk/backend/database/schema/bookings.js';
 import { listings } from '@towfolk/backend/database/schema/listings.js';
 import { PhotoLibrary } from '@towfolk/backend/photos/photoLibrary.js';
 import { TicketDesk } from '@towfolk/backend/staff/tickets/ticketDesk.js';
 import { TicketRequests } from '@towfolk/backend/support/ticketRequests.js';
 import { IdChecks } from '@towfolk/backend/verification/idChecks.js';
 import { HOUR_MS, addDays, dayIn } from '@towfolk/domain/dates';
-import { ticketRequestSchema } from '@towfolk/domain/support';
+import { buildUrgentTicket, ticketRequestSchema } from '@towfolk/domain/support';
 import { eq, sql } from 'drizzle-orm';
 import { DEV_STAFF_EMAILS } from '../../logins.js';
 import { inventPerson, personNamed } from '../people.js';
 import { renderIdPicture, renderPortrait } from '../pictures/index.js';
-import { APPLICANTS, CASH_OFFER, QUESTIONS, WORN_TIRES } from './cases.js';
+import { APPLICANTS, CASH_OFFER, FLAT_TIRE, QUESTIONS, WORN_TIRES } from './cases.js';
 
 const [AGENT] = DEV_STAFF_EMAILS;
 
@@ -53,6 +54,22 @@ async function ask({ app, addPerson }, { serial, answer, thanks, ...question }) 
   await app.get(TicketDesk).close(AGENT, ticket.id, {});
 }
 
+async function reportTrouble({ app, clock }, { kind, text, position }) {
+  const [booking] = await app
+    .get(Database)
+    .db.select()
+    .from(bookings)
+    .where(eq(bookings.status, 'active'))
+    .orderBy(bookings.startsAt)
+    .limit(1);
+  const request = buildUrgentTicket(booking, {
+    kind,
+    text,
+    position: { ...position, at: clock.now() },
+  });
+  await app.get(TicketRequests).file(booking.renterId, ticketRequestSchema.parse(request));
+}
+
 async function reportOwner({ app, addPerson, findTrailer }, { serial, question, offer, details }) {
   const renter = await addPerson(inventPerson(serial));
   const { listingId, owner } = await findTrailer('enclosed');
@@ -73,6 +90,7 @@ async function reportListing({ app, addPerson, findTrailer }, { serial, details 
 const EVENTS = [
   ...APPLICANTS.map((applicant) => ({ ...applicant, play: sendId })),
   ...QUESTIONS.map((question) => ({ ...question, play: ask })),
+  { ...FLAT_TIRE, play: reportTrouble },
   { ...CASH_OFFER, play: reportOwner },
   { ...WORN_TIRES, play: reportListing },
 ].sort((one, other) => other.hoursAgo - one.hoursAgo);

@@ -3,6 +3,7 @@ import { MAX_MESSAGE_LENGTH, messageTextField } from '../chat/index.js';
 import { choiceField, idField, textField } from '../input/index.js';
 
 export * from './retries.js';
+export * from './trouble.js';
 
 /** `waiting` is support's turn; `answered` is the person's. */
 export const TICKET_STATUSES = ['waiting', 'answered', 'closed'];
@@ -10,12 +11,15 @@ export const TICKET_STATUSES = ['waiting', 'answered', 'closed'];
 const MAX_SUBJECT_LENGTH = 120;
 export const MAX_TRANSCRIPT_TURNS = 40;
 export const MAX_WAITING_TICKETS = 10;
+export const MAX_TICKET_PHOTOS = 6;
 const GENERAL_SUBJECT = 'Question for support';
 
 const subjectField = (required) => textField({ max: MAX_SUBJECT_LENGTH, required });
 const writtenField = textField({ max: MAX_MESSAGE_LENGTH, required: 'Write a message.' });
 
 const TRANSCRIPT_MESSAGE = `A transcript is at most ${MAX_TRANSCRIPT_TURNS} turns, each from the person or the assistant.`;
+
+const PHOTOS_MESSAGE = `Attach at most ${MAX_TICKET_PHOTOS} photos.`;
 
 const turnSchema = z.object(
   { from: choiceField(['person', 'assistant'], TRANSCRIPT_MESSAGE), text: writtenField },
@@ -33,6 +37,8 @@ export const ticketRequestSchema = z.object(
       .default([]),
     listingId: idField.nullish(),
     bookingId: idField.nullish(),
+    isUrgent: z.boolean({ error: 'Say whether it is urgent.' }).default(false),
+    photoIds: z.array(idField, { error: PHOTOS_MESSAGE }).max(MAX_TICKET_PHOTOS).default([]),
   },
   { error: 'Send what you need help with.' },
 );

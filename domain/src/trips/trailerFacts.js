@@ -19,11 +19,11 @@ const FACTS = {
   vin: ['VIN', ({ vin }) => vin],
 };
 
-/** The facts of a Booking's trailer that `names` lists, as `{ name, label, value }`. An unknown `value` is null. */
+/** The facts of a Booking's trailer that `names` lists, as `{ label, value }`. An unknown `value` is null. */
 export function listTrailerFacts({ trailer, identification }, names) {
   const fields = { ...trailer, ...identification };
   return names.map((name) => {
     const [label, formatValue] = FACTS[name];
-    return { name, label, value: formatValue(fields) || null };
+    return { label, value: formatValue(fields) || null };
   });
 }

@@ -15,13 +15,13 @@ const detailsSchema = tripRequestSchema.pick({ note: true });
 const DEFAULT_TIMES = { pickupTime: undefined, returnTime: undefined };
 
 /** Back then leads to Trips, and not to a trailer page that offers the same request again. */
-function resetStackToTrip(navigation, bookingId) {
+function resetStackToTrip(navigation, params) {
   const tabsRoute = navigation.getState().routes.find(({ name }) => name === 'Tabs');
   navigation.reset({
     index: 1,
     routes: [
       { ...tabsRoute, name: 'Tabs', params: { screen: 'Trips' } },
-      { name: 'Trip', params: { bookingId } },
+      { name: 'Trip', params },
     ],
   });
 }
@@ -61,9 +61,9 @@ export function useCheckout({ listing, calendar, send }) {
   });
   const allowLeaving = useLeaveGuard(detailsForm.formState.isDirty);
 
-  function showTrip(bookingId) {
+  function showTrip(bookingId, params) {
     allowLeaving();
-    resetStackToTrip(navigation, bookingId);
+    resetStackToTrip(navigation, { bookingId, ...params });
   }
 
   const updateSelections = (changes) => setSelections((current) => ({ ...current, ...changes }));
@@ -94,8 +94,7 @@ export function useCheckout({ listing, calendar, send }) {
         towVehicle: sharesVehicle ? vehicle : null,
       }),
     refreshes: ['listing', 'bookings'],
-    success: ({ isInstant }) => (isInstant ? 'Your trip is booked' : 'Request sent'),
-    onPaid: ({ id }) => showTrip(id),
+    onPaid: ({ id }) => showTrip(id, { isNew: true }),
   });
 
   if (offer.quote && offer.quote !== seenQuote && (!payment.isSheetOpen || !seenQuote))

@@ -30,7 +30,7 @@ function describeUnusedCard(booking, sentCard) {
 
 /**
  * The state of one payment, for a PaymentSheet. `pay(source)` gets `{ card, saveCard }` or
- * `{ paymentMethodId }` and returns the Booking; `success(booking)` words the toast.
+ * `{ paymentMethodId }` and returns the Booking; `success(booking)` words the toast, if any.
  * `tripPayment`, a Booking's `payment`, makes that
  * trip's card the default. `card` is the selected stored card, or null if one must be typed.
  */
@@ -58,7 +58,8 @@ export function usePayment({ pay, success, onPaid, refreshes, tripPayment }) {
     inlineError: true,
     onSuccess({ booking, sentCard }) {
       setIsSheetOpen(false);
-      showSuccess(describeUnusedCard(booking, sentCard) ?? success(booking));
+      const toastTitle = describeUnusedCard(booking, sentCard) ?? success?.(booking);
+      if (toastTitle) showSuccess(toastTitle);
       onPaid?.(booking);
     },
   });

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { fetchPlaceAt } from '../api/places';
+import { serverNow } from '../stores/serverClock';
 import { requestPermission } from './permissions';
 
 const REFUSED = 'Location is turned off for Towfolk. Type a city or ZIP code instead.';
@@ -24,14 +25,14 @@ export async function isLocationAllowed() {
 }
 
 // expo-location has no timeout, and waits indefinitely on a phone that gets no fix.
-function measurePosition() {
+function measurePosition(accuracy) {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new Error(`No position after ${POSITION_TIMEOUT_MS} ms.`)),
       POSITION_TIMEOUT_MS,
     );
     // Only a browser reads `maximumAge`. Without it, it accepts a position of any age.
-    const options = { accuracy: Location.Accuracy.Balanced, maximumAge: MAX_POSITION_AGE_MS };
+    const options = { accuracy, maximumAge: MAX_POSITION_AGE_MS };
     Location.getCurrentPositionAsync(options)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
@@ -40,7 +41,7 @@ function measurePosition() {
 
 async function readPosition() {
   const cachedPosition = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
-  return cachedPosition ?? measurePosition();
+  return cachedPosition ?? measurePosition(Location.Accuracy.Balanced);
 }
 
 /** Where the phone is, as a named place. Prompts if it must; its errors are fit to show. */
@@ -51,4 +52,26 @@ export async function findDevicePlace() {
   });
   const place = await fetchPlaceAt({ lat: coords.latitude, lng: coords.longitude });
   return { ...place, fromDevice: true };
+}
+
+const EXACT_POSITION_ADVICE = 'Name the road and the nearest exit or mile marker instead.';
+
+/** `{ lat, lng, accuracyMeters, at }` from a fresh GPS fix, which needs no network. Prompts if it must; its errors are fit to show. */
+export async function findExactPosition() {
+  const settingsPrompt = {
+    ...LOCATION_PERMISSION.settingsPrompt,
+    message: 'Allow it in Settings to send where you are.',
+  };
+  if (!(await requestPermission({ ...LOCATION_PERMISSION, settingsPrompt }))) {
+    throw new Error(`Location is turned off for Towfolk. ${EXACT_POSITION_ADVICE}`);
+  }
+  const { coords } = await measurePosition(Location.Accuracy.High).catch((cause) => {
+    throw new Error(`Your phone can’t tell where it is. ${EXACT_POSITION_ADVICE}`, { cause });
+  });
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyMeters: coords.accuracy,
+    at: serverNow(),
+  };
 }

@@ -5,6 +5,14 @@ const open = (url, message) => Linking.openURL(url).catch(() => showError({ mess
 
 export const callPhone = (phone) => open(`tel:${phone}`, 'This device can’t place calls.');
 
+export function composeTextMessage(phone, text) {
+  const separator = Platform.select({ ios: '&', default: '?' });
+  return open(
+    `sms:${phone}${separator}body=${encodeURIComponent(text)}`,
+    'This device can’t send texts.',
+  );
+}
+
 /** `destination` is an address, or "lat,lng". */
 export function openDirections(destination) {
   const encoded = encodeURIComponent(destination);

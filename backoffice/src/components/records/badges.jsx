@@ -27,6 +27,8 @@ export const TicketBadge = badgeFor({
   closed: ['Closed', 'neutral'],
 });
 
+export const UrgentBadge = ({ ticket }) => ticket.isUrgent && <Badge color="bad">Urgent</Badge>;
+
 export const ClaimBadge = badgeFor({
   awaiting_answer: ['Awaiting answer', 'waiting'],
   in_review: ['Ready to decide', 'brand'],

@@ -3,7 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { ticketMessagesQuery, ticketQuery } from '../../api/tickets';
 import { DetailSkeleton, Heading, Loaded } from '../../components/layout';
-import { TicketBadge } from '../../components/records/badges';
+import { TicketBadge, UrgentBadge } from '../../components/records/badges';
 import { Thread } from '../../components/thread/Thread';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { joinDetails } from '../../utils/format';
@@ -24,7 +24,12 @@ export function Ticket({ id }) {
             <Heading
               size="h2"
               title={ticket.subject}
-              badges={<TicketBadge status={ticket.status} />}
+              badges={
+                <>
+                  <UrgentBadge ticket={ticket} />
+                  <TicketBadge status={ticket.status} />
+                </>
+              }
               subtitle={joinDetails(`#${ticket.number}`, ticket.person.name)}
             >
               <Assignee ticket={ticket} />

@@ -4,10 +4,11 @@ import { agentName } from '@towfolk/domain/staff';
 import { useNavigate } from 'react-router';
 import { ticketsQuery } from '../../api/tickets';
 import { QueueLayout, QueueRow } from '../../components/layout';
+import { UrgentBadge } from '../../components/records/badges';
 import { PersonAvatar } from '../../components/records/people';
 import { Ago, Waiting } from '../../components/ui';
 import { useAddressFilters } from '../../hooks/useAddressFilters';
-import { QUEUES } from '../../navigation/queues';
+import { getTicketQueue, QUEUES } from '../../navigation/queues';
 import { Ticket } from './Ticket';
 
 const VIEWS = [
@@ -37,22 +38,25 @@ const VIEWS = [
   },
 ];
 
-const renderRow = ({ id, person, subject, preview, status, since, assignee }) => (
+const renderRow = ({ id, person, subject, preview, status, since, assignee, isUrgent }) => (
   <QueueRow
     to={`/tickets/${id}`}
     picture={<PersonAvatar person={person} />}
     title={person.name}
     aside={
       status === 'waiting' ? (
-        <Waiting since={since} queue={QUEUES.tickets} />
+        <Waiting since={since} queue={getTicketQueue({ isUrgent })} />
       ) : (
         <Ago instant={since} />
       )
     }
   >
-    <Text size="sm" fw={500} truncate>
-      {subject}
-    </Text>
+    <Group gap="xs" wrap="nowrap">
+      <UrgentBadge ticket={{ isUrgent }} />
+      <Text size="sm" fw={500} truncate flex={1}>
+        {subject}
+      </Text>
+    </Group>
     <Group gap="xs" wrap="nowrap" justify="space-between">
       <Text size="sm" c="dimmed" truncate>
         {preview !== subject && preview}

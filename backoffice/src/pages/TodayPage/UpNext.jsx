@@ -19,11 +19,11 @@ export const UpNext = () => (
     <Paged query={useUpNext()} empty={CAUGHT_UP}>
       {(tasks) => (
         <Stack px="lg" pb="lg" pt={4}>
-          {tasks.map(({ id, queue, path, title, people, since }) => (
+          {tasks.map(({ id, queue, path, title, people, since, isUrgent }) => (
             <Group key={id} justify="space-between" wrap="nowrap">
               <RecordLink
                 to={path}
-                picture={<QueueIcon queue={queue} tone="neutral" size={40} />}
+                picture={<QueueIcon queue={queue} tone={isUrgent ? 'bad' : 'neutral'} size={40} />}
                 title={title}
                 detail={joinDetails(queue.name, people.map(({ name }) => name).join(' and '))}
               />

@@ -8,7 +8,7 @@ import { failedPaymentsQuery } from '../../api/payments';
 import { reportsQuery } from '../../api/reports';
 import { ticketsQuery } from '../../api/tickets';
 import { disputesQuery } from '../../api/trips';
-import { QUEUES } from '../../navigation/queues';
+import { getTicketQueue, QUEUES } from '../../navigation/queues';
 
 const TASKS_SHOWN = 8;
 
@@ -19,7 +19,13 @@ const TASKS = {
     title: 'Check an ID',
     people: [person],
   }),
-  tickets: ({ since, subject, person }) => ({ since, title: subject, people: [person] }),
+  tickets: ({ since, subject, person, isUrgent }) => ({
+    since,
+    title: subject,
+    people: [person],
+    isUrgent,
+    queue: getTicketQueue({ isUrgent }),
+  }),
   disputes: ({ claim, title, renter, owner }) =>
     claim.actions.includes('decide') && { since: claim.createdAt, title, people: [renter, owner] },
   bills: ({ bill, title, renter, owner }) => ({
@@ -46,9 +52,9 @@ const tasksIn = (key, items) =>
     return task ? { id: item.id, queue, path: `${queue.path}/${item.id}`, ...task } : [];
   });
 
-const dueAt = ({ since, queue }) => addHours(since, queue.targetHours);
+const dueAt = ({ since, queue, isUrgent }) => (isUrgent ? 0 : addHours(since, queue.targetHours));
 
-/** The heads of all the queues as one query, soonest due first. */
+/** The heads of all the queues as one query, urgent tickets and then the soonest due first. */
 export function useUpNext() {
   const queries = Object.entries({
     ids: useInfiniteQuery(waitingIdsQuery),

@@ -1,3 +1,5 @@
+import { TROUBLE_KINDS } from '../../support/index.js';
+
 export default {
   slug: 'accidents-and-breakdowns',
   title: 'Accidents and breakdowns',
@@ -7,12 +9,7 @@ export default {
       id: 'accident',
       heading: 'What do I do after an accident?',
       text: 'People first. If anyone is hurt or the road is blocked, call 911.',
-      steps: [
-        'Get out of traffic and turn on your hazard lights.',
-        'Trade details with the other driver, and ask for a police report.',
-        'Photograph the scene and the trailer.',
-        'Call the host and your auto insurer, then talk to support.',
-      ],
+      steps: TROUBLE_KINDS.accident.steps,
       asks: [
         'I was in a crash',
         'another car hit me while towing',
@@ -55,7 +52,7 @@ export default {
     {
       id: 'breakdown',
       heading: 'What if I get a flat or break down?',
-      text: 'Slow down gently, pull well off the road and stay hitched, with the wheels chocked. Call the host before any repair, and keep the receipt: if you two disagree on who pays, an agent decides. Neither Towfolk nor its coverage includes roadside service, so ask whether your own plan covers a trailer.',
+      text: 'Slow down gently, pull well off the road and stay hitched, with the wheels chocked. Tap Trouble on your trip for the spare, the tire size and urgent help. Call the host before any repair, and keep the receipt: if you two disagree on who pays, an agent decides. Neither Towfolk nor its coverage includes roadside service, so ask whether your own plan covers a trailer.',
       asks: [
         'flat tire or blowout',
         'do you have roadside assistance',
@@ -107,6 +104,25 @@ export default {
         'it has a flat',
         'what do I do about a flat',
         'who do i call if a bearing fails',
+      ],
+    },
+    {
+      id: 'urgent-help',
+      heading: 'How do I send my location or a repair receipt?',
+      text: 'Open your trip and tap Trouble, which works without signal. Send location tells the host where you are. Get urgent help goes to the front of support’s queue, with your location and photos, such as a repair receipt. With no signal, both are saved and send once Towfolk is open and online.',
+      asks: [
+        'how do I send my location to the host',
+        'share my location',
+        'can I drop a pin so the host can find me',
+        'send my GPS position to support',
+        'where do I upload a repair receipt',
+        'I paid the tire shop, where do I send the receipt',
+        'submit a photo of the repair invoice',
+        'how do I get reimbursed for a repair I paid for',
+        'how do I open an urgent ticket',
+        'mark my ticket as urgent',
+        'where is the Trouble button',
+        'does the Trouble screen work offline',
       ],
     },
     {

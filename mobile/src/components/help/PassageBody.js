@@ -16,8 +16,7 @@ function List({ items, markerFor }) {
   );
 }
 
-/** A passage's text, with its numbered steps or its points. */
-export function PassageBody({ passage: { illustration, text, steps, points } }) {
+export function NumberedSteps({ steps }) {
   const styles = useStyles();
   const numeral = (number) => (
     <View style={styles.numeral}>
@@ -26,6 +25,12 @@ export function PassageBody({ passage: { illustration, text, steps, points } }) 
       </Text>
     </View>
   );
+  return <List items={steps} markerFor={numeral} />;
+}
+
+/** A passage's text, with its numbered steps or its points. */
+export function PassageBody({ passage: { illustration, text, steps, points } }) {
+  const styles = useStyles();
   return (
     <Column gap="md">
       {illustration && (
@@ -34,7 +39,7 @@ export function PassageBody({ passage: { illustration, text, steps, points } }) 
         </Column>
       )}
       <Text>{text}</Text>
-      <List items={steps} markerFor={numeral} />
+      <NumberedSteps steps={steps} />
       <List items={points} markerFor={() => <View style={styles.dot} />} />
     </Column>
   );

@@ -8,6 +8,8 @@ import { TripEarningsScreen } from '../../screens/TripEarningsScreen';
 import { TripScreen } from '../../screens/TripScreen';
 import { TripsScreen } from '../../screens/TripsScreen';
 import { TripTimelineScreen } from '../../screens/TripTimelineScreen';
+import { TroubleScreen } from '../../screens/TroubleScreen';
+import { UrgentTicketScreen } from '../../screens/UrgentTicketScreen';
 
 export const tripRoutes = {
   Trips: { screen: TripsScreen, path: 'trips', tab: { icon: 'calendar' } },
@@ -15,6 +17,13 @@ export const tripRoutes = {
   TripDetails: { screen: TripDetailsScreen, path: 'trips/:bookingId/details', needs: 'account' },
   TripTimeline: { screen: TripTimelineScreen, path: 'trips/:bookingId/timeline', needs: 'account' },
   TripEarnings: { screen: TripEarningsScreen, path: 'trips/:bookingId/earnings', needs: 'account' },
+  Trouble: { screen: TroubleScreen, path: 'trips/:bookingId/trouble', needs: 'account' },
+  UrgentTicket: {
+    screen: UrgentTicketScreen,
+    path: 'trips/:bookingId/urgent',
+    needs: 'account',
+    slidesUp: true,
+  },
   Inspection: {
     screen: InspectionScreen,
     path: 'trips/:bookingId/inspection/:kind',

@@ -1,9 +1,8 @@
 import { makeStyles, radius, space } from '../../theme';
 
 export const useStyles = makeStyles(() => ({
-  card: { padding: 0, overflow: 'hidden', borderRadius: radius.sheet },
-  cover: { width: '100%', aspectRatio: 2.1 },
-  person: { maxWidth: '100%' },
+  card: { flexDirection: 'row', padding: space.md },
+  photo: { width: '28%', borderRadius: radius.control },
+  statusRow: { paddingTop: space.xxs, rowGap: space.xxs },
   groupHeading: { paddingTop: space.xs, paddingBottom: space.md },
-  body: { padding: space.lg },
 }));

@@ -96,7 +96,7 @@ function TripList({ navigation }) {
     <Screen tabTitle="Trips" action={roleFilter} scroll={false}>
       <PagedList
         query={query}
-        skeleton={[150, 150, 150]}
+        skeleton={[112, 112, 112, 112]}
         header={<Segments options={PERIODS} value={when} onChange={setWhen} />}
         empty={<NoTrips {...{ when, role, navigation }} />}
         renderRow={renderTrip}

@@ -1,11 +1,13 @@
 import { previewOf } from '@towfolk/domain/chat';
 import { formatTime } from '@towfolk/domain/format';
 import { splitAtMasks } from '@towfolk/domain/masking';
+import { findSharedPosition } from '@towfolk/domain/support';
 import { View } from 'react-native';
 import { Bubble } from '../../../components/chat/Bubble';
 import { MendButtons } from '../../../components/outbox/MendButtons';
-import { Column, Icon, IconLine, Notice, Row, Text } from '../../../components/ui';
+import { Button, Column, Icon, IconLine, Notice, Row, Text } from '../../../components/ui';
 import { counterpartName } from '../../../services/messages';
+import { openDirections } from '../../../services/outsideApps';
 import { useStyles } from '../ConversationScreen.styles';
 import { SentPhoto, UnsentPhoto } from './MessagePhotos';
 
@@ -92,6 +94,7 @@ export function MessageBubble({ row, conversation, onOpenPhoto }) {
   const { photo, unsent, senderName } = message;
   const speaker = mine ? 'You' : (senderName ?? counterpartName(conversation));
   const hasUnsentPhoto = unsent?.photos.length > 0;
+  const sharedPosition = !mine && findSharedPosition(message.text);
   const advice = [message.masked && WHY_MASKED, message.paymentReminder && PAYMENT_REMINDER];
   return (
     <Column
@@ -107,6 +110,15 @@ export function MessageBubble({ row, conversation, onOpenPhoto }) {
       {photo && <SentPhoto photo={photo} speaker={speaker} onPress={() => onOpenPhoto(photo)} />}
       {hasUnsentPhoto && <UnsentPhoto item={unsent} />}
       {message.text || !(photo || hasUnsentPhoto) ? <Words row={row} speaker={speaker} /> : null}
+      {sharedPosition && (
+        <Button
+          title="Directions"
+          icon="navigate-outline"
+          kind="secondary"
+          compact
+          onPress={() => openDirections(sharedPosition)}
+        />
+      )}
       {mark === 'refused' ? <Refusal item={unsent} /> : endsRun && <Stamp row={row} />}
       {advice.filter(Boolean).map((notice) => (
         <View key={notice.icon} style={styles.advice}>

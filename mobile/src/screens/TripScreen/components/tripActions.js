@@ -1,6 +1,6 @@
 import { formatPhone } from '@towfolk/domain/accounts';
 import { inspectionDueIn, isBeforePickupDay } from '@towfolk/domain/inspections';
-import { formatDestination } from '@towfolk/domain/trips';
+import { formatDestination, isPickupUnderWay } from '@towfolk/domain/trips';
 import { callPhone, openDirections } from '../../../services/outsideApps';
 
 /**
@@ -28,6 +28,16 @@ export function listTripActions({ booking, now, navigation }) {
       tileTitle: 'Message',
       onPress: () => navigation.navigate('Conversation', { conversationId }),
     },
+    // A pickup that was recorded offline, or awaits the host, leaves the status at 'accepted'.
+    isRenter &&
+      hasHandoverAhead && {
+        icon: 'warning-outline',
+        label: 'Trouble on the road',
+        tileTitle:
+          (status === 'active' || isPickupUnderWay(booking) || now >= new Date(booking.startsAt)) &&
+          'Trouble',
+        onPress: () => navigation.navigate('Trouble', { bookingId }),
+      },
     otherPerson.phone && {
       icon: 'call-outline',
       label: `Call ${otherPerson.name}`,
