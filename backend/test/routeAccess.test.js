@@ -35,6 +35,7 @@ const ACCESS_TABLE = [
   [401, 200, 200, 401, 'GET /payment-methods'],
   [401, 404, 204, 401, 'DELETE /payment-methods/{id}'],
   [401, 404, 200, 401, 'POST /bookings/{id}/card'],
+  [401, 404, 200, 401, 'GET /bookings/{id}/calendar-event'],
   [401, 404, 200, 401, 'GET /bookings/{id}/receipt'],
   [401, 404, 200, 401, 'GET /bookings/{id}/receipt/details'],
   [401, 404, 200, 401, 'PUT /bookings/{id}/receipt/details'],

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Linking } from 'react-native';
 import { bookingAs } from './support/bookings';
 import { renderApp, VERIFIED_USER } from './support/renderApp';
@@ -90,4 +91,19 @@ test('Directions goes to the street address', async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith(
     expect.stringContaining(encodeURIComponent('1100 Congress Ave, Austin, TX')),
   );
+});
+
+test('a status from a newer server is drawn', async () => {
+  openTrip({ ...bookingAs('renter'), status: 'impounded', actions: [] });
+  await expectText('Update Towfolk to see what happens next.');
+});
+
+test('Add to calendar fills in the system’s event form', async () => {
+  openTrip(bookingAs('owner', { status: 'accepted' }));
+  await press('Add to calendar');
+  expect(createEventInCalendarAsync.mock.lastCall[0]).toMatchObject({
+    title: 'Hank M. rents 12 ft with ramp gate',
+    startDate: new Date('2027-01-15T15:00:00Z'),
+    endDate: new Date('2027-01-18T15:00:00Z'),
+  });
 });

@@ -25,6 +25,8 @@ import { ReplyTimes } from './replyTimes.js';
 import { RequestChecks } from './requestChecks.js';
 import { RequestClosures } from './requestClosures.js';
 import { TrailerIncidents } from './trailerIncidents.js';
+import { TripCalendarController } from './tripCalendar.controller.js';
+import { TripCalendar } from './tripCalendar.js';
 import { TripEffects } from './tripEffects.js';
 import { TripNews } from './tripNews.js';
 import { TripTimers } from './tripTimers.js';
@@ -51,7 +53,7 @@ const EFFECTS = [TripEffects, MoneyEffects, RecordEffects];
     PayoutsModule,
     ChatModule,
   ],
-  controllers: [BookingsController],
+  controllers: [BookingsController, TripCalendarController],
   providers: [
     ...SHARED,
     ...EFFECTS,
@@ -64,6 +66,7 @@ const EFFECTS = [TripEffects, MoneyEffects, RecordEffects];
     PickupNotes,
     ReplyTimes,
     RequestChecks,
+    TripCalendar,
     TripTimers,
   ],
   exports: SHARED,

@@ -70,6 +70,7 @@ export const EVENT_NOTICES = {
   }),
   accept: ({ booking, names, trip }) => ({
     kind: 'answer',
+    updatesCalendar: true,
     renter: [
       booking.isInstant ? 'Your trip is booked' : `${names.owner} accepted your request`,
       `${trip}. Your card was charged ${formatMoney(booking.totalCents)}. Pickup is ${when(booking, 'startsAt')}; the address is on your trip.`,
@@ -97,7 +98,10 @@ export const EVENT_NOTICES = {
       ],
     };
   },
-  cancel: (facts) => (facts.booking.acceptedAt ? cancellation(facts) : withdrawal(facts)),
+  cancel: (facts) =>
+    facts.booking.acceptedAt
+      ? { ...cancellation(facts), updatesCalendar: true }
+      : withdrawal(facts),
   pickup: ({ booking, reason }) => ({
     kind: 'inspection',
     ...toBoth(

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getVisibleReason } from '@towfolk/domain/chat';
-import { formatDayRange } from '@towfolk/domain/format';
-import { formatThreadLine, PARTIES, partyId } from '@towfolk/domain/trips';
+import { formatDayRange, formatMoment } from '@towfolk/domain/format';
+import { formatDue, formatThreadLine, PARTIES, partyId } from '@towfolk/domain/trips';
 import { inArray } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { TripThreads } from '../chat/tripThreads.js';
@@ -10,17 +10,23 @@ import { NotificationFeed } from '../notifications/notificationFeed.js';
 import { Notifier } from '../notifications/notifier.js';
 import { Realtime } from '../realtime/realtime.js';
 import { EVENT_NOTICES } from './eventNotices.js';
+import { TripCalendar } from './tripCalendar.js';
 
 const SUBJECTS = ['bookings', 'hosting', 'payouts', 'listing', 'claims', 'reviews'];
 
 const getTripPath = ({ id }) => `/trips/${id}`;
 
+const describeCalendarMail = (booking) => ({
+  title: `For your calendar: ${booking.title}`,
+  body: `Pickup is ${formatMoment(booking.startsAt, booking.timeZone)}, and the trailer is due back ${formatDue(booking)}.`,
+});
+
 /** Tells a trip's two people what has happened to it. */
 @Injectable()
-@Dependencies(Notifier, NotificationFeed, TripThreads, AccountsPresenter, Realtime)
+@Dependencies(Notifier, NotificationFeed, TripThreads, AccountsPresenter, Realtime, TripCalendar)
 export class TripNews {
-  constructor(notifier, feed, threads, people, realtime) {
-    Object.assign(this, { notifier, feed, threads, people, realtime });
+  constructor(notifier, feed, threads, people, realtime, calendar) {
+    Object.assign(this, { notifier, feed, threads, people, realtime, calendar });
   }
 
   refreshScreens(tx, { renterId, ownerId }) {
@@ -40,6 +46,7 @@ export class TripNews {
   /**
    * `write({ booking, names, trip, ...facts })` gives `{ kind, renter, owner }`, with a
    * `[title, body]` for each party who should hear of it. A `subpath` links to a page of the trip.
+   * With `updatesCalendar`, both parties are mailed `booking` as a calendar event.
    */
   async tell(tx, booking, write, facts) {
     const trip = `${booking.title}, ${formatDayRange(booking.startDate, booking.endDate)}`;
@@ -49,14 +56,21 @@ export class TripNews {
       owner: this.people.person(parties.owner).name,
     };
     const notices = write({ booking, names, trip, ...facts });
-    for (const role of PARTIES.filter((party) => notices[party])) {
-      const [title, body] = notices[role];
-      await this.notifier.notifyUser(tx, parties[role], {
+    const getInvitation =
+      notices.updatesCalendar && (await this.calendar.reviseEvent(tx, booking, parties));
+    for (const role of PARTIES) {
+      const notice = {
         kind: notices.kind,
-        title,
-        body,
         link: getTripPath(booking) + (notices.subpath ?? ''),
-      });
+        ...(getInvitation && { icalEvent: getInvitation(role) }),
+      };
+      if (notices[role]) {
+        const [title, body] = notices[role];
+        await this.notifier.notifyUser(tx, parties[role], { ...notice, title, body });
+      } else if (notice.icalEvent) {
+        const userId = parties[role].id;
+        await this.notifier.mailOnly(tx, { ...notice, ...describeCalendarMail(booking), userId });
+      }
     }
   }
 

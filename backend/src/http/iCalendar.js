@@ -11,11 +11,13 @@ const toTime = (dayOrDate) =>
 
 function createComponent(name, properties) {
   const component = new ICAL.Component(name);
-  for (const [property, value] of Object.entries(properties)) {
+  for (const [propertyName, entry] of Object.entries(properties)) {
+    const [value, parameters = {}] = [entry].flat();
     if (value == null || value === '') continue;
     // ical.js escapes a line feed, but not a carriage return.
     const safeValue = typeof value === 'string' ? value.replace(/\r\n?/g, '\n') : value;
-    component.addPropertyWithValue(property, safeValue);
+    const property = component.addPropertyWithValue(propertyName, safeValue);
+    for (const parameter of Object.entries(parameters)) property.setParameter(...parameter);
   }
   return component;
 }
@@ -24,13 +26,14 @@ function createComponent(name, properties) {
  * An iCalendar file. Each event is `{ uid, start, end, summary }` plus any other property by its
  * lowercase name (`description`, `location`, `url`, `sequence`, `status`). `start` and `end` are
  * Dates, or YYYY-MM-DD strings for an all-day event, whose `end` is exclusive.
+ * A property with parameters is `[value, parameters]`.
  */
-export function formatICalendar({ name, events, now }) {
+export function formatICalendar({ name, events, now, method = 'PUBLISH' }) {
   const calendar = createComponent('vcalendar', {
     version: '2.0',
     prodid: '-//Towfolk//Calendar//EN',
     calscale: 'GREGORIAN',
-    method: 'PUBLISH',
+    method,
   });
   // An X- property has no type, so ical.js would write its value unescaped.
   if (name) calendar.addPropertyWithValue('x-wr-calname', name.replace(/[\s,;\\]+/g, ' '));

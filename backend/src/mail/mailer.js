@@ -28,13 +28,18 @@ export class Mailer {
     this.transport.close();
   }
 
-  /** Queues `{ to, subject, paragraphs, action?: { label, url }, footnote? }`, all plain text. */
+  /** Queues `{ to, subject, paragraphs, action?: { label, url }, footnote?, icalEvent? }`, all plain text. */
   send(tx, mail) {
     return this.queue.add(tx, SEND_MAIL, mail);
   }
 
   /** Sends at once and stores nothing, for a mail that holds a secret or a file. Call it from a job. */
-  deliver({ to, attachments, ...content }) {
-    return this.transport.sendMail({ to: { address: to }, attachments, ...renderMail(content) });
+  deliver({ to, attachments, icalEvent, ...content }) {
+    return this.transport.sendMail({
+      to: { address: to },
+      attachments,
+      icalEvent,
+      ...renderMail(content),
+    });
   }
 }

@@ -5,6 +5,7 @@ import { users } from '../database/schema/accounts.js';
 import { notifications } from '../database/schema/notifications.js';
 import { Mailer } from '../mail/mailer.js';
 import { Realtime } from '../realtime/realtime.js';
+import { buildAppLinkUrl } from './appLinkUrl.js';
 import { wants } from './notificationSettings.js';
 import { presentNotification } from './notifications.presenter.js';
 
@@ -25,8 +26,8 @@ export class Notifier {
   }
 
   /**
-   * `notice` is `{ userId, kind, title, body, link, onceKey? }`, where `link` is a path in the app.
-   * A person is told at most once for each `onceKey`.
+   * `notice` is `{ userId, kind, title, body, link, onceKey?, icalEvent? }`, where `link` is a path
+   * in the app. A person is told at most once for each `onceKey`.
    */
   async notify(tx, notice) {
     const user = await this.#recipient(tx, notice);
@@ -78,26 +79,22 @@ export class Notifier {
     return true;
   }
 
-  async #queueMail(tx, user, { kind, title, body, link }) {
+  async #queueMail(tx, user, { kind, title, body, link, icalEvent }) {
     if (!user.email || !wants(user, kind, 'email')) return;
     await this.mailer.send(tx, {
       to: user.email,
       subject: title,
       paragraphs: [body],
+      icalEvent,
       action: {
         label: MAIL_ACTION_LABELS[kind] ?? 'Open in Towfolk',
-        url: this.#buildMailLinkUrl(link),
+        url: buildAppLinkUrl(this.settings, link),
       },
       footnote: MAIL_FOOTNOTE,
       footerLink: {
         label: 'Choose what we mail you',
-        url: this.#buildMailLinkUrl('/settings/notifications'),
+        url: buildAppLinkUrl(this.settings, '/settings/notifications'),
       },
     });
-  }
-
-  #buildMailLinkUrl(path) {
-    const segments = path.replace(/^\//, '').split('/').map(encodeURIComponent);
-    return `${this.settings.PUBLIC_URL}/open?path=${segments.join('/')}`;
   }
 }

@@ -1,7 +1,8 @@
-import { asViewer } from './client';
+import { asViewer, fetchBytes } from './client';
 
 export const fetchBookings = (query) => asViewer.get('/bookings', query);
 export const fetchBooking = (id) => asViewer.get(`/bookings/${id}`);
+export const fetchCalendarEvent = (id) => fetchBytes(`/bookings/${id}/calendar-event`);
 export const requestBooking = (request) => asViewer.post('/bookings', request);
 export const acceptBooking = (id) => asViewer.post(`/bookings/${id}/accept`);
 export const declineBooking = (id, answer) => asViewer.post(`/bookings/${id}/decline`, answer);

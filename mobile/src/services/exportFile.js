@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 const UTI_BY_MIME_TYPE = {
+  'text/calendar': 'com.apple.ical.ics',
   'text/csv': 'public.comma-separated-values-text',
   'application/pdf': 'com.adobe.pdf',
 };

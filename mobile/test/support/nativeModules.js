@@ -50,6 +50,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('@gorhom/bottom-sheet', () => require('./fakeBottomSheet').fakeBottomSheet);
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(async () => ({})),
+}));
 jest.mock('expo-image-picker', () => require('./fakeImagePicker').fakeImagePicker);
 jest.mock('expo-image-manipulator', () => require('./fakeImagePicker').fakeImageManipulator);
 jest.mock('expo-location', () => ({

@@ -44,6 +44,8 @@ export const bookings = pgTable(
     note: text().notNull().default(''),
     towVehicle: jsonb(),
     conversationId: uuid(),
+    // The SEQUENCE of the calendar event that was last mailed.
+    calendarSequence: integer().notNull().default(0),
     // Towfolk accepted it for the owner.
     isInstant: boolean().notNull().default(false),
 

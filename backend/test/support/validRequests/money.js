@@ -26,6 +26,7 @@ export const MONEY_REQUESTS = {
     card: TEST_CARDS.good,
   }),
 
+  'GET /bookings/{id}/calendar-event': defineReceiptRequest(),
   'GET /bookings/{id}/receipt': defineReceiptRequest(),
   'GET /bookings/{id}/receipt/details': defineReceiptRequest(),
   'PUT /bookings/{id}/receipt/details': defineReceiptRequest({

@@ -1,7 +1,9 @@
 import { formatPhone } from '@towfolk/domain/accounts';
 import { inspectionDueIn, isBeforePickupDay } from '@towfolk/domain/inspections';
 import { formatDestination, isPickupUnderWay } from '@towfolk/domain/trips';
+import { addTripToCalendar } from '../../../services/addTripToCalendar';
 import { callPhone, openDirections } from '../../../services/outsideApps';
+import { showError } from '../../../services/toasts';
 
 /**
  * What the viewer can do on a trip, most urgent first: `{ icon, label, detail?, tileTitle? }`, and
@@ -44,6 +46,12 @@ export function listTripActions({ booking, now, navigation }) {
       detail: formatPhone(otherPerson.phone),
       tileTitle: (isHandoverNear || !isRenter) && 'Call',
       onPress: () => callPhone(otherPerson.phone),
+    },
+    hasHandoverAhead && {
+      icon: 'calendar-outline',
+      label: 'Add to calendar',
+      tileTitle: 'Calendar',
+      onPress: () => addTripToCalendar(booking).catch(showError),
     },
     {
       icon: 'eye-outline',

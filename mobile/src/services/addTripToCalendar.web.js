@@ -1,0 +1,1 @@
+export { exportTripEvent as addTripToCalendar } from './exportTripEvent';
