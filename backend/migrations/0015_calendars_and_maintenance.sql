@@ -1,6 +1,6 @@
 CREATE TYPE "public"."service_kind" AS ENUM('registration', 'tires', 'bearings', 'brakes', 'lights', 'repair', 'other');--> statement-breakpoint
-ALTER TYPE "public"."notification_kind" ADD VALUE 'calendar' BEFORE 'payment';--> statement-breakpoint
-ALTER TYPE "public"."notification_kind" ADD VALUE 'maintenance' BEFORE 'payment';--> statement-breakpoint
+ALTER TYPE "public"."notification_kind" ADD VALUE 'calendar' BEFORE 'payout';--> statement-breakpoint
+ALTER TYPE "public"."notification_kind" ADD VALUE 'maintenance' BEFORE 'payout';--> statement-breakpoint
 CREATE TABLE "calendar_feeds" (
 	"listing_id" uuid PRIMARY KEY NOT NULL,
 	"key" text NOT NULL,
