@@ -1,6 +1,7 @@
 import { addHours } from '@towfolk/domain/dates';
 import { confirmInspection, handOver, recordInspection } from './inspections.js';
-import { acceptedTrip, readTrip, setScene } from './trips.js';
+import { publishListing } from './listings.js';
+import { acceptedTrip, addPayoutAccount, readTrip } from './trips.js';
 
 export const CLEANING_FEE = { id: 'cleaning', name: 'Cleaning', priceCents: 50_00 };
 export const DUMPING_FEE = { id: 'dumping', name: 'Dumping', priceCents: 200_01 };
@@ -8,9 +9,13 @@ export const SELF_SERVICE = { selfService: true, accessCode: 'Lockbox 48213' };
 
 /** An accepted trip on a new listing that has `listingFields`. Other options go into the request. */
 export async function createTripOnListing(api, listingFields, options) {
-  const scene = await setScene(api);
-  await scene.owner.patch(`/listings/${scene.listing.id}`, listingFields).expect(200);
-  return acceptedTrip(api, { ...scene, ...options });
+  const owner = await api.signUp({ name: 'Olivia Hart' });
+  await addPayoutAccount(owner);
+  return acceptedTrip(api, {
+    owner,
+    listing: await publishListing(owner, listingFields),
+    ...options,
+  });
 }
 
 /** An accepted self-service trip, with the clock at its pickup time. */
