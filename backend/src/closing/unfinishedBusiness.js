@@ -67,7 +67,7 @@ export const describeUnfinishedBusiness = ({ tripCount, bills, balances, unpaidP
     [
       tripCount && formatCount(tripCount, 'open trip'),
       bills.length && formatCount(bills.length, 'open bill'),
-      ...balances.map(({ amountCents }) => `a damage balance of ${formatMoney(amountCents)}`),
+      ...balances.map(({ amountCents }) => `a balance of ${formatMoney(amountCents)}`),
       unpaidPayoutCents && `${formatMoney(unpaidPayoutCents)} in unpaid payouts`,
     ].filter(Boolean),
   );

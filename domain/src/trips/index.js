@@ -1,5 +1,6 @@
 export * from './acceptance.js';
 export * from './alerts.js';
+export * from './billStep.js';
 export * from './calendarEvent.js';
 export * from './confirmation.js';
 export * from './custody.js';

@@ -1,4 +1,5 @@
 import { formatDuration, formatMoment, formatMoney, preventLineBreaks } from '../format/index.js';
+import { describeBill } from './billStep.js';
 import { formatTimeUntil, formatUpcomingHandover } from './countdown.js';
 import { formatDue } from './deadlines.js';
 import { wasEverAccepted } from './history.js';
@@ -64,7 +65,7 @@ function describeOverdue({ booking, now, isRenter, other }) {
 }
 
 function accepted(context) {
-  const { booking, now, other } = context;
+  const { booking, now, isRenter, other } = context;
   if (booking.pickupDenial) return describePickupDenial(context);
   if (booking.overdue) return { ...describeOverdue(context), outranksInspection: true };
   if (now >= new Date(booking.dueAt)) return describeMissedPickup(context);
@@ -72,7 +73,9 @@ function accepted(context) {
   return {
     icon: 'calendar',
     title: isAhead ? `Pickup ${formatUpcomingHandover(booking, 'pickup', now)}` : 'Time for pickup',
-    message: `Meet ${other} and photograph all four sides. The trip starts once you both confirm.`,
+    message: booking.selfService
+      ? `No need to meet: ${isRenter ? 'you unlock' : `${other} unlocks`} it with the access code, and ${isRenter ? 'photograph' : 'photographs'} all four sides.`
+      : `Meet ${other} and photograph all four sides. The trip starts once you both confirm.`,
   };
 }
 
@@ -90,14 +93,18 @@ function active(context) {
   return {
     icon: 'navigate',
     title: `Due back ${isAhead ? formatUpcomingHandover(booking, 'return', now) : 'now'}`,
-    message: `The trip ends once you and ${other} confirm the return inspection.`,
+    message: booking.selfService
+      ? 'No need to meet: the trip ends with the return photos, and the trailer locked up.'
+      : `The trip ends once you and ${other} confirm the return inspection.`,
   };
 }
 
 const returned = ({ booking, at, until }) => ({
   icon: 'checkmark-done',
   title: `Completes in ${until(booking.claimBy)}`,
-  message: `The trailer is back. Unless one of you reports damage, the trip completes on ${at(booking.claimBy)}.`,
+  message: booking.actions.includes('denyReturn')
+    ? `The return was confirmed without you, so check the trailer by ${at(booking.claimBy)}. If it isn’t back, say so on the return inspection.`
+    : `The trailer is back. Unless one of you reports damage, the trip completes on ${at(booking.claimBy)}.`,
 });
 
 const disputed = () => ({
@@ -185,12 +192,19 @@ const STEPS = {
   ...{ declined, expired, cancelled },
 };
 
+const describeUnansweredBill = ({ booking }) => ({ icon: 'receipt', ...describeBill(booking) });
+
+function selectDescriber({ status, role, bill }) {
+  if (role === 'renter' && bill?.status === 'sent') return describeUnansweredBill;
+  return STEPS[status] ?? describeUnknownStatus;
+}
+
 /**
  * What happens next on a Booking and by when, for its viewer: `{ icon, title, message, tone? }`. With
  * `outranksInspection`, it matters more than where the awaited inspection stands.
  */
 export const describeNextStep = (booking, now) =>
-  (STEPS[booking.status] ?? describeUnknownStatus)({
+  selectDescriber(booking)({
     booking,
     now,
     isRenter: booking.role === 'renter',

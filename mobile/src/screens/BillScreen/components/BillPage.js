@@ -1,5 +1,6 @@
-import { BILL_STATUSES, describeBill } from '@towfolk/domain/bills';
+import { BILL_STATUSES } from '@towfolk/domain/bills';
 import { formatCount, formatMoment, formatMoney } from '@towfolk/domain/format';
+import { describeBill } from '@towfolk/domain/trips';
 import { InspectionLink } from '../../../components/claims/InspectionLink';
 import { Screen } from '../../../components/layout';
 import { BalanceActions } from '../../../components/payments/BalanceActions';

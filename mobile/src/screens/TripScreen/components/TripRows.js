@@ -2,6 +2,7 @@ import { formatMoney } from '@towfolk/domain/format';
 import { sumEarnings } from '@towfolk/domain/payouts';
 import { sharesContacts } from '@towfolk/domain/trips';
 import { RouteRow } from '../../../components/account/RouteRow';
+import { BillRow } from '../../../components/bills/BillLinks';
 import { ReceiptRow } from '../../../components/payments/ReceiptRow';
 import { DriveOffRow, isTowingTrip, LoadPlanRow } from '../../../components/towing/TowingLinks';
 import { RowGroup } from '../../../components/ui';
@@ -29,6 +30,7 @@ export function TripRows({ booking }) {
       {hasInspections && <InspectionRow booking={booking} kind="return" />}
       {isTowingTrip(booking) && <DriveOffRow booking={booking} />}
       {isTowingTrip(booking) && <LoadPlanRow booking={booking} />}
+      {(booking.bill || booking.canBill) && <BillRow booking={booking} />}
       {role === 'renter' && <ReceiptRow booking={booking} />}
       {hasEarnings && (
         <RouteRow

@@ -16,7 +16,8 @@ export function TripCard({ booking, now, onPress }) {
   // A past trip is listed under a heading with its year.
   const stay = isOpen ? describeStay(booking, now) : describeStay(booking);
   const alert = describeTripAlert(booking);
-  const nextStep = (isOpen || actions.length > 0) && describeNextStep(booking, now);
+  const hasNextStep = isOpen || actions.length > 0 || booking.bill?.status === 'sent';
+  const nextStep = hasNextStep && describeNextStep(booking, now);
   const step = alert ? { ...alert, icon: 'alert-circle' } : nextStep;
   const stepColor = alert || statusLabel(booking).tone === 'bad' ? 'bad' : 'brandText';
   return (
