@@ -1,5 +1,5 @@
 import { handOver } from '../support/inspections.js';
-import { goTo } from '../support/staff.js';
+import { goTo, sendDecision } from '../support/staff.js';
 import { expect, press, shown, supplyPhotos, test } from '../support/test.js';
 import { acceptedTrip, movesOf } from '../support/trips.js';
 
@@ -64,10 +64,10 @@ test('a dispute goes from report to decision to published reviews', async ({
     await office.getByLabel('Owed to the owner').fill('$1,250');
     await office.getByLabel('Refund to the renter').fill('300');
     await office.getByLabel('Reason').fill(DECISION);
-    await press(office, 'Send decision');
+    await sendDecision(office);
     await expect(office.getByText('At most $207.00 of this trip’s charge')).toBeVisible();
     await office.getByLabel('Refund to the renter').fill('19.99');
-    await press(office, 'Send decision');
+    await sendDecision(office);
 
     await expect(office.getByRole('region', { name: 'Damage claim' })).toContainText(DECISION);
     expect(await movesOf(devConsole, trip.booking)).toEqual(

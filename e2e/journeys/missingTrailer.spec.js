@@ -1,6 +1,6 @@
 import { handOver } from '../support/inspections.js';
 import { checkScreen, DESKTOP_VIEWPORTS } from '../support/screenCheck.js';
-import { signInAsAgent } from '../support/staff.js';
+import { signInAsAgent, sendDecision } from '../support/staff.js';
 import { expect, press, shown, test } from '../support/test.js';
 import { acceptedTrip } from '../support/trips.js';
 
@@ -31,7 +31,7 @@ test('a renter found to have kept the trailer owes the whole award', async ({
   await office.getByLabel('The renter kept the trailer').check();
   await office.getByLabel('Reason').fill('The renter says so.');
   await checkScreen(office, 'office-kept-trailer', DESKTOP_VIEWPORTS);
-  await press(office, 'Send decision');
+  await sendDecision(office);
 
   const page = await openApp({ as: renter, path: `/trips/${booking.id}/claim` });
   await expect(shown(page, 'Pay the balance')).toBeVisible();

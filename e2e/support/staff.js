@@ -13,14 +13,14 @@ async function receiveSignInCode(servers, email, requestCode) {
   return (await listMessages()).at(-1).subject.match(/\d+/)[0];
 }
 
-/** Starts a staff session through the API. Returns `{ token, email }` and the JSON call methods. */
+/** Starts a staff session through the API. Returns `{ token, email, isLead }` and the JSON call methods. */
 export async function signInAsAgent(servers, email = DEV_STAFF_EMAILS[0]) {
   const guest = callsTo(servers.apiUrl);
   const code = await receiveSignInCode(servers, email, () =>
     guest.post('/staff/auth/code', { email }),
   );
-  const { token } = await guest.post('/staff/auth/sign-in', { email, code });
-  return { token, email, ...callsTo(servers.apiUrl, token) };
+  const { token, isLead } = await guest.post('/staff/auth/sign-in', { email, code });
+  return { token, email, isLead, ...callsTo(servers.apiUrl, token) };
 }
 
 async function submitSignInForm(page, servers, email) {
@@ -30,9 +30,9 @@ async function submitSignInForm(page, servers, email) {
   await press(page, 'Sign in');
 }
 
-const serializeSession = ({ token, email }) => ({
+const serializeSession = ({ token, email, isLead }) => ({
   name: 'towfolk.staff',
-  value: JSON.stringify({ state: { token, email }, version: 0 }),
+  value: JSON.stringify({ state: { token, email, isLead }, version: 0 }),
 });
 
 /**
@@ -94,4 +94,10 @@ export async function approveId(office, name, expiresOn) {
   await completeIdChecklist(office, name, expiresOn);
   await press(office, 'Approve');
   await office.getByText(`${name} is verified.`).waitFor();
+}
+
+/** Sends the filled decision dialog through its review step. */
+export async function sendDecision(office) {
+  await press(office, 'Review');
+  await press(office, 'Send decision');
 }

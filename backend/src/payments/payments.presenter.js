@@ -4,6 +4,7 @@ import { isCardExpired } from '@towfolk/domain/cards';
 export const presentOperation = (operation) => ({
   id: operation.id,
   bookingId: operation.bookingId,
+  chargeId: operation.chargeId,
   kind: operation.kind,
   purpose: operation.purpose,
   status: operation.status,

@@ -27,6 +27,15 @@ export const get = (url, params) => send({ url, params });
 
 export const post = (url, data) => send({ method: 'post', url, data });
 
+export const put = (url, data) => send({ method: 'put', url, data });
+
+/** A plain link can't carry the session's token. */
+export async function downloadFile(url, params, fileName) {
+  const href = URL.createObjectURL(await send({ url, params, responseType: 'blob' }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
+
 /** Options for `useQuery`. */
 export const liveQuery = (url, params) => ({
   queryKey: [LIVE, url, params],

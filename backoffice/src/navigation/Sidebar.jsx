@@ -1,10 +1,17 @@
 import { useHotkeys } from '@mantine/hooks';
-import { IconHistory, IconLayoutDashboard, IconSearch } from '@tabler/icons-react';
+import {
+  IconBook2,
+  IconHistory,
+  IconLayoutDashboard,
+  IconReceiptTax,
+  IconSearch,
+} from '@tabler/icons-react';
 import { useQuery } from '@tanstack/react-query';
 import { formatQueueCount } from '@towfolk/domain/staff';
 import { NavLink, useNavigate } from 'react-router';
 import { queuesQuery } from '../api/queues';
 import { Wordmark } from '../components/ui';
+import { useIsLead } from '../stores/session';
 import { AgentMenu } from './AgentMenu';
 import { QUEUES } from './queues';
 import classes from './Sidebar.module.css';
@@ -19,6 +26,7 @@ const Entry = ({ path, name, icon: Icon, count }) => (
 
 export function Sidebar() {
   const { data: waiting } = useQuery(queuesQuery);
+  const isLead = useIsLead();
   const navigate = useNavigate();
   useHotkeys([['mod+K', () => navigate('/look-up')]], []);
   return (
@@ -34,6 +42,13 @@ export function Sidebar() {
       <div className={classes.section}>Records</div>
       <Entry path="/look-up" name="Look up" icon={IconSearch} />
       <Entry path="/audit" name="Audit log" icon={IconHistory} />
+      {isLead && (
+        <>
+          <div className={classes.section}>Finance</div>
+          <Entry path="/ledger" name="Ledger" icon={IconBook2} />
+          <Entry path="/tax" name="Tax" icon={IconReceiptTax} />
+        </>
+      )}
       <AgentMenu />
     </nav>
   );

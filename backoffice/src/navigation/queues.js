@@ -35,7 +35,7 @@ export const QUEUES = {
   payments: {
     path: '/payments',
     name: 'Payments',
-    task: 'failed',
+    task: 'to check',
     icon: IconCreditCardOff,
     targetHours: 24,
   },

@@ -3,16 +3,19 @@ import { AuditPage } from '../pages/AuditPage';
 import { BillsPage } from '../pages/BillsPage';
 import { DisputesPage } from '../pages/DisputesPage';
 import { IdsPage } from '../pages/IdsPage';
+import { LedgerPage } from '../pages/LedgerPage';
 import { ListingPage } from '../pages/ListingPage';
 import { LookUpPage } from '../pages/LookUpPage';
 import { PaymentsPage } from '../pages/PaymentsPage';
 import { PersonPage } from '../pages/PersonPage';
 import { CrashPage, NotFoundPage } from '../pages/ProblemPages';
 import { ReportsPage } from '../pages/ReportsPage';
+import { TaxPage } from '../pages/TaxPage';
 import { TicketsPage } from '../pages/TicketsPage';
 import { TodayPage } from '../pages/TodayPage';
 import { TripPage } from '../pages/TripPage';
 import { Frame } from './Frame';
+import { LeadOnly } from './LeadOnly';
 
 const pages = [
   { index: true, Component: TodayPage },
@@ -29,6 +32,13 @@ const pages = [
   { path: 'listings/:id', Component: ListingPage },
   { path: 'trips/:id', Component: TripPage },
   { path: 'audit', Component: AuditPage },
+  {
+    Component: LeadOnly,
+    children: [
+      { path: 'ledger', Component: LedgerPage },
+      { path: 'tax', Component: TaxPage },
+    ],
+  },
   { path: '*', Component: NotFoundPage },
 ];
 

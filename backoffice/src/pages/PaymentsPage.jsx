@@ -1,4 +1,4 @@
-import { Text } from '@mantine/core';
+import { Badge, Text } from '@mantine/core';
 import { IconCheck } from '@tabler/icons-react';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { describeOperation } from '@towfolk/domain/staff';
@@ -14,13 +14,15 @@ const Failure = ({ operation }) => (
   <>
     <Text fw={600}>{describeOperation(operation)}</Text>
     <Text size="sm" c="bad">
-      {operation.failureReason}
+      {operation.canRetry
+        ? operation.failureReason
+        : 'The gateway hasn’t answered. Look for it in the provider’s dashboard.'}
     </Text>
   </>
 );
 
 const COLUMNS = [
-  { title: 'What failed', cell: (operation) => <Failure operation={operation} /> },
+  { title: 'Problem', cell: (operation) => <Failure operation={operation} /> },
   { title: 'For', cell: ({ person }) => <PersonLink person={person} /> },
   { title: 'Trip', cell: ({ trip }) => (trip ? <TripLink trip={trip} /> : 'Never booked') },
   {
@@ -30,9 +32,14 @@ const COLUMNS = [
   },
   {
     title: 'Action',
-    w: 130,
+    w: 140,
     ta: 'right',
-    cell: (operation) => <RetryButton operation={operation} />,
+    cell: (operation) =>
+      operation.canRetry ? (
+        <RetryButton operation={operation} />
+      ) : (
+        <Badge color="waiting">Still asking</Badge>
+      ),
   },
 ];
 
@@ -50,7 +57,7 @@ export const PaymentsPage = () => (
   <Page title="Payments">
     <Heading
       title="Payments"
-      subtitle="Payouts, refunds and hold releases that failed, oldest first"
+      subtitle="Payments that failed, or that the gateway hasn’t answered, oldest first"
     />
     <Panel flush>
       <PagedTable query={useInfiniteQuery(failedPaymentsQuery)} columns={COLUMNS} empty={EMPTY} />

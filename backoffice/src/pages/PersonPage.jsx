@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Link, useParams } from 'react-router';
 import { personQuery } from '../api/people';
 import { Columns, Heading, Loaded, Page } from '../components/layout';
+import { BalancesPanel } from '../components/money/BalancesPanel';
 import { StandingBadge } from '../components/records/badges';
 import { ActivityPanel } from '../components/records/ActivityPanel';
 import { ReportsPanel, SHORT_PAGE, TicketsPanel } from '../components/records/CasePanels';
@@ -72,6 +73,7 @@ export function PersonPage() {
               </Alert>
             )}
             <Columns side={<Account person={person} />}>
+              <BalancesPanel balances={person.balances} />
               <Records
                 title="Listings"
                 table={ListingsTable}

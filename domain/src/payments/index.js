@@ -5,6 +5,14 @@ import { idField } from '../input/index.js';
 /** What a card can be charged for. The server refuses to boot without each one's handlers. */
 export const CHARGE_PURPOSES = ['trip', 'change', 'bill', 'balance'];
 
+export const PURPOSE_NAMES = {
+  trip: 'Trip',
+  change: 'Trip change',
+  bill: 'Late days and fees',
+  balance: 'Balance',
+  goodwill: 'Goodwill',
+};
+
 /** A gateway call that is unanswered for this long goes to the agents. */
 export const PAYMENT_ESCALATION_MINUTES = 15;
 

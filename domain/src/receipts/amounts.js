@@ -2,7 +2,7 @@
 import { formatCard } from '../cards/index.js';
 import { dayIn } from '../dates/index.js';
 import { formatFullDay, formatMoney } from '../format/index.js';
-import { REFUND_STATES } from '../payments/index.js';
+import { PURPOSE_NAMES, REFUND_STATES } from '../payments/index.js';
 import { sumAmounts } from '../pricing/index.js';
 
 const CHARGE_STATES = {
@@ -11,13 +11,6 @@ const CHARGE_STATES = {
   charged: { label: 'Charged', tone: 'neutral' },
 };
 const UNKNOWN_STATE = { label: 'Pending', tone: 'waiting' };
-
-const CHARGE_NAMES = {
-  trip: 'Trip',
-  change: 'Trip change',
-  bill: 'Late days and fees',
-  balance: 'Balance',
-};
 
 // A cancellation reverses each of the trip's lines, less any goodwill that was refunded before it.
 const isReversal = ({ source, code, amountCents }) =>
@@ -45,7 +38,7 @@ export function listPayments({ receipt: { charges, refunds }, timeZone }) {
   return [
     ...charges.map((charge) =>
       buildPayment(charge, charge, {
-        name: CHARGE_NAMES[charge.purpose] ?? 'Charge',
+        name: PURPOSE_NAMES[charge.purpose] ?? 'Charge',
         state: CHARGE_STATES[charge.status],
         amountCents: charge.amountCents,
       }),

@@ -1,3 +1,4 @@
+import { formatPrice } from '../format/index.js';
 import { INSPECTION_KINDS, revisionField } from '../inspections/index.js';
 import {
   centsField,
@@ -43,9 +44,15 @@ export const refundSchema = staffReasonSchema.extend({
 
 /** Only a lead can award more than this on a claim, or refund more than this on a trip. */
 export const MAX_AGENT_CENTS = 5_000_00;
+export const AGENT_LIMIT_MESSAGE = `Only a lead can award or refund more than ${formatPrice(MAX_AGENT_CENTS)} on a trip.`;
 
 const LOWER_BALANCE = { min: 0, max: REFUND.max, required: 'Enter the new balance, or 0.' };
 
 export const balanceReductionSchema = staffReasonSchema.extend({
   amountCents: centsField(LOWER_BALANCE),
 });
+
+export const createBalanceReductionFormSchema = (balanceCents) =>
+  staffReasonSchema.extend({
+    amountCents: dollarsField({ ...LOWER_BALANCE, max: balanceCents - 1 }),
+  });

@@ -45,6 +45,8 @@ export const taxRateSchema = z.object(
   { error: 'Send the tax’s name and rate.' },
 );
 
+export const taxRateFormSchema = taxRateSchema.extend({ state: stateCodeField });
+
 export const taxExportSchema = z.object({ month: monthField });
 
 export const getTaxExportName = (month) => `towfolk-tax-${month}.csv`;

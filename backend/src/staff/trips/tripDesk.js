@@ -68,7 +68,7 @@ export class TripDesk {
     return this.audit.act(staffEmail, 'trip_refunded', async (tx) => {
       const { refundCents } = await this.transitions.lock(tx, bookingId);
       if (refundCents !== refundedCents) {
-        const message = `${formatMoney(refundCents)} has already been refunded. Check that more is due.`;
+        const message = `This trip already has ${formatMoney(refundCents)} in refunds. Check that more is due.`;
         throw conflict('refund_changed', message, { refundedCents: refundCents });
       }
       assertWithinAgentLimit(this.settings, staffEmail, refundCents + amountCents);

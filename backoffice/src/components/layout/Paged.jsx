@@ -30,7 +30,7 @@ export const Paged = ({ query, empty, children }) => (
 );
 
 /** A column is `{ title, cell(item), ...style props }`. `footer(items)` goes below. */
-export const PagedTable = ({ query, empty, columns, footer }) => (
+export const PagedTable = ({ query, empty, columns, footer, idField = 'id' }) => (
   <Paged query={query} empty={empty}>
     {(items) => (
       <>
@@ -46,7 +46,7 @@ export const PagedTable = ({ query, empty, columns, footer }) => (
           </Table.Thead>
           <Table.Tbody>
             {items.map((item) => (
-              <Table.Tr key={item.id}>
+              <Table.Tr key={item[idField]}>
                 {columns.map(({ title, cell, ...style }) => (
                   <Table.Td key={title} {...style}>
                     {cell(item)}

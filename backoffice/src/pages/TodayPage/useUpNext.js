@@ -40,7 +40,7 @@ const TASKS = {
   }),
   payments: (operation) => ({
     since: operation.createdAt,
-    title: `${describeOperation(operation)} failed`,
+    title: `${describeOperation(operation)} ${operation.canRetry ? 'failed' : 'is unanswered'}`,
     people: [operation.person],
     path: QUEUES.payments.path,
   }),

@@ -7,66 +7,80 @@ import { decideDispute } from '../../api/trips';
 import { ActionDialog } from '../../components/form/ActionDialog';
 import { Consequences } from '../../components/form/Consequences';
 import { DollarsInput } from '../../components/form/DollarsInput';
+import { useAgentLimit } from '../../hooks/useAgentLimit';
+import { DecisionReview } from './DecisionReview';
 import { whoPaysWhat } from './whoPaysWhat';
 
-function outcomeOf(form, { priceTerms }) {
+function readOutcome(form, { priceTerms }) {
   const typed = (name) => claimDecisionFormSchema.shape[name].safeParse(form.watch(name)).data ?? 0;
   const keptByRenter = form.watch('keptByRenter');
   return {
     ...splitDamage({ damageCents: typed('damageCents'), keptByRenter }, priceTerms),
     keptByRenter,
+    damageCents: typed('damageCents'),
     refundCents: typed('refundCents'),
   };
 }
 
-export const DecideButton = ({ trip }) => (
-  <ActionDialog
-    label="Decide"
-    icon={IconScale}
-    button={{ variant: 'filled' }}
-    title="Decide this dispute"
-    explanation={`The money moves and the trip completes. ${isWriteOff(trip) ? 'This trailer’s later trips are cancelled and refunded. ' : ''}This can’t be undone.`}
-    confirm="Send decision"
-    schema={claimDecisionFormSchema}
-    defaultValues={{ damageCents: '', refundCents: '0', keptByRenter: false, reason: '' }}
-    save={(decision) => decideDispute(trip.id, decision)}
-    done="The dispute is decided, and both people are told."
-  >
-    {(form) => (
-      <>
-        <SimpleGrid cols={2}>
-          <DollarsInput
-            label="Owed to the owner"
-            description={
-              trip.claim.amountCents
-                ? `${formatMoney(trip.claim.amountCents)} was claimed`
-                : 'For the trailer'
-            }
-            data-autofocus
-            {...form.field('damageCents')}
+export function DecideButton({ trip }) {
+  const findLimitMessage = useAgentLimit();
+
+  function findBlocker(form) {
+    const { damageCents, refundCents } = readOutcome(form, trip);
+    return findLimitMessage(damageCents, refundCents && trip.refundCents + refundCents);
+  }
+
+  return (
+    <ActionDialog
+      label="Decide"
+      icon={IconScale}
+      button={{ variant: 'filled' }}
+      title="Decide this dispute"
+      explanation={`The money moves and the trip completes. ${isWriteOff(trip) ? 'This trailer’s later trips are cancelled and refunded. ' : ''}This can’t be undone.`}
+      confirm="Send decision"
+      schema={claimDecisionFormSchema}
+      defaultValues={{ damageCents: '', refundCents: '0', keptByRenter: false, reason: '' }}
+      findBlocker={findBlocker}
+      renderReview={(decision) => <DecisionReview trip={trip} decision={decision} />}
+      save={(decision) => decideDispute(trip.id, decision)}
+      done="The dispute is decided, and both people are told."
+    >
+      {(form) => (
+        <>
+          <SimpleGrid cols={2}>
+            <DollarsInput
+              label="Owed to the owner"
+              description={
+                trip.claim.amountCents
+                  ? `${formatMoney(trip.claim.amountCents)} was claimed`
+                  : 'For the trailer'
+              }
+              data-autofocus
+              {...form.field('damageCents')}
+            />
+            <DollarsInput
+              label="Refund to the renter"
+              description={`At most ${formatMoney(trip.refundableCents)}`}
+              {...form.field('refundCents')}
+            />
+          </SimpleGrid>
+          {trip.lossCause === 'never_returned' && (
+            <Checkbox
+              label="The renter kept the trailer"
+              description="They owe the whole award whatever the coverage, earn no trip and can’t review."
+              {...form.field('keptByRenter')}
+            />
+          )}
+          <Consequences facts={whoPaysWhat(readOutcome(form, trip))} />
+          <Textarea
+            label="Reason"
+            description="Both people will read this."
+            minRows={3}
+            maxRows={8}
+            {...form.field('reason')}
           />
-          <DollarsInput
-            label="Refund to the renter"
-            description={`At most ${formatMoney(trip.refundableCents)}`}
-            {...form.field('refundCents')}
-          />
-        </SimpleGrid>
-        {trip.lossCause === 'never_returned' && (
-          <Checkbox
-            label="The renter kept the trailer"
-            description="They owe the whole award whatever the coverage, earn no trip and can’t review."
-            {...form.field('keptByRenter')}
-          />
-        )}
-        <Consequences facts={whoPaysWhat(outcomeOf(form, trip))} />
-        <Textarea
-          label="Reason"
-          description="Both people will read this."
-          minRows={3}
-          maxRows={8}
-          {...form.field('reason')}
-        />
-      </>
-    )}
-  </ActionDialog>
-);
+        </>
+      )}
+    </ActionDialog>
+  );
+}

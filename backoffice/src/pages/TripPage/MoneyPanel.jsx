@@ -1,17 +1,39 @@
 import { Badge, Divider, Group, Stack, Text } from '@mantine/core';
-import { formatCount, formatMoment, formatMoney, formatPrice } from '@towfolk/domain/format';
-import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { formatCard } from '@towfolk/domain/cards';
+import { formatMoment, formatMoney, formatSignedMoney } from '@towfolk/domain/format';
+import { PURPOSE_NAMES } from '@towfolk/domain/payments';
+import { sumAmounts } from '@towfolk/domain/pricing';
+import { listOutstandingAmounts, listReceiptLines } from '@towfolk/domain/receipts';
 import { describeOperation } from '@towfolk/domain/staff';
 import { OperationBadge } from '../../components/records/badges';
 import { RetryButton } from '../../components/records/RetryButton';
 import { Facts, Panel } from '../../components/ui';
+import { joinDetails } from '../../utils/format';
 
 const PAYOUT_WAITS = {
   pickup: 'Once the pickup is confirmed',
   account: 'Once there’s a payout account',
+  suspension: 'Held while the host is suspended',
+  account_change: 'Held after a change of payout account',
 };
 
-const ifAny = (cents) => cents > 0 && formatMoney(cents);
+/** Facts are keyed by label, so lines that share one (a trip's and a bill's tax) are summed. */
+function buildAmountFacts(lines) {
+  const sumLabel = (label) => sumAmounts(lines.filter((line) => line.label === label));
+  return Object.fromEntries(lines.map(({ label }) => [label, formatSignedMoney(sumLabel(label))]));
+}
+
+function describeOperationDetails(
+  { purpose, chargeId, createdAt, failureReason },
+  { receipt, timeZone },
+) {
+  const charge = receipt.charges.find(({ id }) => id === chargeId);
+  return joinDetails(
+    purpose !== 'trip' && PURPOSE_NAMES[purpose],
+    charge && formatCard({ brand: charge.cardBrand, last4: charge.cardLast4 }),
+    failureReason ?? formatMoment(createdAt, timeZone),
+  );
+}
 
 const Movement = ({ title, detail, children }) => (
   <Group justify="space-between" align="start" wrap="nowrap">
@@ -25,28 +47,28 @@ const Movement = ({ title, detail, children }) => (
   </Group>
 );
 
-const Movements = ({ trip: { operations, payouts, timeZone } }) => (
+const Movements = ({ trip }) => (
   <Stack gap="xs">
-    {operations.map((operation) => (
+    {trip.operations.map((operation) => (
       <Movement
         key={operation.id}
         title={describeOperation(operation)}
-        detail={operation.failureReason ?? formatMoment(operation.createdAt, timeZone)}
+        detail={describeOperationDetails(operation, trip)}
       >
-        {operation.needsAttention ? (
+        {operation.canRetry ? (
           <RetryButton operation={operation} />
         ) : (
           <OperationBadge status={operation.status} />
         )}
       </Movement>
     ))}
-    {payouts
+    {trip.payouts
       .filter(({ status }) => status === 'pending')
       .map(({ id, amountCents, waitingFor, releaseAt }) => (
         <Movement
           key={id}
           title={describeOperation({ kind: 'payout', amountCents })}
-          detail={PAYOUT_WAITS[waitingFor] ?? formatMoment(releaseAt, timeZone)}
+          detail={PAYOUT_WAITS[waitingFor] ?? formatMoment(releaseAt, trip.timeZone)}
         >
           <Badge color="neutral">To come</Badge>
         </Movement>
@@ -58,14 +80,16 @@ export const MoneyPanel = ({ trip }) => (
   <Panel title="Money" note={`${trip.payment.cardBrand} •••• ${trip.payment.cardLast4}`}>
     <Facts
       facts={{
-        [`${formatPrice(trip.dayPriceCents)} × ${formatCount(trip.days, 'day')}`]: formatMoney(
-          trip.subtotalCents,
-        ),
-        [`Coverage: ${COVERAGE_TIERS[trip.coverageTier].name}`]: formatMoney(trip.coverageCents),
-        'Service fee': formatMoney(trip.serviceFeeCents),
-        Total: <b>{formatMoney(trip.totalCents)}</b>,
-        Refunded: ifAny(trip.refundCents),
-        'Renter still owes': ifAny(trip.balanceDueCents),
+        ...buildAmountFacts(listReceiptLines(trip)),
+        Total: <b>{formatMoney(sumAmounts(listReceiptLines(trip)))}</b>,
+      }}
+    />
+    <Divider />
+    <Facts
+      facts={{
+        Refunded: trip.receipt.refundedCents > 0 && formatMoney(trip.receipt.refundedCents),
+        'The renter has paid': <b>{formatMoney(trip.receipt.paidCents)}</b>,
+        ...buildAmountFacts(listOutstandingAmounts(trip)),
       }}
     />
     <Divider />

@@ -6,11 +6,20 @@ import { useRef } from 'react';
 import { refundTrip } from '../../api/trips';
 import { DollarsInput } from '../../components/form/DollarsInput';
 import { ReasonDialog } from '../../components/form/ReasonDialog';
+import { useAgentLimit } from '../../hooks/useAgentLimit';
 
 export function RefundButton({ trip }) {
   // A refund that goes out while the dialog is open stops this one once, so the agent can't miss it.
   const refundedWhenOpened = useRef();
   const noteRefunded = (cents) => (refundedWhenOpened.current = cents);
+
+  const findLimitMessage = useAgentLimit();
+  const schema = refundFormSchema(trip.refundableCents);
+
+  function findBlocker(form) {
+    const { data: amountCents } = schema.shape.amountCents.safeParse(form.watch('amountCents'));
+    return amountCents && findLimitMessage(trip.refundCents + amountCents);
+  }
 
   const save = (refund) =>
     refundTrip(trip.id, { ...refund, refundedCents: refundedWhenOpened.current }).catch(
@@ -28,7 +37,8 @@ export function RefundButton({ trip }) {
       explanation="It goes back to their card at Towfolk’s cost. The owner’s payout stays the same."
       readers="The renter will read this."
       confirm="Send refund"
-      schema={refundFormSchema(trip.refundableCents)}
+      schema={schema}
+      findBlocker={findBlocker}
       defaultValues={{ amountCents: '' }}
       onOpen={() => noteRefunded(trip.refundCents)}
       save={save}
@@ -38,7 +48,7 @@ export function RefundButton({ trip }) {
         <>
           {trip.refundCents > 0 && (
             <Alert color="waiting">
-              {formatMoney(trip.refundCents)} has already been refunded.
+              This trip already has {formatMoney(trip.refundCents)} in refunds.
             </Alert>
           )}
           <DollarsInput

@@ -3,6 +3,7 @@ import { formatCount } from '@towfolk/domain/format';
 import { useParams } from 'react-router';
 import { tripMessagesQuery, tripQuery } from '../../api/trips';
 import { Columns, Heading, Loaded, Page } from '../../components/layout';
+import { BalancesPanel } from '../../components/money/BalancesPanel';
 import { ActivityPanel } from '../../components/records/ActivityPanel';
 import { TripBadge } from '../../components/records/badges';
 import { TicketsPanel } from '../../components/records/CasePanels';
@@ -27,6 +28,7 @@ import { TripAlerts } from './TripAlerts';
 const Background = ({ trip }) => (
   <>
     <PartiesPanel trip={trip} />
+    <BalancesPanel balances={trip.balances} />
     <MoneyPanel trip={trip} />
     <HistoryPanel trip={trip} />
     <TicketsPanel filter={{ bookingId: trip.id }} />
