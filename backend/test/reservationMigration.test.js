@@ -32,6 +32,11 @@ describe('a pair of trips that version 1.0.0 let overlap', () => {
     expect([earlier.overlappingTripId, later.overlappingTripId]).toEqual([later.id, earlier.id]);
   });
 
+  test('is among the host’s tasks', async () => {
+    const { items } = (await host.get('/host/attention', { limit: 50 }).expect(200)).body;
+    expect(items.filter(({ kind }) => kind === 'trip_overlap')).toMatchObject([{ id: later.id }]);
+  });
+
   test('is not flagged to a renter', async () => {
     expect((await readTrip(renter, later)).overlappingTripId).toBeNull();
   });

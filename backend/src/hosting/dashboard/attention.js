@@ -20,7 +20,7 @@ const URGENCY = [
   ['confirm_pickup', 'confirm_return'],
   ['change'],
   ['request', 'pickup', 'return', 'claim', 'bill'],
-  ['calendar_clash'],
+  ['calendar_clash', 'trip_overlap'],
   ['payout_failed', 'payout_account', 'calendar_failed'],
   ['message'],
   // One row each, because a listing's reminders can share their time and id.
@@ -73,6 +73,13 @@ const selectOpenChanges = (ownerId, now) => sql`
   select 'change', b.id, c.respond_by, b.title, b.renter_id, null
   from trip_changes c join bookings b on b.id = c.booking_id
   where c.owner_id = ${ownerId} and c.status = 'requested' and c.respond_by > ${now}`;
+
+// The later trip of a pair that version 1.0.0 let overlap.
+const selectTripOverlaps = (ownerId) => sql`
+  select 'trip_overlap', id, starts_at, title, renter_id, null from bookings b
+  where owner_id = ${ownerId} and status = 'accepted' and exists (
+    select from reservations r where r.is_legacy_overlap and r.listing_id = b.listing_id
+      and r.booking_id <> b.id and r.starts_at < b.due_at and r.due_at > b.starts_at)`;
 
 const claimsToAnswer = (ownerId) => sql`
   select 'claim', b.id, c.answer_by, b.title, b.renter_id, null
@@ -131,6 +138,7 @@ export class Attention {
         selectLateReturns(owner.id, now),
         payoutAccount(owner),
         selectCalendarClashes(owner.id),
+        selectTripOverlaps(owner.id),
         selectFailingCalendars(owner.id),
       ],
       [

@@ -15,6 +15,7 @@ const CATEGORIES = {
   return: { icon: 'log-in', tone: 'brand', nouns: ['return'] },
   claim: { icon: 'construct', tone: 'bad', nouns: ['claim'] },
   bill: { icon: 'receipt', tone: 'brand', nouns: ['late return'] },
+  overlap: { icon: 'time', tone: 'bad', nouns: ['overlap'] },
   payoutFailure: { icon: 'wallet', tone: 'bad', label: 'Payout failed' },
   payoutSetup: { icon: 'wallet', tone: 'brand', label: 'Payout account' },
   calendarClash: { icon: 'calendar', tone: 'bad', nouns: ['clash', 'clashes'] },
@@ -83,6 +84,11 @@ const DESCRIBERS = {
     title: `Bill ${renterName} for late days?`,
     formatTiming: formatTimeLeft,
     link: `/trips/${id}/bill`,
+  }),
+  trip_overlap: ({ renterName }) => ({
+    category: CATEGORIES.overlap,
+    title: `${renterName}’s pickup overlaps a trip`,
+    formatTiming: formatDueTime,
   }),
   payout_failed: () => ({
     category: CATEGORIES.payoutFailure,
