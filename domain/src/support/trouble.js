@@ -53,10 +53,14 @@ export const troubleReportSchema = z.object({
 const MAX_EXACT_METERS = 200;
 const SHARED_POSITION = /https:\/\/maps\.google\.com\/\?q=(-?\d{1,2}\.\d{5},-?\d{1,3}\.\d{5})$/;
 
+/** `coordinates` is "lat,lng". */
+export const buildMapUrl = (coordinates) => `https://maps.google.com/?q=${coordinates}`;
+
 /** Names the time, since a message that was queued offline may arrive much later. */
 export function formatSharedPosition({ lat, lng, accuracyMeters, at }, timeZone) {
   const name = accuracyMeters > MAX_EXACT_METERS ? 'My rough location' : 'My location';
-  return `${name} on ${formatMoment(at, timeZone)}: https://maps.google.com/?q=${lat.toFixed(5)},${lng.toFixed(5)}`;
+  const url = buildMapUrl(`${lat.toFixed(5)},${lng.toFixed(5)}`);
+  return `${name} on ${formatMoment(at, timeZone)}: ${url}`;
 }
 
 /** "lat,lng" if `text` ends with a position from formatSharedPosition, or null. */

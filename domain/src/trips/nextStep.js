@@ -99,12 +99,12 @@ function active(context) {
   };
 }
 
-const returned = ({ booking, at, until }) => ({
+const returned = ({ booking, at }) => ({
   icon: 'checkmark-done',
-  title: `Completes in ${until(booking.claimBy)}`,
+  title: 'The trailer is back',
   message: booking.actions.includes('denyReturn')
     ? `The return was confirmed without you, so check the trailer by ${at(booking.claimBy)}. If it isn’t back, say so on the return inspection.`
-    : `The trailer is back. Unless one of you reports damage, the trip completes on ${at(booking.claimBy)}.`,
+    : `Unless one of you reports damage, the trip completes on ${at(booking.claimBy)}.`,
 });
 
 const disputed = () => ({
@@ -113,7 +113,7 @@ const disputed = () => ({
   message: 'The trip completes once an agent has decided it.',
 });
 
-function completed({ booking, isRenter, other }) {
+function completed({ booking, isRenter }) {
   if (booking.actions.includes('payBalance')) {
     return {
       icon: 'card',
@@ -124,7 +124,7 @@ function completed({ booking, isRenter, other }) {
   const asksForReview = booking.actions.includes('review');
   return {
     icon: asksForReview ? 'star' : 'flag',
-    title: asksForReview ? `Review your trip with ${other}` : 'This trip is complete',
+    title: asksForReview ? 'Review your trip' : 'This trip is complete',
     message: booking.lossCause
       ? 'Support closed it with its decision on the claim.'
       : `Thanks for ${isRenter ? 'renting' : 'hosting'} with Towfolk.`,

@@ -1,5 +1,6 @@
-import { Badge, Box, Group, Text } from '@mantine/core';
+import { Anchor, Badge, Box, Group, Text } from '@mantine/core';
 import { previewOf } from '@towfolk/domain/chat';
+import { buildMapUrl, findSharedPosition } from '@towfolk/domain/support';
 import { formatDateAndTime } from '../../utils/format';
 import { PhotoRow } from '../photos/PhotoRow';
 import classes from './Thread.module.css';
@@ -15,6 +16,7 @@ export function Message({ message, people }) {
   }
   const sender = message.senderName ?? people.find(({ id }) => id === senderId).name;
   const text = message.text || (!photo && previewOf(message));
+  const sharedPosition = findSharedPosition(message.text);
   return (
     <div className={classes.message} data-side={senderId === people[0].id ? 'left' : 'right'}>
       <Text size="xs" c="dimmed" px={4}>
@@ -32,6 +34,17 @@ export function Message({ message, people }) {
         <div className={classes.bubble} data-kind={kind}>
           {text}
         </div>
+      )}
+      {sharedPosition && (
+        <Anchor
+          size="sm"
+          px={4}
+          href={buildMapUrl(sharedPosition)}
+          target="_blank"
+          rel="noreferrer"
+        >
+          Open the map
+        </Anchor>
       )}
       {(message.masked || message.paymentReminder) && (
         <Group gap={4}>

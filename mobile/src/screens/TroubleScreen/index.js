@@ -29,7 +29,7 @@ function Trouble({ booking }) {
         <Text variant="title" role="heading" aria-level={2}>
           Get to safety first
         </Text>
-        <Text color="muted">If anyone is hurt or you’re blocking traffic, call 911.</Text>
+        <Text color="muted">If anyone is hurt or in danger, call 911.</Text>
       </Column>
       <TroubleActions booking={booking} />
       <SupportRequests bookingId={booking.id} />

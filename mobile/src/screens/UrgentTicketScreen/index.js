@@ -2,7 +2,7 @@ import { MAX_TROUBLE_TEXT_LENGTH } from '@towfolk/domain/support';
 import { ChipChoice, Field } from '../../components/form';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { TROUBLE_OPTIONS } from '../../components/trips/troubleOptions';
-import { Button, Text } from '../../components/ui';
+import { Button, IconLine, Text } from '../../components/ui';
 import { useBooking } from '../../hooks/useBookings';
 import { useOnline } from '../../hooks/useOnline';
 import { Attachments } from './Attachments';
@@ -47,6 +47,9 @@ function UrgentTicket({ booking, kind }) {
         limit={MAX_TROUBLE_TEXT_LENGTH}
       />
       <Attachments report={report} />
+      <IconLine icon="warning-outline">
+        Support replies in your Inbox. If anyone is hurt or in danger, call 911 first.
+      </IconLine>
     </Screen>
   );
 }

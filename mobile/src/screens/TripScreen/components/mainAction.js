@@ -7,11 +7,12 @@ import { InspectionButton } from '../../../components/trips/InspectionButton';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { Button } from '../../../components/ui';
 
-function RentAgainButton({ booking: { status, lossCause, listingId, coverageTier } }) {
+function RentAgainButton({ booking: { status, actions, lossCause, listingId, coverageTier } }) {
   const navigation = useNavigation();
   return status === 'completed' && !lossCause ? (
     <Button
       title="Book it again"
+      kind={actions.includes('review') ? 'secondary' : 'primary'}
       onPress={() => navigation.navigate('Checkout', { listingId, coverageTier })}
     />
   ) : (

@@ -50,7 +50,7 @@ export function listTripActions({ booking, now, navigation }) {
     hasHandoverAhead && {
       icon: 'calendar-outline',
       label: 'Add to calendar',
-      tileTitle: 'Calendar',
+      tileTitle: status === 'accepted' && 'Calendar',
       onPress: () => addTripToCalendar(booking).catch(showError),
     },
     {
