@@ -1,4 +1,4 @@
-import { checklistFor, SIDES } from '@towfolk/domain/inspections';
+import { listChecklistItems, SIDES } from '@towfolk/domain/inspections';
 import { press, supplyPhotos } from './phone.js';
 
 /** `author` records and confirms an inspection through the API. */
@@ -9,7 +9,7 @@ export async function recordInspection(author, booking, kind, details) {
     kind,
     photoIds,
     photoSources: Object.fromEntries(photoIds.map((id) => [id, 'camera'])),
-    checklist: Object.fromEntries(checklistFor(booking.type).map(({ id }) => [id, true])),
+    checklist: Object.fromEntries(listChecklistItems(booking).map(({ id }) => [id, true])),
     confirm: true,
     ...details,
   });

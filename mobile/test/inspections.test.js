@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { checklistFor, SIDES, snapshotRevision } from '@towfolk/domain/inspections';
+import { listChecklistItems, SIDES, snapshotRevision } from '@towfolk/domain/inspections';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { refresh } from '../src/api/queryClient';
@@ -155,7 +155,7 @@ describe('an inspection', () => {
 
   test('to confirm opens with the number of unchecked items', async () => {
     const checklist = Object.fromEntries(
-      checklistFor('dump').map(({ id }) => [id, id !== 'tires']),
+      listChecklistItems('dump').map(({ id }) => [id, id !== 'tires']),
     );
     openPickup({ 'GET /inspections': { items: [buildInspection('pickup', { checklist })] } });
     await expectText('The checklist has 1 item left unchecked.');

@@ -22,6 +22,9 @@ const copyListingTerms = (listing) => ({
   lng: listing.lng,
 });
 
+// The host hands a delivered trailer over in person, away from its lockbox and gate.
+const DELIVERY_TERMS = { selfService: false, accessCode: '', pickupNotes: '' };
+
 /** Stores a new booking, as a request. */
 @Injectable()
 @Dependencies(BookingTransitions, BookingAccounting, CLOCK)
@@ -32,7 +35,7 @@ export class BookingCreator {
 
   /** `terms` are the request and its quote. */
   async createBooking(tx, charge, listing, terms) {
-    const values = { fees: listing.fees, ...terms, ...copyListingTerms(listing) };
+    const values = { fees: listing.fees, ...terms, ...copyListingTerms(listing), ...(terms.deliveryArea && DELIVERY_TERMS) };
     const createdAt = this.clock.now();
     const booking = await this.transitions.create(tx, {
       ...values,

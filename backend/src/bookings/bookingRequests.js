@@ -59,8 +59,8 @@ export class BookingRequests {
     return { ...approval, request };
   }
 
-  async #openRequest(tx, charge, { request, listing, quote }) {
-    const terms = { ...request, ...quote };
+  async #openRequest(tx, charge, { request, listing, quote, deliveryAddress }) {
+    const terms = { ...request, ...quote, deliveryAddress };
     if (quote.isInstant) return this.instantBookings.startCapture(tx, charge, terms);
     await this.creator.createBooking(tx, charge, listing, terms);
     return undefined;

@@ -20,7 +20,7 @@ export async function eraseBookingDetails(tx, userId) {
   const tripIds = tx.select({ id: bookings.id }).from(bookings).where(isTripOf(userId));
   await tx
     .update(bookings)
-    .set({ note: '', towVehicle: null })
+    .set({ note: '', towVehicle: null, deliveryAddress: '' })
     .where(eq(bookings.renterId, userId));
   await tx
     .update(bookings)

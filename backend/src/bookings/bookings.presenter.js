@@ -12,7 +12,6 @@ import {
   otherParty,
   refundableCents,
   sharesContacts,
-  sharesPickupNotes,
 } from '@towfolk/domain/trips';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { CLOCK } from '../config/parts.js';
@@ -21,6 +20,7 @@ import { PhotoLinks } from '../photos/photoLinks.js';
 import { presentBookingChanges } from './bookingChanges.presenter.js';
 import { presentBookingMoney } from './bookingMoney.presenter.js';
 import { presentAccess, presentBillSummary } from './bookingOptions.presenter.js';
+import { presentPlaceToParty, presentPlaceToStaff } from './bookingPlace.presenter.js';
 
 // prettier-ignore
 const OPEN_COLUMNS = [
@@ -33,18 +33,6 @@ const OPEN_COLUMNS = [
   'selfService', 'accessCodeOpenedAt', 'autoConfirmAt', 'fees', 'lateDays',
   'taxCents', 'priceTerms',
 ];
-
-const presentPickup = ({ address, pickupNotes, lat, lng }) => ({
-  address,
-  notes: pickupNotes,
-  lat,
-  lng,
-});
-
-const presentPickupToParty = (booking) => ({
-  ...presentPickup(booking),
-  ...(!sharesPickupNotes(booking) && { notes: '' }),
-});
 
 function presentSlotTimes(booking) {
   const times = getSlotTimes(booking);
@@ -108,7 +96,7 @@ export class BookingsPresenter {
       acceptObstacle: record.acceptObstacle,
       renter: this.people.account(record.renter),
       owner: this.people.account(record.owner),
-      pickup: presentPickup(booking),
+      ...presentPlaceToStaff(booking),
       identification: record.identification,
       refundableCents: refundableCents(booking),
       cancellations: {
@@ -134,8 +122,7 @@ export class BookingsPresenter {
         ...this.people.person(other),
         phone: sharesContacts(booking) ? other.phone : null,
       },
-      pickup:
-        sharesContacts(booking) && !record.owner.deletedAt ? presentPickupToParty(booking) : null,
+      ...presentPlaceToParty(record, role),
       cancellation: actions.includes('cancel') ? cancellationTerms(booking, role, now) : null,
       identification: getVisibleIdentification(record.identification, booking, now),
       rivals: isOwner ? record.rivals.map(presentRival) : [],

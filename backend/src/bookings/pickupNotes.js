@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import { bookings } from '../database/schema/bookings.js';
 import { ListingEdits } from '../listings/listingEdits.js';
 import { BookingTransitions } from './bookingTransitions.js';
@@ -19,6 +19,7 @@ export const followsListing = (listing) =>
   and(
     eq(bookings.listingId, listing.id),
     inArray(bookings.status, OPEN_STATUSES),
+    isNull(bookings.deliveryArea),
     isAtAddressOf(listing),
   );
 

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { listBookedExtras } from '@towfolk/domain/extras';
 import { formatMoney } from '@towfolk/domain/format';
 import { getSlotTimes } from '@towfolk/domain/trips';
 import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
@@ -10,6 +11,7 @@ import { users } from '../database/schema/accounts.js';
 import { bookings } from '../database/schema/bookings.js';
 import { pendingBookings } from '../database/schema/pendingBookings.js';
 import { conflict, forbidden } from '../http/refusal.js';
+import { Deliveries } from '../listings/deliveries.js';
 import { Listings } from '../listings/listings.js';
 import { Quotes } from '../listings/quotes.js';
 
@@ -22,11 +24,17 @@ const REPEATED_TERMS = [
   'coverageTier',
 ];
 
+function hasOtherOptions(booking, { extraIds, deliveryAddress }) {
+  const bookedIds = new Set(listBookedExtras(booking).map(({ id }) => id));
+  return booking.deliveryAddress !== deliveryAddress || !isDeepStrictEqual(bookedIds, new Set(extraIds));
+}
+
 function assertSameRequest(booking, renterId, request) {
   if (booking.renterId !== renterId) {
     throw conflict('id_taken', 'This request’s id is already in use. Start the request again.');
   }
-  if (REPEATED_TERMS.some((term) => request[term] && booking[term] !== request[term])) {
+  const hasOtherTerms = REPEATED_TERMS.some((term) => request[term] && booking[term] !== request[term]);
+  if (hasOtherTerms || hasOtherOptions(booking, request)) {
     const message = 'Your earlier request went through, with other details. Check it in Trips.';
     throw conflict('duplicate_request', message, { bookingId: booking.id });
   }
@@ -71,10 +79,10 @@ function assertShownQuote(request, quote) {
 
 /** Whether a request may be made: asked before the card is held, and again after. */
 @Injectable()
-@Dependencies(Listings, Quotes, CLOCK)
+@Dependencies(Listings, Quotes, Deliveries, CLOCK)
 export class RequestChecks {
-  constructor(listings, quotes, clock) {
-    Object.assign(this, { listings, quotes, clock });
+  constructor(listings, quotes, deliveries, clock) {
+    Object.assign(this, { listings, quotes, deliveries, clock });
   }
 
   /** Like `checkRequest`, under the locks that a new booking needs. */
@@ -95,11 +103,12 @@ export class RequestChecks {
     return listing;
   }
 
-  /** Returns `{ listing, quote }`, or `{ isRepeat }` if the request has its booking, or refuses. */
+  /** Returns `{ listing, quote, deliveryAddress }`, or `{ isRepeat }` if it has its booking, or refuses. */
   async checkRequest(tx, renterId, request, lockedListing) {
     const { relatedBookings, existing } = await this.#loadRelatedBookings(tx, renterId, request);
+    const deliveryAddress = this.deliveries.resolveAddress(request);
     if (existing) {
-      assertSameRequest(existing, renterId, request);
+      assertSameRequest(existing, renterId, { ...request, deliveryAddress });
       return { isRepeat: true };
     }
     const listing =
@@ -110,7 +119,7 @@ export class RequestChecks {
     assertShownQuote(request, quote);
     assertFeesUnchanged(listing, request);
     assertNoDuplicate(relatedBookings);
-    return { listing, quote };
+    return { listing, quote, deliveryAddress };
   }
 
   async checkPeople(tx, renterId, ownerId, request) {

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AvailabilityModule } from '../availability/availability.module.js';
 import { PlacesModule } from '../places/places.module.js';
+import { Deliveries } from './deliveries.js';
 import { FleetSettingsController } from './fleetSettings.controller.js';
 import { FleetSettings } from './fleetSettings.js';
 import { ListingAreas } from './listingAreas.js';
@@ -22,6 +23,7 @@ import { TrailerPageController } from './trailerPage.controller.js';
     ShareController,
   ],
   providers: [
+    Deliveries,
     FleetSettings,
     Listings,
     ListingAreas,
@@ -30,6 +32,6 @@ import { TrailerPageController } from './trailerPage.controller.js';
     ListingsPresenter,
     Quotes,
   ],
-  exports: [Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
+  exports: [Deliveries, Listings, ListingEdits, ListingStatus, ListingsPresenter, Quotes],
 })
 export class ListingsModule {}

@@ -11,7 +11,7 @@ const PUBLIC_COLUMNS = [
   ...['gear', 'specs', 'dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
   ...['weekPriceCents', 'monthPriceCents'],
   ...['handoverHours', 'instantBook'],
-  ...['selfService', 'fees'],
+  ...['selfService', 'fees', 'extras', 'delivery'],
   ...['approxCity', 'state', 'timeZone', 'ratingAvg', 'ratingCount'],
 ];
 const PRIVATE_COLUMNS = [

@@ -10,13 +10,24 @@ import { getResponseDeadline } from '@towfolk/domain/trips';
 import { Availability } from '../availability/availability.js';
 import { CLOCK } from '../config/parts.js';
 import { invalid } from '../http/refusal.js';
+import { Deliveries } from './deliveries.js';
 import { decideInstantBooking } from './instantDecision.js';
 
+/** The chosen extras, in the listing's order. */
+function selectExtras({ extras }, { extraIds }) {
+  const selectedExtras = extras.filter(({ id }) => extraIds.includes(id));
+  if (selectedExtras.length < extraIds.length) {
+    const message = 'The host no longer offers one of these extras. Check them, then try again.';
+    throw invalid({ extraIds: message }, 'extra_unavailable');
+  }
+  return selectedExtras;
+}
+
 @Injectable()
-@Dependencies(Availability, CLOCK)
+@Dependencies(Availability, Deliveries, CLOCK)
 export class Quotes {
-  constructor(availability, clock) {
-    Object.assign(this, { availability, clock });
+  constructor(availability, deliveries, clock) {
+    Object.assign(this, { availability, deliveries, clock });
   }
 
   /**
@@ -27,20 +38,23 @@ export class Quotes {
     const { startDate, endDate, coverageTier = listing.minCoverageTier } = request;
     const { dayPriceCents, minCoverageTier } = listing;
     const stay = { startDate, endDate };
-    const schedule = await this.#planSchedule(db, listing, request, renterId);
+    const selectedExtras = selectExtras(listing, request);
+    const { deliveryArea, selectedDelivery } = this.deliveries.planDelivery(listing, request);
+    const isDelivered = Boolean(deliveryArea);
+    const schedule = await this.#planSchedule(db, listing, request, { renterId, isDelivered });
     if (!meetsCoverage(coverageTier, minCoverageTier)) {
       const message = `The host asks for at least ${COVERAGE_TIERS[minCoverageTier].name} coverage.`;
       throw invalid({ coverageTier: message }, 'coverage_too_low');
     }
-    const priceTerms = buildPriceTerms({ ...listing, coverageTier });
+    const priceTerms = buildPriceTerms({ ...listing, coverageTier, selectedExtras, selectedDelivery });
     const amounts = priceTrip({ ...priceTerms, days: countTripDays(stay) });
-    return { ...stay, ...schedule, coverageTier, dayPriceCents, priceTerms, ...amounts };
+    return { ...stay, ...schedule, coverageTier, dayPriceCents, deliveryArea, priceTerms, ...amounts };
   }
 
-  async #planSchedule(db, listing, request, renterId) {
+  async #planSchedule(db, listing, request, instantFacts) {
     const now = this.clock.now();
     const { isTrailerOut, ...times } = await this.availability.checkStay(db, listing, request);
-    const facts = { now, renterId, isTrailerOut, startsAt: times.startsAt };
+    const facts = { ...instantFacts, now, isTrailerOut, startsAt: times.startsAt };
     return {
       ...times,
       ...(await decideInstantBooking(db, listing, facts)),

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { checklistFor } from '@towfolk/domain/inspections';
+import { listChecklistItems } from '@towfolk/domain/inspections';
 import { getServiceKindForCheck, listFailedChecks } from '@towfolk/domain/maintenance';
 import { and, eq, isNull } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
@@ -36,7 +36,7 @@ export class ReturnProblems {
     return this.database.transaction(async (tx) => {
       const { booking, inspection } = await this.#findOwnTrip(tx, ownerId, bookingId);
       const failedChecks = inspection
-        ? listFailedChecks(inspection, checklistFor(booking.type))
+        ? listFailedChecks(inspection, listChecklistItems(booking))
         : [];
       const check = failedChecks.find(({ id }) => id === checkId);
       if (!check) {

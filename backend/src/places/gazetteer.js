@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { isInBounds, measureMiles } from '@towfolk/domain/places';
+import { isInBounds, MAX_PLACE_TEXT, measureMiles } from '@towfolk/domain/places';
 import { CityIndex } from './cityIndex.js';
 import { CityMatcher } from './cityMatcher.js';
 import { cityLabel, presentCity, presentZip } from './places.presenter.js';
@@ -7,10 +7,14 @@ import { readCities, readStates, readZips } from './placeTables.js';
 import { splitOffZip } from './placeText.js';
 import { PointNames } from './pointNames.js';
 import { StateNames } from './stateNames.js';
+import { splitOffPlace } from './streetText.js';
 
 const MAX_SUGGESTIONS = 8;
 // A ZIP code farther than this from the city typed with it contradicts that city.
 const MAX_ZIP_TO_CITY_MI = 50;
+
+const agreesWithZip = (city, zipPlace) =>
+  city.city === zipPlace.city || measureMiles(city, zipPlace) <= MAX_ZIP_TO_CITY_MI;
 
 /** Every US ZIP code and city, held in memory. */
 @Injectable()
@@ -18,7 +22,8 @@ export class Gazetteer {
   #zips = readZips();
   #cities = readCities();
   #cityIndex = new CityIndex(this.#cities);
-  #cityMatcher = new CityMatcher(this.#cityIndex, new StateNames(readStates()));
+  #stateNames = new StateNames(readStates());
+  #cityMatcher = new CityMatcher(this.#cityIndex, this.#stateNames);
   #pointNames = new PointNames(this.#zips, this.#cities, this.#cityIndex);
   timeZones = [...new Set([...this.#zips, ...this.#cities].map(({ timeZone }) => timeZone))];
 
@@ -41,6 +46,28 @@ export class Gazetteer {
     return { ...place, publicLat, publicLng };
   }
 
+  /** The place of a five-digit ZIP code, or undefined. */
+  findZip(zip) {
+    return this.#listZips(zip)[0];
+  }
+
+  /** Undefined far outside the US. */
+  findNearestZip(point) {
+    return this.#pointNames.findNearestZip(point);
+  }
+
+  /**
+   * Reads an address in `zipPlace` as `{ street, city, agreesWithZip }`. `city` is the label of the
+   * city and state that the address ends in, or else of the ZIP code's own.
+   */
+  splitAddress(address, zipPlace) {
+    const splitAt = (place) => splitOffPlace(address, place, this.#stateNames.getKey(place.state));
+    const suggestions = this.suggest(address.slice(-MAX_PLACE_TEXT));
+    const city = suggestions.find((place) => splitAt(place).hasCityAndState) ?? zipPlace;
+    const { street } = splitAt(city);
+    return { street, city: cityLabel(city), agreesWithZip: agreesWithZip(city, zipPlace) };
+  }
+
   hasCity(label) {
     return Boolean(this.#cityIndex.findByLabel(label));
   }
@@ -54,9 +81,7 @@ export class Gazetteer {
     const [zipPlace] = zip ? this.#listZips(zip).filter(acceptsPlace) : [];
     if (!zipPlace) return { items, isClearMatch };
 
-    const agreesWithZip = (city) =>
-      city.city === zipPlace.city || measureMiles(city, zipPlace) <= MAX_ZIP_TO_CITY_MI;
-    return isClearMatch && !cities.some(agreesWithZip)
+    return isClearMatch && !cities.some((city) => agreesWithZip(city, zipPlace))
       ? { items: [items[0], zipPlace], isClearMatch: false }
       : { items: [zipPlace], isClearMatch: true };
   }

@@ -2,6 +2,7 @@ import { specsOf } from '@towfolk/domain/catalog';
 import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { KEEPS_TRAILER_OUT_AT } from '../availability/trailerOut.js';
+import { buildDeliveryConditions } from './deliveryConditions.js';
 import { buildLoadConditions, buildTowConditions } from './fitConditions.js';
 import { buildSlotConditions, selectTimeConflict } from './slotConditions.js';
 
@@ -56,6 +57,7 @@ export function buildSearchConditions(criteria, bind) {
   const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, vehicle, closedZones } = criteria;
   const towConditions = vehicle && buildTowConditions(vehicle, bind);
   const loadConditions = criteria.load && buildLoadConditions(criteria, bind);
+  const deliveryConditions = criteria.delivers && buildDeliveryConditions(criteria.destination, bind);
   return {
     indexed: allOf(
       `status = 'active'`,
@@ -67,12 +69,14 @@ export function buildSearchConditions(criteria, bind) {
       criteria.instantBook && 'instant_book',
       towConditions?.indexed,
       loadConditions?.indexed,
+      deliveryConditions?.indexed,
     ),
     residual: allOf(
       closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
       criteria.specs && hasSpecs(criteria, bind),
       towConditions?.residual,
       loadConditions?.residual,
+      deliveryConditions?.residual,
       criteria.startDate && freeFor(criteria, bind),
       criteria.imminentZones?.length && isBackInTime(criteria, bind),
       OWNER_IN_GOOD_STANDING,

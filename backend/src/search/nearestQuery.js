@@ -1,9 +1,10 @@
-import { EARTH_RADIUS_MI, toRadians } from '@towfolk/domain/places';
+import { EARTH_RADIUS_MI } from '@towfolk/domain/places';
 import { SEARCH_RADIUS_MI } from '@towfolk/domain/search';
 import { distance } from 'geokdbush';
 import { buildQuery, buildSearchFilter } from './matching.js';
 import { CARD_COLUMNS } from './search.presenter.js';
 import { getStatementName } from './statementNames.js';
+import { toCube } from './unitSphere.js';
 
 // Points lie on a unit sphere, where the straight line between two orders them as miles would.
 const RADIUS_CHORD = 2 * Math.sin(SEARCH_RADIUS_MI / EARTH_RADIUS_MI / 2);
@@ -11,11 +12,6 @@ const KM_PER_MILE = 1.609344;
 
 export const milesTo = ({ publicLat, publicLng }, from) =>
   distance(from.lng, from.lat, publicLng, publicLat) / KM_PER_MILE;
-
-function toCube(point) {
-  const [lat, lng] = [point.lat, point.lng].map(toRadians);
-  return `(${[Math.cos(lat) * Math.cos(lng), Math.cos(lat) * Math.sin(lng), Math.sin(lat)]})`;
-}
 
 /**
  * The `count` matching listings nearest to the criteria's point, past the `[chord, id]` in `after`.

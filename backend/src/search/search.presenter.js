@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { priceTrip } from '@towfolk/domain/pricing';
+import { selectDelivery } from '@towfolk/domain/delivery';
+import { priceDelivery, priceTrip } from '@towfolk/domain/pricing';
 import { PhotoLinks } from '../photos/photoLinks.js';
 import { LISTING_TAX_RATE } from '../tax/taxRates.js';
 
@@ -11,7 +12,7 @@ export const CARD_COLUMNS = `id, type, title, photo_ids[1] as "coverPhotoId",
   capacity_lb as "capacityLb", length_ft as "lengthFt", hitch, approx_city as "approxCity",
   empty_weight_lb as "emptyWeightLb", deck_width_in as "deckWidthIn", brakes, plug, specs,
   public_lat as "publicLat", public_lng as "publicLng",
-  instant_book as "instantBook",
+  instant_book as "instantBook", delivery,
   (select usual_reply_minutes from users where users.id = owner_id) as "usualReplyMinutes",
   rating_avg as "ratingAvg", rating_count as "ratingCount"`;
 
@@ -22,8 +23,12 @@ export class SearchPresenter {
     this.photoLinks = photoLinks;
   }
 
-  /** From CARD_COLUMNS or a whole row. With `days`, it has the total that checkout would show. */
-  card(row, { days, distanceMi } = {}) {
+  /**
+   * From CARD_COLUMNS or a whole row. With `days`, it has the total that checkout starts with, and
+   * with the ZIP center `destination`, the price of a delivery there.
+   */
+  card(row, { days, distanceMi, destination } = {}) {
+    const selectedDelivery = destination && selectDelivery(row, destination);
     const price = days && priceTrip({ ...row, days, coverageTier: row.minCoverageTier });
     return {
       id: row.id,
@@ -43,6 +48,7 @@ export class SearchPresenter {
       specs: row.specs,
       approxCity: row.approxCity,
       instantBook: row.instantBook,
+      deliveryCents: selectedDelivery ? priceDelivery(selectedDelivery) : null,
       usualReplyMinutes: row.usualReplyMinutes,
       ratingAvg: row.ratingAvg,
       ratingCount: row.ratingCount,

@@ -4,6 +4,7 @@ import { countTripDays } from '@towfolk/domain/pricing';
 import { SEARCH_RADIUS_MI } from '@towfolk/domain/search';
 import { Database } from '../database/database.js';
 import { decodeCursor, toPage } from '../database/paging.js';
+import { Gazetteer } from '../places/gazetteer.js';
 import { distanceCursorSchema, priceCursorSchema } from './dto/searchQueries.js';
 import { buildNearestQuery, milesTo } from './nearestQuery.js';
 import { buildPinListingsQuery, buildPinsQuery } from './pinQueries.js';
@@ -28,14 +29,14 @@ const windowOf = ({ cursor, limit }, cursorSchema) => ({
 });
 
 @Injectable()
-@Dependencies(Database, ZoneCalendar, SearchPresenter)
+@Dependencies(Database, ZoneCalendar, Gazetteer, SearchPresenter)
 export class TrailerSearch {
-  constructor({ pool }, calendar, presenter) {
-    Object.assign(this, { pool, calendar, presenter });
+  constructor({ pool }, calendar, gazetteer, presenter) {
+    Object.assign(this, { pool, calendar, gazetteer, presenter });
   }
 
   async findNearest(query) {
-    const criteria = this.calendar.criteriaFor(query);
+    const criteria = this.#buildCriteria(query, query);
     const window = windowOf(query, distanceCursorSchema);
     const { rows } = await this.pool.query(buildNearestQuery(criteria, window));
     if (!rows.length) this.calendar.assertOpenAt(criteria);
@@ -44,13 +45,13 @@ export class TrailerSearch {
     return toPage(rows, query.limit, {
       keyOf: (row) => [row.chord, row.id],
       present: (row) =>
-        this.presenter.card(row, { days, distanceMi: Math.round(milesTo(row, query)) }),
+        this.presenter.card(row, { days, destination: criteria.destination, distanceMi: Math.round(milesTo(row, query)) }),
     });
   }
 
   /** `more` says that pins far from the middle were left out. */
   async findPins(query) {
-    const criteria = this.calendar.criteriaFor(query);
+    const criteria = this.#buildCriteria(query, centerOf(query));
     // A query visits every occupied ZIP code in its bounds, and a city's center alone fills the limit.
     const inner = await this.#queryPins(criteria, INNER_RADIUS_MI);
     const needsWiderQuery = inner.isClipped && inner.rows.length <= MAX_PIN_COUNT;
@@ -66,14 +67,22 @@ export class TrailerSearch {
   }
 
   async findAtPin(query) {
-    const criteria = this.calendar.criteriaFor(query);
+    // The pin is the listings' own point, so by default no delivery is priced to it.
+    const criteria = this.#buildCriteria(query, query.delivers ? query : undefined);
     const window = windowOf(query, priceCursorSchema);
     const { rows } = await this.pool.query(buildPinListingsQuery(criteria, window));
     const days = tripDaysOf(query);
     return toPage(rows, query.limit, {
       keyOf: (row) => [row.dayPriceCents, row.id],
-      present: (row) => this.presenter.card(row, { days }),
+      present: (row) => this.presenter.card(row, { days, destination: criteria.destination }),
     });
+  }
+
+  /** Adds what the dates imply, and the ZIP center that a delivery would have as `destination`. */
+  #buildCriteria(query, defaultDeliveryPoint) {
+    const { deliveryPoint = defaultDeliveryPoint } = query;
+    const destination = deliveryPoint && this.gazetteer.findNearestZip(deliveryPoint);
+    return { ...this.calendar.criteriaFor(query), destination };
   }
 
   async #queryPins(criteria, radiusMi) {

@@ -1,6 +1,7 @@
 import { Gazetteer } from '@towfolk/backend/places/gazetteer.js';
 import { MAX_NAME_LENGTH, parsePhone, publicName } from '@towfolk/domain/accounts';
 import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
+import { MAX_DELIVERY_ADDRESS_LENGTH, splitAddressZip } from '@towfolk/domain/delivery';
 import { MAX_QUESTION_LENGTH, replyTo, searchHelp } from '@towfolk/domain/help';
 import { dollarsField, numberField, sanitizeText } from '@towfolk/domain/input';
 import { LISTING_TEXT_LIMITS, splitRules } from '@towfolk/domain/listings';
@@ -37,6 +38,11 @@ export const PARSERS = {
     (address) => findStreetAddress({ pickup: { address }, approxCity: 'Austin, TX' }),
     LISTING_TEXT_LIMITS.address,
     'Behind the red barn, ',
+  ],
+  'delivery addresses': [
+    (text) => gazetteer.splitAddress(splitAddressZip(text).address, gazetteer.findZip('78704')),
+    MAX_DELIVERY_ADDRESS_LENGTH,
+    '12 Old Mill Road, Austin, TX ',
   ],
   text: [sanitizeText, MAX_BODY_LENGTH, SENTENCE],
   phones: [parsePhone, MAX_BODY_LENGTH, '(512) 555-0142 '],

@@ -15,7 +15,7 @@ import { users } from '@towfolk/backend/database/schema/accounts.js';
 import { InspectionConfirmations } from '@towfolk/backend/inspections/inspectionConfirmations.js';
 import { InspectionSubmissions } from '@towfolk/backend/inspections/inspectionSubmissions.js';
 import { ReviewWriting } from '@towfolk/backend/reviews/reviewWriting.js';
-import { checklistFor, SIDES } from '@towfolk/domain/inspections';
+import { listChecklistItems, SIDES } from '@towfolk/domain/inspections';
 import { priceTrip } from '@towfolk/domain/pricing';
 import { bookingRequestSchema } from '@towfolk/domain/trips';
 import { eq } from 'drizzle-orm';
@@ -161,7 +161,7 @@ export class TripPlayer {
       SIDES,
       Boolean(damage) && kind === 'return',
     );
-    const checklist = Object.fromEntries(checklistFor(listing.type).map(({ id }) => [id, true]));
+    const checklist = Object.fromEntries(listChecklistItems(listing.type).map(({ id }) => [id, true]));
     const photoSources = Object.fromEntries(photoIds.map((id) => [id, 'camera']));
     const submission = {
       bookingId: this.id,

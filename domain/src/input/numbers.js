@@ -18,6 +18,8 @@ const DOLLARS_BY_PERIOD = {
   day: buildDollarsPattern('day', 'daily'),
   week: buildDollarsPattern('week|wk', 'weekly'),
   month: buildDollarsPattern('month|mo', 'monthly'),
+  trip: buildDollarsPattern('trip|rental', 'flat'),
+  mile: buildDollarsPattern('mile|mi', 'each mile'),
 };
 
 const UNITS = {
@@ -34,6 +36,7 @@ const UNITS = {
     name: 'yards',
     example: '7',
   },
+  mi: { pattern: buildUnitPattern(String.raw`mi\.?|miles?`), name: 'miles', example: '25' },
   days: { pattern: buildUnitPattern('days?'), name: 'days', example: '2' },
 };
 
@@ -81,7 +84,7 @@ const blankOr = (required, unreadable) => ({
 
 /**
  * A number, or one as people type it: "7,000 lb", " 40 ", "16.5", "16' 6"".
- * `unit` is lb, ft, in, yd or days; `required` is the message for leaving it blank.
+ * `unit` is lb, ft, in, yd, mi or days; `required` is the message for leaving it blank.
  * With `acceptsTons`, "2 tons" is 4,000 lb.
  */
 export function numberField({ min, max, decimals = 0, unit = '', required, acceptsTons }) {

@@ -1,4 +1,5 @@
 import { TRAILER_TYPES } from '../catalog/index.js';
+import { listBookedExtras } from '../extras/index.js';
 
 const COMMON_CHECKS = {
   tires: 'Tires are inflated and undamaged',
@@ -8,9 +9,15 @@ const COMMON_CHECKS = {
   body: 'No damage beyond what the photos show',
 };
 
-/** `{ id, label }` for each thing to check on a type of trailer. A tick means that it is in order. */
-export const checklistFor = (type) =>
-  Object.entries({ ...COMMON_CHECKS, ...TRAILER_TYPES[type].checks }).map(([id, label]) => ({
-    id,
-    label,
-  }));
+/** `{ id, label }` for each check of a booking's trailer and extras. A tick means "in order". */
+export function listChecklistItems(booking) {
+  const trailerChecks = { ...COMMON_CHECKS, ...TRAILER_TYPES[booking.type].checks };
+  return [
+    ...Object.entries(trailerChecks).map(([id, label]) => ({ id, label })),
+    // A booking's extras never change, so the index identifies one in both inspections.
+    ...listBookedExtras(booking).map(({ name }, index) => ({
+      id: `extra_${index}`,
+      label: `${name}: all there and undamaged`,
+    })),
+  ];
+}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   BLANK_INSPECTION,
-  checklistFor,
+  listChecklistItems,
   inSubmissionOrder,
   mergeSubmission,
   pairBySide,
@@ -19,7 +19,7 @@ function after(inspection, by, details) {
 }
 
 test('a type’s own items follow the common ones', () => {
-  const idsFor = (type) => checklistFor(type).map(({ id }) => id);
+  const idsFor = (type) => listChecklistItems(type).map(({ id }) => id);
   expect(idsFor('dump')).toEqual(expect.arrayContaining(['tires', 'hydraulics']));
   expect(idsFor('boat')).toContain('winch');
   expect(idsFor('horse')).toContain('floor');

@@ -1,6 +1,6 @@
 import { formatCount } from '../format/index.js';
 import { PARTIES } from '../trips/index.js';
-import { checklistFor } from './checklist.js';
+import { listChecklistItems } from './checklist.js';
 
 const EMPTY_REVISION = { photoCount: 0, checklist: {}, renterNotes: '', ownerNotes: '' };
 
@@ -38,8 +38,8 @@ export const listRevisionHistory = ({ revisions }) =>
     .reverse();
 
 /** One sentence for the added photos and for each changed checklist item, problems first. */
-export function describeChanges({ addedPhotoCount, checklist }, trailerType) {
-  const items = checklistFor(trailerType);
+export function describeChanges({ addedPhotoCount, checklist }, booking) {
+  const items = listChecklistItems(booking);
   const listLabels = (isInOrder) =>
     items.filter(({ id }) => checklist[id] === isInOrder).map(({ label }) => label);
   const checkedLabels = listLabels(true);

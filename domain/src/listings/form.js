@@ -1,6 +1,8 @@
 // The editor's values: a listing's fields as people type them. Numbers are text, the price is in
 // dollars, and the rules are split. They are read by the same fields that the API checks with.
 import { specsOf } from '../catalog/index.js';
+import { asTypedDelivery, typedDeliveryField } from '../delivery/index.js';
+import { asTypedExtra, typedExtrasField } from '../extras/index.js';
 import { asTypedDollars, asTypedNumber, dollarsField, fieldErrors } from '../input/index.js';
 import { findRateErrors, typedFeesField } from '../pricing/index.js';
 import { BLANK_IDENTIFICATION } from './identification.js';
@@ -22,7 +24,7 @@ export const BLANK_LISTING = {
   ...mapValues(LISTING_FIELDS, () => null),
   ...BLANK_IDENTIFICATION,
   ...{ title: '', description: '', rules: '', pickedCity: '', address: '', pickupNotes: '' },
-  ...{ selfService: false, accessCode: '', fees: [] },
+  ...{ selfService: false, accessCode: '', fees: [], extras: [] },
   ...{ gear: [], specs: {}, photoIds: [] },
   ...{ handoverHours: [], instantBook: false },
   ...{ minDays: 1, handoverTime: '09:00', minCoverageTier: 'none' },
@@ -42,6 +44,8 @@ export const formValuesOf = (listing) => ({
   weekPriceCents: asTypedDollars(listing.weekPriceCents),
   monthPriceCents: asTypedDollars(listing.monthPriceCents),
   fees: (listing.fees ?? []).map((fee) => ({ ...fee, priceCents: asTypedDollars(fee.priceCents) })),
+  extras: (listing.extras ?? []).map(asTypedExtra),
+  delivery: listing.delivery ? asTypedDelivery(listing.delivery) : null,
   // In the editor's key order, since values are compared as JSON.
   handoverHours: (listing.handoverHours ?? []).map(({ weekday, from, to }) => ({
     weekday,
@@ -68,6 +72,8 @@ export function readListingForm(values) {
     ...LISTING_FIELDS,
     specs: listingSpecsField(values.type),
     fees: typedFeesField,
+    extras: typedExtrasField,
+    delivery: typedDeliveryField,
     ...TYPED_PRICES,
   };
   const fields = {};

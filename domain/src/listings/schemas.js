@@ -7,6 +7,8 @@ import {
   specsSchemaFor,
   TRAILER_TYPE_IDS,
 } from '../catalog/index.js';
+import { deliveryField } from '../delivery/index.js';
+import { extrasField } from '../extras/index.js';
 import {
   centsField,
   choiceField,
@@ -73,6 +75,8 @@ export const LISTING_FIELDS = {
   // Checked against the day price by `findRateErrors`.
   weekPriceCents: centsField(WEEK_PRICE_LIMITS),
   monthPriceCents: centsField(MONTH_PRICE_LIMITS),
+  extras: extrasField,
+  delivery: deliveryField,
   fees: feesField,
   minDays: numberField({
     min: 1,

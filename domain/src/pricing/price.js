@@ -44,10 +44,14 @@ const createExtraLine = ({ name, priceCents, per }, days) =>
     ? createLineItem('extra', `${name} × ${formatCount(days, 'day')}`, priceCents * days, days)
     : createLineItem('extra', name, priceCents);
 
-function createDeliveryLine({ baseCents, perMileCents, distanceMi }) {
-  const miles = Math.ceil(distanceMi);
+/** Drop-off and collection together, in cents. */
+export const priceDelivery = ({ baseCents, perMileCents, distanceMi }) =>
+  baseCents + perMileCents * Math.ceil(distanceMi);
+
+function createDeliveryLine(selectedDelivery) {
+  const miles = Math.ceil(selectedDelivery.distanceMi);
   const label = miles ? `Delivery, ${formatCount(miles, 'mile')}` : 'Delivery';
-  return createLineItem('delivery', label, baseCents + perMileCents * miles);
+  return createLineItem('delivery', label, priceDelivery(selectedDelivery));
 }
 
 /** The one price formula, behind search totals, quotes and charges. Takes price terms and `days`. */

@@ -10,6 +10,7 @@ export const NO_FILTERS = {
   hitch: null,
   maxPriceCents: null,
   instantBook: false,
+  delivers: false,
   fitsLoad: false,
   fitsVehicle: false,
 };
@@ -29,6 +30,7 @@ const FILTER_LABELS = {
   hitch: (hitch) => `${HITCHES[hitch]} hitch`,
   maxPriceCents: (cents) => `Up to ${formatPrice(cents)}/day`,
   instantBook: () => 'Instant book',
+  delivers: () => 'Delivers here',
   fitsLoad: () => 'Fits my load',
   fitsVehicle: () => 'Fits my vehicle',
 };
@@ -59,6 +61,7 @@ const onlySet = (object) => Object.fromEntries(Object.entries(object).filter(([,
 
 /** The query string's side of `withSearchCriteria`. */
 export function toSearchCriteria({
+  place,
   dates,
   filters: { fitsLoad, fitsVehicle, specs, ...filters },
   load,
@@ -68,6 +71,7 @@ export function toSearchCriteria({
     ...dates,
     ...filters,
     specs: Object.values(specs).some(Boolean) && JSON.stringify(onlySet(specs)),
+    deliveryPoint: filters.delivers && place && JSON.stringify({ lat: place.lat, lng: place.lng }),
     load: fitsLoad && JSON.stringify(load),
     vehicle: fitsVehicle && JSON.stringify({ ...vehicle, name: undefined }),
   });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { HITCH_IDS, specsSchemaFor, TRAILER_TYPE_IDS } from '../catalog/index.js';
 import { choiceField, dayField, dollarsField, numberField } from '../input/index.js';
 import { loadSchema } from '../loads/index.js';
+import { pointSchema } from '../places/index.js';
 import { towVehicleSchema } from '../towing/index.js';
 
 export const SEARCH_RADIUS_MI = 250;
@@ -25,6 +26,7 @@ export const filterFormSchema = z.object({
   ...filterFields,
   maxPriceCents: dollarsField(TOP_PRICE_CENTS),
   instantBook: z.boolean().optional(),
+  delivers: z.boolean().optional(),
   specs: z.record(z.string(), z.unknown()),
 });
 
@@ -59,6 +61,13 @@ export const withSearchCriteria = (schema) =>
       endDate: dayField.optional(),
       maxPriceCents: numberField(TOP_PRICE_CENTS),
       instantBook: z.stringbool('Send true or false.').optional(),
+      delivers: z.stringbool('Send true or false.').optional(),
+      deliveryPoint: jsonField('Give the delivery point as a JSON object.')
+        .pipe(pointSchema)
+        .optional()
+        .describe(
+          'A JSON object of `lat` and `lng`, whose nearest ZIP code `delivers` means. By default, the search’s center.',
+        ),
       specs: jsonField('Give the specs as a JSON object.')
         .optional()
         .describe('A JSON object of the type’s own specs. Numbers are minimums.'),

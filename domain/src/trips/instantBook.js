@@ -7,6 +7,11 @@ export const INSTANT_CANCELLATION_DAYS = 30;
 /** What makes a request on an `instantBook` listing an ordinary one. The renter reads `message`. */
 const INSTANT_OBSTACLES = [
   {
+    code: 'delivery',
+    applies: ({ isDelivered }) => isDelivered,
+    message: 'The host confirms every delivery, so this is a request.',
+  },
+  {
     code: 'recent_cancellations',
     applies: ({ cancellationCount }) => cancellationCount >= INSTANT_CANCELLATION_LIMIT,
     message: `You cancelled ${INSTANT_CANCELLATION_LIMIT} instant bookings in the last ${INSTANT_CANCELLATION_DAYS} days, so the host confirms this one.`,

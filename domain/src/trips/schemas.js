@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { deliveryAddressField, zipField } from '../delivery/index.js';
+import { extraIdsField } from '../extras/index.js';
 import {
   choiceField,
   dayField,
@@ -20,6 +22,9 @@ const noteField = textField({ max: MAX_NOTE_LENGTH }).default('');
 /** Either may be left out for its default slot. A null `returnTime` is a quote's "by midnight". */
 export const SLOT_FIELDS = { pickupTime: timeField.nullish(), returnTime: timeField.nullish() };
 
+/** The listing's paid options, as a quote and a request choose them. */
+export const OPTION_FIELDS = { extraIds: extraIdsField, deliveryZip: zipField.nullish() };
+
 /** A request without its way to pay. */
 export const tripRequestSchema = z.object(
   {
@@ -28,6 +33,8 @@ export const tripRequestSchema = z.object(
     startDate: dayField,
     endDate: dayField,
     ...SLOT_FIELDS,
+    ...OPTION_FIELDS,
+    deliveryAddress: deliveryAddressField.nullish(),
     isInstant: z.boolean('Send true or false, as the quote showed.').optional(),
     coverageTier: choiceField(COVERAGE_TIER_IDS, 'Choose None, Standard or Premium coverage.'),
     totalCents: createDisplayedCentsField('total'),

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import {
   awaitedParties,
   BLANK_INSPECTION,
-  checklistFor,
+  listChecklistItems,
   findCurrentInspection,
   isAgreed,
   isInspectionOpen,
@@ -29,15 +29,15 @@ function getStage({ query, inspection, unsent, savedDraft, isOpen, isFrozen }, r
   return awaitedParties(inspection).includes(role) ? 'toConfirm' : 'awaitingOther';
 }
 
-function buildInitialDraft({ type, role }, { inspection, isFrozen }) {
+function buildInitialDraft(booking, { inspection, isFrozen }) {
   const empty = { seenRevision: inspection?.revision ?? 0, photos: [], checklist: {}, notes: '' };
   if (isFrozen) return empty;
   if (inspection) {
-    return { ...empty, checklist: inspection.checklist, notes: inspection[`${role}Notes`] };
+    return { ...empty, checklist: inspection.checklist, notes: inspection[`${booking.role}Notes`] };
   }
   return {
     ...empty,
-    checklist: Object.fromEntries(checklistFor(type).map(({ id }) => [id, false])),
+    checklist: Object.fromEntries(listChecklistItems(booking).map(({ id }) => [id, false])),
   };
 }
 

@@ -27,7 +27,7 @@ export function useSearch() {
     activeFilters,
     load,
     vehicle,
-    criteria: toSearchCriteria({ dates, filters, load, vehicle }),
+    criteria: toSearchCriteria({ place, dates, filters, load, vehicle }),
     isNarrowed: activeFilters.length > 0 || dates !== null,
     // Dates took the most taps, so they go only when nothing else is left to clear.
     clearFilters: () => (activeFilters.length ? changeFilters(NO_FILTERS) : chooseDates(null)),

@@ -86,6 +86,11 @@ export const bookings = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
 
+    // With delivery, both handovers are at this address. The owner sees it from acceptance.
+    deliveryAddress: text().notNull().default(''),
+    // `{ zip, label, lat, lng }` of its ZIP code, or null without delivery.
+    deliveryArea: jsonb(),
+
     // Each party has submitted or confirmed the pickup inspection.
     renterRecordedPickup: boolean().notNull().default(false),
     ownerRecordedPickup: boolean().notNull().default(false),

@@ -1,4 +1,5 @@
 import { BRAKE_IDS, HITCH_IDS, PLUG_IDS, TRAILER_TYPE_IDS } from '@towfolk/domain/catalog';
+import { EARTH_RADIUS_MI } from '@towfolk/domain/places';
 import { COVERAGE_TIER_IDS } from '@towfolk/domain/pricing';
 import { sql } from 'drizzle-orm';
 import {
@@ -32,6 +33,10 @@ const RADIUS = sql`(1 + (get_byte(uuid_send(id), 0) * 256 + get_byte(uuid_send(i
 
 // The tow check counts an unstated weight as zero.
 const EMPTY_WEIGHT = sql`coalesce(empty_weight_lb, 0)`;
+
+export const DELIVERY_RADIUS_MI = `(delivery ->> 'radiusMi')::float8`;
+// Contains every point that the listing delivers to. The margin covers the lift of `pos`.
+export const DELIVERY_BOX = `cube_enlarge(pos, ${DELIVERY_RADIUS_MI} / ${EARTH_RADIUS_MI} + 1e-6, 3)`;
 
 // A draft may be incomplete, so most columns are optional here; publishing checks them.
 export const listings = pgTable(
@@ -68,6 +73,10 @@ export const listings = pgTable(
     monthPriceCents: integer(),
     // `[{ id, name, priceCents }]`, which the owner may bill after a return.
     fees: jsonb().notNull().default([]),
+    // `[{ id, name, priceCents, per }]`, which the renter may add at checkout.
+    extras: jsonb().notNull().default([]),
+    // `{ radiusMi, baseCents, perMileCents }`
+    delivery: jsonb(),
     selfService: boolean().notNull().default(false),
     minDays: integer().notNull().default(1),
     handoverTime: text().notNull().default('09:00'),
@@ -127,6 +136,9 @@ export const listings = pgTable(
     index('listings_instant')
       .using('gist', table.pos, table.type, table.hitch)
       .where(sql`status = 'active' and instant_book`),
+    index('listings_delivery')
+      .using('gist', table.pos, sql.raw(DELIVERY_BOX), table.type, table.hitch)
+      .where(sql`status = 'active' and delivery is not null`),
     index('listings_pins')
       .on(
         sql`floor(public_lng)`,

@@ -1,12 +1,13 @@
 import { dayField } from '@towfolk/domain/input';
 import { LISTING_FIELDS, newListingIdField } from '@towfolk/domain/listings';
-import { SLOT_FIELDS } from '@towfolk/domain/trips';
+import { OPTION_FIELDS, SLOT_FIELDS } from '@towfolk/domain/trips';
 import { z } from 'zod';
 
 export const quoteQuerySchema = z.object({
   startDate: dayField,
   endDate: dayField,
   ...SLOT_FIELDS,
+  ...OPTION_FIELDS,
   coverageTier: LISTING_FIELDS.minCoverageTier.optional(),
 });
 

@@ -16,7 +16,7 @@ export const InspectionChanges = ({ trip, changes }) => (
     {changes.notes?.map((change) => (
       <NotesChange key={change.party} {...change} />
     ))}
-    {describeChanges(changes, trip.type).map((line) => (
+    {describeChanges(changes, trip).map((line) => (
       <Text key={line}>{line}</Text>
     ))}
   </Stack>

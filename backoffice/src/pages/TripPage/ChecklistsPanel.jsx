@@ -1,7 +1,7 @@
 import { Badge, Group, Table, Text } from '@mantine/core';
 import { IconCheck } from '@tabler/icons-react';
 import { formatMoment } from '@towfolk/domain/format';
-import { checklistFor, INSPECTION_KINDS, INSPECTION_NAMES } from '@towfolk/domain/inspections';
+import { listChecklistItems, INSPECTION_KINDS, INSPECTION_NAMES } from '@towfolk/domain/inspections';
 import { PARTIES } from '@towfolk/domain/trips';
 import { Panel } from '../../components/ui';
 import { ROLE_NAMES } from '../../components/trips/actors';
@@ -26,8 +26,8 @@ function confirmationOf(inspection, party, timeZone) {
   return confirmedAt ? formatMoment(confirmedAt, timeZone) : nothing('Not yet');
 }
 
-const rowsFor = ({ type, timeZone }) => [
-  ...checklistFor(type).map(({ id, label }) => [
+const rowsFor = ({ type, priceTerms, timeZone }) => [
+  ...listChecklistItems({ type, priceTerms }).map(({ id, label }) => [
     label,
     (inspection) => renderChecklistItem(inspection, id),
   ]),

@@ -62,6 +62,15 @@ export function FilterSheet({ open, onClose, search }) {
           detail="No waiting for the host’s answer"
         />
         <Divider />
+        <Field
+          form={form}
+          name="delivers"
+          as={SwitchRow}
+          icon="car-outline"
+          label="Delivers here"
+          detail="The host brings it and collects it"
+        />
+        <Divider />
       </Column>
       <Row align="flex-start" gap="md">
         <Field

@@ -15,7 +15,7 @@ function NotesChange({ name, before, after }) {
 
 /** Renders the result of diffRevisions. */
 export function Changes({ booking, changes }) {
-  const lines = describeChanges(changes, booking.type);
+  const lines = describeChanges(changes, booking);
   const notes = changes.notes ?? [];
   if (lines.length === 0 && notes.length === 0) {
     return <Text color="muted">The photos, checklist and notes are as they were.</Text>;

@@ -1,4 +1,4 @@
-import { checklistFor } from '@towfolk/domain/inspections';
+import { listChecklistItems } from '@towfolk/domain/inspections';
 import { otherParty } from '@towfolk/domain/trips';
 import { CheckRow } from '../../../components/form';
 import {
@@ -15,8 +15,8 @@ import {
 
 /** An item that only the other party marked as a problem is locked. */
 export function ChecklistEditor({ booking, checklist, markedBy = {}, pickup, onChange }) {
-  const { type, role, otherPerson } = booking;
-  const items = checklistFor(type);
+  const { role, otherPerson } = booking;
+  const items = listChecklistItems(booking);
   const isMarkedBy = (id, party) => Boolean(markedBy[id]?.includes(party));
   const isLocked = (id) => isMarkedBy(id, otherParty(role)) && !isMarkedBy(id, role);
   const editableIds = items.map(({ id }) => id).filter((id) => !isLocked(id));
@@ -68,8 +68,8 @@ function describeDoubt(id, pickup) {
     : 'Left unchecked, as at pickup';
 }
 
-export function ChecklistReport({ type, checklist, pickup }) {
-  const items = checklistFor(type);
+export function ChecklistReport({ booking, checklist, pickup }) {
+  const items = listChecklistItems(booking);
   const good = items.filter(({ id }) => checklist[id]);
   const doubtful = items.filter(({ id }) => !checklist[id]);
   const tally = `${good.length} of ${items.length} in order`;

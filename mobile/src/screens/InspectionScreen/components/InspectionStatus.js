@@ -1,5 +1,5 @@
 import { formatCount, formatMoment } from '@towfolk/domain/format';
-import { checklistFor, photosOf, SIDES } from '@towfolk/domain/inspections';
+import { listChecklistItems, photosOf, SIDES } from '@towfolk/domain/inspections';
 import { getAutoConfirmTime } from '@towfolk/domain/selfService';
 import { OutboxCard } from '../../../components/outbox/OutboxCard';
 import { Button, Notice } from '../../../components/ui';
@@ -10,7 +10,7 @@ import { EarlyNotice } from './EarlyNotice';
 /** Notice props for the party that has yet to confirm. The checklist itself is below the fold. */
 function describeReview(booking, { photos, checklist }) {
   const isMerged = photosOf(photos, SIDES[0]).length > 1;
-  const uncheckedCount = checklistFor(booking.type).filter(({ id }) => !checklist[id]).length;
+  const uncheckedCount = listChecklistItems(booking).filter(({ id }) => !checklist[id]).length;
   const condition = uncheckedCount
     ? `The checklist has ${formatCount(uncheckedCount, 'item')} left unchecked.`
     : 'Every checklist item is checked.';

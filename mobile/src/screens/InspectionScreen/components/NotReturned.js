@@ -87,7 +87,7 @@ export function SetAsideNotice({ booking, handover: { setAside, inspection, isOp
           >
             <PartyNotes booking={booking} inspection={record} />
             <PhotoThumbnails photos={record.photos} kind={record.kind} />
-            <ChecklistReport type={booking.type} checklist={record.checklist} />
+            <ChecklistReport booking={booking} checklist={record.checklist} />
             <Addenda booking={booking} kind={record.kind} addenda={record.addenda} />
             <History booking={booking} inspection={record} />
           </Section>

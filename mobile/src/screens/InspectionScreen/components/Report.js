@@ -80,7 +80,7 @@ export function Report({ booking, handover, onDone }) {
       {record.photos.length > 0 && (
         <>
           <ReportPhotos photos={record.photos} {...{ booking, kind, pickup }} />
-          <ChecklistReport type={booking.type} checklist={record.checklist} pickup={pickup} />
+          <ChecklistReport booking={booking} checklist={record.checklist} pickup={pickup} />
         </>
       )}
       <SetAsideNotice booking={booking} handover={handover} />

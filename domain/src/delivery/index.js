@@ -1,0 +1,2 @@
+export * from './address.js';
+export * from './terms.js';

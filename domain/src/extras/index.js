@@ -1,0 +1,3 @@
+export * from './schemas.js';
+export * from './suggestions.js';
+export * from './wording.js';

@@ -1,0 +1,14 @@
+import { formatPrice } from '../format/index.js';
+
+/** "$10", or "$5/day". */
+export const formatExtraPrice = ({ priceCents, per }) =>
+  `${formatPrice(priceCents)}${per === 'day' ? '/day' : ''}`;
+
+/** The extras that a booking froze. */
+export const listBookedExtras = ({ priceTerms }) => priceTerms.selectedExtras;
+
+/** "Ratchet straps, Tarp", or '' for a booking without extras. */
+export const formatBookedExtras = (booking) =>
+  listBookedExtras(booking)
+    .map(({ name }) => name)
+    .join(', ');
