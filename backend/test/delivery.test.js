@@ -3,7 +3,14 @@ import { formatDestination } from '@towfolk/domain/trips';
 import { SELF_SERVICE } from './support/bills.js';
 import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
-import { bookWithOptions, createOptionsScene, DELIVERY, DESTINATION, getQuote, requestWithOptions } from './support/tripOptions.js';
+import {
+  bookWithOptions,
+  createOptionsScene,
+  DELIVERY,
+  DESTINATION,
+  getQuote,
+  requestWithOptions,
+} from './support/tripOptions.js';
 import { readTrip, requestBody } from './support/trips.js';
 
 const api = useTestApi();
@@ -33,7 +40,10 @@ describe('a quote', () => {
   });
 
   test.each([
-    [{ ...DELIVERY, radiusMi: 12 }, 'The host delivers within 12 miles, and Austin, TX 78726 is farther.'],
+    [
+      { ...DELIVERY, radiusMi: 12 },
+      'The host delivers within 12 miles, and Austin, TX 78726 is farther.',
+    ],
     [null, 'The host doesn’t deliver this trailer.'],
   ])('is refused if the listing’s delivery is %j', async (delivery, message) => {
     await editListing({ delivery });
@@ -115,22 +125,32 @@ describe('a delivered trip', () => {
     expect(booking).toMatchObject({ status: 'requested', isInstant: false });
   });
 
-  test.each(['before', 'after'])('gets no lockbox or gate notes set %s the booking', async (order) => {
-    const addLockbox = () => editListing({ ...SELF_SERVICE, pickupNotes: 'Gate 4411' });
-    if (order === 'before') await addLockbox();
-    const { renter, booking } = await bookWithOptions(scene, DESTINATION);
-    if (order === 'after') await addLockbox();
-    api.setClock(booking.startsAt);
-    expect(await readTrip(renter, booking)).toMatchObject({ selfService: false, access: null, pickup: { notes: '' } });
-    await renter.post(`/bookings/${booking.id}/access-code`).expect(409);
-  });
+  test.each(['before', 'after'])(
+    'gets no lockbox or gate notes set %s the booking',
+    async (order) => {
+      const addLockbox = () => editListing({ ...SELF_SERVICE, pickupNotes: 'Gate 4411' });
+      if (order === 'before') await addLockbox();
+      const { renter, booking } = await bookWithOptions(scene, DESTINATION);
+      if (order === 'after') await addLockbox();
+      api.setClock(booking.startsAt);
+      expect(await readTrip(renter, booking)).toMatchObject({
+        selfService: false,
+        access: null,
+        pickup: { notes: '' },
+      });
+      await renter.post(`/bookings/${booking.id}/access-code`).expect(409);
+    },
+  );
 
   test('reminds the host of the address', async () => {
     const { owner, booking } = await bookWithOptions(scene, DESTINATION);
     api.setClock(addHours(booking.startsAt, -3));
     await api.advanceHours(1);
     const [notice] = (await owner.get('/notifications').expect(200)).body.items;
-    expect(notice).toMatchObject({ title: 'You deliver to Sam R. soon', body: expect.stringContaining(FULL_ADDRESS) });
+    expect(notice).toMatchObject({
+      title: 'You deliver to Sam R. soon',
+      body: expect.stringContaining(FULL_ADDRESS),
+    });
   });
 
   test('loses its street when the renter deletes the account', async () => {

@@ -2,7 +2,15 @@ import { addDays, addHours } from '@towfolk/domain/dates';
 import { handOver } from './support/inspections.js';
 import { expectConsistentLedger } from './support/ledgerInvariants.js';
 import { useTestApi } from './support/testApi.js';
-import { bookWithOptions, createOptionsScene, DESTINATION, DOLLY, getQuote, requestWithOptions, STRAPS } from './support/tripOptions.js';
+import {
+  bookWithOptions,
+  createOptionsScene,
+  DESTINATION,
+  DOLLY,
+  getQuote,
+  requestWithOptions,
+  STRAPS,
+} from './support/tripOptions.js';
 import { acceptTrip, requestBody } from './support/trips.js';
 
 const api = useTestApi();
@@ -63,7 +71,10 @@ describe('a request that is sent again under its id', () => {
   async function resendRequest(changes) {
     const { renter, listing, booking } = await requestWithOptions(scene, ALL_OPTIONS);
     const { id, totalCents } = booking;
-    return renter.post('/bookings', requestBody(listing, { ...ALL_OPTIONS, id, totalCents, ...changes }));
+    return renter.post(
+      '/bookings',
+      requestBody(listing, { ...ALL_OPTIONS, id, totalCents, ...changes }),
+    );
   }
 
   test('returns the booking', async () => {

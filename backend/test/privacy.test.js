@@ -6,6 +6,7 @@ import { OPERATIONS } from './support/openApi.js';
 import { sendRequest } from './support/sendRequest.js';
 import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
+import { DELIVERY, DESTINATION } from './support/tripOptions.js';
 import { acceptTrip, readTrip, requestedTrip, setScene } from './support/trips.js';
 import { VALID_REQUESTS } from './support/validRequests/index.js';
 
@@ -28,10 +29,16 @@ const suspendUser = (user) =>
 async function createObservedTrip({
   renterText = 'Text 5125550172',
   ownerText = 'Call 5125550171',
+  ...requestFields
 } = {}) {
   const owner = await api.signUp({ name: 'Olivia Ostrowski', phone: '+15125550171' });
   const renter = await api.signUp({ name: 'Riley Rasmussen', phone: '+15125550172' });
-  const listing = await publishListing(owner, { ...PICKUP, ...SELF_SERVICE, ...NUMBERS });
+  const listing = await publishListing(owner, {
+    ...PICKUP,
+    ...SELF_SERVICE,
+    ...NUMBERS,
+    delivery: DELIVERY,
+  });
   await renter.put(`/saved-trailers/${listing.id}`).expect(204);
   const conversation = await startConversation(api, { owner, renter, listing });
   const events = { owner: [], renter: [] };
@@ -44,6 +51,7 @@ async function createObservedTrip({
     listing,
     note: renterText,
     towVehicle: { name: renterText, towRatingLb: 9000 },
+    ...requestFields,
   });
   await conversation.renter.say(renterText);
   await conversation.owner.say(ownerText);
@@ -72,7 +80,13 @@ async function findDisclosures(trip, role) {
           accessCode: SELF_SERVICE.accessCode,
           ...NUMBERS,
         }
-      : { lastName: 'Rasmussen', email: trip.renter.email, phone: '5125550172', card: '"4242"' };
+      : {
+          lastName: 'Rasmussen',
+          email: trip.renter.email,
+          phone: '5125550172',
+          card: '"4242"',
+          deliveryAddress: DESTINATION.deliveryAddress,
+        };
   return Object.keys(privateValues).filter((name) => received.includes(privateValues[name]));
 }
 
@@ -88,6 +102,14 @@ describe('reads, socket events and mail', () => {
     await acceptTrip(trip.owner, trip.booking);
     expect(await findDisclosures(trip, 'renter')).toEqual(['phone', ...Object.keys(PICKUP)]);
     expect(await findDisclosures(trip, 'owner')).toEqual(['phone']);
+  });
+
+  test('disclose a delivery’s street only once it is accepted', async () => {
+    const trip = await createObservedTrip({ ...DESTINATION, totalCents: 271_00 });
+    expect(await findDisclosures(trip, 'owner')).toEqual([]);
+    await acceptTrip(trip.owner, trip.booking);
+    expect(await findDisclosures(trip, 'owner')).toEqual(['phone', 'deliveryAddress']);
+    expect(await findDisclosures(trip, 'renter')).toEqual(['phone']);
   });
 
   test('disclose nothing private after a cancellation', async () => {

@@ -15,7 +15,9 @@ beforeAll(async () => {
   const owner = await api.signUp();
   const photoIds = await owner.uploadPhotos('listing');
   const deliveries = [null, ...RADII_MI.map((radiusMi) => ({ ...DELIVERY, radiusMi }))];
-  listings = await Promise.all(deliveries.map((delivery) => publishListing(owner, { photoIds, delivery })));
+  listings = await Promise.all(
+    deliveries.map((delivery) => publishListing(owner, { photoIds, delivery })),
+  );
 });
 
 const listItems = async (path, query) => (await api.guest.get(path, query).expect(200)).body.items;
@@ -46,12 +48,15 @@ test.each([
   ['78205', 74, 2],
   ['75201', 183, 1],
   ['79901', 528, 0],
-])('“Delivers here” agrees with the quotes for %s, %d miles away', async (zip, _miles, expectedCount) => {
-  const cards = await listItems('/listings', { ...(await findZipCenter(zip)), delivers: true });
-  const centsById = Object.fromEntries(cards.map(({ id, deliveryCents }) => [id, deliveryCents]));
-  expect(centsById).toEqual(await quoteDeliveries(zip));
-  expect(cards).toHaveLength(expectedCount);
-});
+])(
+  '“Delivers here” agrees with the quotes for %s, %d miles away',
+  async (zip, _miles, expectedCount) => {
+    const cards = await listItems('/listings', { ...(await findZipCenter(zip)), delivers: true });
+    const centsById = Object.fromEntries(cards.map(({ id, deliveryCents }) => [id, deliveryCents]));
+    expect(centsById).toEqual(await quoteDeliveries(zip));
+    expect(cards).toHaveLength(expectedCount);
+  },
+);
 
 test('without the filter, only the cards that deliver to the place have a delivery price', async () => {
   const cards = await listItems('/listings', await findZipCenter('78205'));
@@ -62,7 +67,10 @@ test('without the filter, only the cards that deliver to the place have a delive
 test('the map filters by the searched place, wherever its view is', async () => {
   const place = await findZipCenter('78205');
   const criteria = toSearchCriteria({ place, filters: { ...NO_FILTERS, delivers: true } });
-  const [{ lat, lng, count }] = await listItems('/map/pins', { ...boundsAround(AUSTIN, 10), ...criteria });
+  const [{ lat, lng, count }] = await listItems('/map/pins', {
+    ...boundsAround(AUSTIN, 10),
+    ...criteria,
+  });
   expect(count).toBe(2);
   expect(await listItems('/map/listings', { lat, lng, ...criteria })).toHaveLength(2);
 });

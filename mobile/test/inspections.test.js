@@ -155,7 +155,10 @@ describe('an inspection', () => {
 
   test('to confirm opens with the number of unchecked items', async () => {
     const checklist = Object.fromEntries(
-      listChecklistItems('dump').map(({ id }) => [id, id !== 'tires']),
+      listChecklistItems({ type: 'dump', priceTerms: { selectedExtras: [] } }).map(({ id }) => [
+        id,
+        id !== 'tires',
+      ]),
     );
     openPickup({ 'GET /inspections': { items: [buildInspection('pickup', { checklist })] } });
     await expectText('The checklist has 1 item left unchecked.');

@@ -35,7 +35,12 @@ export class BookingCreator {
 
   /** `terms` are the request and its quote. */
   async createBooking(tx, charge, listing, terms) {
-    const values = { fees: listing.fees, ...terms, ...copyListingTerms(listing), ...(terms.deliveryArea && DELIVERY_TERMS) };
+    const values = {
+      fees: listing.fees,
+      ...terms,
+      ...copyListingTerms(listing),
+      ...(terms.deliveryArea && DELIVERY_TERMS),
+    };
     const createdAt = this.clock.now();
     const booking = await this.transitions.create(tx, {
       ...values,

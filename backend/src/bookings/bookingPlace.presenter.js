@@ -1,7 +1,7 @@
 import { sharesContacts, sharesPickupNotes } from '@towfolk/domain/trips';
 
 /** Where both handovers happen: at the host's address or, with delivery, at the renter's. */
-function presentPickup(booking) {
+export function presentPickup(booking) {
   const { deliveryArea, deliveryAddress, address, pickupNotes } = booking;
   const { lat, lng } = deliveryArea ?? booking;
   return { address: deliveryArea ? deliveryAddress : address, notes: pickupNotes, lat, lng };

@@ -2,12 +2,17 @@ import { ANSWER_HOURS } from '@towfolk/domain/claims';
 import { formatMoment, formatMoney } from '@towfolk/domain/format';
 import { REVIEW_DAYS } from '@towfolk/domain/reviews';
 import { cancellationTerms, formatDue, otherParty } from '@towfolk/domain/trips';
+import { formatDeliveryNote, formatExtrasNote } from './optionNotices.js';
 
 const when = (booking, deadline) => formatMoment(booking[deadline], booking.timeZone);
 const because = (reason) => (reason ? ` Reason: ${reason}` : '');
 const bySupport = (reason) => (reason ? ` Support confirmed it.${because(reason)}` : '');
 const released = (booking) =>
   `The ${formatMoney(booking.totalCents)} hold on your card is released, and you weren’t charged.`;
+const describeStart = (booking) =>
+  booking.deliveryArea
+    ? `Delivery is ${when(booking, 'startsAt')}.`
+    : `Pickup is ${when(booking, 'startsAt')}; the address is on your trip.`;
 const toBoth = (title, body) => ({ renter: [title, body], owner: [title, body] });
 
 const withdrawal = ({ booking, names, trip, byStaff, reason }) => ({
@@ -65,7 +70,7 @@ export const EVENT_NOTICES = {
     kind: 'request',
     owner: !booking.isInstant && [
       `${names.renter} wants to rent your trailer`,
-      `${trip}. You’d earn ${formatMoney(booking.payoutCents)}. Answer by ${when(booking, 'respondBy')}.`,
+      `${trip}.${formatDeliveryNote(booking)}${formatExtrasNote(booking)} You’d earn ${formatMoney(booking.payoutCents)}. Answer by ${when(booking, 'respondBy')}.`,
     ],
   }),
   accept: ({ booking, names, trip }) => ({
@@ -73,11 +78,11 @@ export const EVENT_NOTICES = {
     updatesCalendar: true,
     renter: [
       booking.isInstant ? 'Your trip is booked' : `${names.owner} accepted your request`,
-      `${trip}. Your card was charged ${formatMoney(booking.totalCents)}. Pickup is ${when(booking, 'startsAt')}; the address is on your trip.`,
+      `${trip}. Your card was charged ${formatMoney(booking.totalCents)}. ${describeStart(booking)}`,
     ],
     owner: booking.isInstant && [
       `${names.renter} booked your trailer`,
-      `${trip}. Instant book accepted it for you, and you earn ${formatMoney(booking.payoutCents)}. Pickup is ${when(booking, 'startsAt')}.`,
+      `${trip}. Instant book accepted it for you, and you earn ${formatMoney(booking.payoutCents)}. Pickup is ${when(booking, 'startsAt')}.${formatExtrasNote(booking)}`,
     ],
   }),
   decline: ({ booking, trip, reason }) => ({

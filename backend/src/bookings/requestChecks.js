@@ -26,14 +26,18 @@ const REPEATED_TERMS = [
 
 function hasOtherOptions(booking, { extraIds, deliveryAddress }) {
   const bookedIds = new Set(listBookedExtras(booking).map(({ id }) => id));
-  return booking.deliveryAddress !== deliveryAddress || !isDeepStrictEqual(bookedIds, new Set(extraIds));
+  return (
+    booking.deliveryAddress !== deliveryAddress || !isDeepStrictEqual(bookedIds, new Set(extraIds))
+  );
 }
 
 function assertSameRequest(booking, renterId, request) {
   if (booking.renterId !== renterId) {
     throw conflict('id_taken', 'This request’s id is already in use. Start the request again.');
   }
-  const hasOtherTerms = REPEATED_TERMS.some((term) => request[term] && booking[term] !== request[term]);
+  const hasOtherTerms = REPEATED_TERMS.some(
+    (term) => request[term] && booking[term] !== request[term],
+  );
   if (hasOtherTerms || hasOtherOptions(booking, request)) {
     const message = 'Your earlier request went through, with other details. Check it in Trips.';
     throw conflict('duplicate_request', message, { bookingId: booking.id });

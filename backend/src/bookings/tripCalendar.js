@@ -10,6 +10,7 @@ import { bookings } from '../database/schema/bookings.js';
 import { formatICalendar } from '../http/iCalendar.js';
 import { conflict, notFound } from '../http/refusal.js';
 import { buildAppLinkUrl } from '../notifications/appLinkUrl.js';
+import { presentPickup } from './bookingPlace.presenter.js';
 
 const ATTENDEE_PARAMETERS = { role: 'REQ-PARTICIPANT', partstat: 'ACCEPTED', rsvp: 'FALSE' };
 
@@ -58,13 +59,14 @@ export class TripCalendar {
   }
 
   #buildEvent(booking, role, otherUser) {
-    const { id, status, calendarSequence, address, lat, lng } = booking;
+    const { id, status, calendarSequence } = booking;
     const otherPerson = this.people.person(otherUser);
     const event = describeCalendarEvent({
       ...booking,
       role,
       otherPerson,
-      pickup: { address, lat, lng },
+      pickup: presentPickup(booking),
+      delivery: booking.deliveryArea,
     });
     const url = buildAppLinkUrl(this.settings, `/trips/${id}`);
     return {

@@ -13,6 +13,7 @@ import { followsOutTrip } from '../availability/trailerOut.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
 import { BookingTransitions } from './bookingTransitions.js';
+import { DELIVERY_REMINDER_NOTICES, formatExtrasNote } from './optionNotices.js';
 import { TripNews } from './tripNews.js';
 
 const REMINDER_NOTICES = {
@@ -26,7 +27,7 @@ const REMINDER_NOTICES = {
       ],
       owner: [
         `${names.renter} picks up soon`,
-        `${pickup} Check the tires and lights, and have it ready to hitch.`,
+        `${pickup} Check the tires and lights, and have it ready to hitch.${formatExtrasNote(booking)}`,
       ],
     };
   },
@@ -96,6 +97,7 @@ export class TripTimers {
     if (!booking.remindAt || booking.remindAt > now) return;
     await this.transitions.update(tx, booking, { remindAt: nextReminderAt(booking, now) });
     const reminder = remindersOf(booking).findLast(({ at, until }) => at <= now && now < until);
-    if (reminder) await this.news.tell(tx, booking, REMINDER_NOTICES[reminder.name]);
+    const notices = { ...REMINDER_NOTICES, ...(booking.deliveryArea && DELIVERY_REMINDER_NOTICES) };
+    if (reminder) await this.news.tell(tx, booking, notices[reminder.name]);
   }
 }

@@ -46,9 +46,22 @@ export class Quotes {
       const message = `The host asks for at least ${COVERAGE_TIERS[minCoverageTier].name} coverage.`;
       throw invalid({ coverageTier: message }, 'coverage_too_low');
     }
-    const priceTerms = buildPriceTerms({ ...listing, coverageTier, selectedExtras, selectedDelivery });
+    const priceTerms = buildPriceTerms({
+      ...listing,
+      coverageTier,
+      selectedExtras,
+      selectedDelivery,
+    });
     const amounts = priceTrip({ ...priceTerms, days: countTripDays(stay) });
-    return { ...stay, ...schedule, coverageTier, dayPriceCents, deliveryArea, priceTerms, ...amounts };
+    return {
+      ...stay,
+      ...schedule,
+      coverageTier,
+      dayPriceCents,
+      deliveryArea,
+      priceTerms,
+      ...amounts,
+    };
   }
 
   async #planSchedule(db, listing, request, instantFacts) {

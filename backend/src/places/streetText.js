@@ -1,6 +1,7 @@
 import { keyOf, wordsOf } from './placeWords.js';
 
-const STREET_END = /,$|^(?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|ct|way|trl|pkwy)\.?$/i;
+const STREET_END =
+  /,$|^(?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|ct|way|trl|pkwy)\.?$/i;
 
 const toKey = (text) => keyOf(wordsOf(text));
 

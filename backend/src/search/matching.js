@@ -57,7 +57,8 @@ export function buildSearchConditions(criteria, bind) {
   const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, vehicle, closedZones } = criteria;
   const towConditions = vehicle && buildTowConditions(vehicle, bind);
   const loadConditions = criteria.load && buildLoadConditions(criteria, bind);
-  const deliveryConditions = criteria.delivers && buildDeliveryConditions(criteria.destination, bind);
+  const deliveryConditions =
+    criteria.delivers && buildDeliveryConditions(criteria.destination, bind);
   return {
     indexed: allOf(
       `status = 'active'`,

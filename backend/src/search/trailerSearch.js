@@ -45,7 +45,11 @@ export class TrailerSearch {
     return toPage(rows, query.limit, {
       keyOf: (row) => [row.chord, row.id],
       present: (row) =>
-        this.presenter.card(row, { days, destination: criteria.destination, distanceMi: Math.round(milesTo(row, query)) }),
+        this.presenter.card(row, {
+          days,
+          destination: criteria.destination,
+          distanceMi: Math.round(milesTo(row, query)),
+        }),
     });
   }
 

@@ -4,6 +4,11 @@ import { diceFor } from '../pictures/dice.js';
 const CLEANING_FEE = { id: 'cleaning', name: 'Cleaning', priceCents: 40_00 };
 const DUMP_FEES = [CLEANING_FEE, { id: 'dumping', name: 'Dumping a load', priceCents: 150_00 }];
 
+const STRAPS = { id: 'straps', name: 'Ratchet straps', priceCents: 10_00, per: 'trip' };
+const SHOVEL = { id: 'shovel', name: 'Shovel and rake', priceCents: 8_00, per: 'trip' };
+const DOLLY = { id: 'dolly', name: 'Furniture dolly', priceCents: 5_00, per: 'day' };
+const DELIVERY = { radiusMi: 30, baseCents: 25_00, perMileCents: 3_00 };
+
 export const FLEET = [
   { type: 'utility', lat: 30.2622, lng: -97.7186, dayPriceCents: 40_00 },
   {
@@ -14,9 +19,20 @@ export const FLEET = [
     selfService: true,
     accessCode: '4821',
     fees: DUMP_FEES,
+    gear: ['spare_tire'],
+    extras: [STRAPS, SHOVEL],
+    delivery: DELIVERY,
   },
   { type: 'car_hauler', lat: 30.3215, lng: -97.7394, dayPriceCents: 85_00 },
-  { type: 'enclosed', lat: 30.2622, lng: -97.7186, dayPriceCents: 70_00 },
+  {
+    type: 'enclosed',
+    lat: 30.2622,
+    lng: -97.7186,
+    dayPriceCents: 70_00,
+    gear: ['coupler_lock'],
+    extras: [STRAPS, DOLLY],
+    delivery: DELIVERY,
+  },
   { type: 'boat', lat: 30.3652, lng: -97.8871, dayPriceCents: 55_00, endsPaused: true },
   { type: 'motorcycle', lat: 30.2622, lng: -97.7186, dayPriceCents: null, status: 'draft' },
 ];
@@ -100,6 +116,8 @@ const RECENT_TRIPS = [
     renter: 11,
     start: 6,
     days: 4,
+    extraIds: [STRAPS.id, DOLLY.id],
+    deliveryAddress: '2204 Alta Vista Ave, 78704',
     chat: ['Hi Hank! Is there E-track inside, or should I bring my own anchors?'],
   },
   {
@@ -119,6 +137,8 @@ const RECENT_TRIPS = [
     days: 2,
     askedHoursAgo: 2,
     note: 'Clearing an old fence and some brush.',
+    extraIds: [SHOVEL.id],
+    deliveryAddress: '10612 Spicewood Club Dr, 78750',
     coverageTier: 'premium',
   },
 ];

@@ -14,9 +14,9 @@ import { Database } from '@towfolk/backend/database/database.js';
 import { users } from '@towfolk/backend/database/schema/accounts.js';
 import { InspectionConfirmations } from '@towfolk/backend/inspections/inspectionConfirmations.js';
 import { InspectionSubmissions } from '@towfolk/backend/inspections/inspectionSubmissions.js';
+import { Quotes } from '@towfolk/backend/listings/quotes.js';
 import { ReviewWriting } from '@towfolk/backend/reviews/reviewWriting.js';
 import { listChecklistItems, SIDES } from '@towfolk/domain/inspections';
-import { priceTrip } from '@towfolk/domain/pricing';
 import { bookingRequestSchema } from '@towfolk/domain/trips';
 import { eq } from 'drizzle-orm';
 import { settle } from '../../api/settle.js';
@@ -32,8 +32,10 @@ export class TripPlayer {
   }
 
   async request() {
-    const { listing, renter, days, coverageTier = 'standard' } = this.trip;
-    const { totalCents } = priceTrip({ ...listing, days, coverageTier });
+    const { listing, renter, coverageTier = 'standard', extraIds = [] } = this.trip;
+    const { totalCents } = await this.app
+      .get(Quotes)
+      .price(this.database.db, listing, { ...this.trip, coverageTier, extraIds });
     const terms = { id: this.id, listingId: listing.id, coverageTier, totalCents };
     const request = bookingRequestSchema.parse({
       ...this.trip,
@@ -154,14 +156,15 @@ export class TripPlayer {
   }
 
   async #record(kind) {
-    const { renter, listing, damage } = this.trip;
+    const { renter, damage } = this.trip;
+    const booking = await this.app.get(BookingViews).readForParty(this.id, renter.id);
     const photoIds = await this.#photograph(
       renter,
       'inspection',
       SIDES,
       Boolean(damage) && kind === 'return',
     );
-    const checklist = Object.fromEntries(listChecklistItems(listing.type).map(({ id }) => [id, true]));
+    const checklist = Object.fromEntries(listChecklistItems(booking).map(({ id }) => [id, true]));
     const photoSources = Object.fromEntries(photoIds.map((id) => [id, 'camera']));
     const submission = {
       bookingId: this.id,

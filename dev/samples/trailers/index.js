@@ -1,6 +1,7 @@
 import { axlesOf } from '@towfolk/domain/drawings';
 import { diceFor } from '../pictures/dice.js';
 import { carHauler, enclosed, motorcycle, utility } from './everyday.js';
+import { inventOptions } from './options.js';
 import * as outdoors from './outdoors.js';
 import * as work from './work.js';
 import { inventSchedule } from './schedules.js';
@@ -49,7 +50,7 @@ export function inventTrailer(type, serial) {
   const [lengthFt, capacityLb, emptyWeightLb, dollars] = dice.pick(model.sizes);
   const specs = model.specs(dice, lengthFt);
   const rules = [dice.pick(model.rules), ...someOf(HOUSE_RULES, 0.5)];
-  return {
+  const fields = {
     type,
     title: dice.inTurn(model.titles(lengthFt, specs)),
     description: `${dice.inTurn(model.pitches)} ${dice.pick(UPKEEP)}\n\n${dice.pick(HANDOVERS)}`,
@@ -68,4 +69,5 @@ export function inventTrailer(type, serial) {
     ...inventSchedule(type, serial),
     minCoverageTier: dollars >= 80 && dice.chance(0.3) ? 'standard' : 'none',
   };
+  return { ...fields, ...inventOptions(fields, serial) };
 }

@@ -23,7 +23,9 @@ export function splitAddressZip(text) {
   const line = joinAddressLines(text).replace(FINAL_COUNTRY, '');
   const match = FINAL_ZIP.exec(line);
   const address = line.slice(0, match?.index);
-  return match && !FINAL_NUMBER_LABEL.test(address) ? { address, zip: match[1] } : { address: line };
+  return match && !FINAL_NUMBER_LABEL.test(address)
+    ? { address, zip: match[1] }
+    : { address: line };
 }
 
 export const deliveryAddressField = textField({

@@ -1,2 +1,3 @@
 export * from './address.js';
+export * from './handovers.js';
 export * from './terms.js';

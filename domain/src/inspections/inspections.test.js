@@ -19,11 +19,20 @@ function after(inspection, by, details) {
 }
 
 test('a type’s own items follow the common ones', () => {
-  const idsFor = (type) => listChecklistItems(type).map(({ id }) => id);
+  const idsFor = (type) =>
+    listChecklistItems({ type, priceTerms: { selectedExtras: [] } }).map(({ id }) => id);
   expect(idsFor('dump')).toEqual(expect.arrayContaining(['tires', 'hydraulics']));
   expect(idsFor('boat')).toContain('winch');
   expect(idsFor('horse')).toContain('floor');
   expect(idsFor('utility')).not.toContain('hydraulics');
+});
+
+test('a booking’s extras end its checklist', () => {
+  const priceTerms = { selectedExtras: [{ id: '1 ✓', name: 'Ratchet straps' }] };
+  expect(listChecklistItems({ type: 'dump', priceTerms }).at(-1)).toEqual({
+    id: 'extra_0',
+    label: 'Ratchet straps: all there and undamaged',
+  });
 });
 
 test('an extra photo doesn’t stand in for a side', () => {

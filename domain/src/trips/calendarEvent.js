@@ -1,3 +1,4 @@
+import { getHandoverNames } from '../delivery/index.js';
 import { formatMoment } from '../format/index.js';
 import { formatDue } from './deadlines.js';
 import { formatDestination } from './directions.js';
@@ -9,11 +10,12 @@ import { formatDestination } from './directions.js';
 export function describeCalendarEvent(booking) {
   const { role, status, title, otherPerson, approxCity, startsAt, dueAt, timeZone } = booking;
   const hasHandoverAhead = status === 'accepted' || status === 'active';
+  const names = getHandoverNames(booking.delivery);
   return {
     summary: role === 'renter' ? `Trailer rental: ${title}` : `${otherPerson.name} rents ${title}`,
     description: [
-      `Pickup: ${formatMoment(startsAt, timeZone)}`,
-      `Return: ${formatDue(booking)}`,
+      `${names.pickup}: ${formatMoment(startsAt, timeZone)}`,
+      `${names.return}: ${formatDue(booking)}`,
       `${role === 'renter' ? 'Host' : 'Renter'}: ${otherPerson.name}`,
       `Times are local to ${approxCity}.`,
     ].join('\n'),

@@ -1,7 +1,11 @@
 import { Badge, Group, Table, Text } from '@mantine/core';
 import { IconCheck } from '@tabler/icons-react';
 import { formatMoment } from '@towfolk/domain/format';
-import { listChecklistItems, INSPECTION_KINDS, INSPECTION_NAMES } from '@towfolk/domain/inspections';
+import {
+  listChecklistItems,
+  INSPECTION_KINDS,
+  INSPECTION_NAMES,
+} from '@towfolk/domain/inspections';
 import { PARTIES } from '@towfolk/domain/trips';
 import { Panel } from '../../components/ui';
 import { ROLE_NAMES } from '../../components/trips/actors';
