@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import PDFDocument from 'pdfkit';
 import { quotaWindows } from '../src/database/schema/quotas.js';
 import { receipts } from '../src/database/schema/receipts.js';
+import { CLEANING_FEE, createBilledTrip, getBillPath } from './support/bills.js';
 import { useTestApi } from './support/testApi.js';
 import { acceptedTrip, TEST_CARDS } from './support/trips.js';
 import { createTripWithBalance } from './support/tripStates.js';
@@ -53,6 +54,15 @@ describe('the PDF', () => {
     expect(text).toContain('Balance | Visa ending in 4242 | Charged | $1,250.33');
     expect(text).toContain('Total | $1,382.33');
     expect(text).toContain('You paid | $1,382.33');
+  });
+
+  test('lists a paid bill', async () => {
+    const trip = await createBilledTrip(api, { fees: [CLEANING_FEE] });
+    await trip.renter.post(`${getBillPath(trip)}/pay`).expect(200);
+    const text = await readReceiptText(trip);
+    expect(text).toContain('Late return, $40 × 2 days | $80.00');
+    expect(text).toContain('Cleaning | $50.00');
+    expect(text).toContain('You paid | $395.00');
   });
 
   test('shows a refund that the gateway refused as delayed, and still paid', async () => {

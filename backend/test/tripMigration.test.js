@@ -1,4 +1,4 @@
-import { RELEASE_1, useRelease1Api } from './support/release1.js';
+import { RELEASE_1, signInRelease1User, useRelease1Api } from './support/release1.js';
 import { useAgents } from './support/staff.js';
 
 const { trips } = RELEASE_1;
@@ -9,6 +9,9 @@ const api = useRelease1Api({
     update public.claims set reporter = 'staff' where booking_id = '${trips.disputed.id}';
     update public.booking_history set actor = 'staff'
       where booking_id = '${trips.disputed.id}' and status = 'disputed';
+    update public.inspections i set created_at = b.due_at + interval '25 hours',
+      staff_confirmed_for = '{owner}' from public.bookings b
+      where b.id = '${trips.returned.id}' and i.booking_id = b.id and i.kind = 'return';
     update public.bookings set capture_failed = true where id = '${trips.expired.id}';`,
 });
 const { agent } = useAgents(api);
@@ -43,4 +46,13 @@ test.each([
 
 test('an open trip takes the listing’s current pickup notes', async () => {
   expect((await readTrip('accepted')).pickup.notes).toBe('Gate code papaya');
+});
+
+test('a stored late return that an agent confirmed can be billed and denied', async () => {
+  const host = await signInRelease1User(api, 'host');
+  expect((await host.get(`/bookings/${trips.returned.id}`).expect(200)).body).toMatchObject({
+    lateDays: 2,
+    canBill: true,
+    actions: expect.arrayContaining(['denyReturn']),
+  });
 });

@@ -43,12 +43,47 @@ test('a host sees that the phone recorded the return earlier', async () => {
 
 test('a dispute that fails keeps its text', async () => {
   openBill('renter', SENT_BILL, {
-    [`POST ${BILL_PATH}/dispute`]: () =>
-      Promise.reject(refusal(503, { code: 'unavailable', message: 'Try again in a moment.' })),
+    [`POST ${BILL_PATH}/dispute`]: () => {
+      throw refusal(503, { code: 'unavailable', message: 'Try again in a moment.' });
+    },
   });
   await press('Dispute');
   await typeInto('What’s wrong with it?', 'I was on time.');
   await press('Send to support');
   await expectText(/Try again/);
   expect(screen.getByLabelText('What’s wrong with it?')).toHaveDisplayValue('I was on time.');
+});
+
+test('a declined payment says why, and leaves the bill payable', async () => {
+  const decline = refusal(402, { code: 'card_declined', message: 'Your card was declined.' });
+  openBill('renter', SENT_BILL, {
+    'GET /payment-methods': {
+      items: [{ id: 'card-1', brand: 'Visa', last4: '4242', expMonth: 12, expYear: 2030 }],
+    },
+    [`POST ${BILL_PATH}/pay`]: () => {
+      throw decline;
+    },
+  });
+  await press('Pay the bill');
+  await press('Pay $138.00');
+  await expectText('Your card was declined.');
+  expect(screen.getByRole('button', { name: 'Pay $138.00' })).toBeEnabled();
+});
+
+test('the access code isn’t opened until the renter accepts that it ends cancelling', async () => {
+  const access = { state: 'available', opensAt: '2027-01-05T14:00:00Z', code: null };
+  const booking = bookingAs('renter', {
+    status: 'accepted',
+    actions: ['cancel', 'pickup'],
+    access,
+  });
+  const calls = renderApp({
+    path: 'trips/trip-1',
+    user: VERIFIED_USER,
+    replies: { 'GET /bookings/trip-1': booking, 'GET /inspections': { items: [] } },
+  });
+  await press('Open the access code');
+  await expectText(/you can no longer cancel/);
+  await press('Not yet');
+  expect(bodiesOf(calls, 'POST /bookings/trip-1/access-code')).toEqual([]);
 });

@@ -14,9 +14,11 @@ function createLateDayLines(priceTerms, lateDays) {
     selectedExtras: priceTerms.selectedExtras.filter(({ per }) => per === 'day'),
     days: lateDays,
   });
-  return lineItems.map((line) =>
-    line.code === 'rent' ? { ...line, label: `Late return, ${line.label}` } : line,
-  );
+  // A receipt lists these beside the trip's own lines of the same names.
+  return lineItems.map((line) => ({
+    ...line,
+    label: line.code === 'rent' ? `Late return, ${line.label}` : `${line.label}, late return`,
+  }));
 }
 
 /** Prices `lateDays` and `fees` (`[{ name, priceCents }]`) at a booking's frozen `priceTerms`. */

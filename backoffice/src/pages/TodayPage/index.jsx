@@ -14,7 +14,9 @@ import { QueueCard } from './QueueCard';
 import { UpNext } from './UpNext';
 
 const EachQueue = ({ children }) => (
-  <SimpleGrid cols={Object.keys(QUEUES).length}>{Object.keys(QUEUES).map(children)}</SimpleGrid>
+  <SimpleGrid cols={{ base: 3, xl: Object.keys(QUEUES).length }}>
+    {Object.keys(QUEUES).map(children)}
+  </SimpleGrid>
 );
 
 const SKELETON = <EachQueue>{(key) => <Skeleton key={key} height={164} radius="lg" />}</EachQueue>;

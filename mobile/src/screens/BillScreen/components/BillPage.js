@@ -59,7 +59,7 @@ export function BillPage({ booking, bill }) {
       <BillTotal price={bill} role={role} />
       <ReductionNotice booking={booking} />
       {bill.lateDays > 0 && (
-        <Section title={`${formatCount(bill.lateDays, 'late day')} billed`}>
+        <Section title="Late return" hint={`The host billed ${formatCount(bill.lateDays, 'day')}`}>
           <Card>
             <ReturnTimes bill={bill} timeZone={timeZone} />
           </Card>
