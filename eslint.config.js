@@ -13,7 +13,7 @@ const BACKEND_LAYERS = [
   ['availability', 'tax', 'listings', 'search', 'saved'],
   ['ledger', 'payments', 'payouts', 'chat'],
   ['bookings'],
-  ['inspections', 'selfService', 'balances', 'bills', 'claims', 'reviews', 'receipts'],
+  ['inspections', 'selfService', 'balances', 'bills', 'changes', 'claims', 'reviews', 'receipts'],
   ['calendars', 'maintenance'],
   ['support', 'hosting', 'staff', 'closing', 'timers', 'health', 'metrics'],
 ];

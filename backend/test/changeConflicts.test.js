@@ -88,6 +88,14 @@ describe('an open extension', () => {
     expect(body).toMatchObject({ status: 'active', days: 4 });
   });
 
+  test('shows the host the requests that it overlaps', async () => {
+    const trip = await createTripWithChange(api);
+    const rival = await requestNextTrip(trip);
+    expect((await readTrip(trip.owner, trip.booking)).rivals).toMatchObject([
+      { id: rival.booking.id },
+    ]);
+  });
+
   test('declines the requests that it overlaps when accepted', async () => {
     const trip = await createTripWithChange(api);
     const rival = await requestNextTrip(trip);

@@ -1,4 +1,6 @@
 import { addDays, addHours } from '@towfolk/domain/dates';
+import { eq } from 'drizzle-orm';
+import { tickets } from '../src/database/schema/support.js';
 import {
   answerChange,
   applyChange,
@@ -163,6 +165,35 @@ describe('an active trip', () => {
     api.setClock(addHours(trip.booking.dueAt, 3));
     const { booking } = await applyChange(trip, await buildExtension(trip));
     expect(booking.overdue).toBe(false);
+  });
+
+  describe('with a ticket for its unconfirmed return', () => {
+    async function extendStuckTrip() {
+      const trip = await activeTrip(api);
+      await api.advanceHours(4 * 24);
+      return applyChange(trip, await buildExtension(trip, 2));
+    }
+    const listTickets = ({ booking }) =>
+      api.db.select().from(tickets).where(eq(tickets.bookingId, booking.id));
+
+    test('tells that ticket of its extension', async () => {
+      const trip = await extendStuckTrip();
+      const [{ conversationId }] = await listTickets(trip);
+      const { body } = await trip.owner
+        .get(`/conversations/${conversationId}/messages`)
+        .expect(200);
+      expect(body.items.map(({ text }) => text)).toContainEqual(
+        expect.stringMatching(/^Trip changed · Return/),
+      );
+    });
+
+    test('gets another only 24 hours after its new return', async () => {
+      const trip = await extendStuckTrip();
+      await api.advanceHours(47);
+      expect(await listTickets(trip)).toHaveLength(1);
+      await api.advanceHours(1);
+      expect(await listTickets(trip)).toHaveLength(2);
+    });
   });
 
   test('is reminded only of its new return', async () => {

@@ -1,4 +1,5 @@
 import { priceTrip } from '@towfolk/domain/pricing';
+import { applyChange, buildExtension, sendChange } from './support/changes.js';
 import { expectConsistentLedger } from './support/ledgerInvariants.js';
 import { RELEASE_1, signInRelease1User, useRelease1Api } from './support/release1.js';
 import { LEAD, signInStaff } from './support/staff.js';
@@ -96,4 +97,16 @@ describe('after the first sweep', () => {
     const renter = await signInRelease1User(api, 'renter');
     await renter.post(`${getPath('captureFailed')}/card`, { card: TEST_CARDS.good }).expect(200);
   });
+});
+
+test('a stored trip’s change asks for a card', async () => {
+  const storedTrip = RELEASE_1.trips.overlappingLater;
+  const trip = {
+    renter: await signInRelease1User(api, storedTrip.renter),
+    owner: await signInRelease1User(api, storedTrip.owner),
+    booking: await readAsRenter('overlappingLater'),
+  };
+  const change = await buildExtension(trip);
+  expect((await sendChange(trip, change).expect(400)).body.code).toBe('card_required');
+  await applyChange(trip, { ...change, card: TEST_CARDS.good });
 });

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { applyChange, buildExtension } from './support/changes.js';
 import { publishListing } from './support/listings.js';
 import { useTestApi } from './support/testApi.js';
 import { acceptedTrip, readTrip, requestedTrip } from './support/trips.js';
@@ -44,6 +45,14 @@ test.each(['renter', 'owner'])('an acceptance invites the %s', async (role) => {
   ]);
   const times = [events[0].dtstart, events[0].dtend].map((time) => time.toJSDate().toISOString());
   expect(times).toEqual([trip.booking.startsAt, trip.booking.dueAt]);
+});
+
+test.each(['renter', 'owner'])('an accepted change updates the %s’s event', async (role) => {
+  const trip = await acceptedTrip(api);
+  const { booking } = await applyChange(trip, await buildExtension(trip));
+  const [invitation, update] = await listMailedEvents(trip[role]);
+  expect(update).toMatchObject({ uid: invitation.uid, sequence: invitation.sequence + 1 });
+  expect(update.dtend.toJSDate().toISOString()).toBe(booking.dueAt);
 });
 
 test.each(['renter', 'owner'])('a cancellation cancels the %s’s event', async (role) => {

@@ -1,5 +1,6 @@
 import { addDays } from '@towfolk/domain/dates';
 import { checkoutPath, fillCard, paymentSheet } from '../support/checkout.js';
+import { signInAsLead, watchLedger } from '../support/ledger.js';
 import { publishListing } from '../support/listings.js';
 import { checkScreen } from '../support/screenCheck.js';
 import { checkSheet } from '../support/sheetCheck.js';
@@ -12,11 +13,13 @@ const pickTime = (page, groupName, time) =>
     .getByRole('radio', { name: time, exact: true })
     .click();
 
-test('a host sets hours for every trailer, and a renter books one instantly at 1 PM', async ({
+test('a host sets hours for every trailer, and a renter books one instantly at 1 PM and extends it', async ({
   signUp,
   openApp,
   devConsole,
+  servers,
 }) => {
+  const readLedgerChanges = await watchLedger(await signInAsLead(servers));
   const [owner, renter] = [await signUp({ name: 'Olivia Hart' }), await signUp()];
   const [listing, otherListing] = [await publishListing(owner), await publishListing(owner)];
 
@@ -54,4 +57,24 @@ test('a host sets hours for every trailer, and a renter books one instantly at 1
   const [booking] = (await renter.get('/bookings')).items;
   expect(booking).toMatchObject({ status: 'accepted', pickupTime: '13:00', returnTime: '13:00' });
   expect(await movesOf(devConsole, booking)).toEqual(['authorize 13200', 'capture 13200']);
+
+  await press(page, 'Extend this trip');
+  await page.getByRole('radio', { name: /^\+1 day/ }).click();
+  await checkScreen(page, 'trip-extend');
+  await press(page, 'Extend for $44.00');
+  await expect(shown(page, 'It’s yours until')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  expect(await owner.get(`/bookings/${booking.id}`)).toMatchObject({
+    endDate: addDays(stay.endDate, 1),
+    returnTime: '13:00',
+    totalCents: 176_00,
+    payouts: [{ amountCents: 120_00 }, { amountCents: 40_00 }],
+  });
+  expect((await movesOf(devConsole, booking)).slice(2)).toEqual(['authorize 4400', 'capture 4400']);
+  expect(await readLedgerChanges()).toEqual({
+    gateway: 176_00,
+    owner_payable: -160_00,
+    service_fee_income: -16_00,
+  });
 });

@@ -1,24 +1,17 @@
 import { HOUR_MS } from '@towfolk/domain/dates';
-import { DEV_STAFF_EMAILS } from '../../dev/logins.js';
 import { inspectionPath, recordInspection, recordOnScreen } from '../support/inspections.js';
+import { signInAsLead, watchLedger } from '../support/ledger.js';
 import { publishListing } from '../support/listings.js';
 import { checkScreen, DESKTOP_VIEWPORTS } from '../support/screenCheck.js';
 import { checkSheet } from '../support/sheetCheck.js';
 import { createSignal, savedOn } from '../support/signal.js';
-import { goTo, signInAsAgent } from '../support/staff.js';
+import { goTo } from '../support/staff.js';
 import { expect, press, shown, supplyPhotos, test } from '../support/test.js';
 import { acceptedTrip, addPayoutAccount, movesOf } from '../support/trips.js';
 
-const [, LEAD_EMAIL] = DEV_STAFF_EMAILS;
 const ACCESS_CODE = '4821#';
 
 const openPath = (page, path) => page.goto(new URL(path, page.url()).href);
-
-/** The cents in each ledger account, credits negative. */
-async function readLedger(lead) {
-  const { items } = await lead.get('/staff/ledger/balances');
-  return Object.fromEntries(items.map(({ account, balanceCents }) => [account, balanceCents]));
-}
 
 test('a lockbox trip is returned late, billed and paid', async ({
   signUp,
@@ -111,8 +104,8 @@ test('a lockbox trip is returned late, billed and paid', async ({
     await expect(shown(ownerPage, 'I hosed it out.')).toBeVisible();
   });
 
-  const lead = await signInAsAgent(servers, LEAD_EMAIL);
-  const ledgerBefore = await readLedger(lead);
+  const lead = await signInAsLead(servers);
+  const readLedgerChanges = await watchLedger(lead);
 
   await test.step('an agent upholds one late day and the fee', async () => {
     const office = await openOffice({ as: lead });
@@ -133,10 +126,7 @@ test('a lockbox trip is returned late, billed and paid', async ({
   });
 
   await test.step('the ledger and the gateway agree to the cent', async () => {
-    const changes = Object.entries(await readLedger(lead))
-      .map(([account, cents]) => [account, cents - (ledgerBefore[account] ?? 0)])
-      .filter(([, cents]) => cents);
-    expect(Object.fromEntries(changes)).toEqual({
+    expect(await readLedgerChanges()).toEqual({
       gateway: 118_99,
       owner_payable: -89_99,
       coverage_income: -25_00,

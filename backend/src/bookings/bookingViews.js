@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { awaitsTrailer, roleIn } from '@towfolk/domain/trips';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { selectOverlappingTripId } from '../availability/reservedTime.js';
 import { followsOutTrip, followsUnreturnedTrip } from '../availability/trailerOut.js';
@@ -35,6 +35,17 @@ const TRAILER_SPECS = sql`(
     'lengthFt', length_ft, 'deckWidthIn', deck_width_in, 'gear', gear, 'specs', specs)
   from ${listings} where ${listings.id} = ${bookings.listingId})`;
 
+const openChangeStay = { ...getTableColumns(tripChanges), listingId: bookings.listingId };
+
+/** The other requests that accepting `stay` would decline. */
+const selectRivals = (stay) => sql`(
+  select coalesce(json_agg(json_build_object(
+    'id', rival.id, 'startDate', rival.start_date, 'endDate', rival.end_date,
+    'payoutCents', rival.payout_cents, 'renterName', ${users.name})
+    order by rival.start_date, rival.id), '[]')
+  from bookings rival join ${users} on ${users.id} = rival.renter_id
+  where rival.id <> ${bookings.id} and ${competesWith(stay, rival)})`;
+
 const RELATED_ROWS = {
   history: selectChildren(bookingHistory),
   lineItems: selectChildren(lineItems),
@@ -51,14 +62,11 @@ const RELATED_ROWS = {
     from ${listings} where ${listings.id} = ${bookings.listingId})`,
   trailer: TRAILER_SPECS,
   overlappingTripId: selectOverlappingTripId('bookings'),
-  rivals: sql`(
-    select coalesce(json_agg(json_build_object(
-      'id', rival.id, 'startDate', rival.start_date, 'endDate', rival.end_date,
-      'payoutCents', rival.payout_cents, 'renterName', ${users.name})
-      order by rival.start_date, rival.id), '[]')
-    from bookings rival join ${users} on ${users.id} = rival.renter_id
-    where ${bookings.status} = 'requested' and rival.id <> ${bookings.id}
-      and ${competesWith(bookings, rival)})`,
+  rivals: sql`case
+    when ${bookings.status} = 'requested' then ${selectRivals(bookings)}
+    when ${bookings.openChangeId} is not null then (select ${selectRivals(openChangeStay)}
+      from ${tripChanges} where ${tripChanges.id} = ${bookings.openChangeId})
+    else '[]' end`,
 };
 
 /** Loads bookings with all that their replies show, in one statement, and presents them. */

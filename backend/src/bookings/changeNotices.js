@@ -38,6 +38,7 @@ export const CHANGE_NOTICES = {
   }),
   accepted: (facts) => ({
     kind: 'answer',
+    updatesCalendar: true,
     renter: [
       'Your trip is changed',
       joinSentences(describeNewTimes(facts), describePayment(facts)),

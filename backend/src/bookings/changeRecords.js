@@ -19,6 +19,8 @@ import { TripNews } from './tripNews.js';
 @Injectable()
 @Dependencies(BookingTransitions, Reservations, Charges, TripThreads, TripNews, Deadlines, CLOCK)
 export class ChangeRecords {
+  #acceptanceListeners = [];
+
   constructor(transitions, reservations, charges, threads, news, deadlines, clock) {
     Object.assign(this, { transitions, reservations, charges, threads, news, clock });
     transitions.registerCatchUp((tx, booking) => this.#expireIfDue(tx, booking));
@@ -29,6 +31,11 @@ export class ChangeRecords {
       dueAt: tripChanges.respondBy,
       settle: (tx, { bookingId }) => transitions.lock(tx, bookingId),
     });
+  }
+
+  /** `listener(tx, booking, line)` runs in the transaction that moves a trip. `line` says how. */
+  onAccepted(listener) {
+    this.#acceptanceListeners.push(listener);
   }
 
   async findById(db, id) {
@@ -84,9 +91,10 @@ export class ChangeRecords {
     const { status, cause, isInstant } = change;
     // A cancellation or a return has its own news, and an instant change is news once it is settled.
     if (cause === 'trip_ended' || (isInstant && status === 'requested')) return;
-    if (!isInstant || status === 'accepted') {
-      const line = `${CHANGE_LABELS[status].label} · ${formatNewTimes(change, booking.timeZone)}`;
-      await this.threads.record(tx, booking, line);
+    const line = `${CHANGE_LABELS[status].label} · ${formatNewTimes(change, booking.timeZone)}`;
+    if (!isInstant || status === 'accepted') await this.threads.record(tx, booking, line);
+    if (status === 'accepted') {
+      for (const listener of this.#acceptanceListeners) await listener(tx, booking, line);
     }
     await this.news.tell(tx, booking, CHANGE_NOTICES[status], { change, ...facts });
   }

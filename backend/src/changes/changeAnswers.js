@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { findChangeClash } from '@towfolk/domain/changes';
+import { findChangeClash, freeHeldDays } from '@towfolk/domain/changes';
 import { isCaptureBlocking } from '@towfolk/domain/trips';
 import { Availability } from '../availability/availability.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
@@ -96,7 +96,7 @@ export class ChangeAnswers {
     const { startDate, endDate } = change;
     const range = { startDate, endDate, ignoredBookingId: booking.id };
     const calendar = await this.availability.loadCalendar(tx, listing, range);
-    const message = findChangeClash(change, booking, calendar);
+    const message = findChangeClash(change, booking, freeHeldDays(calendar, booking));
     if (message) throw conflict('dates_unavailable', message);
   }
 }

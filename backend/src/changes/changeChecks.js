@@ -2,6 +2,7 @@ import {
   CHANGE_ACTIONS,
   formatDifference,
   isChangeable,
+  isRetryable,
   MAX_UNACCEPTED_CHANGES,
 } from '@towfolk/domain/changes';
 import { getSlotTimes } from '@towfolk/domain/trips';
@@ -47,7 +48,7 @@ export function isRepeatOf(stored, booking, request) {
   if (stored.bookingId !== booking.id) {
     throw conflict('id_taken', 'This change’s id is already in use. Start the change again.');
   }
-  if (stored.isInstant && stored.status === 'unpaid') return false;
+  if (isRetryable(stored)) return false;
   const terms = { ...stored, ...getSlotTimes({ ...stored, timeZone: booking.timeZone }) };
   if (STAY_TERMS.some((term) => request[term] && request[term] !== terms[term])) {
     const message = 'Your earlier change went through, with other dates or times. Check your trip.';

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { completeStay, listExtensions, quoteChange } from '@towfolk/domain/changes';
+import { completeStay, freeHeldDays, listExtensions, quoteChange } from '@towfolk/domain/changes';
 import { findClosedDays, roleIn } from '@towfolk/domain/trips';
 import { eq } from 'drizzle-orm';
 import { Availability, createStayRefusal } from '../availability/availability.js';
@@ -61,7 +61,7 @@ export class ChangeQuotes {
       listing,
       isBlocked: standing.blockedByViewer || standing.blockedByOther,
       tripLines: await this.accounting.listTripLines(db, booking.id),
-      calendar: await this.availability.loadCalendar(db, listing, range),
+      calendar: freeHeldDays(await this.availability.loadCalendar(db, listing, range), booking),
     };
   }
 }

@@ -5,6 +5,7 @@ import { findCurrentInspection, inspectionDueIn } from '@towfolk/domain/inspecti
 import { STUCK_HOURS } from '@towfolk/domain/trips';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { markStuck } from '../bookings/bookingWrites.js';
+import { ChangeRecords } from '../bookings/changeRecords.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
 import { selectInspections } from '../inspections/handoverRecord.js';
@@ -14,10 +15,11 @@ const HANDOVER_DUE = { accepted: 'startsAt', active: 'dueAt' };
 
 /** Opens one ticket for each pickup or return that stays unconfirmed. */
 @Injectable()
-@Dependencies(Tickets, BookingTransitions, Deadlines)
+@Dependencies(Tickets, BookingTransitions, ChangeRecords, Deadlines)
 export class StuckTrips {
-  constructor(tickets, transitions, deadlines) {
+  constructor(tickets, transitions, changes, deadlines) {
     Object.assign(this, { tickets, transitions });
+    changes.onAccepted((tx, { id }, line) => tickets.postTripEvent(tx, id, line));
     for (const [status, due] of Object.entries(HANDOVER_DUE)) {
       deadlines.register(`stuck ${status} trips`, {
         table: bookings,

@@ -99,6 +99,14 @@ export class Tickets {
     return this.#update(tx, id, this.#entering('waiting'));
   }
 
+  /** Adds `text` as a line to each open ticket about the trip. */
+  async postTripEvent(tx, bookingId, text) {
+    const isOpenOnTrip = and(eq(tickets.bookingId, bookingId), ne(tickets.status, 'closed'));
+    for (const { conversationId } of await tx.select().from(tickets).where(isOpenOnTrip)) {
+      await this.threads.post(tx, conversationId, { kind: 'event', text });
+    }
+  }
+
   #entering(status) {
     return { status, since: this.clock.now() };
   }

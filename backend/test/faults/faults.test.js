@@ -1,5 +1,6 @@
 import { BOOKING_STATUSES } from '@towfolk/domain/trips';
 import fc from 'fast-check';
+import { answerChange, createTripWithChange } from '../support/changes.js';
 import { createClient } from '../support/client.js';
 import { signInStaff } from '../support/staff.js';
 import { acceptedTrip, requestedTrip } from '../support/trips.js';
@@ -85,6 +86,42 @@ describe.each(GATEWAY_CASES)('$faultName $name', (testCase) => {
 
   test('leaves the surviving sockets delivering', async () => {
     await expect(chat.waitForDelivery(await chat.sendMessages())).resolves.toBe(true);
+  });
+});
+
+describe('an extension racing an overlapping request’s acceptance', () => {
+  const runWhileCapturing = async (first, second) => {
+    const call = cluster.gateway.suspendNext('capture');
+    const firstReply = first.then((reply) => reply);
+    const { resume } = await call;
+    await second;
+    resume();
+    await firstReply;
+  };
+
+  beforeAll(() => cluster.startMissingServers());
+
+  test.each([
+    ['both start together', (extension, request) => Promise.all([extension, request])],
+    ['the extension is being captured', runWhileCapturing],
+    [
+      'the request is being captured',
+      (extension, request) => runWhileCapturing(request, extension),
+    ],
+  ])('captures one and voids the other when %s', async (_name, runRace) => {
+    const trip = await createTripWithChange(cluster);
+    const { owner, listing, booking } = trip;
+    const rival = await requestedTrip(cluster, { owner, listing, startDate: booking.endDate });
+    await runRace(answerChange(trip, 'accept'), owner.post(`/bookings/${rival.booking.id}/accept`));
+    expect(await findViolationsAfterRecovery()).toEqual({});
+    const lastMoves = [
+      (await readLedger(booking)).at(-1),
+      (await readLedger(rival.booking)).at(-1),
+    ];
+    expect([
+      ['capture 6900', 'void 20700'],
+      ['void 6900', 'capture 20700'],
+    ]).toContainEqual(lastMoves);
   });
 });
 

@@ -1,3 +1,4 @@
+import { expireChanges } from './actions/changes.js';
 import { confirmBySilence } from './actions/handovers.js';
 import { ACTIONS } from './actions/index.js';
 import { checkInvariants } from './invariants/index.js';
@@ -60,6 +61,9 @@ async function playMove(world, move) {
   // A withdrawn denial or dispute can make a confirmation by silence due at once.
   if (target.trip && confirmBySilence(target.trip, world.now, world.now))
     await world.api.advanceHours(0);
+  // A change for a pickup at this very instant has expired already.
+  if (target.trip?.change?.respondBy <= world.now) await world.api.advanceHours(0);
+  expireChanges(world);
   await world.api.waitForJobs();
   await readLedgers(world);
 

@@ -23,7 +23,9 @@ export const listTripsOf = (world, person) =>
 
 export const listRequests = (trips) => trips.filter(({ status }) => status === 'requested');
 
+/** Also declines the open changes of `trips`. */
 export function declineRequests(trips) {
+  for (const trip of trips) trip.change = null;
   for (const request of listRequests(trips)) request.status = 'declined';
 }
 
@@ -42,8 +44,8 @@ export const listOutTrips = (world, listing) =>
     (trip) => isOverdue(trip, world) || (trip.status === 'disputed' && trip.lossCause),
   );
 
-/** Maps each day from today on that can't be had to 'owner' or 'booking'. */
-export function mapUnavailableDays(world, listing) {
+/** Maps each day from `firstDay` on that can't be had to 'owner' or 'booking'. */
+export function mapUnavailableDays(world, listing, firstDay = world.today) {
   const outDays = listOutTrips(world, listing).length ? [world.today, addDays(world.today, 1)] : [];
   const bookedDays = listTripsOn(world, listing).filter(isBooked).flatMap(listOccupiedDays);
   const entries = [
@@ -51,7 +53,7 @@ export function mapUnavailableDays(world, listing) {
     ...[...listing.blockedDays, ...listing.importedDays].map((day) => [day, 'owner']),
     ...bookedDays.map((day) => [day, 'booking']),
   ];
-  return Object.fromEntries(entries.filter(([day]) => day >= world.today));
+  return Object.fromEntries(entries.filter(([day]) => day >= firstDay));
 }
 
 export function isStayFree(world, listing, stay) {
@@ -70,7 +72,8 @@ export function pickStay({ today, pick }) {
 /** What the renter gets back and the owner keeps if `party` cancels now. */
 export function priceCancellation(trip, party, { now }) {
   if (trip.status !== 'accepted') return { refundCents: 0, keptCents: 0 };
-  const isLate = party === 'renter' && !trip.isFeeWaived && now >= addHours(trip.startsAt, -48);
+  const isShortNotice = trip.isChangedLate || now >= addHours(trip.startsAt, -48);
+  const isLate = party === 'renter' && !trip.isFeeWaived && isShortNotice;
   const keptCents = isLate ? Math.floor(trip.subtotalCents / 2) : 0;
   const refundCents = Math.min(trip.totalCents - keptCents, trip.totalCents - trip.refundedCents);
   return { refundCents, keptCents };

@@ -1,6 +1,14 @@
 // Times and instant booking as the model states them, by brute force.
-import { addDays, addHours, instantAt, weekdayOf } from '@towfolk/domain/dates';
-import { isBooked, isStayFree, listOutTrips, listTripsOn } from './rules.js';
+import { addDays, addHours, instantAt, wallClock, weekdayOf } from '@towfolk/domain/dates';
+import {
+  declineRequests,
+  isBooked,
+  isStayFree,
+  listOccupiedDays,
+  listOutTrips,
+  listTripsOn,
+  mapUnavailableDays,
+} from './rules.js';
 
 const TIME_ZONE = 'America/Chicago';
 const DEFAULT_SCHEDULE = { handoverTime: '09:00', handoverHours: [], instantBook: false };
@@ -66,4 +74,50 @@ export function booksInstantly({ renter, listing, stay }, world) {
     listOutTrips(world, listing).length === 0 &&
     recentCancellations.length < 2
   );
+}
+
+/** Declines the requests and changes that ask for any day or minute of `trip`. */
+export function declineRivals(world, trip) {
+  const days = listOccupiedDays(trip);
+  const overlaps = (stay) =>
+    overlapsInTime(stay, trip) || listOccupiedDays(stay).some((day) => days.includes(day));
+  declineRequests(
+    listTripsOn(world, trip.listing).filter((other) => overlaps(other.change ?? other)),
+  );
+}
+
+export const getPickupTime = ({ startsAt }) => wallClock(startsAt, TIME_ZONE).time;
+
+/** Whether all that `change`, a stay with its times, adds to `trip` is free, past days included. */
+export function isChangeFree(world, trip, change) {
+  const otherTrips = listTripsOn(world, trip.listing).filter((other) => other !== trip);
+  const unavailable = mapUnavailableDays(
+    { ...world, trips: otherTrips },
+    trip.listing,
+    change.startDate,
+  );
+  for (const day of listOccupiedDays(trip)) delete unavailable[day];
+  return (
+    listOccupiedDays(change).every((day) => !unavailable[day]) &&
+    unavailable[change.endDate] !== 'owner' &&
+    !otherTrips.some((other) => isBooked(other) && overlapsInTime(other, change))
+  );
+}
+
+/** `trip`'s pickup time and the last free return on other dates, or undefined if there is none. */
+export function findChangeTimes(world, trip, stay) {
+  const schedule = getSchedule(trip.listing);
+  const pickupTime = getPickupTime(trip);
+  const startsAt = instantAt(stay.startDate, pickupTime, TIME_ZONE);
+  const isPickupOffered =
+    stay.startDate === trip.startDate ||
+    (startsAt >= world.now && listTimes(schedule, stay.startDate).includes(pickupTime));
+  if (stay.endDate < stay.startDate || !isPickupOffered) return undefined;
+  const dueAt = listDueInstants(schedule, stay, pickupTime).findLast(
+    (instant) =>
+      instant >= world.now && isChangeFree(world, trip, { ...stay, startsAt, dueAt: instant }),
+  );
+  if (!dueAt) return undefined;
+  const due = wallClock(dueAt, TIME_ZONE);
+  return { startsAt, dueAt, returnTime: due.day === stay.endDate ? due.time : null };
 }

@@ -118,6 +118,7 @@ const RECENT_TRIPS = [
     days: 4,
     extraIds: [STRAPS.id, DOLLY.id],
     deliveryAddress: '2204 Alta Vista Ave, 78704',
+    asksForExtension: true,
     chat: ['Hi Hank! Is there E-track inside, or should I bring my own anchors?'],
   },
   {

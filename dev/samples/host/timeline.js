@@ -39,5 +39,6 @@ export function storyOf(trip, now) {
     ? addHours(now, -trip.askedHoursAgo)
     : addHours(Math.min(trip.startsAt, now), -USUAL_NOTICE_HOURS);
   const chat = trip.chat ? [[addHours(now, -1), 'chat']] : [];
-  return [[askedAt, 'request'], ...afterRequest(trip, askedAt, now), ...chat];
+  const extension = trip.asksForExtension ? [[addHours(now, -3), 'proposeExtension']] : [];
+  return [[askedAt, 'request'], ...afterRequest(trip, askedAt, now), ...extension, ...chat];
 }

@@ -6,6 +6,8 @@ import { Acceptances } from '@towfolk/backend/bookings/acceptances.js';
 import { BookingRequests } from '@towfolk/backend/bookings/bookingRequests.js';
 import { BookingViews } from '@towfolk/backend/bookings/bookingViews.js';
 import { Cancellations } from '@towfolk/backend/bookings/cancellations.js';
+import { ChangeProposals } from '@towfolk/backend/changes/changeProposals.js';
+import { ChangeQuotes } from '@towfolk/backend/changes/changeQuotes.js';
 import { MessageSending } from '@towfolk/backend/chat/messageSending.js';
 import { ReadMarks } from '@towfolk/backend/chat/readMarks.js';
 import { ClaimDecisions } from '@towfolk/backend/claims/claimDecisions.js';
@@ -58,6 +60,14 @@ export class TripPlayer {
   cancel() {
     const reason = 'The seller backed out.';
     return this.app.get(Cancellations).cancel(this.id, this.trip.renter.id, { reason });
+  }
+
+  async proposeExtension() {
+    const renterId = this.trip.renter.id;
+    const { extensions } = await this.app.get(ChangeQuotes).readOptions(this.id, renterId);
+    const [{ endDate, differenceCents }] = extensions;
+    const change = { id: randomUUID(), endDate, differenceCents };
+    await this.app.get(ChangeProposals).proposeChange(this.id, renterId, change);
   }
 
   async chat() {

@@ -51,6 +51,9 @@ export function findExpiryCause(change, booking, now) {
   return booking.status === 'active' && !isExtension(change, booking) ? 'picked_up' : null;
 }
 
+/** An instant change that wasn't paid may be sent again under its id, with another card. */
+export const isRetryable = ({ isInstant, status }) => isInstant && status === 'unpaid';
+
 export const CHANGE_ACTIONS = { renter: ['withdraw'], owner: ['accept', 'decline'], staff: [] };
 
 export const listChangeActions = (change, role, now) =>

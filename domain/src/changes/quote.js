@@ -1,5 +1,5 @@
 // A `context` is `{ booking, tripLines, listing, isBlocked, calendar }`. Its `calendar` is what
-// `planStay` takes, without the trip's own days and time.
+// `planStay` takes, without the trip's own days and time (see `freeHeldDays`).
 import { addDays, daysBetween, listDays } from '../dates/index.js';
 import { formatDay } from '../format/index.js';
 import { countTripDays } from '../pricing/index.js';
@@ -29,6 +29,13 @@ const EARLY_RETURN = createProblem(
   'endDate',
   'A trip that has started can only end later. You can bring the trailer back early, without a refund.',
 );
+
+/** A trip keeps its own days, also while an overdue trip closes them to new requests. */
+export function freeHeldDays(calendar, booking) {
+  const heldDays = occupiedDays(booking);
+  const entries = Object.entries(calendar.blocked).filter(([day]) => !heldDays.includes(day));
+  return { ...calendar, blocked: Object.fromEntries(entries) };
+}
 
 /** Fills what `requested` leaves out from `booking`. A time on a new date is left to `planStay`. */
 export function completeStay(requested, booking) {
@@ -98,11 +105,7 @@ export function listExtensions(context) {
 /** The message that tells the owner what has taken an open change's time, or null. */
 export function findChangeClash(change, booking, calendar) {
   const keepsReturnDay = change.endDate === booking.endDate && change.startDate < change.endDate;
-  const keptDays = [...occupiedDays(booking), ...(keepsReturnDay ? [booking.endDate] : [])];
-  const blocked = {
-    ...calendar.blocked,
-    ...Object.fromEntries(keptDays.map((day) => [day, null])),
-  };
+  const blocked = { ...calendar.blocked, ...(keepsReturnDay && { [booking.endDate]: null }) };
   const takenDay = findTakenDay(change, blocked);
   if (takenDay) {
     return blocked[takenDay] === 'booking'

@@ -56,7 +56,9 @@ function describeMissedPickup({ booking, isRenter }) {
 }
 
 function describeOverdue({ booking, now, isRenter, other }) {
-  const advice = isRenter ? `Tell ${other} when to expect you` : `Ask ${other} where it is`;
+  const advice = isRenter
+    ? `Extend the trip or tell ${other} when to expect you`
+    : `Ask ${other} where it is`;
   return {
     icon: 'alarm',
     title: `Overdue by ${formatDuration(now - new Date(booking.dueAt))}`,

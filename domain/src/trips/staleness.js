@@ -16,7 +16,8 @@ const DEADLINES = {
   completed: ({ reviewBy }) => [reviewBy],
 };
 
-const listOptionDeadlines = ({ access, autoConfirmAt, canBill, claimBy, bill }) => [
+const listOptionDeadlines = ({ access, autoConfirmAt, canBill, claimBy, bill, openChange }) => [
+  openChange?.respondBy,
   access?.opensAt,
   autoConfirmAt,
   canBill && claimBy,

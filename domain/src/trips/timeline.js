@@ -1,4 +1,4 @@
-import { formatMoment } from '../format/index.js';
+import { formatDayRange, formatMoment } from '../format/index.js';
 import { CLAIM_HOURS, formatDue } from './deadlines.js';
 import { describeHistory } from './history.js';
 
@@ -11,6 +11,20 @@ const STEPS_AHEAD = {
   returned: ['completion'],
   disputed: ['decision'],
 };
+
+/** History and the accepted changes, in order. A reply cached by version 1 has no `changes`. */
+function listPastSteps(booking) {
+  const changeSteps = (booking.changes ?? [])
+    .filter(({ status }) => status === 'accepted')
+    .map(({ closedAt, startDate, endDate }) => ({
+      title: 'Trip changed',
+      causeLabel: formatDayRange(startDate, endDate),
+      at: closedAt,
+    }));
+  return [...describeHistory(booking), ...changeSteps].sort(
+    (first, second) => new Date(first.at) - new Date(second.at),
+  );
+}
 
 /** What has happened and what is still to come: `{ title, detail, state }` for each step. */
 export function listTimelineSteps(booking) {
@@ -31,7 +45,7 @@ export function listTimelineSteps(booking) {
     decision: { title: 'Support’s decision', detail: 'After both sides are heard' },
   };
   return [
-    ...describeHistory(booking).map(({ status, title, causeLabel, at, byStaff }) => ({
+    ...listPastSteps(booking).map(({ status, title, causeLabel, at, byStaff }) => ({
       title,
       detail: [formatInstant(at), causeLabel, byStaff && 'By support'].filter(Boolean).join(' · '),
       state: SETBACKS.includes(status) ? 'setback' : 'done',

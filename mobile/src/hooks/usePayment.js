@@ -32,9 +32,17 @@ function describeUnusedCard(booking, sentCard) {
  * The state of one payment, for a PaymentSheet. `pay(source)` gets `{ card, saveCard }` or
  * `{ paymentMethodId }` and returns the Booking; `success(booking)` words the toast, if any.
  * `tripPayment`, a Booking's `payment`, makes that
- * trip's card the default. `card` is the selected stored card, or null if one must be typed.
+ * trip's card the default. `opensSheetOn(error)` is false for a refusal that no other card would fix.
+ * `card` is the selected stored card, or null if one must be typed.
  */
-export function usePayment({ pay, success, onPaid, refreshes, tripPayment }) {
+export function usePayment({
+  pay,
+  success,
+  onPaid,
+  refreshes,
+  tripPayment,
+  opensSheetOn = () => true,
+}) {
   const cards = listCards(useSavedCards().data ?? [], tripPayment);
   const [selectedId, setSelectedId] = useState(null);
   const [saveCard, setSaveCard] = useState(false);
@@ -48,7 +56,8 @@ export function usePayment({ pay, success, onPaid, refreshes, tripPayment }) {
       return { booking: await pay(source), sentCard };
     } catch (error) {
       // A one-tap payment that fails opens the sheet, which has the reason and the other cards.
-      if (!isSheetOpen) setIsSheetOpen(true);
+      if (!opensSheetOn(error)) setIsSheetOpen(false);
+      else if (!isSheetOpen) setIsSheetOpen(true);
       throw error;
     }
   }

@@ -6,6 +6,7 @@ import {
   fetchBooking,
   requestBooking,
 } from '../api/bookings';
+import { answerChange, proposeChange } from '../api/changes';
 import { payBalance, replaceTripCard } from '../api/payments';
 
 /** The one way in which screens move a trip's money. Each call gives the Booking as it then stands. */
@@ -29,6 +30,17 @@ export const payments = {
 
   /** Moves a request whose capture failed to the card in `source`. */
   replaceCard: (bookingId, source) => replaceTripCard(bookingId, source),
+
+  /** Asks for a quoted change, and holds what it adds on `source`. One id never makes a second hold. */
+  proposeChange(bookingId, id, quote, source) {
+    const { startDate, endDate, pickupTime, returnTime, differenceCents } = quote;
+    const stay = { startDate, endDate, pickupTime, returnTime };
+    return proposeChange(bookingId, { id, ...stay, differenceCents, ...source });
+  },
+
+  /** Settles the open change's difference ('accept'), or releases it ('decline', 'withdraw'). */
+  answerChange: ({ id, openChange }, action, answer) =>
+    answerChange(id, openChange.id, action, answer),
 
   /** Charges the host's bill for late days and fees. */
   payBill: (bookingId, source) => payBill(bookingId, source).then(() => fetchBooking(bookingId)),

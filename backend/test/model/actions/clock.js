@@ -5,7 +5,8 @@ import { confirmBySilence, listSilenceDeadlines } from './handovers.js';
 
 const NEAREST_DEADLINE_COUNT = 5;
 
-const listDeadlines = ({ respondBy, startsAt, dueAt, claimBy, claim, bill }) => [
+const listDeadlines = ({ respondBy, startsAt, dueAt, claimBy, claim, bill, change }) => [
+  change?.respondBy,
   respondBy,
   addHours(startsAt, -48),
   startsAt,

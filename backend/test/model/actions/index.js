@@ -3,6 +3,7 @@ import { BALANCE_ACTIONS } from './balances.js';
 import { BILL_ACTIONS } from './bills.js';
 import { CALENDAR_ACTIONS } from './calendars.js';
 import { CANCELLATION_ACTIONS } from './cancellations.js';
+import { CHANGE_ACTIONS } from './changes.js';
 import { CLAIM_ACTIONS } from './claims.js';
 import { CLOCK_ACTIONS } from './clock.js';
 import { HANDOVER_ACTIONS } from './handovers.js';
@@ -28,6 +29,7 @@ export const ACTIONS = [
   ...REQUEST_ACTIONS,
   ...SCHEDULE_ACTIONS,
   ...CANCELLATION_ACTIONS,
+  ...CHANGE_ACTIONS,
   ...HANDOVER_ACTIONS,
   ...SELF_SERVICE_ACTIONS,
   ...BILL_ACTIONS,

@@ -7,10 +7,9 @@ import {
   isStayFree,
   listOccupiedDays,
   listRequests,
-  listTripsOn,
   pickStay,
 } from '../rules.js';
-import { booksInstantly, findTripTimes, overlapsInTime } from '../slots.js';
+import { booksInstantly, declineRivals, findTripTimes } from '../slots.js';
 import { listParties, postAsParty } from './targets.js';
 
 export const PHONE_IN_NOTE = '817 555 4142';
@@ -52,6 +51,8 @@ function addTrip({ renter, listing, stay, coverageTier, card }, world, booking) 
     totalCents: booking.totalCents,
     subtotalCents: listing.dayPriceCents * listOccupiedDays(stay).length,
     ...{ chargedCents: 0, refundedCents: 0, earnedCents: 0, paidOutCents: 0, balanceCents: 0 },
+    change: null,
+    changeRefundedCents: 0,
     inspections: {},
     pickupWitnesses: new Set(),
     reviewers: new Set(),
@@ -64,10 +65,7 @@ function acceptTrip(trip, world) {
   trip.status = 'accepted';
   trip.chargedCents = trip.totalCents;
   trip.earnedCents = trip.subtotalCents;
-  const days = listOccupiedDays(trip);
-  const overlaps = (other) =>
-    overlapsInTime(other, trip) || listOccupiedDays(other).some((day) => days.includes(day));
-  declineRequests(listTripsOn(world, trip.listing).filter(overlaps));
+  declineRivals(world, trip);
 }
 
 function recordRequest(target, world, booking) {

@@ -38,6 +38,8 @@ export function checkLifecycle(world, trip, views, moves) {
     expect(view).toMatchObject({ status: trip.status, overdue: isOverdue(trip, world) });
     expect(view.history.at(-1)).toMatchObject({ status: trip.status });
     expect(view).toMatchObject({
+      dueAt: trip.dueAt.toISOString(),
+      openChange: trip.change && { id: trip.change.id },
       canBill: canBill({ trip, role }, world),
       bill: trip.bill ? { status: trip.bill.status } : null,
     });

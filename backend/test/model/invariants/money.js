@@ -33,9 +33,9 @@ export function checkMoney(world, trip, views) {
     chargedCents: sumKind('capture'),
     refundedCents: sumKind('refund'),
   }).toEqual({
-    heldCents: trip.status === 'requested' ? trip.totalCents : 0,
+    heldCents: trip.status === 'requested' ? trip.totalCents : (trip.change?.heldCents ?? 0),
     chargedCents: trip.chargedCents,
-    refundedCents: trip.refundedCents,
+    refundedCents: trip.refundedCents + trip.changeRefundedCents,
   });
 
   expect(trip.paidOutCents).toBeLessThanOrEqual(trip.earnedCents);

@@ -13,6 +13,7 @@ import { HandoverPanel } from '../../components/trips/HandoverPanel';
 import { formatTripDates, joinDetails } from '../../utils/format';
 import { BillPanel } from './BillPanel';
 import { CancelButton } from './CancelButton';
+import { ChangesPanel } from './ChangesPanel';
 import { ClaimPanel } from './ClaimPanel';
 import { DecideBillButton } from './DecideBillButton';
 import { DecideButton } from './DecideButton';
@@ -66,6 +67,7 @@ export function TripPage() {
             <Columns side={<Background trip={trip} />}>
               <TripAlerts trip={trip} />
               <HandoverPanel trip={trip} />
+              {trip.changes.length > 0 && <ChangesPanel trip={trip} />}
               {trip.bill && <BillPanel trip={trip} />}
               {trip.claim && <ClaimPanel trip={trip} claim={trip.claim} />}
               {trip.withdrawnClaims.map((claim) => (

@@ -8,7 +8,7 @@ export default {
     {
       id: 'change-dates',
       heading: 'Can I change the dates of a trip?',
-      text: `A booking’s dates and price are fixed once you send it. To move a trip, message the host, cancel it and request the new dates. That costs nothing while it’s still a request, or more than ${figures.freeCancelTime} before pickup.`,
+      text: `Yes, until the pickup. On your trip, tap More, then “Change dates or times”. You see the difference at the rates you booked, and pay it or get it back only if the host agrees, within ${figures.responseTime}. If you ask within ${figures.freeCancelTime} of pickup and cancel later, the host keeps half the rent. To change a request or switch trailers, cancel and book again.`,
       asks: [
         'reschedule my booking',
         'I picked the wrong dates',
@@ -62,7 +62,7 @@ export default {
     {
       id: 'extend',
       heading: 'Can I keep the trailer longer?',
-      text: 'Send a new request for the same trailer that starts on your return day, and tell the host in your thread. The extra days are yours only once they accept. Each booking has its own coverage and inspections.',
+      text: `Yes, if it’s free. Tap Extend on your trip and pick the extra days, at the rates you booked. Your coverage carries on. With instant book they’re yours at once, unless you’re already past due. Otherwise the host has ${figures.responseTime} to agree, and you’re charged only then. Until they do, your return time stands.`,
       asks: [
         'extend my rental',
         'add another day',
@@ -104,6 +104,25 @@ export default {
         'concrete guy rescheduled so i need the trailer 2 more days',
         'what if i need the trailer longer',
         'can i extend if the job runs over',
+      ],
+    },
+    {
+      id: 'answer-change',
+      heading: 'How do I answer a renter’s change?',
+      text: `Open it from “Needs you now”, the conversation or the notification. You see the new times and what you earn, then accept or decline within ${figures.responseTime}. Accepting moves your calendar and payout, and declines any request for the same days. Otherwise the trip stays as booked.`,
+      asks: [
+        'my renter wants to extend, how do I approve it',
+        'renter asked to move their dates',
+        'where do I accept a renter’s extension',
+        'do I have to agree to my renter’s change',
+        'can I decline a renter’s extension',
+        'what if I ignore a renter’s change request',
+        'do I earn more when my renter extends',
+        'my renter wants my trailer another day',
+        'how do I approve new dates as the host',
+        'a renter extended without asking me',
+        'does my payout move when a renter reschedules',
+        'how long do I have to answer a renter’s change',
       ],
     },
     {

@@ -11,7 +11,8 @@ import { IconLine, Notice } from '../ui';
 /** What a renter gets back by cancelling a paid trip. `price` is a quote or a Booking. */
 export function CancellationPolicy({ price, startsAt, timeZone }) {
   const now = useNow();
-  if (!isLateToCancel(startsAt, now) || price.lateFeeWaived) {
+  const isPickupNear = isLateToCancel(startsAt, now);
+  if ((!isPickupNear && !price.changedLateAt) || price.lateFeeWaived) {
     const deadline = price.lateFeeWaived
       ? 'the pickup'
       : preventLineBreaks(formatMoment(freeCancelUntil(startsAt), timeZone));
@@ -28,7 +29,11 @@ export function CancellationPolicy({ price, startsAt, timeZone }) {
     <Notice
       tone="brand"
       icon="time"
-      title={`Pickup is within ${FREE_CANCEL_HOURS} hours`}
+      title={
+        isPickupNear
+          ? `Pickup is within ${FREE_CANCEL_HOURS} hours`
+          : `Changed within ${FREE_CANCEL_HOURS} hours of pickup`
+      }
       message={`If you cancel ${when}, you get ${formatMoney(refundCents)} back and the host keeps ${formatMoney(keptCents)}.`}
     />
   );

@@ -1,7 +1,6 @@
 import { declineSchema, MAX_NOTE_LENGTH } from '@towfolk/domain/trips';
 import { TRIP_SUBJECTS } from '../../hooks/useBookings';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { payments } from '../../services/payments';
 import { ChipChoice, Field } from '../form';
 import { Sheet } from '../layout';
 import { Button, Text } from '../ui';
@@ -13,25 +12,24 @@ const COMMON_REASONS = [
   { label: 'Not a fit', value: 'Sorry, this trailer doesn’t suit your vehicle or load.' },
 ];
 
-export function DeclineSheet({ booking, open, onClose }) {
+/** Takes the host's reason for `decline(reason)`. `noun` is 'request' or 'change'. */
+export function DeclineSheet({ noun, lead, success, decline, open, onClose }) {
   const form = useSchemaForm(declineSchema, {
     defaultValues: { reason: '' },
-    save: ({ reason }) => payments.void(booking.id, { role: 'owner', reason }).then(onClose),
+    save: ({ reason }) => decline(reason).then(onClose),
     refreshes: TRIP_SUBJECTS,
-    success: 'Request declined',
+    success,
   });
   return (
     <Sheet
       open={open}
       onClose={onClose}
-      title="Decline this request?"
+      title={`Decline this ${noun}?`}
       footer={
-        <Button title="Decline request" kind="danger" busy={form.busy} onPress={form.submit} />
+        <Button title={`Decline ${noun}`} kind="danger" busy={form.busy} onPress={form.submit} />
       }
     >
-      <Text color="muted">
-        {`${booking.otherPerson.name} pays nothing and sees your reason. Pick one, or write your own.`}
-      </Text>
+      <Text color="muted">{`${lead} Pick one, or write your own.`}</Text>
       <Field form={form} name="reason" as={ChipChoice} options={COMMON_REASONS} />
       <Field form={form} name="reason" label="Reason" optional multiline limit={MAX_NOTE_LENGTH} />
     </Sheet>

@@ -1,3 +1,4 @@
+import { isChangeable } from '@towfolk/domain/changes';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { LimitedFontScale } from '../../components/ui';
 import { useConversation } from '../../hooks/useConversations';
@@ -6,16 +7,19 @@ import { ClosedNote } from './components/ClosedNote';
 import { Composer } from './components/Composer';
 import { ConversationBar } from './components/ConversationBar';
 import { MessageList } from './components/MessageList';
+import { PinnedChange } from './components/PinnedChange';
 import { PinnedTrailer } from './components/PinnedTrailer';
 import { suggestMessages } from './suggestMessages';
 
 function Conversation({ conversation }) {
   const thread = useThread(conversation);
+  const { role, trip } = conversation;
   return (
     <Screen scroll={false}>
       <LimitedFontScale>
         <ConversationBar conversation={conversation} />
         {conversation.trailer && <PinnedTrailer conversation={conversation} />}
+        {role === 'owner' && trip && isChangeable(trip) && <PinnedChange bookingId={trip.id} />}
       </LimitedFontScale>
       <MessageList conversation={conversation} thread={thread} />
       {conversation.closedReason ? (

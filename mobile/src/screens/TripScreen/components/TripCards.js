@@ -1,4 +1,5 @@
 import { findStandingReason } from '@towfolk/domain/trips';
+import { ChangeCard } from '../../../components/changes/ChangeCard';
 import { ClaimCard } from '../../../components/claims/ClaimCard';
 import { TripReviews } from '../../../components/reviews/TripReviews';
 import { AccessCodeCard } from '../../../components/selfService/AccessCodeCard';
@@ -14,6 +15,7 @@ export function UrgentCards({ booking }) {
   return (
     <>
       <TripAlert booking={booking} />
+      <ChangeCard booking={booking} />
       <AccessCodeCard booking={booking} />
       {reason ? <Quote label="Reason" text={reason} /> : null}
       {ticketId && <DenialTicketButton conversationId={ticketId} />}

@@ -2,6 +2,7 @@ import { formatPhone } from '@towfolk/domain/accounts';
 import { inspectionDueIn, isBeforePickupDay } from '@towfolk/domain/inspections';
 import { formatDestination, isPickupUnderWay } from '@towfolk/domain/trips';
 import { addTripToCalendar } from '../../../services/addTripToCalendar';
+import { ChangeDatesSheet, ExtendTripSheet } from '../../../components/changes/ChangeSheets';
 import { callPhone, openDirections } from '../../../services/outsideApps';
 import { showError } from '../../../services/toasts';
 
@@ -29,6 +30,17 @@ export function listTripActions({ booking, now, navigation }) {
       label: 'Message',
       tileTitle: 'Message',
       onPress: () => navigation.navigate('Conversation', { conversationId }),
+    },
+    booking.canChange && {
+      icon: 'time-outline',
+      label: 'Extend this trip',
+      tileTitle: 'Extend',
+      Sheet: ExtendTripSheet,
+    },
+    booking.canMovePickup && {
+      icon: 'swap-horizontal-outline',
+      label: 'Change dates or times',
+      Sheet: ChangeDatesSheet,
     },
     // A pickup that was recorded offline, or awaits the host, leaves the status at 'accepted'.
     isRenter &&
