@@ -47,13 +47,14 @@ async function findLedgerMismatches(cluster, ledger) {
   );
 }
 
-/** A hold is live exactly while it is the charge of an open request. */
+/** A hold is live exactly while it is the charge of an open request or change. */
 const findStrayHolds = (cluster) =>
   cluster.queryRows(`
     select charges.id, charges.status from charges
-    left join bookings on bookings.id = booking_id and bookings.charge_id = charges.id
-    where purpose in ('trip', 'balance')
-      and (charges.status = 'held') <> (bookings.status is not distinct from 'requested')`);
+    left join bookings on bookings.id = charges.booking_id and bookings.charge_id = charges.id
+    left join trip_changes on trip_changes.charge_id = charges.id
+    where purpose in ('trip', 'change', 'balance') and (charges.status = 'held')
+      <> coalesce(bookings.status = 'requested', trip_changes.status = 'requested', false)`);
 
 /** Every notification is mailed at least once, except those for chat messages. */
 async function findLostMail(cluster) {

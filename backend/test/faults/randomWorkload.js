@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addDays, dayIn } from '@towfolk/domain/dates';
 import { COVERAGE_TIER_IDS } from '@towfolk/domain/pricing';
 import fc from 'fast-check';
@@ -18,6 +19,19 @@ const BATCH_SIZE = 10;
 
 const getByIndex = (items, index) => items[index % items.length];
 
+async function proposeExtension({ renter, path }, { cardName }) {
+  const { extensions = [] } = (await renter.get(`${path}/change-options`)).body;
+  if (extensions.length === 0) return;
+  const [{ endDate, differenceCents }] = extensions;
+  const change = { id: randomUUID(), endDate, differenceCents, card: TEST_CARDS[cardName] };
+  await renter.post(`${path}/changes`, change);
+}
+
+async function acceptOpenChange({ owner, path }) {
+  const { openChange } = (await owner.get(path)).body;
+  if (openChange) await owner.post(`${path}/changes/${openChange.id}/accept`);
+}
+
 /** Each action applies to a booking that matches the SQL `condition`. */
 const TRIP_ACTIONS = {
   accept: {
@@ -32,6 +46,8 @@ const TRIP_ACTIONS = {
     condition: `status in ('requested', 'accepted')`,
     run: (trip, { party }) => trip[party].post(`${trip.path}/cancel`),
   },
+  extend: { condition: `status in ('accepted', 'active')`, run: proposeExtension },
+  acceptChange: { condition: 'open_change_id is not null', run: acceptOpenChange },
   inspect: {
     condition: `status in ('accepted', 'active')`,
     run: (trip) => handOver(trip, trip.booking.status === 'active' ? 'return' : 'pickup'),

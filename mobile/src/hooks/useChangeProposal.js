@@ -15,6 +15,8 @@ import { usePayment } from './usePayment';
 const QUOTES_SUBJECT = 'changeQuotes';
 const UNCACHED = { staleTime: 0, gcTime: 0 };
 
+const isConflict = (error) => error.status === 409;
+
 const describeOutcome = (booking) =>
   booking.openChange
     ? `Sent to ${booking.otherPerson.name}`
@@ -69,10 +71,7 @@ export function useChangeProposal(booking, { isOpen, initialStay, onSent }) {
       rememberBooking(changedBooking);
       return changedBooking;
     } catch (error) {
-      if (error.status === 409) {
-        setDraft((current) => ({ ...current, conflict: error }));
-        refresh(QUOTES_SUBJECT);
-      }
+      if (isConflict(error)) refresh(QUOTES_SUBJECT);
       throw error;
     }
   }
@@ -82,13 +81,14 @@ export function useChangeProposal(booking, { isOpen, initialStay, onSent }) {
     refreshes: TRIP_SUBJECTS,
     success: describeOutcome,
     tripPayment: booking.payment,
-    opensSheetOn: (error) => error.status !== 409,
+    opensSheetOn: (error) => !isConflict(error),
   });
   const unpaidProposal = useAction(sendProposal, {
     refreshes: TRIP_SUBJECTS,
     onSuccess: (changedBooking) => showSuccess(describeOutcome(changedBooking)),
   });
   const busy = payment.busy || unpaidProposal.busy;
+  const isSent = isStored && !busy;
 
   // After a lost reply too: the refetched trip then shows the change.
   const closeSheets = useEffectEvent(() => {
@@ -96,14 +96,13 @@ export function useChangeProposal(booking, { isOpen, initialStay, onSent }) {
     onSent();
   });
   useEffect(() => {
-    if (isStored && !busy) closeSheets();
-  }, [isStored, busy]);
+    if (isSent) closeSheets();
+  }, [isSent]);
 
   const changeDraft = (choice) => setDraft({ id: draft.id, isOpen, ...choice });
   const submitPayment = payment.card ? payment.submit : payment.openSheet;
   return {
-    ...{ ...quotes, payment, busy, stay: draft.stay },
-    problem: quotes.quoteError ?? draft.conflict,
+    ...{ ...quotes, payment, busy, isSent, stay: draft.stay },
     selectExtension: (extensionDate) => changeDraft({ extensionDate }),
     selectStay: (stay) => changeDraft({ stay }),
     submit: quotes.quote?.differenceCents > 0 ? submitPayment : unpaidProposal.run,

@@ -109,7 +109,7 @@ const defineAnswer = (action, allowedRole, weight) => ({
 export const CHANGE_ACTIONS = [
   {
     name: 'propose a change',
-    weight: 16,
+    weight: 30,
     listTargets: (world) =>
       listParties(world).map((target) => ({
         ...target,

@@ -62,7 +62,9 @@ function QuoteDetails({ booking, quote }) {
 
 function ChangeSheet({ booking, open, onClose, title, initialStay }) {
   const proposal = useChangeProposal(booking, { isOpen: open, initialStay, onSent: onClose });
-  const { quote, stay, problem, payment } = proposal;
+  const { quote, stay, quoteError, payment, isSent } = proposal;
+  // The payment sheet takes this one's place, and closing it comes back to the same draft.
+  const isVisible = open && !isSent && !payment.isSheetOpen;
   const footer = (
     <SubmitFooter
       title={formatProposalAction(booking, quote)}
@@ -74,7 +76,7 @@ function ChangeSheet({ booking, open, onClose, title, initialStay }) {
   );
   return (
     <>
-      <Sheet open={open} onClose={onClose} title={title} footer={footer}>
+      <Sheet open={isVisible} onClose={onClose} title={title} footer={footer}>
         <Loaded query={proposal.optionsQuery} skeleton={[24, 88, 120]}>
           {(options) =>
             stay ? (
@@ -90,7 +92,7 @@ function ChangeSheet({ booking, open, onClose, title, initialStay }) {
             )
           }
         </Loaded>
-        {problem && <Notice tone="bad" message={problem.message} />}
+        {quoteError && <Notice tone="bad" message={quoteError.message} />}
         {quote && <QuoteDetails booking={booking} quote={quote} />}
       </Sheet>
       {quote?.differenceCents > 0 && (

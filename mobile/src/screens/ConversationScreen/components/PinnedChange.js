@@ -1,4 +1,4 @@
-import { formatDifference, formatNewTimes } from '@towfolk/domain/changes';
+import { formatDifference, listMovedHandovers } from '@towfolk/domain/changes';
 import { ChangeAnswerButtons } from '../../../components/changes/ChangeAnswerButtons';
 import { Column, Text } from '../../../components/ui';
 import { useBooking } from '../../../hooks/useBookings';
@@ -13,9 +13,11 @@ export function PinnedChange({ bookingId }) {
   return (
     <Column gap="sm" style={styles.strip}>
       <Column>
-        <Text variant="label">{`${formatNewTimes(change, booking.timeZone)}?`}</Text>
+        {listMovedHandovers(change.previous, change, booking.timeZone).map(({ label, to }) => (
+          <Text key={label} variant="label">{`New ${label.toLowerCase()}: ${to}`}</Text>
+        ))}
         <Text variant="caption" color="muted">
-          {`With this change you earn ${formatDifference(change.payoutDifferenceCents)}.`}
+          {`If you accept, you earn ${formatDifference(change.payoutDifferenceCents)}.`}
         </Text>
       </Column>
       <ChangeAnswerButtons key={change.id} booking={booking} />
