@@ -17,7 +17,7 @@ import { ServerProcess } from './serverProcess.js';
 
 const SERVER_COUNT = 2;
 const START_TIME = new Date('2027-01-05T18:00:00Z');
-const CLIENT_METHODS = ['get', 'post', 'put', 'uploadPhotos'];
+const CLIENT_METHODS = ['get', 'post', 'put', 'patch', 'uploadPhotos'];
 
 // Retry delays and expiries follow real time, so the tests backdate rows instead of waiting.
 const SKIP_RETRY_DELAYS = `update pgboss.job set start_after = now() where state = 'retry'`;

@@ -1,7 +1,7 @@
 // A listing's `handoverHours` are weekly windows: `{ weekday, from, to }`, where 0 is Sunday.
 import { z } from 'zod';
 import { weekdayOf } from '../dates/index.js';
-import { formatTime, WEEKDAY_NAMES } from '../format/index.js';
+import { formatTime, preventLineBreaks, WEEKDAY_NAMES } from '../format/index.js';
 import { timeField } from '../input/index.js';
 
 export const SLOT_MINUTES = 30;
@@ -87,7 +87,8 @@ const formatWindow = ({ from, to }) =>
   from === to ? formatTime(from) : `${formatTime(from)} – ${formatTime(to)}`;
 
 /** "7 AM – 8 AM and 5 PM – 8 PM", or '' for no windows. */
-export const formatWindows = (windows) => windows.map(formatWindow).join(' and ');
+export const formatWindows = (windows) =>
+  windows.map(formatWindow).map(preventLineBreaks).join(' and ');
 
 function formatWeekdayRange(weekdays) {
   if (weekdays.length === WEEKDAYS.length) return 'Daily';
