@@ -100,7 +100,7 @@ async function countInputEvents(page) {
   return counts;
 }
 
-test('a repeat booking takes five taps and no typing, and keeps its coverage', async ({
+test('a repeat booking takes at most six taps and no typing, and keeps its coverage', async ({
   signUp,
   openApp,
   devConsole,
@@ -131,7 +131,7 @@ test('a repeat booking takes five taps and no typing, and keeps its coverage', a
   await press(page, 'Send request · $420.00');
   await expect(shown(page, 'Waiting for the host')).toBeVisible();
 
-  // Paging the calendar to the next month takes one more.
+  // Five, and one more if the calendar has to turn to the next month.
   expect(counts.pointerdown).toBeLessThanOrEqual(6);
   expect(counts.input).toBe(0);
   const { items } = await renter.get('/bookings?when=upcoming');

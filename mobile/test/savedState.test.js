@@ -5,6 +5,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { renderHook } from '@testing-library/react-native';
+import { reviveRelease1Reply } from '../src/api/cacheMigration';
 import { persistOptions } from '../src/api/offlineCache';
 import { createSavedStore, useStoresRestored } from '../src/stores/createSavedStore';
 import { useListingDrafts } from '../src/stores/listingDrafts';
@@ -90,6 +91,19 @@ describe('the offline cache', () => {
     expect(await restoreCache()).toMatchObject({
       lineItems,
       receipt: { paidCents: receipt.paidCents },
+    });
+  });
+
+  test('gives a host summary cached by version 1.0.0 its year’s total', () => {
+    const months = [
+      { month: '2026-12', paidCents: 90_00, unpaidCents: 0 },
+      { month: '2027-01', paidCents: 120_00, unpaidCents: 40_00 },
+    ];
+    const cachedText = JSON.stringify({ today: '2027-01-05', months });
+
+    expect(JSON.parse(cachedText, reviveRelease1Reply)).toMatchObject({
+      yearPaidCents: 120_00,
+      months: [{ onTheWayCents: 0 }, { onTheWayCents: 40_00 }],
     });
   });
 

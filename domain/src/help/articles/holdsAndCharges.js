@@ -142,7 +142,7 @@ export default {
     {
       id: 'receipt',
       heading: 'Where is my receipt?',
-      text: 'Open the trip from the Trips tab. Its numbered receipt is a PDF that lists each part of the price, every charge and refund, and the terms that you agreed to. We e-mail it too, and you can add a company name and a job reference.',
+      text: 'Open the trip and tap Receipt and agreement. Its numbered receipt is a PDF that lists each part of the price, every charge and refund, and the terms that you agreed to. We e-mail it too, and you can add a company name and a job reference.',
       asks: [
         'I need an invoice',
         'proof of payment for expenses',

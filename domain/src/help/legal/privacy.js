@@ -12,7 +12,8 @@ export default {
         'A photo of your ID and a selfie, the ID’s expiry date, and that you’re an adult',
         'Your tow vehicle, if you save one and sign in',
         'Your listings, trips, inspections, messages, reviews and reports',
-        'The brand and last four digits of a card, and the last four of a payout account',
+        'The brand, expiry and last four digits of a card, and the last four of a payout account',
+        'Any company name and job reference that you put on a receipt',
       ],
     },
     {

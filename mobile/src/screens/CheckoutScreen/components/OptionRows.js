@@ -27,6 +27,7 @@ export function OptionRows({ checkout }) {
         <ListRow
           icon="card-outline"
           title={formatCard(payment.card)}
+          detail="Also pays for any late days and listed fees"
           accessibilityHint="Changes the card"
           disabled={!checkout.quote}
           onPress={payment.openSheet}

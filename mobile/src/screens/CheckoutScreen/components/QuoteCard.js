@@ -1,7 +1,7 @@
 import { Pending } from '../../../components/layout';
 import { CancellationPolicy } from '../../../components/trips/CancellationPolicy';
 import { PriceLines, TotalLine } from '../../../components/trips/PriceLines';
-import { Card, Column, IconLine } from '../../../components/ui';
+import { Card, Column } from '../../../components/ui';
 
 /** The server's price, and the terms that come with paying it. */
 export function QuoteCard({ checkout: { listing, quoteQuery } }) {
@@ -15,12 +15,7 @@ export function QuoteCard({ checkout: { listing, quoteQuery } }) {
         <PriceLines price={quote} />
         <TotalLine cents={quote.totalCents} isUpdating={isPlaceholderData} />
       </Card>
-      <Column gap="sm">
-        <CancellationPolicy price={quote} startsAt={quote.startsAt} timeZone={listing.timeZone} />
-        <IconLine icon="card-outline">
-          This trip’s card also pays for any late days and listed fees.
-        </IconLine>
-      </Column>
+      <CancellationPolicy price={quote} startsAt={quote.startsAt} timeZone={listing.timeZone} />
     </Column>
   );
 }

@@ -35,7 +35,7 @@ export function RequestForm({ frame, listing, calendar, send }) {
           payment={checkout.payment}
           amountCents={quote.totalCents}
           actionTitle={words.action}
-          note={words.formatSheetNote(formatMoney(quote.totalCents))}
+          note={`${words.formatSheetNote(formatMoney(quote.totalCents))} This card also pays for any late days and listed fees.`}
           getRemedy={({ bookingId }) =>
             bookingId && { title: 'View that trip', onPress: () => checkout.showTrip(bookingId) }
           }
