@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { PALETTE } from '@towfolk/domain/palette';
+import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 const { light: colors } = PALETTE;
@@ -9,13 +9,13 @@ const MARGIN = 54;
 const COLUMN_GAP = 12;
 
 const readFont = (weight) =>
-  readFileSync(
+  openSync(
     createRequire(import.meta.url).resolve(
       `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
     ),
   );
 
-// PDF's built-in fonts have only Western European letters.
+// PDF's built-in fonts have only Western European letters. Parsing ours is slow, so it's done once.
 const FONTS = { regular: readFont('400Regular'), bold: readFont('700Bold') };
 
 const STYLES = {
@@ -45,7 +45,7 @@ export class PdfWriter {
       lang: 'en-US',
       info: { Title: title, Author: 'Towfolk' },
     });
-    for (const [name, bytes] of Object.entries(FONTS)) this.#document.registerFont(name, bytes);
+    for (const [name, font] of Object.entries(FONTS)) this.#document.registerFont(name, font);
   }
 
   get #contentWidth() {

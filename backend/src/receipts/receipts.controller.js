@@ -10,11 +10,15 @@ import {
   StreamableFile,
 } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
+import { Throttle } from '@nestjs/throttler';
 import { receiptDetailsSchema } from '@towfolk/domain/receipts';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
 import { ReceiptMailer } from './receiptMailer.js';
 import { Receipts } from './receipts.js';
+
+// Rendering a PDF occupies the event loop.
+const PDF_RATE = { default: { limit: 30 } };
 
 @Controller('bookings/:id/receipt')
 @Dependencies(Receipts, ReceiptMailer)
@@ -24,6 +28,7 @@ export class ReceiptsController {
   }
 
   @Get()
+  @Throttle(PDF_RATE)
   @ApiOperation({ summary: 'Download the renter’s receipt' })
   @ApiProduces('application/pdf')
   @ApiOkResponse({ description: 'The receipt.', schema: { type: 'string', format: 'binary' } })
