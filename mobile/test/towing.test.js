@@ -167,3 +167,26 @@ test('a result says why the load doesn’t fit', async () => {
   await expectText('Too narrow');
   await expectText('Its deck width is 48 in, and you need 54 in.');
 });
+
+describe('"I have no hitch"', () => {
+  test('in the guide leads to trailers that deliver', async () => {
+    choosePlace(AUSTIN);
+    const calls = renderApp({ path: 'guide/gravel', replies: SCREEN_REPLIES });
+    await press('I have no hitch');
+    await press('Show dump trailers');
+    const { params } = calls.findLast(({ route }) => route === 'GET /listings');
+    expect(params).toMatchObject({ type: 'dump', delivers: true });
+  });
+
+  test.each([
+    ['I have no hitch', TACOMA, true],
+    ['2″ ball', { hitches: [], hasNoHitch: true }, false],
+  ])('in the form: "%s" sets the delivery filter', async (option, savedVehicle, expected) => {
+    saveTowVehicle(savedVehicle);
+    changeFilters({ delivers: !expected });
+    renderApp({ path: 'tow-vehicle' });
+    await press(new RegExp(option), 'checkbox');
+    await press('Save vehicle');
+    expect(useSearchStore.getState().filters.delivers).toBe(expected);
+  });
+});

@@ -5,5 +5,8 @@ import { saveTowVehicle, useTowVehicleStore } from '../stores/towVehicle';
 export function changeTowVehicle(vehicle, { enablesFilter = false } = {}) {
   const previousVehicle = useTowVehicleStore.getState().vehicle;
   if (!previousVehicle) changeFilters({ fitsVehicle: enablesFilter });
+  const needsDelivery = Boolean(vehicle?.hasNoHitch);
+  if (needsDelivery !== Boolean(previousVehicle?.hasNoHitch))
+    changeFilters({ delivers: needsDelivery });
   saveTowVehicle(vehicle);
 }

@@ -41,6 +41,16 @@ export function TowCheckCard({ listing }) {
       />
     );
   }
+  if (vehicle.hasNoHitch) {
+    return (
+      <SummaryCard
+        icon="car-sport"
+        title="You have no hitch"
+        lines={['You’ll need the trailer delivered.']}
+        onPress={editVehicle}
+      />
+    );
+  }
   const result = checkTow(vehicle, listing);
   const { icon, tone, verdict } = TOW_STATUSES[result.verdict];
   const weight = result.checks.find(({ id }) => id === 'weight');

@@ -4,12 +4,13 @@ import { createLoad } from '@towfolk/domain/loads';
 import { useState } from 'react';
 import { useShowSearch } from '../../hooks/useShowSearch';
 import { confirmLoadChange } from '../../services/loadChanges';
-import { saveLoad, useLoad } from '../../stores/towVehicle';
+import { saveLoad, useLoad, useTowVehicle } from '../../stores/towVehicle';
 
 /** The choices on the guide's page for `category`. The load is saved on leaving by either action. */
 export function useLoadGuide(category) {
   const navigation = useNavigation();
   const showSearch = useShowSearch();
+  const deliveryFilter = useTowVehicle()?.hasNoHitch ? { delivers: true } : {};
   const savedLoad = useLoad();
   const savedPreset = LOAD_PRESETS[savedLoad?.preset];
   const [presetId, setPresetId] = useState(
@@ -36,7 +37,7 @@ export function useLoadGuide(category) {
       if (await saveChosenLoad()) navigation.navigate('Load', { keepsPreset: true });
     },
     async showTrailers() {
-      if (await saveChosenLoad()) showSearch({ type, fitsLoad: true });
+      if (await saveChosenLoad()) showSearch({ type, fitsLoad: true, ...deliveryFilter });
     },
   };
 }
