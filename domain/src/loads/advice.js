@@ -51,7 +51,6 @@ const ADVICE = {
     ],
   },
   deck: {
-    drawnType: 'flatbed',
     tips: [
       defineTip([18, 74], 'Hitch up before you load', 'Set the parking brake and chock the trailer’s wheels.'),
       defineTip([124, 48], 'Put 60% ahead of the axle', 'Keep heavy things low and in the middle. A tail-heavy trailer sways.'),
@@ -63,5 +62,7 @@ const ADVICE = {
 /** Pictured tips for where the balance formula gives no figures: `{ drawnType, tips, articleSlug? }`. */
 export function getLoadingAdvice({ type, hitch }, { isBulk }) {
   if (isBulk) return ADVICE.bulk;
-  return ADVICE[type] ?? (isBedHitch(hitch) ? ADVICE.bedHitch : ADVICE.deck);
+  return (
+    ADVICE[type] ?? (isBedHitch(hitch) ? ADVICE.bedHitch : { ...ADVICE.deck, drawnType: type })
+  );
 }

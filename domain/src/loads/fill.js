@@ -93,11 +93,12 @@ export function describeFill({ material, yards, weightLb, limitedBy, boxShare, d
           boxShare ? describeShare(boxShare) : 'and never above the sides',
         ];
   const amount = [`up to ${formatPounds(weightLb)}`, ...level].filter(Boolean).join(', ');
+  const condition = limitedBy === 'vehicleClass' ? ' until you know your tow rating' : '';
   const caveat = trailer.emptyWeightLb
     ? ''
     : ' Your vehicle may allow less: ask the host what the trailer weighs empty.';
   return {
-    title: `Stop at ${formatYards(yards)} of ${material}`,
+    title: `Stop at ${formatYards(yards)} of ${material}${condition}`,
     text: `That’s ${amount}. ${LIMIT_REASONS[limitedBy]}${caveat} This is an estimate.`,
   };
 }

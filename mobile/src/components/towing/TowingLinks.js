@@ -26,9 +26,11 @@ export function LoadPlanCard({ listing }) {
   );
 }
 
-/** Whether the viewer is a renter who will tow, or is towing, this trip's trailer. */
-export const isTowingTrip = ({ role, status, returnRecordedAt }) =>
+/** Whether the viewer is a renter who has, or will have, this trip's trailer. */
+export const offersLoadPlan = ({ role, status, returnRecordedAt }) =>
   role === 'renter' && ['accepted', 'active'].includes(status) && !returnRecordedAt;
+
+export const offersDriveOffCheck = (booking) => offersLoadPlan(booking) && !booking.delivery;
 
 export function LoadPlanRow({ booking }) {
   const load = useLoad();

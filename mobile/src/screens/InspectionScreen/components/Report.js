@@ -5,7 +5,7 @@ import {
   joinNotes,
 } from '@towfolk/domain/inspections';
 import { Screen } from '../../../components/layout';
-import { DriveOffRow, isTowingTrip } from '../../../components/towing/TowingLinks';
+import { DriveOffRow, offersDriveOffCheck } from '../../../components/towing/TowingLinks';
 import { Button, Card, RowGroup, Section } from '../../../components/ui';
 import { useShownRevision } from '../../../hooks/useShownRevision';
 import { reviseDraft } from '../../../stores/inspectionDrafts';
@@ -61,7 +61,7 @@ export function Report({ booking, handover, onDone }) {
     <Screen key={stage} title={INSPECTION_NAMES[kind]} footer={footer}>
       <LeftoverDraft booking={booking} handover={handover} />
       <InspectionStatus booking={booking} handover={handover} />
-      {kind === 'pickup' && isTowingTrip(booking) && (
+      {kind === 'pickup' && offersDriveOffCheck(booking) && (
         <RowGroup>
           <DriveOffRow booking={booking} />
         </RowGroup>

@@ -4,7 +4,12 @@ import { sharesContacts } from '@towfolk/domain/trips';
 import { RouteRow } from '../../../components/account/RouteRow';
 import { BillRow } from '../../../components/bills/BillLinks';
 import { ReceiptRow } from '../../../components/payments/ReceiptRow';
-import { DriveOffRow, isTowingTrip, LoadPlanRow } from '../../../components/towing/TowingLinks';
+import {
+  DriveOffRow,
+  LoadPlanRow,
+  offersDriveOffCheck,
+  offersLoadPlan,
+} from '../../../components/towing/TowingLinks';
 import { RowGroup } from '../../../components/ui';
 import { InspectionRow } from './InspectionRow';
 
@@ -28,8 +33,8 @@ export function TripRows({ booking }) {
     <RowGroup>
       {hasInspections && <InspectionRow booking={booking} kind="pickup" />}
       {hasInspections && <InspectionRow booking={booking} kind="return" />}
-      {isTowingTrip(booking) && <DriveOffRow booking={booking} />}
-      {isTowingTrip(booking) && <LoadPlanRow booking={booking} />}
+      {offersDriveOffCheck(booking) && <DriveOffRow booking={booking} />}
+      {offersLoadPlan(booking) && <LoadPlanRow booking={booking} />}
       {(booking.bill || booking.canBill) && <BillRow booking={booking} />}
       {role === 'renter' && <ReceiptRow booking={booking} />}
       {hasEarnings && (
