@@ -50,7 +50,7 @@ test('a dispute that fails keeps its text', async () => {
   await press('Dispute');
   await typeInto('What’s wrong with it?', 'I was on time.');
   await press('Send to support');
-  await expectText(/Try again/);
+  await screen.findByRole('button', { name: 'Try again in a moment.' });
   expect(screen.getByLabelText('What’s wrong with it?')).toHaveDisplayValue('I was on time.');
 });
 
@@ -65,6 +65,7 @@ test('a declined payment says why, and leaves the bill payable', async () => {
     },
   });
   await press('Pay the bill');
+  await press(/4242/, 'radio');
   await press('Pay $138.00');
   await expectText('Your card was declined.');
   expect(screen.getByRole('button', { name: 'Pay $138.00' })).toBeEnabled();
