@@ -6,8 +6,8 @@ const ORIGIN = 'https://haulshare.test';
 const FIRST_DAY_KEY = 'sampleCalendarDay';
 // `[first day, day after the last]`, in days from the feed's first fetch.
 const STAYS = [
-  [5, 7],
-  [11, 14],
+  [8, 11],
+  [17, 19],
   [33, 38],
 ];
 

@@ -9,6 +9,7 @@ import { Columns, Heading, Loaded, Page } from '../components/layout';
 import { ActivityPanel } from '../components/records/ActivityPanel';
 import { ListingBadge } from '../components/records/badges';
 import { ReportsPanel, SHORT_PAGE } from '../components/records/CasePanels';
+import { ImportedCalendarsPanel } from '../components/records/ImportedCalendarsPanel';
 import { ListingContent } from '../components/records/ListingContent';
 import { MessageButton } from '../components/records/MessageButton';
 import { PersonPanel } from '../components/records/PersonPanel';
@@ -30,6 +31,10 @@ const factsOf = (listing) => ({
   Plug: PLUGS[listing.plug],
   ...(listing.type &&
     Object.fromEntries(describeSpecs(listing).map(({ label, text }) => [label, text]))),
+  Plate: listing.plate,
+  VIN: listing.vin,
+  Tires: listing.tireSize,
+  Spare: listing.spareLocation,
   Address: listing.address,
   Rating: formatRating(listing),
   Created: formatDate(listing.createdAt),
@@ -43,6 +48,7 @@ const About = ({ listing }) => (
     <Panel title="Details">
       <Facts facts={factsOf(listing)} />
     </Panel>
+    <ImportedCalendarsPanel imports={listing.calendarImports} />
     <ReportsPanel filter={{ listingId: listing.id }} />
     <ActivityPanel filter={{ listingId: listing.id }} />
   </>

@@ -14,6 +14,7 @@ import { inventPerson } from '../people.js';
 import { FLEET, OWN_USE, RENTER_COUNT, TRIPS } from './plan.js';
 import { storyOf } from './timeline.js';
 import { TripPlayer } from './tripPlayer.js';
+import { addUpkeep } from './upkeep.js';
 
 // Past those that the market uses.
 const FIRST_PERSON = 200;
@@ -105,6 +106,7 @@ export async function addHostHistory(dev) {
   await setEmails(({ email }) => email);
 
   await app.get(ListingEdits).change(scene.owner.id, scene.fleet[0].id, { instantBook: true });
+  await addUpkeep(dev, scene);
   await app
     .get(ListingStatus)
     .pause(scene.owner.id, scene.fleet.find(({ endsPaused }) => endsPaused).id);

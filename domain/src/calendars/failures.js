@@ -1,3 +1,4 @@
+import { formatCount } from '../format/index.js';
 import { CALENDAR_TIMEOUT_SECONDS, MAX_CALENDAR_MB } from './schemas.js';
 
 /** The host is notified once a calendar has been failing this long, so a brief outage is silent. */
@@ -18,3 +19,12 @@ export const CALENDAR_FAILURES = {
     'This calendar has too many events or repeats. Use one that holds only this trailer’s bookings.',
   unreadable: 'This link doesn’t hold a complete iCal (.ics) calendar.',
 };
+
+/** The state of a listing's imports in one line. */
+export function summarizeImports(imports = []) {
+  const failing = imports.find(({ failure }) => failure);
+  if (failing) return `${failing.name} isn’t syncing`;
+  return imports.length > 0
+    ? `${formatCount(imports.length, 'calendar')} imported`
+    : 'Share days with other sites';
+}

@@ -4,7 +4,7 @@ import { listOutDays, occupiedDays } from '../trips/index.js';
 export const FLEET_CALENDAR_DAYS = 7;
 
 /** What may fill a trailer's days, as `{ state, trip?, includes(day) }`, most binding first. */
-function listEntries({ today, trips, blockedDays }) {
+function listEntries({ today, trips, blockedDays, importedDays = [] }) {
   const describeStay = (state) => (trip) => ({
     state,
     trip,
@@ -20,7 +20,7 @@ function listEntries({ today, trips, blockedDays }) {
     ...trips.filter(({ isOut }) => isOut).map(describeOverrun),
     ...trips.filter((trip) => !isRequest(trip)).map(describeStay('booked')),
     ...blockedDays.map((blockedDay) => ({
-      state: 'blocked',
+      state: importedDays.includes(blockedDay) ? 'imported' : 'blocked',
       includes: (day) => day === blockedDay,
     })),
     ...trips.filter(isRequest).map(describeStay('requested')),

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { addDays, daysBetween, listDays, weekdayOf } from '../dates/index.js';
+import {
+  addDays,
+  daysBetween,
+  groupConsecutiveDays,
+  listDays,
+  monthOf,
+  weekdayOf,
+} from '../dates/index.js';
 import { dayField, textField } from '../input/index.js';
 import { lastStartDay, MAX_MONTHS_AHEAD, MAX_TRIP_DAYS, occupiedDays } from '../trips/index.js';
 
@@ -62,4 +69,29 @@ export function findTripsAgainstBlocks({ blocked, trips }) {
         trip.status === 'requested' && [...occupiedDays(trip), trip.endDate].some(isBlocked),
     ),
   };
+}
+
+export const getDaySource = (imports, day) =>
+  imports
+    .filter(({ days }) => days.includes(day))
+    .map(({ name }) => name)
+    .join(' and ');
+
+/**
+ * A schedule's blocked ranges that touch `month`, as `{ firstDay, lastDay, reason, note, source }`.
+ * `source` names the imported calendars that have those days.
+ */
+export function listBlockedRanges({ blocked, notes, imports }, month) {
+  const days = Object.keys(blocked)
+    .filter((day) => blocked[day] !== 'booking')
+    .sort()
+    .map((day) => ({
+      day,
+      reason: blocked[day],
+      note: notes[day] ?? '',
+      source: getDaySource(imports, day),
+    }));
+  return groupConsecutiveDays(days, ({ reason, note, source }) =>
+    [reason, note, source].join(),
+  ).filter(({ firstDay, lastDay }) => monthOf(firstDay) <= month && monthOf(lastDay) >= month);
 }

@@ -44,6 +44,9 @@ export const IDENTIFICATION_FIELDS = {
 
 export const BLANK_IDENTIFICATION = { plate: '', vin: '', tireSize: '', spareLocation: '' };
 
+export const summarizeIdentification = ({ plate, vin, tireSize, spareLocation }) =>
+  [plate, tireSize].filter(Boolean).join(' · ') || vin || spareLocation || 'Not set';
+
 /**
  * The part of `identification` that a trip shows: null outside acceptance to return, and the plate
  * and VIN (null until then) from the pickup day or an earlier pickup.

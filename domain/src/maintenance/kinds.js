@@ -1,5 +1,8 @@
-import { daysBetween } from '../dates/index.js';
+import { addMonths, daysBetween } from '../dates/index.js';
 import { formatCount, formatFullDay } from '../format/index.js';
+import { dayField } from '../input/index.js';
+
+const RENEWAL_WINDOW_DAYS = 180;
 
 /** A reminder starts `noticeDays` before its date. `intervalMonths` is the suggested next date. */
 export const REMINDER_KINDS = {
@@ -30,7 +33,15 @@ export function listFailedChecks({ checklist, addenda }, checks) {
 export const getServiceKindForCheck = (checkId) =>
   SERVICE_KIND_IDS.includes(checkId) ? checkId : 'repair';
 
-export const getServiceTitle = ({ kind, description }) => description || SERVICE_KIND_NAMES[kind];
+/** When a service done on `doneOn` is due again, or null for a kind without reminders. */
+export function suggestNextDueDay({ kind, doneOn, dueOn }) {
+  if (!REMINDER_KINDS[kind] || !dayField.safeParse(doneOn).success) return null;
+  const { intervalMonths } = REMINDER_KINDS[kind];
+  // A renewed registration runs from its old expiry, not from the day it was paid.
+  const isRenewal =
+    kind === 'registration' && dueOn && Math.abs(daysBetween(doneOn, dueOn)) <= RENEWAL_WINDOW_DAYS;
+  return addMonths(isRenewal ? dueOn : doneOn, intervalMonths);
+}
 
 /** `{ label, tone }` for a reminder's date. */
 export function describeDueDay({ kind, dueOn }, today) {

@@ -24,7 +24,16 @@ export const serviceItemSchema = z.object({
 
 export const serviceItemFormSchema = serviceItemSchema
   .omit({ nextDueOn: true })
-  .extend({ costCents: dollarsField(COST_LIMITS) });
+  .extend({
+    costCents: dollarsField(COST_LIMITS),
+    doneOn: z.string(),
+    isDone: z.boolean(),
+    remindsAgain: z.boolean(),
+  })
+  .refine(({ isDone, doneOn }) => !isDone || dayField.safeParse(doneOn).success, {
+    path: ['doneOn'],
+    error: 'Choose the day it was done.',
+  });
 
 export const returnProblemSchema = z.object({
   checkId: textField({ max: 100, required: 'Choose a problem from the return inspection.' }),

@@ -32,6 +32,8 @@ export function useLiveSchedule(id) {
     select: ({ state }) => state.variables,
   });
   const schedule = query.data && {
+    // A reply cached by version 1 has neither.
+    ...{ imports: [], notes: {} },
     ...query.data,
     blocked: unconfirmed.reduce(applyDayChanges, query.data.blocked),
   };

@@ -9,8 +9,8 @@ function yearsOf({ from, to }) {
   return Array.from({ length: last - first + 1 }, (_, index) => last - index);
 }
 
-/** Asks for one of the years that `payoutMonths` spans, then downloads or shares its statement. */
-export function useStatement(payoutMonths) {
+/** Asks for one of the years that `months` spans, then downloads or shares its statement. */
+export function useStatement(months) {
   const { run, busy } = useAction(async (year) =>
     exportFile({
       name: statementName(year),
@@ -22,8 +22,8 @@ export function useStatement(payoutMonths) {
   async function request() {
     const year = await choose({
       title: 'Yearly statement',
-      message: 'Every payout of the year, as a CSV file for your books.',
-      options: yearsOf(payoutMonths).map((value) => ({
+      message: 'Every payout and service cost of the year, as a CSV file for your books.',
+      options: yearsOf(months).map((value) => ({
         value,
         label: String(value),
         icon: 'document-text-outline',

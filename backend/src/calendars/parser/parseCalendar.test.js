@@ -82,6 +82,10 @@ describe('single events', () => {
     expect(parseDays('DTSTART;TZID=Custom:20270310T210000', [definition])).toEqual(['2027-03-11']);
   });
 
+  test('an event of a nested calendar', () => {
+    expect(parseDays([], [buildCalendar([MARCH_10])])).toEqual(['2027-03-10']);
+  });
+
   test('an event that spans centuries is cut to the window', () => {
     const days = parseDays('DTSTART:19000101T000000Z|DTEND:99991231T000000Z');
     expect([days[0], days.at(-1)]).toEqual([OPTIONS.firstDay, OPTIONS.lastDay]);

@@ -75,11 +75,16 @@ function readEvent(component, getZone) {
   };
 }
 
+// Tools that merge feeds put whole calendars side by side, or inside one another.
+const listCalendars = (components) =>
+  components
+    .filter(([name]) => name === 'vcalendar')
+    .flatMap((calendar) => [calendar, ...listCalendars(calendar[2])]);
+
 /** The VEVENTs of an iCalendar file, as plain objects. Throws if it is malformed or cut off. */
 export function readEvents(text, defaultZone) {
   const jCal = ICAL.parse(selectRelevantLines(text));
-  const calendars =
-    jCal[0] === 'vcalendar' ? [jCal] : jCal.filter(([name]) => name === 'vcalendar');
+  const calendars = listCalendars(jCal[0] === 'vcalendar' ? [jCal] : jCal);
   if (calendars.length === 0) throw new Error('The text has no VCALENDAR component');
   return calendars.flatMap((calendarData) => {
     const calendar = new ICAL.Component(calendarData);

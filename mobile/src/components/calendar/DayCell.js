@@ -4,7 +4,13 @@ import { makeStyles, radius, size, space } from '../../theme';
 import { Tappable, Text } from '../ui';
 
 const DISC = 38;
-const INKS = { blocked: 'muted', booked: 'good', requested: 'waiting', chosen: 'onBrand' };
+const INKS = {
+  blocked: 'muted',
+  imported: 'brandText',
+  booked: 'good',
+  requested: 'waiting',
+  chosen: 'onBrand',
+};
 
 /** A day's number. Each state has a shape of its own, so none is told by color alone. */
 export function DayNumber({ number, state, disabled, small }) {
@@ -17,7 +23,7 @@ export function DayNumber({ number, state, disabled, small }) {
         variant={small ? 'tag' : weight}
         color={disabled && faint ? 'outline' : INKS[state]}
         maxFontSizeMultiplier={1.3}
-        style={state === 'blocked' && styles.struck}
+        style={(state === 'blocked' || state === 'imported') && styles.struck}
       >
         {number}
       </Text>
@@ -65,6 +71,7 @@ const useStyles = makeStyles((colors) => ({
   booked: { borderRadius: radius.small, backgroundColor: colors.goodTint },
   requested: { borderWidth: size.line, borderStyle: 'dashed', borderColor: colors.waiting },
   blocked: { backgroundColor: colors.raised },
+  imported: { borderRadius: radius.small, backgroundColor: colors.brandTint },
   struck: { textDecorationLine: 'line-through' },
   band: { position: 'absolute', width: '51%', height: DISC, backgroundColor: colors.brandTint },
   before: { left: 0 },

@@ -26,8 +26,8 @@ function placeInRange(day, range) {
 
 /**
  * One month at a time, between `firstDay` and `lastDay`. `describeDay(day)` may give
- * `{ state, disabled, note }`: the state is 'blocked', 'booked' or 'requested', and the note is what
- * a screen reader says in its place. `range` is drawn as chosen.
+ * `{ state, disabled, note }`: the state is 'blocked', 'imported', 'booked' or 'requested', and the
+ * note is what a screen reader says in its place. `range` is drawn as chosen.
  */
 export function MonthCalendar({
   today,

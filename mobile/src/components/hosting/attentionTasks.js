@@ -135,6 +135,8 @@ const DESCRIBERS = {
   }),
 };
 
+export const getTaskKey = ({ kind, id }) => `${kind}/${id}`;
+
 /** Maps an item of GET /host/attention to `{ category, title, detail, link, formatTiming? }`. */
 export function describeTask(task) {
   const {

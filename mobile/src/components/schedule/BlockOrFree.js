@@ -5,14 +5,19 @@ import { Button, Row, Text } from '../ui';
 export function BlockOrFree({ days, blocked, prompt, onChange }) {
   const open = days.filter((day) => !blocked[day]);
   const mine = days.filter((day) => blocked[day] === 'owner');
-  const bookedCount = days.length - open.length - mine.length;
+  const describeUnchanged = (reason, state) => {
+    const dayCount = days.filter((day) => blocked[day] === reason).length;
+    return dayCount > 0 ? [`Leaves ${formatCount(dayCount, `${state} day`)} as ${state}.`] : [];
+  };
   const note = days.length
-    ? bookedCount > 0 && `Leaves ${formatCount(bookedCount, 'booked day')} as booked.`
+    ? [...describeUnchanged('booking', 'booked'), ...describeUnchanged('import', 'imported')].join(
+        ' ',
+      )
     : prompt;
   const titleOf = (verb, { length }) => (length ? `${verb} ${formatCount(length, 'day')}` : verb);
   return (
     <>
-      {note && (
+      {note !== '' && (
         <Text variant="caption" color="muted" center>
           {note}
         </Text>

@@ -1,7 +1,9 @@
+import { monthOf } from '@towfolk/domain/dates';
 import { formatCount } from '@towfolk/domain/format';
-import { findTripsAgainstBlocks } from '@towfolk/domain/listings';
+import { findTripsAgainstBlocks, getDaySource } from '@towfolk/domain/listings';
 import { occupiedDays } from '@towfolk/domain/trips';
 import { useState } from 'react';
+import { showToast } from '../../services/toasts';
 import { confirm } from '../../stores/question';
 import { CalendarLegend } from '../calendar';
 import { Button, Card, Column, Row, Text } from '../ui';
@@ -13,16 +15,28 @@ import { WeekdaySheet } from './WeekdaySheet';
 
 const TRIP_STATES = { booked: 'Booked', requested: 'Requested' };
 
-/** An owner's calendar. `onChange` gets `{ block }` or `{ free }`, never with a booked day in it. */
-export function DayBlocker({ schedule, onChange }) {
+/**
+ * An owner's calendar. `onChange` gets `{ block }` or `{ free }`, never with a booked or imported
+ * day in it. `renderMonthDetails(month)` adds content under the month that is shown.
+ */
+export function DayBlocker({ schedule, onChange, renderMonthDetails }) {
   const { blocked, trips } = schedule;
   const openTrip = useOpenTrip();
   const [sheet, setSheet] = useState(null);
-  const [month, setMonth] = useState(null);
+  const [month, setMonth] = useState(monthOf(schedule.today));
   const myDays = Object.keys(blocked).filter((day) => blocked[day] === 'owner');
   const { returns, requests } = findTripsAgainstBlocks(schedule);
 
   function pressDay(day) {
+    if (blocked[day] === 'import') {
+      const title = `Taken on ${getDaySource(schedule.imports, day)}`;
+      return showToast({
+        tone: 'brand',
+        icon: 'sync',
+        title,
+        detail: 'Free it there, and it comes free here.',
+      });
+    }
     if (blocked[day] !== 'booking') return onChange({ [blocked[day] ? 'free' : 'block']: [day] });
     const tripsThen = trips.filter((trip) => occupiedDays(trip).includes(day));
     // A request holds days too, for the moment that its payment takes.
@@ -71,7 +85,13 @@ export function DayBlocker({ schedule, onChange }) {
       </Row>
       <Card>
         <ScheduleMonth schedule={schedule} onDayPress={pressDay} onMonthChange={setMonth} />
-        <CalendarLegend states={{ blocked: 'Blocked', ...(trips.length > 0 && TRIP_STATES) }} />
+        <CalendarLegend
+          states={{
+            blocked: 'Blocked',
+            ...(Object.values(blocked).includes('import') && { imported: 'Imported' }),
+            ...(trips.length > 0 && TRIP_STATES),
+          }}
+        />
       </Card>
       <TripsNotice
         trips={returns}
@@ -83,13 +103,14 @@ export function DayBlocker({ schedule, onChange }) {
         title="A request needs a day that you blocked"
         message="Free its days, the return day too, if you want to accept it."
       />
+      {renderMonthDetails?.(month)}
       {myDays.length > 0 && (
         <Row spread>
           <Text color="muted">{`${formatCount(myDays.length, 'day')} blocked`}</Text>
           <Button kind="link" compact title="Free all" onPress={freeAll} />
         </Row>
       )}
-      <DayRunSheet {...sheetNamed('range')} initialDay={month && `${month}-01`} />
+      <DayRunSheet {...sheetNamed('range')} initialDay={`${month}-01`} />
       <WeekdaySheet {...sheetNamed('weekdays')} />
     </Column>
   );

@@ -2,7 +2,7 @@ import { lastBlockableDay } from '@towfolk/domain/listings';
 import { listOutDays, occupiedDays } from '@towfolk/domain/trips';
 import { MonthCalendar } from '../calendar';
 
-const DAY_STATES = { owner: 'blocked', booking: 'booked' };
+const DAY_STATES = { owner: 'blocked', import: 'imported', booking: 'booked' };
 
 export function ScheduleMonth({ schedule: { today, blocked, trips, isOut }, ...calendar }) {
   const requests = trips.filter(({ status }) => status === 'requested');

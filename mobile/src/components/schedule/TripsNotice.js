@@ -2,11 +2,11 @@ import { Column, Notice } from '../ui';
 import { TripRows } from './TripRows';
 
 /** A note about some of a trailer's trips, with those trips. Nothing if there are none. */
-export function TripsNotice({ trips, title, message }) {
+export function TripsNotice({ trips, tone = 'brand', title, message }) {
   if (!trips.length) return null;
   return (
     <Column gap="sm" aria-live="polite">
-      <Notice tone="brand" title={title} message={message} />
+      <Notice tone={tone} title={title} message={message} />
       <TripRows trips={trips} />
     </Column>
   );

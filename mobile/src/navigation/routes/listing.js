@@ -1,5 +1,9 @@
+import { CalendarSyncScreen } from '../../screens/CalendarSyncScreen';
+import { ImportCalendarScreen } from '../../screens/ImportCalendarScreen';
 import { ListingCalendarScreen } from '../../screens/ListingCalendarScreen';
 import { ListingEditorScreen } from '../../screens/ListingEditorScreen';
+import { ServiceItemScreen } from '../../screens/ServiceItemScreen';
+import { UpkeepScreen } from '../../screens/UpkeepScreen';
 
 export const listingRoutes = {
   ListingEditor: {
@@ -12,5 +16,23 @@ export const listingRoutes = {
     screen: ListingCalendarScreen,
     path: 'host/listings/:listingId/calendar',
     needs: 'account',
+  },
+  CalendarSync: {
+    screen: CalendarSyncScreen,
+    path: 'host/listings/:listingId/calendar-sync',
+    needs: 'account',
+  },
+  ImportCalendar: {
+    screen: ImportCalendarScreen,
+    path: 'host/listings/:listingId/calendar-sync/import',
+    needs: 'account',
+    slidesUp: true,
+  },
+  Upkeep: { screen: UpkeepScreen, path: 'host/listings/:listingId/upkeep', needs: 'account' },
+  ServiceItem: {
+    screen: ServiceItemScreen,
+    path: 'host/listings/:listingId/upkeep/:itemId',
+    needs: 'account',
+    slidesUp: true,
   },
 };

@@ -1,4 +1,5 @@
 import { AttentionRow } from '../../components/hosting/AttentionRow';
+import { getTaskKey } from '../../components/hosting/attentionTasks';
 import { PagedList, Screen } from '../../components/layout';
 import { EmptyState, RowGroup } from '../../components/ui';
 import { useAttention } from '../../hooks/useHosting';
@@ -8,6 +9,7 @@ export function AttentionScreen() {
     <Screen title="Needs you now" scroll={false}>
       <PagedList
         query={useAttention()}
+        keyExtractor={getTaskKey}
         renderRow={(task) => (
           <RowGroup>
             <AttentionRow task={task} detailLineCount={2} />

@@ -9,6 +9,29 @@ export const useStyles = makeStyles((colors) => ({
   bar: { borderRadius: space.xs + space.xxs, backgroundColor: colors.fieldLine },
   currentBar: { backgroundColor: colors.brand },
 
+  todayCard: { flexDirection: 'row', padding: space.md },
+  todayHandovers: {
+    flex: 1,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  todayEarnings: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderLeftWidth: size.line,
+    borderLeftColor: colors.line,
+  },
+  dateTile: {
+    width: size.target,
+    paddingVertical: space.xs,
+    alignItems: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.brand,
+  },
   overflowRow: {
     minHeight: size.target,
     flexDirection: 'row',
@@ -22,6 +45,7 @@ export const useStyles = makeStyles((colors) => ({
     left: 0,
     right: 0,
     zIndex: 1,
+    gap: space.md,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
     paddingBottom: space.sm,
@@ -31,6 +55,7 @@ export const useStyles = makeStyles((colors) => ({
 
   cardTop: { gap: space.md },
   figure: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+  fleetAction: { flexGrow: 1 },
   dayHeading: { paddingTop: space.sm },
 
   weekRow: { paddingHorizontal: space.sm, paddingTop: 0, paddingBottom: space.sm },
@@ -58,6 +83,7 @@ export const useStyles = makeStyles((colors) => ({
   legendFace: { minHeight: space.xl, width: space.xl, paddingHorizontal: 0 },
   free: { borderColor: colors.line },
   blocked: { borderColor: colors.raised, backgroundColor: colors.raised },
+  imported: { borderColor: colors.brandTint, backgroundColor: colors.brandTint },
   booked: { borderColor: colors.goodTint, backgroundColor: colors.goodTint },
   out: { borderColor: colors.badTint, backgroundColor: colors.badTint },
   requested: { borderColor: colors.waiting, borderStyle: 'dashed' },

@@ -9,7 +9,7 @@ export function HostScreen() {
   const query = useHostSummary();
   if (!viewer) return <Invitation />;
   return (
-    <LoadedScreen tabTitle="Hosting" query={query} skeleton={[190, 130, 50, 160]}>
+    <LoadedScreen tabTitle="Hosting" query={query} skeleton={[76, 200, 50, 160]}>
       {(summary) => (summary.isHost ? <Dashboard summary={summary} /> : <Invitation />)}
     </LoadedScreen>
   );

@@ -1,11 +1,14 @@
+import { summarizeImports } from '@towfolk/domain/calendars';
+import { OwnTrailerHeading } from '../../components/hosting/OwnTrailerHeading';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { OwnListingGone } from '../../components/listing/OwnListingGone';
-import { TrailerThumb } from '../../components/listing/TrailerThumb';
 import { DayBlocker } from '../../components/schedule/DayBlocker';
 import { TripRows } from '../../components/schedule/TripRows';
-import { Column, IconLine, Row, Section, Text } from '../../components/ui';
+import { IconLine, ListRow, RowGroup, Section } from '../../components/ui';
 import { useOnline } from '../../hooks/useOnline';
 import { useLiveSchedule, useOwnListing } from '../../hooks/useOwnListing';
+import { BlockedRanges } from './components/BlockedRanges';
+import { ClashNotices } from './components/ClashNotices';
 
 const TITLE = 'Calendar';
 
@@ -20,7 +23,7 @@ function SaveStatus({ isSaving }) {
   );
 }
 
-export function ListingCalendarScreen({ route }) {
+export function ListingCalendarScreen({ route, navigation }) {
   const { listingId } = route.params;
   const { data: listing, error } = useOwnListing(listingId);
   const { query, schedule, change, saving } = useLiveSchedule(listingId);
@@ -29,18 +32,23 @@ export function ListingCalendarScreen({ route }) {
     <LoadedScreen query={query} title={TITLE} skeleton={[48, 44, 360]}>
       {() => (
         <Screen title={TITLE}>
-          <Row gap="md">
-            <TrailerThumb
-              trailer={{ type: listing?.type, photoUrl: listing?.photos[0]?.thumbUrl }}
+          <OwnTrailerHeading listing={listing}>
+            <SaveStatus isSaving={saving} />
+          </OwnTrailerHeading>
+          <ClashNotices schedule={schedule} />
+          <DayBlocker
+            schedule={schedule}
+            onChange={change}
+            renderMonthDetails={(month) => <BlockedRanges {...{ listingId, schedule, month }} />}
+          />
+          <RowGroup>
+            <ListRow
+              icon="sync-outline"
+              title="Calendar sync"
+              detail={summarizeImports(schedule.imports)}
+              onPress={() => navigation.navigate('CalendarSync', { listingId })}
             />
-            <Column grow gap="xxs">
-              <Text variant="strong" numberOfLines={1}>
-                {listing?.title || 'Your trailer'}
-              </Text>
-              <SaveStatus isSaving={saving} />
-            </Column>
-          </Row>
-          <DayBlocker schedule={schedule} onChange={change} />
+          </RowGroup>
           {schedule.trips.length > 0 && (
             <Section
               title="Trips and requests"

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { formatMonth } from '@towfolk/domain/format';
 import { shiftMonth } from '@towfolk/domain/hosting';
 import { fetchPayoutTotal, fetchTrailerTotals } from '../../../api/payouts';
-import { EarningsFigures } from '../../../components/hosting/EarningsFigures';
+import { EarningsFigures, ServiceCosts } from '../../../components/hosting/EarningsFigures';
 import { PeriodStepper } from '../../../components/hosting/PeriodStepper';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { Card, Row, Text } from '../../../components/ui';
@@ -42,6 +42,7 @@ export function PeriodCard({ filter, month, onMonthChange }) {
       {total && (
         <Card>
           <EarningsFigures label={label} {...total} />
+          <ServiceCosts {...total} />
         </Card>
       )}
     </>

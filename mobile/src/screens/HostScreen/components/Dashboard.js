@@ -8,8 +8,8 @@ import { useHostList } from '../../../hooks/useHosting';
 import { useStyles } from '../HostScreen.styles';
 import { useStickyTabs } from '../useStickyTabs';
 import { DashboardTabs, ViewChips } from './DashboardTabs';
-import { EarningsCard } from './EarningsCard';
 import { NeedsYou } from './NeedsYou';
+import { TodayCard } from './TodayCard';
 import { VIEWS } from './views';
 
 const resolveViewName = (name) => (Object.keys(VIEWS).includes(name) ? name : 'fleet');
@@ -21,9 +21,9 @@ export function Dashboard({ summary }) {
   const viewName = resolveViewName(useRoute().params?.view);
   const [weeksAhead, setWeeksAhead] = useState(0);
   const context = { summary, weeksAhead, setWeeksAhead };
-  const sticky = useStickyTabs();
 
-  const { fetchList, filterOf, toRows, renderRow, Header, empty } = VIEWS[viewName];
+  const { fetchList, filterOf, toRows, renderRow, Header, StickyHeader, empty } = VIEWS[viewName];
+  const sticky = useStickyTabs({ hasStickyHeader: Boolean(StickyHeader) });
   const query = useHostList(viewName, fetchList, filterOf?.(context));
 
   function selectView(view) {
@@ -37,15 +37,36 @@ export function Dashboard({ summary }) {
       <DashboardTabs viewName={viewName} onSelectView={selectView} />
     </View>
   );
+  const controls = (
+    <>
+      <ViewChips viewName={viewName} onSelectView={selectView} />
+      {Header && <Header {...context} />}
+    </>
+  );
+  const stickyHeader = StickyHeader && (
+    <View onLayout={sticky.measureHeader}>
+      <StickyHeader {...context} />
+    </View>
+  );
   const header = (
     <>
       <Column gap="md" onLayout={sticky.measureOverview}>
-        <EarningsCard summary={summary} />
+        <TodayCard summary={summary} onSelectView={selectView} />
         <NeedsYou />
       </Column>
       <View style={sticky.isStuck && { height: sticky.tabsHeight }}>{!sticky.isStuck && tabs}</View>
-      <ViewChips viewName={viewName} onSelectView={selectView} />
-      {Header && <Header {...context} />}
+      {StickyHeader ? (
+        <>
+          <Column gap="md" onLayout={sticky.measureControls}>
+            {controls}
+          </Column>
+          <View style={sticky.isHeaderStuck && { height: sticky.headerHeight }}>
+            {!sticky.isHeaderStuck && stickyHeader}
+          </View>
+        </>
+      ) : (
+        controls
+      )}
     </>
   );
 
@@ -56,7 +77,12 @@ export function Dashboard({ summary }) {
       action={<IconButton kind="primary" icon="add" label="List a trailer" onPress={listTrailer} />}
     >
       <Column grow onLayout={sticky.measureViewport}>
-        {sticky.isStuck && <View style={styles.stuckTabs}>{tabs}</View>}
+        {sticky.isStuck && (
+          <View style={styles.stuckTabs}>
+            {tabs}
+            {sticky.isHeaderStuck && stickyHeader}
+          </View>
+        )}
         <PagedList
           {...sticky.listProps}
           query={query}

@@ -3,8 +3,10 @@ import { isListingActionAllowed } from '@towfolk/domain/listings';
 import { getListingTitle } from '../../../components/listing/getListingTitle';
 import { Button, IconButton, Row } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useListingActions } from '../../../hooks/useListingActions';
 import { choose } from '../../../stores/question';
+import { useStyles } from '../HostScreen.styles';
 
 const STATUS_OPTIONS = [
   { value: 'share', label: 'Share', icon: 'share-outline' },
@@ -23,6 +25,8 @@ const STATUS_OPTIONS = [
   { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' },
 ];
 
+const UPKEEP_OPTION = { value: 'upkeep', label: 'Upkeep', icon: 'build-outline' };
+
 const listMenuOptions = (trailer) => [
   ...STATUS_OPTIONS.filter(({ value }) => isListingActionAllowed(trailer, value)),
   { value: 'remove', label: 'Delete', icon: 'trash-outline', destructive: true },
@@ -30,6 +34,8 @@ const listMenuOptions = (trailer) => [
 
 export function FleetActions({ trailer }) {
   const navigation = useNavigation();
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const actions = useListingActions();
   const { run, busy } = useAction((name) => actions[name](trailer));
   const open = (route) => () => navigation.navigate(route, { listingId: trailer.id });
@@ -39,9 +45,10 @@ export function FleetActions({ trailer }) {
   async function showMenu() {
     const name = await choose({
       title,
-      options: listMenuOptions(trailer),
+      options: [...(isNarrow && !isDraft ? [UPKEEP_OPTION] : []), ...listMenuOptions(trailer)],
     });
-    if (name) await run(name);
+    if (name === UPKEEP_OPTION.value) open('Upkeep')();
+    else if (name) await run(name);
   }
 
   return (
@@ -50,11 +57,26 @@ export function FleetActions({ trailer }) {
         title={isDraft ? 'Finish listing' : 'Edit'}
         kind={isDraft ? 'primary' : 'secondary'}
         compact
-        grow
+        style={styles.fleetAction}
         onPress={open('ListingEditor')}
       />
       {!isDraft && (
-        <Button title="Calendar" kind="secondary" compact grow onPress={open('ListingCalendar')} />
+        <Button
+          title="Calendar"
+          kind="secondary"
+          compact
+          style={styles.fleetAction}
+          onPress={open('ListingCalendar')}
+        />
+      )}
+      {!isDraft && !isNarrow && (
+        <Button
+          title="Upkeep"
+          kind="secondary"
+          compact
+          style={styles.fleetAction}
+          onPress={open('Upkeep')}
+        />
       )}
       <IconButton
         kind="secondary"

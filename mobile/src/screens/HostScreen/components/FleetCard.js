@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatDayRange, formatPrice } from '@towfolk/domain/format';
 import { RECENT_DAYS } from '@towfolk/domain/hosting';
+import { ServiceCosts } from '../../../components/hosting/EarningsFigures';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { getListingTitle } from '../../../components/listing/getListingTitle';
 import { HiddenListingNotice } from '../../../components/listing/HiddenListingNotice';
@@ -96,6 +97,7 @@ export function FleetCard({ trailer: savedTrailer }) {
         </Text>
       )}
       {!isDraft && <Performance trailer={trailer} />}
+      <ServiceCosts paidCents={trailer.earnedCents} serviceCents={trailer.serviceCents} />
       <FleetActions trailer={trailer} />
     </Card>
   );

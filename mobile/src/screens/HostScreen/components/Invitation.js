@@ -14,6 +14,7 @@ import {
 } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
 import { LocalDraftRow } from './LocalDraftRow';
+import { NearbyPrices } from './NearbyPrices';
 
 const PROMISES = [
   {
@@ -48,11 +49,15 @@ export function Invitation() {
         <Text variant="title" center role="heading" aria-level={2} style={useStyles().headline}>
           Let your trailer earn its keep
         </Text>
+        <Text color="muted" center>
+          Free to list. You keep your whole price.
+        </Text>
       </Column>
       <Button
         title="List your trailer"
         onPress={() => navigation.navigate('ListingEditor', { listingId: 'new' })}
       />
+      <NearbyPrices />
       <RowGroup>
         {PROMISES.map(({ icon, ...promise }) => (
           <ListRow key={icon} leading={<IconDisc name={icon} />} {...promise} />

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { AttentionRow } from '../../../components/hosting/AttentionRow';
-import { summarizeTasks } from '../../../components/hosting/attentionTasks';
+import { getTaskKey, summarizeTasks } from '../../../components/hosting/attentionTasks';
 import { Badge, Button, Icon, Row, RowGroup, Section, Tappable } from '../../../components/ui';
 import { useAttention } from '../../../hooks/useHosting';
 import { useStyles } from '../HostScreen.styles';
 
-/** The number of task rows that keeps the dashboard's tabs above the tab bar. */
-function getRowLimit(windowHeight) {
-  if (windowHeight < 700) return 1;
-  return windowHeight < 800 ? 2 : 3;
-}
+/** The number of task rows that keeps the dashboard's tabs near the middle of the screen. */
+const getRowLimit = (windowHeight) => (windowHeight < 800 ? 1 : 2);
 
 /** Counts `tasks` by category, so that low-ranked ones such as unread threads stay visible. */
 function OverflowRow({ tasks, hasNextPage }) {
@@ -44,7 +41,7 @@ export function NeedsYou() {
     <Section title="Needs you now">
       <RowGroup>
         {tasks.slice(0, rowCount).map((task) => (
-          <AttentionRow key={task.id} task={task} />
+          <AttentionRow key={getTaskKey(task)} task={task} />
         ))}
         {tasks.length > rowCount && (
           <OverflowRow tasks={tasks.slice(rowCount)} hasNextPage={hasNextPage} />

@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { PayoutFailureNotice } from '../../../components/hosting/PayoutFailureNotice';
 import { Button, Row } from '../../../components/ui';
 import { useStatement } from '../../../hooks/useStatement';
+import { EarningsCard } from './EarningsCard';
 import { YearTotal } from './TotalCards';
 
-export function PayoutTools({ summary: { today, yearPaidCents, payoutMonths, payoutFailure } }) {
+export function PayoutTools({ summary, children }) {
+  const { today, yearPaidCents, payoutMonths, statementMonths, payoutFailure } = summary;
   const navigation = useNavigation();
-  const statement = useStatement(payoutMonths);
+  const statement = useStatement(statementMonths);
   return (
     <>
       <PayoutFailureNotice failure={payoutFailure} />
+      {children}
       {payoutMonths && <YearTotal today={today} paidCents={yearPaidCents} />}
       <Row spread wrap>
         <Button
@@ -19,7 +22,7 @@ export function PayoutTools({ summary: { today, yearPaidCents, payoutMonths, pay
           title="Payout account"
           onPress={() => navigation.navigate('PayoutAccount')}
         />
-        {payoutMonths && (
+        {statementMonths && (
           <Button
             kind="link"
             compact
@@ -33,3 +36,9 @@ export function PayoutTools({ summary: { today, yearPaidCents, payoutMonths, pay
     </>
   );
 }
+
+export const PayoutOverview = ({ summary }) => (
+  <PayoutTools summary={summary}>
+    <EarningsCard summary={summary} />
+  </PayoutTools>
+);

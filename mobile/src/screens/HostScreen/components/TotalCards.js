@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatMoney, formatMonth, formatPrice } from '@towfolk/domain/format';
-import { FailedAmount } from '../../../components/hosting/EarningsFigures';
+import { FailedAmount, ServiceCosts } from '../../../components/hosting/EarningsFigures';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { Card, Column, Icon, Row, Text } from '../../../components/ui';
 
@@ -74,6 +74,7 @@ export function TrailerTotal({ total, from }) {
         <Text variant="caption" color="muted">
           {`${formatCount(payoutCount, 'payout')}, past year`}
         </Text>
+        <ServiceCosts {...total} />
       </Column>
     </TotalCard>
   );

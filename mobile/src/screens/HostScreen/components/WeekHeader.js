@@ -4,7 +4,6 @@ import { FLEET_CALENDAR_DAYS } from '@towfolk/domain/hosting';
 import { PeriodStepper } from '../../../components/hosting/PeriodStepper';
 import { Button, Column, Row, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
-import { WeekLegend } from './WeekRow';
 
 export const firstDayShown = ({ summary, weeksAhead }) =>
   addDays(summary.today, weeksAhead * FLEET_CALENDAR_DAYS);
@@ -13,7 +12,7 @@ export function WeekHeader({ summary, weeksAhead, setWeeksAhead }) {
   const styles = useStyles();
   const days = listDays(firstDayShown({ summary, weeksAhead }), FLEET_CALENDAR_DAYS);
   return (
-    <Column gap="sm">
+    <Column>
       <PeriodStepper
         title={formatDayRange(days[0], days.at(-1))}
         unit="week"
@@ -23,7 +22,6 @@ export function WeekHeader({ summary, weeksAhead, setWeeksAhead }) {
           <Button kind="link" compact title="Today" onPress={() => setWeeksAhead(0)} />
         )}
       </PeriodStepper>
-      <WeekLegend />
       <Row gap={null} aria-hidden style={styles.weekDays}>
         {days.map((day) => (
           <Column key={day} grow style={[styles.weekDay, day === summary.today && styles.today]}>
@@ -34,6 +32,14 @@ export function WeekHeader({ summary, weeksAhead, setWeeksAhead }) {
               maxFontSizeMultiplier={1.2}
             >
               {formatDay(day).slice(0, 3)}
+            </Text>
+            <Text
+              variant="strong"
+              center
+              color={day === summary.today ? 'brandText' : 'text'}
+              maxFontSizeMultiplier={1.2}
+            >
+              {Number(day.slice(8))}
             </Text>
           </Column>
         ))}

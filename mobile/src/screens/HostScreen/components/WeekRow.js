@@ -11,6 +11,7 @@ const MARKS = {
   requested: { name: 'Requested', icon: 'hourglass-outline', color: 'waiting' },
   out: { name: 'Out', icon: 'alarm', color: 'bad' },
   blocked: { name: 'Blocked', icon: 'lock-closed', color: 'muted' },
+  imported: { name: 'Imported', icon: 'sync', color: 'brandText' },
 };
 
 function SpanFace({ state, text, style }) {
@@ -46,7 +47,7 @@ export function WeekLegend() {
 
 function spanText({ state, days, trip }) {
   if (state === 'free') return Number(days[0].slice(8));
-  return days.length > 1 && (trip?.renterName ?? MARKS.blocked.name);
+  return days.length > 1 && (trip?.renterName ?? MARKS[state].name);
 }
 
 function Span({ span, onPress }) {

@@ -6,11 +6,11 @@ import { PayoutCard } from '../../../components/hosting/PayoutCard';
 import { AgendaRow, withDayHeadings } from './AgendaRow';
 import { FleetCard } from './FleetCard';
 import { LocalDraftRow } from './LocalDraftRow';
-import { PayoutTools } from './PayoutTools';
+import { PayoutOverview, PayoutTools } from './PayoutTools';
 import { RequestCard } from './RequestCard';
 import { MonthTotal, TrailerTotal } from './TotalCards';
 import { firstDayShown, WeekHeader } from './WeekHeader';
-import { WeekRow } from './WeekRow';
+import { WeekLegend, WeekRow } from './WeekRow';
 
 export const TABS = {
   listings: { label: 'Listings', views: ['fleet'] },
@@ -70,12 +70,14 @@ export const VIEWS = {
     fetchList: fetchFleetWeek,
     filterOf: (context) => ({ firstDay: firstDayShown(context) }),
     renderRow: (row) => <WeekRow trailer={row} />,
-    Header: WeekHeader,
+    Header: WeekLegend,
+    StickyHeader: WeekHeader,
     empty: NO_TRAILERS,
   },
   months: {
     ...PAYOUT_VIEW,
     label: 'By month',
+    Header: PayoutOverview,
     fetchList: fetchMonthTotals,
     renderRow: (row) => <MonthTotal total={row} />,
   },

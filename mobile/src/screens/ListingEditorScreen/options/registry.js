@@ -4,3 +4,6 @@ export { hours } from './hours';
 export { instantBook } from './instantBook';
 export { longRates } from './longRates';
 export { selfService } from './selfService';
+export { calendarSync } from './calendarSync';
+export { identification } from './identification';
+export { upkeep } from './upkeep';

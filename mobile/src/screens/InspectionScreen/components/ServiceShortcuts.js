@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { checklistFor } from '@towfolk/domain/inspections';
+import { listFailedChecks } from '@towfolk/domain/maintenance';
+import { createTripServiceItem } from '../../../api/maintenance';
+import { Button, ListRow, RowGroup, Section } from '../../../components/ui';
+import { useAction } from '../../../hooks/useAction';
+import { useTripServiceItems } from '../../../hooks/useMaintenance';
+
+function ProblemRow({ booking: { id: bookingId, listingId }, check }) {
+  const navigation = useNavigation();
+  const isAdded = useTripServiceItems(bookingId).data?.items.some(
+    ({ checkId }) => checkId === check.id,
+  );
+  const addition = useAction(() => createTripServiceItem(bookingId, check.id), {
+    refreshes: ['hosting'],
+  });
+  if (isAdded) {
+    return (
+      <ListRow
+        title={check.label}
+        detail="In your service log"
+        onPress={() => navigation.navigate('Upkeep', { listingId })}
+      />
+    );
+  }
+  const button = (
+    <Button
+      compact
+      kind="secondary"
+      icon="add"
+      title="Add"
+      label={`Add to the service log: ${check.label}`}
+      busy={addition.busy}
+      onPress={addition.run}
+    />
+  );
+  return <ListRow title={check.label} detail="Marked as a problem" trailing={button} />;
+}
+
+/** Lets the host turn each problem of a stored return inspection into a service item. */
+export function ServiceShortcuts({ booking, inspection }) {
+  if (booking.role !== 'owner' || inspection?.kind !== 'return') return null;
+  const checks = listFailedChecks(inspection, checklistFor(booking.type));
+  if (checks.length === 0) return null;
+  return (
+    <Section title="Add to your service log" hint="Only you see it.">
+      <RowGroup>
+        {checks.map((check) => (
+          <ProblemRow key={check.id} booking={booking} check={check} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
