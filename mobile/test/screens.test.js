@@ -82,6 +82,13 @@ const ROUTE_CASES = {
   PayoutAccount: { path: 'payout-account', expectedText: /6789/ },
   ListingEditor: { path: 'host/listings/own-trailer', expectedText: TITLE },
   ListingCalendar: { path: 'host/listings/own-trailer/calendar', expectedText: 'January 2027' },
+  CalendarSync: { path: 'host/listings/own-trailer/calendar-sync', expectedText: 'Copy link' },
+  ImportCalendar: {
+    path: 'host/listings/own-trailer/calendar-sync/import',
+    expectedText: 'Calendar link',
+  },
+  Upkeep: { path: 'host/listings/own-trailer/upkeep', expectedText: 'Two new radials' },
+  ServiceItem: { path: 'host/listings/own-trailer/upkeep/item-1', expectedText: 'Delete entry' },
 
   Profile: { path: 'profile', expectedText: 'Sam Rivera' },
   SignIn: { path: 'sign-in', user: null, expectedText: 'Continue with Google' },

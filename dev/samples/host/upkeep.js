@@ -81,10 +81,8 @@ export async function addUpkeep({ app }, { owner, fleet, today }) {
     block: OWN_USE.days.slice(0, 2).map((day) => addDays(today, day)),
     note: 'Mulch for Mom’s yard',
   });
-  await app
-    .get(CalendarImports)
-    .addImport(owner, fleet[CAR_HAULER_INDEX].id, {
-      url: SAMPLE_CALENDAR_URLS.feed,
-      name: 'HaulShare',
-    });
+  await app.get(CalendarImports).addImport(owner, fleet[CAR_HAULER_INDEX].id, {
+    url: SAMPLE_CALENDAR_URLS.feed,
+    name: 'HaulShare',
+  });
 }

@@ -1,9 +1,11 @@
 import { BILL_RESPONSE_HOURS, MAX_UNREVIEWED_FEE_CENTS } from '../bills/index.js';
+import { CALENDAR_SYNC_MINUTES, MAX_CALENDAR_IMPORTS } from '../calendars/index.js';
 import { REPORT_RETENTION_DAYS } from '../chat/index.js';
 import { ANSWER_HOURS } from '../claims/index.js';
 import { formatCount, formatNumber, formatPrice } from '../format/index.js';
 import { MAX_INSPECTION_PHOTOS, SIDES } from '../inspections/index.js';
 import { DAY_PRICE_LIMITS, MAX_LISTING_PHOTOS } from '../listings/index.js';
+import { REMINDER_KINDS } from '../maintenance/index.js';
 import { ACCOUNT_CHANGE_HOLD_HOURS, PAYOUT_DELAY_HOURS } from '../payouts/index.js';
 import { COVERAGE_TIERS, priceTrip, SERVICE_FEE_PERCENT } from '../pricing/index.js';
 import { QUOTAS } from '../quotas/index.js';
@@ -39,6 +41,10 @@ const example = priceTrip(EXAMPLE_TRIP);
 /** Every figure of Towfolk's that Help prints, in words, from the constants that the rules use. */
 export const figures = {
   minimumAge: String(MIN_AGE_YEARS),
+  calendarSyncInterval: formatCount(CALENDAR_SYNC_MINUTES, 'minute'),
+  maxCalendarImports: formatCount(MAX_CALENDAR_IMPORTS, 'calendar'),
+  registrationNotice: formatCount(REMINDER_KINDS.registration.noticeDays, 'day'),
+  serviceNotice: formatCount(REMINDER_KINDS.tires.noticeDays, 'day'),
   reportRetention: formatCount(REPORT_RETENTION_DAYS, 'day'),
   conversationQuota: formatQuota(QUOTAS.conversations),
   reportQuota: formatQuota(QUOTAS.reports),

@@ -36,6 +36,8 @@ export const PartiesPanel = ({ trip }) => (
         Pickup: formatMoment(trip.startsAt, trip.timeZone),
         Return: formatDue(trip),
         Address: trip.pickup.address,
+        Plate: trip.identification.plate,
+        VIN: trip.identification.vin,
         'Tow vehicle': trip.towVehicle && describeVehicle(trip.towVehicle),
       }}
     />

@@ -2,6 +2,7 @@ import accidentsAndBreakdowns from './accidentsAndBreakdowns.js';
 import answeringRequests from './answeringRequests.js';
 import beforeYouBook from './beforeYouBook.js';
 import bills from './bills.js';
+import calendarSync from './calendarSync.js';
 import canITowIt from './canITowIt.js';
 import cancellationsAndRefunds from './cancellationsAndRefunds.js';
 import changingDates from './changingDates.js';
@@ -33,6 +34,7 @@ import requesting from './requesting.js';
 import reviews from './reviews.js';
 import selfService from './selfService.js';
 import sizeAndWeight from './sizeAndWeight.js';
+import upkeep from './upkeep.js';
 import whoCanRent from './whoCanRent.js';
 import yourAccount from './yourAccount.js';
 
@@ -75,7 +77,7 @@ export const HELP_TOPICS = [
   {
     id: 'hosting',
     name: 'Hosting',
-    articles: [listingATrailer, managingAListing, answeringRequests, payouts],
+    articles: [listingATrailer, managingAListing, calendarSync, upkeep, answeringRequests, payouts],
   },
   {
     id: 'account',

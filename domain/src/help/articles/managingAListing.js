@@ -6,7 +6,7 @@ export default {
     {
       id: 'block-dates',
       heading: 'How do I block dates?',
-      text: 'On the Host tab, open the trailer’s Calendar. Block or free single days, a range, or one weekday for months ahead. Booked days can’t be freed without cancelling their trip.',
+      text: 'On the Host tab, open the trailer’s Calendar. Block or free single days, a range, or one weekday for months ahead. Tap blocked days in the list under the month to add a private note. Booked days can’t be freed without cancelling their trip.',
       asks: [
         'set my availability',
         'mark days as unavailable',

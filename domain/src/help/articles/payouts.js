@@ -115,7 +115,7 @@ export default {
     {
       id: 'statement',
       heading: 'Where is my statement?',
-      text: 'Payouts, on the Host tab, has totals by month and by trailer, and a yearly statement for any spreadsheet. Towfolk doesn’t withhold tax from payouts.',
+      text: 'Payouts, on the Host tab, has totals by month and by trailer, and a yearly statement of payouts and service costs for any spreadsheet. Towfolk doesn’t withhold tax from payouts.',
       asks: [
         'tax forms or 1099',
         'download my earnings as CSV',

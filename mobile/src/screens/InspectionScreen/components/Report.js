@@ -18,6 +18,7 @@ import { LeftoverDraft } from './LeftoverDraft';
 import { NotReturnedButton, SetAsideNotice } from './NotReturned';
 import { PartyNotes } from './PartyNotes';
 import { ReportPhotos } from './ReportPhotos';
+import { ServiceShortcuts } from './ServiceShortcuts';
 
 /** The inspection with what this phone has yet to send. */
 function applyUnsent({ inspection = BLANK_INSPECTION, unsent, isFrozen }, role) {
@@ -75,6 +76,7 @@ export function Report({ booking, handover, onDone }) {
           </Card>
         </Section>
       )}
+      <ServiceShortcuts booking={booking} inspection={inspection} />
       <History booking={booking} inspection={record} />
       <Addenda booking={booking} kind={kind} addenda={record.addenda} />
       {record.photos.length > 0 && (

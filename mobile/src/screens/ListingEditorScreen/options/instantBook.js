@@ -18,6 +18,11 @@ const EXCEPTIONS = [
     detail: 'It isn’t back from its last trip.',
   },
   {
+    icon: 'sync-outline',
+    title: 'A calendar that isn’t syncing',
+    detail: 'Another site may have booked those days.',
+  },
+  {
     icon: 'person-outline',
     title: 'A renter who often cancels',
     detail: `They cancelled ${INSTANT_CANCELLATION_LIMIT} instant bookings in ${INSTANT_CANCELLATION_DAYS} days.`,
