@@ -135,6 +135,14 @@ test('the agenda, the calendar and the listing show the same trips', async () =>
   ]);
 });
 
+test('the summary counts today’s handovers and the trailers that are out', async () => {
+  const { booking, ...scene } = await activeTrip(api, stay('01-07', '01-09'));
+  await acceptedTrip(api, { ...scene, ...stay('01-09', '01-10') });
+  api.setClock(booking.dueAt);
+  const { todayCounts } = await read(scene.owner, '/host/summary');
+  expect(todayCounts).toEqual({ pickupCount: 1, returnCount: 1, outCount: 1 });
+});
+
 test('a payout at 11:30 PM on Jan 31 in the listing’s zone counts in January', async () => {
   const { owner } = await setScene(api);
   const listing = await publishListing(owner, { handoverTime: '23:30' });

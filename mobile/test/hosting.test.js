@@ -29,6 +29,8 @@ const DASHBOARD = {
     yearPaidCents: 120_00,
     months: chartMonths('2027-01-05').map((month) => ({ month, ...total })),
     payoutMonths: { from: '2026-02', to: '2027-01' },
+    statementMonths: { from: '2026-02', to: '2027-01' },
+    todayCounts: { pickupCount: 2, returnCount: 0, outCount: 1 },
   },
   'GET /host/attention': pageOf({
     id: 'trip-1',
@@ -52,6 +54,26 @@ test('a guest learns that listing is free, and is led to sign-in', async () => {
   expect(await screen.findByText('Listing is free')).toBeOnTheScreen();
   await press('List your trailer');
   expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
+});
+
+test('the invitation shows nearby prices only for types that have enough listings', async () => {
+  const replies = {
+    'GET /top-cities': pageOf({ label: 'Austin, TX', lat: 30.27, lng: -97.74 }),
+    'GET /price-help': ({ params }) => ({
+      count: 3,
+      radiusMi: 25,
+      prices: params.type === 'dump' ? { medianCents: 125_00 } : null,
+    }),
+  };
+  renderApp({ path: 'host', replies });
+  await expectText('$125/day');
+  expect(screen.queryByText('Utility')).toBeNull();
+});
+
+test('the dashboard leads with today’s handovers, not the chart', async () => {
+  openDashboard();
+  await expectText(/^2\spickups\s·\s1\sout$/);
+  expect(screen.queryByLabelText('January 2027, $120')).toBeNull();
 });
 
 test.each([

@@ -1,6 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { listChecklistItems } from '@towfolk/domain/inspections';
-import { getServiceKindForCheck, listFailedChecks } from '@towfolk/domain/maintenance';
+import {
+  describeFailedCheck,
+  getServiceKindForCheck,
+  listFailedChecks,
+} from '@towfolk/domain/maintenance';
 import { and, eq, isNull } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -48,7 +52,7 @@ export class ReturnProblems {
         .values({
           ...{ listingId, ownerId, bookingId, checkId },
           kind: getServiceKindForCheck(checkId),
-          description: `Failed check: ${check.label}`,
+          description: describeFailedCheck(check),
           createdAt: this.clock.now(),
         })
         .onConflictDoUpdate({

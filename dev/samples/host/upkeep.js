@@ -79,6 +79,7 @@ export async function addUpkeep({ app }, { owner, fleet, today }) {
   }
   await app.get(ListingSchedule).changeDays(owner.id, fleet[OWN_USE.trailer].id, {
     block: OWN_USE.days.slice(0, 2).map((day) => addDays(today, day)),
+    free: [],
     note: 'Mulch for Mom’s yard',
   });
   await app.get(CalendarImports).addImport(owner, fleet[CAR_HAULER_INDEX].id, {

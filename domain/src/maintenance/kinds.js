@@ -29,6 +29,8 @@ export function listFailedChecks({ checklist, addenda }, checks) {
   return checks.filter(({ id }) => checklists.some((results) => results[id] === false));
 }
 
+export const describeFailedCheck = ({ label }) => `Failed check: “${label}”`;
+
 /** The kind of service that an inspection's failed checklist item calls for. */
 export const getServiceKindForCheck = (checkId) =>
   SERVICE_KIND_IDS.includes(checkId) ? checkId : 'repair';

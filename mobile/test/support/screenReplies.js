@@ -93,7 +93,12 @@ export const SCREEN_REPLIES = {
   'GET /listings/trailer-1': LISTING,
   'GET /listings/trailer-1/quote': createQuoteReply(LISTING),
   'GET /listings/trailer-1/calendar': CALENDAR,
-  'GET /listings/own-trailer': { ...LISTING, id: 'own-trailer', ownerId: VERIFIED_USER.id },
+  'GET /listings/own-trailer': {
+    ...LISTING,
+    id: 'own-trailer',
+    ownerId: VERIFIED_USER.id,
+    today: CALENDAR.today,
+  },
   'GET /listings/own-trailer/schedule': { ...CALENDAR, trips: [] },
   'GET /listings/own-trailer/calendar-feed': {
     url: 'https://api.towfolk.test/calendar.ics?key=1',

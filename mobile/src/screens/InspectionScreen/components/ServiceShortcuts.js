@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { checklistFor } from '@towfolk/domain/inspections';
-import { listFailedChecks } from '@towfolk/domain/maintenance';
+import { listChecklistItems } from '@towfolk/domain/inspections';
+import { describeFailedCheck, listFailedChecks } from '@towfolk/domain/maintenance';
 import { createTripServiceItem } from '../../../api/maintenance';
 import { Button, ListRow, RowGroup, Section } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
@@ -17,7 +17,7 @@ function ProblemRow({ booking: { id: bookingId, listingId }, check }) {
   if (isAdded) {
     return (
       <ListRow
-        title={check.label}
+        title={describeFailedCheck(check)}
         detail="In your service log"
         onPress={() => navigation.navigate('Upkeep', { listingId })}
       />
@@ -34,13 +34,13 @@ function ProblemRow({ booking: { id: bookingId, listingId }, check }) {
       onPress={addition.run}
     />
   );
-  return <ListRow title={check.label} detail="Marked as a problem" trailing={button} />;
+  return <ListRow title={describeFailedCheck(check)} trailing={button} />;
 }
 
 /** Lets the host turn each problem of a stored return inspection into a service item. */
 export function ServiceShortcuts({ booking, inspection }) {
   if (booking.role !== 'owner' || inspection?.kind !== 'return') return null;
-  const checks = listFailedChecks(inspection, checklistFor(booking.type));
+  const checks = listFailedChecks(inspection, listChecklistItems(booking));
   if (checks.length === 0) return null;
   return (
     <Section title="Add to your service log" hint="Only you see it.">
