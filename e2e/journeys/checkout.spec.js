@@ -37,8 +37,9 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Guam']) {
     await expect(shown(page, formatDay(day))).toBeVisible();
 
     await payForRequest(page);
-    await expect(shown(page, `${formatDay(day)}, 9 AM`)).toBeVisible();
-    await expect(shown(page, `${formatDay(day)}, by midnight`)).toBeVisible();
+    for (const time of [/^By midnight$/, /^9\sAM$/]) {
+      await expect(shown(page, time).locator('..')).toContainText(formatDay(day));
+    }
     await press(page, 'Back');
     await expect(shown(page, `${formatShortDay(day)} · 1 day`)).toBeVisible();
     expect((await renter.get('/bookings')).items).toMatchObject([{ startDate: day, endDate: day }]);
