@@ -8,6 +8,7 @@ import {
   payForRequest,
   paymentSheet,
 } from '../support/checkout.js';
+import { trackInputEvents } from '../support/inputEvents.js';
 import { handOver } from '../support/inspections.js';
 import { publishListing } from '../support/listings.js';
 import { checkScreen } from '../support/screenCheck.js';
@@ -89,18 +90,6 @@ test('a price raised during checkout is shown before anything is held', async ({
   await expect(shown(page, 'On hold').locator('..')).toContainText('$165.00');
 });
 
-/** Returns counters of the taps and the text edits that `page` gets from now on. */
-async function countInputEvents(page) {
-  const counts = { pointerdown: 0, input: 0 };
-  await page.exposeFunction('countInputEvent', (type) => counts[type]++);
-  await page.evaluate((types) => {
-    for (const type of types) {
-      globalThis.addEventListener(type, () => globalThis.countInputEvent(type), true);
-    }
-  }, Object.keys(counts));
-  return counts;
-}
-
 test('a repeat booking takes at most six taps and no typing, and keeps its coverage', async ({
   signUp,
   openApp,
@@ -121,7 +110,7 @@ test('a repeat booking takes at most six taps and no typing, and keeps its cover
   await devConsole.advanceHours(49);
   expect((await renter.get(`/bookings/${booking.id}`)).actions).toContain('review');
 
-  const counts = await countInputEvents(page);
+  const readCounts = await trackInputEvents(page);
   await press(page, 'Book it again');
   const startDate = booking.endDate;
   const endDate = addDays(startDate, 8);
@@ -132,9 +121,10 @@ test('a repeat booking takes at most six taps and no typing, and keeps its cover
   await press(page, 'Send request · $420.00');
   await expect(shown(page, 'Waiting for the host')).toBeVisible();
 
+  const { tapCount, fieldCount } = await readCounts();
   // Five, and one more if the calendar has to turn to the next month.
-  expect(counts.pointerdown).toBeLessThanOrEqual(6);
-  expect(counts.input).toBe(0);
+  expect(tapCount).toBeLessThanOrEqual(6);
+  expect(fieldCount).toBe(0);
   const { items } = await renter.get('/bookings?when=upcoming');
   expect(items).toMatchObject([{ startDate, coverageTier: 'premium' }]);
 });

@@ -1,3 +1,4 @@
+import { trackInputEvents } from '../support/inputEvents.js';
 import { publishListing } from '../support/listings.js';
 import { checkScreen } from '../support/screenCheck.js';
 import { expect, press, shown, test } from '../support/test.js';
@@ -28,13 +29,7 @@ test('a guest with a mid-size SUV and a riding mower reaches a load plan without
     permissions: ['geolocation'],
     geolocation: { latitude: NOME.lat, longitude: NOME.lng },
   });
-  const eventCounts = await page.evaluateHandle(() => {
-    const counts = { pointerdown: 0, input: 0 };
-    for (const type of Object.keys(counts)) {
-      globalThis.addEventListener(type, () => (counts[type] += 1), { capture: true });
-    }
-    return counts;
-  });
+  const readCounts = await trackInputEvents(page);
 
   await press(page, 'Skip');
   await press(page, 'Help me choose');
@@ -49,10 +44,10 @@ test('a guest with a mid-size SUV and a riding mower reaches a load plan without
 
   await expect(shown(page, 'Your mower fits')).toBeVisible();
   await expect(shown(page, 'Center it 1½ to 2½ ft ahead of the axle')).toBeVisible();
-  const { pointerdown: tapCount, input: inputCount } = await eventCounts.jsonValue();
+  const { tapCount, fieldCount } = await readCounts();
   expect(tapCount).toBeGreaterThan(0);
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
-  expect(inputCount).toBe(0);
+  expect(fieldCount).toBe(0);
   await checkScreen(page, 'load-plan');
   await press(page, 'Change the load');
   await expect(page.getByLabel('Width')).toHaveValue('54');

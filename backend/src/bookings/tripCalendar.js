@@ -66,7 +66,6 @@ export class TripCalendar {
       role,
       otherPerson,
       pickup: presentPickup(booking),
-      delivery: booking.deliveryArea,
     });
     const url = buildAppLinkUrl(this.settings, `/trips/${id}`);
     return {

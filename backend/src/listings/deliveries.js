@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import {
+  describeZipMismatch,
   MISSING_STREET_MESSAGE,
   MISSING_ZIP_MESSAGE,
   selectDelivery,
@@ -51,9 +52,8 @@ export class Deliveries {
     if (!deliveryZip && !deliveryAddress) return null;
     const { zip = deliveryZip } = splitAddressZip(deliveryAddress ?? '');
     if (!zip) throw refuseZip(MISSING_ZIP_MESSAGE);
-    if (deliveryZip && zip !== deliveryZip) {
-      throw refuseZip(`The address ends in ${zip}, but the ZIP code is ${deliveryZip}.`);
-    }
+    const mismatch = describeZipMismatch({ deliveryZip, deliveryAddress });
+    if (mismatch) throw refuseZip(mismatch);
     const place = this.gazetteer.findZip(zip);
     if (!place) throw refuseZip(`${zip} isn’t a US ZIP code. Check its digits.`);
     return { ...place, zip };

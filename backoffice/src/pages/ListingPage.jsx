@@ -1,6 +1,8 @@
 import { Alert } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { BRAKES, describeSpecs, HITCHES, PLUGS } from '@towfolk/domain/catalog';
+import { describeDelivery } from '@towfolk/domain/delivery';
+import { formatExtraList } from '@towfolk/domain/extras';
 import { formatCount, formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
 import { describeHandoverHours } from '@towfolk/domain/trips';
 import { useParams } from 'react-router';
@@ -24,6 +26,8 @@ const factsOf = (listing) => ({
   'Shortest trip': formatCount(listing.minDays, 'day'),
   Hours: describeHandoverHours(listing),
   'Instant book': listing.instantBook ? 'On' : 'Off',
+  Extras: formatExtraList(listing.extras),
+  Delivery: listing.delivery && describeDelivery(listing.delivery),
   Capacity: listing.capacityLb && formatPounds(listing.capacityLb),
   Length: listing.lengthFt && formatFeet(listing.lengthFt),
   Hitch: HITCHES[listing.hitch],

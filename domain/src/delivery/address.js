@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { digitsField, normalizeNumericText, textField } from '../input/index.js';
 
 export const MAX_DELIVERY_ADDRESS_LENGTH = 200;
@@ -35,3 +36,19 @@ export const deliveryAddressField = textField({
   (text) => !POST_OFFICE_BOX.test(text),
   'A trailer can’t go to a PO box. Enter the street address.',
 );
+
+/** Why a typed address and ZIP code contradict each other, or null. */
+export function describeZipMismatch({ deliveryAddress, deliveryZip }) {
+  const { zip } = splitAddressZip(deliveryAddress ?? '');
+  return zip && deliveryZip && zip !== deliveryZip
+    ? `The address ends in ${zip}, but the ZIP code is ${deliveryZip}.`
+    : null;
+}
+
+/** Checkout's address form. */
+export const destinationSchema = z
+  .object({ deliveryAddress: deliveryAddressField, deliveryZip: zipField })
+  .superRefine((destination, context) => {
+    const message = describeZipMismatch(destination);
+    if (message) context.addIssue({ code: 'custom', path: ['deliveryZip'], message });
+  });

@@ -62,10 +62,16 @@ export function selectDelivery({ delivery, publicLat, publicLng }, destination) 
 }
 
 /** "$25 + $3 a mile", "$25", "$3 a mile" or "Free". */
-export const formatDeliveryRate = ({ baseCents, perMileCents }) =>
+const formatDeliveryRate = ({ baseCents, perMileCents }) =>
   [baseCents && formatPrice(baseCents), perMileCents && `${formatPrice(perMileCents)} a mile`]
     .filter(Boolean)
     .join(' + ') || 'Free';
+
+/** "from $25", or the whole rate if it has only one part. */
+export const formatStartingPrice = (delivery) =>
+  delivery.baseCents && delivery.perMileCents
+    ? `from ${formatPrice(delivery.baseCents)}`
+    : formatDeliveryRate(delivery);
 
 /** "$25 + $3 a mile, within 30 miles". */
 export const describeDelivery = (delivery) =>

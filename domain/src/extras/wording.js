@@ -4,6 +4,10 @@ import { formatPrice } from '../format/index.js';
 export const formatExtraPrice = ({ priceCents, per }) =>
   `${formatPrice(priceCents)}${per === 'day' ? '/day' : ''}`;
 
+/** "Tarp, $10; Dolly, $5/day". */
+export const formatExtraList = (extras) =>
+  extras.map((extra) => `${extra.name}, ${formatExtraPrice(extra)}`).join('; ');
+
 /** The extras that a booking froze. */
 export const listBookedExtras = ({ priceTerms }) => priceTerms.selectedExtras;
 

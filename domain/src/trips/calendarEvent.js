@@ -10,7 +10,7 @@ import { formatDestination } from './directions.js';
 export function describeCalendarEvent(booking) {
   const { role, status, title, otherPerson, approxCity, startsAt, dueAt, timeZone } = booking;
   const hasHandoverAhead = status === 'accepted' || status === 'active';
-  const names = getHandoverNames(booking.delivery);
+  const names = getHandoverNames(booking);
   return {
     summary: role === 'renter' ? `Trailer rental: ${title}` : `${otherPerson.name} rents ${title}`,
     description: [

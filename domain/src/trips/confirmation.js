@@ -23,7 +23,9 @@ export function describeConfirmation(booking) {
     steps: [
       `${otherPerson.name} has until ${formatInstant(booking.respondBy)} to answer. We’ll let you know.`,
       `${total} is held on your card, and charged only if they accept.`,
-      'The address and their phone number then appear here.',
+      booking.delivery
+        ? 'They then get your address, and their phone number appears here.'
+        : 'The address and their phone number then appear here.',
     ],
   };
 }

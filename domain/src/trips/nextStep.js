@@ -1,3 +1,4 @@
+import { getHandoverNames } from '../delivery/index.js';
 import { formatDuration, formatMoment, formatMoney, preventLineBreaks } from '../format/index.js';
 import { describeBill } from './billStep.js';
 import { formatTimeUntil, formatUpcomingHandover } from './countdown.js';
@@ -62,7 +63,9 @@ function describeOverdue({ booking, now, isRenter, other }) {
   return {
     icon: 'alarm',
     title: `Overdue by ${formatDuration(now - new Date(booking.dueAt))}`,
-    message: `The trailer was due ${formatDue(booking)}. ${advice}, or do the return inspection if it’s back.`,
+    message: booking.delivery
+      ? `The trailer was to be collected ${formatDue(booking)}. Check with ${other}, and do the return inspection as soon as it’s ready.`
+      : `The trailer was due ${formatDue(booking)}. ${advice}, or do the return inspection if it’s back.`,
   };
 }
 
@@ -72,9 +75,12 @@ function accepted(context) {
   if (booking.overdue) return { ...describeOverdue(context), outranksInspection: true };
   if (now >= new Date(booking.dueAt)) return describeMissedPickup(context);
   const isAhead = now < new Date(booking.startsAt);
+  const name = getHandoverNames(booking).pickup;
   return {
     icon: 'calendar',
-    title: isAhead ? `Pickup ${formatUpcomingHandover(booking, 'pickup', now)}` : 'Time for pickup',
+    title: isAhead
+      ? `${name} ${formatUpcomingHandover(booking, 'pickup', now)}`
+      : `Time for ${name.toLowerCase()}`,
     message: booking.selfService
       ? `No need to meet: ${isRenter ? 'you unlock' : `${other} unlocks`} it with the access code, and ${isRenter ? 'photograph' : 'photographs'} all four sides.`
       : `Meet ${other} and photograph all four sides. The trip starts once you both confirm.`,
@@ -94,7 +100,7 @@ function active(context) {
   const isAhead = now < new Date(booking.dueAt);
   return {
     icon: 'navigate',
-    title: `Due back ${isAhead ? formatUpcomingHandover(booking, 'return', now) : 'now'}`,
+    title: `${booking.delivery ? 'Collection' : 'Due back'} ${isAhead ? formatUpcomingHandover(booking, 'return', now) : 'now'}`,
     message: booking.selfService
       ? 'No need to meet: the trip ends with the return photos, and the trailer locked up.'
       : `The trip ends once you and ${other} confirm the return inspection.`,

@@ -8,4 +8,7 @@ export const fetchCalendar = (id, asOwner) => caller(asOwner).get(`/listings/${i
 
 /** Checkout's quote carries the token, since its terms depend on the renter. */
 export const fetchQuote = (id, terms, isCheckout) =>
-  caller(isCheckout).get(`/listings/${id}/quote`, terms);
+  caller(isCheckout).get(`/listings/${id}/quote`, {
+    ...terms,
+    extraIds: terms.extraIds?.join(','),
+  });

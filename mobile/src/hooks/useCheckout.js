@@ -4,7 +4,9 @@ import { meetsCoverage } from '@towfolk/domain/pricing';
 import { tripRequestSchema } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { refresh } from '../api/queryClient';
 import { useTowVehicle } from '../stores/towVehicle';
+import { useDeliveryChoice } from './useDeliveryChoice';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePayment } from './usePayment';
 import { useStayOffer } from './useStayOffer';
@@ -38,10 +40,12 @@ export function useCheckout({ listing, calendar, send }) {
   const [selections, setSelections] = useState({ coverageTier: params.coverageTier });
   const [sharesVehicle, setSharesVehicle] = useState(true);
   const vehicle = useTowVehicle();
+  const delivery = useDeliveryChoice({ listing, stay });
 
   const { minCoverageTier } = listing;
   const choices = {
     ...selections,
+    deliveryZip: delivery.destination?.deliveryZip,
     ...(!meetsCoverage(selections.coverageTier, minCoverageTier) && {
       coverageTier: minCoverageTier,
     }),
@@ -59,7 +63,9 @@ export function useCheckout({ listing, calendar, send }) {
     resolver: zodResolver(detailsSchema),
     defaultValues: { note: '' },
   });
-  const allowLeaving = useLeaveGuard(detailsForm.formState.isDirty);
+  const allowLeaving = useLeaveGuard(
+    detailsForm.formState.isDirty || delivery.form.formState.isDirty,
+  );
 
   function showTrip(bookingId, params) {
     allowLeaving();
@@ -87,6 +93,7 @@ export function useCheckout({ listing, calendar, send }) {
         ...stay,
         ...choices,
         ...detailsForm.getValues(),
+        ...delivery.destination,
         ...source,
         totalCents: offer.quote.totalCents,
         fees: listing.fees,
@@ -107,10 +114,14 @@ export function useCheckout({ listing, calendar, send }) {
 
   return {
     ...offer,
-    ...{ listing, choices, detailsForm, payment, showTrip, isPickingDates },
+    ...{ listing, choices, detailsForm, delivery, payment, showTrip, isPickingDates },
     ...{ vehicle, sharesVehicle, setSharesVehicle },
     changeChoices,
     clearTimes: () => changeChoices(DEFAULT_TIMES),
+    resetExtras() {
+      changeChoices({ extraIds: undefined });
+      refresh('listing');
+    },
     changeStay(dates) {
       updateSelections(DEFAULT_TIMES);
       navigation.setParams(dates);

@@ -11,7 +11,12 @@ export const createQuoteReply =
   (listing) =>
   ({ params }) => {
     const { coverageTier = listing.minCoverageTier } = params;
-    const priceTerms = buildPriceTerms({ ...listing, coverageTier });
+    const priceTerms = buildPriceTerms({
+      ...listing,
+      coverageTier,
+      selectedExtras: listing.extras?.filter(({ id }) => params.extraIds?.split(',').includes(id)),
+      selectedDelivery: params.deliveryZip && { ...listing.delivery, distanceMi: 13 },
+    });
     const amounts = priceTrip({ ...priceTerms, days: countTripDays(params) });
     const { times } = planStay(params, { ...EMPTY_CALENDAR, ...listing });
     return {

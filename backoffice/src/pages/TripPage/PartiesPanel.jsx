@@ -1,5 +1,6 @@
 import { Anchor, Divider, Group } from '@mantine/core';
 import { formatPhone } from '@towfolk/domain/accounts';
+import { formatBookedExtras } from '@towfolk/domain/extras';
 import { formatMoment } from '@towfolk/domain/format';
 import { describeVehicle } from '@towfolk/domain/towing';
 import { formatDue, PARTIES } from '@towfolk/domain/trips';
@@ -35,7 +36,8 @@ export const PartiesPanel = ({ trip }) => (
         'Owner’s phone': phoneOf(trip.owner),
         Pickup: formatMoment(trip.startsAt, trip.timeZone),
         Return: formatDue(trip),
-        Address: trip.pickup.address,
+        [trip.delivery ? 'Delivery to' : 'Address']: trip.pickup.address || trip.delivery?.area,
+        Extras: formatBookedExtras(trip),
         Plate: trip.identification.plate,
         VIN: trip.identification.vin,
         'Tow vehicle': trip.towVehicle && describeVehicle(trip.towVehicle),

@@ -9,7 +9,7 @@ export default {
     {
       id: 'refund',
       heading: 'What do I get back if I cancel?',
-      text: `Cancel more than ${figures.freeCancelTime} before the trip starts and you get a full refund. Within ${figures.freeCancelTime}, you get back ${figures.lateRefundShare} of the rent and its tax, plus all of the coverage and the service fee, and the host gets the rest of the rent. On a ${figures.exampleTotal} trip with ${figures.exampleSubtotal} of rent, ${figures.exampleLateRefund} comes back. Tap Cancel on the trip to see your exact refund before you confirm.`,
+      text: `Cancel more than ${figures.freeCancelTime} before the trip starts and you get a full refund. Within ${figures.freeCancelTime}, you get back ${figures.lateRefundShare} of the rent and its tax, plus all of the coverage, the service fee and any extras or delivery, and the host gets the rest of the rent. On a ${figures.exampleTotal} trip with ${figures.exampleSubtotal} of rent, ${figures.exampleLateRefund} comes back. Tap Cancel on the trip to see your exact refund before you confirm.`,
       forTrailer: describeRefund,
       covers: ['cancel'],
       asks: [

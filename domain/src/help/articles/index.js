@@ -12,6 +12,7 @@ import damageClaims from './damageClaims.js';
 import declinedCards from './declinedCards.js';
 import drivingWithATrailer from './drivingWithATrailer.js';
 import dumpBoatAndHorseTrailers from './dumpBoatAndHorseTrailers.js';
+import extrasAndDelivery from './extrasAndDelivery.js';
 import findingATrailer from './findingATrailer.js';
 import gearAndCondition from './gearAndCondition.js';
 import hitchingUp from './hitchingUp.js';
@@ -52,7 +53,14 @@ export const HELP_TOPICS = [
   {
     id: 'renting',
     name: 'Renting',
-    articles: [whoCanRent, requesting, instantBookAndHours, changingDates, cancellationsAndRefunds],
+    articles: [
+      whoCanRent,
+      requesting,
+      instantBookAndHours,
+      extrasAndDelivery,
+      changingDates,
+      cancellationsAndRefunds,
+    ],
   },
   {
     id: 'paying',

@@ -194,7 +194,7 @@ export default {
     {
       id: 'service-fee',
       heading: 'What is the service fee?',
-      text: `Renters pay ${figures.serviceFee} of the rent, and hosts pay nothing. It pays for ID checks, payments and support. It isn’t charged on coverage, and it comes back in full whenever a trip is cancelled.`,
+      text: `Renters pay ${figures.serviceFee} of the rent, and hosts pay nothing. It pays for ID checks, payments and support. It isn’t charged on coverage, extras or delivery, and it comes back in full whenever a trip is cancelled.`,
       forTrailer: describeServiceFee,
       asks: [
         'what is this additional fee on my total',

@@ -1,11 +1,16 @@
 import { BRAKES, describeSpecs, GEAR, HITCHES, PLUGS, TRAILER_TYPES } from '../../catalog/index.js';
+import { formatExtraPrice } from '../../extras/index.js';
 import { formatCount, formatPounds } from '../../format/index.js';
 import { tonguePercentOf, UNBRAKED_LIMIT_LB } from '../../towing/index.js';
 import { tokenizeText } from '../matching/tokens.js';
 import { describeUnlisted, joinSentences, prependToPassage, quoteSentences } from './wording.js';
 
-const describeIncluded = ({ gear }, gearId) =>
-  `A ${GEAR[gearId].toLowerCase()} ${gear.includes(gearId) ? 'is included' : 'isn’t listed as included'}.`;
+function describeIncluded({ gear, extras = [] }, gearId) {
+  const name = GEAR[gearId].toLowerCase();
+  if (gear.includes(gearId)) return `A ${name} is included.`;
+  const extra = extras.find((offered) => offered.name.toLowerCase().includes(name));
+  return `A ${name} ${extra ? `is an extra, for ${formatExtraPrice(extra)}` : 'isn’t listed as included'}.`;
+}
 
 const warnOfSurgeBrakes = (brakes) =>
   brakes === 'surge' && 'On a 4-flat socket, even with an adapter, its brakes may lock in reverse.';
@@ -75,6 +80,9 @@ export function describeTowNeeds({ listing }) {
 const listEquipment = (listing) => [
   ...describeSpecs(listing).map(({ label, text }) => `${label}: ${text}`),
   ...listing.gear.map((id) => `${GEAR[id]}: Included`),
+  ...(listing.extras ?? []).map(
+    (extra) => `${extra.name}: ${formatExtraPrice(extra)}, at checkout`,
+  ),
 ];
 
 export function describeLoadingAids({ listing, passage }) {

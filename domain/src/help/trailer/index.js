@@ -5,4 +5,5 @@ export * from './hardware.js';
 export * from './host.js';
 export * from './load.js';
 export * from './money.js';
+export * from './options.js';
 export * from './schedule.js';

@@ -1,4 +1,5 @@
 import { weekdayOf } from '@towfolk/domain/dates';
+import { getHandoverNames, isDelivered } from '@towfolk/domain/delivery';
 import { formatShortDay, formatTime, WEEKDAY_NAMES } from '@towfolk/domain/format';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,6 +18,7 @@ const formatWeekday = (day) => WEEKDAY_NAMES[weekdayOf(day)];
 export function SlotPicker({ quote, onChange }) {
   const [isPickingReturn, setIsPickingReturn] = useState(false);
   const { startDate, endDate, pickupTime, returnTime, pickupTimes, returnTimes } = quote;
+  const names = getHandoverNames(quote);
   const returnDay = `${formatWeekday(endDate)}, ${formatShortDay(endDate)}`;
 
   function changeReturnTime(time) {
@@ -27,19 +29,19 @@ export function SlotPicker({ quote, onChange }) {
   return (
     <Column gap="sm">
       <Text variant="section" role="heading" aria-level={2}>
-        {`Pickup on ${formatWeekday(startDate)}`}
+        {`${names.pickup} on ${formatWeekday(startDate)}`}
       </Text>
       <Column>
         <TimeChips
           key={startDate}
-          label="Pickup time"
+          label={`${names.pickup} time`}
           times={pickupTimes}
           value={pickupTime}
           onChange={(time) => onChange({ pickupTime: time, returnTime: undefined })}
         />
         <Row style={styles.returnLine}>
           <Text variant="caption" color="muted" grow aria-live="polite">
-            {`Back by ${returnTime ? formatTime(returnTime) : 'midnight'} on ${returnDay}.`}
+            {`${isDelivered(quote) ? 'Collected' : 'Back'} by ${returnTime ? formatTime(returnTime) : 'midnight'} on ${returnDay}.`}
           </Text>
           {returnTimes.length > 1 && (
             <Button
@@ -56,17 +58,17 @@ export function SlotPicker({ quote, onChange }) {
       <Sheet
         open={isPickingReturn}
         onClose={() => setIsPickingReturn(false)}
-        title={`Return on ${returnDay}`}
+        title={`${names.return} on ${returnDay}`}
       >
         <TimeChips
           wrap
-          label="Return time"
+          label={`${names.return} time`}
           times={returnTimes}
           value={returnTime}
           onChange={changeReturnTime}
         />
         <Text variant="caption" color="muted">
-          To bring it back later than these, add a day.
+          To keep it later than these, add a day.
         </Text>
       </Sheet>
     </Column>

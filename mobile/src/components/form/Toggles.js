@@ -4,7 +4,7 @@ import { ListRow } from '../ui';
 import { CheckMark } from './CheckMark';
 
 /** A checkbox row, for a RowGroup. */
-export function CheckRow({ label, detail, value, onChange, disabled }) {
+export function CheckRow({ label, detail, trailing = null, value, onChange, disabled }) {
   return (
     <ListRow
       role="checkbox"
@@ -13,7 +13,7 @@ export function CheckRow({ label, detail, value, onChange, disabled }) {
       leading={<CheckMark checked={Boolean(value)} />}
       title={label}
       detail={detail}
-      trailing={null}
+      trailing={trailing}
       onPress={() => onChange(!value)}
     />
   );

@@ -1,4 +1,5 @@
 import { wallClock } from '@towfolk/domain/dates';
+import { getHandoverNames } from '@towfolk/domain/delivery';
 import {
   getDeviceTimeZone,
   formatDay,
@@ -39,17 +40,18 @@ export function LocalTimeNote({ trip: { startsAt, timeZone, approxCity } }) {
 export function HandoverTimes({ trip, between = <Icon name="arrow-forward" color="brandText" /> }) {
   const { startDate, endDate } = trip;
   const { pickupTime, returnTime } = getSlotTimes(trip);
+  const names = getHandoverNames(trip);
   return (
     <Column gap="sm">
       <Row gap="xxs">
         <Handover
-          label="Pickup"
+          label={names.pickup}
           day={startDate}
           time={trip.isPickupAsap ? 'Once the host agrees' : formatTime(pickupTime)}
         />
         {between}
         <Handover
-          label="Return"
+          label={names.return}
           day={endDate}
           time={returnTime ? formatTime(returnTime) : 'By midnight'}
           textAlign="right"

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
+import { stayOf } from '../../calendar';
+import { DeliveryOffer } from '../../delivery/DeliveryOffer';
 import { LoadPlanCard } from '../../towing/TowingLinks';
 import { TowCheckCard } from '../../towing/TowCheckCard';
 import { Column } from '../../ui';
+import { AddOnsSection } from './AddOnsSection';
 import { AvailabilitySection } from './AvailabilitySection';
 import { Headline, KeyFacts } from './Headline';
 import { HowItWorks } from './HowItWorks';
@@ -43,12 +46,14 @@ export function TrailerDetails({
           <Headline listing={listing} />
           <KeyFacts listing={listing} />
           {!preview && <TowCheckCard listing={listing} />}
+          {!preview && <DeliveryOffer listing={listing} stay={stayOf(picked)} />}
           {!preview && <LoadPlanCard listing={listing} />}
           <OwnerCard listing={listing} preview={preview} onMessage={onMessageOwner} />
         </Column>
         <Description listing={listing} />
         <Specs listing={listing} />
         <IncludedGear listing={listing} />
+        <AddOnsSection listing={listing} />
         <AvailabilitySection {...{ listing, blocked, closedDays, picked }} onPick={setPicked}>
           {calendarPending}
         </AvailabilitySection>

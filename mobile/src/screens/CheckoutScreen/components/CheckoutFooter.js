@@ -15,6 +15,12 @@ export function CheckoutFooter({ checkout }) {
   if (problem?.code === 'slot_unavailable') {
     return <Button title="Choose another time" onPress={checkout.clearTimes} />;
   }
+  if (problem?.code === 'extra_unavailable') {
+    return <Button title="Choose extras again" onPress={checkout.resetExtras} />;
+  }
+  if (problem?.fields?.deliveryZip) {
+    return <Button title="Pick it up myself" onPress={checkout.delivery.clearDestination} />;
+  }
   if (!stay || problem) {
     const title = problem ? 'Choose other dates' : 'Choose dates';
     return <Button title={title} onPress={checkout.openDates} />;

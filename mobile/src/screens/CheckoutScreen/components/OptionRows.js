@@ -3,15 +3,20 @@ import { describeVehicle } from '@towfolk/domain/towing';
 import { FeeListRow } from '../../../components/bills/FeeListRow';
 import { SwitchRow } from '../../../components/form';
 import { ListRow, RowGroup } from '../../../components/ui';
+import { DeliveryRow, ExtraRow } from './AddOnRows';
 import { CoverageRow } from './CoverageRow';
 import { NoteRow } from './NoteRow';
 
 /** Everything that the renter can choose. An option that doesn't apply has no row. */
 export function OptionRows({ checkout }) {
-  const { listing, payment, vehicle } = checkout;
+  const { listing, payment, vehicle, delivery } = checkout;
   return (
     <RowGroup>
       <CoverageRow checkout={checkout} />
+      {listing.extras?.map((extra) => (
+        <ExtraRow key={extra.id} checkout={checkout} extra={extra} />
+      ))}
+      {(listing.delivery || delivery.destination) && <DeliveryRow checkout={checkout} />}
       {vehicle && (
         <SwitchRow
           icon="car-sport-outline"

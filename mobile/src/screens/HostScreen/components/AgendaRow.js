@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayIn, daysBetween } from '@towfolk/domain/dates';
+import { getHandoverNames } from '@towfolk/domain/delivery';
 import { formatDay, formatDayRange, formatFacts, formatTime } from '@towfolk/domain/format';
 import { getSlotTimes } from '@towfolk/domain/trips';
 import { InspectionButton } from '../../../components/trips/InspectionButton';
+import { TripOptionLines } from '../../../components/trips/TripOptionLines';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import { Badge, Card, IconLine, Row, Tappable, Text } from '../../../components/ui';
@@ -11,9 +13,9 @@ import { useStyles } from '../HostScreen.styles';
 
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const HANDOVERS = {
-  pickup: { name: 'Pickup', icon: 'log-out-outline', tone: 'brand' },
-  return: { name: 'Return', icon: 'log-in-outline', tone: 'waiting' },
+const HANDOVER_BADGES = {
+  pickup: { icon: 'log-out-outline', tone: 'brand' },
+  return: { icon: 'log-in-outline', tone: 'waiting' },
 };
 
 export const withDayHeadings = (entries) =>
@@ -25,7 +27,7 @@ export const withDayHeadings = (entries) =>
 
 function Handover({ kind, booking, isDue }) {
   const navigation = useNavigation();
-  const { name, ...badge } = HANDOVERS[kind];
+  const name = getHandoverNames(booking)[kind];
   const { pickupTime, returnTime } = getSlotTimes(booking);
   const time = kind === 'pickup' ? pickupTime : returnTime;
   const isNext = booking.actions.includes(kind);
@@ -36,7 +38,10 @@ function Handover({ kind, booking, isDue }) {
         style={useStyles().cardTop}
       >
         <Row gap="xs" wrap>
-          <Badge {...badge} label={`${name} ${time ? `at ${formatTime(time)}` : 'by midnight'}`} />
+          <Badge
+            {...HANDOVER_BADGES[kind]}
+            label={`${name} ${time ? `at ${formatTime(time)}` : 'by midnight'}`}
+          />
           {booking.overdue && <TripStatusBadge booking={booking} />}
         </Row>
         <TripSummary
@@ -46,6 +51,7 @@ function Handover({ kind, booking, isDue }) {
             formatDayRange(booking.startDate, booking.endDate),
           ])}
         />
+        <TripOptionLines booking={booking} />
         {isNext && !isDue && (
           <IconLine icon="camera-outline">{`Next: do the ${kind} inspection together.`}</IconLine>
         )}

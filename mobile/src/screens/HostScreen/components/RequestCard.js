@@ -8,6 +8,7 @@ import { Quote } from '../../../components/trips/Quote';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
 import { TimeLeft } from '../../../components/trips/TimeLeft';
 import { TripAlert } from '../../../components/trips/TripAlert';
+import { TripOptionLines } from '../../../components/trips/TripOptionLines';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import {
   Card,
@@ -38,6 +39,7 @@ export function RequestCard({ booking }) {
         <TripSummary booking={booking}>
           <Text variant="caption" color="muted">{`${coverageName} coverage`}</Text>
         </TripSummary>
+        <TripOptionLines booking={booking} />
       </Tappable>
       <Divider />
       <Row>

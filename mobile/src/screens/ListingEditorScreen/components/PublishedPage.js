@@ -52,7 +52,7 @@ export function PublishedPage({ listing, onOpenOptions }) {
         <ListRow
           icon="options-outline"
           title="Add options"
-          detail="Instant book, pickup hours, weekly rates and more"
+          detail="Instant book, weekly rates, extras, delivery and more"
           onPress={onOpenOptions}
         />
       </RowGroup>

@@ -1,39 +1,10 @@
 import { formatCount } from '@towfolk/domain/format';
 import { MAX_FEES } from '@towfolk/domain/pricing';
-import { Button, Card, Chip, IconLine, Row, Section } from '../../../components/ui';
+import { Chip, IconLine, Row, Section } from '../../../components/ui';
 import { newId } from '../../../services/ids';
-import { EditorField } from '../components/EditorField';
+import { PricedItemCard } from '../components/PricedItemCard';
 
 const COMMON_FEE_NAMES = ['Cleaning', 'Dumping a load', 'Missing gear', 'Lost key'];
-
-function FeeCard({ form, fee, index }) {
-  const { fees } = form.values;
-  const bindField = (key) => ({
-    form,
-    name: 'fees',
-    errorName: `fees.${index}.${key}`,
-    value: fee[key],
-    onChange: (value) =>
-      form.change({
-        fees: fees.map((other) => (other === fee ? { ...fee, [key]: value } : other)),
-      }),
-  });
-  return (
-    <Card role="group" aria-label={`Fee ${index + 1}`}>
-      <EditorField {...bindField('name')} label="What it’s for" />
-      <EditorField {...bindField('priceCents')} label="Price" prefix="$" inputMode="decimal" />
-      <Row>
-        <Button
-          title="Remove"
-          icon="trash-outline"
-          kind="plain"
-          compact
-          onPress={() => form.change({ fees: fees.filter((other) => other !== fee) })}
-        />
-      </Row>
-    </Card>
-  );
-}
 
 function FeeFields({ form }) {
   const { fees } = form.values;
@@ -42,7 +13,13 @@ function FeeFields({ form }) {
   return (
     <>
       {fees.map((fee, index) => (
-        <FeeCard key={fee.id} {...{ form, fee, index }} />
+        <PricedItemCard
+          key={fee.id}
+          {...{ form, index }}
+          name="fees"
+          noun="Fee"
+          nameLabel="What it’s for"
+        />
       ))}
       {fees.length < MAX_FEES && (
         <Section title="Add a fee">

@@ -12,6 +12,7 @@ const EXCEPTIONS = [
     title: 'Short notice',
     detail: `The pickup is less than ${INSTANT_NOTICE_HOURS} hours away.`,
   },
+  { icon: 'car-outline', title: 'A delivery', detail: 'The renter asks you to bring it.' },
   {
     icon: 'alert-circle-outline',
     title: 'An overdue trailer',

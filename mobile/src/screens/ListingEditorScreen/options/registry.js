@@ -1,4 +1,6 @@
 // One export per option; its name is the route's `step` param. See ./index.js for an option's shape.
+export { delivery } from './delivery';
+export { extras } from './extras';
 export { fees } from './fees';
 export { hours } from './hours';
 export { instantBook } from './instantBook';

@@ -8,8 +8,8 @@ import { openDirections } from '../../../services/outsideApps';
 const MAP_HEIGHT = 160;
 
 export function PickupPlace({ booking }) {
-  const { pickup, status, role, approxCity } = booking;
-  if (status === 'requested' && role === 'renter') {
+  const { pickup, status, role, approxCity, delivery } = booking;
+  if (status === 'requested' && role === 'renter' && !delivery) {
     return (
       <Section title="Pickup and return">
         <Card>
@@ -29,7 +29,7 @@ export function PickupPlace({ booking }) {
   // Beside a street address, a pin at the city's center would mislead.
   const showsMap = !findStreetAddress(booking);
   return (
-    <Section title="Pickup and return">
+    <Section title={delivery ? 'Delivery and collection' : 'Pickup and return'}>
       <Card>
         {showsMap && <PinMap lat={pickup.lat} lng={pickup.lng} height={MAP_HEIGHT} />}
         <Column gap="xxs">
@@ -37,7 +37,7 @@ export function PickupPlace({ booking }) {
             {pickup.address || 'At the pin on the map'}
           </Text>
           <Text variant="caption" color="muted">
-            {approxCity}
+            {delivery ? 'The host brings the trailer here, and collects it.' : approxCity}
           </Text>
         </Column>
         {pickup.notes ? <Quote label="Pickup notes" text={pickup.notes} /> : null}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatFacts } from '@towfolk/domain/format';
 import { HandoverTimes } from '../../../components/trips/HandoverTimes';
+import { TripOptionLines } from '../../../components/trips/TripOptionLines';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import { Card, Divider, Icon, Tappable } from '../../../components/ui';
 
@@ -21,6 +22,7 @@ export function TrailerAndTimes({ booking }) {
       </Tappable>
       <Divider />
       <HandoverTimes trip={booking} />
+      <TripOptionLines booking={booking} />
     </Card>
   );
 }

@@ -1,11 +1,14 @@
+import { drivesToHandover } from '@towfolk/domain/delivery';
 import { inspectionDueIn } from '@towfolk/domain/inspections';
 import { TripStatusBadge } from '../../../components/trips/TripStatusBadge';
 import { Column, Row, Text } from '../../../components/ui';
 import { useTripHeadline } from '../../../hooks/useTripHeadline';
 
 /** Where the viewer has to go for the next handover, if anywhere. */
-function findHandoverAddress({ role, status, pickup }) {
-  return role === 'renter' && inspectionDueIn(status) ? pickup?.address : null;
+function findHandoverAddress(booking) {
+  return drivesToHandover(booking) && inspectionDueIn(booking.status)
+    ? booking.pickup?.address
+    : null;
 }
 
 export function TripHeading({ booking }) {

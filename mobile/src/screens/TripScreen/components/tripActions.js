@@ -1,4 +1,5 @@
 import { formatPhone } from '@towfolk/domain/accounts';
+import { drivesToHandover } from '@towfolk/domain/delivery';
 import { inspectionDueIn, isBeforePickupDay } from '@towfolk/domain/inspections';
 import { formatDestination, isPickupUnderWay } from '@towfolk/domain/trips';
 import { addTripToCalendar } from '../../../services/addTripToCalendar';
@@ -17,7 +18,7 @@ export function listTripActions({ booking, now, navigation }) {
   const hasHandoverAhead = Boolean(inspectionDueIn(status));
   const isHandoverNear = hasHandoverAhead && !isBeforePickupDay(booking, now);
   return [
-    isRenter &&
+    drivesToHandover(booking) &&
       hasHandoverAhead &&
       booking.pickup && {
         icon: 'navigate-outline',

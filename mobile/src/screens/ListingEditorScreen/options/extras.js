@@ -1,0 +1,65 @@
+import { EXTRA_PERIODS, listExtraSuggestions, MAX_EXTRAS } from '@towfolk/domain/extras';
+import { formatCount } from '@towfolk/domain/format';
+import { ChipChoice, optionsOf } from '../../../components/form';
+import { Chip, IconLine, Row, Section } from '../../../components/ui';
+import { newId } from '../../../services/ids';
+import { EditorField } from '../components/EditorField';
+import { PricedItemCard } from '../components/PricedItemCard';
+
+const renderPeriodField = (bindField) => (
+  <EditorField {...bindField('per')} as={ChipChoice} options={optionsOf(EXTRA_PERIODS)} />
+);
+
+function ExtraFields({ form }) {
+  const { extras } = form.values;
+  const addExtra = ({ name, per }) =>
+    form.change({ extras: [...extras, { id: newId(), name, priceCents: '', per }] });
+  return (
+    <>
+      {extras.map(({ id }, index) => (
+        <PricedItemCard
+          key={id}
+          {...{ form, index }}
+          name="extras"
+          noun="Extra"
+          nameLabel="What it is"
+          renderFields={renderPeriodField}
+        />
+      ))}
+      {extras.length < MAX_EXTRAS && (
+        <Section title="Add an extra">
+          <Row wrap>
+            {listExtraSuggestions({ ...form.listing, extras }).map((suggestion) => (
+              <Chip
+                key={suggestion.name}
+                icon="add"
+                title={suggestion.name}
+                onPress={() => addExtra(suggestion)}
+              />
+            ))}
+            <Chip
+              icon="add"
+              title="Something else"
+              onPress={() => addExtra({ name: '', per: 'trip' })}
+            />
+          </Row>
+        </Section>
+      )}
+      <IconLine icon="information-circle-outline">
+        Each extra that a renter adds is on both inspections’ checklists.
+      </IconLine>
+    </>
+  );
+}
+
+export const extras = {
+  group: 'pricing',
+  rank: 20,
+  name: 'Extras',
+  icon: 'bag-add-outline',
+  summarize: ({ values }) =>
+    values.extras.length ? formatCount(values.extras.length, 'extra') : 'None',
+  lead: 'Rent out gear with the trailer. Renters add it at checkout, and you keep the whole price.',
+  fields: ['extras'],
+  Fields: ExtraFields,
+};

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { changeFilters } from '../src/stores/search';
+import { bookingAs } from './support/bookings';
+import { openCheckout, SAVED_VISA, TRAILER } from './support/checkout';
+import { createQuoteReply } from './support/quotes';
+import { refusal } from './support/renderApp';
+import { bodiesOf, expectText, press, typeInto } from './support/steps';
+
+const OPTIONS = {
+  extras: [{ id: 'straps', name: 'Ratchet straps', priceCents: 10_00, per: 'trip' }],
+  delivery: { radiusMi: 30, baseCents: 25_00, perMileCents: 3_00 },
+};
+
+/** `findRefusal(params)` may refuse a quote. */
+function openCheckoutWithOptions(findRefusal = () => null) {
+  const booking = bookingAs('renter');
+  const createQuote = createQuoteReply({ ...TRAILER, ...OPTIONS });
+  return openCheckout(OPTIONS, {
+    'GET /payment-methods': { items: [SAVED_VISA], nextCursor: null },
+    'GET /listings/trailer-1/quote': (call) => findRefusal(call.params) || createQuote(call),
+    'POST /bookings': booking,
+    'GET /bookings/trip-1': booking,
+  });
+}
+
+async function addDelivery(address) {
+  await press('Deliver it to me');
+  await typeInto('Street address', address);
+  await press('Add delivery');
+}
+
+test('checkout sends the extras, the address and its pasted ZIP code', async () => {
+  const calls = openCheckoutWithOptions();
+  await press('Ratchet straps');
+  await addDelivery('9 Elm St, Austin TX 78726');
+  await press('Send request · $206.00');
+  expect(bodiesOf(calls, 'POST /bookings')).toMatchObject([
+    { extraIds: ['straps'], deliveryAddress: '9 Elm St, Austin TX 78726', deliveryZip: '78726' },
+  ]);
+});
+
+test('an unticked delivery sends no address', async () => {
+  const calls = openCheckoutWithOptions();
+  await addDelivery('9 Elm St 78726');
+  await press('Deliver it to me');
+  await press('Send request · $132.00');
+  expect(JSON.stringify(bodiesOf(calls, 'POST /bookings'))).not.toMatch(/Elm|78726/);
+});
+
+test('an address out of range is refused in the sheet, which keeps it', async () => {
+  const message = 'The host delivers within 30 miles.';
+  openCheckoutWithOptions(
+    ({ deliveryZip }) =>
+      deliveryZip &&
+      refusal(400, 'delivery_unavailable', message, { fields: { deliveryZip: message } }),
+  );
+  await addDelivery('9 Elm St 75201');
+  await expectText(message);
+  expect(screen.getByLabelText('Street address').props.value).toBe('9 Elm St 75201');
+});
+
+test('checkout recovers from an extra that the host has removed', async () => {
+  openCheckoutWithOptions(
+    ({ extraIds }) => extraIds && refusal(400, 'extra_unavailable', 'It is gone.'),
+  );
+  await press('Ratchet straps');
+  await press('Choose extras again');
+  await expectText('Send request · $132.00');
+});
+
+test('checkout asks for the address after a search for delivery', async () => {
+  changeFilters({ delivers: true });
+  openCheckoutWithOptions();
+  await expectText('Where should it go?');
+});
