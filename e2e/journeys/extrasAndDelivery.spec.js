@@ -50,8 +50,7 @@ test('a first listing stays quick, and takes extras and delivery after publishin
   const readCounts = await trackInputEvents(page);
   await publishDumpTrailer(page);
   const { tapCount, fieldCount } = await readCounts();
-  console.log(tapCount, fieldCount);
-  expect.soft(tapCount).toBeLessThanOrEqual(MAX_LISTING_TAP_COUNT);
+  expect(tapCount).toBeLessThanOrEqual(MAX_LISTING_TAP_COUNT);
   expect(fieldCount).toBeLessThanOrEqual(MAX_LISTING_FIELD_COUNT);
 
   await shown(page, 'Add options').click();

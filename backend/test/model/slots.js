@@ -61,7 +61,7 @@ export function findTripTimes(world, listing, stay) {
   return option?.times;
 }
 
-export function booksInstantly({ renter, listing, stay }, world) {
+export function booksInstantly({ renter, listing, stay, options }, world) {
   const recentCancellations = world.trips.filter(
     (trip) =>
       trip.renter === renter &&
@@ -70,6 +70,7 @@ export function booksInstantly({ renter, listing, stay }, world) {
   );
   return (
     getSchedule(listing).instantBook &&
+    !options.isDelivered &&
     findTripTimes(world, listing, stay)?.startsAt >= addHours(world.now, 2) &&
     listOutTrips(world, listing).length === 0 &&
     recentCancellations.length < 2

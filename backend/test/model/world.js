@@ -4,6 +4,7 @@ import { allPages } from '../support/chat.js';
 import { publishListing } from '../support/listings.js';
 import { addPayoutAccount } from '../support/trips.js';
 import { LISTED_FEES } from './actions/bills.js';
+import { LISTED_OPTIONS } from './options.js';
 
 const NAMES = ['Ann Archer', 'Bob Baker', 'Cy Carter'];
 const TIME_ZONE = 'America/Chicago';
@@ -38,10 +39,12 @@ export async function addListing(world, owner) {
     accessCode: 'Lockbox quince',
     selfService: world.listings.length % 2 === 0,
     fees: LISTED_FEES,
+    ...LISTED_OPTIONS,
   });
   const { id, status, dayPriceCents, address, pickupNotes, selfService, accessCode } = published;
   world.listings.push({
     ...{ id, status, dayPriceCents, address, pickupNotes, selfService, accessCode, owner },
+    ...LISTED_OPTIONS,
     label: `listing${world.listings.length}`,
     blockedDays: new Set(),
     importedDays: [],

@@ -1,8 +1,17 @@
+import { isDelivered } from '../delivery/index.js';
+
 const STAGES = [
   { doneLabel: 'Booked', label: 'Requested' },
   { doneLabel: 'Picked up', label: 'Pickup' },
   { doneLabel: 'On the road', label: 'On the road' },
   { doneLabel: 'Returned', label: 'Return' },
+];
+
+const DELIVERY_STAGES = [
+  STAGES[0],
+  { doneLabel: 'Delivered', label: 'Delivery' },
+  { doneLabel: 'On site', label: 'On site' },
+  { doneLabel: 'Collected', label: 'Collection' },
 ];
 
 // The current stage looks neither untouched nor finished.
@@ -35,7 +44,7 @@ function getElapsedFraction({ from, until }, now) {
 export function listTripStages(booking, now) {
   const current = findCurrentStage(booking);
   if (!current) return [];
-  return STAGES.map(({ doneLabel, label }, index) => {
+  return (isDelivered(booking) ? DELIVERY_STAGES : STAGES).map(({ doneLabel, label }, index) => {
     if (index < current.index) return { label: doneLabel, state: 'done', fraction: 1 };
     if (index > current.index) return { label, state: 'later', fraction: 0 };
     return { label, state: 'current', fraction: getElapsedFraction(current, now) };

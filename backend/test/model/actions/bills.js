@@ -1,5 +1,6 @@
 import { addHours, DAY_MS, HOUR_MS } from '@towfolk/domain/dates';
 import { CLEANING_FEE, DUMPING_FEE } from '../../support/bills.js';
+import { sumExtras } from '../options.js';
 import { createUniqueText, listParties, listStaffTargets, postAsParty, REASON } from './targets.js';
 
 export const LISTED_FEES = [CLEANING_FEE, DUMPING_FEE];
@@ -20,7 +21,7 @@ function chargeBill(trip, { lateDays, fees }) {
   const rentCents = trip.dayPriceCents * lateDays;
   const towfolkCents =
     Math.round(rentCents / 10) + COVERAGE_DAY_CENTS[trip.coverageTier] * lateDays;
-  const ownerCents = rentCents + sumFees(fees);
+  const ownerCents = rentCents + sumExtras(trip, 'day') * lateDays + sumFees(fees);
   trip.chargedCents += ownerCents + towfolkCents;
   trip.earnedCents += ownerCents;
   trip.bill.status = ownerCents ? 'paid' : 'dismissed';

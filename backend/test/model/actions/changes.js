@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, addHours } from '@towfolk/domain/dates';
 import { TEST_CARDS } from '../../support/trips.js';
+import { sumExtras } from '../options.js';
 import { hasBegunPickup, isEligible, listOccupiedDays } from '../rules.js';
 import {
   declineRivals,
@@ -50,7 +51,8 @@ function priceStay(trip, stay) {
   const addedDayCount = listOccupiedDays(stay).length - listOccupiedDays(trip).length;
   const rentCents = addedDayCount * trip.dayPriceCents;
   const coverageCents = addedDayCount * COVERAGE_DAY_CENTS[trip.coverageTier];
-  return { rentCents, differenceCents: rentCents + rentCents / 10 + coverageCents };
+  const ownerCents = rentCents + addedDayCount * sumExtras(trip, 'day');
+  return { rentCents, ownerCents, differenceCents: ownerCents + rentCents / 10 + coverageCents };
 }
 
 function isInstant({ trip, stay }, { now, blocks }) {
@@ -67,7 +69,7 @@ function isInstant({ trip, stay }, { now, blocks }) {
 const failsAtCapture = (trip, stay, card) =>
   card === 'failsAtCapture' && priceStay(trip, stay).differenceCents > 0;
 
-function settleDifference(trip, { rentCents, differenceCents }) {
+function settleDifference(trip, { rentCents, ownerCents, differenceCents }) {
   const creditCents = Math.max(0, -differenceCents);
   // Goodwill that has already gone back counts toward the credit.
   const refundCents = Math.min(creditCents, trip.totalCents - trip.refundedCents);
@@ -76,7 +78,7 @@ function settleDifference(trip, { rentCents, differenceCents }) {
   trip.chargedCents += Math.max(0, differenceCents);
   trip.totalCents += differenceCents;
   trip.subtotalCents += rentCents;
-  trip.earnedCents += rentCents;
+  trip.earnedCents += ownerCents;
 }
 
 function acceptChange({ trip }, world) {

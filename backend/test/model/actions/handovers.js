@@ -1,4 +1,5 @@
 import { addHours } from '@towfolk/domain/dates';
+import { isSelfService } from '../options.js';
 import { isTaken, ROLES } from '../rules.js';
 import { readBody } from '../world.js';
 import { listParties, listStaffTargets, postAsStaff } from './targets.js';
@@ -40,7 +41,7 @@ function confirmForBoth({ trip, kind }, world) {
 
 /** When a self-service owner's silence confirms each of the renter's records, earliest first. */
 export function listSilenceDeadlines(trip) {
-  if (!trip.listing.selfService || !isTaken(trip)) return [];
+  if (!isSelfService(trip) || !isTaken(trip)) return [];
   return Object.entries(trip.inspections)
     .filter(([, { confirmers }]) => !confirmers.has('owner'))
     .map(([kind, { revisedAt }]) => {

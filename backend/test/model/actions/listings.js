@@ -1,4 +1,5 @@
 import { addDays } from '@towfolk/domain/dates';
+import { LISTED_OPTIONS } from '../options.js';
 import {
   declineRequests,
   isBooked,
@@ -18,6 +19,8 @@ const EDITS = [
   { pickupNotes: 'Gate code papaya' },
   { pickupNotes: 'Gate code guava' },
   { address: '9 Elm St', pickupNotes: 'Gate code lychee' },
+  { extras: LISTED_OPTIONS.extras.slice(0, 1), delivery: null },
+  LISTED_OPTIONS,
 ];
 
 export const exists = ({ listing }) => listing.status !== 'deleted';

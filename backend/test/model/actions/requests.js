@@ -1,5 +1,12 @@
 import { requestBody, TEST_CARDS } from '../../support/trips.js';
 import {
+  DELIVERY_ADDRESS,
+  offersOptions,
+  pickOptions,
+  priceOptions,
+  toRequestFields,
+} from '../options.js';
+import {
   declineRequests,
   isBookable,
   isEligible,
@@ -17,7 +24,7 @@ export const PHONE_IN_NOTE = '817 555 4142';
 // More open trips than this leave too few steps for any of them to reach its end.
 const TARGET_OPEN_TRIP_COUNT = 3;
 
-function canRequest({ renter, listing, stay }, world) {
+function canRequest({ renter, listing, stay, options }, world) {
   const pair = [renter, listing.owner];
   const ownTrips = world.trips.filter((trip) => trip.renter === renter);
   const isDuplicate = (trip) =>
@@ -26,6 +33,7 @@ function canRequest({ renter, listing, stay }, world) {
     renter !== listing.owner &&
     isEligible(renter) &&
     isBookable(listing) &&
+    offersOptions(listing, options) &&
     findTripTimes(world, listing, stay) &&
     !world.blocks.some(
       ({ blocker, blocked }) => pair.includes(blocker) && pair.includes(blocked),
@@ -35,16 +43,16 @@ function canRequest({ renter, listing, stay }, world) {
   );
 }
 
-function addTrip({ renter, listing, stay, coverageTier, card }, world, booking) {
+function addTrip({ renter, listing, stay, options, coverageTier, card }, world, booking) {
   world.trips.push({
-    ...{ renter, listing, coverageTier, card, ...stay },
+    ...{ renter, listing, coverageTier, card, ...stay, ...options },
     id: booking.id,
     label: `trip${world.trips.length}`,
     conversationId: booking.conversationId,
     owner: listing.owner,
     status: 'requested',
-    address: listing.address,
-    pickupNotes: listing.pickupNotes,
+    address: options.isDelivered ? DELIVERY_ADDRESS : listing.address,
+    pickupNotes: options.isDelivered ? '' : listing.pickupNotes,
     respondBy: new Date(booking.respondBy),
     ...findTripTimes(world, listing, stay),
     dayPriceCents: listing.dayPriceCents,
@@ -64,7 +72,7 @@ const hasFailingCard = ({ card }) => card === 'failsAtCapture';
 function acceptTrip(trip, world) {
   trip.status = 'accepted';
   trip.chargedCents = trip.totalCents;
-  trip.earnedCents = trip.subtotalCents;
+  trip.earnedCents = trip.subtotalCents + priceOptions(trip, listOccupiedDays(trip).length);
   declineRivals(world, trip);
 }
 
@@ -91,19 +99,23 @@ export const REQUEST_ACTIONS = [
             ...pickStay(world),
             pickupTime: world.pick([null, null, null, '13:00', '18:00']),
           },
+          options: pickOptions(world),
           coverageTier: world.pick(['none', 'standard']),
           card: world.pick([...Array(9).fill('good'), 'failsAtCapture']),
         })),
       ),
     isAllowed: canRequest,
-    send({ renter, listing, stay, coverageTier, card }) {
+    send({ renter, listing, stay, options, coverageTier, card }) {
       const terms = {
         ...stay,
+        ...toRequestFields(options),
         coverageTier,
         card: TEST_CARDS[card],
         note: `Call ${PHONE_IN_NOTE}`,
       };
-      return renter.client.post('/bookings', requestBody(listing, terms));
+      const body = requestBody(listing, terms);
+      const totalCents = body.totalCents + priceOptions(options, listOccupiedDays(stay).length);
+      return renter.client.post('/bookings', { ...body, totalCents });
     },
     getFailureStatus: (target, world) =>
       hasFailingCard(target) && booksInstantly(target, world) && 402,

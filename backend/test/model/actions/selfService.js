@@ -1,4 +1,5 @@
 import { addHours } from '@towfolk/domain/dates';
+import { isSelfService } from '../options.js';
 import { isTaken, listTripsOn } from '../rules.js';
 import { listParties, postAsParty } from './targets.js';
 
@@ -8,8 +9,7 @@ const hasTrailer = (trip) => isLost(trip) || (isTaken(trip) && !trip.inspections
 
 function canOpenCode({ trip, role }, world) {
   const awaitsPickup = trip.status === 'accepted' && !trip.isPickupDenied;
-  const hasCode =
-    trip.listing.selfService && (awaitsPickup || trip.status === 'active' || isLost(trip));
+  const hasCode = isSelfService(trip) && (awaitsPickup || trip.status === 'active' || isLost(trip));
   if (role !== 'renter' || !hasCode) return false;
   if (trip.isCodeOpened) return true;
   const isMissed = awaitsPickup && !isTaken(trip) && world.now >= trip.dueAt;

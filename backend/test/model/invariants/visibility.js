@@ -1,4 +1,5 @@
 import { PHONE_IN_NOTE } from '../actions/requests.js';
+import { DELIVERY_ADDRESS } from '../options.js';
 import { isBooked, ROLES } from '../rules.js';
 import { readBody } from '../world.js';
 
@@ -6,7 +7,8 @@ const hasEverBooked = ({ trips }, { renter, listing }) =>
   trips.some((trip) => trip.renter === renter && trip.listing === listing && trip.chargedCents);
 
 function getExpectedPickup(trip) {
-  if (!isBooked(trip) || trip.owner.isDeleted) return null;
+  const resident = trip.isDelivered ? trip.renter : trip.owner;
+  if (!isBooked(trip) || resident.isDeleted) return null;
   const isBeforeReturn = trip.status !== 'completed' && !trip.claimBy;
   return { address: trip.address, notes: isBeforeReturn ? trip.pickupNotes : '' };
 }
@@ -23,6 +25,7 @@ export function checkPartyViews(world, trip, views) {
   if (!trip.isCodeOpened || trip.claimBy)
     expect(JSON.stringify(views)).not.toContain(trip.listing.accessCode);
   if (!views.owner) return;
+  if (!getExpectedPickup(trip)) expect(JSON.stringify(views.owner)).not.toContain(DELIVERY_ADDRESS);
   expect(views.owner.payment).not.toHaveProperty('cardLast4');
   if (!hasEverBooked(world, trip)) expect(JSON.stringify(views.owner)).not.toContain(PHONE_IN_NOTE);
 }

@@ -9,7 +9,7 @@ export default {
     {
       id: 'instant-book',
       heading: 'What is instant book?',
-      text: `A trailer with the Instant badge is booked as soon as you pay, with no wait for the host. Turn on Instant book in Filters to see only those. It’s an ordinary request if pickup is less than ${figures.instantNotice} away, if the trailer is overdue, if its calendar isn’t syncing, or if you cancelled ${figures.instantCancellations}. Checkout says which before you pay.`,
+      text: `A trailer with the Instant badge is booked as soon as you pay, with no wait for the host. Turn on Instant book in Filters to see only those. It’s an ordinary request if pickup is less than ${figures.instantNotice} away, if you ask for delivery, if the trailer is overdue, if its calendar isn’t syncing, or if you cancelled ${figures.instantCancellations}. Checkout says which before you pay.`,
       forTrailer: describeInstantBook,
       asks: [
         'is booking instant or does the owner approve it',

@@ -8,7 +8,7 @@ export default {
     {
       id: 'payout-timing',
       heading: 'When do I get paid?',
-      text: `Your payout is released to your bank account ${figures.payoutDelay} after the trip starts, and it’s the whole rent. Your bank may take a few business days to show it. If a renter cancels within ${figures.freeCancelTime} of the start, you get ${figures.lateKeptShare} of the rent.`,
+      text: `Your payout is released to your bank account ${figures.payoutDelay} after the trip starts, and it’s the whole rent, with any extras and delivery. Your bank may take a few business days to show it. If a renter cancels within ${figures.freeCancelTime} of the start, you get ${figures.lateKeptShare} of the rent.`,
       asks: [
         'how do hosts get their money',
         'when does the money hit my bank',

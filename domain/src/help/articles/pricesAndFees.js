@@ -18,6 +18,7 @@ export default {
       text: `You see every line before you pay. For example, ${figures.exampleDays} at ${figures.exampleDayPrice} with Premium and no tax is ${figures.exampleSubtotal} + ${figures.exampleCoverage} + ${figures.exampleFee} = ${figures.exampleTotal}.`,
       points: [
         'Rent: the host’s day price times the days, or less with a week or month price',
+        'Any extras and delivery that you choose',
         'Damage coverage for each day, if the trip has it',
         `A service fee of ${figures.serviceFee} of the rent`,
         'Tax, where it applies',

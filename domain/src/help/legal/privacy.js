@@ -11,7 +11,7 @@ export default {
         'Your name and e-mail address from Google, your phone number, and a photo if you add one',
         'A photo of your ID and a selfie, the ID’s expiry date, and that you’re an adult',
         'Your tow vehicle, if you save one and sign in',
-        'Your listings, trips, inspections, messages, reviews and reports',
+        'Your listings, trips, delivery addresses, inspections, messages, reviews and reports',
         'The brand, expiry and last four digits of a card, and the last four of a payout account',
         'Any company name and job reference that you put on a receipt',
       ],
@@ -22,7 +22,7 @@ export default {
     },
     {
       heading: 'What the other person on a trip sees',
-      text: 'With a request, the owner sees the renter’s note and tow vehicle, if given. Once it’s accepted, you see each other’s phone number, and the renter sees the pickup address. You both see that trip’s inspections and any claim.',
+      text: 'With a request, the owner sees the renter’s note and tow vehicle, if given. Once it’s accepted, you see each other’s phone number, and the renter sees the pickup address. With delivery, the owner sees the renter’s ZIP code in the request, and their address once it’s accepted. You both see that trip’s inspections and any claim.',
     },
     {
       heading: 'What our team sees',

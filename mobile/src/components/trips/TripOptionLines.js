@@ -1,19 +1,18 @@
 import { formatBookedExtras } from '@towfolk/domain/extras';
-import { formatFacts } from '@towfolk/domain/format';
+import { formatCount } from '@towfolk/domain/format';
 import { IconLine } from '../ui';
 
+const formatDeliveryPlace = ({ address, area, distanceMi }) =>
+  address ?? (distanceMi ? `${area}, ${formatCount(distanceMi, 'mile')} away` : area);
+
 /** Where a Booking is delivered, and its extras. Nothing if it has neither. */
-export function TripOptionLines({ booking }) {
-  const { delivery } = booking;
+export function TripOptionLines({ booking, hidesAddress }) {
   const extras = formatBookedExtras(booking);
   return (
     <>
-      {delivery && (
+      {booking.delivery && !hidesAddress && (
         <IconLine icon="location-outline" color="text">
-          {formatFacts([
-            `Delivery to ${delivery.address ?? delivery.area}`,
-            delivery.distanceMi > 0 && `${delivery.distanceMi}\u00a0mi`,
-          ])}
+          {`Delivery to ${formatDeliveryPlace(booking.delivery)}`}
         </IconLine>
       )}
       {extras ? (

@@ -22,7 +22,7 @@ export function PricedItemCard({ form, name, index, noun, nameLabel, renderField
     <Card role="group" aria-label={`${noun} ${index + 1}`}>
       <EditorField {...bindField('name')} label={nameLabel} />
       <EditorField {...bindField('priceCents')} label="Price" prefix="$" inputMode="decimal" />
-      <Row spread wrap>
+      <Row spread wrap align="flex-end">
         {renderFields?.(bindField)}
         <Button
           title="Remove"

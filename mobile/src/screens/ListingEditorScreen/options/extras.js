@@ -7,7 +7,12 @@ import { EditorField } from '../components/EditorField';
 import { PricedItemCard } from '../components/PricedItemCard';
 
 const renderPeriodField = (bindField) => (
-  <EditorField {...bindField('per')} as={ChipChoice} options={optionsOf(EXTRA_PERIODS)} />
+  <EditorField
+    {...bindField('per')}
+    as={ChipChoice}
+    label="Charged"
+    options={optionsOf(EXTRA_PERIODS)}
+  />
 );
 
 function ExtraFields({ form }) {

@@ -4,6 +4,7 @@ import { HandoverTimes } from '../../../components/trips/HandoverTimes';
 import { TripOptionLines } from '../../../components/trips/TripOptionLines';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import { Card, Divider, Icon, Tappable } from '../../../components/ui';
+import { findHandoverAddress } from './TripHeading';
 
 export function TrailerAndTimes({ booking }) {
   const navigation = useNavigation();
@@ -22,7 +23,7 @@ export function TrailerAndTimes({ booking }) {
       </Tappable>
       <Divider />
       <HandoverTimes trip={booking} />
-      <TripOptionLines booking={booking} />
+      <TripOptionLines booking={booking} hidesAddress={Boolean(findHandoverAddress(booking))} />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { Column, Row, Text } from '../../../components/ui';
 import { useTripHeadline } from '../../../hooks/useTripHeadline';
 
 /** Where the viewer has to go for the next handover, if anywhere. */
-function findHandoverAddress(booking) {
+export function findHandoverAddress(booking) {
   return drivesToHandover(booking) && inspectionDueIn(booking.status)
     ? booking.pickup?.address
     : null;
