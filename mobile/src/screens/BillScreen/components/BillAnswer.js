@@ -7,7 +7,7 @@ import { Field, SubmitFooter } from '../../../components/form';
 import { Sheet } from '../../../components/layout';
 import { PaymentSheet } from '../../../components/payments/PaymentSheet';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
-import { Button } from '../../../components/ui';
+import { Button, Notice } from '../../../components/ui';
 import { CLAIM_SUBJECTS } from '../../../hooks/useClaim';
 import { useEvidenceForm } from '../../../hooks/useEvidenceForm';
 import { usePayment } from '../../../hooks/usePayment';
@@ -49,11 +49,15 @@ function DisputeButton({ booking }) {
         onClose={() => setIsOpen(false)}
         title="Dispute this bill"
         footer={
-          <SendFooter
-            title="Send to support"
-            note="Nothing is charged until support decides."
-            {...{ form, uploads }}
-          />
+          <>
+            {/* A screen reader can't reach a toast from inside a sheet. */}
+            {form.error && <Notice tone="bad" message={form.error.message} />}
+            <SendFooter
+              title="Send to support"
+              note="Nothing is charged until support decides."
+              {...{ form, uploads }}
+            />
+          </>
         }
       >
         <Field
