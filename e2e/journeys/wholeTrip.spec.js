@@ -60,9 +60,10 @@ test('a whole trip, from search to payout, with renter, owner and agent', async 
 
   await test.step('the renter requests it', async () => {
     await renterPage.getByRole('radio', { name: 'Premium' }).click();
+    await shown(renterPage, 'Add a note to the host').click();
     await renterPage.getByLabel('Note to the host').fill('Moving a riding mower.');
     await payForRequest(renterPage);
-    await expect(shown(renterPage, 'This is a hold on your Visa ending in 4242')).toBeVisible();
+    await expect(shown(renterPage, '$207.00 is held on your card')).toBeVisible();
     await expect(shown(renterPage, FARGO.address)).toBeHidden();
   });
   const [booking] = (await owner.get('/bookings')).items;

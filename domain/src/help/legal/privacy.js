@@ -34,7 +34,7 @@ export default {
     },
     {
       heading: 'Your location and camera',
-      text: 'We use your position, only while the app is open, to find trailers nearby or set a pickup area. You can type a city or ZIP instead. We get only the photos that you take or choose for Towfolk.',
+      text: 'We use your position, only while the app is open, to find trailers nearby or set a pickup area. You can type a city or ZIP instead. If you send your location to a host or to support, it is kept as a message. We get only the photos that you take or choose for Towfolk.',
     },
     {
       heading: 'Your tow vehicle',
