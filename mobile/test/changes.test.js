@@ -66,6 +66,13 @@ test('a trip without a kept card asks for one', async () => {
   expect(await screen.findByLabelText('Card number')).toBeOnTheScreen();
 });
 
+test('a change after an unpaid one offers another card', async () => {
+  const changes = [{ id: 'change-1', status: 'unpaid', cause: 'capture_failed' }];
+  await openExtensions({ 'GET /bookings/trip-1': createTrip({ changes }) });
+  await press('Ask Hank · $69.00');
+  await expectText('Another card');
+});
+
 test('a day that just went is named, and no longer offered', async () => {
   let extensions = EXTENSIONS;
   await openExtensions({
@@ -77,7 +84,8 @@ test('a day that just went is named, and no longer offered', async () => {
   });
   await press('Ask Hank · $69.00');
   await expectText(/isn’t free for another day/);
-  await expectText('Monday is taken.');
+  // The toast lies outside the modal sheet.
+  expect(screen.getByText('Monday is taken.', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('a retry after a lost reply keeps the change’s id', async () => {

@@ -100,7 +100,9 @@ export function useChangeProposal(booking, { isOpen, initialStay, onSent }) {
   }, [isSent]);
 
   const changeDraft = (choice) => setDraft({ id: draft.id, isOpen, ...choice });
-  const submitPayment = payment.card ? payment.submit : payment.openSheet;
+  // After a failed charge, the renter picks the card.
+  const isOneTap = payment.card && booking.changes.at(-1)?.status !== 'unpaid';
+  const submitPayment = isOneTap ? payment.submit : payment.openSheet;
   return {
     ...{ ...quotes, payment, busy, isSent, stay: draft.stay },
     selectExtension: (extensionDate) => changeDraft({ extensionDate }),

@@ -38,9 +38,9 @@ function ReturnDaySheet({ open, onClose, today, blocked, closedDays, firstDay, v
   );
 }
 
-/** Nothing where the host has one handover time. */
+/** `times` is empty for a one-day trip that is due by midnight. */
 function TimeChoice({ label, times = [], value, onChange }) {
-  if (times.every((time) => time === value)) return null;
+  if (times.length === 0) return null;
   return (
     <Column gap="sm">
       <Text variant="label">{label}</Text>
