@@ -5,7 +5,7 @@ import { sumForPayee } from '@towfolk/domain/pricing';
 import { eq } from 'drizzle-orm';
 import { BookingAccounting } from '../bookings/bookingAccounting.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { balances as balanceTable } from '../database/schema/balances.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { ChargePurposes } from '../payments/chargePurposes.js';
@@ -21,10 +21,17 @@ function assertAmountIsDue({ balanceDueCents }, amountCents = balanceDueCents) {
 
 /** One charge pays all that is due on a booking. It is held, then captured at once. */
 @Injectable()
-@Dependencies(Charges, ChargePurposes, Balances, BookingAccounting, BookingTransitions, TripNews)
+@Dependencies(
+  Charges,
+  ChargePurposes,
+  Balances,
+  BookingAccounting,
+  BookingTransitions,
+  BookingNotifier,
+)
 export class BalancePayments {
-  constructor(charges, purposes, balances, accounting, transitions, news) {
-    Object.assign(this, { charges, balances, accounting, transitions, news });
+  constructor(charges, purposes, balances, accounting, transitions, bookingNotifier) {
+    Object.assign(this, { charges, balances, accounting, transitions, bookingNotifier });
     purposes.registerHandlers('balance', {
       verifyHold: this.#verifyHold.bind(this),
       onHeld: this.#startCapture.bind(this),
@@ -70,7 +77,7 @@ export class BalancePayments {
     const paid = await this.balances.settleCharge(tx, booking, charge);
     for (const balance of paid) await this.accounting.recordSale(tx, booking, balance);
     const paidLines = paid.flatMap(({ lineItems }) => lineItems);
-    await this.news.tell(tx, booking, buildPaidNotice, {
+    await this.bookingNotifier.notifyParties(tx, booking, buildPaidNotice, {
       amountCents: charge.capturedCents,
       ownerCents: sumForPayee(paidLines, 'owner'),
       isDamage: paid.every(({ source }) => source === 'claim'),

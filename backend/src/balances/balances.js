@@ -6,7 +6,7 @@ import { roleIn } from '@towfolk/domain/trips';
 import { and, eq, or } from 'drizzle-orm';
 import { presentBalance } from '../bookings/bookingMoney.presenter.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { fetchPage } from '../database/paging.js';
@@ -32,10 +32,10 @@ function assertReducible({ status, chargeId }) {
 
 /** What renters owe beyond a trip's price. A balance changes only under its booking's lock. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, TripNews, CLOCK)
+@Dependencies(Database, BookingTransitions, BookingNotifier, CLOCK)
 export class Balances {
-  constructor(database, transitions, news, clock) {
-    Object.assign(this, { database, transitions, news, clock });
+  constructor(database, transitions, bookingNotifier, clock) {
+    Object.assign(this, { database, transitions, bookingNotifier, clock });
   }
 
   /** `source` is `claim` or `bill`. Returns the booking with its new `balanceDueCents`. */
@@ -107,7 +107,10 @@ export class Balances {
       ...buildAmountColumns(lowerLineItems(balance.lineItems, amountCents)),
       loweredCents: balance.loweredCents + balance.amountCents - amountCents,
     });
-    await this.news.tell(tx, booking, buildLoweredNotice, { dueCents: amountCents, reason });
+    await this.bookingNotifier.notifyParties(tx, booking, buildLoweredNotice, {
+      dueCents: amountCents,
+      reason,
+    });
     return balance;
   }
 
@@ -131,7 +134,10 @@ export class Balances {
         ...buildAmountColumns(remainingLines),
         waivedCents,
       });
-      await this.news.tell(tx, booking, buildWaivedNotice, { waivedCents, dueCents });
+      await this.bookingNotifier.notifyParties(tx, booking, buildWaivedNotice, {
+        waivedCents,
+        dueCents,
+      });
     });
   }
 

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatCount, formatMoment, formatMoney } from '@towfolk/domain/format';
 import { sumForPayee } from '@towfolk/domain/pricing';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { TripThreads } from '../chat/tripThreads.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 
@@ -14,7 +14,7 @@ const formatItems = ({ lateDays, fees }) =>
     ),
   );
 
-/** Each event's line in the thread, and its notifications as TripNews.tell takes them. */
+/** Each event's line in the thread, and its notifications as BookingNotifier.notifyParties takes them. */
 const EVENTS = {
   sent: {
     threadLine: 'Bill sent',
@@ -83,14 +83,14 @@ const EVENTS = {
 };
 
 @Injectable()
-@Dependencies(TripNews, TripThreads, Realtime)
+@Dependencies(BookingNotifier, TripThreads, Realtime)
 export class BillNotices {
-  constructor(news, threads, realtime) {
-    Object.assign(this, { news, threads, realtime });
+  constructor(bookingNotifier, threads, realtime) {
+    Object.assign(this, { bookingNotifier, threads, realtime });
   }
 
   refreshScreens(tx, booking) {
-    this.news.refreshScreens(tx, booking);
+    this.bookingNotifier.emitChanged(tx, booking);
     this.realtime.changed(tx, [STAFF], ['staff']);
   }
 
@@ -98,7 +98,7 @@ export class BillNotices {
     const { threadLine, buildNotices } = EVENTS[event];
     const total = formatMoney(bill.totalCents);
     await this.threads.record(tx, booking, `${threadLine} · ${total}`);
-    await this.news.tell(tx, booking, (facts) => ({
+    await this.bookingNotifier.notifyParties(tx, booking, (facts) => ({
       kind: 'bill',
       subpath: '/bill',
       ...buildNotices({ ...facts, bill, total }),

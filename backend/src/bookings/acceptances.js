@@ -14,7 +14,7 @@ import { InstantBookings } from './instantBookings.js';
 import { NO_CAPTURE } from './recordEffects.js';
 import { requireTransition } from './refusals.js';
 import { RequestClosures } from './requestClosures.js';
-import { TripNews } from './tripNews.js';
+import { BookingNotifier } from './bookingNotifier.js';
 
 const CAPTURE_FAILED_MESSAGE =
   'The renter’s card couldn’t be charged, so the request isn’t accepted. We’ve told them.';
@@ -39,7 +39,7 @@ const buildCaptureFailedNotice = ({ names, trip, failureReason }) => ({
   Reservations,
   Charges,
   ChargePurposes,
-  TripNews,
+  BookingNotifier,
   RequestClosures,
   InstantBookings,
   CLOCK,
@@ -51,7 +51,7 @@ export class Acceptances {
     reservations,
     charges,
     purposes,
-    news,
+    bookingNotifier,
     closures,
     instantBookings,
     clock,
@@ -61,7 +61,7 @@ export class Acceptances {
       transitions,
       reservations,
       charges,
-      news,
+      bookingNotifier,
       closures,
       instantBookings,
       clock,
@@ -139,7 +139,9 @@ export class Acceptances {
     const { status } = await this.closures.endIfBlocked(tx, reopened, request.captureStartedAt);
     // One notice for each card, however often the owner tries.
     if (status === 'requested' && !request.captureFailed) {
-      await this.news.tell(tx, reopened, buildCaptureFailedNotice, { failureReason });
+      await this.bookingNotifier.notifyParties(tx, reopened, buildCaptureFailedNotice, {
+        failureReason,
+      });
     }
   }
 }

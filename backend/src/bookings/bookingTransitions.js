@@ -9,22 +9,22 @@ import { notFound } from '../http/refusal.js';
 import { requireTransition } from './refusals.js';
 import { TRAILER_NOTICES } from './trailerNotices.js';
 import { TripEffects } from './tripEffects.js';
-import { TripNews } from './tripNews.js';
+import { BookingNotifier } from './bookingNotifier.js';
 
 /** The only writer of a booking's status. Lock the booking here, then apply an event to it. */
 @Injectable()
-@Dependencies(TripEffects, TripNews, CLOCK)
+@Dependencies(TripEffects, BookingNotifier, CLOCK)
 export class BookingTransitions {
-  #catchUpSteps = [];
+  #deadlineSteps = [];
   #followUpSteps = [];
 
-  constructor(effects, news, clock) {
-    Object.assign(this, { effects, news, clock });
+  constructor(effects, bookingNotifier, clock) {
+    Object.assign(this, { effects, bookingNotifier, clock });
   }
 
   /** `step(tx, booking, now)` applies another module's deadline at each lock, and returns the booking. */
-  registerCatchUp(step) {
-    this.#catchUpSteps.push(step);
+  registerDeadlineStep(step) {
+    this.#deadlineSteps.push(step);
   }
 
   /** `step(tx, booking)` runs after each update of a booking, and returns the booking. */
@@ -41,7 +41,7 @@ export class BookingTransitions {
       .orderBy(bookings.id)
       .for('no key update');
     const current = [];
-    for (const booking of locked) current.push(await this.#catchUp(tx, booking));
+    for (const booking of locked) current.push(await this.#applyDeadlines(tx, booking));
     return current;
   }
 
@@ -79,13 +79,13 @@ export class BookingTransitions {
   async create(tx, values) {
     const request = { ...values, status: 'requested' };
     const step = { event: 'request', actor: 'renter', at: request.createdAt };
-    const conversationId = await this.news.announce(tx, request, step);
+    const conversationId = await this.bookingNotifier.publishEvent(tx, request, step);
     const [booking] = await tx
       .insert(bookings)
       .values({ ...request, conversationId })
       .returning();
     await this.#recordStep(tx, booking, step);
-    this.news.refreshScreens(tx, booking);
+    this.bookingNotifier.emitChanged(tx, booking);
     return booking;
   }
 
@@ -105,7 +105,7 @@ export class BookingTransitions {
       ...(await this.effects.run(tx, effects, before, step)),
     });
     await this.#recordStep(tx, booking, step);
-    await this.news.announce(tx, booking, { ...step, before });
+    await this.bookingNotifier.publishEvent(tx, booking, { ...step, before });
     return booking;
   }
 
@@ -123,14 +123,14 @@ export class BookingTransitions {
   async update(tx, { id }, changes) {
     let [booking] = await tx.update(bookings).set(changes).where(eq(bookings.id, id)).returning();
     for (const step of this.#followUpSteps) booking = await step(tx, booking);
-    this.news.refreshScreens(tx, booking);
+    this.bookingNotifier.emitChanged(tx, booking);
     return booking;
   }
 
-  async #catchUp(tx, lockedBooking) {
+  async #applyDeadlines(tx, lockedBooking) {
     const now = this.clock.now();
     let booking = lockedBooking;
-    for (const step of this.#catchUpSteps) booking = await step(tx, booking, now);
+    for (const step of this.#deadlineSteps) booking = await step(tx, booking, now);
     const lapse = findLapse(booking, now);
     if (!lapse) return this.#warnIfTrailerIsOut(tx, booking, now);
     return this.apply(tx, booking, lapse.event, { actor: 'system', at: booking[lapse.after] });
@@ -140,7 +140,7 @@ export class BookingTransitions {
     if (booking.lateFeeWaived || !awaitsTrailer(booking, now)) return booking;
     const isOut = await tx.$count(bookings, and(eq(bookings.id, booking.id), followsOutTrip(now)));
     if (!isOut) return booking;
-    await this.news.tell(tx, booking, TRAILER_NOTICES.stillOut);
+    await this.bookingNotifier.notifyParties(tx, booking, TRAILER_NOTICES.stillOut);
     return this.update(tx, booking, { lateFeeWaived: true });
   }
 

@@ -28,7 +28,7 @@ import { TrailerIncidents } from './trailerIncidents.js';
 import { TripCalendarController } from './tripCalendar.controller.js';
 import { TripCalendar } from './tripCalendar.js';
 import { TripEffects } from './tripEffects.js';
-import { TripNews } from './tripNews.js';
+import { BookingNotifier } from './bookingNotifier.js';
 import { TripTimers } from './tripTimers.js';
 
 const SHARED = [
@@ -40,7 +40,7 @@ const SHARED = [
   ChangeRecords,
   RequestClosures,
   TrailerIncidents,
-  TripNews,
+  BookingNotifier,
 ];
 const EFFECTS = [TripEffects, MoneyEffects, RecordEffects];
 

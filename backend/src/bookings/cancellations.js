@@ -8,7 +8,7 @@ import { conflict, invalid } from '../http/refusal.js';
 import { BookingAccounting } from './bookingAccounting.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { requireTransition } from './refusals.js';
-import { TripNews } from './tripNews.js';
+import { BookingNotifier } from './bookingNotifier.js';
 
 const buildRefundNotice = ({ trip, amountCents, reason }) => ({
   kind: 'payment',
@@ -25,10 +25,10 @@ function describeChangedRefund({ totalCents }, displayedCents, { refundCents }) 
 
 /** The ways in which a booking ends early, or money goes back. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, BookingAccounting, TripNews, CLOCK)
+@Dependencies(Database, BookingTransitions, BookingAccounting, BookingNotifier, CLOCK)
 export class Cancellations {
-  constructor(database, transitions, accounting, news, clock) {
-    Object.assign(this, { database, transitions, accounting, news, clock });
+  constructor(database, transitions, accounting, bookingNotifier, clock) {
+    Object.assign(this, { database, transitions, accounting, bookingNotifier, clock });
   }
 
   decline(id, userId, { reason }) {
@@ -73,7 +73,10 @@ export class Cancellations {
       source: 'goodwill',
       lineItems: [createLineItem('goodwill', 'Refund from Towfolk', -amountCents)],
     });
-    await this.news.tell(tx, booking, buildRefundNotice, { amountCents, reason });
+    await this.bookingNotifier.notifyParties(tx, booking, buildRefundNotice, {
+      amountCents,
+      reason,
+    });
     return this.transitions.update(tx, booking, { refundCents: booking.refundCents + amountCents });
   }
 }

@@ -3,7 +3,7 @@ import { canReplaceCard } from '@towfolk/domain/trips';
 import { conflict, forbidden } from '../http/refusal.js';
 import { Charges } from '../payments/charges.js';
 import { BookingTransitions } from './bookingTransitions.js';
-import { TripNews } from './tripNews.js';
+import { BookingNotifier } from './bookingNotifier.js';
 
 export const buildTripPayment = (bookingId, userId) => ({
   purpose: 'trip',
@@ -31,10 +31,10 @@ function assertReplaceable(booking) {
 
 /** Moves a request whose capture failed to another card. The old hold lasts until the new one exists. */
 @Injectable()
-@Dependencies(Charges, BookingTransitions, TripNews)
+@Dependencies(Charges, BookingTransitions, BookingNotifier)
 export class CardReplacements {
-  constructor(charges, transitions, news) {
-    Object.assign(this, { charges, transitions, news });
+  constructor(charges, transitions, bookingNotifier) {
+    Object.assign(this, { charges, transitions, bookingNotifier });
   }
 
   replaceCard(id, userId, source) {
@@ -59,6 +59,6 @@ export class CardReplacements {
   async replaceCharge(tx, { id: chargeId, paymentMethodId }, { booking }) {
     await this.charges.releaseHold(tx, booking.chargeId);
     await this.transitions.update(tx, booking, { chargeId, paymentMethodId, captureFailed: false });
-    await this.news.tell(tx, booking, buildNewCardNotice);
+    await this.bookingNotifier.notifyParties(tx, booking, buildNewCardNotice);
   }
 }

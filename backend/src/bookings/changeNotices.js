@@ -23,7 +23,7 @@ function describePayment({ change: { differenceCents }, refundCents }) {
   return refundCents > 0 && `${formatMoney(refundCents)} is going back to your card.`;
 }
 
-/** By the change's new status: see TripNews.tell. */
+/** By the change's new status: see BookingNotifier.notifyParties. */
 export const CHANGE_NOTICES = {
   requested: (facts) => ({
     kind: 'request',

@@ -10,20 +10,28 @@ import { Charges } from '../payments/charges.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { CHANGE_NOTICES } from './changeNotices.js';
 import { NO_CAPTURE } from './recordEffects.js';
-import { TripNews } from './tripNews.js';
+import { BookingNotifier } from './bookingNotifier.js';
 
 /**
  * The only writer of trip changes. It ends one that time or its trip has overtaken, so a locked
  * booking's `openChangeId` always names a change that can still be answered.
  */
 @Injectable()
-@Dependencies(BookingTransitions, Reservations, Charges, TripThreads, TripNews, Deadlines, CLOCK)
+@Dependencies(
+  BookingTransitions,
+  Reservations,
+  Charges,
+  TripThreads,
+  BookingNotifier,
+  Deadlines,
+  CLOCK,
+)
 export class ChangeRecords {
   #acceptanceListeners = [];
 
-  constructor(transitions, reservations, charges, threads, news, deadlines, clock) {
-    Object.assign(this, { transitions, reservations, charges, threads, news, clock });
-    transitions.registerCatchUp((tx, booking) => this.#expireIfDue(tx, booking));
+  constructor(transitions, reservations, charges, threads, bookingNotifier, deadlines, clock) {
+    Object.assign(this, { transitions, reservations, charges, threads, bookingNotifier, clock });
+    transitions.registerDeadlineStep((tx, booking) => this.#expireIfDue(tx, booking));
     transitions.registerFollowUp((tx, booking) => this.#expireIfDue(tx, booking));
     deadlines.register('trip changes to expire', {
       table: tripChanges,
@@ -96,7 +104,10 @@ export class ChangeRecords {
     if (status === 'accepted') {
       for (const listener of this.#acceptanceListeners) await listener(tx, booking, line);
     }
-    await this.news.tell(tx, booking, CHANGE_NOTICES[status], { change, ...facts });
+    await this.bookingNotifier.notifyParties(tx, booking, CHANGE_NOTICES[status], {
+      change,
+      ...facts,
+    });
   }
 
   async #expireIfDue(tx, booking) {

@@ -4,27 +4,28 @@ import { REVIEW_DAYS } from '@towfolk/domain/reviews';
 import { cancellationTerms, formatDue, otherParty } from '@towfolk/domain/trips';
 import { formatDeliveryNote, formatExtrasNote } from './optionNotices.js';
 
-const when = (booking, deadline) => formatMoment(booking[deadline], booking.timeZone);
-const because = (reason) => (reason ? ` Reason: ${reason}` : '');
-const bySupport = (reason) => (reason ? ` Support confirmed it.${because(reason)}` : '');
-const released = (booking) =>
+const formatDeadline = (booking, deadline) => formatMoment(booking[deadline], booking.timeZone);
+const formatReason = (reason) => (reason ? ` Reason: ${reason}` : '');
+const formatSupportReason = (reason) =>
+  reason ? ` Support confirmed it.${formatReason(reason)}` : '';
+const describeReleasedHold = (booking) =>
   `The ${formatMoney(booking.totalCents)} hold on your card is released, and you weren’t charged.`;
 const describeStart = (booking) =>
   booking.deliveryArea
-    ? `Delivery is ${when(booking, 'startsAt')}.`
-    : `Pickup is ${when(booking, 'startsAt')}; the address is on your trip.`;
-const toBoth = (title, body) => ({ renter: [title, body], owner: [title, body] });
+    ? `Delivery is ${formatDeadline(booking, 'startsAt')}.`
+    : `Pickup is ${formatDeadline(booking, 'startsAt')}; the address is on your trip.`;
+const buildNoticeForBoth = (title, body) => ({ renter: [title, body], owner: [title, body] });
 
-const withdrawal = ({ booking, names, trip, byStaff, reason }) => ({
+const buildWithdrawalNotice = ({ booking, names, trip, byStaff, reason }) => ({
   kind: 'cancellation',
   renter: byStaff && [
     'Support withdrew your request',
-    `${trip}. ${released(booking)}${because(reason)}`,
+    `${trip}. ${describeReleasedHold(booking)}${formatReason(reason)}`,
   ],
   owner: [`${names.renter}’s request was withdrawn`, `${trip}. There’s nothing left to answer.`],
 });
 
-function cancellation({ before, names, trip, actor, byStaff, cause, reason, at }) {
+function buildCancellationNotice({ before, names, trip, actor, byStaff, cause, reason, at }) {
   const { refundCents, keptCents } = cancellationTerms(before, actor, at);
   const titleFor = (role) => {
     if (byStaff || actor === 'system') return 'Support cancelled your trip';
@@ -45,8 +46,8 @@ function cancellation({ before, names, trip, actor, byStaff, cause, reason, at }
   const share = keptCents ? ` You get ${formatMoney(keptCents)} for the late cancellation.` : '';
   return {
     kind: 'cancellation',
-    renter: [titleFor('renter'), `${trip}. ${refund}${because(reason)}`],
-    owner: [titleFor('owner'), `${trip}. The dates are open again.${share}${because(reason)}`],
+    renter: [titleFor('renter'), `${trip}. ${refund}${formatReason(reason)}`],
+    owner: [titleFor('owner'), `${trip}. The dates are open again.${share}${formatReason(reason)}`],
   };
 }
 
@@ -64,13 +65,13 @@ const announceLoss = ({ trip, cause }) => ({
   ],
 });
 
-/** For each event, what the renter and the owner are told: see TripNews.tell. */
+/** For each event, what the renter and the owner are told: see BookingNotifier.notifyParties. */
 export const EVENT_NOTICES = {
   request: ({ booking, names, trip }) => ({
     kind: 'request',
     owner: !booking.isInstant && [
       `${names.renter} wants to rent your trailer`,
-      `${trip}.${formatDeliveryNote(booking)}${formatExtrasNote(booking)} You’d earn ${formatMoney(booking.payoutCents)}. Answer by ${when(booking, 'respondBy')}.`,
+      `${trip}.${formatDeliveryNote(booking)}${formatExtrasNote(booking)} You’d earn ${formatMoney(booking.payoutCents)}. Answer by ${formatDeadline(booking, 'respondBy')}.`,
     ],
   }),
   accept: ({ booking, names, trip }) => ({
@@ -82,12 +83,15 @@ export const EVENT_NOTICES = {
     ],
     owner: booking.isInstant && [
       `${names.renter} booked your trailer`,
-      `${trip}. Instant book accepted it for you, and you earn ${formatMoney(booking.payoutCents)}. Pickup is ${when(booking, 'startsAt')}.${formatExtrasNote(booking)}`,
+      `${trip}. Instant book accepted it for you, and you earn ${formatMoney(booking.payoutCents)}. Pickup is ${formatDeadline(booking, 'startsAt')}.${formatExtrasNote(booking)}`,
     ],
   }),
   decline: ({ booking, trip, reason }) => ({
     kind: 'answer',
-    renter: ['Your request was declined', `${trip}. ${released(booking)}${because(reason)}`],
+    renter: [
+      'Your request was declined',
+      `${trip}. ${describeReleasedHold(booking)}${formatReason(reason)}`,
+    ],
   }),
   expire({ booking, names, trip, cause }) {
     const hasFailedCharge = cause === 'capture_failed';
@@ -95,7 +99,7 @@ export const EVENT_NOTICES = {
       kind: 'expiry',
       renter: [
         'Your request expired',
-        `${trip}. ${hasFailedCharge ? 'The host tried to accept, but your card couldn’t be charged.' : 'It wasn’t accepted in time.'} ${released(booking)}`,
+        `${trip}. ${hasFailedCharge ? 'The host tried to accept, but your card couldn’t be charged.' : 'It wasn’t accepted in time.'} ${describeReleasedHold(booking)}`,
       ],
       owner: [
         `${names.renter}’s request expired`,
@@ -105,20 +109,20 @@ export const EVENT_NOTICES = {
   },
   cancel: (facts) =>
     facts.booking.acceptedAt
-      ? { ...cancellation(facts), updatesCalendar: true }
-      : withdrawal(facts),
+      ? { ...buildCancellationNotice(facts), updatesCalendar: true }
+      : buildWithdrawalNotice(facts),
   pickup: ({ booking, reason }) => ({
     kind: 'inspection',
-    ...toBoth(
+    ...buildNoticeForBoth(
       'Pickup confirmed',
-      `${booking.title} is due back ${formatDue(booking)}.${bySupport(reason)}`,
+      `${booking.title} is due back ${formatDue(booking)}.${formatSupportReason(reason)}`,
     ),
   }),
   return: ({ booking, reason }) => ({
     kind: 'inspection',
-    ...toBoth(
+    ...buildNoticeForBoth(
       'Return confirmed',
-      `${booking.title} is back. Damage can be reported, and any late days or listed fees billed, until ${when(booking, 'claimBy')}.${bySupport(reason)}`,
+      `${booking.title} is back. Damage can be reported, and any late days or listed fees billed, until ${formatDeadline(booking, 'claimBy')}.${formatSupportReason(reason)}`,
     ),
   }),
   // The inspection that is set aside has its own notice.
@@ -137,8 +141,11 @@ export const EVENT_NOTICES = {
     const body = `${trip}. Do the return inspection as usual.`;
     return {
       kind: 'claim',
-      renter: [title, body + because(reason)],
-      owner: [title, `${body} Resume your listing when the trailer is ready.${because(reason)}`],
+      renter: [title, body + formatReason(reason)],
+      owner: [
+        title,
+        `${body} Resume your listing when the trailer is ready.${formatReason(reason)}`,
+      ],
     };
   },
   resolve({ booking: { balanceDueCents, lossCause, keptByRenter }, trip }) {

@@ -7,14 +7,14 @@ import { BookingTransitions } from './bookingTransitions.js';
 import { RequestClosures } from './requestClosures.js';
 import { TRAILER_NOTICES } from './trailerNotices.js';
 import { TripEffects } from './tripEffects.js';
-import { TripNews } from './tripNews.js';
+import { BookingNotifier } from './bookingNotifier.js';
 
 /** What a trailer's loss or takedown does to its other trips. Callers lock the listing first. */
 @Injectable()
-@Dependencies(TripEffects, BookingTransitions, RequestClosures, Listings, TripNews)
+@Dependencies(TripEffects, BookingTransitions, RequestClosures, Listings, BookingNotifier)
 export class TrailerIncidents {
-  constructor(effects, transitions, closures, listings, news) {
-    Object.assign(this, { transitions, closures, listings, news });
+  constructor(effects, transitions, closures, listings, bookingNotifier) {
+    Object.assign(this, { transitions, closures, listings, bookingNotifier });
     effects.register({
       pauseListing: (tx, { listingId }) => this.#pauseListing(tx, listingId),
       cancelTripsOfLostTrailer: (tx, booking) => this.#writeOff(tx, booking),
@@ -27,7 +27,7 @@ export class TrailerIncidents {
     for (const trip of await this.#lockTrips(tx, listingId, ['accepted', 'active'])) {
       const changes = { takedownReason, lateFeeWaived: true };
       const booking = await this.transitions.update(tx, trip, changes);
-      await this.news.tell(tx, booking, TRAILER_NOTICES.takenDown);
+      await this.bookingNotifier.notifyParties(tx, booking, TRAILER_NOTICES.takenDown);
     }
   }
 
@@ -35,7 +35,8 @@ export class TrailerIncidents {
     for (const trip of await this.#lockTrips(tx, listingId, ['accepted', 'active', 'disputed'])) {
       if (!trip.takedownReason) continue;
       const booking = await this.transitions.update(tx, trip, { takedownReason: null });
-      if (trip.status !== 'disputed') await this.news.tell(tx, booking, TRAILER_NOTICES.restored);
+      if (trip.status !== 'disputed')
+        await this.bookingNotifier.notifyParties(tx, booking, TRAILER_NOTICES.restored);
     }
   }
 

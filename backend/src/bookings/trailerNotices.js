@@ -1,6 +1,6 @@
 import { adviseOnOutTrailer, adviseOnTakedown } from '@towfolk/domain/trips';
 
-/** What a trip's people are told when its trailer is in doubt: see TripNews.tell. */
+/** What a trip's people are told when its trailer is in doubt: see BookingNotifier.notifyParties. */
 export const TRAILER_NOTICES = {
   stillOut: ({ names, trip }) => ({
     kind: 'cancellation',

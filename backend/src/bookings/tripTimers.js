@@ -14,7 +14,7 @@ import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { DELIVERY_REMINDER_NOTICES, formatExtrasNote } from './optionNotices.js';
-import { TripNews } from './tripNews.js';
+import { BookingNotifier } from './bookingNotifier.js';
 
 const REMINDER_NOTICES = {
   pickupSoon({ booking, names }) {
@@ -58,10 +58,10 @@ const REMINDER_NOTICES = {
 
 /** Expiry, completion and reminders. */
 @Injectable()
-@Dependencies(BookingTransitions, TripNews, Deadlines)
+@Dependencies(BookingTransitions, BookingNotifier, Deadlines)
 export class TripTimers {
-  constructor(transitions, news, deadlines) {
-    Object.assign(this, { transitions, news });
+  constructor(transitions, bookingNotifier, deadlines) {
+    Object.assign(this, { transitions, bookingNotifier });
     for (const { event, from, after } of LAPSES) {
       deadlines.register(`bookings to ${event}`, {
         table: bookings,
@@ -98,6 +98,6 @@ export class TripTimers {
     await this.transitions.update(tx, booking, { remindAt: nextReminderAt(booking, now) });
     const reminder = remindersOf(booking).findLast(({ at, until }) => at <= now && now < until);
     const notices = { ...REMINDER_NOTICES, ...(booking.deliveryArea && DELIVERY_REMINDER_NOTICES) };
-    if (reminder) await this.news.tell(tx, booking, notices[reminder.name]);
+    if (reminder) await this.bookingNotifier.notifyParties(tx, booking, notices[reminder.name]);
   }
 }

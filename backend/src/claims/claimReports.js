@@ -4,7 +4,7 @@ import { ANSWER_HOURS } from '@towfolk/domain/claims';
 import { addHours } from '@towfolk/domain/dates';
 import { otherParty } from '@towfolk/domain/trips';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { claims } from '../database/schema/claims.js';
@@ -26,10 +26,10 @@ const alreadyHolds = (claim, columns) => isDeepStrictEqual(claim, { ...claim, ..
 
 /** Opens a trip's one claim, and takes the other side's answer. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, PhotoLibrary, TripNews, Realtime, CLOCK)
+@Dependencies(Database, BookingTransitions, PhotoLibrary, BookingNotifier, Realtime, CLOCK)
 export class ClaimReports {
-  constructor(database, transitions, photos, news, realtime, clock) {
-    Object.assign(this, { database, transitions, photos, news, realtime, clock });
+  constructor(database, transitions, photos, bookingNotifier, realtime, clock) {
+    Object.assign(this, { database, transitions, photos, bookingNotifier, realtime, clock });
   }
 
   report(bookingId, userId, report) {
@@ -79,8 +79,8 @@ export class ClaimReports {
       }
       await this.photos.attach(tx, photoIds, { ownerId: userId, purpose: 'claim' });
       await updateClaim(tx, claim, { ...columns, answeredAt: this.clock.now() });
-      await this.news.tell(tx, booking, answerNotice, { role });
-      this.news.refreshScreens(tx, booking);
+      await this.bookingNotifier.notifyParties(tx, booking, answerNotice, { role });
+      this.bookingNotifier.emitChanged(tx, booking);
       this.realtime.changed(tx, [STAFF], ['staff']);
     });
   }

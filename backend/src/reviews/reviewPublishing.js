@@ -3,7 +3,7 @@ import { hasReviewed, ratingOf } from '@towfolk/domain/reviews';
 import { eq } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { Database } from '../database/database.js';
 import { bookings } from '../database/schema/bookings.js';
@@ -22,10 +22,10 @@ function publishedNotice({ booking, names, trip }) {
 
 /** Publishes a trip's reviews together, and only then counts them in ratings. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, Accounts, TripNews, Deadlines)
+@Dependencies(Database, BookingTransitions, Accounts, BookingNotifier, Deadlines)
 export class ReviewPublishing {
-  constructor(database, transitions, accounts, news, deadlines) {
-    Object.assign(this, { database, transitions, accounts, news });
+  constructor(database, transitions, accounts, bookingNotifier, deadlines) {
+    Object.assign(this, { database, transitions, accounts, bookingNotifier });
     deadlines.register('reviews', {
       table: bookings,
       dueAt: bookings.reviewBy,
@@ -55,7 +55,7 @@ export class ReviewPublishing {
         ratingOf(await countStars(tx, eq(reviews.subjectId, subjectId))),
       );
     }
-    await this.news.tell(tx, booking, publishedNotice);
+    await this.bookingNotifier.notifyParties(tx, booking, publishedNotice);
   }
 
   async #publishIfWaiting(tx, bookingId) {

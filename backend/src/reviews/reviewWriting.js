@@ -4,7 +4,7 @@ import { canReview, REVIEW_DAYS } from '@towfolk/domain/reviews';
 import { otherParty, partyId } from '@towfolk/domain/trips';
 import { and, eq } from 'drizzle-orm';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { reviews } from '../database/schema/reviews.js';
@@ -35,10 +35,10 @@ function assertCanReview(booking, role, now) {
 }
 
 @Injectable()
-@Dependencies(Database, BookingTransitions, ReviewPublishing, TripNews, CLOCK)
+@Dependencies(Database, BookingTransitions, ReviewPublishing, BookingNotifier, CLOCK)
 export class ReviewWriting {
-  constructor(database, transitions, publishing, news, clock) {
-    Object.assign(this, { database, transitions, publishing, news, clock });
+  constructor(database, transitions, publishing, bookingNotifier, clock) {
+    Object.assign(this, { database, transitions, publishing, bookingNotifier, clock });
   }
 
   /** Returns the review's row. Sending the very same review again gives the first one. */
@@ -69,7 +69,7 @@ export class ReviewWriting {
 
     const published = booking.renterReviewed && booking.ownerReviewed;
     if (published) await this.publishing.publish(tx, booking);
-    else await this.news.tell(tx, booking, yourTurnNotice, { role });
+    else await this.bookingNotifier.notifyParties(tx, booking, yourTurnNotice, { role });
     return { ...review, published };
   }
 }

@@ -4,7 +4,7 @@ import { getAccessOpensAt, getAccessState } from '@towfolk/domain/selfService';
 import { and, eq } from 'drizzle-orm';
 import { followsUnreturnedTrip } from '../availability/trailerOut.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { TripThreads } from '../chat/tripThreads.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -29,10 +29,10 @@ function assertAccessible(booking, state) {
 }
 
 @Injectable()
-@Dependencies(Database, BookingTransitions, TripThreads, TripNews, CLOCK)
+@Dependencies(Database, BookingTransitions, TripThreads, BookingNotifier, CLOCK)
 export class AccessCodes {
-  constructor(database, transitions, threads, news, clock) {
-    Object.assign(this, { database, transitions, threads, news, clock });
+  constructor(database, transitions, threads, bookingNotifier, clock) {
+    Object.assign(this, { database, transitions, threads, bookingNotifier, clock });
   }
 
   /** Returns the current code. The first opening ends cancelling for both parties. */
@@ -50,7 +50,8 @@ export class AccessCodes {
       if (state === 'available') {
         await this.transitions.update(tx, booking, { accessCodeOpenedAt: now });
         await this.threads.record(tx, booking, 'Access code opened');
-        if (booking.status === 'accepted') await this.news.tell(tx, booking, buildOpenedNotice);
+        if (booking.status === 'accepted')
+          await this.bookingNotifier.notifyParties(tx, booking, buildOpenedNotice);
       }
       return { accessCode: booking.accessCode };
     });

@@ -3,7 +3,7 @@ import { nextReminderAt } from '@towfolk/domain/trips';
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { followsListing } from '../bookings/pickupNotes.js';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
 import { listings } from '../database/schema/listings.js';
@@ -31,10 +31,10 @@ function buildUpdateNotice({ booking, before, names, trip }) {
 
 /** Copies a listing's self-service setting and access code to its open trips. */
 @Injectable()
-@Dependencies(ListingEdits, BookingTransitions, InspectionConfirmations, TripNews, CLOCK)
+@Dependencies(ListingEdits, BookingTransitions, InspectionConfirmations, BookingNotifier, CLOCK)
 export class AccessUpdates {
-  constructor(edits, transitions, confirmations, news, clock) {
-    Object.assign(this, { transitions, confirmations, news, clock });
+  constructor(edits, transitions, confirmations, bookingNotifier, clock) {
+    Object.assign(this, { transitions, confirmations, bookingNotifier, clock });
     edits.onChanged((tx, listing) => this.#copyToTrips(tx, listing));
   }
 
@@ -67,7 +67,7 @@ export class AccessUpdates {
         }),
       });
       await this.confirmations.scheduleAutoConfirmation(tx, booking);
-      await this.news.tell(tx, booking, buildUpdateNotice, { before });
+      await this.bookingNotifier.notifyParties(tx, booking, buildUpdateNotice, { before });
     }
   }
 }

@@ -12,7 +12,7 @@ import { InspectionConfirmations } from '../inspections/inspectionConfirmations.
 export class AutoConfirmations {
   constructor(transitions, confirmations, deadlines) {
     Object.assign(this, { transitions, confirmations });
-    transitions.registerCatchUp((tx, booking, now) => this.#confirmDue(tx, booking, now));
+    transitions.registerDeadlineStep((tx, booking, now) => this.#confirmDue(tx, booking, now));
     deadlines.register('inspections to confirm', {
       table: bookings,
       dueAt: bookings.autoConfirmAt,

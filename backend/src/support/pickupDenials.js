@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { canDenyPickup } from '@towfolk/domain/trips';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
-import { TripNews } from '../bookings/tripNews.js';
+import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { conflict, forbidden } from '../http/refusal.js';
@@ -17,10 +17,10 @@ const writeDenialNotice = ({ names, trip }) => ({
 
 /** "I didn't take it": a renter who can no longer cancel alone hands the trip to support. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, Tickets, TripNews, CLOCK)
+@Dependencies(Database, BookingTransitions, Tickets, BookingNotifier, CLOCK)
 export class PickupDenials {
-  constructor(database, transitions, tickets, news, clock) {
-    Object.assign(this, { database, transitions, tickets, news, clock });
+  constructor(database, transitions, tickets, bookingNotifier, clock) {
+    Object.assign(this, { database, transitions, tickets, bookingNotifier, clock });
   }
 
   /** Safe to repeat. Returns the booking. */
@@ -38,7 +38,7 @@ export class PickupDenials {
       const text = `I didn’t take the trailer. ${reason}`.trim();
       const about = { userId, subject: `Not picked up: ${title}`, listingId, bookingId };
       const ticket = await this.tickets.open(tx, about, [{ kind: 'person', text }]);
-      await this.news.tell(tx, booking, writeDenialNotice);
+      await this.bookingNotifier.notifyParties(tx, booking, writeDenialNotice);
       return this.transitions.update(tx, booking, {
         pickupDeniedAt: now,
         autoConfirmAt: null,

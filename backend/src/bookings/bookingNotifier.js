@@ -24,22 +24,22 @@ const describeCalendarMail = (booking) => ({
 /** Tells a trip's two people what has happened to it. */
 @Injectable()
 @Dependencies(Notifier, NotificationFeed, TripThreads, AccountsPresenter, Realtime, TripCalendar)
-export class TripNews {
+export class BookingNotifier {
   constructor(notifier, feed, threads, people, realtime, calendar) {
     Object.assign(this, { notifier, feed, threads, people, realtime, calendar });
   }
 
-  refreshScreens(tx, { renterId, ownerId }) {
+  emitChanged(tx, { renterId, ownerId }) {
     this.realtime.changed(tx, [renterId, ownerId], SUBJECTS);
   }
 
   /** Puts a change of status in the trip's thread, whose id it returns, and notifies. */
-  async announce(tx, booking, step) {
+  async publishEvent(tx, booking, step) {
     const conversationId = await this.threads.record(tx, booking, formatThreadLine(booking, step));
     await this.#markActedOn(tx, booking, step);
     const reason =
       step.reason && getVisibleReason({ ...step, status: booking.status }, { reasonMasked: true });
-    await this.tell(tx, booking, EVENT_NOTICES[step.event], { ...step, reason });
+    await this.notifyParties(tx, booking, EVENT_NOTICES[step.event], { ...step, reason });
     return conversationId;
   }
 
@@ -48,7 +48,7 @@ export class TripNews {
    * `[title, body]` for each party who should hear of it. A `subpath` links to a page of the trip.
    * With `updatesCalendar`, both parties are mailed `booking` as a calendar event.
    */
-  async tell(tx, booking, write, facts) {
+  async notifyParties(tx, booking, write, facts) {
     const trip = `${booking.title}, ${formatDayRange(booking.startDate, booking.endDate)}`;
     const parties = await this.#loadParties(tx, booking);
     const names = {
