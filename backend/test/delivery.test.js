@@ -153,6 +153,13 @@ describe('a delivered trip', () => {
     });
   });
 
+  test('is the host’s task on its first day', async () => {
+    const { owner, booking } = await bookWithOptions(scene, DESTINATION);
+    api.setClock(booking.startsAt);
+    const { body } = await owner.get('/host/attention').expect(200);
+    expect(body.items[0]).toMatchObject({ kind: 'delivery', id: booking.id });
+  });
+
   test('loses its street when the renter deletes the account', async () => {
     const { renter, booking } = await requestWithOptions(scene, DESTINATION);
     const readAsStaff = async () =>

@@ -2,6 +2,7 @@ import ICAL from 'ical.js';
 import { applyChange, buildExtension } from './support/changes.js';
 import { publishListing } from './support/listings.js';
 import { useTestApi } from './support/testApi.js';
+import { bookWithOptions, createOptionsScene, DESTINATION } from './support/tripOptions.js';
 import { acceptedTrip, readTrip, requestedTrip } from './support/trips.js';
 
 const api = useTestApi();
@@ -66,6 +67,13 @@ test.each(['renter', 'owner'])('a cancellation cancels the %s’s event', async 
     sequence: sequence + 1,
     location: 'Austin, TX',
   });
+});
+
+test('a delivered trip’s event is at the renter’s address', async () => {
+  const { owner } = await bookWithOptions(await createOptionsScene(api), DESTINATION);
+  expect(await listMailedEvents(owner)).toMatchObject([
+    { location: '4718 Quillwort Dr, Austin, TX 78726' },
+  ]);
 });
 
 test('a withdrawn request mails no event', async () => {

@@ -1,4 +1,5 @@
 import { dayIn } from '@towfolk/domain/dates';
+import { getHandoverNames } from '@towfolk/domain/delivery';
 import { formatFullDay, formatMoment, formatSignedMoney } from '@towfolk/domain/format';
 import { sumAmounts } from '@towfolk/domain/pricing';
 import {
@@ -41,11 +42,12 @@ function addParties(pdf, { booking, details: { companyName, jobReference }, rent
     renter.email,
     jobReference && `Job reference: ${jobReference}`,
   ];
+  const names = getHandoverNames(booking);
   const trip = [
     booking.title,
     `Hosted by ${booking.otherPerson.name} in ${booking.approxCity}`,
-    `Pickup: ${formatMoment(booking.startsAt, booking.timeZone)}`,
-    `Return: ${formatDue(booking)}`,
+    `${names.pickup}: ${formatMoment(booking.startsAt, booking.timeZone)}`,
+    `${names.return}: ${formatDue(booking)}`,
   ];
   pdf.addRow([
     { text: 'Billed to', style: 'strong' },

@@ -16,7 +16,7 @@ export function listAgreedTerms(booking) {
     { title: 'Damage coverage', text: describeCoverage(booking) },
     {
       title: 'Cancelling',
-      text: `A full refund more than ${FREE_CANCEL_HOURS} hours before pickup, or if the host cancels. After that, ${LATE_REFUND_PERCENT}% of the rent is refunded, and coverage and fees in full.`,
+      text: `A full refund more than ${FREE_CANCEL_HOURS} hours before pickup, or if the host cancels. After that, ${LATE_REFUND_PERCENT}% of the rent is refunded, and coverage, fees and any extras or delivery in full.`,
     },
     {
       title: 'Late days and fees',

@@ -19,7 +19,7 @@ const URGENCY = [
   ['overdue'],
   ['confirm_pickup', 'confirm_return'],
   ['change'],
-  ['request', 'pickup', 'return', 'claim', 'bill'],
+  ['request', 'pickup', 'return', 'delivery', 'collection', 'claim', 'bill'],
   ['calendar_clash', 'trip_overlap'],
   ['payout_failed', 'payout_account', 'calendar_failed'],
   ['message'],
@@ -42,8 +42,10 @@ const openTrips = (ownerId, now) => sql`
       when i.id is not null and i.owner_confirmed_at is null then 'confirm_' || i.kind
       when b.due_at < ${now} and ${keepsTrailerOut('b', now)} then 'overdue'
       when i.id is not null or b.self_service then null
-      when b.status = 'accepted' and b.start_date <= local.today then 'pickup'
-      when b.status = 'active' and b.end_date <= local.today then 'return'
+      when b.status = 'accepted' and b.start_date <= local.today
+        then case when b.delivery_area is null then 'pickup' else 'delivery' end
+      when b.status = 'active' and b.end_date <= local.today
+        then case when b.delivery_area is null then 'return' else 'collection' end
     end,
     b.id,
     case b.status

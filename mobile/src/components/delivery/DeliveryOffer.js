@@ -30,7 +30,7 @@ export function DeliveryOffer({ listing, stay, onChoose }) {
     <SummaryCard
       icon="car"
       title="Have it delivered instead"
-      lines={[`The host brings it and collects it. ${describeDelivery(listing.delivery)}.`]}
+      lines={['The host brings it and collects it.', describeDelivery(listing.delivery)]}
       onPress={onChoose ?? openCheckout}
     />
   );

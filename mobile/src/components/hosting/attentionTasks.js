@@ -12,6 +12,7 @@ const CATEGORIES = {
   request: { icon: 'hourglass', tone: 'waiting', nouns: ['request'] },
   change: { icon: 'time', tone: 'waiting', nouns: ['change'] },
   pickup: { icon: 'log-out', tone: 'brand', nouns: ['pickup'] },
+  delivery: { icon: 'car', tone: 'brand', nouns: ['delivery', 'deliveries'] },
   return: { icon: 'log-in', tone: 'brand', nouns: ['return'] },
   claim: { icon: 'construct', tone: 'bad', nouns: ['claim'] },
   bill: { icon: 'receipt', tone: 'brand', nouns: ['late return'] },
@@ -71,6 +72,16 @@ const DESCRIBERS = {
   return: ({ renterName }) => ({
     category: CATEGORIES.return,
     title: `Return from ${renterName}`,
+    formatTiming: formatDueTime,
+  }),
+  delivery: ({ renterName }) => ({
+    category: CATEGORIES.delivery,
+    title: `Deliver to ${renterName}`,
+    formatTiming: formatDueTime,
+  }),
+  collection: ({ renterName }) => ({
+    category: CATEGORIES.return,
+    title: `Collect from ${renterName}`,
     formatTiming: formatDueTime,
   }),
   claim: ({ id }) => ({

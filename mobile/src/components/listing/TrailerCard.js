@@ -3,6 +3,7 @@ import { formatFacts, formatFeet, formatPounds, formatPrice } from '@towfolk/dom
 import { formatReplyTime } from '@towfolk/domain/trips';
 import { View } from 'react-native';
 import { font, makeStyles, radius, size, space } from '../../theme';
+import { DeliveryPriceLine } from '../delivery/DeliveryPriceLine';
 import { FitBadge, FitReason } from '../towing/FitBadge';
 import { LongRateLine } from './LongRateLine';
 import { Badge, Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
@@ -65,6 +66,7 @@ export function TrailerCard({ trailer, onPress, action }) {
             </Text>
             <FitReason trailer={trailer} />
             <LongRateLine trailer={trailer} />
+            <DeliveryPriceLine trailer={trailer} />
             {replyTime && <IconLine icon="time-outline">{replyTime}</IconLine>}
           </Column>
           <Divider />
@@ -105,6 +107,7 @@ export function TrailerRowCard({ trailer, onPress }) {
             <Rating of={trailer} />
           </Row>
           <LongRateLine trailer={trailer} />
+          <DeliveryPriceLine trailer={trailer} />
         </Column>
       </Row>
       <Row wrap spread gap={null} align="baseline">
