@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { changeFilters } from '../src/stores/search';
+import { useTowVehicleStore } from '../src/stores/towVehicle';
 import { bookingAs } from './support/bookings';
 import { openCheckout, SAVED_VISA, TRAILER } from './support/checkout';
 import { createQuoteReply } from './support/quotes';
 import { refusal } from './support/renderApp';
 import { bodiesOf, expectText, press, typeInto } from './support/steps';
 
-const OPTIONS = {
+const LISTING_FIELDS = {
+  ...{ hitch: 'ball_2in', capacityLb: 3000 },
   extras: [{ id: 'straps', name: 'Ratchet straps', priceCents: 10_00, per: 'trip' }],
   delivery: { radiusMi: 30, baseCents: 25_00, perMileCents: 3_00 },
 };
@@ -14,8 +16,8 @@ const OPTIONS = {
 /** `findRefusal(params)` may return the body of a refused quote. */
 function openCheckoutWithOptions(findRefusal = () => null) {
   const booking = bookingAs('renter');
-  const createQuote = createQuoteReply({ ...TRAILER, ...OPTIONS });
-  return openCheckout(OPTIONS, {
+  const createQuote = createQuoteReply({ ...TRAILER, ...LISTING_FIELDS });
+  return openCheckout(LISTING_FIELDS, {
     'GET /payment-methods': { items: [SAVED_VISA], nextCursor: null },
     'GET /listings/trailer-1/quote': (call) => {
       const body = findRefusal(call.params);
@@ -69,6 +71,14 @@ test('checkout recovers from an extra that the host has removed', async () => {
   await press(/Ratchet straps/, 'checkbox');
   await press('Choose extras again');
   await expectText('Send request · $132.00');
+});
+
+test('a failed tow check offers delivery', async () => {
+  openCheckoutWithOptions();
+  await expectText('Send request · $132.00');
+  await act(async () => useTowVehicleStore.setState({ vehicle: { hitches: ['pintle'] } }));
+  await press(/Have it delivered instead/);
+  await expectText('Where should it go?');
 });
 
 test('checkout asks for the address after a search for delivery', async () => {

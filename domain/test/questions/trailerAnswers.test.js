@@ -147,3 +147,17 @@ test.each([
 ])('readWeightLb reads "%s" as %s', (text, expected) => {
   expect(readWeightLb(text)).toBe(expected);
 });
+
+test.each([
+  ['Would he deliver it to my house?', '$25 + $3 a mile, within 30 miles'],
+  ['does it have a tarp', 'Tarp: $5/day, at checkout'],
+  ['Which extras are there?', 'Tarp, $5/day; Ball mount, $8'],
+  ['What size ball do I need?', 'A ball mount is an extra, for $8.'],
+])('%j is answered from the listing’s extras and delivery', (question, expected) => {
+  const extras = [
+    { id: 'tarp', name: 'Tarp', priceCents: 5_00, per: 'day' },
+    { id: 'mount', name: 'Ball mount', priceCents: 8_00, per: 'trip' },
+  ];
+  const delivery = { radiusMi: 30, baseCents: 25_00, perMileCents: 3_00 };
+  expect(getReplyText(question, { ...HAULER, gear: [], extras, delivery })).toContain(expected);
+});
