@@ -14,6 +14,9 @@ export default {
       asks: [
         'how do I add extras',
         'what extras can I add',
+        'which extras are available',
+        'any extras',
+        'list the extras',
         'are there any add-ons',
         'how much are the extras',
         'can I add straps to my booking',

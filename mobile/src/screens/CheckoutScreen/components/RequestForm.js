@@ -34,7 +34,7 @@ export function RequestForm({ frame, listing, calendar, send }) {
       <StaySummary checkout={checkout} />
       <OptionRows checkout={checkout} />
       {stay && !problem && <QuoteCard checkout={checkout} />}
-      {checkout.vehicle && <TowCheckCard listing={listing} />}
+      {checkout.vehicle && !delivery.destination && <TowCheckCard listing={listing} />}
       {listing.delivery && !delivery.destination && (
         <DeliveryOffer listing={listing} onChoose={delivery.openSheet} />
       )}
