@@ -67,7 +67,7 @@ export class ReviewWriting {
       .values({ ...written, subjectId, listingId, createdAt })
       .returning();
 
-    const published = booking.renterReviewed && booking.ownerReviewed;
+    const published = booking.ownerReviewed && (booking.renterReviewed || booking.keptByRenter);
     if (published) await this.publishing.publish(tx, booking);
     else await this.bookingNotifier.notifyParties(tx, booking, yourTurnNotice, { role });
     return { ...review, published };
