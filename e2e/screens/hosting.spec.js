@@ -45,7 +45,7 @@ test('dashboard agenda and fleet calendar', async ({ openApp }) => {
   await expect(shown(page, 'Pickup at 9 AM')).toBeVisible();
   await checkScreen(page, 'host-agenda');
   await page.getByRole('tab', { name: 'Calendar' }).click();
-  await expect(page.getByRole('button', { name: ', requested,' })).toBeVisible();
+  await expect(page.getByRole('button', { name: ', requested,' })).toHaveCount(2);
   await checkScreen(page, 'host-fleet-calendar');
 });
 
