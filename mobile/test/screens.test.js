@@ -5,6 +5,7 @@ import { ROUTES } from '../src/navigation/routes';
 import { useOutbox } from '../src/stores/outbox';
 import { choosePlace } from '../src/stores/search';
 import { CONVERSATION } from './support/conversations';
+import { fakeSocket } from './support/fakeSocket';
 import { findWebOnlyUsage } from './support/nativeTree';
 import { renderApp, VERIFIED_USER } from './support/renderApp';
 import { AUSTIN, SCREEN_REPLIES } from './support/screenReplies';
@@ -141,6 +142,9 @@ beforeEach(() => {
   jest.spyOn(console, 'error').mockClear();
   jest.spyOn(console, 'warn').mockClear();
   choosePlace(AUSTIN);
+  // The server never acknowledges it, so the message stays in the outbox without failing.
+  fakeSocket.connected = true;
+  fakeSocket.emitWithAck.mockReturnValue(new Promise(() => {}));
   useOutbox.setState({ items: [UNSENT_MESSAGE] });
 });
 
