@@ -1,9 +1,10 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { describeApi } from '@towfolk/backend/describeApi.js';
 
-const folder = new URL('../openapi/', import.meta.url);
-await mkdir(folder, { recursive: true });
+const { version } = JSON.parse(await readFile(new URL('../package.json', import.meta.url), 'utf8'));
+const outputDirectory = new URL('../openapi/', import.meta.url);
+await mkdir(outputDirectory, { recursive: true });
 await writeFile(
-  new URL('openapi.json', folder),
-  `${JSON.stringify(await describeApi(), null, 2)}\n`,
+  new URL('openapi.json', outputDirectory),
+  `${JSON.stringify(await describeApi(version), null, 2)}\n`,
 );

@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import { STATUS_CODES } from 'node:http';
 import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { REPLY_SCHEMAS } from '@towfolk/domain/replies';
 import { z } from 'zod';
 import { TowfolkModule } from './towfolk.module.js';
 
@@ -20,7 +21,7 @@ const REFUSAL_SCHEMA = {
 };
 
 // zod repeats each of these formats as a long regular expression.
-const STANDARD_FORMATS = ['uuid', 'date'];
+const STANDARD_FORMATS = ['uuid', 'date', 'date-time'];
 
 function removeRedundantPattern({ jsonSchema }) {
   if (STANDARD_FORMATS.includes(jsonSchema.format)) delete jsonSchema.pattern;
@@ -32,6 +33,30 @@ function convertZodSchema(zodSchema, { schemaType }) {
   return { schema: z.toJSONSchema(zodSchema, options) };
 }
 
+function simplifyReplySchema({ jsonSchema }) {
+  removeRedundantPattern({ jsonSchema });
+  // Only the tests are strict: a client must accept the fields that a later version adds.
+  if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
+  if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER) delete jsonSchema.minimum;
+  if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) delete jsonSchema.maximum;
+}
+
+function addReplySchemas({ paths, components }) {
+  // Converted together, so that the routes share their components.
+  const converted = z.toJSONSchema(z.object(REPLY_SCHEMAS), { override: simplifyReplySchema });
+  const { properties, $defs } = JSON.parse(
+    JSON.stringify(converted).replaceAll('#/$defs/', '#/components/schemas/'),
+  );
+  Object.assign(components.schemas, $defs);
+  for (const [route, schema] of Object.entries(properties)) {
+    const [method, path] = route.split(' ');
+    const responses = paths[path]?.[method.toLowerCase()]?.responses;
+    const response = responses?.[200] ?? responses?.[201];
+    if (!response) throw new Error(`${route} has a reply schema but no 200 or 201 response`);
+    response.content = { 'application/json': { schema } };
+  }
+}
+
 /** @nestjs/swagger marks every body as required and leaves success responses undescribed. */
 function completeOperation({ requestBody, responses }) {
   if (requestBody?.content['application/json']?.schema.default) requestBody.required = false;
@@ -41,7 +66,7 @@ function completeOperation({ requestBody, responses }) {
 }
 
 /** Builds the OpenAPI document from the controllers and their zod schemas. */
-export async function describeApi() {
+export async function describeApi(version) {
   // Preview mode instantiates no provider, so the parts can be empty.
   const parts = {
     settings: {},
@@ -58,7 +83,7 @@ export async function describeApi() {
   const config = new DocumentBuilder()
     .setOpenAPIVersion('3.1.0')
     .setTitle('Towfolk API')
-    .setVersion('1.0.0')
+    .setVersion(version)
     .setDescription('Lists answer `{ items, nextCursor }`. Money is in cents. See docs/api.md.')
     .addBearerAuth({ type: 'http', description: 'From `POST /auth/google`.' }, 'app')
     .addBearerAuth({ type: 'http', description: 'From `POST /staff/auth/sign-in`.' }, 'staff')
@@ -73,6 +98,7 @@ export async function describeApi() {
     standardSchemaConverter: convertZodSchema,
   });
   document.components.schemas.Refusal = REFUSAL_SCHEMA;
+  addReplySchemas(document);
   Object.values(document.paths).flatMap(Object.values).forEach(completeOperation);
   return document;
 }

@@ -1,3 +1,4 @@
+import rootPackage from '../../package.json';
 import { describeApi } from '../src/describeApi.js';
 import { OPENAPI_DOCUMENT, OPERATIONS } from './support/openApi.js';
 
@@ -5,11 +6,23 @@ const findRoutes = (predicate) =>
   Object.keys(OPERATIONS).filter((route) => predicate(OPERATIONS[route], route));
 
 test('openapi.json is up to date (`npm run openapi` regenerates it)', async () => {
-  expect(OPENAPI_DOCUMENT).toEqual(await describeApi());
+  expect(OPENAPI_DOCUMENT).toEqual(await describeApi(rootPackage.version));
 });
 
 test('every route has a summary', () => {
   expect(findRoutes(({ summary }) => !summary)).toEqual([]);
+});
+
+test('every reply with a body has a schema (JSON ones are declared in domain/src/replies)', () => {
+  const hasUndescribedBody = ({ responses }) =>
+    Object.entries(responses).some(
+      ([status, { content }]) => status.startsWith('2') && status !== '204' && !content,
+    );
+  expect(findRoutes(hasUndescribedBody)).toEqual([]);
+});
+
+test.each(rootPackage.workspaces)('%s has the version of the API', (workspace) => {
+  expect(require(`../../${workspace}/package.json`).version).toBe(OPENAPI_DOCUMENT.info.version);
 });
 
 test('every path parameter is validated as an id or an enum', () => {

@@ -1,12 +1,17 @@
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import supertest from 'supertest';
+import { assertValidReply } from './assertValidReply.js';
 import { plainJpeg } from './pictures.js';
 
 /** Calls the API as one person, or as a guest without a token. */
 export function createClient(url, token, openSockets = []) {
   const call = (method) => (path, body) => {
-    const request = supertest(url)[method](path);
+    const request = supertest(url)
+      [method](path)
+      .expect((response) =>
+        assertValidReply(`${method.toUpperCase()} ${path.split('?')[0]}`, response),
+      );
     if (token) request.auth(token, { type: 'bearer' });
     if (body === undefined) return request;
     return method === 'get' ? request.query(body) : request.send(body);
@@ -28,9 +33,9 @@ export function createClient(url, token, openSockets = []) {
       return (await Promise.all(uploads)).map(({ body }) => body.id);
     },
 
-    async connect() {
+    async connect({ appVersion } = {}) {
       const socket = io(url, {
-        auth: { token },
+        auth: { token, appVersion },
         transports: ['websocket'],
         reconnection: false,
         forceNew: true,

@@ -1,4 +1,5 @@
 import { stringify } from 'node:querystring';
+import { assertValidReply } from './assertValidReply.js';
 
 function encodeBody({ body, form }) {
   if (body !== undefined) {
@@ -27,6 +28,11 @@ export async function sendRequest(api, client, request) {
 
   const url = `${api.url}${path}?${stringify(Object.fromEntries(queryEntries))}`;
   const response = await fetch(url, { method, headers, body, redirect: 'manual' });
-  const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
-  return { status: response.status, body: await (isJson ? response.json() : response.text()) };
+  const type = response.headers.get('Content-Type')?.split(';')[0];
+  const reply = {
+    status: response.status,
+    body: await (type === 'application/json' ? response.json() : response.text()),
+  };
+  assertValidReply(request.route, { ...reply, type });
+  return reply;
 }
