@@ -9,6 +9,10 @@ registerRootComponent(
     apiUrl: process.env.EXPO_PUBLIC_API_URL,
     mapTileUrl: process.env.EXPO_PUBLIC_MAP_TILE_URL,
     mapTileCredit: process.env.EXPO_PUBLIC_MAP_TILE_CREDIT,
+    storeUrl: Platform.select({
+      ios: process.env.EXPO_PUBLIC_APP_STORE_URL || 'https://apps.apple.com/',
+      android: `https://play.google.com/store/apps/details?id=${applicationId}`,
+    }),
     identityProvider: {
       discovery,
       nativeRedirectUri: `${applicationId}:/oauthredirect`,

@@ -14,6 +14,19 @@ test('sign-in and profile completion', async ({ openApp }) => {
   await checkScreen(page, 'complete-profile');
 });
 
+test('an outdated app asks for an update, and carries on after it', async ({ openApp, signUp }) => {
+  const page = await openApp({ as: await signUp({ name: 'Wendy Okafor' }), path: '/profile' });
+  const json = { code: 'app_outdated', message: 'Update Towfolk to keep going.' };
+  await page.route('**/me', (route) => route.fulfill({ status: 503, json }));
+  await page.reload();
+  await expect(shown(page, 'Update Towfolk')).toBeVisible();
+  await checkScreen(page, 'update');
+
+  await page.unroute('**/me');
+  await press(page, 'Update now');
+  await expect(shown(page, 'Wendy Okafor')).toBeVisible();
+});
+
 test('ID verification', async ({ openApp, signUp, devConsole }) => {
   const page = await openApp({ as: await signUp({ verified: false }), path: '/verification' });
   await expect(shown(page, 'Verify your ID')).toBeVisible();

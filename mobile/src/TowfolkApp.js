@@ -10,26 +10,31 @@ import { PhoneColumn } from './components/layout/PhoneColumn';
 import { useNativeAppearance } from './hooks/useNativeAppearance';
 import { useSignedInServices } from './hooks/useSignedInServices';
 import { Navigation } from './navigation';
+import { UpdateScreen } from './screens/UpdateScreen';
 import { watchEndedSessions } from './services/endedSessions';
+import { useAppUpdate } from './stores/appUpdate';
 import { useStoresRestored } from './stores/createSavedStore';
 import { FONT_FILES } from './theme/fonts';
 
 SplashScreen.preventAutoHideAsync();
 
-function RunningApp() {
+function ConnectedApp() {
   useSignedInServices();
-  useNativeAppearance();
   useEffect(() => watchEndedSessions(), []);
+  return (
+    <ErrorBoundary>
+      <Navigation />
+    </ErrorBoundary>
+  );
+}
+
+function RunningApp() {
+  const isUpdateRequired = useAppUpdate((update) => update.isRequired);
+  useNativeAppearance();
   useEffect(() => {
     SplashScreen.hideAsync();
   }, []);
-  return (
-    <PhoneColumn>
-      <ErrorBoundary>
-        <Navigation />
-      </ErrorBoundary>
-    </PhoneColumn>
-  );
+  return <PhoneColumn>{isUpdateRequired ? <UpdateScreen /> : <ConnectedApp />}</PhoneColumn>;
 }
 
 export function TowfolkApp() {

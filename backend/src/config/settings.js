@@ -30,6 +30,10 @@ const serverSettings = z.object({
     .url()
     .transform((url) => url.replace(/\/?$/, '/'))
     .default('towfolk://'),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 2.0.0')
+    .optional(),
   CORS_ORIGINS: commaList(webAddress.transform((url) => new URL(url).origin)).default([]),
   TRUSTED_PROXIES: proxyCountOrNetworks.default(PRIVATE_NETWORKS),
   REQUESTS_PER_MINUTE: wholeNumber(1).default(600),

@@ -5,6 +5,7 @@ import { isLead } from '../config/leads.js';
 import { SETTINGS } from '../config/parts.js';
 import { ACCESS, LEAD_ONLY } from '../http/access.js';
 import { forbidden, Refusal } from '../http/refusal.js';
+import { createOutdatedAppRefusal, isAppOutdated } from './appVersion.js';
 import { Sessions } from './sessions.js';
 
 @Injectable()
@@ -21,6 +22,12 @@ export class AccessGuard {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
     const session = token ? await this.sessions.authenticate(token) : undefined;
     const holder = access === 'staff' ? session?.staffEmail : session?.user;
+
+    // Without a version or a person's session, the caller is a browser, a calendar or a probe.
+    const appVersion = request.headers['x-app-version'];
+    if ((appVersion || session?.user) && isAppOutdated(this.settings, appVersion)) {
+      throw createOutdatedAppRefusal();
+    }
 
     if (holder) request.session = session;
     else if (access !== 'guest') throw new Refusal(401, 'signed_out', 'Sign in to continue.');

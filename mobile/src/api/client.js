@@ -1,6 +1,8 @@
 import axios from 'axios';
+import { APP_VERSION } from '../config/appVersion';
 import { parts } from '../config/parts';
 import { recheckConnectivity } from '../services/connectivity';
+import { requireAppUpdate } from '../stores/appUpdate';
 import { noteServerTime } from '../stores/serverClock';
 import { endSession, useSession } from '../stores/session';
 import { ApiError } from './ApiError';
@@ -13,13 +15,18 @@ async function send(request, token) {
     timeout: TIMEOUT_MS,
     validateStatus: null,
     ...request,
-    headers: { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+    headers: {
+      ...request.headers,
+      'X-App-Version': APP_VERSION,
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
   }).catch(() => {
     recheckConnectivity();
     throw new ApiError();
   });
   noteServerTime(response.headers['x-server-time']);
   if (response.status < 400) return response.data;
+  if (response.data?.code === 'app_outdated') requireAppUpdate();
   // A late refusal of an old token must not end a newer session.
   if (response.status === 401 && token && token === useSession.getState().token) {
     endSession({ expired: true });

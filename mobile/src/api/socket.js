@@ -1,6 +1,8 @@
 import { io } from 'socket.io-client';
+import { APP_VERSION } from '../config/appVersion';
 import { parts } from '../config/parts';
 import { recheckConnectivity } from '../services/connectivity';
+import { requireAppUpdate } from '../stores/appUpdate';
 import { endSession } from '../stores/session';
 import { ApiError } from './ApiError';
 import { getRetryDelayMs } from './backoff';
@@ -28,7 +30,7 @@ export function onSocketEvent(event, listener) {
 /** Stays connected, with backoff, until the returned function is called. */
 export function openSocket(token) {
   const opened = io(parts.apiUrl, {
-    auth: { token },
+    auth: { token, appVersion: APP_VERSION },
     transports: ['websocket'],
     forceNew: true,
     reconnectionDelayMax: 30_000,
@@ -38,6 +40,7 @@ export function openSocket(token) {
   // Socket.IO retries by itself, except after the server turned the connection away.
   const retryIfTurnedAway = (reason) => {
     if (reason.message === 'signed_out') endSession({ expired: true });
+    else if (reason.message === 'app_outdated') requireAppUpdate();
     else if (!opened.active) {
       retryTimer = setTimeout(() => opened.connect(), getRetryDelayMs(retryCount));
       retryCount += 1;

@@ -1,2 +1,2 @@
-/** What the entry point handed to createApp: `apiUrl`, `identityProvider`, `push`, `mapTileUrl`. */
+/** The arguments of createApp: `apiUrl`, `identityProvider`, `push`, `mapTileUrl`, `storeUrl`. */
 export const parts = {};

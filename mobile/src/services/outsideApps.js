@@ -5,6 +5,9 @@ const open = (url, message) => Linking.openURL(url).catch(() => showError({ mess
 
 export const callPhone = (phone) => open(`tel:${phone}`, 'This device can’t place calls.');
 
+export const openStorePage = (url) =>
+  open(url, 'The store didn’t open. Look for Towfolk in your app store.');
+
 export function composeTextMessage(phone, text) {
   const separator = Platform.select({ ios: '&', default: '?' });
   return open(

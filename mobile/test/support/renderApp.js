@@ -23,6 +23,8 @@ export const VERIFIED_USER = {
   createdAt: '2027-01-01T12:00:00.000Z',
 };
 
+export const STORE_URL = 'https://store.test/towfolk';
+
 const identityProvider = {
   clientId: 'test-client',
   nativeRedirectUri: 'com.towfolk.app:/oauthredirect',
@@ -47,7 +49,8 @@ export const refusal = (status, data) => ({ status, data });
 
 /**
  * Renders the whole app at a link's `path`. `replies` maps calls like 'GET /me' to a body, or to a
- * function of `{ body, params }`. Returns the calls made, as `{ route, body, params, token }`.
+ * function of `{ body, params }`. Returns the calls made, as
+ * `{ route, body, params, token, appVersion }`.
  */
 export function renderApp({ path = '', user, replies = {}, firstLaunch = false, push } = {}) {
   const calls = [];
@@ -59,6 +62,7 @@ export function renderApp({ path = '', user, replies = {}, firstLaunch = false, 
       body,
       params,
       token: headers.Authorization,
+      appVersion: headers['X-App-Version'],
     };
     calls.push(call);
     const reply = known[call.route];
@@ -78,7 +82,12 @@ export function renderApp({ path = '', user, replies = {}, firstLaunch = false, 
   usePreferences.setState({ tourSeen: !firstLaunch });
   if (user) startSession({ token: `token-of-${user.id}`, user });
 
-  const App = createApp({ apiUrl: 'https://api.test', identityProvider, push });
+  const App = createApp({
+    apiUrl: 'https://api.test',
+    storeUrl: STORE_URL,
+    identityProvider,
+    push,
+  });
   render(<App />);
   return calls;
 }

@@ -1,9 +1,7 @@
 import { Component } from 'react';
-import { StyleSheet } from 'react-native';
 import { queryClient } from '../../api/queryClient';
 import { logError } from '../../services/log';
-import { space } from '../../theme';
-import { Column, EmptyState } from '../ui';
+import { MessagePage } from './MessagePage';
 
 /** An uncaught render error terminates a phone app, and cached data would repeat it at each launch. */
 export class ErrorBoundary extends Component {
@@ -25,17 +23,13 @@ export class ErrorBoundary extends Component {
   render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Column grow style={styles.page}>
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="bad"
-          title="Something went wrong"
-          message="Your drafts and anything waiting to send are safe."
-          action={{ title: 'Restart Towfolk', onPress: this.restartApp }}
-        />
-      </Column>
+      <MessagePage
+        icon="alert-circle-outline"
+        tone="bad"
+        title="Something went wrong"
+        message="Your drafts and anything waiting to send are safe."
+        action={{ title: 'Restart Towfolk', onPress: this.restartApp }}
+      />
     );
   }
 }
-
-const styles = StyleSheet.create({ page: { justifyContent: 'center', padding: space.gutter } });

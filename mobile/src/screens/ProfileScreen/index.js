@@ -1,7 +1,7 @@
-import Constants from 'expo-constants';
 import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { Screen } from '../../components/layout';
 import { BrandMark, Card, Column, Text } from '../../components/ui';
+import { APP_VERSION } from '../../config/appVersion';
 import { useViewer } from '../../stores/session';
 import { BalancePrompt } from './components/BalancePrompt';
 import { IdentityCard } from './components/IdentityCard';
@@ -35,7 +35,7 @@ export function ProfileScreen() {
       {viewer && <LeavingRows />}
       <Column align="center" gap="xs">
         <BrandMark width={28} />
-        <Text variant="caption" color="muted">{`Towfolk ${Constants.expoConfig.version}`}</Text>
+        <Text variant="caption" color="muted">{`Towfolk ${APP_VERSION}`}</Text>
       </Column>
     </Screen>
   );

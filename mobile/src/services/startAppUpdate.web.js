@@ -1,0 +1,1 @@
+export const startAppUpdate = () => window.location.reload();
