@@ -7,11 +7,10 @@ import { plainJpeg } from './pictures.js';
 /** Calls the API as one person, or as a guest without a token. */
 export function createClient(url, token, openSockets = []) {
   const call = (method) => (path, body) => {
-    const request = supertest(url)
-      [method](path)
-      .expect((response) =>
-        assertValidReply(`${method.toUpperCase()} ${path.split('?')[0]}`, response),
-      );
+    const request = supertest(url)[method](path);
+    request.expect((response) =>
+      assertValidReply(`${method.toUpperCase()} ${path.split('?')[0]}`, response),
+    );
     if (token) request.auth(token, { type: 'bearer' });
     if (body === undefined) return request;
     return method === 'get' ? request.query(body) : request.send(body);

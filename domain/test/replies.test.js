@@ -1,4 +1,4 @@
-import { findReplyProblems } from '../../test/replyProblems.js';
+import { findReplyProblems } from './replyProblems.js';
 
 test('a reply that matches its schema has no problems', () => {
   expect(findReplyProblems('POST /bookings/1/access-code', { accessCode: '4821' })).toEqual([]);
