@@ -18,16 +18,25 @@ const BACKEND_LAYERS = [
   ['support', 'hosting', 'staff', 'closing', 'timers', 'health', 'metrics'],
 ];
 const backendPaths = (folders) => folders.map((folder) => `backend/src/${folder}`);
-const layerZones = BACKEND_LAYERS.slice(0, -1).map((layer, index) => ({
-  target: backendPaths(layer),
-  from: backendPaths(BACKEND_LAYERS.slice(index + 1).flat()),
-  message: 'A backend module imports only those before it.',
-}));
+const createLayerZones = (layers) =>
+  layers.slice(0, -1).map((layer, index) => ({
+    target: layer,
+    from: layers.slice(index + 1).flat(),
+    message: 'A module imports only from its own layer and those before it.',
+  }));
 const ACCOUNTS_ZONE = {
   target: backendPaths(['accounts']),
   from: backendPaths(['sessions', 'notifications', 'verification']),
   message: 'These modules import accounts, so accounts must not import them.',
 };
+
+// The same for the app's directories.
+const APP_LAYERS = [
+  ['config', 'theme', 'stores', 'api', 'services'],
+  ['hooks', 'components'],
+  ['screens'],
+];
+const appPaths = (directories) => directories.map((directory) => `mobile/src/${directory}`);
 
 const USERS_TABLE_WRITES = {
   selector:
@@ -39,9 +48,29 @@ const DEV_AND_TEST_CODE = {
   group: ['**/dev/**', '**/test/**', '@towfolk/dev', '@towfolk/dev/**', '@towfolk/dev-app'],
   message: 'Product source never imports development or test code.',
 };
-const forbid = (...paths) => ({
-  'no-restricted-imports': ['error', { paths, patterns: [DEV_AND_TEST_CODE] }],
+const REPLY_SCHEMAS = {
+  group: ['@towfolk/domain/replies', '**/replies/*'],
+  message: 'Only the OpenAPI document and the tests read reply schemas.',
+};
+const AXIOS = { group: ['axios'], message: 'Only api/ talks to the server.' };
+const SERVER_DATA = {
+  group: ['**/api/*', '@tanstack/react-query'],
+  message: 'Screens and components get server data from a hook.',
+};
+const forbidImports = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns: [DEV_AND_TEST_CODE, ...patterns] }],
 });
+
+const KEYED_CALL = '/[pP]agedQuery$|QueryData$|QueryState$/';
+const LITERAL_QUERY_KEYS = {
+  selector: [
+    ':matches(Property[key.name="queryKey"], VariableDeclarator[id.name="queryKey"]) > ArrayExpression',
+    `CallExpression:matches([callee.name=${KEYED_CALL}], [callee.property.name=${KEYED_CALL}]) > ArrayExpression:first-child`,
+    'Property[key.name="refreshes"] > ArrayExpression > Literal',
+    'CallExpression[callee.name="refresh"] > Literal',
+  ].join(', '),
+  message: 'Query keys and their subjects are defined in api/keys.',
+};
 
 const ENVIRONMENT_CHECKS = {
   selector: 'Identifier[name=/^(__DEV__|NODE_ENV|forwardRef)$/]',
@@ -114,7 +143,7 @@ export default [
     files: ['*/src/**/*.{js,jsx}'],
     plugins: { regexp },
     rules: {
-      ...forbid(),
+      ...forbidImports(REPLY_SCHEMAS),
       'regexp/no-super-linear-backtracking': ['error', { report: 'potential' }],
       'regexp/no-super-linear-move': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
@@ -133,7 +162,10 @@ export default [
     rules: {
       'import-x/no-restricted-paths': [
         'error',
-        { basePath: import.meta.dirname, zones: [...layerZones, ACCOUNTS_ZONE] },
+        {
+          basePath: import.meta.dirname,
+          zones: [...createLayerZones(BACKEND_LAYERS.map(backendPaths)), ACCOUNTS_ZONE],
+        },
       ],
     },
   },
@@ -157,12 +189,34 @@ export default [
   {
     files: ['{mobile,backoffice}/src/**/*.{js,jsx}'],
     ignores: ['*/src/api/**'],
-    rules: forbid({ name: 'axios', message: 'Only api/ talks to the server.' }),
+    rules: forbidImports(REPLY_SCHEMAS, AXIOS),
   },
+  {
+    files: ['mobile/src/{screens,components,navigation}/**/*.js'],
+    ignores: ['**/use[A-Z]*.js'],
+    rules: forbidImports(REPLY_SCHEMAS, AXIOS, SERVER_DATA),
+  },
+  { files: ['backend/src/describeApi.js'], rules: forbidImports() },
   {
     files: ['{mobile,domain}/src/**/*.js', 'mobile/index.js', 'dev/app/*.js'],
     ignores: ['**/*.{web,test}.js', 'mobile/src/**/browser/**'],
     rules: HERMES_RULES,
+  },
+  {
+    files: ['mobile/src/**/*.js'],
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: createLayerZones(APP_LAYERS.map(appPaths)) },
+      ],
+    },
+  },
+  {
+    files: ['mobile/src/**/*.js'],
+    ignores: ['**/*.web.js', '**/browser/**'],
+    rules: {
+      'no-restricted-syntax': [...HERMES_RULES['no-restricted-syntax'], LITERAL_QUERY_KEYS],
+    },
   },
   { files: ['e2e/**/*.js'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.test.js', '**/test/**/*.js'], languageOptions: { globals: globals.jest } },

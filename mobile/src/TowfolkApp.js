@@ -22,7 +22,7 @@ function ConnectedApp() {
   useSignedInServices();
   useEffect(() => watchEndedSessions(), []);
   return (
-    <ErrorBoundary>
+    <ErrorBoundary onRestart={() => queryClient.clear()}>
       <Navigation />
     </ErrorBoundary>
   );

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { useSession } from '../stores/session';
 import { reviveRelease1Reply } from './cacheMigration';
+import { bookingKeys, conversationKeys, inspectionKeys, messageKeys } from './keys';
 import { firstPagesOf } from './pagedQuery';
 import { CACHE_LIFE_MS } from './queryClient';
 
@@ -12,7 +13,12 @@ const REPLY_VERSION = 2;
 // Android can't read back a stored value past 2 MB.
 const BUDGET_CHARACTERS = 900_000;
 // What a handover without signal needs most is the last to be left out: above all, an access code.
-const RISING_PRIORITY = ['messages', 'conversations', 'inspections', 'bookings'];
+const RISING_PRIORITY = [
+  messageKeys.subject,
+  conversationKeys.subject,
+  inspectionKeys.subject,
+  bookingKeys.subject,
+];
 
 const priority = ({ queryKey, state }) =>
   state.data?.access?.code ? RISING_PRIORITY.length : RISING_PRIORITY.indexOf(queryKey[0]);

@@ -3,6 +3,7 @@ import { DAY_MS } from '@towfolk/domain/dates';
 import { Image } from 'expo-image';
 import { onSessionEnded } from '../stores/session';
 import { getRetryDelayMs } from './backoff';
+import { placeKeys, searchKeys } from './keys';
 
 export const CACHE_LIFE_MS = 21 * DAY_MS;
 
@@ -25,7 +26,7 @@ export const refresh = (...subjects) =>
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => subjects.includes(queryKey[0]) });
 
 // Their replies are public, but their keys hold the person's places and tow vehicle.
-const PERSONAL_SUBJECTS = ['search', 'places'];
+const PERSONAL_SUBJECTS = [searchKeys.subject, placeKeys.subject];
 
 onSessionEnded(() => {
   queryClient.removeQueries({

@@ -1,10 +1,12 @@
-import { blockPerson, unblockPerson } from '../api/safety';
+import { conversationKeys } from '../api/keys';
+import { blockPerson, fetchBlockedPeople, unblockPerson } from '../api/safety';
 import { confirm } from '../stores/question';
 import { useAction } from './useAction';
+import { usePagedQuery } from './usePagedQuery';
 
 /** `block` asks first; `unblock` is an action. */
 export function useBlocking(person) {
-  const options = (success) => ({ refreshes: ['conversations'], success });
+  const options = (success) => ({ refreshes: [conversationKeys.subject], success });
   const blocking = useAction(() => blockPerson(person.id), options(`${person.name} is blocked`));
   const unblock = useAction(() => unblockPerson(person.id), options(`${person.name} is unblocked`));
 
@@ -21,3 +23,6 @@ export function useBlocking(person) {
 
   return { block, unblock };
 }
+
+export const useBlockedPeople = () =>
+  usePagedQuery(conversationKeys.blockedPeople, fetchBlockedPeople);

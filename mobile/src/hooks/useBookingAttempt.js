@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod';
 import { fetchBooking } from '../api/bookings';
+import { attemptKeys } from '../api/keys';
 import { refresh } from '../api/queryClient';
 import { newId } from '../services/ids';
 import { payments } from '../services/payments';
@@ -38,7 +39,7 @@ export function useBookingAttempt(listingId) {
   const [initialId] = useState(() => savedId(slot));
   const [earlierId, setEarlierId] = useState(initialId);
   const earlier = useQuery({
-    queryKey: ['attempt', earlierId],
+    queryKey: attemptKeys.outcome(earlierId),
     queryFn: () => lookUp(slot, earlierId),
     enabled: Boolean(earlierId),
     // Only the first lookup holds up the form.
@@ -59,7 +60,7 @@ export function useBookingAttempt(listingId) {
       if (error.bookingId === id) await saveId(slot, undefined);
       if (error.isTemporary) {
         setEarlierId(id);
-        refresh('attempt');
+        refresh(attemptKeys.subject);
       }
       throw error;
     }

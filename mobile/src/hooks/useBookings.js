@@ -2,19 +2,23 @@ import { useQuery } from '@tanstack/react-query';
 import { DAY_MS } from '@towfolk/domain/dates';
 import { findStaleAt } from '@towfolk/domain/trips';
 import { fetchBooking, fetchBookings } from '../api/bookings';
+import { bookingKeys, hostingKeys, listingKeys, payoutKeys } from '../api/keys';
 import { queryClient } from '../api/queryClient';
 import { NETWORK_JITTER_MS, serverNow } from '../stores/serverClock';
 import { useViewer } from '../stores/session';
 import { usePagedQuery } from './usePagedQuery';
 
 /** What goes stale when a trip changes state. */
-export const TRIP_SUBJECTS = ['bookings', 'hosting', 'payouts', 'listing'];
-
-const LISTS = ['bookings', 'list'];
+export const TRIP_SUBJECTS = [
+  bookingKeys.subject,
+  hostingKeys.subject,
+  payoutKeys.subject,
+  listingKeys.subject,
+];
 
 /** `filters` are `when` ('upcoming' or 'past') and, optionally, `role`. */
 export const useBookings = (filters) =>
-  usePagedQuery([...LISTS, filters], (cursor) => fetchBookings({ ...filters, cursor }), {
+  usePagedQuery(bookingKeys.list(filters), (cursor) => fetchBookings({ ...filters, cursor }), {
     enabled: Boolean(useViewer()),
   });
 
@@ -22,7 +26,7 @@ export const useBookings = (filters) =>
 const findListed = (id) =>
   queryClient
     .getQueryCache()
-    .findAll({ queryKey: LISTS })
+    .findAll({ queryKey: bookingKeys.lists })
     .map(({ state: { data, dataUpdatedAt } }) => ({
       data: data?.pages.flatMap((page) => page.items).find((booking) => booking.id === id),
       dataUpdatedAt,
@@ -31,7 +35,7 @@ const findListed = (id) =>
     .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
 
 export const rememberBooking = (booking) =>
-  queryClient.setQueryData(['bookings', booking.id], booking);
+  queryClient.setQueryData(bookingKeys.detail(booking.id), booking);
 
 /** Refetches a booking just after each deadline that changes its actions or its refund. */
 function getRefetchInterval({ state: { data: booking } }) {
@@ -45,7 +49,7 @@ function getRefetchInterval({ state: { data: booking } }) {
 /** A list's row is a whole Booking, so a trip that was only listed opens at once, and offline too. */
 export function useBooking(id) {
   const query = useQuery({
-    queryKey: ['bookings', id],
+    queryKey: bookingKeys.detail(id),
     queryFn: () => fetchBooking(id),
     refetchInterval: getRefetchInterval,
   });

@@ -3,6 +3,7 @@ import { isRetryable } from '@towfolk/domain/changes';
 import { formatDue } from '@towfolk/domain/trips';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { fetchChangeOptions, fetchChangeQuote } from '../api/changes';
+import { changeQuoteKeys } from '../api/keys';
 import { refresh } from '../api/queryClient';
 import { newId } from '../services/ids';
 import { payments } from '../services/payments';
@@ -11,8 +12,6 @@ import { useAction } from './useAction';
 import { rememberBooking, TRIP_SUBJECTS } from './useBookings';
 import { usePayment } from './usePayment';
 
-// Not one of TRIP_SUBJECTS, so that a sheet doesn't reprice itself while it closes.
-const QUOTES_SUBJECT = 'changeQuotes';
 const UNCACHED = { staleTime: 0, gcTime: 0 };
 
 const isConflict = (error) => error.status === 409;
@@ -26,13 +25,13 @@ const describeOutcome = (booking) =>
 function useChangeQuotes(bookingId, { id, isOpen, extensionDate, stay }) {
   const optionsQuery = useQuery({
     ...UNCACHED,
-    queryKey: [QUOTES_SUBJECT, id],
+    queryKey: changeQuoteKeys.options(id),
     queryFn: () => fetchChangeOptions(bookingId),
     enabled: isOpen,
   });
   const stayQuery = useQuery({
     ...UNCACHED,
-    queryKey: [QUOTES_SUBJECT, id, stay],
+    queryKey: changeQuoteKeys.quote(id, stay),
     queryFn: () => fetchChangeQuote(bookingId, stay),
     enabled: isOpen && Boolean(stay),
     placeholderData: keepPreviousData,
@@ -71,7 +70,7 @@ export function useChangeProposal(booking, { isOpen, initialStay, onSent }) {
       rememberBooking(changedBooking);
       return changedBooking;
     } catch (error) {
-      if (isConflict(error)) refresh(QUOTES_SUBJECT);
+      if (isConflict(error)) refresh(changeQuoteKeys.subject);
       throw error;
     }
   }

@@ -4,6 +4,7 @@ import { meetsCoverage } from '@towfolk/domain/pricing';
 import { tripRequestSchema } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { bookingKeys, listingKeys } from '../api/keys';
 import { refresh } from '../api/queryClient';
 import { useTowVehicle } from '../stores/towVehicle';
 import { useDeliveryChoice } from './useDeliveryChoice';
@@ -100,7 +101,7 @@ export function useCheckout({ listing, calendar, send }) {
         isInstant: offer.quote.isInstant,
         towVehicle: sharesVehicle ? vehicle : null,
       }),
-    refreshes: ['listing', 'bookings'],
+    refreshes: [listingKeys.subject, bookingKeys.subject],
     onPaid: ({ id }) => showTrip(id, { isNew: true }),
   });
 
@@ -120,7 +121,7 @@ export function useCheckout({ listing, calendar, send }) {
     clearTimes: () => changeChoices(DEFAULT_TIMES),
     resetExtras() {
       changeChoices({ extraIds: undefined });
-      refresh('listing');
+      refresh(listingKeys.subject);
     },
     changeStay(dates) {
       updateSelections(DEFAULT_TIMES);

@@ -5,26 +5,24 @@ import {
   fetchInbox,
   openConversation,
 } from '../api/conversations';
+import { accountKeys, conversationKeys } from '../api/keys';
 import { queryClient } from '../api/queryClient';
 import { usePagedQuery } from './usePagedQuery';
 
-const INBOX = ['conversations', 'inbox'];
-
-const conversationKey = (id) => ['conversations', 'one', id];
-
 /** Groups of conversations, one for each trailer and one for support. */
-export const useInbox = () => usePagedQuery(INBOX, fetchInbox);
+export const useInbox = () => usePagedQuery(conversationKeys.inbox, fetchInbox);
 
 /** `filters` are `groupId` and `unread`. */
 export const useConversations = (filters) =>
-  usePagedQuery(['conversations', 'list', filters], (cursor) =>
+  usePagedQuery(conversationKeys.list(filters), (cursor) =>
     fetchConversations({ ...filters, cursor }),
   );
 
 /** Looks through the conversations that were opened or listed on this phone. */
 function findCachedConversation(matches) {
-  const opened = queryClient.getQueriesData({ queryKey: ['conversations', 'one'] });
-  const groups = queryClient.getQueryData(INBOX)?.pages.flatMap(({ items }) => items) ?? [];
+  const opened = queryClient.getQueriesData({ queryKey: conversationKeys.details });
+  const groups =
+    queryClient.getQueryData(conversationKeys.inbox)?.pages.flatMap(({ items }) => items) ?? [];
   return [...opened.map(([, data]) => data), ...groups.flatMap((group) => group.conversations)]
     .filter(Boolean)
     .find(matches);
@@ -33,7 +31,7 @@ function findCachedConversation(matches) {
 /** An inbox row is a whole Conversation, so one that was only listed opens at once, offline too. */
 export const useConversation = (id) =>
   useQuery({
-    queryKey: conversationKey(id),
+    queryKey: conversationKeys.detail(id),
     queryFn: () => fetchConversation(id),
     initialData: () => findCachedConversation((conversation) => conversation.id === id),
     initialDataUpdatedAt: 0,
@@ -41,14 +39,14 @@ export const useConversation = (id) =>
 
 async function openAndCache(listingId) {
   const conversation = await openConversation(listingId);
-  queryClient.setQueryData(conversationKey(conversation.id), conversation);
+  queryClient.setQueryData(conversationKeys.detail(conversation.id), conversation);
   return conversation.id;
 }
 
 /** The viewer's conversation with a trailer's owner. The server is asked only the first time. */
 export const useConversationIdAbout = (listingId) =>
   useQuery({
-    queryKey: ['me', 'conversation about', listingId],
+    queryKey: accountKeys.conversationAbout(listingId),
     queryFn: () => openAndCache(listingId),
     initialData: () =>
       findCachedConversation((one) => one.role === 'renter' && one.listingId === listingId)?.id,

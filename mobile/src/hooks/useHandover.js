@@ -8,6 +8,7 @@ import {
   isInspectionOpen,
 } from '@towfolk/domain/inspections';
 import { fetchInspections } from '../api/inspections';
+import { inspectionKeys } from '../api/keys';
 import { getInspectionLink } from '../services/inspectionDelivery';
 import { useOutboxItems } from '../services/outbox';
 import { useSavedDraft } from '../stores/inspectionDrafts';
@@ -52,7 +53,7 @@ export function useHandover(booking, kind) {
   const findUnsent = (itemKind) =>
     outboxItems.find(({ link }) => link === getInspectionLink(booking.id, itemKind));
   const query = useQuery({
-    queryKey: ['inspections', booking.id],
+    queryKey: inspectionKeys.list(booking.id),
     queryFn: () => fetchInspections(booking.id),
     select: fillMissingFields,
   });

@@ -1,21 +1,49 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchAttention, fetchHostSummary, fetchRequestCount } from '../api/hosting';
+import {
+  fetchAgenda,
+  fetchAttention,
+  fetchFleet,
+  fetchFleetWeek,
+  fetchHostSummary,
+  fetchRequestCount,
+  fetchRequests,
+} from '../api/hosting';
+import { hostingKeys } from '../api/keys';
+import { fetchServiceItems } from '../api/maintenance';
+import { fetchMonthTotals, fetchPayouts, fetchTrailerTotals } from '../api/payouts';
+import { refresh } from '../api/queryClient';
 import { useViewer } from '../stores/session';
 import { usePagedQuery } from './usePagedQuery';
 
-function useHostFigure(name, queryFn) {
-  return useQuery({ queryKey: ['hosting', name], queryFn, enabled: Boolean(useViewer()) });
+function useHostFigure(queryKey, queryFn) {
+  return useQuery({ queryKey, queryFn, enabled: Boolean(useViewer()) });
 }
 
-export const useHostSummary = () => useHostFigure('summary', fetchHostSummary);
+export const useHostSummary = () => useHostFigure(hostingKeys.summary, fetchHostSummary);
 
 export const useRequestCount = () =>
-  useHostFigure('requestCount', fetchRequestCount).data?.count ?? 0;
+  useHostFigure(hostingKeys.requestCount, fetchRequestCount).data?.count ?? 0;
 
-/** One of the dashboard's lists, which `fetchList({ ...filter, cursor })` serves. */
-export const useHostList = (name, fetchList, filter, options) =>
-  usePagedQuery(['hosting', name, filter], (cursor) => fetchList({ ...filter, cursor }), options);
+const LIST_FETCHERS = {
+  attention: fetchAttention,
+  fleet: fetchFleet,
+  requests: fetchRequests,
+  agenda: fetchAgenda,
+  week: fetchFleetWeek,
+  months: fetchMonthTotals,
+  trailers: fetchTrailerTotals,
+  payouts: fetchPayouts,
+  serviceItems: fetchServiceItems,
+};
+
+export const useHostList = (name, filter, options) =>
+  usePagedQuery(
+    hostingKeys.list(name, filter),
+    (cursor) => LIST_FETCHERS[name]({ ...filter, cursor }),
+    options,
+  );
 
 // Time alone turns a trip into today's pickup or an overdue one, and no event tells of that.
-export const useAttention = () =>
-  useHostList('attention', fetchAttention, {}, { refetchInterval: 5 * 60_000 });
+export const useAttention = () => useHostList('attention', {}, { refetchInterval: 5 * 60_000 });
+
+export const refreshDashboard = () => refresh(hostingKeys.subject);

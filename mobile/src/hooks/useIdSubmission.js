@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { accountKeys } from '../api/keys';
 import { uploadPhoto } from '../api/photos';
 import { submitVerification } from '../api/verification';
 import { updateViewer } from '../stores/session';
@@ -24,7 +25,7 @@ export function useIdSubmission({ front, selfie }) {
       const selfiePhotoId = await upload(selfie, 1);
       updateViewer(await submitVerification({ frontPhotoId, selfiePhotoId, checkout }));
     },
-    { refreshes: ['me'], inlineError: true },
+    { refreshes: [accountKeys.subject], inlineError: true },
   );
   return { ...submission, progress };
 }

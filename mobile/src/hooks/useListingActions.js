@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { deleteListing, duplicateListing, pauseListing, publishListing } from '../api/ownListings';
+import { hostingKeys, listingKeys, searchKeys } from '../api/keys';
+import {
+  applyHoursToAllListings,
+  deleteListing,
+  duplicateListing,
+  pauseListing,
+  publishListing,
+} from '../api/ownListings';
 import { TripRows } from '../components/schedule/TripRows';
 import { newId } from '../services/ids';
 import { discardDraft } from '../services/listingDrafts';
@@ -9,7 +16,7 @@ import { showSuccess } from '../services/toasts';
 import { answerQuestion, confirm } from '../stores/question';
 import { useAction } from './useAction';
 
-export const LISTING_SUBJECTS = ['hosting', 'listing', 'search'];
+export const LISTING_SUBJECTS = [hostingKeys.subject, listingKeys.subject, searchKeys.subject];
 
 /** What an owner can do to a whole listing. `onRemoved` runs once one is deleted. */
 export function useListingActions({ onRemoved } = {}) {
@@ -87,3 +94,6 @@ export function useListingActions({ onRemoved } = {}) {
     remove: askThenRemove,
   };
 }
+
+export const useFleetHoursUpdate = (hours, options) =>
+  useAction(() => applyHoursToAllListings(hours), { refreshes: LISTING_SUBJECTS, ...options });

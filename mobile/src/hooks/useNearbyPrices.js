@@ -1,4 +1,5 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { searchKeys } from '../api/keys';
 import { fetchPriceHelp } from '../api/ownListings';
 import { PUBLIC_DATA } from '../api/queryClient';
 import { useSearchStore } from '../stores/search';
@@ -15,7 +16,7 @@ export function useNearbyPrices() {
   const place = useSearchStore((state) => state.place) ?? topCity;
   const rows = useQueries({
     queries: (place ? COMMON_TYPES : []).map((type) => ({
-      queryKey: ['search', 'prices', type, place.lat, place.lng],
+      queryKey: searchKeys.nearbyPrices(type, place.lat, place.lng),
       queryFn: () => fetchPriceHelp({ type, lat: place.lat, lng: place.lng }),
       select: (reply) => ({ ...reply, type }),
       meta: PUBLIC_DATA,
@@ -24,3 +25,10 @@ export function useNearbyPrices() {
   });
   return { place, rows };
 }
+
+export const useRivalPrices = ({ type, lat, lng, exceptId }, options) =>
+  useQuery({
+    queryKey: searchKeys.rivalPrices(type, lat, lng, exceptId),
+    queryFn: () => fetchPriceHelp({ type, lat, lng, exceptId }),
+    ...options,
+  });

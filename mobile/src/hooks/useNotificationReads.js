@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { notificationKeys } from '../api/keys';
 import { markNotificationsRead } from '../api/notifications';
 import { refresh } from '../api/queryClient';
 import { useUnreadNotificationCount } from './useUnread';
@@ -10,7 +11,7 @@ const SUBJECT_PATH = /^\/(?:trips\/.|verification|payout-account|trailers\/[^/]+
 /** Without a connection the notifications stay new. */
 export const tryMarkRead = (filter) =>
   markNotificationsRead(filter).then(
-    () => refresh('notifications'),
+    () => refresh(notificationKeys.subject),
     () => {},
   );
 

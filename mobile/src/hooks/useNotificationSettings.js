@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { accountKeys } from '../api/keys';
 import { changeNotificationSetting, fetchNotificationSettings } from '../api/notifications';
 import { queryClient } from '../api/queryClient';
 import { showError } from '../services/toasts';
 
-const queryKey = ['me', 'notification settings'];
+const queryKey = accountKeys.notificationSettings;
 
 const show = ({ kind, channel, enabled }) =>
   queryClient.setQueryData(

@@ -1,30 +1,32 @@
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
-import { applyDayChanges } from '@towfolk/domain/listings';
+import { applyDayChanges, blockNoteSchema, daysFromTo } from '@towfolk/domain/listings';
+import { hostingKeys } from '../api/keys';
 import {
   changeBlockedDays,
   fetchListingDefaults,
   fetchOwnListing,
   fetchSchedule,
 } from '../api/ownListings';
-import { cacheReply, ownListingKey, scheduleKey } from '../services/listingDrafts';
+import { cacheReply } from '../services/listingDrafts';
 import { showError } from '../services/toasts';
+import { useSchemaForm } from './useSchemaForm';
 
 export const useOwnListing = (id, options) =>
-  useQuery({ queryKey: ownListingKey(id), queryFn: () => fetchOwnListing(id), ...options });
+  useQuery({ queryKey: hostingKeys.listing(id), queryFn: () => fetchOwnListing(id), ...options });
 
 export const useSchedule = (id, options) =>
-  useQuery({ queryKey: scheduleKey(id), queryFn: () => fetchSchedule(id), ...options });
+  useQuery({ queryKey: hostingKeys.schedule(id), queryFn: () => fetchSchedule(id), ...options });
 
 /** A schedule whose changes show at once and are sent in order. One that fails is undone, saying why. */
 export function useLiveSchedule(id) {
   const query = useSchedule(id);
-  const mutationKey = scheduleKey(id);
+  const mutationKey = hostingKeys.schedule(id);
   const { mutate } = useMutation({
     mutationKey,
     scope: { id },
     networkMode: 'always',
     mutationFn: (changes) => changeBlockedDays(id, changes),
-    onSuccess: (schedule) => cacheReply(scheduleKey(id), schedule),
+    onSuccess: (schedule) => cacheReply(hostingKeys.schedule(id), schedule),
     onError: showError,
   });
   const unconfirmed = useMutationState({
@@ -42,4 +44,13 @@ export function useLiveSchedule(id) {
 
 /** `{ listingCount, fields }`, where `fields` are what a new listing starts with. */
 export const useListingDefaults = (options) =>
-  useQuery({ queryKey: ['hosting', 'listingDefaults'], queryFn: fetchListingDefaults, ...options });
+  useQuery({ queryKey: hostingKeys.listingDefaults, queryFn: fetchListingDefaults, ...options });
+
+export const useBlockNoteForm = (listingId, { firstDay, lastDay, note }, onSuccess) =>
+  useSchemaForm(blockNoteSchema, {
+    defaultValues: { note },
+    save: (fields) =>
+      changeBlockedDays(listingId, { ...fields, block: daysFromTo(firstDay, lastDay) }),
+    refreshes: [hostingKeys.subject],
+    onSuccess,
+  });

@@ -1,8 +1,9 @@
 import { cardFormSchema, formatCard, summarizeCard } from '@towfolk/domain/cards';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { paymentMethodKeys } from '../api/keys';
 import { showError, showSuccess } from '../services/toasts';
 import { useAction } from './useAction';
-import { SAVED_CARDS_SUBJECT, useSavedCards } from './useSavedCards';
+import { useSavedCards } from './useSavedCards';
 import { useSchemaForm } from './useSchemaForm';
 
 export const NEW_CARD_ID = 'new';
@@ -63,7 +64,7 @@ export function usePayment({
   }
 
   const action = useAction(sendPayment, {
-    refreshes: [...refreshes, SAVED_CARDS_SUBJECT],
+    refreshes: [...refreshes, paymentMethodKeys.subject],
     inlineError: true,
     onSuccess({ booking, sentCard }) {
       setIsSheetOpen(false);

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@towfolk/domain/dates';
+import { placeKeys } from '../api/keys';
 import { fetchPlaceSuggestions } from '../api/places';
 import { PUBLIC_DATA, queryClient } from '../api/queryClient';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -7,7 +8,7 @@ import { useDebouncedValue } from './useDebouncedValue';
 const DEBOUNCE_MS = 150;
 
 const suggestionsFor = (text) => ({
-  queryKey: ['places', 'suggestions', text],
+  queryKey: placeKeys.suggestions(text),
   queryFn: () => fetchPlaceSuggestions(text),
   staleTime: Infinity,
   gcTime: MINUTE_MS,

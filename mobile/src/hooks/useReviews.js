@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { reviewFormSchema } from '@towfolk/domain/reviews';
+import { reviewKeys } from '../api/keys';
 import { PUBLIC_DATA } from '../api/queryClient';
 import { fetchPublishedReviews, fetchTripReviews, submitReview } from '../api/reviews';
 import { TRIP_SUBJECTS } from './useBookings';
@@ -16,14 +17,14 @@ const withSummary = ({ pages }) => ({
 /** The reviews of a trailer or of a person. Its `data` is `{ summary, person?, reviews }`. */
 export const usePublishedReviews = ({ listingId, personId }) =>
   usePagedQuery(
-    ['reviews', 'published', listingId ?? personId],
+    reviewKeys.published(listingId ?? personId),
     (cursor) => fetchPublishedReviews({ listingId, personId }, cursor),
     { select: withSummary, meta: PUBLIC_DATA },
   );
 
 export const useTripReviews = (bookingId) =>
   useQuery({
-    queryKey: ['reviews', 'trip', bookingId],
+    queryKey: reviewKeys.trip(bookingId),
     queryFn: () => fetchTripReviews(bookingId),
   });
 
@@ -31,7 +32,7 @@ export function useReviewForm(bookingId, onSubmitted) {
   const form = useSchemaForm(reviewFormSchema, {
     defaultValues: { stars: 0, text: '' },
     save: (review) => submitReview({ bookingId, ...review }),
-    refreshes: ['reviews', ...TRIP_SUBJECTS],
+    refreshes: [reviewKeys.subject, ...TRIP_SUBJECTS],
     success: 'Thanks for your review',
     onSuccess() {
       allowLeaving();

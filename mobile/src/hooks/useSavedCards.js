@@ -1,18 +1,17 @@
 import { formatCard } from '@towfolk/domain/cards';
+import { paymentMethodKeys } from '../api/keys';
 import { fetchSavedCards, removeSavedCard } from '../api/payments';
 import { confirm } from '../stores/question';
 import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
-export const SAVED_CARDS_SUBJECT = 'paymentMethods';
-
 /** Newest first. */
 export const useSavedCards = () =>
-  usePagedQuery([SAVED_CARDS_SUBJECT], (cursor) => fetchSavedCards({ cursor }));
+  usePagedQuery(paymentMethodKeys.list, (cursor) => fetchSavedCards({ cursor }));
 
 export function useCardRemoval(card) {
   const { run, busy } = useAction(() => removeSavedCard(card.id), {
-    refreshes: [SAVED_CARDS_SUBJECT],
+    refreshes: [paymentMethodKeys.subject],
     success: 'Card removed',
   });
 

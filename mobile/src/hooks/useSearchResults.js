@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@towfolk/domain/dates';
+import { searchKeys } from '../api/keys';
 import { PUBLIC_DATA } from '../api/queryClient';
 import { fetchPins, fetchTopCities, fetchTrailersAtPin, searchTrailers } from '../api/search';
 import { usePagedQuery } from './usePagedQuery';
@@ -7,7 +8,7 @@ import { usePagedQuery } from './usePagedQuery';
 export function useNearestTrailers({ place, criteria }) {
   const query = { lat: place?.lat, lng: place?.lng, ...criteria };
   return usePagedQuery(
-    ['search', 'nearest', query],
+    searchKeys.nearest(query),
     (cursor) => searchTrailers({ ...query, cursor }),
     { enabled: Boolean(place), meta: PUBLIC_DATA },
   );
@@ -15,7 +16,7 @@ export function useNearestTrailers({ place, criteria }) {
 
 export const usePins = (bounds, criteria) =>
   useQuery({
-    queryKey: ['search', 'pins', bounds, criteria],
+    queryKey: searchKeys.pins(bounds, criteria),
     queryFn: () => fetchPins({ ...bounds, ...criteria }),
     placeholderData: keepPreviousData,
     gcTime: 5 * MINUTE_MS,
@@ -24,10 +25,10 @@ export const usePins = (bounds, criteria) =>
 
 export const useTrailersAtPin = ({ lat, lng }, criteria) =>
   usePagedQuery(
-    ['search', 'pin', lat, lng, criteria],
+    searchKeys.atPin(lat, lng, criteria),
     (cursor) => fetchTrailersAtPin({ lat, lng, ...criteria, cursor }),
     { meta: PUBLIC_DATA },
   );
 
 export const useTopCities = () =>
-  useQuery({ queryKey: ['search', 'top-cities'], queryFn: fetchTopCities, meta: PUBLIC_DATA });
+  useQuery({ queryKey: searchKeys.topCities, queryFn: fetchTopCities, meta: PUBLIC_DATA });

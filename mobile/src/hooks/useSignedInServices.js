@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchViewer } from '../api/account';
+import { accountKeys } from '../api/keys';
 import { queryClient, refresh } from '../api/queryClient';
 import { onSocketEvent, openSocket, reconnectSocket } from '../api/socket';
 import { saveUnsentDrafts } from '../services/listingDrafts';
@@ -21,7 +22,7 @@ async function syncViewer() {
 /** Starts what runs for as long as someone is signed in. */
 export function useSignedInServices() {
   const token = useSession((session) => session.token);
-  useQuery({ queryKey: ['me'], queryFn: syncViewer, enabled: Boolean(token) });
+  useQuery({ queryKey: accountKeys.viewer, queryFn: syncViewer, enabled: Boolean(token) });
 
   useEffect(() => {
     if (!token) return undefined;

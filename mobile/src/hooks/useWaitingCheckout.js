@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { waitingCheckoutSchema } from '@towfolk/domain/verification';
 import { useEffect, useMemo } from 'react';
+import { accountKeys } from '../api/keys';
 import { refresh } from '../api/queryClient';
 import { fetchWaitingCheckout, saveWaitingCheckout } from '../api/verification';
 
@@ -22,7 +23,10 @@ export function useCheckoutInRoute() {
 
 /** The checkout that the server keeps with the person's latest ID, or null. */
 export function useWaitingCheckout() {
-  const { data } = useQuery({ queryKey: ['me', 'checkout'], queryFn: fetchWaitingCheckout });
+  const { data } = useQuery({
+    queryKey: accountKeys.waitingCheckout,
+    queryFn: fetchWaitingCheckout,
+  });
   return data?.checkout ?? null;
 }
 
@@ -31,7 +35,7 @@ export function useSaveCheckoutInRoute() {
   const checkout = useCheckoutInRoute();
   const { mutate } = useMutation({
     mutationFn: saveWaitingCheckout,
-    onSuccess: () => refresh('me'),
+    onSuccess: () => refresh(accountKeys.subject),
     // A paused mutation could resume in the next person's session.
     networkMode: 'always',
   });

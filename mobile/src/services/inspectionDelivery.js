@@ -1,5 +1,6 @@
 import { INSPECTION_NAMES, inSubmissionOrder } from '@towfolk/domain/inspections';
 import { confirmInspection, submitInspection } from '../api/inspections';
+import { bookingKeys, inspectionKeys } from '../api/keys';
 import { forgetDraft, reviseDraft } from '../stores/inspectionDrafts';
 import { discardItem, enqueue } from './outbox';
 import { showError } from './toasts';
@@ -67,7 +68,7 @@ async function sendConfirmation({ payload: { inspectionId, revision } }) {
   });
 }
 
-const refreshes = ['inspections', 'bookings'];
+const refreshes = [inspectionKeys.subject, bookingKeys.subject];
 
 export const INSPECTION_SENDERS = {
   inspection: { icon: 'camera', photoPurpose: 'inspection', refreshes, steps: [sendRecording] },

@@ -1,5 +1,6 @@
 import { BLANK_LISTING, formValuesOf, readListingForm } from '@towfolk/domain/listings';
 import { DEFAULT_HANDOVER_HOURS } from '@towfolk/domain/trips';
+import { hostingKeys } from '../api/keys';
 import { changeBlockedDays, changeListing, createListing, fetchSchedule } from '../api/ownListings';
 import { queryClient } from '../api/queryClient';
 import { readListingDraft, updateListingDraft, useListingDrafts } from '../stores/listingDrafts';
@@ -13,9 +14,6 @@ export const getUnsentListing = (defaults) => ({
   photos: [],
   ratingCount: 0,
 });
-
-export const ownListingKey = (id) => ['hosting', 'listing', id];
-export const scheduleKey = (id) => ['hosting', 'schedule', id];
 
 /** Puts a write's reply in the cache, where no older fetch can overtake it. */
 export async function cacheReply(queryKey, reply) {
@@ -74,7 +72,7 @@ async function settle(id, sent, queryKey, reply) {
 async function sendFields(id) {
   const { edits, unsent, defaults } = readListingDraft(id) ?? { edits: {} };
   const { fields } = readDraft(
-    queryClient.getQueryData(ownListingKey(id)) ?? getUnsentListing(defaults),
+    queryClient.getQueryData(hostingKeys.listing(id)) ?? getUnsentListing(defaults),
     edits,
   );
   const unsaved = { ...defaults, ...edits };
@@ -87,7 +85,7 @@ async function sendFields(id) {
   const sent = filterEntries(edits, (name, value) =>
     name === 'photos' ? value.length === changes.photoIds?.length : name in changes,
   );
-  await settle(id, sent, ownListingKey(id), listing);
+  await settle(id, sent, hostingKeys.listing(id), listing);
 }
 
 async function sendDays(id) {
@@ -97,7 +95,12 @@ async function sendDays(id) {
   const { today, blocked } = await fetchSchedule(id);
   const block = days.block.filter((day) => day >= today);
   const free = days.free.filter((day) => blocked[day] === 'owner');
-  await settle(id, { days }, scheduleKey(id), await changeBlockedDays(id, { block, free }));
+  await settle(
+    id,
+    { days },
+    hostingKeys.schedule(id),
+    await changeBlockedDays(id, { block, free }),
+  );
 }
 
 let earlierSaves = Promise.resolve();
@@ -123,7 +126,7 @@ const POINT_FIELDS = ['lat', 'lng'];
  */
 export async function dropUnchangedEdits(id) {
   await earlierSaves;
-  const listing = queryClient.getQueryData(ownListingKey(id));
+  const listing = queryClient.getQueryData(hostingKeys.listing(id));
   const draft = readListingDraft(id);
   if (!listing || !draft) return;
   const savedValues = readDraft(listing).values;

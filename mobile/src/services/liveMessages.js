@@ -1,4 +1,5 @@
 import { fetchMessages } from '../api/conversations';
+import { conversationKeys, hostingKeys, messageKeys } from '../api/keys';
 import { firstPagesOf, pagedQuery } from '../api/pagedQuery';
 import { queryClient } from '../api/queryClient';
 import { onSocketEvent } from '../api/socket';
@@ -10,7 +11,7 @@ const BURST_MS = 150;
 const MESSAGES_PER_PAGE = 30;
 
 export const messagesQuery = (conversationId) =>
-  pagedQuery(['messages', conversationId], (cursor) =>
+  pagedQuery(messageKeys.thread(conversationId), (cursor) =>
     fetchMessages(conversationId, { cursor, limit: MESSAGES_PER_PAGE }),
   );
 
@@ -24,7 +25,7 @@ async function refetchAfresh(queryKey) {
 
 /** Invalidation refetches only open threads, so the prefetches that it cancels are restarted here. */
 async function refetchThreads() {
-  const queryKey = ['messages'];
+  const queryKey = messageKeys.all;
   const prefetches = queryClient
     .getQueryCache()
     .findAll({ queryKey, type: 'inactive', fetchStatus: 'fetching' });
@@ -80,8 +81,8 @@ export function followConversations() {
   function refreshInbox() {
     timer ??= setTimeout(() => {
       timer = undefined;
-      refetchAfresh(['conversations']);
-      refetchAfresh(['hosting', 'attention']);
+      refetchAfresh(conversationKeys.all);
+      refetchAfresh(hostingKeys.attention);
     }, BURST_MS);
   }
   const subscriptions = [

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { formatCount } from '@towfolk/domain/format';
 import { buildUrgentTicket, formatSharedPosition } from '@towfolk/domain/support';
+import { conversationKeys, messageKeys } from '../api/keys';
 import { openTicket } from '../api/support';
 import { confirm } from '../stores/question';
 import { newId } from './ids';
@@ -13,7 +14,7 @@ import { composeTextMessage } from './outsideApps';
 export const urgentTicketSender = {
   icon: 'help-buoy-outline',
   photoPurpose: 'chat',
-  refreshes: ['conversations', 'messages'],
+  refreshes: [conversationKeys.subject, messageKeys.subject],
   steps: [
     async ({ payload, photos }) => {
       await openTicket({ ...payload, photoIds: photos.map(({ photoId }) => photoId) });

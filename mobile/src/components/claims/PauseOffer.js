@@ -1,13 +1,8 @@
-import { pauseListing } from '../../api/ownListings';
-import { useAction } from '../../hooks/useAction';
-import { CLAIM_SUBJECTS } from '../../hooks/useClaim';
+import { useDamagedListingPause } from '../../hooks/useClaim';
 import { Button, Notice, Row } from '../ui';
 
 export function PauseOffer({ listingId }) {
-  const pause = useAction(() => pauseListing(listingId), {
-    refreshes: CLAIM_SUBJECTS,
-    success: 'Paused. Resume it from the Host tab.',
-  });
+  const pause = useDamagedListingPause(listingId);
   return (
     <Notice
       icon="construct-outline"

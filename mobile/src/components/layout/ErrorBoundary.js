@@ -1,5 +1,4 @@
 import { Component } from 'react';
-import { queryClient } from '../../api/queryClient';
 import { logError } from '../../services/log';
 import { MessagePage } from './MessagePage';
 
@@ -16,7 +15,7 @@ export class ErrorBoundary extends Component {
   }
 
   restartApp = () => {
-    queryClient.clear();
+    this.props.onRestart();
     this.setState({ hasError: false });
   };
 

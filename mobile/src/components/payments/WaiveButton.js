@@ -1,17 +1,12 @@
 import { formatMoney } from '@towfolk/domain/format';
-import { waiveBalance } from '../../api/payments';
-import { useAction } from '../../hooks/useAction';
-import { CLAIM_SUBJECTS } from '../../hooks/useClaim';
+import { useBalanceWaiver } from '../../hooks/useUnpaidBalance';
 import { confirm } from '../../stores/question';
 import { Button } from '../ui';
 
 /** Lets a host give up `shareCents`, their share of an unpaid balance. Other props are Button's. */
 export function WaiveButton({ balanceId, shareCents, ...buttonProps }) {
   const amount = formatMoney(shareCents);
-  const { run, busy } = useAction(() => waiveBalance(balanceId, { amountCents: shareCents }), {
-    refreshes: CLAIM_SUBJECTS,
-    success: `${amount} waived`,
-  });
+  const { run, busy } = useBalanceWaiver(balanceId, shareCents);
 
   async function confirmWaiver() {
     const isConfirmed = await confirm({

@@ -1,6 +1,5 @@
-import { MAX_REPORT_LENGTH, REPORT_REASONS, reportSchema } from '@towfolk/domain/chat';
-import { fileReport } from '../../api/safety';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { MAX_REPORT_LENGTH, REPORT_REASONS } from '@towfolk/domain/chat';
+import { useReportForm } from '../../hooks/useReportForm';
 import { ChipChoice, Field } from '../form';
 import { Sheet } from '../layout';
 import { Button, Text } from '../ui';
@@ -13,14 +12,9 @@ const reasonsAbout = (subject) =>
 /** Reports a listing, or a person. With a `conversationId`, the agent can read that thread. */
 export function ReportSheet({ open, onClose, listingId, personId, conversationId }) {
   const subject = listingId ? 'listing' : 'person';
-  const form = useSchemaForm(reportSchema, {
-    defaultValues: { listingId, personId, conversationId, reason: null, details: '' },
-    save: fileReport,
-    success: 'Report sent. Our team will look into it.',
-    onSuccess() {
-      onClose();
-      form.reset();
-    },
+  const form = useReportForm({ listingId, personId, conversationId }, () => {
+    onClose();
+    form.reset();
   });
   return (
     <Sheet

@@ -1,10 +1,8 @@
 import { dayIn } from '@towfolk/domain/dates';
 import { getDeviceTimeZone, formatFullDay } from '@towfolk/domain/format';
-import { fetchBlockedPeople } from '../../api/safety';
 import { PagedList, Screen } from '../../components/layout';
 import { Avatar, Button, EmptyState, ListRow, RowGroup, Text } from '../../components/ui';
-import { useBlocking } from '../../hooks/useBlocking';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useBlockedPeople, useBlocking } from '../../hooks/useBlocking';
 
 function BlockedPerson({ person }) {
   const { unblock } = useBlocking(person);
@@ -30,7 +28,7 @@ function BlockedPerson({ person }) {
 }
 
 export function BlockedPeopleScreen() {
-  const query = usePagedQuery(['conversations', 'blocked'], fetchBlockedPeople);
+  const query = useBlockedPeople();
   const explanation = (
     <Text color="muted">
       You and these people can’t message each other or request each other’s trailers.

@@ -1,10 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { fetchClosingPreview } from '../../api/account';
 import { SubmitFooter } from '../../components/form';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { Column, Text } from '../../components/ui';
-import { useAction } from '../../hooks/useAction';
-import { deleteAccount } from '../../services/account';
+import { useAccountDeletion, useClosingPreview } from '../../hooks/useAccountDeletion';
 import { confirm } from '../../stores/question';
 import { useViewer } from '../../stores/session';
 import { Consequences } from './components/Consequences';
@@ -22,16 +19,10 @@ const LAST_QUESTION = {
 
 export function DeleteAccountScreen({ navigation }) {
   const userId = useViewer().id;
-  const query = useQuery({
-    queryKey: ['bookings', 'closing'],
-    queryFn: fetchClosingPreview,
-    staleTime: 0,
-  });
-  const { run, busy } = useAction(() => deleteAccount(userId), {
-    refreshes: ['bookings'],
-    success: 'Your account is deleted',
-    onSuccess: () => navigation.popTo('Tabs', { screen: 'Profile' }),
-  });
+  const query = useClosingPreview();
+  const { run, busy } = useAccountDeletion(userId, () =>
+    navigation.popTo('Tabs', { screen: 'Profile' }),
+  );
 
   const renderFooter = ({ ready }) => (
     <SubmitFooter

@@ -1,6 +1,5 @@
 import { formatMonth } from '@towfolk/domain/format';
 import { payoutFilterSchema } from '@towfolk/domain/hosting';
-import { fetchPayouts } from '../../api/payouts';
 import { PayoutCard } from '../../components/hosting/PayoutCard';
 import { PagedList, Screen } from '../../components/layout';
 import { EmptyState } from '../../components/ui';
@@ -15,7 +14,7 @@ export function EarningsScreen({ route, navigation }) {
   return (
     <Screen title="Earnings" scroll={false}>
       <PagedList
-        query={useHostList('payouts', fetchPayouts, filter)}
+        query={useHostList('payouts', filter)}
         header={<PeriodCard filter={filter} month={month} onMonthChange={selectMonth} />}
         renderRow={(payout) => (
           <PayoutCard payout={payout} omitsTrailer={Boolean(filter.listingId)} />

@@ -1,11 +1,9 @@
-import { calendarImportFormSchema } from '@towfolk/domain/calendars';
 import { useState } from 'react';
-import { addCalendarImport } from '../../api/calendars';
 import { Field, SubmitFooter } from '../../components/form';
 import { Screen, useGoBack } from '../../components/layout';
 import { ListRow, Notice, RowGroup, Section } from '../../components/ui';
+import { useCalendarImportForm } from '../../hooks/useCalendarSync';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { newId } from '../../services/ids';
 
 const LINK_LOCATIONS = [
@@ -30,16 +28,9 @@ const LINK_LOCATIONS = [
 export function ImportCalendarScreen({ route }) {
   const goBack = useGoBack();
   const [id] = useState(newId);
-  const form = useSchemaForm(calendarImportFormSchema, {
-    defaultValues: { url: '', name: '' },
-    save: (fields) => addCalendarImport(route.params.listingId, { ...fields, id }),
-    refreshes: ['hosting', 'listing'],
-    success: 'Calendar imported',
-    inlineError: true,
-    onSuccess() {
-      allowLeaving();
-      goBack();
-    },
+  const form = useCalendarImportForm(route.params.listingId, id, () => {
+    allowLeaving();
+    goBack();
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   return (

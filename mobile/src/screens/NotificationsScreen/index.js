@@ -1,18 +1,16 @@
 import { useLinkTo } from '@react-navigation/native';
-import { fetchNotifications, markNotificationsRead } from '../../api/notifications';
 import { PagedList, Screen } from '../../components/layout';
 import { Button, EmptyState, IconButton, Row, Text } from '../../components/ui';
-import { useAction } from '../../hooks/useAction';
 import { tryMarkRead } from '../../hooks/useNotificationReads';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useMarkAllRead, useNotifications } from '../../hooks/useNotifications';
 import { useUnreadNotificationCount } from '../../hooks/useUnread';
 import { NotificationCard } from './components/NotificationCard';
 
 export function NotificationsScreen({ navigation }) {
   const linkTo = useLinkTo();
-  const query = usePagedQuery(['notifications', 'list'], fetchNotifications);
+  const query = useNotifications();
   const unread = useUnreadNotificationCount();
-  const markAll = useAction(() => markNotificationsRead({}), { refreshes: ['notifications'] });
+  const markAll = useMarkAllRead();
   const openSettings = () => navigation.navigate('NotificationSettings');
 
   function open({ id, link, read }) {

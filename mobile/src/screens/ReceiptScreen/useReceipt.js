@@ -1,15 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
-import { getReceiptFileName } from '@towfolk/domain/receipts';
-import { fetchReceiptDetails, fetchReceiptPdf, mailReceipt } from '../../api/receipts';
+import { getReceiptFileName, receiptDetailsSchema } from '@towfolk/domain/receipts';
+import { receiptKeys } from '../../api/keys';
+import {
+  fetchReceiptDetails,
+  fetchReceiptPdf,
+  mailReceipt,
+  saveReceiptDetails,
+} from '../../api/receipts';
 import { useAction } from '../../hooks/useAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { exportFile } from '../../services/exportFile';
-
-export const RECEIPTS_SUBJECT = 'receipts';
 
 /** Its data is `{ number, companyName, jobReference }`. */
 export const useReceiptDetails = (bookingId) =>
   useQuery({
-    queryKey: [RECEIPTS_SUBJECT, bookingId],
+    queryKey: receiptKeys.details(bookingId),
     queryFn: () => fetchReceiptDetails(bookingId),
   });
 
@@ -26,3 +31,12 @@ export function useReceiptExport(bookingId) {
 
 export const useReceiptMail = (bookingId) =>
   useAction(() => mailReceipt(bookingId), { success: 'Your receipt is on its way' });
+
+export const useReceiptDetailsForm = (bookingId, defaultValues, onSuccess) =>
+  useSchemaForm(receiptDetailsSchema, {
+    defaultValues,
+    save: (values) => saveReceiptDetails(bookingId, values),
+    refreshes: [receiptKeys.subject],
+    success: 'Receipt updated',
+    onSuccess,
+  });

@@ -1,5 +1,6 @@
 import { asTypedDollars } from '@towfolk/domain/input';
 import { serviceItemFormSchema, suggestNextDueDay } from '@towfolk/domain/maintenance';
+import { hostingKeys } from '../../api/keys';
 import { deleteServiceItem, saveServiceItem } from '../../api/maintenance';
 import { useGoBack } from '../../components/layout';
 import { useAction } from '../../hooks/useAction';
@@ -19,7 +20,7 @@ export function useServiceItemForm(listing, item) {
   const goBack = useGoBack();
   const dueDays = useDueDays(listing.id).data;
   const actionOptions = {
-    refreshes: ['hosting'],
+    refreshes: [hostingKeys.subject],
     onSuccess() {
       allowLeaving();
       goBack();

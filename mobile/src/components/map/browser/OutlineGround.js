@@ -1,8 +1,6 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { clipBounds } from '@towfolk/domain/places';
 import { useEffect, useMemo, useState } from 'react';
-import { fetchLargestCities } from '../../../api/places';
-import { PUBLIC_DATA } from '../../../api/queryClient';
+import { useLargestCities } from '../../../hooks/useLargestCities';
 import { useOnline } from '../../../hooks/useOnline';
 import { useColors } from '../../../theme';
 import { CityNames } from './CityNames';
@@ -30,13 +28,7 @@ function useCitiesIn({ south, west, north, east }) {
     north: north + SPRAWL_DEGREES,
     east: east + SPRAWL_DEGREES,
   });
-  const { data } = useQuery({
-    queryKey: ['places', 'largest', bounds],
-    queryFn: () => fetchLargestCities(bounds),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-    meta: PUBLIC_DATA,
-  });
+  const { data } = useLargestCities(bounds);
   return data?.items ?? NO_CITIES;
 }
 

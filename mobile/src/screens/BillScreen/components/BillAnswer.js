@@ -1,15 +1,14 @@
-import { billDisputeFormSchema, MAX_DISPUTE_LENGTH } from '@towfolk/domain/bills';
+import { MAX_DISPUTE_LENGTH } from '@towfolk/domain/bills';
 import { formatMoney } from '@towfolk/domain/format';
 import { useState } from 'react';
-import { disputeBill } from '../../../api/bills';
 import { SendFooter } from '../../../components/claims/SendFooter';
 import { Field, SubmitFooter } from '../../../components/form';
 import { Sheet } from '../../../components/layout';
 import { PaymentSheet } from '../../../components/payments/PaymentSheet';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { Button, Notice } from '../../../components/ui';
+import { useBillDisputeForm } from '../../../hooks/useBill';
 import { CLAIM_SUBJECTS } from '../../../hooks/useClaim';
-import { useEvidenceForm } from '../../../hooks/useEvidenceForm';
 import { usePayment } from '../../../hooks/usePayment';
 import { payments } from '../../../services/payments';
 
@@ -35,12 +34,7 @@ function PayButton({ booking, bill }) {
 
 function DisputeButton({ booking }) {
   const [isOpen, setIsOpen] = useState(false);
-  const { form, uploads } = useEvidenceForm(billDisputeFormSchema, {
-    defaultValues: { reason: '' },
-    send: (dispute) => disputeBill(booking.id, dispute),
-    success: 'Sent to support',
-    isVisible: true,
-  });
+  const { form, uploads } = useBillDisputeForm(booking.id);
   return (
     <>
       <Button title="Dispute" kind="secondary" onPress={() => setIsOpen(true)} />

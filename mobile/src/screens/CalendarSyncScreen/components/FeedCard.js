@@ -1,9 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
-import { resetCalendarFeed } from '../../../api/calendars';
 import { Loaded } from '../../../components/layout';
 import { Button, Card, Column, IconLine, Row, Text } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
-import { useCalendarFeed } from '../../../hooks/useCalendarSync';
+import { useCalendarFeed, useCalendarFeedReset } from '../../../hooks/useCalendarSync';
 import { confirm } from '../../../stores/question';
 import { useTimeAgo } from '../useTimeAgo';
 
@@ -28,10 +27,7 @@ function LastRead({ at }) {
 
 export function FeedCard({ listingId }) {
   const copy = useAction(copyLink, { success: 'Link copied' });
-  const reset = useAction(() => resetCalendarFeed(listingId), {
-    refreshes: ['hosting'],
-    success: 'You have a new link',
-  });
+  const reset = useCalendarFeedReset(listingId);
   return (
     <Loaded query={useCalendarFeed(listingId)} skeleton={[200]}>
       {({ url, lastReadAt }) => (

@@ -1,5 +1,4 @@
 import { formatCount, formatFacts } from '@towfolk/domain/format';
-import { removeCalendarImport, syncCalendarImport } from '../../../api/calendars';
 import {
   Button,
   Card,
@@ -11,23 +10,14 @@ import {
   Row,
   Titled,
 } from '../../../components/ui';
-import { useAction } from '../../../hooks/useAction';
-import { showError, showSuccess } from '../../../services/toasts';
+import { useCalendarImportRemoval, useCalendarImportSync } from '../../../hooks/useCalendarSync';
 import { confirm } from '../../../stores/question';
 import { useTimeAgo } from '../useTimeAgo';
 
-const REFRESHES = ['hosting', 'listing'];
-
 export function ImportCard({ listingId, calendar: { id, name, site, days, syncedAt, failure } }) {
   const timeAgo = useTimeAgo(syncedAt);
-  const sync = useAction(() => syncCalendarImport(listingId, id), {
-    refreshes: REFRESHES,
-    onSuccess: (synced) => (synced.failure ? showError(synced.failure) : showSuccess('Up to date')),
-  });
-  const removal = useAction(() => removeCalendarImport(listingId, id), {
-    refreshes: REFRESHES,
-    success: 'Calendar removed',
-  });
+  const sync = useCalendarImportSync(listingId, id);
+  const removal = useCalendarImportRemoval(listingId, id);
 
   async function confirmRemoval() {
     const isConfirmed = await confirm({

@@ -1,16 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { formatMonth } from '@towfolk/domain/format';
 import { shiftMonth } from '@towfolk/domain/hosting';
-import { fetchPayoutTotal, fetchTrailerTotals } from '../../../api/payouts';
 import { EarningsFigures, ServiceCosts } from '../../../components/hosting/EarningsFigures';
 import { PeriodStepper } from '../../../components/hosting/PeriodStepper';
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { Card, Row, Text } from '../../../components/ui';
 import { useHostList } from '../../../hooks/useHosting';
+import { usePayoutTotal } from '../../../hooks/usePayouts';
 
 // Reads the totals route because GET /listings/:id answers 404 for a deleted listing.
 function TrailerHeading({ filter }) {
-  const trailer = useHostList('trailers', fetchTrailerTotals, filter).data?.[0];
+  const trailer = useHostList('trailers', filter).data?.[0];
   if (!trailer) return null;
   return (
     <Row gap="md">
@@ -24,10 +23,7 @@ function TrailerHeading({ filter }) {
 
 /** The totals for `filter`. `month` is set when the filter spans exactly one month. */
 export function PeriodCard({ filter, month, onMonthChange }) {
-  const { data: total } = useQuery({
-    queryKey: ['hosting', 'total', filter],
-    queryFn: () => fetchPayoutTotal(filter),
-  });
+  const { data: total } = usePayoutTotal(filter);
   const label = filter.from && !month ? `Since ${formatMonth(filter.from)}` : 'Earned';
   return (
     <>

@@ -1,10 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { refresh } from '../../../api/queryClient';
 import { PagedList, Screen } from '../../../components/layout';
 import { Column, EmptyState, IconButton } from '../../../components/ui';
-import { useHostList } from '../../../hooks/useHosting';
+import { refreshDashboard, useHostList } from '../../../hooks/useHosting';
 import { useStyles } from '../HostScreen.styles';
 import { useStickyTabs } from '../useStickyTabs';
 import { DashboardTabs, ViewChips } from './DashboardTabs';
@@ -22,9 +21,9 @@ export function Dashboard({ summary }) {
   const [weeksAhead, setWeeksAhead] = useState(0);
   const context = { summary, weeksAhead, setWeeksAhead };
 
-  const { fetchList, filterOf, toRows, renderRow, Header, StickyHeader, empty } = VIEWS[viewName];
+  const { filterOf, toRows, renderRow, Header, StickyHeader, empty } = VIEWS[viewName];
   const sticky = useStickyTabs({ hasStickyHeader: Boolean(StickyHeader) });
-  const query = useHostList(viewName, fetchList, filterOf?.(context));
+  const query = useHostList(viewName, filterOf?.(context));
 
   function selectView(view) {
     navigation.setParams({ view });
@@ -86,7 +85,7 @@ export function Dashboard({ summary }) {
         <PagedList
           {...sticky.listProps}
           query={query}
-          refetch={() => refresh('hosting')}
+          refetch={refreshDashboard}
           rows={query.data && toRows ? toRows(query.data) : query.data}
           keyExtractor={(row) => `${viewName}/${row.id ?? row.month}`}
           getItemType={(row) => `${viewName}/${Boolean(row.isHeading)}`}

@@ -1,7 +1,5 @@
 import { PAYOUT_DELAY_HOURS } from '@towfolk/domain/payouts';
 import { RESPONSE_HOURS } from '@towfolk/domain/trips';
-import { fetchAgenda, fetchFleet, fetchFleetWeek, fetchRequests } from '../../../api/hosting';
-import { fetchMonthTotals, fetchPayouts, fetchTrailerTotals } from '../../../api/payouts';
 import { PayoutCard } from '../../../components/hosting/PayoutCard';
 import { AgendaRow, withDayHeadings } from './AgendaRow';
 import { FleetCard } from './FleetCard';
@@ -39,13 +37,11 @@ const sinceChartStart = ({ summary }) => ({ from: summary.months[0].month });
 
 export const VIEWS = {
   fleet: {
-    fetchList: fetchFleet,
     renderRow: (row) => <FleetCard key={row.id} trailer={row} />,
     Header: LocalDraftRow,
     empty: NO_TRAILERS,
   },
   requests: {
-    fetchList: fetchRequests,
     renderRow: (row) => <RequestCard key={row.id} booking={row} />,
     empty: {
       icon: 'checkmark-done',
@@ -56,7 +52,6 @@ export const VIEWS = {
   },
   agenda: {
     label: 'Upcoming trips',
-    fetchList: fetchAgenda,
     toRows: withDayHeadings,
     renderRow: (row) => <AgendaRow row={row} />,
     empty: {
@@ -67,7 +62,6 @@ export const VIEWS = {
   },
   week: {
     label: 'Calendar',
-    fetchList: fetchFleetWeek,
     filterOf: (context) => ({ firstDay: firstDayShown(context) }),
     renderRow: (row) => <WeekRow trailer={row} />,
     Header: WeekLegend,
@@ -78,20 +72,17 @@ export const VIEWS = {
     ...PAYOUT_VIEW,
     label: 'By month',
     Header: PayoutOverview,
-    fetchList: fetchMonthTotals,
     renderRow: (row) => <MonthTotal total={row} />,
   },
   trailers: {
     ...PAYOUT_VIEW,
     label: 'By trailer',
-    fetchList: fetchTrailerTotals,
     filterOf: sinceChartStart,
     renderRow: (row, context) => <TrailerTotal total={row} {...sinceChartStart(context)} />,
   },
   payouts: {
     ...PAYOUT_VIEW,
     label: 'All',
-    fetchList: fetchPayouts,
     renderRow: (row) => <PayoutCard payout={row} />,
   },
 };

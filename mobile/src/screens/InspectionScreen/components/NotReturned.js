@@ -1,12 +1,10 @@
 import { formatMoment } from '@towfolk/domain/format';
-import { MAX_INSPECTION_NOTES, notReturnedSchema } from '@towfolk/domain/inspections';
+import { MAX_INSPECTION_NOTES } from '@towfolk/domain/inspections';
 import { useState } from 'react';
-import { reportNotReturned } from '../../../api/inspections';
 import { Field, SubmitFooter } from '../../../components/form';
 import { Sheet } from '../../../components/layout';
 import { Button, Notice, Row, Section, Text } from '../../../components/ui';
-import { TRIP_SUBJECTS } from '../../../hooks/useBookings';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useNotReturnedForm } from '../../../hooks/useSupportObjections';
 import { Addenda } from './Addenda';
 import { ChecklistReport } from './Checklist';
 import { History } from './History';
@@ -16,12 +14,7 @@ import { PhotoThumbnails } from './PhotoThumbnails';
 
 export function NotReturnedButton({ booking, inspection }) {
   const [isOpen, setIsOpen] = useState(false);
-  const form = useSchemaForm(notReturnedSchema, {
-    defaultValues: { text: '' },
-    save: (report) => reportNotReturned(inspection.id, report).then(() => setIsOpen(false)),
-    refreshes: ['inspections', ...TRIP_SUBJECTS],
-    success: 'Support will answer in your Inbox',
-  });
+  const form = useNotReturnedForm(inspection.id, () => setIsOpen(false));
   return (
     <>
       <Button

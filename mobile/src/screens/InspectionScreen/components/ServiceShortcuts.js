@@ -1,19 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { listChecklistItems } from '@towfolk/domain/inspections';
 import { describeFailedCheck, listFailedChecks } from '@towfolk/domain/maintenance';
-import { createTripServiceItem } from '../../../api/maintenance';
 import { Button, ListRow, RowGroup, Section } from '../../../components/ui';
-import { useAction } from '../../../hooks/useAction';
-import { useTripServiceItems } from '../../../hooks/useMaintenance';
+import { useTripServiceItemCreation, useTripServiceItems } from '../../../hooks/useMaintenance';
 
 function ProblemRow({ booking: { id: bookingId, listingId }, check }) {
   const navigation = useNavigation();
   const isAdded = useTripServiceItems(bookingId).data?.items.some(
     ({ checkId }) => checkId === check.id,
   );
-  const addition = useAction(() => createTripServiceItem(bookingId, check.id), {
-    refreshes: ['hosting'],
-  });
+  const addition = useTripServiceItemCreation(bookingId, check.id);
   if (isAdded) {
     return (
       <ListRow

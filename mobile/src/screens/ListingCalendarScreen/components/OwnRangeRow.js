@@ -1,23 +1,16 @@
-import { blockNoteSchema, daysFromTo, MAX_BLOCK_NOTE } from '@towfolk/domain/listings';
+import { MAX_BLOCK_NOTE } from '@towfolk/domain/listings';
 import { useState } from 'react';
-import { changeBlockedDays } from '../../../api/ownListings';
 import { Field, SubmitFooter } from '../../../components/form';
 import { Sheet } from '../../../components/layout';
 import { ListRow } from '../../../components/ui';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useBlockNoteForm } from '../../../hooks/useOwnListing';
 
 /** Days that the host blocked, with a sheet for their note. Closing the sheet keeps the typed text. */
 export function OwnRangeRow({ listingId, title, range: { firstDay, lastDay, note, source } }) {
   const [isOpen, setIsOpen] = useState(false);
-  const form = useSchemaForm(blockNoteSchema, {
-    defaultValues: { note },
-    save: (fields) =>
-      changeBlockedDays(listingId, { ...fields, block: daysFromTo(firstDay, lastDay) }),
-    refreshes: ['hosting'],
-    onSuccess() {
-      form.reset(form.getValues());
-      setIsOpen(false);
-    },
+  const form = useBlockNoteForm(listingId, { firstDay, lastDay, note }, () => {
+    form.reset(form.getValues());
+    setIsOpen(false);
   });
   const { isDirty } = form.formState;
 

@@ -1,19 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import { TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { formatCount, formatPrice } from '@towfolk/domain/format';
-import { fetchPriceHelp } from '../../../api/ownListings';
 import { Button, Card, Notice, Row, Skeleton, Titled } from '../../../components/ui';
+import { useRivalPrices } from '../../../hooks/useNearbyPrices';
 import { PriceRange } from './PriceRange';
 
 /** What live trailers of the same type nearby ask for a day. */
 export function PriceHelp({ listing, onUse }) {
   const { id: exceptId, type, publicLat: lat, publicLng: lng, dayPriceCents } = listing;
   const canCompare = Boolean(type) && lat != null;
-  const { data, isFetching } = useQuery({
-    queryKey: ['search', 'prices', type, lat, lng, exceptId],
-    queryFn: () => fetchPriceHelp({ type, lat, lng, exceptId }),
-    enabled: canCompare,
-  });
+  const { data, isFetching } = useRivalPrices(
+    { type, lat, lng, exceptId },
+    { enabled: canCompare },
+  );
   if (!canCompare)
     return <Notice message="Set the type and the pickup area to see prices nearby." />;
   if (!data && isFetching) return <Skeleton heights={[160]} />;

@@ -1,32 +1,16 @@
-import {
-  ACCOUNT_CHANGE_HOLD_HOURS,
-  BANK_ACCOUNT_TYPES,
-  payoutAccountSchema,
-} from '@towfolk/domain/payouts';
-import { savePayoutAccount } from '../../../api/payouts';
+import { ACCOUNT_CHANGE_HOLD_HOURS, BANK_ACCOUNT_TYPES } from '@towfolk/domain/payouts';
 import { ChipChoice, Field, optionsOf } from '../../../components/form';
 import { Screen } from '../../../components/layout';
 import { Button, Column, IconLine, Text } from '../../../components/ui';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useBankAccountForm } from '../../../hooks/usePayouts';
 import { useViewer } from '../../../stores/session';
 
 const DIGITS = { inputMode: 'numeric', autoComplete: 'off', autoCorrect: false };
 
 export function BankAccountForm({ title, account, onSaved }) {
   const viewer = useViewer();
-  const form = useSchemaForm(payoutAccountSchema, {
-    defaultValues: {
-      holder: account?.holder ?? viewer.name,
-      accountType: account?.accountType ?? 'checking',
-      routingNumber: '',
-      accountNumber: '',
-    },
-    save: savePayoutAccount,
-    refreshes: ['payouts', 'hosting', 'me'],
-    success: 'Payout account saved',
-    onSuccess: onSaved,
-  });
+  const form = useBankAccountForm({ account, defaultHolder: viewer.name, onSaved });
   useLeaveGuard(form.formState.isDirty);
   return (
     <Screen

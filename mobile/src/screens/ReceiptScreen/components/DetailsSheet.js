@@ -1,23 +1,14 @@
-import { receiptDetailsSchema } from '@towfolk/domain/receipts';
-import { saveReceiptDetails } from '../../../api/receipts';
 import { Field, SubmitFooter } from '../../../components/form';
 import { Sheet } from '../../../components/layout';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { RECEIPTS_SUBJECT } from '../useReceipt';
+import { useReceiptDetailsForm } from '../useReceipt';
 
 const toFormValues = ({ companyName, jobReference }) => ({ companyName, jobReference });
 
 export function DetailsSheet({ bookingId, details, open, onClose }) {
-  const form = useSchemaForm(receiptDetailsSchema, {
-    defaultValues: toFormValues(details),
-    save: (values) => saveReceiptDetails(bookingId, values),
-    refreshes: [RECEIPTS_SUBJECT],
-    success: 'Receipt updated',
-    onSuccess(savedDetails) {
-      form.reset(toFormValues(savedDetails));
-      onClose();
-    },
+  const form = useReceiptDetailsForm(bookingId, toFormValues(details), (savedDetails) => {
+    form.reset(toFormValues(savedDetails));
+    onClose();
   });
   useLeaveGuard(form.formState.isDirty);
   const footer = (

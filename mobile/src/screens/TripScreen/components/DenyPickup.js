@@ -1,23 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_NOTE_LENGTH, pickupDenialSchema } from '@towfolk/domain/trips';
+import { MAX_NOTE_LENGTH } from '@towfolk/domain/trips';
 import { useState } from 'react';
-import { denyPickup } from '../../../api/bookings';
 import { Field } from '../../../components/form';
 import { Sheet } from '../../../components/layout';
 import { Button, Text } from '../../../components/ui';
-import { TRIP_SUBJECTS } from '../../../hooks/useBookings';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { usePickupDenialForm } from '../../../hooks/useSupportObjections';
 
 /** Takes the place of Cancel once the renter may have left with the trailer. */
 export function DenyPickup({ booking, disabled }) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const form = useSchemaForm(pickupDenialSchema, {
-    defaultValues: { reason: '' },
-    save: (denial) => denyPickup(booking.id, denial).then(close),
-    refreshes: [...TRIP_SUBJECTS, 'conversations'],
-    success: 'Sent to support',
-  });
+  const form = usePickupDenialForm(booking.id, close);
   return (
     <>
       <Button

@@ -3,19 +3,15 @@ import {
   describeDueDay,
   REMINDER_KIND_IDS,
   REMINDER_KINDS,
-  reminderSchema,
   SERVICE_KIND_NAMES,
   suggestNextDueDay,
 } from '@towfolk/domain/maintenance';
 import { useState } from 'react';
-import { saveReminder } from '../../../api/maintenance';
 import { DayBox } from '../../../components/calendar';
 import { Field, SubmitFooter } from '../../../components/form';
 import { Loaded, Sheet } from '../../../components/layout';
 import { IconDisc, ListRow, RowGroup, Section } from '../../../components/ui';
-import { useAction } from '../../../hooks/useAction';
-import { useDueDays } from '../../../hooks/useMaintenance';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useDueDays, useReminderEditing } from '../../../hooks/useMaintenance';
 import { SERVICE_ICONS } from '../serviceIcons';
 
 const NOT_SET = { label: 'Set a date', tone: 'neutral' };
@@ -23,12 +19,7 @@ const NOT_SET = { label: 'Set a date', tone: 'neutral' };
 function ReminderRow({ listing: { id: listingId, today }, kind, dueOn }) {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const actionOptions = { refreshes: ['hosting'], onSuccess: () => setIsOpen(false) };
-  const form = useSchemaForm(reminderSchema, {
-    save: (fields) => saveReminder(listingId, kind, fields.dueOn),
-    ...actionOptions,
-  });
-  const removal = useAction(() => saveReminder(listingId, kind, null), actionOptions);
+  const { form, removal } = useReminderEditing(listingId, kind, () => setIsOpen(false));
   const { task, noticeDays } = REMINDER_KINDS[kind];
   const { label, tone } = dueOn ? describeDueDay({ kind, dueOn }, today) : NOT_SET;
 

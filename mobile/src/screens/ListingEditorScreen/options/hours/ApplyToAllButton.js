@@ -1,7 +1,5 @@
-import { applyHoursToAllListings } from '../../../../api/ownListings';
 import { Button } from '../../../../components/ui';
-import { useAction } from '../../../../hooks/useAction';
-import { LISTING_SUBJECTS } from '../../../../hooks/useListingActions';
+import { useFleetHoursUpdate } from '../../../../hooks/useListingActions';
 import { useListingDefaults } from '../../../../hooks/useOwnListing';
 import { choose } from '../../../../stores/question';
 
@@ -9,12 +7,14 @@ import { choose } from '../../../../stores/question';
 export function ApplyToAllButton({ form }) {
   const listingCount = useListingDefaults().data?.listingCount ?? 1;
   const { handoverHours, handoverTime } = form.listing;
-  const action = useAction(() => applyHoursToAllListings({ handoverHours, handoverTime }), {
-    refreshes: LISTING_SUBJECTS,
-    success: `Saved for all ${listingCount} trailers.`,
-    // The draft then equals the saved listing, also where the server joined overlapping windows.
-    onSuccess: () => form.change({ handoverHours }),
-  });
+  const action = useFleetHoursUpdate(
+    { handoverHours, handoverTime },
+    {
+      success: `Saved for all ${listingCount} trailers.`,
+      // The draft then equals the saved listing, also where the server joined overlapping windows.
+      onSuccess: () => form.change({ handoverHours }),
+    },
+  );
   if (listingCount < 2) return null;
 
   async function confirmAndApply() {

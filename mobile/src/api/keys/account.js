@@ -1,0 +1,9 @@
+const subject = 'me';
+
+export const accountKeys = {
+  subject,
+  viewer: [subject],
+  waitingCheckout: [subject, 'checkout'],
+  notificationSettings: [subject, 'notification settings'],
+  conversationAbout: (listingId) => [subject, 'conversation about', listingId],
+};

@@ -1,0 +1,6 @@
+const subject = 'attempt';
+
+export const attemptKeys = {
+  subject,
+  outcome: (bookingId) => [subject, bookingId],
+};

@@ -1,0 +1,6 @@
+const subject = 'inspections';
+
+export const inspectionKeys = {
+  subject,
+  list: (bookingId) => [subject, bookingId],
+};

@@ -1,0 +1,7 @@
+const subject = 'messages';
+
+export const messageKeys = {
+  subject,
+  all: [subject],
+  thread: (conversationId) => [subject, conversationId],
+};

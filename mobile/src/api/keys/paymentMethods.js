@@ -1,0 +1,6 @@
+const subject = 'paymentMethods';
+
+export const paymentMethodKeys = {
+  subject,
+  list: [subject],
+};

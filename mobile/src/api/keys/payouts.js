@@ -1,0 +1,6 @@
+const subject = 'payouts';
+
+export const payoutKeys = {
+  subject,
+  account: [subject, 'account'],
+};

@@ -1,0 +1,6 @@
+const subject = 'receipts';
+
+export const receiptKeys = {
+  subject,
+  details: (bookingId) => [subject, bookingId],
+};

@@ -1,0 +1,7 @@
+const subject = 'saved';
+
+export const savedKeys = {
+  subject,
+  list: [subject, 'list'],
+  ids: (viewerId) => [subject, 'ids', viewerId],
+};

@@ -1,0 +1,11 @@
+const subject = 'search';
+
+export const searchKeys = {
+  subject,
+  nearest: (query) => [subject, 'nearest', query],
+  pins: (bounds, criteria) => [subject, 'pins', bounds, criteria],
+  atPin: (lat, lng, criteria) => [subject, 'pin', lat, lng, criteria],
+  topCities: [subject, 'top-cities'],
+  nearbyPrices: (type, lat, lng) => [subject, 'prices', type, lat, lng],
+  rivalPrices: (type, lat, lng, exceptId) => [subject, 'prices', type, lat, lng, exceptId],
+};
