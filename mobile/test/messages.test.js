@@ -8,7 +8,7 @@ import { sendMessages } from '../src/services/messages';
 import { pickPhotos } from '../src/services/pickPhotos';
 import { endSession, startSession } from '../src/stores/session';
 import { emitFromServer, getEmitted, pageOf, renderChat, resetChat, THREAD } from './support/chat';
-import { CONVERSATION, HANK, messageFrom } from './support/conversations';
+import { CONVERSATION, FIRST_MESSAGE, HANK, messageFrom } from './support/conversations';
 import { fakeSocket } from './support/fakeSocket';
 import { refusal, VERIFIED_USER as SAM } from './support/renderApp';
 import { bodiesOf, expectText, press, typeInto } from './support/steps';
@@ -17,7 +17,6 @@ jest.mock('../src/services/log');
 jest.mock('../src/services/pickPhotos');
 
 const NORA = { ...SAM, id: 'nora', name: 'Nora Bennett' };
-const { lastMessage } = CONVERSATION;
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const signIn = (user) => act(async () => startSession({ token: `token-of-${user.id}`, user }));
@@ -38,7 +37,7 @@ beforeEach(resetChat);
 
 describe('conversations', () => {
   test('the inbox opens a thread, which is marked read and follows the socket past a gap', async () => {
-    const stored = [lastMessage];
+    const stored = [FIRST_MESSAGE];
     renderChat('inbox', { [`GET /${THREAD}/messages`]: () => pageOf(...stored) });
     expect(await screen.findByRole('tab', { name: 'Inbox, 1 new' })).toBeOnTheScreen();
     await press(/^Hank M., 1 unread/);
@@ -84,7 +83,7 @@ describe('conversations', () => {
   });
 
   test('a blocked person can be unblocked', async () => {
-    const blocked = [{ ...HANK, blockedAt: lastMessage.sentAt }];
+    const blocked = [{ ...HANK, blockedAt: FIRST_MESSAGE.sentAt }];
     renderChat('settings/blocked', {
       'GET /blocks': () => pageOf(...blocked),
       [`DELETE /blocks/${HANK.id}`]: () => blocked.pop(),
@@ -169,7 +168,7 @@ describe('notifications', () => {
   const notice = { id: 'n1', kind: 'message', title: 'Message from Hank M.', link: `/${THREAD}` };
 
   test('one in the list opens its screen and is marked read', async () => {
-    const listed = pageOf({ ...notice, createdAt: lastMessage.sentAt });
+    const listed = pageOf({ ...notice, createdAt: FIRST_MESSAGE.sentAt });
     const calls = renderChat('notifications', { 'GET /notifications': listed });
     await press(/Message from Hank M./);
     await expectText('It has a spare');
@@ -217,7 +216,7 @@ test('a thread that is being prefetched when the socket connects is still cached
   const fetchThread = jest
     .fn()
     .mockReturnValueOnce(new Promise(() => {}))
-    .mockReturnValue({ items: [CONVERSATION.lastMessage], nextCursor: null });
+    .mockReturnValue({ items: [FIRST_MESSAGE], nextCursor: null });
   renderChat('profile', { [`GET /${THREAD}/messages`]: fetchThread });
   await waitFor(() => expect(fetchThread).toHaveBeenCalledTimes(1));
   const [, handleConnect] = fakeSocket.on.mock.calls.findLast(([event]) => event === 'connect');

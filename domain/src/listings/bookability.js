@@ -1,3 +1,5 @@
+import { getStatusLabel } from '../format/index.js';
+
 /**
  * Why renters can neither see nor book `listing`, or null if they can. The server sends it as
  * `unbookableReason`. Of several reasons it returns the one that the owner must resolve first.
@@ -27,7 +29,8 @@ const STANDING_LABELS = {
 };
 
 /** `{ label, tone }` */
-export const listingStatusLabel = (listing) => STANDING_LABELS[getListingStanding(listing)];
+export const listingStatusLabel = (listing) =>
+  getStatusLabel(STANDING_LABELS, getListingStanding(listing));
 
 const ACTIONS_BY_STANDING = {
   active: ['share', 'duplicate'],

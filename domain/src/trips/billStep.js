@@ -1,4 +1,9 @@
-import { formatMoment, formatMoney, preventLineBreaks } from '../format/index.js';
+import {
+  formatMoment,
+  formatMoney,
+  preventLineBreaks,
+  UNKNOWN_STATUS_MESSAGE,
+} from '../format/index.js';
 
 const DESCRIBERS = {
   sent({ bill, isRenter, other, total, deadline }) {
@@ -35,9 +40,12 @@ const DESCRIBERS = {
   dismissed: () => ['There’s nothing to pay', 'This bill is closed, and no card was charged.'],
 };
 
+const describeUnknownStatus = () => ['This bill was updated', UNKNOWN_STATUS_MESSAGE];
+
 /** Where a bill stands, for the viewer of its Booking: `{ title, message }`. */
 export function describeBill(booking, bill = booking.bill) {
-  const [title, message] = DESCRIBERS[bill.status]({
+  const describeStatus = DESCRIBERS[bill.status] ?? describeUnknownStatus;
+  const [title, message] = describeStatus({
     bill,
     isRenter: booking.role === 'renter',
     other: booking.otherPerson.name,

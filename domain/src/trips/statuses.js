@@ -1,3 +1,5 @@
+import { getStatusLabel } from '../format/index.js';
+
 export const BOOKING_STATUSES = [
   'requested',
   'accepted',
@@ -40,13 +42,11 @@ const STATUS_LABELS = {
   completed: { label: 'Completed', tone: 'good' },
   disputed: { label: 'Disputed', tone: 'bad' },
 };
-// A newer server may send a status that this version doesn't know.
-const UNKNOWN_STATUS_LABEL = { label: 'Updated', tone: 'neutral' };
 const REQUEST_LABELS = { renter: 'Waiting for the host', owner: 'Needs your answer' };
 
 /** `{ label, tone }` for a booking as the API presents it. */
 export function statusLabel({ status, role, overdue }) {
   if (overdue) return { label: 'Overdue', tone: 'bad' };
-  const { label, tone } = STATUS_LABELS[status] ?? UNKNOWN_STATUS_LABEL;
+  const { label, tone } = getStatusLabel(STATUS_LABELS, status);
   return { label: (status === 'requested' && REQUEST_LABELS[role]) || label, tone };
 }

@@ -1,6 +1,6 @@
 import { getPathFromState, useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { NOTIFICATION_LOOKS } from '../components/notifications/notificationLooks';
+import { getNotificationLook } from '../components/notifications/notificationLooks';
 import { tryMarkRead, useNotificationReads } from '../hooks/useNotificationReads';
 import { onPush } from '../services/push';
 import { showToast } from '../services/toasts';
@@ -19,7 +19,7 @@ export function PushAlerts({ navigation }) {
     const isShowing = getCurrentPath(navigation) === link;
     if (opened) open();
     else if (!isShowing)
-      showToast({ ...NOTIFICATION_LOOKS[kind], title, detail: body, onPress: open });
+      showToast({ ...getNotificationLook(kind), title, detail: body, onPress: open });
   });
   useEffect(() => onPush((notification) => raise(notification)), []);
   useNotificationReads(navigation, getCurrentPath);

@@ -10,10 +10,8 @@ export const LATE_RETURN = {
   lateDays: 2,
 };
 
-export const DRAFT_BILL = {
-  status: 'draft',
-  actions: [],
-  sendBy: LATE_RETURN.claimBy,
+const BILLED_RETURN = {
+  bookingId: 'trip-2',
   ...{ lateDays: 2, maxLateDays: 2, recordedLateDays: 2, fees: [] },
   ...priceBill(LATE_RETURN.priceTerms, { lateDays: 2, fees: [] }),
   dueAt: '2027-01-04T14:00:00Z',
@@ -21,8 +19,19 @@ export const DRAFT_BILL = {
   recordedAt: null,
 };
 
+export const DRAFT_BILL = {
+  ...BILLED_RETURN,
+  status: 'draft',
+  actions: [],
+  sendBy: LATE_RETURN.claimBy,
+};
+
 export const SENT_BILL = {
-  ...DRAFT_BILL,
+  ...BILLED_RETURN,
+  id: 'bill-1',
+  billedCents: BILLED_RETURN.totalCents,
+  createdAt: '2027-01-05T17:00:00Z',
+  ...{ reviewCause: null, escalatedAt: null, dispute: null, decision: null },
   status: 'sent',
   actions: ['pay', 'dispute'],
   respondBy: '2027-01-07T17:00:00Z',

@@ -1,6 +1,14 @@
 import { instantAt } from '@towfolk/domain/dates';
 import { buildPriceTerms, priceTrip } from '@towfolk/domain/pricing';
-import { actionsFor, cancellationTerms, isOverdue, sharesContacts } from '@towfolk/domain/trips';
+import {
+  actionsFor,
+  cancellationTerms,
+  freeCancelUntil,
+  getSlotTimes,
+  isOverdue,
+  sharesContacts,
+} from '@towfolk/domain/trips';
+import { HANK } from './conversations';
 import { VERIFIED_USER } from './renderApp';
 
 const NOW = new Date('2027-01-05T18:00:00Z');
@@ -18,6 +26,18 @@ const TERMS = {
 const TRAILER_SPECS = {
   ...{ type: 'utility', hitch: 'ball_2in', plug: null, brakes: 'none', axles: 1 },
   ...{ capacityLb: 3000, emptyWeightLb: 1100, lengthFt: 12, deckWidthIn: 77, gear: [], specs: {} },
+};
+
+// The fields of a trip that has no options and on which nothing has happened.
+const DEFAULT_FIELDS = {
+  ...{ note: '', towVehicle: null, isInstant: false, delivery: null, identification: null },
+  ...{ selfService: false, access: null, accessCodeOpenedAt: null, autoConfirmAt: null },
+  ...{ changes: [], openChange: null, canChange: false, canMovePickup: false, changedLateAt: null },
+  ...{ fees: [], lateDays: 0, bill: null, canBill: false, balanceDueCents: 0 },
+  ...{ renterRecordedPickup: false, ownerRecordedPickup: false, returnRecordedAt: null },
+  ...{ claimBy: null, completedAt: null, reviewBy: null, lossCause: null, keptByRenter: false },
+  ...{ lateFeeWaived: false, trailerAlert: null, overlappingTripId: null, pickupDenial: null },
+  ...{ acceptObstacle: null, declineReason: null },
 };
 
 const getTripInstants = ({ startDate, endDate, handoverTime, timeZone }) => ({
@@ -50,7 +70,11 @@ function createReceipt({ totalCents }, isPaid) {
 /** The $207 trip as the API gives it to its 'renter' or 'owner'. It is a request, unless `changes` say otherwise. */
 export function bookingAs(role, changes = {}) {
   const row = {
+    ...DEFAULT_FIELDS,
     id: 'trip-1',
+    renterId: role === 'renter' ? VERIFIED_USER.id : 'hank',
+    ownerId: role === 'owner' ? VERIFIED_USER.id : 'hank',
+    paymentRef: 'hold-1',
     listingId: 'trailer-1',
     conversationId: 'thread-1',
     status: 'requested',
@@ -69,23 +93,40 @@ export function bookingAs(role, changes = {}) {
     ...changes,
   };
   const isPaid = sharesContacts(row);
+  const { acceptedAt, ...openColumns } = row;
   const reply = {
-    ...row,
+    ...openColumns,
+    ...getSlotTimes(row),
+    freeCancelUntil: freeCancelUntil(row.startsAt),
     role,
     photo: photoNamed('cover'),
     trailer: TRAILER_SPECS,
     actions: actionsFor(row, role, NOW),
     overdue: isOverdue(row, NOW),
     cancellation: cancellationTerms(row, role, NOW),
-    history: [{ status: row.status, actor: 'renter', at: NOW }],
+    history: [
+      {
+        event: 'request',
+        cause: null,
+        status: row.status,
+        actor: 'renter',
+        byStaff: false,
+        reason: '',
+        at: NOW,
+      },
+    ],
     otherPerson: {
-      ...VERIFIED_USER,
+      ...HANK,
       id: 'hank',
-      name: 'Hank M.',
       phone: isPaid ? '+15125550199' : null,
     },
     pickup: isPaid ? { address: '1100 Congress Ave', notes: '', lat: 30.27, lng: -97.74 } : null,
-    payment: { state: isPaid ? 'charged' : 'held', cardBrand: 'Visa', cardLast4: '4242' },
+    payment: {
+      state: isPaid ? 'charged' : 'held',
+      captureFailed: false,
+      cardBrand: 'Visa',
+      cardLast4: '4242',
+    },
     receipt: role === 'renter' ? createReceipt(row, isPaid) : null,
     adjustments: [],
     balances: [],

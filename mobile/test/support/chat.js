@@ -1,13 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { useOutbox } from '../../src/stores/outbox';
-import { CONVERSATION, messageFrom } from './conversations';
+import { CONVERSATION, FIRST_MESSAGE, messageFrom } from './conversations';
 import { fakeSocket } from './fakeSocket';
 import { renderApp, VERIFIED_USER as SAM } from './renderApp';
 
 export const THREAD = `conversations/${CONVERSATION.id}`;
 export const pageOf = (...items) => ({ items, nextCursor: null });
-const { trailer, lastMessage } = CONVERSATION;
+const { trailer } = CONVERSATION;
 
 /** Renders the app for Sam, whose inbox holds CONVERSATION. */
 export const renderChat = (path, replies, options) =>
@@ -19,7 +19,7 @@ export const renderChat = (path, replies, options) =>
       'GET /inbox': pageOf({ id: trailer.id, trailer, conversations: [CONVERSATION] }),
       'GET /inbox/unread': { messages: 1, threads: 1 },
       [`GET /${THREAD}`]: CONVERSATION,
-      [`GET /${THREAD}/messages`]: pageOf(lastMessage),
+      [`GET /${THREAD}/messages`]: pageOf(FIRST_MESSAGE),
       ...replies,
     },
   });

@@ -5,12 +5,14 @@ export const HANK = {
   name: 'Hank M.',
   photoUrl: null,
   verified: true,
+  ratingAvg: null,
   ratingCount: 0,
   tripCount: 4,
   createdAt: '2026-03-01T12:00:00.000Z',
 };
 
 const CONVERSATION_ID = '9a4e7d10-2b3c-4d5e-8f60-718293a4b5c6';
+const SENT_AT = '2027-01-05T17:00:00.000Z';
 
 export const messageFrom = (sender, seq, text) => ({
   id: `message-${seq}`,
@@ -19,8 +21,11 @@ export const messageFrom = (sender, seq, text) => ({
   kind: 'person',
   senderId: sender.id,
   text,
-  sentAt: '2027-01-05T17:00:00.000Z',
+  sentAt: SENT_AT,
+  ...{ senderName: null, photoId: null, photo: null, masked: false, paymentReminder: false },
 });
+
+export const FIRST_MESSAGE = messageFrom(HANK, 1, 'It has a spare');
 
 export const CONVERSATION = {
   id: CONVERSATION_ID,
@@ -35,13 +40,15 @@ export const CONVERSATION = {
     title: '12 ft with ramp gate',
     dayPriceCents: 4000,
     approxCity: 'Austin, TX',
+    photoUrl: null,
     listed: true,
   },
-  lastMessage: messageFrom(HANK, 1, 'It has a spare'),
+  lastMessage: { kind: 'person', senderId: HANK.id, text: FIRST_MESSAGE.text, sentAt: SENT_AT },
   lastSeq: 1,
   readSeq: 0,
   otherReadSeq: 0,
   unreadCount: 1,
   masksContacts: true,
   closedReason: null,
+  ...{ bookingId: null, subject: null, trip: null, otherHasLeft: false, blockedByViewer: false },
 };

@@ -20,9 +20,14 @@ export const createQuoteReply =
     const amounts = priceTrip({ ...priceTerms, days: countTripDays(params) });
     const { times } = planStay(params, { ...EMPTY_CALENDAR, ...listing });
     return {
-      ...params,
+      startDate: params.startDate,
+      endDate: params.endDate,
       ...times,
       isInstant: Boolean(listing.instantBook),
+      instantObstacle: null,
+      respondBy: '2027-01-06T18:00:00Z',
+      deliveryArea: null,
+      dayPriceCents: listing.dayPriceCents,
       coverageTier,
       priceTerms,
       ...amounts,

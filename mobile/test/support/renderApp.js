@@ -20,6 +20,8 @@ export const VERIFIED_USER = {
   ratingCount: 0,
   tripCount: 0,
   towVehicle: null,
+  ...{ idRejectReason: null, idExpiresOn: null, idRenewalStatus: 'none', payoutAccountId: null },
+  ...{ suspended: false, suspensionReason: null, googleSub: 'google-sam', pushTokens: [] },
   createdAt: '2027-01-01T12:00:00.000Z',
 };
 

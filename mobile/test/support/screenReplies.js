@@ -1,10 +1,10 @@
 import { chartMonths } from '@towfolk/domain/hosting';
-import { BLANK_LISTING } from '@towfolk/domain/listings';
 import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
 import { DRAFT_BILL, LATE_RETURN } from './bills';
-import { bookingAs, photoNamed } from './bookings';
+import { bookingAs } from './bookings';
 import { SAVED_VISA } from './checkout';
-import { CONVERSATION, HANK } from './conversations';
+import { CONVERSATION, FIRST_MESSAGE, HANK } from './conversations';
+import { FLEET_TRAILER, LISTING, LISTING_CARD, OWN_LISTING } from './listings';
 import { createQuoteReply } from './quotes';
 import { VERIFIED_USER } from './renderApp';
 
@@ -15,34 +15,6 @@ export const AUSTIN = {
   lat: 30.267,
   lng: -97.743,
   timeZone: 'America/Chicago',
-};
-
-const PHOTO = photoNamed('3b0c6f0e-52a4-4a53-9d0c-6f2b8f6b1a21');
-
-const LISTING = {
-  ...BLANK_LISTING,
-  id: 'trailer-1',
-  ownerId: HANK.id,
-  owner: HANK,
-  status: 'active',
-  type: 'utility',
-  title: '12 ft with ramp gate',
-  description: 'Light and tidy.',
-  rules: 'No scrap.',
-  lengthFt: 12,
-  capacityLb: 3000,
-  hitch: 'ball_2in',
-  gear: ['straps'],
-  dayPriceCents: 40_00,
-  photoIds: [PHOTO.id],
-  photos: [PHOTO],
-  photoUrl: PHOTO.cardUrl,
-  lat: 30.27,
-  lng: -97.74,
-  approxCity: AUSTIN.label,
-  timeZone: AUSTIN.timeZone,
-  ratingAvg: 5,
-  ratingCount: 1,
 };
 
 const ACCEPTED_TRIP = bookingAs('renter', { status: 'accepted' });
@@ -59,7 +31,12 @@ const COMPLETED_TRIP = bookingAs('renter', {
   actions: ['review'],
 });
 
-const CALENDAR = { today: '2027-01-05', minDays: 1, blocked: { '2027-01-25': 'owner' } };
+const CALENDAR = {
+  today: '2027-01-05',
+  minDays: 1,
+  blocked: { '2027-01-25': 'owner' },
+  isOut: false,
+};
 const PAYOUT_TOTAL = {
   paidCents: 120_00,
   unpaidCents: 0,
@@ -71,7 +48,8 @@ const PAYOUT_TOTAL = {
 const REVIEWS = {
   ...createPage({
     id: 'review-1',
-    author: { name: 'Dana N.', role: 'renter' },
+    ...{ authorId: 'dana', subjectId: HANK.id, listingId: LISTING.id },
+    author: { name: 'Dana N.', photoUrl: null, role: 'renter' },
     stars: 5,
     text: 'Towed straight.',
     published: true,
@@ -82,24 +60,26 @@ const REVIEWS = {
 
 /** The API's replies for a person who rents, hosts and chats: one row or more for every screen. */
 export const SCREEN_REPLIES = {
-  'GET /listings': createPage({ ...LISTING, distanceMi: 3 }),
-  'GET /map/pins': createPage({
-    lat: 30.27,
-    lng: -97.74,
-    approxCity: AUSTIN.label,
-    count: 2,
-    lowestPriceCents: 35_00,
-  }),
+  'GET /listings': createPage({ ...LISTING_CARD, distanceMi: 3 }),
+  'GET /map/pins': {
+    ...createPage({
+      lat: 30.27,
+      lng: -97.74,
+      approxCity: AUSTIN.label,
+      count: 2,
+      lowestPriceCents: 35_00,
+      more: false,
+    }),
+    more: false,
+  },
   'GET /listings/trailer-1': LISTING,
   'GET /listings/trailer-1/quote': createQuoteReply(LISTING),
-  'GET /listings/trailer-1/calendar': CALENDAR,
-  'GET /listings/own-trailer': {
-    ...LISTING,
-    id: 'own-trailer',
-    ownerId: VERIFIED_USER.id,
-    today: CALENDAR.today,
+  'GET /listings/trailer-1/calendar': {
+    ...CALENDAR,
+    closedDays: { weekdays: [], pickup: [], return: [] },
   },
-  'GET /listings/own-trailer/schedule': { ...CALENDAR, trips: [] },
+  'GET /listings/own-trailer': OWN_LISTING,
+  'GET /listings/own-trailer/schedule': { ...CALENDAR, notes: {}, imports: [], trips: [] },
   'GET /listings/own-trailer/calendar-feed': {
     url: 'https://api.towfolk.test/calendar.ics?key=1',
     lastReadAt: null,
@@ -120,10 +100,11 @@ export const SCREEN_REPLIES = {
     description: 'Two new radials',
     costCents: 248_00,
     doneOn: '2026-10-12',
+    ...{ listingId: OWN_LISTING.id, bookingId: null, checkId: null },
   }),
   'GET /listings/trailer-1/reviews': REVIEWS,
   'GET /people/hank/reviews': { ...REVIEWS, person: HANK },
-  'GET /saved-trailers': createPage({ ...LISTING, available: true }),
+  'GET /saved-trailers': createPage({ ...LISTING_CARD, available: true }),
   'GET /saved-trailers/ids': { ids: [LISTING.id] },
 
   'GET /bookings': createPage(ACCEPTED_TRIP),
@@ -137,15 +118,16 @@ export const SCREEN_REPLIES = {
   'GET /balances': createPage(),
   'GET /bookings/trip-2': RETURNED_TRIP,
   'GET /bookings/trip-2/bill': DRAFT_BILL,
-  'GET /bookings/trip-2/claim': { claim: null },
+  'GET /bookings/trip-2/claim': { claim: null, offerPause: false },
   'GET /bookings/trip-3': COMPLETED_TRIP,
   'GET /bookings/trip-3/reviews': { mine: null, theirs: null, theirsWritten: false },
-  'GET /inspections': createPage(),
+  'GET /inspections': { ...createPage(), setAside: [] },
 
   'GET /inbox': createPage({
     id: LISTING.id,
     trailer: CONVERSATION.trailer,
     conversations: [CONVERSATION],
+    role: CONVERSATION.role,
     threadCount: 1,
     unreadCount: 1,
   }),
@@ -153,7 +135,7 @@ export const SCREEN_REPLIES = {
   'GET /conversations': createPage(CONVERSATION),
   'POST /conversations': CONVERSATION,
   [`GET /conversations/${CONVERSATION.id}`]: CONVERSATION,
-  [`GET /conversations/${CONVERSATION.id}/messages`]: createPage(CONVERSATION.lastMessage),
+  [`GET /conversations/${CONVERSATION.id}/messages`]: createPage(FIRST_MESSAGE),
   'GET /blocks': createPage({ ...HANK, blockedAt: '2027-01-02T18:00:00Z' }),
   'GET /notifications': createPage({
     id: 'notification-1',
@@ -177,6 +159,9 @@ export const SCREEN_REPLIES = {
     yearPaidCents: 120_00,
     months: chartMonths(CALENDAR.today).map((month) => ({ month, ...PAYOUT_TOTAL })),
     payoutMonths: { from: '2026-02', to: '2027-01' },
+    statementMonths: { from: '2026-02', to: '2027-01' },
+    payoutFailure: null,
+    todayCounts: { pickupCount: 0, returnCount: 0, outCount: 0 },
   },
   'GET /host/requests/count': { count: 1 },
   'GET /host/attention': createPage({
@@ -185,8 +170,9 @@ export const SCREEN_REPLIES = {
     at: '2027-01-05T23:30:00Z',
     title: LISTING.title,
     renterName: 'Ana P.',
+    preview: null,
   }),
-  'GET /host/listings': createPage({ ...LISTING, earnedCents: 360_00, bookedDays: 9 }),
+  'GET /host/listings': createPage(FLEET_TRAILER),
   'GET /payouts': createPage({
     id: 'payout-1',
     bookingId: RETURNED_TRIP.id,
@@ -194,15 +180,31 @@ export const SCREEN_REPLIES = {
     status: 'paid',
     amountCents: 120_00,
     paidAt: '2027-01-03T15:00:00Z',
-    trip: { ...RETURNED_TRIP, renterName: 'Ana P.' },
+    ...{ ownerId: VERIFIED_USER.id, listingId: LISTING.id, waitingFor: null, failureReason: null },
+    ...{ releaseAt: '2027-01-03T15:00:00Z', countsOn: '2027-01-03' },
+    trip: {
+      ...{ id: RETURNED_TRIP.id, listingId: LISTING.id, title: LISTING.title, status: 'returned' },
+      ...{ startDate: '2027-01-15', endDate: '2027-01-18', days: 3, timeZone: AUSTIN.timeZone },
+      renterName: 'Ana P.',
+    },
   }),
-  'GET /payouts/total': PAYOUT_TOTAL,
-  'GET /payout-account': { account: { holder: 'Sam Rivera', last4: '6789' } },
+  'GET /payouts/total': { ...PAYOUT_TOTAL, serviceCents: 0 },
+  'GET /payout-account': {
+    account: {
+      holder: 'Sam Rivera',
+      accountType: 'checking',
+      last4: '6789',
+      heldUntil: null,
+      updatedAt: '2026-02-01T12:00:00Z',
+    },
+  },
   'GET /me/closing': {
     ready: false,
     trips: [],
     tripCount: 0,
+    bills: [],
     balances: [],
+    waivableBalances: [],
     unpaidPayoutCents: 120_00,
   },
 };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { BILL_STATUSES } from '@towfolk/domain/bills';
-import { formatCount, formatFacts, formatMoney } from '@towfolk/domain/format';
+import { formatCount, formatFacts, formatMoney, getStatusLabel } from '@towfolk/domain/format';
 import { RouteRow } from '../account/RouteRow';
 import { Button } from '../ui';
 
@@ -28,7 +28,10 @@ export const BillRow = ({ booking: { id, bill } }) => (
     title={bill ? 'Bill' : 'Send a bill'}
     detail={
       bill
-        ? formatFacts([formatMoney(bill.totalCents), BILL_STATUSES[bill.status].label])
+        ? formatFacts([
+            formatMoney(bill.totalCents),
+            getStatusLabel(BILL_STATUSES, bill.status).label,
+          ])
         : 'For late days or your listed fees'
     }
     to="Bill"

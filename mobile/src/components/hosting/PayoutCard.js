@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDayRange, formatFacts, formatMoney } from '@towfolk/domain/format';
+import { formatDayRange, formatFacts, formatMoney, getStatusLabel } from '@towfolk/domain/format';
 import { PAYOUT_KINDS, PAYOUT_STATES } from '@towfolk/domain/payouts';
 import { PayoutLine } from '../trips/PayoutLine';
 import { Badge, Card, Row, Text } from '../ui';
@@ -25,7 +25,7 @@ export function PayoutCard({ payout, omitsTrailer }) {
         <Text variant="caption" color="muted" grow>
           {formatFacts(facts)}
         </Text>
-        <Badge {...PAYOUT_STATES[payout.status]} />
+        <Badge {...getStatusLabel(PAYOUT_STATES, payout.status)} />
       </Row>
       <PayoutLine payout={payout} timeZone={trip.timeZone} />
     </Card>

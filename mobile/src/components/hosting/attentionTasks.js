@@ -25,6 +25,7 @@ const CATEGORIES = {
   message: { icon: 'chatbubble', tone: 'waiting', nouns: ['unread', 'unread'] },
   damageCheck: { icon: 'search', tone: 'neutral', nouns: ['damage check'] },
   review: { icon: 'star', tone: 'neutral', nouns: ['review'] },
+  unknown: { icon: 'notifications', tone: 'neutral', nouns: ['other', 'other'] },
 };
 
 const describeConfirmation = (kind, { id, renterName, title }) => ({
@@ -146,6 +147,12 @@ const DESCRIBERS = {
   }),
 };
 
+const describeUnknownTask = () => ({
+  category: CATEGORIES.unknown,
+  title: 'Update Towfolk to see this to-do',
+  link: '/notifications',
+});
+
 export const getTaskKey = ({ kind, id }) => `${kind}/${id}`;
 
 /** Maps an item of GET /host/attention to `{ category, title, detail, link, formatTiming? }`. */
@@ -154,7 +161,7 @@ export function describeTask(task) {
     detail = task.title,
     link = `/trips/${task.id}`,
     ...description
-  } = DESCRIBERS[task.kind](task);
+  } = (DESCRIBERS[task.kind] ?? describeUnknownTask)(task);
   return { ...description, detail, link };
 }
 

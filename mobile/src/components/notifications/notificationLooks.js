@@ -17,3 +17,7 @@ export const NOTIFICATION_LOOKS = {
   verification: { icon: 'id-card-outline', tone: 'waiting' },
   account: { icon: 'person-outline', tone: 'neutral' },
 };
+
+const UNKNOWN_KIND_LOOK = { icon: 'notifications-outline', tone: 'neutral' };
+
+export const getNotificationLook = (kind) => NOTIFICATION_LOOKS[kind] ?? UNKNOWN_KIND_LOOK;

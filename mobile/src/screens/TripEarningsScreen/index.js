@@ -25,7 +25,11 @@ function Earnings({ booking }) {
           {payouts
             .filter(({ kind }) => kind !== 'trip')
             .map(({ id, kind, amountCents }) => (
-              <ValueLine key={id} label={PAYOUT_KINDS[kind]} value={formatMoney(amountCents)} />
+              <ValueLine
+                key={id}
+                label={PAYOUT_KINDS[kind] ?? 'Payout'}
+                value={formatMoney(amountCents)}
+              />
             ))}
           <ValueLine label="Host fee" value="None" color="good" />
         </Column>

@@ -20,7 +20,7 @@ const STATUS_PAGES = {
   rejected: IdRejected,
 };
 
-function Attempt({ StatusPage }) {
+function Attempt({ StatusPage = IdIntroduction }) {
   const [started, setStarted] = useState(false);
   return started ? <IdCapture /> : <StatusPage onStart={() => setStarted(true)} />;
 }

@@ -1,5 +1,5 @@
 import { BILL_STATUSES } from '@towfolk/domain/bills';
-import { formatCount, formatMoment, formatMoney } from '@towfolk/domain/format';
+import { formatCount, formatMoment, formatMoney, getStatusLabel } from '@towfolk/domain/format';
 import { describeBill } from '@towfolk/domain/trips';
 import { InspectionLink } from '../../../components/claims/InspectionLink';
 import { Screen } from '../../../components/layout';
@@ -20,7 +20,7 @@ function Headline({ booking, bill }) {
       {bill.status === 'sent' ? (
         <TimeLeft until={bill.respondBy} />
       ) : (
-        <Badge {...BILL_STATUSES[bill.status]} />
+        <Badge {...getStatusLabel(BILL_STATUSES, bill.status)} />
       )}
       <Text variant="title" role="heading" aria-level={2}>
         {title}

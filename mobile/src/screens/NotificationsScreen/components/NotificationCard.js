@@ -1,6 +1,6 @@
 import { formatRecent } from '@towfolk/domain/format';
 import { View } from 'react-native';
-import { NOTIFICATION_LOOKS } from '../../../components/notifications/notificationLooks';
+import { getNotificationLook } from '../../../components/notifications/notificationLooks';
 import { Card, Column, IconDisc, Row, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useStyles } from '../NotificationsScreen.styles';
@@ -8,7 +8,7 @@ import { useStyles } from '../NotificationsScreen.styles';
 export function NotificationCard({ notification, onPress }) {
   const { kind, title, body, createdAt, read } = notification;
   const styles = useStyles();
-  const { icon, tone } = NOTIFICATION_LOOKS[kind];
+  const { icon, tone } = getNotificationLook(kind);
   const when = formatRecent(createdAt, useNow());
   return (
     <Card onPress={onPress} style={styles.card}>

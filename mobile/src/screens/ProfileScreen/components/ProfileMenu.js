@@ -1,3 +1,4 @@
+import { getStatusLabel } from '@towfolk/domain/format';
 import { describeVehicle } from '@towfolk/domain/towing';
 import { ID_STATUS_LOOKS } from '../../../components/account/idStatusLooks';
 import { RouteRow } from '../../../components/account/RouteRow';
@@ -36,7 +37,7 @@ export function ProfileMenu({ viewer }) {
             to="Verification"
             icon="shield-checkmark-outline"
             title="ID verification"
-            trailing={<Badge {...ID_STATUS_LOOKS[viewer.idStatus]} />}
+            trailing={<Badge {...getStatusLabel(ID_STATUS_LOOKS, viewer.idStatus)} />}
           />
           <RouteRow to="SavedCards" icon="card-outline" title="Saved cards" />
           <RouteRow to="PayoutAccount" icon="wallet-outline" title="Payout account" />

@@ -15,12 +15,16 @@ function renderTrailing({ doneOn, costCents }) {
 
 export function ServiceItemCard({ item, onPress }) {
   const { kind, description, doneOn, bookingId } = item;
-  const kindName = SERVICE_KIND_NAMES[kind];
+  const kindName = SERVICE_KIND_NAMES[kind] ?? SERVICE_KIND_NAMES.other;
   return (
     <RowGroup>
       <ListRow
         leading={
-          <IconDisc name={SERVICE_ICONS[kind]} tone={doneOn ? 'neutral' : 'brand'} size={36} />
+          <IconDisc
+            name={SERVICE_ICONS[kind] ?? SERVICE_ICONS.other}
+            tone={doneOn ? 'neutral' : 'brand'}
+            size={36}
+          />
         }
         title={description || kindName}
         detail={formatFacts([
