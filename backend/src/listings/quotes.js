@@ -14,7 +14,8 @@ import { Deliveries } from './deliveries.js';
 import { decideInstantBooking } from './instantDecision.js';
 
 /** The chosen extras, in the listing's order. */
-function selectExtras({ extras }, { extraIds }) {
+// A request whose hold version 1.0.0 left pending has no `extraIds`.
+function selectExtras({ extras }, { extraIds = [] }) {
   const selectedExtras = extras.filter(({ id }) => extraIds.includes(id));
   if (selectedExtras.length < extraIds.length) {
     const message = 'The host no longer offers one of these extras. Check them, then try again.';
