@@ -12,6 +12,9 @@ export function formatFeeList({ fees = [] }) {
 export const describeFees = ({ listing, passage }) =>
   prependToPassage(formatFeeList(listing), passage);
 
+export const describeLateDay = ({ listing, passage }) =>
+  prependToPassage(`This trailer’s day price is ${formatPrice(listing.dayPriceCents)}.`, passage);
+
 export const describeHandover = ({ listing, passage }) =>
   prependToPassage(
     listing.selfService

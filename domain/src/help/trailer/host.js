@@ -59,6 +59,12 @@ export const describeTravelRules = ({ listing, passage }) =>
     passage,
   );
 
+export const describeBusinessRules = ({ listing, passage }) =>
+  prependToPassage(quoteRules(listing, ['~business', 'person']), passage);
+
+export const describeDriverRules = ({ listing, passage }) =>
+  prependToPassage(quoteRules(listing, ['~companion', 'driver']), passage);
+
 export const describeReturnRules = ({ listing, passage }) =>
   prependToPassage(
     joinSentences(quoteRules(listing, ['~clean', '~return', '~empty']), formatFeeList(listing)),

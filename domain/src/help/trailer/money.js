@@ -89,6 +89,13 @@ export function describeServiceFee(context) {
   return prependToPassage(sentence, context.passage);
 }
 
+export function describeHold(context) {
+  if (!context.dates) return null;
+  const quote = quoteTrip(context);
+  const coverage = describeQuotedCoverage(quote, context.listing);
+  return prependToPassage(`${quote.summary}, ${coverage}.`, context.passage);
+}
+
 export function describeTax(context) {
   const { taxRate } = context.listing;
   if (taxRate === undefined) return null;
@@ -112,7 +119,7 @@ export function describeRefund(context) {
   const quote = quoteTrip(context, null);
   const lateRefundCents = calculateLateRefundCents(quote, context);
   return {
-    text: `${quote.summary}, ${describeQuotedCoverage(quote, context.listing)}. If you book it and then cancel from the trip’s page:`,
+    text: `${quote.summary}, ${describeQuotedCoverage(quote, context.listing)}. If you book it and then cancel, for weather or any other reason:`,
     points: [
       `More than ${figures.freeCancelTime} before pickup, you get all ${formatMoney(quote.totalCents)} back.`,
       `Within ${figures.freeCancelTime}, such as the day before, you get ${formatMoney(lateRefundCents)} back.`,
