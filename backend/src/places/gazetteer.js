@@ -7,6 +7,7 @@ import { readCities, readStates, readZips } from './placeTables.js';
 import { splitOffZip } from './placeText.js';
 import { PointNames } from './pointNames.js';
 import { StateNames } from './stateNames.js';
+import { StateOutlines } from './stateOutlines.js';
 import { splitOffPlace } from './streetText.js';
 
 const MAX_SUGGESTIONS = 8;
@@ -22,9 +23,11 @@ export class Gazetteer {
   #zips = readZips();
   #cities = readCities();
   #cityIndex = new CityIndex(this.#cities);
-  #stateNames = new StateNames(readStates());
+  #states = readStates();
+  #stateNames = new StateNames(this.#states);
+  #stateOutlines = new StateOutlines(this.#states);
   #cityMatcher = new CityMatcher(this.#cityIndex, this.#stateNames);
-  #pointNames = new PointNames(this.#zips, this.#cities, this.#cityIndex);
+  #pointNames = new PointNames(this.#zips, this.#cities, this.#cityIndex, this.#stateOutlines);
   timeZones = [...new Set([...this.#zips, ...this.#cities].map(({ timeZone }) => timeZone))];
 
   /** What the public may know of a point: its town and nearest ZIP code. Null far outside the US. */

@@ -1,6 +1,6 @@
 import { dayIn } from '@towfolk/domain/dates';
 import { Gazetteer } from './gazetteer.js';
-import { readStates, readZips } from './placeTables.js';
+import { readCities, readStates, readZips } from './placeTables.js';
 
 const gazetteer = new Gazetteer();
 const labelsFor = (text) => gazetteer.suggest(text).map(({ label }) => label);
@@ -38,6 +38,10 @@ test.each([
   ['SF, CA', 'San Francisco, CA'],
   ['NY, NY', 'New York, NY'],
   ['LA, CA', 'Los Angeles, CA'],
+  ['downtown LA', 'Los Angeles, CA'],
+  ['downtown DC', 'Washington, DC'],
+  ['midtown new york', 'New York, NY'],
+  ['West TX', 'West, TX'],
   ['L.A.', 'Los Angeles, CA'],
   ['KC, MO', 'Kansas City, MO'],
   ['kc ks', 'Kansas City, KS'],
@@ -148,6 +152,30 @@ test.each(['Offutt AFB, NE', 'Fort Bragg, NC', '78236', 'Camp Pendleton, CA'])(
 test('a picked city doesn’t name a point well inside another state', () => {
   const newark = { lat: 40.736, lng: -74.172, pickedCity: 'New York, NY' };
   expect(gazetteer.locate(newark).approxCity).toBe('Newark, NJ');
+});
+
+test.each([
+  ['Washington, DC', { lat: 38.9505, lng: -77.0864 }],
+  ['Attleboro, MA', { lat: 41.9192, lng: -71.3555 }],
+  ['Haverhill, MA', { lat: 42.814, lng: -71.1027 }],
+])('a point in %s keeps its state, though the nearest center is in another', (label, point) => {
+  expect(gazetteer.locate(point).state).toBe(label.slice(-2));
+});
+
+test('a picked city doesn’t name a point a mile across its state’s border', () => {
+  const point = { lat: 39.055, lng: -94.627, pickedCity: 'Kansas City, MO' };
+  expect(gazetteer.locate(point).state).toBe('KS');
+});
+
+test('a point outside every state’s outline is named by the nearest center', () => {
+  expect(gazetteer.locate({ lat: 29.27, lng: -94.78 }).approxCity).toBe('Galveston, TX');
+});
+
+test('a point beside a town’s center keeps its state, even where the outline is inexact', () => {
+  const misnamedTowns = readCities()
+    .filter(({ kind, population, state }) => kind === 'town' && population && state === 'WV')
+    .filter(({ lat, lng }) => gazetteer.locate({ lat: lat + 0.0002, lng }).state !== 'WV');
+  expect(misnamedTowns).toEqual([]);
 });
 
 test('an ambiguous name is a choice, the larger city first', () => {

@@ -1,5 +1,6 @@
 // Parses typed text from its end: country, ZIP code, state. The remaining words name the city.
 import { COMMA, isNumber, keyOf, wordsOf } from './placeWords.js';
+import { isCityPart } from './surroundingWords.js';
 
 const IGNORED_ENDINGS = new Set(['us', 'usa', 'unitedstates', 'unitedstatesofamerica', 'area']);
 const UNIT_LABELS = new Set(['apt', 'apartment', 'box', 'lot', 'ste', 'suite', 'unit']);
@@ -87,9 +88,14 @@ export function splitOffState(words, { text, stateNames, isCityName }) {
   const cityWords = words.slice(0, -stateWords.length);
   if (!cityWords.length) return { readings: [inAnyState], loneState: state };
 
+  const readings = [readInState(cityWords, state)];
+  // A state has no downtown: "downtown LA" and "midtown New York" name cities.
+  if (cityWords.every(isCityPart)) {
+    return { readings: [...readings, { ...inAnyState, words: stateWords }], loneState: state };
+  }
+
   const isCapitalizedCode = /[a-z]/.test(text) && text.includes(` ${state}`);
   const isCertainlyState = cityWords.at(-1) === COMMA || isCapitalizedCode;
-  const readings = [readInState(cityWords, state)];
   return {
     readings: isCertainlyState ? readings : [...readings, readStateAsName(words, stateWords)],
   };

@@ -1,11 +1,10 @@
 import { measureMiles } from '@towfolk/domain/places';
 import { indexPoints } from './indexPoints.js';
 import { cityLabel } from './places.presenter.js';
+import { OUTLINE_ERROR_MI } from './stateOutlines.js';
 
 const MAX_DISTANCE_KM = 150;
 const NEARBY_CENTER_COUNT = 4;
-// The tables have centers and no borders, so a point's state is uncertain by about this much.
-const BORDER_TOLERANCE_MI = 2;
 
 // Both grow with the square root of the population, as a city's radius does.
 const getCoreMiles = ({ population = 0 }) => Math.min(0.6, Math.sqrt(population) / 600);
@@ -17,11 +16,13 @@ const findMinimum = (items, getValue) =>
 /** Names a point as a local would. */
 export class PointNames {
   #cityIndex;
+  #outlines;
   #listNearestZips;
   #listNearestCities;
 
-  constructor(zips, cities, cityIndex) {
+  constructor(zips, cities, cityIndex, outlines) {
     this.#cityIndex = cityIndex;
+    this.#outlines = outlines;
     this.#listNearestZips = indexPoints(zips, MAX_DISTANCE_KM);
     // A city without a population is a copy of one of its ZIP codes.
     this.#listNearestCities = indexPoints(
@@ -40,23 +41,26 @@ export class PointNames {
     const centers = this.#listCenters(point, ({ kind }) => kind !== 'facility');
     if (!centers.length) return this.findNearestZip(point);
     const nearest = findMinimum(centers, (center) => measureMiles(point, center));
+    const state = this.#findState(point, nearest);
     const picked = pickedCity && this.#cityIndex.findByLabel(pickedCity);
-    if (picked && this.#isWithinReach(point, picked, nearest)) return picked;
+    if (picked && this.#isWithinReach(point, picked, state)) return picked;
     // Only a place that was picked from the suggestions has exactly its center's coordinates.
     if (nearest.lat === point.lat && nearest.lng === point.lng) return nearest;
 
     const measureToCore = (center) => measureMiles(point, center) - getCoreMiles(center);
-    const { state } = findMinimum(centers, measureToCore);
     const towns = this.#listCenters(point, (city) => city.kind === 'town' && city.state === state);
     return towns.length ? findMinimum(towns, measureToCore) : nearest;
   }
 
-  #isWithinReach(point, city, nearest) {
+  /** A center that is nearer than the outlines' error is the better evidence. */
+  #findState(point, nearest) {
+    if (measureMiles(point, nearest) <= OUTLINE_ERROR_MI) return nearest.state;
+    return this.#outlines.findState(point) ?? nearest.state;
+  }
+
+  #isWithinReach(point, city, state) {
     if (city.kind === 'facility' || measureMiles(point, city) > getReachMiles(city)) return false;
-    const maxMiles = measureMiles(point, nearest) + BORDER_TOLERANCE_MI;
-    return this.#listCenters(point, ({ state }) => state === city.state).some(
-      (center) => measureMiles(point, center) <= maxMiles,
-    );
+    return city.state === state || this.#outlines.mayBeInState(point, city.state);
   }
 
   /** The nearest city centers, largest first, then the nearest ZIP code centers, of cities that `acceptsCity`. */
