@@ -1,4 +1,4 @@
-const WORD = /g mail\b|[\p{L}\d]+/gu;
+const WORD = /(?:g|hot) mail\b|[\p{L}\d]+/gu;
 const SPELLED_SYMBOLS = new Set(['at', 'dot', 'underscore', 'dash']);
 const MAX_JOINER_LENGTH = 14;
 

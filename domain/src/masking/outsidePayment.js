@@ -25,6 +25,13 @@ const MENTION = new RegExp(`\\b(?:${METHOD_LIST}|${DIRECT_DEAL}|(${OUTSIDE_APP})
 const DEAL =
   /\b(?:pay\w*|paid|cheaper|discount|fees?|deal|save|book|rent|settle|arrange|talk|chat|we go|(?:do|take|handle) this|do it)\b/;
 
+const THIRD_PARTY =
+  /\b(?:landfill|dump (?:only |fee|site|takes|charges|wants)|transfer station|toll|quarry|scrap ?yard|boat (?:ramp|launch)|gas station|ferry|auction|seller)/;
+const HOST_OR_DEAL = /\b(?:i|we|me|us|rent\w*|deposit|discount|off)\b/;
+
+/** "The landfill only takes cash" is advice, not an offer. */
+const paysThirdParty = (clause) => THIRD_PARTY.test(clause) && !HOST_OR_DEAL.test(clause);
+
 const NEGATIONS = createWordSet('no not never t dont cant cannot wont');
 const NEGATED_VERBS = createWordSet(
   'accept accepting any ask by carry do in me need offer pay take taking to use with',
@@ -48,7 +55,9 @@ export function findOutsidePayments(text) {
     const before = splitClauses(normalized.slice(0, start).slice(-CONTEXT_LENGTH)).at(-1);
     const [after] = splitClauses(normalized.slice(end, end + CONTEXT_LENGTH));
     const isAboutPayment = !ambiguous || DEAL.test(before + after);
-    return isAboutPayment && !isDenied(before, after) ? toSourceRange({ start, end }) : [];
+    const isAllowed =
+      isDenied(before, after) || (mention === 'cash' && paysThirdParty(before + after));
+    return isAboutPayment && !isAllowed ? toSourceRange({ start, end }) : [];
   });
 }
 

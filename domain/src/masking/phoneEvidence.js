@@ -22,9 +22,10 @@ const NUMBER_WORDS = createWordSet('# num number');
 const PHONE_OWNER_WORDS = createWordSet(`
   best business direct her his home my new office other our personal s shop that the this work your`);
 const IDENTIFIER_WORDS = createWordSet(`
-  account acct asin case claim confirmation dl dot id invoice item licence license lot mc model
-  odometer order part permit plate pn po policy receipt ref reference registration reservation
-  serial sku sn stock tag ticket title tracking unit upc usdot vin`);
+  account acct asin case claim code combination combo confirmation dl dot exit highway hwy id
+  invoice item licence license lot mc model odometer order part permit plate pn po policy receipt
+  ref reference registration reservation route serial sku sn stock tag ticket title tracking unit
+  upc usdot vin`);
 const MEASURE_WORDS = createWordSet(`
   about approx around between capacity carries cost costs from gvwr holds like load maybe only
   paid payload price probably quoted range rated roughly run runs tongue weigh weighed weighing
@@ -51,7 +52,7 @@ function classifyLabel(words) {
     if (isPhone || (!qualifier && word !== '#')) return 'contact';
     return IDENTIFIER_WORDS.has(qualifier) ? 'identifier' : undefined;
   }
-  if (CONTACT_WORDS.has(word)) return 'contact';
+  if (CONTACT_WORDS.has(word) || (word === 'code' && qualifier === 'area')) return 'contact';
   if (IDENTIFIER_WORDS.has(word)) return 'identifier';
   return MEASURE_WORDS.has(word) ? 'measure' : undefined;
 }

@@ -11,6 +11,8 @@ test.each([
   'Why not pay cash?',
   'No cash, Venmo only',
   'Book direct and save',
+  'The dump trailer is $20 less in cash',
+  'Pay me cash for the landfill fee',
   'You can pay me at pickup',
   'Ｖｅｎｍｏ is fine',
 ])('%j mentions an outside payment', (text) => {
@@ -24,6 +26,9 @@ test.each([
   'If I book it, can I roll the safe off the platform?',
   'I got your address off the app',
   'I’m moving a cash register and two shelves',
+  'The dump only takes cash',
+  'Bring cash for the landfill fee',
+  'The toll booth is cash only',
   'No cash, Venmo or Zelle.',
   'I don’t take cash',
   'Cash is not accepted',
