@@ -1,6 +1,6 @@
 import { draftListing } from './support/listings.js';
 import { RELEASE_1, signInRelease1User, useRelease1Api } from './support/release1.js';
-import { readTrip } from './support/trips.js';
+import { acceptedTrip, readTrip } from './support/trips.js';
 
 const LAUGHLIN = { lat: 35.1678, lng: -114.573 };
 const WEST_LAKE_HILLS = { lat: 30.298, lng: -97.802 };
@@ -48,6 +48,27 @@ describe('a listing stored by release 1', () => {
     expect(rows).toEqual([]);
     expect((await readTrip(host, RELEASE_1.trips.accepted)).timeZone).toBe('America/Chicago');
   });
+
+  test('renames its open trips, whose directions name the city', async () => {
+    const { rows } = await api.database.pool.query(
+      `select distinct approx_city from bookings where listing_id = $1 and status = 'requested'`,
+      [RELEASE_1.listings.sanAntonio],
+    );
+    expect(rows).toEqual([{ approx_city: 'San Antonio, TX' }]);
+  });
+
+  test('leaves the name of a trip that was booked at an earlier address', async () => {
+    expect((await readTrip(host, RELEASE_1.trips.accepted)).approxCity).toBe('Austin, TX');
+  });
+});
+
+test('a trip’s pickup notes follow a listing that is renamed but not moved', async () => {
+  const { owner, renter, listing, booking } = await acceptedTrip(api);
+  const changes = { pickedCity: 'West Lake Hills, TX', pickupNotes: 'The gate code is 7731.' };
+
+  await owner.patch(`/listings/${listing.id}`, changes).expect(200);
+
+  expect((await readTrip(renter, booking)).pickup.notes).toBe(changes.pickupNotes);
 });
 
 describe('the city that an owner picked', () => {

@@ -1,18 +1,18 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
-import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or } from 'drizzle-orm';
 import { bookings } from '../database/schema/bookings.js';
 import { ListingEdits } from '../listings/listingEdits.js';
 import { BookingTransitions } from './bookingTransitions.js';
 
 // With a street address, moving the pin only corrects it. Without one, the pin is the address.
-const isAtAddressOf = ({ address, approxCity, lat, lng }) =>
-  and(
+function isAtAddressOf({ address, approxCity, lat, lng }) {
+  const hasSamePin = and(eq(bookings.lat, lat), eq(bookings.lng, lng));
+  return and(
     eq(bookings.address, address),
-    address
-      ? eq(bookings.approxCity, approxCity)
-      : and(eq(bookings.lat, lat), eq(bookings.lng, lng)),
+    address ? or(hasSamePin, eq(bookings.approxCity, approxCity)) : hasSamePin,
   );
+}
 
 /** The condition on `bookings` for the trips that get a listing's new pickup details. */
 export const followsListing = (listing) =>

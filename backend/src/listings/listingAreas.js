@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { OPEN_STATUSES } from '@towfolk/domain/trips';
 import { and, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { listings } from '../database/schema/listings.js';
@@ -54,12 +55,19 @@ export class ListingAreas {
       .for('no key update');
     if (!rows.length) return undefined;
     const areas = rows.map((row) => ({ id: row.id, ...this.gazetteer.locate(row) }));
+    // An open trip's copy of the name goes into its directions, so it is corrected too.
     await tx.execute(sql`
-      update listings
-      set approx_city = area."approxCity", state = area.state, time_zone = area."timeZone"
-      from jsonb_to_recordset(${JSON.stringify(areas)})
-        as area(id uuid, "approxCity" text, state text, "timeZone" text)
-      where listings.id = area.id and area.state is not null`);
+      with renamed as (
+        update listings
+        set approx_city = area."approxCity", state = area.state, time_zone = area."timeZone"
+        from jsonb_to_recordset(${JSON.stringify(areas)})
+          as area(id uuid, "approxCity" text, state text, "timeZone" text)
+        where listings.id = area.id and area.state is not null
+        returning listings.id, lat, lng, approx_city)
+      update bookings set approx_city = renamed.approx_city
+      from renamed
+      where (bookings.listing_id, bookings.lat, bookings.lng) = (renamed.id, renamed.lat, renamed.lng)
+        and bookings.status in ${OPEN_STATUSES}`);
     return rows.at(-1).id;
   }
 }
