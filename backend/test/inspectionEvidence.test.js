@@ -236,6 +236,18 @@ describe('an agent', () => {
     }
   });
 
+  test('records a return to which a party can add a note without photos', async () => {
+    const { renter, booking } = await activeTrip(api);
+    await agent.post(`${getStaffPath(booking)}/record`, { kind: 'return', reason }).expect(204);
+    const notes = 'I left it by the barn on Sunday.';
+
+    const { body } = await renter
+      .post('/inspections', { bookingId: booking.id, kind: 'return', photoIds: [], notes })
+      .expect(201);
+
+    expect(body.addenda).toMatchObject([{ notes }]);
+  });
+
   test('can’t record over a party’s record', async () => {
     const { renter, booking } = await activeTrip(api);
     await recordInspection(renter, booking, 'return');

@@ -157,6 +157,7 @@ describe('refusals', () => {
     const three = photoIds.slice(1);
     const wrongInputs = [
       [{ photoIds: three }, /^4 photos required$/],
+      [{ photoIds: [] }, /^4 photos required$/],
       [{ photoIds: undefined }, /^4 photos required$/],
       [{ photoIds: [...three, three[0]] }, /only once/],
       [{ photoIds: [...three, ...(await owner.uploadPhotos('inspection'))] }, /uploaded by you/],

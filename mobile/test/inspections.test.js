@@ -397,6 +397,16 @@ describe('a pickup that support recorded', () => {
     await expectText('We called them both.');
   });
 
+  test('takes a note without photos', async () => {
+    const calls = openPickup(replies, 'active');
+    await press('Add photos or notes');
+    await typeInto('Notes', 'Tarp is torn');
+    await press('Submit addendum');
+    expect(bodiesOf(calls, 'POST /inspections')).toMatchObject([
+      { notes: 'Tarp is torn', photoIds: [] },
+    ]);
+  });
+
   test('is followed by a return with no photos to match', async () => {
     openTrip(bookingAs('renter', { status: 'active' }), replies, '/inspection/return');
     await photographSides(['front']);

@@ -7,6 +7,7 @@ import {
   MAX_ENTRIES_PER_PARTY,
   MAX_INSPECTION_PHOTOS,
   mergeSubmission,
+  PHOTOS_REQUIRED_MESSAGE,
   snapshotRevision,
   TOO_MANY_PHOTOS_MESSAGE,
 } from '@towfolk/domain/inspections';
@@ -79,6 +80,7 @@ export class InspectionSubmissions {
   }
 
   async #mergeAndConfirm(tx, previous, submission, context) {
+    if (submission.photoIds.length === 0) throw invalid({ photoIds: PHOTOS_REQUIRED_MESSAGE });
     const { booking, role, hasPickup } = context;
     const merge = mergeSubmission(previous, submission, role);
     const isLate = isLateArrival(submission, context);

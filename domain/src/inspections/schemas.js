@@ -7,7 +7,7 @@ export const MAX_INSPECTION_PHOTOS = 40;
 export const MAX_INSPECTION_NOTES = 2000;
 /** How many revisions, and how many addenda, each party can add to one inspection. */
 export const MAX_ENTRIES_PER_PARTY = 20;
-const PHOTOS_REQUIRED_MESSAGE = `${SIDES.length} photos required`;
+export const PHOTOS_REQUIRED_MESSAGE = `${SIDES.length} photos required`;
 export const TOO_MANY_PHOTOS_MESSAGE = `An inspection holds at most ${MAX_INSPECTION_PHOTOS} photos.`;
 
 const MAX_CHECKLIST_ITEMS = 40;
@@ -23,10 +23,11 @@ const checklistSchema = z
 const REVISION_MESSAGE = 'Name the revision of the inspection that you saw.';
 export const revisionField = z.int32({ error: REVISION_MESSAGE }).min(0, REVISION_MESSAGE);
 
+// Empty only for a note on a handover that an agent recorded, which the server checks.
 const photoIdsField = z
   .array(idField, { error: PHOTOS_REQUIRED_MESSAGE })
-  .min(SIDES.length, PHOTOS_REQUIRED_MESSAGE)
   .max(MAX_INSPECTION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE)
+  .refine((ids) => ids.length === 0 || ids.length >= SIDES.length, PHOTOS_REQUIRED_MESSAGE)
   .refine((ids) => new Set(ids).size === ids.length, 'Use each photo only once.');
 
 const PHOTO_SOURCES_MESSAGE = 'Send each photo’s source by its id, as camera or library.';
@@ -51,6 +52,8 @@ export const recordingSchema = z.object({
     .refine((photos) => missingSides(photos).length === 0, PHOTOS_REQUIRED_MESSAGE),
   notes: notesField,
 });
+
+export const noteOnlySchema = recordingSchema.pick({ notes: true });
 
 export const submissionSchema = z.object(
   {

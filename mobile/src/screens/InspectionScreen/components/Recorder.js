@@ -5,6 +5,7 @@ import {
   inspectionDueIn,
   MAX_INSPECTION_NOTES,
   missingSides,
+  noteOnlySchema,
   recordingSchema,
   SIDES,
 } from '@towfolk/domain/inspections';
@@ -48,7 +49,7 @@ function MergeNotice({ booking, handover: { inspection, draft, isFrozen } }) {
       <Notice
         icon="lock-closed"
         title="This record is confirmed and locked"
-        message="What you submit now is kept beside it, as a dated addendum."
+        message={`${inspection.photos.length ? 'What you submit now' : 'A note, with or without photos,'} is kept beside it, as a dated addendum.`}
       />
     );
   }
@@ -81,7 +82,10 @@ export function Recorder({ booking, handover }) {
   // An addendum names only the record's four sides, which leaves room for photos of its own.
   const heldPhotos = (inspection?.photos ?? []).slice(0, isFrozen ? SIDES.length : undefined);
   const photos = [...draft.photos, ...heldPhotos];
-  const { error } = recordingSchema.safeParse({ photos, notes: draft.notes });
+  // A handover that an agent recorded has no photos, and the trailer may be gone by now.
+  const isNoteOnly = isFrozen && photos.length === 0 && Boolean(draft.notes.trim());
+  const schema = isNoteOnly ? noteOnlySchema : recordingSchema;
+  const { error } = schema.safeParse({ photos, notes: draft.notes });
   const errors = hasTried && error ? fieldErrors(error.issues) : {};
   const submission = useAction(() => queueRecording(booking, draft, heldPhotos));
   const missing = missingSides(photos);

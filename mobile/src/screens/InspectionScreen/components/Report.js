@@ -88,7 +88,7 @@ export function Report({ booking, handover, onDone }) {
       <SetAsideNotice booking={booking} handover={handover} />
       {(awaitsConfirmation || stage === 'agreed') && (
         <Button
-          title={record.photos.length ? 'Add photos or notes' : 'Add your own photos'}
+          title="Add photos or notes"
           icon="create-outline"
           kind="secondary"
           onPress={() => reviseDraft({ ...draft, seenRevision: shownRevision })}
