@@ -141,6 +141,32 @@ describe('a dispute over a trailer that never came back', () => {
     expect(await readListingStatus(await createDisputedTrips())).toBe('paused');
   });
 
+  test('keeps the host from resuming the listing', async () => {
+    const { owner, listing } = await createDisputedTrips();
+
+    const { body } = await owner.post(`/listings/${listing.id}/publish`).expect(409);
+
+    expect(body.code).toBe('trailer_missing');
+  });
+
+  test.each([
+    ['closed', 2],
+    ['waiting', 1],
+  ])('withdrawn while the trip’s ticket is %s leaves %i tickets', async (status, expectedCount) => {
+    const { booking } = await activeTrip(api);
+    const runQuery = (text, ...values) => api.database.pool.query(text, [booking.id, ...values]);
+    api.setClock(booking.dueAt);
+    await api.advanceHours(24);
+    await postStaffAction(booking, 'dispute').expect(204);
+    await runQuery('update tickets set status = $2 where booking_id = $1', status);
+
+    await postStaffAction(booking, 'withdraw-dispute').expect(204);
+    await api.advanceHours(1);
+
+    const { rowCount } = await runQuery('select from tickets where booking_id = $1');
+    expect(rowCount).toBe(expectedCount);
+  });
+
   test('can be withdrawn, after which the return and a damage claim go on as usual', async () => {
     const trip = await createDisputedTrips();
 

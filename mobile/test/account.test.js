@@ -175,6 +175,13 @@ describe('Profile', () => {
     expect(usePreferences.getState().appearance).toBe('dark');
   });
 
+  test('deleting says that reports are kept', async () => {
+    const preview = { ready: true, trips: [], tripCount: 0, balances: [], unpaidPayoutCents: 0 };
+    const replies = { 'GET /me/closing': preview };
+    renderApp({ path: 'settings/delete-account', user: VERIFIED_USER, replies });
+    await expectText('Reports by or about you');
+  });
+
   test('deleting names what it waits for, then asks once more', async () => {
     const settled = { ready: true, trips: [], tripCount: 0, balances: [], unpaidPayoutCents: 0 };
     let preview = { ...settled, ready: false, unpaidPayoutCents: 120_00 };

@@ -1,5 +1,5 @@
 import { addHours } from '@towfolk/domain/dates';
-import { OVERDUE_HOURS } from '@towfolk/domain/trips';
+import { OVERDUE_HOURS, WRITE_OFF_CAUSES } from '@towfolk/domain/trips';
 import { sql } from 'drizzle-orm';
 import { bookings } from '../database/schema/bookings.js';
 
@@ -20,6 +20,10 @@ export const getOverdueCutoff = (now) => addHours(now, -OVERDUE_HOURS);
 export const isTrailerOut = (listingId, now, filter = sql`true`) =>
   sql`exists (select from bookings out_trip where out_trip.listing_id = ${listingId}
     and ${sql.raw(KEEPS_TRAILER_OUT_AT)} ${getOverdueCutoff(now)} and ${filter})`;
+
+/** An SQL condition: an open dispute says that the trailer was stolen or never came back. */
+export const isTrailerMissing = (listingId, now) =>
+  isTrailerOut(listingId, now, sql`out_trip.loss_cause in ${WRITE_OFF_CAUSES}`);
 
 /** An SQL condition on `bookings`: an earlier trip still has the trailer. */
 export const followsOutTrip = (now) =>

@@ -40,9 +40,10 @@ const SHARED = [
   ChangeRecords,
   RequestClosures,
   TrailerIncidents,
+  TripEffects,
   BookingNotifier,
 ];
-const EFFECTS = [TripEffects, MoneyEffects, RecordEffects];
+const EFFECTS = [MoneyEffects, RecordEffects];
 
 @Module({
   imports: [

@@ -47,7 +47,7 @@ export class TrailerIncidents {
 
   async #writeOff(tx, { listingId, lossCause }) {
     if (!isWriteOff({ lossCause })) return;
-    // The owner may have resumed it during the dispute.
+    // A dispute that version 1 opened didn't pause it.
     await this.#pauseListing(tx, listingId);
     for (const trip of await this.#lockTrips(tx, listingId, ['accepted'])) {
       if (isPickupUnderWay(trip)) continue;

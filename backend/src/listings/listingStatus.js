@@ -1,14 +1,18 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { and, eq } from 'drizzle-orm';
+import { isTrailerMissing } from '../availability/trailerOut.js';
+import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
+import { listings } from '../database/schema/listings.js';
 import { conflict } from '../http/refusal.js';
 import { assertComplete, assertNotTakenDown } from './listingChecks.js';
 import { Listings } from './listings.js';
 
 @Injectable()
-@Dependencies(Database, Listings)
+@Dependencies(Database, Listings, CLOCK)
 export class ListingStatus {
-  constructor(database, listings) {
-    Object.assign(this, { database, listings });
+  constructor(database, listings, clock) {
+    Object.assign(this, { database, listings, clock });
   }
 
   /** Publishes a draft, or resumes a paused listing. */
@@ -17,6 +21,7 @@ export class ListingStatus {
       const listing = await this.listings.lockOwn(tx, id, ownerId);
       assertNotTakenDown(listing);
       assertComplete(listing);
+      await this.#assertNotMissing(tx, id);
       return this.listings.update(tx, id, { status: 'active' });
     });
   }
@@ -36,6 +41,14 @@ export class ListingStatus {
   async restore(tx, id) {
     await this.listings.lock(tx, id);
     return this.listings.update(tx, id, { takedownReason: null });
+  }
+
+  async #assertNotMissing(tx, id) {
+    const isMissing = and(eq(listings.id, id), isTrailerMissing(id, this.clock.now()));
+    if (!(await tx.$count(listings, isMissing))) return;
+    const message =
+      'This trailer is reported missing. If it’s back, tell support from its trip, and then you can resume the listing.';
+    throw conflict('trailer_missing', message);
   }
 
   #hide(tx, listing, changes) {

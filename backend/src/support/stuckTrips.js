@@ -6,6 +6,7 @@ import { STUCK_HOURS } from '@towfolk/domain/trips';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { markStuck } from '../bookings/bookingWrites.js';
 import { ChangeRecords } from '../bookings/changeRecords.js';
+import { TripEffects } from '../bookings/tripEffects.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
 import { selectInspections } from '../inspections/handoverRecord.js';
@@ -15,11 +16,16 @@ const HANDOVER_DUE = { accepted: 'startsAt', active: 'dueAt' };
 
 /** Opens one ticket for each pickup or return that stays unconfirmed. */
 @Injectable()
-@Dependencies(Tickets, BookingTransitions, ChangeRecords, Deadlines)
+@Dependencies(Tickets, BookingTransitions, ChangeRecords, TripEffects, Deadlines)
 export class StuckTrips {
-  constructor(tickets, transitions, changes, deadlines) {
+  constructor(tickets, transitions, changes, effects, deadlines) {
     Object.assign(this, { tickets, transitions });
     changes.onAccepted((tx, { id }, line) => tickets.postTripEvent(tx, id, line));
+    effects.register({
+      // Without its dispute or an open ticket, no agent would see the trip again.
+      watchReturn: async (tx, { id }) =>
+        (await tickets.hasOpenTicket(tx, id)) ? {} : { stuckIn: null },
+    });
     for (const [status, due] of Object.entries(HANDOVER_DUE)) {
       deadlines.register(`stuck ${status} trips`, {
         table: bookings,

@@ -10,6 +10,9 @@ import { conflict, notFound } from '../http/refusal.js';
 const CLOSED_LINE = 'Support closed this ticket. A new message reopens it.';
 const REOPENED_LINE = 'Support reopened this ticket.';
 
+const isOpenOnTrip = (bookingId) =>
+  and(eq(tickets.bookingId, bookingId), ne(tickets.status, 'closed'));
+
 /** Whose turn it is on a ticket, and who holds it. Its conversation's lock guards every change. */
 @Injectable()
 @Dependencies(SupportThreads, Conversations, CLOCK)
@@ -99,10 +102,14 @@ export class Tickets {
     return this.#update(tx, id, this.#entering('waiting'));
   }
 
+  async hasOpenTicket(db, bookingId) {
+    return (await db.$count(tickets, isOpenOnTrip(bookingId))) > 0;
+  }
+
   /** Adds `text` as a line to each open ticket about the trip. */
   async postTripEvent(tx, bookingId, text) {
-    const isOpenOnTrip = and(eq(tickets.bookingId, bookingId), ne(tickets.status, 'closed'));
-    for (const { conversationId } of await tx.select().from(tickets).where(isOpenOnTrip)) {
+    const openTickets = await tx.select().from(tickets).where(isOpenOnTrip(bookingId));
+    for (const { conversationId } of openTickets) {
       await this.threads.post(tx, conversationId, { kind: 'event', text });
     }
   }

@@ -11,8 +11,9 @@ export const ACCESS_CODE_HOURS = 1;
 export const LOSS_CAUSES = ['never_returned', 'wreck', 'theft'];
 
 /** Deciding the dispute cancels the trailer's later trips. A wrecked one may be repaired in time. */
-export const isWriteOff = ({ lossCause }) =>
-  lossCause === 'never_returned' || lossCause === 'theft';
+export const WRITE_OFF_CAUSES = ['never_returned', 'theft'];
+
+export const isWriteOff = ({ lossCause }) => WRITE_OFF_CAUSES.includes(lossCause);
 
 /** The renter has submitted or confirmed the pickup inspection, or opened the access code. */
 export const isPickupUnderWay = ({ renterRecordedPickup, accessCodeOpenedAt }) =>

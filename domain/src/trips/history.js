@@ -27,11 +27,13 @@ const EVENT_TITLES = {
   complete: 'Trip completed',
 };
 
-export const LOSS_TITLES = {
+const LOSS_TITLES = {
   never_returned: 'Trailer not returned',
   wreck: 'Trailer wrecked',
   theft: 'Trailer stolen',
 };
+
+export const getClaimTitle = ({ lossCause }) => LOSS_TITLES[lossCause] ?? 'Damage claim';
 
 /** History's causes, in a few words that both parties and agents read. */
 export const CAUSE_LABELS = {

@@ -99,7 +99,7 @@ export const TRANSITIONS = [
     to: 'active',
     by: ['staff'],
     unless: ({ lossCause }) => !lossCause,
-    effects: ['clearLoss'],
+    effects: ['clearLoss', 'watchReturn'],
   },
   { event: 'claim', from: 'returned', to: 'disputed', by: PARTIES, before: 'claimBy', effects: [] },
   {

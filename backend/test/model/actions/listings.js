@@ -10,6 +10,9 @@ import {
   listTripsOn,
 } from '../rules.js';
 import { addListing } from '../world.js';
+
+const isDisputedAsMissing = ({ status, lossCause }) =>
+  status === 'disputed' && ['never_returned', 'theft'].includes(lossCause);
 import { REASON } from './targets.js';
 
 const MAX_LISTING_COUNT = 2;
@@ -92,8 +95,11 @@ export const LISTING_ACTIONS = [
     weight: 15,
     listTargets: (world) =>
       listListings(world).filter(({ listing }) => listing.status !== 'active'),
-    isAllowed: ({ listing }) =>
-      exists({ listing }) && !listing.isTakenDown && isEligible(listing.owner),
+    isAllowed: ({ listing }, world) =>
+      exists({ listing }) &&
+      !listing.isTakenDown &&
+      isEligible(listing.owner) &&
+      !listTripsOn(world, listing).some(isDisputedAsMissing),
     send: (target) => postAsOwner(target, 'publish'),
     update({ listing }) {
       listing.status = 'active';

@@ -1,7 +1,7 @@
 import { Divider, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { formatMoment, formatMoney, formatPrice } from '@towfolk/domain/format';
 import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
-import { LOSS_TITLES } from '@towfolk/domain/trips';
+import { getClaimTitle } from '@towfolk/domain/trips';
 import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { ClaimBadge } from '../../components/records/badges';
 import { Facts, Panel, Quote } from '../../components/ui';
@@ -48,15 +48,13 @@ function Answer({ trip, claim }) {
   );
 }
 
-function getClaimTitle({ lossCause }, { status }) {
-  if (status === 'withdrawn') return 'Earlier dispute';
-  return LOSS_TITLES[lossCause] ?? 'Damage claim';
-}
+const getPanelTitle = (booking, { status }) =>
+  status === 'withdrawn' ? 'Earlier dispute' : getClaimTitle(booking);
 
 export function ClaimPanel({ trip, claim }) {
   const { capCents, name } = COVERAGE_TIERS[trip.coverageTier];
   return (
-    <Panel title={getClaimTitle(trip, claim)} aside={<ClaimBadge status={claim.status} />}>
+    <Panel title={getPanelTitle(trip, claim)} aside={<ClaimBadge status={claim.status} />}>
       <Group gap={48}>
         {claim.amountCents && <Figure label="Claimed">{formatMoney(claim.amountCents)}</Figure>}
         {claim.answer?.amountCents != null && (

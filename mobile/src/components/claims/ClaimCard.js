@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasClaim, LOSS_TITLES } from '@towfolk/domain/trips';
+import { hasClaim, getClaimTitle } from '@towfolk/domain/trips';
 import { useClaim } from '../../hooks/useClaim';
 import { Loaded } from '../layout';
 import { TimeLeft } from '../trips/TimeLeft';
@@ -34,7 +34,7 @@ function ExistingClaim({ booking }) {
   const claim = query.data?.claim;
   return (
     <Section
-      title={LOSS_TITLES[booking.lossCause] ?? 'Damage claim'}
+      title={getClaimTitle(booking)}
       action={claim?.status === 'awaiting_answer' && <TimeLeft until={claim.answerBy} />}
     >
       <Loaded query={query} skeleton={[150]}>

@@ -8,7 +8,7 @@ import { AnswerForm } from './components/AnswerForm';
 import { ClaimPage } from './components/ClaimPage';
 import { ReportForm } from './components/ReportForm';
 
-const WHILE_LOADING = { title: 'Damage claim', skeleton: [60, 130, 200] };
+const WHILE_LOADING = { title: 'Claim', skeleton: [60, 130, 200] };
 
 const NothingToClaim = ({ onAskSupport }) => (
   <Screen title="Damage claim">

@@ -1,3 +1,4 @@
+import { getClaimTitle } from '@towfolk/domain/trips';
 import { ClaimStanding } from '../../../components/claims/ClaimStanding';
 import { Screen } from '../../../components/layout';
 import { TripSummary } from '../../../components/trips/TripSummary';
@@ -8,7 +9,7 @@ import { Statement } from './Statement';
 export function ClaimPage({ booking, claim, offerPause, footer, children }) {
   const { reporter, respondent, text, photos, createdAt, answer } = claim;
   return (
-    <Screen title="Damage claim" footer={footer}>
+    <Screen title={getClaimTitle(booking)} footer={footer}>
       <TripSummary booking={booking} />
       <ClaimStanding {...{ booking, claim, offerPause }} />
       <Statement kind="report" party={reporter} at={createdAt} {...{ booking, text, photos }} />
