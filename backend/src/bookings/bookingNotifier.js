@@ -6,6 +6,7 @@ import { inArray } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { TripThreads } from '../chat/tripThreads.js';
 import { users } from '../database/schema/accounts.js';
+import { indexById } from '../database/updateRows.js';
 import { NotificationFeed } from '../notifications/notificationFeed.js';
 import { Notifier } from '../notifications/notifier.js';
 import { Realtime } from '../realtime/realtime.js';
@@ -21,6 +22,12 @@ const describeCalendarMail = (booking) => ({
   body: `Pickup is ${formatMoment(booking.startsAt, booking.timeZone)}, and the trailer is due back ${formatDue(booking)}.`,
 });
 
+function describeEvent({ booking, before, step }) {
+  const reason =
+    step.reason && getVisibleReason({ ...step, status: booking.status }, { reasonMasked: true });
+  return { booking, write: EVENT_NOTICES[step.event], facts: { ...step, before, reason } };
+}
+
 /** Tells a trip's two people what has happened to it. */
 @Injectable()
 @Dependencies(Notifier, NotificationFeed, TripThreads, AccountsPresenter, Realtime, TripCalendar)
@@ -33,14 +40,16 @@ export class BookingNotifier {
     this.realtime.changed(tx, [renterId, ownerId], SUBJECTS);
   }
 
-  /** Puts a change of status in the trip's thread, whose id it returns, and notifies. */
-  async publishEvent(tx, booking, step) {
-    const conversationId = await this.threads.record(tx, booking, formatThreadLine(booking, step));
-    await this.#markActedOn(tx, booking, step);
-    const reason =
-      step.reason && getVisibleReason({ ...step, status: booking.status }, { reasonMasked: true });
-    await this.notifyParties(tx, booking, EVENT_NOTICES[step.event], { ...step, reason });
-    return conversationId;
+  /** Puts each `{ booking, before, step }` in its trip's thread, and notifies. Returns the threads' ids. */
+  async publishEvents(tx, events) {
+    const lines = events.map(({ booking, step }) => ({
+      booking,
+      line: formatThreadLine(booking, step),
+    }));
+    const conversationIds = await this.threads.recordAll(tx, lines);
+    for (const { booking, step } of events) await this.#markActedOn(tx, booking, step);
+    await this.#notifyAll(tx, events.map(describeEvent));
+    return conversationIds;
   }
 
   /**
@@ -48,9 +57,26 @@ export class BookingNotifier {
    * `[title, body]` for each party who should hear of it. A `subpath` links to a page of the trip.
    * With `updatesCalendar`, both parties are mailed `booking` as a calendar event.
    */
-  async notifyParties(tx, booking, write, facts) {
+  notifyParties(tx, booking, write, facts) {
+    return this.#notifyAll(tx, [{ booking, write, facts }]);
+  }
+
+  async #notifyAll(tx, entries) {
+    const userIds = entries.flatMap(({ booking }) => [booking.renterId, booking.ownerId]);
+    const usersById = indexById(await tx.select().from(users).where(inArray(users.id, userIds)));
+    const notices = [];
+    for (const entry of entries)
+      notices.push(...(await this.#prepareNotices(tx, entry, usersById)));
+    await this.notifier.notifyUsers(tx, notices);
+  }
+
+  /** Returns the parties' notices. A party who gets only a calendar event is mailed here. */
+  async #prepareNotices(tx, { booking, write, facts }, usersById) {
     const trip = `${booking.title}, ${formatDayRange(booking.startDate, booking.endDate)}`;
-    const parties = await this.#loadParties(tx, booking);
+    const parties = {
+      renter: usersById.get(booking.renterId),
+      owner: usersById.get(booking.ownerId),
+    };
     const names = {
       renter: this.people.person(parties.renter).name,
       owner: this.people.person(parties.owner).name,
@@ -58,6 +84,7 @@ export class BookingNotifier {
     const notices = write({ booking, names, trip, ...facts });
     const getInvitation =
       notices.updatesCalendar && (await this.calendar.reviseEvent(tx, booking, parties));
+    const prepared = [];
     for (const role of PARTIES) {
       const notice = {
         kind: notices.kind,
@@ -66,26 +93,18 @@ export class BookingNotifier {
       };
       if (notices[role]) {
         const [title, body] = notices[role];
-        await this.notifier.notifyUser(tx, parties[role], { ...notice, title, body });
+        prepared.push({ ...notice, user: parties[role], title, body });
       } else if (notice.icalEvent) {
         const userId = parties[role].id;
         await this.notifier.mailOnly(tx, { ...notice, ...describeCalendarMail(booking), userId });
       }
     }
+    return prepared;
   }
 
   /** A party who acts on a trip has dealt with its earlier notifications. */
   async #markActedOn(tx, booking, { event, actor, byStaff }) {
     if (event === 'request' || byStaff || !PARTIES.includes(actor)) return;
     await this.feed.markRead(tx, partyId(booking, actor), { path: getTripPath(booking) });
-  }
-
-  async #loadParties(tx, { renterId, ownerId }) {
-    const rows = await tx
-      .select()
-      .from(users)
-      .where(inArray(users.id, [renterId, ownerId]));
-    const findUser = (userId) => rows.find(({ id }) => id === userId);
-    return { renter: findUser(renterId), owner: findUser(ownerId) };
   }
 }

@@ -5,11 +5,12 @@ import { followsOutTrip } from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
 import { bookingHistory, bookings } from '../database/schema/bookings.js';
 import { listings } from '../database/schema/listings.js';
+import { indexById, updateRows } from '../database/updateRows.js';
 import { notFound } from '../http/refusal.js';
+import { BookingNotifier } from './bookingNotifier.js';
 import { requireTransition } from './refusals.js';
 import { TRAILER_NOTICES } from './trailerNotices.js';
 import { TripEffects } from './tripEffects.js';
-import { BookingNotifier } from './bookingNotifier.js';
 
 /** The only writer of a booking's status. Lock the booking here, then apply an event to it. */
 @Injectable()
@@ -40,9 +41,7 @@ export class BookingTransitions {
       .where(condition)
       .orderBy(bookings.id)
       .for('no key update');
-    const current = [];
-    for (const booking of locked) current.push(await this.#applyDeadlines(tx, booking));
-    return current;
+    return this.#applyDeadlines(tx, locked);
   }
 
   async lock(tx, id) {
@@ -79,12 +78,14 @@ export class BookingTransitions {
   async create(tx, values) {
     const request = { ...values, status: 'requested' };
     const step = { event: 'request', actor: 'renter', at: request.createdAt };
-    const conversationId = await this.bookingNotifier.publishEvent(tx, request, step);
+    const [conversationId] = await this.bookingNotifier.publishEvents(tx, [
+      { booking: request, step },
+    ]);
     const [booking] = await tx
       .insert(bookings)
       .values({ ...request, conversationId })
       .returning();
-    await this.#recordStep(tx, booking, step);
+    await this.#recordHistory(tx, [{ booking, step }]);
     this.bookingNotifier.emitChanged(tx, booking);
     return booking;
   }
@@ -93,20 +94,25 @@ export class BookingTransitions {
    * `at` is when the event happened, if not now. `byStaff` marks an agent acting as a party.
    * `cause` is a code for history, and `reason` a person's own words.
    */
-  async apply(tx, before, event, details) {
-    const { actor, reason, byStaff = actor === 'staff', at = this.clock.now() } = details;
-    const transition = requireTransition(before, event, byStaff ? 'staff' : actor, at);
-    const { to: status, getCause, effects } = transition;
-    const cause = details.cause ?? getCause?.(before, actor, at) ?? null;
-    const step = { event, cause, actor, reason, byStaff, at };
-    const booking = await this.update(tx, before, {
-      status,
-      remindAt: nextReminderAt({ ...before, status }, at),
-      ...(await this.effects.run(tx, effects, before, step)),
-    });
-    await this.#recordStep(tx, booking, step);
-    await this.bookingNotifier.publishEvent(tx, booking, { ...step, before });
-    return booking;
+  async apply(tx, booking, event, details) {
+    const [updated] = await this.applyAll(tx, [{ ...details, booking, event }]);
+    return updated;
+  }
+
+  /** Like `apply`, with a `{ booking, event, ...details }` for each of several distinct bookings. */
+  async applyAll(tx, commands) {
+    if (!commands.length) return [];
+    const plans = commands.map((command) => this.#planTransition(command));
+    await this.effects.run(tx, plans);
+    const updated = await this.#updateAll(tx, plans);
+    const events = plans.map(({ before, step }, index) => ({
+      booking: updated[index],
+      before,
+      step,
+    }));
+    await this.#recordHistory(tx, events);
+    await this.bookingNotifier.publishEvents(tx, events);
+    return updated;
   }
 
   /** Call when `role` submits or confirms the inspection of this `kind`. The booking must be locked. */
@@ -120,20 +126,53 @@ export class BookingTransitions {
   }
 
   /** For what isn't a change of status. The booking must be locked. */
-  async update(tx, { id }, changes) {
-    let [booking] = await tx.update(bookings).set(changes).where(eq(bookings.id, id)).returning();
-    for (const step of this.#followUpSteps) booking = await step(tx, booking);
-    this.bookingNotifier.emitChanged(tx, booking);
-    return booking;
+  async update(tx, booking, changes) {
+    const [updated] = await this.#updateAll(tx, [{ before: booking, changes }]);
+    return updated;
   }
 
-  async #applyDeadlines(tx, lockedBooking) {
+  #planTransition({ booking: before, event, ...details }) {
+    const { actor, reason, byStaff = actor === 'staff', at = this.clock.now() } = details;
+    const transition = requireTransition(before, event, byStaff ? 'staff' : actor, at);
+    const { to: status, getCause, effects } = transition;
+    const cause = details.cause ?? getCause?.(before, actor, at) ?? null;
+    return {
+      before,
+      step: { event, cause, actor, reason, byStaff, at },
+      effects,
+      changes: { status, remindAt: nextReminderAt({ ...before, status }, at) },
+    };
+  }
+
+  async #updateAll(tx, updates) {
+    const changesById = new Map(updates.map(({ before, changes }) => [before.id, changes]));
+    const rowsById = await updateRows(tx, bookings, changesById);
+    const updated = [];
+    for (const id of changesById.keys()) {
+      let booking = rowsById.get(id);
+      for (const step of this.#followUpSteps) booking = await step(tx, booking);
+      this.bookingNotifier.emitChanged(tx, booking);
+      updated.push(booking);
+    }
+    return updated;
+  }
+
+  async #applyDeadlines(tx, lockedBookings) {
     const now = this.clock.now();
-    let booking = lockedBooking;
-    for (const step of this.#deadlineSteps) booking = await step(tx, booking, now);
-    const lapse = findLapse(booking, now);
-    if (!lapse) return this.#warnIfTrailerIsOut(tx, booking, now);
-    return this.apply(tx, booking, lapse.event, { actor: 'system', at: booking[lapse.after] });
+    const current = [];
+    const lapses = [];
+    for (let booking of lockedBookings) {
+      for (const step of this.#deadlineSteps) booking = await step(tx, booking, now);
+      const lapse = findLapse(booking, now);
+      if (lapse) {
+        lapses.push({ booking, event: lapse.event, actor: 'system', at: booking[lapse.after] });
+      } else {
+        booking = await this.#warnIfTrailerIsOut(tx, booking, now);
+      }
+      current.push(booking);
+    }
+    const lapsedById = indexById(await this.applyAll(tx, lapses));
+    return current.map((booking) => lapsedById.get(booking.id) ?? booking);
   }
 
   async #warnIfTrailerIsOut(tx, booking, now) {
@@ -144,9 +183,12 @@ export class BookingTransitions {
     return this.update(tx, booking, { lateFeeWaived: true });
   }
 
-  async #recordStep(tx, booking, step) {
-    await tx
-      .insert(bookingHistory)
-      .values({ ...step, bookingId: booking.id, status: booking.status });
+  async #recordHistory(tx, events) {
+    const rows = events.map(({ booking, step }) => ({
+      ...step,
+      bookingId: booking.id,
+      status: booking.status,
+    }));
+    await tx.insert(bookingHistory).values(rows);
   }
 }

@@ -11,8 +11,13 @@ import { TripEffects } from './tripEffects.js';
 export class MoneyEffects {
   constructor(effects, charges, payouts, accounting) {
     this.accounting = accounting;
+    effects.registerBatch({
+      voidHold(tx, bookings) {
+        const chargeIds = bookings.map(({ chargeId }) => chargeId);
+        return charges.releaseHolds(tx, chargeIds);
+      },
+    });
     effects.register({
-      voidHold: (tx, booking) => charges.releaseHold(tx, booking.chargeId),
       recordSale: (tx, booking) => accounting.recordTripSale(tx, booking),
       unblockPayout: (tx, booking) => payouts.confirmPickup(tx, booking),
       settleCancellation: (tx, booking, step) => this.#settleCancellation(tx, booking, step),

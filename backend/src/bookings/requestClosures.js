@@ -35,12 +35,12 @@ export class RequestClosures {
   /** `at` is an instant before `lockedBookings` were locked, at which no open request had expired. */
   async declineRequestsAndChanges(tx, lockedBookings, cause, at) {
     const step = { actor: 'system', cause, reason: DECLINE_REASONS[cause], at };
-    for (const booking of lockedBookings) {
-      if (booking.status === 'requested') {
-        await this.transitions.apply(tx, booking, 'decline', step);
-      } else if (booking.openChangeId) {
-        await this.changes.abandonChange(tx, booking, { status: 'declined', cause });
-      }
+    const declines = lockedBookings
+      .filter(({ status }) => status === 'requested')
+      .map((booking) => ({ ...step, booking, event: 'decline' }));
+    await this.transitions.applyAll(tx, declines);
+    for (const booking of lockedBookings.filter(({ openChangeId }) => openChangeId)) {
+      await this.changes.abandonChange(tx, booking, { status: 'declined', cause });
     }
   }
 

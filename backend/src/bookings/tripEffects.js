@@ -12,8 +12,23 @@ export class TripEffects {
    */
   register(handlers) {
     for (const [name, handler] of Object.entries(handlers)) {
-      if (this.#handlers.has(name)) throw new Error(`The effect "${name}" has two handlers`);
-      this.#handlers.set(name, handler);
+      this.#addHandler(name, async (tx, plans) => {
+        for (const { before, step, changes } of plans) {
+          Object.assign(changes, await handler(tx, before, step));
+        }
+      });
+    }
+  }
+
+  /** Like `register`, with `{ name: (tx, bookings) => … }`, for effects that change no column. */
+  registerBatch(handlers) {
+    for (const [name, handler] of Object.entries(handlers)) {
+      this.#addHandler(name, (tx, plans) =>
+        handler(
+          tx,
+          plans.map(({ before }) => before),
+        ),
+      );
     }
   }
 
@@ -23,12 +38,16 @@ export class TripEffects {
     if (unhandled) throw new Error(`The effect "${unhandled}" has no handler`);
   }
 
-  /** Returns the columns that change along with the status. */
-  async run(tx, names, booking, step) {
-    const changes = {};
-    for (const name of names) {
-      Object.assign(changes, await this.#handlers.get(name)(tx, booking, step));
+  /** Runs the `effects` of each `{ before, step, effects, changes }`, and adds to its `changes`. */
+  async run(tx, plans) {
+    for (const names of new Set(plans.map(({ effects }) => effects))) {
+      const matchingPlans = plans.filter(({ effects }) => effects === names);
+      for (const name of names) await this.#handlers.get(name)(tx, matchingPlans);
     }
-    return changes;
+  }
+
+  #addHandler(name, handler) {
+    if (this.#handlers.has(name)) throw new Error(`The effect "${name}" has two handlers`);
+    this.#handlers.set(name, handler);
   }
 }

@@ -8,7 +8,7 @@ import {
   OUT_WARNING_HOURS,
   remindersOf,
 } from '@towfolk/domain/trips';
-import { and, eq, isNull, not } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not } from 'drizzle-orm';
 import { followsOutTrip } from '../availability/trailerOut.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { bookings, notYetStuckIn } from '../database/schema/bookings.js';
@@ -62,13 +62,19 @@ const REMINDER_NOTICES = {
 export class TripTimers {
   constructor(transitions, bookingNotifier, deadlines) {
     Object.assign(this, { transitions, bookingNotifier });
+    // Locking a booking is enough to apply a deadline that has passed.
+    const settle = (tx, { id }) => transitions.lock(tx, id);
+    const settleBatch = (tx, rows) => {
+      const ids = rows.map(({ id }) => id);
+      return transitions.lockAll(tx, inArray(bookings.id, ids));
+    };
     for (const { event, from, after } of LAPSES) {
       deadlines.register(`bookings to ${event}`, {
         table: bookings,
         where: eq(bookings.status, from),
         dueAt: bookings[after],
-        // Locking a booking is enough to apply a deadline that has passed.
-        settle: (tx, { id }) => transitions.lock(tx, id),
+        // A completion locks both parties' accounts, which a batch wouldn't do in order of id.
+        ...(event === 'expire' ? { settleBatch } : { settle }),
       });
     }
     deadlines.register('trips whose trailer is still out', {
@@ -82,7 +88,7 @@ export class TripTimers {
       getCondition: followsOutTrip,
       dueAt: bookings.startsAt,
       getCutoff: (now) => addHours(now, OUT_WARNING_HOURS),
-      settle: (tx, { id }) => transitions.lock(tx, id),
+      settle,
     });
     deadlines.register('trip reminders', {
       table: bookings,

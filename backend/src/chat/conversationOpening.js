@@ -26,7 +26,10 @@ export class ConversationOpening {
       if (owner.id === renter.id) throw conflict('own_listing', 'This is your own trailer.');
       await this.blocks.assertNoneBetween(tx, renter.id, owner.id);
       await this.quotas.consume(tx, renter, 'conversations');
-      return (await this.conversations.openWithOwner(tx, { ...pair, ownerId: owner.id })).id;
+      const [opened] = await this.conversations.openWithOwners(tx, [
+        { ...pair, ownerId: owner.id },
+      ]);
+      return opened.id;
     });
   }
 }

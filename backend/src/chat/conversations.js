@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { conversations, messages, threads } from '../database/schema/chat.js';
 import { photos } from '../database/schema/photos.js';
@@ -11,10 +11,22 @@ import { MessageAlerts } from './messageAlerts.js';
 
 const SUPPORT_GROUP_ID = '00000000-0000-0000-0000-000000000000';
 
-export const groupIdOf = ({ kind, listingId }) => (kind === 'owner' ? listingId : SUPPORT_GROUP_ID);
+const groupIdOf = ({ kind, listingId }) => (kind === 'owner' ? listingId : SUPPORT_GROUP_ID);
 
-const lockInbox = (tx, id) =>
-  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`inbox ${id}`}, 0))`);
+/** Takes the locks in order of id, so that two batches can't deadlock. */
+const lockInboxes = (tx, ids) =>
+  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('inbox ' || id, 0))
+    from unnest(${sql.param(ids.toSorted())}::text[]) as id`);
+
+function selectWithOwner(db, pairs) {
+  const matches = pairs.map(({ listingId, renterId }) =>
+    and(eq(conversations.listingId, listingId), eq(conversations.starterId, renterId)),
+  );
+  return db
+    .select()
+    .from(conversations)
+    .where(and(sql`kind = 'owner'`, or(...matches)));
+}
 
 @Injectable()
 @Dependencies(PhotoLibrary, MessageAlerts, Realtime, CLOCK)
@@ -37,33 +49,31 @@ export class Conversations {
    */
   async lock(tx, id, participantId) {
     const { kind, listingId, starterId } = await this.find(tx, id, participantId);
-    await lockInbox(tx, kind === 'owner' ? listingId : starterId);
+    await lockInboxes(tx, [kind === 'owner' ? listingId : starterId]);
     return this.find(tx, id);
   }
 
-  async findWithOwner(db, { listingId, renterId }) {
-    const [conversation] = await db
-      .select()
-      .from(conversations)
-      .where(
-        and(
-          sql`kind = 'owner'`,
-          eq(conversations.listingId, listingId),
-          eq(conversations.starterId, renterId),
-        ),
-      );
+  async findWithOwner(db, pair) {
+    const [conversation] = await selectWithOwner(db, [pair]);
     return conversation;
   }
 
-  /** The one conversation of this renter about this trailer, locked. */
-  async openWithOwner(tx, { listingId, renterId, ownerId }) {
-    await lockInbox(tx, listingId);
-    const existing = await this.findWithOwner(tx, { listingId, renterId });
-    if (existing) return existing;
-    return this.#create(tx, { kind: 'owner', listingId }, [
-      { userId: renterId, role: 'renter' },
-      { userId: ownerId, role: 'owner' },
-    ]);
+  /** For each `{ listingId, renterId, ownerId }`, that renter's one conversation about it, locked. */
+  async openWithOwners(tx, pairs) {
+    const listingIds = pairs.map(({ listingId }) => listingId);
+    await lockInboxes(tx, listingIds);
+    const opened = await selectWithOwner(tx, pairs);
+    const findOpened = ({ listingId, renterId }) =>
+      opened.find((row) => row.listingId === listingId && row.starterId === renterId);
+    for (const pair of pairs) {
+      if (findOpened(pair)) continue;
+      const members = [
+        { userId: pair.renterId, role: 'renter' },
+        { userId: pair.ownerId, role: 'owner' },
+      ];
+      opened.push(await this.#create(tx, { kind: 'owner', listingId: pair.listingId }, members));
+    }
+    return pairs.map(findOpened);
   }
 
   openWithSupport(tx, { userId, subject, listingId, bookingId }) {

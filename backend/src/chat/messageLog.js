@@ -1,21 +1,43 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { UNREAD_MAIL_MINUTES } from '@towfolk/domain/chat';
-import { addHours } from '@towfolk/domain/dates';
 import { and, eq, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
-import { conversations, inboxGroups, messages, threads } from '../database/schema/chat.js';
+import { conversations, messages } from '../database/schema/chat.js';
+import { updateRows } from '../database/updateRows.js';
 import { conflict } from '../http/refusal.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 import { ChatPresenter } from './chat.presenter.js';
-import { groupIdOf } from './conversations.js';
+import { buildInboxUpdates } from './inboxUpdates.js';
 
 /** The one for whom a message is news. Event lines and the assistant's words have none. */
 export const recipientOf = ({ participantIds }, { kind, senderId }) =>
   ['person', 'agent'].includes(kind) ? participantIds.find((id) => id !== senderId) : undefined;
 
-// The new message's numbers, within the one statement that appends it.
-const NEW_SEQ = sql`(select last_seq from numbered)`;
-const NEW_SERIAL = sql`(select serial from inserted)`;
+const listDeliveries = ({ conversation, columns, seq }) =>
+  conversation.participantIds.map((userId) => ({
+    conversationId: conversation.id,
+    seq,
+    userId,
+    isUnread: userId === recipientOf(conversation, columns),
+  }));
+
+/** Saves the drafts' `conversationChanges`, and returns the drafts, each with the next free `seq`. */
+async function assignSeqs(tx, drafts) {
+  const changesById = new Map();
+  const draftCountsById = new Map();
+  const positions = drafts.map(({ conversation: { id }, conversationChanges }) => {
+    const draftCount = (draftCountsById.get(id) ?? 0) + 1;
+    const lastSeq = sql`${conversations.lastSeq} + ${draftCount}`;
+    draftCountsById.set(id, draftCount);
+    changesById.set(id, { ...changesById.get(id), ...conversationChanges, lastSeq });
+    return draftCount;
+  });
+  const updatedById = await updateRows(tx, conversations, changesById);
+  return drafts.map((draft, index) => {
+    const { id } = draft.conversation;
+    const previousLastSeq = updatedById.get(id).lastSeq - draftCountsById.get(id);
+    return { ...draft, seq: previousLastSeq + positions[index] };
+  });
+}
 
 /** The only writer of messages. Callers hold the conversation's lock. */
 @Injectable()
@@ -35,32 +57,35 @@ export class MessageLog {
     return this.presenter.message(stored);
   }
 
-  /** `conversationChanges` are saved by the statement that numbers the message. */
-  async append(tx, conversation, columns, conversationChanges) {
-    const sentAt = this.clock.now();
-    const numbered = tx.$with('numbered').as(
-      tx
-        .update(conversations)
-        .set({ ...conversationChanges, lastSeq: sql`${conversations.lastSeq} + 1` })
-        .where(eq(conversations.id, conversation.id))
-        .returning({ lastSeq: conversations.lastSeq }),
-    );
-    const inserted = tx.$with('inserted').as(
-      tx
-        .insert(messages)
-        .values({ ...columns, conversationId: conversation.id, seq: NEW_SEQ, sentAt })
-        .returning(),
-    );
-    const inboxUpdates = this.#buildInboxUpdates(tx, conversation, { ...columns, sentAt });
-    const [row] = await tx
-      .with(numbered, inserted, ...inboxUpdates)
-      .select()
-      .from(inserted);
-
-    const message = this.presenter.message(row);
-    const staff = conversation.kind === 'support' ? [STAFF] : [];
-    this.realtime.emit(tx, [...conversation.participantIds, ...staff], 'message:new', message);
+  async append(tx, conversation, columns) {
+    const [message] = await this.appendAll(tx, [{ conversation, columns }]);
     return message;
+  }
+
+  /** Stores each `{ conversation, columns, conversationChanges? }` in order, and returns the Messages. */
+  async appendAll(tx, drafts) {
+    const sentAt = this.clock.now();
+    const numbered = await assignSeqs(tx, drafts);
+    const values = numbered.map(({ conversation, columns, seq }) => ({
+      ...columns,
+      conversationId: conversation.id,
+      seq,
+      sentAt,
+    }));
+    const inserted = tx.$with('inserted').as(tx.insert(messages).values(values).returning());
+    const rows = await tx
+      .with(inserted, ...buildInboxUpdates(tx, numbered.flatMap(listDeliveries), sentAt))
+      .select()
+      .from(inserted)
+      .orderBy(inserted.serial);
+
+    const appended = rows.map((row) => this.presenter.message(row));
+    for (const [index, { conversation }] of drafts.entries()) {
+      const staff = conversation.kind === 'support' ? [STAFF] : [];
+      const recipients = [...conversation.participantIds, ...staff];
+      this.realtime.emit(tx, recipients, 'message:new', appended[index]);
+    }
+    return appended;
   }
 
   /** Shows the parties what was typed in the masked messages. Returns those, oldest first. */
@@ -74,41 +99,5 @@ export class MessageLog {
       this.realtime.emit(tx, participantIds, 'conversation:unmasked', { conversationId });
     }
     return rows.toSorted((a, b) => a.seq - b.seq);
-  }
-
-  #buildInboxUpdates(tx, conversation, message) {
-    const activity = NEW_SERIAL;
-    const recipientId = recipientOf(conversation, message);
-    const mailDueAt = addHours(message.sentAt, UNREAD_MAIL_MINUTES / 60);
-    const isRecipient = recipientId ? eq(threads.userId, recipientId) : sql`false`;
-    const updateThreads = tx
-      .update(threads)
-      .set({
-        activity,
-        unreadCount: sql`unread_count + (${isRecipient})::int`,
-        // A mail that is already due covers this message too.
-        mailDueAt: sql`coalesce(mail_due_at, case when ${isRecipient} then ${mailDueAt}::timestamptz end)`,
-      })
-      .where(eq(threads.conversationId, conversation.id));
-
-    const groups = conversation.participantIds.map((userId) => ({
-      userId,
-      groupId: groupIdOf(conversation),
-      activity,
-      threadCount: sql`(${NEW_SEQ} = 1)::int`,
-      unreadCount: Number(userId === recipientId),
-    }));
-    const upsertGroups = tx
-      .insert(inboxGroups)
-      .values(groups)
-      .onConflictDoUpdate({
-        target: [inboxGroups.userId, inboxGroups.groupId],
-        set: {
-          activity,
-          threadCount: sql`${inboxGroups.threadCount} + excluded.thread_count`,
-          unreadCount: sql`${inboxGroups.unreadCount} + excluded.unread_count`,
-        },
-      });
-    return [tx.$with('raised').as(updateThreads), tx.$with('grouped').as(upsertGroups)];
   }
 }

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { applyTripChange, threadStateFor } from '@towfolk/domain/chat';
 import { hasContacts } from '@towfolk/domain/masking';
-import { eq, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { conversationTrips } from '../database/schema/chat.js';
 import { Conversations } from './conversations.js';
 import { MessageAlerts } from './messageAlerts.js';
@@ -15,36 +15,71 @@ export class TripThreads {
     Object.assign(this, { conversations, log, alerts });
   }
 
-  /** Call with a new booking and after each change of its status. Gives the conversation's id. */
-  async record(tx, booking, line) {
-    const conversation = await this.conversations.openWithOwner(tx, booking);
-    const { trips, isNewTrip } = await saveTrip(tx, conversation, booking);
-    const state = threadStateFor(trips, booking.id);
-    if (state.tripUnderWay && !conversation.tripUnderWay) {
-      await this.alerts.restorePreviews(tx, conversation, await this.log.unmask(tx, conversation));
-    }
-    await this.log.append(tx, conversation, { kind: 'event', text: line }, state);
-    if (isNewTrip && booking.note) {
-      await this.log.append(tx, conversation, {
-        kind: 'person',
-        senderId: booking.renterId,
-        text: booking.note,
-        masked: !state.tripUnderWay && hasContacts(booking.note),
+  record(tx, booking, line) {
+    return this.recordAll(tx, [{ booking, line }]);
+  }
+
+  /**
+   * Call with a `{ booking, line }` for each new booking and each change of status or dates. Returns
+   * the conversations' ids, in the same order.
+   */
+  async recordAll(tx, entries) {
+    const bookings = entries.map(({ booking }) => booking);
+    const conversations = await this.conversations.openWithOwners(tx, bookings);
+    const tripsByConversationId = await loadTrips(tx, conversations);
+    const drafts = [];
+    for (const [index, { booking, line }] of entries.entries()) {
+      const conversation = conversations[index];
+      const earlierTrips = tripsByConversationId.get(conversation.id);
+      const trips = applyTripChange(earlierTrips, toConversationTrip(booking, conversation.id));
+      tripsByConversationId.set(conversation.id, trips);
+
+      const state = threadStateFor(trips, booking.id);
+      if (state.tripUnderWay && !conversation.tripUnderWay) {
+        const unmasked = await this.log.unmask(tx, conversation);
+        await this.alerts.restorePreviews(tx, conversation, unmasked);
+      }
+      drafts.push({
+        conversation,
+        columns: { kind: 'event', text: line },
+        conversationChanges: state,
       });
+      const isNewTrip = trips.length > earlierTrips.length;
+      if (isNewTrip && booking.note)
+        drafts.push({ conversation, columns: buildNote(booking, state) });
     }
-    return conversation.id;
+    await saveTrips(tx, [...tripsByConversationId.values()].flat());
+    await this.log.appendAll(tx, drafts);
+    return conversations.map(({ id }) => id);
   }
 }
 
-async function saveTrip(tx, { id: conversationId, bookingId }, { id, status, startDate, endDate }) {
+function toConversationTrip({ id, status, startDate, endDate }, conversationId) {
+  return { id, conversationId, status, startDate, endDate };
+}
+
+function buildNote({ renterId, note }, { tripUnderWay }) {
+  return {
+    kind: 'person',
+    senderId: renterId,
+    text: note,
+    masked: !tripUnderWay && hasContacts(note),
+  };
+}
+
+async function loadTrips(tx, conversations) {
+  const tripsByConversationId = new Map(conversations.map(({ id }) => [id, []]));
   // A conversation has a `bookingId` from its first trip on.
-  const storedTrips = !bookingId
-    ? []
-    : await tx
-        .select()
-        .from(conversationTrips)
-        .where(eq(conversationTrips.conversationId, conversationId));
-  const trips = applyTripChange(storedTrips, { id, conversationId, status, startDate, endDate });
+  if (!conversations.some(({ bookingId }) => bookingId)) return tripsByConversationId;
+  const trips = await tx
+    .select()
+    .from(conversationTrips)
+    .where(inArray(conversationTrips.conversationId, [...tripsByConversationId.keys()]));
+  for (const trip of trips) tripsByConversationId.get(trip.conversationId).push(trip);
+  return tripsByConversationId;
+}
+
+async function saveTrips(tx, trips) {
   await tx
     .insert(conversationTrips)
     .values(trips)
@@ -58,5 +93,4 @@ async function saveTrip(tx, { id: conversationId, bookingId }, { id, status, sta
         reasonMasked: sql`excluded.reason_masked`,
       },
     });
-  return { trips, isNewTrip: trips.length > storedTrips.length };
 }

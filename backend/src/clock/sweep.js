@@ -1,6 +1,6 @@
-import { and, eq, lte, min, sql } from 'drizzle-orm';
+import { and, eq, lte, min, or, sql } from 'drizzle-orm';
 
-const BATCH_SIZE = 200;
+const PAGE_SIZE = 200;
 
 const toRowValue = (items) => sql`(${sql.join(items, sql`, `)})`;
 
@@ -17,42 +17,41 @@ export class Sweep {
   }
 
   /** Yields the due rows' keys, oldest first. The cursor moves past rows that failed to settle. */
-  async *readBatches(db, now) {
+  async *readPages(db, now) {
     const order = [this.dueAt, ...this.key];
     // As text, because a Date would drop a timestamp's microseconds.
     const asText = order.map((column) => sql`${column}::text`);
     let isAfterCursor;
     for (;;) {
-      const batch = await db
+      const page = await db
         .select({ position: sql`array[${sql.join(asText, sql`, `)}]` })
         .from(this.table)
         .where(and(this.#isDue(now), isAfterCursor))
         .orderBy(...order)
-        .limit(BATCH_SIZE);
-      yield batch.map(({ position }) => position.slice(1));
-      if (batch.length < BATCH_SIZE) return;
-      isAfterCursor = sql`${toRowValue(order)} > ${toRowValue(batch.at(-1).position)}`;
+        .limit(PAGE_SIZE);
+      yield page.map(({ position }) => position.slice(1));
+      if (page.length < PAGE_SIZE) return;
+      isAfterCursor = sql`${toRowValue(order)} > ${toRowValue(page.at(-1).position)}`;
     }
   }
 
   /** The row, if it is still due. */
-  async findDue(db, keyValues, now, condition) {
-    const hasKey = this.key.map((column, index) => eq(column, keyValues[index]));
-    const [row] = await db
-      .select()
-      .from(this.table)
-      .where(and(...hasKey, this.#isDue(now), condition));
+  async findDue(db, keyValues, now) {
+    const [row] = await this.#selectDue(db, this.#hasKey(keyValues), now);
     return row;
   }
 
   /**
-   * The row, if it is still due and no other transaction has claimed it. The claim is an advisory
-   * lock, which leaves the handler free to take row locks in the usual order.
+   * The rows of `keys` that are still due and that no other transaction has claimed. A claim is an
+   * advisory lock, which leaves the handler free to take row locks in the usual order.
    */
-  claim(tx, keyValues, now) {
-    const lockName = [this.name, ...keyValues].join(' ');
-    const isClaimed = sql`pg_try_advisory_xact_lock(hashtextextended(${lockName}, 0))`;
-    return this.findDue(tx, keyValues, now, isClaimed);
+  claim(tx, keys, now) {
+    const claims = keys.map((keyValues) => {
+      const lockName = [this.name, ...keyValues].join(' ');
+      const isClaimed = sql`pg_try_advisory_xact_lock(hashtextextended(${lockName}, 0))`;
+      return and(this.#hasKey(keyValues), isClaimed);
+    });
+    return this.#selectDue(tx, or(...claims), now);
   }
 
   /** How long the oldest due row has been waiting; 0 if none is due. */
@@ -62,6 +61,17 @@ export class Sweep {
       .from(this.table)
       .where(this.#isDue(now));
     return oldest ? this.getCutoff(now) - oldest : 0;
+  }
+
+  #selectDue(db, condition, now) {
+    return db
+      .select()
+      .from(this.table)
+      .where(and(this.#isDue(now), condition));
+  }
+
+  #hasKey(keyValues) {
+    return and(...this.key.map((column, index) => eq(column, keyValues[index])));
   }
 
   #isDue(now) {

@@ -30,7 +30,11 @@ export class Mailer {
 
   /** Queues `{ to, subject, paragraphs, action?: { label, url }, footnote?, icalEvent? }`, all plain text. */
   send(tx, mail) {
-    return this.queue.add(tx, SEND_MAIL, mail);
+    return this.sendAll(tx, [mail]);
+  }
+
+  sendAll(tx, mails) {
+    return this.queue.addAll(tx, SEND_MAIL, mails);
   }
 
   /** Sends at once and stores nothing, for a mail that holds a secret or a file. Call it from a job. */

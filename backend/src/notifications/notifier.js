@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { CLOCK, SETTINGS } from '../config/parts.js';
 import { users } from '../database/schema/accounts.js';
 import { notifications } from '../database/schema/notifications.js';
+import { indexById } from '../database/updateRows.js';
 import { Mailer } from '../mail/mailer.js';
 import { Realtime } from '../realtime/realtime.js';
 import { buildAppLinkUrl } from './appLinkUrl.js';
@@ -30,29 +32,29 @@ export class Notifier {
    * in the app. A person is told at most once for each `onceKey`.
    */
   async notify(tx, notice) {
-    const user = await this.#recipient(tx, notice);
-    if (user) await this.notifyUser(tx, user, notice);
+    const user = await this.#findRecipient(tx, notice);
+    if (user) await this.notifyUsers(tx, [{ ...notice, user }]);
   }
 
-  /** The same, for a caller that has the recipient's row. */
-  async notifyUser(tx, user, notice) {
-    if (user.deletedAt) return;
-    if (await this.#show(tx, user, notice)) await this.#queueMail(tx, user, notice);
+  /** The same for several notices, each with its recipient's row as `user` instead of a `userId`. */
+  async notifyUsers(tx, notices) {
+    const deliverable = notices.filter(({ user }) => !user.deletedAt);
+    if (deliverable.length) await this.#queueMails(tx, await this.#addToFeeds(tx, deliverable));
   }
 
   /** Takes the place of the last notice with this `onceKey`, and sends no mail. */
   async replace(tx, notice) {
-    const user = await this.#recipient(tx, notice);
+    const user = await this.#findRecipient(tx, notice);
     if (!user) return;
     await tx
       .delete(notifications)
       .where(and(eq(notifications.userId, user.id), eq(notifications.onceKey, notice.onceKey)));
-    await this.#show(tx, user, notice);
+    await this.#addToFeeds(tx, [{ ...notice, user }]);
   }
 
   async mailOnly(tx, notice) {
-    const user = await this.#recipient(tx, notice);
-    if (user) await this.#queueMail(tx, user, notice);
+    const user = await this.#findRecipient(tx, notice);
+    if (user) await this.#queueMails(tx, [{ ...notice, user }]);
   }
 
   /** Erases what a closed account leaves here. */
@@ -60,28 +62,47 @@ export class Notifier {
     await tx.delete(notifications).where(eq(notifications.userId, userId));
   }
 
-  async #recipient(tx, { userId }) {
+  async #findRecipient(tx, { userId }) {
     const [user] = await tx.select().from(users).where(eq(users.id, userId));
     return user.deletedAt ? undefined : user;
   }
 
-  async #show(tx, user, { kind, title, body, link, onceKey }) {
-    const [notification] = await tx
-      .insert(notifications)
-      .values({ userId: user.id, kind, title, body, link, onceKey, createdAt: this.clock.now() })
-      .onConflictDoNothing()
-      .returning();
-    if (!notification) return false;
-    this.realtime.changed(tx, [user.id], ['notifications']);
-    if (wants(user, kind, 'push')) {
-      this.realtime.emit(tx, [user.id], 'notification:push', presentNotification(notification));
+  /** Returns the notices that were added: those whose `onceKey` their user doesn't have yet. */
+  async #addToFeeds(tx, notices) {
+    const noticesById = indexById(notices.map((notice) => ({ ...notice, id: randomUUID() })));
+    const createdAt = this.clock.now();
+    const values = [...noticesById.values()].map(
+      ({ id, user, kind, title, body, link, onceKey }) => ({
+        id,
+        userId: user.id,
+        kind,
+        title,
+        body,
+        link,
+        onceKey,
+        createdAt,
+      }),
+    );
+    const added = await tx.insert(notifications).values(values).onConflictDoNothing().returning();
+    for (const notification of added) {
+      const { user, kind } = noticesById.get(notification.id);
+      this.realtime.changed(tx, [user.id], ['notifications']);
+      if (wants(user, kind, 'push')) {
+        this.realtime.emit(tx, [user.id], 'notification:push', presentNotification(notification));
+      }
     }
-    return true;
+    return added.map(({ id }) => noticesById.get(id));
   }
 
-  async #queueMail(tx, user, { kind, title, body, link, icalEvent }) {
-    if (!user.email || !wants(user, kind, 'email')) return;
-    await this.mailer.send(tx, {
+  #queueMails(tx, notices) {
+    const mails = notices
+      .filter(({ user, kind }) => user.email && wants(user, kind, 'email'))
+      .map((notice) => this.#buildMail(notice));
+    return this.mailer.sendAll(tx, mails);
+  }
+
+  #buildMail({ user, kind, title, body, link, icalEvent }) {
+    return {
       to: user.email,
       subject: title,
       paragraphs: [body],
@@ -95,6 +116,6 @@ export class Notifier {
         label: 'Choose what we mail you',
         url: buildAppLinkUrl(this.settings, '/settings/notifications'),
       },
-    });
+    };
   }
 }

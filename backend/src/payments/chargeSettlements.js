@@ -48,7 +48,7 @@ export class ChargeSettlements {
       details.paymentMethodId ?? (await this.paymentMethods.storeTypedCard(tx, authorization));
     const charge = await this.#createCharge(tx, authorization, { paymentMethodId });
     const capture = await handlers.onHeld(tx, charge, verified);
-    if (capture && details.offSession) await this.operations.scheduleExecution(tx, capture.id);
+    if (capture && details.offSession) await this.operations.scheduleExecutions(tx, [capture]);
     return { captureId: capture?.id };
   }
 

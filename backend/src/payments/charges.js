@@ -113,17 +113,21 @@ export class Charges {
       : this.operations.executeById(capture.id);
   }
 
-  /** Voids a hold. If its capture is unanswered and later turns out to have succeeded, it is refunded. */
-  async releaseHold(tx, chargeId) {
-    const isLive = inArray(charges.status, ['held', 'capturing']);
-    const charge = await updateCharge(
-      tx,
-      chargeId,
-      { status: 'released', captureId: null },
-      isLive,
-    );
-    if (!charge) throw new Error(`The charge ${chargeId} has no live hold`);
-    await this.operations.enqueue(tx, buildChargeOperation(charge, 'void'));
+  releaseHold(tx, chargeId) {
+    return this.releaseHolds(tx, [chargeId]);
+  }
+
+  /** Voids holds. A capture that is unanswered and later turns out to have succeeded is refunded. */
+  async releaseHolds(tx, chargeIds) {
+    const released = await tx
+      .update(charges)
+      .set({ status: 'released', captureId: null })
+      .where(and(inArray(charges.id, chargeIds), inArray(charges.status, ['held', 'capturing'])))
+      .returning();
+    const missingId = chargeIds.find((chargeId) => !released.some(({ id }) => id === chargeId));
+    if (missingId) throw new Error(`The charge ${missingId} has no live hold`);
+    const voids = released.map((charge) => buildChargeOperation(charge, 'void'));
+    await this.operations.enqueueAll(tx, voids);
   }
 
   async findById(db, id) {

@@ -23,6 +23,12 @@ const hasId = (id) => eq(paymentOperations.id, id);
 
 export const hasIdAndStatus = (id, status) => and(hasId(id), eq(paymentOperations.status, status));
 
+function toOperationColumns(attempt) {
+  const { kind, purpose, bookingId, subjectId, chargeId, userId } = attempt;
+  const { amountCents, targetRef, details } = attempt;
+  return { kind, purpose, bookingId, subjectId, chargeId, userId, amountCents, targetRef, details };
+}
+
 /**
  * Money moves in three steps: record an operation, execute it at the gateway, settle its outcome.
  * Any server can repeat the last two. An operation's row is locked before any listing or booking.
@@ -53,27 +59,25 @@ export class PaymentOperations {
 
   /** The database generates `id` unless it is given. */
   async record(tx, attempt, id) {
-    const { kind, purpose, bookingId, subjectId, chargeId, userId } = attempt;
-    const { amountCents, targetRef, details } = attempt;
-    const [operation] = await tx
-      .insert(paymentOperations)
-      .values({
-        ...{ id, kind, purpose, bookingId, subjectId, chargeId, userId },
-        ...{ amountCents, targetRef, details, createdAt: this.clock.now() },
-      })
-      .returning();
+    const [operation] = await this.#insertRows(tx, [{ ...toOperationColumns(attempt), id }]);
     return operation;
   }
 
-  /** Records an operation for a job to execute. */
   async enqueue(tx, attempt) {
-    const operation = await this.record(tx, attempt);
-    await this.scheduleExecution(tx, operation.id);
+    const [operation] = await this.enqueueAll(tx, [attempt]);
     return operation;
   }
 
-  scheduleExecution(tx, id) {
-    return this.queue.add(tx, EXECUTE_JOB, { id });
+  /** Records operations for jobs to execute. */
+  async enqueueAll(tx, attempts) {
+    const operations = await this.#insertRows(tx, attempts.map(toOperationColumns));
+    await this.scheduleExecutions(tx, operations);
+    return operations;
+  }
+
+  scheduleExecutions(tx, operations) {
+    const payloads = operations.map(({ id }) => ({ id }));
+    return this.queue.addAll(tx, EXECUTE_JOB, payloads);
   }
 
   async findById(db, id) {
@@ -141,6 +145,14 @@ export class PaymentOperations {
     const operation = await this.updateWhere(tx, differs, { ...changes, needsAttention });
     if (operation) this.#notifyStaff(tx);
     return operation;
+  }
+
+  #insertRows(tx, rows) {
+    const createdAt = this.clock.now();
+    return tx
+      .insert(paymentOperations)
+      .values(rows.map((row) => ({ ...row, createdAt })))
+      .returning();
   }
 
   async #explainRefusedRetry(tx, id) {

@@ -26,15 +26,22 @@ export class PaymentReconciler {
   constructor(database, operations, gateway, deadlines, clock) {
     Object.assign(this, { db: database.db, operations, gateway, clock });
     const { status, kind, retryAt, delayedAt } = paymentOperations;
-    deadlines.register('unsettled payments', {
-      table: paymentOperations,
-      where: inArray(status, UNSETTLED_STATUSES),
-      getCondition: (now) => or(isNull(retryAt), lte(retryAt, now)),
-      dueAt: paymentOperations.attemptedAt,
-      getCutoff: () => new Date(),
-      settleWithoutTransaction: (operation) =>
-        this.reconcile(operation).catch(ignoreUnconfirmedPayment),
-    });
+    // A backlog of expiries leaves thousands of pending voids, which no capture may wait behind.
+    const kindsBySweepName = {
+      'unsettled payments': ne(kind, 'void'),
+      'unsettled voids': eq(kind, 'void'),
+    };
+    for (const [sweepName, hasKind] of Object.entries(kindsBySweepName)) {
+      deadlines.register(sweepName, {
+        table: paymentOperations,
+        where: and(inArray(status, UNSETTLED_STATUSES), hasKind),
+        getCondition: (now) => or(isNull(retryAt), lte(retryAt, now)),
+        dueAt: paymentOperations.attemptedAt,
+        getCutoff: () => new Date(),
+        settleWithoutTransaction: (operation) =>
+          this.reconcile(operation).catch(ignoreUnconfirmedPayment),
+      });
+    }
     deadlines.register('unanswered payments', {
       table: paymentOperations,
       where: and(eq(status, 'pending'), ne(kind, 'authorize'), isNull(delayedAt)),

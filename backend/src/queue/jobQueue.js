@@ -12,7 +12,11 @@ const COUNT_JOBS = `select name, state, count(job.id)::int as "jobCount"
   from pgboss.queue cross join unnest('{created,retry,active,failed}'::pgboss.job_state[]) as state
   left join pgboss.job using (name, state) group by name, state`;
 
-const through = (client) => ({ executeSql: (text, values) => client.query(text, values) });
+// pg-boss has no index in the order of its fetch, so each fetch would sort every waiting job.
+const CREATE_FETCH_INDEX = `create index if not exists job_fetch_order
+  on pgboss.job (name, priority desc, created_on, id, start_after) where state < 'active'`;
+
+const toBossDatabase = (client) => ({ executeSql: (text, values) => client.query(text, values) });
 
 /** Effects that must happen at least once after a commit. Handlers must be safe to repeat. */
 @Injectable()
@@ -25,7 +29,7 @@ export class JobQueue {
     this.database = database;
     this.log = log;
     this.boss = new PgBoss({
-      db: through(database.pool),
+      db: toBossDatabase(database.pool),
       schedule: false,
       maintenanceIntervalSeconds: EXPIRY_CHECK_SECONDS,
     });
@@ -38,11 +42,17 @@ export class JobQueue {
     this.#handlers.set(name, { run, workerCount: workers, workers: [] });
   }
 
-  /** The job exists only if `tx` commits. `options` are those of pg-boss's `send`. */
-  async add(tx, name, data, options) {
+  add(tx, name, data, options) {
+    return this.addAll(tx, name, [data], options);
+  }
+
+  /** A job for each of `payloads`, which exists only if `tx` commits. A higher `priority` runs first. */
+  async addAll(tx, name, payloads, { priority } = {}) {
     if (!this.#handlers.has(name)) throw new Error(`No handler for the job "${name}"`);
-    await this.boss.send(name, data, { ...RETRY_POLICY, ...options, db: through(tx.client) });
-    tx.afterCommit(() => this.#notifyWorkers(name));
+    if (!payloads.length) return;
+    const jobs = payloads.map((data) => ({ ...RETRY_POLICY, name, data, priority }));
+    await this.boss.insert(jobs, { db: toBossDatabase(tx.client) });
+    tx.afterCommit(() => this.#notifyWorkers(name, jobs.length));
   }
 
   /** `{ name, state, jobCount }` for each queue and each state of an unfinished job. */
@@ -51,9 +61,10 @@ export class JobQueue {
   }
 
   async onApplicationBootstrap() {
-    await this.database.exclusively('job queue', async () => {
+    await this.database.exclusively('job queue', async (client) => {
       await this.boss.start();
       for (const name of this.#handlers.keys()) await this.boss.createQueue(name);
+      await client.query(CREATE_FETCH_INDEX);
     });
     await this.#assertEveryJobHasHandler();
     // Not pg-boss's `work`: it doesn't await the query that records a job's result, so a database
@@ -119,9 +130,9 @@ export class JobQueue {
     await this.boss.deleteJob(name, id);
   }
 
-  #notifyWorkers(name) {
+  #notifyWorkers(name, jobCount) {
     const { workers } = this.#handlers.get(name);
-    const sleepingWorker = workers.find((worker) => worker.isSleeping);
-    for (const worker of sleepingWorker ? [sleepingWorker] : workers) worker.notify();
+    const sleepingWorkers = workers.filter((worker) => worker.isSleeping).slice(0, jobCount);
+    for (const worker of sleepingWorkers.length ? sleepingWorkers : workers) worker.notify();
   }
 }

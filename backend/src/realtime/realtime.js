@@ -8,6 +8,8 @@ import { parseOrRefuse } from '../http/validation.js';
 /** Stands for every signed-in agent in a list of recipients. */
 export const STAFF = 'staff';
 
+const RELAY_EVENT = 'broadcasts';
+
 const sessionRoom = (sessionId) => `session:${sessionId}`;
 
 function refuseUnknownEvent() {
@@ -23,13 +25,26 @@ function limitSocketsPerAccount(socket, next) {
   return next(Object.assign(new Error('too_many_sockets'), { data: { message } }));
 }
 
+/** Recipients with the same subjects share one broadcast. */
+function buildChangeBroadcasts(subjectsByRecipient) {
+  const broadcasts = new Map();
+  for (const [recipient, subjects] of subjectsByRecipient) {
+    const key = subjects.toSorted().join();
+    if (!broadcasts.has(key)) {
+      broadcasts.set(key, { recipients: [], event: 'changed', payload: { subjects } });
+    }
+    broadcasts.get(key).recipients.push(recipient);
+  }
+  return [...broadcasts.values()];
+}
+
 /** Socket events, in and out. Recipients are user ids or STAFF; events follow the commit. */
 @Injectable()
 @Dependencies(LOG)
 export class Realtime {
   #server;
   #listeners = new Map();
-  #changesByTransaction = new WeakMap();
+  #pendingByTransaction = new WeakMap();
 
   constructor(log) {
     this.log = log;
@@ -38,6 +53,7 @@ export class Realtime {
   serve(server) {
     this.#server = server;
     server.use(limitSocketsPerAccount);
+    server.of('/').on(RELAY_EVENT, (broadcasts) => this.#emitLocally(broadcasts));
     server.on('connection', (socket) => {
       const { id, user } = socket.session;
       socket.join([sessionRoom(id), user?.id ?? STAFF]);
@@ -54,7 +70,7 @@ export class Realtime {
 
   emit(tx, recipients, event, payload) {
     // Socket.IO takes an empty list of rooms to mean everyone.
-    if (recipients.length) tx.afterCommit(() => this.#server.to(recipients).emit(event, payload));
+    if (recipients.length) this.#getPending(tx).broadcasts.push({ recipients, event, payload });
   }
 
   /**
@@ -62,11 +78,7 @@ export class Realtime {
    * sends each recipient one event, with all their subjects.
    */
   changed(tx, recipients, subjects) {
-    if (!this.#changesByTransaction.has(tx)) {
-      this.#changesByTransaction.set(tx, new Map());
-      tx.afterCommit(() => this.#emitChanges(this.#changesByTransaction.get(tx)));
-    }
-    const subjectsByRecipient = this.#changesByTransaction.get(tx);
+    const { subjectsByRecipient } = this.#getPending(tx);
     for (const recipient of recipients) {
       const earlier = subjectsByRecipient.get(recipient) ?? [];
       subjectsByRecipient.set(recipient, [...new Set([...earlier, ...subjects])]);
@@ -77,16 +89,29 @@ export class Realtime {
     tx.afterCommit(() => this.#server.in(sessionRoom(sessionId)).disconnectSockets(true));
   }
 
-  /** Recipients with the same subjects share one broadcast, which is one statement. */
-  #emitChanges(subjectsByRecipient) {
-    const broadcasts = new Map();
-    for (const [recipient, subjects] of subjectsByRecipient) {
-      const key = subjects.toSorted().join();
-      if (!broadcasts.has(key)) broadcasts.set(key, { subjects, recipients: [] });
-      broadcasts.get(key).recipients.push(recipient);
+  #getPending(tx) {
+    if (!this.#pendingByTransaction.has(tx)) {
+      const pending = { broadcasts: [], subjectsByRecipient: new Map() };
+      this.#pendingByTransaction.set(tx, pending);
+      tx.afterCommit(() => this.#publishPending(pending));
     }
-    for (const { recipients, subjects } of broadcasts.values()) {
-      this.#server.to(recipients).emit('changed', { subjects });
+    return this.#pendingByTransaction.get(tx);
+  }
+
+  // The relay publishes one statement at a time. With a statement for each broadcast, chat would
+  // queue behind a sweep's thousands.
+  #publishPending(pending) {
+    const broadcasts = [
+      ...pending.broadcasts,
+      ...buildChangeBroadcasts(pending.subjectsByRecipient),
+    ];
+    this.#server.serverSideEmit(RELAY_EVENT, broadcasts);
+    this.#emitLocally(broadcasts);
+  }
+
+  #emitLocally(broadcasts) {
+    for (const { recipients, event, payload } of broadcasts) {
+      this.#server.local.to(recipients).emit(event, payload);
     }
   }
 

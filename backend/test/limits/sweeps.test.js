@@ -9,7 +9,7 @@ import { SweepTimer } from '../../src/timers/sweepTimer.js';
 import { useTestApi } from '../support/testApi.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const MORE_THAN_A_BATCH = 250;
+const MORE_THAN_A_PAGE = 250;
 
 const tasks = pgTable('tasks', {
   id: primaryId(),
@@ -56,9 +56,9 @@ const waitForCallCount = (handler, callCount) =>
 
 test('rows that fail hold up no later row, and are tried once a run', async () => {
   const settle = jest.fn().mockRejectedValue(new Error('A bad row'));
-  const sweepName = await insertTasks(MORE_THAN_A_BATCH);
+  const sweepName = await insertTasks(MORE_THAN_A_PAGE);
   await registerSweep(createDeadlines(), sweepName, { settle }).settleDue();
-  expect(settle).toHaveBeenCalledTimes(MORE_THAN_A_BATCH);
+  expect(settle).toHaveBeenCalledTimes(MORE_THAN_A_PAGE);
 });
 
 test('a second server takes the rows that the first isn’t settling', async () => {
@@ -90,7 +90,7 @@ test('a sweep that waits on an outside service delays no other', async () => {
 });
 
 test('a shutdown finishes only the rows in progress', async () => {
-  const sweepName = await insertTasks(MORE_THAN_A_BATCH);
+  const sweepName = await insertTasks(MORE_THAN_A_PAGE);
   const { settle, unblock } = createBlockedHandler();
   const deadlines = registerSweep(createDeadlines(), sweepName, { settle });
   const sweepTimer = new SweepTimer(deadlines);
@@ -101,7 +101,7 @@ test('a shutdown finishes only the rows in progress', async () => {
   unblock();
   await sweepTimer.beforeApplicationShutdown();
 
-  expect(await countTasks(sweepName)).toBe(MORE_THAN_A_BATCH - deadlines.concurrency);
+  expect(await countTasks(sweepName)).toBe(MORE_THAN_A_PAGE - deadlines.concurrency);
 });
 
 test('a sweep can’t be registered twice', () => {
@@ -110,5 +110,5 @@ test('a sweep can’t be registered twice', () => {
 });
 
 test('a sweep can’t be registered without a handler', () => {
-  expect(() => registerSweep(createDeadlines(), 'tasks', {})).toThrow('needs either settle');
+  expect(() => registerSweep(createDeadlines(), 'tasks', {})).toThrow('needs one of settle');
 });

@@ -1,0 +1,129 @@
+import { once } from 'node:events';
+import { addDays, addHours } from '@towfolk/domain/dates';
+import { eq, inArray } from 'drizzle-orm';
+import { Deadlines } from '../../src/clock/deadlines.js';
+import { bookings } from '../../src/database/schema/bookings.js';
+import { messages } from '../../src/database/schema/chat.js';
+import { charges } from '../../src/database/schema/payments.js';
+import { JobQueue } from '../../src/queue/jobQueue.js';
+import { withLockHeld } from '../support/locks.js';
+import { useTestApi } from '../support/testApi.js';
+import { movesOf, noticesOf, requestedTrip } from '../support/trips.js';
+
+const api = useTestApi({ DATABASE_TIMEOUT_MS: '4000' });
+afterEach(() => jest.restoreAllMocks());
+
+const requestTrips = (tripCount) =>
+  Promise.all(Array.from({ length: tripCount }, () => requestedTrip(api)));
+
+function expireRequests(server = api) {
+  api.setClock(addHours(api.clock.now(), 48));
+  return server.app.get(Deadlines).settleDue(['bookings to expire']);
+}
+
+// Not through the API, whose reads apply a passed deadline themselves.
+async function readStatuses(trips) {
+  const ids = trips.map(({ booking }) => booking.id);
+  const rows = await api.db.select().from(bookings).where(inArray(bookings.id, ids));
+  return rows.map(({ status }) => status);
+}
+
+const setChargeStatus = ({ booking }, status) =>
+  api.db.update(charges).set({ status }).where(eq(charges.bookingId, booking.id));
+
+describe('requests that fall due together', () => {
+  let trips;
+  beforeAll(async () => {
+    trips = await requestTrips(3);
+    await expireRequests();
+  });
+
+  test('expire in one transaction', async () => {
+    const { rowCount } = await api.database.pool.query(
+      `select distinct xmin::text from booking_history where event = 'expire'`,
+    );
+    expect(rowCount).toBe(1);
+  });
+
+  test('each have their own hold voided', async () => {
+    for (const { booking } of trips) {
+      const [authorization, ...laterMoves] = await movesOf(api, booking);
+      expect(laterMoves).toEqual([authorization.replace('authorize', 'void')]);
+    }
+  });
+
+  test('each notify their own renter once', async () => {
+    for (const { renter } of trips) {
+      expect(await noticesOf(renter)).toEqual(['Your request expired']);
+    }
+  });
+});
+
+test('two requests of one conversation expire with consecutive lines', async () => {
+  const first = await requestedTrip(api);
+  const { renter, owner, listing } = first;
+  await requestedTrip(api, { renter, owner, listing, startDate: addDays(listing.today, 20) });
+
+  await expireRequests();
+
+  const lines = await api.db
+    .select({ seq: messages.seq, text: messages.text })
+    .from(messages)
+    .where(eq(messages.conversationId, first.booking.conversationId))
+    .orderBy(messages.seq);
+  const text = expect.stringMatching(/expired/i);
+  expect(lines.slice(2)).toEqual([
+    { seq: 3, text },
+    { seq: 4, text },
+  ]);
+  expect(api.logLines.filter(({ msg }) => msg.startsWith('A batch failed'))).toEqual([]);
+});
+
+test('a batch’s socket events reach another server, though they exceed one NOTIFY', async () => {
+  const [{ renter }] = await requestTrips(10);
+  const otherServer = await api.addServer();
+  const socket = await renter.connect();
+  const pushed = once(socket, 'notification:push');
+
+  await expireRequests(otherServer);
+
+  expect(await pushed).toMatchObject([{ title: 'Your request expired' }]);
+  await api.stopServer(otherServer);
+});
+
+describe('the rest of a batch expires', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+
+  test('if one request is locked', async () => {
+    const [locked, ...others] = await requestTrips(3);
+    const lockStatement = `select from bookings where id = '${locked.booking.id}' for update`;
+    await withLockHeld(api.settings.DATABASE_URL, lockStatement, expireRequests);
+    expect(await readStatuses(others)).toEqual(['expired', 'expired']);
+  });
+
+  test('if one request has no hold to void', async () => {
+    const [broken, ...others] = await requestTrips(3);
+    await setChargeStatus(broken, 'released');
+    await expireRequests();
+    expect(await readStatuses([broken])).toEqual(['requested']);
+    expect(await readStatuses(others)).toEqual(['expired', 'expired']);
+  });
+});
+
+test('fetching a job from a deep queue sorts nothing', async () => {
+  const queue = api.app.get(JobQueue);
+  const planLines = [];
+  const explainFetch = async (tx) => {
+    await queue.addAll(tx, 'send-mail', Array(20_000).fill({}));
+    const executeSql = async (text, values) => {
+      const { rows } = await tx.client.query(`explain ${text}`, values);
+      planLines.push(...rows.map((row) => row['QUERY PLAN']));
+    };
+    await queue.boss.fetch('send-mail', { db: { executeSql } });
+    tx.rollback();
+  };
+
+  await expect(api.database.transaction(explainFetch)).rejects.toThrow('Rollback');
+
+  expect(planLines.join('\n')).toMatch(/LockRows.*\n.*Index Scan/);
+});
