@@ -13,8 +13,7 @@ import { invalid } from '../http/refusal.js';
 import { Deliveries } from './deliveries.js';
 import { decideInstantBooking } from './instantDecision.js';
 
-/** The chosen extras, in the listing's order. */
-// A request whose hold version 1.0.0 left pending has no `extraIds`.
+/** The chosen extras, in the listing's order. A request stored by version 1.0.0 has no `extraIds`. */
 function selectExtras({ extras }, { extraIds = [] }) {
   const selectedExtras = extras.filter(({ id }) => extraIds.includes(id));
   if (selectedExtras.length < extraIds.length) {
