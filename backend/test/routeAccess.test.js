@@ -77,6 +77,7 @@ const ACCESS_TABLE = [
   [200, 200, 200, 200, 'GET /listings/{id}/calendar'],
   [200, 200, 200, 200, 'GET /listings/{id}/quote'],
   [200, 200, 200, 200, 'GET /listings/{id}/reviews'],
+  [200, 200, 200, 200, 'GET /listings/{id}/other-listings'],
   [200, 200, 200, 200, 'GET /share/{id}'],
   [302, 302, 302, 302, 'GET /open'],
 

@@ -41,7 +41,7 @@ test('3. Verified owner with no listings: a $40 utility listing is published and
 
   const guest = await openApp({ geolocation: BOISE, permissions: ['geolocation'] });
   const result = guest.getByRole('button', { name: /Olive’s garden hauler.*\$40/ });
-  await expect(result).toContainText('3,000 lb capacity · 12 ft · 2″ ball');
+  await expect(result).toContainText('3,000 lb · 12 ft · 2″ ball');
   await result.click();
   await expect(shown(guest, 'Strap down every load.')).toBeVisible();
   await expect(guest.getByText('Jefferson')).toHaveCount(0);

@@ -1,6 +1,7 @@
 import { Bind, Controller, Delete, Dependencies, Get, HttpCode, Put, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { pageQuerySchema } from '@towfolk/domain/input';
+import { withOptionalDates } from '@towfolk/domain/search';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
 import { SavedTrailers } from './savedTrailers.js';
@@ -14,7 +15,7 @@ export class SavedController {
 
   @Get()
   @ApiOperation({ summary: 'List the caller’s saved listings' })
-  @Bind(Viewer(), Query({ schema: pageQuerySchema }))
+  @Bind(Viewer(), Query({ schema: withOptionalDates(pageQuerySchema) }))
   list(viewer, query) {
     return this.saved.page(viewer.id, query);
   }

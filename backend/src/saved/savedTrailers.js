@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { findUnbookableReason } from '@towfolk/domain/listings';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { countTripDays } from '@towfolk/domain/pricing';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { Database } from '../database/database.js';
 import { fetchPage } from '../database/paging.js';
@@ -11,6 +12,8 @@ import { conflict } from '../http/refusal.js';
 import { Listings } from '../listings/listings.js';
 import { Realtime } from '../realtime/realtime.js';
 import { SearchPresenter } from '../search/search.presenter.js';
+import { TrailerSearch } from '../search/trailerSearch.js';
+import { LISTING_TAX_RATE } from '../tax/taxRates.js';
 
 // Few enough for the app to hold all the ids, since browsing calls can't say whose hearts to fill.
 export const MAX_SAVED_TRAILERS = 200;
@@ -30,28 +33,42 @@ const selectSaved = (db, columns) =>
     .innerJoin(listings, eq(listings.id, savedTrailers.listingId));
 
 @Injectable()
-@Dependencies(Database, Accounts, Listings, SearchPresenter, Realtime)
+@Dependencies(Database, Accounts, Listings, TrailerSearch, SearchPresenter, Realtime)
 export class SavedTrailers {
-  constructor(database, accounts, listingFinder, presenter, realtime) {
-    Object.assign(this, { database, accounts, listingFinder, presenter, realtime });
+  constructor(database, accounts, listingFinder, search, presenter, realtime) {
+    Object.assign(this, { database, accounts, listingFinder, search, presenter, realtime });
   }
 
-  /** Search cards that also say whether each is `available`, the latest saved first. */
-  page(userId, query) {
+  /**
+   * Search cards that also say whether each is `available`, the latest saved first. With dates in the
+   * `query`, they have `isFreeOnDates`, and the free ones a total.
+   */
+  async page(userId, query) {
     const rows = selectSaved(this.database.db, {
       listing: listings,
       owner: users,
       seq: savedTrailers.seq,
+      taxRate: sql.raw(LISTING_TAX_RATE),
     }).innerJoin(users, eq(users.id, listings.ownerId));
-    return fetchPage(rows, query, {
+    const page = await fetchPage(rows, query, {
       where: shownTo(userId),
       by: [savedTrailers.seq],
       keyOf: ({ seq }) => [seq],
-      present: ({ listing, owner }) => ({
-        ...this.presenter.card({ ...listing, usualReplyMinutes: owner.usualReplyMinutes }),
-        available: !findUnbookableReason(listing, owner),
-      }),
+      present: (row) => row,
     });
+    const listingIds = page.items.map(({ listing }) => listing.id);
+    const freeIds = query.startDate && (await this.search.findFreeIds(listingIds, query));
+    const items = page.items.map(({ listing, owner, taxRate }) => {
+      const isFreeOnDates = freeIds?.has(listing.id);
+      const row = { ...listing, taxRate, usualReplyMinutes: owner.usualReplyMinutes };
+      return {
+        ...this.presenter.card(row, { days: isFreeOnDates ? countTripDays(query) : undefined }),
+        minDays: listing.minDays,
+        available: !findUnbookableReason(listing, owner),
+        isFreeOnDates,
+      };
+    });
+    return { ...page, items };
   }
 
   async idsOf(userId, db = this.database.db) {

@@ -1,17 +1,19 @@
 import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { OpenToGuests } from '../http/access.js';
+import { IdParam } from '../http/validation.js';
 import { pinsQuerySchema, priceHelpQuerySchema, searchQuerySchema } from './dto/searchQueries.js';
+import { HostListings } from './hostListings.js';
 import { PriceHelp } from './priceHelp.js';
 import { TopCities } from './topCities.js';
 import { TrailerSearch } from './trailerSearch.js';
 
 @Controller()
 @OpenToGuests()
-@Dependencies(TrailerSearch, TopCities, PriceHelp)
+@Dependencies(TrailerSearch, TopCities, PriceHelp, HostListings)
 export class SearchController {
-  constructor(search, topCities, priceHelp) {
-    Object.assign(this, { search, topCities, priceHelp });
+  constructor(search, topCities, priceHelp, hostListings) {
+    Object.assign(this, { search, topCities, priceHelp, hostListings });
   }
 
   @Get('listings')
@@ -19,6 +21,13 @@ export class SearchController {
   @Bind(Query({ schema: searchQuerySchema }))
   findNearest(query) {
     return this.search.findNearest(query);
+  }
+
+  @Get('listings/:id/other-listings')
+  @ApiOperation({ summary: 'List the newest other listings of a listing’s host' })
+  @Bind(IdParam())
+  listOtherListings(listingId) {
+    return this.hostListings.listOthers(listingId);
   }
 
   @Get('map/pins')

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
+import { ListingsModule } from '../listings/listings.module.js';
 import { PlacesModule } from '../places/places.module.js';
+import { HostListings } from './hostListings.js';
 import { PriceHelp } from './priceHelp.js';
 import { SearchController } from './search.controller.js';
 import { SearchPresenter } from './search.presenter.js';
@@ -8,9 +10,9 @@ import { TrailerSearch } from './trailerSearch.js';
 import { ZoneCalendar } from './zoneCalendar.js';
 
 @Module({
-  imports: [PlacesModule],
+  imports: [ListingsModule, PlacesModule],
   controllers: [SearchController],
-  providers: [TrailerSearch, ZoneCalendar, TopCities, PriceHelp, SearchPresenter],
-  exports: [SearchPresenter],
+  providers: [TrailerSearch, ZoneCalendar, TopCities, PriceHelp, HostListings, SearchPresenter],
+  exports: [TrailerSearch, SearchPresenter],
 })
 export class SearchModule {}

@@ -6,6 +6,7 @@ import { Database } from '../database/database.js';
 import { decodeCursor, toPage } from '../database/paging.js';
 import { Gazetteer } from '../places/gazetteer.js';
 import { distanceCursorSchema, priceCursorSchema } from './dto/searchQueries.js';
+import { buildQuery, buildSearchFilter } from './matching.js';
 import { buildNearestQuery, milesTo } from './nearestQuery.js';
 import { buildPinListingsQuery, buildPinsQuery } from './pinQueries.js';
 import { SearchPresenter } from './search.presenter.js';
@@ -80,6 +81,18 @@ export class TrailerSearch {
       keyOf: (row) => [row.dayPriceCents, row.id],
       present: (row) => this.presenter.card(row, { days, destination: criteria.destination }),
     });
+  }
+
+  /** The subset of `listingIds` that a search for the dates would return, as a Set. */
+  async findFreeIds(listingIds, { startDate, endDate }) {
+    const criteria = this.calendar.criteriaFor({ startDate, endDate });
+    const { rows } = await this.pool.query(
+      buildQuery(
+        (bind) => `select id from listings
+          where id = any(${bind(listingIds)}) and ${buildSearchFilter(criteria, bind)}`,
+      ),
+    );
+    return new Set(rows.map(({ id }) => id));
   }
 
   /** Adds what the dates imply, and the ZIP center that a delivery would have as `destination`. */

@@ -43,10 +43,13 @@ function listTypeFilters(filters) {
       label: SPEC_FILTER_LABELS[spec.kind](spec, specs[spec.id]),
       without: { ...filters, specs: { ...specs, [spec.id]: null } },
     }));
-  return [{ label: TRAILER_TYPES[type].name, without: withType(filters, null) }, ...bySpec];
+  return [
+    { label: TRAILER_TYPES[type].name, without: withType(filters, null), isType: true },
+    ...bySpec,
+  ];
 }
 
-/** Each filter that is set: its `label`, and the filters `without` it. */
+/** Each filter that is set: its `label`, the filters `without` it, and whether it `isType`. */
 export const listActiveFilters = (filters) => [
   ...(filters.type ? listTypeFilters(filters) : []),
   ...Object.entries(FILTER_LABELS)

@@ -1,3 +1,4 @@
+export * from './distance.js';
 export * from './filters.js';
 export * from './schemas.js';
 export * from './tally.js';

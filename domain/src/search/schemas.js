@@ -27,6 +27,8 @@ export const filterFormSchema = z.object({
   maxPriceCents: dollarsField(TOP_PRICE_CENTS),
   instantBook: z.boolean().optional(),
   delivers: z.boolean().optional(),
+  fitsLoad: z.boolean().optional(),
+  fitsVehicle: z.boolean().optional(),
   specs: z.record(z.string(), z.unknown()),
 });
 
@@ -40,10 +42,21 @@ const jsonField = (message) =>
     }
   });
 
+/** Adds `startDate` and `endDate` to a query string's schema: both or neither. */
+export const withOptionalDates = (schema) =>
+  schema
+    .safeExtend({ startDate: dayField.optional(), endDate: dayField.optional() })
+    .refine((query) => query.endDate || !query.startDate, {
+      path: ['endDate'],
+      message: 'Choose a return date too.',
+    })
+    .refine((query) => query.startDate || !query.endDate, {
+      path: ['startDate'],
+      message: 'Choose a pickup date too.',
+    });
+
 function checkCriteria(query, context) {
   const refuse = (path, message) => context.addIssue({ code: 'custom', path, message });
-  if (query.startDate && !query.endDate) refuse(['endDate'], 'Choose a return date too.');
-  if (query.endDate && !query.startDate) refuse(['startDate'], 'Choose a pickup date too.');
   if (query.specs === undefined) return query;
   if (!query.type) return refuse(['type'], 'Choose a type to filter by its own specs.');
 
@@ -54,11 +67,9 @@ function checkCriteria(query, context) {
 
 /** Adds the dates and filters to a query string's schema. `specs`, `load` and `vehicle` are JSON. */
 export const withSearchCriteria = (schema) =>
-  schema
+  withOptionalDates(schema)
     .safeExtend({
       ...filterFields,
-      startDate: dayField.optional(),
-      endDate: dayField.optional(),
       maxPriceCents: numberField(TOP_PRICE_CENTS),
       instantBook: z.stringbool('Send true or false.').optional(),
       delivers: z.stringbool('Send true or false.').optional(),

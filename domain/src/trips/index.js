@@ -4,6 +4,7 @@ export * from './billStep.js';
 export * from './calendarEvent.js';
 export * from './confirmation.js';
 export * from './custody.js';
+export * from './currentTrip.js';
 export * from './deadlines.js';
 export * from './directions.js';
 export * from './history.js';

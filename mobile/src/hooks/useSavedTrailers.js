@@ -7,17 +7,25 @@ import { useAction } from './useAction';
 import { useOnceSignedIn } from './useOnceSignedIn';
 import { usePagedQuery } from './usePagedQuery';
 
-export const useSavedTrailers = () => usePagedQuery(['saved', 'list'], fetchSavedTrailers);
+export const useSavedTrailers = (dates) =>
+  usePagedQuery(dates ? ['saved', 'list', dates] : ['saved', 'list'], (cursor) =>
+    fetchSavedTrailers({ ...dates, cursor }),
+  );
 
-/** Whether a trailer is saved, and the switch. A guest signs in first, and then it is saved. */
-export function useSaveSwitch(listingId) {
-  const onceSignedIn = useOnceSignedIn();
+export function useSavedIds() {
   const viewer = useViewer();
   const { data } = useQuery({
     queryKey: ['saved', 'ids', viewer?.id],
     queryFn: fetchSavedIds,
     enabled: Boolean(viewer),
   });
+  return data?.ids ?? [];
+}
+
+/** Whether a trailer is saved, and the switch. A guest signs in first, and then it is saved. */
+export function useSaveSwitch(listingId) {
+  const onceSignedIn = useOnceSignedIn();
+  const savedIds = useSavedIds();
   // The heart answers the tap at once, and goes back if the server refuses.
   const [wish, setWish] = useState({});
   const change = useAction(
@@ -27,7 +35,7 @@ export function useSaveSwitch(listingId) {
     },
     { refreshes: ['saved'] },
   );
-  const saved = (change.busy ? wish[listingId] : null) ?? Boolean(data?.ids.includes(listingId));
+  const saved = (change.busy ? wish[listingId] : null) ?? savedIds.includes(listingId);
 
   function toggle() {
     selectionAsync();

@@ -1,21 +1,19 @@
 import { useEffect, useState } from 'react';
 import { findDevicePlace, isLocationAllowed } from '../services/location';
-import { choosePlace, useSearchStore } from '../stores/search';
+import { choosePlace, followsDevice, useSearchStore } from '../stores/search';
 
-function followsDevice() {
-  const { place } = useSearchStore.getState();
-  return !place || place.fromDevice;
-}
+const getPlace = () => useSearchStore.getState().place;
 
 /** Searches from the phone's position if that is allowed and no place was typed. True meanwhile. */
 export function useStartAtDevice() {
   const [locating, setLocating] = useState(false);
   useEffect(() => {
     async function locate() {
-      if (!followsDevice() || !(await isLocationAllowed())) return;
+      const initialPlace = getPlace();
+      if (!followsDevice(initialPlace) || !(await isLocationAllowed())) return;
       setLocating(true);
       const place = await findDevicePlace().finally(() => setLocating(false));
-      if (followsDevice()) choosePlace(place);
+      if (getPlace() === initialPlace) choosePlace(place);
     }
     // Nobody asked for this, so a failure only leaves the screen asking for a place.
     locate().catch(() => {});

@@ -27,14 +27,21 @@ onSessionEnded(() => useSearchStore.setState(useSearchStore.getInitialState(), t
 // About a city block, so that a position's jitter doesn't start a new search.
 const roughly = (degrees) => Number(degrees.toFixed(3));
 
-export const moveSearchTo = (place) =>
+const setPlace = (place) =>
   useSearchStore.setState({
     place: { ...place, lat: roughly(place.lat), lng: roughly(place.lng) },
   });
 
+/** Whether a launch starts from the phone's position: true until a place is chosen by name. */
+export const followsDevice = (place) => !place || Boolean(place.fromDevice || place.resumesDevice);
+
+/** Follows the map to `place`. Panning is no choice of place, so it keeps `followsDevice` as it was. */
+export const moveSearchTo = (place) =>
+  setPlace({ ...place, resumesDevice: followsDevice(useSearchStore.getState().place) });
+
 /** Also remembers a place that was chosen by name. */
 export function choosePlace(place) {
-  moveSearchTo(place);
+  setPlace(place);
   if (place.fromDevice) return;
   useSearchStore.setState(({ recentPlaces }) => {
     const others = recentPlaces.filter(({ label }) => label !== place.label);

@@ -32,6 +32,7 @@ export const LISTING_REQUESTS = {
   'GET /listings/{id}': buildListingRequest,
   'GET /listings/{id}/calendar': buildListingRequest,
   'GET /listings/{id}/quote': (fixtures) => ({ ...buildListingRequest(fixtures), query: DATES }),
+  'GET /listings/{id}/other-listings': buildListingRequest,
   'GET /listings/{id}/reviews': buildListingRequest,
   'GET /share/{id}': buildListingRequest,
   'GET /open': defineOwnerRequest({ path: 'host' }),

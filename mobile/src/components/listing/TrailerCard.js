@@ -1,86 +1,107 @@
 import { HITCHES, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { formatFacts, formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
+import { describeLocation } from '@towfolk/domain/search';
 import { formatReplyTime } from '@towfolk/domain/trips';
 import { View } from 'react-native';
-import { font, makeStyles, radius, size, space } from '../../theme';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { makeStyles, radius, size, space } from '../../theme';
 import { DeliveryPriceLine } from '../delivery/DeliveryPriceLine';
 import { FitBadge, FitReason } from '../towing/FitBadge';
+import { Badge, Column, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
 import { LongRateLine } from './LongRateLine';
-import { Badge, Column, Divider, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
 
 /** Skeleton heights for two cards: a photo and two lines each. */
-export const TRAILER_CARDS_SKELETON = [196, 20, 14, 196, 20, 14];
+export const TRAILER_CARDS_SKELETON = [166, 20, 14, 166, 20, 14];
 
 const describeSize = ({ capacityLb, lengthFt, hitch }) =>
   formatFacts([
-    capacityLb && `${formatPounds(capacityLb)} capacity`,
+    capacityLb && formatPounds(capacityLb),
     lengthFt && formatFeet(lengthFt),
     HITCHES[hitch],
   ]);
 
-const describeWhere = ({ approxCity, distanceMi }) =>
-  formatFacts([approxCity, distanceMi != null && `${distanceMi || 'Under 1'} mi`]);
-
 function Prices({ trailer: { dayPriceCents, totalCents } }) {
-  const styles = useStyles();
   if (!dayPriceCents) return null;
+  const dayPrice = `${formatPrice(dayPriceCents)}/day`;
   return (
     <>
+      <Text variant="section">{totalCents ? `${formatPrice(totalCents)} total` : dayPrice}</Text>
       <Text variant="caption" color="muted">
-        <Text variant="header" color="brandText" style={styles.price}>
-          {formatPrice(dayPriceCents)}
-        </Text>
-        {totalCents ? '/day' : '/day + fees'}
+        {totalCents ? dayPrice : '+ fees'}
       </Text>
-      {totalCents ? <Text variant="label">{`${formatPrice(totalCents)} total`}</Text> : null}
     </>
   );
 }
 
-/** A search result. `action` is a button that floats over the photo. */
-export function TrailerCard({ trailer, onPress, action }) {
+function CoverPhoto({ trailer, showsType }) {
   const styles = useStyles();
-  const replyTime = !trailer.instantBook && formatReplyTime(trailer.usualReplyMinutes);
+  return (
+    <View>
+      <Picture uri={trailer.photoUrl} style={styles.photo} />
+      <Row wrap gap="xs" style={styles.badges}>
+        <FitBadge trailer={trailer} style={styles.badge} />
+        {trailer.instantBook && (
+          <Badge tone="brand" icon="flash" label="Instant" style={styles.badge} />
+        )}
+        {trailer.deliveryCents != null && (
+          <Badge tone="waiting" icon="car" label="Delivers" style={styles.badge} />
+        )}
+      </Row>
+      {showsType && trailer.type && (
+        <Badge label={TRAILER_TYPES[trailer.type].name} style={[styles.badge, styles.typeBadge]} />
+      )}
+    </View>
+  );
+}
+
+function Footnotes({ trailer }) {
+  const { instantBook, usualReplyMinutes } = trailer;
+  const replyTime = !instantBook && formatReplyTime(usualReplyMinutes);
+  return (
+    <>
+      <FitReason trailer={trailer} />
+      <DeliveryPriceLine trailer={trailer} />
+      <LongRateLine trailer={trailer} />
+      {replyTime && <IconLine icon="time-outline">{replyTime}</IconLine>}
+    </>
+  );
+}
+
+/** A search result. `action` is a button over the photo; `children` end the card. */
+export function TrailerCard({ trailer, showsType = true, onPress, action, children }) {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const Frame = onPress ? Tappable : View;
+  const sizeLine = (
+    <Text variant="caption" color="muted">
+      {describeSize(trailer)}
+    </Text>
+  );
   return (
     <View>
       <Frame onPress={onPress} style={styles.card}>
-        <Picture uri={trailer.photoUrl} style={styles.photo} />
-        <Row gap="xs" style={styles.badges}>
-          <FitBadge trailer={trailer} />
-          {trailer.instantBook && <Badge tone="brand" icon="flash" label="Instant" />}
-        </Row>
-        <Column gap="sm" style={styles.words}>
-          <Column gap="xxs">
-            <Row spread>
-              <Text variant="eyebrow" color="brandText">
-                {TRAILER_TYPES[trailer.type]?.name}
-              </Text>
-              <Rating of={trailer} />
-            </Row>
-            <Text variant="section" numberOfLines={2}>
+        <CoverPhoto trailer={trailer} showsType={showsType} />
+        <Column gap="xxs" style={styles.words}>
+          <Row>
+            <Text variant="section" numberOfLines={2} grow>
               {trailer.title}
             </Text>
-            <Text variant="caption" color="muted">
-              {describeSize(trailer)}
-            </Text>
-            <FitReason trailer={trailer} />
-            <LongRateLine trailer={trailer} />
-            <DeliveryPriceLine trailer={trailer} />
-            {replyTime && <IconLine icon="time-outline">{replyTime}</IconLine>}
-          </Column>
-          <Divider />
-          <Row spread>
-            <IconLine icon="location-outline">{describeWhere(trailer)}</IconLine>
-            <Row
-              wrap
-              gap={null}
-              align="baseline"
-              style={trailer.totalCents ? styles.pricesWithTotal : null}
-            >
-              <Prices trailer={trailer} />
-            </Row>
+            <Rating of={trailer} />
           </Row>
+          {isNarrow && sizeLine}
+          <Row align="flex-end">
+            <Column grow gap="xxs">
+              {!isNarrow && sizeLine}
+              <Text variant="caption" color="muted">
+                {describeLocation(trailer)}
+              </Text>
+            </Column>
+            <Column align="flex-end">
+              <Prices trailer={trailer} />
+            </Column>
+          </Row>
+          <Footnotes trailer={trailer} />
+          {children}
         </Column>
       </Frame>
       {action ? <View style={styles.action}>{action}</View> : null}
@@ -110,7 +131,7 @@ export function TrailerRowCard({ trailer, onPress }) {
           <DeliveryPriceLine trailer={trailer} />
         </Column>
       </Row>
-      <Row wrap spread gap={null} align="baseline">
+      <Row wrap align="baseline">
         <Prices trailer={trailer} />
       </Row>
     </Tappable>
@@ -125,12 +146,12 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  photo: { width: '100%', aspectRatio: 16 / 9 },
-  words: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  pricesWithTotal: { flex: 1, minWidth: '48%', justifyContent: 'flex-end', columnGap: space.sm },
-  price: { fontFamily: font.heavy },
+  photo: { width: '100%', aspectRatio: 2.1 },
+  words: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
   rowCard: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm, padding: space.md },
   sidePhoto: { width: '40%', aspectRatio: 3 / 2, borderRadius: radius.control },
-  badges: { position: 'absolute', top: space.md, left: space.md },
+  badges: { position: 'absolute', top: space.md, left: space.md, right: size.field },
+  badge: { borderRadius: radius.round, backgroundColor: colors.card },
+  typeBadge: { position: 'absolute', bottom: space.sm, left: space.md },
   action: { position: 'absolute', top: space.sm, right: space.sm },
 }));

@@ -1,18 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { changeFilters } from '../../stores/search';
 import { Chip } from '../ui';
 import { SideScroller } from './SideScroller';
 
-/** The active filters, each removed by a tap, then `children` and the offer to fit a vehicle. */
-export function FilterChips({ search: { activeFilters, filters, vehicle }, children }) {
-  const navigation = useNavigation();
-  function fitVehicle() {
-    if (vehicle) changeFilters({ fitsVehicle: true });
-    else navigation.navigate('TowVehicle', { enablesFilter: true });
-  }
+/** `filters` from listActiveFilters, each removed by a tap. Renders nothing for none. */
+export function FilterChips({ filters }) {
+  if (filters.length === 0) return null;
   return (
     <SideScroller>
-      {activeFilters.map(({ label, without }) => (
+      {filters.map(({ label, without }) => (
         <Chip
           key={label}
           title={label}
@@ -22,10 +17,6 @@ export function FilterChips({ search: { activeFilters, filters, vehicle }, child
           onPress={() => changeFilters(without)}
         />
       ))}
-      {children}
-      {!filters.fitsVehicle && !vehicle?.hasNoHitch && (
-        <Chip title="Fits my vehicle" icon="car-outline" onPress={fitVehicle} />
-      )}
     </SideScroller>
   );
 }

@@ -1,15 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { HITCHES } from '@towfolk/domain/catalog';
 import { asTypedDollars, asTypedNumber } from '@towfolk/domain/input';
 import { filterFormSchema, NO_FILTERS } from '@towfolk/domain/search';
 import { useEffect, useEffectEvent } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { changeFilters } from '../../stores/search';
-import { ChipChoice, Field, FieldFrame, optionsOf, SwitchRow } from '../form';
+import { ChipChoice, Field, FieldFrame, optionsOf } from '../form';
 import { Sheet } from '../layout';
-import { Button, Column, Divider, Row } from '../ui';
+import { Button, Row } from '../ui';
 import { FilterMatchCount } from './FilterMatchCount';
+import { FilterSwitches } from './FilterSwitches';
 import { SpecFilters } from './SpecFilters';
-import { TypeGrid } from './TypePickers';
+import { TypeGrid } from './TypeGrid';
 
 const asTyped = (filters) => ({
   ...filters,
@@ -19,10 +21,15 @@ const asTyped = (filters) => ({
 });
 
 export function FilterSheet({ open, onClose, search }) {
+  const navigation = useNavigation();
   const { filters } = search;
   function apply(changes) {
     changeFilters(changes);
     onClose();
+  }
+  function describeVehicle(changes) {
+    apply(changes);
+    navigation.navigate('TowVehicle', { enablesFilter: true });
   }
   const form = useSchemaForm(filterFormSchema, { defaultValues: asTyped(filters), save: apply });
   const startOver = useEffectEvent(() => form.reset(asTyped(filters)));
@@ -51,27 +58,11 @@ export function FilterSheet({ open, onClose, search }) {
         <TypeGrid value={type} onSelect={toggleType} />
       </FieldFrame>
       {type && <Field form={form} name="specs" as={SpecFilters} type={type} />}
-      <Column>
-        <Divider />
-        <Field
-          form={form}
-          name="instantBook"
-          as={SwitchRow}
-          icon="flash-outline"
-          label="Instant book"
-          detail="No waiting for the host’s answer"
-        />
-        <Divider />
-        <Field
-          form={form}
-          name="delivers"
-          as={SwitchRow}
-          icon="car-outline"
-          label="Delivers here"
-          detail="The host brings it and collects it"
-        />
-        <Divider />
-      </Column>
+      <FilterSwitches
+        form={form}
+        search={search}
+        onDescribeVehicle={form.handleSubmit(describeVehicle)}
+      />
       <Row align="flex-start" gap="md">
         <Field
           form={form}

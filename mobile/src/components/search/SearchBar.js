@@ -32,7 +32,7 @@ function Choice({ caption, value, ...column }) {
 }
 
 /** Place, dates and filters. `onOpen` gets the name of the one to change, for SearchSheets. */
-export function SearchBar({ search: { place, dates, activeFilters }, onOpen, leading }) {
+export function SearchBar({ search: { place, dates, activeFilters }, onOpen, onOpenMap, leading }) {
   const styles = useStyles();
   const narrow = useIsNarrowLayout();
   const range = dates && formatDayRange(dates.startDate, dates.endDate);
@@ -43,9 +43,9 @@ export function SearchBar({ search: { place, dates, activeFilters }, onOpen, lea
       <Tappable
         label={place ? `Place: ${place.label}` : 'Choose a place'}
         onPress={() => onOpen('place')}
-        style={[styles.part, styles.place]}
+        style={[styles.part, styles.place, onOpenMap && styles.placeAtEdge]}
       >
-        {!leading && <Icon name="search" color="brandText" style={styles.icon} />}
+        {!leading && !onOpenMap && <Icon name="search" color="brandText" style={styles.icon} />}
         <Choice
           grow
           caption={place?.fromDevice ? 'Near you' : 'Where'}
@@ -68,6 +68,15 @@ export function SearchBar({ search: { place, dates, activeFilters }, onOpen, lea
       >
         <CountBadge count={filterCount} style={styles.count} />
       </IconButton>
+      {onOpenMap && (
+        <IconButton
+          icon="map-outline"
+          kind="secondary"
+          label="Map"
+          style={styles.mapButton}
+          onPress={onOpenMap}
+        />
+      )}
     </Row>
   );
 }
@@ -83,6 +92,8 @@ const useStyles = makeStyles((colors) => ({
   },
   part: { minHeight: size.field, flexDirection: 'row', alignItems: 'center' },
   place: { flex: 1, paddingRight: space.xs },
+  placeAtEdge: { paddingLeft: space.md },
+  mapButton: { marginLeft: space.xs },
   dates: { paddingLeft: space.md, paddingRight: space.sm },
   icon: { marginHorizontal: space.sm },
   divider: { width: size.line, height: space.xxl, backgroundColor: colors.line },

@@ -20,7 +20,14 @@ export const useStyles = makeStyles((colors) => ({
     borderRadius: radius.round,
     boxShadow: `0 2px 10px ${colors.shadow}`,
   },
-  note: { backgroundColor: colors.floating },
+  note: {
+    justifyContent: 'center',
+    alignContent: 'center',
+    columnGap: space.md,
+    borderRadius: size.target / 2,
+    backgroundColor: colors.floating,
+  },
+  noteText: { paddingVertical: space.sm },
   preview: {
     position: 'absolute',
     left: 0,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useReducer, useState } from 'react';
 import { BackButton, Pending, Screen } from '../../components/layout';
 import { FilterChips, SearchBar, SearchSheets } from '../../components/search';
 import { EmptyState } from '../../components/ui';
@@ -12,20 +12,29 @@ export function ExploreMapScreen() {
   const nearest = useNearestTrailers(search);
   const [sheet, setSheet] = useState(null);
 
-  // The map is framed once for a place that was picked. Filters and panning leave it where it is.
+  // Picking a place frames the map anew. Filters and panning leave it where it is.
+  const [frameKey, reframe] = useReducer((key) => key + 1, 0);
   const [framing, setFraming] = useState(null);
-  if (!framing && nearest.data) setFraming({ place: search.place, trailers: nearest.data });
+  const isFramed = framing?.key === frameKey;
+  if (!isFramed && nearest.data)
+    setFraming({ key: frameKey, place: search.place, trailers: nearest.data });
   function pickPlace(place) {
     choosePlace(place);
-    setFraming(null);
+    reframe();
   }
 
   return (
     <>
-      {framing ? (
-        <TrailerMap search={search} framing={framing}>
+      {isFramed ? (
+        <TrailerMap
+          key={frameKey}
+          search={search}
+          framing={framing}
+          onReframe={reframe}
+          onOpenSheet={setSheet}
+        >
           <SearchBar search={search} onOpen={setSheet} leading={<BackButton />} />
-          <FilterChips search={search} />
+          <FilterChips filters={search.activeFilters} />
         </TrailerMap>
       ) : (
         <Screen title="Map">

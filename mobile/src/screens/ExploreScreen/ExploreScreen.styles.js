@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import { radius, space } from '../../theme';
 
 export const styles = StyleSheet.create({
-  searchBar: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  searchBar: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
+  secondAction: { alignSelf: 'center', marginTop: -space.gutter },
   page: { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.xs },
   invitation: { marginBottom: space.sm, borderRadius: radius.sheet },
   cities: { rowGap: space.md },

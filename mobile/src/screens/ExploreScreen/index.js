@@ -1,35 +1,27 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { withType } from '@towfolk/domain/search';
-import { useEffect, useRef, useState } from 'react';
+import { findCurrentTrip } from '@towfolk/domain/trips';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { PagedList, Screen } from '../../components/layout';
-import { SaveButton } from '../../components/listing/SaveButton';
-import { TRAILER_CARDS_SKELETON, TrailerCard } from '../../components/listing/TrailerCard';
-import { FilterChips, SearchBar, SearchSheets, TypeChips } from '../../components/search';
-import { Chip } from '../../components/ui';
+import { Screen } from '../../components/layout';
+import { SearchBar, SearchSheets } from '../../components/search';
+import { useBookings } from '../../hooks/useBookings';
+import { useNow } from '../../hooks/useNow';
 import { useSearch } from '../../hooks/useSearch';
-import { useNearestTrailers } from '../../hooks/useSearchResults';
 import { useStartAtDevice } from '../../hooks/useStartAtDevice';
 import { changeFilters } from '../../stores/search';
+import { CurrentTripLine } from './components/CurrentTripLine';
 import { FirstPlace } from './components/FirstPlace';
-import { HeaderActions } from './components/HeaderActions';
-import { NoResults } from './components/NoResults';
+import { ResultList } from './components/ResultList';
+import { SearchControls } from './components/SearchControls';
 import { styles } from './ExploreScreen.styles';
 
 export function ExploreScreen({ navigation }) {
   const search = useSearch();
-  const { place, dates, filters, criteria } = search;
-  const trailers = useNearestTrailers(search);
+  const { place, filters } = search;
   const locating = useStartAtDevice();
+  const currentTrip = findCurrentTrip(useBookings({ when: 'upcoming' }).data ?? [], useNow());
   const [sheet, setSheet] = useState(null);
   const askForPlace = () => setSheet('place');
-
-  const list = useRef(null);
-  const searchKey = JSON.stringify([place, criteria]);
-  useScrollToTop(list);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchKey]);
 
   function toggleType(pressedType) {
     const type = pressedType === filters.type ? null : pressedType;
@@ -37,44 +29,24 @@ export function ExploreScreen({ navigation }) {
     if (type && !place && !locating) askForPlace();
   }
 
-  const chips = (
-    <>
-      <TypeChips value={filters.type} onSelect={toggleType} />
-      <FilterChips search={search}>
-        <Chip
-          title="Help me choose"
-          icon="compass-outline"
-          onPress={() => navigation.navigate('TypeGuide')}
-        />
-      </FilterChips>
-    </>
-  );
+  const controls = <SearchControls search={search} onSelectType={toggleType} />;
+  const tripLine = currentTrip && <CurrentTripLine booking={currentTrip} />;
   return (
-    <Screen
-      tabTitle="Find a trailer"
-      action={<HeaderActions hasPlace={Boolean(place)} />}
-      scroll={false}
-    >
+    <Screen scroll={false}>
       <View style={styles.searchBar}>
-        <SearchBar search={search} onOpen={setSheet} />
+        <SearchBar
+          search={search}
+          onOpen={setSheet}
+          onOpenMap={place ? () => navigation.navigate('ExploreMap') : undefined}
+        />
       </View>
       {place ? (
-        <PagedList
-          ref={list}
-          query={trailers}
-          header={chips}
-          skeleton={TRAILER_CARDS_SKELETON}
-          empty={<NoResults search={search} onChangePlace={askForPlace} />}
-          renderRow={(trailer) => (
-            <TrailerCard
-              trailer={trailer}
-              action={<SaveButton key={trailer.id} listing={trailer} />}
-              onPress={() => navigation.navigate('Trailer', { listingId: trailer.id, ...dates })}
-            />
-          )}
-        />
+        <ResultList search={search} controls={controls} banner={tripLine} onOpenSheet={setSheet} />
       ) : (
-        <FirstPlace header={chips} locating={locating} onTypePlace={askForPlace} />
+        <FirstPlace locating={locating} onTypePlace={askForPlace}>
+          {controls}
+          {tripLine}
+        </FirstPlace>
       )}
       <SearchSheets search={search} showing={sheet} onClose={() => setSheet(null)} />
     </Screen>

@@ -4,6 +4,7 @@ import { TRAILER_CARDS_SKELETON, TrailerCard } from '../../components/listing/Tr
 import { EmptyState } from '../../components/ui';
 import { useSavedTrailers } from '../../hooks/useSavedTrailers';
 import { useSearch } from '../../hooks/useSearch';
+import { DateConflictLine } from './components/DateConflictLine';
 import { PausedTrailer } from './components/PausedTrailer';
 
 export function SavedTrailersScreen({ navigation }) {
@@ -14,7 +15,9 @@ export function SavedTrailersScreen({ navigation }) {
         trailer={trailer}
         action={<SaveButton key={trailer.id} listing={trailer} />}
         onPress={() => navigation.navigate('Trailer', { listingId: trailer.id, ...dates })}
-      />
+      >
+        {dates && !trailer.isFreeOnDates && <DateConflictLine trailer={trailer} dates={dates} />}
+      </TrailerCard>
     ) : (
       <PausedTrailer trailer={trailer} />
     );
@@ -32,7 +35,7 @@ export function SavedTrailersScreen({ navigation }) {
   return (
     <Screen title="Saved trailers" scroll={false}>
       <PagedList
-        query={useSavedTrailers()}
+        query={useSavedTrailers(dates)}
         renderRow={renderRow}
         empty={empty}
         skeleton={TRAILER_CARDS_SKELETON}

@@ -9,7 +9,7 @@ import { MapStatus } from './MapStatus';
 import { PinPreview } from './PinPreview';
 
 /** `children` float at the top. */
-export function TrailerMap({ search, framing, children }) {
+export function TrailerMap({ search, framing, onReframe, onOpenSheet, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const map = useMapArea(framing.place, framing.trailers);
@@ -21,7 +21,14 @@ export function TrailerMap({ search, framing, children }) {
     <View style={styles.screen}>
       <View style={[styles.controls, { top }]}>
         {children}
-        <MapStatus pins={pins} moved={map.moved} onSearchView={map.searchView} search={search} />
+        <MapStatus
+          pins={pins}
+          moved={map.moved}
+          onSearchView={map.searchView}
+          search={search}
+          onReframe={onReframe}
+          onOpenSheet={onOpenSheet}
+        />
       </View>
       <PriceMap
         bounds={map.start}

@@ -7,8 +7,8 @@ import { choosePlace } from '../../../stores/search';
 import { styles } from '../ExploreScreen.styles';
 import { TopCities } from './TopCities';
 
-/** Explore before it knows where to look. */
-export function FirstPlace({ header, locating, onTypePlace }) {
+/** Explore before it knows where to look. `children` lead the page. */
+export function FirstPlace({ locating, onTypePlace, children }) {
   const locate = useAction(findDevicePlace, { inlineError: true, onSuccess: choosePlace });
   const locationButtonProps = {
     title: 'Use my location',
@@ -18,7 +18,7 @@ export function FirstPlace({ header, locating, onTypePlace }) {
   };
   return (
     <ScrollView contentContainerStyle={[styles.page, { paddingBottom: useBottomRoom() }]}>
-      {header}
+      {children}
       <Card style={styles.invitation}>
         <Row gap="md">
           <Column grow gap="xs">

@@ -1,29 +1,47 @@
-import { SEARCH_RADIUS_MI } from '@towfolk/domain/search';
-import { EmptyState } from '../../../components/ui';
+import { formatMiles, SEARCH_RADIUS_MI } from '@towfolk/domain/search';
+import { TRAILER_CARDS_SKELETON } from '../../../components/listing/TrailerCard';
+import { getRemedyAction } from '../../../components/search';
+import { Button, EmptyState, Skeleton } from '../../../components/ui';
+import { useSearchRemedy } from '../../../hooks/useSearchRemedy';
+import { styles } from '../ExploreScreen.styles';
 import { TopCities } from './TopCities';
 
-export function NoResults({ search, onChangePlace }) {
+function describeRemedy({ filter, distanceMi }) {
+  const distance = formatMiles(distanceMi).toLowerCase();
+  return filter
+    ? `Without “${filter.label}”, the nearest is ${distance} away.`
+    : `None can be booked for your dates. On other dates, the nearest is ${distance} away.`;
+}
+
+export function NoResults({ search, onOpenSheet }) {
+  const { isLoading, isAreaEmpty, remedy } = useSearchRemedy(search);
   const range = `within ${SEARCH_RADIUS_MI} miles of ${search.place.label}`;
-  if (search.isNarrowed) {
-    const demand = search.activeFilters.length ? 'fits this search' : 'is free on these dates';
+  if (isLoading) return <Skeleton heights={TRAILER_CARDS_SKELETON} />;
+  if (isAreaEmpty) {
     return (
-      <EmptyState
-        trailer={search.filters.type ?? 'utility'}
-        title="No trailers match"
-        message={`Nothing ${range} ${demand}.`}
-        action={{ title: 'Clear filters', onPress: search.clearFilters }}
-      />
+      <>
+        <EmptyState
+          icon="trail-sign"
+          title="No trailers here yet"
+          message={`Nobody has listed one ${range}.`}
+          action={{ title: 'Try another place', onPress: () => onOpenSheet('place') }}
+        />
+        <TopCities />
+      </>
     );
   }
+  const clearAction = { title: 'Clear filters', onPress: search.clearFilters };
+  const isSoleFilter = remedy?.filter && search.activeFilters.length === 1;
+  const remedyAction = remedy && !isSoleFilter ? getRemedyAction(remedy, onOpenSheet) : null;
   return (
     <>
       <EmptyState
-        icon="trail-sign"
-        title="No trailers here yet"
-        message={`Nobody has listed one ${range}.`}
-        action={{ title: 'Try another place', onPress: onChangePlace }}
+        trailer={search.filters.type ?? 'utility'}
+        title="No trailers match"
+        message={remedy ? describeRemedy(remedy) : `Nothing ${range} fits this search.`}
+        action={remedyAction ?? clearAction}
       />
-      <TopCities />
+      {remedyAction && <Button kind="link" style={styles.secondAction} {...clearAction} />}
     </>
   );
 }
