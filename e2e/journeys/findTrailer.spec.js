@@ -52,7 +52,7 @@ test('someone with gravel to move finds a dump trailer through the guide and the
   await expect(shown(page, '$198 total')).toBeVisible();
 });
 
-test('results load as they are scrolled to, and keep their place behind another screen', async ({
+test('two results fit, more load under a folding header, and they keep their place behind another screen', async ({
   signUp,
   openApp,
 }) => {
@@ -65,17 +65,31 @@ test('results load as they are scrolled to, and keep their place behind another 
   const laterPages = [];
   page.on('request', (request) => request.url().includes('cursor=') && laterPages.push(request));
   await searchNear(page, 'pago pago', 'Pago Pago, AS');
-  const typeChips = page.getByRole('radiogroup', { name: 'Trailer type' });
-  const chipsTop = async () => (await typeChips.boundingBox()).y;
-  await shown(page, '/day').hover();
-  const scrolledTop = (await chipsTop()) - 2000;
-  await page.mouse.wheel(0, 2000);
-  await expect.poll(chipsTop).toBe(scrolledTop);
+  const typeStrip = page.getByRole('radiogroup', { name: 'Trailer type' });
+  const secondResult = page.getByRole('button', { name: /\/day/ }).nth(1);
+  const { y, height } = await secondResult.boundingBox();
+  const tabBar = await page.getByRole('tab', { name: 'Explore' }).boundingBox();
+  expect(y + height).toBeLessThan(tabBar.y);
+
+  const list = await secondResult.evaluateHandle((card) => {
+    let element = card;
+    while (globalThis.getComputedStyle(element).overflowY !== 'auto')
+      element = element.parentElement;
+    return element;
+  });
+  const getScrollTop = () => list.evaluate(({ scrollTop }) => scrollTop);
+  await secondResult.hover();
+  await page.mouse.wheel(0, 2200);
+  await expect.poll(getScrollTop).toBe(2200);
+  await expect(typeStrip).not.toBeInViewport();
+  await page.mouse.wheel(0, -200);
+  await expect(typeStrip).toBeInViewport();
+  await expect.poll(getScrollTop).toBe(2000);
 
   await press(page, 'Map');
   await expect(page.getByRole('button', { name: /^10\+ trailers in Pago Pago/ })).toBeVisible();
   await press(page, 'Back');
-  await expect.poll(chipsTop).toBe(scrolledTop);
+  await expect.poll(getScrollTop).toBe(2000);
   expect(laterPages).toHaveLength(0);
 
   await page.mouse.move(200, 400);

@@ -183,7 +183,7 @@ test('a result that delivers for free has the badge', async () => {
 });
 
 test('a rental under way gets a line above the results', async () => {
-  const replies = { 'GET /bookings': pageOf(bookingAs('renter', 'active')) };
+  const replies = { 'GET /bookings': pageOf(bookingAs('renter', { status: 'active' })) };
   renderExplore({ user: VERIFIED_USER, search: { place: AUSTIN }, replies });
   await expectText(/^Your trip · Due back/);
 });

@@ -1,11 +1,4 @@
-import {
-  act,
-  cleanup,
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { isInBounds } from '@towfolk/domain/places';
 import { NO_FILTERS } from '@towfolk/domain/search';
 import { useSearchStore } from '../src/stores/search';
@@ -34,7 +27,7 @@ const renderMap = (search, replies) =>
 
 describe('the map', () => {
   test('moves to a place whose results are cached', async () => {
-    renderMap({ place: AUSTIN, recentPlaces: [AUSTIN, DENVER] });
+    renderMap({ place: AUSTIN, recentPlaces: [AUSTIN, DENVER] }, { 'GET /top-cities': pageOf() });
     await press('Place: Austin, TX');
     await press('Denver, CO');
     await press('Place: Denver, CO');
@@ -50,7 +43,7 @@ describe('the map', () => {
     await act(async () => fireEvent(map, 'regionChangeComplete', region));
     await press('Search this area');
     await expectText('Waco, TX');
-    cleanup();
+    screen.unmount();
 
     mockDevicePosition(DENVER);
     await renderExplore({ search: useSearchStore.getState(), replies })(near(DENVER));

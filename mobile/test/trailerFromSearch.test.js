@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AUSTIN, near, pageOf, renderExplore, TRAILER } from './support/explore';
 import { refusal, VERIFIED_USER } from './support/renderApp';
 import { SCREEN_REPLIES } from './support/screenReplies';
@@ -9,8 +9,7 @@ const LISTING_ROUTE = 'GET /listings/trailer-1';
 const DATES = { startDate: '2027-01-15', endDate: '2027-01-18' };
 const PATH_WITH_DATES = 'trailers/trailer-1?startDate=2027-01-15&endDate=2027-01-18';
 
-const pressLabel = async (label, scope = screen) =>
-  fireEventAsync.press(await scope.findByLabelText(label));
+const pressLabel = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
 const pressText = async (text) => fireEventAsync.press(await screen.findByText(text));
 const neverReply = () => new Promise(() => {});
 const refuseWith = (status, code, message) => () => {
@@ -44,7 +43,7 @@ describe('the trailer page', () => {
   test('mounts the map only when the pickup area is opened', async () => {
     renderSearch({ path: PATH_WITH_DATES });
     await expectText('Pickup area');
-    expect(screen.queryByLabelText(/^Map of/)).toBeNull();
+    expect(screen.queryByLabelText(/^Map of/)).not.toBeOnTheScreen();
     await pressText('Pickup area');
     expect(await screen.findByLabelText(/^Map of/)).toBeOnTheScreen();
   });
@@ -66,16 +65,11 @@ describe('the trailer page', () => {
     expect(await screen.findByRole('heading', { name: otherCard.title })).toBeOnTheScreen();
   });
 
-  test('does not stay on January after April is chosen', async () => {
+  test('folds the calendar once dates are chosen', async () => {
     renderSearch({ path: 'trailers/trailer-1' });
-    await pressText('Add dates');
-    const sheet = within(await screen.findByLabelText('Choose your dates'));
-    for (const label of ['Next month', 'Next month', 'Next month', /Apr 12\b/, /Apr 15\b/]) {
-      await pressLabel(label, sheet);
-    }
-    await pressText('Save dates');
-    await expectText('Mon, Apr 12');
-    expect(screen.queryByLabelText(/Jan 12\b/)).toBeNull();
+    for (const label of [/Jan 12\b/, /Jan 14\b/]) await pressLabel(label);
+    await expectText('Price for your dates');
+    expect(screen.queryByLabelText('Next month')).not.toBeOnTheScreen();
   });
 
   test('hands its dates back to the search', async () => {

@@ -54,7 +54,6 @@ export class SavedTrailers {
       where: shownTo(userId),
       by: [savedTrailers.seq],
       keyOf: ({ seq }) => [seq],
-      present: (row) => row,
     });
     const listingIds = page.items.map(({ listing }) => listing.id);
     const freeIds = query.startDate && (await this.search.findFreeIds(listingIds, query));

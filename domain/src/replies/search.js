@@ -50,6 +50,7 @@ export const SEARCH_REPLIES = {
   'GET /places/largest': definePage(placeSchema.extend({ population: integer })),
   'GET /top-cities': definePage(placeSchema.extend({ ...CAPPED_COUNT, photoUrl: text })),
   'GET /listings': definePage(cardSchema),
+  'GET /listings/{id}/other-listings': definePage(cardSchema),
   'GET /map/listings': definePage(cardSchema),
   'GET /map/pins': definePage(pinSchema, { more: flag }),
   'GET /price-help': z.strictObject({
@@ -57,6 +58,6 @@ export const SEARCH_REPLIES = {
     radiusMi: integer,
     prices: z.strictObject({ lowCents: cents, medianCents: cents, highCents: cents }).nullable(),
   }),
-  'GET /saved-trailers': definePage(cardSchema.extend({ available: flag })),
+  'GET /saved-trailers': definePage(cardSchema.extend({ available: flag, minDays: integer, isFreeOnDates: flag.optional() })),
   'GET /saved-trailers/ids': z.strictObject({ ids: z.array(id) }),
 };

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
+import { savedKeys } from '../api/keys';
 import { fetchSavedIds, fetchSavedTrailers, saveTrailer, unsaveTrailer } from '../api/saved';
 import { useViewer } from '../stores/session';
 import { useAction } from './useAction';
@@ -8,14 +9,14 @@ import { useOnceSignedIn } from './useOnceSignedIn';
 import { usePagedQuery } from './usePagedQuery';
 
 export const useSavedTrailers = (dates) =>
-  usePagedQuery(dates ? ['saved', 'list', dates] : ['saved', 'list'], (cursor) =>
+  usePagedQuery(dates ? [...savedKeys.list, dates] : savedKeys.list, (cursor) =>
     fetchSavedTrailers({ ...dates, cursor }),
   );
 
 export function useSavedIds() {
   const viewer = useViewer();
   const { data } = useQuery({
-    queryKey: ['saved', 'ids', viewer?.id],
+    queryKey: savedKeys.ids(viewer?.id),
     queryFn: fetchSavedIds,
     enabled: Boolean(viewer),
   });
@@ -33,7 +34,7 @@ export function useSaveSwitch(listingId) {
       setWish({ [listingId]: wanted });
       return wanted ? saveTrailer(listingId) : unsaveTrailer(listingId);
     },
-    { refreshes: ['saved'] },
+    { refreshes: [savedKeys.subject] },
   );
   const saved = (change.busy ? wish[listingId] : null) ?? savedIds.includes(listingId);
 

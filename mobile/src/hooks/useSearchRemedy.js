@@ -1,18 +1,18 @@
 import { useQueries } from '@tanstack/react-query';
 import { NO_FILTERS, toSearchCriteria } from '@towfolk/domain/search';
+import { searchKeys } from '../api/keys';
 import { PUBLIC_DATA } from '../api/queryClient';
 import { searchTrailers } from '../api/search';
 
-function buildProbeQuery(search, enabled) {
+function buildProbeQuery(omission, search) {
   const { lat, lng } = search.place;
   const params = { lat, lng, ...toSearchCriteria(search), limit: 1 };
   return {
-    queryKey: ['search', 'probe', params],
+    queryKey: searchKeys.probe(omission, params),
     queryFn: () => searchTrailers(params),
     select: ({ items }) => items[0] ?? null,
     gcTime: 0,
     meta: PUBLIC_DATA,
-    enabled,
   };
 }
 
@@ -22,23 +22,16 @@ function buildProbeQuery(search, enabled) {
  */
 export function useSearchRemedy(search, { enabled = true } = {}) {
   const { activeFilters, dates, isNarrowed } = search;
-  const omissions = [
-    ...activeFilters.map((filter) => ({ filter, changes: { filters: filter.without } })),
-    ...(dates ? [{ changes: { dates: null } }] : []),
+  const queries = [
+    buildProbeQuery('all', { ...search, filters: NO_FILTERS, dates: null }),
+    ...activeFilters.map(({ label, without }) => buildProbeQuery(label, { ...search, filters: without })),
+    ...(dates ? [buildProbeQuery('dates', { ...search, dates: null })] : []),
   ];
-  const probes = useQueries({
-    queries: [{ changes: { filters: NO_FILTERS, dates: null } }, ...omissions].map(
-      ({ changes }, index) => {
-        const query = buildProbeQuery({ ...search, ...changes }, enabled && isNarrowed);
-        // With one criterion, two probes have the same parameters, and useQueries needs distinct keys.
-        return { ...query, queryKey: [...query.queryKey, index] };
-      },
-    ),
-  });
+  const probes = useQueries({ queries: queries.map((query) => ({ ...query, enabled: enabled && isNarrowed })) });
   const [unfilteredProbe, ...omissionProbes] = probes;
   const remedies = omissionProbes
     .flatMap(({ data: match }, index) =>
-      match ? [{ filter: omissions[index].filter, distanceMi: match.distanceMi }] : [],
+      match ? [{ filter: activeFilters[index], distanceMi: match.distanceMi }] : [],
     )
     .sort((a, b) => a.distanceMi - b.distanceMi);
   // Another type of trailer rarely does the same job, so it is the last resort.

@@ -2,7 +2,13 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@towfolk/domain/dates';
 import { searchKeys } from '../api/keys';
 import { PUBLIC_DATA } from '../api/queryClient';
-import { fetchPins, fetchTopCities, fetchTrailersAtPin, searchTrailers } from '../api/search';
+import {
+  fetchOtherListings,
+  fetchPins,
+  fetchTopCities,
+  fetchTrailersAtPin,
+  searchTrailers,
+} from '../api/search';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useNearestTrailers({ place, criteria }) {
@@ -29,6 +35,11 @@ export const useTrailersAtPin = ({ lat, lng }, criteria) =>
     (cursor) => fetchTrailersAtPin({ lat, lng, ...criteria, cursor }),
     { meta: PUBLIC_DATA },
   );
+
+export const useOtherListings = (listingId) =>
+  usePagedQuery(searchKeys.otherListings(listingId), () => fetchOtherListings(listingId), {
+    meta: PUBLIC_DATA,
+  });
 
 export const useTopCities = () =>
   useQuery({ queryKey: searchKeys.topCities, queryFn: fetchTopCities, meta: PUBLIC_DATA });

@@ -102,9 +102,10 @@ export const SCREEN_REPLIES = {
     doneOn: '2026-10-12',
     ...{ listingId: OWN_LISTING.id, bookingId: null, checkId: null },
   }),
+  'GET /listings/trailer-1/other-listings': createPage(),
   'GET /listings/trailer-1/reviews': REVIEWS,
   'GET /people/hank/reviews': { ...REVIEWS, person: HANK },
-  'GET /saved-trailers': createPage({ ...LISTING_CARD, available: true }),
+  'GET /saved-trailers': createPage({ ...LISTING_CARD, available: true, minDays: 1 }),
   'GET /saved-trailers/ids': { ids: [LISTING.id] },
 
   'GET /bookings': createPage(ACCEPTED_TRIP),

@@ -30,7 +30,7 @@ export default {
     {
       id: 'no-results',
       heading: 'Why does it say “No trailers match”?',
-      text: 'Either a filter is too tight or nothing nearby is free on your dates. Tap Clear filters, try other dates, or search from the next town. A trailer with a longer minimum rental than your trip is left out too.',
+      text: 'Either a filter is too tight or nothing nearby is free on your dates. Explore says which, and offers the change that finds the nearest trailer. You can also tap Clear filters, or search from the next town. A trailer with a longer minimum rental than your trip is left out too.',
       asks: ASKS.noResults,
     },
     {

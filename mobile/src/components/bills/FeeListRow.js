@@ -8,11 +8,12 @@ import { Column, Divider, ListRow, RowGroup, Text, ValueLine } from '../ui';
 const TITLE = 'Possible fees';
 
 /** A row, for a RowGroup, that opens the `fees` of a listing or a booking. */
-export function FeeListRow({ fees }) {
+export function FeeListRow({ fees, dense }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <ListRow
+        dense={dense}
         icon="receipt-outline"
         title={TITLE}
         detail="Only if billed after the return"

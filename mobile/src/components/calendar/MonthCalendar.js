@@ -27,7 +27,7 @@ function placeInRange(day, range) {
 /**
  * One month at a time, between `firstDay` and `lastDay`. `describeDay(day)` may give
  * `{ state, disabled, note }`: the state is 'blocked', 'imported', 'booked' or 'requested', and the
- * note is what a screen reader says in its place. `range` is drawn as chosen.
+ * note is what a screen reader says in its place. `range` is drawn as chosen, and a new start turns to its month.
  */
 export function MonthCalendar({
   today,
@@ -41,6 +41,11 @@ export function MonthCalendar({
 }) {
   const isOffered = (day) => day >= firstDay && day <= lastDay;
   const [month, setMonth] = useState(monthOf(isOffered(initialDay) ? initialDay : today));
+  const [previousStart, setPreviousStart] = useState(range?.startDate);
+  if (range?.startDate !== previousStart) {
+    setPreviousStart(range?.startDate);
+    if (isOffered(range?.startDate)) setMonth(monthOf(range.startDate));
+  }
   const monthStart = `${month}-01`;
 
   const turnBy = (count) => () => {

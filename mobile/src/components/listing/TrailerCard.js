@@ -96,7 +96,7 @@ export function TrailerCard({ trailer, showsType = true, onPress, action, childr
                 {describeLocation(trailer)}
               </Text>
             </Column>
-            <Column align="flex-end">
+            <Column align="flex-end" style={isNarrow && styles.inlinePrices}>
               <Prices trailer={trailer} />
             </Column>
           </Row>
@@ -148,6 +148,14 @@ const useStyles = makeStyles((colors) => ({
   },
   photo: { width: '100%', aspectRatio: 2.1 },
   words: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  inlinePrices: {
+    maxWidth: '55%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'baseline',
+    columnGap: space.xs,
+  },
   rowCard: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm, padding: space.md },
   sidePhoto: { width: '40%', aspectRatio: 3 / 2, borderRadius: radius.control },
   badges: { position: 'absolute', top: space.md, left: space.md, right: size.field },

@@ -1,11 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
 import { Card, Column, Icon, IconDisc, Row, Text } from '../ui';
 
 export function SummaryCard({ icon, tone, title, lines, onPress, children }) {
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={styles.card}>
       <Row gap="md">
-        <IconDisc name={icon} tone={tone} size={44} />
-        <Column grow gap="xs">
+        <IconDisc name={icon} tone={tone} size={36} />
+        <Column grow gap="xxs">
           <Text variant="strong">{title}</Text>
           {lines.filter(Boolean).map((line) => (
             <Text key={line} variant="caption" color="muted">
@@ -19,3 +21,5 @@ export function SummaryCard({ icon, tone, title, lines, onPress, children }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm, paddingLeft: space.md } });

@@ -36,7 +36,7 @@ export function TowCheckCard({ listing }) {
       <SummaryCard
         icon="car-sport"
         title="Can I tow it?"
-        lines={['Describe your vehicle once, and we check every trailer against it.']}
+        lines={['Describe your vehicle to find out']}
         onPress={editVehicle}
       />
     );

@@ -7,14 +7,14 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** A title with an optional line under it, filling its row. */
-export function Titled({ title, detail, color }) {
+export function Titled({ title, detail, detailLineCount, color }) {
   return (
     <Column grow gap="xxs">
       <Text variant="strong" color={color}>
         {title}
       </Text>
       {detail ? (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" numberOfLines={detailLineCount}>
           {detail}
         </Text>
       ) : null}
@@ -23,12 +23,29 @@ export function Titled({ title, detail, color }) {
 }
 
 /** A row of a RowGroup. One that can be pressed ends in a chevron unless `trailing` is given. */
-export function ListRow({ icon, leading, title, detail, trailing, destructive, ...props }) {
+export function ListRow({
+  icon,
+  leading,
+  title,
+  detail,
+  detailLineCount,
+  trailing,
+  destructive,
+  dense,
+  ...props
+}) {
   const Frame = props.onPress ? Tappable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" size={18} color="muted" />;
-  const titled = <Titled title={title} detail={detail} color={destructive ? 'bad' : 'text'} />;
+  const titled = (
+    <Titled
+      title={title}
+      detail={detail}
+      detailLineCount={detailLineCount}
+      color={destructive ? 'bad' : 'text'}
+    />
+  );
   return (
-    <Frame style={styles.row} {...props}>
+    <Frame style={[styles.row, dense && styles.dense]} {...props}>
       {icon ? <Icon name={icon} size={22} color={destructive ? 'bad' : 'muted'} /> : leading}
       {trailing ? <LimitedFontScale>{titled}</LimitedFontScale> : titled}
       {trailing === undefined ? chevron : trailing}
@@ -66,5 +83,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.md,
   },
+  dense: { paddingVertical: space.sm },
   value: { flexShrink: 0, maxWidth: '60%', textAlign: 'right' },
 });

@@ -1,7 +1,6 @@
 import { PagedList, Screen } from '../../components/layout';
 import { ReviewCard } from '../../components/reviews/ReviewCard';
 import { StarSpread } from '../../components/reviews/StarSpread';
-import { NO_REVIEWS } from '../../components/reviews/TrailerReviews';
 import { EmptyState, IconLine } from '../../components/ui';
 import { usePublishedReviews } from '../../hooks/useReviews';
 import { PersonHeading, TrailerHeading } from './components/SubjectHeadings';
@@ -33,7 +32,11 @@ export function ReviewsScreen({ route }) {
           ) : undefined
         }
         empty={
-          <EmptyState icon="star-outline" title={NO_REVIEWS.title} message={NO_REVIEWS.detail} />
+          <EmptyState
+            icon="star-outline"
+            title="No reviews yet"
+            message="Only people who have completed a trip can leave one."
+          />
         }
         // Nothing in the list takes focus, and a keyboard must still be able to scroll it.
         tabIndex={0}

@@ -1,7 +1,7 @@
 import { makeStyles, size, space } from '../../theme';
 
 export const useStyles = makeStyles((colors) => ({
-  page: { paddingBottom: space.lg },
+  page: { paddingBottom: space.md },
   bar: {
     position: 'absolute',
     zIndex: 1,
@@ -30,6 +30,7 @@ export const useStyles = makeStyles((colors) => ({
     pointerEvents: 'none',
   },
   barTitle: { flex: 1, pointerEvents: 'none' },
+  otherListing: { width: 260, flexDirection: 'row', alignItems: 'center', padding: space.sm },
   offer: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   datesLink: { textDecorationLine: 'underline' },
   request: { maxWidth: '56%', paddingHorizontal: space.lg },

@@ -1,27 +1,18 @@
-import { LoadedScreen } from '../../components/layout';
+import { Pending, Screen } from '../../components/layout';
 import { TrailerGone } from '../../components/listing/TrailerGone';
-import { useTrailer } from '../../hooks/useTrailer';
-import { useViewer } from '../../stores/session';
 import { TrailerPage } from './components/TrailerPage';
+import { useTrailerPage } from './useTrailerPage';
 
 const SKELETON = [220, 28, 14, 76, 88, 120];
 
-const isRefused = ({ error }) => Boolean(error) && !error.isTemporary;
-
 export function TrailerScreen({ route }) {
-  const { listingId } = route.params;
-  const viewer = useViewer();
-  const publicQuery = useTrailer(listingId);
-  // What the public can't see may still be this person's own.
-  const asOwner = Boolean(viewer) && isRefused(publicQuery);
-  const ownQuery = useTrailer(listingId, { asOwner: true, enabled: asOwner });
-  const query = asOwner ? ownQuery : publicQuery;
-
+  const page = useTrailerPage(route.params.listingId);
   // Before the data, since a copy from before the pause may still be cached.
-  if (isRefused(query)) return <TrailerGone />;
+  if (page.isGone) return <TrailerGone />;
+  if (page.listing) return <TrailerPage key={page.listing.id} page={page} />;
   return (
-    <LoadedScreen query={query} title="Trailer" skeleton={SKELETON}>
-      {(listing) => <TrailerPage key={listing.id} listing={listing} asOwner={asOwner} />}
-    </LoadedScreen>
+    <Screen title="Trailer">
+      <Pending query={page.query} skeleton={SKELETON} />
+    </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { FeeListCard } from '../../components/bills/FeeListRow';
-import { Rules } from '../../components/listing/TrailerDetails/OwnerSections';
+import { Rules } from '../../components/listing/TrailerDetails/HostSections';
 import { CoverageLine } from '../../components/trips/CoverageLine';
 import { LoadedTrip } from '../../components/trips/LoadedTrip';
 import { Timeline } from '../../components/trips/Timeline';

@@ -1,59 +1,87 @@
+import { formatDayRange } from '@towfolk/domain/format';
 import { describeHandoverHours } from '@towfolk/domain/trips';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStayCheck } from '../../../hooks/useStayOffer';
+import { useStayOffer } from '../../../hooks/useStayOffer';
 import { space } from '../../../theme';
-import { CalendarLegend, StayPicker } from '../../calendar';
-import { Button, Card, Notice, Section } from '../../ui';
+import { DateRangeSheet, StayPicker } from '../../calendar';
+import { Pending } from '../../layout';
+import { CancellationPolicy } from '../../trips/CancellationPolicy';
+import { HandoverTimes } from '../../trips/HandoverTimes';
+import { PriceLines, TotalLine } from '../../trips/PriceLines';
+import { Button, Card, Divider, Notice, Section, Text } from '../../ui';
 
-const LEGEND = { chosen: 'Your dates', blocked: 'Unavailable' };
+function StayPrice({ listing, offer: { stay, quote, quoteQuery } }) {
+  if (!quote) {
+    return (
+      <Card>
+        <Text variant="section">{formatDayRange(stay.startDate, stay.endDate)}</Text>
+        <Pending query={quoteQuery} skeleton={[20, 20, 20, 32]} />
+      </Card>
+    );
+  }
+  const trip = { ...listing, ...quote };
+  return (
+    <Card>
+      <HandoverTimes trip={trip} />
+      <Divider />
+      <PriceLines price={quote} />
+      <TotalLine cents={quote.totalCents} />
+      <CancellationPolicy price={quote} startsAt={quote.startsAt} timeZone={trip.timeZone} />
+    </Card>
+  );
+}
 
-/** `children` stand in for the calendar until `blocked` has loaded. */
-export function AvailabilitySection({ listing, blocked, closedDays, picked, onPick, children }) {
-  const { today, problem } = useStayCheck({ listing, blocked, closedDays, picked });
+/**
+ * The calendar, which folds into the price once it holds dates that can be quoted. `children` stand
+ * in for it until `blocked` has loaded.
+ */
+export function AvailabilitySection({ onPick, children, ...selection }) {
+  const { listing, blocked, closedDays, picked } = selection;
+  const offer = useStayOffer(selection);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const problem = picked?.endDate && offer.problem;
+  const isFolded = Boolean(picked?.endDate) && !problem && offer.quoteQuery.isEnabled;
+  const picker = { today: offer.today, blocked, closedDays, value: picked, onChange: onPick };
   const terms = [
     `Pickup and return: ${describeHandoverHours(listing)}`,
     listing.minDays > 1 && `${listing.minDays}-day minimum`,
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const action = isFolded
+    ? { title: 'Change', label: 'Change dates', onPress: () => setIsSheetOpen(true) }
+    : { title: 'Clear', label: 'Clear dates', onPress: () => onPick(null) };
   return (
     <Section
-      title="Availability"
-      hint={terms.filter(Boolean).join(' · ')}
-      action={
-        picked && (
-          <Button
-            title="Clear"
-            label="Clear dates"
-            kind="link"
-            style={styles.clear}
-            onPress={() => onPick(null)}
-          />
-        )
-      }
+      title={isFolded ? 'Price for your dates' : 'Availability'}
+      hint={terms}
+      action={picked && <Button kind="link" style={styles.action} {...action} />}
     >
-      {blocked ? (
-        <Card style={styles.card}>
-          <StayPicker
-            today={today}
-            blocked={blocked}
-            closedDays={closedDays}
-            value={picked}
-            onChange={onPick}
-          />
-          {picked && !picked.endDate && (
-            <Notice tone="brand" icon="calendar-outline" message="Now tap your return day." />
-          )}
-          {picked?.endDate && problem && <Notice tone="bad" message={problem.message} />}
-          <CalendarLegend states={LEGEND} />
+      {isFolded && <StayPrice listing={listing} offer={offer} />}
+      {!isFolded && blocked && (
+        <Card style={styles.calendar}>
+          <StayPicker {...picker} />
         </Card>
-      ) : (
-        children
       )}
+      {picked && !picked.endDate && (
+        <Notice tone="brand" icon="calendar-outline" message="Now tap your return day." />
+      )}
+      {problem && <Notice tone="bad" message={problem.message} />}
+      {!isFolded && !blocked && children}
+      <DateRangeSheet
+        open={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        minDays={listing.minDays}
+        clearable
+        {...picker}
+      />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.xs },
+  calendar: { paddingVertical: 0 },
   // Appearing must not push the days out from under the finger.
-  clear: { marginVertical: -space.sm },
+  action: { marginVertical: -space.sm },
 });

@@ -1,25 +1,26 @@
 import { HITCHES, PLUGS, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { formatFeet, formatPounds } from '@towfolk/domain/format';
+import { describeLocation } from '@towfolk/domain/search';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { space } from '../../../theme';
 import { Card, Column, IconLine, Rating, Row, Text } from '../../ui';
 
-export function Headline({ listing }) {
+export function Headline({ listing, distanceMi }) {
   const { type, title, approxCity } = listing;
   return (
-    <Column gap="xs" style={styles.headline}>
-      {type && (
-        <Text variant="eyebrow" color="brandText">
-          {TRAILER_TYPES[type].name}
-        </Text>
-      )}
+    <Column gap="xs">
       <Text variant="title" role="heading">
         {title || 'Untitled trailer'}
       </Text>
-      <Row wrap gap="md">
+      <Row wrap gap={null} style={styles.summary}>
         <Rating of={listing} />
-        {approxCity && <IconLine icon="location-outline">{approxCity}</IconLine>}
+        {type && <Text variant="label">{TRAILER_TYPES[type].name}</Text>}
+        {approxCity && (
+          <IconLine icon="location-outline">
+            {describeLocation({ approxCity, distanceMi })}
+          </IconLine>
+        )}
         {listing.selfService && <IconLine icon="key-outline">Self-service pickup</IconLine>}
       </Row>
     </Column>
@@ -51,8 +52,8 @@ export function KeyFacts({ listing: { capacityLb, lengthFt, hitch, plug } }) {
 }
 
 const styles = StyleSheet.create({
-  headline: { paddingBottom: space.xs },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, paddingHorizontal: space.sm },
+  summary: { columnGap: space.md, rowGap: space.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, padding: space.sm },
   fact: { flexGrow: 1, paddingHorizontal: space.xs },
   half: { width: '50%' },
 });

@@ -9,7 +9,7 @@ const TAP_SLOP_POINTS = 10;
 
 export function useCarouselSize() {
   const width = useColumnWidth();
-  return { width, height: Math.round((width * 3) / 4) };
+  return { width, height: Math.round((width * 9) / 16) };
 }
 
 function Slide({ photo, label, onOpen }) {

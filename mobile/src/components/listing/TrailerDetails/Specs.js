@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
 import { RowGroup, Section, ValueLine } from '../../ui';
 
-function listSpecs(listing) {
+export function listSpecs(listing) {
   const { type, emptyWeightLb, deckWidthIn, axles, brakes } = listing;
   return [
     ...(type ? describeSpecs(listing) : []),
@@ -15,8 +15,7 @@ function listSpecs(listing) {
   ].filter(({ text }) => text);
 }
 
-export function Specs({ listing }) {
-  const specs = listSpecs(listing);
+export function Specs({ specs }) {
   if (specs.length === 0) return null;
   return (
     <Section title="Specs">

@@ -3,24 +3,35 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
 import { stayOf } from '../../calendar';
 import { DeliveryOffer } from '../../delivery/DeliveryOffer';
-import { LoadPlanCard } from '../../towing/TowingLinks';
 import { TowCheckCard } from '../../towing/TowCheckCard';
+import { LoadPlanCard } from '../../towing/TowingLinks';
 import { Column } from '../../ui';
-import { AddOnsSection } from './AddOnsSection';
 import { AvailabilitySection } from './AvailabilitySection';
+import { DetailRows } from './DetailRows';
 import { Headline, KeyFacts } from './Headline';
-import { HowItWorks } from './HowItWorks';
-import { OwnerCard } from './OwnerCard';
-import { Description, IncludedGear, PickupArea, Rules } from './OwnerSections';
+import { HostCard } from './HostCard';
 import { PhotoCarousel } from './PhotoCarousel';
-import { PriceSection } from './PriceSection';
-import { Specs } from './Specs';
 
 export { useCarouselSize } from './PhotoCarousel';
 
+/** The top of a trailer's page, edge to edge, which needs only a search card's fields. `children` follow. */
+export function TrailerOverview({ listing, distanceMi, notice, children }) {
+  return (
+    <>
+      <PhotoCarousel listing={listing} />
+      <Column gap="md" style={styles.body}>
+        {notice}
+        <Headline listing={listing} distanceMi={distanceMi} />
+        <KeyFacts listing={listing} />
+        {children}
+      </Column>
+    </>
+  );
+}
+
 /**
- * A trailer as renters see it, edge to edge. `dates` is `[picked, setPicked]`, and `children` end
- * the page. The editor's `preview` keeps its own dates, fetches nothing and leads nowhere.
+ * What follows the overview. `dates` is `[picked, setPicked]`. The editor's `preview` keeps its own
+ * dates, fetches nothing and leads nowhere.
  */
 export function TrailerDetails({
   listing,
@@ -28,46 +39,42 @@ export function TrailerDetails({
   closedDays,
   calendarPending,
   dates,
+  distance,
   preview,
-  notice,
-  reviews,
   onMessageOwner,
   onAskAssistant,
-  children,
+  reportButton,
 }) {
   const ownDates = useState(null);
   const [picked, setPicked] = dates ?? ownDates;
   return (
     <>
-      <PhotoCarousel listing={listing} />
-      <Column gap="xl" style={styles.body}>
-        <Column gap="md">
-          {notice}
-          <Headline listing={listing} />
-          <KeyFacts listing={listing} />
-          {!preview && <TowCheckCard listing={listing} />}
-          {!preview && <DeliveryOffer listing={listing} stay={stayOf(picked)} />}
-          {!preview && <LoadPlanCard listing={listing} />}
-          <OwnerCard listing={listing} preview={preview} onMessage={onMessageOwner} />
+      {!preview && (
+        <Column gap="sm">
+          <TowCheckCard listing={listing} />
+          <DeliveryOffer listing={listing} stay={stayOf(picked)} />
+          <LoadPlanCard listing={listing} />
         </Column>
-        <Description listing={listing} />
-        <Specs listing={listing} />
-        <IncludedGear listing={listing} />
-        <AddOnsSection listing={listing} />
-        <AvailabilitySection {...{ listing, blocked, closedDays, picked }} onPick={setPicked}>
-          {calendarPending}
-        </AvailabilitySection>
-        <PriceSection {...{ listing, blocked, closedDays, picked }} isPreview={preview} />
-        <Rules listing={listing} />
-        {reviews}
-        <PickupArea listing={listing} />
-        <HowItWorks listing={listing} onAskAssistant={onAskAssistant} />
-        {children}
-      </Column>
+      )}
+      <DetailRows listing={listing} distance={distance} />
+      <AvailabilitySection
+        {...{ listing, blocked, closedDays, picked }}
+        isPreview={preview}
+        onPick={setPicked}
+      >
+        {calendarPending}
+      </AvailabilitySection>
+      <HostCard
+        listing={listing}
+        preview={preview}
+        onMessage={onMessageOwner}
+        onAskAssistant={onAskAssistant}
+        reportButton={reportButton}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: space.gutter, paddingTop: space.lg },
+  body: { paddingHorizontal: space.gutter, paddingTop: space.md },
 });

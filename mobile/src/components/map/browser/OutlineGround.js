@@ -1,25 +1,15 @@
 import { clipBounds } from '@towfolk/domain/places';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useLargestCities } from '../../../hooks/useLargestCities';
-import { useOnline } from '../../../hooks/useOnline';
 import { useColors } from '../../../theme';
 import { CityNames } from './CityNames';
 import { createSheets, drawGrain, drawOutlines, drawTowns, loadOutlines } from './outlines';
+import { useDownload } from './useDownload';
 import { useLayer } from './useLeaflet';
 
 const NO_CITIES = [];
 // A city whose center lies just outside the view still reaches into it.
 const SPRAWL_DEGREES = 0.1;
-
-function useOutlines() {
-  const [outlines, setOutlines] = useState(null);
-  const wanted = useOnline() && !outlines;
-  useEffect(() => {
-    // Pins and names make sense without outlines, and the next connection tries again.
-    if (wanted) loadOutlines().then(setOutlines, () => {});
-  }, [wanted]);
-  return outlines;
-}
 
 function useCitiesIn({ south, west, north, east }) {
   const bounds = clipBounds({
@@ -35,7 +25,7 @@ function useCitiesIn({ south, west, north, east }) {
 /** The ground of a map that has no tiles: counties, states, coasts and our own places. */
 export function OutlineGround({ map, view, markers }) {
   const paints = useColors().map;
-  const outlines = useOutlines();
+  const outlines = useDownload(loadOutlines);
   const cities = useCitiesIn(view);
   const [sheets] = useState(() => createSheets(map));
   useLayer(

@@ -2,7 +2,7 @@ import { formatMoney } from '@towfolk/domain/format';
 import { DateRangeSheet } from '../../../components/calendar';
 import { DeliveryOffer } from '../../../components/delivery/DeliveryOffer';
 import { Screen } from '../../../components/layout';
-import { Rules } from '../../../components/listing/TrailerDetails/OwnerSections';
+import { Rules } from '../../../components/listing/TrailerDetails/HostSections';
 import { PaymentSheet } from '../../../components/payments/PaymentSheet';
 import { TowCheckCard } from '../../../components/towing/TowCheckCard';
 import { useCheckout } from '../../../hooks/useCheckout';

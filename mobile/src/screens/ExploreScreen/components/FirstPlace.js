@@ -26,7 +26,7 @@ export function FirstPlace({ locating, onTypePlace, children }) {
               Where do you need a trailer?
             </Text>
             <Text variant="caption" color="muted">
-              Rent from verified owners close by.
+              Rent from verified hosts close by.
             </Text>
           </Column>
           <Illustration name="rent" width="43%" />

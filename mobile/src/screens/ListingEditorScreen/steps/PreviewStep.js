@@ -1,7 +1,7 @@
 import { publicName } from '@towfolk/domain/accounts';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { TrailerDetails } from '../../../components/listing/TrailerDetails';
+import { TrailerDetails, TrailerOverview } from '../../../components/listing/TrailerDetails';
 import { Segments } from '../../../components/ui';
 import { useViewer } from '../../../stores/session';
 import { SearchCard } from '../components/SearchCard';
@@ -25,7 +25,9 @@ export function PreviewStep({ form: { listing, schedule } }) {
         <SearchCard listing={asPublic} />
       ) : (
         <View style={styles.preview}>
-          <TrailerDetails listing={asPublic} blocked={schedule.blocked} preview />
+          <TrailerOverview listing={asPublic}>
+            <TrailerDetails listing={asPublic} blocked={schedule.blocked} preview />
+          </TrailerOverview>
         </View>
       )}
     </>

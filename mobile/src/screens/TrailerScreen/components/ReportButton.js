@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ReportSheet } from '../../../components/safety/ReportSheet';
-import { Button } from '../../../components/ui';
+import { IconButton } from '../../../components/ui';
 import { useOnceSignedIn } from '../../../hooks/useOnceSignedIn';
 
 export function ReportButton({ listingId }) {
@@ -8,11 +8,10 @@ export function ReportButton({ listingId }) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button
-        title="Report this listing"
+      <IconButton
+        label="Report this listing"
         icon="flag-outline"
-        kind="plain"
-        compact
+        color="muted"
         onPress={() => onceSignedIn(() => setOpen(true))}
       />
       <ReportSheet open={open} onClose={() => setOpen(false)} listingId={listingId} />

@@ -1,12 +1,13 @@
 import { describeDelivery } from '@towfolk/domain/delivery';
 import { formatExtraPrice } from '@towfolk/domain/extras';
-import { ListRow, RowGroup, Section, Text } from '../../ui';
+import { formatFacts } from '@towfolk/domain/format';
+import { ListRow, RowGroup, Text } from '../../ui';
+import { SheetRow } from './SheetRow';
 
-/** A reply cached by version 1 has neither `extras` nor `delivery`. */
-export function AddOnsSection({ listing: { extras = [], delivery } }) {
-  if (extras.length === 0 && !delivery) return null;
+export function AddOnsRow({ extras, delivery }) {
+  const detail = formatFacts([delivery && 'Delivery', ...extras.map(({ name }) => name)]);
   return (
-    <Section title="Add at checkout">
+    <SheetRow icon="bag-add-outline" title="Add at checkout" detail={detail}>
       <RowGroup>
         {delivery && (
           <ListRow
@@ -24,6 +25,6 @@ export function AddOnsSection({ listing: { extras = [], delivery } }) {
           />
         ))}
       </RowGroup>
-    </Section>
+    </SheetRow>
   );
 }
