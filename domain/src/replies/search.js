@@ -58,6 +58,8 @@ export const SEARCH_REPLIES = {
     radiusMi: integer,
     prices: z.strictObject({ lowCents: cents, medianCents: cents, highCents: cents }).nullable(),
   }),
-  'GET /saved-trailers': definePage(cardSchema.extend({ available: flag, minDays: integer, isFreeOnDates: flag.optional() })),
+  'GET /saved-trailers': definePage(
+    cardSchema.extend({ available: flag, minDays: integer, isFreeOnDates: flag.optional() }),
+  ),
   'GET /saved-trailers/ids': z.strictObject({ ids: z.array(id) }),
 };

@@ -24,10 +24,14 @@ export function useSearchRemedy(search, { enabled = true } = {}) {
   const { activeFilters, dates, isNarrowed } = search;
   const queries = [
     buildProbeQuery('all', { ...search, filters: NO_FILTERS, dates: null }),
-    ...activeFilters.map(({ label, without }) => buildProbeQuery(label, { ...search, filters: without })),
+    ...activeFilters.map(({ label, without }) =>
+      buildProbeQuery(label, { ...search, filters: without }),
+    ),
     ...(dates ? [buildProbeQuery('dates', { ...search, dates: null })] : []),
   ];
-  const probes = useQueries({ queries: queries.map((query) => ({ ...query, enabled: enabled && isNarrowed })) });
+  const probes = useQueries({
+    queries: queries.map((query) => ({ ...query, enabled: enabled && isNarrowed })),
+  });
   const [unfilteredProbe, ...omissionProbes] = probes;
   const remedies = omissionProbes
     .flatMap(({ data: match }, index) =>

@@ -42,7 +42,11 @@ export function renderExplore({ search, replies, ...options } = {}) {
   });
   return (params, route = 'GET /listings') =>
     waitFor(() =>
-      expect(calls.findLast((call) => call.route === route)).toEqual({ route, params }),
+      expect(calls.findLast((call) => call.route === route)).toEqual({
+        route,
+        params,
+        appVersion: expect.any(String),
+      }),
     );
 }
 

@@ -8,7 +8,7 @@ export default {
     {
       id: 'report',
       heading: 'How do I report a person or a listing?',
-      text: 'Use Report in a conversation’s menu, or at the end of a trailer’s page. An agent reads every report, and the other person isn’t told who sent it. If you’re in danger, call 911 first.',
+      text: 'Use Report in a conversation’s menu, or the flag on the host’s card on a trailer’s page. An agent reads every report, and the other person isn’t told who sent it. If you’re in danger, call 911 first.',
       asks: ASKS.report,
     },
     {

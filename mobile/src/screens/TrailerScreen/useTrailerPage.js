@@ -33,7 +33,7 @@ export function useTrailerPage(listingId) {
   const card = useCachedCard(listingId);
   const [picked, changeDates] = useSharedDates();
   // Starts the request that the footer and the price will read.
-  useQuote(listingId, stayOf(picked));
+  useQuote(listingId, query.data ? null : stayOf(picked));
   return {
     query,
     listing: query.data ?? card,
