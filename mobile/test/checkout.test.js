@@ -221,6 +221,25 @@ test('names a day that is taken and offers other dates', async () => {
   await expectText('Choose your dates');
 });
 
+test('doesn’t call the dates taken while its own payment is booking them', async () => {
+  const quoteReply = jest.fn(createQuoteReply(TRAILER));
+  openCheckout(
+    {},
+    {
+      ...WITH_SAVED_VISA,
+      'GET /listings/trailer-1/quote': quoteReply,
+      'POST /bookings': () => new Promise(() => {}),
+    },
+  );
+  await press('Send request · $132.00');
+
+  quoteReply.mockImplementation(createRefusalReply(409, 'dates_unavailable', 'Already booked.'));
+  await act(() => refresh('listing'));
+
+  await expect(screen.findByText('Already booked.', {}, { timeout: 200 })).rejects.toThrow();
+  await expectText('$132.00');
+});
+
 test('gives the server’s reason for dates that it refuses to quote', async () => {
   const reply = createRefusalReply(409, 'dates_unavailable', 'This trailer is still out.');
   openCheckout({}, { 'GET /listings/trailer-1/quote': reply });

@@ -115,6 +115,8 @@ export function useCheckout({ listing, calendar, send }) {
 
   return {
     ...offer,
+    // An instant booking takes its own dates before the trip opens.
+    ...(payment.busy && { problem: null, quote: offer.quote ?? seenQuote }),
     ...{ listing, choices, detailsForm, delivery, payment, showTrip, isPickingDates },
     ...{ vehicle, sharesVehicle, setSharesVehicle },
     changeChoices,
