@@ -10,7 +10,7 @@ export const TOUR_PAGES = [
     points: {
       search: 'Search by place, dates and load',
       'car-sport': 'See if your vehicle can tow it',
-      card: 'Pay only if the owner says yes',
+      card: 'Pay only if the host says yes',
     },
   },
   {
@@ -26,7 +26,7 @@ export const TOUR_PAGES = [
     illustration: 'trust',
     title: 'Hitch up with people\nyou can trust',
     points: {
-      'id-card': 'Renters and owners pass an ID check',
+      'id-card': 'Renters and hosts pass an ID check',
       camera: 'Photos record each pickup and return',
       'shield-checkmark': `Damage coverage up to ${formatPrice(COVERAGE_TIERS.premium.capCents)}, and human support seven days a week`,
     },
