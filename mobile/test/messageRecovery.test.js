@@ -138,6 +138,28 @@ describe('the outbox', () => {
   });
 });
 
+describe('a push’s toast doesn’t cover its own screen', () => {
+  async function receivePushAt(path) {
+    const push = { registerToken: async () => null, onNotification: jest.fn() };
+    renderChat(path, {}, { push });
+    await waitFor(() => expect(push.onNotification).toHaveBeenCalled());
+    const notification = { kind: 'account', title: 'It’s booked', link: '/trips/trip-1' };
+    await act(async () => push.onNotification.mock.lastCall[0](notification));
+  }
+
+  test('that is open with a query', async () => {
+    await receivePushAt('trips/trip-1?isNew=true');
+    expect(screen.queryByText('It’s booked')).toBeNull();
+  });
+
+  test('that opens after it', async () => {
+    await receivePushAt('outbox');
+    await screen.findByText('It’s booked');
+    await act(async () => navigationRef.navigate('Trip', { bookingId: 'trip-1' }));
+    expect(screen.queryByText('It’s booked')).toBeNull();
+  });
+});
+
 describe('a notification is marked read', () => {
   test('when its screen is opened some other way', async () => {
     const calls = renderChat('trips/trip-1', {

@@ -21,7 +21,7 @@ export function useNotificationReads(navigation, getPath) {
   useEffect(() => {
     if (!unreadCount) return undefined;
     function markCurrentPath() {
-      const [path] = getPath(navigation).split('?');
+      const path = getPath(navigation);
       if (SUBJECT_PATH.test(path) && focusManager.isFocused()) tryMarkRead({ path });
     }
     markCurrentPath();

@@ -3,10 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { getNotificationLook } from '../components/notifications/notificationLooks';
 import { tryMarkRead, useNotificationReads } from '../hooks/useNotificationReads';
 import { onPush } from '../services/push';
-import { showToast } from '../services/toasts';
+import { hideToastAbout, showToast } from '../services/toasts';
 import { linking } from './linking';
 
-const getCurrentPath = (navigation) => getPathFromState(navigation.getRootState(), linking.config);
+const removeQuery = (path) => path.split('?')[0];
+const getCurrentPath = (navigation) =>
+  removeQuery(getPathFromState(navigation.getRootState(), linking.config));
 
 /** Shows a push that arrives while the app is open, and opens the screen of one that is tapped. */
 export function PushAlerts({ navigation }) {
@@ -16,12 +18,22 @@ export function PushAlerts({ navigation }) {
       if (id) tryMarkRead({ id });
       linkTo(link);
     }
-    const isShowing = getCurrentPath(navigation) === link;
+    const isShowing = getCurrentPath(navigation) === removeQuery(link);
     if (opened) open();
     else if (!isShowing)
-      showToast({ ...getNotificationLook(kind), title, detail: body, onPress: open });
+      showToast({
+        ...getNotificationLook(kind),
+        title,
+        detail: body,
+        link: removeQuery(link),
+        onPress: open,
+      });
   });
   useEffect(() => onPush((notification) => raise(notification)), []);
+  useEffect(
+    () => navigation.addListener('state', () => hideToastAbout(getCurrentPath(navigation))),
+    [navigation],
+  );
   useNotificationReads(navigation, getCurrentPath);
   return null;
 }
