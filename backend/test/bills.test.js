@@ -193,6 +193,43 @@ describe('paying a bill', () => {
   });
 });
 
+describe('withdrawing a bill', () => {
+  const withdrawBill = (trip, role = 'owner') => trip[role].post(`${getBillPath(trip)}/withdraw`);
+
+  test('keeps it from being charged', async () => {
+    const trip = await createBilledTrip(api);
+    expect((await withdrawBill(trip).expect(200)).body.status).toBe('dismissed');
+    await api.advanceHours(48);
+    expect(await listBillCaptures(trip)).toEqual([]);
+  });
+
+  test('can be repeated after a lost reply', async () => {
+    const trip = await createDisputedBillTrip(api);
+    await withdrawBill(trip).expect(200);
+    await withdrawBill(trip).expect(200);
+  });
+
+  test('is refused to the renter', async () => {
+    await withdrawBill(await createBilledTrip(api), 'renter').expect(403);
+  });
+
+  test('is refused once it is paid', async () => {
+    const trip = await createBilledTrip(api);
+    await payBill(trip).expect(200);
+    await withdrawBill(trip).expect(409);
+  });
+
+  test('while the renter pays charges nothing', async () => {
+    const trip = await createBilledTrip(api);
+    interceptNextCall(api, 'authorize', async (execute) => {
+      await withdrawBill(trip);
+      return execute();
+    });
+    await payBill(trip).expect(409);
+    expect(await listBillCaptures(trip)).toEqual([]);
+  });
+});
+
 describe('an unanswered bill', () => {
   test('is charged to the trip’s card after 48 hours', async () => {
     const trip = await createBilledTrip(api, { fees: [DUMPING_FEE] });

@@ -154,6 +154,7 @@ const ACCESS_TABLE = [
   [401, 404, 201, 401, 'POST /bookings/{id}/bill'],
   [401, 404, 200, 401, 'POST /bookings/{id}/bill/pay'],
   [401, 404, 200, 401, 'POST /bookings/{id}/bill/dispute'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/bill/withdraw'],
   [401, 401, 401, 200, 'GET /staff/bills'],
   [401, 401, 401, 204, 'POST /staff/bills/{id}/decide'],
 

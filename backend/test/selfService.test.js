@@ -1,9 +1,20 @@
-import { addHours, MINUTE_MS } from '@towfolk/domain/dates';
-import { createSelfServiceTrip, createTripOnListing, SELF_SERVICE } from './support/bills.js';
-import { handOver, recordInspection, reviseInspection } from './support/inspections.js';
+import { addDays, addHours, MINUTE_MS } from '@towfolk/domain/dates';
+import {
+  createSelfServiceTrip,
+  createTripOnListing,
+  getBillPath,
+  SELF_SERVICE,
+} from './support/bills.js';
+import { requestChangeQuote } from './support/changes.js';
+import {
+  confirmInspection,
+  handOver,
+  recordInspection,
+  reviseInspection,
+} from './support/inspections.js';
 import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
-import { acceptedTrip, noticesOf, readTrip, setScene } from './support/trips.js';
+import { acceptedTrip, movesOf, noticesOf, readTrip, setScene } from './support/trips.js';
 import { activeTrip } from './support/tripStates.js';
 
 const api = useTestApi();
@@ -19,6 +30,8 @@ const editListing = ({ owner, listing }, changes) =>
 const recordAsRenter = ({ renter, booking }, kind) =>
   recordInspection(renter, booking, kind, { confirm: true });
 const denyReturn = ({ owner }, { id }) => owner.post(`/inspections/${id}/not-returned`);
+const suspendRenter = ({ booking }) =>
+  agent.post(`/staff/people/${booking.renterId}/suspend`, { reason: 'A stolen ID.' }).expect(204);
 
 async function readStatusAfter(trip, hours) {
   await api.advanceHours(hours);
@@ -111,6 +124,24 @@ describe('the access code', () => {
     await openCode(trip).expect(409);
   });
 
+  test('is refused to a suspended renter', async () => {
+    await suspendRenter(trip);
+    expect((await openCode(trip).expect(403)).body.code).toBe('account_suspended');
+  });
+
+  test('is withheld from a renter who is suspended between opening it and the pickup', async () => {
+    await readCode(trip);
+    await suspendRenter(trip);
+    expect((await readAsRenter(trip)).access).toMatchObject({ state: 'withheld', code: null });
+  });
+
+  test('stays with a suspended renter who has to return the trailer', async () => {
+    await readCode(trip);
+    await recordAsRenter(trip, 'pickup');
+    await suspendRenter(trip);
+    expect(await readCode(trip)).toBe(accessCode);
+  });
+
   test('waits for an earlier trip that is out, even before it is due', async () => {
     const { owner, listing, booking } = trip;
     const nextTrip = await acceptedTrip(api, { owner, listing, startDate: booking.endDate });
@@ -172,11 +203,37 @@ describe('the owner’s silence', () => {
   });
 });
 
+describe('while a pickup awaits the owner’s silence', () => {
+  async function createOneDayTrip(pickupDelayHours) {
+    const { owner, listing } = await createTripOnListing(api, SELF_SERVICE);
+    const [startDate, endDate] = [addDays(listing.today, 2), addDays(listing.today, 3)];
+    const trip = await acceptedTrip(api, { owner, listing, startDate, endDate });
+    api.setClock(trip.booking.startsAt);
+    await api.advanceHours(pickupDelayHours);
+    await recordAsRenter(trip, 'pickup');
+    return trip;
+  }
+
+  test('the renter is reminded of the return', async () => {
+    const trip = await createOneDayTrip(0);
+    expect(await readStatusAfter(trip, 10)).toBe('accepted');
+    expect(await noticesOf(trip.renter)).toContain('Your return is coming up');
+  });
+
+  test('the owner is told once that the trailer is overdue', async () => {
+    const trip = await createOneDayTrip(20);
+    expect(await readStatusAfter(trip, 5)).toBe('accepted');
+    expect(await readStatusAfter(trip, 8)).toBe('active');
+    const titles = await noticesOf(trip.owner);
+    expect(titles.filter((title) => title === 'Your trailer is overdue')).toHaveLength(1);
+  });
+});
+
 describe('“It isn’t back”', () => {
-  async function createAutoConfirmedReturn() {
+  async function createAutoConfirmedReturn(lateHours = 0) {
     const trip = await createSelfServiceTrip(api);
     await handOver(trip, 'pickup');
-    api.setClock(trip.booking.dueAt);
+    api.setClock(addHours(trip.booking.dueAt, lateHours));
     const inspection = await recordAsRenter(trip, 'return');
     await api.advanceHours(12);
     return { trip, inspection };
@@ -200,6 +257,53 @@ describe('“It isn’t back”', () => {
     await denyReturn(trip, inspection).expect(200);
     await handOver(trip, 'return');
     expect(await readAsRenter(trip)).toMatchObject({ status: 'returned', lateDays: 1 });
+  });
+
+  test('isn’t offered for the next return, which the owner confirmed', async () => {
+    const { trip, inspection } = await createAutoConfirmedReturn();
+    await denyReturn(trip, inspection).expect(200);
+    await handOver(trip, 'return');
+    expect((await readTrip(trip.owner, trip.booking)).actions).not.toContain('denyReturn');
+  });
+
+  test('still holds when the pickup is confirmed afterwards', async () => {
+    const trip = await acceptedTrip(api);
+    const pickup = await recordAsRenter(trip, 'pickup');
+    const inspection = await recordAsRenter(trip, 'return');
+    const confirmation = { kind: 'return', revision: inspection.revision, reason: 'No answer.' };
+    await agent.post(`/staff/bookings/${trip.booking.id}/confirm`, confirmation).expect(204);
+    await denyReturn(trip, inspection).expect(200);
+    await confirmInspection(trip.owner, pickup).expect(200);
+    expect((await readAsRenter(trip)).status).toBe('active');
+  });
+
+  describe('after a bill', () => {
+    let trip;
+    let inspection;
+    beforeEach(async () => {
+      ({ trip, inspection } = await createAutoConfirmedReturn(3));
+      await trip.owner.post(getBillPath(trip)).expect(201);
+    });
+
+    test('keeps an unpaid bill from being charged', async () => {
+      await denyReturn(trip, inspection).expect(200);
+      await api.advanceHours(48);
+      expect(await movesOf(api, trip.booking)).not.toContain('authorize 6900');
+    });
+
+    test('lets the owner bill the real return instead', async () => {
+      await denyReturn(trip, inspection).expect(200);
+      await api.advanceHours(24);
+      await handOver(trip, 'return');
+      const { body } = await trip.owner.post(getBillPath(trip)).expect(201);
+      expect(body).toMatchObject({ status: 'sent', lateDays: 2 });
+    });
+
+    test('allows no extension over late days that are paid', async () => {
+      await trip.renter.post(`${getBillPath(trip)}/pay`).expect(200);
+      await denyReturn(trip, inspection).expect(200);
+      await requestChangeQuote(trip, { endDate: addDays(trip.booking.endDate, 2) }).expect(409);
+    });
   });
 
   test('gives the renter the current code again', async () => {

@@ -41,6 +41,15 @@ test('a host sees that the phone recorded the return earlier', async () => {
   await expectText(/By the phone, it makes 1 late day\./);
 });
 
+test('a host withdraws a bill after a question', async () => {
+  const route = `POST ${BILL_PATH}/withdraw`;
+  const bill = { ...SENT_BILL, actions: ['withdraw'] };
+  const calls = openBill('owner', bill, { [route]: { ...bill, status: 'dismissed', actions: [] } });
+  await press('Withdraw the bill');
+  await press('Withdraw bill');
+  expect(bodiesOf(calls, route)).toHaveLength(1);
+});
+
 test('a dispute that fails keeps its text', async () => {
   openBill('renter', SENT_BILL, {
     [`POST ${BILL_PATH}/dispute`]: () => {

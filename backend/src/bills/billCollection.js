@@ -44,6 +44,12 @@ export class BillCollection {
     return this.#loadCurrentBill(tx, booking);
   }
 
+  async lockBillAsOwner(tx, bookingId, userId) {
+    const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
+    if (role !== 'owner') throw forbidden('wrong_party', 'Only the host can withdraw a bill.');
+    return this.#loadCurrentBill(tx, booking);
+  }
+
   async chargeTripCard(tx, booking, bill) {
     const { id, renterId, paymentMethodId } = booking;
     if (!paymentMethodId) return this.convertToBalance(tx, booking, bill);

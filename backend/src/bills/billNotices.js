@@ -25,6 +25,12 @@ const EVENTS = {
       ],
     }),
   },
+  withdrawn: {
+    threadLine: 'Bill withdrawn',
+    buildNotices: ({ trip, total }) => ({
+      renter: [`The ${total} bill is withdrawn`, `${trip}. You weren’t charged for it.`],
+    }),
+  },
   disputed: {
     threadLine: 'Bill disputed',
     buildNotices: ({ names, trip, total }) => ({

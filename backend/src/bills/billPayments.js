@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getBillStatus } from '@towfolk/domain/bills';
 import { splitPaymentSource } from '@towfolk/domain/payments';
 import { BookingAccounting } from '../bookings/bookingAccounting.js';
+import { notFound } from '../http/refusal.js';
 import { ChargePurposes } from '../payments/chargePurposes.js';
 import { Charges } from '../payments/charges.js';
 import { BillCollection, buildBillPayment } from './billCollection.js';
@@ -34,16 +35,18 @@ export class BillPayments {
       assertBillAction(bill, 'renter', 'pay');
       return {
         amountCents: bill.totalCents,
-        context: { isAutomatic: false },
+        context: { isAutomatic: false, billId: bill.id },
         tripPaymentMethodId: booking.paymentMethodId,
       };
     });
   }
 
-  // The deadline or an agent may have overtaken the renter's own payment.
+  // The deadline, an agent or the owner may have settled or replaced the bill since `payBill`.
   async #verifyHold(tx, { bookingId, context }) {
     const { bill } = await this.collection.lockBill(tx, bookingId);
-    if (!context.isAutomatic) assertBillAction(bill, 'renter', 'pay');
+    if (context.isAutomatic) return bill;
+    if (bill.id !== context.billId) throw notFound('bill');
+    assertBillAction(bill, 'renter', 'pay');
     return bill;
   }
 

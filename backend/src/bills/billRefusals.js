@@ -7,7 +7,7 @@ const STATUS_MESSAGES = {
   charging: 'This bill is being charged right now.',
   balance: 'This bill has become a balance on the trip.',
   paid: 'This bill is already paid.',
-  dismissed: 'Support decided that there’s nothing to pay on this bill.',
+  dismissed: 'This bill is closed, and there’s nothing to pay.',
 };
 
 export function assertBillAction(bill, viewer, action) {

@@ -17,6 +17,8 @@ export async function updateBill(tx, { id }, changes) {
   return bill;
 }
 
+export const deleteBill = (tx, { id }) => tx.delete(bills).where(eq(bills.id, id));
+
 /** When the server received the return and when a phone recorded it, with the late days by each. */
 export async function loadRecordedReturn(db, booking) {
   const inspection = findCurrentInspection(await selectInspections(db, booking.id), 'return');

@@ -7,12 +7,13 @@ import { BillDisputes } from './billDisputes.js';
 import { BillPayments } from './billPayments.js';
 import { BillReader } from './billReader.js';
 import { BillSending } from './billSending.js';
+import { BillWithdrawals } from './billWithdrawals.js';
 
 @Controller('bookings/:id/bill')
-@Dependencies(BillReader, BillSending, BillPayments, BillDisputes)
+@Dependencies(BillReader, BillSending, BillPayments, BillDisputes, BillWithdrawals)
 export class BillsController {
-  constructor(reader, sending, payments, disputes) {
-    Object.assign(this, { reader, sending, payments, disputes });
+  constructor(reader, sending, payments, disputes, withdrawals) {
+    Object.assign(this, { reader, sending, payments, disputes, withdrawals });
   }
 
   @Get()
@@ -36,6 +37,15 @@ export class BillsController {
   @Bind(Viewer(), IdParam(), Body({ schema: billPaymentSchema }))
   async payBill(viewer, bookingId, input) {
     await this.payments.payBill(bookingId, viewer.id, input);
+    return this.readBill(viewer, bookingId);
+  }
+
+  @Post('withdraw')
+  @ApiOperation({ summary: 'Withdraw a bill that isn’t charged yet' })
+  @HttpCode(200)
+  @Bind(Viewer(), IdParam())
+  async withdrawBill(viewer, bookingId) {
+    await this.withdrawals.withdrawBill(bookingId, viewer.id);
     return this.readBill(viewer, bookingId);
   }
 

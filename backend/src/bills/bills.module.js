@@ -11,8 +11,9 @@ import { BillReader } from './billReader.js';
 import { BillsController } from './bills.controller.js';
 import { BillsPresenter } from './bills.presenter.js';
 import { BillSending } from './billSending.js';
+import { BillWithdrawals } from './billWithdrawals.js';
 
-const SHARED = [BillDisputes, BillReader, BillsPresenter];
+const SHARED = [BillDisputes, BillReader, BillsPresenter, BillWithdrawals];
 
 @Module({
   imports: [BalancesModule, BookingsModule, ChatModule, PaymentsModule],

@@ -5,6 +5,7 @@ import {
   listChangeActions,
 } from '@towfolk/domain/changes';
 import { getSlotTimes } from '@towfolk/domain/trips';
+import { isInGoodStanding } from '../accounts/standing.js';
 
 // prettier-ignore
 const OPEN_COLUMNS = [
@@ -26,12 +27,15 @@ const presentChange = (change, { timeZone }, viewer, now) => ({
 });
 
 /** The fields of a Booking about changing it. `viewer` is renter, owner or staff. */
-export function presentBookingChanges({ booking, changes: rows }, viewer, now) {
+export function presentBookingChanges({ booking, renter, owner, changes: rows }, viewer, now) {
   const changes = rows.map((row) =>
     presentChange(applyExpiry(row, booking, now), booking, viewer, now),
   );
   const openChange = changes.find(({ status }) => status === 'requested') ?? null;
-  const canChange = viewer === 'renter' && isChangeable(booking) && !openChange;
+  // A renter who only has to verify their ID is told so by the proposal's refusal.
+  const arePartiesEligible = !renter.suspendedAt && isInGoodStanding(owner);
+  const canChange =
+    viewer === 'renter' && arePartiesEligible && isChangeable(booking) && !openChange;
   return {
     changes,
     openChange,

@@ -7,8 +7,9 @@ import {
 import { getAccessOpensAt, getAccessState } from '@towfolk/domain/selfService';
 
 /** Only a renter who has opened the code is sent it. */
-export function presentAccess({ booking, isEarlierTripOut }, viewer, now) {
-  const state = getAccessState(booking, { isEarlierTripOut }, now);
+export function presentAccess({ booking, renter, isEarlierTripOut }, viewer, now) {
+  const facts = { isEarlierTripOut, isRenterSuspended: Boolean(renter.suspendedAt) };
+  const state = getAccessState(booking, facts, now);
   return (
     state && {
       state,

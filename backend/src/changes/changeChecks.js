@@ -22,7 +22,9 @@ const CLOSED_MESSAGES = {
   unpaid: 'This change ended when the card couldn’t be charged.',
 };
 
-function explainUnchangeable({ status, takedownReason }) {
+function explainUnchangeable({ status, lateDays, takedownReason }) {
+  if (status === 'active' && lateDays)
+    return 'This trip was billed as late, so it can’t be extended.';
   if (status === 'requested') return 'To change a request, withdraw it and send a new one.';
   return takedownReason
     ? 'This trailer is no longer listed, so its trips can’t be changed.'

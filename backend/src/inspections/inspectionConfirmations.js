@@ -108,7 +108,7 @@ export class InspectionConfirmations {
     const reopened = await this.transitions.update(tx, booking, { returnRecordedAt: null });
     await this.scheduleAutoConfirmation(tx, reopened);
     await this.notices.announceSetAside(tx, booking, setAside);
-    return { booking, inspection: setAside, isRepeat: false };
+    return { booking: reopened, inspection: setAside, isRepeat: false };
   }
 
   #lock(tx, inspectionId, userId) {
@@ -138,6 +138,7 @@ export class InspectionConfirmations {
   async #advanceTrip(tx, lockedBooking, step) {
     let booking = lockedBooking;
     for (const inspection of await selectInspections(tx, booking.id)) {
+      if (inspection.setAsideAt) continue;
       if (isAgreed(inspection) && inspection.kind === inspectionDueIn(booking.status)) {
         booking = await this.transitions.apply(tx, booking, inspection.kind, step);
         if (inspection.kind === 'return' && wasConfirmedForOwner(inspection)) {

@@ -16,6 +16,6 @@ export class AccessCodesController {
   @HttpCode(200)
   @Bind(Viewer(), IdParam())
   openAccessCode(viewer, bookingId) {
-    return this.accessCodes.openAccessCode(bookingId, viewer.id);
+    return this.accessCodes.openAccessCode(bookingId, viewer);
   }
 }

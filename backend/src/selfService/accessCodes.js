@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoment } from '@towfolk/domain/format';
 import { getAccessOpensAt, getAccessState } from '@towfolk/domain/selfService';
 import { and, eq } from 'drizzle-orm';
+import { assertNotSuspended } from '../accounts/standing.js';
 import { followsUnreturnedTrip } from '../availability/trailerOut.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { BookingNotifier } from '../bookings/bookingNotifier.js';
@@ -36,16 +37,21 @@ export class AccessCodes {
   }
 
   /** Returns the current code. The first opening ends cancelling for both parties. */
-  openAccessCode(bookingId, userId) {
+  openAccessCode(bookingId, user) {
     return this.database.transaction(async (tx) => {
-      const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
+      const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, user.id);
       if (role !== 'renter') throw forbidden('wrong_party', 'Only the renter can open the code.');
       const now = this.clock.now();
       const outCount = await tx.$count(
         bookings,
         and(eq(bookings.id, bookingId), followsUnreturnedTrip),
       );
-      const state = getAccessState(booking, { isEarlierTripOut: outCount > 0 }, now);
+      const facts = {
+        isEarlierTripOut: outCount > 0,
+        isRenterSuspended: Boolean(user.suspendedAt),
+      };
+      const state = getAccessState(booking, facts, now);
+      if (state === 'withheld') assertNotSuspended(user);
       assertAccessible(booking, state);
       if (state === 'available') {
         await this.transitions.update(tx, booking, { accessCodeOpenedAt: now });

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { BillWithdrawals } from '../bills/billWithdrawals.js';
 import { Database } from '../database/database.js';
 import { InspectionConfirmations } from '../inspections/inspectionConfirmations.js';
 import { AccessUpdates } from '../selfService/accessUpdates.js';
@@ -8,10 +9,10 @@ const OPENING_TEXT = 'The return was recorded, but the trailer isn’t back.';
 
 /** An owner's "It isn't back": sets the return record aside and opens one ticket. */
 @Injectable()
-@Dependencies(Database, InspectionConfirmations, AccessUpdates, Tickets)
+@Dependencies(Database, InspectionConfirmations, AccessUpdates, BillWithdrawals, Tickets)
 export class ReturnObjections {
-  constructor(database, confirmations, accessUpdates, tickets) {
-    Object.assign(this, { database, confirmations, accessUpdates, tickets });
+  constructor(database, confirmations, accessUpdates, billWithdrawals, tickets) {
+    Object.assign(this, { database, confirmations, accessUpdates, billWithdrawals, tickets });
   }
 
   reportNotReturned(userId, inspectionId, { text }) {
@@ -23,6 +24,7 @@ export class ReturnObjections {
       );
       if (isRepeat) return inspection;
       await this.accessUpdates.refreshTrip(tx, booking);
+      await this.billWithdrawals.handleDeniedReturn(tx, booking);
       await this.#openTicket(tx, booking, text);
       return inspection;
     });

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BillsModule } from '../bills/bills.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
 import { ChatModule } from '../chat/chat.module.js';
 import { InspectionsModule } from '../inspections/inspections.module.js';
@@ -13,7 +14,7 @@ import { TicketRequests } from './ticketRequests.js';
 import { Tickets } from './tickets.js';
 
 @Module({
-  imports: [SelfServiceModule, BookingsModule, ChatModule, InspectionsModule],
+  imports: [SelfServiceModule, BillsModule, BookingsModule, ChatModule, InspectionsModule],
   controllers: [SupportController, PickupDenialsController, ReturnObjectionsController],
   providers: [Tickets, TicketRequests, PickupDenials, ReturnObjections, StuckTrips],
   exports: [Tickets],

@@ -47,6 +47,7 @@ export function listBillActions(bill, viewer) {
   return [
     viewer === 'renter' && 'pay',
     viewer === 'renter' && !bill.disputedAt && 'dispute',
+    viewer === 'owner' && 'withdraw',
     viewer === 'staff' && bill.status === 'in_review' && 'decide',
   ].filter(Boolean);
 }

@@ -19,9 +19,12 @@ export const movesPickup = (change, booking) =>
 export const isExtension = (change, booking) =>
   !movesPickup(change, booking) && change.dueAt > booking.dueAt;
 
-/** A recorded return closes changes, since a later `dueAt` would erase its late days. */
-export const isChangeable = ({ status, returnRecordedAt, takedownReason }) =>
-  (status === 'accepted' || status === 'active') && !returnRecordedAt && !takedownReason;
+/** A later `dueAt` would erase a recorded return's late days, or charge billed `lateDays` again. */
+export const isChangeable = ({ status, returnRecordedAt, lateDays, takedownReason }) =>
+  (status === 'accepted' || status === 'active') &&
+  !returnRecordedAt &&
+  !lateDays &&
+  !takedownReason;
 
 const isPickupRecorded = (booking) =>
   booking.status !== 'accepted' || isPickupUnderWay(booking) || booking.ownerRecordedPickup;

@@ -58,4 +58,5 @@ export const BILL_REPLIES = {
   'POST /bookings/{id}/bill': billSchema,
   'POST /bookings/{id}/bill/pay': billSchema,
   'POST /bookings/{id}/bill/dispute': billSchema,
+  'POST /bookings/{id}/bill/withdraw': billSchema,
 };

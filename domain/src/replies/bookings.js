@@ -84,7 +84,7 @@ const HANDOVER = {
       distanceMi: integer,
     }),
     access: z.strictObject({
-      state: z.enum(['scheduled', 'trailer_out', 'available', 'opened']),
+      state: z.enum(['withheld', 'scheduled', 'trailer_out', 'available', 'opened']),
       opensAt: instant,
       code: text.nullable(),
     }),

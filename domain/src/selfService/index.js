@@ -10,18 +10,19 @@ const HANDOVER_DUE = { pickup: 'startsAt', return: 'dueAt' };
 export const getAccessOpensAt = ({ startsAt }) => addHours(startsAt, -ACCESS_CODE_HOURS);
 
 /**
- * Where the renter stands with a booking's access code: `scheduled`, `trailer_out`, `available` or
- * `opened`. Null if the trip has no code, or no longer.
+ * Where the renter stands with a booking's access code: `withheld`, `scheduled`, `trailer_out`,
+ * `available` or `opened`. Null if the trip has no code, or no longer.
  */
-export function getAccessState(booking, { isEarlierTripOut }, now) {
+export function getAccessState(booking, { isEarlierTripOut, isRenterSuspended }, now) {
   const isPickupDenied = booking.status === 'accepted' && booking.pickupDeniedAt;
   if (!booking.selfService || !sharesPickupNotes(booking) || isPickupDenied) return null;
+  const awaitsPickup = booking.status === 'accepted' && !booking.renterRecordedPickup;
+  const needsCodeForReturn = booking.accessCodeOpenedAt && !awaitsPickup;
+  if (isRenterSuspended && !needsCodeForReturn) return 'withheld';
   if (booking.accessCodeOpenedAt) return 'opened';
   if (now < getAccessOpensAt(booking)) return 'scheduled';
   if (isEarlierTripOut) return 'trailer_out';
-  const wasNeverTaken =
-    booking.status === 'accepted' && !booking.renterRecordedPickup && now >= booking.dueAt;
-  return wasNeverTaken ? null : 'available';
+  return awaitsPickup && now >= booking.dueAt ? null : 'available';
 }
 
 /** Counted from the renter's record or the time that the handover was due, whichever is later. */

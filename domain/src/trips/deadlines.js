@@ -1,6 +1,6 @@
 import { addHours, endOfDayIn } from '../dates/index.js';
 import { formatDay, formatTime } from '../format/index.js';
-import { ACCESS_CODE_HOURS, OVERDUE_HOURS } from './custody.js';
+import { ACCESS_CODE_HOURS, isOverdue, OVERDUE_HOURS } from './custody.js';
 import { getSlotTimes } from './slots.js';
 
 export const RESPONSE_HOURS = 24;
@@ -29,28 +29,41 @@ export const freeCancelUntil = (startsAt) => addHours(startsAt, -FREE_CANCEL_HOU
 
 export const isLateToCancel = (startsAt, now) => new Date(now) >= freeCancelUntil(startsAt);
 
-const REMINDERS = [
-  { name: 'pickupSoon', status: 'accepted', from: 'startsAt', hours: -24 },
-  {
-    name: 'accessCodeReady',
-    status: 'accepted',
-    from: 'startsAt',
-    hours: -ACCESS_CODE_HOURS,
-    needsSelfService: true,
-  },
-  { name: 'returnSoon', status: 'active', from: 'dueAt', hours: -15 },
-  { name: 'overdue', status: 'active', from: 'dueAt', hours: OVERDUE_HOURS },
+const PICKUP_REMINDERS = [
+  { name: 'pickupSoon', from: 'startsAt', hours: -24 },
+  { name: 'accessCodeReady', from: 'startsAt', hours: -ACCESS_CODE_HOURS, needsSelfService: true },
+];
+const RETURN_REMINDERS = [
+  { name: 'returnSoon', from: 'dueAt', hours: -15 },
+  { name: 'overdue', from: 'dueAt', hours: OVERDUE_HOURS },
 ];
 
-/** The reminders of a booking's present status, earliest first. Each is stale from `until`. */
-export const remindersOf = (booking) =>
-  REMINDERS.filter(({ status }) => status === booking.status && !booking.returnRecordedAt)
+const scheduleReminders = (booking, reminders) =>
+  reminders
     .filter(({ needsSelfService }) => !needsSelfService || booking.selfService)
     .map(({ name, from, hours }) => ({
       name,
+      from,
       at: addHours(booking[from], hours),
       until: hours < 0 ? booking[from] : Infinity,
     }));
 
+function listScheduledReminders(booking) {
+  if (booking.returnRecordedAt) return [];
+  if (booking.status === 'active') return scheduleReminders(booking, RETURN_REMINDERS);
+  if (booking.status !== 'accepted') return [];
+  // A short trip can be due while its pickup still awaits the owner's confirmation.
+  return [
+    ...scheduleReminders(booking, PICKUP_REMINDERS),
+    ...scheduleReminders(booking, RETURN_REMINDERS).filter(({ at }) => at > booking.startsAt),
+  ];
+}
+
+/** The reminders that apply to a booking, earliest first. Each is stale from `until`. */
+export function remindersOf(booking) {
+  const awaitsReturn = isOverdue(booking, addHours(booking.dueAt, OVERDUE_HOURS));
+  return listScheduledReminders(booking).filter(({ from }) => from === 'startsAt' || awaitsReturn);
+}
+
 export const nextReminderAt = (booking, now) =>
-  remindersOf(booking).find(({ at }) => at > now)?.at ?? null;
+  listScheduledReminders(booking).find(({ at }) => at > now)?.at ?? null;

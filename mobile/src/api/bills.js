@@ -8,3 +8,4 @@ export const payBill = (bookingId, source) =>
   asViewer.post(`${getBillPath(bookingId)}/pay`, source);
 export const disputeBill = (bookingId, dispute) =>
   asViewer.post(`${getBillPath(bookingId)}/dispute`, dispute);
+export const withdrawBill = (bookingId) => asViewer.post(`${getBillPath(bookingId)}/withdraw`);

@@ -82,6 +82,16 @@ export const BILL_ACTIONS = [
     },
   },
   {
+    name: 'withdraw the bill',
+    weight: 5,
+    listTargets: (world) => listParties(world).filter(({ trip }) => !trip.bill?.isWithdrawn),
+    isAllowed: ({ trip, role }) => role === 'owner' && isBillOpen(trip),
+    send: (target) => postAsParty(target, 'bill/withdraw'),
+    update({ trip }) {
+      Object.assign(trip.bill, { status: 'dismissed', isWithdrawn: true });
+    },
+  },
+  {
     name: 'agent decides the bill',
     weight: 25,
     listTargets: (world) =>

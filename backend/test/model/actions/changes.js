@@ -25,8 +25,20 @@ const DAY_SHIFTS = [
   [-1, -1],
 ];
 
-const isChangeable = ({ status, inspections, listing }) =>
-  ['accepted', 'active'].includes(status) && !inspections.return && !listing.isTakenDown;
+const hasPaidLateDays = (bill) => bill?.status === 'paid' && bill.lateDays > 0;
+
+const isChangeable = ({ status, inspections, bill, listing }) =>
+  ['accepted', 'active'].includes(status) &&
+  !inspections.return &&
+  !hasPaidLateDays(bill) &&
+  !listing.isTakenDown;
+
+export const canChange = ({ trip, role }) =>
+  role === 'renter' &&
+  !trip.change &&
+  !trip.renter.isSuspended &&
+  Boolean(isEligible(trip.owner)) &&
+  isChangeable(trip);
 
 const movesPickup = (trip, stay) => stay.startDate !== trip.startDate;
 const isExtension = (trip, stay) => !movesPickup(trip, stay) && stay.endDate > trip.endDate;

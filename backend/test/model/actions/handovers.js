@@ -2,6 +2,7 @@ import { addHours } from '@towfolk/domain/dates';
 import { isSelfService } from '../options.js';
 import { isTaken, ROLES } from '../rules.js';
 import { readBody } from '../world.js';
+import { isBillOpen } from './bills.js';
 import { listParties, listStaffTargets, postAsStaff } from './targets.js';
 
 const KINDS = ['pickup', 'return'];
@@ -125,6 +126,7 @@ export const HANDOVER_ACTIONS = [
       trip[role].client.post(`/inspections/${trip.inspections.return.id}/not-returned`),
     update({ trip }) {
       delete trip.inspections.return;
+      if (isBillOpen(trip) || trip.bill?.isWithdrawn) delete trip.bill;
       if (trip.status === 'returned') Object.assign(trip, { status: 'active', claimBy: undefined });
     },
   },

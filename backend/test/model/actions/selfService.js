@@ -11,8 +11,10 @@ function canOpenCode({ trip, role }, world) {
   const awaitsPickup = trip.status === 'accepted' && !trip.isPickupDenied;
   const hasCode = isSelfService(trip) && (awaitsPickup || trip.status === 'active' || isLost(trip));
   if (role !== 'renter' || !hasCode) return false;
+  const isPickedUp = !awaitsPickup || trip.pickupWitnesses.has('renter');
+  if (trip.renter.isSuspended) return trip.isCodeOpened && isPickedUp;
   if (trip.isCodeOpened) return true;
-  const isMissed = awaitsPickup && !isTaken(trip) && world.now >= trip.dueAt;
+  const isMissed = !isPickedUp && world.now >= trip.dueAt;
   const isOut = listTripsOn(world, trip.listing).some(
     (other) => other.startsAt < trip.startsAt && hasTrailer(other),
   );

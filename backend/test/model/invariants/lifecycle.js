@@ -1,5 +1,6 @@
 import { addHours } from '@towfolk/domain/dates';
 import { canBill } from '../actions/bills.js';
+import { canChange } from '../actions/changes.js';
 import { hasBegunPickup, isOpen, isOverdue, listOutTrips } from '../rules.js';
 
 const FORWARD_OFFERS = ['cancel', 'pickup', 'return', 'resolve'];
@@ -40,6 +41,7 @@ export function checkLifecycle(world, trip, views, moves) {
     expect(view).toMatchObject({
       dueAt: trip.dueAt.toISOString(),
       openChange: trip.change && { id: trip.change.id },
+      canChange: canChange({ trip, role }),
       canBill: canBill({ trip, role }, world),
       bill: trip.bill ? { status: trip.bill.status } : null,
     });

@@ -23,6 +23,7 @@ export const BILL_REQUESTS = {
   'POST /bookings/{id}/bill/dispute': defineNewTripRequest(createBilledTrip, 'renter', {
     reason: 'I was on time.',
   }),
+  'POST /bookings/{id}/bill/withdraw': defineNewTripRequest(createBilledTrip, 'owner'),
   'GET /staff/bills': ({ renter }) => ({ party: renter }),
   'POST /staff/bills/{id}/decide': defineNewTripRequest(createDisputedBillTrip, 'renter', {
     lateDays: 1,

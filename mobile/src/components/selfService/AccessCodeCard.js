@@ -7,6 +7,11 @@ const TITLE = 'Access code';
 
 function describeAccess({ access, accessCodeOpenedAt, role, otherPerson, timeZone }) {
   const formatInstant = (instant) => preventLineBreaks(formatMoment(instant, timeZone));
+  if (access.state === 'withheld') {
+    return role === 'owner'
+      ? `${otherPerson.name} can’t see it for now. Ask support about this trip.`
+      : 'Not available while your account is suspended';
+  }
   if (access.state === 'scheduled') return `Opens ${formatInstant(access.opensAt)}`;
   if (access.state === 'trailer_out') return 'Opens once the trailer is back from its last trip';
   if (access.state === 'opened')

@@ -37,7 +37,8 @@ function BillPages({ booking }) {
   // A form that is being filled in stays up when the time to bill ends.
   const [wasBillable, setWasBillable] = useState(false);
   if (booking.canBill && !wasBillable) setWasBillable(true);
-  return booking.bill || wasBillable ? <LoadedBill booking={booking} /> : <NoBill />;
+  const hasDraft = wasBillable && Boolean(booking.claimBy);
+  return booking.bill || hasDraft ? <LoadedBill booking={booking} /> : <NoBill />;
 }
 
 export function BillScreen({ route }) {

@@ -2,6 +2,7 @@ import { BILL_STATUSES } from '@towfolk/domain/bills';
 import { formatCount, formatMoment, formatMoney, getStatusLabel } from '@towfolk/domain/format';
 import { describeBill } from '@towfolk/domain/trips';
 import { InspectionLink } from '../../../components/claims/InspectionLink';
+import { SubmitFooter } from '../../../components/form';
 import { Screen } from '../../../components/layout';
 import { BalanceActions } from '../../../components/payments/BalanceActions';
 import { EvidencePhotos } from '../../../components/photos/EvidencePhotos';
@@ -9,6 +10,7 @@ import { Quote } from '../../../components/trips/Quote';
 import { TimeLeft } from '../../../components/trips/TimeLeft';
 import { TripSummary } from '../../../components/trips/TripSummary';
 import { Badge, Card, Column, Notice, Section, Text } from '../../../components/ui';
+import { useBillWithdrawal } from '../../../hooks/useBill';
 import { BillAnswer } from './BillAnswer';
 import { BillTotal } from './BillTotal';
 import { ReturnTimes } from './ReturnTimes';
@@ -37,7 +39,15 @@ function ReductionNotice({ booking }) {
   return <Notice message={`${formatMoney(reductionCents)} was later taken off this total.`} />;
 }
 
+function WithdrawButton({ booking }) {
+  const { busy, run } = useBillWithdrawal(booking);
+  return (
+    <SubmitFooter title="Withdraw the bill" kind="secondary" busy={busy} onPress={() => run()} />
+  );
+}
+
 function renderFooter(booking, bill) {
+  if (bill.actions.includes('withdraw')) return <WithdrawButton booking={booking} />;
   if (bill.actions.includes('pay')) return <BillAnswer booking={booking} bill={bill} />;
   return bill.status === 'balance' ? <BalanceActions booking={booking} source="bill" /> : null;
 }
