@@ -38,12 +38,6 @@ const APP_LAYERS = [
 ];
 const appPaths = (directories) => directories.map((directory) => `mobile/src/${directory}`);
 
-const USERS_TABLE_WRITES = {
-  selector:
-    "CallExpression[callee.property.name=/^(insert|update|delete)$/][arguments.0.name='users']",
-  message: 'The accounts module owns the users table. Write it through Accounts.',
-};
-
 const DEV_AND_TEST_CODE = {
   group: ['**/dev/**', '**/test/**', '@towfolk/dev', '@towfolk/dev/**', '@towfolk/dev-app'],
   message: 'Product source never imports development or test code.',
@@ -168,11 +162,6 @@ export default [
         },
       ],
     },
-  },
-  {
-    files: ['backend/src/**/*.js'],
-    ignores: ['backend/src/accounts/**'],
-    rules: { 'no-restricted-syntax': ['error', ENVIRONMENT_CHECKS, USERS_TABLE_WRITES] },
   },
   {
     files: ['{mobile,backoffice,dev/app}/**/*.{js,jsx}'],

@@ -98,6 +98,11 @@ export class Blocks {
     );
   }
 
+  /** For a deleted account. Blocks against it stay. */
+  async eraseAllBy(tx, blockerId) {
+    await tx.delete(blocks).where(eq(blocks.blockerId, blockerId));
+  }
+
   #change(blockerId, blockedId, write) {
     return this.database.transaction(async (tx) => {
       await write(tx);

@@ -19,7 +19,15 @@ import { SafetyController } from './safety.controller.js';
 import { SupportThreads } from './supportThreads.js';
 import { TripThreads } from './tripThreads.js';
 
-const shared = [Blocks, Conversations, MessageHistory, ReportEvidence, SupportThreads, TripThreads];
+const shared = [
+  Blocks,
+  Conversations,
+  MessageHistory,
+  ReportEvidence,
+  Reports,
+  SupportThreads,
+  TripThreads,
+];
 
 @Module({
   imports: [ListingsModule],
@@ -34,7 +42,6 @@ const shared = [Blocks, Conversations, MessageHistory, ReportEvidence, SupportTh
     MessageLog,
     MessageSending,
     ReadMarks,
-    Reports,
   ],
   exports: shared,
 })

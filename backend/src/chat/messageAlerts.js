@@ -8,8 +8,8 @@ import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
 import { conversations, messages, threads } from '../database/schema/chat.js';
 import { listings } from '../database/schema/listings.js';
-import { notifications } from '../database/schema/notifications.js';
 import { NotificationFeed } from '../notifications/notificationFeed.js';
+import { deleteNotificationsByOnceKey } from '../notifications/notificationWrites.js';
 import { Notifier } from '../notifications/notifier.js';
 
 const MESSAGES_IN_A_MAIL = 5;
@@ -88,9 +88,7 @@ export class MessageAlerts {
       .select({ userId: threads.userId, onceKey: sql`${threads.conversationId}::text` })
       .from(threads)
       .where(inArray(threads.conversationId, conversationIds));
-    return tx
-      .delete(notifications)
-      .where(sql`(${notifications.userId}, ${notifications.onceKey}) in ${keys}`);
+    return deleteNotificationsByOnceKey(tx, keys);
   }
 
   async #mailUnread(tx, due, now) {

@@ -54,6 +54,14 @@ export class Reports {
     });
   }
 
+  async resolveReport(tx, id, { resolvedBy, resolution }) {
+    const { rowCount } = await tx
+      .update(reports)
+      .set({ resolvedAt: this.clock.now(), resolvedBy, resolution })
+      .where(and(eq(reports.id, id), isNull(reports.resolvedAt)));
+    if (!rowCount) throw conflict('already_decided', 'This report is already closed.');
+  }
+
   async #findSubjectId(tx, { personId, listingId }) {
     const [subject] = personId
       ? await tx.select({ id: users.id }).from(users).where(eq(users.id, personId))

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SUPPORT_NAME } from '@towfolk/domain/chat';
 import { getUndeliveredText } from '@towfolk/domain/support';
-import { and, eq, gte, inArray } from 'drizzle-orm';
-import { messages } from '../database/schema/chat.js';
+import { and, eq, gte, inArray, ne } from 'drizzle-orm';
+import { conversations as conversationTable, messages } from '../database/schema/chat.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { Conversations } from './conversations.js';
 import { MessageAlerts } from './messageAlerts.js';
@@ -86,6 +86,18 @@ export class SupportThreads {
       .orderBy(messages.seq)
       .limit(MAX_COMPARED_MESSAGES);
     return rows.map(({ text }) => text);
+  }
+
+  /** For a deleted account. Agents' replies go too, since they repeat what the person told them. */
+  async eraseTexts(tx, conversationIds) {
+    await tx
+      .update(conversationTable)
+      .set({ subject: 'Deleted account' })
+      .where(inArray(conversationTable.id, conversationIds));
+    await tx
+      .update(messages)
+      .set({ text: '' })
+      .where(and(inArray(messages.conversationId, conversationIds), ne(messages.kind, 'event')));
   }
 
   /** Call from a constructor. `listener(tx, conversation)` commits with the message. */

@@ -4,6 +4,7 @@ import { ListingManagementModule } from '../hosting/listingManagement.module.js'
 import { PaymentsModule } from '../payments/payments.module.js';
 import { PayoutsModule } from '../payouts/payouts.module.js';
 import { SavedModule } from '../saved/saved.module.js';
+import { SupportModule } from '../support/support.module.js';
 import { VerificationModule } from '../verification/verification.module.js';
 import { AccountClosing } from './accountClosing.js';
 import { ClosingController } from './closing.controller.js';
@@ -16,6 +17,7 @@ import { Erasure } from './erasure.js';
     PaymentsModule,
     PayoutsModule,
     SavedModule,
+    SupportModule,
     VerificationModule,
   ],
   controllers: [ClosingController],

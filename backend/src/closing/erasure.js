@@ -1,19 +1,19 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, inArray, not, notInArray } from 'drizzle-orm';
+import { Blocks } from '../chat/blocks.js';
 import { Conversations } from '../chat/conversations.js';
 import { ReportEvidence } from '../chat/reportEvidence.js';
-import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
 import { photos } from '../database/schema/photos.js';
-import { blocks } from '../database/schema/safety.js';
 import { ListingRemoval } from '../hosting/listingRemoval.js';
 import { Notifier } from '../notifications/notifier.js';
 import { PaymentMethods } from '../payments/paymentMethods.js';
 import { PayoutAccounts } from '../payouts/payoutAccounts.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { SavedTrailers } from '../saved/savedTrailers.js';
+import { Tickets } from '../support/tickets.js';
 import { IdChecks } from '../verification/idChecks.js';
-import { eraseFromSupport, eraseFromTrips } from './copiedDetails.js';
+import { eraseFromTrips } from './copiedDetails.js';
 
 /** Removes a person from everything but their own row, money records and reports' evidence. */
 @Injectable()
@@ -27,7 +27,8 @@ import { eraseFromSupport, eraseFromTrips } from './copiedDetails.js';
   PaymentMethods,
   PayoutAccounts,
   PhotoLibrary,
-  CLOCK,
+  Tickets,
+  Blocks,
 )
 export class Erasure {
   constructor(
@@ -40,7 +41,8 @@ export class Erasure {
     paymentMethods,
     payoutAccounts,
     library,
-    clock,
+    tickets,
+    blocks,
   ) {
     Object.assign(this, {
       reportEvidence,
@@ -52,7 +54,8 @@ export class Erasure {
       paymentMethods,
       payoutAccounts,
       library,
-      clock,
+      tickets,
+      blocks,
     });
   }
 
@@ -61,12 +64,12 @@ export class Erasure {
     await this.listingRemoval.removeAllOf(tx, userId);
     await eraseFromTrips(tx, userId);
     await this.conversations.eraseAuthor(tx, userId);
-    await eraseFromSupport(tx, userId, this.clock.now());
+    await this.tickets.eraseAllOf(tx, userId);
     for (const keeper of [this.idChecks, this.saved, this.notifier])
       await keeper.forget(tx, userId);
     await this.paymentMethods.eraseAll(tx, userId);
     await this.payoutAccounts.erase(tx, userId);
-    await tx.delete(blocks).where(eq(blocks.blockerId, userId));
+    await this.blocks.eraseAllBy(tx, userId);
     await this.#erasePhotos(tx, userId);
   }
 

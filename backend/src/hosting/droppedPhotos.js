@@ -5,13 +5,15 @@ import { bookings } from '../database/schema/bookings.js';
 import { listings } from '../database/schema/listings.js';
 import { photos } from '../database/schema/photos.js';
 import { RELEASE_PHOTOS } from '../listings/listingEdits.js';
+import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { JobQueue } from '../queue/jobQueue.js';
 
 /** Leaves photos taken off a listing to the unused-photo sweep, unless a copy or a trip shows them. */
 @Injectable()
-@Dependencies(Database, JobQueue)
+@Dependencies(Database, PhotoLibrary, JobQueue)
 export class DroppedPhotos {
-  constructor(database, queue) {
+  constructor(database, library, queue) {
+    this.library = library;
     queue.handle(RELEASE_PHOTOS, (job) => database.transaction((tx) => this.#release(tx, job)));
   }
 
@@ -24,15 +26,13 @@ export class DroppedPhotos {
         .select({ id: table.id })
         .from(table)
         .where(and(eq(table.ownerId, ownerId), shows));
-    await tx
-      .update(photos)
-      .set({ inUse: false })
-      .where(
-        and(
-          isDropped,
-          notExists(shownIn(listings, sql`${photos.id} = any(${listings.photoIds})`)),
-          notExists(shownIn(bookings, eq(bookings.coverPhotoId, photos.id))),
-        ),
-      );
+    await this.library.detachWhere(
+      tx,
+      and(
+        isDropped,
+        notExists(shownIn(listings, sql`${photos.id} = any(${listings.photoIds})`)),
+        notExists(shownIn(bookings, eq(bookings.coverPhotoId, photos.id))),
+      ),
+    );
   }
 }

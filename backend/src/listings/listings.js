@@ -77,6 +77,11 @@ export class Listings {
     return listing;
   }
 
+  /** A rating is not an edit, so `updatedAt` stays. */
+  async updateRating(tx, id, rating) {
+    await tx.update(listings).set(rating).where(eq(listings.id, id));
+  }
+
   async #find(db, id, isAllowed, lock = false) {
     const query = db
       .select({ listing: LISTING_WITH_TAX_RATE, owner: users })

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { Database } from '../database/database.js';
 import { sessions } from '../database/schema/accounts.js';
@@ -10,20 +10,15 @@ import { Sessions } from '../sessions/sessions.js';
 @Dependencies(Database, Accounts, Sessions)
 export class PushTokens {
   constructor(database, accounts, liveSessions) {
-    Object.assign(this, { database, accounts });
+    Object.assign(this, { database, accounts, liveSessions });
     liveSessions.onEnded((tx, { userId, pushToken }) => pushToken && this.#collect(tx, userId));
   }
 
   /** A phone has one person at a time, so its token is taken from whoever had it before. */
   register(userId, sessionId, pushToken) {
     return this.database.transaction(async (tx) => {
-      const earlier = await tx
-        .update(sessions)
-        .set({ pushToken: null })
-        .where(eq(sessions.pushToken, pushToken))
-        .returning();
-      await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
-      const holderIds = new Set([userId, ...earlier.map((session) => session.userId)]);
+      const previousHolderIds = await this.liveSessions.movePushToken(tx, sessionId, pushToken);
+      const holderIds = new Set([userId, ...previousHolderIds]);
       for (const holderId of [...holderIds].sort()) await this.#collect(tx, holderId);
     });
   }

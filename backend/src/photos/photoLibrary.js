@@ -58,6 +58,11 @@ export class PhotoLibrary {
     return attached;
   }
 
+  /** Leaves the matching photos to the unused-photo sweep. */
+  async detachWhere(tx, condition) {
+    await tx.update(photos).set({ inUse: false }).where(condition);
+  }
+
   /** Copies photos for another `purpose`. Returns the copies' ids, in the order of `ids`. */
   async copy(tx, ids, purpose) {
     const rows = await tx.select().from(photos).where(inArray(photos.id, ids)).for('key share');

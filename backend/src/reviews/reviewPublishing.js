@@ -7,8 +7,8 @@ import { BookingNotifier } from '../bookings/bookingNotifier.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { Database } from '../database/database.js';
 import { bookings } from '../database/schema/bookings.js';
-import { listings } from '../database/schema/listings.js';
 import { reviews } from '../database/schema/reviews.js';
+import { Listings } from '../listings/listings.js';
 import { countStars } from './countStars.js';
 
 function publishedNotice({ booking, names, trip }) {
@@ -22,10 +22,10 @@ function publishedNotice({ booking, names, trip }) {
 
 /** Publishes a trip's reviews together, and only then counts them in ratings. */
 @Injectable()
-@Dependencies(Database, BookingTransitions, Accounts, BookingNotifier, Deadlines)
+@Dependencies(Database, BookingTransitions, Accounts, Listings, BookingNotifier, Deadlines)
 export class ReviewPublishing {
-  constructor(database, transitions, accounts, bookingNotifier, deadlines) {
-    Object.assign(this, { database, transitions, accounts, bookingNotifier });
+  constructor(database, transitions, accounts, listings, bookingNotifier, deadlines) {
+    Object.assign(this, { database, transitions, accounts, listings, bookingNotifier });
     deadlines.register('reviews', {
       table: bookings,
       dueAt: bookings.reviewBy,
@@ -44,7 +44,7 @@ export class ReviewPublishing {
 
     if (booking.renterReviewed) {
       const rating = ratingOf(await countStars(tx, eq(reviews.listingId, booking.listingId)));
-      await tx.update(listings).set(rating).where(eq(listings.id, booking.listingId));
+      await this.listings.updateRating(tx, booking.listingId, rating);
     }
     // In order of id, since two people can also rent from each other.
     for (const subjectId of published.map((review) => review.subjectId).sort()) {

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BookingsModule } from '../bookings/bookings.module.js';
+import { ListingsModule } from '../listings/listings.module.js';
 import { ReviewPublishing } from './reviewPublishing.js';
 import { ReviewReader } from './reviewReader.js';
 import { ReviewsController } from './reviews.controller.js';
@@ -7,7 +8,7 @@ import { ReviewsPresenter } from './reviews.presenter.js';
 import { ReviewWriting } from './reviewWriting.js';
 
 @Module({
-  imports: [BookingsModule],
+  imports: [BookingsModule, ListingsModule],
   controllers: [ReviewsController],
   providers: [ReviewWriting, ReviewPublishing, ReviewReader, ReviewsPresenter],
 })

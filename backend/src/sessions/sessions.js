@@ -61,6 +61,17 @@ export class Sessions {
     return this.#end(tx, eq(sessions.userId, userId));
   }
 
+  /** Gives `pushToken` to one session alone. Returns the ids of the users whose sessions had it. */
+  async movePushToken(tx, sessionId, pushToken) {
+    const previousSessions = await tx
+      .update(sessions)
+      .set({ pushToken: null })
+      .where(eq(sessions.pushToken, pushToken))
+      .returning();
+    await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
+    return previousSessions.map(({ userId }) => userId);
+  }
+
   /** Call from a constructor. `listener(tx, session)` runs in the transaction that ends one. */
   onEnded(listener) {
     this.#endListeners.push(listener);

@@ -114,6 +114,17 @@ export class Tickets {
     }
   }
 
+  /** For a deleted account: erases the texts of its tickets, and closes them. */
+  async eraseAllOf(tx, userId) {
+    const isTheirs = eq(tickets.userId, userId);
+    const conversationIds = tx.select({ id: tickets.conversationId }).from(tickets).where(isTheirs);
+    await this.threads.eraseTexts(tx, conversationIds);
+    await tx
+      .update(tickets)
+      .set(this.#entering('closed'))
+      .where(and(isTheirs, ne(tickets.status, 'closed')));
+  }
+
   #entering(status) {
     return { status, since: this.clock.now() };
   }

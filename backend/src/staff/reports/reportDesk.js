@@ -1,14 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { ReportEvidence } from '../../chat/reportEvidence.js';
-import { CLOCK } from '../../config/parts.js';
+import { Reports } from '../../chat/reports.js';
 import { Database } from '../../database/database.js';
 import { fetchPage } from '../../database/paging.js';
 import { users } from '../../database/schema/accounts.js';
 import { listings } from '../../database/schema/listings.js';
 import { reports } from '../../database/schema/safety.js';
-import { conflict, notFound } from '../../http/refusal.js';
+import { notFound } from '../../http/refusal.js';
 import { Notifier } from '../../notifications/notifier.js';
 import { PhotoLinks } from '../../photos/photoLinks.js';
 import { AuditLog } from '../audit/auditLog.js';
@@ -35,10 +35,18 @@ const selectReports = (db) =>
     .leftJoin(listings, eq(listings.id, reports.listingId));
 
 @Injectable()
-@Dependencies(Database, ReportEvidence, AuditLog, Notifier, StaffPresenter, PhotoLinks, CLOCK)
+@Dependencies(Database, ReportEvidence, AuditLog, Notifier, StaffPresenter, PhotoLinks, Reports)
 export class ReportDesk {
-  constructor(database, evidence, audit, notifier, presenter, photoLinks, clock) {
-    Object.assign(this, { database, evidence, audit, notifier, presenter, photoLinks, clock });
+  constructor(database, evidence, audit, notifier, presenter, photoLinks, reportService) {
+    Object.assign(this, {
+      database,
+      evidence,
+      audit,
+      notifier,
+      presenter,
+      photoLinks,
+      reportService,
+    });
   }
 
   /** Every report about a person or a listing, newest first; or else the queue, oldest first. */
@@ -70,11 +78,10 @@ export class ReportDesk {
   close(staffEmail, id, { reason }) {
     return this.audit.act(staffEmail, 'report_closed', async (tx) => {
       const { report } = await this.#find(tx, id);
-      const closed = await tx
-        .update(reports)
-        .set({ resolvedAt: this.clock.now(), resolvedBy: staffEmail, resolution: reason })
-        .where(and(eq(reports.id, id), isOpen));
-      if (!closed.rowCount) throw conflict('already_decided', 'This report is already closed.');
+      await this.reportService.resolveReport(tx, id, {
+        resolvedBy: staffEmail,
+        resolution: reason,
+      });
       await this.notifier.notify(tx, { userId: report.reporterId, ...THANKS });
       return { userId: report.subjectId, listingId: report.listingId, note: reason };
     });

@@ -5,6 +5,7 @@ import { reviews } from '../../database/schema/reviews.js';
 import { conflict, notFound } from '../../http/refusal.js';
 import { Notifier } from '../../notifications/notifier.js';
 import { Realtime } from '../../realtime/realtime.js';
+import { eraseReviewTexts } from '../../reviews/eraseReviewTexts.js';
 import { getAuthorRole } from '../../reviews/reviews.presenter.js';
 import { AuditLog } from '../audit/auditLog.js';
 
@@ -32,7 +33,6 @@ export class ReviewModeration {
     }));
   }
 
-  /** Keeps `stars`, so moderation never changes a rating. */
   removeText(staffEmail, reviewId, reason) {
     return this.audit.act(staffEmail, 'review_text_removed', async (tx) => {
       const hasId = eq(reviews.id, reviewId);
@@ -41,7 +41,7 @@ export class ReviewModeration {
       if (!review.text) throw conflict('already_decided', 'This review has no text to remove.');
 
       const { authorId, subjectId, bookingId } = review;
-      await tx.update(reviews).set({ text: '' }).where(hasId);
+      await eraseReviewTexts(tx, hasId);
       await this.notifier.notify(tx, {
         userId: authorId,
         kind: 'account',
