@@ -80,6 +80,11 @@ describe('an unpaid balance', () => {
     expect((await readAsRenter(trip)).receipt.paidCents).toBe(132_00);
   });
 
+  test('that was waived isn’t reported as paid', async () => {
+    await waiveBalance(trip).expect(204);
+    expect((await payBalance(trip).expect(409)).body.code).toBe('no_balance');
+  });
+
   test('can’t be waived during its capture', async () => {
     let waiver;
     interceptNextCall(api, 'capture', async (execute) => {

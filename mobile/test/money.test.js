@@ -144,6 +144,18 @@ describe('a host', () => {
     await expectText('$320 failed');
   });
 
+  test('sees an extension once in a trip’s earnings', async () => {
+    const booking = bookingAs('owner', { status: 'accepted' });
+    const [{ trip: _trip, ...payout }] = SCREEN_REPLIES['GET /payouts'].items;
+    const payouts = [
+      { ...payout, amountCents: 80_00 },
+      { ...payout, id: 'payout-2', kind: 'change', amountCents: 40_00 },
+    ];
+    openApp('trips/trip-1/earnings', { 'GET /bookings/trip-1': { ...booking, payouts } });
+    await expectText('$40 × 3 days');
+    expect(screen.queryByText('Trip change')).toBeNull();
+  });
+
   test('sees the year’s total', async () => {
     const summary = { ...SCREEN_REPLIES['GET /host/summary'], yearPaidCents: 4321_00 };
     openApp('host?view=payouts', { 'GET /host/summary': summary });

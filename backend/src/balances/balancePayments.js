@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
 import { splitPaymentSource } from '@towfolk/domain/payments';
 import { sumForPayee } from '@towfolk/domain/pricing';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { BookingAccounting } from '../bookings/bookingAccounting.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { BookingNotifier } from '../bookings/bookingNotifier.js';
@@ -12,6 +12,9 @@ import { ChargePurposes } from '../payments/chargePurposes.js';
 import { Charges } from '../payments/charges.js';
 import { buildPaidNotice } from './balanceNotices.js';
 import { Balances } from './balances.js';
+
+const isDueOrPaidOn = (bookingId) =>
+  and(eq(balanceTable.bookingId, bookingId), ne(balanceTable.status, 'cancelled'));
 
 function assertAmountIsDue({ balanceDueCents }, amountCents = balanceDueCents) {
   if (amountCents === balanceDueCents) return;
@@ -48,7 +51,7 @@ export class BalancePayments {
     return this.charges.placeHold(payment, source, async (tx) => {
       const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
       if (role !== 'renter') throw forbidden('wrong_party', 'Only the renter can pay a balance.');
-      if (!(await tx.$count(balanceTable, eq(balanceTable.bookingId, bookingId)))) {
+      if (!(await tx.$count(balanceTable, isDueOrPaidOn(bookingId)))) {
         throw conflict('no_balance', 'There’s no balance to pay on this trip.');
       }
       if (!booking.balanceDueCents || (await this.#isBeingPaid(tx, bookingId))) return null;

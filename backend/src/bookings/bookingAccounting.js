@@ -64,11 +64,15 @@ export class BookingAccounting {
       isGoodwill: source === 'goodwill',
     });
     const offsetCents = creditCents - refundCents;
-    const allLines = offsetCents
-      ? [...lineItems, createLineItem('goodwill', 'Refunded earlier', offsetCents)]
-      : lineItems;
-    await this.#storeLines(tx, booking, { source, sourceId, lineItems: allLines });
-    await this.ledger.postLineItems(tx, { bookingId: booking.id, source, lineItems: allLines });
+    await this.#storeAndPostLines(tx, booking, { source, sourceId, lineItems });
+    if (offsetCents) {
+      await this.#storeAndPostLines(tx, booking, {
+        // The offset is not part of the trip's price, from which the next change is quoted.
+        source: TRIP_PRICE_SOURCES.includes(source) ? 'goodwill' : source,
+        sourceId,
+        lineItems: [createLineItem('goodwill', 'Refunded earlier', offsetCents)],
+      });
+    }
 
     const keptCents = sumForCode(lineItems, 'late_cancellation');
     const reductionCents = keptCents - sumForPayee(lineItems, 'owner');
@@ -98,6 +102,11 @@ export class BookingAccounting {
       chargedAt,
       awaitsPickup: booking.status === 'requested' || booking.status === 'accepted',
     });
+  }
+
+  async #storeAndPostLines(tx, booking, entry) {
+    await this.#storeLines(tx, booking, entry);
+    await this.ledger.postLineItems(tx, { ...entry, bookingId: booking.id });
   }
 
   async #storeLines(tx, booking, { source, sourceId = booking.id, lineItems }) {

@@ -10,7 +10,7 @@ const presentDecision = (claim, booking, balance) => ({
   loweredCents: balance?.loweredCents ?? 0,
   waivedCents: balance?.waivedCents ?? 0,
   keptByRenter: booking.keptByRenter,
-  balanceDueCents: booking.balanceDueCents,
+  balanceDueCents: balance?.status === 'due' ? balance.amountCents : 0,
   refundCents: claim.refundCents,
   reason: claim.decisionReason,
   at: claim.decidedAt,

@@ -14,9 +14,8 @@ const Failure = ({ operation }) => (
   <>
     <Text fw={600}>{describeOperation(operation)}</Text>
     <Text size="sm" c="bad">
-      {operation.canRetry
-        ? operation.failureReason
-        : 'The gateway hasn’t answered. Look for it in the provider’s dashboard.'}
+      {operation.failureReason}
+      {!operation.canRetry && ' Look for it in the provider’s dashboard.'}
     </Text>
   </>
 );

@@ -13,6 +13,7 @@ import {
   MAX_TRIP_DAYS,
   occupiedDays,
   planStay,
+  refundableCents,
 } from '../trips/index.js';
 import { canMovePickup, getChangeDeadline, isInstantChange, movesPickup } from './lifecycle.js';
 import { priceChange } from './price.js';
@@ -72,6 +73,8 @@ export function quoteChange(stay, context) {
     quote: {
       ...{ ...stay, ...slots, days, ...price },
       totalCents: amounts.totalCents,
+      // Less than the difference if goodwill has already refunded most of the trip.
+      refundCents: Math.min(Math.max(0, -price.differenceCents), refundableCents(booking)),
       isUnchanged:
         !movesPickup(times, booking) && times.dueAt.getTime() === booking.dueAt.getTime(),
       isInstant: isInstantChange(times, booking, { ...context, now }),

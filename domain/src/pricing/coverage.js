@@ -9,3 +9,9 @@ export const COVERAGE_TIER_IDS = Object.keys(COVERAGE_TIERS);
 
 export const meetsCoverage = (tier, minimum) =>
   COVERAGE_TIER_IDS.indexOf(tier) >= COVERAGE_TIER_IDS.indexOf(minimum);
+
+/** A Booking's coverage, with the cap that it froze. */
+export const getTripCoverage = ({ coverageTier, priceTerms }) => ({
+  name: COVERAGE_TIERS[coverageTier].name,
+  capCents: priceTerms.coverageCapCents,
+});

@@ -1,11 +1,11 @@
 import { formatPrice } from '../format/index.js';
-import { COVERAGE_TIERS } from '../pricing/index.js';
+import { getTripCoverage } from '../pricing/index.js';
 import { FREE_CANCEL_HOURS, LATE_REFUND_PERCENT } from '../trips/index.js';
 
-function describeCoverage({ coverageTier, priceTerms }) {
-  const { coverageCapCents } = priceTerms;
-  return coverageCapCents
-    ? `${COVERAGE_TIERS[coverageTier].name} covers damage up to ${formatPrice(coverageCapCents)}. You pay for any damage beyond that.`
+function describeCoverage(booking) {
+  const { name, capCents } = getTripCoverage(booking);
+  return capCents
+    ? `${name} covers damage up to ${formatPrice(capCents)}. You pay for any damage beyond that.`
     : 'None. You pay for any damage.';
 }
 

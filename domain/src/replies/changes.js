@@ -37,6 +37,7 @@ const changeQuoteSchema = defineComponent('ChangeQuote', {
   ...DIFFERENCE,
   lineItems: z.array(lineItemSchema),
   totalCents: cents,
+  refundCents: cents,
   isUnchanged: flag,
   isLate: flag,
 });

@@ -51,7 +51,10 @@ export class EarningsController {
   @Get('statement')
   @ApiOperation({ summary: 'Download a year’s payout statement' })
   @ApiProduces('text/csv')
-  @ApiOkResponse({ description: 'One row per payout.', schema: { type: 'string' } })
+  @ApiOkResponse({
+    description: 'One row per payout, then per service.',
+    schema: { type: 'string' },
+  })
   @Bind(Viewer(), Query({ schema: statementSchema }))
   async download(viewer, { year }) {
     return createCsvDownload(statementName(year), await this.statement.csvFor(viewer.id, year));

@@ -1,6 +1,6 @@
 import { Divider, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { formatMoment, formatMoney, formatPrice } from '@towfolk/domain/format';
-import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { getTripCoverage } from '@towfolk/domain/pricing';
 import { getClaimTitle } from '@towfolk/domain/trips';
 import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { ClaimBadge } from '../../components/records/badges';
@@ -52,7 +52,7 @@ const getPanelTitle = (booking, { status }) =>
   status === 'withdrawn' ? 'Earlier dispute' : getClaimTitle(booking);
 
 export function ClaimPanel({ trip, claim }) {
-  const { capCents, name } = COVERAGE_TIERS[trip.coverageTier];
+  const { capCents, name } = getTripCoverage(trip);
   return (
     <Panel title={getPanelTitle(trip, claim)} aside={<ClaimBadge status={claim.status} />}>
       <Group gap={48}>

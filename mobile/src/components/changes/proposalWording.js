@@ -18,10 +18,11 @@ export function formatProposalAction(booking, quote) {
 }
 
 /** What happens to the renter's money. `card` is null if one must be typed. */
-export function describeProposalPayment(booking, { differenceCents, isInstant }, card) {
+export function describeProposalPayment(booking, quote, card) {
+  const { differenceCents, refundCents, isInstant } = quote;
   const host = getFirstName(booking.otherPerson);
-  if (differenceCents < 0)
-    return `You get ${formatMoney(-differenceCents)} back if ${host} agrees.`;
+  if (refundCents > 0) return `You get ${formatMoney(refundCents)} back if ${host} agrees.`;
+  if (differenceCents < 0) return 'This trip is already refunded in full.';
   if (differenceCents === 0) return 'Your total stays the same.';
   const cardName = card ? formatCard(card) : 'Your card';
   return `${cardName} is charged ${isInstant ? 'now' : `only if ${host} agrees`}.`;

@@ -1,5 +1,5 @@
 import { formatMoney, formatPrice, formatSignedMoney } from '@towfolk/domain/format';
-import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { getTripCoverage } from '@towfolk/domain/pricing';
 import { Column, Divider, IconLine, Row, Text, ValueLine } from '../ui';
 
 function whoPays({ role, otherPerson }, { balanceDueCents }) {
@@ -7,10 +7,10 @@ function whoPays({ role, otherPerson }, { balanceDueCents }) {
   return `${otherPerson.name} ${balanceDueCents ? 'owes' : 'paid'}`;
 }
 
-function coverageNote({ coverageTier, keptByRenter }) {
-  if (keptByRenter)
+function describeCoverage(booking) {
+  if (booking.keptByRenter)
     return 'Support found that the trailer was kept, so the renter owes the whole award, whatever the coverage.';
-  const { name, capCents } = COVERAGE_TIERS[coverageTier];
+  const { name, capCents } = getTripCoverage(booking);
   return capCents
     ? `${name} coverage pays up to ${formatPrice(capCents)}.`
     : 'This trip was booked without coverage.';
@@ -45,7 +45,7 @@ export function Settlement({ booking, decision }) {
         {refundCents > 0 && (
           <ValueLine label={`Trip refund to ${to('renter')}`} value={formatMoney(refundCents)} />
         )}
-        {damageCents > 0 && <IconLine icon="shield-outline">{coverageNote(booking)}</IconLine>}
+        {damageCents > 0 && <IconLine icon="shield-outline">{describeCoverage(booking)}</IconLine>}
       </Column>
       <Divider />
       <Column gap="xs">

@@ -1,11 +1,12 @@
 import { formatPrice } from '@towfolk/domain/format';
-import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { getTripCoverage } from '@towfolk/domain/pricing';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
 import { IconLine } from '../ui';
 
-export function CoverageLine({ booking: { coverageTier, status, role } }) {
+export function CoverageLine({ booking }) {
+  const { status, role } = booking;
   if (!OPEN_STATUSES.includes(status)) return null;
-  const { name, capCents } = COVERAGE_TIERS[coverageTier];
+  const { name, capCents } = getTripCoverage(booking);
   return (
     <IconLine icon={capCents ? 'shield-checkmark-outline' : 'shield-outline'}>
       {capCents

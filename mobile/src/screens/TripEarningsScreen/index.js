@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMoney } from '@towfolk/domain/format';
 import { PAYOUT_DELAY_HOURS, PAYOUT_KINDS, sumEarnings } from '@towfolk/domain/payouts';
+import { TRIP_PRICE_SOURCES } from '@towfolk/domain/pricing';
 import { CoverageLine } from '../../components/trips/CoverageLine';
 import { LoadedTrip } from '../../components/trips/LoadedTrip';
 import { PayoutLine } from '../../components/trips/PayoutLine';
@@ -23,7 +24,7 @@ function Earnings({ booking }) {
         <Column gap="sm">
           {status !== 'cancelled' && <PriceLines price={{ lineItems }} />}
           {payouts
-            .filter(({ kind }) => kind !== 'trip')
+            .filter(({ kind }) => !TRIP_PRICE_SOURCES.includes(kind))
             .map(({ id, kind, amountCents }) => (
               <ValueLine
                 key={id}

@@ -1,6 +1,6 @@
 import { MAX_CLAIM_TEXT_LENGTH } from '@towfolk/domain/claims';
 import { formatMoment, formatPrice } from '@towfolk/domain/format';
-import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
+import { getTripCoverage } from '@towfolk/domain/pricing';
 import { Field, SubmitFooter } from '../../../components/form';
 import { Screen } from '../../../components/layout';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
@@ -10,9 +10,9 @@ import { Notice } from '../../../components/ui';
 import { InspectionLink } from '../../../components/claims/InspectionLink';
 import { SendFooter } from '../../../components/claims/SendFooter';
 
-function describeCoverage({ coverageTier, role }) {
-  const { name, capCents } = COVERAGE_TIERS[coverageTier];
-  const renterPays = role === 'renter' ? 'you pay' : 'the renter pays';
+function describeCoverage(booking) {
+  const { name, capCents } = getTripCoverage(booking);
+  const renterPays = booking.role === 'renter' ? 'you pay' : 'the renter pays';
   return capCents
     ? {
         title: `This trip has ${name} coverage`,
