@@ -1,5 +1,6 @@
 import { formatReplyTime } from '@towfolk/domain/trips';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { space } from '../../../theme';
 import { PersonSummary } from '../../account/PersonSummary';
 import { PersonRating } from '../../reviews/PersonRating';
@@ -20,6 +21,7 @@ function BookingSpeed({ listing: { instantBook, usualReplyMinutes } }) {
 export function HostCard({ listing, preview, onMessage, onAskAssistant, reportButton }) {
   const { owner } = listing;
   const HostRating = preview ? Rating : PersonRating;
+  const actionStyle = [styles.action, useIsNarrowLayout() && styles.stackedAction];
   const actions = [
     { title: 'Message owner', onPress: onMessage },
     { title: 'Ask assistant', onPress: onAskAssistant },
@@ -37,7 +39,7 @@ export function HostCard({ listing, preview, onMessage, onAskAssistant, reportBu
       {actions.length > 0 && (
         <Row wrap>
           {actions.map((action) => (
-            <Button key={action.title} kind="secondary" compact style={styles.action} {...action} />
+            <Button key={action.title} kind="secondary" compact style={actionStyle} {...action} />
           ))}
           {reportButton}
         </Row>
@@ -49,4 +51,5 @@ export function HostCard({ listing, preview, onMessage, onAskAssistant, reportBu
 const styles = StyleSheet.create({
   card: { padding: space.md },
   action: { flexGrow: 1, paddingHorizontal: space.sm },
+  stackedAction: { minWidth: '60%' },
 });

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space } from '../../../theme';
 import { Pager, useColumnWidth } from '../../layout';
 import { PhotoViewer } from '../../photos/PhotoViewer';
@@ -7,9 +8,11 @@ import { Icon, Picture, Text, TrailerDrawing } from '../../ui';
 
 const TAP_SLOP_POINTS = 10;
 
+/** 16:9, plus the part that lies under the status bar. */
 export function useCarouselSize() {
   const width = useColumnWidth();
-  return { width, height: Math.round((width * 9) / 16) };
+  const { top } = useSafeAreaInsets();
+  return { width, height: Math.round((width * 9) / 16) + top };
 }
 
 function Slide({ photo, label, onOpen }) {
