@@ -37,6 +37,10 @@ describe('the articles', () => {
     expect(new Set(PASSAGES.map(({ id }) => id)).size).toBe(PASSAGES.length);
   });
 
+  test('give every passage example questions', () => {
+    expect(PASSAGES.filter(({ asks }) => !asks?.length).map(({ id }) => id)).toEqual([]);
+  });
+
   test('name only existing passages in covers', () => {
     const coveredIds = PASSAGES.flatMap(({ covers = [] }) => covers);
     expect(coveredIds.filter((id) => !findPassage(id))).toEqual([]);

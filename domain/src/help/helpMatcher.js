@@ -4,20 +4,31 @@ import { OUT_OF_SCOPE_QUESTIONS } from './outOfScope.js';
 
 const STEPS_PER_SLICE = 50;
 // In log-odds. Out-of-scope questions are too varied for their examples to score as well as others.
-const BIASES = { outOfScope: 1.4, likelyInContext: 1.4, unlikelyInContext: -0.9 };
+const BIASES = {
+  outOfScope: { withListing: 0.4, withoutListing: 0.8 },
+  aboutOneTrailer: { withListing: 1.7, withoutListing: -2.4 },
+  hasTrailerAnswer: { withListing: 1, withoutListing: -0.6 },
+  forHosts: { withListing: -2.8, withoutListing: 0 },
+  general: { withListing: 0, withoutListing: 0 },
+};
 
 /** Competes with the passages, and is never shown. */
 export const OUT_OF_SCOPE = { asks: OUT_OF_SCOPE_QUESTIONS };
 
-const hostingPassages = new Set(
-  HELP_TOPICS.find(({ id }) => id === 'hosting').articles.flatMap(({ passages }) => passages),
-);
+const getTopicPassages = (topicId) =>
+  new Set(
+    HELP_TOPICS.find(({ id }) => id === topicId).articles.flatMap(({ passages }) => passages),
+  );
+
+const hostingPassages = getTopicPassages('hosting');
+const choosingPassages = getTopicPassages('choosing');
 
 /** On a trailer's page, a question is more likely about that trailer, and less about hosting. */
-function getContextBias(passage, hasListing) {
+function findBiases(passage) {
   if (passage === OUT_OF_SCOPE) return BIASES.outOfScope;
-  if (passage.forTrailer) return hasListing ? BIASES.likelyInContext : BIASES.unlikelyInContext;
-  return hasListing && hostingPassages.has(passage) ? BIASES.unlikelyInContext : 0;
+  if (passage.isForHosts || hostingPassages.has(passage)) return BIASES.forHosts;
+  if (!passage.forTrailer) return BIASES.general;
+  return choosingPassages.has(passage) ? BIASES.aboutOneTrailer : BIASES.hasTrailerAnswer;
 }
 
 const buildSteps = buildMatcher([...PASSAGES, OUT_OF_SCOPE]);
@@ -36,6 +47,6 @@ export function matchQuestion(question, { hasListing = false, isPartial = false 
   while (!matcher) prepareHelpMatcher();
   return matcher(question, {
     isPartial,
-    getBias: (passage) => getContextBias(passage, hasListing),
+    getBias: (passage) => findBiases(passage)[hasListing ? 'withListing' : 'withoutListing'],
   });
 }

@@ -28,7 +28,6 @@ describe('a question on a trailer’s page', () => {
     ['will my 20 ft truck fit', '20 ft is longer than its 18 ft'],
     ['how much gravel can it take', 'about 2.3 yards'],
     ['does it have a tarp', 'I don’t see that in the listing'],
-    ['can i haul concrete', '“No concrete.”'],
     ['can i leave the state', '“Stay in Texas.”'],
     ['How much for 3 days?', '$40 a day. A trip of 3 days comes to $207.00'],
     ['how much for one day', 'the shortest trip that this host allows'],
@@ -45,6 +44,10 @@ describe('a question on a trailer’s page', () => {
     ['any reviews', '4.8 out of 5, from 12 reviews'],
     ['do i need a brake controller', 'electric brakes'],
     ['is it available saturday', 'See the calendar'],
+    ['can i haul sheep', '“No concrete. Stay in Texas.”'],
+    ['give me a summary', 'This 18 ft car hauler in Austin, TX is $40 a day'],
+    ['what if im late', 'day price is $40'],
+    ['driving 700 miles, how old are the tires', 'New tires last spring'],
   ])('"%s" is answered from the listing', (question, expected) => {
     expect(getReplyText(question, HAULER)).toContain(expected);
   });
@@ -76,6 +79,22 @@ describe('a question on a trailer’s page', () => {
   test('about availability names the blocked day among the chosen dates', () => {
     const context = { dates: DATES, blocked: { '2027-03-13': 'owner' } };
     expect(getReplyText('is it available', HAULER, context)).toContain('on Sat, Mar 13');
+  });
+
+  test('about availability lists upcoming taken days as ranges', () => {
+    const days = ['2027-01-02', '2027-05-01', '2027-05-02', '2027-06-10'];
+    const blocked = Object.fromEntries(days.map((day) => [day, 'owner']));
+    const text = getReplyText('which days are taken', HAULER, { blocked });
+    expect(text).toContain('It’s taken on May 1 – 2; Jun 10.');
+  });
+
+  test('about a spare tire doesn’t quote a sentence about the other tires', () => {
+    expect(getReplyText('Is there a spare tire?', HAULER)).not.toContain('New tires');
+  });
+
+  test('about a cargo quotes only its sentence from long rules', () => {
+    const rules = `No concrete. ${'Sweep it out. '.repeat(20)}`;
+    expect(getReplyText('can i haul concrete', { rules })).toContain('“No concrete.”');
   });
 
   test('about horses gives the stall count', () => {

@@ -2,6 +2,7 @@ import ASKS from '../examples/beforeYouBook.js';
 import {
   describeAvailability,
   describeHost,
+  describeOverview,
   describeRatings,
   describeRules,
 } from '../trailer/index.js';
@@ -18,6 +19,13 @@ export default {
       forTrailer: describeRules,
       covers: ['fit'],
       asks: ASKS.rules,
+    },
+    {
+      id: 'overview',
+      heading: 'What should I know about a trailer?',
+      text: 'Its page has its size, capacity, hitch, price, rules and reviews. Before you book, check that your load fits and that your vehicle can tow it.',
+      forTrailer: describeOverview,
+      asks: ASKS.overview,
     },
     {
       id: 'host',

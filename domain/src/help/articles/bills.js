@@ -23,7 +23,8 @@ export default {
     {
       id: 'send-bill',
       heading: 'How do I bill a renter?',
-      text: `Within ${figures.claimTime} of the return, tap Send a bill on the trip. The late days are worked out for you, and you can bill fewer. Add any of your fees, each with a photo. To list fees, edit your listing and open Fees after a trip; they apply to trips booked from then on. Your share goes out ${figures.payoutDelay} after the bill is paid. For damage, use Report damage instead.`,
+      text: `Within ${figures.claimTime} of the return, tap Send a bill on the trip. The late days are worked out for you, and you can bill fewer. Add any of your fees, each with a photo. To list fees, edit your listing and open Fees after a trip; they apply to trips booked from then on. Your share goes out ${figures.payoutDelay} after the bill is paid. Until it’s charged, you can withdraw it from the bill’s page. For damage, use Report damage instead.`,
+      isForHosts: true,
       asks: ASKS.sendBill,
     },
   ],

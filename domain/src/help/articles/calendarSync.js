@@ -9,7 +9,7 @@ export default {
     {
       id: 'import-calendar',
       heading: 'How do I import another site’s calendar?',
-      text: `Open the trailer’s Calendar, tap Calendar sync, then Import a calendar, and paste the other site’s iCal link. Its days are blocked here until they leave that calendar. We check every ${figures.calendarSyncInterval}, for up to ${figures.maxCalendarImports} a trailer.`,
+      text: `Open the trailer’s Calendar, tap Calendar sync, then Import a calendar, and paste the other site’s iCal link. Its days are blocked here until they leave that calendar. We check every ${figures.calendarSyncInterval}, for up to ${figures.maxCalendarImports} a trailer. You’re free to list a trailer in other places too.`,
       asks: ASKS.importCalendar,
     },
     {

@@ -17,8 +17,9 @@ export default {
       id: 'tow-vehicle',
       heading: 'How do I know if my vehicle can tow a trailer?',
       illustration: 'towVehicle',
-      text: 'Pick your kind of vehicle by its picture in Profile, or enter its ratings, and each trailer’s page checks its weight, hitch, plug and brakes against it. The trailer’s empty weight plus your load must be within your tow rating. The check is advice, and a missing figure shows as unknown. “Fits my vehicle” on Explore narrows a search in the same way.',
+      text: 'Pick your kind of vehicle by its picture in Profile, or enter its ratings, and each trailer’s page checks its weight, hitch, plug and brakes against it. The trailer’s empty weight plus your load must be within your tow rating, which is in your vehicle’s manual. The check is advice, and a missing figure shows as unknown. “Fits my vehicle” on Explore narrows a search in the same way.',
       forTrailer: describeTowNeeds,
+      covers: ['tow-ratings'],
       asks: ASKS.towVehicle,
     },
     {
@@ -44,14 +45,14 @@ export default {
     {
       id: 'brakes',
       heading: 'Do I need a brake controller?',
-      text: 'For electric brakes, yes, along with a 7-way plug. Surge brakes work by themselves and need no controller, but may lock in reverse on a 4-flat socket. Each listing says which kind it has. The weight at which the law requires trailer brakes varies by state.',
+      text: 'For electric brakes, yes, along with a 7-way plug. Surge brakes work by themselves and need no controller, but may lock in reverse on a 4-flat socket. Each listing says which kind it has. The weight at which the law requires trailer brakes varies by state. A controller is a dial or small box on or under your dashboard.',
       forTrailer: describeBrakes,
       asks: ASKS.brakes,
     },
     {
       id: 'plug',
       heading: 'Which plug do I need?',
-      text: 'A trailer’s page names its plug, if the host lists it: 4-flat, 5-flat or 7-way. A 7-way socket can run a 4-flat or 5-flat plug through an adapter, but electric brakes need a 7-way on your vehicle.',
+      text: 'A trailer’s page names its plug, if the host lists it: 4-flat, 5-flat or 7-way. A 4-flat runs only the lights, a 5-flat adds a reverse wire, and the round 7-way adds brakes and power. A 7-way socket can run a 4-flat or 5-flat plug through an adapter, but electric brakes need a 7-way on your vehicle.',
       forTrailer: describePlug,
       asks: ASKS.plug,
     },

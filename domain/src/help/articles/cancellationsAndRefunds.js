@@ -25,13 +25,13 @@ export default {
     {
       id: 'host-cancels',
       heading: 'What if the host cancels?',
-      text: 'You get a full refund, however close to pickup it is, and we notify you right away so that you can find another trailer.',
+      text: 'You get a full refund, however close to pickup it is, and we notify you right away so that you can find another trailer. If a host can’t go ahead and asks you to cancel, have them do it instead, since cancelling late yourself costs you part of the rent.',
       asks: ASKS.hostCancels,
     },
     {
       id: 'refund-timing',
       heading: 'When does a refund arrive?',
-      text: 'We send it to the card that you paid with when the trip is cancelled. The trip shows it as pending, or delayed, until the payment processor confirms it. Your bank then usually takes several business days to show it.',
+      text: 'We send it to the card that you paid with when the trip is cancelled. The trip shows it as pending, or delayed, until the payment processor confirms it. Your bank then usually takes several business days to show it. If that card is closed, ask its bank where the money went.',
       asks: ASKS.refundTiming,
     },
     {

@@ -9,19 +9,20 @@ export default {
     {
       id: 'change-dates',
       heading: 'Can I change the dates of a trip?',
-      text: `Yes, until the pickup. On your trip, tap More, then “Change dates or times”. You see the difference at the rates you booked, and pay it or get it back only if the host agrees, within ${figures.responseTime}. If you ask within ${figures.freeCancelTime} of pickup and cancel later, the host keeps half the rent. To change a request or switch trailers, cancel and book again.`,
+      text: `Yes, until the pickup. On your trip, tap More, then “Change dates or times”. You see the difference at the rates you booked, and pay it or get it back only if the host agrees, within ${figures.responseTime}. Until then, your trip stands as booked. If you ask within ${figures.freeCancelTime} of pickup and cancel later, the host keeps half the rent. To change a request or switch trailers, cancel and book again.`,
       asks: ASKS.changeDates,
     },
     {
       id: 'extend',
       heading: 'Can I keep the trailer longer?',
-      text: `Yes, if it’s free. Tap Extend on your trip and pick the extra days, at the rates you booked. Your coverage carries on. With instant book they’re yours at once, unless you’re already past due. Otherwise the host has ${figures.responseTime} to agree, and you’re charged only then. Until they do, your return time stands.`,
+      text: `Yes, if nobody has it next. Tap Extend on your trip and pick the extra days, at the rates you booked. Your coverage carries on. With instant book they’re yours at once, unless you’re already past due. Otherwise the host has ${figures.responseTime} to agree, and you’re charged only then. Until they do, your return time stands.`,
       asks: ASKS.extend,
     },
     {
       id: 'answer-change',
       heading: 'How do I answer a renter’s change?',
       text: `Open it from “Needs you now”, the conversation or the notification. You see the new times and what you earn, then accept or decline within ${figures.responseTime}. Accepting moves your calendar and payout, and declines any request for the same days. Otherwise the trip stays as booked.`,
+      isForHosts: true,
       asks: ASKS.answerChange,
     },
     {

@@ -17,6 +17,7 @@ export default {
         `Premium: ${figures.premiumPrice} a day, covers up to ${figures.premiumCap}`,
       ],
       forTrailer: describeCoverageCost,
+      covers: ['coverage-required'],
       asks: ASKS.coveragePlans,
     },
     {
@@ -36,7 +37,8 @@ export default {
     {
       id: 'host-protection',
       heading: 'How is my trailer protected as a host?',
-      text: 'In your listing, you can add Standard or Premium to every booking, and the renter pays for it. After a claim is decided, Towfolk pays you up to that plan’s limit, and the renter owes the rest. It isn’t liability insurance, so ask your own insurer about renting out your trailer.',
+      text: 'In your listing, you can add Standard or Premium to every booking, and the renter pays for it. After a claim is decided, Towfolk pays you up to that plan’s limit, and the renter owes the rest. It isn’t liability insurance, so ask your own insurer about renting out your trailer. Coverage is for damage, not for rentals that you miss meanwhile.',
+      isForHosts: true,
       asks: ASKS.hostProtection,
     },
     {

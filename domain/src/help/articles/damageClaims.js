@@ -20,6 +20,12 @@ export default {
       asks: ASKS.disputeClaim,
     },
     {
+      id: 'claim-timing',
+      heading: 'How long does a claim take?',
+      text: `The other person has ${figures.answerTime} to answer it. An agent then decides, with no fixed deadline, and we notify you both. Towfolk pays the host the covered part after that, and the rest once the renter has paid it. The trip shows where a claim stands.`,
+      asks: ASKS.claimTiming,
+    },
+    {
       id: 'damage-cost',
       heading: 'Who pays for damage?',
       text: 'Report any damage from the trip. An agent sets the amount and gives the reason, and Towfolk pays the host up to the trip’s coverage limit. The rest, or all of it with no coverage, is the renter’s balance, which they pay in the app before booking again. It reaches the host once it’s paid.',
@@ -31,6 +37,12 @@ export default {
       heading: 'What about normal wear and tear?',
       text: `Towfolk has no fixed list of what counts as wear. You owe nothing unless damage is reported within ${figures.claimTime} of the return. An agent then compares the pickup and return photos, hears you both and decides, so photograph any marks at pickup.`,
       asks: ASKS.wear,
+    },
+    {
+      id: 'own-repair',
+      heading: 'Can I repair damage myself?',
+      text: `Ask the host first, in your thread, since it’s their trailer. Photograph it before and after, note it in the return inspection and keep any receipt. Either of you can still report damage for ${figures.claimTime} after the return.`,
+      asks: ASKS.ownRepair,
     },
   ],
 };

@@ -25,7 +25,23 @@ export default {
         'A mower or ATV: utility',
         'Boats, horses, sleds and bikes each have a type of their own',
       ],
+      covers: ['fit'],
       asks: ASKS.trailerType,
+    },
+    {
+      id: 'trailer-terms',
+      heading: 'What do the trailer terms mean?',
+      text: 'These come up most when you compare trailers:',
+      points: [
+        'Bumper pull: hitches behind the vehicle, and is the easier start. A gooseneck hitches in a truck’s bed and carries more.',
+        'Deck-over: the deck is above the wheels, so it’s wider but higher.',
+        'Dovetail or tilt: a sloped end or a tipping deck, which suits low cars better than plain ramps.',
+        'Tandem: two axles, steadier than one.',
+        'Slant or straight load: horses stand at an angle, which saves room, or face forward, which suits big ones.',
+        'Bunks or rollers: a boat floats off bunks; rollers help at shallow ramps.',
+        'E-track: slotted rails that straps clip into.',
+      ],
+      asks: ASKS.trailerTerms,
     },
     {
       id: 'no-results',
@@ -42,7 +58,7 @@ export default {
     {
       id: 'what-is-offered',
       heading: 'Can I rent a truck or hire a driver?',
-      text: 'No. Towfolk is for renting trailers only. You bring the tow vehicle, and do the loading and driving yourself.',
+      text: 'No. Towfolk is for renting trailers only. You bring the tow vehicle, and do the loading and driving yourself. Some hosts do deliver the empty trailer.',
       asks: ASKS.whatIsOffered,
     },
     {

@@ -11,6 +11,7 @@ export default {
       heading: 'What does the trailer come with?',
       text: 'Each trailer’s page lists its features, such as ramps or a winch, and the gear that’s included, such as straps, a lock or a spare tire. If something isn’t listed, bring your own or ask the host.',
       forTrailer: describeEquipment,
+      covers: ['extras'],
       asks: ASKS.equipment,
     },
     {

@@ -17,13 +17,14 @@ export default {
     {
       id: 'hold-release',
       heading: 'When is a hold released?',
-      text: 'As soon as a request is declined, expires or is withdrawn. Some banks take a few days to remove it from your statement, and debit cards tend to be slowest.',
+      text: 'As soon as a request is declined, expires or is withdrawn, and you pay nothing. Some banks take a few days to remove the hold from your statement, and debit cards tend to be slowest.',
+      covers: ['request-declined'],
       asks: ASKS.holdRelease,
     },
     {
       id: 'deposit',
       heading: 'Is there a security deposit?',
-      text: 'No, there’s no deposit. We hold only the total that you saw at checkout. The same card pays for any late days or listed fees that the host bills afterwards. If a damage claim leaves you a balance, you pay it yourself in the app.',
+      text: 'No, there’s no deposit, and a host can’t add one. We hold only the total that you saw at checkout. The same card pays for any late days or listed fees that the host bills afterwards. If a damage claim leaves you a balance, you pay it yourself in the app.',
       asks: ASKS.deposit,
     },
     {

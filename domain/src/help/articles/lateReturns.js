@@ -18,6 +18,7 @@ export default {
       id: 'not-returned',
       heading: 'What if my trailer hasn’t come back?',
       text: `Call and message the renter from the trip, and don’t confirm the return. If they record one anyway, answer “It isn’t back”. Once it’s back, you can bill the late days. We open a support ticket ${figures.stuckTime} after it was due, and you can talk to support sooner. An agent can then open a claim: coverage pays you up to its limit, and a renter who kept the trailer owes the whole amount. If you believe that it was stolen, tell the police too.`,
+      isForHosts: true,
       asks: ASKS.notReturned,
     },
     {

@@ -22,7 +22,7 @@ export default {
     {
       id: 'listing-cost',
       heading: 'What does listing cost?',
-      text: `Nothing. There’s no setup fee, monthly fee or commission. You get the whole rent of every trip, and the renter pays a ${figures.serviceFee} service fee on top.`,
+      text: `Nothing. There’s no setup fee, monthly fee or commission. You get the whole rent of every trip, and the renter pays a ${figures.serviceFee} service fee on top. That fee, coverage and tax are why their total is more than your payout. Renters have no membership fee either.`,
       asks: ASKS.listingCost,
     },
     {
@@ -42,6 +42,12 @@ export default {
       heading: 'Which trailers can I list?',
       text: 'Any roadworthy trailer of yours in the US: utility, enclosed, car hauler, dump, flatbed, equipment, gooseneck, motorcycle, boat, horse or snowmobile. Choose Other for anything else. Listing doesn’t ask for its age or title; keeping it legal for the road is up to you.',
       asks: ASKS.whatToList,
+    },
+    {
+      id: 'listing-specs',
+      heading: 'Where do I find my trailer’s figures?',
+      text: 'The maker’s plate, usually at the front left, has the GVWR and often the empty weight; capacity is the difference. The ball size is stamped on the coupler. If the plate is gone, ask the maker with the VIN, or weigh the trailer at a truck scale. Only capacity, length and hitch are required, so leave out a figure rather than guess.',
+      asks: ASKS.listingSpecs,
     },
     {
       id: 'more-bookings',

@@ -1,6 +1,6 @@
 import ASKS from '../examples/loading.js';
 import { figures } from '../figures.js';
-import { describeCapacity, describeLoadingAids } from '../trailer/index.js';
+import { describeLoadingAids } from '../trailer/index.js';
 
 export default {
   slug: 'loading',
@@ -35,14 +35,6 @@ export default {
       forTrailer: describeLoadingAids,
       covers: ['equipment'],
       asks: ASKS.loadVehicle,
-    },
-    {
-      id: 'capacity',
-      heading: 'How much can a trailer carry?',
-      text: 'No more than the capacity on the listing, which is the weight of the cargo alone, and no more than your vehicle can tow. Dense loads get there long before the trailer looks full: a cubic yard of gravel weighs close to 3,000 lb.',
-      forTrailer: describeCapacity,
-      covers: ['fit', 'size'],
-      asks: ASKS.capacity,
     },
     {
       id: 'load-plan',

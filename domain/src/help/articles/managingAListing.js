@@ -8,7 +8,7 @@ export default {
     {
       id: 'block-dates',
       heading: 'How do I block dates?',
-      text: 'On the Host tab, open the trailer’s Calendar. Block or free single days, a range, or one weekday for months ahead. Tap blocked days in the list under the month to add a private note. Booked days can’t be freed without cancelling their trip.',
+      text: 'On the Host tab, open the trailer’s Calendar. Block or free single days, a range, or one weekday for months ahead. Tap blocked days in the list under the month to add a private note. Booked days can’t be freed without cancelling their trip. One trip can start on the day that another ends, so block a day if you want a gap.',
       asks: ASKS.blockDates,
     },
     {

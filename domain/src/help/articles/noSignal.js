@@ -25,5 +25,11 @@ export default {
       text: 'It’s queued until your phone reaches Towfolk, and then it goes out once and in order. If something can’t be sent at all, the app says why and lets you fix or discard it.',
       asks: ASKS.unsentMessage,
     },
+    {
+      id: 'dead-phone',
+      heading: 'What if my phone dies or I lose it?',
+      text: 'Sign in on any other phone, and your trips are there. At a handover, the other person can take the inspection photos, and you confirm once you’re back in the app.',
+      asks: ASKS.deadPhone,
+    },
   ],
 };

@@ -22,7 +22,7 @@ export default {
     {
       id: 'times',
       heading: 'What time are pickup and return?',
-      text: 'You choose both at checkout, from the host’s hours and in the trailer’s time zone. It’s due back by the time of day that you picked it up, or the host’s nearest time; a same-day trip can end at any later time that day. Some hosts offer just one time a day, and a same-day trip is then due by midnight.',
+      text: 'You choose both at checkout, from the host’s hours and in the trailer’s time zone. It’s due back by the time of day that you picked it up, or the host’s nearest time; a same-day trip can end at any later time that day. Some hosts offer just one time a day, and a same-day trip is then due by midnight. Any day with hours works, holidays too, unless the host has blocked it.',
       forTrailer: describeTimes,
       asks: ASKS.times,
     },
@@ -75,6 +75,12 @@ export default {
       heading: 'What if the trailer isn’t as described?',
       text: 'If it’s unsafe or isn’t what the listing shows, don’t tow it, and don’t submit or confirm the pickup inspection. Take photos and ask the host to cancel, which refunds you in full. If they won’t, or you’ve already left with it, talk to support: an agent can cancel a trip that never began, or refund you.',
       asks: ASKS.notAsDescribed,
+    },
+    {
+      id: 'wrong-hitch',
+      heading: 'What if my vehicle can’t tow it when I arrive?',
+      text: `Don’t tow with the wrong ball or plug, or with too small a vehicle, and don’t submit or confirm the inspection. An auto parts store has balls and adapters, and the host may have one. Otherwise cancel from the trip: that late, you get back all but ${figures.lateKeptShare} of the rent and its tax.`,
+      asks: ASKS.wrongHitch,
     },
     {
       id: 'add-to-calendar',

@@ -25,6 +25,7 @@ export default {
         'Tax, where it applies',
       ],
       forTrailer: describePrice,
+      covers: ['service-fee'],
       asks: ASKS.price,
     },
     {

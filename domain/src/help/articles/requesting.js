@@ -10,7 +10,7 @@ export default {
     {
       id: 'book',
       heading: 'How do I book a trailer?',
-      text: 'You send a request, and the host accepts it. You’re charged only if they do. With instant book, it’s accepted at once. Then you meet, inspect the trailer together and tow it away.',
+      text: 'You send a request, and the host accepts it. You’re charged, and the dates are held for you, only if they do. With instant book, it’s accepted at once. Then you meet, inspect the trailer together and tow it away.',
       steps: [
         'Open a trailer, pick your dates and tap Request to book.',
         'Sign in and verify your ID, if you haven’t yet.',
@@ -23,7 +23,7 @@ export default {
     {
       id: 'response-time',
       heading: 'How long does the host have to answer?',
-      text: `Up to ${figures.responseTime}, and less if pickup is sooner; your trip shows the deadline. We notify you the moment they answer. With no answer by then, the request expires, the hold on your card is released and you pay nothing.`,
+      text: `Up to ${figures.responseTime}, and less if pickup is sooner; your trip shows the deadline. We notify you the moment they answer. With no answer by then, the request expires, the hold on your card is released and you pay nothing. An accepted trip says so on the Trips tab, and we e-mail you a confirmation.`,
       forTrailer: describeReplyTime,
       asks: ASKS.responseTime,
     },
@@ -37,6 +37,7 @@ export default {
       id: 'request-declined',
       heading: 'Why was my request declined?',
       text: 'Hosts can decline any request, and their reason shows on the trip. A request doesn’t hold the dates, so it’s also declined when the host accepts someone else for the same days. Either way you aren’t charged, and the hold on your card is released.',
+      covers: ['hold-release'],
       asks: ASKS.requestDeclined,
     },
     {
@@ -55,7 +56,7 @@ export default {
     {
       id: 'find-trip',
       heading: 'Where do I see my bookings?',
-      text: 'On the Trips tab. Open one for its status, dates, address, messages and receipt. Bookings of your own trailers are on the Host tab.',
+      text: 'On the Trips tab. Open one for its status, dates, address, messages and receipt. Bookings of your own trailers are on the Host tab. A finished trip has “Book it again”.',
       asks: ASKS.findTrip,
     },
     {

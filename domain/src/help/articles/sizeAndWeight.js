@@ -1,5 +1,11 @@
 import ASKS from '../examples/sizeAndWeight.js';
-import { describeAxles, describeFit, describeSize, describeWeight } from '../trailer/index.js';
+import {
+  describeAxles,
+  describeCapacity,
+  describeFit,
+  describeSize,
+  describeWeight,
+} from '../trailer/index.js';
 
 export default {
   slug: 'size-and-weight',
@@ -21,6 +27,14 @@ export default {
       forTrailer: describeFit,
       covers: ['capacity', 'size'],
       asks: ASKS.fit,
+    },
+    {
+      id: 'capacity',
+      heading: 'How much can a trailer carry?',
+      text: 'No more than the capacity on the listing, which is the weight of the cargo alone, and no more than your vehicle can tow. Dense loads get there long before the trailer looks full: a cubic yard of gravel weighs close to 3,000 lb.',
+      forTrailer: describeCapacity,
+      covers: ['fit', 'size'],
+      asks: ASKS.capacity,
     },
     {
       id: 'empty-weight',

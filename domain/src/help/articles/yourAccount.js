@@ -9,7 +9,7 @@ export default {
     {
       id: 'sign-in',
       heading: 'How do I sign in?',
-      text: 'With your Google account. The same button makes a Towfolk account the first time, so there’s no separate password. If your trips seem to be gone, check that you chose the same Google account as before. Sign out is at the end of Profile.',
+      text: 'With your Google account. The same button makes a Towfolk account the first time, so there’s no separate password. If your trips seem to be gone, check that you chose the same Google account as before. Sign out is at the end of Profile. An account belongs to one person, and both rents and hosts.',
       asks: ASKS.signIn,
     },
     {
@@ -33,8 +33,20 @@ export default {
     {
       id: 'devices',
       heading: 'Which devices does Towfolk work on?',
-      text: 'Towfolk is an app for iPhone and Android. You need it to book or host, and its camera for the inspections. A shared link to a trailer opens in any browser.',
+      text: 'Towfolk is an app for iPhone and Android. Your account works on all of your devices; bring a phone to each handover, for the inspection photos. A shared link to a trailer opens in any browser.',
       asks: ASKS.devices,
+    },
+    {
+      id: 'text-size',
+      heading: 'Can I make the text larger?',
+      text: 'Yes. Towfolk follows your phone’s text size, which is in its Settings, under Display or Accessibility.',
+      asks: ASKS.textSize,
+    },
+    {
+      id: 'permissions',
+      heading: 'How do I allow the camera or my location?',
+      text: 'If you tapped Don’t Allow, open your phone’s Settings, find Towfolk and turn on Camera, Photos or Location. Search also works without your location: type a city or ZIP.',
+      asks: ASKS.permissions,
     },
     {
       id: 'delete-account',

@@ -12,6 +12,13 @@ export default {
     'how many calendars can I import',
     'remove an imported calendar',
     'why can’t I free an imported day',
+    'i also rent it on facebook and another app, can the calendars sync',
+    'can i list on craigslist too',
+    'is it exclusive or can i use other sites',
+    'i have it on another app as well, is that allowed',
+    'ok if i have it on facebook marketplace and here at the same time?',
+    'can i keep it on marketplace while its on here',
+    'am i allowed to rent it out on other platforms too',
   ],
   exportCalendar: [
     'export my trailer’s calendar',

@@ -23,6 +23,15 @@ export default {
     'a renter threatened me',
     'this seems like a fake listing',
     'owner was super rude how do i report him',
+    'these pics are of my trailer and i didnt post it',
+    'pretty sure this listing is fake',
+    'host was aggressive with me',
+    'renter is sending creepy messages',
+    'how do i report a host',
+    'this ad uses stock photos, seems fake',
+    'i think this trailer is stolen property',
+    'owner yelled at me',
+    'someone is being inappropriate in messages',
   ],
   block: [
     'stop a user from messaging me',
@@ -45,6 +54,8 @@ export default {
     'this person keeps harassing me',
     'can I block someone',
     'can i block a renter',
+    'dont want to hear from this guy again',
+    'how do i keep this renter from booking again',
   ],
   suspended: [
     'I got banned',
@@ -62,5 +73,6 @@ export default {
     'my account got banned, why',
     'how do I appeal a ban',
     'why cant i book anything, it says suspended',
+    'it says my account is on hold',
   ],
 };

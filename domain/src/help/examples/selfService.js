@@ -14,6 +14,12 @@ export default {
     'the host changed the lock code',
     'i need the combo for the coupler lock',
     'can I still cancel after opening the code',
+    'wheres the combo for the lock',
+    'code doesnt open it',
+    'im here and cant get the lock off',
+    'how do i get into the lockbox',
+    'the combination is wrong',
+    'no code has shown up',
   ],
   offerSelfService: [
     'how do I set up a lockbox for my trailer',
@@ -28,5 +34,9 @@ export default {
     'the return was auto confirmed without me',
     'can I host without being home',
     'does a new code reach renters who already booked',
+    'can people pick mine up when im not home',
+    'im out of town a lot, can i do lockbox pickups for my trailer',
+    'can i do contactless handoffs as a host',
+    'can i leave a lockbox on my trailer',
   ],
 };

@@ -26,6 +26,7 @@ export default {
     'alert me before my registration expires',
     'change a reminder’s due date',
     'what is upkeep',
+    'how often should i service my trailer for renting',
   ],
   serviceLog: [
     'log a repair',

@@ -1,7 +1,7 @@
 const NEIGHBOR_COUNT = 3;
 // Pseudo-counts, so that a feature seen once or twice isn't taken as proof.
 const CLASS_SMOOTHING = 4;
-const FEATURE_SMOOTHING = 15;
+const FEATURE_SMOOTHING = 6;
 const IDF_SMOOTHING = 5;
 
 /** An inverted index of example questions, each of one class, with two ways to score a question. */

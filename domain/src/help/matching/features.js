@@ -5,10 +5,10 @@ const PAIR_WINDOW = 5;
 // Each kind's weight in the two scores: similarity finds the subject, likelihood the way of asking.
 const FEATURE_KINDS = {
   concept: { similarity: 1.4, likelihood: 0.5 },
-  content: { similarity: 1, likelihood: 0.4 },
+  content: { similarity: 1.1, likelihood: 0.55 },
   weak: { similarity: 0.8, likelihood: 0.7 },
-  stop: { similarity: 0.6, likelihood: 0.55 },
-  wording: { similarity: 0.5, likelihood: 0.3 },
+  stop: { similarity: 0.5, likelihood: 0.45 },
+  wording: { similarity: 0.65, likelihood: 0.4 },
   bigram: { similarity: 0.4, likelihood: 0.4 },
   pair: { similarity: 0.35, likelihood: 0.2 },
 };

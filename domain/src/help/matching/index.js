@@ -1,3 +1,4 @@
+import { findAskingClauses } from './clauses.js';
 import { ExampleIndex } from './exampleIndex.js';
 import { extractFeatures, getBroadTerm } from './features.js';
 import { createSpeller } from './spelling.js';
@@ -6,7 +7,13 @@ import { splitWords, tokenizeWords, UNKNOWN_WORD } from './tokens.js';
 export const MAX_QUESTION_LENGTH = 500;
 
 // Fitted by softmax regression on questions that were not yet among the examples.
-const SIGNAL_WEIGHTS = { likelihood: 1.2, similarity: 9, coverage: 2.8, frequency: 1.55 };
+const SIGNAL_WEIGHTS = {
+  likelihood: 1.05,
+  similarity: 4.4,
+  askedSimilarity: 2.9,
+  coverage: 1.7,
+  frequency: 1.1,
+};
 
 const getBody = ({ text = '', steps = [], points = [] }) => [text, ...steps, ...points].join(' ');
 
@@ -62,20 +69,34 @@ export function* buildMatcher(passages) {
   yield* index.measureExamples();
   const speller = createSpeller(allWords);
 
-  return (question, { isPartial = false, getBias = () => 0 } = {}) => {
-    const words = splitWords(question.slice(0, MAX_QUESTION_LENGTH));
+  function readTokens(text, isPartial = false) {
+    const words = splitWords(text);
     if (isPartial && words.length) words.push(speller.completeWord(words.pop()));
-    const tokens = tokenizeWords(words.map(speller.correctWord));
+    return tokenizeWords(words.map(speller.correctWord));
+  }
+
+  /** Each class's similarity to `question` without its background, or null if it has none. */
+  function scoreAskingClauses(question) {
+    const tokens = readTokens(findAskingClauses(question));
+    const hasSubject = tokens.some(({ role, term }) => role === 'content' && term !== UNKNOWN_WORD);
+    return hasSubject ? index.scoreSimilarity(extractFeatures(tokens)) : null;
+  }
+
+  return (text, { isPartial = false, getBias = () => 0 } = {}) => {
+    const question = text.slice(0, MAX_QUESTION_LENGTH);
+    const tokens = readTokens(question, isPartial);
     const contentTerms = weighContentTerms(tokens, vocabularies);
     if (tokens.every(({ term }) => term === UNKNOWN_WORD)) return { tokens, matches: [] };
     const features = extractFeatures(tokens);
     const likelihoods = index.scoreLikelihood(features);
     const similarities = index.scoreSimilarity(features);
+    const askedSimilarities = scoreAskingClauses(question) ?? similarities;
     const matches = passages.map((passage, classIndex) => {
       const sharedTerms = contentTerms.filter(({ term }) => vocabularies[classIndex].has(term));
       const signals = {
         likelihood: likelihoods[classIndex],
         similarity: similarities[classIndex],
+        askedSimilarity: askedSimilarities[classIndex],
         coverage: contentTerms.length ? sumWeights(sharedTerms) / sumWeights(contentTerms) : 1,
         frequency: Math.log(index.classSizes[classIndex]),
       };

@@ -34,7 +34,8 @@ export const WEAK_WORDS = createWordSet(`
 export const SHORTHAND = new Map(
   `abt=about, acct=account, addy=address, amt=amount, arent=are not, asap=right now, avail=available,
   b4=before, bc=because, bout=about, cannot=can not, cant=can not, cc=card, couldnt=could not,
-  cuz=because, da=the, didnt=did not, dims=dimensions, dis=this, dl=license, dmg=damage,
+  cuz=because, da=the, didnt=did not, dims=dimensions, dis=this, dl=license, diff=difference,
+  gimme=give me, lemme=let me, dunno=do not know, dmg=damage,
   doesnt=does not, dont=do not, em=them, gonna=going to, gotta=have to, hasnt=has not,
   havent=have not, hes=he is, hows=how is, hr=hour, hrs=hours, hw=how, idk=do not know,
   ill=i will, im=i am, incl=included, info=information, ins=insurance, isnt=is not, itll=it will,

@@ -15,16 +15,19 @@ const REWRITES = [
   [/\be-mail/g, 'email'],
   [/\d ?[ap]\.?m\b/g, '0 oclock'],
   [/\d["”]/g, '0 inch '],
+  [/\d ?min\b/g, '0 minutes'],
   [/%/g, ' percent '],
   [/\$/g, ' dollar '],
   // "A 1500" is a truck.
   [/\b(a|my) [123]500?\b(?! ?(?:lb|pound|mile))/g, '$1 truck'],
+  [/\bmy pickup(?= (?:has|have|can|tows?|pulls?|handle|is rated)\b)/g, 'my truck'],
   [/\b(?:kind|type|sort|style) of /g, ''],
   // One word, since it marks a host's question.
   [
     /\b(?:my|our) (?:(?:own|old|utility|dump|enclosed|horse|boat|car|cargo|equipment) )?(?:trailers?|hauler|flatbed)\b/g,
     'mytrailer',
   ],
+  [/\bthis (?:(?:car )?hauler|flatbed|(?:dump|horse|boat|utility) trailer)\b/g, 'it'],
   [/\b(?:(?:the|that) trailer|this(?: trailer| one| thing| unit)?)\b/g, 'it'],
 ];
 

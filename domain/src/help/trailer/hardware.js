@@ -2,6 +2,7 @@ import { BRAKES, describeSpecs, GEAR, HITCHES, PLUGS, TRAILER_TYPES } from '../.
 import { formatExtraPrice } from '../../extras/index.js';
 import { formatCount, formatPounds } from '../../format/index.js';
 import { tonguePercentOf, UNBRAKED_LIMIT_LB } from '../../towing/index.js';
+import { getBroadTerm } from '../matching/features.js';
 import { tokenizeText } from '../matching/tokens.js';
 import { describeUnlisted, joinSentences, prependToPassage, quoteSentences } from './wording.js';
 
@@ -90,15 +91,20 @@ export function describeLoadingAids({ listing, passage }) {
   return prependToPassage(items && `Listed for this trailer: ${items}.`, passage);
 }
 
+const isAccessory = (token) => getBroadTerm(token) === '~accessory';
+
 export function describeEquipment({ listing, tokens }) {
   const items = listEquipment(listing);
-  const askedStems = tokens
-    .filter(({ term, parent }) => (parent ?? term) === '~accessory')
-    .flatMap(({ stems }) => stems);
-  const isAsked = ({ role, stems }) => role === 'content' && askedStems.includes(stems.at(-1));
+  const askedStems = tokens.filter(isAccessory).flatMap(({ stems }) => stems);
+  const isAsked = ({ role, stems }) =>
+    role === 'content' && stems.some((stem) => askedStems.includes(stem));
   const askedItems = items.filter((item) => tokenizeText(item).some(isAsked));
   const { noun } = TRAILER_TYPES[listing.type];
-  const quotation = quoteSentences('The host writes', listing.description, isAsked);
+  const quotation = quoteSentences(
+    'The host writes',
+    listing.description,
+    (token) => isAccessory(token) && isAsked(token),
+  );
   const isUnlisted = askedStems.length > 0 && askedItems.length === 0 && !quotation;
   return {
     text: joinSentences(

@@ -6,4 +6,5 @@ export * from './host.js';
 export * from './load.js';
 export * from './money.js';
 export * from './options.js';
+export * from './overview.js';
 export * from './schedule.js';

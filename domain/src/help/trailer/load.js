@@ -2,7 +2,9 @@ import { BULK_MATERIALS, describeSpecs, specsOf, TRAILER_TYPES } from '../../cat
 import { formatCount, formatFeet, formatPounds } from '../../format/index.js';
 import { findFillLimit } from '../../loads/index.js';
 import { readCubicYards, readLengthFt, readWeightLb } from './quantities.js';
-import { describeUnlisted, joinSentences, quoteRules } from './wording.js';
+import { describeUnlisted, joinSentences, quoteRules, quoteSentences } from './wording.js';
+
+const MAX_QUOTED_RULES_LENGTH = 160;
 
 const MATERIAL_PATTERNS = {
   concrete: /\bconcrete/i,
@@ -27,6 +29,7 @@ function listMeasurements(listing) {
 export const describeSize = ({ listing }) => ({
   text: joinSentences(
     `These are this ${TRAILER_TYPES[listing.type].noun}’s measurements.`,
+    quoteSentences('The host writes', listing.description, ({ term }) => term === '~lengthAmount'),
     describeUnlisted('any others'),
   ),
   points: listMeasurements(listing),
@@ -63,17 +66,25 @@ function describeBulkLimit({ listing, question }) {
   return `${name} can weigh ${formatPounds(lbPerYard)} a cubic yard, ${limit} at about ${formatCount(yards, 'yard')}.`;
 }
 
-export function describeCapacity(context) {
-  const { listing, tokens } = context;
+/** For a question that names a cargo: short rules whole, else their sentences about that cargo. */
+function quoteCargoRules({ listing, tokens }) {
   const cargoTerms = tokens.filter(({ parent }) => parent === '~cargo').map(({ term }) => term);
+  return cargoTerms.length > 0 && listing.rules?.length <= MAX_QUOTED_RULES_LENGTH
+    ? quoteSentences('The host’s rules say', listing.rules, () => true)
+    : quoteRules(listing, cargoTerms);
+}
+
+export function describeCapacity(context) {
+  const { listing } = context;
+  const ownWeight = listing.emptyWeightLb ? `’s own ${formatPounds(listing.emptyWeightLb)}` : '';
   return {
     text: joinSentences(
       judgeWeight(context),
       judgeLength(context),
       judgeVolume(context),
-      `It carries up to ${formatPounds(listing.capacityLb)} of cargo, as long as your vehicle can tow that plus the trailer.`,
+      `It carries up to ${formatPounds(listing.capacityLb)} of cargo, as long as your vehicle can tow that plus the trailer${ownWeight}.`,
       describeBulkLimit(context),
-      quoteRules(listing, cargoTerms),
+      quoteCargoRules(context),
     ),
     points: listMeasurements(listing),
   };

@@ -1,5 +1,5 @@
-import { listDays } from '../../dates/index.js';
-import { formatCount, formatDay, formatDayRange, formatTime } from '../../format/index.js';
+import { groupConsecutiveDays } from '../../dates/index.js';
+import { formatCount, formatDayRange, formatTime } from '../../format/index.js';
 import {
   describeHandoverHours,
   findStayProblem,
@@ -10,7 +10,7 @@ import { figures } from '../figures.js';
 import { readDayCount } from './quantities.js';
 import { joinSentences, prependToPassage } from './wording.js';
 
-const PREVIEW_DAYS = 14;
+const MAX_LISTED_RANGES = 8;
 
 function judgeDayCount(days, minDays) {
   const trip = `A trip of ${formatCount(days, 'day')}`;
@@ -36,18 +36,26 @@ function judgeDates({ listing: { today, minDays }, dates, blocked, closedDays })
 }
 
 function describeTakenDays({ listing, blocked }) {
-  const takenDays = listDays(listing.today, PREVIEW_DAYS).filter((day) => blocked[day]);
-  const period = `the next ${PREVIEW_DAYS} days`;
-  if (takenDays.length === 0) return `It’s open on each of ${period}.`;
-  if (takenDays.length === PREVIEW_DAYS) return `It’s taken for all of ${period}.`;
-  return `In ${period}, it’s taken on ${takenDays.map(formatDay).join('; ')}.`;
+  const takenDays = Object.keys(blocked)
+    .filter((day) => day >= listing.today)
+    .sort();
+  if (takenDays.length === 0) return 'None of its upcoming days are taken.';
+  const ranges = groupConsecutiveDays(
+    takenDays.map((day) => ({ day })),
+    () => 'taken',
+  );
+  const listed = ranges
+    .slice(0, MAX_LISTED_RANGES)
+    .map(({ firstDay, lastDay }) => formatDayRange(firstDay, lastDay));
+  const rest = ranges.length > listed.length ? '; and some later days' : '';
+  return `It’s taken on ${listed.join('; ')}${rest}.`;
 }
 
 export const describeAvailability = (context) => ({
   text: joinSentences(
     context.dates && context.blocked && judgeDates(context),
     context.blocked && describeTakenDays(context),
-    'See the calendar under Availability on this trailer’s page. You can request any days that it lets you pick.',
+    'See the calendar under Availability on this trailer’s page. A day that you can’t pick there is taken, or has no pickup hours.',
   ),
 });
 
