@@ -88,7 +88,7 @@ describe('payouts', () => {
       failureReason: 'The bank says that this account is closed.',
     });
     expect(await noticesOf(trip.owner)).toContain('Your $120.00 payout failed');
-    await asStaff(PaymentOperations, 'retry', (await failuresOf(trip.booking))[0].id);
+    await asStaff(PaymentOperations, 'retryOperation', (await failuresOf(trip.booking))[0].id);
     await api.waitForJobs();
     expect(await failuresOf(trip.booking)).toHaveLength(1);
 
@@ -143,8 +143,8 @@ describe('refunds', () => {
     });
     expect(await movesOf(api, booking)).toEqual(PAID_FOR);
     const [failure] = await failuresOf(booking);
-    await asStaff(PaymentOperations, 'retry', failure.id);
-    await expect(asStaff(PaymentOperations, 'retry', failure.id)).rejects.toMatchObject({
+    await asStaff(PaymentOperations, 'retryOperation', failure.id);
+    await expect(asStaff(PaymentOperations, 'retryOperation', failure.id)).rejects.toMatchObject({
       code: 'nothing_to_retry',
     });
     expect(await movesOf(api, booking)).toEqual([...PAID_FOR, 'refund 20700']);

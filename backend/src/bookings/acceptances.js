@@ -9,7 +9,7 @@ import { ChargePurposes } from '../payments/chargePurposes.js';
 import { Charges } from '../payments/charges.js';
 import { loadAcceptObstacle } from './acceptObstacles.js';
 import { BookingTransitions } from './bookingTransitions.js';
-import { isRivalOf } from './competesWith.js';
+import { isRivalOf } from './rivalConditions.js';
 import { InstantBookings } from './instantBookings.js';
 import { NO_CAPTURE } from './recordEffects.js';
 import { requireTransition } from './refusals.js';
@@ -76,7 +76,7 @@ export class Acceptances {
     });
   }
 
-  async accept(id, userId) {
+  async acceptRequest(id, userId) {
     const capture = await this.database.transaction(async (tx) => {
       await this.transitions.lockListingOf(tx, id);
       const { booking, role } = await this.transitions.lockAsParty(tx, id, userId);

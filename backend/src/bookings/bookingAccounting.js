@@ -76,10 +76,10 @@ export class BookingAccounting {
 
     const keptCents = sumForCode(lineItems, 'late_cancellation');
     const reductionCents = keptCents - sumForPayee(lineItems, 'owner');
-    if (reductionCents) await this.payouts.reduce(tx, booking.id, reductionCents);
+    if (reductionCents) await this.payouts.reducePayouts(tx, booking.id, reductionCents);
     if (keptCents) {
       const share = { kind: 'late_cancellation', sourceId, amountCents: keptCents };
-      await this.payouts.schedule(tx, booking, share);
+      await this.payouts.schedulePayout(tx, booking, share);
     }
     return { refundCents, offsetCents };
   }
@@ -88,14 +88,14 @@ export class BookingAccounting {
   async recordCoverageAward(tx, booking, { claimId, amountCents }) {
     await this.ledger.postTransfer(tx, 'coverage_award', { bookingId: booking.id, amountCents });
     const share = { kind: 'coverage', sourceId: claimId, amountCents };
-    await this.payouts.schedule(tx, booking, { ...share, releaseAt: this.clock.now() });
+    await this.payouts.schedulePayout(tx, booking, { ...share, releaseAt: this.clock.now() });
   }
 
   async #postSale(tx, booking, { source, sourceId = booking.id, lineItems }, chargedAt) {
     await this.ledger.postLineItems(tx, { bookingId: booking.id, source, lineItems });
     const amountCents = sumForPayee(lineItems, 'owner');
     if (!amountCents) return;
-    await this.payouts.schedule(tx, booking, {
+    await this.payouts.schedulePayout(tx, booking, {
       kind: PAYOUT_KIND_BY_SOURCE[source],
       sourceId,
       amountCents,

@@ -7,14 +7,14 @@ import { bookings } from '../database/schema/bookings.js';
 import { notFound } from '../http/refusal.js';
 import { BookingViews } from './bookingViews.js';
 
-const WHEN = {
+const CONDITIONS_BY_PERIOD = {
   upcoming: inArray(bookings.status, OPEN_STATUSES),
   past: notInArray(bookings.status, OPEN_STATUSES),
 };
 
 const getId = ({ id }) => id;
-const startKey = ({ startsAt, id }) => [startsAt, id];
-const byStart = (a, b) => a.startsAt - b.startsAt || (a.id < b.id ? -1 : 1);
+const getSortKey = ({ startsAt, id }) => [startsAt, id];
+const compareByStart = (a, b) => a.startsAt - b.startsAt || (a.id < b.id ? -1 : 1);
 
 @Injectable()
 @Dependencies(Database, BookingViews)
@@ -33,7 +33,7 @@ export class BookingReader {
 
   /** A page of the viewer's own bookings, presented. `options` are those of fetchPage. */
   async page(viewerId, query, options) {
-    const { items, nextCursor } = await this.#fetch(query, options);
+    const { items, nextCursor } = await this.#fetchRows(query, options);
     return { items: await this.views.listForParty(items.map(getId), viewerId), nextCursor };
   }
 
@@ -43,24 +43,24 @@ export class BookingReader {
     // A page for each role, merged: each walks its own index, where an OR would sort every trip.
     const pages = await Promise.all(
       (role ? [role] : PARTIES).map((party) =>
-        this.#fetch(query, {
-          where: and(eq(partyId(bookings, party), viewerId), WHEN[when]),
-          by: startKey(bookings),
-          keyOf: startKey,
+        this.#fetchRows(query, {
+          where: and(eq(partyId(bookings, party), viewerId), CONDITIONS_BY_PERIOD[when]),
+          by: getSortKey(bookings),
+          keyOf: getSortKey,
           ascending,
         }),
       ),
     );
-    const merged = pages.flatMap(({ items }) => items).sort(byStart);
+    const merged = pages.flatMap(({ items }) => items).sort(compareByStart);
     const rows = (ascending ? merged : merged.reverse()).slice(0, query.limit);
     const hasMore = merged.length > rows.length || pages.some(({ nextCursor }) => nextCursor);
     return {
       items: await this.views.listForParty(rows.map(getId), viewerId),
-      nextCursor: hasMore ? encodeCursor(startKey(rows.at(-1))) : null,
+      nextCursor: hasMore ? encodeCursor(getSortKey(rows.at(-1))) : null,
     };
   }
 
-  #fetch(query, options) {
+  #fetchRows(query, options) {
     return fetchPage(this.db.select().from(bookings), query, options);
   }
 }

@@ -20,7 +20,7 @@ import { tripChanges } from '../database/schema/tripChanges.js';
 import { notFound } from '../http/refusal.js';
 import { getAcceptObstacle, selectWithAcceptFacts } from './acceptObstacles.js';
 import { BookingsPresenter } from './bookings.presenter.js';
-import { competesWith } from './competesWith.js';
+import { competesWith } from './rivalConditions.js';
 
 const rival = alias(bookings, 'rival');
 

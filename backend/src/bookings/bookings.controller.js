@@ -68,7 +68,7 @@ export class BookingsController {
   @VerifiedOnly()
   @Bind(Viewer(), IdParam())
   async accept(viewer, id) {
-    await this.acceptances.accept(id, viewer.id);
+    await this.acceptances.acceptRequest(id, viewer.id);
     return this.views.readForParty(id, viewer.id);
   }
 
@@ -77,7 +77,7 @@ export class BookingsController {
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: declineSchema }))
   async decline(viewer, id, answer) {
-    await this.cancellations.decline(id, viewer.id, answer);
+    await this.cancellations.declineRequest(id, viewer.id, answer);
     return this.views.readForParty(id, viewer.id);
   }
 
@@ -86,7 +86,7 @@ export class BookingsController {
   @HttpCode(200)
   @Bind(Viewer(), IdParam(), Body({ schema: cancelSchema }))
   async cancel(viewer, id, terms) {
-    await this.cancellations.cancel(id, viewer.id, terms);
+    await this.cancellations.cancelBooking(id, viewer.id, terms);
     return this.views.readForParty(id, viewer.id);
   }
 }

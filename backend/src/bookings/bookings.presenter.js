@@ -4,13 +4,13 @@ import { getVisibleReason, getVisibleRequest } from '@towfolk/domain/chat';
 import { getVisibleIdentification } from '@towfolk/domain/listings';
 import {
   actionsFor,
-  cancellationTerms,
+  getCancellationTerms,
   findRenterObstacle,
   freeCancelUntil,
   getSlotTimes,
   isOverdue,
   otherParty,
-  refundableCents,
+  getRefundableCents,
   sharesContacts,
 } from '@towfolk/domain/trips';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
@@ -98,10 +98,10 @@ export class BookingsPresenter {
       owner: this.people.account(record.owner),
       ...presentPlaceToStaff(booking),
       identification: record.identification,
-      refundableCents: refundableCents(booking),
+      refundableCents: getRefundableCents(booking),
       cancellations: {
-        renter: canCancel ? cancellationTerms(booking, 'renter', now) : null,
-        owner: canCancel && booking.acceptedAt ? cancellationTerms(booking, 'owner', now) : null,
+        renter: canCancel ? getCancellationTerms(booking, 'renter', now) : null,
+        owner: canCancel && booking.acceptedAt ? getCancellationTerms(booking, 'owner', now) : null,
       },
       operations: record.operations.map(presentOperation),
     };
@@ -123,7 +123,7 @@ export class BookingsPresenter {
         phone: sharesContacts(booking) ? other.phone : null,
       },
       ...presentPlaceToParty(record, role),
-      cancellation: actions.includes('cancel') ? cancellationTerms(booking, role, now) : null,
+      cancellation: actions.includes('cancel') ? getCancellationTerms(booking, role, now) : null,
       identification: getVisibleIdentification(record.identification, booking, now),
       rivals: isOwner ? record.rivals.map(presentRival) : [],
     };

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
 import { createLineItem } from '@towfolk/domain/pricing';
-import { cancellationTerms, refundableCents } from '@towfolk/domain/trips';
+import { getCancellationTerms, getRefundableCents } from '@towfolk/domain/trips';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { conflict, invalid } from '../http/refusal.js';
@@ -31,7 +31,7 @@ export class Cancellations {
     Object.assign(this, { database, transitions, accounting, bookingNotifier, clock });
   }
 
-  decline(id, userId, { reason }) {
+  declineRequest(id, userId, { reason }) {
     return this.database.transaction(async (tx) => {
       const { booking, role } = await this.transitions.lockAsParty(tx, id, userId);
       return this.transitions.apply(tx, booking, 'decline', { actor: role, reason });
@@ -39,12 +39,12 @@ export class Cancellations {
   }
 
   /** `refundCents` is what the person was shown, and agreed to. */
-  cancel(id, userId, { reason, refundCents }) {
+  cancelBooking(id, userId, { reason, refundCents }) {
     return this.database.transaction(async (tx) => {
       const { booking, role } = await this.transitions.lockAsParty(tx, id, userId);
       const at = this.clock.now();
       requireTransition(booking, 'cancel', role, at);
-      const cancellation = cancellationTerms(booking, role, at);
+      const cancellation = getCancellationTerms(booking, role, at);
       if (refundCents !== undefined && refundCents !== cancellation.refundCents) {
         const message = describeChangedRefund(booking, refundCents, cancellation);
         throw conflict('refund_changed', message, { cancellation });
@@ -65,8 +65,8 @@ export class Cancellations {
   /** At Towfolk's cost: the owner's payout stays as it is. Too much is refused at `field`. */
   async refundAsStaff(tx, id, { amountCents, reason, field = 'amountCents' }) {
     const booking = await this.transitions.lock(tx, id);
-    if (amountCents > refundableCents(booking)) {
-      const message = `At most ${formatMoney(refundableCents(booking))} of this trip’s charge is left to refund.`;
+    if (amountCents > getRefundableCents(booking)) {
+      const message = `At most ${formatMoney(getRefundableCents(booking))} of this trip’s charge is left to refund.`;
       throw invalid({ [field]: message }, 'refund_too_large');
     }
     await this.accounting.recordRefund(tx, booking, {

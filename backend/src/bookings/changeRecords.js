@@ -97,7 +97,7 @@ export class ChangeRecords {
   /** Puts the change's status in the trip's thread, and notifies. */
   async announceChange(tx, booking, change, facts) {
     const { status, cause, isInstant } = change;
-    // A cancellation or a return has its own news, and an instant change is news once it is settled.
+    // A cancellation or a return sends its own notice, and an instant change waits for its capture.
     if (cause === 'trip_ended' || (isInstant && status === 'requested')) return;
     const line = `${CHANGE_LABELS[status].label} · ${formatNewTimes(change, booking.timeZone)}`;
     if (!isInstant || status === 'accepted') await this.threads.record(tx, booking, line);

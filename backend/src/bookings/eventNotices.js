@@ -1,7 +1,7 @@
 import { ANSWER_HOURS } from '@towfolk/domain/claims';
 import { formatMoment, formatMoney } from '@towfolk/domain/format';
 import { REVIEW_DAYS } from '@towfolk/domain/reviews';
-import { cancellationTerms, formatDue, otherParty } from '@towfolk/domain/trips';
+import { getCancellationTerms, formatDue, otherParty } from '@towfolk/domain/trips';
 import { formatDeliveryNote, formatExtrasNote } from './optionNotices.js';
 
 const formatDeadline = (booking, deadline) => formatMoment(booking[deadline], booking.timeZone);
@@ -26,8 +26,8 @@ const buildWithdrawalNotice = ({ booking, names, trip, byStaff, reason }) => ({
 });
 
 function buildCancellationNotice({ before, names, trip, actor, byStaff, cause, reason, at }) {
-  const { refundCents, keptCents } = cancellationTerms(before, actor, at);
-  const titleFor = (role) => {
+  const { refundCents, keptCents } = getCancellationTerms(before, actor, at);
+  const getTitle = (role) => {
     if (byStaff || actor === 'system') return 'Support cancelled your trip';
     return `${role === actor ? 'You' : names[actor]} cancelled the trip`;
   };
@@ -39,15 +39,15 @@ function buildCancellationNotice({ before, names, trip, actor, byStaff, cause, r
     const body = `${trip}. The trailer didn’t come back from an earlier trip.`;
     return {
       kind: 'cancellation',
-      renter: [titleFor('renter'), `${body} ${refund}`],
-      owner: [titleFor('owner'), body],
+      renter: [getTitle('renter'), `${body} ${refund}`],
+      owner: [getTitle('owner'), body],
     };
   }
   const share = keptCents ? ` You get ${formatMoney(keptCents)} for the late cancellation.` : '';
   return {
     kind: 'cancellation',
-    renter: [titleFor('renter'), `${trip}. ${refund}${formatReason(reason)}`],
-    owner: [titleFor('owner'), `${trip}. The dates are open again.${share}${formatReason(reason)}`],
+    renter: [getTitle('renter'), `${trip}. ${refund}${formatReason(reason)}`],
+    owner: [getTitle('owner'), `${trip}. The dates are open again.${share}${formatReason(reason)}`],
   };
 }
 

@@ -9,7 +9,7 @@ import { Refusal } from '../http/refusal.js';
 import { Charges } from '../payments/charges.js';
 import { BookingCreator } from './bookingCreator.js';
 import { BookingTransitions } from './bookingTransitions.js';
-import { isRivalOf } from './competesWith.js';
+import { isRivalOf } from './rivalConditions.js';
 import { RequestChecks } from './requestChecks.js';
 
 const reviveTerms = (terms) => ({

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { buildCancellationLines, cancellationTerms } from '@towfolk/domain/trips';
+import { buildCancellationLines, getCancellationTerms } from '@towfolk/domain/trips';
 import { Charges } from '../payments/charges.js';
 import { PayoutScheduler } from '../payouts/payoutScheduler.js';
 import { BookingAccounting } from './bookingAccounting.js';
@@ -26,7 +26,7 @@ export class MoneyEffects {
 
   async #settleCancellation(tx, booking, { actor, at }) {
     const tripLines = await this.accounting.listTripLines(tx, booking.id);
-    const terms = cancellationTerms(booking, actor, at);
+    const terms = getCancellationTerms(booking, actor, at);
     const { refundCents } = await this.accounting.recordRefund(tx, booking, {
       source: 'cancellation',
       lineItems: buildCancellationLines(tripLines, terms, booking.priceTerms.taxRate),

@@ -93,11 +93,11 @@ export class TripTimers {
     deadlines.register('trip reminders', {
       table: bookings,
       dueAt: bookings.remindAt,
-      settle: (tx, { id }, now) => this.#remind(tx, id, now),
+      settle: (tx, { id }, now) => this.#sendReminder(tx, id, now),
     });
   }
 
-  async #remind(tx, id, now) {
+  async #sendReminder(tx, id, now) {
     const booking = await this.transitions.lock(tx, id);
     // Another server may have sent it while this one waited for the lock.
     if (!booking.remindAt || booking.remindAt > now) return;

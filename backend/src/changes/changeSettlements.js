@@ -6,7 +6,7 @@ import { Reservations } from '../availability/reservations.js';
 import { BookingAccounting } from '../bookings/bookingAccounting.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { ChangeRecords } from '../bookings/changeRecords.js';
-import { isRivalOf } from '../bookings/competesWith.js';
+import { isRivalOf } from '../bookings/rivalConditions.js';
 import { RequestClosures } from '../bookings/requestClosures.js';
 import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
@@ -102,7 +102,7 @@ export class ChangeSettlements {
     const schedule = buildScheduleColumns(before, change, now);
     const moved = { ...before, ...schedule };
     const { refundCents, offsetCents } = await this.#postDifference(tx, moved, change, ledgerLines);
-    if (movesPickup(change, before)) await this.payouts.reschedule(tx, moved);
+    if (movesPickup(change, before)) await this.payouts.reschedulePayouts(tx, moved);
 
     const booking = await this.transitions.update(tx, before, {
       ...{ ...schedule, ...amounts, openChangeId: null },

@@ -68,7 +68,7 @@ export class Erasure {
     for (const keeper of [this.idChecks, this.saved, this.notifier])
       await keeper.forget(tx, userId);
     await this.paymentMethods.eraseAll(tx, userId);
-    await this.payoutAccounts.erase(tx, userId);
+    await this.payoutAccounts.eraseAccount(tx, userId);
     await this.blocks.eraseAllBy(tx, userId);
     await this.#erasePhotos(tx, userId);
   }

@@ -41,7 +41,7 @@ export class Ledger {
   postTransfer(tx, event, { bookingId, operationId, amountCents }) {
     const { debit, credit } = TRANSFERS[event];
     const amounts = { [debit]: amountCents, [credit]: -amountCents };
-    return this.#post(tx, { event, bookingId, operationId }, amounts);
+    return this.#insertPosting(tx, { event, bookingId, operationId }, amounts);
   }
 
   postOperation(tx, operation, event = operation.kind) {
@@ -54,7 +54,7 @@ export class Ledger {
       const account = getLineItemAccount(line);
       amounts[account] = (amounts[account] ?? 0) - line.amountCents;
     }
-    return this.#post(tx, { event: source, bookingId }, amounts);
+    return this.#insertPosting(tx, { event: source, bookingId }, amounts);
   }
 
   /** `{ account, label, balanceCents }` for every account. They sum to zero. */
@@ -70,7 +70,7 @@ export class Ledger {
     }));
   }
 
-  async #post(tx, posting, amountsByAccount) {
+  async #insertPosting(tx, posting, amountsByAccount) {
     const shared = { ...posting, postingId: randomUUID(), postedAt: this.clock.now() };
     const entries = Object.entries(amountsByAccount)
       .filter(([, amountCents]) => amountCents !== 0)

@@ -30,12 +30,12 @@ export class AuthorizationAttempts {
   }
 
   /** See `Charges.placeHold`. Returns the settled operation, or null if nothing is due. */
-  async authorize(payment, source, prepare) {
+  async authorizePayment(payment, source, prepare) {
     for (;;) {
       const { operation, conflicting, mustWait } = await this.database.transaction((tx) =>
         this.#recordAttempt(tx, payment, source, prepare),
       );
-      if (operation) return this.#execute(operation, source.card);
+      if (operation) return this.#executeAttempt(operation, source.card);
       if (conflicting) await this.#requireSettled(conflicting);
       else if (mustWait) await setTimeout(RETRY_DELAY_MS);
       else return null;
@@ -55,9 +55,9 @@ export class AuthorizationAttempts {
         status === 'pending' && purpose === payment.purpose && subjectId === payment.subjectId,
     )?.operation;
     if (pending)
-      return { operation: await this.#resume(tx, pending, attempt), conflicting: pending };
+      return { operation: await this.#resumeAttempt(tx, pending, attempt), conflicting: pending };
     if (!this.#hasCapacity(attempts)) return { mustWait: true };
-    return { operation: await this.operations.record(tx, attempt) };
+    return { operation: await this.operations.recordOperation(tx, attempt) };
   }
 
   /** The user's pending authorizations, and those declined within the hour. */
@@ -92,7 +92,7 @@ export class AuthorizationAttempts {
   }
 
   /** Returns the pending operation if `attempt` is identical, to be sent again under its key. */
-  #resume(tx, { id }, { amountCents, details }) {
+  #resumeAttempt(tx, { id }, { amountCents, details }) {
     const isIdentical = and(
       hasIdAndStatus(id, 'pending'),
       eq(paymentOperations.amountCents, amountCents),
@@ -114,15 +114,15 @@ export class AuthorizationAttempts {
   }
 
   async #requireSettled(operation) {
-    const { status } = await this.reconciler.reconcile(operation);
+    const { status } = await this.reconciler.reconcileOperation(operation);
     if (status === 'pending') throw new UnconfirmedPaymentError();
   }
 
   // A typed card is saved inside its attempt, so that a refusal counts as a decline.
-  async #execute(operation, card) {
-    if (operation.targetRef) return this.operations.execute(operation);
+  async #executeAttempt(operation, card) {
+    if (operation.targetRef) return this.operations.executeOperation(operation);
     const outcome = await this.gateway.saveCard(operation.userId, card);
-    if (!outcome.ok) return this.operations.settle(operation, outcome);
+    if (!outcome.ok) return this.operations.settleOperation(operation, outcome);
 
     const { db } = this.database;
     // A concurrent retry may have saved the card first, and one key must always carry one ref.
@@ -130,6 +130,8 @@ export class AuthorizationAttempts {
       targetRef: sql`coalesce(target_ref, ${outcome.ref})`,
       attemptedAt: sql`now()`,
     });
-    return withRef ? this.operations.execute(withRef) : this.operations.findById(db, operation.id);
+    return withRef
+      ? this.operations.executeOperation(withRef)
+      : this.operations.findById(db, operation.id);
   }
 }

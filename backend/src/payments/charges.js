@@ -71,7 +71,7 @@ export class Charges {
    * `context` is JSON for the handlers. Throws a decline's or `verifyHold`'s Refusal.
    */
   async placeHold(payment, source, prepare) {
-    const authorization = await this.attempts.authorize(payment, source, prepare);
+    const authorization = await this.attempts.authorizePayment(payment, source, prepare);
     const charge = authorization
       ? await this.#requireHeld(authorization)
       : await this.#findCapturing(payment);
@@ -84,7 +84,7 @@ export class Charges {
   /** Queues a hold on a stored card, without its holder. A decline goes to `onDeclined`. */
   async enqueueHold(tx, payment, { paymentMethodId, amountCents, context }) {
     const method = await this.paymentMethods.findById(tx, paymentMethodId);
-    await this.operations.enqueue(tx, {
+    await this.operations.enqueueOperation(tx, {
       ...payment,
       kind: 'authorize',
       amountCents,
@@ -99,7 +99,7 @@ export class Charges {
     const changes = { status: 'capturing', captureId };
     const charge = await updateCharge(tx, chargeId, changes, eq(charges.status, 'held'));
     if (!charge) throw new Error(`The charge ${chargeId} is not held`);
-    return this.operations.record(
+    return this.operations.recordOperation(
       tx,
       { ...buildChargeOperation(charge, 'capture'), details: { context, deadline } },
       captureId,
@@ -109,7 +109,7 @@ export class Charges {
   /** Sends a capture from `startCapture`, or its `{ id }`, after the commit. Returns it settled. */
   finishCapture(capture) {
     return capture.kind
-      ? this.operations.execute(capture)
+      ? this.operations.executeOperation(capture)
       : this.operations.executeById(capture.id);
   }
 
@@ -127,7 +127,7 @@ export class Charges {
     const missingId = chargeIds.find((chargeId) => !released.some(({ id }) => id === chargeId));
     if (missingId) throw new Error(`The charge ${missingId} has no live hold`);
     const voids = released.map((charge) => buildChargeOperation(charge, 'void'));
-    await this.operations.enqueueAll(tx, voids);
+    await this.operations.enqueueOperations(tx, voids);
   }
 
   async findById(db, id) {

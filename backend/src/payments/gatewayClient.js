@@ -31,23 +31,27 @@ export class GatewayClient {
       ref: targetRef,
       ...(kind === 'authorize' && { offSession: Boolean(details.offSession) }),
     };
-    return this.#call(kind, request, kind === 'refund' ? refundOutcomeSchema : outcomeSchema);
+    return this.#callGateway(
+      kind,
+      request,
+      kind === 'refund' ? refundOutcomeSchema : outcomeSchema,
+    );
   }
 
   /** The operation's current outcome, or null if it never reached the gateway. */
   findOutcome({ id, kind, targetRef }) {
-    return this.#call('find', { key: id, kind, ref: targetRef }, outcomeSchema.nullable());
+    return this.#callGateway('find', { key: id, kind, ref: targetRef }, outcomeSchema.nullable());
   }
 
   saveCard(userId, card) {
-    return this.#call('saveCard', { userId, card }, outcomeSchema);
+    return this.#callGateway('saveCard', { userId, card }, outcomeSchema);
   }
 
   savePayoutAccount(userId, bankAccount) {
-    return this.#call('savePayoutAccount', { userId, ...bankAccount }, outcomeSchema);
+    return this.#callGateway('savePayoutAccount', { userId, ...bankAccount }, outcomeSchema);
   }
 
-  async #call(method, request, schema) {
+  async #callGateway(method, request, schema) {
     try {
       const response = defer(async () => this.gateway[method](request));
       return schema.parse(await firstValueFrom(response.pipe(timeout(this.timeoutMs))));

@@ -58,18 +58,18 @@ export class PaymentOperations {
   }
 
   /** The database generates `id` unless it is given. */
-  async record(tx, attempt, id) {
+  async recordOperation(tx, attempt, id) {
     const [operation] = await this.#insertRows(tx, [{ ...toOperationColumns(attempt), id }]);
     return operation;
   }
 
-  async enqueue(tx, attempt) {
-    const [operation] = await this.enqueueAll(tx, [attempt]);
+  async enqueueOperation(tx, attempt) {
+    const [operation] = await this.enqueueOperations(tx, [attempt]);
     return operation;
   }
 
   /** Records operations for jobs to execute. */
-  async enqueueAll(tx, attempts) {
+  async enqueueOperations(tx, attempts) {
     const operations = await this.#insertRows(tx, attempts.map(toOperationColumns));
     await this.scheduleExecutions(tx, operations);
     return operations;
@@ -96,18 +96,20 @@ export class PaymentOperations {
   }
 
   /** Never call it in a transaction. Throws UnconfirmedPaymentError, leaving the operation pending. */
-  async execute(operation) {
+  async executeOperation(operation) {
     const outcome = await this.gateway.sendOperation(operation);
-    return outcome.retryLater ? this.#defer(operation, outcome) : this.settle(operation, outcome);
+    return outcome.retryLater
+      ? this.#deferOperation(operation, outcome)
+      : this.settleOperation(operation, outcome);
   }
 
   async executeById(id) {
     const operation = await this.findById(this.database.db, id);
-    return operation.status === 'pending' ? this.execute(operation) : operation;
+    return operation.status === 'pending' ? this.executeOperation(operation) : operation;
   }
 
   /** Returns the settled operation, with its handler's `result` unless another server settled it. */
-  settle({ id, kind, details }, { ok, ref, reason = null }) {
+  settleOperation({ id, kind, details }, { ok, ref, reason = null }) {
     const changes = {
       status: ok ? 'succeeded' : 'failed',
       resultRef: ref,
@@ -130,12 +132,12 @@ export class PaymentOperations {
   }
 
   /** An agent's new attempt at a failed void, refund or payout. Returns the failed operation. */
-  async retry(tx, id) {
+  async retryOperation(tx, id) {
     const failed = await this.setNeedsAttention(tx, hasIdAndStatus(id, 'failed'), false);
     if (!failed) throw await this.#explainRefusedRetry(tx, id);
     const { onRetry } = this.#handlersByKind.get(failed.kind);
     if (onRetry) await onRetry(tx, failed);
-    else await this.enqueue(tx, { ...failed, details: { isRetry: true } });
+    else await this.enqueueOperation(tx, { ...failed, details: { isRetry: true } });
     return failed;
   }
 
@@ -166,7 +168,7 @@ export class PaymentOperations {
   }
 
   /** The operation stays pending, and the reconciler sends it again under the same key. */
-  #defer({ id, createdAt }, { reason }) {
+  #deferOperation({ id, createdAt }, { reason }) {
     const now = this.clock.now();
     return this.updateWhere(this.database.db, hasIdAndStatus(id, 'pending'), {
       failureReason: reason,

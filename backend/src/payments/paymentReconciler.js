@@ -39,7 +39,7 @@ export class PaymentReconciler {
         dueAt: paymentOperations.attemptedAt,
         getCutoff: () => new Date(),
         settleWithoutTransaction: (operation) =>
-          this.reconcile(operation).catch(ignoreUnconfirmedPayment),
+          this.reconcileOperation(operation).catch(ignoreUnconfirmedPayment),
       });
     }
     deadlines.register('unanswered payments', {
@@ -56,10 +56,10 @@ export class PaymentReconciler {
   }
 
   /** Returns the operation in its current state. */
-  async reconcile(operation) {
+  async reconcileOperation(operation) {
     const outcome = await this.gateway.findOutcome(operation);
-    if (outcome) return this.operations.settle(operation, outcome);
-    if (await this.#shouldResend(operation)) return this.operations.execute(operation);
+    if (outcome) return this.operations.settleOperation(operation, outcome);
+    if (await this.#shouldResend(operation)) return this.operations.executeOperation(operation);
     return (await this.#expireUnreceived(operation)) ?? operation;
   }
 

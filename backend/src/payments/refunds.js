@@ -61,7 +61,7 @@ export class Refunds {
   /** For a capture that succeeded although its hold was being released. */
   async refundLateCapture(tx, charge) {
     const refund = await this.#enqueueRefund(tx, charge, charge.capturedCents, charge.purpose);
-    await this.#notify(tx, refund, NOTICES.lateCapture);
+    await this.#notifyRenter(tx, refund, NOTICES.lateCapture);
   }
 
   async #enqueueRefund(tx, charge, amountCents, purpose) {
@@ -69,14 +69,14 @@ export class Refunds {
       refundPendingCents: sql`refund_pending_cents + ${amountCents}`,
     });
     const refund = { ...buildChargeOperation(charge, 'refund', amountCents), purpose };
-    return this.operations.enqueue(tx, refund);
+    return this.operations.enqueueOperation(tx, refund);
   }
 
   async #settleRefund(tx, refund) {
     const { status, chargeId, amountCents, delayedAt, details } = refund;
     this.realtime.changed(tx, [refund.userId], ['bookings']);
     if (status === 'failed') {
-      if (!details?.isRetry) await this.#notify(tx, refund, NOTICES.delayed);
+      if (!details?.isRetry) await this.#notifyRenter(tx, refund, NOTICES.delayed);
       return;
     }
     await updateCharge(tx, chargeId, {
@@ -84,10 +84,10 @@ export class Refunds {
       refundedCents: sql`refunded_cents + ${amountCents}`,
       unreceiptedSince: this.clock.now(),
     });
-    if (delayedAt || details?.isRetry) await this.#notify(tx, refund, NOTICES.refunded);
+    if (delayedAt || details?.isRetry) await this.#notifyRenter(tx, refund, NOTICES.refunded);
   }
 
-  async #notify(tx, { userId, bookingId, amountCents }, buildNotice) {
+  async #notifyRenter(tx, { userId, bookingId, amountCents }, buildNotice) {
     const notice = buildNotice(formatMoney(amountCents));
     // An instant booking that ended during its capture has no trip to open.
     const hasTrip = await tx.$count(bookings, eq(bookings.id, bookingId));

@@ -16,7 +16,7 @@ export class PayoutAccountController {
   @ApiOperation({ summary: 'Get the caller’s payout account' })
   @Bind(Viewer())
   async read(viewer) {
-    return presentPayoutAccount(await this.accounts.find(viewer.id));
+    return presentPayoutAccount(await this.accounts.findAccount(viewer.id));
   }
 
   @Put()
@@ -24,6 +24,6 @@ export class PayoutAccountController {
   @VerifiedOnly()
   @Bind(Viewer(), Body({ schema: payoutAccountSchema }))
   async save(viewer, bankAccount) {
-    return presentPayoutAccount(await this.accounts.save(viewer.id, bankAccount));
+    return presentPayoutAccount(await this.accounts.saveAccount(viewer.id, bankAccount));
   }
 }

@@ -21,12 +21,12 @@ export class PayoutAccounts {
     Object.assign(this, { database, gateway, accounts, transfers, notifier, clock });
   }
 
-  async find(userId) {
+  async findAccount(userId) {
     const [account] = await this.database.db.select().from(payoutAccounts).where(belongsTo(userId));
     return account;
   }
 
-  async save(userId, bankAccount) {
+  async saveAccount(userId, bankAccount) {
     const outcome = await this.gateway.savePayoutAccount(userId, bankAccount);
     if (!outcome.ok) throw invalid({ accountNumber: outcome.reason }, 'account_refused');
 
@@ -54,7 +54,7 @@ export class PayoutAccounts {
     });
   }
 
-  async erase(tx, userId) {
+  async eraseAccount(tx, userId) {
     await tx.delete(payoutAccounts).where(belongsTo(userId));
   }
 }

@@ -25,7 +25,7 @@ export class PayoutScheduler {
   }
 
   /** `chargedAt` is given for the share of a charge other than the trip's first. */
-  async schedule(tx, booking, { awaitsPickup, releaseAt, ...share }) {
+  async schedulePayout(tx, booking, { awaitsPickup, releaseAt, ...share }) {
     const { id: bookingId, ownerId, listingId, timeZone, startsAt } = booking;
     const { waitingFor } = awaitsPickup
       ? { waitingFor: 'pickup' }
@@ -54,7 +54,7 @@ export class PayoutScheduler {
   }
 
   /** Takes `amountCents` off the payouts of a trip that hasn't been picked up, newest first. */
-  async reduce(tx, bookingId, amountCents) {
+  async reducePayouts(tx, bookingId, amountCents) {
     const waiting = await this.#listAwaitingPickup(tx, bookingId);
     if (amountCents > sumAmounts(waiting)) {
       throw new Error(`Booking ${bookingId} has less than ${amountCents} cents awaiting pickup`);
@@ -73,7 +73,7 @@ export class PayoutScheduler {
   }
 
   /** Call after a trip's `startsAt` has changed. */
-  async reschedule(tx, { id, startsAt, timeZone }) {
+  async reschedulePayouts(tx, { id, startsAt, timeZone }) {
     for (const payout of await this.#listAwaitingPickup(tx, id)) {
       const releaseAt = getPayoutReleaseTime(startsAt, payout.chargedAt);
       await tx

@@ -46,7 +46,7 @@ export class PayoutTransfers {
     queue.handle(RELEASE_JOB, ({ ownerId }) => this.#releaseAll(ownerId));
     operations.registerHandlers('payout', {
       onSettled: (tx, operation) => this.applyOutcome(tx, operation),
-      onRetry: (tx, operation) => this.#resend(tx, operation),
+      onRetry: (tx, operation) => this.#resendPayout(tx, operation),
     });
   }
 
@@ -75,9 +75,9 @@ export class PayoutTransfers {
   async releaseIfDue(tx, { id, ownerId }) {
     const { owner, waitingFor } = await this.lockOwner(tx, ownerId);
     const isThisDue = and(eq(payouts.id, id), isDue(this.clock.now()));
-    const payout = await this.#update(tx, isThisDue, { waitingFor });
+    const payout = await this.#updatePayout(tx, isThisDue, { waitingFor });
     if (!payout || waitingFor) return;
-    const operation = await this.operations.enqueue(tx, {
+    const operation = await this.operations.enqueueOperation(tx, {
       kind: 'payout',
       purpose: 'payout',
       bookingId: payout.bookingId,
@@ -86,7 +86,7 @@ export class PayoutTransfers {
       amountCents: payout.amountCents,
       targetRef: owner.payoutAccountId,
     });
-    await this.#update(tx, eq(payouts.id, id), { operationId: operation.id });
+    await this.#updatePayout(tx, eq(payouts.id, id), { operationId: operation.id });
   }
 
   /** For a payout operation that succeeded or failed, or that the bank returned. */
@@ -95,9 +95,9 @@ export class PayoutTransfers {
     const { payoutAccountId } = await this.accounts.lock(tx, operation.userId);
     if (status === 'succeeded') return this.#markPaid(tx, operation);
     const failed = { status: 'failed', failureReason, paidAt: null, returnCheckAt: null };
-    const payout = await this.#update(tx, isSentBy(operation), failed);
+    const payout = await this.#updatePayout(tx, isSentBy(operation), failed);
     const wasAccountReplaced = payoutAccountId && payoutAccountId !== targetRef;
-    if (wasAccountReplaced) return this.#resend(tx, operation);
+    if (wasAccountReplaced) return this.#resendPayout(tx, operation);
     return this.notifier.notify(tx, buildFailedNotice(payout));
   }
 
@@ -117,7 +117,7 @@ export class PayoutTransfers {
       .from(payouts)
       .where(isFailedFor(ownerId));
     for (const operation of failedOperations) {
-      await this.database.transaction((tx) => this.#resend(tx, operation));
+      await this.database.transaction((tx) => this.#resendPayout(tx, operation));
     }
     const duePayouts = await db
       .select({ id: payouts.id, ownerId: payouts.ownerId })
@@ -132,7 +132,7 @@ export class PayoutTransfers {
   async #markPaid(tx, operation) {
     const [payout] = await tx.select().from(payouts).where(isSentBy(operation));
     const paidAt = this.clock.now();
-    await this.#update(tx, eq(payouts.id, payout.id), {
+    await this.#updatePayout(tx, eq(payouts.id, payout.id), {
       status: 'paid',
       paidAt,
       countsOn: dayIn(paidAt, payout.timeZone),
@@ -141,16 +141,16 @@ export class PayoutTransfers {
     await this.notifier.notify(tx, buildPaidNotice(payout));
   }
 
-  async #resend(tx, operation) {
+  async #resendPayout(tx, operation) {
     await this.operations.setNeedsAttention(tx, hasIdAndStatus(operation.id, 'failed'), false);
     await this.accounts.lock(tx, operation.userId);
     const unsent = { status: 'pending', operationId: null, failureReason: null };
-    const payout = await this.#update(tx, isSentBy(operation), unsent);
+    const payout = await this.#updatePayout(tx, isSentBy(operation), unsent);
     // Undefined if an agent and a corrected account both asked for the same retry.
     if (payout) await this.releaseIfDue(tx, payout);
   }
 
-  async #update(tx, condition, changes) {
+  async #updatePayout(tx, condition, changes) {
     const [payout] = await tx.update(payouts).set(changes).where(condition).returning();
     if (payout) this.realtime.changed(tx, [payout.ownerId], PAYOUT_SUBJECTS);
     return payout;

@@ -25,7 +25,7 @@ const findLogin = async (db, { sub }) =>
 
 async function addPeople({ app, sampler }, db) {
   const { id, name } = await findLogin(db, DEV_LOGINS.host);
-  await app.get(PayoutAccounts).save(id, { ...TEST_BANK_ACCOUNTS.good, holder: name });
+  await app.get(PayoutAccounts).saveAccount(id, { ...TEST_BANK_ACCOUNTS.good, holder: name });
   const renters = [await findLogin(db, DEV_LOGINS.renter)];
   while (renters.length < RENTER_COUNT)
     renters.push(await sampler.addPerson(db, inventPerson(FIRST_PERSON + renters.length)));

@@ -49,17 +49,17 @@ export class TripPlayer {
   }
 
   accept() {
-    return this.app.get(Acceptances).accept(this.id, this.trip.owner.id);
+    return this.app.get(Acceptances).acceptRequest(this.id, this.trip.owner.id);
   }
 
   decline() {
     const reason = 'Sorry, it’s in the shop for new brakes that week.';
-    return this.app.get(Cancellations).decline(this.id, this.trip.owner.id, { reason });
+    return this.app.get(Cancellations).declineRequest(this.id, this.trip.owner.id, { reason });
   }
 
   cancel() {
     const reason = 'The seller backed out.';
-    return this.app.get(Cancellations).cancel(this.id, this.trip.renter.id, { reason });
+    return this.app.get(Cancellations).cancelBooking(this.id, this.trip.renter.id, { reason });
   }
 
   async proposeExtension() {

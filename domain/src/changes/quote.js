@@ -13,7 +13,7 @@ import {
   MAX_TRIP_DAYS,
   occupiedDays,
   planStay,
-  refundableCents,
+  getRefundableCents,
 } from '../trips/index.js';
 import { canMovePickup, getChangeDeadline, isInstantChange, movesPickup } from './lifecycle.js';
 import { priceChange } from './price.js';
@@ -74,7 +74,7 @@ export function quoteChange(stay, context) {
       ...{ ...stay, ...slots, days, ...price },
       totalCents: amounts.totalCents,
       // Less than the difference if goodwill has already refunded most of the trip.
-      refundCents: Math.min(Math.max(0, -price.differenceCents), refundableCents(booking)),
+      refundCents: Math.min(Math.max(0, -price.differenceCents), getRefundableCents(booking)),
       isUnchanged:
         !movesPickup(times, booking) && times.dueAt.getTime() === booking.dueAt.getTime(),
       isInstant: isInstantChange(times, booking, { ...context, now }),

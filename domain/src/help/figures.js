@@ -21,7 +21,7 @@ import {
   INSTANT_CANCELLATION_LIMIT,
   INSTANT_NOTICE_HOURS,
   LATE_REFUND_PERCENT,
-  lateCancellationCents,
+  calculateLateCancellationCents,
   MAX_MONTHS_AHEAD,
   MAX_TRIP_DAYS,
   OVERDUE_HOURS,
@@ -72,7 +72,9 @@ export const figures = {
   exampleCoverage: formatPrice(example.coverageCents),
   exampleFee: formatPrice(example.serviceFeeCents),
   exampleTotal: formatPrice(example.totalCents),
-  exampleLateRefund: formatPrice(example.totalCents - lateCancellationCents(example.subtotalCents)),
+  exampleLateRefund: formatPrice(
+    example.totalCents - calculateLateCancellationCents(example.subtotalCents),
+  ),
 
   inspectionPhotos: formatCount(SIDES.length, 'photo'),
   mostInspectionPhotos: formatCount(MAX_INSPECTION_PHOTOS, 'photo'),

@@ -9,11 +9,11 @@ import { isLateToCancel } from './deadlines.js';
 export const LATE_REFUND_PERCENT = 50;
 
 /** What was captured for the trip and hasn't gone back yet. */
-export const refundableCents = ({ acceptedAt, totalCents, refundCents }) =>
+export const getRefundableCents = ({ acceptedAt, totalCents, refundCents }) =>
   acceptedAt ? totalCents - refundCents : 0;
 
 /** The owner's share of a late cancellation. An odd cent goes to the renter. */
-export const lateCancellationCents = (subtotalCents) =>
+export const calculateLateCancellationCents = (subtotalCents) =>
   Math.floor((subtotalCents * (100 - LATE_REFUND_PERCENT)) / 100);
 
 /** 'late' costs the renter; 'fee_waived' would have, had the trailer not been in doubt. */
@@ -28,16 +28,16 @@ export function getCancellationCause({ startsAt, changedLateAt, lateFeeWaived },
  * What follows if `party` cancels at `now`: `refundCents` goes back to the card, `keptCents` goes to
  * the owner, and `keptTaxCents` is the tax on that. A request has only a hold, so withdrawing it moves nothing.
  */
-export function cancellationTerms(booking, party, now) {
+export function getCancellationTerms(booking, party, now) {
   if (booking.status === 'requested') {
     return { refundCents: 0, keptCents: 0, keptTaxCents: 0, late: false };
   }
   const late = getCancellationCause(booking, party, now) === 'late';
-  const keptCents = late ? lateCancellationCents(booking.subtotalCents) : 0;
+  const keptCents = late ? calculateLateCancellationCents(booking.subtotalCents) : 0;
   const keptTaxCents = calculateTaxCents(keptCents, booking.priceTerms?.taxRate);
   const dueCents = booking.totalCents - keptCents - keptTaxCents;
   return {
-    refundCents: Math.min(dueCents, refundableCents(booking)),
+    refundCents: Math.min(dueCents, getRefundableCents(booking)),
     keptCents,
     keptTaxCents,
     late,

@@ -5,7 +5,7 @@ import {
   actionsFor,
   ACTORS,
   BOOKING_STATUSES,
-  cancellationTerms,
+  getCancellationTerms,
   findLapse,
   findTransition,
   TRANSITIONS,
@@ -121,7 +121,7 @@ describe('cancellation', () => {
   test('gives every cent to the renter or the owner, and an odd one to the renter', () => {
     fc.assert(
       fc.property(acceptedBooking, party, hoursAhead, (booking, who, hours) => {
-        const { refundCents, keptCents, late } = cancellationTerms(
+        const { refundCents, keptCents, late } = getCancellationTerms(
           booking,
           who,
           addHours(DEADLINE, -hours),
@@ -138,7 +138,7 @@ describe('cancellation', () => {
     fc.assert(
       fc.property(acceptedBooking, party, hoursAhead, fc.nat(), (booking, who, hours, pick) => {
         const earlier = pick % (booking.totalCents + 1);
-        const terms = cancellationTerms(
+        const terms = getCancellationTerms(
           { ...booking, refundCents: earlier },
           who,
           addHours(DEADLINE, -hours),

@@ -2,7 +2,7 @@ import { instantAt } from '@towfolk/domain/dates';
 import { buildPriceTerms, priceTrip } from '@towfolk/domain/pricing';
 import {
   actionsFor,
-  cancellationTerms,
+  getCancellationTerms,
   freeCancelUntil,
   getSlotTimes,
   isOverdue,
@@ -103,7 +103,7 @@ export function bookingAs(role, changes = {}) {
     trailer: TRAILER_SPECS,
     actions: actionsFor(row, role, NOW),
     overdue: isOverdue(row, NOW),
-    cancellation: cancellationTerms(row, role, NOW),
+    cancellation: getCancellationTerms(row, role, NOW),
     history: [
       {
         event: 'request',

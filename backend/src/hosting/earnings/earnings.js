@@ -10,16 +10,16 @@ import { payouts } from '../../database/schema/payouts.js';
 import { DashboardPresenter, TRAILER_COLUMNS } from '../dashboard/dashboard.presenter.js';
 import {
   matchesFilter,
-  paidCents,
+  sumPaidCents,
   sumFailedCents,
   sumOnTheWayCents,
-  unpaidCents,
+  sumUnpaidCents,
 } from './payoutFilter.js';
 import { matchesServiceFilter, sumServiceCents } from './serviceCosts.js';
 
 const sums = () => ({
-  paidCents: paidCents().as('paid_cents'),
-  unpaidCents: unpaidCents().as('unpaid_cents'),
+  paidCents: sumPaidCents().as('paid_cents'),
+  unpaidCents: sumUnpaidCents().as('unpaid_cents'),
   onTheWayCents: sumOnTheWayCents().as('on_the_way_cents'),
   failedCents: sumFailedCents().as('failed_cents'),
   payoutCount: count().as('payout_count'),

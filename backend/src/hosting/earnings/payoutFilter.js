@@ -18,7 +18,7 @@ export const matchesFilter = (
 const sumWhere = (condition) =>
   sql`coalesce(sum(${payouts.amountCents}) filter (where ${condition}), 0)`.mapWith(Number);
 
-export const paidCents = () => sumWhere(sql`${payouts.status} = 'paid'`);
+export const sumPaidCents = () => sumWhere(sql`${payouts.status} = 'paid'`);
 export const sumFailedCents = () => sumWhere(sql`${payouts.status} = 'failed'`);
 export const sumOnTheWayCents = () => sumWhere(sql`${payouts.status} = 'pending'`);
-export const unpaidCents = () => sumWhere(sql`${payouts.status} <> 'paid'`);
+export const sumUnpaidCents = () => sumWhere(sql`${payouts.status} <> 'paid'`);

@@ -35,7 +35,7 @@ export class FailedPayments {
 
   retry(staffEmail, id) {
     return this.audit.act(staffEmail, 'payment_retried', async (tx) => {
-      const failed = await this.operations.retry(tx, id);
+      const failed = await this.operations.retryOperation(tx, id);
       return {
         userId: failed.userId,
         bookingId: failed.bookingId,

@@ -1,6 +1,6 @@
 import { formatCount, formatDayRange, formatMoney, formatPrice } from '../../format/index.js';
 import { countTripDays, COVERAGE_TIERS, meetsCoverage, priceTrip } from '../../pricing/index.js';
-import { cancellationTerms, MAX_TRIP_DAYS } from '../../trips/index.js';
+import { getCancellationTerms, MAX_TRIP_DAYS } from '../../trips/index.js';
 import { figures } from '../figures.js';
 import { readDayCount } from './quantities.js';
 import { joinSentences, prependToPassage } from './wording.js';
@@ -110,7 +110,7 @@ export function describeTax(context) {
 function calculateLateRefundCents(quote, { listing, dates }) {
   const startsAt = new Date(dates.startDate);
   const paid = { status: 'accepted', acceptedAt: startsAt, refundCents: 0, priceTerms: listing };
-  return cancellationTerms({ ...quote, ...paid, startsAt }, 'renter', startsAt).refundCents;
+  return getCancellationTerms({ ...quote, ...paid, startsAt }, 'renter', startsAt).refundCents;
 }
 
 export function describeRefund(context) {

@@ -1,6 +1,6 @@
 import { formatMoment, formatMoney, preventLineBreaks } from '@towfolk/domain/format';
 import {
-  cancellationTerms,
+  getCancellationTerms,
   FREE_CANCEL_HOURS,
   freeCancelUntil,
   isLateToCancel,
@@ -24,7 +24,7 @@ export function CancellationPolicy({ price, startsAt, timeZone }) {
   }
   const when = price.status === 'accepted' ? 'now' : 'after the host accepts';
   const paidTrip = { refundCents: 0, ...price, startsAt, status: 'accepted', acceptedAt: now };
-  const { refundCents, keptCents } = cancellationTerms(paidTrip, 'renter', now);
+  const { refundCents, keptCents } = getCancellationTerms(paidTrip, 'renter', now);
   return (
     <Notice
       tone="brand"
