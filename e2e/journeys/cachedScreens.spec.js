@@ -21,13 +21,13 @@ test('cached screens draw before the network answers', async ({ openApp, signUp,
     await page.getByRole('tab', { name: /^Inbox/ }).click();
     await expect(shown(page, MESSAGE_TEXT)).toBeVisible();
     await page.getByRole('tab', { name: /^Explore/ }).click();
-    await shown(page, /lb\scapacity/).click();
-    await expect(page.getByRole('button', { name: 'Request to book' })).toBeVisible();
+    await shown(page, '/day').click();
+    await expect(shown(page, 'Hosted by')).toBeVisible();
   }
 
   await expectDataOnEachScreen();
   // Of these screens' responses, only the last one has this field.
-  await expect.poll(() => savedOn(page)).toContain('"deckWidthIn"');
+  await expect.poll(() => savedOn(page)).toContain('"handoverHours"');
 
   // /health still answers, so the app stays online while every other request stays pending.
   const isDataRequest = (url) => url.origin === servers.apiUrl && url.pathname !== '/health';
