@@ -23,7 +23,7 @@ test('after a cold start without signal, results, trips and threads are readable
     permissions: ['geolocation'],
     geolocation: { latitude: AUSTIN.lat, longitude: AUSTIN.lng },
   });
-  const firstResult = shown(page, /lb\scapacity/);
+  const firstResult = shown(page, '/day');
   await firstResult.click();
   await expect(shown(page, 'Message owner')).toBeVisible();
   await press(page, 'Back');
