@@ -48,6 +48,9 @@ export default {
     'will turning people down hurt my listing',
     'do i lose ranking if i decline',
     'how do i accept a renter',
+    'a 19 year old wants my gooseneck, can i say no',
+    'someone wants to take mine to alaska, do i have to accept',
+    'how do i see what the renter is hauling',
   ],
   overlap: [
     'multiple requests for the same dates',
@@ -87,6 +90,9 @@ export default {
     'he pulled up in a minivan for my 14k dump. can i refuse to hand it over',
     'first booking on mine is tomorrow, what do i need to do',
     'what do i check on my trailer before it goes out',
+    'tips for my first handoff as a host',
+    'renter has the wrong hitch, do i let him take it',
+    'the person picking up isnt who booked',
   ],
   cancelAsHost: [
     'cancel as a host',
@@ -117,5 +123,7 @@ export default {
     'family emergency, i cant rent mine out this weekend',
     'will cancelling hurt me as a host',
     'my trailer got damaged and i have a renter tomorrow',
+    'can i cancel a booking i accepted',
+    'i have to cancel on someone',
   ],
 };

@@ -151,6 +151,13 @@ export default {
     'could i leave my boat on it for a couple weeks to work on it',
     'are studded sleds ok',
     'can my dog ride in it',
+    'are shingles ok',
+    'can i haul a dead animal in it',
+    'can i use it to haul a smoker and cook',
+    'would he be alright with me going off pavement for a few miles',
+    'can i use it to haul trash',
+    'is he strict about anything',
+    'can i haul gas cans and propane',
   ],
   overview: [
     'tell me about this trailer',

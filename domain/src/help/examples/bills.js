@@ -28,6 +28,11 @@ export default {
     'cant find the key for his lock',
     'one of the straps flew off, do i owe for it',
     'lost the little pin, whats the charge',
+    'what if i lose something that came with it',
+    'i lost a strap',
+    'lost the key',
+    'what fees might he charge after',
+    'does he charge for an overload',
   ],
   answerBill: [
     'I got a bill from the host',
@@ -55,6 +60,9 @@ export default {
     'charged for cleaning when i washed it',
     'why am i being billed a late day',
     'whats this charge that showed up after my return',
+    'how do i dispute a cleaning fee',
+    'i got a bill i dont agree with',
+    'i was charged a late fee but i wasnt late',
   ],
   sendBill: [
     'how do I send a bill',
@@ -88,5 +96,10 @@ export default {
     'renter returned it dirty, how do i get a cleaning fee',
     'cancel a bill I sent',
     'I billed the renter by mistake',
+    'how do i charge a renter a late fee',
+    'how do i bill a cleaning fee',
+    'renter kept my straps',
+    'can i charge for dump fees if they leave it full',
+    'can i charge for mileage',
   ],
 };

@@ -176,6 +176,10 @@ export default {
     'is an f150 enough with a bobcat on it',
     'crosstrek with one bike, doable?',
     'does the owner require a one ton',
+    'would a honda passport pull this',
+    'is my f150 rated for this',
+    'can a bronco sport tow it',
+    'what size vehicle for this one',
   ],
   towRatings: [
     'what is my towing capacity',
@@ -208,6 +212,7 @@ export default {
     'is payload the same as gvwr',
     'how do i read the door sticker',
     'what is gvwr',
+    'whats the tongue weight empty',
   ],
   hitch: [
     'what size ball do I need',

@@ -106,6 +106,11 @@ export default {
     'my dad passed and we have to cancel, any exceptions',
     'are bookings refundable',
     'can i cancel with no penalty for ice on the roads',
+    'can i get my money back',
+    'what if i need to back out',
+    'my mother in law fell and we have to go out of town instead, can i get my money back',
+    'the car i was going to pick up already sold, what happens to my payment',
+    'can i cancel if the boat sale falls apart',
   ],
   cancel: [
     'cancel my booking',
@@ -199,6 +204,7 @@ export default {
     'host is pressuring me to cancel for him',
     'owner is telling me to cancel since his trailer is damaged',
     'host asked me to cancel instead of him',
+    'what if the owner cancels after i paid',
   ],
   refundTiming: [
     'where is my refund',
@@ -247,6 +253,7 @@ export default {
     'refund shows in the app but not my bank',
     'refund went to a card i closed',
     'how do i check on my refund',
+    'refund still not here',
   ],
   cannotCancel: [
     'the cancel button is gone',
@@ -267,5 +274,7 @@ export default {
     'i opened the code and now cant cancel',
     'app says i picked it up but i didnt',
     'there is no way to cancel on my trip',
+    'why is cancel missing',
+    'i cant find a cancel button on my trip anymore',
   ],
 };

@@ -83,6 +83,7 @@ export default {
     'how do i change the day',
     'can i make my trip shorter before it starts',
     'i put am instead of pm for pickup',
+    'the quarry is closed saturday so i need it monday instead',
   ],
   extend: [
     'extend my rental',
@@ -144,6 +145,13 @@ export default {
     'running a day behind on my project',
     'how much does an extension cost',
     'do i have to rebook to keep it longer',
+    'what does it cost to extend',
+    'whats the price for an extra day once i have it',
+    'how do extensions work',
+    'can i extend twice',
+    'extend',
+    'we got rained out today and need it tomorrow too',
+    'im 400 miles away and need two more days',
   ],
   answerChange: [
     'my renter wants to extend, how do I approve it',
@@ -169,6 +177,8 @@ export default {
     'do i have to let him extend',
     'my renter wants a later pickup',
     'my renter called asking for more time',
+    'my renter requested an extension',
+    'renter sent a date change, what do i do',
   ],
   earlyReturn: [
     'I finished early',
@@ -204,5 +214,8 @@ export default {
     'can i take it back tonight instead of tomorrow',
     'job took half the time, do i get some back',
     'can i drop it before the end time',
+    'early return refund?',
+    'can i return early',
+    'is it ok to give it back sooner',
   ],
 };

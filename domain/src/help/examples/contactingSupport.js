@@ -67,6 +67,8 @@ export default {
     'i have a suggestion',
     'is there a 1 800 number',
     'the app is not working',
+    'i want to talk to somebody who actually works there',
+    'this isnt helping at all',
   ],
   supportHours: [
     'what are your support hours',

@@ -86,6 +86,8 @@ export default {
     'whats it cost to add damage protection here',
     'explain the two plans',
     'is there a deductible if i damage it',
+    'which is better standard or premium',
+    'whats the 35000 thing',
   ],
   coverageRequired: [
     'can I skip or decline the insurance',
@@ -244,6 +246,7 @@ export default {
     'what does the damage coverage actually cover',
     'what if i hit another car with the trailer, who covers that',
     'are tires and wheels covered',
+    'if the trailer comes unhooked and hits a car is that covered',
   ],
   hostProtection: [
     'can I require renters to have coverage',
@@ -301,6 +304,9 @@ export default {
     'do i need business insurance to rent my trailer out',
     'do i get paid for downtime during repairs',
     'what if somebody steals my trailer on a rental',
+    'my trailer cost 28k, is it fully covered',
+    'what if a renter loads it way over the limit',
+    'does my own insurance get involved if a renter crashes it',
   ],
   ownInsurance: [
     'does my car insurance apply',
@@ -343,5 +349,6 @@ export default {
     'my policy says no trailers, is that a problem',
     'do i have to show insurance',
     'is my insurance good enough',
+    'my agent says im covered, can i use that',
   ],
 };

@@ -50,6 +50,8 @@ export default {
     'my trailer came back with a blown tire',
     'i damaged the trailer what should i do',
     'how do i put in a claim',
+    'i put a hole in the wall with a dolly, what should i do',
+    'noticed the axle is bent a week later, can i still claim',
   ],
   disputeClaim: [
     'the owner is blaming me for damage I didn’t do',
@@ -105,6 +107,8 @@ export default {
     'he filed a claim for 1200, thats insane',
     'host is overcharging for a repair',
     'how do i dispute damage',
+    'the owner is saying the tires are ruined and wants new ones',
+    'he reported damage but we both signed off on the return',
   ],
   claimTiming: [
     'when will my claim be decided',
@@ -119,6 +123,8 @@ export default {
     'what happens after i file a claim',
     'when does the claim get paid',
     'how fast are damage claims settled',
+    'how long does a damage claim take',
+    'whats happening with my claim',
   ],
   damageCost: [
     'why do I owe a balance',
@@ -195,6 +201,8 @@ export default {
     'what if i burn out the pump',
     'somebody dinged it in a parking lot, is that on me',
     'why does it say i owe money',
+    'the wind caught the door and bent it, am i paying',
+    'tire blew and damaged the fender, whose fault',
   ],
   wear: [
     'what counts as normal wear and tear',
@@ -212,6 +220,8 @@ export default {
     'are little paint chips considered wear',
     'who decides if its just wear',
     'what is fair wear',
+    'does normal wear count against me',
+    'whats wear and tear',
   ],
   ownRepair: [
     'can i fix it myself before returning it',
@@ -226,5 +236,7 @@ export default {
     'ok to touch up the paint myself',
     'can i swap the jack i bent',
     'ill fix the fender myself, is that ok',
+    'can i fix the damage myself',
+    'should i repair it before returning',
   ],
 };

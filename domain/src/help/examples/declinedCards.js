@@ -37,6 +37,7 @@ export default {
     'my bank flagged it as fraud',
     'error when i hit pay',
     'tried 3 cards and none work',
+    'my prepaid card got rejected',
   ],
   captureFailed: [
     'the payment couldn’t be collected',

@@ -65,6 +65,8 @@ export default {
     'whats the top speed on those small tires',
     'tips for a newbie',
     'how do i handle hills',
+    'does it tow nice',
+    'is it stable on the highway',
   ],
   sway: [
     'the trailer is swaying side to side',
@@ -89,6 +91,7 @@ export default {
     'semi passed and it started swinging',
     'its swaying bad what do i do',
     'trailer is rocking side to side',
+    'how do i stop trailer sway',
   ],
   brakeGain: [
     'how do i set the brake controller',
@@ -107,6 +110,8 @@ export default {
     'dash says trailer brake disconnected',
     'brakes keep locking up every time i stop',
     'trailer brakes lock every time i slow down',
+    'what should my gain be',
+    'how do i set up my brake controller',
   ],
   reverse: [
     'how to reverse with a trailer',

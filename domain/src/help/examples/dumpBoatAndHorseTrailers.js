@@ -38,6 +38,8 @@ export default {
     'how steep does it dump',
     'is it gravity down',
     'can i dump on a slope',
+    'does it dump with a button',
+    'is it a scissor lift',
   ],
   dumpStuck: [
     'the bed won’t go up',
@@ -86,6 +88,7 @@ export default {
     'who pays at the transfer station',
     'are landfill fees part of the price',
     'is there a tonnage fee for the trash',
+    'who pays the dump fees',
   ],
   boatLaunch: [
     'back down a boat ramp',
@@ -102,6 +105,8 @@ export default {
     'never launched before, how do i do it',
     'how far do i back it in',
     'how do i load my boat on it at the ramp',
+    'is it easy to launch from',
+    'can i launch at a shallow ramp with it',
   ],
   horseHauling: [
     'how do I load a horse',

@@ -21,6 +21,8 @@ export default {
     'how do i add the winch option',
     'whats the extra charge for the tarp',
     'can i add a dolly to my order',
+    'any paid extras with this',
+    'how much are the straps to add',
   ],
   delivery: [
     'can the owner deliver it',
@@ -148,5 +150,7 @@ export default {
     'can i charge to drop it off at their place',
     'can i charge a fee to take it to the renter',
     'can i get paid to drop mine off',
+    'how do i set a delivery fee on my listing',
+    'as a host can i deliver',
   ],
 };

@@ -101,6 +101,7 @@ export default {
     'see more from this host',
     'show me others in this price range',
     'im traveling, can i search another state',
+    'how do i find one with delivery near my zip',
   ],
   trailerType: [
     'what kind of trailer is best for moving furniture',
@@ -179,6 +180,7 @@ export default {
     'is an open trailer ok for moving',
     'i have a 30 ft pole to move, what kind',
     'whats good for a landscaping job',
+    'need to get a couch from ikea, what works',
   ],
   trailerTerms: [
     'whats a deckover',
@@ -198,6 +200,9 @@ export default {
     'what does dovetail mean',
     'whats the difference between a tilt and a dovetail',
     'is a tandem better than a single axle',
+    'what is a slant load',
+    'what does deckover mean',
+    'gooseneck vs bumper pull',
   ],
   noResults: [
     'no results in my search',
@@ -227,6 +232,9 @@ export default {
     'not a single trailer near me',
     'can you tell me when one gets listed in my area',
     'no horse trailers come up at all',
+    'no trailers found',
+    'no results, what now',
+    'i dont get any results',
   ],
   savedTrailers: [
     'where are my favorites',
@@ -293,6 +301,8 @@ export default {
     'does the owner set it up or is that on us',
     'need some muscle to load a piano',
     'can i get helpers with it',
+    'can i hire a driver',
+    'do you rent tow vehicles',
   ],
   share: [
     'send this listing to my husband',
@@ -310,5 +320,8 @@ export default {
     'can i email this one to my contractor',
     'my dad doesnt have the app, can he see this listing',
     'send me the link',
+    'how do i share this',
+    'share listing',
+    'can i send a link to this',
   ],
 };

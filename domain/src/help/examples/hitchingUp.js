@@ -50,6 +50,7 @@ export default {
     'chains wont reach',
     'whats the little cable for',
     'do chains go crossed or straight',
+    'how should the safety chains go',
   ],
   hitchHeight: [
     'do I need a drop hitch',
@@ -70,6 +71,10 @@ export default {
     'the front of the trailer is way up',
     'ball sits too low',
     'do i need an anti sway hitch',
+    'is my ball too high',
+    'trailer isnt level',
+    'what drop do i need',
+    'does it need a weight distribution hitch',
   ],
   lights: [
     'no turn signals or blinkers on the trailer',
@@ -123,6 +128,7 @@ export default {
     'jack wont go high enough to get it off',
     'how do i park it on a slope and unhook',
     'coupler is jammed on the ball',
+    'how do i unhitch it',
   ],
   driveOff: [
     'what should I check before I drive off',
@@ -154,5 +160,7 @@ export default {
     'proper inflation for the trailer',
     'what psi does this one run',
     'should i check the air',
+    'what pressure do the tires need',
+    'tires look low',
   ],
 };

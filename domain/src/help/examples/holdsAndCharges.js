@@ -76,6 +76,7 @@ export default {
     'when would i get charged for this',
     'what amount will be held for this',
     'i think i was double billed',
+    'you took my money and i have no trailer confirmed',
   ],
   holdRelease: [
     'the hold is still on my card',
@@ -107,6 +108,9 @@ export default {
     'hold hasnt dropped after i returned it',
     'owner declined and i still dont have my money',
     'when do pending funds come back',
+    'when is the hold released',
+    'hold still there',
+    'how long for the pending hold to clear',
   ],
   deposit: [
     'do I have to put money down',
@@ -204,5 +208,6 @@ export default {
     'is there a waiver to sign',
     'need proof of the rental for my insurance',
     'how do i get proof i paid',
+    'my employer is reimbursing my move, can i get something official',
   ],
 };

@@ -54,6 +54,8 @@ export default {
     'how do you vet the people who rent my trailer',
     'who checks these renters',
     'is my id info safe',
+    'this selfie thing feels sketchy',
+    'will my id be shared with anyone',
   ],
   verify: [
     'what documents do you accept',
@@ -124,6 +126,8 @@ export default {
     'only have the paper interim license',
     'will a uk licence work',
     'what forms of id work',
+    'i dont drive but my friend does, can i verify with a state id',
+    'can i use a green card for id',
   ],
   idRejected: [
     'verification failed',
@@ -176,5 +180,7 @@ export default {
     'moved states and have a new license',
     'do i have to verify every single time',
     'do i need to reverify',
+    'do i have to verify again',
+    'my id expired',
   ],
 };

@@ -70,6 +70,8 @@ export default {
     'what photos do you need from me',
     'do i have to inspect it with the owner',
     'what if i miss something in the photos',
+    'do i need to photograph the inside too',
+    'its pouring, can we do the photos later',
   ],
   inspectionChange: [
     'add more photos to the inspection',
@@ -158,5 +160,6 @@ export default {
     'the owner hasnt done his part of the inspection',
     'waiting for host to confirm, can i leave',
     'how do i get the renter to confirm',
+    'dropped it off last night, app still shows on trip',
   ],
 };

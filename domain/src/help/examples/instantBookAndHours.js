@@ -49,6 +49,8 @@ export default {
     'i want to approve everyone first, how do i turn off auto booking',
     'how do i switch off auto booking',
     'id rather approve each renter myself, how',
+    'how do i enable instant book',
+    'can i disable instant book for my trailer',
   ],
   setHours: [
     'set the hours on my listing',
@@ -70,5 +72,7 @@ export default {
     'im only home after 5, how do renters know',
     'how do i set when people can come get it',
     'can i have different hours on saturday',
+    'how do i set pickup and return hours for my trailer',
+    'change my available hours',
   ],
 };

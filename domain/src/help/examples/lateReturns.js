@@ -57,6 +57,9 @@ export default {
     'what if the barn runs behind and im 3 hours late',
     'stuck behind a wreck, wont make the return time',
     'how much per hour if im late',
+    'unloading took forever, ill be about 90 minutes behind',
+    'if im only 15 minutes over do i get charged',
+    'whats it cost if i keep this past the time',
   ],
   notReturned: [
     'the renter hasn’t returned my trailer',
@@ -113,5 +116,7 @@ export default {
     'the trailer isnt back from the previous rental',
     'what happens to my booking if its overdue with someone else',
     'got a warning that my trailer is overdue from another trip',
+    'previous renter is late with the trailer i booked',
+    'what if the last renter keeps it into my dates',
   ],
 };

@@ -122,6 +122,9 @@ export default {
     'payout is smaller than what the renter paid how come',
     'why is my payout lower than the booking total',
     'any membership fees',
+    'who pays the 10 percent, me or the renter',
+    'do i get the full day rate',
+    'is there any charge for listing mine',
   ],
   setPrice: [
     'how do I price my trailer',
@@ -162,6 +165,8 @@ export default {
     'what should i charge for a 16ft tandem',
     'what can i get for a 6x12 enclosed',
     'what can i earn',
+    'is 75 a day too much for my utility trailer',
+    'how much could a car hauler make per month',
   ],
   publish: [
     'my listing is stuck as a draft',
@@ -190,6 +195,8 @@ export default {
     'photos wont upload to my listing and i cant publish',
     'why was my description flagged',
     'my listing isnt visible',
+    'my listing got taken down, why',
+    'it says my listing is incomplete',
   ],
   whatToList: [
     'can I list an old trailer',
@@ -218,6 +225,8 @@ export default {
     'built it myself and it has no title, ok to list',
     'does mine have to be a certain year',
     'what kinds of trailers can be listed',
+    'what types of trailers can i list',
+    'can i list a jet ski trailer',
   ],
   listingSpecs: [
     'i dont know my trailers capacity for the listing',
@@ -253,5 +262,7 @@ export default {
     'lots of views but no renters',
     'what am i doing wrong, zero bookings',
     'no requests yet, any tips',
+    'how do i get more bookings',
+    'nobody has requested my trailer',
   ],
 };

@@ -81,6 +81,8 @@ export default {
     'can it stick out over the sides',
     'max legal height for a load',
     'do i need a flag on my load',
+    'how far can it hang off the back',
+    'can lumber stick out past the gate',
   ],
   loadVehicle: [
     'drive a vehicle up the ramps',

@@ -41,6 +41,7 @@ export default {
     'can i have a day between trips to inspect it',
     'how do i add turnaround time',
     'i need to use my own trailer saturday',
+    'how do i go on vacation mode',
   ],
   editListing: [
     'edit my listing',
@@ -108,6 +109,9 @@ export default {
     'how do i pick the cover picture',
     'how do i update my listing info',
     'i need to change where my trailer is kept',
+    'can i ask for a deposit or extra rules on mine',
+    'how do i make people return it clean',
+    'can i set different prices for weekends',
   ],
   pauseListing: [
     'hide my trailer temporarily',

@@ -20,6 +20,8 @@ export default {
     'can i get to my trip details with no data',
     'will i be able to use the app in the mountains',
     'no reception at the pickup spot',
+    'does it work without cell service',
+    'what if theres no internet',
   ],
   offlineInspection: [
     'my photos won’t upload',
@@ -62,5 +64,7 @@ export default {
     'dropped my phone in the lake',
     'what if i cant get into the app at return',
     'phone is at 2 percent',
+    'my phone is dead',
+    'lost my phone mid trip',
   ],
 };

@@ -52,6 +52,7 @@ export default {
     'owner wants extra cash now that im here, thats not what the app said',
     'owner is demanding more money at pickup',
     'can i pay part in cash',
+    'the owner says the app fee is dumb and to just pay him',
   ],
   cards: [
     'what payment methods do you accept',
@@ -122,6 +123,7 @@ export default {
     'can my roommate and i split the cost',
     'what can i pay with',
     'can i pay without a card',
+    'can i use my flex or fuel card',
   ],
   savedCards: [
     'is my card information safe',

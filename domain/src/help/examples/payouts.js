@@ -50,6 +50,8 @@ export default {
     'renter bailed last second, do i get any money',
     'how and when am i paid',
     'when will my first payout come',
+    'does the money go straight to my bank',
+    'how long after pickup am i paid',
   ],
   payoutAccount: [
     'add my bank account',
@@ -84,6 +86,7 @@ export default {
     'typed my routing number wrong, where did my money go',
     'why are you asking for my social',
     'fat fingered my account number',
+    'can i use a business bank account',
   ],
   payoutHeld: [
     'I haven’t been paid',
@@ -116,6 +119,7 @@ export default {
     'payout went to my old bank',
     'money never showed up in my account',
     'havent gotten paid yet',
+    'my payout is delayed',
   ],
   statement: [
     'tax forms or 1099',
@@ -153,5 +157,7 @@ export default {
     'can i write off the trailer',
     'how do i see earnings by month',
     'where are my earnings',
+    'where do i see my earnings',
+    'how do taxes work on what i make',
   ],
 };

@@ -83,6 +83,8 @@ export default {
     'when do i see the address',
     'why cant i see where it is',
     'the app only shows the city',
+    'what city',
+    'wheres he located',
   ],
   times: [
     'when is the trailer due back',
@@ -184,6 +186,7 @@ export default {
     'whats the window for drop off',
     'can i pick up on the 4th of july',
     'who picks the pickup time',
+    'when do i have to drop it back',
   ],
   bring: [
     'what do I need at pickup',
@@ -219,6 +222,7 @@ export default {
     'whats the handoff like',
     'do i need my own ball mount and straps at pickup',
     'what happens when i get there',
+    'what do i need at the handoff',
   ],
   noShow: [
     'the owner is a no show',
@@ -266,6 +270,7 @@ export default {
     'at the house, knocked, nothing',
     'the trailers not where he said',
     'my renter didnt come',
+    'ive been sitting outside for half an hour and the owner wont pick up',
   ],
   latePickup: [
     'I’ll be late to pickup',
@@ -292,6 +297,9 @@ export default {
     'woke up late, will he still have it for me',
     'what if i just never show',
     'im going to miss my pickup slot',
+    'ill be late for pickup',
+    'what if i miss pickup',
+    'what happens if i dont pick it up',
   ],
   inPerson: [
     'is contactless pickup possible',
@@ -334,6 +342,7 @@ export default {
     'do i just pick it up from a lot',
     'no one home at drop off, do i just leave it',
     'is there self checkin',
+    'the owner said hed leave it unlocked in the driveway, is that normal',
   ],
   return: [
     'do I have to clean or wash it before returning',
@@ -398,6 +407,12 @@ export default {
     'how do i end my trip',
     'its going to be muddy, is that an issue',
     'is cleaning required',
+    'do i need to clean it',
+    'is washing it mandatory',
+    'how clean should it be',
+    'do i have to sweep',
+    'how does returning work',
+    'do i need to wash the road salt off',
   ],
   leftBehind: [
     'i left my straps in the trailer',
@@ -413,6 +428,9 @@ export default {
     'forgot to take my lock off',
     'i left my adapter plugged into it',
     'left my straps and gloves in the trailer i returned',
+    'i left something in the trailer',
+    'forgot my cooler in it',
+    'renter left his tools in mine',
   ],
   notAsDescribed: [
     'it looks nothing like the pictures',
@@ -467,6 +485,8 @@ export default {
     'brakes dont work and he says its fine',
     'it doesnt have the ramps it said',
     'can i get my money back if its not as listed',
+    'picked it up and half the floor is missing',
+    'the jack is broken and i havent even left his yard',
   ],
   wrongHitch: [
     'showed up and my ball is the wrong size',
@@ -483,6 +503,8 @@ export default {
     'if my truck cant tow it do i get a refund',
     'at the hosts and i dont have the right adapter',
     'his plug wont go in my truck and im in his driveway',
+    'my ball doesnt fit and im at pickup',
+    'what if my hitch is wrong when i show up',
   ],
   addToCalendar: [
     'add my trip to my calendar',

@@ -206,6 +206,9 @@ export default {
     'explain the charges',
     'whats a typical price for an enclosed',
     'why did the price go up when i picked dates',
+    'is 40 really all i pay',
+    'does the price include everything',
+    'whats the price with the basic insurance',
   ],
   serviceFee: [
     'what is this additional fee on my total',
@@ -379,6 +382,8 @@ export default {
     'is it cheaper if i keep it a whole week',
     'is there a referral bonus',
     'first responder discount?',
+    'do you price match uhaul',
+    'any coupon for new users',
   ],
   tax: [
     'do I pay sales tax',
@@ -413,5 +418,6 @@ export default {
     'is tax in that price',
     'our ranch doesnt pay sales tax, can you drop it',
     'school district here, were exempt',
+    'is tax included in this',
   ],
 };

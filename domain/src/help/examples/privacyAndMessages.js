@@ -71,6 +71,8 @@ export default {
     'are there any other photos of it',
     'can i see it in person ahead of time',
     'can i come inspect it first',
+    'can i send the owner a pic of my car to see if it fits',
+    'can i get a video of it',
   ],
   masking: [
     'my number got masked or censored',
@@ -100,6 +102,7 @@ export default {
     'why is the owners phone number hidden',
     'why are there dots where i typed my cell',
     'it wont let me give out my email',
+    'why does my message have stars in it',
   ],
   privacy: [
     'is my home address public',
@@ -133,6 +136,8 @@ export default {
     'will randoms know where my trailer is parked',
     'does the owner get my home address',
     'can i meet renters somewhere besides my house',
+    'i dont want strangers at my house, any options',
+    'is my phone number shown to renters',
   ],
   tracking: [
     'does it have a GPS tracker',
@@ -148,5 +153,6 @@ export default {
     'is there an airtag on it',
     'can the owner see where i go',
     'am i allowed to put a tracker on mine',
+    'does it have gps',
   ],
 };

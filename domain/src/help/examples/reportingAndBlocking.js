@@ -32,6 +32,7 @@ export default {
     'i think this trailer is stolen property',
     'owner yelled at me',
     'someone is being inappropriate in messages',
+    'this listing seems too cheap to be real',
   ],
   block: [
     'stop a user from messaging me',

@@ -66,6 +66,8 @@ export default {
     'can you help me book one',
     'what happens when i hit request',
     'i need a trailer saturday, where do i start',
+    'how do i request a trailer',
+    'help me book',
   ],
   responseTime: [
     'the owner hasn’t responded to my request',
@@ -141,6 +143,7 @@ export default {
     'can you nudge the host',
     'why is it still waiting on the host',
     'how will i be told when its approved',
+    'is he usually quick',
   ],
   bookingWindow: [
     'same day rental',
@@ -182,6 +185,7 @@ export default {
     'can i book 6 months out',
     'how last minute can i book',
     'can i reserve for next spring already',
+    'i need one in the next two hours',
   ],
   requestDeclined: [
     'the owner turned me down',
@@ -303,6 +307,7 @@ export default {
     'why cant i book just one day',
     'can i have it for the whole season',
     'can i have it a month',
+    'can i get it for 5 weeks',
   ],
   severalTrailers: [
     'can I rent two trailers at once',
@@ -326,6 +331,9 @@ export default {
     'is it ok to send requests to a few owners and take whoever answers first',
     'can i have two bookings going',
     'can i message and request multiple owners',
+    'can i book multiple trailers',
+    'can i send more than one request',
+    'multiple requests at once ok?',
   ],
   findTrip: [
     'where is my reservation',
@@ -359,6 +367,8 @@ export default {
     'how do i see my current rental',
     'where is the trip page',
     'where do i check my dates after booking',
+    'where are my bookings',
+    'see my trips',
   ],
   about: [
     'how does Towfolk work',
@@ -409,5 +419,7 @@ export default {
     'are the listings on here real',
     'are the owners regular people',
     'how long have you been in business',
+    'what is this app for',
+    'is towfolk a scam',
   ],
 };

@@ -31,6 +31,8 @@ export default {
     'can i warn others about this owner',
     'do owners rate me too',
     'how do i give a rating',
+    'how do i rate my rental',
+    'where do i leave a review',
   ],
   reviewHidden: [
     'I can’t read what they wrote about me',
@@ -50,6 +52,8 @@ export default {
     'posted my review and its not on his page',
     'when do i get to read mine',
     'why is his review of me hidden',
+    'why cant i see my review',
+    'when do reviews go public',
   ],
   reviewChange: [
     'edit or delete my review',
@@ -77,5 +81,6 @@ export default {
     'renter left me a bs review can you remove it',
     'unfair review, what can i do',
     'got a 1 star i dont deserve',
+    'the host left a review calling me a liar',
   ],
 };

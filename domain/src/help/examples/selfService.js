@@ -20,6 +20,11 @@ export default {
     'how do i get into the lockbox',
     'the combination is wrong',
     'no code has shown up',
+    'the combination doesnt open the lock',
+    'i havent gotten my code',
+    'how do i open the lockbox',
+    'where do i find the lock code',
+    'code is wrong',
   ],
   offerSelfService: [
     'how do I set up a lockbox for my trailer',
@@ -38,5 +43,8 @@ export default {
     'im out of town a lot, can i do lockbox pickups for my trailer',
     'can i do contactless handoffs as a host',
     'can i leave a lockbox on my trailer',
+    'how do i set up self service pickup for my trailer',
+    'can renters grab mine with a code',
+    'i want lockbox pickup on my listing',
   ],
 };

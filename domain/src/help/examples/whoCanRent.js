@@ -85,6 +85,7 @@ export default {
     'im 17 with a license',
     'my son is 18, can he book on his own',
     'is there a young renter surcharge',
+    'im 18 and have a truck, can i rent',
   ],
   license: [
     'do I need a CDL',
@@ -200,6 +201,7 @@ export default {
     'can i rent one as a gift for my husband',
     'is my wife covered if she drives part way',
     'can my mover pick up the trailer',
+    'my husband has the license, i have the account, ok?',
   ],
   outOfState: [
     'can I cross state lines',
@@ -284,6 +286,7 @@ export default {
     'Buying an old Bronco two states over. Is the owner okay with it leaving the state?',
     'we’re riding in quebec can this one go over the border',
     'can i go to baja with one',
+    'is 300 miles each way ok',
   ],
   businessUse: [
     'is commercial use allowed',
@@ -328,6 +331,8 @@ export default {
     'planning to use it for my catering company, allowed?',
     'i flip furniture for a living, can i rent for that',
     'can i vend out of it at a flea market',
+    'can i use these for commercial work',
+    'can my business rent one',
   ],
   registration: [
     'is the trailer registered',
@@ -372,6 +377,8 @@ export default {
     'no transponder, where does the toll bill go',
     'does it come with papers for the border',
     'officer is asking for the trailers registration',
+    'what if i get pulled over with it',
+    'who pays tolls on the trailer',
   ],
   passengers: [
     'can someone ride in the back',
@@ -388,5 +395,7 @@ export default {
     'hay ride for church ok',
     'can someone stay back there with the horse',
     'can my buddy sit on the load',
+    'can people ride in the back',
+    'passengers in the trailer legal?',
   ],
 };

@@ -51,6 +51,10 @@ export default {
     'google sign in just spins',
     'im locked out',
     'can my guys all use one account',
+    'i used a different email last time and my stuff is gone',
+    'dont remember which google account',
+    'verification code never came',
+    'can i sign in with apple id',
   ],
   accountMisuse: [
     'theres a trip on my account that isnt mine',
@@ -70,6 +74,8 @@ export default {
     'got charged but i dont even have an account',
     'i see a rental i never booked',
     'someone else is logged into my account',
+    'my account was hacked',
+    'theres a charge i didnt authorize',
   ],
   profile: [
     'update my phone number',
@@ -138,6 +144,8 @@ export default {
     'is there a desktop version',
     'can i rent without the app',
     'can i be logged in on two phones',
+    'do you have a website version',
+    'can i use this on a tablet',
   ],
   textSize: [
     'the text is too small',
@@ -164,6 +172,8 @@ export default {
     'i blocked location by mistake',
     'camera wont open for the id photo',
     'i said no to camera access and now im stuck',
+    'camera permission is off',
+    'the app wont use my camera',
   ],
   deleteAccount: [
     'close my account',
@@ -188,6 +198,7 @@ export default {
     'remove my account pls',
     'done with this app, wipe my info',
     'remove me from your system',
+    'how do i delete everything',
   ],
   dailyLimits: [
     'it says I reached a daily limit',
