@@ -58,7 +58,7 @@ function describeMissedPickup({ booking, isRenter }) {
 
 function describeOverdue({ booking, now, isRenter, other }) {
   const advice = isRenter
-    ? `Extend the trip or tell ${other} when to expect you`
+    ? `${booking.canChange ? 'Extend the trip or tell' : 'Tell'} ${other} when to expect you`
     : `Ask ${other} where it is`;
   return {
     icon: 'alarm',
@@ -88,7 +88,7 @@ function accepted(context) {
 }
 
 function active(context) {
-  const { booking, now, other } = context;
+  const { booking, now, isRenter, other } = context;
   if (booking.overdue) return describeOverdue(context);
   if (booking.returnRecordedAt) {
     return {
@@ -102,7 +102,7 @@ function active(context) {
     icon: 'navigate',
     title: `${booking.delivery ? 'Collection' : 'Due back'} ${isAhead ? formatUpcomingHandover(booking, 'return', now) : 'now'}`,
     message: booking.selfService
-      ? 'No need to meet: the trip ends with the return photos, and the trailer locked up.'
+      ? `No need to meet: ${isRenter ? 'photograph it and lock it up' : `${other} photographs it and locks it up`}.`
       : `The trip ends once you and ${other} confirm the return inspection.`,
   };
 }
@@ -202,7 +202,21 @@ const STEPS = {
 
 const describeUnansweredBill = ({ booking }) => ({ icon: 'receipt', ...describeBill(booking) });
 
-function selectDescriber({ status, role, bill }) {
+function describeUnansweredChange({ booking, other, at }) {
+  const { startsAt, dueAt, respondBy, isCapturing } = booking.openChange;
+  const isExtension = startsAt === booking.startsAt && dueAt > booking.dueAt;
+  return {
+    icon: 'time',
+    title: `${other} asks ${isExtension ? 'to keep it longer' : 'for a change'}`,
+    message: isCapturing
+      ? 'You said yes. The trip changes once the bank answers.'
+      : `Answer by ${at(respondBy)}. Until you accept, the trip stays as booked.`,
+    outranksInspection: true,
+  };
+}
+
+function selectDescriber({ status, role, bill, openChange }) {
+  if (role === 'owner' && openChange) return describeUnansweredChange;
   if (role === 'renter' && bill?.status === 'sent') return describeUnansweredBill;
   return STEPS[status] ?? describeUnknownStatus;
 }

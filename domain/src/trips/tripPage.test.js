@@ -50,3 +50,17 @@ test.each([
 ])('the confirmation of %j is %s', (changes, expected) => {
   expect(describeConfirmation(createBooking(changes))?.title).toBe(expected);
 });
+
+test.each([
+  ['2027-01-15T19:00:00Z', 'Hank M. asks to keep it longer'],
+  ['2027-01-16T19:00:00Z', 'Hank M. asks for a change'],
+])('an open change that starts at %s heads the host’s page as "%s"', (startsAt, expected) => {
+  const openChange = { startsAt, dueAt: '2027-01-18T19:00:00Z', respondBy: '2027-01-09T18:00:00Z' };
+  const booking = createBooking({ role: 'owner', status: 'accepted', openChange });
+  expect(describeNextStep(booking, new Date('2027-01-08T18:00:00Z')).title).toBe(expected);
+});
+
+test('an overdue renter who can’t extend isn’t told to', () => {
+  const booking = createBooking({ overdue: true, canChange: false });
+  expect(describeNextStep(booking, new Date('2027-01-17T22:00:00Z')).message).not.toContain('Extend');
+});

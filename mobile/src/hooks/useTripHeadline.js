@@ -4,6 +4,9 @@ import { describeNextStep } from '@towfolk/domain/trips';
 import { useHandover } from './useHandover';
 import { useNow } from './useNow';
 
+// A self-service renter has no one to wait for.
+const SELF_SERVICE_TITLES = { pickup: 'You can drive off', return: 'Your return is recorded' };
+
 function describeHandoverStage(booking, { kind, stage }) {
   const other = booking.otherPerson.name;
   const outcome = kind === 'pickup' ? 'The trip starts' : 'The trailer counts as returned';
@@ -24,7 +27,7 @@ function describeHandoverStage(booking, { kind, stage }) {
       message: `Look over the photos and the checklist. ${outcome} once you both confirm${orBySilence}.`,
     },
     awaitingOther: {
-      title: `${other} confirms next`,
+      title: booking.autoConfirmAt ? SELF_SERVICE_TITLES[kind] : `${other} confirms next`,
       message: `Your part of the ${kind} is done. ${outcome} once they confirm${orBySilence}.`,
     },
   };

@@ -6,7 +6,7 @@ import { AnswerButtons, confirmDespiteRivals } from '../trips/AnswerButtons';
 import { DeclineSheet } from '../trips/DeclineSheet';
 
 /** The host's Decline and Accept for a trip's open change. */
-export function ChangeAnswerButtons({ booking }) {
+export function ChangeAnswerButtons({ booking, compact }) {
   const { openChange, otherPerson, rivals } = booking;
   const [isDeclining, setIsDeclining] = useState(false);
   const acceptance = useAction(() => payments.answerChange(booking, 'accept'), {
@@ -21,6 +21,7 @@ export function ChangeAnswerButtons({ booking }) {
   return (
     <AnswerButtons
       actions={openChange.actions}
+      compact={compact}
       busy={acceptance.busy}
       onAccept={acceptChange}
       onDecline={() => setIsDeclining(true)}

@@ -12,7 +12,6 @@ import { payments } from '../../services/payments';
 import { SubmitFooter } from '../form';
 import { TimeLeft } from '../trips/TimeLeft';
 import { Badge, Card, Column, Notice, Row, Text } from '../ui';
-import { ChangeAnswerButtons } from './ChangeAnswerButtons';
 import { getFirstName } from './proposalWording';
 
 const FAILED_STATUSES = ['declined', 'expired', 'unpaid'];
@@ -41,7 +40,7 @@ function OpenChangeCard({ booking }) {
     <Card>
       <Row spread wrap>
         <Text variant="strong" role="heading" aria-level={2}>
-          {isHost ? `${name} asks for a change` : `Waiting for ${name}`}
+          {isHost ? 'If you accept' : `Waiting for ${name}`}
         </Text>
         {change.isCapturing ? (
           <Badge tone="waiting" label="Charging the card" />
@@ -60,7 +59,6 @@ function OpenChangeCard({ booking }) {
           ? `You earn ${formatDifference(change.payoutDifferenceCents)}.`
           : `It costs ${formatDifference(change.differenceCents)}. Your trip stays as booked until ${name} agrees.`}
       </Text>
-      {isHost && <ChangeAnswerButtons booking={booking} />}
       {change.actions.includes('withdraw') && <WithdrawButton booking={booking} />}
     </Card>
   );

@@ -29,7 +29,7 @@ const Invitation = ({ booking }) => (
   </Section>
 );
 
-function ExistingClaim({ booking }) {
+function ExistingClaim({ booking, isMainAction }) {
   const query = useClaim(booking.id);
   const claim = query.data?.claim;
   return (
@@ -42,7 +42,7 @@ function ExistingClaim({ booking }) {
           claim && (
             <ClaimStanding {...{ booking, claim, offerPause }}>
               {claim.actions.includes('answer') ? (
-                <ClaimLink booking={booking} kind="primary" title="Answer the claim" />
+                <ClaimLink booking={booking} kind={isMainAction ? 'primary' : 'secondary'} title="Answer the claim" />
               ) : (
                 <ClaimLink booking={booking} title="View the claim" />
               )}
@@ -55,7 +55,7 @@ function ExistingClaim({ booking }) {
 }
 
 /** Trip detail's section: the offer to report damage, the trip's claim, or nothing. */
-export function ClaimCard({ booking }) {
+export function ClaimCard({ booking, isMainAction }) {
   if (booking.actions.includes('claim')) return <Invitation booking={booking} />;
-  return hasClaim(booking) ? <ExistingClaim booking={booking} /> : null;
+  return hasClaim(booking) ? <ExistingClaim {...{ booking, isMainAction }} /> : null;
 }

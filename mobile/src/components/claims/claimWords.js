@@ -1,4 +1,4 @@
-import { formatMoment, formatMoney } from '@towfolk/domain/format';
+import { formatMoment, formatMoney, preventLineBreaks } from '@towfolk/domain/format';
 
 const nameOf = (party, { role, otherPerson }) => (party === role ? 'You' : otherPerson.name);
 
@@ -22,7 +22,7 @@ export function describeClaim(claim, booking) {
     const detail = `${report} An agent ${review}, then tells you both.`;
     return { icon: 'search', tone: 'waiting', title: 'Support is reviewing it', detail };
   }
-  const deadline = formatMoment(claim.answerBy, booking.timeZone);
+  const deadline = preventLineBreaks(formatMoment(claim.answerBy, booking.timeZone));
   return claim.respondent === booking.role
     ? {
         icon: 'alert',

@@ -1,7 +1,7 @@
 import { formatMoment, preventLineBreaks } from '@towfolk/domain/format';
 import { useAccessCodeOpening } from '../../hooks/useAccessCode';
 import { SubmitFooter } from '../form';
-import { Card, Column, IconDisc, Row, Text, Titled } from '../ui';
+import { Card, Column, IconDisc, ListRow, Row, Text, Titled } from '../ui';
 
 const TITLE = 'Access code';
 
@@ -34,7 +34,12 @@ export function OpenCodeButton({ booking, kind }) {
   );
 }
 
-/** A self-service trip's code, or when it opens. Nothing for any other trip. */
+/** For the host of a Booking with `access`. */
+export const AccessCodeRow = ({ booking }) => (
+  <ListRow icon="key-outline" title={TITLE} detail={describeAccess(booking)} />
+);
+
+/** The renter's code on a self-service trip, or when it opens. Nothing for any other trip. */
 export function AccessCodeCard({ booking }) {
   const { access, status } = booking;
   if (!access) return null;

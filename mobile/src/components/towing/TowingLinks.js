@@ -27,8 +27,8 @@ export function LoadPlanCard({ listing }) {
 }
 
 /** Whether the viewer is a renter who has, or will have, this trip's trailer. */
-export const offersLoadPlan = ({ role, status, returnRecordedAt }) =>
-  role === 'renter' && ['accepted', 'active'].includes(status) && !returnRecordedAt;
+export const offersLoadPlan = ({ role, status, returnRecordedAt, overdue }) =>
+  role === 'renter' && ['accepted', 'active'].includes(status) && !returnRecordedAt && !overdue;
 
 export const offersDriveOffCheck = (booking) => offersLoadPlan(booking) && !booking.delivery;
 

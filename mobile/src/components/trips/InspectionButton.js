@@ -13,14 +13,16 @@ export function InspectionButton({ booking, kind: dueKind, compact }) {
   const now = useNow();
   const isViewerDone = !VERBS[useHandover(booking, dueKind).stage];
   const kind = isViewerDone && dayIn(now, booking.timeZone) >= booking.endDate ? 'return' : dueKind;
-  const verb = VERBS[useHandover(booking, kind).stage];
+  const { stage } = useHandover(booking, kind);
+  const verb = VERBS[stage];
+  const awaitsRenter = booking.selfService && booking.role === 'owner' && stage === 'blank';
   const isEarly = isBeforePickupDay(booking, now);
   return (
     <Button
       title={`${verb ?? 'View'} ${kind} inspection`}
       icon="camera"
       compact={compact}
-      kind={verb && !isEarly ? 'primary' : 'secondary'}
+      kind={verb && !isEarly && !awaitsRenter ? 'primary' : 'secondary'}
       onPress={() => navigation.navigate('Inspection', { bookingId: booking.id, kind })}
     />
   );

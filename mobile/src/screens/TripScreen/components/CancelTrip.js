@@ -47,13 +47,16 @@ function WithdrawRequest({ booking, disabled }) {
   );
 }
 
-function explainRefund({ role, cancellation, otherPerson, lateFeeWaived }) {
+function explainRefund({ role, cancellation, otherPerson, lateFeeWaived, changedLateAt }) {
   if (role === 'owner') {
     return `${otherPerson.name} gets a full refund, you earn nothing, and the dates open again.`;
   }
   if (lateFeeWaived) return 'This trailer was in doubt for your trip, so you get everything back.';
+  const lateCause = changedLateAt
+    ? `You changed this trip within ${FREE_CANCEL_HOURS} hours of its pickup`
+    : `Pickup is within ${FREE_CANCEL_HOURS} hours`;
   return cancellation.late
-    ? `Pickup is within ${FREE_CANCEL_HOURS} hours, so you get back ${LATE_REFUND_PERCENT}% of the rent, and all of the coverage and the service fee.`
+    ? `${lateCause}, so you get back ${LATE_REFUND_PERCENT}% of the rent, and every other charge in full.`
     : `Pickup is more than ${FREE_CANCEL_HOURS} hours away, so you get everything back.`;
 }
 

@@ -8,7 +8,7 @@ import { findHandoverAddress } from './TripHeading';
 
 export function TrailerAndTimes({ booking }) {
   const navigation = useNavigation();
-  const plate = booking.identification?.plate;
+  const plate = booking.role === 'renter' && booking.identification?.plate;
   return (
     <Card>
       <Tappable onPress={() => navigation.navigate('TripDetails', { bookingId: booking.id })}>

@@ -1,4 +1,5 @@
 import { findStandingReason } from '@towfolk/domain/trips';
+import { getBillActionTitle } from '../../../components/bills/BillLinks';
 import { ChangeCard } from '../../../components/changes/ChangeCard';
 import { ClaimCard } from '../../../components/claims/ClaimCard';
 import { TripReviews } from '../../../components/reviews/TripReviews';
@@ -8,6 +9,10 @@ import { Quote } from '../../../components/trips/Quote';
 import { TripAlert } from '../../../components/trips/TripAlert';
 import { DenialTicketButton } from './DenyPickup';
 
+/** The renter is at the lockbox. Later, the code must not push Trouble down the page. */
+const isUnlockingTrailer = ({ status, access, renterRecordedPickup }) =>
+  status === 'accepted' && Boolean(access?.code) && !renterRecordedPickup;
+
 /** What must be read or answered first, above the quick actions. Each is null unless it applies. */
 export function UrgentCards({ booking }) {
   const reason = findStandingReason(booking);
@@ -15,8 +20,8 @@ export function UrgentCards({ booking }) {
   return (
     <>
       <TripAlert booking={booking} />
-      <ChangeCard booking={booking} />
-      <AccessCodeCard booking={booking} />
+      {booking.role === 'owner' && <ChangeCard booking={booking} />}
+      {isUnlockingTrailer(booking) && <AccessCodeCard booking={booking} />}
       {reason ? <Quote label="Reason" text={reason} /> : null}
       {ticketId && <DenialTicketButton conversationId={ticketId} />}
     </>
@@ -25,13 +30,16 @@ export function UrgentCards({ booking }) {
 
 /** What belongs to the trip's present state, below the quick actions. */
 export function StateCards({ booking }) {
-  const { role, status, pickup } = booking;
-  const pickupNotes = role === 'renter' && status === 'accepted' && pickup?.notes;
+  const { role, status, pickup, renterRecordedPickup } = booking;
+  const isRenter = role === 'renter';
+  const pickupNotes = isRenter && status === 'accepted' && !renterRecordedPickup && pickup?.notes;
   return (
     <>
       {role === 'owner' && status === 'requested' && <OtherPerson booking={booking} />}
+      {isRenter && !isUnlockingTrailer(booking) && <AccessCodeCard booking={booking} />}
       {pickupNotes ? <Quote label="Pickup notes" text={pickupNotes} /> : null}
-      <ClaimCard booking={booking} />
+      {isRenter && <ChangeCard booking={booking} />}
+      <ClaimCard booking={booking} isMainAction={!getBillActionTitle(booking)} />
       <TripReviews booking={booking} />
     </>
   );

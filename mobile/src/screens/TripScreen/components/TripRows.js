@@ -4,6 +4,7 @@ import { sharesContacts } from '@towfolk/domain/trips';
 import { RouteRow } from '../../../components/account/RouteRow';
 import { BillRow } from '../../../components/bills/BillLinks';
 import { ReceiptRow } from '../../../components/payments/ReceiptRow';
+import { AccessCodeRow } from '../../../components/selfService/AccessCodeCard';
 import {
   DriveOffRow,
   LoadPlanRow,
@@ -31,6 +32,7 @@ export function TripRows({ booking }) {
   const hasEarnings = role === 'owner' && (status === 'requested' || payouts.length > 0);
   return (
     <RowGroup>
+      {role === 'owner' && booking.access && <AccessCodeRow booking={booking} />}
       {hasInspections && <InspectionRow booking={booking} kind="pickup" />}
       {hasInspections && <InspectionRow booking={booking} kind="return" />}
       {offersDriveOffCheck(booking) && <DriveOffRow booking={booking} />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { INSPECTION_KINDS } from '@towfolk/domain/inspections';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
 import { BillButton, getBillActionTitle } from '../../../components/bills/BillLinks';
+import { ChangeAnswerButtons } from '../../../components/changes/ChangeAnswerButtons';
 import { canOpenAccessCode, OpenCodeButton } from '../../../components/selfService/AccessCodeCard';
 import { InspectionButton } from '../../../components/trips/InspectionButton';
 import { RequestAnswerButtons } from '../../../components/trips/RequestAnswerButtons';
@@ -25,9 +26,11 @@ function RentAgainButton({ booking: { status, actions, lossCause, listingId, cov
 
 /** What the footer holds, or null. Claims and reviews have their buttons on their own cards. */
 export function getMainAction(booking) {
-  const { actions, role, status } = booking;
+  const { actions, role, status, openChange } = booking;
   if (actions.includes('decline'))
     return <RequestAnswerButtons booking={booking} compact={false} />;
+  if (role === 'owner' && openChange)
+    return <ChangeAnswerButtons key={openChange.id} booking={booking} compact={false} />;
   if (getBillActionTitle(booking)) return <BillButton booking={booking} />;
   if (status === 'accepted' && canOpenAccessCode(booking))
     return <OpenCodeButton booking={booking} />;
