@@ -156,6 +156,24 @@ test('a day that goes during the hold refuses the change and voids the hold', as
   expect(await movesOf(api, trip.booking)).toContain('void 6900');
 });
 
+describe('a change for a day that the host has since blocked', () => {
+  let trip;
+  beforeEach(async () => {
+    trip = await createTripWithChange(api);
+    const block = [trip.change.endDate];
+    await trip.owner.post(`/listings/${trip.listing.id}/blocked-dates`, { block }).expect(200);
+  });
+
+  test('offers only a decline, and says why', async () => {
+    expect(await readTrip(trip.owner, trip.booking)).toMatchObject({
+      openChange: { actions: ['decline'] },
+      acceptObstacle: { code: 'dates_unavailable' },
+    });
+  });
+
+  test('can’t be accepted', () => answerChange(trip, 'accept').expect(409));
+});
+
 describe('during a change’s capture', () => {
   test('an overlapping request can’t be accepted', async () => {
     const trip = await createTripWithChange(api);

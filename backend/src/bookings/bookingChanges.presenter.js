@@ -19,17 +19,18 @@ function applyExpiry(change, booking, now) {
   return cause ? { ...change, status: 'expired', cause, closedAt: change.respondBy } : change;
 }
 
-const presentChange = (change, { timeZone }, viewer, now) => ({
+const presentChange = (change, { booking: { timeZone }, acceptObstacle }, viewer, now) => ({
   ...Object.fromEntries(OPEN_COLUMNS.map((column) => [column, change[column]])),
   ...getSlotTimes({ ...change, timeZone }),
   isCapturing: change.status === 'requested' && Boolean(change.captureId),
-  actions: listChangeActions(change, viewer, now),
+  actions: listChangeActions(change, viewer, now, acceptObstacle),
 });
 
 /** The fields of a Booking about changing it. `viewer` is renter, owner or staff. */
-export function presentBookingChanges({ booking, renter, owner, changes: rows }, viewer, now) {
+export function presentBookingChanges(record, viewer, now) {
+  const { booking, renter, owner, changes: rows } = record;
   const changes = rows.map((row) =>
-    presentChange(applyExpiry(row, booking, now), booking, viewer, now),
+    presentChange(applyExpiry(row, booking, now), record, viewer, now),
   );
   const openChange = changes.find(({ status }) => status === 'requested') ?? null;
   // A renter who only has to verify their ID is told so by the proposal's refusal.

@@ -18,7 +18,7 @@ import { charges, paymentOperations } from '../database/schema/payments.js';
 import { payouts } from '../database/schema/payouts.js';
 import { tripChanges } from '../database/schema/tripChanges.js';
 import { notFound } from '../http/refusal.js';
-import { getAcceptObstacle, selectWithAcceptFacts } from './acceptObstacles.js';
+import { getAcceptObstacle, getChangeObstacle, selectWithAcceptFacts } from './acceptObstacles.js';
 import { BookingsPresenter } from './bookings.presenter.js';
 import { competesWith } from './rivalConditions.js';
 
@@ -110,7 +110,7 @@ export class BookingViews {
       .where(inArray(bookings.id, ids));
     const records = rows.map((row) => ({
       ...row,
-      acceptObstacle: getAcceptObstacle(row.booking, row, now),
+      acceptObstacle: getAcceptObstacle(row.booking, row, now) ?? getChangeObstacle(row, now),
       isTrailerOut: row.isBehindOutTrip && awaitsTrailer(row.booking, now),
     }));
     return ids.flatMap((id) => records.find(({ booking }) => booking.id === id) ?? []);

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { findChangeClash, freeHeldDays } from '@towfolk/domain/changes';
+import { freeHeldDays } from '@towfolk/domain/changes';
 import { isCaptureBlocking } from '@towfolk/domain/trips';
 import { Availability } from '../availability/availability.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
@@ -9,7 +9,7 @@ import { Database } from '../database/database.js';
 import { conflict, notFound, Refusal } from '../http/refusal.js';
 import { NotificationFeed } from '../notifications/notificationFeed.js';
 import { Charges } from '../payments/charges.js';
-import { assertOpen, assertRenterStillEligible, assertRoleMay } from './changeChecks.js';
+import { assertAcceptable, assertOpen, assertRoleMay } from './changeChecks.js';
 import { ChangeSettlements } from './changeSettlements.js';
 
 const CAPTURE_FAILED_MESSAGE =
@@ -49,8 +49,7 @@ export class ChangeAnswers {
       assertOpen(change);
       // Accepting again resumes the capture that is already under way.
       if (change.captureId) return { id: change.captureId };
-      await assertRenterStillEligible(tx, booking);
-      await this.#assertTimeFree(tx, booking, change);
+      await assertAcceptable(tx, booking, change, await this.#loadCalendar(tx, booking, change));
       return this.settlements.startAcceptance(tx, booking, change);
     });
     if (!capture) return;
@@ -91,12 +90,10 @@ export class ChangeAnswers {
     return { booking, change };
   }
 
-  async #assertTimeFree(tx, booking, change) {
+  async #loadCalendar(tx, booking, change) {
     const listing = await this.availability.lockListing(tx, booking.listingId);
     const { startDate, endDate } = change;
     const range = { startDate, endDate, ignoredBookingId: booking.id };
-    const calendar = await this.availability.loadCalendar(tx, listing, range);
-    const message = findChangeClash(change, booking, freeHeldDays(calendar, booking));
-    if (message) throw conflict('dates_unavailable', message);
+    return freeHeldDays(await this.availability.loadCalendar(tx, listing, range), booking);
   }
 }

@@ -1,5 +1,6 @@
 import {
   CHANGE_ACTIONS,
+  findChangeObstacle,
   formatDifference,
   isChangeable,
   isRetryable,
@@ -8,6 +9,7 @@ import {
 import { getSlotTimes } from '@towfolk/domain/trips';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { assertIdCoversTrip, assertVerified, isInGoodStanding } from '../accounts/standing.js';
+import { getEligibility } from '../bookings/acceptObstacles.js';
 import { users } from '../database/schema/accounts.js';
 import { tripChanges } from '../database/schema/tripChanges.js';
 import { conflict, forbidden, invalid } from '../http/refusal.js';
@@ -98,9 +100,9 @@ export async function assertPartiesMayPropose(db, booking, stay) {
   }
 }
 
-export async function assertRenterStillEligible(db, booking) {
-  const [renter] = await loadParties(db, booking);
-  if (isInGoodStanding(renter)) return;
-  const message = 'This renter’s ID isn’t verified right now, so the change can’t be accepted.';
-  throw conflict('renter_unverified', message);
+export async function assertAcceptable(db, booking, change, calendar) {
+  const [renter, owner] = await loadParties(db, booking);
+  const facts = { ...getEligibility({ renter, owner }), calendar };
+  const obstacle = findChangeObstacle(change, booking, facts);
+  if (obstacle) throw conflict(obstacle.code, obstacle.message);
 }

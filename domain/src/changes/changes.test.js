@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { instantAt } from '../dates/index.js';
 import { buildPriceTerms, mergeLineItems, priceTrip, sumAmounts } from '../pricing/index.js';
-import { findChangeClash, listExtensions, priceChange } from './index.js';
+import { findChangeObstacle, listExtensions, priceChange } from './index.js';
 
 const TIME_ZONE = 'America/Chicago';
 const TERMS = buildPriceTerms({ dayPriceCents: 40_00, coverageTier: 'premium' });
@@ -70,11 +70,12 @@ describe('listExtensions', () => {
   });
 });
 
-test('findChangeClash names a day that the host has since blocked', () => {
+test('findChangeObstacle names a day that the host has since blocked', () => {
   const calendar = createCalendar({ blocked: { '2027-01-15': 'owner' } });
-  expect(findChangeClash(createStay('2027-01-11', '2027-01-15'), BOOKING, calendar)).toMatch(
-    /^Fri, Jan 15 is blocked/,
-  );
+  const facts = { isOwnerEligible: true, isRenterEligible: true, calendar };
+  expect(
+    findChangeObstacle(createStay('2027-01-11', '2027-01-15'), BOOKING, facts).message,
+  ).toMatch(/^Fri, Jan 15 is blocked/);
 });
 
 describe('priceChange', () => {

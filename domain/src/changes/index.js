@@ -1,3 +1,4 @@
+export * from './acceptance.js';
 export * from './lifecycle.js';
 export * from './price.js';
 export * from './quote.js';

@@ -59,5 +59,7 @@ export const isRetryable = ({ isInstant, status }) => isInstant && status === 'u
 
 export const CHANGE_ACTIONS = { renter: ['withdraw'], owner: ['accept', 'decline'], staff: [] };
 
-export const listChangeActions = (change, role, now) =>
-  change.status === 'requested' && !isCaptureBlocking(change, now) ? CHANGE_ACTIONS[role] : [];
+export function listChangeActions(change, role, now, acceptObstacle) {
+  if (change.status !== 'requested' || isCaptureBlocking(change, now)) return [];
+  return CHANGE_ACTIONS[role].filter((action) => action !== 'accept' || !acceptObstacle);
+}

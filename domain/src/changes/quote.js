@@ -1,15 +1,12 @@
 // A `context` is `{ booking, tripLines, listing, isBlocked, calendar }`. Its `calendar` is what
 // `planStay` takes, without the trip's own days and time (see `freeHeldDays`).
 import { addDays, daysBetween, listDays } from '../dates/index.js';
-import { formatDay } from '../format/index.js';
 import { countTripDays } from '../pricing/index.js';
 import {
   createProblem,
   findTakenDay,
   getSlotTimes,
   isLateToCancel,
-  isRangeFree,
-  listAddedRanges,
   MAX_TRIP_DAYS,
   occupiedDays,
   planStay,
@@ -103,20 +100,4 @@ export function listExtensions(context) {
     if (extensions.length === EXTENSION_CHOICE_COUNT) break;
   }
   return { extensions, availableUntil: takenIndex < 0 ? null : (freeDays.at(-1) ?? endDate) };
-}
-
-/** The message that tells the owner what has taken an open change's time, or null. */
-export function findChangeClash(change, booking, calendar) {
-  const keepsReturnDay = change.endDate === booking.endDate && change.startDate < change.endDate;
-  const blocked = { ...calendar.blocked, ...(keepsReturnDay && { [booking.endDate]: null }) };
-  const takenDay = findTakenDay(change, blocked);
-  if (takenDay) {
-    return blocked[takenDay] === 'booking'
-      ? `Another trip has ${formatDay(takenDay)}.`
-      : `${formatDay(takenDay)} is blocked on your calendar. Open that day to accept this change.`;
-  }
-  const isTimeFree = listAddedRanges(change, booking).every(({ startsAt, dueAt }) =>
-    isRangeFree(calendar, startsAt, dueAt),
-  );
-  return isTimeFree ? null : 'Another trip overlaps this pickup or return time.';
 }

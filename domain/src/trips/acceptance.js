@@ -11,7 +11,7 @@ export const isCaptureBlocking = ({ captureStartedAt }, now) =>
 export const canReplaceCard = ({ status, captureFailed, captureId }) =>
   status === 'requested' && captureFailed && !captureId;
 
-const createObstacle = (code, message, canRetry = false) => ({ code, message, canRetry });
+export const createObstacle = (code, message, canRetry = false) => ({ code, message, canRetry });
 
 /**
  * Why the owner can't accept a request, as `{ code, message, canRetry }`, or null. With `canRetry`,

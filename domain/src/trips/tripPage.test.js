@@ -62,5 +62,7 @@ test.each([
 
 test('an overdue renter who can’t extend isn’t told to', () => {
   const booking = createBooking({ overdue: true, canChange: false });
-  expect(describeNextStep(booking, new Date('2027-01-17T22:00:00Z')).message).not.toContain('Extend');
+  expect(describeNextStep(booking, new Date('2027-01-17T22:00:00Z')).message).not.toContain(
+    'Extend',
+  );
 });

@@ -4,9 +4,6 @@ import { describeNextStep } from '@towfolk/domain/trips';
 import { useHandover } from './useHandover';
 import { useNow } from './useNow';
 
-// A self-service renter has no one to wait for.
-const SELF_SERVICE_TITLES = { pickup: 'You can drive off', return: 'Your return is recorded' };
-
 function describeHandoverStage(booking, { kind, stage }) {
   const other = booking.otherPerson.name;
   const outcome = kind === 'pickup' ? 'The trip starts' : 'The trailer counts as returned';
@@ -26,10 +23,15 @@ function describeHandoverStage(booking, { kind, stage }) {
       title: `Confirm the ${kind}`,
       message: `Look over the photos and the checklist. ${outcome} once you both confirm${orBySilence}.`,
     },
-    awaitingOther: {
-      title: booking.autoConfirmAt ? SELF_SERVICE_TITLES[kind] : `${other} confirms next`,
-      message: `Your part of the ${kind} is done. ${outcome} once they confirm${orBySilence}.`,
-    },
+    awaitingOther: booking.autoConfirmAt
+      ? {
+          title: `Your ${kind} is recorded`,
+          message: `No need to wait. ${outcome} once ${other} confirms${orBySilence}.`,
+        }
+      : {
+          title: `${other} confirms next`,
+          message: `Your part of the ${kind} is done. ${outcome} once they confirm.`,
+        },
   };
   return steps[stage];
 }

@@ -111,6 +111,7 @@ function pickShiftedStay(world, { startDate, endDate }) {
 
 const defineAnswer = (action, allowedRole, weight) => ({
   name: `${action} a change`,
+  changeOffer: action,
   weight,
   listTargets: (world) => listParties(world).filter(({ trip }) => trip.change),
   isAllowed: ({ role }) => role === allowedRole,

@@ -23,6 +23,7 @@ import { SELF_SERVICE_ACTIONS } from './selfService.js';
  * - `send(target, world)`: the HTTP request.
  * - `update(target, world, replyBody)`: its effect on the model.
  * - `offer` or `getOffer(target)`, optionally: its name in the `actions` of `target.role`'s Booking.
+ * - `changeOffer`, optionally: its name in the `actions` of that Booking's `openChange`.
  * - `getFailureStatus(target, world)`, optionally: the status of an allowed request that the gateway fails.
  */
 export const ACTIONS = [

@@ -6,8 +6,14 @@ import { hasBegunPickup, isOpen, isOverdue, listOutTrips } from '../rules.js';
 const FORWARD_OFFERS = ['cancel', 'pickup', 'return', 'resolve'];
 
 function checkOffers(trip, role, view, moves) {
-  const expected = moves
-    .filter(({ isAllowed, target }) => isAllowed && target.trip === trip && target.role === role)
+  const allowedMoves = moves.filter(
+    ({ isAllowed, target }) => isAllowed && target.trip === trip && target.role === role,
+  );
+  expect({ role, changeActions: view.openChange?.actions ?? [] }).toEqual({
+    role,
+    changeActions: allowedMoves.flatMap(({ action }) => action.changeOffer ?? []),
+  });
+  const expected = allowedMoves
     .map(({ action, target }) => action.offer ?? action.getOffer?.(target))
     .filter(Boolean);
   expect({ role, actions: new Set(view.actions) }).toEqual({ role, actions: new Set(expected) });

@@ -12,7 +12,7 @@ function listAlerts({ status, pickupDenial, acceptObstacle, trailerAlert, timeZo
     acceptObstacle && {
       title: acceptObstacle.canRetry
         ? 'The renter’s card couldn’t be charged'
-        : 'This request can’t be accepted',
+        : `This ${status === 'requested' ? 'request' : 'change'} can’t be accepted`,
       message: `The owner reads: “${acceptObstacle.message}”`,
     },
     trailerAlert?.cause === 'out' && {

@@ -42,7 +42,11 @@ function ExistingClaim({ booking, isMainAction }) {
           claim && (
             <ClaimStanding {...{ booking, claim, offerPause }}>
               {claim.actions.includes('answer') ? (
-                <ClaimLink booking={booking} kind={isMainAction ? 'primary' : 'secondary'} title="Answer the claim" />
+                <ClaimLink
+                  booking={booking}
+                  kind={isMainAction ? 'primary' : 'secondary'}
+                  title="Answer the claim"
+                />
               ) : (
                 <ClaimLink booking={booking} title="View the claim" />
               )}

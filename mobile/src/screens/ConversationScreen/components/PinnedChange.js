@@ -17,7 +17,8 @@ export function PinnedChange({ bookingId }) {
           <Text key={label} variant="label">{`New ${label.toLowerCase()}: ${to}`}</Text>
         ))}
         <Text variant="caption" color="muted">
-          {`If you accept, you earn ${formatDifference(change.payoutDifferenceCents)}.`}
+          {booking.acceptObstacle?.message ??
+            `If you accept, you earn ${formatDifference(change.payoutDifferenceCents)}.`}
         </Text>
       </Column>
       <ChangeAnswerButtons key={change.id} booking={booking} />
