@@ -50,13 +50,12 @@ function listBusyEvents(text, { timeZone, firstDay, lastDay, ownUidMarker }) {
  * CalendarReader, which enforces a timeout.
  */
 export function parseCalendar(text, options) {
-  if (text.trimStart().startsWith('<')) return { failureCode: 'web_page' };
   let events;
   try {
     events = listBusyEvents(text, options);
   } catch {
     // ical.js throws plain Errors and TypeErrors for malformed input.
-    return { failureCode: 'unreadable' };
+    return { failureCode: text.trimStart().startsWith('<') ? 'web_page' : 'unreadable' };
   }
   if (events.length > MAX_EVENT_COUNT) return { failureCode: 'too_complex' };
   const days = listDays(

@@ -92,6 +92,38 @@ describe('single events', () => {
   });
 });
 
+describe('nonstandard spellings', () => {
+  test.each([
+    ['lowercase UTC', 'dtstart:20270311t030000z', [10]],
+    ['fractional seconds', 'DTSTART:20270311T030000.000Z', [10]],
+    ['a UTC offset', 'DTSTART:20270310T230000-0800', [11]],
+    ['no seconds', 'DTSTART:20270310T1000', [10]],
+    ['ISO 8601 separators', 'DTSTART:2027-03-10|DTEND:2027-03-12T00:00:00', [10, 11]],
+    ['spaces around the colon', 'DTSTART : 20270310', [10]],
+    [
+      'an unquoted TZID with a colon',
+      'DTSTART;TZID=(UTC-08:00) Pacific Time (US & Canada):20270310T230000',
+      [11],
+    ],
+    ['Exchange’s name for UTC', 'DTSTART;TZID="tzone://Microsoft/Utc":20270311T030000', [10]],
+    ['a trailing space before a fold', `${MARCH_10}|RRULE:FREQ=WEEKLY; | COUNT=2`, [10, 17]],
+    ['the US spelling of CANCELLED', `${MARCH_10}|STATUS:Canceled`, []],
+  ])('%s', (_name, event, expectedDates) => {
+    expect(parseDays(event)).toEqual(toMarchDays(expectedDates));
+  });
+
+  test('a server’s HTML warning before the calendar', () => {
+    const text = `<b>Warning</b>: Undefined index\n${buildCalendar([MARCH_10])}`;
+    expect(parseCalendar(text, OPTIONS).days).toEqual(['2027-03-10']);
+  });
+});
+
+test('a VFREEBUSY blocks its busy periods', () => {
+  const component =
+    'BEGIN:VFREEBUSY|FREEBUSY:20270310T150000Z/20270311T150000Z,20270320T150000Z/PT1H|FREEBUSY;FBTYPE=FREE:20270325T150000Z/PT1H|END:VFREEBUSY';
+  expect(parseDays([], [component])).toEqual(toMarchDays([10, 11, 20]));
+});
+
 describe('recurring events', () => {
   const MOVED = 'DTSTART:20270312T180000Z';
 
@@ -138,6 +170,9 @@ test.each([
   ['JSON', '{"error":"expired"}', 'unreadable'],
   ['a truncated file', buildCalendar([MARCH_10]).replace('END:VCALENDAR', ''), 'unreadable'],
   ['an invalid date', buildCalendar(['DTSTART:tomorrow']), 'unreadable'],
+  ['a date that doesn’t exist', buildCalendar(['DTSTART:20270230']), 'unreadable'],
+  ['an end without a start', buildCalendar(['DTSTART:|DTEND:20270310']), 'unreadable'],
+  ['an indented event', buildCalendar([`  ${MARCH_10}`]), 'unreadable'],
 ])('%s is a failure, not an empty calendar', (_name, text, failureCode) => {
   expect(parseCalendar(text, OPTIONS)).toEqual({ failureCode });
 });

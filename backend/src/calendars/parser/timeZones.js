@@ -39,7 +39,9 @@ function findZone(calendar, tzid) {
   if (ianaName) return createIanaZone(ianaName);
   const definition = calendar.getTimeZoneByID(tzid);
   if (definition) return (wallTime) => wallTime - definition.utcOffset(toICalTime(wallTime)) * 1000;
-  return isIanaName(tzid) ? createIanaZone(tzid) : null;
+  // Exchange writes UTC as "tzone://Microsoft/Utc".
+  const shortName = tzid.split('/').at(-1);
+  return isIanaName(shortName) ? createIanaZone(shortName) : null;
 }
 
 /** Returns `getZone(tzid)`. A floating time, or an unknown TZID, is read in `defaultZone`. */
