@@ -169,6 +169,12 @@ describe('copies and photos', () => {
     expect((await owner.get(`/listings/${copy.id}/calendar`)).body.blocked).toEqual({});
   });
 
+  test('a duplicate doesn’t get the original’s access code', async () => {
+    const original = await publishListing(owner, { selfService: true, accessCode: '4821' });
+    const { body: copy } = await owner.post(`/listings/${original.id}/duplicate`).expect(201);
+    expect(copy).toMatchObject({ selfService: false, accessCode: '' });
+  });
+
   test('a removed photo is cleared away, unless a copy still shows it', async () => {
     const [shared, dropped, kept] = await owner.uploadPhotos('listing', 3);
     const { id, photos } = await publishListing(owner, { photoIds: [shared, dropped, kept] });

@@ -13,6 +13,9 @@ import { Listings } from './listings.js';
 /** Handled in hosting, which can tell whether a trip still shows the photo. */
 export const RELEASE_PHOTOS = 'release-listing-photos';
 
+// These belong to one physical trailer. A copied access code would unlock the original.
+const UNCOPIED_FIELDS = { plate: '', vin: '', selfService: false, accessCode: '' };
+
 @Injectable()
 @Dependencies(Database, Listings, ListingAreas, PhotoLibrary, JobQueue)
 export class ListingEdits {
@@ -39,13 +42,13 @@ export class ListingEdits {
     );
   }
 
-  /** A draft with the same details and photos. Ratings, calendar, plate and VIN aren't copied. */
+  /** A draft with the same details and photos. Ratings and the calendar aren't copied. */
   duplicate(ownerId, originalId, { id = randomUUID() }) {
     return this.database.transaction(async (tx) => {
       const original = await this.listings.findOwn(tx, originalId, ownerId);
       assertNotTakenDown(original);
       const copy = await this.listings.lockOrStart(tx, id, ownerId);
-      return this.#apply(tx, copy, { ...pickListingFields(original), plate: '', vin: '' });
+      return this.#apply(tx, copy, { ...pickListingFields(original), ...UNCOPIED_FIELDS });
     });
   }
 
