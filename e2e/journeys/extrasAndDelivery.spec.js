@@ -60,7 +60,7 @@ test('a first listing stays quick, and takes extras and delivery after publishin
   await page.getByRole('radio', { name: 'Per day' }).click();
   await checkScreen(page, 'editor-extras');
   await page.getByRole('button', { name: /^Save/ }).click();
-  await expect(shown(page, '1 extra')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Extras/ })).toContainText(STRAPS.name);
 
   await page.getByRole('button', { name: /^Delivery/ }).click();
   await page.getByRole('switch', { name: 'Offer delivery' }).click();

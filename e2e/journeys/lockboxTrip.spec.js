@@ -36,7 +36,7 @@ test('a lockbox trip is returned late, billed and paid', async ({
     await ownerPage.getByLabel('Price').fill('49.99');
     await checkScreen(ownerPage, 'editor-fees');
     await press(ownerPage, 'Save changes');
-    await expect(shown(ownerPage, '1 fee')).toBeVisible();
+    await expect(ownerPage.getByRole('button', { name: /^Fees/ })).toContainText('Cleaning');
   });
 
   const renter = await signUp({ name: 'Lou Bexley' });

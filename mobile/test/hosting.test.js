@@ -4,6 +4,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { useListingDrafts } from '../src/stores/listingDrafts';
+import { bookingAs } from './support/bookings';
 import { renderApp, VERIFIED_USER } from './support/renderApp';
 import { expectText, press } from './support/steps';
 
@@ -68,6 +69,18 @@ test('the invitation shows nearby prices only for types that have enough listing
   renderApp({ path: 'host', replies });
   await expectText('$125/day');
   expect(screen.queryByText('Utility')).toBeNull();
+});
+
+test('the agenda doesn’t ask a self-service host to meet the renter', async () => {
+  const booking = bookingAs('owner', {
+    status: 'accepted',
+    selfService: true,
+    actions: ['pickup'],
+  });
+  const entry = { id: 'trip-1/pickup', kind: 'pickup', day: '2099-01-08', booking };
+  openDashboard({ 'GET /host/agenda': pageOf(entry) }, 'host?view=agenda');
+  await expectText(/you don’t need to be there/);
+  expect(screen.queryByText(/inspection together/)).toBeNull();
 });
 
 test('the dashboard leads with today’s handovers, not the chart', async () => {

@@ -38,7 +38,7 @@ function NotOwnerPage({ listingId }) {
         icon="lock-closed-outline"
         tone="neutral"
         title="This isn’t your listing"
-        message="Only its owner can edit it."
+        message="Only its host can edit it."
         action={{
           title: 'See the trailer',
           onPress: () => navigation.replace('Trailer', { listingId }),

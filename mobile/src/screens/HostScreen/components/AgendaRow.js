@@ -52,7 +52,10 @@ function Handover({ kind, booking, isDue }) {
           ])}
         />
         <TripOptionLines booking={booking} />
-        {isNext && !isDue && (
+        {booking.selfService && (
+          <IconLine icon="key-outline">Self-service: you don’t need to be there.</IconLine>
+        )}
+        {isNext && !isDue && !booking.selfService && (
           <IconLine icon="camera-outline">{`Next: do the ${kind} inspection together.`}</IconLine>
         )}
       </Tappable>

@@ -20,7 +20,7 @@ const PROMISES = [
   {
     icon: 'pricetag',
     title: 'Listing is free',
-    detail: 'No setup, monthly or owner fee. You keep your whole day price.',
+    detail: 'No setup, monthly or host fee. You keep your whole day price.',
   },
   {
     icon: 'wallet',

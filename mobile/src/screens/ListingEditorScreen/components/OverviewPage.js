@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { isListingActionAllowed } from '@towfolk/domain/listings';
 import { Screen, useGoBack } from '../../../components/layout';
-import { Badge, Button, ListRow, Row, RowGroup, Section } from '../../../components/ui';
+import { Badge, Button, IconButton, ListRow, Row, RowGroup, Section } from '../../../components/ui';
 import { useListingActions } from '../../../hooks/useListingActions';
-import { groupOptions } from '../options';
-import { listPageProblems, PAGES } from '../pages';
+import { OPTIONS } from '../options';
+import { listPageProblems, PAGE_GROUPS, PAGES } from '../pages';
 import { STEP_IDS } from '../steps';
 import { ListingStanding } from './ListingStanding';
 
@@ -33,12 +33,15 @@ function PageRows({ pageIds, form, flow }) {
   );
 }
 
-function OptionSections({ form, flow }) {
-  // Options are offered after publishing. A duplicated draft shows only those that need a fix.
-  const groups = groupOptions((id) => !form.isDraft || hasProblems(id, form));
-  return groups.map(({ title, optionIds }) => (
+function PageSections({ form, flow }) {
+  if (form.isDraft) {
+    // Options are offered after publishing. A duplicated draft shows only those that need a fix.
+    const invalidOptionIds = Object.keys(OPTIONS).filter((id) => hasProblems(id, form));
+    return <PageRows pageIds={[...STEP_IDS, ...invalidOptionIds]} form={form} flow={flow} />;
+  }
+  return PAGE_GROUPS.map(({ title, pageIds }) => (
     <Section key={title} title={title}>
-      <PageRows pageIds={optionIds} form={form} flow={flow} />
+      <PageRows pageIds={pageIds} form={form} flow={flow} />
     </Section>
   ));
 }
@@ -115,11 +118,13 @@ export function OverviewPage({ form, flow }) {
       <Button title="Save changes" busy={changesSave.busy} onPress={changesSave.run} />
     )
   );
+  const previewButton = !form.isDraft && (
+    <IconButton icon="eye-outline" label="Preview" onPress={() => flow.open('preview')} />
+  );
   return (
-    <Screen title="Your listing" closes footer={footer}>
+    <Screen title="Your listing" closes action={previewButton} footer={footer}>
       <ListingStanding form={form} />
-      <PageRows pageIds={STEP_IDS} form={form} flow={flow} />
-      <OptionSections form={form} flow={flow} />
+      <PageSections form={form} flow={flow} />
       <ActionRows form={form} />
     </Screen>
   );

@@ -35,3 +35,5 @@ export function PricedItemCard({ form, name, index, noun, nameLabel, renderField
     </Card>
   );
 }
+
+export const joinItemNames = (items) => items.map(({ name }) => name).join(', ');

@@ -76,7 +76,7 @@ function DeliveryFields({ form }) {
 }
 
 function summarizeDelivery(form) {
-  if (!form.values.delivery) return 'Off: renters come to you';
+  if (!form.values.delivery) return 'Off · Renters come to you';
   const terms = parseDelivery(form);
   return terms ? describeDelivery(terms) : 'Not finished';
 }

@@ -1,10 +1,9 @@
 import { EXTRA_PERIODS, listExtraSuggestions, MAX_EXTRAS } from '@towfolk/domain/extras';
-import { formatCount } from '@towfolk/domain/format';
 import { ChipChoice, optionsOf } from '../../../components/form';
 import { Chip, IconLine, Row, Section } from '../../../components/ui';
 import { newId } from '../../../services/ids';
 import { EditorField } from '../components/EditorField';
-import { PricedItemCard } from '../components/PricedItemCard';
+import { joinItemNames, PricedItemCard } from '../components/PricedItemCard';
 
 const renderPeriodField = (bindField) => (
   <EditorField
@@ -62,8 +61,7 @@ export const extras = {
   rank: 20,
   name: 'Extras',
   icon: 'bag-add-outline',
-  summarize: ({ values }) =>
-    values.extras.length ? formatCount(values.extras.length, 'extra') : 'None',
+  summarize: ({ values }) => joinItemNames(values.extras) || 'None · Rent out straps and gear',
   lead: 'Rent out gear with the trailer. Renters add it at checkout, and you keep the whole price.',
   fields: ['extras'],
   Fields: ExtraFields,

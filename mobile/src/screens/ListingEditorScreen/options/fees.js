@@ -1,8 +1,7 @@
-import { formatCount } from '@towfolk/domain/format';
 import { MAX_FEES } from '@towfolk/domain/pricing';
 import { Chip, IconLine, Row, Section } from '../../../components/ui';
 import { newId } from '../../../services/ids';
-import { PricedItemCard } from '../components/PricedItemCard';
+import { joinItemNames, PricedItemCard } from '../components/PricedItemCard';
 
 const COMMON_FEE_NAMES = ['Cleaning', 'Dumping a load', 'Missing gear', 'Lost key'];
 
@@ -44,7 +43,7 @@ export const fees = {
   rank: 50,
   name: 'Fees after a trip',
   icon: 'receipt-outline',
-  summarize: ({ values }) => (values.fees.length ? formatCount(values.fees.length, 'fee') : 'None'),
+  summarize: ({ values }) => joinItemNames(values.fees) || 'None · For cleaning or a lost key',
   lead: 'Renters see this list before they book. You bill a fee only when it’s due, with a photo.',
   fields: ['fees'],
   Fields: FeeFields,

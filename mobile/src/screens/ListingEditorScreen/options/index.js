@@ -7,20 +7,3 @@ import * as registry from './registry';
  * screen, which opens with `{ listingId }`.
  */
 export const OPTIONS = { ...registry };
-
-const GROUP_TITLES = {
-  handover: 'Booking and handover',
-  pricing: 'Rates and add-ons',
-  management: 'Calendars and upkeep',
-};
-
-/** The options that pass `isIncluded(id)`, as `[{ title, optionIds }]` without empty groups. */
-export const groupOptions = (isIncluded) =>
-  Object.entries(GROUP_TITLES)
-    .map(([group, title]) => ({
-      title,
-      optionIds: Object.keys(OPTIONS)
-        .filter((id) => OPTIONS[id].group === group && isIncluded(id))
-        .sort((firstId, secondId) => OPTIONS[firstId].rank - OPTIONS[secondId].rank),
-    }))
-    .filter(({ optionIds }) => optionIds.length > 0);

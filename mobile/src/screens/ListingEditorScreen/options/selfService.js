@@ -60,7 +60,7 @@ export const selfService = {
   name: 'Self-service',
   icon: 'key-outline',
   summarize: ({ values }) =>
-    values.selfService ? 'On, with an access code' : 'Off: you meet the renter',
+    values.selfService ? 'On · Renters use an access code' : 'Off · You meet the renter',
   lead: 'Let renters pick up and return while you’re away.',
   fields: ['selfService', 'accessCode'],
   Fields: SelfServiceFields,

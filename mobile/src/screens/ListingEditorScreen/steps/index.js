@@ -22,6 +22,8 @@ const countOf = ({ length }, noun) => (length ? formatCount(length, noun) : `No 
 /** In the order that a new listing takes them. A key is the route's `step` param. */
 export const STEPS = {
   type: {
+    group: 'trailer',
+    rank: 40,
     name: 'Type',
     icon: 'grid-outline',
     question: 'What kind of trailer?',
@@ -31,6 +33,8 @@ export const STEPS = {
     Fields: TypeStep,
   },
   details: {
+    group: 'trailer',
+    rank: 30,
     name: 'Size, hitch and specs',
     icon: 'resize-outline',
     question: 'What can it handle?',
@@ -48,6 +52,8 @@ export const STEPS = {
     Fields: DetailsStep,
   },
   photos: {
+    group: 'trailer',
+    rank: 10,
     name: 'Photos',
     icon: 'images-outline',
     question: 'Show it off',
@@ -57,6 +63,8 @@ export const STEPS = {
     Fields: PhotosStep,
   },
   words: {
+    group: 'trailer',
+    rank: 20,
     name: 'Title and description',
     icon: 'create-outline',
     question: 'Put it into words',
@@ -66,6 +74,8 @@ export const STEPS = {
     Fields: WordsStep,
   },
   pickup: {
+    group: 'handover',
+    rank: 40,
     name: 'Pickup area',
     icon: 'location-outline',
     question: 'Where is it picked up?',
@@ -76,16 +86,20 @@ export const STEPS = {
     Fields: PickupStep,
   },
   price: {
+    group: 'pricing',
+    rank: 0,
     name: 'Price and terms',
     icon: 'pricetag-outline',
     question: 'Set your price',
-    lead: 'You keep all of it. Owners pay no fee.',
+    lead: 'You keep all of it. Hosts pay no fee.',
     fields: ['dayPriceCents', 'minDays', 'minCoverageTier'],
     summarize: ({ listing: { dayPriceCents, minDays } }) =>
       dayPriceCents && joined(`${formatPrice(dayPriceCents)}/day`, `${minDays}-day min.`),
     Fields: PriceStep,
   },
   rules: {
+    group: 'handover',
+    rank: 50,
     name: 'Rules',
     icon: 'reader-outline',
     question: 'Any rules?',
@@ -95,6 +109,8 @@ export const STEPS = {
     Fields: RulesStep,
   },
   calendar: {
+    group: 'management',
+    rank: 0,
     name: 'Calendar',
     icon: 'calendar-outline',
     question: 'When do you need it?',
