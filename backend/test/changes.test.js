@@ -16,7 +16,14 @@ import { dropNextCall } from './support/gatewayFaults.js';
 import { expectConsistentLedger } from './support/ledgerInvariants.js';
 import { publishListing } from './support/listings.js';
 import { useTestApi } from './support/testApi.js';
-import { acceptedTrip, movesOf, noticesOf, readTrip, TEST_CARDS } from './support/trips.js';
+import {
+  acceptedTrip,
+  movesOf,
+  noticesOf,
+  readTrip,
+  requestTrip,
+  TEST_CARDS,
+} from './support/trips.js';
 import { activeTrip } from './support/tripStates.js';
 
 const api = useTestApi();
@@ -250,6 +257,17 @@ describe('a proposal', () => {
     const { owner, booking } = await createTripWithChange(api);
     const { items } = (await owner.get('/host/attention').expect(200)).body;
     expect(items).toMatchObject([{ kind: 'change', id: booking.id }]);
+  });
+
+  test('follows a request that expires sooner', async () => {
+    const trip = await acceptedTrip(api);
+    const { owner, renter, listing, booking } = trip;
+    const stay = { startDate: addDays(booking.endDate, 10), endDate: addDays(booking.endDate, 13) };
+    await requestTrip(renter, listing, stay);
+    api.setClock(addHours(booking.createdAt, 1));
+    await sendChange(trip, await buildExtension(trip)).expect(201);
+    const { items } = (await owner.get('/host/attention').expect(200)).body;
+    expect(items.slice(0, 2)).toMatchObject([{ kind: 'request' }, { kind: 'change' }]);
   });
 
   test('at another price is refused with the quote', async () => {

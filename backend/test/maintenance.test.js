@@ -77,7 +77,7 @@ describe('a reminder', () => {
     const scene = await setScene(api);
     await setReminder(scene, 'tires', '2027-01-10');
     await setReminder(scene, 'bearings', '2027-01-10');
-    expect(await listTaskKinds(scene)).toEqual(['tires_due', 'bearings_due']);
+    expect(await listTaskKinds(scene)).toEqual(['bearings_due', 'tires_due']);
   });
 
   test('moves to the next date of a logged service', async () => {

@@ -18,15 +18,11 @@ import {
 const URGENCY = [
   ['overdue'],
   ['confirm_pickup', 'confirm_return'],
-  ['change'],
-  ['request', 'pickup', 'return', 'delivery', 'collection', 'claim', 'bill'],
+  ['request', 'change', 'pickup', 'return', 'delivery', 'collection', 'claim', 'bill'],
   ['calendar_clash', 'trip_overlap'],
   ['payout_failed', 'payout_account', 'calendar_failed'],
   ['message'],
-  // One row each, because a listing's reminders can share their time and id.
-  ['registration_due'],
-  ['tires_due'],
-  ['bearings_due'],
+  ['registration_due', 'tires_due', 'bearings_due'],
   ['service_needed'],
   ['damage_window', 'review'],
 ];
@@ -35,7 +31,7 @@ const RANKS = JSON.stringify(
 );
 
 // Each source gives: kind, id of what to open, time, trailer's title, renter, last unread message.
-const openTrips = (ownerId, now) => sql`
+const selectOpenTrips = (ownerId, now) => sql`
   select
     case
       when b.status = 'requested' then case when b.respond_by > ${now} then 'request' end
@@ -83,17 +79,17 @@ const selectTripOverlaps = (ownerId) => sql`
     select from reservations r where r.is_legacy_overlap and r.listing_id = b.listing_id
       and r.booking_id <> b.id and r.starts_at < b.due_at and r.due_at > b.starts_at)`;
 
-const claimsToAnswer = (ownerId) => sql`
+const selectUnansweredClaims = (ownerId) => sql`
   select 'claim', b.id, c.answer_by, b.title, b.renter_id, null
   from claims c join bookings b on b.id = c.booking_id
   where c.owner_id = ${ownerId} and c.decided_at is null
     and c.respondent = 'owner' and c.answered_at is null`;
 
-const reviewsToWrite = (ownerId, now) => sql`
+const selectPendingReviews = (ownerId, now) => sql`
   select 'review', id, review_by, title, renter_id, null from bookings
   where owner_id = ${ownerId} and review_by > ${now} and not owner_reviewed`;
 
-const unreadThreads = (ownerId) => sql`
+const selectUnreadThreads = (ownerId) => sql`
   select 'message', c.id, m.sent_at, l.title, c.starter_id,
     json_build_object('text', m.text, 'photoId', m.photo_id, 'masked', m.masked)
   from threads t
@@ -104,7 +100,7 @@ const unreadThreads = (ownerId) => sql`
     where conversation_id = c.id and sender_id = c.starter_id order by seq desc limit 1) m
   where t.user_id = ${ownerId} and t.role = 'owner' and t.unread_count > 0`;
 
-function payoutAccount({ id, payoutAccountId, createdAt }) {
+function selectPayoutProblem({ id, payoutAccountId, createdAt }) {
   const [kind, cause] = payoutAccountId
     ? ['payout_failed', sql`select from payouts where owner_id = ${id} and status = 'failed'`]
     : [
@@ -119,7 +115,8 @@ function payoutAccount({ id, payoutAccountId, createdAt }) {
 const RENTER = sql`(
   select json_build_object('name', name, 'deletedAt', deleted_at) from users where id = task.renter_id)`;
 
-const getSortKey = ({ rank, at, id }) => [rank, at, id];
+// Two tasks of one trip or listing can share their rank and time, so `kind` makes the key unique.
+const getSortKey = ({ rank, at, id, kind }) => [rank, at, id, kind];
 
 /** What needs a host now. */
 @Injectable()
@@ -134,19 +131,19 @@ export class Attention {
     // Every kind in the first tier outranks the second, which is queried only if the page has room.
     const sourceTiers = [
       [
-        openTrips(owner.id, now),
+        selectOpenTrips(owner.id, now),
         selectOpenChanges(owner.id, now),
-        claimsToAnswer(owner.id),
+        selectUnansweredClaims(owner.id),
         selectLateReturns(owner.id, now),
-        payoutAccount(owner),
+        selectPayoutProblem(owner),
         selectCalendarClashes(owner.id),
         selectTripOverlaps(owner.id),
         selectFailingCalendars(owner.id),
       ],
       [
-        unreadThreads(owner.id),
+        selectUnreadThreads(owner.id),
         selectDamageWindows(owner.id, now),
-        reviewsToWrite(owner.id, now),
+        selectPendingReviews(owner.id, now),
         selectDueReminders(owner.id, now),
         selectOpenServiceItems(owner.id),
       ],
@@ -172,12 +169,13 @@ export class Attention {
     const rank = sortKey(sql`(${RANKS}::jsonb ->> task.kind)::int`, 'PgInteger');
     const at = sortKey(sql`task.at`, 'PgTimestamp').mapWith(users.createdAt);
     const id = sortKey(sql`task.id`, 'PgUUID');
+    const kind = sortKey(sql`task.kind`, 'PgText');
     const selection = this.db
       .select({
         rank,
         at,
         id,
-        kind: sql`task.kind`,
+        kind,
         title: sql`task.title`,
         message: sql`task.message`,
         renter: RENTER,
@@ -185,7 +183,7 @@ export class Attention {
       .from(sql`(${tasks}) task(kind, id, at, title, renter_id, message)`);
     return fetchPage(selection, query, {
       where: sql`task.kind is not null`,
-      by: [rank, at, id],
+      by: [rank, at, id, kind],
       keyOf: getSortKey,
       ascending: true,
     });

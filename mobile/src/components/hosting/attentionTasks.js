@@ -21,7 +21,7 @@ const CATEGORIES = {
   payoutSetup: { icon: 'wallet', tone: 'brand', label: 'Payout account' },
   calendarClash: { icon: 'calendar', tone: 'bad', nouns: ['clash', 'clashes'] },
   calendarFailure: { icon: 'sync', tone: 'bad', label: 'Sync failed' },
-  maintenance: { icon: 'build', tone: 'brand', nouns: ['upkeep', 'upkeep'] },
+  maintenance: { icon: 'build', tone: 'brand', nouns: ['upkeep job'] },
   message: { icon: 'chatbubble', tone: 'waiting', nouns: ['unread', 'unread'] },
   damageCheck: { icon: 'search', tone: 'neutral', nouns: ['damage check'] },
   review: { icon: 'star', tone: 'neutral', nouns: ['review'] },
@@ -165,15 +165,14 @@ export function describeTask(task) {
   return { ...description, detail, link };
 }
 
-/** One `{ icon, tone, label }` per category of `tasks`, in order of first occurrence. */
+/** One `{ tone, label }` per category of `tasks`, in order of first occurrence. */
 export function summarizeTasks(tasks) {
   const taskCounts = new Map();
   for (const task of tasks) {
     const { category } = describeTask(task);
     taskCounts.set(category, (taskCounts.get(category) ?? 0) + 1);
   }
-  return [...taskCounts].map(([{ icon, tone, label, nouns }, taskCount]) => ({
-    icon,
+  return [...taskCounts].map(([{ tone, label, nouns }, taskCount]) => ({
     tone,
     label: label ?? formatCount(taskCount, ...nouns),
   }));

@@ -11,11 +11,11 @@ import { useStyles } from '../HostScreen.styles';
 import { useEditedTrailer } from '../useEditedTrailer';
 import { FleetActions } from './FleetActions';
 
-function Figure({ value, label, ...props }) {
+function Figure({ value, label, color, ...props }) {
   const Frame = props.onPress ? Tappable : Column;
   return (
     <Frame accessible style={useStyles().figure} {...props}>
-      <Text variant="strong" color={props.onPress ? 'brandText' : 'text'}>
+      <Text variant="strong" color={color}>
         {value}
       </Text>
       <Text variant="caption" color="muted">
@@ -41,10 +41,11 @@ function Performance({ trailer: { earnedCents, bookedDays, nextTrip } }) {
         <Figure
           value={formatDayRange(nextTrip.startDate, nextTrip.endDate)}
           label={labelNextTrip(nextTrip)}
+          color={nextTrip.overdue ? 'bad' : 'brandText'}
           onPress={() => navigation.navigate('Trip', { bookingId: nextTrip.id })}
         />
       ) : (
-        <Figure value="None yet" label="Next trip" />
+        <Figure value="None" label="Next trip" />
       )}
     </Row>
   );

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { preventLineBreaks } from '@towfolk/domain/format';
+import { Fragment } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AttentionRow } from '../../../components/hosting/AttentionRow';
 import { getTaskKey, summarizeTasks } from '../../../components/hosting/attentionTasks';
-import { Badge, Button, Icon, Row, RowGroup, Section, Tappable } from '../../../components/ui';
+import { Button, Icon, RowGroup, Section, Tappable, Text } from '../../../components/ui';
 import { useAttention } from '../../../hooks/useHosting';
 import { useStyles } from '../HostScreen.styles';
 
@@ -12,18 +14,24 @@ const getRowLimit = (windowHeight) => (windowHeight < 800 ? 1 : 2);
 /** Counts `tasks` by category, so that low-ranked ones such as unread threads stay visible. */
 function OverflowRow({ tasks, hasNextPage }) {
   const navigation = useNavigation();
-  const badges = [...summarizeTasks(tasks), ...(hasNextPage ? [{ label: 'and more' }] : [])];
+  const counts = summarizeTasks(tasks);
   return (
     <Tappable
-      label={`See all. Also waiting: ${badges.map(({ label }) => label).join(', ')}`}
+      label={`See all. Also waiting: ${counts.map(({ label }) => label).join(', ')}`}
       onPress={() => navigation.navigate('Attention')}
       style={useStyles().overflowRow}
     >
-      <Row grow wrap gap="xs">
-        {badges.map((badge) => (
-          <Badge key={badge.label} {...badge} />
+      <Text variant="caption" color="muted" grow>
+        <Text variant="label">{`${tasks.length}${hasNextPage ? '+' : ''} more`}</Text>
+        {counts.map(({ label, tone }) => (
+          <Fragment key={label}>
+            {'\u00a0· '}
+            <Text variant="caption" color={tone === 'bad' ? 'bad' : 'muted'}>
+              {preventLineBreaks(label)}
+            </Text>
+          </Fragment>
         ))}
-      </Row>
+      </Text>
       <Icon name="chevron-forward" size={18} color="muted" />
     </Tappable>
   );

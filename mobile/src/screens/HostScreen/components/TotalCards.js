@@ -4,8 +4,8 @@ import { FailedAmount, ServiceCosts } from '../../../components/hosting/Earnings
 import { TrailerThumb } from '../../../components/listing/TrailerThumb';
 import { Card, Column, Icon, Row, Text } from '../../../components/ui';
 
-const UnpaidAmounts = ({ total: { onTheWayCents, failedCents } }) => (
-  <Column align="flex-end">
+const UnpaidAmounts = ({ total: { onTheWayCents, failedCents }, align }) => (
+  <Column align={align}>
     {onTheWayCents > 0 && (
       <Text variant="caption" color="waiting">{`${formatPrice(onTheWayCents)} on the way`}</Text>
     )}
@@ -51,7 +51,7 @@ export function MonthTotal({ total }) {
           <Text variant="caption" color="muted">
             {formatCount(payoutCount, 'payout')}
           </Text>
-          <UnpaidAmounts total={total} />
+          <UnpaidAmounts total={total} align="flex-end" />
         </Row>
       </Column>
     </TotalCard>
