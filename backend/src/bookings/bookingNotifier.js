@@ -5,8 +5,8 @@ import { formatDue, formatThreadLine, PARTIES, partyId } from '@towfolk/domain/t
 import { inArray } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { TripThreads } from '../chat/tripThreads.js';
+import { indexById } from '../database/indexById.js';
 import { users } from '../database/schema/accounts.js';
-import { indexById } from '../database/updateRows.js';
 import { NotificationFeed } from '../notifications/notificationFeed.js';
 import { Notifier } from '../notifications/notifier.js';
 import { Realtime } from '../realtime/realtime.js';
@@ -70,7 +70,6 @@ export class BookingNotifier {
     await this.notifier.notifyUsers(tx, notices);
   }
 
-  /** Returns the parties' notices. A party who gets only a calendar event is mailed here. */
   async #prepareNotices(tx, { booking, write, facts }, usersById) {
     const trip = `${booking.title}, ${formatDayRange(booking.startDate, booking.endDate)}`;
     const parties = {
@@ -87,16 +86,16 @@ export class BookingNotifier {
     const prepared = [];
     for (const role of PARTIES) {
       const notice = {
+        user: parties[role],
         kind: notices.kind,
         link: getTripPath(booking) + (notices.subpath ?? ''),
         ...(getInvitation && { icalEvent: getInvitation(role) }),
       };
       if (notices[role]) {
         const [title, body] = notices[role];
-        prepared.push({ ...notice, user: parties[role], title, body });
+        prepared.push({ ...notice, title, body });
       } else if (notice.icalEvent) {
-        const userId = parties[role].id;
-        await this.notifier.mailOnly(tx, { ...notice, ...describeCalendarMail(booking), userId });
+        prepared.push({ ...notice, ...describeCalendarMail(booking), isMailOnly: true });
       }
     }
     return prepared;

@@ -3,9 +3,10 @@ import { awaitsTrailer, findLapse, nextReminderAt, roleIn } from '@towfolk/domai
 import { and, eq } from 'drizzle-orm';
 import { followsOutTrip } from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
+import { indexById } from '../database/indexById.js';
 import { bookingHistory, bookings } from '../database/schema/bookings.js';
 import { listings } from '../database/schema/listings.js';
-import { indexById, updateRows } from '../database/updateRows.js';
+import { updateRows } from '../database/updateRows.js';
 import { notFound } from '../http/refusal.js';
 import { BookingNotifier } from './bookingNotifier.js';
 import { requireTransition } from './refusals.js';
@@ -146,7 +147,7 @@ export class BookingTransitions {
 
   async #updateAll(tx, updates) {
     const changesById = new Map(updates.map(({ before, changes }) => [before.id, changes]));
-    const rowsById = await updateRows(tx, bookings, changesById);
+    const rowsById = indexById(await updateRows(tx, bookings, changesById));
     const updated = [];
     for (const id of changesById.keys()) {
       let booking = rowsById.get(id);

@@ -5,7 +5,7 @@ import { inboxGroups, threads } from '../database/schema/chat.js';
 
 /**
  * The CTEs that move the messages of the CTE `inserted` to the top of their participants' inboxes.
- * `deliveries` has a `{ conversationId, seq, userId, isUnread }` for each message and participant.
+ * `deliveries` has a `{ messageId, userId, isUnread }` for each message and participant.
  */
 export function buildInboxUpdates(tx, deliveries, sentAt) {
   const mailDueAt = addHours(sentAt, UNREAD_MAIL_MINUTES / 60);
@@ -17,8 +17,8 @@ export function buildInboxUpdates(tx, deliveries, sentAt) {
       count(*) filter (where delivery."isUnread") as new_unread_count
     from inserted
     join json_to_recordset(${JSON.stringify(deliveries)})
-      as delivery("conversationId" uuid, seq int, "userId" uuid, "isUnread" boolean)
-      on delivery."conversationId" = inserted.conversation_id and delivery.seq = inserted.seq
+      as delivery("messageId" uuid, "userId" uuid, "isUnread" boolean)
+      on delivery."messageId" = inserted.id
     group by 1, 2`;
 
   // A mail that is already due covers these messages too.

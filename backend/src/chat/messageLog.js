@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
@@ -12,31 +13,29 @@ import { buildInboxUpdates } from './inboxUpdates.js';
 export const recipientOf = ({ participantIds }, { kind, senderId }) =>
   ['person', 'agent'].includes(kind) ? participantIds.find((id) => id !== senderId) : undefined;
 
-const listDeliveries = ({ conversation, columns, seq }) =>
-  conversation.participantIds.map((userId) => ({
-    conversationId: conversation.id,
-    seq,
-    userId,
-    isUnread: userId === recipientOf(conversation, columns),
-  }));
+/** The drafts as message rows, their conversations' changes, and a delivery to each participant. */
+function planAppends(drafts, sentAt) {
+  const plan = { rows: [], changesById: new Map(), deliveries: [] };
+  for (const { conversation, columns, conversationChanges } of drafts) {
+    const { id: conversationId, participantIds } = conversation;
+    const messageId = columns.id ?? randomUUID();
+    const offset = plan.rows.filter((row) => row.conversationId === conversationId).length + 1;
+    // Every part of the one statement reads `last_seq` as it was before the statement.
+    const seq = sql`(select last_seq + ${offset} from ${conversations} where id = ${conversationId})`;
+    const earlierChanges = plan.changesById.get(conversationId);
 
-/** Saves the drafts' `conversationChanges`, and returns the drafts, each with the next free `seq`. */
-async function assignSeqs(tx, drafts) {
-  const changesById = new Map();
-  const draftCountsById = new Map();
-  const positions = drafts.map(({ conversation: { id }, conversationChanges }) => {
-    const draftCount = (draftCountsById.get(id) ?? 0) + 1;
-    const lastSeq = sql`${conversations.lastSeq} + ${draftCount}`;
-    draftCountsById.set(id, draftCount);
-    changesById.set(id, { ...changesById.get(id), ...conversationChanges, lastSeq });
-    return draftCount;
-  });
-  const updatedById = await updateRows(tx, conversations, changesById);
-  return drafts.map((draft, index) => {
-    const { id } = draft.conversation;
-    const previousLastSeq = updatedById.get(id).lastSeq - draftCountsById.get(id);
-    return { ...draft, seq: previousLastSeq + positions[index] };
-  });
+    plan.rows.push({ ...columns, id: messageId, conversationId, seq, sentAt });
+    plan.changesById.set(conversationId, {
+      ...earlierChanges,
+      ...conversationChanges,
+      lastSeq: seq,
+    });
+    for (const userId of participantIds) {
+      const isUnread = userId === recipientOf(conversation, columns);
+      plan.deliveries.push({ messageId, userId, isUnread });
+    }
+  }
+  return plan;
 }
 
 /** The only writer of messages. Callers hold the conversation's lock. */
@@ -65,21 +64,16 @@ export class MessageLog {
   /** Stores each `{ conversation, columns, conversationChanges? }` in order, and returns the Messages. */
   async appendAll(tx, drafts) {
     const sentAt = this.clock.now();
-    const numbered = await assignSeqs(tx, drafts);
-    const values = numbered.map(({ conversation, columns, seq }) => ({
-      ...columns,
-      conversationId: conversation.id,
-      seq,
-      sentAt,
-    }));
-    const inserted = tx.$with('inserted').as(tx.insert(messages).values(values).returning());
-    const rows = await tx
-      .with(inserted, ...buildInboxUpdates(tx, numbered.flatMap(listDeliveries), sentAt))
+    const { rows, changesById, deliveries } = planAppends(drafts, sentAt);
+    const updated = tx.$with('updated').as(updateRows(tx, conversations, changesById));
+    const inserted = tx.$with('inserted').as(tx.insert(messages).values(rows).returning());
+    const stored = await tx
+      .with(updated, inserted, ...buildInboxUpdates(tx, deliveries, sentAt))
       .select()
       .from(inserted)
       .orderBy(inserted.serial);
 
-    const appended = rows.map((row) => this.presenter.message(row));
+    const appended = stored.map((row) => this.presenter.message(row));
     for (const [index, { conversation }] of drafts.entries()) {
       const staff = conversation.kind === 'support' ? [STAFF] : [];
       const recipients = [...conversation.participantIds, ...staff];

@@ -1,12 +1,10 @@
 import { bindIfParam, inArray, sql } from 'drizzle-orm';
 
-export const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
-
 /**
  * Gives each row its own changes in one statement. `changesById` maps a row's id to what Drizzle's
- * `set` takes. Returns the updated rows by id.
+ * `set` takes. Returns the query, which yields the rows in no particular order.
  */
-export async function updateRows(tx, table, changesById) {
+export function updateRows(tx, table, changesById) {
   const branchesByName = {};
   for (const [id, changes] of changesById) {
     for (const [name, value] of Object.entries(changes)) {
@@ -19,10 +17,9 @@ export async function updateRows(tx, table, changesById) {
     name,
     sql`case ${table.id} ${sql.join(branches, sql` `)} else ${table[name]} end`,
   ]);
-  const rows = await tx
+  return tx
     .update(table)
     .set(Object.fromEntries(assignments))
     .where(inArray(table.id, [...changesById.keys()]))
     .returning();
-  return indexById(rows);
 }

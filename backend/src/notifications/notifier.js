@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import { CLOCK, SETTINGS } from '../config/parts.js';
+import { indexById } from '../database/indexById.js';
 import { users } from '../database/schema/accounts.js';
 import { notifications } from '../database/schema/notifications.js';
-import { indexById } from '../database/updateRows.js';
 import { Mailer } from '../mail/mailer.js';
 import { Realtime } from '../realtime/realtime.js';
 import { buildAppLinkUrl } from './appLinkUrl.js';
@@ -36,10 +36,16 @@ export class Notifier {
     if (user) await this.notifyUsers(tx, [{ ...notice, user }]);
   }
 
-  /** The same for several notices, each with its recipient's row as `user` instead of a `userId`. */
+  /**
+   * The same for several notices, each with its recipient's row as `user` instead of a `userId`.
+   * One with `isMailOnly` stays out of the app's list.
+   */
   async notifyUsers(tx, notices) {
     const deliverable = notices.filter(({ user }) => !user.deletedAt);
-    if (deliverable.length) await this.#queueMails(tx, await this.#addToFeeds(tx, deliverable));
+    const forMailOnly = deliverable.filter(({ isMailOnly }) => isMailOnly);
+    const forFeeds = deliverable.filter(({ isMailOnly }) => !isMailOnly);
+    const added = forFeeds.length ? await this.#addToFeeds(tx, forFeeds) : [];
+    await this.#queueMails(tx, [...added, ...forMailOnly]);
   }
 
   /** Takes the place of the last notice with this `onceKey`, and sends no mail. */

@@ -1,0 +1,1 @@
+export const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
