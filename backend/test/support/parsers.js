@@ -1,13 +1,18 @@
+import { parseCalendar } from '@towfolk/backend/calendars/parser/parseCalendar.js';
 import { Gazetteer } from '@towfolk/backend/places/gazetteer.js';
 import { MAX_NAME_LENGTH, parsePhone, publicName } from '@towfolk/domain/accounts';
+import { calendarImportFormSchema } from '@towfolk/domain/calendars';
+import { cardFormSchema } from '@towfolk/domain/cards';
 import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
 import { MAX_DELIVERY_ADDRESS_LENGTH, splitAddressZip } from '@towfolk/domain/delivery';
 import { MAX_QUESTION_LENGTH, replyTo, searchHelp } from '@towfolk/domain/help';
 import { dollarsField, numberField, sanitizeText } from '@towfolk/domain/input';
-import { LISTING_TEXT_LIMITS, splitRules } from '@towfolk/domain/listings';
+import { IDENTIFICATION_FIELDS, LISTING_TEXT_LIMITS, splitRules } from '@towfolk/domain/listings';
 import { maskContacts, mentionsOutsidePayment, splitAtMasks } from '@towfolk/domain/masking';
 import { MAX_PLACE_TEXT } from '@towfolk/domain/places';
-import { lookUpField } from '@towfolk/domain/staff';
+import { lookUpField, staffEmailField } from '@towfolk/domain/staff';
+import { findSharedPosition, getUndeliveredText } from '@towfolk/domain/support';
+import { taxRateSchema } from '@towfolk/domain/tax';
 import { towLoadField } from '@towfolk/domain/towing';
 import { findStreetAddress } from '@towfolk/domain/trips';
 import fc from 'fast-check';
@@ -21,6 +26,16 @@ const SENTENCE = 'Is it free on 3/20? I have a 4,200 lb tractor to move and can 
 const gazetteer = new Gazetteer();
 const listing = buildListing();
 const parseWith = (schema) => (text) => schema.safeParse(text);
+
+const CALENDAR_OPTIONS = {
+  timeZone: 'America/Chicago',
+  firstDay: '2027-01-05',
+  lastDay: '2028-07-05',
+  ownUidMarker: 'towfolk-1',
+};
+const buildCalendarEvent = (lines) => `BEGIN:VEVENT\nDTSTART:20270320\n${lines}\nEND:VEVENT\n`;
+const parseCalendarBody = (body) =>
+  parseCalendar(`BEGIN:VCALENDAR\n${body}\nEND:VCALENDAR`, CALENDAR_OPTIONS);
 
 /** Every parser of people's text, as `name: [parse, maxLength, ordinaryText]`. */
 export const PARSERS = {
@@ -53,6 +68,42 @@ export const PARSERS = {
   ],
   'load weights': [parseWith(towLoadField), MAX_BODY_LENGTH, '2 tons '],
   dollars: [parseWith(dollarsField({ min: 100, max: 200_000 })), MAX_BODY_LENGTH, '$40 a day '],
+  plates: [parseWith(IDENTIFICATION_FIELDS.plate), MAX_BODY_LENGTH, 'abc-1234 '],
+  VINs: [parseWith(IDENTIFICATION_FIELDS.vin), MAX_BODY_LENGTH, '4ymbu1214mt012345 '],
+  'tire sizes': [parseWith(IDENTIFICATION_FIELDS.tireSize), MAX_BODY_LENGTH, 'st 205/75 r15 '],
+  cards: [
+    (text) => cardFormSchema.safeParse({ number: text, expiry: text, cvc: text, zip: text }),
+    MAX_BODY_LENGTH,
+    '4242 ',
+  ],
+  'tax rates': [
+    (text) => taxRateSchema.safeParse({ ratePercent: text }),
+    MAX_BODY_LENGTH,
+    '6.25% ',
+  ],
+  'shared positions': [findSharedPosition, MAX_MESSAGE_LENGTH, SENTENCE],
+  'resent messages': [
+    (text) => getUndeliveredText(text, [text.slice(0, text.length / 2)]),
+    MAX_MESSAGE_LENGTH,
+    SENTENCE,
+  ],
+  'calendar links': [
+    (text) => calendarImportFormSchema.safeParse({ url: text, name: text }),
+    MAX_BODY_LENGTH,
+    'webcal://calendar.example/ical/1.ics?s=a1&amp;',
+  ],
+  // A file may be longer, but it is parsed in a thread that has a timeout.
+  'calendar lines': [
+    (text) => parseCalendarBody(buildCalendarEvent(text)),
+    MAX_BODY_LENGTH,
+    'SUMMARY:Reserved for Sam\n',
+  ],
+  'calendar time zones': [
+    (text) => parseCalendarBody(buildCalendarEvent(`DTEND;TZID=${text}:20270321T090000`)),
+    MAX_BODY_LENGTH,
+    'Central Standard Time ',
+  ],
+  'staff addresses': [parseWith(staffEmailField), MAX_BODY_LENGTH, 'ana@towfolk.test '],
   'staff look-up': [parseWith(lookUpField), MAX_BODY_LENGTH, SENTENCE],
 };
 
