@@ -3,10 +3,14 @@ import { MAX_PHOTO_MEGAPIXELS, MAX_PHOTO_SIDE_PIXELS } from '@towfolk/domain/pho
 import pLimit from 'p-limit';
 import { invalid, unavailable } from '../http/refusal.js';
 
-// Enough for 110 megapixels of interlaced 8-bit RGB.
-const MAX_DECODER_BYTES = 330e6;
-// A 12-megapixel camera photo fits, as does all that the app sends.
-const MAX_SMALL_IMAGE_BYTES = 40e6;
+// With the encoder's own 125 MB and a busy server's 450 MB, this keeps the total under 800 MB.
+const MAX_DECODER_BYTES = 180e6;
+// Resizing buffers whole rows, so a wider image takes more memory.
+const MAX_16_BIT_WIDTH_PIXELS = 15_000;
+const RESIZE_BUFFER_ROW_COUNT = 700;
+// All that the app sends fits. So does a 12-megapixel standard JPEG, which shrinks as it is decoded.
+const MAX_SMALL_IMAGE_BYTES = 12e6;
+const MAX_SMALL_BASELINE_JPEG_BYTES = 40e6;
 
 // Three at once leave one of Node's four worker threads to file reads and token checks. Large
 // images have their own queue, so that ordinary ones never wait behind them.
@@ -15,6 +19,8 @@ const LARGE_IMAGE_QUEUE = { limit: pLimit(1), maxWaitingCount: 12 };
 
 /** What a decoder holds for each pixel if it can't stream the image. */
 function getBytesPerPixel({ format, channels, depth, isProgressive, chromaSubsampling }) {
+  // A lossless WebP is decoded to RGBA, and sharp's metadata doesn't say whether a file is one.
+  if (format === 'webp') return 4;
   if (format === 'jpeg' && isProgressive) {
     // Two bytes a coefficient; subsampling at least halves the two chroma channels.
     return 2 * (chromaSubsampling.startsWith('4:2:0') ? channels - 1 : channels);
@@ -23,7 +29,7 @@ function getBytesPerPixel({ format, channels, depth, isProgressive, chromaSubsam
 }
 
 function assertWithinLimits(metadata) {
-  const { width, height, isProgressive } = metadata;
+  const { width, height, format, depth, isProgressive } = metadata;
   const refuse = (file) => {
     throw invalid({ file }, 'photo_too_large');
   };
@@ -33,16 +39,26 @@ function assertWithinLimits(metadata) {
   if (Math.max(width, height) > MAX_PHOTO_SIDE_PIXELS) {
     refuse(`A photo can be at most ${formatNumber(MAX_PHOTO_SIDE_PIXELS)} pixels wide or tall.`);
   }
-  const maxMegapixels = Math.floor(MAX_DECODER_BYTES / getBytesPerPixel(metadata) / 1e6);
-  if (isProgressive && width * height > maxMegapixels * 1e6) {
+  if (depth === 'ushort' && width > MAX_16_BIT_WIDTH_PIXELS) {
+    refuse(`A 16-bit photo can be at most ${formatNumber(MAX_16_BIT_WIDTH_PIXELS)} pixels wide.`);
+  }
+  const isDecodedWhole = isProgressive || format === 'webp';
+  const maxPixelCount =
+    MAX_DECODER_BYTES / getBytesPerPixel(metadata) - width * RESIZE_BUFFER_ROW_COUNT;
+  const maxMegapixels = Math.floor(maxPixelCount / 1e6);
+  if (isDecodedWhole && width * height > maxMegapixels * 1e6) {
     refuse(
-      `An interlaced or progressive photo with this much color detail can have at most ${maxMegapixels} megapixels. Save it smaller, or as a standard JPEG.`,
+      `An interlaced, progressive or WebP photo like this one can have at most ${maxMegapixels} megapixels. Save it smaller, or as a standard JPEG.`,
     );
   }
 }
 
-export const isLargeImage = (metadata) =>
-  metadata.width * metadata.height * getBytesPerPixel(metadata) > MAX_SMALL_IMAGE_BYTES;
+export function isLargeImage(metadata) {
+  const { width, height, format, isProgressive } = metadata;
+  const isBaselineJpeg = format === 'jpeg' && !isProgressive;
+  const maxBytes = isBaselineJpeg ? MAX_SMALL_BASELINE_JPEG_BYTES : MAX_SMALL_IMAGE_BYTES;
+  return width * height * getBytesPerPixel(metadata) > maxBytes;
+}
 
 /** Runs `decode` once the process has memory for an image with this sharp `metadata`. */
 export async function runWithinDecodeBudget(metadata, decode) {

@@ -6,8 +6,8 @@ const SMALL_IMAGE = { format: 'jpeg', channels: 3, width: 2000, height: 1500 };
 const LARGE_IMAGE = {
   format: 'png',
   channels: 3,
-  width: 12_000,
-  height: 9000,
+  width: 8000,
+  height: 6000,
   isProgressive: true,
 };
 const LARGE_QUEUE_CAPACITY = 13;
@@ -40,5 +40,25 @@ describe('while the queue of large images is full', () => {
 
   test('a small image doesn’t wait', async () => {
     expect(await runWithinDecodeBudget(SMALL_IMAGE, () => 'decoded')).toBe('decoded');
+  });
+});
+
+describe('a 108-megapixel image', () => {
+  const decodeHugeImage = (metadata) =>
+    runWithinDecodeBudget(
+      { channels: 3, width: 12_000, height: 9000, ...metadata },
+      () => 'decoded',
+    );
+
+  test.each(['jpeg', 'png'])('is decoded as a standard %s', async (format) => {
+    expect(await decodeHugeImage({ format })).toBe('decoded');
+  });
+
+  test.each([
+    [{ format: 'png', isProgressive: true }, '51 megapixels'],
+    [{ format: 'jpeg', isProgressive: true, chromaSubsampling: '4:2:0' }, '36 megapixels'],
+    [{ format: 'webp' }, '36 megapixels'],
+  ])('is refused as %j, with a limit of %s', async (metadata, expectedLimit) => {
+    await expect(decodeHugeImage(metadata)).rejects.toThrow(expectedLimit);
   });
 });

@@ -2,6 +2,7 @@ import { allowNumericText, choiceField } from '@towfolk/domain/input';
 import {
   MAX_PHOTO_MEGABYTES,
   MAX_PHOTO_MEGAPIXELS,
+  MAX_PHOTO_SIDE_PIXELS,
   PHOTO_PURPOSES,
   PHOTO_SIZES,
 } from '@towfolk/domain/photos';
@@ -15,7 +16,7 @@ export const PHOTO_UPLOAD_FORM = {
     file: {
       type: 'string',
       format: 'binary',
-      description: `JPEG, PNG or WebP, up to ${MAX_PHOTO_MEGABYTES} MB and ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
+      description: `JPEG, PNG or WebP, up to ${MAX_PHOTO_MEGABYTES} MB, ${MAX_PHOTO_MEGAPIXELS} megapixels and ${MAX_PHOTO_SIDE_PIXELS} pixels a side. An interlaced or 16-bit PNG, a progressive JPEG or a WebP has a lower limit, which its photo_too_large refusal names.`,
     },
     purpose: { type: 'string', enum: PHOTO_PURPOSES },
   },
