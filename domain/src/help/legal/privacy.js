@@ -20,7 +20,7 @@ export default {
     },
     {
       heading: 'If you host',
-      text: 'We also keep your listings, your payouts, and whichever of these you add. None of them is public.',
+      text: 'We also keep your listings and payouts, and any of these private details that you add.',
       points: [
         'The pickup address and notes, and an access code',
         'The plate, VIN, tire size and where the spare is',

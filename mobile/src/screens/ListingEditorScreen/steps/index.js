@@ -19,7 +19,10 @@ import { WordsStep } from './WordsStep';
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 const countOf = ({ length }, noun) => (length ? formatCount(length, noun) : `No ${noun}s`);
 
-/** In the order that a new listing takes them. A key is the route's `step` param. */
+/**
+ * In the order that a new listing takes them. A key is the route's `step` param. `group` and `rank`
+ * position a step among the options on a published listing's overview.
+ */
 export const STEPS = {
   type: {
     group: 'trailer',
