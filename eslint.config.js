@@ -8,14 +8,14 @@ import globals from 'globals';
 
 // A backend folder may import only from its own row and the rows above it.
 const BACKEND_LAYERS = [
-  ['config', 'http', 'clock', 'database', 'queue', 'quotas', 'mail'],
+  ['config', 'http', 'clock', 'database', 'queue', 'quotas', 'mail', 'pdf'],
   ['accounts', 'sessions', 'realtime', 'photos', 'places', 'notifications', 'verification'],
-  ['availability', 'tax', 'listings', 'search', 'saved'],
+  ['availability', 'tax', 'listings', 'search', 'saved', 'cityAlerts'],
   ['ledger', 'payments', 'payouts', 'chat'],
   ['bookings'],
   ['inspections', 'selfService', 'balances', 'bills', 'changes', 'claims', 'reviews', 'receipts'],
   ['calendars', 'maintenance'],
-  ['support', 'hosting', 'staff', 'closing', 'timers', 'health', 'metrics'],
+  ['support', 'hosting', 'staff', 'site', 'closing', 'timers', 'health', 'metrics'],
 ];
 const backendPaths = (folders) => folders.map((folder) => `backend/src/${folder}`);
 const createLayerZones = (layers) =>

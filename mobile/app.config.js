@@ -1,5 +1,20 @@
 const APP_ID = 'com.towfolk.app';
-const { GOOGLE_MAPS_ANDROID_KEY } = process.env;
+const { BUILD_NUMBER, EXPO_PUBLIC_API_URL, GOOGLE_MAPS_ANDROID_KEY } = process.env;
+
+const buildNumber = BUILD_NUMBER || '1';
+
+// The server's association files name the same id and paths. Both systems verify only HTTPS hosts.
+const linkHosts = EXPO_PUBLIC_API_URL?.startsWith('https:')
+  ? [new URL(EXPO_PUBLIC_API_URL).hostname]
+  : [];
+const LINK_PATHS = [{ pathPrefix: '/share/' }, { path: '/open' }, { pathPrefix: '/app/' }];
+
+const createLinkFilter = (host) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: LINK_PATHS.map((path) => ({ scheme: 'https', host, ...path })),
+});
 
 const CALENDAR_USAGE = 'Towfolk adds a trip to your calendar when you ask, and never reads it.';
 
@@ -13,9 +28,16 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: Number(buildNumber),
+    intentFilters: linkHosts.map(createLinkFilter),
     // Google returns from sign-in to the application id's scheme. On iOS, Expo registers it by default.
     scheme: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#ffb62e' },

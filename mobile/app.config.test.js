@@ -19,6 +19,8 @@ const runIntrospection = (mapKey) =>
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_DOTENV: '1',
+        EXPO_PUBLIC_API_URL: 'https://towfolk.test',
+        BUILD_NUMBER: '42',
         GOOGLE_MAPS_ANDROID_KEY: mapKey,
       },
     },
@@ -66,9 +68,34 @@ describe('versions', () => {
     expect(expo.install.exclude).toContain(packageName);
   });
 
+  test('BUILD_NUMBER numbers both builds', () => {
+    expect([infoPlist.CFBundleVersion, config.android.versionCode]).toEqual(['42', 42]);
+  });
+
   test('the minimum Node version is React Native’s', () => {
     const [minimum] = require('react-native/package.json').engines.node.match(/[\d.]+/);
     expect(engines.node).toBe(`>=${minimum}`);
+  });
+});
+
+describe('links on the API’s host', () => {
+  test('open the iOS app', () => {
+    const { entitlements } = config._internal.modResults.ios;
+    expect(entitlements['com.apple.developer.associated-domains']).toEqual([
+      'applinks:towfolk.test',
+    ]);
+  });
+
+  test('open the Android app', () => {
+    const [activity] = manifest.application[0].activity;
+    const filter = activity['intent-filter'].find(({ $ }) => $?.['android:autoVerify']);
+    expect(filter.data).toContainEqual({
+      $: {
+        'android:scheme': 'https',
+        'android:host': 'towfolk.test',
+        'android:pathPrefix': '/share/',
+      },
+    });
   });
 });
 

@@ -16,6 +16,8 @@ const DEV_MARKS = [
   '4242 4242',
   '42424242',
 ];
+// `npm run build` has already exported the browser app to mobile/dist.
+const PHONE_BUILD = 'mobile/.expo/phone-export';
 const DEV_SOURCE = /^\/?(dev|e2e|\w+\/test)\//;
 
 const filesIn = (folder, pattern) =>
@@ -26,13 +28,16 @@ const filesIn = (folder, pattern) =>
       text: readFileSync(join(ROOT, folder, name), 'utf8'),
     }));
 
-execSync(`${EXPO_EXPORT_COMMAND} --platform ios --platform android --no-bytecode --source-maps`, {
-  cwd: join(ROOT, 'mobile'),
-  env: { ...process.env, ...UNATTENDED_EXPO, EXPO_PUBLIC_API_URL: 'https://api.towfolk.example' },
-  stdio: ['ignore', 'ignore', 'inherit'],
-});
+execSync(
+  `${EXPO_EXPORT_COMMAND} --platform ios --platform android --no-bytecode --source-maps --output-dir ../${PHONE_BUILD}`,
+  {
+    cwd: join(ROOT, 'mobile'),
+    env: { ...process.env, ...UNATTENDED_EXPO, EXPO_PUBLIC_API_URL: 'https://api.towfolk.example' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  },
+);
 
-const sourceMaps = filesIn('mobile/dist', /\.js\.map$/);
+const sourceMaps = filesIn(PHONE_BUILD, /\.js\.map$/);
 assert.equal(sourceMaps.length, 2, 'Expected one bundle for iOS and one for Android');
 for (const { name, text } of sourceMaps) {
   const { sources } = JSON.parse(text);
@@ -47,7 +52,7 @@ for (const { name, text } of sourceMaps) {
   );
 }
 
-for (const folder of ['mobile/dist', 'backend/dist', 'backoffice/dist']) {
+for (const folder of [PHONE_BUILD, 'mobile/dist', 'backend/dist', 'backoffice/dist']) {
   const files = filesIn(folder, /\.(js|html)$/);
   assert(files.length, `${folder} is empty`);
   for (const { name, text } of files) {

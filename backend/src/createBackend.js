@@ -6,6 +6,8 @@ import { Database } from './database/database.js';
 import { configureHttp } from './http/configureHttp.js';
 import { HttpAdapter } from './http/httpAdapter.js';
 import { PostgresSockets } from './realtime/postgresSockets.js';
+import { ErrorPages } from './site/errorPages.js';
+import { serveSiteFiles } from './site/serveSiteFiles.js';
 import { serveBackOffice } from './staff/serveBackOffice.js';
 import { TowfolkModule } from './towfolk.module.js';
 
@@ -27,7 +29,8 @@ export async function createBackend({
   const database = app.get(Database);
   await attributeToSetting('DATABASE_URL', () => database.pool.query('select 1'));
   await database.migrate();
-  configureHttp(app, parts);
+  configureHttp(app, parts, app.get(ErrorPages).sendError);
+  serveSiteFiles(app, settings);
   serveBackOffice(app);
   app.useWebSocketAdapter(new PostgresSockets(app, parts));
   return app;

@@ -7,6 +7,7 @@ import { BookingsModule } from './bookings/bookings.module.js';
 import { CalendarsModule } from './calendars/calendars.module.js';
 import { ChangesModule } from './changes/changes.module.js';
 import { ChatModule } from './chat/chat.module.js';
+import { CityAlertsModule } from './cityAlerts/cityAlerts.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
 import { ClockModule } from './clock/clock.module.js';
 import { ClosingModule } from './closing/closing.module.js';
@@ -34,6 +35,7 @@ import { SavedModule } from './saved/saved.module.js';
 import { SearchModule } from './search/search.module.js';
 import { SelfServiceModule } from './selfService/selfService.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
+import { SiteModule } from './site/site.module.js';
 import { StaffModule } from './staff/staff.module.js';
 import { SupportModule } from './support/support.module.js';
 import { TimersModule } from './timers/timers.module.js';
@@ -58,6 +60,7 @@ import { VerificationModule } from './verification/verification.module.js';
     ListingsModule,
     SearchModule,
     SavedModule,
+    CityAlertsModule,
     PaymentsModule,
     PayoutsModule,
     ChatModule,
@@ -76,6 +79,7 @@ import { VerificationModule } from './verification/verification.module.js';
     HostingModule,
     ListingManagementModule,
     StaffModule,
+    SiteModule,
     ClosingModule,
     TimersModule,
     MetricsModule,

@@ -81,6 +81,11 @@ const ACCESS_TABLE = [
   [200, 200, 200, 200, 'GET /share/{id}'],
   [302, 302, 302, 302, 'GET /open'],
 
+  [401, 404, 200, 401, 'GET /listings/{id}/sign'],
+  [401, 200, 200, 401, 'GET /city-alerts'],
+  [401, 204, 204, 401, 'POST /city-alerts'],
+  [401, 204, 204, 401, 'DELETE /city-alerts/{id}'],
+
   [401, 200, 200, 401, 'GET /saved-trailers'],
   [401, 200, 200, 401, 'GET /saved-trailers/ids'],
   [401, 204, 204, 401, 'PUT /saved-trailers/{id}'],

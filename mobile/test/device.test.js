@@ -136,6 +136,17 @@ describe('links', () => {
     await expectText('Light and tidy.');
   });
 
+  test.each([
+    ['https://api.test/share/trailer-1', 'Light and tidy.'],
+    ['https://api.test/open?path=trips/trip-1', '1100 Congress Ave'],
+  ])('the web link %s opens its screen', async (url, expectedText) => {
+    renderAt('profile');
+    await expectText('Sam Rivera');
+    await receiveLink(url);
+
+    await expectText(expectedText);
+  });
+
   test('a link closes the open sheet and opens its screen', async () => {
     renderAt('');
     await press('Filters');

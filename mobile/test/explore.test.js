@@ -65,6 +65,23 @@ test('where no trailer is in range, a top city is one tap away', async () => {
   await expectText(TRAILER.title);
 });
 
+test('an empty city’s alert can be set and cancelled', async () => {
+  let alerts = [];
+  renderExplore({
+    user: VERIFIED_USER,
+    search: { place: { ...AUSTIN, label: 'Austin, TX 78701', city: 'Austin', state: 'TX' } },
+    replies: {
+      'GET /listings': pageOf(),
+      'GET /city-alerts': () => pageOf(...alerts),
+      'POST /city-alerts': ({ body }) => (alerts = [{ id: 'alert-1', ...body }]),
+      'DELETE /city-alerts/alert-1': () => (alerts = []),
+    },
+  });
+  await press('Tell me when one is listed');
+  await press('Cancel the alert for Austin, TX');
+  await expectText('Tell me when one is listed');
+});
+
 test('the filter sheet reads typed numbers and a type’s own specs, and chips remove them', async () => {
   const expectQuery = renderExplore({ search: { place: AUSTIN } });
   await press('Dump', 'radio');

@@ -88,6 +88,8 @@ const ROUTE_CASES = {
     path: 'host/listings/own-trailer/calendar-sync/import',
     expectedText: 'Calendar link',
   },
+  AdAndSign: { path: 'host/listings/own-trailer/ad-and-sign', expectedText: 'Copy ad' },
+  CityAlerts: { path: 'city-alerts?city=Nampa%2C+ID', expectedText: 'Alert on for Boise, ID' },
   Upkeep: { path: 'host/listings/own-trailer/upkeep', expectedText: 'Two new radials' },
   ServiceItem: { path: 'host/listings/own-trailer/upkeep/item-1', expectedText: 'Delete entry' },
 

@@ -3,6 +3,7 @@ import { and, eq, inArray, not, notInArray } from 'drizzle-orm';
 import { Blocks } from '../chat/blocks.js';
 import { Conversations } from '../chat/conversations.js';
 import { ReportEvidence } from '../chat/reportEvidence.js';
+import { eraseCityAlerts } from '../cityAlerts/cityAlerts.js';
 import { bookings } from '../database/schema/bookings.js';
 import { photos } from '../database/schema/photos.js';
 import { ListingRemoval } from '../hosting/listingRemoval.js';
@@ -67,6 +68,7 @@ export class Erasure {
     await this.tickets.eraseAllOf(tx, userId);
     for (const keeper of [this.idChecks, this.saved, this.notifier])
       await keeper.forget(tx, userId);
+    await eraseCityAlerts(tx, userId);
     await this.paymentMethods.eraseAll(tx, userId);
     await this.payoutAccounts.eraseAccount(tx, userId);
     await this.blocks.eraseAllBy(tx, userId);

@@ -9,6 +9,10 @@ const commaList = (item) =>
 const wholeNumber = (min) => z.coerce.number().int().min(min);
 const portNumber = wholeNumber(0).max(65535);
 const webAddress = z.url({ protocol: /^https?$/ });
+const sha256Fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be 32 hex pairs joined by colons');
 
 // Express's names for the ranges that the internet doesn't route.
 const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
@@ -45,6 +49,16 @@ const serverSettings = z.object({
   SHUTDOWN_TIMEOUT_MS: wholeNumber(1).default(25_000),
   SESSION_SECRET: z.string().min(32, 'must be at least 32 characters'),
   GOOGLE_CLIENT_IDS: commaList(z.string()),
+  GOOGLE_WEB_CLIENT_ID: z.string().trim().optional(),
+  MAP_TILE_URL: webAddress.optional(),
+  MAP_TILE_CREDIT: z.string().optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, 'must be 10 letters and digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: commaList(sha256Fingerprint).optional(),
   STAFF_EMAILS: commaList(z.email().toLowerCase()),
   STAFF_LEAD_EMAILS: commaList(z.email().toLowerCase()).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),

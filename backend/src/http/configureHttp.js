@@ -25,7 +25,7 @@ function createSecurityHeaders(publicUrl) {
   });
 }
 
-export function configureHttp(app, { settings, clock, log }) {
+export function configureHttp(app, { settings, clock, log }, sendError) {
   const httpServer = app.getHttpServer();
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.setTimeout(settings.STALLED_CLIENT_TIMEOUT_MS);
@@ -49,5 +49,5 @@ export function configureHttp(app, { settings, clock, log }) {
   });
   app.useBodyParser('json', { limit: JSON_LIMIT_KB * 1000 });
   app.useGlobalPipes(createValidationPipe());
-  app.useGlobalFilters(new ErrorReplies(log));
+  app.useGlobalFilters(new ErrorReplies(log, sendError));
 }

@@ -32,14 +32,15 @@ export function sendRefusal(response, { status, body }) {
 
 @Catch()
 export class ErrorReplies {
-  constructor(log) {
-    this.log = log;
+  /** `sendError` has the signature of `sendRefusal`. */
+  constructor(log, sendError) {
+    Object.assign(this, { log, sendError });
   }
 
   catch(error, host) {
     const refusal = asRefusal(error, this.log);
     const response = host.switchToHttp().getResponse();
     if (response.headersSent) response.destroy();
-    else sendRefusal(response, refusal);
+    else this.sendError(response, refusal);
   }
 }

@@ -11,8 +11,15 @@ import { Listings } from './listings.js';
 @Injectable()
 @Dependencies(Database, Listings, CLOCK)
 export class ListingStatus {
+  #publishListeners = [];
+
   constructor(database, listings, clock) {
     Object.assign(this, { database, listings, clock });
+  }
+
+  /** `listener(tx, listing)` runs in the transaction that publishes or resumes a listing. */
+  onPublished(listener) {
+    this.#publishListeners.push(listener);
   }
 
   /** Publishes a draft, or resumes a paused listing. */
@@ -22,7 +29,9 @@ export class ListingStatus {
       assertNotTakenDown(listing);
       assertComplete(listing);
       await this.#assertNotMissing(tx, id);
-      return this.listings.update(tx, id, { status: 'active' });
+      const published = await this.listings.update(tx, id, { status: 'active' });
+      for (const listener of this.#publishListeners) await listener(tx, published);
+      return published;
     });
   }
 

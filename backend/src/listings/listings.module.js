@@ -11,17 +11,11 @@ import { ListingsPresenter } from './listings.presenter.js';
 import { ListingStatus } from './listingStatus.js';
 import { OwnListingsController } from './ownListings.controller.js';
 import { Quotes } from './quotes.js';
-import { ShareController } from './share.controller.js';
 import { TrailerPageController } from './trailerPage.controller.js';
 
 @Module({
   imports: [AvailabilityModule, PlacesModule],
-  controllers: [
-    FleetSettingsController,
-    OwnListingsController,
-    TrailerPageController,
-    ShareController,
-  ],
+  controllers: [FleetSettingsController, OwnListingsController, TrailerPageController],
   providers: [
     Deliveries,
     FleetSettings,

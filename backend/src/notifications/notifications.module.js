@@ -1,5 +1,4 @@
 import { Global, Module } from '@nestjs/common';
-import { AppLinkController } from './appLink.controller.js';
 import { NotificationFeed } from './notificationFeed.js';
 import { NotificationSettings } from './notificationSettings.js';
 import { NotificationsController } from './notifications.controller.js';
@@ -8,7 +7,7 @@ import { PushTokens } from './pushTokens.js';
 
 @Global()
 @Module({
-  controllers: [NotificationsController, AppLinkController],
+  controllers: [NotificationsController],
   providers: [Notifier, NotificationFeed, NotificationSettings, PushTokens],
   exports: [Notifier, NotificationFeed],
 })

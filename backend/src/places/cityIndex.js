@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { cityLabel } from './places.presenter.js';
-import { keyOf, listSwaps, listTypos, wordsOf } from './placeWords.js';
+import { keyOf, listSwaps, listTypos, toSlug, wordsOf } from './placeWords.js';
 
 const NICKNAMES = new Map(
   Object.entries({
@@ -73,6 +73,15 @@ export class CityIndex {
   findByLabel(label) {
     const key = keyOf(wordsOf(label).slice(0, -1));
     return this.listNamed(key).find((city) => cityLabel(city) === label);
+  }
+
+  /** Like `findByLabel`, but ignores case, punctuation and abbreviation: "st-louis-mo". */
+  findByNameAndState(text) {
+    const words = wordsOf(text);
+    const cities = this.listNamed(keyOf(words.slice(0, -1))).filter(
+      ({ state }) => state.toLowerCase() === words.at(-1),
+    );
+    return cities.find((city) => toSlug(cityLabel(city)) === toSlug(text)) ?? cities[0];
   }
 
   listNamed(key) {

@@ -71,6 +71,17 @@ export class Gazetteer {
     return { street, city: cityLabel(city), agreesWithZip: agreesWithZip(city, zipPlace) };
   }
 
+  /** The place of a city's name and state code, such as "Austin, TX" or "austin-tx", or undefined. */
+  findCity(text) {
+    const city = this.#cityIndex.findByNameAndState(text);
+    return city && presentCity(city);
+  }
+
+  /** The city of a place. Some ZIP codes bear the name of a facility instead. */
+  getCityOf(place) {
+    return this.findCity(cityLabel(place)) ?? this.name(place);
+  }
+
   hasCity(label) {
     return Boolean(this.#cityIndex.findByLabel(label));
   }

@@ -32,6 +32,9 @@ export const wordsOf = (text) =>
     .toLowerCase()
     .match(/[a-z]+|\d+/g) ?? [];
 
+/** "Cañon City, CO" is "canon-city-co". */
+export const toSlug = (text) => wordsOf(text).join('-');
+
 /** The same for "St. Louis" and "Saint Louis", "McAllen" and "Mc Allen", "Foxboro" and "Foxborough". */
 export const keyOf = (words) =>
   words.map((word) => ABBREVIATIONS.get(word) ?? word.replace(/borough$/, 'boro')).join('');

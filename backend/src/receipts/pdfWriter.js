@@ -1,22 +1,9 @@
-import { createRequire } from 'node:module';
-import { buffer } from 'node:stream/consumers';
 import { PALETTE } from '@towfolk/domain/palette';
-import { openSync } from 'fontkit';
-import PDFDocument from 'pdfkit';
+import { createPdfDocument, finishPdfDocument } from '../pdf/pdfDocument.js';
 
 const { light: colors } = PALETTE;
 const MARGIN = 54;
 const COLUMN_GAP = 12;
-
-const readFont = (weight) =>
-  openSync(
-    createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
-    ),
-  );
-
-// PDF's built-in fonts have only Western European letters. Parsing ours is slow, so it's done once.
-const FONTS = { regular: readFont('400Regular'), bold: readFont('700Bold') };
 
 const STYLES = {
   brand: { font: 'bold', size: 22, color: colors.brandText },
@@ -39,13 +26,7 @@ export class PdfWriter {
   #document;
 
   constructor(title) {
-    this.#document = new PDFDocument({
-      margin: MARGIN,
-      font: null,
-      lang: 'en-US',
-      info: { Title: title, Author: 'Towfolk' },
-    });
-    for (const [name, font] of Object.entries(FONTS)) this.#document.registerFont(name, font);
+    this.#document = createPdfDocument({ title, margin: MARGIN });
   }
 
   get #contentWidth() {
@@ -108,8 +89,7 @@ export class PdfWriter {
   }
 
   toBuffer() {
-    this.#document.end();
-    return buffer(this.#document);
+    return finishPdfDocument(this.#document);
   }
 
   #setStyle(name = 'body') {

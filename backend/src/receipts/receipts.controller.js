@@ -14,11 +14,9 @@ import { Throttle } from '@nestjs/throttler';
 import { receiptDetailsSchema } from '@towfolk/domain/receipts';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
+import { PDF_RATE } from '../pdf/pdfDocument.js';
 import { ReceiptMailer } from './receiptMailer.js';
 import { Receipts } from './receipts.js';
-
-// Rendering a PDF occupies the event loop.
-const PDF_RATE = { default: { limit: 30 } };
 
 @Controller('bookings/:id/receipt')
 @Dependencies(Receipts, ReceiptMailer)

@@ -11,5 +11,6 @@ import { ReviewWriting } from './reviewWriting.js';
   imports: [BookingsModule, ListingsModule],
   controllers: [ReviewsController],
   providers: [ReviewWriting, ReviewPublishing, ReviewReader, ReviewsPresenter],
+  exports: [ReviewReader],
 })
 export class ReviewsModule {}

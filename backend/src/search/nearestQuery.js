@@ -1,13 +1,11 @@
-import { EARTH_RADIUS_MI } from '@towfolk/domain/places';
 import { SEARCH_RADIUS_MI } from '@towfolk/domain/search';
 import { distance } from 'geokdbush';
 import { buildQuery, buildSearchFilter } from './matching.js';
 import { CARD_COLUMNS } from './search.presenter.js';
 import { getStatementName } from './statementNames.js';
-import { toCube } from './unitSphere.js';
+import { toChord, toCube } from './unitSphere.js';
 
-// Points lie on a unit sphere, where the straight line between two orders them as miles would.
-const RADIUS_CHORD = 2 * Math.sin(SEARCH_RADIUS_MI / EARTH_RADIUS_MI / 2);
+const RADIUS_CHORD = toChord(SEARCH_RADIUS_MI);
 const KM_PER_MILE = 1.609344;
 
 export const milesTo = ({ publicLat, publicLng }, from) =>

@@ -13,6 +13,6 @@ import { ZoneCalendar } from './zoneCalendar.js';
   imports: [ListingsModule, PlacesModule],
   controllers: [SearchController],
   providers: [TrailerSearch, ZoneCalendar, TopCities, PriceHelp, HostListings, SearchPresenter],
-  exports: [TrailerSearch, SearchPresenter],
+  exports: [TrailerSearch, TopCities, SearchPresenter],
 })
 export class SearchModule {}

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { setImmutableCaching } from '../http/caching.js';
 
 const PREFIX = '/backoffice';
 const BUILD = fileURLToPath(new URL('../../../backoffice/dist/', import.meta.url));
@@ -7,7 +8,7 @@ const BUILD = fileURLToPath(new URL('../../../backoffice/dist/', import.meta.url
 export function serveBackOffice(app) {
   app.useStaticAssets(`${BUILD}assets`, {
     prefix: `${PREFIX}/assets`,
-    setHeaders: (response) => response.set('Cache-Control', 'public, max-age=31536000, immutable'),
+    setHeaders: setImmutableCaching,
   });
   app.useStaticAssets(BUILD, { prefix: PREFIX });
   app.use(PREFIX, (request, response, next) => {

@@ -12,6 +12,7 @@ const BUILD_INPUTS = [
   'backend/package.json',
   'backend/.swcrc',
   'backend/src',
+  'backend/assets',
   'backend/data',
   'backend/migrations',
 ];

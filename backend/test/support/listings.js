@@ -26,3 +26,13 @@ export async function publishListing(owner, overrides) {
   const { id } = await draftListing(owner, overrides);
   return (await owner.post(`/listings/${id}/publish`).expect(200)).body;
 }
+
+/** Inserts `count` copies of a listing's public essentials, without the API's quotas and cost. */
+export function cloneListing(api, { id }, count) {
+  const columns = `owner_id, status, type, title, photo_ids, capacity_lb, length_ft, hitch,
+    day_price_cents, approx_city, state, time_zone, public_lat, public_lng, created_at, updated_at`;
+  return api.database.pool.query(
+    `insert into listings (${columns}) select ${columns} from listings, generate_series(1, $2) where id = $1`,
+    [id, count],
+  );
+}

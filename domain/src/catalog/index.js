@@ -1,3 +1,4 @@
+export * from './facts.js';
 export * from './hardware.js';
 export * from './loads.js';
 export * from './specs.js';

@@ -1,14 +1,13 @@
+import { PRIVACY_POLICY, TERMS_OF_USE } from '../legal/index.js';
 import fc from 'fast-check';
 import {
   ARTICLES,
   findArticle,
   findPassage,
   PASSAGES,
-  PRIVACY_POLICY,
   replyAsText,
   replyTo,
   searchHelp,
-  TERMS_OF_USE,
 } from './index.js';
 
 const textOf = ({ summary, passages }) => [summary, ...passages.map(replyAsText)].join('\n');

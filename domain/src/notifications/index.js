@@ -13,6 +13,7 @@ export const NOTIFICATION_KINDS = {
   reminder: kind('Trips', 'Reminders', 'Pickups and returns'),
   inspection: kind('Trips', 'Inspections', 'Photos for you to confirm'),
   review: kind('Trips', 'Reviews', 'To write, and to read'),
+  city_alert: kind('Trips', 'City alerts', 'A trailer is listed where you asked'),
   payment: kind('Money', 'Payments', 'Receipts, refunds and card problems'),
   calendar: kind('Hosting', 'Calendar sync', 'A failed sync or a double booking'),
   maintenance: kind('Hosting', 'Upkeep', 'Registration, tires and bearings'),

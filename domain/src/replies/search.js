@@ -61,5 +61,6 @@ export const SEARCH_REPLIES = {
   'GET /saved-trailers': definePage(
     cardSchema.extend({ available: flag, minDays: integer, isFreeOnDates: flag.optional() }),
   ),
+  'GET /city-alerts': definePage(z.strictObject({ id, city: text })),
   'GET /saved-trailers/ids': z.strictObject({ ids: z.array(id) }),
 };

@@ -1,6 +1,7 @@
-import { asViewer } from './client';
+import { asViewer, fetchBytes } from './client';
 
 export const fetchOwnListing = (id) => asViewer.get(`/listings/${id}`);
+export const fetchSignPdf = (id) => fetchBytes(`/listings/${id}/sign`);
 export const createListing = (id, fields) => asViewer.post('/listings', { id, ...fields });
 export const changeListing = (id, fields) => asViewer.patch(`/listings/${id}`, fields);
 export const publishListing = (id) => asViewer.post(`/listings/${id}/publish`);

@@ -1,2 +1,2 @@
-/** The arguments of createApp: `apiUrl`, `identityProvider`, `push`, `mapTileUrl`, `storeUrl`. */
+/** The arguments of createApp: `apiUrl`, `basePath`, `identityProvider`, `push`, `mapTileUrl`, `storeUrl`. */
 export const parts = {};

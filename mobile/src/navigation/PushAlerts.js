@@ -4,11 +4,11 @@ import { getNotificationLook } from '../components/notifications/notificationLoo
 import { tryMarkRead, useNotificationReads } from '../hooks/useNotificationReads';
 import { onPush } from '../services/push';
 import { hideToastAbout, showToast } from '../services/toasts';
-import { linking } from './linking';
+import { PATH_CONFIG } from './linking';
 
 const removeQuery = (path) => path.split('?')[0];
 const getCurrentPath = (navigation) =>
-  removeQuery(getPathFromState(navigation.getRootState(), linking.config));
+  removeQuery(getPathFromState(navigation.getRootState(), PATH_CONFIG));
 
 /** Shows a push that arrives while the app is open, and opens the screen of one that is tapped. */
 export function PushAlerts({ navigation }) {

@@ -4,6 +4,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { QuestionSheet } from '../components/layout/QuestionSheet';
+import { parts } from '../config/parts';
 import { WelcomeTourScreen } from '../screens/WelcomeTourScreen';
 import { resumeInterruptedPicker } from '../services/pickerRecovery';
 import { usePreferences } from '../stores/preferences';
@@ -11,7 +12,7 @@ import { useSession } from '../stores/session';
 import { useColors } from '../theme';
 import { AccessGate } from './AccessGate';
 import { FloatingTabBar } from './FloatingTabBar';
-import { linking } from './linking';
+import { createLinking } from './linking';
 import { navigationRef } from './navigationRef';
 import { OfflinePrefetch } from './OfflinePrefetch';
 import { PushAlerts } from './PushAlerts';
@@ -34,7 +35,8 @@ const gated = ({ route, children }) => (
 // The tour stands in for the tabs only, so a link opened on first launch goes straight to its screen.
 function Tabs() {
   const tourSeen = usePreferences((preferences) => preferences.tourSeen);
-  if (!tourSeen) return <WelcomeTourScreen />;
+  // Under the site, the home page has already introduced Towfolk.
+  if (!tourSeen && !parts.basePath) return <WelcomeTourScreen />;
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <FloatingTabBar {...props} />}>
       {TAB_ROUTES.map(([name, { screen }]) => (
@@ -59,6 +61,7 @@ export function Navigation() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
+  const [linking] = useState(createLinking);
   const [ready, setReady] = useState(false);
   useSignInAfterExpiry(ready);
 

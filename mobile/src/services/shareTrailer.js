@@ -1,9 +1,8 @@
 import { Share } from 'react-native';
-import { parts } from '../config/parts';
+import { getShareUrl } from './shareUrl';
 
-/** Shares a web link, which also shows the trailer to someone without the app. */
 export const shareTrailer = ({ id, title, approxCity }) =>
   Share.share({
     title,
-    message: `${title} in ${approxCity}, on Towfolk: ${parts.apiUrl}/share/${id}`,
+    message: `${title} in ${approxCity}, on Towfolk: ${getShareUrl(id)}`,
   });

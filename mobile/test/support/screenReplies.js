@@ -106,6 +106,7 @@ export const SCREEN_REPLIES = {
   'GET /listings/trailer-1/reviews': REVIEWS,
   'GET /people/hank/reviews': { ...REVIEWS, person: HANK },
   'GET /saved-trailers': createPage({ ...LISTING_CARD, available: true, minDays: 1 }),
+  'GET /city-alerts': createPage({ id: 'alert-1', city: 'Boise, ID' }),
   'GET /saved-trailers/ids': { ids: [LISTING.id] },
 
   'GET /bookings': createPage(ACCEPTED_TRIP),

@@ -139,6 +139,9 @@ export const listings = pgTable(
     index('listings_delivery')
       .using('gist', table.pos, sql.raw(DELIVERY_BOX), table.type, table.hitch)
       .where(sql`status = 'active' and delivery is not null`),
+    index('listings_cities')
+      .on(table.state, table.approxCity, table.type)
+      .where(sql`status = 'active'`),
     index('listings_pins')
       .on(
         sql`floor(public_lng)`,

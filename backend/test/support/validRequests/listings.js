@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { AUSTIN, draftListing, UTILITY_TRAILER } from '../listings.js';
 import { createListing } from './fixtures.js';
 
@@ -36,6 +37,11 @@ export const LISTING_REQUESTS = {
   'GET /listings/{id}/reviews': buildListingRequest,
   'GET /share/{id}': buildListingRequest,
   'GET /open': defineOwnerRequest({ path: 'host' }),
+
+  'GET /listings/{id}/sign': buildListingRequest,
+  'GET /city-alerts': defineOwnerRequest(),
+  'POST /city-alerts': ({ renter }) => ({ party: renter, body: { city: 'Boise, ID' } }),
+  'DELETE /city-alerts/{id}': ({ renter }) => ({ party: renter, params: { id: randomUUID() } }),
 
   'GET /saved-trailers': defineOwnerRequest(),
   'GET /saved-trailers/ids': defineOwnerRequest(),

@@ -4,6 +4,7 @@ export * from './account';
 export * from './attempts';
 export * from './bookings';
 export * from './changeQuotes';
+export * from './cityAlerts';
 export * from './claims';
 export * from './conversations';
 export * from './hosting';

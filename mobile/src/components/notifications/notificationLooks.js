@@ -8,6 +8,7 @@ export const NOTIFICATION_LOOKS = {
   reminder: { icon: 'alarm-outline', tone: 'waiting' },
   inspection: { icon: 'camera-outline', tone: 'waiting' },
   review: { icon: 'star-outline', tone: 'brand' },
+  city_alert: { icon: 'location-outline', tone: 'brand' },
   calendar: { icon: 'sync-outline', tone: 'bad' },
   maintenance: { icon: 'build-outline', tone: 'brand' },
   payment: { icon: 'card-outline', tone: 'waiting' },

@@ -1,3 +1,4 @@
+import { CityAlertsScreen } from '../../screens/CityAlertsScreen';
 import { ExploreMapScreen } from '../../screens/ExploreMapScreen';
 import { ExploreScreen } from '../../screens/ExploreScreen';
 import { LoadGuideScreen } from '../../screens/LoadGuideScreen';
@@ -6,6 +7,7 @@ import { TypeGuideScreen } from '../../screens/TypeGuideScreen';
 export const exploreRoutes = {
   Explore: { screen: ExploreScreen, path: '', tab: { icon: 'search' } },
   ExploreMap: { screen: ExploreMapScreen, path: 'map' },
+  CityAlerts: { screen: CityAlertsScreen, path: 'city-alerts', needs: 'account' },
   TypeGuide: { screen: TypeGuideScreen, path: 'guide' },
   LoadGuide: { screen: LoadGuideScreen, path: 'guide/:loadId' },
 };

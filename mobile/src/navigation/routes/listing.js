@@ -1,3 +1,4 @@
+import { AdAndSignScreen } from '../../screens/AdAndSignScreen';
 import { CalendarSyncScreen } from '../../screens/CalendarSyncScreen';
 import { ImportCalendarScreen } from '../../screens/ImportCalendarScreen';
 import { ListingCalendarScreen } from '../../screens/ListingCalendarScreen';
@@ -27,6 +28,11 @@ export const listingRoutes = {
     path: 'host/listings/:listingId/calendar-sync/import',
     needs: 'account',
     slidesUp: true,
+  },
+  AdAndSign: {
+    screen: AdAndSignScreen,
+    path: 'host/listings/:listingId/ad-and-sign',
+    needs: 'account',
   },
   Upkeep: { screen: UpkeepScreen, path: 'host/listings/:listingId/upkeep', needs: 'account' },
   ServiceItem: {

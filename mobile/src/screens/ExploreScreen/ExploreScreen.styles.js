@@ -3,6 +3,7 @@ import { radius, space } from '../../theme';
 
 export const styles = StyleSheet.create({
   searchBar: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
+  emptyCityActions: { marginTop: -space.gutter, marginBottom: space.md },
   secondAction: { alignSelf: 'center', marginTop: -space.gutter },
   page: { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.xs },
   invitation: { marginBottom: space.sm, borderRadius: radius.sheet },

@@ -14,14 +14,19 @@ import { FirstPlace } from './components/FirstPlace';
 import { ResultList } from './components/ResultList';
 import { SearchControls } from './components/SearchControls';
 import { styles } from './ExploreScreen.styles';
+import { useSearchFromLink } from './useSearchFromLink';
 
-export function ExploreScreen({ navigation }) {
+export function ExploreScreen({ route, navigation }) {
   const search = useSearch();
   const { place, filters } = search;
   const locating = useStartAtDevice();
   const currentTrip = findCurrentTrip(useBookings({ when: 'upcoming' }).data ?? [], useNow());
   const [sheet, setSheet] = useState(null);
   const askForPlace = () => setSheet('place');
+  useSearchFromLink(route.params, () => {
+    navigation.setParams({ city: undefined, type: undefined });
+    setSheet('dates');
+  });
 
   function toggleType(pressedType) {
     const type = pressedType === filters.type ? null : pressedType;

@@ -9,6 +9,7 @@ const GROUP_TITLES = {
   pricing: 'Prices and add-ons',
   handover: 'Booking and handover',
   management: 'Calendars and upkeep',
+  promotion: 'Find more renters',
 };
 
 /** A published listing's overview, as `[{ title, pageIds }]`: each step is beside its options. */

@@ -1,4 +1,4 @@
-import { PRIVACY_POLICY, TERMS_OF_USE } from '@towfolk/domain/help';
+import { PRIVACY_POLICY, TERMS_OF_USE } from '@towfolk/domain/legal';
 import { ArticlePage } from '../../components/help/ArticlePage';
 import { WaysToAsk } from '../../components/help/WaysToAsk';
 import { Section } from '../../components/ui';

@@ -1,5 +1,4 @@
-import { HITCHES, PLUGS, TRAILER_TYPES } from '@towfolk/domain/catalog';
-import { formatFeet, formatPounds } from '@towfolk/domain/format';
+import { listKeyFacts, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { describeLocation } from '@towfolk/domain/search';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
@@ -27,21 +26,16 @@ export function Headline({ listing, distanceMi }) {
   );
 }
 
-export function KeyFacts({ listing: { capacityLb, lengthFt, hitch, plug } }) {
+export function KeyFacts({ listing }) {
   const isNarrow = useIsNarrowLayout();
-  const facts = Object.entries({
-    Capacity: capacityLb && formatPounds(capacityLb),
-    Length: lengthFt && formatFeet(lengthFt),
-    Hitch: HITCHES[hitch],
-    Plug: PLUGS[plug],
-  }).filter(([, value]) => value);
+  const facts = listKeyFacts(listing);
   if (facts.length === 0) return null;
   const inPairs = facts.length === 4 && isNarrow;
   return (
     <Card gap={null} style={styles.facts}>
-      {facts.map(([label, value]) => (
+      {facts.map(({ label, text }) => (
         <Column key={label} accessible align="center" style={inPairs ? styles.half : styles.fact}>
-          <Text variant="strong">{value}</Text>
+          <Text variant="strong">{text}</Text>
           <Text variant="caption" color="muted">
             {label}
           </Text>

@@ -1,4 +1,4 @@
-import { GEAR } from '@towfolk/domain/catalog';
+import { GEAR, listSpecs } from '@towfolk/domain/catalog';
 import { formatFacts } from '@towfolk/domain/format';
 import { formatMiles } from '@towfolk/domain/search';
 import { StyleSheet } from 'react-native';
@@ -7,7 +7,7 @@ import { typography } from '../../../theme';
 import { AreaMap } from '../../map';
 import { Column, Icon, Row, Section, Text } from '../../ui';
 import { SheetRow } from './SheetRow';
-import { listSpecs, Specs } from './Specs';
+import { Specs } from './Specs';
 
 const AREA_MAP_HEIGHT = 280;
 

@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Loaded } from '../../../components/layout';
 import { Button, Card, Column, IconLine, Row, Text } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useCalendarFeed, useCalendarFeedReset } from '../../../hooks/useCalendarSync';
+import { copyText } from '../../../services/clipboard';
 import { confirm } from '../../../stores/question';
 import { useTimeAgo } from '../useTimeAgo';
 
@@ -14,11 +14,6 @@ const RESET_QUESTION = {
   destructive: true,
 };
 
-async function copyLink(url) {
-  if (!(await setStringAsync(url)))
-    throw new Error('The link couldn’t be copied. Select it instead.');
-}
-
 function LastRead({ at }) {
   return (
     <IconLine icon="checkmark-circle" iconColor="good">{`Last read ${useTimeAgo(at)}`}</IconLine>
@@ -26,7 +21,7 @@ function LastRead({ at }) {
 }
 
 export function FeedCard({ listingId }) {
-  const copy = useAction(copyLink, { success: 'Link copied' });
+  const copy = useAction(copyText, { success: 'Link copied' });
   const reset = useCalendarFeedReset(listingId);
   return (
     <Loaded query={useCalendarFeed(listingId)} skeleton={[200]}>

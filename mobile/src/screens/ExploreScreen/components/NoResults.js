@@ -4,6 +4,7 @@ import { getRemedyAction } from '../../../components/search';
 import { Button, EmptyState, Skeleton } from '../../../components/ui';
 import { useSearchRemedy } from '../../../hooks/useSearchRemedy';
 import { styles } from '../ExploreScreen.styles';
+import { EmptyCityActions } from './EmptyCityActions';
 import { TopCities } from './TopCities';
 
 function describeRemedy({ filter, distanceMi }) {
@@ -24,8 +25,8 @@ export function NoResults({ search, onOpenSheet }) {
           icon="trail-sign"
           title="No trailers here yet"
           message={`Nobody has listed one ${range}.`}
-          action={{ title: 'Try another place', onPress: () => onOpenSheet('place') }}
         />
+        <EmptyCityActions place={search.place} />
         <TopCities />
       </>
     );

@@ -1,4 +1,5 @@
 // One export per option; its name is the route's `step` param. See ./index.js for an option's shape.
+export { adAndSign } from './adAndSign';
 export { delivery } from './delivery';
 export { extras } from './extras';
 export { fees } from './fees';

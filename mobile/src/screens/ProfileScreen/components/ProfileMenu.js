@@ -53,6 +53,7 @@ export function ProfileMenu({ viewer }) {
       )}
       <Group title="Renting">
         {viewer && <RouteRow to="SavedTrailers" icon="heart-outline" title="Saved trailers" />}
+        {viewer && <RouteRow to="CityAlerts" icon="location-outline" title="City alerts" />}
         <RouteRow
           to="TowVehicle"
           icon="car-outline"

@@ -1,0 +1,3 @@
+/** For a file whose path contains a hash of its content. */
+export const setImmutableCaching = (response) =>
+  response.set('Cache-Control', 'public, max-age=31536000, immutable');

@@ -1,0 +1,41 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { getSharePath } from '@towfolk/domain/site';
+import { sendRefusal } from '../http/errorReplies.js';
+import { renderErrorPage } from './pages/messagePages.js';
+import { SiteLinks } from './siteLinks.js';
+
+const SITE_PATH = /^\/(?:$|(?:share|rent|find)\b)/;
+// Messaging apps often make the punctuation after a link part of it.
+const SHARE_PATH_WITH_SUFFIX = /^\/share\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})[^/]/i;
+
+/** Link previews and crawlers accept any type, so the site's own paths always count. */
+const isPageRequest = (request) =>
+  ['GET', 'HEAD'].includes(request.method) &&
+  !request.headers.authorization &&
+  (SITE_PATH.test(request.path) || request.accepts(['json', 'html']) === 'html');
+
+const NOT_FOUND = {
+  title: 'We couldn’t find that page',
+  message: 'The link may be cut off or out of date. Ask for it again, or search below.',
+};
+
+@Injectable()
+@Dependencies(SiteLinks)
+export class ErrorPages {
+  constructor(links) {
+    this.links = links;
+  }
+
+  /** Sends `refusal` as a page to a browser, and as JSON to any other client. */
+  sendError = (response, refusal) => {
+    if (!isPageRequest(response.req)) return sendRefusal(response, refusal);
+    const [, listingId] = response.req.path.match(SHARE_PATH_WITH_SUFFIX) ?? [];
+    if (listingId) return response.redirect(301, getSharePath(listingId));
+
+    const { status, body } = refusal;
+    const isTemporary = status === 429 || status >= 500;
+    const text = isTemporary ? { title: 'That didn’t load', message: body.message } : NOT_FOUND;
+    if (body.retryAfterSeconds) response.set('Retry-After', String(body.retryAfterSeconds));
+    return response.status(status === 400 ? 404 : status).send(renderErrorPage(this.links, text));
+  };
+}

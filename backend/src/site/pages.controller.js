@@ -1,0 +1,67 @@
+import { Bind, Controller, Dependencies, Get, Param, Query, Req, Res } from '@nestjs/common';
+import { ApiExcludeController } from '@nestjs/swagger';
+import { PRIVACY_POLICY, TERMS_OF_USE } from '@towfolk/domain/legal';
+import { OpenToGuests } from '../http/access.js';
+import { notFound } from '../http/refusal.js';
+import { Gazetteer } from '../places/gazetteer.js';
+import { TopCities } from '../search/topCities.js';
+import { CityTrailers } from './cityTrailers.js';
+import { cityQuerySchema, findQuerySchema } from './dto/siteQueries.js';
+import { renderCityPage } from './pages/cityPage.js';
+import { renderFindPage } from './pages/findPage.js';
+import { renderHomePage } from './pages/homePage.js';
+import { renderDeleteAccountPage, renderPolicyPage } from './pages/policyPages.js';
+import { findTypeBySlug, getCityPath, SiteLinks } from './siteLinks.js';
+
+@Controller()
+@ApiExcludeController()
+@OpenToGuests()
+@Dependencies(SiteLinks, Gazetteer, TopCities, CityTrailers)
+export class PagesController {
+  constructor(links, gazetteer, topCities, cityTrailers) {
+    Object.assign(this, { links, gazetteer, topCities, cityTrailers });
+  }
+
+  @Get()
+  async getHomePage() {
+    return renderHomePage(this.links, (await this.topCities.list()).items);
+  }
+
+  /** The search form's target: redirects to a city's page, or asks which city is meant. */
+  @Get(['find', 'rent'])
+  @Bind(Query({ schema: findQuerySchema }), Res())
+  async findCity({ q: text, type }, response) {
+    const { items, isClearMatch } = text ? this.gazetteer.search(text) : { items: [] };
+    const labels = [...new Set(items.map((place) => this.gazetteer.getCityOf(place).label))];
+    if (isClearMatch) return response.redirect(getCityPath(labels[0], type));
+    const topCities = labels.length > 0 ? [] : (await this.topCities.list()).items;
+    return response.send(renderFindPage(this.links, { text, type, labels, topCities }));
+  }
+
+  @Get(['rent/:citySlug', 'rent/:citySlug/:typeSlug'])
+  @Bind(Param(), Query({ schema: cityQuerySchema }), Req(), Res())
+  async getCityPage({ citySlug, typeSlug = '' }, { cursor }, request, response) {
+    const city = this.gazetteer.findCity(citySlug);
+    if (!city) throw notFound('page');
+    const type = findTypeBySlug(typeSlug);
+    const path = getCityPath(city.label, type);
+    if (request.path !== path) return response.redirect(path);
+    const results = await this.cityTrailers.readPage(city, { type, cursor });
+    return response.send(renderCityPage(this.links, { city, type, cursor, ...results }));
+  }
+
+  @Get('privacy')
+  getPrivacyPage() {
+    return renderPolicyPage(this.links, '/privacy', PRIVACY_POLICY);
+  }
+
+  @Get('terms')
+  getTermsPage() {
+    return renderPolicyPage(this.links, '/terms', TERMS_OF_USE);
+  }
+
+  @Get('delete-account')
+  getDeleteAccountPage() {
+    return renderDeleteAccountPage(this.links);
+  }
+}

@@ -1,0 +1,64 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { BROWSER_APP_PATH } from '@towfolk/domain/site';
+import express from 'express';
+import helmet from 'helmet';
+import { setImmutableCaching } from '../http/caching.js';
+import { html } from './html.js';
+
+const BUILD_DIRECTORY = fileURLToPath(new URL('../../../mobile/dist/', import.meta.url));
+
+/** Expo's export refers to these at the root, whatever the page's path. */
+export const BUILD_ASSET_DIRECTORIES = ['_expo', 'assets'];
+
+// Google's sign-in popup returns to /oauthredirect, where the app hands the token to its opener.
+const PAGE_PATHS = [`${BROWSER_APP_PATH}{/*path}`, '/oauthredirect'];
+
+const getTileSource = (tileUrl) => new URL(tileUrl.replace('{s}', '*')).origin;
+
+function createPageHeaders({ PUBLIC_URL, MAP_TILE_URL }) {
+  const { origin, protocol } = new URL(PUBLIC_URL);
+  const localSources = ["'self'", 'data:', 'blob:'];
+  const tileSources = MAP_TILE_URL ? [getTileSource(MAP_TILE_URL)] : [];
+  return helmet({
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: [...localSources, origin, ...tileSources],
+        connectSrc: [...localSources, origin],
+        upgradeInsecureRequests: protocol === 'https:' ? [] : null,
+      },
+    },
+    // Any other policy disconnects the sign-in popup from its opener.
+    crossOriginOpenerPolicy: { policy: 'unsafe-none' },
+    // Tile servers identify a site by its origin.
+    referrerPolicy: { policy: 'strict-origin' },
+  });
+}
+
+/** mobile/src/config/servedSettings.web.js reads this, so one build suits any deployment. */
+function renderSettingsTag(settings) {
+  const appSettings = {
+    basePath: BROWSER_APP_PATH,
+    googleClientId: settings.GOOGLE_WEB_CLIENT_ID ?? settings.GOOGLE_CLIENT_IDS.at(-1),
+    mapTileUrl: settings.MAP_TILE_URL,
+    mapTileCredit: settings.MAP_TILE_CREDIT,
+  };
+  return html`<meta name="towfolk-settings" content="${JSON.stringify(appSettings)}" />`;
+}
+
+/** Serves the built browser app. Its routes live in the browser, so each gets the same page. */
+export function serveBrowserApp(app, settings) {
+  const router = express.Router();
+  for (const directory of BUILD_ASSET_DIRECTORIES) {
+    const options = { setHeaders: setImmutableCaching, redirect: false };
+    router.use(`/${directory}`, express.static(join(BUILD_DIRECTORY, directory), options));
+  }
+  router.get('/favicon.ico', express.static(BUILD_DIRECTORY));
+  router.get(PAGE_PATHS, createPageHeaders(settings), async (_request, response) => {
+    const page = await readFile(join(BUILD_DIRECTORY, 'index.html'), 'utf8');
+    response.set({ 'Cache-Control': 'no-cache', 'X-Robots-Tag': 'noindex' });
+    response.send(page.replace('</head>', () => `${renderSettingsTag(settings)}</head>`));
+  });
+  app.use(router);
+}

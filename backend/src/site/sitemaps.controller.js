@@ -1,0 +1,65 @@
+import {
+  applyDecorators,
+  Bind,
+  Controller,
+  Dependencies,
+  Get,
+  Header,
+  Param,
+} from '@nestjs/common';
+import { ApiExcludeController } from '@nestjs/swagger';
+import { Throttle } from '@nestjs/throttler';
+import { OpenToGuests } from '../http/access.js';
+import { idPrefixField, stateCodeField } from './dto/siteQueries.js';
+import { SiteLinks } from './siteLinks.js';
+import { Sitemaps } from './sitemaps.js';
+
+// A sitemap reads thousands of rows.
+const SITEMAP_RATE = { default: { limit: 120 } };
+
+const UNCRAWLED_PATHS = ['/backoffice', '/find', '/open'];
+
+const GetSitemap = (path) =>
+  applyDecorators(Get(path), Throttle(SITEMAP_RATE), Header('Content-Type', 'application/xml'));
+
+@Controller()
+@ApiExcludeController()
+@OpenToGuests()
+@Dependencies(Sitemaps, SiteLinks)
+export class SitemapsController {
+  constructor(sitemaps, links) {
+    Object.assign(this, { sitemaps, links });
+  }
+
+  @Get('robots.txt')
+  @Header('Content-Type', 'text/plain')
+  getRobotsFile() {
+    return [
+      'User-agent: *',
+      ...UNCRAWLED_PATHS.map((path) => `Disallow: ${path}`),
+      `Sitemap: ${this.links.toAbsolute('/sitemap.xml')}\n`,
+    ].join('\n');
+  }
+
+  @GetSitemap('sitemap.xml')
+  getRoot() {
+    return this.sitemaps.renderRoot();
+  }
+
+  @GetSitemap('sitemap-pages.xml')
+  getFixedPages() {
+    return this.sitemaps.renderFixedPages();
+  }
+
+  @GetSitemap('sitemap-cities-:state.xml')
+  @Bind(Param('state', { schema: stateCodeField }))
+  getCities(state) {
+    return this.sitemaps.renderCities(state);
+  }
+
+  @GetSitemap('sitemap-trailers-:idPrefix.xml')
+  @Bind(Param('idPrefix', { schema: idPrefixField }))
+  getListings(idPrefix) {
+    return this.sitemaps.renderListings(idPrefix);
+  }
+}

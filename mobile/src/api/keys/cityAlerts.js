@@ -1,0 +1,6 @@
+const subject = 'cityAlerts';
+
+export const cityAlertKeys = {
+  subject,
+  list: (viewerId) => [subject, viewerId],
+};

@@ -1,0 +1,2 @@
+/** A phone's settings are all built in. */
+export const readServedSettings = () => ({});
