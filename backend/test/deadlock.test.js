@@ -8,7 +8,7 @@ const api = useTestApi();
 const waitForBlockedSessions = (sessionCount) =>
   waitUntil(`${sessionCount} sessions wait for a lock`, async () => {
     const { rowCount } = await api.database.pool.query(
-      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      `select from pg_stat_activity where datname = current_database() and wait_event in ('transactionid', 'tuple')`,
     );
     return rowCount >= sessionCount;
   });

@@ -131,7 +131,7 @@ test('a server fails its health check while its shutdown waits for a sweep', asy
 test('an uncaught exception from the gateway module is logged without the card', async () => {
   const { renter, listing } = await setScene(api);
   const modulePath = await writeGatewayModule(`
-    authorize: ({ card }) => new Promise(() => setImmediate(() => {
+    saveCard: ({ card }) => new Promise(() => setImmediate(() => {
       throw Object.assign(new Error('Bad card ' + card.number), { card });
     }))`);
   const server = await runNpmStart({ PAYMENT_GATEWAY_MODULE: modulePath });

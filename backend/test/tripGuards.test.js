@@ -143,7 +143,8 @@ test('a request that races the owner’s suspension keeps no hold', async () => 
   const countLockWaits = async () =>
     (
       await api.database.pool.query(
-        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+        'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
+        [suspension.processID],
       )
     ).rowCount;
   // The suspension is written during the authorization, and commits after the request's last check began.
