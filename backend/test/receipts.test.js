@@ -56,6 +56,11 @@ describe('the PDF', () => {
     expect(text).toContain('You paid | $1,382.33');
   });
 
+  test('says what an unpaid balance is for', async () => {
+    const trip = await createTripWithBalance(api, { damageCents: 1250_33 });
+    expect(await readReceiptText(trip)).toContain('Unpaid balance | Damage | $1,250.33');
+  });
+
   test('lists a paid bill', async () => {
     const trip = await createBilledTrip(api, { fees: [CLEANING_FEE] });
     await trip.renter.post(`${getBillPath(trip)}/pay`).expect(200);

@@ -7,6 +7,7 @@ import {
   listOutstandingAmounts,
   listPayments,
   listReceiptLines,
+  listUnpaidLines,
 } from '@towfolk/domain/receipts';
 import { formatDue } from '@towfolk/domain/trips';
 import { PdfWriter } from './pdfWriter.js';
@@ -81,6 +82,13 @@ function addPayments(pdf, { booking }) {
   for (const outstanding of listOutstandingAmounts(booking)) addAmountRow(pdf, outstanding);
 }
 
+function addUnpaidBalance(pdf, { booking }) {
+  const lines = listUnpaidLines(booking);
+  if (lines.length === 0) return;
+  pdf.addHeading('Unpaid balance');
+  for (const line of lines) addAmountRow(pdf, line);
+}
+
 function addTerms(pdf, { booking, termsUrl }) {
   pdf.addHeading('Terms agreed');
   for (const { title, text } of listAgreedTerms(booking)) {
@@ -104,6 +112,7 @@ export function renderReceipt(receipt) {
   addParties(pdf, receipt);
   addPrice(pdf, receipt);
   addPayments(pdf, receipt);
+  addUnpaidBalance(pdf, receipt);
   addTerms(pdf, receipt);
   return pdf.toBuffer();
 }

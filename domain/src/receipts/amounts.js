@@ -27,6 +27,10 @@ export function listReceiptLines({ lineItems, adjustments }) {
   return [...lineItems, ...laterLines];
 }
 
+/** The lines that sum to `balanceDueCents`. */
+export const listUnpaidLines = ({ balances }) =>
+  balances.filter(({ status }) => status === 'due').flatMap(({ lineItems }) => lineItems);
+
 /** Every charge and refund, oldest first: `{ id, name, state, date, card, amountCents }`. */
 export function listPayments({ receipt: { charges, refunds }, timeZone }) {
   const buildPayment = ({ id, at }, charge, fields) => ({

@@ -1,6 +1,6 @@
 import { formatSignedMoney } from '@towfolk/domain/format';
 import { sumAmounts } from '@towfolk/domain/pricing';
-import { listAgreedTerms, listReceiptLines } from '@towfolk/domain/receipts';
+import { listAgreedTerms, listReceiptLines, listUnpaidLines } from '@towfolk/domain/receipts';
 import { RouteRow } from '../../components/account/RouteRow';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { BalanceButton } from '../../components/payments/BalanceButton';
@@ -21,10 +21,9 @@ import { PdfButton, PdfRows } from './components/PdfControls';
 
 const TITLE = 'Receipt';
 
-function UnpaidBalance({ booking: { id, balances, balanceDueCents, payment } }) {
-  const lineItems = balances
-    .filter(({ status }) => status === 'due')
-    .flatMap((due) => due.lineItems);
+function UnpaidBalance({ booking }) {
+  const { id, balanceDueCents, payment } = booking;
+  const lineItems = listUnpaidLines(booking);
   return (
     <Section title="Unpaid balance">
       <Card>
