@@ -25,10 +25,10 @@ const describeCalendarMail = (booking) => ({
 function describeEvent({ booking, before, step }) {
   const reason =
     step.reason && getVisibleReason({ ...step, status: booking.status }, { reasonMasked: true });
-  return { booking, write: EVENT_NOTICES[step.event], facts: { ...step, before, reason } };
+  return { booking, buildNotices: EVENT_NOTICES[step.event], facts: { ...step, before, reason } };
 }
 
-/** Tells a trip's two people what has happened to it. */
+/** Notifies a booking's parties of its events. */
 @Injectable()
 @Dependencies(Notifier, NotificationFeed, TripThreads, AccountsPresenter, Realtime, TripCalendar)
 export class BookingNotifier {
@@ -53,24 +53,22 @@ export class BookingNotifier {
   }
 
   /**
-   * `write({ booking, names, trip, ...facts })` gives `{ kind, renter, owner }`, with a
+   * `buildNotices({ booking, names, trip, ...facts })` gives `{ kind, renter, owner }`, with a
    * `[title, body]` for each party who should hear of it. A `subpath` links to a page of the trip.
    * With `updatesCalendar`, both parties are mailed `booking` as a calendar event.
    */
-  notifyParties(tx, booking, write, facts) {
-    return this.#notifyAll(tx, [{ booking, write, facts }]);
+  notifyParties(tx, booking, buildNotices, facts) {
+    return this.#notifyAll(tx, [{ booking, buildNotices, facts }]);
   }
 
   async #notifyAll(tx, entries) {
     const userIds = entries.flatMap(({ booking }) => [booking.renterId, booking.ownerId]);
     const usersById = indexById(await tx.select().from(users).where(inArray(users.id, userIds)));
-    const notices = [];
-    for (const entry of entries)
-      notices.push(...(await this.#prepareNotices(tx, entry, usersById)));
+    const notices = entries.flatMap((entry) => this.#prepareNotices(entry, usersById));
     await this.notifier.notifyUsers(tx, notices);
   }
 
-  async #prepareNotices(tx, { booking, write, facts }, usersById) {
+  #prepareNotices({ booking, buildNotices, facts }, usersById) {
     const trip = `${booking.title}, ${formatDayRange(booking.startDate, booking.endDate)}`;
     const parties = {
       renter: usersById.get(booking.renterId),
@@ -80,16 +78,16 @@ export class BookingNotifier {
       renter: this.people.person(parties.renter).name,
       owner: this.people.person(parties.owner).name,
     };
-    const notices = write({ booking, names, trip, ...facts });
-    const getInvitation =
-      notices.updatesCalendar && (await this.calendar.reviseEvent(tx, booking, parties));
+    const notices = buildNotices({ booking, names, trip, ...facts });
     const prepared = [];
     for (const role of PARTIES) {
       const notice = {
         user: parties[role],
         kind: notices.kind,
         link: getTripPath(booking) + (notices.subpath ?? ''),
-        ...(getInvitation && { icalEvent: getInvitation(role) }),
+        ...(notices.updatesCalendar && {
+          icalEvent: this.calendar.buildInvitation(booking, role, parties),
+        }),
       };
       if (notices[role]) {
         const [title, body] = notices[role];

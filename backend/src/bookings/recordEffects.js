@@ -21,6 +21,7 @@ export class RecordEffects {
         captureFailed: false,
         acceptedAt: at,
       }),
+      reviseCalendarEvent: (tx, booking) => ({ calendarSequence: booking.calendarSequence + 1 }),
       queueReplyCount: (tx, booking, { at }) => ({ replyUncountedSince: at }),
       async abandonCapture(tx, booking) {
         if (booking.captureId) await reservations.releaseTrip(tx, booking.id);

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { describeCalendarEvent, otherParty, partyId, roleIn } from '@towfolk/domain/trips';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { CLOCK, SETTINGS } from '../config/parts.js';
@@ -37,17 +37,8 @@ export class TripCalendar {
     return formatICalendar({ now: this.clock.now(), events: [event] });
   }
 
-  /** Starts the event's next version. Returns a function from a role to Nodemailer's `icalEvent`. */
-  async reviseEvent(tx, booking, parties) {
-    const [{ calendarSequence }] = await tx
-      .update(bookings)
-      .set({ calendarSequence: sql`${bookings.calendarSequence} + 1` })
-      .where(eq(bookings.id, booking.id))
-      .returning({ calendarSequence: bookings.calendarSequence });
-    return (role) => this.#buildInvitation({ ...booking, calendarSequence }, role, parties);
-  }
-
-  #buildInvitation(booking, role, parties) {
+  /** Nodemailer's `icalEvent` for the party in `role`. */
+  buildInvitation(booking, role, parties) {
     const method = booking.status === 'cancelled' ? 'CANCEL' : 'REQUEST';
     const event = {
       ...this.#buildEvent(booking, role, parties[otherParty(role)]),

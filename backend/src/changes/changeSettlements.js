@@ -22,6 +22,7 @@ function buildScheduleColumns(booking, change, now) {
   return {
     ...{ startDate, endDate, days, startsAt, dueAt },
     remindAt: nextReminderAt({ ...booking, startsAt, dueAt }, now),
+    calendarSequence: booking.calendarSequence + 1,
     stuckIn: movesNextHandover ? null : booking.stuckIn,
     changedLateAt: booking.changedLateAt ?? (isLate ? createdAt : null),
   };

@@ -19,7 +19,7 @@ const CANCELLATION = {
   from: 'accepted',
   to: 'cancelled',
   getCause: getCancellationCause,
-  effects: ['freeDates', 'settleCancellation'],
+  effects: ['freeDates', 'settleCancellation', 'reviseCalendarEvent'],
 };
 const LOSS = {
   from: 'active',
@@ -45,7 +45,7 @@ export const TRANSITIONS = [
     by: ['owner', 'system'],
     before: 'respondBy',
     duringCapture: true,
-    effects: ['recordAcceptance', 'queueReplyCount', 'recordSale'],
+    effects: ['recordAcceptance', 'queueReplyCount', 'recordSale', 'reviseCalendarEvent'],
   },
   {
     ...REQUEST_END,
