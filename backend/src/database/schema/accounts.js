@@ -42,10 +42,15 @@ export const users = pgTable(
     suspendedAt: instant(),
     suspensionReason: text(),
     deletedAt: instant(),
+    // Of a deleted account: its person's newest account, once they have signed in again.
+    successorId: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [
     index().on(table.createdAt, table.id),
+    index('users_by_successor')
+      .on(table.successorId)
+      .where(sql`successor_id is not null`),
     index('users_look_up').using('gin', sql`${PERSON_TEXT} gin_trgm_ops`),
   ],
 );

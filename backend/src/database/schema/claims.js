@@ -37,6 +37,7 @@ export const claims = pgTable(
   },
   (table) => [
     index('claims_by_booking').on(table.bookingId),
+    index('claims_by_pair').on(table.renterId, table.ownerId),
     uniqueIndex('claims_one_per_booking')
       .on(table.bookingId)
       .where(sql`withdrawn_at is null`),

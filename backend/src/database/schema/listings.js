@@ -115,6 +115,9 @@ export const listings = pgTable(
     index('listings_without_state')
       .on(table.id)
       .where(sql`state is null and lat is not null`),
+    index('listings_by_vin')
+      .on(table.vin)
+      .where(sql`vin <> ''`),
     index('listings_look_up').using('gin', sql`${LISTING_TEXT} gin_trgm_ops`),
     index('listings_search')
       .using(
