@@ -5,7 +5,7 @@ import { photos } from '../src/database/schema/photos.js';
 import { PhotoLinks } from '../src/photos/photoLinks.js';
 import { joinConversation, startConversation } from './support/chat.js';
 import { publishListing } from './support/listings.js';
-import { signInStaff, submitId } from './support/staff.js';
+import { signInStaff, submitId, useAgents } from './support/staff.js';
 import { pathOf, useTestApi } from './support/testApi.js';
 import {
   acceptedTrip,
@@ -20,6 +20,7 @@ import {
 import { completedTrip, decideClaim, disputedTrip } from './support/tripStates.js';
 
 const api = useTestApi();
+const { lead } = useAgents(api);
 
 const previewFor = async (person) => (await person.get('/me/closing').expect(200)).body;
 const refusalFor = async (person) => (await person.delete('/me').expect(409)).body.message;
@@ -273,4 +274,57 @@ test('a block outlives any number of deletions, until the blocker lifts it', asy
   const [blocked] = (await owner.get('/blocks')).body.items;
   await owner.delete(`/blocks/${blocked.id}`).expect(204);
   await openConversation().expect(201);
+});
+
+describe.each([
+  ['before', false],
+  ['after', true],
+])('a deleted account that is sanctioned %s its person signs in again', (_order, hasReturned) => {
+  async function deleteRenter() {
+    const scene = await startConversation(api);
+    await scene.renter.delete('/me').expect(204);
+    if (hasReturned) {
+      await (await signInAgain(scene.renter)).delete('/me').expect(204);
+      await signInAgain(scene.renter);
+    }
+    return scene;
+  }
+
+  const openConversation = async ({ renter, listing }) =>
+    (await signInAgain(renter)).post('/conversations', { listingId: listing.id });
+
+  const sendStaffAction = ({ id }, action) =>
+    lead.post(`/staff/people/${id}/${action}`, { reason: 'Threatened a host.' }).expect(204);
+
+  test('passes the block on', async () => {
+    const scene = await deleteRenter();
+    await scene.owner.put(`/blocks/${scene.renter.id}`).expect(204);
+    expect((await openConversation(scene)).body.code).toBe('blocked');
+  });
+
+  test('shows as blocked in its conversation', async () => {
+    const { owner, renter } = await deleteRenter();
+    await owner.put(`/blocks/${renter.id}`).expect(204);
+    expect(await owner.view()).toMatchObject({ blockedByViewer: true });
+  });
+
+  test('passes on no block that was lifted', async () => {
+    const scene = await deleteRenter();
+    await scene.owner.put(`/blocks/${scene.renter.id}`).expect(204);
+    await scene.owner.delete(`/blocks/${scene.renter.id}`).expect(204);
+    expect((await openConversation(scene)).status).toBe(201);
+  });
+
+  test('passes the suspension on', async () => {
+    const { renter } = await deleteRenter();
+    await sendStaffAction(renter, 'suspend');
+    expect((await signInAgain(renter)).user.suspended).toBe(true);
+  });
+
+  test('passes on no suspension that was lifted', async () => {
+    const { renter } = await deleteRenter();
+    await sendStaffAction(renter, 'suspend');
+    await sendStaffAction(renter, 'reinstate');
+    expect((await signInAgain(renter)).user.suspended).toBe(false);
+  });
 });

@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { personalDetailsSchema } from '@towfolk/domain/accounts';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
 import { notFound } from '../http/refusal.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { Realtime } from '../realtime/realtime.js';
+
+const STANDING_SUBJECTS = ['me', 'hosting', 'listing'];
 
 const NO_DETAILS = {
   email: null,
@@ -24,8 +26,8 @@ const NO_DETAILS = {
   mutedNotifications: [],
 };
 
-// A deleted account that is suspended or blocked keeps this in place of its Google id, so that the
-// person's next account inherits those sanctions.
+// A deleted account keeps this in place of its Google id, so that the person's next account inherits
+// its suspension and blocks, also those that come after the deletion.
 const hashGoogleSub = (googleSub) =>
   `deleted:${createHash('sha256').update(googleSub).digest('hex')}`;
 
@@ -47,7 +49,7 @@ export class Accounts {
 
   /**
    * Call from a constructor. `listener(tx, { deletedId, userId })` runs in the transaction that
-   * creates the next account of a person whose deleted one was suspended or blocked.
+   * creates the next account of a person who deleted theirs.
    */
   onRecreated(listener) {
     this.#recreationListeners.push(listener);
@@ -79,8 +81,31 @@ export class Accounts {
       .where(and(eq(users.id, userId), isNull(users.deletedAt)))
       .returning();
     if (!user) throw notFound('account');
-    const affectsListings = 'idStatus' in changes || 'suspendedAt' in changes;
-    this.realtime.changed(tx, [userId], affectsListings ? ['me', 'hosting', 'listing'] : ['me']);
+    this.realtime.changed(tx, [userId], 'idStatus' in changes ? STANDING_SUBJECTS : ['me']);
+    return user;
+  }
+
+  /**
+   * The id of the account that a sanction against `userId` applies to: its person's newest one. A
+   * deleted account is locked, so that its successor isn't created before the sanction commits.
+   */
+  async findNewestId(tx, userId) {
+    const [deleted] = await tx
+      .select({ successorId: users.successorId })
+      .from(users)
+      .where(and(eq(users.id, userId), isNotNull(users.deletedAt)))
+      .for('no key update');
+    return deleted?.successorId ? this.findNewestId(tx, deleted.successorId) : userId;
+  }
+
+  /** Unlike `update`, it accepts a deleted account. */
+  async setSuspension(tx, userId, { suspendedAt, suspensionReason }) {
+    const [user] = await tx
+      .update(users)
+      .set({ suspendedAt, suspensionReason })
+      .where(eq(users.id, userId))
+      .returning();
+    this.realtime.changed(tx, [userId], STANDING_SUBJECTS);
     return user;
   }
 
@@ -90,12 +115,12 @@ export class Accounts {
   }
 
   /** Leaves a nameless row for the money records to point at. */
-  async anonymize(tx, { id, googleSub, suspendedAt }, { isBlocked }) {
+  async anonymize(tx, { id, googleSub }) {
     await tx
       .update(users)
       .set({
         ...NO_DETAILS,
-        googleSub: suspendedAt || isBlocked ? hashGoogleSub(googleSub) : null,
+        googleSub: hashGoogleSub(googleSub),
         deletedAt: this.clock.now(),
       })
       .where(eq(users.id, id));
@@ -115,15 +140,15 @@ export class Accounts {
   async #inheritSanctions(tx, user) {
     const [deleted] = await tx
       .update(users)
-      .set({ googleSub: null })
+      .set({ googleSub: null, successorId: user.id })
       .where(eq(users.googleSub, hashGoogleSub(user.googleSub)))
       .returning();
     if (!deleted) return user;
+    await tx.update(users).set({ successorId: user.id }).where(eq(users.successorId, deleted.id));
     for (const listener of this.#recreationListeners) {
       await listener(tx, { deletedId: deleted.id, userId: user.id });
     }
-    const { suspendedAt, suspensionReason } = deleted;
-    return this.update(tx, user.id, { suspendedAt, suspensionReason });
+    return this.setSuspension(tx, user.id, deleted);
   }
 
   async #replaceAvatar(tx, user, photoId) {

@@ -19,7 +19,7 @@ const hasBlocked = (blockerId, blockedId) =>
 /** Columns for a query on `users`: how each of them stands with the viewer. */
 export const standingWith = (viewerId) => ({
   otherHasLeft: isNotNull(users.deletedAt),
-  blockedByViewer: hasBlocked(viewerId, users.id),
+  blockedByViewer: hasBlocked(viewerId, sql`coalesce(${users.successorId}, ${users.id})`),
   blockedByOther: hasBlocked(users.id, viewerId),
 });
 
@@ -39,7 +39,7 @@ export class Blocks {
   #blockListeners = [];
 
   constructor(database, people, realtime, clock, accounts) {
-    Object.assign(this, { database, people, realtime, clock });
+    Object.assign(this, { database, people, realtime, clock, accounts });
     accounts.onRecreated((tx, { deletedId, userId }) =>
       tx.update(blocks).set({ blockedId: userId }).where(eq(blocks.blockedId, deletedId)),
     );
@@ -63,10 +63,6 @@ export class Blocks {
     assertNotBlocked(await this.between(db, renterId, ownerId));
   }
 
-  async isBlockedByAnyone(db, userId) {
-    return (await db.$count(blocks, eq(blocks.blockedId, userId))) > 0;
-  }
-
   page(viewerId, query) {
     const selection = this.database.db
       .select({ person: users, blockedAt: blocks.createdAt })
@@ -80,9 +76,9 @@ export class Blocks {
     });
   }
 
-  add(blockerId, blockedId) {
-    if (blockerId === blockedId) throw conflict('own_account', 'You can’t block yourself.');
-    return this.#change(blockerId, blockedId, async (tx) => {
+  add(blockerId, personId) {
+    return this.#change(blockerId, personId, async (tx, blockedId) => {
+      if (blockerId === blockedId) throw conflict('own_account', 'You can’t block yourself.');
       if (!(await tx.$count(users, eq(users.id, blockedId)))) throw notFound('person');
       await tx
         .insert(blocks)
@@ -92,8 +88,8 @@ export class Blocks {
     });
   }
 
-  remove(blockerId, blockedId) {
-    return this.#change(blockerId, blockedId, (tx) =>
+  remove(blockerId, personId) {
+    return this.#change(blockerId, personId, (tx, blockedId) =>
       tx.delete(blocks).where(isBlock(blockerId, blockedId)),
     );
   }
@@ -103,9 +99,10 @@ export class Blocks {
     await tx.delete(blocks).where(eq(blocks.blockerId, blockerId));
   }
 
-  #change(blockerId, blockedId, write) {
+  #change(blockerId, personId, write) {
     return this.database.transaction(async (tx) => {
-      await write(tx);
+      const blockedId = await this.accounts.findNewestId(tx, personId);
+      await write(tx, blockedId);
       this.realtime.changed(tx, [blockerId, blockedId], ['conversations']);
     });
   }

@@ -2,7 +2,6 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { REPORT_RETENTION_DAYS } from '@towfolk/domain/chat';
 import { eq } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
-import { Blocks } from '../chat/blocks.js';
 import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
 import { listings } from '../database/schema/listings.js';
@@ -17,15 +16,15 @@ const FAREWELL = {
   paragraphs: [
     'We erased your personal details, ID photos, messages and listings. The records of past trips and payments remain, without your name.',
     `Anything that a report points to stays readable to our team until ${REPORT_RETENTION_DAYS} days after that report is closed.`,
-    'If you sign in again, you’ll start with a new account.',
+    'If you sign in again, you’ll start with a new account. Only a suspension and other people’s blocks carry over to it.',
   ],
 };
 
 @Injectable()
-@Dependencies(Database, Accounts, Blocks, Erasure, Sessions, Mailer)
+@Dependencies(Database, Accounts, Erasure, Sessions, Mailer)
 export class AccountClosing {
-  constructor(database, accounts, blocks, erasure, sessions, mailer) {
-    Object.assign(this, { database, accounts, blocks, erasure, sessions, mailer });
+  constructor(database, accounts, erasure, sessions, mailer) {
+    Object.assign(this, { database, accounts, erasure, sessions, mailer });
   }
 
   preview(userId) {
@@ -42,8 +41,7 @@ export class AccountClosing {
         throw conflict('account_in_use', message, waitingFor);
       }
       await this.erasure.eraseTracesOf(tx, userId);
-      const isBlocked = await this.blocks.isBlockedByAnyone(tx, userId);
-      await this.accounts.anonymize(tx, user, { isBlocked });
+      await this.accounts.anonymize(tx, user);
       await this.sessions.endAllOf(tx, userId);
       if (user.email) await this.mailer.send(tx, { to: user.email, ...FAREWELL });
     });

@@ -19,12 +19,17 @@ import {
 import { NoneYet, Panel } from '../components/ui';
 
 function Account({ person }) {
-  const { id, idCheckId, payoutAccountId } = person;
+  const { id, idCheckId, payoutAccountId, successorId } = person;
   const more = {
     'Payout account': payoutAccountId ? 'Added' : 'None',
     'Latest ID': idCheckId && (
       <Anchor component={Link} to={`/ids/${idCheckId}`}>
         View photos
+      </Anchor>
+    ),
+    'Signed in again': successorId && (
+      <Anchor component={Link} to={`/people/${successorId}`}>
+        Newest account
       </Anchor>
     ),
   };

@@ -75,6 +75,13 @@ const bookingSchema = defineComponent('StaffBooking', {
   setAsideInspections: z.array(inspectionSchema),
   bill: billSchema.nullable(),
   claim: claimSchema.nullable(),
+  claimWarnings: z
+    .strictObject({
+      firstTripRoles: z.array(party),
+      claimedTrips: z.array(tripSchema),
+      sameVinListings: z.array(listingSchema.extend({ hasSameOwner: flag })),
+    })
+    .nullable(),
   withdrawnClaims: z.array(claimSchema),
   reviews: z.array(z.strictObject({ ...REVIEW, authorRole: party })),
 });
@@ -86,6 +93,7 @@ export const STAFF_RECORD_REPLIES = {
   'GET /staff/agents': definePage(text),
   'GET /staff/people': definePage(staffPersonSchema),
   'GET /staff/people/{id}': staffPersonSchema.extend({
+    successorId: id.nullable(),
     idCheckId: id.optional(),
     balances: z.array(dueBalanceSchema),
     ...OPEN_BOOKING_COUNTS,

@@ -37,6 +37,7 @@ export class RecordReader {
       .limit(1);
     return {
       ...this.presenter.person(user),
+      successorId: user.successorId,
       idCheckId: latestCheck?.id,
       balances: (await this.balances.listDueFor(id, { limit: MAX_PAGE_SIZE })).items,
       ...(await this.#countOpenBookings(or(eq(bookings.renterId, id), eq(bookings.ownerId, id)))),

@@ -2,11 +2,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Accounts } from '../../accounts/accounts.js';
 import { RequestClosures } from '../../bookings/requestClosures.js';
 import { CLOCK } from '../../config/parts.js';
-import { conflict } from '../../http/refusal.js';
+import { conflict, notFound } from '../../http/refusal.js';
 import { Notifier } from '../../notifications/notifier.js';
 import { PayoutTransfers } from '../../payouts/payoutTransfers.js';
 import { AuditLog } from '../audit/auditLog.js';
-import { assertHasAccount } from './people.js';
 
 /** A suspension ends open requests, holds payouts, and leaves trips that are paid for to finish. */
 @Injectable()
@@ -16,11 +15,11 @@ export class Suspensions {
     Object.assign(this, { audit, accounts, closures, payouts, notifier, clock });
   }
 
-  suspend(staffEmail, userId, reason) {
+  suspend(staffEmail, personId, reason) {
     return this.audit.act(staffEmail, 'account_suspended', async (tx) => {
-      const { suspendedAt } = await this.#lock(tx, userId);
+      const { id: userId, suspendedAt } = await this.#lockNewestAccount(tx, personId);
       if (suspendedAt) throw conflict('already_decided', 'This account is already suspended.');
-      await this.accounts.update(tx, userId, {
+      await this.accounts.setSuspension(tx, userId, {
         suspendedAt: this.clock.now(),
         suspensionReason: reason,
       });
@@ -34,20 +33,27 @@ export class Suspensions {
     });
   }
 
-  reinstate(staffEmail, userId, reason) {
+  reinstate(staffEmail, personId, reason) {
     return this.audit.act(staffEmail, 'account_reinstated', async (tx) => {
-      const { suspendedAt } = await this.#lock(tx, userId);
+      const { id: userId, suspendedAt } = await this.#lockNewestAccount(tx, personId);
       if (!suspendedAt) throw conflict('already_decided', 'This account isn’t suspended.');
-      await this.accounts.update(tx, userId, { suspendedAt: null, suspensionReason: null });
+      await this.accounts.setSuspension(tx, userId, { suspendedAt: null, suspensionReason: null });
       await this.payouts.refreshWaits(tx, userId);
       await this.#tell(tx, userId, { title: 'Your account is open again', body: reason });
       return { userId, note: reason };
     });
   }
 
-  async #lock(tx, userId) {
-    const user = await this.accounts.lock(tx, userId);
-    await assertHasAccount(tx, userId);
+  async #lockNewestAccount(tx, personId) {
+    const user = await this.accounts.lock(tx, await this.accounts.findNewestId(tx, personId));
+    if (!user) throw notFound('person');
+    // Version 1.0.0 kept no hash of the Google id unless the account was suspended.
+    if (user.deletedAt && !user.googleSub) {
+      throw conflict(
+        'account_deleted',
+        'This account was deleted before Towfolk could recognize a returning person.',
+      );
+    }
     return user;
   }
 

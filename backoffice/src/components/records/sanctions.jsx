@@ -30,8 +30,11 @@ const OpenBookings = ({ record }) => (
 
 export function SuspensionButton({ personId }) {
   const { data: person } = useQuery(personQuery(personId));
-  if (!person || person.deleted) return null;
-  const readers = `${person.name} gets this in the app and by e-mail.`;
+  if (!person) return null;
+  if (person.successorId) return <SuspensionButton personId={person.successorId} />;
+  const readers = person.deleted
+    ? 'They deleted their account, so nothing is sent. This applies if they sign in again.'
+    : `${person.name} gets this in the app and by e-mail.`;
   return person.suspended ? (
     <ReasonDialog
       key="reinstate"

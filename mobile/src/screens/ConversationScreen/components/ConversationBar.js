@@ -64,9 +64,7 @@ export function ConversationBar({ conversation }) {
         </Text>
         <Standing conversation={conversation} />
       </Column>
-      {conversation.otherPerson && !conversation.otherHasLeft && (
-        <SafetyMenu conversation={conversation} />
-      )}
+      {conversation.otherPerson && <SafetyMenu conversation={conversation} />}
     </Row>
   );
 }
