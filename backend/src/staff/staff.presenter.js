@@ -48,6 +48,17 @@ export class StaffPresenter {
     };
   }
 
+  presentClaimWarnings({ firstTripRoles, claimedTrips, sameVinListings }, owner) {
+    return {
+      firstTripRoles,
+      claimedTrips: claimedTrips.map((booking) => this.trip(booking)),
+      sameVinListings: sameVinListings.map((listing) => ({
+        ...this.listing(listing),
+        hasSameOwner: listing.ownerId === owner.id,
+      })),
+    };
+  }
+
   tripWithParties({ booking, renter, owner }) {
     return { ...this.trip(booking), renter: this.person(renter), owner: this.person(owner) };
   }

@@ -14,6 +14,7 @@ import { Inspections } from '../../inspections/inspections.js';
 import { selectTrips } from '../records/directory.js';
 import { ReviewModeration } from '../reviews/reviewModeration.js';
 import { StaffPresenter } from '../staff.presenter.js';
+import { findClaimWarnings } from './claimWarnings.js';
 
 const isItsClaim = isClaimOf(bookings.id);
 
@@ -72,6 +73,12 @@ export class TripReader {
       setAsideInspections: setAside,
       bill: trip.bill && (await this.bills.readForStaff(id)),
       claim: presentedClaim,
+      claimWarnings:
+        claim &&
+        this.presenter.presentClaimWarnings(
+          await findClaimWarnings(this.db, booking, claim),
+          owner,
+        ),
       withdrawnClaims: withdrawnClaims.map((row) =>
         this.claimsPresenter.claim(row, booking, 'staff'),
       ),

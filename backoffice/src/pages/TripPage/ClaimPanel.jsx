@@ -6,6 +6,7 @@ import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { ClaimBadge } from '../../components/records/badges';
 import { Facts, Panel, Quote } from '../../components/ui';
 import { nameActor, ROLE_NAMES } from '../../components/trips/actors';
+import { ClaimWarnings } from './ClaimWarnings';
 import { whoPaysWhat } from './whoPaysWhat';
 
 const Figure = ({ label, children }) => (
@@ -51,7 +52,7 @@ function Answer({ trip, claim }) {
 const getPanelTitle = (booking, { status }) =>
   status === 'withdrawn' ? 'Earlier dispute' : getClaimTitle(booking);
 
-export function ClaimPanel({ trip, claim }) {
+export function ClaimPanel({ trip, claim, warnings }) {
   const { capCents, name } = getTripCoverage(trip);
   return (
     <Panel title={getPanelTitle(trip, claim)} aside={<ClaimBadge status={claim.status} />}>
@@ -71,6 +72,7 @@ export function ClaimPanel({ trip, claim }) {
           <Figure label="Awarded">{formatMoney(claim.decision.damageCents)}</Figure>
         )}
       </Group>
+      {warnings && <ClaimWarnings warnings={warnings} />}
       <Divider />
       <SimpleGrid cols={2} spacing="lg">
         <Side

@@ -69,7 +69,9 @@ export function TripPage() {
               <HandoverPanel trip={trip} />
               {trip.changes.length > 0 && <ChangesPanel trip={trip} />}
               {trip.bill && <BillPanel trip={trip} />}
-              {trip.claim && <ClaimPanel trip={trip} claim={trip.claim} />}
+              {trip.claim && (
+                <ClaimPanel trip={trip} claim={trip.claim} warnings={trip.claimWarnings} />
+              )}
               {trip.withdrawnClaims.map((claim) => (
                 <ClaimPanel key={claim.id} trip={trip} claim={claim} />
               ))}
