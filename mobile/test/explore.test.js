@@ -147,6 +147,15 @@ test('the filter sheet counts the matches before the filters are applied', async
   expect(useSearchStore.getState().filters.minCapacityLb).toBeNull();
 });
 
+test('the filter sheet’s count is marked as a preview, and the list’s search is not', async () => {
+  const search = jest.fn(({ params }) => (params.minCapacityLb ? pageOf() : pageOf(TRAILER)));
+  renderExplore({ search: { place: AUSTIN }, replies: { 'GET /listings': search } });
+  await press('Filters');
+  await typeInto('Min capacity', '5000');
+  await expectText('Nothing nearby fits. Try fewer filters.');
+  expect(search.mock.calls.map(([{ params }]) => params.isPreview)).toEqual([undefined, true]);
+});
+
 test('the place sheet offers the top cities before any text is typed', async () => {
   const waco = { label: 'Waco, TX', lat: 31.5, lng: -97.1 };
   const expectQuery = renderExplore({ search: { place: waco } });

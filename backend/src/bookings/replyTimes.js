@@ -11,12 +11,15 @@ const isAnswer = and(inArray(event, ['accept', 'decline']), eq(actor, 'owner'));
 // An expiry with a cause means that the host did try to accept.
 const isSilence = and(eq(event, 'expire'), isNull(cause));
 
+/** For `booking_history` joined to `bookings`: the end of a request that the host had to answer. */
+export const isAnswerOrSilence = and(not(bookings.isInstant), or(isAnswer, isSilence));
+
 async function listReplyMinutes(tx, ownerId) {
   const rows = await tx
     .select({ event, requestedAt: bookings.createdAt, closedAt: bookingHistory.at })
     .from(bookings)
     .innerJoin(bookingHistory, eq(bookingHistory.bookingId, bookings.id))
-    .where(and(eq(bookings.ownerId, ownerId), not(bookings.isInstant), or(isAnswer, isSilence)))
+    .where(and(eq(bookings.ownerId, ownerId), isAnswerOrSilence))
     .orderBy(desc(bookings.createdAt))
     .limit(REPLY_SAMPLE_SIZE);
   return rows.map((row) =>

@@ -2,7 +2,13 @@ import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { OpenToGuests } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
-import { pinsQuerySchema, priceHelpQuerySchema, searchQuerySchema } from './dto/searchQueries.js';
+import {
+  nearestQuerySchema,
+  pinsQuerySchema,
+  priceHelpQuerySchema,
+  searchQuerySchema,
+} from './dto/searchQueries.js';
+import { EmptySearches } from './emptySearches.js';
 import { HostListings } from './hostListings.js';
 import { PriceHelp } from './priceHelp.js';
 import { TopCities } from './topCities.js';
@@ -10,17 +16,20 @@ import { TrailerSearch } from './trailerSearch.js';
 
 @Controller()
 @OpenToGuests()
-@Dependencies(TrailerSearch, TopCities, PriceHelp, HostListings)
+@Dependencies(TrailerSearch, TopCities, PriceHelp, HostListings, EmptySearches)
 export class SearchController {
-  constructor(search, topCities, priceHelp, hostListings) {
-    Object.assign(this, { search, topCities, priceHelp, hostListings });
+  constructor(search, topCities, priceHelp, hostListings, emptySearches) {
+    Object.assign(this, { search, topCities, priceHelp, hostListings, emptySearches });
   }
 
   @Get('listings')
   @ApiOperation({ summary: 'Search listings, nearest first' })
-  @Bind(Query({ schema: searchQuerySchema }))
-  findNearest(query) {
-    return this.search.findNearest(query);
+  @Bind(Query({ schema: nearestQuerySchema }))
+  async findNearest({ isPreview, ...query }) {
+    const page = await this.search.findNearest(query);
+    if (page.items.length === 0 && !query.cursor && !isPreview)
+      this.emptySearches.countSearch(query);
+    return page;
   }
 
   @Get('listings/:id/other-listings')

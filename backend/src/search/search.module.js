@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ListingsModule } from '../listings/listings.module.js';
 import { PlacesModule } from '../places/places.module.js';
+import { EmptySearches } from './emptySearches.js';
 import { HostListings } from './hostListings.js';
 import { PriceHelp } from './priceHelp.js';
 import { SearchController } from './search.controller.js';
@@ -12,7 +13,15 @@ import { ZoneCalendar } from './zoneCalendar.js';
 @Module({
   imports: [ListingsModule, PlacesModule],
   controllers: [SearchController],
-  providers: [TrailerSearch, ZoneCalendar, TopCities, PriceHelp, HostListings, SearchPresenter],
+  providers: [
+    TrailerSearch,
+    ZoneCalendar,
+    TopCities,
+    PriceHelp,
+    HostListings,
+    EmptySearches,
+    SearchPresenter,
+  ],
   exports: [TrailerSearch, TopCities, SearchPresenter],
 })
 export class SearchModule {}

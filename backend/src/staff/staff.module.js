@@ -18,6 +18,7 @@ import { AuditLog } from './audit/auditLog.js';
 import { AuditReader } from './audit/auditReader.js';
 import { BillDesk } from './bills/billDesk.js';
 import { StaffBillsController } from './bills/bills.controller.js';
+import { FiguresModule } from './figures/figures.module.js';
 import { StaffBalancesController } from './finance/balances.controller.js';
 import { StaffFinanceController } from './finance/finance.controller.js';
 import { TaxExport } from './finance/taxExport.js';
@@ -58,6 +59,7 @@ import { TripReader } from './trips/tripReader.js';
     CalendarsModule,
     ChatModule,
     ClaimsModule,
+    FiguresModule,
     InspectionsModule,
     LedgerModule,
     ListingsModule,

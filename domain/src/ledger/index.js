@@ -11,6 +11,9 @@ export const LEDGER_ACCOUNTS = {
   goodwill_expense: 'Goodwill refunds',
 };
 
+/** The events that post a sale or its refund. Damage and goodwill are not sales. */
+export const SALE_EVENTS = ['trip', 'change', 'cancellation', 'bill'];
+
 const TOWFOLK_ACCOUNTS_BY_CODE = {
   service_fee: 'service_fee_income',
   coverage: 'coverage_income',

@@ -7,6 +7,7 @@ import { CHANGE_REPLIES } from './changes.js';
 import { CHAT_REPLIES } from './chat.js';
 import { CLAIM_REPLIES } from './claims.js';
 import { text } from './common.js';
+import { FIGURE_REPLIES } from './figures.js';
 import { HOSTING_REPLIES } from './hosting.js';
 import { INSPECTION_REPLIES } from './inspections.js';
 import { LISTING_REPLIES } from './listings.js';
@@ -34,6 +35,7 @@ export const REPLY_SCHEMAS = {
   ...CHANGE_REPLIES,
   ...CHAT_REPLIES,
   ...CLAIM_REPLIES,
+  ...FIGURE_REPLIES,
   ...HOSTING_REPLIES,
   ...INSPECTION_REPLIES,
   ...LISTING_REPLIES,

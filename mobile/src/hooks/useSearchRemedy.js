@@ -9,7 +9,7 @@ function buildProbeQuery(omission, search) {
   const params = { lat, lng, ...toSearchCriteria(search), limit: 1 };
   return {
     queryKey: searchKeys.probe(omission, params),
-    queryFn: () => searchTrailers(params),
+    queryFn: () => searchTrailers({ ...params, isPreview: true }),
     select: ({ items }) => items[0] ?? null,
     gcTime: 0,
     meta: PUBLIC_DATA,

@@ -11,11 +11,12 @@ import {
 } from '../api/search';
 import { usePagedQuery } from './usePagedQuery';
 
-export function useNearestTrailers({ place, criteria }) {
+/** `isPreview` is not in the query key, so a preview's result serves the list too. */
+export function useNearestTrailers({ place, criteria, isPreview }) {
   const query = { lat: place?.lat, lng: place?.lng, ...criteria };
   return usePagedQuery(
     searchKeys.nearest(query),
-    (cursor) => searchTrailers({ ...query, cursor }),
+    (cursor) => searchTrailers({ ...query, cursor, isPreview }),
     { enabled: Boolean(place), meta: PUBLIC_DATA },
   );
 }

@@ -3,7 +3,17 @@ import { boundsSchema, pointSchema } from '@towfolk/domain/places';
 import { searchTypeField, withSearchCriteria } from '@towfolk/domain/search';
 import { z } from 'zod';
 
-export const searchQuerySchema = withSearchCriteria(pointSchema.extend(pageQuerySchema.shape));
+const pageAtPointSchema = pointSchema.extend(pageQuerySchema.shape);
+
+export const searchQuerySchema = withSearchCriteria(pageAtPointSchema);
+export const nearestQuerySchema = withSearchCriteria(
+  pageAtPointSchema.extend({
+    isPreview: z
+      .stringbool('Send true or false.')
+      .optional()
+      .describe('The person hasn’t asked for this search, so an empty result isn’t counted.'),
+  }),
+);
 export const pinsQuerySchema = withSearchCriteria(boundsSchema);
 export const priceHelpQuerySchema = pointSchema.extend({
   type: searchTypeField,

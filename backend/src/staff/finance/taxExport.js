@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { SALE_EVENTS } from '@towfolk/domain/ledger';
 import { sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
 import { formatCsvDollars, formatCsvHeader, formatCsvRows } from '../../http/csv.js';
@@ -25,7 +26,7 @@ const selectTotals = (firstDay) => sql`
   from ledger_entries
   join bookings on bookings.id = booking_id
   cross join lateral (select price_terms -> 'taxRate' as rate) terms
-  where event in ('trip', 'change', 'cancellation', 'bill') and rate <> 'null'
+  where event in ${SALE_EVENTS} and rate <> 'null'
     and posted_at >= ${firstDay}::date - interval '1 day'
     and posted_at < ${firstDay}::date + interval '1 month 1 day'
     and date_trunc('month', posted_at at time zone time_zone) = ${firstDay}::date

@@ -49,6 +49,9 @@ export const MONEY_REQUESTS = {
     return { party: owner, staff: lead, params: { id: balance.id }, body };
   },
 
+  'GET /staff/figures': defineLeadRequest({ query: { lastDay: '2027-01-05' } }),
+  'GET /staff/figures/cities': defineLeadRequest({ query: { lastDay: '2027-01-05' } }),
+  'GET /staff/figures/export': defineLeadRequest({ query: { lastDay: '2027-01-05' } }),
   'GET /staff/ledger/balances': defineLeadRequest(),
   'GET /staff/tax-export': defineLeadRequest({ query: { month: '2027-01' } }),
   'GET /staff/tax-rates': defineLeadRequest(),

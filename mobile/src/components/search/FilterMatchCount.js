@@ -23,6 +23,7 @@ export function FilterMatchCount({ form, search }) {
     // A null place disables the query while a field is invalid.
     place: success ? search.place : null,
     criteria: toSearchCriteria({ ...search, filters: { ...search.filters, ...draftFilters } }),
+    isPreview: true,
   });
   return (
     <Column aria-live="polite">
