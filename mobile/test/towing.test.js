@@ -67,6 +67,16 @@ describe('the tow check’s load', () => {
     expect(getLoad().weightLb).toBe(4000);
   });
 
+  test('brings no offer of delivery if only the trailer’s capacity is over', async () => {
+    renderApp({ path: 'trailers/trailer-1', replies: SCREEN_REPLIES });
+    await act(async () => {
+      saveTowVehicle({ ...TACOMA, towRatingLb: 20_000 });
+      saveLoadWeight(9000);
+    });
+    await expectText(/over the trailer’s .* capacity/);
+    expect(screen.queryByText(/delivered/)).toBeNull();
+  });
+
   test('keeps its weight, and says so, if the text is unreadable', async () => {
     await openTowCheck();
     await typeInto('What your load weighs', '2');

@@ -1,6 +1,12 @@
 import { HITCH_IDS, LOAD_PRESETS } from '@towfolk/domain/catalog';
 import { CUBIC_YARD_FT_IN_IN, getLoadWeightLb, NO_RAMP_SPECS } from '@towfolk/domain/loads';
-import { getMaxTowWeightLb, getMinTonguePercent, lacksBrakeWiring } from '@towfolk/domain/towing';
+import {
+  BED_HITCH_IDS,
+  getMaxTowWeightLb,
+  getMinTonguePercent,
+  lacksBrakeWiring,
+  lacksTruckBed,
+} from '@towfolk/domain/towing';
 
 const TONGUE_PERCENT = `case hitch ${HITCH_IDS.map((hitch) => `when '${hitch}' then ${getMinTonguePercent(hitch)}`).join(' ')} end`;
 
@@ -30,6 +36,7 @@ export function buildTowConditions(vehicle, bind) {
     residual: [
       // GiST can't evaluate `= any(...)` in an ordered scan.
       hitches.length > 1 && `hitch = any(${bind(hitches)})`,
+      hitches.length === 0 && lacksTruckBed(vehicle) && `hitch <> all(${bind(BED_HITCH_IDS)})`,
       tongueRatingLb &&
         `(${EMPTY_WEIGHT} + ${bind(loadLb)}) * ${TONGUE_PERCENT} <= ${bind(tongueRatingLb * 100)}`,
       lacksBrakeWiring(vehicle) && `brakes is distinct from 'electric'`,

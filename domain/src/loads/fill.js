@@ -75,8 +75,7 @@ const LIMIT_REASONS = {
     'The lowest-rated vehicles like yours tow no more. Your own tow rating may allow more.',
 };
 
-/** `{ title, text }` for a result of findFillLimit. */
-export function describeFill({ material, yards, weightLb, limitedBy, boxShare, depthIn }, trailer) {
+function describeFill({ material, yards, weightLb, limitedBy, boxShare, depthIn }, caveat) {
   if (yards === 0) {
     return limitedBy === 'vehicleClass'
       ? {
@@ -94,11 +93,32 @@ export function describeFill({ material, yards, weightLb, limitedBy, boxShare, d
         ];
   const amount = [`up to ${formatPounds(weightLb)}`, ...level].filter(Boolean).join(', ');
   const condition = limitedBy === 'vehicleClass' ? ' until you know your tow rating' : '';
-  const caveat = trailer.emptyWeightLb
-    ? ''
-    : ' Your vehicle may allow less: ask the host what the trailer weighs empty.';
   return {
     title: `Stop at ${formatYards(yards)} of ${material}${condition}`,
-    text: `That’s ${amount}. ${LIMIT_REASONS[limitedBy]}${caveat} This is an estimate.`,
+    text: `That’s ${amount}. ${[LIMIT_REASONS[limitedBy], caveat].filter(Boolean).join(' ')} This is an estimate.`,
   };
+}
+
+const describeUncheckedWeight = ({ weightLb }, { emptyWeightLb }) =>
+  emptyWeightLb
+    ? `Check that your vehicle tows ${formatPounds(emptyWeightLb + weightLb)}.`
+    : 'Your vehicle may allow less: ask the host what the trailer weighs empty.';
+
+function describeMissingEmptyWeight(material, trailer) {
+  const { yards, weightLb } = findFillLimit({ material }, trailer);
+  return {
+    title: 'Ask the host what it weighs empty',
+    text: `Your vehicle tows the trailer’s weight too, so we can’t tell how much it can take. The trailer’s own limit is about ${formatYards(yards)} of ${material}, or ${formatPounds(weightLb)}, and yours may be far lower.`,
+  };
+}
+
+/** findFillLimit's result with its `title` and `text`. No line can be drawn if `boxShare` is null. */
+export function planFillLine({ material, vehicle }, trailer) {
+  const hasTowLimit = getTowLimit(vehicle).ratingLb != null;
+  // Counting a missing emptyWeightLb as 0 would put the line above the tow rating.
+  if (hasTowLimit && !trailer.emptyWeightLb)
+    return { material, boxShare: null, ...describeMissingEmptyWeight(material, trailer) };
+  const limit = findFillLimit({ material, vehicle }, trailer);
+  const caveat = !hasTowLimit && !vehicle?.hasNoHitch && describeUncheckedWeight(limit, trailer);
+  return { ...limit, ...describeFill(limit, caveat) };
 }

@@ -16,22 +16,26 @@ function findLoadGap(load) {
   return hasSize ? null : 'It carries the weight. Add your load’s size to be sure.';
 }
 
+const HOOKUP_CHECK_IDS = ['hitch', 'brakes'];
+
 function getTowLabel(checkId, { hitch }) {
   if (checkId === 'hitch') return `Needs a ${HITCHES[hitch].toLowerCase()}`;
   return checkId === 'brakes' ? 'Needs brake wiring' : 'Too heavy to tow';
 }
 
-/** What is left to check about the vehicle, in a line short enough for a search card. */
+/** What is left to check about the vehicle, short enough for a search card. */
 function describeTowDoubt({ checks }) {
   const doubts = checks.filter(({ status }) => status !== 'within');
   const labels = doubts.map(({ label }) => label.toLowerCase());
-  return doubts.find(({ summary }) => summary)?.summary ?? `Still to check: ${labels.join(', ')}.`;
+  const summaries = doubts.map(({ summary }) => summary).filter(Boolean);
+  return summaries.join(' ') || `Still to check: ${labels.join(', ')}.`;
 }
 
 /**
  * Whether `trailer` (a search card or a listing) suits the renter's `load` and `vehicle`, either of
- * which may be null. Returns `{ status, label, reason }` with a status of fits, unknown or over, or
- * null if there is nothing to say. The label is "Fits" only if no check is in doubt.
+ * which may be null. Returns `{ status, label, reason }` or null if there is nothing to say. The
+ * status is fits, conditional (the load fits, but a tow check is in doubt), unknown or over.
+ * `isHookupMismatch` marks an over that other hardware would settle: no size or weight is over.
  */
 export function checkFit({ load, vehicle }, trailer) {
   const loadChecks = load ? checkLoad(load, trailer) : [];
@@ -42,7 +46,9 @@ export function checkFit({ load, vehicle }, trailer) {
   const tow = towVehicle && checkTow(towVehicle, trailer);
   if (tow?.verdict === 'over') {
     const { id, reason } = findByStatus(tow.checks, 'over');
-    return { status: 'over', label: getTowLabel(id, trailer), reason };
+    // The weight checks come first, so a hookup check is found only if none of them is over.
+    const isHookupMismatch = HOOKUP_CHECK_IDS.includes(id);
+    return { status: 'over', label: getTowLabel(id, trailer), reason, isHookupMismatch };
   }
   if (loadChecks.length === 0) return null;
 
@@ -59,5 +65,5 @@ export function checkFit({ load, vehicle }, trailer) {
     };
   }
   if (!tow || tow.verdict === 'within') return { status: 'fits', label: 'Fits', reason: null };
-  return { status: 'fits', label: 'Load fits', reason: describeTowDoubt(tow) };
+  return { status: 'conditional', label: 'Load fits', reason: describeTowDoubt(tow) };
 }

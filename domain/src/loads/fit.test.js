@@ -50,6 +50,20 @@ test('an estimated vehicle is told the weight to check', () => {
   expect(fit.reason).toBe('Check that your vehicle tows 2,500 lb.');
 });
 
+test('a fit is conditional while the vehicle is an estimate', () => {
+  const fit = checkFit({ load: MOWER, vehicle: { vehicleClass: 'mid_size_suv' } }, UTILITY);
+  expect(fit.status).toBe('conditional');
+});
+
+test.each([
+  [{ brakes: 'none' }, 'unbraked limit'],
+  [{ brakes: 'electric' }, 'brake controller'],
+  [{ hitch: 'gooseneck' }, 'gooseneck hitch'],
+])('the weight to check does not hide the caution for %j', (changes, expected) => {
+  const vehicle = { vehicleClass: 'mid_size_pickup' };
+  expect(checkFit({ load: MOWER, vehicle }, { ...UTILITY, ...changes }).reason).toMatch(expected);
+});
+
 test('there is no verdict without a load, unless the vehicle is over', () => {
   expect(checkFit({ load: null, vehicle: RATED_SUV }, UTILITY)).toBeNull();
 });

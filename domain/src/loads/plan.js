@@ -1,17 +1,19 @@
 import { LOAD_PRESETS, LOADS } from '../catalog/index.js';
 import { formatNumber, formatPounds } from '../format/index.js';
-import { checkTow } from '../towing/index.js';
 import { getLoadingAdvice } from './advice.js';
-import { canComputeBalance, findBalanceBand, hasBalanceModel } from './balance.js';
-import { describeFill, findFillLimit } from './fill.js';
-import { checkFit, getTowingVehicle } from './fit.js';
+import { canComputeBalance, findBalanceBand } from './balance.js';
+import { planFillLine } from './fill.js';
+import { checkFit } from './fit.js';
 import { formatInches, getLoadName, getLoadWeightLb } from './load.js';
 import { checkLoad } from './loadCheck.js';
+import { DELIVERY_NOTE, listLoadingNotes, listOverloadNotes } from './notes.js';
 
 const STRAPPED_OVER_FIGURES = ['furniture', 'lumber', 'crate'];
 
 // For loads whose weight is not centered in their outline.
 const CENTERING_HINTS = {
+  car: 'Drive it on engine first.',
+  pickup: 'Drive it on engine first.',
   machine: 'Its center is nearer the engine than the bucket.',
   furniture: 'Put the heaviest pieces there.',
 };
@@ -26,19 +28,18 @@ function describeMargins(load, trailer) {
   return `${weights}, with ${spareIn ? formatInches(spareIn) : 'nothing'} to spare across.`;
 }
 
-function describeVerdict({ load, vehicle }, trailer) {
-  const fit = load && checkFit({ load, vehicle }, trailer);
-  if (!fit) return null;
-  if (fit.status !== 'fits') return { status: fit.status, title: fit.label, text: fit.reason };
+function describeVerdict({ status, label, reason }, load, trailer) {
+  if (status === 'over' || status === 'unknown') return { status, title: label, text: reason };
   const noun = LOAD_PRESETS[load.preset]?.noun ?? 'load';
   const namePrefix = load.preset && noun === 'load' && `${getLoadName(load)}:`;
-  const text = [namePrefix, describeMargins(load, trailer), fit.reason].filter(Boolean).join(' ');
-  return { status: 'fits', title: `Your ${noun} fits`, text };
+  const text = [namePrefix, describeMargins(load, trailer), reason].filter(Boolean).join(' ');
+  return { status, title: `Your ${noun} fits`, text };
 }
 
 function describeBand({ minFt, maxFt, tongueLb }, { figure }, { axles }) {
   const range = [...new Set([minFt, maxFt])].map(formatHalfFeet).join(' to ');
   const sentences = [
+    'Hitch up before you load.',
     CENTERING_HINTS[figure],
     axles > 1 && 'Measure from the axles’ midpoint.',
     `That puts about ${formatPounds(tongueLb)} on your hitch.`,
@@ -50,8 +51,9 @@ function describeBand({ minFt, maxFt, tongueLb }, { figure }, { axles }) {
   };
 }
 
+// 49 CFR 393.106 requires half of weightLb, but counts a strap that ends on the cargo at half its limit.
 function describeStraps({ figure, grid, isStrappedOver }, weightLb) {
-  const text = `Their working load limits should add up to ${formatPounds(Math.ceil(weightLb / 2))} or more. Check them after your first 15 minutes.`;
+  const text = `Their working load limits should add up to ${formatPounds(weightLb)} or more. Check them after your first 15 minutes.`;
   if (isStrappedOver) return { title: 'At least two straps over each stack', text };
   const ties = figure === 'machine' ? 'chains' : 'straps';
   return { title: `Four ${ties}${grid[0] * grid[1] > 1 ? ' each' : ''}, pulling apart`, text };
@@ -71,47 +73,30 @@ function planBalance({ load, vehicle }, trailer) {
   };
 }
 
-function listNotes({ load, vehicle }, trailer) {
-  const towVehicle = getTowingVehicle({ load, vehicle });
-  const checks = towVehicle ? checkTow(towVehicle, trailer).checks : [];
-  const warnings = checks.filter(({ status }) => status === 'warning').map(({ reason }) => reason);
-  if (trailer.emptyWeightLb || load.material || !hasBalanceModel(trailer)) return warnings;
-  return [
-    'The host hasn’t given the trailer’s empty weight, so we can’t work out where your load goes.',
-    ...warnings,
-  ];
-}
-
-function listOverloadNotes(load, { capacityLb }) {
-  const excessLb = load ? getLoadWeightLb(load) - capacityLb : 0;
-  if (excessLb <= 0) return [];
-  return [
-    `No way of loading makes this safe. Leave ${formatPounds(excessLb)} for another trip, or choose a trailer that carries more.`,
-  ];
-}
-
 function planFill({ material, vehicle }, trailer) {
   const carriesBulk = material
     ? LOADS.gravel.carriers.includes(trailer.type)
     : trailer.type === 'dump';
-  if (!carriesBulk) return null;
-  const limit = findFillLimit({ material: material ?? 'gravel', vehicle }, trailer);
-  return { ...limit, ...describeFill(limit, trailer) };
+  return carriesBulk ? planFillLine({ material: material ?? 'gravel', vehicle }, trailer) : null;
 }
 
+const NO_TOW_VEHICLE = { hasNoHitch: true };
+
 /**
- * How to load `trailer`. `load` and `vehicle` may be null; `material` overrides the load's. Returns the
- * `verdict` on the load, cautions as `notes`, a `fill` for loose material, and either a `balance` or,
- * where none can be computed or the load is over, `advice`.
+ * How to load `trailer`. `load` and `vehicle` may be null; `material` overrides the load's; the host
+ * tows a trailer that `isDelivered`. Returns the `verdict` on the load, cautions as `notes`, a `fill`
+ * for loose material, and either a `balance` or, where none can be computed or the load is over, `advice`.
  */
-export function planLoad({ load, vehicle, material = load?.material }, trailer) {
-  const verdict = describeVerdict({ load, vehicle }, trailer);
-  const isLoadable = Boolean(verdict) && verdict.status !== 'over';
-  const balance = isLoadable ? planBalance({ load, vehicle }, trailer) : null;
-  const fill = planFill({ material, vehicle }, trailer);
+export function planLoad({ load, vehicle, material = load?.material, isDelivered }, trailer) {
+  const setup = { load, vehicle: isDelivered || vehicle?.hasNoHitch ? NO_TOW_VEHICLE : vehicle };
+  const fit = load && checkFit(setup, trailer);
+  const isLoadable = Boolean(fit) && (fit.status !== 'over' || fit.isHookupMismatch);
+  const balance = isLoadable ? planBalance(setup, trailer) : null;
+  const fill = planFill({ material, vehicle: setup.vehicle }, trailer);
+  const notes = isLoadable ? listLoadingNotes(setup, trailer) : listOverloadNotes(load, trailer);
   return {
-    verdict,
-    notes: isLoadable ? listNotes({ load, vehicle }, trailer) : listOverloadNotes(load, trailer),
+    verdict: fit ? describeVerdict(fit, load, trailer) : null,
+    notes: isDelivered ? [...notes, DELIVERY_NOTE] : notes,
     balance,
     fill,
     advice: balance ? null : getLoadingAdvice(trailer, { isBulk: Boolean(fill) }),

@@ -48,17 +48,34 @@ describe('the balance plan', () => {
     expect(advice.tips).toHaveLength(3);
   });
 
-  test('says how much of an overweight load to leave', () => {
+  test('says by how much a load is overweight', () => {
     const { notes } = planLoad({ load: { ...MOWER, weightLb: 4000 } }, UTILITY);
-    expect(notes).toEqual([expect.stringMatching('Leave 550 lb')]);
+    expect(notes).toEqual([expect.stringMatching('550 lb over')]);
   });
 
-  test('repeats the tow check’s warning about an unbraked trailer', () => {
-    const plan = planLoad(
-      { load: MOWER, vehicle: { towRatingLb: 5000 } },
-      { ...UTILITY, brakes: 'none' },
-    );
+  test.each([{ towRatingLb: 5000 }, null])('warns of an unbraked trailer behind %j', (vehicle) => {
+    const plan = planLoad({ load: MOWER, vehicle }, { ...UTILITY, brakes: 'none' });
     expect(plan.notes).toEqual([expect.stringMatching('unbraked')]);
+  });
+
+  test.each([
+    ['the tongue rating', MOWER, { tongueRatingLb: 260 }, 'tongue rating'],
+    ['the deck', { ...MOWER, lengthFt: 14 }, null, 'longer trailer'],
+  ])('names the cause if %s leaves no band', (_cause, load, vehicle, expected) => {
+    expect(planLoad({ load, vehicle }, UTILITY).notes).toEqual([expect.stringMatching(expected)]);
+  });
+
+  test('is drawn for a vehicle that lacks only the right ball', () => {
+    const plan = planLoad({ load: MOWER, vehicle: { hitches: ['pintle'] } }, UTILITY);
+    expect(plan).toMatchObject({ verdict: { status: 'over' }, balance: { band: { minFt: 1.5 } } });
+  });
+
+  test('says to hitch up before loading', () => {
+    expect(planLoad({ load: MOWER }, UTILITY).balance.placement.text).toMatch(/^Hitch up/);
+  });
+
+  test('rates the straps for the load’s whole weight', () => {
+    expect(planLoad({ load: MOWER }, UTILITY).balance.straps.text).toMatch('1,000 lb or more');
   });
 
   test('holds exactly the half feet that are safe by the moments about the coupler', () => {
@@ -110,6 +127,25 @@ describe('the fill line', () => {
       DUMP,
     );
     expect(limit).toMatchObject({ yards: 5.5, limitedBy: 'vehicleClass' });
+  });
+
+  test('is not drawn against a tow rating if the empty weight is unknown', () => {
+    const { fill } = planLoad({ vehicle: { towRatingLb: 5000 } }, { ...DUMP, emptyWeightLb: null });
+    expect(fill).toMatchObject({ title: 'Ask the host what it weighs empty', boxShare: null });
+  });
+
+  test('names the loaded weight if no tow rating is known', () => {
+    expect(planLoad({}, DUMP).fill.text).toMatch('Check that your vehicle tows 13,800 lb.');
+  });
+
+  test('of a delivered trailer ignores the renter’s vehicle', () => {
+    const load = createLoad('gravel_2_yards');
+    const plan = planLoad({ load, vehicle: { vehicleClass: 'car' }, isDelivered: true }, DUMP);
+    expect(plan).toMatchObject({
+      verdict: { status: 'fits' },
+      fill: { yards: 3.1 },
+      notes: [expect.stringMatching('leaves your vehicle out')],
+    });
   });
 
   test('is the last tenth of a yard within the box, the payload and the tow rating', () => {

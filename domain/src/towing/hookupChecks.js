@@ -1,7 +1,8 @@
 import { HITCHES, PLUGS } from '../catalog/index.js';
 import { formatPounds } from '../format/index.js';
 import { lacksBrakeWiring, listHitches } from './vehicle.js';
-import { findGaps, getKnownWeightLb } from './weightChecks.js';
+import { lacksTruckBed } from './vehicleClasses.js';
+import { findGaps, getKnownWeightLb, isBedHitch } from './weightChecks.js';
 
 export const UNBRAKED_LIMIT_LB = 1000;
 
@@ -10,11 +11,19 @@ const over = (reason) => ({ status: 'over', reason });
 const warning = (summary, reason) => ({ status: 'warning', summary, reason });
 const unknown = (reason) => ({ status: 'unknown', reason });
 
-export function checkHitch({ hitches, hasNoHitch }, { hitch }) {
+function checkUnnamedHitches(vehicle, hitch, needed) {
+  const result = unknown(`${needed}. Add the hitches you have.`);
+  if (!isBedHitch(hitch)) return result;
+  const summary = `${needed} in a pickup’s bed.`;
+  return lacksTruckBed(vehicle) ? over(summary) : { ...result, summary };
+}
+
+export function checkHitch(vehicle, { hitch }) {
+  const { hitches, hasNoHitch } = vehicle;
   if (!hitch) return unknown('The host hasn’t named the hitch.');
   const needed = `It needs a ${HITCHES[hitch].toLowerCase()} hitch`;
   if (hasNoHitch) return over(`${needed}, and you have none.`);
-  if (!hitches?.length) return unknown(`${needed}. Add the hitches you have.`);
+  if (!hitches?.length) return checkUnnamedHitches(vehicle, hitch, needed);
   return hitches.includes(hitch)
     ? within(`${needed}, and you have one.`)
     : over(`${needed}. You have: ${listHitches(hitches).toLowerCase()}.`);
@@ -64,5 +73,8 @@ export function checkBrakes(vehicle, trailer) {
   }
   return vehicle.brakeController && vehicle.plug
     ? within(`${need}, and you have both.`)
-    : unknown(`${need}. Add whether you have them.`);
+    : {
+        ...unknown(`${need}. Add whether you have them.`),
+        summary: 'It needs a brake controller and a 7-way plug.',
+      };
 }

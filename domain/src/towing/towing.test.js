@@ -188,6 +188,13 @@ describe('a vehicle class', () => {
     expect([weight.status, tongue.status]).toEqual(['within', 'unknown']);
   });
 
+  test.each([
+    ['mid_size_suv', 'over'],
+    ['full_size_pickup', 'unknown'],
+  ])('%s with unnamed hitches finds a gooseneck %s', (vehicleClass, status) => {
+    expect(check({ vehicleClass, hitches: [] }, { hitch: 'gooseneck' }).hitch.status).toBe(status);
+  });
+
   test('never makes a rating within', () => {
     const anyClass = fc.constantFrom(...Object.keys(VEHICLE_CLASSES));
     const anyHitch = fc.constantFrom(...HITCH_IDS);

@@ -34,6 +34,12 @@ export const VEHICLE_CLASSES = {
   ),
 };
 
+const PICKUP_CLASS_IDS = ['mid_size_pickup', 'full_size_pickup', 'heavy_duty_pickup'];
+
+/** Whether the vehicle's class rules out a gooseneck or fifth-wheel hitch. */
+export const lacksTruckBed = ({ vehicleClass }) =>
+  vehicleClass in VEHICLE_CLASSES && !PICKUP_CLASS_IDS.includes(vehicleClass);
+
 /** The class that stands in for the vehicle's ratings. A typed tow rating overrides it. */
 export const getEstimatingClass = ({ vehicleClass, towRatingLb }) =>
   towRatingLb == null ? VEHICLE_CLASSES[vehicleClass] : undefined;

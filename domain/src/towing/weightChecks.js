@@ -1,7 +1,9 @@
 import { formatNumber, formatPounds } from '../format/index.js';
 import { formatPoundRange, getEstimatingClass } from './vehicleClasses.js';
 
-export const isBedHitch = (hitch) => hitch === 'gooseneck' || hitch === 'fifth_wheel';
+export const BED_HITCH_IDS = ['gooseneck', 'fifth_wheel'];
+
+export const isBedHitch = (hitch) => BED_HITCH_IDS.includes(hitch);
 
 /** The top of the usual share of a loaded trailer's weight that rests on the vehicle. */
 export const tonguePercentOf = (hitch) => (isBedHitch(hitch) ? 25 : 15);

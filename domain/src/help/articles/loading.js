@@ -17,7 +17,7 @@ export default {
     {
       id: 'tie-down',
       heading: 'How do I tie down a load?',
-      text: 'Use ratchet straps or chains on the trailer’s anchor points, never bungee cords. Give anything on wheels at least four, pulling toward the four corners. Their working load limits should add up to at least half of the cargo’s weight. Tarp loose material, and retighten after the first few miles.',
+      text: 'Use ratchet straps or chains on the trailer’s anchor points, never bungee cords. Give anything on wheels at least four, pulling toward the four corners. Their working load limits should add up to at least the cargo’s weight. Tarp loose material, and retighten after the first few miles.',
       forTrailer: describeLoadingAids,
       covers: ['equipment'],
       asks: ASKS.tieDown,

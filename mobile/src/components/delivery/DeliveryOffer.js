@@ -5,6 +5,10 @@ import { useShowSearch } from '../../hooks/useShowSearch';
 import { useTowVehicle } from '../../stores/towVehicle';
 import { SummaryCard } from '../towing/SummaryCard';
 
+// Delivery doesn't help a load that is over the trailer's own capacity.
+const isVehicleUnsuitable = (vehicle, listing) =>
+  checkTow(vehicle, listing).checks.some(({ id, status }) => status === 'over' && id !== 'payload');
+
 /**
  * Follows a failed tow check, with this host's delivery or else a search for hosts who deliver.
  * `onChoose` defaults to opening checkout for `stay`.
@@ -13,7 +17,7 @@ export function DeliveryOffer({ listing, stay, onChoose }) {
   const navigation = useNavigation();
   const vehicle = useTowVehicle();
   const showSearch = useShowSearch();
-  if (!vehicle || checkTow(vehicle, listing).verdict !== 'over') return null;
+  if (!vehicle || !isVehicleUnsuitable(vehicle, listing)) return null;
   if (!listing.delivery || listing.unbookableReason) {
     return (
       <SummaryCard

@@ -35,6 +35,7 @@ export const TOW_STATUSES = {
 
 export const FIT_STATUSES = {
   fits: TOW_STATUSES.within,
+  conditional: { tone: 'waiting', icon: 'checkmark-circle-outline' },
   unknown: TOW_STATUSES.unknown,
   over: TOW_STATUSES.over,
 };

@@ -27,13 +27,16 @@ function Heading({ status, title, text }) {
   );
 }
 
-export function LoadPlan({ trailer }) {
+export function LoadPlan({ trailer, isDelivered }) {
   const navigation = useNavigation();
   const load = useLoad();
   const vehicle = useTowVehicle();
   // A material to compare, which leaves the saved load as it is.
   const [material, setMaterial] = useState();
-  const { verdict, balance, fill, advice, notes } = planLoad({ load, vehicle, material }, trailer);
+  const { verdict, balance, fill, advice, notes } = planLoad(
+    { load, vehicle, material, isDelivered },
+    trailer,
+  );
 
   function editLoad() {
     setMaterial(undefined);
