@@ -124,7 +124,7 @@ const defineAnswer = (action, allowedRole, weight) => ({
 export const CHANGE_ACTIONS = [
   {
     name: 'propose a change',
-    weight: 30,
+    weight: 70,
     listTargets: (world) =>
       listParties(world).map((target) => ({
         ...target,
@@ -160,7 +160,7 @@ export const CHANGE_ACTIONS = [
     },
   },
   {
-    ...defineAnswer('accept', 'owner', 45),
+    ...defineAnswer('accept', 'owner', 140),
     isAllowed: ({ trip, role }, world) =>
       role === 'owner' &&
       isEligible(trip.owner) &&
@@ -169,6 +169,6 @@ export const CHANGE_ACTIONS = [
     getFailureStatus: ({ trip }) => failsAtCapture(trip, trip.change, trip.change.card) && 402,
     update: acceptChange,
   },
-  defineAnswer('decline', 'owner', 4),
-  defineAnswer('withdraw', 'renter', 4),
+  defineAnswer('decline', 'owner', 20),
+  defineAnswer('withdraw', 'renter', 20),
 ];
