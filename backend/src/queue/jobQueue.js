@@ -7,6 +7,10 @@ import { JobWorker } from './jobWorker.js';
 // Doubling delays add up to about a week. A job whose server died is retried once it expires.
 const RETRY_POLICY = { retryLimit: 24, retryDelay: 1, retryBackoff: true, expireInSeconds: 120 };
 const EXPIRY_CHECK_SECONDS = 30;
+// Jobs that are added in bulk run last, so that a new request's mail doesn't wait behind a backlog's.
+const MIN_BULK_JOB_COUNT = 20;
+
+const getDefaultPriority = (jobCount) => (jobCount < MIN_BULK_JOB_COUNT ? 0 : -1);
 
 const COUNT_JOBS = `select name, state, count(job.id)::int as "jobCount"
   from pgboss.queue cross join unnest('{created,retry,active,failed}'::pgboss.job_state[]) as state
@@ -47,7 +51,7 @@ export class JobQueue {
   }
 
   /** A job for each of `payloads`, which exists only if `tx` commits. A higher `priority` runs first. */
-  async addAll(tx, name, payloads, { priority } = {}) {
+  async addAll(tx, name, payloads, { priority = getDefaultPriority(payloads.length) } = {}) {
     if (!this.#handlers.has(name)) throw new Error(`No handler for the job "${name}"`);
     if (!payloads.length) return;
     const jobs = payloads.map((data) => ({ ...RETRY_POLICY, name, data, priority }));

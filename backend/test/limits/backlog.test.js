@@ -10,7 +10,7 @@ import { withLockHeld } from '../support/locks.js';
 import { useTestApi } from '../support/testApi.js';
 import { movesOf, noticesOf, requestedTrip } from '../support/trips.js';
 
-const api = useTestApi({ DATABASE_TIMEOUT_MS: '4000' });
+const api = useTestApi();
 afterEach(() => jest.restoreAllMocks());
 
 const requestTrips = (tripCount) =>
@@ -110,20 +110,42 @@ describe('the rest of a batch expires', () => {
   });
 });
 
-test('fetching a job from a deep queue sorts nothing', async () => {
-  const queue = api.app.get(JobQueue);
-  const planLines = [];
-  const explainFetch = async (tx) => {
-    await queue.addAll(tx, 'send-mail', Array(20_000).fill({}));
-    const executeSql = async (text, values) => {
-      const { rows } = await tx.client.query(`explain ${text}`, values);
-      planLines.push(...rows.map((row) => row['QUERY PLAN']));
-    };
-    await queue.boss.fetch('send-mail', { db: { executeSql } });
-    tx.rollback();
-  };
+describe('with 20,000 mails waiting', () => {
+  /** Runs `action(tx, queue)` in a transaction that is rolled back, so that no mail is sent. */
+  async function withDeepQueue(action) {
+    await api.waitForJobs();
+    const queue = api.app.get(JobQueue);
+    const transaction = api.database.transaction(async (tx) => {
+      await queue.addAll(tx, 'send-mail', Array(20_000).fill({}));
+      await action(tx, queue);
+      tx.rollback();
+    });
+    await expect(transaction).rejects.toThrow('Rollback');
+  }
 
-  await expect(api.database.transaction(explainFetch)).rejects.toThrow('Rollback');
+  test('a fetch sorts none of them', async () => {
+    const planLines = [];
+    await withDeepQueue((tx, queue) => {
+      const executeSql = async (text, values) => {
+        const { rows } = await tx.client.query(`explain ${text}`, values);
+        planLines.push(...rows.map((row) => row['QUERY PLAN']));
+      };
+      return queue.boss.fetch('send-mail', { db: { executeSql } });
+    });
+    expect(planLines.join('\n')).toMatch(/LockRows.*\n.*Index Scan/);
+  });
 
-  expect(planLines.join('\n')).toMatch(/LockRows.*\n.*Index Scan/);
+  test('a new mail goes first', async () => {
+    let fetchedJobs;
+    await withDeepQueue(async (tx, queue) => {
+      await queue.add(tx, 'send-mail', { subject: 'New request' });
+      const executeSql = (text, values) => tx.client.query(text, values);
+      // `now()` stands still in a transaction, so no job's `startAfter` has passed.
+      fetchedJobs = await queue.boss.fetch('send-mail', {
+        db: { executeSql },
+        ignoreStartAfter: true,
+      });
+    });
+    expect(fetchedJobs).toMatchObject([{ data: { subject: 'New request' } }]);
+  });
 });
