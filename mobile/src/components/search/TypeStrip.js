@@ -1,5 +1,5 @@
 import { TRAILER_TYPE_IDS, TRAILER_TYPES } from '@towfolk/domain/catalog';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { makeStyles, radius, size, space } from '../../theme';
 import { Icon, IconDisc, LimitedFontScale, Row, Tappable, Text, TrailerDrawing } from '../ui';
 import { SideScroller } from './SideScroller';
@@ -34,17 +34,21 @@ function TypeTile({ type, selected, onPress }) {
 export function TypeStrip({ value, onSelect, shortcuts }) {
   const styles = useStyles();
   const scroller = useRef(null);
-  const revealType = useEffectEvent((type) => {
+  const revealSelectedType = useCallback(() => {
+    if (!value) return;
     // The selected tile lands third in view.
-    const hiddenTileCount = Math.max(0, shortcuts.length + TRAILER_TYPE_IDS.indexOf(type) - 2);
+    const hiddenTileCount = Math.max(0, shortcuts.length + TRAILER_TYPE_IDS.indexOf(value) - 2);
     scroller.current.scrollTo({ x: hiddenTileCount * TILE_WIDTH });
-  });
-  useEffect(() => {
-    if (value) revealType(value);
-  }, [value]);
+  }, [value, shortcuts.length]);
+  useEffect(revealSelectedType, [revealSelectedType]);
 
   return (
-    <SideScroller ref={scroller} contentContainerStyle={styles.strip}>
+    <SideScroller
+      ref={scroller}
+      contentContainerStyle={styles.strip}
+      // A native scroll view clamps a scrollTo that precedes its content's layout to 0.
+      onContentSizeChange={revealSelectedType}
+    >
       <LimitedFontScale>
         {shortcuts.map(({ title, icon, ...button }) => (
           <Tappable key={title} style={[styles.tile, styles.shortcut]} {...button}>
