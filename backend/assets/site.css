@@ -274,6 +274,14 @@ a.card:hover,
     system-ui,
     sans-serif;
 }
+.search select {
+  padding-right: 32px;
+  appearance: none;
+  background:
+    linear-gradient(45deg, transparent 50%, var(--muted) 50%) right 20px center / 5px 5px no-repeat,
+    linear-gradient(135deg, var(--muted) 50%, transparent 50%) right 15px center / 5px 5px no-repeat
+      var(--page);
+}
 .search input::placeholder {
   color: var(--muted);
 }
@@ -320,6 +328,10 @@ a.card:hover,
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(45%, 230px), 1fr));
   gap: clamp(12px, 2vw, 20px);
+}
+
+.city-grid h3 {
+  font-size: clamp(0.875rem, 2vw, 1rem);
 }
 
 .page-heading {

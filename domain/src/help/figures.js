@@ -1,6 +1,7 @@
 import { BILL_RESPONSE_HOURS, MAX_UNREVIEWED_FEE_CENTS } from '../bills/index.js';
 import { CALENDAR_SYNC_MINUTES, MAX_CALENDAR_IMPORTS } from '../calendars/index.js';
 import { REPORT_RETENTION_DAYS } from '../chat/index.js';
+import { CITY_RADIUS_MI } from '../cityAlerts/index.js';
 import { ANSWER_HOURS } from '../claims/index.js';
 import { formatCount, formatNumber, formatPrice } from '../format/index.js';
 import { MAX_INSPECTION_PHOTOS, SIDES } from '../inspections/index.js';
@@ -40,6 +41,7 @@ const example = priceTrip(EXAMPLE_TRIP);
 
 /** Every figure of Towfolk's that Help prints, in words, from the constants that the rules use. */
 export const figures = {
+  cityRadius: formatCount(CITY_RADIUS_MI, 'mile'),
   minimumAge: String(MIN_AGE_YEARS),
   calendarSyncInterval: formatCount(CALENDAR_SYNC_MINUTES, 'minute'),
   maxCalendarImports: formatCount(MAX_CALENDAR_IMPORTS, 'calendar'),

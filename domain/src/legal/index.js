@@ -1,3 +1,2 @@
-// Apart from Help's index, so that the server doesn't load the assistant.
-export { default as PRIVACY_POLICY } from '../help/legal/privacy.js';
-export { default as TERMS_OF_USE } from '../help/legal/terms.js';
+export { default as PRIVACY_POLICY } from './privacy.js';
+export { default as TERMS_OF_USE } from './terms.js';

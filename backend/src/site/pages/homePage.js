@@ -10,7 +10,7 @@ import { describeSite } from './structuredData.js';
 
 const TITLE = 'Rent the right trailer from a neighbor';
 const DESCRIPTION =
-  'Utility, enclosed, dump, car haulers and more, by the day, from ID-verified hosts across the US.';
+  'Utility, enclosed, dump, car haulers and more, by the day, from verified hosts near you.';
 
 const STEPS = [
   {

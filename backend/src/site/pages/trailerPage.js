@@ -84,14 +84,12 @@ const renderPerson = ({ name, photoUrl }, details) => html`
 `;
 
 function renderHost({ owner, usualReplyMinutes }) {
-  const facts = [
-    'ID verified',
-    owner.tripCount > 0 && formatCount(owner.tripCount, 'trip'),
-    formatReplyTime(usualReplyMinutes),
-  ];
+  const facts = ['ID verified', owner.tripCount > 0 && formatCount(owner.tripCount, 'trip')];
+  const replyTime = formatReplyTime(usualReplyMinutes);
   const details = html`
     <h3>Hosted by ${owner.name}</h3>
     <p class="caption">${formatFacts(facts)}</p>
+    ${replyTime && html`<p class="caption">${replyTime}</p>`}
   `;
   return html`<div class="card spread">
     ${renderPerson(owner, details)} ${owner.ratingCount > 0 && renderRating(owner)}

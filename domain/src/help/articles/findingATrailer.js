@@ -67,5 +67,17 @@ export default {
       text: 'Tap Share at the top of its page. The link opens in any browser, with no account needed.',
       asks: ASKS.share,
     },
+    {
+      id: 'city-alert',
+      heading: 'Can you tell me when a trailer is listed in my city?',
+      text: `Yes. Where a search finds no trailers at all, tap Tell me when one is listed. We notify you once, when one is listed within ${figures.cityRadius}. To cancel, open Profile, then City alerts.`,
+      asks: ASKS.cityAlert,
+    },
+    {
+      id: 'browser-app',
+      heading: 'Can I use Towfolk without the app?',
+      text: 'Yes. Open our website in any browser to search, book, message and host. Sign in with the same Google account, and your trips are the same in both.',
+      asks: ASKS.browserApp,
+    },
   ],
 };

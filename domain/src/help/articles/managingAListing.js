@@ -23,5 +23,11 @@ export default {
       text: 'Pause hides it from search and keeps its trips, until you tap Resume. Delete is permanent and declines any open requests. You can’t delete a listing while one of its trips is accepted or under way.',
       asks: ASKS.pauseListing,
     },
+    {
+      id: 'ad-and-sign',
+      heading: 'How do I advertise my trailer?',
+      text: 'Tap Edit on a live listing, then Ad and sign. Copy the ready ad into Craigslist, Facebook Marketplace or Nextdoor, or print a sign with a QR code for the trailer. Both lead to its page, where anyone can book without the app.',
+      asks: ASKS.adAndSign,
+    },
   ],
 };

@@ -6,7 +6,6 @@ export function CityAlertRow({ alert: { id, city } }) {
   const cancellation = useCityAlertCancellation(id);
   return (
     <ListRow
-      icon="notifications"
       title={`Alert on for ${city}`}
       detail={`We’ll tell you once, when a trailer is listed within ${CITY_RADIUS_MI} miles.`}
       trailing={

@@ -1,4 +1,4 @@
-import { figures } from '../figures.js';
+import { figures } from '../help/figures.js';
 
 export default {
   title: 'Terms of use',

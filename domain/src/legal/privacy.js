@@ -1,4 +1,4 @@
-import { figures } from '../figures.js';
+import { figures } from '../help/figures.js';
 
 export default {
   title: 'Privacy policy',
@@ -10,7 +10,7 @@ export default {
       points: [
         'Your name and e-mail address from Google, your phone number, and a photo if you add one',
         'A photo of your ID and a selfie, the ID’s expiry date, and that you’re an adult',
-        'Your saved trailers, tow vehicle, notifications and their settings',
+        'Your saved trailers, city alerts, tow vehicle, notifications and their settings',
         'Your trips, with their changes, delivery addresses, inspections, bills, claims and payments',
         'When an inspection was recorded or an access code opened, and whether each inspection photo came from the camera or the library',
         'Your messages as you typed them, even where we hide contact details, and your reviews, reports and blocks',
@@ -68,7 +68,7 @@ export default {
     },
     {
       heading: 'Deleting your account',
-      text: 'Deleting erases your name, contact details, photo, ID photos, tow vehicle, addresses, receipt details, saved cards, payout account, messages and notifications, and your listings with their codes, plates, calendars and service logs. These stay, under the name “Former member”:',
+      text: 'Deleting erases your name, contact details, photo, ID photos, tow vehicle, city alerts, addresses, receipt details, saved cards, payout account, messages and notifications, and your listings with their codes, plates, calendars and service logs. These stay, under the name “Former member”:',
       points: [
         'Past trips: the trailer’s title and cover photo, the city or ZIP code, dates, amounts, and the card’s brand, expiry and last four digits',
         'Their inspections, bills and claims, and the stars that you gave',
