@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { getStateFromPath } from '@react-navigation/native';
 import { toAppPath } from '@towfolk/domain/site';
 import { createURL } from 'expo-linking';
 import { parts } from '../config/parts';
@@ -18,8 +18,8 @@ export function createLinking() {
     // Universal Links and App Links start with the API's address.
     prefixes: [createURL('/', { scheme: 'towfolk' }), 'towfolk://', apiUrl],
     filter: (url) => !url.includes(REDIRECT_PATH),
-    config: PATH_CONFIG,
-    getStateFromPath: (path, config) => getStateFromPath(toAppPath(path), config),
-    getPathFromState: (state, config) => basePath + getPathFromState(state, config),
+    config: { ...PATH_CONFIG, path: basePath },
+    // A route keeps the path that opened it for the address bar, so that path needs `basePath` too.
+    getStateFromPath: (path, config) => getStateFromPath(basePath + toAppPath(path), config),
   };
 }

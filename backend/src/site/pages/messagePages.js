@@ -25,7 +25,7 @@ export const renderErrorPage = (links, text) => renderMessagePage(links, text, r
 export const renderOpenPage = (links, appPath) =>
   renderMessagePage(
     links,
-    { title: 'Open in Towfolk', message: 'Your trips and messages are the same in both.' },
+    { title: 'Open in Towfolk', message: 'Use the app if you have it, or carry on here.' },
     html`<div class="actions centered">
       <a class="button" href="${links.toPhoneApp(appPath)}">Open the app</a>
       <a class="button secondary" href="${links.toBrowserApp(appPath)}">Continue in the browser</a>
