@@ -69,6 +69,8 @@ describe('the assistant', () => {
     ['trailer wasnt as described', 'not-as-described'],
     ['backing up with surge brakes', 'surge-reverse'],
     ['How long can I keep it?', 'trip-length'],
+    ['why is it making me update', 'update-app'],
+    ['app crashed again', 'app-problem'],
   ])('answers "%s" with the passage %s', (question, passageId) => {
     expect(replyTo(question)).toMatchObject({ kind: 'article', passageId });
   });

@@ -6,8 +6,8 @@ const STEPS_PER_SLICE = 50;
 // In log-odds. Out-of-scope questions are too varied for their examples to score as well as others.
 const BIASES = {
   outOfScope: { withListing: 0.4, withoutListing: 0.8 },
-  aboutOneTrailer: { withListing: 1.7, withoutListing: -2.4 },
-  hasTrailerAnswer: { withListing: 1, withoutListing: -0.6 },
+  aboutOneTrailer: { withListing: 2, withoutListing: -2.4 },
+  hasTrailerAnswer: { withListing: 1.3, withoutListing: -0.5 },
   forHosts: { withListing: -2.8, withoutListing: 0 },
   general: { withListing: 0, withoutListing: 0 },
 };

@@ -97,6 +97,22 @@ describe('a question on a trailer’s page', () => {
     expect(getReplyText('can i haul concrete', { rules })).toContain('“No concrete.”');
   });
 
+  test.each(['what size ball and what plug', 'does it have brakes', 'which connector'])(
+    '"%s" gets the hitch, plug and brakes together',
+    (question) => {
+      const text = getReplyText(question, HAULER);
+      for (const fact of [/2-5\/16″ ball/, /7-way/, /electric/i]) expect(text).toMatch(fact);
+    },
+  );
+
+  test('about size gives the capacity too', () => {
+    expect(getReplyText('how big is it', HAULER)).toContain('Capacity: 7,000 lb');
+  });
+
+  test('about axles says whether the wheels are dual', () => {
+    expect(getReplyText('How many axles?', { type: 'gooseneck' })).toContain('Dual wheels: Yes');
+  });
+
   test('about horses gives the stall count', () => {
     expect(getReplyText('How many horses?', { type: 'horse' })).toContain('Stalls: 3');
   });

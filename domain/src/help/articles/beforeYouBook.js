@@ -17,7 +17,7 @@ export default {
       heading: 'What are the host’s rules?',
       text: 'Hosts set their own rules, such as what you may haul and where. They’re on the trailer’s page, and your trip keeps the ones that you booked with. If they don’t mention your plan, ask the host first.',
       forTrailer: describeRules,
-      covers: ['fit'],
+      covers: ['fit', 'out-of-state', 'business-use'],
       asks: ASKS.rules,
     },
     {
@@ -25,6 +25,7 @@ export default {
       heading: 'What should I know about a trailer?',
       text: 'Its page has its size, capacity, hitch, price, rules and reviews. Before you book, check that your load fits and that your vehicle can tow it.',
       forTrailer: describeOverview,
+      covers: ['capacity', 'ratings'],
       asks: ASKS.overview,
     },
     {
@@ -32,7 +33,7 @@ export default {
       heading: 'Who owns the trailer?',
       text: 'Every trailer belongs to a local host whose ID we’ve verified. Its page shows their first name, rating and trips, and Message owner starts a conversation.',
       forTrailer: describeHost,
-      covers: ['ratings'],
+      covers: ['ratings', 'message'],
       asks: ASKS.host,
     },
     {

@@ -19,13 +19,13 @@ export default {
       illustration: 'towVehicle',
       text: 'Pick your kind of vehicle by its picture in Profile, or enter its ratings, and each trailer’s page checks its weight, hitch, plug and brakes against it. The trailer’s empty weight plus your load must be within your tow rating, which is in your vehicle’s manual. The check is advice, and a missing figure shows as unknown. “Fits my vehicle” on Explore narrows a search in the same way.',
       forTrailer: describeTowNeeds,
-      covers: ['tow-ratings'],
+      covers: ['tow-ratings', 'hitch', 'plug'],
       asks: ASKS.towVehicle,
     },
     {
       id: 'tow-ratings',
       heading: 'Where do I find my ratings?',
-      text: 'The tow rating is in your owner’s manual or the maker’s towing guide, and on some trucks it’s on the driver’s door jamb. The hitch’s label gives its own limits, and the lowest figure counts.',
+      text: 'The tow rating is in your owner’s manual or the maker’s towing guide, and on some trucks it’s on the driver’s door jamb. The hitch’s label gives its class and its own limits, and the lowest figure counts.',
       points: [
         'Payload, or capacity: the weight of the cargo alone',
         'GVWR: the most that a vehicle or trailer may weigh loaded',
@@ -40,6 +40,7 @@ export default {
       heading: 'Which hitch do I need?',
       text: 'Each trailer’s page names its hitch, and yours must match exactly, since a coupler can jump off a ball that’s too small. The size is stamped on top of the ball. Your vehicle needs its own receiver; some hosts include a ball mount.',
       forTrailer: describeHitch,
+      covers: ['plug', 'brakes'],
       asks: ASKS.hitch,
     },
     {
@@ -47,6 +48,7 @@ export default {
       heading: 'Do I need a brake controller?',
       text: 'For electric brakes, yes, along with a 7-way plug. Surge brakes work by themselves and need no controller, but may lock in reverse on a 4-flat socket. Each listing says which kind it has. The weight at which the law requires trailer brakes varies by state. A controller is a dial or small box on or under your dashboard.',
       forTrailer: describeBrakes,
+      covers: ['hitch', 'plug'],
       asks: ASKS.brakes,
     },
     {
@@ -54,6 +56,7 @@ export default {
       heading: 'Which plug do I need?',
       text: 'A trailer’s page names its plug, if the host lists it: 4-flat, 5-flat or 7-way. A 4-flat runs only the lights, a 5-flat adds a reverse wire, and the round 7-way adds brakes and power. A 7-way socket can run a 4-flat or 5-flat plug through an adapter, but electric brakes need a 7-way on your vehicle.',
       forTrailer: describePlug,
+      covers: ['hitch', 'brakes'],
       asks: ASKS.plug,
     },
     {

@@ -31,7 +31,8 @@ export default {
     {
       id: 'coverage-limits',
       heading: 'What does coverage include and leave out?',
-      text: 'It’s for damage to the rented trailer between the two inspections, as an agent decides on a claim. It doesn’t cover your vehicle, your cargo, injuries or other people’s property, and it includes no roadside help, such as changing a flat tire or a tow. Ask your auto insurer what your own policy covers while you tow.',
+      text: `It’s for damage to the rented trailer between the two inspections, or its theft by someone else, as an agent decides on a claim: up to ${figures.standardCap} with Standard or ${figures.premiumCap} with Premium, with no deductible. It doesn’t cover your vehicle, your cargo, injuries or other people’s property, and it includes no roadside help, such as changing a flat tire or a tow. Ask your auto insurer what your own policy covers while you tow.`,
+      covers: ['stolen', 'coverage-plans'],
       asks: ASKS.coverageLimits,
     },
     {

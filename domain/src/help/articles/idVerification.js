@@ -9,6 +9,7 @@ export default {
       id: 'why-verify',
       heading: 'Why do I have to verify my ID?',
       text: 'Trailers change hands between strangers, so every renter and host must pass an ID check, once, before booking or listing: a photo of an ID and a selfie, sent from Profile. It confirms identity and age, and isn’t a background, driving record or credit check. Only our support team can see the photos, and each look is logged.',
+      covers: ['verify'],
       asks: ASKS.whyVerify,
     },
     {

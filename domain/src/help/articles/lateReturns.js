@@ -12,6 +12,7 @@ export default {
       heading: 'What if I’m running late?',
       text: `Message or call the host as early as you can, since someone else may have the trailer next. Less than ${figures.overdueTime} late costs nothing. After that the trip is overdue, and the host can bill each late day that has begun: the day price, daily extras, coverage, service fee and any tax. Late days count until your return inspection reaches us. If you need another day, ask for it on your trip.`,
       forTrailer: describeLateDay,
+      covers: ['extend'],
       asks: ASKS.late,
     },
     {

@@ -62,6 +62,7 @@ export default {
       heading: 'How do I return a trailer?',
       text: 'Bring it back to where you picked it up by the due time, empty and as clean as you found it, with all of its gear. Then do the return inspection. A host can bill for cleaning only if it was under Possible fees when you booked.',
       forTrailer: describeReturnRules,
+      covers: ['listed-fees'],
       asks: ASKS.return,
     },
     {

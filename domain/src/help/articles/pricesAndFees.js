@@ -25,7 +25,7 @@ export default {
         'Tax, where it applies',
       ],
       forTrailer: describePrice,
-      covers: ['service-fee'],
+      covers: ['service-fee', 'tax'],
       asks: ASKS.price,
     },
     {
@@ -40,6 +40,7 @@ export default {
       heading: 'How are days counted?',
       text: 'From your pickup date to your return date, so Friday to Monday is three days. Picking up and returning on the same date counts as one day. There are no hourly or half-day rates, and weekends cost the same as weekdays.',
       forTrailer: describeDayCount,
+      covers: ['price'],
       asks: ASKS.dayCount,
     },
     {
@@ -55,6 +56,7 @@ export default {
       heading: 'Is tax added?',
       text: 'Where Towfolk collects tax for the trailer’s state, it’s a line of its own at checkout and on your receipt, so you see it before you pay. The rate, and whether it applies to fees too, varies by state. Checkout can’t apply an exemption, so if you have one, ask support.',
       forTrailer: describeTax,
+      covers: ['price'],
       asks: ASKS.tax,
     },
   ],

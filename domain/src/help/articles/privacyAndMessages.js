@@ -9,6 +9,7 @@ export default {
       id: 'message',
       heading: 'How do I message a host?',
       text: 'Tap Message owner on a trailer’s page, or open the conversation from a trip. You can both send text and photos, so ask there for more pictures or a look at the trailer. Every thread is in your Inbox. Phone numbers appear on the trip once it’s accepted.',
+      covers: ['masking'],
       asks: ASKS.message,
     },
     {
@@ -20,7 +21,7 @@ export default {
     {
       id: 'privacy',
       heading: 'What can other people see about me?',
-      text: 'Your first name and last initial, photo, rating and trip count. A listing shows its city and the middle of its ZIP code, never your driveway. Only a renter you’ve accepted sees the address, and we strip the location from every photo.',
+      text: 'Your first name and last initial, photo, rating and trip count. A listing shows its city and the middle of its ZIP code, never your driveway. Only a renter you’ve accepted sees the address, and we strip the location from every photo. We don’t sell your information.',
       asks: ASKS.privacy,
     },
     {

@@ -17,7 +17,7 @@ export default {
         'Choose your coverage and check the price.',
         'Enter your card. We place a hold for the total.',
       ],
-      covers: ['about'],
+      covers: ['about', 'instant-book'],
       asks: ASKS.book,
     },
     {
@@ -25,6 +25,7 @@ export default {
       heading: 'How long does the host have to answer?',
       text: `Up to ${figures.responseTime}, and less if pickup is sooner; your trip shows the deadline. We notify you the moment they answer. With no answer by then, the request expires, the hold on your card is released and you pay nothing. An accepted trip says so on the Trips tab, and we e-mail you a confirmation.`,
       forTrailer: describeReplyTime,
+      covers: ['instant-book'],
       asks: ASKS.responseTime,
     },
     {
@@ -45,6 +46,7 @@ export default {
       heading: 'How long can I keep a trailer?',
       text: `A trip can last from one day up to ${figures.longestTrip}. Some hosts set a minimum number of days, which shows on the trailer’s page. There are no hourly rates, so a few hours count as one day.`,
       forTrailer: describeTripLength,
+      covers: ['day-count'],
       asks: ASKS.tripLength,
     },
     {

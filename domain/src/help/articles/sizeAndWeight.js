@@ -17,7 +17,7 @@ export default {
       heading: 'How big is the trailer?',
       text: 'Each trailer’s page gives its length and, if the host lists them, its width and heights. Measure your load first, and message the host for any other measurement.',
       forTrailer: describeSize,
-      covers: ['fit'],
+      covers: ['fit', 'capacity'],
       asks: ASKS.size,
     },
     {
@@ -25,7 +25,7 @@ export default {
       heading: 'Will my load fit on the trailer?',
       text: 'Compare your load’s weight and measurements with the capacity, length and width on the trailer’s page, and read the host’s rules. The guide on Explore suggests a type and size for common loads.',
       forTrailer: describeFit,
-      covers: ['capacity', 'size'],
+      covers: ['capacity', 'size', 'rules'],
       asks: ASKS.fit,
     },
     {
@@ -33,7 +33,7 @@ export default {
       heading: 'How much can a trailer carry?',
       text: 'No more than the capacity on the listing, which is the weight of the cargo alone, and no more than your vehicle can tow. Dense loads get there long before the trailer looks full: a cubic yard of gravel weighs close to 3,000 lb.',
       forTrailer: describeCapacity,
-      covers: ['fit', 'size'],
+      covers: ['fit', 'size', 'empty-weight'],
       asks: ASKS.capacity,
     },
     {
@@ -49,6 +49,7 @@ export default {
       heading: 'How many axles does the trailer have?',
       text: 'A trailer’s page shows its axle count, if the host lists it. Two axles ride steadier and carry more; one is lighter and easier to move by hand.',
       forTrailer: describeAxles,
+      covers: ['brakes', 'capacity'],
       asks: ASKS.axles,
     },
   ],

@@ -21,7 +21,7 @@ export default {
         'A valid driver’s license',
         'A vehicle rated for the trailer, with the matching hitch and plug',
       ],
-      covers: ['age'],
+      covers: ['age', 'bring'],
       asks: ASKS.requirements,
     },
     {

@@ -33,8 +33,20 @@ export default {
     {
       id: 'devices',
       heading: 'Which devices does Towfolk work on?',
-      text: 'Towfolk is an app for iPhone and Android. Your account works on all of your devices; bring a phone to each handover, for the inspection photos. A shared link to a trailer opens in any browser.',
+      text: 'Towfolk is an app for iPhone and Android, and it runs in a browser too, so you can book or list from our website with nothing to install. Your account works on all of your devices; bring a phone to each handover, for the inspection photos.',
       asks: ASKS.devices,
+    },
+    {
+      id: 'update-app',
+      heading: 'Why does it say “Update Towfolk”?',
+      text: 'Your version is too old to go on, or to show something new. Tap Update now, or get the latest version from your phone’s app store; in a browser, reload the page. Your trips, your drafts and anything waiting to send stay where you left them.',
+      asks: ASKS.updateApp,
+    },
+    {
+      id: 'app-problem',
+      heading: 'What if the app isn’t working?',
+      text: 'Check your connection, then close Towfolk and open it again, and install any update. Inspections and messages that haven’t gone out wait on your phone with their photos, so don’t delete the app. If it keeps happening, talk to support and say what you tapped.',
+      asks: ASKS.appProblem,
     },
     {
       id: 'text-size',

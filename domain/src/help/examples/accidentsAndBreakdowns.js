@@ -50,6 +50,7 @@ export default {
     'i crashed',
     'a guy merged into the trailer and took off',
     'i hit a low bridge with it',
+    'What should I do if I am involved in a collision?',
   ],
   breakdown: [
     'flat tire or blowout',
@@ -150,6 +151,16 @@ export default {
     'the door lock is jammed and my stuff is inside',
     'the tread came off one tire and took out the fender',
     'trailer brakes are smoking',
+    'who pays if a tire goes flat',
+    'am I responsible for a blowout',
+    'who is liable for a flat',
+    'bearing is hot and grinding',
+    'the jack broke and im stranded',
+    'im on the side of the road',
+    'trailer is making a loud noise',
+    'my truck broke down with the trailer attached',
+    'What should I do in the event of a breakdown?',
+    'Who is responsible for flat tires?',
   ],
   urgentHelp: [
     'how do I send my location to the host',
@@ -200,5 +211,8 @@ export default {
     'somebody stole the ramps off it',
     'should i put a lock on it',
     'woke up and the trailer is not in my driveway',
+    'am I covered if somebody steals it',
+    'it was taken from my driveway overnight',
+    'Does the protection plan cover theft?',
   ],
 };

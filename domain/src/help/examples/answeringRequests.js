@@ -51,6 +51,12 @@ export default {
     'a 19 year old wants my gooseneck, can i say no',
     'someone wants to take mine to alaska, do i have to accept',
     'how do i see what the renter is hauling',
+    'do i get to approve each renter first',
+    'can i see a renters rating before saying yes',
+    'do i have to accept everyone',
+    'i want to vet people before they can book mine',
+    'can i turn down a renter',
+    'What happens if I do not answer a request in time?',
   ],
   overlap: [
     'multiple requests for the same dates',
@@ -93,6 +99,7 @@ export default {
     'tips for my first handoff as a host',
     'renter has the wrong hitch, do i let him take it',
     'the person picking up isnt who booked',
+    'What do I do when the renter comes to get it?',
   ],
   cancelAsHost: [
     'cancel as a host',
@@ -125,5 +132,6 @@ export default {
     'my trailer got damaged and i have a renter tomorrow',
     'can i cancel a booking i accepted',
     'i have to cancel on someone',
+    'My trailer needs a repair and someone has it booked Friday.',
   ],
 };

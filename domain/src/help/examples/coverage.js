@@ -88,6 +88,7 @@ export default {
     'is there a deductible if i damage it',
     'which is better standard or premium',
     'whats the 35000 thing',
+    'Is insurance included with my rental?',
   ],
   coverageRequired: [
     'can I skip or decline the insurance',
@@ -158,6 +159,7 @@ export default {
     'why wont it let me pick none',
     'i skipped coverage at checkout can i add it now',
     'can i drop the coverage',
+    'Can I take the coverage off if I change my mind?',
   ],
   coverageLimits: [
     'is my cargo covered',
@@ -307,6 +309,7 @@ export default {
     'my trailer cost 28k, is it fully covered',
     'what if a renter loads it way over the limit',
     'does my own insurance get involved if a renter crashes it',
+    'I am uneasy lending to strangers. How am I protected?',
   ],
   ownInsurance: [
     'does my car insurance apply',
@@ -350,5 +353,6 @@ export default {
     'do i have to show insurance',
     'is my insurance good enough',
     'my agent says im covered, can i use that',
+    'Do I need to show proof of auto insurance?',
   ],
 };

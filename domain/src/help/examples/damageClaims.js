@@ -109,6 +109,7 @@ export default {
     'how do i dispute damage',
     'the owner is saying the tires are ruined and wants new ones',
     'he reported damage but we both signed off on the return',
+    'The owner is asking $400 for something I did not do.',
   ],
   claimTiming: [
     'when will my claim be decided',
@@ -203,6 +204,11 @@ export default {
     'why does it say i owe money',
     'the wind caught the door and bent it, am i paying',
     'tire blew and damaged the fender, whose fault',
+    'who pays if a tree falls on it',
+    'what if someone else hits it while parked',
+    'what if the damage is more than the coverage',
+    'whats the most i could owe',
+    'What if the repairs cost more than the deposit?',
   ],
   wear: [
     'what counts as normal wear and tear',

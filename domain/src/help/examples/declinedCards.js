@@ -38,6 +38,7 @@ export default {
     'error when i hit pay',
     'tried 3 cards and none work',
     'my prepaid card got rejected',
+    'My payment will not go through and I know there is money in the account.',
   ],
   captureFailed: [
     'the payment couldn’t be collected',

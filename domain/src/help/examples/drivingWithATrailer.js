@@ -67,6 +67,14 @@ export default {
     'how do i handle hills',
     'does it tow nice',
     'is it stable on the highway',
+    'what speed is recommended with a trailer',
+    'what is a safe towing speed',
+    'what is the maximum speed',
+    'is it hard to tow for a beginner',
+    'any advice for a first timer',
+    'can i tow in high wind',
+    'should i use tow haul mode',
+    'What is the recommended speed when towing?',
   ],
   sway: [
     'the trailer is swaying side to side',
@@ -92,6 +100,7 @@ export default {
     'its swaying bad what do i do',
     'trailer is rocking side to side',
     'how do i stop trailer sway',
+    'trailer keeps swaying what am i doing wrong',
   ],
   brakeGain: [
     'how do i set the brake controller',
@@ -112,6 +121,7 @@ export default {
     'trailer brakes lock every time i slow down',
     'what should my gain be',
     'how do i set up my brake controller',
+    'The trailer brakes keep locking up. Should I keep driving?',
   ],
   reverse: [
     'how to reverse with a trailer',

@@ -108,6 +108,7 @@ export default {
     'will he haul it off when its full',
     'can i leave it at the shop for him to grab',
     'can he meet me at the launch',
+    'will they bring it to me and whats that cost',
   ],
   offerExtras: [
     'how do I offer extras on my listing',
@@ -152,5 +153,6 @@ export default {
     'can i get paid to drop mine off',
     'how do i set a delivery fee on my listing',
     'as a host can i deliver',
+    'can i charge for delivery',
   ],
 };

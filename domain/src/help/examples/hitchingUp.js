@@ -31,6 +31,10 @@ export default {
     'never hooked one up, is it hard',
     'never pulled a goose before, will the owner show me how to hook up',
     'how do i know the coupler is on right',
+    'will the host show me how to hook it up',
+    'can he walk me through hitching',
+    'coupler wont latch on the ball',
+    'how do i know its locked on the ball',
   ],
   safetyChains: [
     'where do the chains attach',
@@ -105,6 +109,7 @@ export default {
     'is it ok to tow in daytime with no lights',
     'trailer lights quit halfway there',
     'half the lights are out',
+    'trailer lights quit working on the highway',
   ],
   unhitch: [
     'unhook or disconnect the trailer',

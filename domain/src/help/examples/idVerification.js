@@ -56,6 +56,7 @@ export default {
     'is my id info safe',
     'this selfie thing feels sketchy',
     'will my id be shared with anyone',
+    'what happens to the picture of my license',
   ],
   verify: [
     'what documents do you accept',
@@ -182,5 +183,10 @@ export default {
     'do i need to reverify',
     'do i have to verify again',
     'my id expired',
+    'do I have to verify for every rental',
+    'is the id check one time only',
+    'how long is my verification good for',
+    'I got a new license, do I resend it',
+    'Must I show my ID every time I rent?',
   ],
 };

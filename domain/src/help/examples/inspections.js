@@ -72,6 +72,9 @@ export default {
     'what if i miss something in the photos',
     'do i need to photograph the inside too',
     'its pouring, can we do the photos later',
+    'what should I expect at the handover',
+    'how do i start the trip in the app',
+    'how do i check in',
   ],
   inspectionChange: [
     'add more photos to the inspection',

@@ -26,6 +26,7 @@ export default {
     'can i book this rn or does the guy have to approve',
     'can i get it confirmed right now',
     'will it book right away',
+    'need it first thing in the morning, can i book instantly',
   ],
   offerInstantBook: [
     'enable instant book on my listing',
@@ -51,6 +52,7 @@ export default {
     'id rather approve each renter myself, how',
     'how do i enable instant book',
     'can i disable instant book for my trailer',
+    'i want to approve ppl before they book',
   ],
   setHours: [
     'set the hours on my listing',
@@ -74,5 +76,11 @@ export default {
     'can i have different hours on saturday',
     'how do i set pickup and return hours for my trailer',
     'change my available hours',
+    'no pickups on sundays for my trailer',
+    'i only want to do handovers on weekday evenings',
+    'i dont want renters coming before 9',
+    'how do i close on weekends',
+    'can I choose what hours renters come',
+    'I do not want pickups on Sundays. Can I arrange that?',
   ],
 };

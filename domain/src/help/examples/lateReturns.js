@@ -60,6 +60,12 @@ export default {
     'unloading took forever, ill be about 90 minutes behind',
     'if im only 15 minutes over do i get charged',
     'whats it cost if i keep this past the time',
+    'who do i tell if ill be late bringing it back',
+    'we will be a day late getting back',
+    'whom should I notify if the return is delayed',
+    'wont make it back in time',
+    'whats the late charge on this if the landfill line is long',
+    'I am going to be a day late getting home. Whom do I tell?',
   ],
   notReturned: [
     'the renter hasn’t returned my trailer',

@@ -31,6 +31,7 @@ export default {
     'how far forward do i put the car',
     'is it 60 percent in front',
     'how do i load it right',
+    'How should a trailer be loaded?',
   ],
   tieDown: [
     'how many straps do I need',

@@ -120,6 +120,7 @@ export default {
     'money never showed up in my account',
     'havent gotten paid yet',
     'my payout is delayed',
+    'my payout hasnt shown up',
   ],
   statement: [
     'tax forms or 1099',

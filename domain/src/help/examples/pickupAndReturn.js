@@ -85,6 +85,9 @@ export default {
     'the app only shows the city',
     'what city',
     'wheres he located',
+    'what part of town is it in',
+    'how far a drive is it to get it',
+    'where do we meet',
   ],
   times: [
     'when is the trailer due back',
@@ -187,6 +190,9 @@ export default {
     'can i pick up on the 4th of july',
     'who picks the pickup time',
     'when do i have to drop it back',
+    'how early can i come for it',
+    'whats the latest i can bring it back',
+    'Can I pick up on a weekend or holiday?',
   ],
   bring: [
     'what do I need at pickup',
@@ -300,6 +306,7 @@ export default {
     'ill be late for pickup',
     'what if i miss pickup',
     'what happens if i dont pick it up',
+    'running 30 min late for pickup',
   ],
   inPerson: [
     'is contactless pickup possible',
@@ -343,6 +350,10 @@ export default {
     'no one home at drop off, do i just leave it',
     'is there self checkin',
     'the owner said hed leave it unlocked in the driveway, is that normal',
+    'will the owner be there when i come',
+    'is it contactless',
+    'can i drop it off if nobodys home',
+    'Does the owner have to be there for the return inspection?',
   ],
   return: [
     'do I have to clean or wash it before returning',
@@ -413,6 +424,7 @@ export default {
     'do i have to sweep',
     'how does returning work',
     'do i need to wash the road salt off',
+    'Is a cleaning fee charged on this trailer?',
   ],
   leftBehind: [
     'i left my straps in the trailer',
@@ -487,6 +499,11 @@ export default {
     'can i get my money back if its not as listed',
     'picked it up and half the floor is missing',
     'the jack is broken and i havent even left his yard',
+    'tires are bald and im at pickup',
+    'its a different trailer than the photos',
+    'the ramps in the listing are missing',
+    'can i refuse it at pickup',
+    'the trailer looks unsafe, do i have to take it',
   ],
   wrongHitch: [
     'showed up and my ball is the wrong size',

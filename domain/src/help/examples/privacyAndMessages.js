@@ -73,6 +73,7 @@ export default {
     'can i come inspect it first',
     'can i send the owner a pic of my car to see if it fits',
     'can i get a video of it',
+    'The owner said he sent me a message. Where would I find it?',
   ],
   masking: [
     'my number got masked or censored',
@@ -138,6 +139,12 @@ export default {
     'can i meet renters somewhere besides my house',
     'i dont want strangers at my house, any options',
     'is my phone number shown to renters',
+    'do you sell my data',
+    'do you share my personal information',
+    'is my information given to third parties',
+    'what is your privacy policy',
+    'what data do you keep about me',
+    'will the host see my last name',
   ],
   tracking: [
     'does it have a GPS tracker',

@@ -4,7 +4,24 @@ const CLASS_SMOOTHING = 4;
 const FEATURE_SMOOTHING = 6;
 const IDF_SMOOTHING = 5;
 
-/** An inverted index of example questions, each of one class, with two ways to score a question. */
+const normalizeWeights = (entries, length) =>
+  entries.map(({ name, weight }) => ({ feature: name, value: weight / length }));
+
+export const buildExampleVector = ({ postings, squaredLength }) =>
+  normalizeWeights(postings, Math.sqrt(squaredLength));
+
+/** The mean cosine of the nearest few of `neighbors`. */
+export function scoreSimilarity(neighbors) {
+  const nearest = new Array(NEIGHBOR_COUNT).fill(0);
+  for (const { cosine } of neighbors) {
+    if (cosine <= nearest[0]) continue;
+    nearest[0] = cosine;
+    nearest.sort((a, b) => a - b);
+  }
+  return nearest.reduce((a, b) => a + b) / NEIGHBOR_COUNT;
+}
+
+/** An inverted index of example questions, each of one class. */
 export class ExampleIndex {
   constructor(classCount) {
     this.classSizes = new Array(classCount).fill(0);
@@ -13,24 +30,30 @@ export class ExampleIndex {
   }
 
   addExample(features, classIndex) {
-    const example = { classIndex, squaredLength: 0 };
+    const example = { classIndex, postings: [], squaredLength: 0 };
     this.examples.push(example);
     this.classSizes[classIndex] += 1;
     features.forEach((kind, name) => {
-      const posting = this.postingsByFeature.get(name);
-      if (posting) posting.examples.push(example);
-      else this.postingsByFeature.set(name, { kind, examples: [example] });
+      let posting = this.postingsByFeature.get(name);
+      if (!posting) {
+        posting = { name, kind, examples: [], weight: 0 };
+        this.postingsByFeature.set(name, posting);
+      }
+      posting.examples.push(example);
+      example.postings.push(posting);
     });
   }
 
-  computeSquaredWeight(kind, exampleCount) {
-    return (kind.similarity * Math.log(this.examples.length / (exampleCount + IDF_SMOOTHING))) ** 2;
+  computeWeight(kind, exampleCount) {
+    return kind.similarity * Math.log(this.examples.length / (exampleCount + IDF_SMOOTHING));
   }
 
   /** Run once, after the last `addExample`. Yields after each frequent feature. */
   *measureExamples() {
-    for (const { kind, examples } of this.postingsByFeature.values()) {
-      const squaredWeight = this.computeSquaredWeight(kind, examples.length);
+    for (const posting of this.postingsByFeature.values()) {
+      const { kind, examples } = posting;
+      posting.weight = this.computeWeight(kind, examples.length);
+      const squaredWeight = posting.weight ** 2;
       for (const example of examples) example.squaredLength += squaredWeight;
       if (examples.length > IDF_SMOOTHING) yield;
     }
@@ -46,27 +69,30 @@ export class ExampleIndex {
     return counts;
   }
 
-  /** For each class, the mean TF-IDF cosine between `features` and its nearest examples. */
-  scoreSimilarity(features) {
+  /** The TF-IDF unit vector of a question's `features`, as a list of `{ feature, value }`. */
+  buildVector(features) {
+    const entries = [...features].map(([name, kind]) => ({
+      name,
+      weight: this.computeWeight(kind, this.findExamples(name).length),
+    }));
+    return normalizeWeights(entries, Math.hypot(...entries.map(({ weight }) => weight)));
+  }
+
+  /** For each class, its examples that share a feature with `vector`, as `{ example, cosine }`. */
+  findNeighbors(vector) {
     const products = new Map();
-    let squaredLength = 0;
-    features.forEach((kind, name) => {
-      const examples = this.findExamples(name);
-      const squaredWeight = this.computeSquaredWeight(kind, examples.length);
-      squaredLength += squaredWeight;
+    for (const { feature, value } of vector) {
+      const { examples = [], weight } = this.postingsByFeature.get(feature) ?? {};
       for (const example of examples) {
-        products.set(example, (products.get(example) ?? 0) + squaredWeight);
+        products.set(example, (products.get(example) ?? 0) + value * weight);
       }
-    });
-    const nearestByClass = this.classSizes.map(() => new Array(NEIGHBOR_COUNT).fill(0));
+    }
+    const neighborsByClass = this.classSizes.map(() => []);
     products.forEach((product, example) => {
-      const cosine = product / Math.sqrt(squaredLength * example.squaredLength);
-      const nearest = nearestByClass[example.classIndex];
-      if (cosine <= nearest[0]) return;
-      nearest[0] = cosine;
-      nearest.sort((a, b) => a - b);
+      const cosine = product / Math.sqrt(example.squaredLength);
+      neighborsByClass[example.classIndex].push({ example, cosine });
     });
-    return nearestByClass.map((nearest) => nearest.reduce((a, b) => a + b) / NEIGHBOR_COUNT);
+    return neighborsByClass;
   }
 
   /** For each class, the naive Bayes log-likelihood of the known `features`, scaled by their length. */

@@ -1,19 +1,10 @@
-import { findAskingClauses } from './clauses.js';
-import { ExampleIndex } from './exampleIndex.js';
+import { ExampleIndex, scoreSimilarity } from './exampleIndex.js';
 import { extractFeatures, getBroadTerm } from './features.js';
+import { rankMatches, rerankMatches } from './ranking.js';
 import { createSpeller } from './spelling.js';
 import { splitWords, tokenizeWords, UNKNOWN_WORD } from './tokens.js';
 
 export const MAX_QUESTION_LENGTH = 500;
-
-// Fitted by softmax regression on questions that were not yet among the examples.
-const SIGNAL_WEIGHTS = {
-  likelihood: 1.05,
-  similarity: 4.4,
-  askedSimilarity: 2.9,
-  coverage: 1.7,
-  frequency: 1.1,
-};
 
 const getBody = ({ text = '', steps = [], points = [] }) => [text, ...steps, ...points].join(' ');
 
@@ -29,22 +20,13 @@ const weighContentTerms = (tokens, vocabularies) =>
       return { term, weight: Math.log((vocabularies.length + 2) / (passageCount + 1)) };
     });
 
-const weighSignals = (signals) =>
-  Object.entries(SIGNAL_WEIGHTS).reduce((sum, [name, weight]) => sum + weight * signals[name], 0);
-
-/** Sorts by `score`, and adds each match's softmax `probability`. */
-function rankMatches(matches) {
-  matches.sort((a, b) => b.score - a.score);
-  const odds = matches.map(({ score }) => Math.exp(score - matches[0].score));
-  const total = odds.reduce((sum, value) => sum + value);
-  return matches.map((match, index) => ({ ...match, probability: odds[index] / total }));
-}
-
 /**
  * Indexes `passages`, yielding after each small step. Returns a function from a question to
- * `{ tokens, matches }`, where `matches` has every passage (none if no word is known), most probable first, as
- * `{ passage, probability, similarity, coverage, sharedTermCount }`. `coverage` is the weighted share of the question's content words that
- * the passage or its examples use. `getBias(passage)` is added to a passage's log-odds.
+ * `{ tokens, matches }`. `matches` has the likeliest passages (none if no word is known), best first, as
+ * `{ passage, probability, similarity, coverage, sharedTermCount }`. `coverage` is the weighted share of
+ * the question's content words that the passage or its examples use. `getBias(passage)` is added to a
+ * passage's log-odds. With `isPartial`, the last word is completed and `matches` has every passage,
+ * without `probability`.
  */
 export function* buildMatcher(passages) {
   const index = new ExampleIndex(passages.length);
@@ -69,40 +51,35 @@ export function* buildMatcher(passages) {
   yield* index.measureExamples();
   const speller = createSpeller(allWords);
 
-  function readTokens(text, isPartial = false) {
+  function readTokens(text, isPartial) {
     const words = splitWords(text);
     if (isPartial && words.length) words.push(speller.completeWord(words.pop()));
     return tokenizeWords(words.map(speller.correctWord));
   }
 
-  /** Each class's similarity to `question` without its background, or null if it has none. */
-  function scoreAskingClauses(question) {
-    const tokens = readTokens(findAskingClauses(question));
-    const hasSubject = tokens.some(({ role, term }) => role === 'content' && term !== UNKNOWN_WORD);
-    return hasSubject ? index.scoreSimilarity(extractFeatures(tokens)) : null;
-  }
-
   return (text, { isPartial = false, getBias = () => 0 } = {}) => {
-    const question = text.slice(0, MAX_QUESTION_LENGTH);
-    const tokens = readTokens(question, isPartial);
+    const tokens = readTokens(text.slice(0, MAX_QUESTION_LENGTH), isPartial);
     const contentTerms = weighContentTerms(tokens, vocabularies);
     if (tokens.every(({ term }) => term === UNKNOWN_WORD)) return { tokens, matches: [] };
     const features = extractFeatures(tokens);
     const likelihoods = index.scoreLikelihood(features);
-    const similarities = index.scoreSimilarity(features);
-    const askedSimilarities = scoreAskingClauses(question) ?? similarities;
-    const matches = passages.map((passage, classIndex) => {
-      const sharedTerms = contentTerms.filter(({ term }) => vocabularies[classIndex].has(term));
-      const signals = {
-        likelihood: likelihoods[classIndex],
-        similarity: similarities[classIndex],
-        askedSimilarity: askedSimilarities[classIndex],
-        coverage: contentTerms.length ? sumWeights(sharedTerms) / sumWeights(contentTerms) : 1,
-        frequency: Math.log(index.classSizes[classIndex]),
-      };
-      const score = weighSignals(signals) + getBias(passage);
-      return { passage, ...signals, sharedTermCount: sharedTerms.length, score };
-    });
-    return { tokens, matches: rankMatches(matches) };
+    const vector = index.buildVector(features);
+    const neighborsByClass = index.findNeighbors(vector);
+    const matches = rankMatches(
+      passages.map((passage, classIndex) => {
+        const sharedTerms = contentTerms.filter(({ term }) => vocabularies[classIndex].has(term));
+        return {
+          passage,
+          bias: getBias(passage),
+          neighbors: neighborsByClass[classIndex],
+          sharedTermCount: sharedTerms.length,
+          likelihood: likelihoods[classIndex],
+          similarity: scoreSimilarity(neighborsByClass[classIndex]),
+          coverage: contentTerms.length ? sumWeights(sharedTerms) / sumWeights(contentTerms) : 1,
+          frequency: Math.log(index.classSizes[classIndex]),
+        };
+      }),
+    );
+    return { tokens, matches: isPartial ? matches : rerankMatches(matches, vector) };
   };
 }

@@ -6,6 +6,8 @@ import { getBroadTerm } from '../matching/features.js';
 import { tokenizeText } from '../matching/tokens.js';
 import { describeUnlisted, joinSentences, prependToPassage, quoteSentences } from './wording.js';
 
+const formatSpec = ({ label, text }) => `${label}: ${text}`;
+
 function describeIncluded({ gear, extras = [] }, gearId) {
   const name = GEAR[gearId].toLowerCase();
   if (gear.includes(gearId)) return `A ${name} is included.`;
@@ -16,8 +18,18 @@ function describeIncluded({ gear, extras = [] }, gearId) {
 const warnOfSurgeBrakes = (brakes) =>
   brakes === 'surge' && 'On a 4-flat socket, even with an adapter, its brakes may lock in reverse.';
 
+/** The hitch, plug and brakes are checked together, so an answer about one lists the other two. */
+const labelHookup = ({ hitch, plug, brakes }) => ({
+  hitch: `Hitch: ${HITCHES[hitch]}`,
+  plug: `Plug: ${PLUGS[plug] ?? 'not listed'}`,
+  brakes: `Brakes: ${BRAKES[brakes] ?? 'not listed'}`,
+});
+
+const listHookup = (listing, names) => names.map((name) => labelHookup(listing)[name]);
+
 export const describeHitch = ({ listing }) => ({
   text: `It takes a ${HITCHES[listing.hitch].toLowerCase()} hitch, and yours must match exactly. ${describeIncluded(listing, 'ball_mount')}`,
+  points: listHookup(listing, ['plug', 'brakes']),
 });
 
 export const describePlug = ({ listing }) => ({
@@ -29,26 +41,37 @@ export const describePlug = ({ listing }) => ({
     listing.brakes === 'electric' && 'Its electric brakes work only from a 7-way socket.',
     warnOfSurgeBrakes(listing.brakes),
   ),
+  points: listHookup(listing, ['hitch', 'brakes']),
 });
 
-export function describeBrakes({ listing: { brakes } }) {
-  if (!brakes) return { text: describeUnlisted('its brakes') };
+export function formatBrakes({ brakes }) {
+  if (!brakes) return describeUnlisted('its brakes');
   if (brakes === 'none') {
-    return {
-      text: `It has no brakes of its own, so you don’t need a controller. Over ${formatPounds(UNBRAKED_LIMIT_LB)} loaded, check your vehicle’s limit for unbraked trailers.`,
-    };
+    return `It has no brakes of its own, so you don’t need a controller. Over ${formatPounds(UNBRAKED_LIMIT_LB)} loaded, check your vehicle’s limit for unbraked trailers.`;
   }
   const needs = brakes === 'electric' ? 'a brake controller and a 7-way plug' : 'no controller';
-  return {
-    text: joinSentences(
-      `It has ${BRAKES[brakes].toLowerCase()} brakes, which need ${needs}.`,
-      warnOfSurgeBrakes(brakes),
-    ),
-  };
+  return joinSentences(
+    `It has ${BRAKES[brakes].toLowerCase()} brakes, which need ${needs}.`,
+    warnOfSurgeBrakes(brakes),
+  );
 }
 
-export const describeAxles = ({ listing: { axles } }) => ({
-  text: axles ? `It has ${formatCount(axles, 'axle')}.` : describeUnlisted('its axles'),
+export const describeBrakes = ({ listing }) => ({
+  text: formatBrakes(listing),
+  points: listHookup(listing, ['hitch', 'plug']),
+});
+
+export const describeAxles = ({ listing }) => ({
+  text: listing.axles
+    ? `It has ${formatCount(listing.axles, 'axle')}.`
+    : describeUnlisted('its axles'),
+  points: [
+    ...describeSpecs(listing)
+      .filter(({ id }) => id === 'dualWheels')
+      .map(formatSpec),
+    ...listHookup(listing, ['brakes']),
+    `Capacity: ${formatPounds(listing.capacityLb)}`,
+  ],
 });
 
 export const describeWeight = ({ listing: { emptyWeightLb, capacityLb } }) => ({
@@ -79,7 +102,7 @@ export function describeTowNeeds({ listing }) {
 }
 
 const listEquipment = (listing) => [
-  ...describeSpecs(listing).map(({ label, text }) => `${label}: ${text}`),
+  ...describeSpecs(listing).map(formatSpec),
   ...listing.gear.map((id) => `${GEAR[id]}: Included`),
   ...(listing.extras ?? []).map(
     (extra) => `${extra.name}: ${formatExtraPrice(extra)}, at checkout`,

@@ -32,7 +32,7 @@ export const describeSize = ({ listing }) => ({
     quoteSentences('The host writes', listing.description, ({ term }) => term === '~lengthAmount'),
     describeUnlisted('any others'),
   ),
-  points: listMeasurements(listing),
+  points: [...listMeasurements(listing), `Capacity: ${formatPounds(listing.capacityLb)}`],
 });
 
 function judgeWeight({ listing: { capacityLb }, question }) {
@@ -66,10 +66,11 @@ function describeBulkLimit({ listing, question }) {
   return `${name} can weigh ${formatPounds(lbPerYard)} a cubic yard, ${limit} at about ${formatCount(yards, 'yard')}.`;
 }
 
-/** For a question that names a cargo: short rules whole, else their sentences about that cargo. */
-function quoteCargoRules({ listing, tokens }) {
+/** For a question about a cargo: short rules whole, else their sentences about that cargo. */
+function quoteCargoRules({ listing, tokens, passage }) {
   const cargoTerms = tokens.filter(({ parent }) => parent === '~cargo').map(({ term }) => term);
-  return cargoTerms.length > 0 && listing.rules?.length <= MAX_QUOTED_RULES_LENGTH
+  const isAboutCargo = cargoTerms.length > 0 || passage.id === 'fit';
+  return isAboutCargo && listing.rules?.length <= MAX_QUOTED_RULES_LENGTH
     ? quoteSentences('The host’s rules say', listing.rules, () => true)
     : quoteRules(listing, cargoTerms);
 }

@@ -1,7 +1,7 @@
 import { HITCHES, TRAILER_TYPES } from '../../catalog/index.js';
 import { formatFeet, formatPounds, formatPrice } from '../../format/index.js';
 import { formatFeeList } from './afterTrip.js';
-import { describeBrakes } from './hardware.js';
+import { formatBrakes } from './hardware.js';
 import { describeRatings } from './host.js';
 import { joinSentences, splitLines } from './wording.js';
 
@@ -12,7 +12,7 @@ export function describeOverview({ listing }) {
     text: joinSentences(
       `This ${formatFeet(lengthFt)} ${TRAILER_TYPES[type].noun} in ${approxCity} is ${formatPrice(dayPriceCents)} a day, plus fees.`,
       `It carries up to ${formatPounds(capacityLb)} and takes a ${HITCHES[hitch].toLowerCase()} hitch.`,
-      describeBrakes({ listing }).text,
+      formatBrakes(listing),
       describeRatings({ listing }).text,
       listing.fees?.length && formatFeeList(listing),
       rules.length && 'The host’s rules are:',
