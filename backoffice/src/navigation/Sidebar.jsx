@@ -1,6 +1,7 @@
 import { useHotkeys } from '@mantine/hooks';
 import {
   IconBook2,
+  IconChartBar,
   IconHistory,
   IconLayoutDashboard,
   IconReceiptTax,
@@ -45,6 +46,7 @@ export function Sidebar() {
       {isLead && (
         <>
           <div className={classes.section}>Finance</div>
+          <Entry path="/numbers" name="Numbers" icon={IconChartBar} />
           <Entry path="/ledger" name="Ledger" icon={IconBook2} />
           <Entry path="/tax" name="Tax" icon={IconReceiptTax} />
         </>

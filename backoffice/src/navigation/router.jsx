@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import { createBrowserRouter } from 'react-router';
 import { AuditPage } from '../pages/AuditPage';
 import { BillsPage } from '../pages/BillsPage';
@@ -17,6 +18,9 @@ import { TripPage } from '../pages/TripPage';
 import { Frame } from './Frame';
 import { LeadOnly } from './LeadOnly';
 
+// Only this page needs the chart library.
+const NumbersPage = lazy(() => import('../pages/NumbersPage'));
+
 const pages = [
   { index: true, Component: TodayPage },
   { path: 'ids/:id?', Component: IdsPage },
@@ -35,6 +39,7 @@ const pages = [
   {
     Component: LeadOnly,
     children: [
+      { path: 'numbers', Component: NumbersPage },
       { path: 'ledger', Component: LedgerPage },
       { path: 'tax', Component: TaxPage },
     ],
