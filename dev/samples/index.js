@@ -2,6 +2,7 @@ import { Database } from '@towfolk/backend/database/database.js';
 import { users } from '@towfolk/backend/database/schema/accounts.js';
 import { Gazetteer } from '@towfolk/backend/places/gazetteer.js';
 import { dayIn } from '@towfolk/domain/dates';
+import { addBusinessHistory } from './business.js';
 import { addHostHistory } from './host/index.js';
 import { planMarket } from './market.js';
 import { DEV_PEOPLE, inventPerson } from './people.js';
@@ -38,6 +39,7 @@ export async function addSampleData(dev) {
   await dev.state.set(STATUS_KEY, 'incomplete');
   await database.transaction((tx) => addMarket(tx, context));
   await addHostHistory(context);
+  await addBusinessHistory(context);
   await addSupportQueues(context);
   await dev.state.set(STATUS_KEY, 'complete');
 }
