@@ -1,7 +1,7 @@
 import { OUT_OF_SCOPE } from './helpMatcher.js';
 import { UNKNOWN_WORD } from './matching/tokens.js';
 
-const MIN_ANSWER_CONFIDENCE = 0.78;
+const MIN_ANSWER_CONFIDENCE = 0.75;
 const HIGH_CONFIDENCE = 0.85;
 const LOW_COVERAGE = 0.45;
 const LOW_SIMILARITY = 0.3;

@@ -71,6 +71,10 @@ describe('the assistant', () => {
     ['How long can I keep it?', 'trip-length'],
     ['why is it making me update', 'update-app'],
     ['app crashed again', 'app-problem'],
+    ['have not received my refund', 'refund-timing'],
+    ['can some1 else tow it', 'other-driver'],
+    ['is a 1 way trip possible', 'delivery'],
+    ['were is the pickup spot', 'location'],
   ])('answers "%s" with the passage %s', (question, passageId) => {
     expect(replyTo(question)).toMatchObject({ kind: 'article', passageId });
   });

@@ -32,7 +32,7 @@ export default {
         `Tongue weight: what presses on the hitch, best at 10% to ${figures.ballTongueShare} of the loaded trailer on a ball`,
       ],
       forTrailer: describeWeightRatings,
-      covers: ['empty-weight'],
+      covers: ['empty-weight', 'capacity'],
       asks: ASKS.towRatings,
     },
     {

@@ -25,7 +25,7 @@ export default {
       heading: 'How long does the host have to answer?',
       text: `Up to ${figures.responseTime}, and less if pickup is sooner; your trip shows the deadline. We notify you the moment they answer. With no answer by then, the request expires, the hold on your card is released and you pay nothing. An accepted trip says so on the Trips tab, and we e-mail you a confirmation.`,
       forTrailer: describeReplyTime,
-      covers: ['instant-book'],
+      covers: ['instant-book', 'hold-release'],
       asks: ASKS.responseTime,
     },
     {

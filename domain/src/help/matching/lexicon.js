@@ -30,6 +30,12 @@ export const WEAK_WORDS = createWordSet(`
   taken seems felt people
 `);
 
+/** The stemmer would merge each with an unrelated word: "rating" with "rate", "receiver" with "receive". */
+export const UNSTEMMED_WORDS = createWordSet(`
+  accountant apartment connection controller direction electrical equipment expense generator manager
+  operator optional personal progressive rating receiver response security
+`);
+
 /** Contractions, and texting spellings that are too far from the word for spelling correction. */
 export const SHORTHAND = new Map(
   `abt=about, acct=account, addy=address, amt=amount, arent=are not, asap=right now, avail=available,
@@ -48,6 +54,12 @@ export const SHORTHAND = new Map(
   whos=who is, wk=week, wud=would, duz=does, wkend=weekend, elec=electric, yds=yards,
   yd=yard, guys=you, ud=you would, itd=it would, wld=would, cud=could, cn=can, hv=have, wht=what,
   wknd=weekend, wks=weeks, wont=will not, wouldnt=would not, wt=weight,
+  sumone=someone, sz=size, rm=room, apt=apartment, b=be, bp=bumper pull, gn=gooseneck,
+  byo=bring your own, dep=deposit, dose=does, enuf=enough, hav=have, ht=height, lng=long,
+  notif=notification, notifs=notifications, pu=pickup, resv=reservation, rez=reservation,
+  sm=small, lg=large, tmw=tomorrow, tonite=tonight, urs=yours, veh=vehicle, wer=where, whr=where,
+  wo=without, xtra=extra, yday=yesterday, mo=month, mos=months, nxt=next, mch=much, cust=customer,
+  svc=service, reqd=required, qty=how many, approx=about, cond=condition, loc=location,
   wut=what, wuts=what is, y=why, ya=you, yall=you, youre=you are, yr=year, yrs=years`
     .split(/,\s+/)
     .map((entry) => entry.split('='))

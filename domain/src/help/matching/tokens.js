@@ -1,6 +1,6 @@
 import { stemmer } from 'stemmer';
 import { CONCEPTS, PARENT_CONCEPTS } from './concepts.js';
-import { FILLER_WORDS, NUMBER_WORDS, SHORTHAND, STOP_WORDS, WEAK_WORDS } from './lexicon.js';
+import { FILLER_WORDS, NUMBER_WORDS, SHORTHAND, STOP_WORDS, UNSTEMMED_WORDS, WEAK_WORDS } from './lexicon.js';
 
 /** Replaces a word that Help never uses. An example may hold it too: "does it have a ___". */
 export const UNKNOWN_WORD = '___';
@@ -13,6 +13,12 @@ const REWRITES = [
   [/\bi['‘’]d\b|\bid(?= (?:like|rather|love)\b)/g, 'i would'],
   [/[\u0300-\u036f'‘’]/g, ''],
   [/\be-mail/g, 'email'],
+  // Digits for words, and homophones, which the speller takes for correct words.
+  [/\b(any|some|sum|every)1\b/g, '$1one'],
+  [/\b1[ -]way\b/g, 'one way'],
+  [/\b(how|where|able) 2(?= [a-z])/g, '$1 to'],
+  [/^were(?= (?:do|does|can|is|are)\b)/, 'where'],
+  [/\b(have|has|got|need|electric|surge|hydraulic|with|any) breaks\b/g, '$1 brakes'],
   [/\d ?[ap]\.?m\b/g, '0 oclock'],
   [/\d["”]/g, '0 inch '],
   [/\d ?min\b/g, '0 minutes'],
@@ -43,7 +49,9 @@ export function splitWords(text) {
   });
 }
 
-const stemsByWord = new Map();
+const stemsByWord = new Map(
+  [...UNSTEMMED_WORDS].flatMap((word) => [word, `${word}s`].map((form) => [form, word])),
+);
 
 export function getStem(word) {
   if (!stemsByWord.has(word)) stemsByWord.set(word, stemmer(word));

@@ -60,7 +60,7 @@ export const describeTravelRules = ({ listing, passage }) =>
   );
 
 export const describeBusinessRules = ({ listing, passage }) =>
-  prependToPassage(quoteRules(listing, ['~business', 'person']), passage);
+  prependToPassage(quoteRules(listing, ['~business', 'personal']), passage);
 
 export const describeDriverRules = ({ listing, passage }) =>
   prependToPassage(quoteRules(listing, ['~companion', 'driver']), passage);
