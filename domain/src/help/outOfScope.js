@@ -357,4 +357,11 @@ export const OUT_OF_SCOPE_QUESTIONS = [
   'Can I hire a driver to take my horse to Kentucky?',
   'What are calves bringing at the sale barn this week?',
   'Is there a good motel near Amarillo?',
+  'pizza near me',
+  'u got box trucks?',
+  'bitcoin price',
+  'can u tow my car its dead',
+  'sell me a hitch',
+  'cancel my netflix',
+  'any jet skis for rent',
 ];

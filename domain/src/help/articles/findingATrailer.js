@@ -34,6 +34,7 @@ export default {
       text: 'These come up most when you compare trailers:',
       points: [
         'Bumper pull: hitches behind the vehicle, and is the easier start. A gooseneck hitches in a truck’s bed and carries more.',
+        'Fifth wheel: a pin that locks into a plate in the bed, where a gooseneck takes a ball. A pintle is a ring on a hook.',
         'Deck-over: the deck is above the wheels, so it’s wider but higher.',
         'Dovetail or tilt: a sloped end or a tipping deck, which suits low cars better than plain ramps.',
         'Tandem: two axles, steadier than one.',

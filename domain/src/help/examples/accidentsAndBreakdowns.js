@@ -51,6 +51,9 @@ export default {
     'a guy merged into the trailer and took off',
     'i hit a low bridge with it',
     'What should I do if I am involved in a collision?',
+    'trailer came unhitched on the road',
+    'my load fell off on the highway',
+    'trailer came off the ball!!',
   ],
   breakdown: [
     'flat tire or blowout',
@@ -161,6 +164,7 @@ export default {
     'my truck broke down with the trailer attached',
     'What should I do in the event of a breakdown?',
     'Who is responsible for flat tires?',
+    'flat tire no spare',
   ],
   urgentHelp: [
     'how do I send my location to the host',

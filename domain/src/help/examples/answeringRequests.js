@@ -57,6 +57,10 @@ export default {
     'i want to vet people before they can book mine',
     'can i turn down a renter',
     'What happens if I do not answer a request in time?',
+    'how do i decline a booking',
+    'how to say no to a request',
+    'reject a renter',
+    'decline a booking how',
   ],
   overlap: [
     'multiple requests for the same dates',

@@ -314,7 +314,6 @@ export default {
     'does this need a 2 5/16',
     'is this a gooseneck or a tag along',
     'Do you supply the hitch',
-    'ball size pls',
     'what hitch do i need for this thing',
     'ive only got a 1 7/8 ball',
     'does it go on a normal receiver hitch',
@@ -386,6 +385,7 @@ export default {
     'can i tow it off my bumper',
     'my car doesnt have a hitch',
     'how do i tell what size ball i have',
+    'bumper pull?',
   ],
   brakes: [
     'electric or surge brakes',
@@ -476,7 +476,6 @@ export default {
     'what plug',
     'what kind of plug is it',
     'is it 7 pin',
-    'is it a 4 pin',
     'does it use a flat 4',
     'round or flat plug',
     'what connector does it use',

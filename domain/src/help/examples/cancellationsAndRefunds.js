@@ -27,7 +27,6 @@ export default {
     'do I get all my money back',
     'until when can I cancel for free',
     'what if my plans change, am I out the money',
-    'what’s the cancellation policy',
     'how much do I get back if I cancel',
     'do I get a refund if I cancel',
     'can I cancel for free',
@@ -225,6 +224,7 @@ export default {
     'host is asking me to cancel',
     'can the owner cancel on me',
     'What happens if my reserved trailer is no longer available?',
+    'host canceled wtf',
   ],
   refundTiming: [
     'where is my refund',
@@ -263,7 +263,6 @@ export default {
     'after I cancel how long until the money comes back',
     'how long for the money to come back after i cancel',
     'Canceled on the 3rd, it’s now the 9th, and I still don’t see anything on my card',
-    'how long do refunds usually take',
     'still no refund',
     'cancelled yesterday when do i see the refund',
     'when does the money go back on my debit',

@@ -170,6 +170,9 @@ export default {
     'may I prolong my rental',
     'If the weather turns bad may I keep it an extra day?',
     'Can I extend my rental period?',
+    'could i have it a day longer than those dates',
+    '2 more days ok?',
+    'add a day',
   ],
   answerChange: [
     'my renter wants to extend, how do I approve it',

@@ -52,6 +52,7 @@ export default {
     'how do i put in a claim',
     'i put a hole in the wall with a dolly, what should i do',
     'noticed the axle is bent a week later, can i still claim',
+    'i broke the tail light',
   ],
   disputeClaim: [
     'the owner is blaming me for damage I didn’t do',

@@ -72,7 +72,6 @@ export default {
     'what is the maximum speed',
     'is it hard to tow for a beginner',
     'any advice for a first timer',
-    'can i tow in high wind',
     'should i use tow haul mode',
     'What is the recommended speed when towing?',
   ],

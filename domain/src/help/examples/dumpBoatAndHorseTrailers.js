@@ -103,6 +103,7 @@ export default {
     'is there a tonnage fee for the trash',
     'who pays the dump fees',
     'can i bring it back full and have the owner empty it',
+    'landfill fee extra?',
   ],
   boatLaunch: [
     'back down a boat ramp',

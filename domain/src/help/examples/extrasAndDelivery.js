@@ -109,6 +109,7 @@ export default {
     'can i leave it at the shop for him to grab',
     'can he meet me at the launch',
     'will they bring it to me and whats that cost',
+    '1 way ok?',
   ],
   offerExtras: [
     'how do I offer extras on my listing',
@@ -127,6 +128,10 @@ export default {
     'how do i add straps as a paid option',
     'can i rent my winch as an add on',
     'can i charge for straps and a hitch as add ons',
+    'can i charge renters for straps',
+    'can i rent out my tarp as an add on',
+    'charge extra for a ball mount on my listing',
+    'can i charge extra for straps n stuff',
   ],
   offerDelivery: [
     'how do I offer delivery on my listing',

@@ -22,7 +22,6 @@ export default {
     'will he walk me through hooking up',
     'how do i hook this to my truck',
     'hitch',
-    'hitching',
     'will the owner help hook it up',
     'whats the order for hooking up',
     'coupler wont drop onto the ball',

@@ -77,6 +77,11 @@ export default {
     'what amount will be held for this',
     'i think i was double billed',
     'you took my money and i have no trailer confirmed',
+    'i was overcharged',
+    'you charged me too much',
+    'charged double',
+    'why did money come out already',
+    'u overcharged me',
   ],
   holdRelease: [
     'the hold is still on my card',
@@ -148,7 +153,6 @@ export default {
     'no deposit right',
     'can I charge renters a deposit',
     'what is your deposit policy',
-    'do y’all require a deposit',
     'deposit amount',
     'do i need to put anything down',
     'do i have to pay a security deposit',
@@ -168,6 +172,7 @@ export default {
     'can hosts add their own deposit',
     'can i collect a security deposit from renters',
     'can i set my own deposit',
+    'host keeping my deposit for no reason',
   ],
   receipt: [
     'I need an invoice',

@@ -57,6 +57,7 @@ export default {
     'this selfie thing feels sketchy',
     'will my id be shared with anyone',
     'what happens to the picture of my license',
+    'can i book b4 im verified',
   ],
   verify: [
     'what documents do you accept',
@@ -188,5 +189,6 @@ export default {
     'how long is my verification good for',
     'I got a new license, do I resend it',
     'Must I show my ID every time I rent?',
+    'license expired can i still rent',
   ],
 };

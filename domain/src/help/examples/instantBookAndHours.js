@@ -3,7 +3,6 @@ export default {
     'is booking instant or does the owner approve it',
     'can I book it instantly',
     'is it instant booking',
-    'is this instant book',
     'does the host have to approve me',
     'does the owner need to approve first',
     'what does the lightning bolt mean',
@@ -27,6 +26,7 @@ export default {
     'can i get it confirmed right now',
     'will it book right away',
     'need it first thing in the morning, can i book instantly',
+    'instant book on this?',
   ],
   offerInstantBook: [
     'enable instant book on my listing',

@@ -66,6 +66,9 @@ export default {
     'wont make it back in time',
     'whats the late charge on this if the landfill line is long',
     'I am going to be a day late getting home. Whom do I tell?',
+    'ill be late',
+    'running late',
+    'gonna be late w the return',
   ],
   notReturned: [
     'the renter hasn’t returned my trailer',
@@ -110,6 +113,9 @@ export default {
     'renter isnt back and wont answer',
     'mine was due last night',
     'renter hasnt brought my trailer back',
+    'my renter is late, what do i do',
+    'renter still has my trailer',
+    'renter late wat do i do',
   ],
   trailerStillOut: [
     'the previous renter hasn’t brought it back',

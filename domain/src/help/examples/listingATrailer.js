@@ -78,6 +78,7 @@ export default {
     'how do i put my trailer on here',
     'can i put up more than one trailer',
     'what pics should i use for my listing',
+    'how to post my trailer',
   ],
   listingCost: [
     'is it free to list',
@@ -106,7 +107,6 @@ export default {
     'is there a fee to post a trailer',
     'do you take a percentage from owners',
     'how much of my rental price do you keep',
-    'is it really free to list',
     'what does Towfolk charge owners',
     'do I pay to list',
     'are there any fees for hosts',

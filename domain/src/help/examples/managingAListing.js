@@ -42,6 +42,7 @@ export default {
     'how do i add turnaround time',
     'i need to use my own trailer saturday',
     'how do i go on vacation mode',
+    'block dates',
   ],
   editListing: [
     'edit my listing',
@@ -112,6 +113,11 @@ export default {
     'can i ask for a deposit or extra rules on mine',
     'how do i make people return it clean',
     'can i set different prices for weekends',
+    'How do I change the pictures of my trailer?',
+    'update my daily rate',
+    'lower my rate',
+    'change my minimum days',
+    'swap my listing photos',
   ],
   pauseListing: [
     'hide my trailer temporarily',
@@ -150,6 +156,7 @@ export default {
     'trailer needs repairs, how do i hide it',
     'sold mine, what about the ad',
     'can i turn my listing off for a bit',
+    'hide my listing',
   ],
   adAndSign: [
     'how can i promote my listing',

@@ -124,6 +124,11 @@ export default {
     'what can i pay with',
     'can i pay without a card',
     'can i use my flex or fuel card',
+    'do prepaid cards work',
+    'does a gift card work',
+    'chime card ok',
+    'prepaid card work?',
+    'can i pay later or in payments',
   ],
   savedCards: [
     'is my card information safe',

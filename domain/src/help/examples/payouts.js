@@ -52,6 +52,7 @@ export default {
     'when will my first payout come',
     'does the money go straight to my bank',
     'how long after pickup am i paid',
+    'can i cash out instantly',
   ],
   payoutAccount: [
     'add my bank account',

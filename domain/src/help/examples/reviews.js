@@ -33,6 +33,7 @@ export default {
     'how do i give a rating',
     'how do i rate my rental',
     'where do i leave a review',
+    'how 2 rate host',
   ],
   reviewHidden: [
     'I can’t read what they wrote about me',

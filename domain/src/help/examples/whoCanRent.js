@@ -81,7 +81,6 @@ export default {
     'is there an upper age limit, im 78',
     'my 16 year old wants to rent one',
     'do under 25s pay more',
-    'can i rent at 19',
     '21 or 25?',
     'im 17 with a license',
     'my son is 18, can he book on his own',

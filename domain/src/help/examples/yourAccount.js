@@ -60,6 +60,10 @@ export default {
     'can I use it without gmail',
     'can i sign in with apple or facebook',
     'never got the verification email',
+    'got a new phone and cant get in',
+    'locked out',
+    'code never came',
+    'new number cant get in',
   ],
   accountMisuse: [
     'theres a trip on my account that isnt mine',
@@ -110,6 +114,7 @@ export default {
     'change my picture',
     'how do i change my home address on my account',
     'how do i put a profile pic',
+    'change email',
   ],
   notifications: [
     'stop sending me e-mails',
@@ -220,6 +225,7 @@ export default {
     'i said no to camera access and now im stuck',
     'camera permission is off',
     'the app wont use my camera',
+    'camera wont open for inspection',
   ],
   deleteAccount: [
     'close my account',

@@ -1,6 +1,13 @@
 import { stemmer } from 'stemmer';
 import { CONCEPTS, PARENT_CONCEPTS } from './concepts.js';
-import { FILLER_WORDS, NUMBER_WORDS, SHORTHAND, STOP_WORDS, UNSTEMMED_WORDS, WEAK_WORDS } from './lexicon.js';
+import {
+  FILLER_WORDS,
+  NUMBER_WORDS,
+  SHORTHAND,
+  STOP_WORDS,
+  UNSTEMMED_WORDS,
+  WEAK_WORDS,
+} from './lexicon.js';
 
 /** Replaces a word that Help never uses. An example may hold it too: "does it have a ___". */
 export const UNKNOWN_WORD = '___';
