@@ -3,9 +3,6 @@ import { buffer } from 'node:stream/consumers';
 import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
-/** For `@Throttle`: rendering a PDF occupies the event loop. */
-export const PDF_RATE = { default: { limit: 30 } };
-
 const readFont = (weight) =>
   openSync(
     createRequire(import.meta.url).resolve(

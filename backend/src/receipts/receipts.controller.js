@@ -14,7 +14,7 @@ import { Throttle } from '@nestjs/throttler';
 import { receiptDetailsSchema } from '@towfolk/domain/receipts';
 import { Viewer } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
-import { PDF_RATE } from '../pdf/pdfDocument.js';
+import { PDF_RATE } from '../pdf/pdfRate.js';
 import { ReceiptMailer } from './receiptMailer.js';
 import { Receipts } from './receipts.js';
 

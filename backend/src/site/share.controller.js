@@ -9,11 +9,10 @@ import { conflict } from '../http/refusal.js';
 import { IdParam } from '../http/validation.js';
 import { Listings } from '../listings/listings.js';
 import { ListingsPresenter } from '../listings/listings.presenter.js';
-import { PDF_RATE } from '../pdf/pdfDocument.js';
+import { PDF_RATE } from '../pdf/pdfRate.js';
 import { ReviewReader } from '../reviews/reviewReader.js';
 import { renderErrorPage } from './pages/messagePages.js';
 import { renderTrailerPage } from './pages/trailerPage.js';
-import { renderSign } from './renderSign.js';
 import { SiteLinks } from './siteLinks.js';
 
 const REVIEW_COUNT = 4;
@@ -61,6 +60,8 @@ export class ShareController {
     if (findUnbookableReason(listing, viewer)) {
       throw conflict('listing_hidden', 'Renters can’t see this listing, so it has no sign yet.');
     }
+    // Imported on first use: pdfkit and its fonts would slow every boot.
+    const { renderSign } = await import('./renderSign.js');
     return new StreamableFile(await renderSign(listing, this.links.toAbsolute(getSharePath(id))), {
       type: 'application/pdf',
       disposition: `attachment; filename="${SIGN_FILE_NAME}"`,
