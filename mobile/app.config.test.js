@@ -153,7 +153,7 @@ describe('Android', () => {
   test('registers the schemes of app links and of the sign-in redirect', () => {
     const filters = manifest.application[0].activity[0]['intent-filter'];
     const schemes = filters.flatMap(({ data = [] }) => data).map(({ $ }) => $['android:scheme']);
-    expect(schemes).toEqual(['towfolk', 'com.towfolk.app']);
+    expect([...new Set(schemes)]).toEqual(['towfolk', 'com.towfolk.app', 'https']);
   });
 
   test('takes the map key from GOOGLE_MAPS_ANDROID_KEY', () => {
