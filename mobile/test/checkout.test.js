@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { listingKeys } from '../src/api/keys';
 import { refresh } from '../src/api/queryClient';
 import { navigationRef } from '../src/navigation/navigationRef';
 import * as ids from '../src/services/ids';
@@ -108,6 +109,27 @@ describe('a typed card', () => {
     const message = 'Your card has expired.';
     await act(async () => rejectRequest(refusal(402, { code: 'card_declined', message })));
     expect(await screen.findByRole('button', { name: message })).toBeOnTheScreen();
+  });
+
+  test('pays a total that rose behind the payment sheet only after it is announced', async () => {
+    const listing = { ...TRAILER };
+    let quote;
+    const calls = await openPaymentSheet({
+      'GET /listings/trailer-1/quote': (call) => (quote = createQuoteReply(listing)(call)),
+      'POST /bookings'() {
+        throw refusal(409, { code: 'price_changed', message: 'The total is now $165.00.', quote });
+      },
+    });
+    listing.dayPriceCents = 50_00;
+    await act(() => refresh(listingKeys.subject));
+    await expectText('$165.00');
+    await payWithCard(VISA);
+    await expectText('The total is now $165.00.');
+    await press('Send request');
+    expect(bodiesOf(calls, 'POST /bookings')).toMatchObject([
+      { totalCents: 132_00 },
+      { totalCents: 165_00 },
+    ]);
   });
 
   test('leaves no error in a reopened payment sheet', async () => {

@@ -75,30 +75,30 @@ export function useCheckout({ listing, calendar, send }) {
 
   const updateSelections = (changes) => setSelections((current) => ({ ...current, ...changes }));
 
-  // The payment sheet hides the times, so a quote that arrives behind it must not move them.
+  // A quote that arrives behind the payment sheet is not what the renter agreed to. Sending the one
+  // that they saw makes the server refuse it, and say what changed.
   const [seenQuote, setSeenQuote] = useState(null);
-  async function sendWithSeenTimes(request) {
-    const times = { pickupTime: seenQuote.pickupTime, returnTime: seenQuote.returnTime };
+  async function sendWithSeenQuote(request) {
+    const { pickupTime, returnTime, totalCents, isInstant } = seenQuote;
     try {
-      return await send({ ...request, ...times });
+      return await send({ ...request, pickupTime, returnTime, totalCents, isInstant });
     } catch (error) {
+      if (error.quote) setSeenQuote(error.quote);
       // Its quote is then refused too, which asks for another time.
-      if (error.code === 'slot_unavailable') updateSelections(times);
+      if (error.code === 'slot_unavailable') updateSelections({ pickupTime, returnTime });
       throw error;
     }
   }
 
   const payment = usePayment({
     pay: (source) =>
-      sendWithSeenTimes({
+      sendWithSeenQuote({
         ...stay,
         ...choices,
         ...detailsForm.getValues(),
         ...delivery.destination,
         ...source,
-        totalCents: offer.quote.totalCents,
         fees: listing.fees,
-        isInstant: offer.quote.isInstant,
         towVehicle: sharesVehicle ? vehicle : null,
       }),
     refreshes: [listingKeys.subject, bookingKeys.subject],
