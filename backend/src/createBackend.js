@@ -5,6 +5,7 @@ import { attributeToSetting } from './config/settings.js';
 import { Database } from './database/database.js';
 import { configureHttp } from './http/configureHttp.js';
 import { HttpAdapter } from './http/httpAdapter.js';
+import { servePublicPhotos } from './photos/servePublicPhotos.js';
 import { PostgresSockets } from './realtime/postgresSockets.js';
 import { ErrorPages } from './site/errorPages.js';
 import { serveSiteFiles } from './site/serveSiteFiles.js';
@@ -29,7 +30,7 @@ export async function createBackend({
   const database = app.get(Database);
   await attributeToSetting('DATABASE_URL', () => database.pool.query('select 1'));
   await database.migrate();
-  configureHttp(app, parts, app.get(ErrorPages).sendError);
+  configureHttp(app, parts, { sendError: app.get(ErrorPages).sendError, servePublicPhotos });
   serveSiteFiles(app, settings);
   serveBackOffice(app);
   app.useWebSocketAdapter(new PostgresSockets(app, parts));

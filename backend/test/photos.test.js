@@ -28,7 +28,10 @@ test('a geotagged photo is served with no metadata, and cached for long', async 
   for (const link of [photo.url, photo.cardUrl, photo.thumbUrl]) {
     const { exif, xmp, iptc } = await metadataAt(link);
     expect([exif, xmp, iptc]).toEqual([undefined, undefined, undefined]);
-    await download(link).expect('Cache-Control', /immutable/);
+    await download(link)
+      .expect('Cache-Control', /immutable/)
+      .expect('X-Content-Type-Options', 'nosniff')
+      .expect('Cross-Origin-Resource-Policy', 'cross-origin');
   }
 });
 

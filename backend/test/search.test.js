@@ -170,6 +170,11 @@ test('the index evaluates a vehicle’s tow rating', async () => {
   expect(plan).toMatch(/Index Cond: .*COALESCE\(empty_weight_lb, 0\) <= 100/);
 });
 
+test('the index evaluates a type’s own specs', async () => {
+  const plan = await explainSearch({ type: 'utility', specs: { sideHeightIn: 180 } });
+  expect(plan).toMatch(/listings_specs.*\n.*Index Cond: .*sideHeightIn/);
+});
+
 test('places are suggested, named and listed for a map', async () => {
   expect((await read('/places', { q: 'ft worth tx' })).items).toMatchObject([
     {

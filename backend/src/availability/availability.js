@@ -3,10 +3,11 @@ import { addDays, dayIn } from '@towfolk/domain/dates';
 import { findClosedDays, listOutDays, planStay } from '@towfolk/domain/trips';
 import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
 import { blockedDates, listings } from '../database/schema/listings.js';
 import { Refusal } from '../http/refusal.js';
 import { selectReservedRanges } from './reservedTime.js';
-import { isTrailerOut } from './trailerOut.js';
+import { getOverdueCutoff, isTrailerOutSince } from './trailerOut.js';
 
 // A draft has no zone of its own until its pickup area is set.
 const UNPLACED_TIME_ZONE = 'America/Los_Angeles';
@@ -36,8 +37,22 @@ export function selectBlockedDays(listingId, { startDate, endDate }, ignoredBook
 /** A range of instants that contains the dates in every time zone. */
 const widenToInstants = ({ startDate, endDate }) => ({
   startsAt: new Date(addDays(startDate, -1)),
-  dueAt: endDate ? new Date(addDays(endDate, 2)) : sql`'infinity'`,
+  dueAt: endDate ? new Date(addDays(endDate, 2)) : 'infinity',
 });
+
+const queryCalendarRows = definePreparedQuery(
+  (db, { listingId, ignoredBookingId, overdueCutoff, ...range }) => {
+    const isOtherTrip = ignoredBookingId && sql`out_trip.id <> ${ignoredBookingId}`;
+    return db
+      .select({
+        blocked: selectBlockedDays(listingId, range, ignoredBookingId),
+        reserved: selectReservedRanges(listingId, range, ignoredBookingId),
+        isOut: isTrailerOutSince(listingId, overdueCutoff, isOtherTrip),
+      })
+      .from(sql`(select) as single_row`);
+  },
+  'listing_calendar',
+);
 
 function addOutDays({ isOut, today, blocked }) {
   const outDays = isOut ? listOutDays(today) : [];
@@ -109,12 +124,13 @@ export class Availability {
   }
 
   async #readRows(db, listingId, range, ignoredBookingId) {
-    const isOtherTrip = ignoredBookingId && sql`out_trip.id <> ${ignoredBookingId}`;
-    const { rows } = await db.execute(
-      sql`select ${selectBlockedDays(listingId, range, ignoredBookingId)} as blocked,
-        ${selectReservedRanges(listingId, widenToInstants(range), ignoredBookingId)} as reserved,
-        ${isTrailerOut(listingId, this.clock.now(), isOtherTrip)} as "isOut"`,
-    );
+    const rows = await queryCalendarRows(db, {
+      listingId,
+      ignoredBookingId,
+      overdueCutoff: getOverdueCutoff(this.clock.now()),
+      ...range,
+      ...widenToInstants(range),
+    });
     return rows[0];
   }
 }

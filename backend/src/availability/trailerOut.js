@@ -16,10 +16,14 @@ export const KEEPS_TRAILER_OUT_AT = `out_trip.status in ('accepted', 'active', '
 
 export const getOverdueCutoff = (now) => addHours(now, -OVERDUE_HOURS);
 
-/** An SQL condition. `listingId` is a value or a column; `filter` may refer to `out_trip`. */
-export const isTrailerOut = (listingId, now, filter = sql`true`) =>
+/** `isTrailerOut` for an `overdueCutoff`, which may be a placeholder. */
+export const isTrailerOutSince = (listingId, overdueCutoff, filter = sql`true`) =>
   sql`exists (select from bookings out_trip where out_trip.listing_id = ${listingId}
-    and ${sql.raw(KEEPS_TRAILER_OUT_AT)} ${getOverdueCutoff(now)} and ${filter})`;
+    and ${sql.raw(KEEPS_TRAILER_OUT_AT)} ${overdueCutoff} and ${filter})`;
+
+/** An SQL condition. `listingId` is a value or a column; `filter` may refer to `out_trip`. */
+export const isTrailerOut = (listingId, now, filter) =>
+  isTrailerOutSince(listingId, getOverdueCutoff(now), filter);
 
 /** An SQL condition: an open dispute says that the trailer was stolen or never came back. */
 export const isTrailerMissing = (listingId, now) =>

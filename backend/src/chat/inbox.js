@@ -3,6 +3,7 @@ import { and, count, desc, eq, gt, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../database/database.js';
 import { fetchPage } from '../database/paging.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
 import {
   conversations,
@@ -22,6 +23,53 @@ const THREADS_SHOWN_PER_GROUP = 3;
 const otherSide = alias(threads, 'other_side');
 const IS_UNREAD = sql`${threads.unreadCount} > 0`;
 
+function selectThreads(db, userId) {
+  const { id, title, type, status, photoIds, dayPriceCents, approxCity } = listings;
+  return db
+    .select({
+      thread: threads,
+      conversation: conversations,
+      lastMessage: messages,
+      trip: conversationTrips,
+      listing: { id, title, type, status, photoIds, dayPriceCents, approxCity },
+      otherPerson: users,
+      otherReadSeq: otherSide.readSeq,
+      standing: standingWith(userId),
+    })
+    .from(threads)
+    .innerJoin(conversations, eq(conversations.id, threads.conversationId))
+    .leftJoin(
+      messages,
+      and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
+    )
+    .leftJoin(conversationTrips, eq(conversationTrips.id, conversations.bookingId))
+    .leftJoin(listings, eq(listings.id, conversations.listingId))
+    .leftJoin(
+      otherSide,
+      and(eq(otherSide.conversationId, conversations.id), ne(otherSide.userId, userId)),
+    )
+    .leftJoin(users, eq(users.id, otherSide.userId));
+}
+
+const queryLatestInGroups = definePreparedQuery((db, { userId, groupIds }) => {
+  const latestIds = sql`array(
+    select latest.conversation_id from unnest(${groupIds}::uuid[]) as page (group_id), lateral (
+      select conversation_id from ${threads} as member
+      where member.user_id = ${userId} and member.group_id = page.group_id and member.activity > 0
+      order by member.activity desc limit ${THREADS_SHOWN_PER_GROUP}
+    ) as latest)`;
+  return selectThreads(db, userId)
+    .where(and(eq(threads.userId, userId), sql`${threads.conversationId} = any(${latestIds})`))
+    .orderBy(desc(threads.activity));
+});
+
+const queryUnreadCounts = definePreparedQuery((db, { userId }) =>
+  db
+    .select({ messages: sql`coalesce(sum(unread_count), 0)::int`, threads: count() })
+    .from(threads)
+    .where(and(eq(threads.userId, userId), IS_UNREAD)),
+);
+
 /** A person's conversations. Counts are kept as messages are written, so no read scans them. */
 @Injectable()
 @Dependencies(Database, ChatPresenter)
@@ -31,13 +79,13 @@ export class Inbox {
   }
 
   async conversation(userId, conversationId) {
-    const [row] = await this.#threadsOf(userId).where(isThread({ conversationId, userId }));
+    const [row] = await selectThreads(this.db, userId).where(isThread({ conversationId, userId }));
     if (!row) throw notFound('conversation');
     return this.presenter.conversation(row);
   }
 
   conversations(userId, { groupId, unread, ...query }) {
-    return fetchPage(this.#threadsOf(userId), query, {
+    return fetchPage(selectThreads(this.db, userId), query, {
       where: and(
         eq(threads.userId, userId),
         gt(threads.activity, 0),
@@ -57,7 +105,8 @@ export class Inbox {
       by: [inboxGroups.activity],
       keyOf: ({ activity }) => [activity],
     });
-    const rows = await this.#latestInGroups(userId, items);
+    const groupIds = items.map(({ groupId }) => groupId);
+    const rows = await queryLatestInGroups(this.db, { userId, groupIds });
     const present = (group) =>
       this.presenter.group(
         group,
@@ -67,54 +116,7 @@ export class Inbox {
   }
 
   async countUnread(userId) {
-    const [counts] = await this.db
-      .select({
-        messages: sql`coalesce(sum(unread_count), 0)::int`,
-        threads: count(),
-      })
-      .from(threads)
-      .where(and(eq(threads.userId, userId), IS_UNREAD));
+    const [counts] = await queryUnreadCounts(this.db, { userId });
     return counts;
-  }
-
-  #latestInGroups(userId, groups) {
-    const groupIds = sql.param(groups.map(({ groupId }) => groupId));
-    const latestIds = sql`array(
-      select latest.conversation_id from unnest(${groupIds}::uuid[]) as page (group_id), lateral (
-        select conversation_id from ${threads} as member
-        where member.user_id = ${userId} and member.group_id = page.group_id and member.activity > 0
-        order by member.activity desc limit ${THREADS_SHOWN_PER_GROUP}
-      ) as latest)`;
-    return this.#threadsOf(userId)
-      .where(and(eq(threads.userId, userId), sql`${threads.conversationId} = any(${latestIds})`))
-      .orderBy(desc(threads.activity));
-  }
-
-  #threadsOf(userId) {
-    const { id, title, type, status, photoIds, dayPriceCents, approxCity } = listings;
-    return this.db
-      .select({
-        thread: threads,
-        conversation: conversations,
-        lastMessage: messages,
-        trip: conversationTrips,
-        listing: { id, title, type, status, photoIds, dayPriceCents, approxCity },
-        otherPerson: users,
-        otherReadSeq: otherSide.readSeq,
-        standing: standingWith(userId),
-      })
-      .from(threads)
-      .innerJoin(conversations, eq(conversations.id, threads.conversationId))
-      .leftJoin(
-        messages,
-        and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
-      )
-      .leftJoin(conversationTrips, eq(conversationTrips.id, conversations.bookingId))
-      .leftJoin(listings, eq(listings.id, conversations.listingId))
-      .leftJoin(
-        otherSide,
-        and(eq(otherSide.conversationId, conversations.id), ne(otherSide.userId, userId)),
-      )
-      .leftJoin(users, eq(users.id, otherSide.userId));
   }
 }

@@ -25,7 +25,7 @@ function createSecurityHeaders(publicUrl) {
   });
 }
 
-export function configureHttp(app, { settings, clock, log }, sendError) {
+export function configureHttp(app, { settings, clock, log }, { sendError, servePublicPhotos }) {
   const httpServer = app.getHttpServer();
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.setTimeout(settings.STALLED_CLIENT_TIMEOUT_MS);
@@ -36,12 +36,14 @@ export function configureHttp(app, { settings, clock, log }, sendError) {
     exposedHeaders: ['Retry-After', 'X-Server-Time'],
     maxAge: 7200,
   });
+  const setSecurityHeaders = createSecurityHeaders(new URL(settings.PUBLIC_URL));
+  servePublicPhotos(app, setSecurityHeaders);
   // Early, and unlogged, so that a refusal costs far less than an answer.
   app.use(
     new LoadShedder(httpServer, app.get(Database), settings.MAX_WAITING_REQUESTS).admitRequest,
   );
   app.use(pinoHttp({ logger: log, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
-  app.use(createSecurityHeaders(new URL(settings.PUBLIC_URL)));
+  app.use(setSecurityHeaders);
   app.use((_request, response, next) => {
     response.setHeader('X-Server-Time', clock.now().toISOString());
     response.setHeader('Cache-Control', 'no-store');

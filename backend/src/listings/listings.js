@@ -3,6 +3,7 @@ import { findUnbookableReason } from '@towfolk/domain/listings';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { Availability } from '../availability/availability.js';
 import { CLOCK } from '../config/parts.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
 import { listings } from '../database/schema/listings.js';
 import { conflict, notFound } from '../http/refusal.js';
@@ -10,6 +11,19 @@ import { Realtime } from '../realtime/realtime.js';
 import { LISTING_TAX_RATE } from '../tax/taxRates.js';
 
 const LISTING_WITH_TAX_RATE = { ...getTableColumns(listings), taxRate: sql.raw(LISTING_TAX_RATE) };
+
+const selectWithOwner = (db, { id }) =>
+  db
+    .select({ listing: LISTING_WITH_TAX_RATE, owner: users })
+    .from(listings)
+    .innerJoin(users, eq(users.id, listings.ownerId))
+    .where(and(eq(listings.id, id), ne(listings.status, 'deleted')));
+
+const queryWithOwner = definePreparedQuery(selectWithOwner, 'listing_by_id');
+const lockWithOwner = definePreparedQuery(
+  (db, placeholders) => selectWithOwner(db, placeholders).for('no key update', { of: listings }),
+  'locked_listing_by_id',
+);
 
 /** Finds listings for those who may see them, and stores changes that others have checked. */
 @Injectable()
@@ -83,12 +97,7 @@ export class Listings {
   }
 
   async #find(db, id, isAllowed, lock = false) {
-    const query = db
-      .select({ listing: LISTING_WITH_TAX_RATE, owner: users })
-      .from(listings)
-      .innerJoin(users, eq(users.id, listings.ownerId))
-      .where(and(eq(listings.id, id), ne(listings.status, 'deleted')));
-    const [found] = await (lock ? query.for('no key update', { of: listings }) : query);
+    const [found] = await (lock ? lockWithOwner : queryWithOwner)(db, { id });
     if (!found || !isAllowed(found)) throw notFound('trailer');
     return found;
   }

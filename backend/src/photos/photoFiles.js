@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { isPublicPhoto, PHOTO_SIZES } from '@towfolk/domain/photos';
 import { SETTINGS } from '../config/parts.js';
+import { IMMUTABLE_CACHING } from '../http/caching.js';
 
 export const PHOTO_TREES = ['public', 'private'];
 /** Holds each upload until its sizes are stored. */
@@ -18,6 +19,17 @@ export class PhotoFiles {
 
   relativePath(id, size, isPublic) {
     return join(isPublic ? 'public' : 'private', id.slice(0, 2), `${id}-${size}.jpg`);
+  }
+
+  /** Streams one size of a photo to an Express `response`. Rejects if the file is unreadable. */
+  sendFile(response, { id, size, isPublic }) {
+    const headers = { 'Cache-Control': isPublic ? IMMUTABLE_CACHING : 'private, max-age=3600' };
+    const path = this.relativePath(id, size, isPublic);
+    return new Promise((resolve, reject) => {
+      response.sendFile(path, { root: this.root, headers }, (error) =>
+        error ? reject(error) : resolve(),
+      );
+    });
   }
 
   async write(photo, files) {

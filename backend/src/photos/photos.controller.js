@@ -1,4 +1,3 @@
-import { promisify } from 'node:util';
 import {
   Bind,
   Body,
@@ -65,12 +64,7 @@ export class PhotosController {
     if (!isPublic && !this.links.isLive(id, query)) {
       throw forbidden('link_expired', 'This photo link has expired. Reload to get a new one.');
     }
-    const caching = isPublic ? 'public, max-age=31536000, immutable' : 'private, max-age=3600';
-    const sendFile = promisify(response.sendFile.bind(response));
-    await sendFile(this.files.relativePath(id, size, isPublic), {
-      root: this.files.root,
-      headers: { 'Cache-Control': caching },
-    }).catch(() => {
+    await this.files.sendFile(response, { id, size, isPublic }).catch(() => {
       throw this.volume.isWritable ? notFound('photo') : createVolumeRefusal();
     });
   }

@@ -1,10 +1,10 @@
-import { specsOf } from '@towfolk/domain/catalog';
 import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { KEEPS_TRAILER_OUT_AT } from '../availability/trailerOut.js';
 import { buildDeliveryConditions } from './deliveryConditions.js';
 import { buildLoadConditions, buildTowConditions } from './fitConditions.js';
 import { buildSlotConditions, selectTimeConflict } from './slotConditions.js';
+import { buildSpecConditions } from './specConditions.js';
 
 // Owners and blocked days are read by scalar subqueries: a join could lose the index's order.
 const OWNER_IN_GOOD_STANDING = `(select id_status = 'verified' and suspended_at is null
@@ -37,15 +37,6 @@ const isBackInTime = ({ imminentZones, overdueCutoff }, bind) =>
     where out_trip.listing_id = listings.id and ${KEEPS_TRAILER_OUT_AT} ${bind(overdueCutoff)}
     limit 1) is null)`;
 
-const hasSpecs = ({ type, specs }, bind) =>
-  specsOf(type)
-    .filter(({ id }) => specs[id])
-    .map(({ id, kind }) =>
-      kind === 'number'
-        ? `(specs ->> ${bind(id)})::float8 >= ${bind(specs[id])}`
-        : `specs @> ${bind({ [id]: specs[id] })}`,
-    );
-
 const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ');
 
 /**
@@ -55,6 +46,7 @@ const allOf = (...conditions) => conditions.flat().filter(Boolean).join(' and ')
  */
 export function buildSearchConditions(criteria, bind) {
   const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, vehicle, closedZones } = criteria;
+  const specConditions = criteria.specs && buildSpecConditions(criteria, bind);
   const towConditions = vehicle && buildTowConditions(vehicle, bind);
   const loadConditions = criteria.load && buildLoadConditions(criteria, bind);
   const deliveryConditions =
@@ -68,13 +60,14 @@ export function buildSearchConditions(criteria, bind) {
       minLengthFt && `length_ft >= ${bind(minLengthFt)}`,
       maxPriceCents && `day_price_cents <= ${bind(maxPriceCents)}`,
       criteria.instantBook && 'instant_book',
+      specConditions?.indexed,
       towConditions?.indexed,
       loadConditions?.indexed,
       deliveryConditions?.indexed,
     ),
     residual: allOf(
       closedZones?.length && `time_zone <> all(${bind(closedZones)})`,
-      criteria.specs && hasSpecs(criteria, bind),
+      specConditions?.residual,
       towConditions?.residual,
       loadConditions?.residual,
       deliveryConditions?.residual,

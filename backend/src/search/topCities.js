@@ -1,4 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { MINUTE_MS } from '@towfolk/domain/dates';
+import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
 import { Gazetteer } from '../places/gazetteer.js';
@@ -7,6 +9,7 @@ import { buildSearchFilter } from './matching.js';
 const CITIES = 8;
 // Ids are random, so the first ones are a fair sample, at the same cost however many follow.
 const SAMPLE_SIZE = 2000;
+const CACHE_TTL_MS = MINUTE_MS;
 
 const TOP_CITIES = `
     select approx_city as label, count(*)::int, sum(count(*)) over () = ${SAMPLE_SIZE} as more,
@@ -20,14 +23,25 @@ const TOP_CITIES = `
     limit ${CITIES}`;
 
 @Injectable()
-@Dependencies(Database, Gazetteer, PhotoLinks)
+@Dependencies(Database, Gazetteer, PhotoLinks, CLOCK)
 export class TopCities {
-  constructor({ pool }, gazetteer, photoLinks) {
-    Object.assign(this, { pool, gazetteer, photoLinks });
+  #cache = { expiresAtMs: 0 };
+
+  constructor({ pool }, gazetteer, photoLinks, clock) {
+    Object.assign(this, { pool, gazetteer, photoLinks, clock });
   }
 
   /** Places with a `count` of trailers. With `more`, it is the sample's, and so a lower bound. */
   async list() {
+    const nowMs = this.clock.now().getTime();
+    if (nowMs < this.#cache.expiresAtMs) return this.#cache.page;
+    const page = await this.#queryPage();
+    // A full sample is the slow case, and only an estimate. Exact counts stay current.
+    if (page.items[0]?.more) this.#cache = { page, expiresAtMs: nowMs + CACHE_TTL_MS };
+    return page;
+  }
+
+  async #queryPage() {
     const { rows } = await this.pool.query(TOP_CITIES);
     const items = rows.map(({ label, count, more, photoId }) => ({
       ...this.gazetteer.suggest(label)[0],

@@ -17,6 +17,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { cube, idOf, instant, primaryId } from '../columns.js';
 import { LISTING_TEXT } from '../lookUpText.js';
+import { HAS_SPECS, SPEC_POINT } from '../specPoint.js';
 import { users } from './accounts.js';
 
 export const trailerType = pgEnum('trailer_type', TRAILER_TYPE_IDS);
@@ -136,6 +137,18 @@ export const listings = pgTable(
     index('listings_nearby')
       .using('gist', table.pos, table.capacityLb, table.lengthFt, table.dayPriceCents, EMPTY_WEIGHT)
       .where(sql`status = 'active'`),
+    index('listings_specs')
+      .using(
+        'gist',
+        table.type,
+        table.pos,
+        sql.raw(SPEC_POINT),
+        table.hitch,
+        table.capacityLb,
+        table.lengthFt,
+        table.dayPriceCents,
+      )
+      .where(sql`status = 'active' and ${sql.raw(HAS_SPECS)}`),
     index('listings_instant')
       .using('gist', table.pos, table.type, table.hitch)
       .where(sql`status = 'active' and instant_book`),
