@@ -5,6 +5,7 @@ import { checkoutPath } from '../support/checkout.js';
 import { answerClaim, createReturnedTrip, reportDamage } from '../support/claims.js';
 import { checkScreen, DESKTOP_VIEWPORTS } from '../support/screenCheck.js';
 import { expect, press, shown, test } from '../support/test.js';
+import { acceptedTrip } from '../support/trips.js';
 
 async function downloadText(page, buttonName) {
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, buttonName)]);
@@ -71,7 +72,11 @@ test('a mistyped award is warned about, lowered by a lead, paid and receipted', 
   });
 });
 
-test('a lead sets a tax rate, exports a month and reads the ledger', async ({ openOffice }) => {
+test('a lead sets a tax rate, exports a month, and reads the ledger and the numbers', async ({
+  signUp,
+  openOffice,
+}) => {
+  await acceptedTrip(signUp);
   const office = await openOffice({ email: DEV_LEAD_EMAIL, path: 'tax' });
   await press(office, 'Add a state');
   // No other test lists a trailer in Vermont.
@@ -87,4 +92,14 @@ test('a lead sets a tax rate, exports a month and reads the ledger', async ({ op
   await office.getByRole('link', { name: 'Ledger' }).click();
   await expect(office.getByRole('row', { name: 'Money at the gateway' })).toBeVisible();
   await checkScreen(office, 'office-ledger', DESKTOP_VIEWPORTS);
+
+  await office.getByRole('link', { name: 'Numbers' }).click();
+  const cityLink = office.getByRole('link', { name: 'Austin, TX' });
+  await expect(cityLink).toBeVisible();
+  await checkScreen(office, 'office-numbers', DESKTOP_VIEWPORTS);
+  await office.getByLabel('Coverage income by week').hover();
+  await expect(office.getByRole('status').filter({ hasText: 'Week of' })).toContainText('Claims');
+  await cityLink.click();
+  await expect(office.getByRole('heading', { name: 'Numbers for Austin, TX' })).toBeVisible();
+  expect(await downloadText(office, 'Download CSV')).toContain('"Austin, TX"');
 });
