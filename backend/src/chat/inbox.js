@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { and, count, desc, eq, gt, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../database/database.js';
-import { fetchPage } from '../database/paging.js';
+import { definePreparedPage, fetchPage } from '../database/paging.js';
 import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
 import {
@@ -50,6 +50,14 @@ function selectThreads(db, userId) {
     )
     .leftJoin(users, eq(users.id, otherSide.userId));
 }
+
+const fetchGroupPage = definePreparedPage(
+  (db, { userId }) => ({
+    selection: db.select().from(inboxGroups),
+    where: eq(inboxGroups.userId, userId),
+  }),
+  { by: [inboxGroups.activity], keyOf: ({ activity }) => [activity] },
+);
 
 const queryLatestInGroups = definePreparedQuery((db, { userId, groupIds }) => {
   const latestIds = sql`array(
@@ -100,11 +108,7 @@ export class Inbox {
 
   /** A page of trailers, the latest news first, each with its latest conversations. */
   async groups(userId, query) {
-    const { items, nextCursor } = await fetchPage(this.db.select().from(inboxGroups), query, {
-      where: eq(inboxGroups.userId, userId),
-      by: [inboxGroups.activity],
-      keyOf: ({ activity }) => [activity],
-    });
+    const { items, nextCursor } = await fetchGroupPage(this.db, { userId }, query);
     const groupIds = items.map(({ groupId }) => groupId);
     const rows = await queryLatestInGroups(this.db, { userId, groupIds });
     const present = (group) =>

@@ -2,6 +2,7 @@ import { BAD_CURSOR_MESSAGE, dayField, idField, textField } from '@towfolk/domai
 import { and, asc, desc, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalid } from '../http/refusal.js';
+import { definePreparedQuery } from './preparedQuery.js';
 
 // PostgreSQL stores microseconds, and fails on a much longer fraction.
 const MAX_TIMESTAMP_LENGTH = '2027-01-09T09:00:00.000000Z'.length;
@@ -40,22 +41,41 @@ function pastCursor(columns, ascending, cursor) {
 }
 
 /** `rows` were fetched with room for one more than `limit`, which tells that a next page exists. */
-export function toPage(rows, limit, { keyOf, present }) {
+export function toPage(rows, limit, { keyOf, present = (row) => row }) {
   return {
     items: rows.slice(0, limit).map((row) => present(row)),
     nextCursor: rows.length > limit ? encodeCursor(keyOf(rows[limit - 1])) : null,
   };
 }
 
+const selectPageRows = (selection, { where, by, ascending = false, cursor, rowCount }) =>
+  selection
+    .where(and(where, cursor ? pastCursor(by, ascending, cursor) : undefined))
+    .orderBy(...by.map(ascending ? asc : desc))
+    .limit(rowCount);
+
 /**
  * One page of `selection` as `{ items, nextCursor }`, at the same cost however deep it lies.
  * `by` lists the sort columns and ends with a unique one; `keyOf(row)` gives their values.
  */
 export async function fetchPage(selection, { cursor, limit }, options) {
-  const { where, by, keyOf, ascending = false, present = (row) => row } = options;
-  const rows = await selection
-    .where(and(where, cursor ? pastCursor(by, ascending, cursor) : undefined))
-    .orderBy(...by.map(ascending ? asc : desc))
-    .limit(limit + 1);
-  return toPage(rows, limit, { keyOf, present });
+  const rows = await selectPageRows(selection, { ...options, cursor, rowCount: limit + 1 });
+  return toPage(rows, limit, options);
+}
+
+/**
+ * `fetchPage` for a frequent list, as `(db, values, pageQuery, present)`. `buildList(db, values)`
+ * returns `{ selection, where }`; for the first page, its values are `definePreparedQuery`'s placeholders.
+ */
+export function definePreparedPage(buildList, order) {
+  function selectRows(db, values, cursor) {
+    const { selection, where } = buildList(db, values);
+    return selectPageRows(selection, { ...order, where, cursor, rowCount: values.rowCount });
+  }
+  const queryFirstRows = definePreparedQuery(selectRows);
+  return async (db, listValues, { cursor, limit }, present) => {
+    const values = { ...listValues, rowCount: limit + 1 };
+    const rows = await (cursor ? selectRows(db, values, cursor) : queryFirstRows(db, values));
+    return toPage(rows, limit, { ...order, present });
+  };
 }

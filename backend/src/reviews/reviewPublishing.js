@@ -9,7 +9,7 @@ import { Database } from '../database/database.js';
 import { bookings } from '../database/schema/bookings.js';
 import { reviews } from '../database/schema/reviews.js';
 import { Listings } from '../listings/listings.js';
-import { countStars } from './countStars.js';
+import { countStars } from './reviewQueries.js';
 
 function publishedNotice({ booking, names, trip }) {
   const from = (author) =>
@@ -43,17 +43,13 @@ export class ReviewPublishing {
       .returning();
 
     if (booking.renterReviewed) {
-      const rating = ratingOf(await countStars(tx, eq(reviews.listingId, booking.listingId)));
+      const rating = ratingOf(await countStars(tx, { listingId: booking.listingId }));
       await this.listings.updateRating(tx, booking.listingId, rating);
     }
     // In order of id, since two people can also rent from each other.
     for (const subjectId of published.map((review) => review.subjectId).sort()) {
       if ((await this.accounts.lock(tx, subjectId)).deletedAt) continue;
-      await this.accounts.update(
-        tx,
-        subjectId,
-        ratingOf(await countStars(tx, eq(reviews.subjectId, subjectId))),
-      );
+      await this.accounts.update(tx, subjectId, ratingOf(await countStars(tx, { subjectId })));
     }
     await this.bookingNotifier.notifyParties(tx, booking, publishedNotice);
   }

@@ -1,17 +1,26 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { hasReviewed, ratingOf } from '@towfolk/domain/reviews';
 import { otherParty } from '@towfolk/domain/trips';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
 import { BookingReader } from '../bookings/bookingReader.js';
 import { Database } from '../database/database.js';
-import { fetchPage } from '../database/paging.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
 import { listings } from '../database/schema/listings.js';
 import { reviews } from '../database/schema/reviews.js';
 import { notFound } from '../http/refusal.js';
-import { countStars } from './countStars.js';
+import { countStars, fetchPublishedPage, selectWithAuthors } from './reviewQueries.js';
 import { ReviewsPresenter } from './reviews.presenter.js';
+
+const queryPublishedListing = definePreparedQuery(
+  (db, { listingId }) =>
+    db
+      .select({ id: listings.id })
+      .from(listings)
+      .where(and(eq(listings.id, listingId), sql`${listings.status} in ('active', 'paused')`)),
+  'published_listing_by_id',
+);
 
 @Injectable()
 @Dependencies(Database, BookingReader, ReviewsPresenter, AccountsPresenter)
@@ -21,19 +30,15 @@ export class ReviewReader {
   }
 
   async listListingReviews(listingId, query) {
-    const isPublished = inArray(listings.status, ['active', 'paused']);
-    const listingCount = await this.db.$count(
-      listings,
-      and(eq(listings.id, listingId), isPublished),
-    );
-    if (listingCount === 0) throw notFound('trailer');
-    return this.#pagePublished(eq(reviews.listingId, listingId), query);
+    const [listing] = await queryPublishedListing(this.db, { listingId });
+    if (!listing) throw notFound('trailer');
+    return this.#pagePublished({ listingId }, query);
   }
 
   async ofPerson(personId, query) {
     const [user] = await this.db.select().from(users).where(eq(users.id, personId));
     if (!user || user.deletedAt) throw notFound('person');
-    const page = await this.#pagePublished(eq(reviews.subjectId, personId), query);
+    const page = await this.#pagePublished({ subjectId: personId }, query);
     return { ...page, person: this.people.person(user) };
   }
 
@@ -41,7 +46,9 @@ export class ReviewReader {
   async ofTrip(bookingId, userId) {
     const { booking, role } = await this.bookings.findAsParty(bookingId, userId);
     const readable = or(eq(reviews.authorId, userId), reviews.published);
-    const rows = await this.#withAuthors().where(and(eq(reviews.bookingId, bookingId), readable));
+    const rows = await selectWithAuthors(this.db).where(
+      and(eq(reviews.bookingId, bookingId), readable),
+    );
     const shown = rows.map((row) => this.presenter.forParty(row));
     return {
       mine: shown.find(({ authorId }) => authorId === userId) ?? null,
@@ -51,23 +58,11 @@ export class ReviewReader {
   }
 
   /** Newest first. The first page also carries the rating and its spread. */
-  async #pagePublished(condition, query) {
+  async #pagePublished(target, query) {
     const [page, starCounts] = await Promise.all([
-      fetchPage(this.#withAuthors(), query, {
-        where: and(condition, reviews.published),
-        by: [reviews.createdAt, reviews.id],
-        keyOf: ({ review }) => [review.createdAt, review.id],
-        present: (row) => this.presenter.review(row),
-      }),
-      query.cursor ? null : countStars(this.db, condition),
+      fetchPublishedPage(this.db, target, query, (row) => this.presenter.review(row)),
+      query.cursor ? null : countStars(this.db, target),
     ]);
     return { ...page, summary: starCounts && { ...ratingOf(starCounts), starCounts } };
-  }
-
-  #withAuthors() {
-    return this.db
-      .select({ review: reviews, author: users })
-      .from(reviews)
-      .innerJoin(users, eq(users.id, reviews.authorId));
   }
 }

@@ -40,11 +40,23 @@ export function wallClock(instant, timeZone) {
 
 export const dayIn = (instant, timeZone) => wallClock(instant, timeZone).day;
 
+// A conversion makes several slow Intl calls, and calendars ask for the same few midnights.
+const MAX_CACHED_INSTANTS = 10_000;
+const epochMsByWallTime = new Map();
+
 /** The instant when `timeZone`'s clocks read `time` (HH:mm) on `day`. */
 export function instantAt(day, time, timeZone) {
-  const [year, month, date] = numbersOf(day);
-  const [hours, minutes] = numbersOf(time);
-  return new Date(new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime());
+  const key = `${day} ${time} ${timeZone}`;
+  if (!epochMsByWallTime.has(key)) {
+    if (epochMsByWallTime.size === MAX_CACHED_INSTANTS) epochMsByWallTime.clear();
+    const [year, month, date] = numbersOf(day);
+    const [hours, minutes] = numbersOf(time);
+    epochMsByWallTime.set(
+      key,
+      new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime(),
+    );
+  }
+  return new Date(epochMsByWallTime.get(key));
 }
 
 export const endOfDayIn = (day, timeZone) => instantAt(addDays(day, 1), '00:00', timeZone);
