@@ -57,8 +57,8 @@ function findReply(question, trailer) {
   const suggested = PASSAGES.find(({ heading }) => heading === question);
   if (suggested) return buildAnswer(suggested, { ...trailer, question: '', tokens: [] });
 
-  const { tokens, matches } = matchQuestion(question, { hasListing: Boolean(trailer.listing) });
-  const { answer, candidates } = decideOutcome({ tokens, matches });
+  const { tokens, ...ranking } = matchQuestion(question, { hasListing: Boolean(trailer.listing) });
+  const { answer, candidates } = decideOutcome(ranking);
   if (answer) return buildAnswer(answer, { ...trailer, question, tokens });
   if (candidates.length === 0) return { kind: 'none', text: NO_ANSWER_TEXT, suggestions: [] };
   return { kind: 'unsure', text: UNSURE_TEXT, suggestions: listHeadings(candidates) };

@@ -8,10 +8,10 @@ const LOW_SIMILARITY = 0.3;
 const MIN_CANDIDATE_CONFIDENCE = 0.2;
 const MIN_THIRD_CANDIDATE_PROBABILITY = 0.02;
 
-function getRequiredConfidence({ coverage, similarity, sharedTermCount }, tokens) {
+function getRequiredConfidence({ coverage, similarity, sharedTermCount }, askedTokens) {
   const restsOnOneWord = sharedTermCount <= 1 && coverage < LOW_COVERAGE;
   // The scores ignore an unknown word, which may be the question's subject.
-  if (tokens.some(({ term }) => term === UNKNOWN_WORD)) {
+  if (askedTokens.some(({ term }) => term === UNKNOWN_WORD)) {
     return restsOnOneWord ? Infinity : HIGH_CONFIDENCE;
   }
   return restsOnOneWord && similarity < LOW_SIMILARITY ? HIGH_CONFIDENCE : MIN_ANSWER_CONFIDENCE;
@@ -27,13 +27,15 @@ const sumConfidence = (passage, matches) =>
  * From ranked `matches`: `{ answer }` when one passage is sure; else `{ candidates }`, which has two or
  * three passages, or none when nothing is close.
  */
-export function decideOutcome({ tokens, matches }) {
+export function decideOutcome({ askedTokens, matches }) {
   const best = matches[0]?.passage;
   if (!best || best === OUT_OF_SCOPE) return { candidates: [] };
 
   const sureMatch = matches
     .filter(({ probability }) => probability >= MIN_CANDIDATE_CONFIDENCE)
-    .find((match) => sumConfidence(match.passage, matches) >= getRequiredConfidence(match, tokens));
+    .find(
+      (match) => sumConfidence(match.passage, matches) >= getRequiredConfidence(match, askedTokens),
+    );
   if (sureMatch) return { answer: sureMatch.passage };
   if (sumConfidence(best, matches) < MIN_CANDIDATE_CONFIDENCE) return { candidates: [] };
 

@@ -60,6 +60,7 @@ describe('a question on a trailer’s page', () => {
     ['Am I charged if the host says no?', 'request-declined'],
     ['how much is insurance', 'coverage-plans'],
     ['how do i hitch it up', 'hitch-up'],
+    ['looks splendid, how do i book it', 'book'],
   ])('"%s" is answered from Help', (question, passageId) => {
     const listing = buildListing(HAULER);
     expect(replyTo(question, { listing })).toMatchObject({ kind: 'article', passageId });

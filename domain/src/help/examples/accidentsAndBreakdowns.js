@@ -54,6 +54,7 @@ export default {
     'trailer came unhitched on the road',
     'my load fell off on the highway',
     'trailer came off the ball!!',
+    'hit a deer, we’re fine but the trailer’s banged up',
   ],
   breakdown: [
     'flat tire or blowout',
@@ -165,6 +166,10 @@ export default {
     'What should I do in the event of a breakdown?',
     'Who is responsible for flat tires?',
     'flat tire no spare',
+    'if it needs a wrecker who pays',
+    'who covers the tow bill if the trailer breaks',
+    'something is clunking back there and im 200 miles out',
+    'if the trailer has to be towed who gets that bill',
   ],
   urgentHelp: [
     'how do I send my location to the host',
@@ -218,5 +223,6 @@ export default {
     'am I covered if somebody steals it',
     'it was taken from my driveway overnight',
     'Does the protection plan cover theft?',
+    'somebody cut the lock and took it from my job site',
   ],
 };

@@ -61,6 +61,8 @@ export default {
     'how to say no to a request',
     'reject a renter',
     'decline a booking how',
+    'this renter gives me a bad feeling, can i pass',
+    'somebody wants mine but has no history, must i accept',
   ],
   overlap: [
     'multiple requests for the same dates',
@@ -137,5 +139,6 @@ export default {
     'can i cancel a booking i accepted',
     'i have to cancel on someone',
     'My trailer needs a repair and someone has it booked Friday.',
+    'I double booked myself and have to drop a renter, what happens to me',
   ],
 };

@@ -35,6 +35,10 @@ export default {
     'does he charge for an overload',
     'what if i lose a strap',
     'i lost the hitch pin',
+    'can the owner just charge me anything he likes',
+    'whats stopping a host from running my card later',
+    'can they take more money without asking me',
+    'can a host just charge my card for whatever they want',
   ],
   answerBill: [
     'I got a bill from the host',

@@ -59,6 +59,10 @@ export default {
     'is there a 1 800 number',
     'i want to talk to somebody who actually works there',
     'this isnt helping at all',
+    'nothing personal but i want a person',
+    'sorry bot, i need a human being',
+    'youre not getting it, get me somebody',
+    'no offense but I’d like an actual human',
   ],
   supportHours: [
     'what are your support hours',

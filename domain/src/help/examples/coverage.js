@@ -87,6 +87,10 @@ export default {
     'which is better standard or premium',
     'whats the 35000 thing',
     'Is insurance included with my rental?',
+    'how much more to be covered',
+    'whats it cost to be protected if i scrape it',
+    'im clumsy, what does it run to add protection',
+    'how much extra to be covered if I ding it at the ramp',
   ],
   coverageRequired: [
     'can I skip or decline the insurance',
@@ -158,6 +162,10 @@ export default {
     'i skipped coverage at checkout can i add it now',
     'can i drop the coverage',
     'Can I take the coverage off if I change my mind?',
+    'turned down the coverage and now i want it',
+    'declined protection but im nervous now, can i still get it',
+    'skipped the insurance and regret it',
+    'having second thoughts about going without coverage',
   ],
   coverageLimits: [
     'is my cargo covered',
@@ -246,6 +254,7 @@ export default {
     'what if i hit another car with the trailer, who covers that',
     'are tires and wheels covered',
     'if the trailer comes unhooked and hits a car is that covered',
+    'if my couch falls off and gets ruined is that on you guys',
   ],
   hostProtection: [
     'can I require renters to have coverage',
@@ -307,6 +316,8 @@ export default {
     'what if a renter loads it way over the limit',
     'does my own insurance get involved if a renter crashes it',
     'I am uneasy lending to strangers. How am I protected?',
+    'nervous about handing it to a stranger, what if they trash it',
+    'its a 12k trailer, who makes me whole if its wrecked',
   ],
   ownInsurance: [
     'does my car insurance apply',
@@ -351,5 +362,7 @@ export default {
     'is my insurance good enough',
     'my agent says im covered, can i use that',
     'Do I need to show proof of auto insurance?',
+    'i already pay for insurance on my truck, doesnt that count',
+    'my agent wasnt sure, does my policy apply',
   ],
 };

@@ -53,6 +53,9 @@ export default {
     'i put a hole in the wall with a dolly, what should i do',
     'noticed the axle is bent a week later, can i still claim',
     'i broke the tail light',
+    'caught the gatepost and creased the fender',
+    'dropped a log and cracked a board, now what',
+    'my horse kicked a dent in the wall',
   ],
   disputeClaim: [
     'the owner is blaming me for damage I didn’t do',
@@ -111,6 +114,10 @@ export default {
     'the owner is saying the tires are ruined and wants new ones',
     'he reported damage but we both signed off on the return',
     'The owner is asking $400 for something I did not do.',
+    'the dent shows in my before photos and he says i did it',
+    'its right there in the pickup pictures and im still being blamed',
+    'he is pinning old rust on me',
+    'owner wants 900 for a scratch, thats crazy',
   ],
   claimTiming: [
     'when will my claim be decided',
@@ -210,6 +217,8 @@ export default {
     'what if the damage is more than the coverage',
     'whats the most i could owe',
     'What if the repairs cost more than the deposit?',
+    'say i tear off a fender, what does that cost me',
+    'if i mess it up how bad does it get for me',
   ],
   wear: [
     'what counts as normal wear and tear',

@@ -74,6 +74,7 @@ export default {
     'any advice for a first timer',
     'should i use tow haul mode',
     'What is the recommended speed when towing?',
+    'how wide do I need to take turns',
   ],
   sway: [
     'the trailer is swaying side to side',
@@ -141,6 +142,7 @@ export default {
     'i cant back up to save my life',
     'trick to backing down a driveway',
     'any tips for backing up im terrible at it',
+    'every time I reverse it jackknifes on me',
   ],
   surgeReverse: [
     'the brakes lock when I reverse',

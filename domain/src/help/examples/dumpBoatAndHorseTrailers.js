@@ -104,6 +104,7 @@ export default {
     'who pays the dump fees',
     'can i bring it back full and have the owner empty it',
     'landfill fee extra?',
+    'who empties it, me or them',
   ],
   boatLaunch: [
     'back down a boat ramp',
@@ -129,6 +130,7 @@ export default {
     'should i unplug before backing in the water',
     'how do i get the boat back on',
     'can i back it all the way into the water',
+    'do I have to unplug the lights before I dunk this one',
   ],
   horseHauling: [
     'how do I load a horse',

@@ -110,6 +110,12 @@ export default {
     'can he meet me at the launch',
     'will they bring it to me and whats that cost',
     '1 way ok?',
+    'i have no hitch, could they bring it to me',
+    'dont have a way to tow, would he run it over here',
+    'my truck is in the shop, any chance he brings it out',
+    'could they haul it out to my lot and leave it',
+    'relocating for good, can i turn it in at the other end',
+    'moving from Ohio to Florida and not coming back, can I leave it down there',
   ],
   offerExtras: [
     'how do I offer extras on my listing',
@@ -159,5 +165,6 @@ export default {
     'how do i set a delivery fee on my listing',
     'as a host can i deliver',
     'can i charge for delivery',
+    'I’d be willing to drop mine off for a fee, how do I set that up',
   ],
 };

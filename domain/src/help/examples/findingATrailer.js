@@ -108,6 +108,7 @@ export default {
     'want to rent a trailer',
     'trailers in my area',
     'need a trailer',
+    'is there a way to only see ones that are open on my dates',
   ],
   trailerType: [
     'what kind of trailer is best for moving furniture',
@@ -324,6 +325,10 @@ export default {
     'Do you rent motorhomes?',
     'can you come tow my car',
     'do you do towing',
+    'i dont own a vehicle that tows, what are my options',
+    'no truck, can i still rent',
+    'i have nothing to pull it with',
+    'don’t have a truck at all, can I still use this somehow',
   ],
   share: [
     'send this listing to my husband',

@@ -34,6 +34,9 @@ export default {
     'can he walk me through hitching',
     'coupler wont latch on the ball',
     'how do i know its locked on the ball',
+    'never done this, will the owner walk me through it',
+    'im new to trailers, would he show me the ropes',
+    'can you give me the hookup steps in order',
   ],
   safetyChains: [
     'where do the chains attach',

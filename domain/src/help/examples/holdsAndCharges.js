@@ -82,6 +82,11 @@ export default {
     'charged double',
     'why did money come out already',
     'u overcharged me',
+    'i see the same amount two times on my card',
+    'two identical charges on my statement',
+    'bank shows it twice',
+    'how big a hold goes on the card for a trailer like this',
+    'looks like the same charge hit two times',
   ],
   holdRelease: [
     'the hold is still on my card',
@@ -173,6 +178,10 @@ export default {
     'can i collect a security deposit from renters',
     'can i set my own deposit',
     'host keeping my deposit for no reason',
+    'using debit, will a deposit be pulled from my checking',
+    'money is tight, how much gets tied up as a deposit',
+    'is there money down on top of the rental',
+    'I only have a debit card, is the deposit going to actually come out of my account',
   ],
   receipt: [
     'I need an invoice',
@@ -227,5 +236,8 @@ export default {
     'I need an itemized bill for my expenses',
     'can you email the agreement',
     'Could you send me a copy of my bill?',
+    'accountant needs something for the books',
+    'work is reimbursing me, how do i get proof',
+    'my bookkeeper is asking for paperwork on last month’s rentals',
   ],
 };

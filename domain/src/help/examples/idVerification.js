@@ -58,6 +58,10 @@ export default {
     'will my id be shared with anyone',
     'what happens to the picture of my license',
     'can i book b4 im verified',
+    'feels sketchy giving an app my face, why do you need it',
+    'why does a trailer rental need a selfie',
+    'not comfortable sending my license, whats it for',
+    'kinda weird that a trailer app wants my face and license, why',
   ],
   verify: [
     'what documents do you accept',
@@ -130,6 +134,11 @@ export default {
     'what forms of id work',
     'i dont drive but my friend does, can i verify with a state id',
     'can i use a green card for id',
+    'my license is from a different state, is that ok',
+    'out of state license ok?',
+    'moved recently and my license has the old address',
+    'picking up this afternoon, will my id clear in time',
+    'just moved and my license is from another state, problem?',
   ],
   idRejected: [
     'verification failed',

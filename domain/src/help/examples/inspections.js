@@ -75,6 +75,11 @@ export default {
     'what should I expect at the handover',
     'how do i start the trip in the app',
     'how do i check in',
+    'do hosts take pictures too',
+    'who takes the photos, me or the other person',
+    'its night, are dark photos ok',
+    'raining at pickup, do we still do the photos',
+    'as the owner do I take photos too or just the renter',
   ],
   inspectionChange: [
     'add more photos to the inspection',
@@ -119,6 +124,7 @@ export default {
     'forgot to do the photos before i left am i screwed',
     'where are the photos we took at pickup',
     'i didnt take pics before driving off, now what',
+    'noticed a busted board after I’d already left with it',
   ],
   unconfirmed: [
     'the owner hasn’t confirmed the inspection',
@@ -164,5 +170,7 @@ export default {
     'waiting for host to confirm, can i leave',
     'how do i get the renter to confirm',
     'dropped it off last night, app still shows on trip',
+    'gave it back hours ago and it still says active',
+    'he took the trailer back but never tapped confirm',
   ],
 };

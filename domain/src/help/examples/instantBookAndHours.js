@@ -27,6 +27,7 @@ export default {
     'will it book right away',
     'need it first thing in the morning, can i book instantly',
     'instant book on this?',
+    'some say request and some say instant, what’s the difference',
   ],
   offerInstantBook: [
     'enable instant book on my listing',

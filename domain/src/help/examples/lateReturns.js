@@ -69,6 +69,10 @@ export default {
     'ill be late',
     'running late',
     'gonna be late w the return',
+    'wedding ran long and it was due an hour ago',
+    'line at the dump is huge, im going to miss the return',
+    'stuck behind a wreck, it wont be back by 5',
+    'if we get snowed in and bring it back a day late what’s that cost',
   ],
   notReturned: [
     'the renter hasn’t returned my trailer',
@@ -116,6 +120,7 @@ export default {
     'my renter is late, what do i do',
     'renter still has my trailer',
     'renter late wat do i do',
+    'what if somebody rents my trailer and just never comes back',
   ],
   trailerStillOut: [
     'the previous renter hasn’t brought it back',

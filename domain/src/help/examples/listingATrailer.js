@@ -79,6 +79,9 @@ export default {
     'can i put up more than one trailer',
     'what pics should i use for my listing',
     'how to post my trailer',
+    'what do i need ready before i make a listing',
+    'what information does a listing ask for',
+    'trailer just collects dust, how do i get it earning',
   ],
   listingCost: [
     'is it free to list',
@@ -134,6 +137,9 @@ export default {
     'do i get the full day rate',
     'is there any charge for listing mine',
     'if i charge 100 how much do i keep',
+    'you say its free, whats the catch',
+    'if listing is free how do you make money',
+    'sounds too good, what do you take from hosts',
   ],
   setPrice: [
     'how do I price my trailer',
@@ -183,6 +189,10 @@ export default {
     'how much can i earn with my trailer',
     'what do other hosts charge',
     'Who sets the rental price, me or you?',
+    'clueless on what to ask for mine',
+    'how should i price my trailer',
+    'need help picking a daily rate for my dump',
+    'no idea how to price mine, any guidance',
   ],
   publish: [
     'my listing is stuck as a draft',

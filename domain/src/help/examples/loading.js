@@ -67,6 +67,8 @@ export default {
     'do i need to cover the load',
     'are ratchet straps enough for a tractor',
     'how tight should the straps be',
+    'dont want my car shifting around, how do i secure it',
+    'whats the right way to keep a fridge from moving',
   ],
   overhang: [
     'how far can a load stick out the back',
@@ -115,6 +117,9 @@ export default {
     'how do i winch a car on',
     'can i get my sled on without help',
     'is it a one man job to load',
+    'can i drive my mower straight up on it',
+    'can i ride the bike right on',
+    'im by myself, can i get a quad up there',
   ],
   loadPlan: [
     'what is the load plan',

@@ -43,6 +43,8 @@ export default {
     'i need to use my own trailer saturday',
     'how do i go on vacation mode',
     'block dates',
+    'i need my own trailer next weekend, how do i keep people from booking',
+    'out of town in june, dont want requests then',
   ],
   editListing: [
     'edit my listing',

@@ -39,6 +39,7 @@ export default {
     'pictures aren’t uploading',
     'no signal at his farm for the pics',
     'upload keeps failing on the inspection',
+    'inspection is stuck on uploading and the host is waiting on me',
   ],
   unsentMessage: [
     'my messages aren’t sending',

@@ -53,6 +53,7 @@ export default {
     'owner is demanding more money at pickup',
     'can i pay part in cash',
     'the owner says the app fee is dumb and to just pay him',
+    'guy says he’ll knock 20 off if we do it outside the app',
   ],
   cards: [
     'what payment methods do you accept',
@@ -129,6 +130,7 @@ export default {
     'chime card ok',
     'prepaid card work?',
     'can i pay later or in payments',
+    'can I put it on the company card even though it’s not in my name',
   ],
   savedCards: [
     'is my card information safe',
@@ -169,5 +171,9 @@ export default {
     'my card got replaced',
     'i dont trust putting my card in a phone',
     'how do i use a different card',
+    'my card was stolen and i have a booking on it',
+    'bank cancelled my card, how do i put the new one on',
+    'card on my reservation expired',
+    'lost my wallet and the card on my booking is cancelled now',
   ],
 };

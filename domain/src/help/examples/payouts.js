@@ -53,6 +53,10 @@ export default {
     'does the money go straight to my bank',
     'how long after pickup am i paid',
     'can i cash out instantly',
+    'my first renter returned it yesterday, when does my money come',
+    'rental just ended, how soon am i paid',
+    'when do i see the cash from a rental',
+    'first rental wrapped up Sunday, when do I see the money',
   ],
   payoutAccount: [
     'add my bank account',
@@ -88,6 +92,7 @@ export default {
     'why are you asking for my social',
     'fat fingered my account number',
     'can i use a business bank account',
+    'can the money go to my LLC’s account',
   ],
   payoutHeld: [
     'I haven’t been paid',
@@ -161,5 +166,6 @@ export default {
     'where are my earnings',
     'where do i see my earnings',
     'how do taxes work on what i make',
+    'tax time, where’s my total for the year',
   ],
 };

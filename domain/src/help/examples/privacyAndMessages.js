@@ -74,6 +74,13 @@ export default {
     'can i send the owner a pic of my car to see if it fits',
     'can i get a video of it',
     'The owner said he sent me a message. Where would I find it?',
+    'could i come by first and check if my car fits',
+    'can i go see it in person beforehand',
+    'can i do a test load before booking',
+    'got something to ask thats not in the description, how do i reach him',
+    'the listing doesnt say, how do i ask',
+    'could I stop by and see if my horse will even load in it',
+    'I have a question the listing doesn’t answer, how do I reach them',
   ],
   masking: [
     'my number got masked or censored',

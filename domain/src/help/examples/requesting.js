@@ -81,6 +81,12 @@ export default {
     'first time here, walk me thru it',
     'I would like to reserve this trailer. What do I do next?',
     'My grandson put this on my phone. How do I get started?',
+    'this is the one, how do i get it',
+    'sold, what do i do next',
+    'love it, how do i make it mine for the weekend',
+    'what happens once i hit the button',
+    'looks perfect, how do I lock it in',
+    'I found one I like, what happens after I tap book',
   ],
   responseTime: [
     'the owner hasn’t responded to my request',
@@ -168,6 +174,7 @@ export default {
     'My reservation says pending. What does that mean?',
     'request expired??',
     'did my booking go thru',
+    'if I hit book now how soon would I hear back',
   ],
   bookingWindow: [
     'same day rental',
@@ -332,6 +339,7 @@ export default {
     'can i have it a month',
     'can i get it for 5 weeks',
     'can i get it 2 days longer than that',
+    'could I keep one for like three months for a job',
   ],
   severalTrailers: [
     'can I rent two trailers at once',
@@ -452,5 +460,9 @@ export default {
     'how long have you been in business',
     'what is this app for',
     'is towfolk a scam',
+    'new here, whats the deal',
+    'a friend sent me this app, what is it',
+    'saw your ad, whats this all about',
+    'just downloaded this, what’s the deal with it',
   ],
 };

@@ -86,6 +86,7 @@ export default {
     'my son is 18, can he book on his own',
     'is there a young renter surcharge',
     'im 18 and have a truck, can i rent',
+    'my son is 20 and needs to move out of his dorm, can he rent on his own',
   ],
   license: [
     'do I need a CDL',
@@ -202,6 +203,8 @@ export default {
     'is my wife covered if she drives part way',
     'can my mover pick up the trailer',
     'my husband has the license, i have the account, ok?',
+    'im stuck at work, could my dad go get it',
+    'booking it for my daughter who will do the towing',
   ],
   outOfState: [
     'can I cross state lines',
@@ -301,6 +304,8 @@ export default {
     'I would be going from Oklahoma into Kansas. Does the owner mind?',
     'Is mileage included in the rate?',
     'Are there mileage restrictions?',
+    'the car is two states over, is that too far',
+    'we would put about 1200 miles on it, any issue',
   ],
   businessUse: [
     'is commercial use allowed',
@@ -393,6 +398,7 @@ export default {
     'officer is asking for the trailers registration',
     'what if i get pulled over with it',
     'who pays tolls on the trailer',
+    'went through a toll with the trailer’s plate showing, how does that get paid',
   ],
   passengers: [
     'can someone ride in the back',

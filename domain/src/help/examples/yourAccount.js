@@ -142,6 +142,7 @@ export default {
     'stop the marketing emails',
     'missed a request cuz my phone never buzzed, how do i get alerts',
     'notifications arent working',
+    'I keep missing messages because my phone doesn’t ding',
   ],
   devices: [
     'is there a website',

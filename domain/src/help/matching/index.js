@@ -1,3 +1,4 @@
+import { findAskingClauses } from './clauses.js';
 import { ExampleIndex, scoreSimilarity } from './exampleIndex.js';
 import { extractFeatures, getBroadTerm } from './features.js';
 import { rankMatches, rerankMatches } from './ranking.js';
@@ -5,6 +6,9 @@ import { createSpeller } from './spelling.js';
 import { splitWords, tokenizeWords, UNKNOWN_WORD } from './tokens.js';
 
 export const MAX_QUESTION_LENGTH = 500;
+
+// A shorter clause, such as "is that ok", leaves its subject in the background.
+const MIN_ASKED_TOKEN_COUNT = 4;
 
 const getBody = ({ text = '', steps = [], points = [] }) => [text, ...steps, ...points].join(' ');
 
@@ -22,7 +26,8 @@ const weighContentTerms = (tokens, vocabularies) =>
 
 /**
  * Indexes `passages`, yielding after each small step. Returns a function from a question to
- * `{ tokens, matches }`. `matches` has the likeliest passages (none if no word is known), best first, as
+ * `{ tokens, askedTokens, matches }`. `askedTokens` leaves out clauses that only give background.
+ * `matches` has the likeliest passages (none if no word is known), best first, as
  * `{ passage, probability, similarity, coverage, sharedTermCount }`. `coverage` is the weighted share of
  * the question's content words that the passage or its examples use. `getBias(passage)` is added to a
  * passage's log-odds. With `isPartial`, the last word is completed and `matches` has every passage,
@@ -51,18 +56,28 @@ export function* buildMatcher(passages) {
   yield* index.measureExamples();
   const speller = createSpeller(allWords);
 
-  function readTokens(text, isPartial) {
+  function readTokens(text, isPartial = false) {
     const words = splitWords(text);
     if (isPartial && words.length) words.push(speller.completeWord(words.pop()));
     return tokenizeWords(words.map(speller.correctWord));
   }
 
+  /** The tokens of `question` without its background, or null if it has none. */
+  function readAskedTokens(question) {
+    const tokens = readTokens(findAskingClauses(question));
+    return tokens.length >= MIN_ASKED_TOKEN_COUNT ? tokens : null;
+  }
+
   return (text, { isPartial = false, getBias = () => 0 } = {}) => {
-    const tokens = readTokens(text.slice(0, MAX_QUESTION_LENGTH), isPartial);
+    const question = text.slice(0, MAX_QUESTION_LENGTH);
+    const tokens = readTokens(question, isPartial);
     const contentTerms = weighContentTerms(tokens, vocabularies);
     if (tokens.every(({ term }) => term === UNKNOWN_WORD)) return { tokens, matches: [] };
     const features = extractFeatures(tokens);
     const likelihoods = index.scoreLikelihood(features);
+    const askedTokens = readAskedTokens(question) ?? tokens;
+    const askedLikelihoods =
+      askedTokens === tokens ? likelihoods : index.scoreLikelihood(extractFeatures(askedTokens));
     const vector = index.buildVector(features);
     const neighborsByClass = index.findNeighbors(vector);
     const matches = rankMatches(
@@ -74,12 +89,13 @@ export function* buildMatcher(passages) {
           neighbors: neighborsByClass[classIndex],
           sharedTermCount: sharedTerms.length,
           likelihood: likelihoods[classIndex],
+          askedLikelihood: askedLikelihoods[classIndex],
           similarity: scoreSimilarity(neighborsByClass[classIndex]),
           coverage: contentTerms.length ? sumWeights(sharedTerms) / sumWeights(contentTerms) : 1,
           frequency: Math.log(index.classSizes[classIndex]),
         };
       }),
     );
-    return { tokens, matches: isPartial ? matches : rerankMatches(matches, vector) };
+    return { tokens, askedTokens, matches: isPartial ? matches : rerankMatches(matches, vector) };
   };
 }

@@ -6,7 +6,13 @@ const SAMPLES_PER_PASSAGE = 16;
 
 // Both were fitted by softmax regression on questions that were not among the examples.
 const RANK_WEIGHTS = { likelihood: 1.05, similarity: 7.3, coverage: 1.7, frequency: 1.1 };
-const RERANK_WEIGHTS = { likelihood: 0.67, coverage: 0.95, frequency: 0.25, logOdds: 0.92 };
+const RERANK_WEIGHTS = {
+  likelihood: 0.42,
+  askedLikelihood: 0.26,
+  coverage: 1.3,
+  frequency: 0.27,
+  logOdds: 0.88,
+};
 
 const sortByScore = (matches, weights) =>
   matches
