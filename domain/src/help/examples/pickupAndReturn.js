@@ -85,6 +85,11 @@ export default {
     'im booked but dont know where to go',
     'he accepted, now where am i headed',
     'booked for tomorrow and still don’t know where I’m going',
+    'whats the pickup spot',
+    'where is the meeting spot',
+    'how do i find the pickup spot',
+    'where is the pickup place',
+    'where is the drop off spot',
   ],
   times: [
     'when is the trailer due back',
