@@ -3,8 +3,8 @@ import { MAX_PHOTO_MEGAPIXELS, MAX_PHOTO_SIDE_PIXELS } from '@towfolk/domain/pho
 import pLimit from 'p-limit';
 import { invalid, unavailable } from '../http/refusal.js';
 
-// With the encoder's own 125 MB and a busy server's 450 MB, this keeps the total under 800 MB.
-const MAX_DECODER_BYTES = 180e6;
+// Holds an interlaced RGB image of MAX_PHOTO_MEGAPIXELS. More would take a busy server past 800 MB.
+const MAX_DECODER_BYTES = 360e6;
 // Resizing buffers whole rows, so a wider image takes more memory.
 const MAX_16_BIT_WIDTH_PIXELS = 15_000;
 const RESIZE_BUFFER_ROW_COUNT = 700;

@@ -54,10 +54,14 @@ describe('a 108-megapixel image', () => {
     expect(await decodeHugeImage({ format })).toBe('decoded');
   });
 
+  test('is decoded as an interlaced PNG', async () => {
+    expect(await decodeHugeImage({ format: 'png', isProgressive: true })).toBe('decoded');
+  });
+
   test.each([
-    [{ format: 'png', isProgressive: true }, '51 megapixels'],
-    [{ format: 'jpeg', isProgressive: true, chromaSubsampling: '4:2:0' }, '36 megapixels'],
-    [{ format: 'webp' }, '36 megapixels'],
+    [{ format: 'png', isProgressive: true, channels: 4 }, '81 megapixels'],
+    [{ format: 'jpeg', isProgressive: true, chromaSubsampling: '4:2:0' }, '81 megapixels'],
+    [{ format: 'webp' }, '81 megapixels'],
   ])('is refused as %j, with a limit of %s', async (metadata, expectedLimit) => {
     await expect(decodeHugeImage(metadata)).rejects.toThrow(expectedLimit);
   });
