@@ -20,12 +20,12 @@ const DEV_MARKS = [
 const PHONE_BUILD = 'mobile/.expo/phone-export';
 const DEV_SOURCE = /^\/?(dev|e2e|\w+\/test)\//;
 
-const filesIn = (folder, pattern) =>
-  readdirSync(join(ROOT, folder), { recursive: true })
+const filesIn = (directory, pattern) =>
+  readdirSync(join(ROOT, directory), { recursive: true })
     .filter((name) => pattern.test(name))
     .map((name) => ({
-      name: join(folder, name),
-      text: readFileSync(join(ROOT, folder, name), 'utf8'),
+      name: join(directory, name),
+      text: readFileSync(join(ROOT, directory, name), 'utf8'),
     }));
 
 execSync(
@@ -52,9 +52,9 @@ for (const { name, text } of sourceMaps) {
   );
 }
 
-for (const folder of [PHONE_BUILD, 'mobile/dist', 'backend/dist', 'backoffice/dist']) {
-  const files = filesIn(folder, /\.(js|html)$/);
-  assert(files.length, `${folder} is empty`);
+for (const directory of [PHONE_BUILD, 'mobile/dist', 'backend/dist', 'backoffice/dist']) {
+  const files = filesIn(directory, /\.(js|html)$/);
+  assert(files.length, `${directory} is empty`);
   for (const { name, text } of files) {
     assert.deepEqual(
       DEV_MARKS.filter((mark) => text.includes(mark)),
@@ -62,5 +62,5 @@ for (const folder of [PHONE_BUILD, 'mobile/dist', 'backend/dist', 'backoffice/di
       `${name} has dev values`,
     );
   }
-  console.log(`${folder}: ${files.length} files, nothing from dev/`);
+  console.log(`${directory}: ${files.length} files, nothing from dev/`);
 }

@@ -90,18 +90,18 @@ describe('an open extension', () => {
 
   test('shows the host the requests that it overlaps', async () => {
     const trip = await createTripWithChange(api);
-    const rival = await requestNextTrip(trip);
+    const overlapping = await requestNextTrip(trip);
     expect((await readTrip(trip.owner, trip.booking)).rivals).toMatchObject([
-      { id: rival.booking.id },
+      { id: overlapping.booking.id },
     ]);
   });
 
   test('declines the requests that it overlaps when accepted', async () => {
     const trip = await createTripWithChange(api);
-    const rival = await requestNextTrip(trip);
+    const overlapping = await requestNextTrip(trip);
     await answerChange(trip, 'accept').expect(200);
-    expect((await readTrip(rival.renter, rival.booking)).status).toBe('declined');
-    expect(await movesOf(api, rival.booking)).toEqual(['authorize 20700', 'void 20700']);
+    expect((await readTrip(overlapping.renter, overlapping.booking)).status).toBe('declined');
+    expect(await movesOf(api, overlapping.booking)).toEqual(['authorize 20700', 'void 20700']);
   });
 
   test('declines the changes that it overlaps when accepted', async () => {
@@ -147,10 +147,10 @@ test('a move lapses at the earlier of its two pickup times', async () => {
 
 test('a day that goes during the hold refuses the change and voids the hold', async () => {
   const trip = await acceptedTrip(api);
-  const rival = await requestNextTrip(trip);
+  const overlapping = await requestNextTrip(trip);
   const change = await buildExtension(trip);
   interceptNextCall(api, 'authorize', (execute) =>
-    acceptTrip(trip.owner, rival.booking).then(execute),
+    acceptTrip(trip.owner, overlapping.booking).then(execute),
   );
   expect((await sendChange(trip, change).expect(409)).body.code).toBe('dates_unavailable');
   expect(await movesOf(api, trip.booking)).toContain('void 6900');
@@ -177,9 +177,9 @@ describe('a change for a day that the host has since blocked', () => {
 describe('during a change’s capture', () => {
   test('an overlapping request can’t be accepted', async () => {
     const trip = await createTripWithChange(api);
-    const rival = await requestNextTrip(trip);
+    const overlapping = await requestNextTrip(trip);
     const { actionResult } = await acceptAround(trip, () =>
-      trip.owner.post(`/bookings/${rival.booking.id}/accept`),
+      trip.owner.post(`/bookings/${overlapping.booking.id}/accept`),
     );
     expect(actionResult.body.code).toBe('dates_unavailable');
   });

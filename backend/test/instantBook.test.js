@@ -60,11 +60,11 @@ test('each party gets one notification, and the host is asked nothing', async ()
 
 test('it declines the requests that it overlaps', async () => {
   await setInstantBook(false);
-  const rivalRenter = await api.signUp();
-  const rival = await requestTrip(rivalRenter, listing);
+  const otherRenter = await api.signUp();
+  const overlapping = await requestTrip(otherRenter, listing);
   await setInstantBook(true);
   await requestTrip(renter, listing);
-  expect((await readTrip(rivalRenter, rival)).status).toBe('declined');
+  expect((await readTrip(otherRenter, overlapping)).status).toBe('declined');
 });
 
 test('of renters who book the same dates at once, one is charged', async () => {

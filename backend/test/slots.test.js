@@ -95,9 +95,9 @@ test.each([
 ])(
   'accepting a trip due at 6 PM leaves a request for %s that day %s',
   async (pickupTime, expected) => {
-    const rival = await requestTrip(renter, listing, { ...LATER_DATES, pickupTime });
+    const overlapping = await requestTrip(renter, listing, { ...LATER_DATES, pickupTime });
     await bookEveningTrip();
-    expect((await readTrip(renter, rival)).status).toBe(expected);
+    expect((await readTrip(renter, overlapping)).status).toBe(expected);
   },
 );
 

@@ -9,7 +9,7 @@ import { ChargePurposes } from '../payments/chargePurposes.js';
 import { Charges } from '../payments/charges.js';
 import { loadAcceptObstacle } from './acceptObstacles.js';
 import { BookingTransitions } from './bookingTransitions.js';
-import { isRivalOf } from './rivalConditions.js';
+import { isOverlapping } from './overlapConditions.js';
 import { InstantBookings } from './instantBookings.js';
 import { NO_CAPTURE } from './recordEffects.js';
 import { requireTransition } from './refusals.js';
@@ -67,7 +67,7 @@ export class Acceptances {
       clock,
     });
     purposes.registerHandlers('trip', {
-      lockSubject: this.#lockWithRivals.bind(this),
+      lockSubject: this.#lockWithOverlapping.bind(this),
       onCaptured: this.#completeAcceptance.bind(this),
       onCaptureFailed: (tx, _charge, { pending, request }, payment) =>
         pending
@@ -104,30 +104,30 @@ export class Acceptances {
   }
 
   /** Locking expires a request that is past `respondBy`, which releases its charge. */
-  async #lockWithRivals(tx, { bookingId, chargeId }) {
+  async #lockWithOverlapping(tx, { bookingId, chargeId }) {
     const stay = await this.transitions.findAndLockListing(tx, bookingId);
-    if (!stay) return this.instantBookings.lockWithRivals(tx, bookingId, chargeId);
+    if (!stay) return this.instantBookings.lockWithOverlapping(tx, bookingId, chargeId);
     const lockedAt = this.clock.now();
     const locked = await this.transitions.lockAll(
       tx,
-      or(eq(bookings.id, bookingId), isRivalOf(stay)),
+      or(eq(bookings.id, bookingId), isOverlapping(stay)),
     );
     return {
       request: locked.find(({ id }) => id === bookingId),
-      rivals: locked.filter(({ id }) => id !== bookingId),
+      overlappingBookings: locked.filter(({ id }) => id !== bookingId),
       lockedAt,
     };
   }
 
   async #completeAcceptance(tx, charge, subject) {
-    const { rivals, lockedAt } = subject;
+    const { overlappingBookings, lockedAt } = subject;
     const request =
       subject.request ?? (await this.instantBookings.createRequest(tx, charge, subject));
     const step = request.isInstant
       ? { actor: 'system', cause: 'instant_book', at: request.createdAt }
       : { actor: 'owner', at: request.captureStartedAt };
     await this.transitions.apply(tx, request, 'accept', step);
-    await this.closures.declineRequestsAndChanges(tx, rivals, 'dates_taken', lockedAt);
+    await this.closures.declineRequestsAndChanges(tx, overlappingBookings, 'dates_taken', lockedAt);
   }
 
   async #reopenRequest(tx, request, { failureReason }) {

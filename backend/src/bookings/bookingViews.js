@@ -20,9 +20,9 @@ import { tripChanges } from '../database/schema/tripChanges.js';
 import { notFound } from '../http/refusal.js';
 import { getAcceptObstacle, getChangeObstacle, selectWithAcceptFacts } from './acceptObstacles.js';
 import { BookingsPresenter } from './bookings.presenter.js';
-import { competesWith } from './rivalConditions.js';
+import { competesWith } from './overlapConditions.js';
 
-const rival = alias(bookings, 'rival');
+const other = alias(bookings, 'other');
 
 const selectChildren = (table, orderBy = table.seq) =>
   selectJsonRows(table, { where: eq(table.bookingId, bookings.id), orderBy });
@@ -38,13 +38,13 @@ const TRAILER_SPECS = sql`(
 const openChangeStay = { ...getTableColumns(tripChanges), listingId: bookings.listingId };
 
 /** The other requests that accepting `stay` would decline. */
-const selectRivals = (stay) => sql`(
+const selectOverlappingRequests = (stay) => sql`(
   select coalesce(json_agg(json_build_object(
-    'id', rival.id, 'startDate', rival.start_date, 'endDate', rival.end_date,
-    'payoutCents', rival.payout_cents, 'renterName', ${users.name})
-    order by rival.start_date, rival.id), '[]')
-  from bookings rival join ${users} on ${users.id} = rival.renter_id
-  where rival.id <> ${bookings.id} and ${competesWith(stay, rival)})`;
+    'id', other.id, 'startDate', other.start_date, 'endDate', other.end_date,
+    'payoutCents', other.payout_cents, 'renterName', ${users.name})
+    order by other.start_date, other.id), '[]')
+  from bookings other join ${users} on ${users.id} = other.renter_id
+  where other.id <> ${bookings.id} and ${competesWith(stay, other)})`;
 
 const RELATED_ROWS = {
   history: selectChildren(bookingHistory),
@@ -63,8 +63,8 @@ const RELATED_ROWS = {
   trailer: TRAILER_SPECS,
   overlappingTripId: selectOverlappingTripId('bookings'),
   rivals: sql`case
-    when ${bookings.status} = 'requested' then ${selectRivals(bookings)}
-    when ${bookings.openChangeId} is not null then (select ${selectRivals(openChangeStay)}
+    when ${bookings.status} = 'requested' then ${selectOverlappingRequests(bookings)}
+    when ${bookings.openChangeId} is not null then (select ${selectOverlappingRequests(openChangeStay)}
       from ${tripChanges} where ${tripChanges.id} = ${bookings.openChangeId})
     else '[]' end`,
 };

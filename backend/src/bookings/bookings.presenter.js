@@ -64,7 +64,10 @@ const applyWaiver = ({ booking, isTrailerOut }) => ({
   lateFeeWaived: booking.lateFeeWaived || isTrailerOut,
 });
 
-const presentRival = (rival) => ({ ...rival, renterName: publicName(rival.renterName) });
+const presentOverlappingRequest = (rival) => ({
+  ...rival,
+  renterName: publicName(rival.renterName),
+});
 
 /** The record with contact details masked in what the parties typed, as in their conversation. */
 function maskRecord(record) {
@@ -125,7 +128,7 @@ export class BookingsPresenter {
       ...presentPlaceToParty(record, role),
       cancellation: actions.includes('cancel') ? getCancellationTerms(booking, role, now) : null,
       identification: getVisibleIdentification(record.identification, booking, now),
-      rivals: isOwner ? record.rivals.map(presentRival) : [],
+      rivals: isOwner ? record.rivals.map(presentOverlappingRequest) : [],
     };
   }
 

@@ -9,7 +9,7 @@ import { Refusal } from '../http/refusal.js';
 import { Charges } from '../payments/charges.js';
 import { BookingCreator } from './bookingCreator.js';
 import { BookingTransitions } from './bookingTransitions.js';
-import { isRivalOf } from './rivalConditions.js';
+import { isOverlapping } from './overlapConditions.js';
 import { RequestChecks } from './requestChecks.js';
 
 const reviveTerms = (terms) => ({
@@ -64,18 +64,18 @@ export class InstantBookings {
     return this.charges.startCapture(tx, charge.id, { deadline: respondBy });
   }
 
-  /** Returns `{ pending, listing, rivals, lockedAt }`, or releases the charge if the trip can't go ahead. */
-  async lockWithRivals(tx, bookingId, chargeId) {
+  /** Returns `{ pending, listing, overlappingBookings, lockedAt }`, or releases the charge if the trip can't go ahead. */
+  async lockWithOverlapping(tx, bookingId, chargeId) {
     const pending = await this.#takePending(tx, bookingId, chargeId);
     if (!pending) return null;
     const lockedAt = this.clock.now();
-    const rivals = await this.transitions.lockAll(tx, isRivalOf(pending.terms));
+    const overlappingBookings = await this.transitions.lockAll(tx, isOverlapping(pending.terms));
     const listing = lockedAt < pending.respondBy && (await this.#findBookableListing(tx, pending));
     if (!listing) {
       await this.abandonBooking(tx, pending);
       return null;
     }
-    return { pending, listing, rivals, lockedAt };
+    return { pending, listing, overlappingBookings, lockedAt };
   }
 
   createRequest(tx, charge, { pending, listing }) {

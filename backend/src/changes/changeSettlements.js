@@ -6,7 +6,7 @@ import { Reservations } from '../availability/reservations.js';
 import { BookingAccounting } from '../bookings/bookingAccounting.js';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { ChangeRecords } from '../bookings/changeRecords.js';
-import { isRivalOf } from '../bookings/rivalConditions.js';
+import { isOverlapping } from '../bookings/overlapConditions.js';
 import { RequestClosures } from '../bookings/requestClosures.js';
 import { CLOCK } from '../config/parts.js';
 import { bookings } from '../database/schema/bookings.js';
@@ -94,8 +94,11 @@ export class ChangeSettlements {
   async #applyChange(tx, before, { id }) {
     const now = this.clock.now();
     const change = await this.records.markClosed(tx, id, { status: 'accepted' });
-    const isRival = isRivalOf({ ...change, listingId: before.listingId });
-    const rivals = await this.transitions.lockAll(tx, and(isRival, ne(bookings.id, before.id)));
+    const overlapCondition = isOverlapping({ ...change, listingId: before.listingId });
+    const overlappingBookings = await this.transitions.lockAll(
+      tx,
+      and(overlapCondition, ne(bookings.id, before.id)),
+    );
     await this.reservations.applyChange(tx, before.id, change);
 
     const tripLines = await this.accounting.listTripLines(tx, before.id);
@@ -110,7 +113,7 @@ export class ChangeSettlements {
       refundCents: before.refundCents - offsetCents,
     });
     await this.records.announceChange(tx, booking, change, { refundCents });
-    await this.closures.declineRequestsAndChanges(tx, rivals, 'dates_taken', now);
+    await this.closures.declineRequestsAndChanges(tx, overlappingBookings, 'dates_taken', now);
   }
 
   async #postDifference(tx, booking, { id, differenceCents }, lineItems) {

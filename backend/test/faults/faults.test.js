@@ -111,12 +111,19 @@ describe('an extension racing an overlapping request’s acceptance', () => {
   ])('captures one and voids the other when %s', async (_name, runRace) => {
     const trip = await createTripWithChange(cluster);
     const { owner, listing, booking } = trip;
-    const rival = await requestedTrip(cluster, { owner, listing, startDate: booking.endDate });
-    await runRace(answerChange(trip, 'accept'), owner.post(`/bookings/${rival.booking.id}/accept`));
+    const overlapping = await requestedTrip(cluster, {
+      owner,
+      listing,
+      startDate: booking.endDate,
+    });
+    await runRace(
+      answerChange(trip, 'accept'),
+      owner.post(`/bookings/${overlapping.booking.id}/accept`),
+    );
     expect(await findViolationsAfterRecovery()).toEqual({});
     const lastMoves = [
       (await readLedger(booking)).at(-1),
-      (await readLedger(rival.booking)).at(-1),
+      (await readLedger(overlapping.booking)).at(-1),
     ];
     expect([
       ['capture 6900', 'void 20700'],

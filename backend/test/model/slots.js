@@ -78,7 +78,7 @@ export function booksInstantly({ renter, listing, stay, options }, world) {
 }
 
 /** Declines the requests and changes that ask for any day or minute of `trip`. */
-export function declineRivals(world, trip) {
+export function declineOverlapping(world, trip) {
   const days = listOccupiedDays(trip);
   const overlaps = (stay) =>
     overlapsInTime(stay, trip) || listOccupiedDays(stay).some((day) => days.includes(day));

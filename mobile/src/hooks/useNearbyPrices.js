@@ -26,9 +26,9 @@ export function useNearbyPrices() {
   return { place, rows };
 }
 
-export const useRivalPrices = ({ type, lat, lng, exceptId }, options) =>
+export const useComparablePrices = ({ type, lat, lng, exceptId }, options) =>
   useQuery({
-    queryKey: searchKeys.rivalPrices(type, lat, lng, exceptId),
+    queryKey: searchKeys.comparablePrices(type, lat, lng, exceptId),
     queryFn: () => fetchPriceHelp({ type, lat, lng, exceptId }),
     ...options,
   });

@@ -4,7 +4,7 @@ import { TEST_CARDS } from '../../support/trips.js';
 import { sumExtras } from '../options.js';
 import { hasBegunPickup, isEligible, listOccupiedDays } from '../rules.js';
 import {
-  declineRivals,
+  declineOverlapping,
   findChangeTimes,
   getPickupTime,
   getSchedule,
@@ -101,7 +101,7 @@ function acceptChange({ trip }, world) {
   trip.isChangedLate ||= change.proposedAt >= addHours(trip.startsAt, -48);
   const { startDate, endDate, startsAt, dueAt } = change;
   Object.assign(trip, { startDate, endDate, startsAt, dueAt });
-  declineRivals(world, trip);
+  declineOverlapping(world, trip);
 }
 
 function pickShiftedStay(world, { startDate, endDate }) {

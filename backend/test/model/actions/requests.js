@@ -16,7 +16,7 @@ import {
   listRequests,
   pickStay,
 } from '../rules.js';
-import { booksInstantly, declineRivals, findTripTimes } from '../slots.js';
+import { booksInstantly, declineOverlapping, findTripTimes } from '../slots.js';
 import { listParties, postAsParty } from './targets.js';
 
 export const PHONE_IN_NOTE = '817 555 4142';
@@ -73,7 +73,7 @@ function acceptTrip(trip, world) {
   trip.status = 'accepted';
   trip.chargedCents = trip.totalCents;
   trip.earnedCents = trip.subtotalCents + priceOptions(trip, listOccupiedDays(trip).length);
-  declineRivals(world, trip);
+  declineOverlapping(world, trip);
 }
 
 function recordRequest(target, world, booking) {

@@ -9,5 +9,5 @@ export const searchKeys = {
   probe: (omission, query) => [subject, 'probe', omission, query],
   topCities: [subject, 'top-cities'],
   nearbyPrices: (type, lat, lng) => [subject, 'prices', type, lat, lng],
-  rivalPrices: (type, lat, lng, exceptId) => [subject, 'prices', type, lat, lng, exceptId],
+  comparablePrices: (type, lat, lng, exceptId) => [subject, 'prices', type, lat, lng, exceptId],
 };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { TRIP_SUBJECTS } from '../../hooks/useBookings';
 import { payments } from '../../services/payments';
-import { AnswerButtons, confirmDespiteRivals } from '../trips/AnswerButtons';
+import { AnswerButtons, confirmDecliningOverlaps } from '../trips/AnswerButtons';
 import { DeclineSheet } from '../trips/DeclineSheet';
 
 /** The host's Decline and Accept for a trip's open change. */
@@ -15,7 +15,7 @@ export function ChangeAnswerButtons({ booking, compact }) {
   });
 
   async function acceptChange() {
-    if (await confirmDespiteRivals(rivals, otherPerson, 'change')) acceptance.run();
+    if (await confirmDecliningOverlaps(rivals, otherPerson, 'change')) acceptance.run();
   }
 
   return (

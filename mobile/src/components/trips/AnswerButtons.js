@@ -4,7 +4,7 @@ import { confirm } from '../../stores/question';
 import { Button, Column, ListRow, Row, RowGroup, Text } from '../ui';
 
 /** Asks before an acceptance declines `rivals`, if there are any. `noun` is 'request' or 'change'. */
-export const confirmDespiteRivals = (rivals, renter, noun) =>
+export const confirmDecliningOverlaps = (rivals, renter, noun) =>
   !rivals?.length ||
   confirm({
     title: `Accept ${renter.name}?`,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { TRIP_SUBJECTS } from '../../hooks/useBookings';
 import { payments } from '../../services/payments';
-import { AnswerButtons, confirmDespiteRivals } from './AnswerButtons';
+import { AnswerButtons, confirmDecliningOverlaps } from './AnswerButtons';
 import { DeclineSheet } from './DeclineSheet';
 
 /** The owner's Decline and Accept for a request. */
@@ -15,7 +15,7 @@ export function RequestAnswerButtons({ booking, compact }) {
   });
 
   async function acceptRequest() {
-    if (await confirmDespiteRivals(rivals, otherPerson, 'request')) acceptance.run();
+    if (await confirmDecliningOverlaps(rivals, otherPerson, 'request')) acceptance.run();
   }
 
   return (

@@ -1,14 +1,14 @@
 import { TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { formatCount, formatPrice } from '@towfolk/domain/format';
 import { Button, Card, Notice, Row, Skeleton, Titled } from '../../../components/ui';
-import { useRivalPrices } from '../../../hooks/useNearbyPrices';
+import { useComparablePrices } from '../../../hooks/useNearbyPrices';
 import { PriceRange } from './PriceRange';
 
 /** What live trailers of the same type nearby ask for a day. */
 export function PriceHelp({ listing, onUse }) {
   const { id: exceptId, type, publicLat: lat, publicLng: lng, dayPriceCents } = listing;
   const canCompare = Boolean(type) && lat != null;
-  const { data, isFetching } = useRivalPrices(
+  const { data, isFetching } = useComparablePrices(
     { type, lat, lng, exceptId },
     { enabled: canCompare },
   );

@@ -7,10 +7,10 @@ const overlapsStay = ({ startDate, days, startsAt, dueAt }, other) =>
       and ${other.startDate} + ${other.days} > ${startDate})
     or (${other.startsAt} < ${dueAt} and ${other.dueAt} > ${startsAt}))`;
 
-/** An SQL condition on `rival`: an open request for any day or minute of `stay`, a row or a table. */
-export const competesWith = (stay, rival = bookings) =>
-  sql`(${rival.listingId} = ${stay.listingId} and ${rival.status} = 'requested'
-    and ${overlapsStay(stay, rival)})`;
+/** An SQL condition on `other`: an open request for any day or minute of `stay`, a row or a table. */
+export const competesWith = (stay, other = bookings) =>
+  sql`(${other.listingId} = ${stay.listingId} and ${other.status} = 'requested'
+    and ${overlapsStay(stay, other)})`;
 
 const hasCompetingChange = (stay) =>
   sql`(${bookings.listingId} = ${stay.listingId} and ${bookings.status} in ('accepted', 'active')
@@ -18,4 +18,4 @@ const hasCompetingChange = (stay) =>
       where ${tripChanges.id} = ${bookings.openChangeId} and ${overlapsStay(stay, tripChanges)}))`;
 
 /** An SQL condition on `bookings`: its request or its open change asks for some of `stay`. */
-export const isRivalOf = (stay) => sql`(${competesWith(stay)} or ${hasCompetingChange(stay)})`;
+export const isOverlapping = (stay) => sql`(${competesWith(stay)} or ${hasCompetingChange(stay)})`;
