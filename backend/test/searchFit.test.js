@@ -67,16 +67,14 @@ beforeAll(async () => {
   const trailers = TRAILER_TYPE_IDS.flatMap((type) =>
     fc.sample(fc.noBias(generateTrailer(type)), 16),
   );
-  await api.db
-    .insert(listings)
-    .values(
-      trailers.map((trailer) => ({
-        id: randomUUID(),
-        ...sharedColumns,
-        ...trailer,
-        specs: { ...trailer.specs },
-      })),
-    );
+  await api.db.insert(listings).values(
+    trailers.map((trailer) => ({
+      id: randomUUID(),
+      ...sharedColumns,
+      ...trailer,
+      specs: { ...trailer.specs },
+    })),
+  );
   allCards = await searchCards({});
 });
 

@@ -13,14 +13,20 @@ const SITE_VIEWPORTS = [
 
 const followLink = (page, name) => page.getByRole('main').getByRole('link', { name }).click();
 
-test('the site leads from its home page to a trailer in the app', async ({ openApp, signUp, servers }) => {
+test('the site leads from its home page to a trailer in the app', async ({
+  openApp,
+  signUp,
+  servers,
+}) => {
   const { title } = await publishListing(await signUp(), FAIRBANKS);
   const page = await openApp({ path: servers.apiUrl });
   await checkScreen(page, 'site-home', SITE_VIEWPORTS);
 
   await page.getByLabel('Where').fill('fairbanks ak');
   await press(page, 'Find a trailer');
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Trailer rentals in Fairbanks, AK');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+    'Trailer rentals in Fairbanks, AK',
+  );
   await checkScreen(page, 'site-city', SITE_VIEWPORTS);
 
   await followLink(page, title);
@@ -31,7 +37,11 @@ test('the site leads from its home page to a trailer in the app', async ({ openA
   await expect(page.getByRole('button', { name: 'Save trailer' }).last()).toBeVisible();
 });
 
-test('an empty city’s page sets an alert, which a new listing there sends', async ({ openApp, signUp, servers }) => {
+test('an empty city’s page sets an alert, which a new listing there sends', async ({
+  openApp,
+  signUp,
+  servers,
+}) => {
   const page = await openApp({ as: await signUp(), path: `${servers.apiUrl}/rent/hilo-hi` });
   await followLink(page, 'Tell me when one is listed');
   await press(page, 'Tell me when one is listed');
@@ -57,6 +67,9 @@ test('a host copies an ad and downloads a sign', async ({ openApp, signUp, serve
   const adText = await page.evaluate(() => navigator.clipboard.readText());
   expect(adText).toContain(`${servers.apiUrl}/share/${id}`);
 
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Download the sign')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, 'Download the sign'),
+  ]);
   expect(download.suggestedFilename()).toBe('towfolk-sign.pdf');
 });

@@ -70,6 +70,7 @@ test('a checkout outlasts a restart, an ID review and a renewal', async ({
   const page = await openApp({ as: renter, path: '/notifications' });
   await shown(page, 'Your ID is verified').click();
   await expect(page.getByRole('button', { name: 'Add a new ID' })).toBeVisible();
+  await page.getByRole('button', { name: 'Add a note to the host' }).click();
   await page.getByLabel('Note to the host').fill('Hauling a mower.');
   await checkScreen(page, 'checkout-id-expires');
 
