@@ -205,7 +205,16 @@ test('one divider separates the results that are farther away', async () => {
 test('a result that delivers for free has the badge', async () => {
   const replies = { 'GET /listings': pageOf({ ...TRAILER, deliveryCents: 0 }) };
   renderExplore({ search: { place: AUSTIN }, replies });
-  await expectText('Delivers');
+  await expectText('Delivers free');
+});
+
+test.each([
+  [{}, /^Usually replies/],
+  [{ dayPriceCents: 40_00, weekPriceCents: 200_00 }, /saves \$80$/],
+])('a result with %j has one footnote', async (prices, expectedFootnote) => {
+  const trailer = { ...TRAILER, totalCents: null, usualReplyMinutes: 50, ...prices };
+  renderExplore({ search: { place: AUSTIN }, replies: { 'GET /listings': pageOf(trailer) } });
+  expect(await screen.findByText(/^Usually replies|saves/)).toHaveTextContent(expectedFootnote);
 });
 
 test('a rental under way gets a line above the results', async () => {

@@ -2,7 +2,7 @@ import { formatPrice } from '@towfolk/domain/format';
 import { listLongRates } from '@towfolk/domain/pricing';
 import { IconLine } from '../ui';
 
-function describeSaving(trailer) {
+export function describeSaving(trailer) {
   if (trailer.totalCents) {
     return trailer.savingCents > 0 && `Saves ${formatPrice(trailer.savingCents)} on your dates`;
   }

@@ -5,10 +5,10 @@ import { formatReplyTime } from '@towfolk/domain/trips';
 import { View } from 'react-native';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { makeStyles, radius, size, space } from '../../theme';
-import { DeliveryPriceLine } from '../delivery/DeliveryPriceLine';
+import { DeliveryBadge } from '../delivery/DeliveryBadge';
 import { FitBadge, FitReason } from '../towing/FitBadge';
 import { Badge, Column, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
-import { LongRateLine } from './LongRateLine';
+import { describeSaving, LongRateLine } from './LongRateLine';
 
 /** Skeleton heights for two cards: a photo and two lines each. */
 export const TRAILER_CARDS_SKELETON = [166, 20, 14, 166, 20, 14];
@@ -43,9 +43,7 @@ function CoverPhoto({ trailer, showsType }) {
         {trailer.instantBook && (
           <Badge tone="brand" icon="flash" label="Instant" style={styles.badge} />
         )}
-        {trailer.deliveryCents != null && (
-          <Badge tone="waiting" icon="car" label="Delivers" style={styles.badge} />
-        )}
+        <DeliveryBadge trailer={trailer} style={styles.badge} />
       </Row>
       {showsType && trailer.type && (
         <Badge label={TRAILER_TYPES[trailer.type].name} style={[styles.badge, styles.typeBadge]} />
@@ -54,13 +52,13 @@ function CoverPhoto({ trailer, showsType }) {
   );
 }
 
+/** One line besides a fit warning, so that two cards fit a screen. */
 function Footnotes({ trailer }) {
   const { instantBook, usualReplyMinutes } = trailer;
-  const replyTime = !instantBook && formatReplyTime(usualReplyMinutes);
+  const replyTime = !instantBook && !describeSaving(trailer) && formatReplyTime(usualReplyMinutes);
   return (
     <>
       <FitReason trailer={trailer} />
-      <DeliveryPriceLine trailer={trailer} />
       <LongRateLine trailer={trailer} />
       {replyTime && <IconLine icon="time-outline">{replyTime}</IconLine>}
     </>
@@ -125,10 +123,10 @@ export function TrailerRowCard({ trailer, onPress }) {
           </Text>
           <Row wrap>
             <FitBadge trailer={trailer} />
+            <DeliveryBadge trailer={trailer} />
             <Rating of={trailer} />
           </Row>
           <LongRateLine trailer={trailer} />
-          <DeliveryPriceLine trailer={trailer} />
         </Column>
       </Row>
       <Row wrap align="baseline">
