@@ -42,6 +42,18 @@ function useAutoClose(open, onClose) {
   useEffect(() => (open ? onSessionEnded(() => closeSheet()) : undefined), [open]);
 }
 
+/**
+ * `height`, plus a fraction of a point that differs after each change. The library ignores a snap
+ * point at the sheet's current position even if an animation away from it has begun, so a sheet
+ * that shrank and grew back within a frame would end with its footer off screen.
+ */
+function useSnapPoint(height) {
+  const [last, setLast] = useState({ height, changeCount: 0 });
+  if (height !== last.height) setLast({ height, changeCount: last.changeCount + 1 });
+  // A binary fraction, because the library compares computed positions exactly.
+  return height + (last.changeCount % 8) / 64;
+}
+
 function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }) {
   const styles = useStyles();
   const modal = useRef(null);
@@ -53,6 +65,7 @@ function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }
     setHeights((known) => ({ ...known, [part]: Math.ceil(height) }));
   const onLayoutOf = (part) => (event) => measure(part, event.nativeEvent.layout.height);
   const needed = heights.header + heights.content + (footer ? heights.footer : 0);
+  const snapPoint = useSnapPoint(tall ? tallest : Math.min(needed, tallest));
 
   useDismissKey(open, onClose);
   useAutoClose(open, onClose);
@@ -67,7 +80,7 @@ function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }
     <BottomSheetModal
       ref={modal}
       {...UNANNOUNCED}
-      snapPoints={[tall ? tallest : Math.min(needed, tallest)]}
+      snapPoints={[snapPoint]}
       enableDynamicSizing={false}
       enableOverDrag={false}
       overDragResistanceFactor={0}
