@@ -80,8 +80,10 @@ test('a price raised during checkout is shown before anything is held', async ({
 }) => {
   const { page, owner, renter, listing } = await openCheckout({ signUp, openApp });
   await expect(shown(page, '$132.00')).toBeVisible();
+  await press(page, 'Continue to payment');
+  await fillCard(page);
   await owner.patch(`/listings/${listing.id}`, { dayPriceCents: 50_00 });
-  await payForRequest(page);
+  await press(page, 'Send request');
   await expect(paymentSheet(page).getByRole('alert')).toContainText('$165.00');
   await expect(shown(page, 'We hold $165.00')).toBeVisible();
   expect((await renter.get('/bookings')).items).toEqual([]);
