@@ -38,7 +38,7 @@ export class BalancePayments {
     purposes.registerHandlers('balance', {
       verifyHold: this.#verifyHold.bind(this),
       onHeld: this.#startCapture.bind(this),
-      lockSubject: (tx, { bookingId }) => transitions.lock(tx, bookingId),
+      lockSubject: (tx, { bookingId }) => transitions.lockBooking(tx, bookingId),
       onCaptured: this.#recordPayment.bind(this),
       onCaptureFailed: this.#releaseHold.bind(this),
     });
@@ -65,7 +65,7 @@ export class BalancePayments {
   }
 
   async #verifyHold(tx, { bookingId, amountCents }) {
-    assertAmountIsDue(await this.transitions.lock(tx, bookingId), amountCents);
+    assertAmountIsDue(await this.transitions.lockBooking(tx, bookingId), amountCents);
     if (await this.#isBeingPaid(tx, bookingId)) {
       throw conflict('payment_in_progress', 'This balance is being paid right now.');
     }

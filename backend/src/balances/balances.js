@@ -145,7 +145,7 @@ export class Balances {
     const selectBalance = () => tx.select().from(balances).where(eq(balances.id, id));
     const [unlocked] = await selectBalance();
     if (!unlocked) throw notFound('balance');
-    const booking = await this.transitions.lock(tx, unlocked.bookingId);
+    const booking = await this.transitions.lockBooking(tx, unlocked.bookingId);
     const [balance] = await selectBalance();
     return { booking, balance };
   }
@@ -157,6 +157,6 @@ export class Balances {
 
   async #refreshTotal(tx, booking) {
     const balanceDueCents = sumAmounts(await this.listDueOn(tx, booking.id));
-    return this.transitions.update(tx, booking, { balanceDueCents });
+    return this.transitions.updateBooking(tx, booking, { balanceDueCents });
   }
 }

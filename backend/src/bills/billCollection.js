@@ -35,7 +35,7 @@ export class BillCollection {
 
   /** Returns `{ booking, bill }`. A deadline that has passed is applied, whatever the timer does. */
   async lockBill(tx, bookingId) {
-    return this.#loadCurrentBill(tx, await this.transitions.lock(tx, bookingId));
+    return this.#loadCurrentBill(tx, await this.transitions.lockBooking(tx, bookingId));
   }
 
   async lockBillAsRenter(tx, bookingId, userId) {
@@ -58,14 +58,14 @@ export class BillCollection {
       amountCents: bill.totalCents,
       context: { isAutomatic: true },
     });
-    this.notices.refreshScreens(tx, booking);
+    this.notices.emitChanged(tx, booking);
     return updateBill(tx, bill, { status: 'charging' });
   }
 
   async convertToBalance(tx, booking, bill) {
     const entry = { source: 'bill', sourceId: bill.id, lineItems: bill.lineItems };
     await this.balances.openBalance(tx, booking, entry);
-    await this.notices.announce(tx, booking, bill, 'unpaid');
+    await this.notices.publishEvent(tx, booking, bill, 'unpaid');
     return updateBill(tx, bill, { status: 'balance' });
   }
 
@@ -79,7 +79,7 @@ export class BillCollection {
   async #settleUnanswered(tx, booking, bill) {
     const reviewCause = findReviewCause(bill, booking);
     if (!reviewCause) return this.chargeTripCard(tx, booking, bill);
-    await this.notices.announce(tx, booking, bill, 'escalated');
+    await this.notices.publishEvent(tx, booking, bill, 'escalated');
     return updateBill(tx, bill, { status: 'in_review', reviewCause, escalatedAt: bill.respondBy });
   }
 }

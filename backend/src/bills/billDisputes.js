@@ -42,7 +42,7 @@ export class BillDisputes {
         disputedAt: now,
         escalatedAt: bill.escalatedAt ?? now,
       });
-      await this.notices.announce(tx, booking, bill, 'disputed');
+      await this.notices.publishEvent(tx, booking, bill, 'disputed');
     });
   }
 
@@ -61,7 +61,7 @@ export class BillDisputes {
       decisionReason: decision.reason,
       decidedAt: this.clock.now(),
     });
-    await this.notices.announce(tx, booking, decided, 'decided');
+    await this.notices.publishEvent(tx, booking, decided, 'decided');
     return totalCents
       ? this.collection.chargeTripCard(tx, booking, decided)
       : updateBill(tx, decided, { status: 'dismissed' });

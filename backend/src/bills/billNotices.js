@@ -95,12 +95,12 @@ export class BillNotices {
     Object.assign(this, { bookingNotifier, threads, realtime });
   }
 
-  refreshScreens(tx, booking) {
+  emitChanged(tx, booking) {
     this.bookingNotifier.emitChanged(tx, booking);
     this.realtime.changed(tx, [STAFF], ['staff']);
   }
 
-  async announce(tx, booking, bill, event) {
+  async publishEvent(tx, booking, bill, event) {
     const { threadLine, buildNotices } = EVENTS[event];
     const total = formatMoney(bill.totalCents);
     await this.threads.record(tx, booking, `${threadLine} · ${total}`);
@@ -109,6 +109,6 @@ export class BillNotices {
       subpath: '/bill',
       ...buildNotices({ ...facts, bill, total }),
     }));
-    this.refreshScreens(tx, booking);
+    this.emitChanged(tx, booking);
   }
 }

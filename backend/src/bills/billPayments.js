@@ -65,13 +65,13 @@ export class BillPayments {
     await updateBill(tx, bill, { status: 'paid' });
     const entry = { source: 'bill', sourceId: bill.id, lineItems: bill.lineItems };
     await this.accounting.recordSale(tx, booking, entry);
-    await this.notices.announce(tx, booking, bill, 'paid');
+    await this.notices.publishEvent(tx, booking, bill, 'paid');
   }
 
   async #handleFailedCapture(tx, charge, { booking, bill }) {
     await this.charges.releaseHold(tx, charge.id);
     await updateBill(tx, bill, { chargeId: null });
     if (bill.status === 'charging') await this.collection.convertToBalance(tx, booking, bill);
-    this.notices.refreshScreens(tx, booking);
+    this.notices.emitChanged(tx, booking);
   }
 }

@@ -58,7 +58,12 @@ export class BillSending {
       const obstacle = findBillObstacle(booking, facts, this.clock.now());
       if (obstacle) throw conflict(obstacle.code, obstacle.message);
       assertBillable(booking, items);
-      await this.notices.announce(tx, booking, await this.#createBill(tx, booking, items), 'sent');
+      await this.notices.publishEvent(
+        tx,
+        booking,
+        await this.#createBill(tx, booking, items),
+        'sent',
+      );
     });
   }
 

@@ -23,7 +23,7 @@ export class BillWithdrawals {
       if (isWithdrawn(bill)) return;
       assertBillAction(bill, 'owner', 'withdraw');
       await updateBill(tx, bill, { status: 'dismissed' });
-      await this.notices.announce(tx, booking, bill, 'withdrawn');
+      await this.notices.publishEvent(tx, booking, bill, 'withdrawn');
     });
   }
 
@@ -35,12 +35,12 @@ export class BillWithdrawals {
     const bill = await findBill(tx, booking.id);
     if (!bill) return;
     const isWithdrawable = listBillActions(bill, 'owner').includes('withdraw');
-    if (isWithdrawable) await this.notices.announce(tx, booking, bill, 'withdrawn');
+    if (isWithdrawable) await this.notices.publishEvent(tx, booking, bill, 'withdrawn');
     if (isWithdrawable || isWithdrawn(bill)) {
       await deleteBill(tx, bill);
     } else if (bill.status !== 'dismissed') {
       // `isChangeable` reads this, since an extension would charge for the billed days again.
-      await this.transitions.update(tx, booking, { lateDays: bill.lateDays });
+      await this.transitions.updateBooking(tx, booking, { lateDays: bill.lateDays });
     }
   }
 }

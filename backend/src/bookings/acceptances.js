@@ -99,7 +99,10 @@ export class Acceptances {
     await this.reservations.reserveTrip(tx, request);
     const deadline = request.respondBy;
     const capture = await this.charges.startCapture(tx, request.chargeId, { deadline });
-    await this.transitions.update(tx, request, { captureId: capture.id, captureStartedAt: now });
+    await this.transitions.updateBooking(tx, request, {
+      captureId: capture.id,
+      captureStartedAt: now,
+    });
     return capture;
   }
 
@@ -126,13 +129,13 @@ export class Acceptances {
     const step = request.isInstant
       ? { actor: 'system', cause: 'instant_book', at: request.createdAt }
       : { actor: 'owner', at: request.captureStartedAt };
-    await this.transitions.apply(tx, request, 'accept', step);
+    await this.transitions.applyEvent(tx, request, 'accept', step);
     await this.closures.declineRequestsAndChanges(tx, overlappingBookings, 'dates_taken', lockedAt);
   }
 
   async #reopenRequest(tx, request, { failureReason }) {
     await this.reservations.releaseTrip(tx, request.id);
-    const reopened = await this.transitions.update(tx, request, {
+    const reopened = await this.transitions.updateBooking(tx, request, {
       ...NO_CAPTURE,
       captureFailed: true,
     });

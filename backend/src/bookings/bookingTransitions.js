@@ -45,14 +45,14 @@ export class BookingTransitions {
     return this.#applyDeadlines(tx, locked);
   }
 
-  async lock(tx, id) {
+  async lockBooking(tx, id) {
     const [booking] = await this.lockAll(tx, eq(bookings.id, id));
     if (!booking) throw notFound('trip');
     return booking;
   }
 
   async lockAsParty(tx, id, userId) {
-    const booking = await this.lock(tx, id);
+    const booking = await this.lockBooking(tx, id);
     const role = roleIn(booking, userId);
     if (!role) throw notFound('trip');
     return { booking, role };
@@ -95,12 +95,12 @@ export class BookingTransitions {
    * `at` is when the event happened, if not now. `byStaff` marks an agent acting as a party.
    * `cause` is a code for history, and `reason` a person's own words.
    */
-  async apply(tx, booking, event, details) {
+  async applyEvent(tx, booking, event, details) {
     const [updated] = await this.applyAll(tx, [{ ...details, booking, event }]);
     return updated;
   }
 
-  /** Like `apply`, with a `{ booking, event, ...details }` for each of several distinct bookings. */
+  /** Like `applyEvent`, with a `{ booking, event, ...details }` for each of several distinct bookings. */
   async applyAll(tx, commands) {
     if (!commands.length) return [];
     const plans = commands.map((command) => this.#planTransition(command));
@@ -118,7 +118,7 @@ export class BookingTransitions {
 
   /** Call when `role` submits or confirms the inspection of this `kind`. The booking must be locked. */
   recordHandover(tx, booking, kind, role) {
-    return this.update(tx, booking, {
+    return this.updateBooking(tx, booking, {
       // Recording the return also says that the pickup happened.
       [`${role}RecordedPickup`]: true,
       ...(role === 'renter' && { pickupDeniedAt: null }),
@@ -127,7 +127,7 @@ export class BookingTransitions {
   }
 
   /** For what isn't a change of status. The booking must be locked. */
-  async update(tx, booking, changes) {
+  async updateBooking(tx, booking, changes) {
     const [updated] = await this.#updateAll(tx, [{ before: booking, changes }]);
     return updated;
   }
@@ -181,7 +181,7 @@ export class BookingTransitions {
     const isOut = await tx.$count(bookings, and(eq(bookings.id, booking.id), followsOutTrip(now)));
     if (!isOut) return booking;
     await this.bookingNotifier.notifyParties(tx, booking, TRAILER_NOTICES.stillOut);
-    return this.update(tx, booking, { lateFeeWaived: true });
+    return this.updateBooking(tx, booking, { lateFeeWaived: true });
   }
 
   async #recordHistory(tx, events) {

@@ -34,7 +34,7 @@ export class Cancellations {
   declineRequest(id, userId, { reason }) {
     return this.database.transaction(async (tx) => {
       const { booking, role } = await this.transitions.lockAsParty(tx, id, userId);
-      return this.transitions.apply(tx, booking, 'decline', { actor: role, reason });
+      return this.transitions.applyEvent(tx, booking, 'decline', { actor: role, reason });
     });
   }
 
@@ -49,22 +49,26 @@ export class Cancellations {
         const message = describeChangedRefund(booking, refundCents, cancellation);
         throw conflict('refund_changed', message, { cancellation });
       }
-      return this.transitions.apply(tx, booking, 'cancel', { actor: role, reason, at });
+      return this.transitions.applyEvent(tx, booking, 'cancel', { actor: role, reason, at });
     });
   }
 
   /** The money follows the rule for `party`, as if they had cancelled. */
   async cancelAsStaff(tx, id, { party, reason }) {
-    const booking = await this.transitions.lock(tx, id);
+    const booking = await this.transitions.lockBooking(tx, id);
     // A request is the renter's alone to withdraw.
     if (booking.status === 'requested')
       requireTransition(booking, 'cancel', party, this.clock.now());
-    return this.transitions.apply(tx, booking, 'cancel', { actor: party, reason, byStaff: true });
+    return this.transitions.applyEvent(tx, booking, 'cancel', {
+      actor: party,
+      reason,
+      byStaff: true,
+    });
   }
 
   /** At Towfolk's cost: the owner's payout stays as it is. Too much is refused at `field`. */
   async refundAsStaff(tx, id, { amountCents, reason, field = 'amountCents' }) {
-    const booking = await this.transitions.lock(tx, id);
+    const booking = await this.transitions.lockBooking(tx, id);
     if (amountCents > getRefundableCents(booking)) {
       const message = `At most ${formatMoney(getRefundableCents(booking))} of this trip’s charge is left to refund.`;
       throw invalid({ [field]: message }, 'refund_too_large');
@@ -77,6 +81,8 @@ export class Cancellations {
       amountCents,
       reason,
     });
-    return this.transitions.update(tx, booking, { refundCents: booking.refundCents + amountCents });
+    return this.transitions.updateBooking(tx, booking, {
+      refundCents: booking.refundCents + amountCents,
+    });
   }
 }

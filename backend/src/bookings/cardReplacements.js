@@ -51,14 +51,18 @@ export class CardReplacements {
   }
 
   async verifyHold(tx, { bookingId }) {
-    const booking = await this.transitions.lock(tx, bookingId);
+    const booking = await this.transitions.lockBooking(tx, bookingId);
     assertReplaceable(booking);
     return { booking };
   }
 
   async replaceCharge(tx, { id: chargeId, paymentMethodId }, { booking }) {
     await this.charges.releaseHold(tx, booking.chargeId);
-    await this.transitions.update(tx, booking, { chargeId, paymentMethodId, captureFailed: false });
+    await this.transitions.updateBooking(tx, booking, {
+      chargeId,
+      paymentMethodId,
+      captureFailed: false,
+    });
     await this.bookingNotifier.notifyParties(tx, booking, buildNewCardNotice);
   }
 }

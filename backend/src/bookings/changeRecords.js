@@ -37,7 +37,7 @@ export class ChangeRecords {
       table: tripChanges,
       where: eq(tripChanges.status, 'requested'),
       dueAt: tripChanges.respondBy,
-      settle: (tx, { bookingId }) => transitions.lock(tx, bookingId),
+      settle: (tx, { bookingId }) => transitions.lockBooking(tx, bookingId),
     });
   }
 
@@ -67,7 +67,7 @@ export class ChangeRecords {
         createdAt: this.clock.now(),
       })
       .returning();
-    await this.transitions.update(tx, booking, { openChangeId: change.id });
+    await this.transitions.updateBooking(tx, booking, { openChangeId: change.id });
     await this.announceChange(tx, booking, change);
     return change;
   }
@@ -91,7 +91,7 @@ export class ChangeRecords {
       await this.charges.releaseHold(tx, change.chargeId);
     }
     await this.announceChange(tx, booking, change);
-    return this.transitions.update(tx, booking, { openChangeId: null });
+    return this.transitions.updateBooking(tx, booking, { openChangeId: null });
   }
 
   /** Puts the change's status in the trip's thread, and notifies. */

@@ -39,6 +39,7 @@ export class PickupNotes {
       tx,
       and(followsListing(listing), ne(bookings.pickupNotes, pickupNotes)),
     );
-    for (const booking of outdated) await this.transitions.update(tx, booking, { pickupNotes });
+    for (const booking of outdated)
+      await this.transitions.updateBooking(tx, booking, { pickupNotes });
   }
 }

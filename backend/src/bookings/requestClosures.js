@@ -70,7 +70,7 @@ export class RequestClosures {
   }
 
   #endAsBlocker(tx, request, actor, at) {
-    return this.transitions.apply(tx, request, BLOCK_EVENTS[actor], {
+    return this.transitions.applyEvent(tx, request, BLOCK_EVENTS[actor], {
       actor,
       cause: 'blocked',
       at,

@@ -26,7 +26,7 @@ export class TrailerIncidents {
     await this.closures.declineAllFor(tx, listingId, 'listing_unavailable');
     for (const trip of await this.#lockTrips(tx, listingId, ['accepted', 'active'])) {
       const changes = { takedownReason, lateFeeWaived: true };
-      const booking = await this.transitions.update(tx, trip, changes);
+      const booking = await this.transitions.updateBooking(tx, trip, changes);
       await this.bookingNotifier.notifyParties(tx, booking, TRAILER_NOTICES.takenDown);
     }
   }
@@ -34,7 +34,7 @@ export class TrailerIncidents {
   async announceRestoration(tx, listingId) {
     for (const trip of await this.#lockTrips(tx, listingId, ['accepted', 'active', 'disputed'])) {
       if (!trip.takedownReason) continue;
-      const booking = await this.transitions.update(tx, trip, { takedownReason: null });
+      const booking = await this.transitions.updateBooking(tx, trip, { takedownReason: null });
       if (trip.status !== 'disputed')
         await this.bookingNotifier.notifyParties(tx, booking, TRAILER_NOTICES.restored);
     }
@@ -51,7 +51,10 @@ export class TrailerIncidents {
     await this.#pauseListing(tx, listingId);
     for (const trip of await this.#lockTrips(tx, listingId, ['accepted'])) {
       if (isPickupUnderWay(trip)) continue;
-      await this.transitions.apply(tx, trip, 'cancel', { actor: 'system', cause: 'trailer_lost' });
+      await this.transitions.applyEvent(tx, trip, 'cancel', {
+        actor: 'system',
+        cause: 'trailer_lost',
+      });
     }
   }
 

@@ -63,7 +63,7 @@ export class TripTimers {
   constructor(transitions, bookingNotifier, deadlines) {
     Object.assign(this, { transitions, bookingNotifier });
     // Locking a booking is enough to apply a deadline that has passed.
-    const settle = (tx, { id }) => transitions.lock(tx, id);
+    const settle = (tx, { id }) => transitions.lockBooking(tx, id);
     const settleBatch = (tx, rows) => {
       const ids = rows.map(({ id }) => id);
       return transitions.lockAll(tx, inArray(bookings.id, ids));
@@ -98,10 +98,10 @@ export class TripTimers {
   }
 
   async #sendReminder(tx, id, now) {
-    const booking = await this.transitions.lock(tx, id);
+    const booking = await this.transitions.lockBooking(tx, id);
     // Another server may have sent it while this one waited for the lock.
     if (!booking.remindAt || booking.remindAt > now) return;
-    await this.transitions.update(tx, booking, { remindAt: nextReminderAt(booking, now) });
+    await this.transitions.updateBooking(tx, booking, { remindAt: nextReminderAt(booking, now) });
     const reminder = remindersOf(booking).findLast(({ at, until }) => at <= now && now < until);
     const notices = { ...REMINDER_NOTICES, ...(booking.deliveryArea && DELIVERY_REMINDER_NOTICES) };
     if (reminder) await this.bookingNotifier.notifyParties(tx, booking, notices[reminder.name]);

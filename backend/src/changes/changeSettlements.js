@@ -66,7 +66,7 @@ export class ChangeSettlements {
     purposes.registerHandlers('change', {
       async lockSubject(tx, { bookingId }) {
         await transitions.lockListingOf(tx, bookingId);
-        return transitions.lock(tx, bookingId);
+        return transitions.lockBooking(tx, bookingId);
       },
       onCaptured: async (tx, { subjectId }, booking) =>
         this.#applyChange(tx, booking, await records.findById(tx, subjectId)),
@@ -108,7 +108,7 @@ export class ChangeSettlements {
     const { refundCents, offsetCents } = await this.#postDifference(tx, moved, change, ledgerLines);
     if (movesPickup(change, before)) await this.payouts.reschedulePayouts(tx, moved);
 
-    const booking = await this.transitions.update(tx, before, {
+    const booking = await this.transitions.updateBooking(tx, before, {
       ...{ ...schedule, ...amounts, openChangeId: null },
       refundCents: before.refundCents - offsetCents,
     });

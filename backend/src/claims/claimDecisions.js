@@ -22,7 +22,7 @@ export class ClaimDecisions {
   /** An agent's decision moves the money and completes the trip. Returns the claim's row. */
   async decide(tx, bookingId, { damageCents, refundCents = 0, keptByRenter = false, reason }) {
     await this.transitions.lockListingOf(tx, bookingId);
-    const disputed = await this.transitions.lock(tx, bookingId);
+    const disputed = await this.transitions.lockBooking(tx, bookingId);
     const claim = await findUndecidedClaim(tx, bookingId);
     const decidedAt = this.clock.now();
     if (claimStatus(claim, decidedAt) === 'awaiting_answer') {
@@ -42,8 +42,8 @@ export class ClaimDecisions {
       const entry = { source: 'claim', sourceId: claim.id, lineItems: balanceLines };
       await this.balances.openBalance(tx, disputed, entry);
     }
-    const billed = await this.transitions.update(tx, disputed, { keptByRenter });
-    const booking = await this.transitions.apply(tx, billed, 'resolve', {
+    const billed = await this.transitions.updateBooking(tx, disputed, { keptByRenter });
+    const booking = await this.transitions.applyEvent(tx, billed, 'resolve', {
       actor: 'staff',
       at: decidedAt,
     });

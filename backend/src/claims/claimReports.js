@@ -45,7 +45,7 @@ export class ClaimReports {
   /** For a trailer that never came back, or was wrecked or stolen. `cause` is one of LOSS_CAUSES. */
   async openAsStaff(tx, bookingId, { reason, cause = 'never_returned' }) {
     await this.transitions.lockListingOf(tx, bookingId);
-    const booking = await this.transitions.lock(tx, bookingId);
+    const booking = await this.transitions.lockBooking(tx, bookingId);
     const event = cause === 'never_returned' ? 'escalate' : 'reportLoss';
     const columns = { text: reason, reporter: 'staff', respondent: 'renter' };
     return this.#open(tx, booking, event, columns, { cause, reason });
@@ -53,8 +53,8 @@ export class ClaimReports {
 
   /** The trailer turned up, so the trip is active again. */
   async withdrawAsStaff(tx, bookingId, { reason }) {
-    const booking = await this.transitions.lock(tx, bookingId);
-    await this.transitions.apply(tx, booking, 'withdrawDispute', { actor: 'staff', reason });
+    const booking = await this.transitions.lockBooking(tx, bookingId);
+    await this.transitions.applyEvent(tx, booking, 'withdrawDispute', { actor: 'staff', reason });
     await updateClaim(tx, await findClaim(tx, bookingId), { withdrawnAt: this.clock.now() });
     this.realtime.changed(tx, [STAFF], ['staff']);
   }
@@ -87,7 +87,7 @@ export class ClaimReports {
 
   async #open(tx, booking, event, columns, step) {
     const { id: bookingId, ownerId, renterId } = booking;
-    await this.transitions.apply(tx, booking, event, { ...step, actor: columns.reporter });
+    await this.transitions.applyEvent(tx, booking, event, { ...step, actor: columns.reporter });
     const createdAt = this.clock.now();
     const answerBy = addHours(createdAt, ANSWER_HOURS);
     const [claim] = await tx

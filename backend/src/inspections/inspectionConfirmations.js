@@ -50,7 +50,7 @@ export class InspectionConfirmations {
 
   /** An agent confirms the `revision` that they were shown, for whoever hasn't. */
   async confirmForSilentParty(tx, bookingId, { kind, revision, reason }) {
-    const booking = await this.transitions.lock(tx, bookingId);
+    const booking = await this.transitions.lockBooking(tx, bookingId);
     const inspection = findCurrentInspection(await selectInspections(tx, bookingId), kind);
     if (!inspection) {
       const message = `No one has recorded the ${kind} inspection, so there is nothing to confirm.`;
@@ -63,7 +63,7 @@ export class InspectionConfirmations {
 
   /** An agent records a handover that neither party did. It has no photos and no checklist. */
   async recordAsStaff(tx, bookingId, { kind, reason }) {
-    const booking = await this.transitions.lock(tx, bookingId);
+    const booking = await this.transitions.lockBooking(tx, bookingId);
     const rows = await selectInspections(tx, bookingId);
     if (findCurrentInspection(rows, kind)) {
       throw conflict('inspection_exists', `The ${kind} has been recorded. Look it over first.`);
@@ -86,7 +86,7 @@ export class InspectionConfirmations {
     if (!booking.selfService && !booking.autoConfirmAt) return booking;
     const next = findAutoConfirmation(booking, await selectInspections(tx, booking.id));
     const autoConfirmAt = next ? new Date(Math.max(next.at, notBefore)) : null;
-    return this.transitions.update(tx, booking, { autoConfirmAt });
+    return this.transitions.updateBooking(tx, booking, { autoConfirmAt });
   }
 
   /** The owner's "It isn't back". `isRepeat` is true if the record was already set aside. */
@@ -102,10 +102,10 @@ export class InspectionConfirmations {
     // A return that silence or an agent confirmed for the owner is frozen, yet not the owner's word.
     if (!wasConfirmedForOwner(inspection)) assertOpen(booking, inspection);
     else if (booking.status !== 'accepted') {
-      await this.transitions.apply(tx, booking, 'denyReturn', { actor: role });
+      await this.transitions.applyEvent(tx, booking, 'denyReturn', { actor: role });
     }
     const setAside = await saveInspection(tx, inspection, { setAsideAt: this.clock.now() });
-    const reopened = await this.transitions.update(tx, booking, { returnRecordedAt: null });
+    const reopened = await this.transitions.updateBooking(tx, booking, { returnRecordedAt: null });
     await this.scheduleAutoConfirmation(tx, reopened);
     await this.notices.announceSetAside(tx, booking, setAside);
     return { booking: reopened, inspection: setAside, isRepeat: false };
@@ -140,9 +140,11 @@ export class InspectionConfirmations {
     for (const inspection of await selectInspections(tx, booking.id)) {
       if (inspection.setAsideAt) continue;
       if (isAgreed(inspection) && inspection.kind === inspectionDueIn(booking.status)) {
-        booking = await this.transitions.apply(tx, booking, inspection.kind, step);
+        booking = await this.transitions.applyEvent(tx, booking, inspection.kind, step);
         if (inspection.kind === 'return' && wasConfirmedForOwner(inspection)) {
-          booking = await this.transitions.update(tx, booking, { returnConfirmedForOwner: true });
+          booking = await this.transitions.updateBooking(tx, booking, {
+            returnConfirmedForOwner: true,
+          });
         }
       }
     }

@@ -35,7 +35,7 @@ export class ReviewPublishing {
 
   /** Call with the listing and the booking locked. */
   async publish(tx, booking) {
-    await this.transitions.update(tx, booking, { reviewBy: null });
+    await this.transitions.updateBooking(tx, booking, { reviewBy: null });
     const published = await tx
       .update(reviews)
       .set({ published: true })
@@ -56,7 +56,7 @@ export class ReviewPublishing {
 
   async #publishIfWaiting(tx, bookingId) {
     await this.transitions.lockListingOf(tx, bookingId);
-    const booking = await this.transitions.lock(tx, bookingId);
+    const booking = await this.transitions.lockBooking(tx, bookingId);
     if (booking.reviewBy) await this.publish(tx, booking);
   }
 }

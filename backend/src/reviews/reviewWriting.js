@@ -59,7 +59,9 @@ export class ReviewWriting {
   async #add(tx, unreviewed, role, written) {
     const createdAt = this.clock.now();
     assertCanReview(unreviewed, role, createdAt);
-    const booking = await this.transitions.update(tx, unreviewed, { [`${role}Reviewed`]: true });
+    const booking = await this.transitions.updateBooking(tx, unreviewed, {
+      [`${role}Reviewed`]: true,
+    });
     const subjectId = partyId(booking, otherParty(role));
     const listingId = role === 'renter' ? booking.listingId : null;
     const [review] = await tx

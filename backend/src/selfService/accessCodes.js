@@ -54,7 +54,7 @@ export class AccessCodes {
       if (state === 'withheld') assertNotSuspended(user);
       assertAccessible(booking, state);
       if (state === 'available') {
-        await this.transitions.update(tx, booking, { accessCodeOpenedAt: now });
+        await this.transitions.updateBooking(tx, booking, { accessCodeOpenedAt: now });
         await this.threads.record(tx, booking, 'Access code opened');
         if (booking.status === 'accepted')
           await this.bookingNotifier.notifyParties(tx, booking, buildOpenedNotice);

@@ -59,7 +59,7 @@ export class AccessUpdates {
     );
     const now = this.clock.now();
     for (const before of outdated) {
-      const booking = await this.transitions.update(tx, before, {
+      const booking = await this.transitions.updateBooking(tx, before, {
         selfService,
         accessCode,
         ...(selfService !== before.selfService && {

@@ -16,7 +16,7 @@ export class AutoConfirmations {
     deadlines.register('inspections to confirm', {
       table: bookings,
       dueAt: bookings.autoConfirmAt,
-      settle: (tx, { id }) => transitions.lock(tx, id),
+      settle: (tx, { id }) => transitions.lockBooking(tx, id),
     });
   }
 

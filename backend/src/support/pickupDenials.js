@@ -39,7 +39,7 @@ export class PickupDenials {
       const about = { userId, subject: `Not picked up: ${title}`, listingId, bookingId };
       const ticket = await this.tickets.open(tx, about, [{ kind: 'person', text }]);
       await this.bookingNotifier.notifyParties(tx, booking, writeDenialNotice);
-      return this.transitions.update(tx, booking, {
+      return this.transitions.updateBooking(tx, booking, {
         pickupDeniedAt: now,
         autoConfirmAt: null,
         pickupDenialConversationId: ticket.conversationId,

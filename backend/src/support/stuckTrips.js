@@ -39,7 +39,7 @@ export class StuckTrips {
 
   async #openTicket(tx, bookingId, status, now) {
     // The lock applies any confirmation by silence that is due.
-    const locked = await this.transitions.lock(tx, bookingId);
+    const locked = await this.transitions.lockBooking(tx, bookingId);
     // A change may have moved the handover since the sweep read it.
     if (now < addHours(locked[HANDOVER_DUE[status]], STUCK_HOURS)) return;
     const booking = await markStuck(tx, bookingId, status);

@@ -6,7 +6,7 @@ import { acceptedTrip, readTrip } from './trips.js';
 export function applyEvent(api, { id }, event, actor = 'owner') {
   const transitions = api.app.get(BookingTransitions);
   return api.database.transaction(async (tx) =>
-    transitions.apply(tx, await transitions.lock(tx, id), event, { actor }),
+    transitions.applyEvent(tx, await transitions.lockBooking(tx, id), event, { actor }),
   );
 }
 

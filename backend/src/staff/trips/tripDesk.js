@@ -51,7 +51,7 @@ export class TripDesk {
 
   cancel(staffEmail, bookingId, { party, reason, refundCents }) {
     return this.audit.act(staffEmail, 'trip_cancelled', async (tx) => {
-      const before = await this.transitions.lock(tx, bookingId);
+      const before = await this.transitions.lockBooking(tx, bookingId);
       const after = await this.cancellations.cancelAsStaff(tx, bookingId, { party, reason });
       const refund = after.refundCents - before.refundCents;
       if (refund !== refundCents) {
@@ -66,7 +66,7 @@ export class TripDesk {
 
   refund(staffEmail, bookingId, { amountCents, refundedCents, reason }) {
     return this.audit.act(staffEmail, 'trip_refunded', async (tx) => {
-      const { refundCents } = await this.transitions.lock(tx, bookingId);
+      const { refundCents } = await this.transitions.lockBooking(tx, bookingId);
       if (refundCents !== refundedCents) {
         const message = `This trip already has ${formatMoney(refundCents)} in refunds. Check that more is due.`;
         throw conflict('refund_changed', message, { refundedCents: refundCents });
@@ -96,7 +96,7 @@ export class TripDesk {
       assertWithinAgentLimit(this.settings, staffEmail, decision.damageCents);
       await this.decisions.decide(tx, bookingId, decision);
       if (decision.refundCents) {
-        const { refundCents } = await this.transitions.lock(tx, bookingId);
+        const { refundCents } = await this.transitions.lockBooking(tx, bookingId);
         assertWithinAgentLimit(this.settings, staffEmail, refundCents);
       }
       const amounts = `${formatMoney(decision.damageCents)} to the owner, ${formatMoney(decision.refundCents)} to the renter`;
