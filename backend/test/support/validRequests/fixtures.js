@@ -30,7 +30,9 @@ export async function createCompletedTrip(api) {
   const trip = await returnedTrip(api);
   api.setClock(trip.booking.claimBy);
   // Locking a booking applies its overdue transitions.
-  await api.database.transaction((tx) => api.app.get(BookingTransitions).lock(tx, trip.booking.id));
+  await api.database.transaction((tx) =>
+    api.app.get(BookingTransitions).lockBooking(tx, trip.booking.id),
+  );
   return trip;
 }
 
