@@ -1,6 +1,10 @@
 import { addHours } from '@towfolk/domain/dates';
 import { BLANK_FIGURES } from '@towfolk/domain/figures';
 import { parse } from 'csv-parse/sync';
+import { Deadlines } from '../src/clock/deadlines.js';
+import { pendingFacts } from '../src/database/schema/figures.js';
+import { Ledger } from '../src/ledger/ledger.js';
+import { ROLL_UP_FACTS } from '../src/staff/figures/rollups.js';
 import { CLEANING_FEE, createBilledTrip, getBillPath } from './support/bills.js';
 import { applyChange, buildExtension } from './support/changes.js';
 import { publishListing } from './support/listings.js';
@@ -15,6 +19,7 @@ const { agent, lead } = useAgents(api);
 const DENVER = { lat: 39.7392, lng: -104.9903 };
 const SEATTLE = { lat: 47.6062, lng: -122.3321 };
 const BOISE = { lat: 43.615, lng: -116.2023 };
+const OMAHA = { lat: 41.2565, lng: -95.9345 };
 const PERIOD = { lastDay: '2027-03-01', weekCount: 13 };
 
 const readFigures = async (query) =>
@@ -22,6 +27,8 @@ const readFigures = async (query) =>
 
 const listCities = async (query) =>
   (await lead.get('/staff/figures/cities', { ...PERIOD, ...query }).expect(200)).body;
+
+const rollUpFacts = () => api.app.get(Deadlines).settleDue(['figure rollups']);
 
 async function createHost(listingFields) {
   const owner = await api.signUp();
@@ -85,6 +92,8 @@ describe('after changes, cancellations, a bill, a refund and claims', () => {
     const rate = { name: 'Sales tax', ratePercent: 8.25, includesFees: true };
     await lead.put('/staff/tax-rates/TX', rate).expect(200);
     for (const playScenario of SCENARIOS) {
+      // The last scenario's facts stay pending, so the tests read both kinds of subtotal.
+      await rollUpFacts();
       api.setClock(TEST_START);
       await playScenario();
     }
@@ -148,6 +157,71 @@ describe('after changes, cancellations, a bill, a refund and claims', () => {
   test.each([' DENV', 'denver co', 'Denver, CO'])('"%s" finds one city', async (q) => {
     expect((await listCities({ q })).items).toMatchObject([{ city: 'Denver, CO' }]);
   });
+
+  test('a city whose value is zero follows the others', async () => {
+    const firstPage = await listCities({ sortBy: 'taxCents', limit: 1 });
+    const { items } = await listCities({ sortBy: 'taxCents', cursor: firstPage.nextCursor });
+    expect(items).toMatchObject([{ city: 'Denver, CO', taxCents: 0 }]);
+  });
+
+  test('rolling up the pending facts changes no reply', async () => {
+    const readReplies = async () => [
+      await readFigures(),
+      await listCities(),
+      (await lead.get('/staff/figures/export', PERIOD).expect(200)).text,
+      (await lead.get('/staff/tax-export', { month: '2027-01' }).expect(200)).text,
+    ];
+    const expectedReplies = await readReplies();
+    expect(await api.db.$count(pendingFacts)).toBeGreaterThan(0);
+
+    await Promise.all([rollUpFacts(), api.db.execute(ROLL_UP_FACTS)]);
+
+    expect(await api.db.$count(pendingFacts)).toBe(0);
+    expect(await readReplies()).toEqual(expectedReplies);
+  });
+});
+
+describe('a posting to a week that is rolled up', () => {
+  let bookingId;
+  beforeAll(async () => {
+    api.setClock(TEST_START);
+    bookingId = (await acceptedTrip(api, await createHost(OMAHA))).booking.id;
+    await rollUpFacts();
+  });
+
+  const postAward = (db, amountCents) =>
+    api.app.get(Ledger).postTransfer(db, 'coverage_award', { bookingId, amountCents });
+
+  /** How much `work()` and a later rollup add to the claims paid. */
+  async function measureAddedCents(work) {
+    const readCents = async () => (await readFigures({ city: 'Omaha, NE' })).totals.claimsCents;
+    const earlierCents = await readCents();
+    await work();
+    await rollUpFacts();
+    return (await readCents()) - earlierCents;
+  }
+
+  test('counts if it commits after a later posting was rolled up', async () => {
+    const addedCents = await measureAddedCents(() =>
+      api.database.transaction(async (tx) => {
+        await postAward(tx, 1_00);
+        await postAward(api.db, 20_00);
+        await api.db.execute(ROLL_UP_FACTS);
+      }),
+    );
+    expect(addedCents).toBe(21_00);
+  });
+
+  test('commits while a rollup holds that week’s rows', async () => {
+    const addedCents = await measureAddedCents(async () => {
+      await postAward(api.db, 1_00);
+      await api.database.transaction(async (tx) => {
+        await tx.execute(ROLL_UP_FACTS);
+        await postAward(api.db, 20_00);
+      });
+    });
+    expect(addedCents).toBe(21_00);
+  });
 });
 
 test('a sale on Sunday night counts in that week of the listing’s time zone', async () => {
@@ -170,6 +244,7 @@ describe('of requests that were accepted, declined, ignored, withdrawn and insta
     await sendRequest({ instantBook: true });
     api.setClock(addHours(TEST_START, 1));
     await acceptTrip(accepted.owner, accepted.booking);
+    await rollUpFacts();
     api.setClock(addHours(TEST_START, 2));
     await declined.owner
       .post(`/bookings/${declined.booking.id}/decline`, { reason: 'It is in the shop.' })

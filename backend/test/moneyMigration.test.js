@@ -1,3 +1,4 @@
+import { addDays, dayIn } from '@towfolk/domain/dates';
 import { priceTrip } from '@towfolk/domain/pricing';
 import { applyChange, buildExtension, sendChange } from './support/changes.js';
 import { expectConsistentLedger } from './support/ledgerInvariants.js';
@@ -72,6 +73,13 @@ describe('after the first sweep', () => {
       goodwill_expense: 25_00 + 60_00,
       renter_payable: -207_00,
     });
+  });
+
+  test('the leads’ figures include stored postings', async () => {
+    const lead = await signInStaff(api, LEAD);
+    const period = { lastDay: addDays(dayIn(api.clock.now(), 'UTC'), 7), weekCount: 52 };
+    const { totals } = (await lead.get('/staff/figures', period).expect(200)).body;
+    expect(totals).toMatchObject({ claimsCents: 450_00 + 15_000_00, goodwillCents: 25_00 + 60_00 });
   });
 
   test('an open hold can be captured', async () => {

@@ -27,3 +27,23 @@ test.each([
   const { body } = await agent.get('/staff/tickets', { q: buildQuery(ticket) }).expect(200);
   expect(body.items.map(({ id }) => id)).toEqual([ticket.id]);
 });
+
+describe('with one email address inside another', () => {
+  beforeAll(async () => {
+    await api.signUp({ name: 'Ann Lee', email: 'Ann@mail.test' });
+    await api.signUp({ name: 'Joann Roy', email: 'joann@mail.test' });
+  });
+
+  async function findNames(q) {
+    const { body } = await agent.get('/staff/people', { q }).expect(200);
+    return body.items.map(({ name }) => name).sort();
+  }
+
+  test.each(['ann@mail.test', ' <ANN@mail.test>. '])('"%s" finds only its account', async (q) => {
+    expect(await findNames(q)).toEqual(['Ann Lee']);
+  });
+
+  test('part of an address finds both', async () => {
+    expect(await findNames('ann@mail')).toEqual(['Ann Lee', 'Joann Roy']);
+  });
+});

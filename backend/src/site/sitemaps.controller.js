@@ -10,7 +10,7 @@ import {
 import { ApiExcludeController } from '@nestjs/swagger';
 import { Throttle } from '@nestjs/throttler';
 import { OpenToGuests } from '../http/access.js';
-import { idPrefixField, stateCodeField } from './dto/siteQueries.js';
+import { sitemapFileSchema } from './dto/siteQueries.js';
 import { SiteLinks } from './siteLinks.js';
 import { Sitemaps } from './sitemaps.js';
 
@@ -46,20 +46,9 @@ export class SitemapsController {
     return this.sitemaps.renderRoot();
   }
 
-  @GetSitemap('sitemap-pages.xml')
-  getFixedPages() {
-    return this.sitemaps.renderFixedPages();
-  }
-
-  @GetSitemap('sitemap-cities-:state.xml')
-  @Bind(Param('state', { schema: stateCodeField }))
-  getCities(state) {
-    return this.sitemaps.renderCities(state);
-  }
-
-  @GetSitemap('sitemap-trailers-:idPrefix.xml')
-  @Bind(Param('idPrefix', { schema: idPrefixField }))
-  getListings(idPrefix) {
-    return this.sitemaps.renderListings(idPrefix);
+  @GetSitemap('sitemap-:fileNumber-of-:fileCount.xml')
+  @Bind(Param({ schema: sitemapFileSchema }))
+  getFile(file) {
+    return this.sitemaps.renderFile(file);
   }
 }

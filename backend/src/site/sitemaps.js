@@ -6,53 +6,59 @@ import { xml } from './html.js';
 import { getCityPath, SiteLinks } from './siteLinks.js';
 
 const NAMESPACE = 'http://www.sitemaps.org/schemas/sitemap/0.9';
-const FIXED_PATHS = ['/', '/privacy', '/terms', '/delete-account'];
+const FIXED_ENTRIES = ['/', '/privacy', '/terms', '/delete-account'].map((path) => ({ path }));
 
-/** The format's limit for one file. */
-export const MAX_SITEMAP_URLS = 50_000;
-export const LISTINGS_PER_SITEMAP = 5000;
-// 4,096 files, which reach the format's limit at 200 million listings.
-const MAX_ID_PREFIX_LENGTH = 3;
+/** A file averages from half of this many listings to all of it, however many listings exist. */
+export const LISTINGS_PER_SITEMAP = 1000;
+export const MAX_LISTINGS_PER_SITEMAP = 2 * LISTINGS_PER_SITEMAP;
+// The format allows 50,000 files in an index.
+const MAX_FILE_COUNT = 2 ** 15;
+// Files split the listings by the first eight hex digits of their random ids.
+const ID_PREFIX_COUNT = 16 ** 8;
 
 const IS_PUBLIC = buildSearchFilter({});
 
-const LISTINGS_QUERY = `select id, updated_at as "updatedAt" from listings
-  where id between $1 and $2 and ${IS_PUBLIC} order by id limit $3`;
+const BOUNDARY_QUERY = `select id from listings where ${IS_PUBLIC}
+  order by id offset ${LISTINGS_PER_SITEMAP} limit 1`;
 
-/** A loose index scan of listings_cities: one probe for each distinct value of `columns`. */
-const buildDistinctQuery = (columns, condition) => `
-  with recursive found as (
-    (select ${columns} from listings where ${condition} and ${IS_PUBLIC} order by ${columns} limit 1)
-    union all
-    select following.* from found, lateral (
-      select ${columns} from listings
-      where (${columns}) > (${columns.map((column) => `found.${column}`)})
-        and ${condition} and ${IS_PUBLIC}
-      order by ${columns} limit 1
-    ) following
-  )
-  select * from found`;
-
-const STATES_QUERY = buildDistinctQuery(['state'], 'state is not null');
-const CITY_TYPES_QUERY = `select pairs.* from unnest($1::text[]) code,
-  lateral (${buildDistinctQuery(['approx_city', 'type'], 'state = code')}) pairs`;
+// `previousType` is that of the listing before this one in its city, by type and id.
+const LISTINGS_QUERY = `
+  select id, updated_at as "updatedAt", approx_city as city, type, (
+    select type from listings
+    where approx_city = listed.approx_city and (type, id) < (listed.type, listed.id) and ${IS_PUBLIC}
+    order by type desc, id desc limit 1
+  ) as "previousType"
+  from listings listed
+  where id between $1 and $2 and ${IS_PUBLIC}
+  order by id limit ${MAX_LISTINGS_PER_SITEMAP}`;
 
 /**
- * The id prefixes that split the listings into files of at most about LISTINGS_PER_SITEMAP.
- * Ids are random, so the leading zeros of `boundaryId`, the id at that offset, measure their density.
+ * A power of two, so that the files keep their names until the listings double. `boundaryId`, the id
+ * at offset LISTINGS_PER_SITEMAP, measures the ids' density.
  */
-export function listIdPrefixes(boundaryId) {
-  const length = Math.min(boundaryId.match(/^0*/)[0].length + 1, MAX_ID_PREFIX_LENGTH);
-  return Array.from({ length: 16 ** length }, (_, index) =>
-    index.toString(16).padStart(length, '0'),
-  );
+export function countFiles(boundaryId) {
+  const neededCount = ID_PREFIX_COUNT / parseInt(boundaryId.slice(0, 8), 16);
+  return Math.min(2 ** Math.ceil(Math.log2(neededCount)), MAX_FILE_COUNT);
 }
+
+/** The lowest and highest id of a file. `fileNumber` starts at 1. */
+function getIdRange({ fileNumber, fileCount }) {
+  const getPrefix = (index) => Math.floor((ID_PREFIX_COUNT * index) / fileCount);
+  const formatId = (prefix, digit) => prefix.toString(16).padStart(8, '0').padEnd(32, digit);
+  return [formatId(getPrefix(fileNumber - 1), '0'), formatId(getPrefix(fileNumber) - 1, 'f')];
+}
+
+/** A city's page, and its page for a type, go with their first listing, so each is listed once. */
+const listEntriesOf = ({ id, updatedAt, city, type, previousType }) =>
+  [
+    !previousType && { path: getCityPath(city) },
+    previousType !== type && { path: getCityPath(city, type) },
+    { path: getSharePath(id), updatedAt },
+  ].filter(Boolean);
 
 const renderDocument = (rootName, elements) =>
   String(xml`<?xml version="1.0" encoding="UTF-8"?>
 <${rootName} xmlns="${NAMESPACE}">${elements}</${rootName}>`);
-
-const toEntry = (path) => ({ path });
 
 @Injectable()
 @Dependencies(Database, SiteLinks)
@@ -63,59 +69,27 @@ export class Sitemaps {
 
   /** Every page while they fit in one file, and an index of files after that. */
   async renderRoot() {
-    const [listings, { rows }] = await Promise.all([
-      this.#listListings('', LISTINGS_PER_SITEMAP),
-      this.pool.query(STATES_QUERY),
-    ]);
-    const states = rows.map(({ state }) => state);
-    if (listings.length < LISTINGS_PER_SITEMAP) {
-      const cities = await this.#listCities(states);
-      return this.#renderUrlSet([...FIXED_PATHS.map(toEntry), ...cities, ...listings]);
-    }
-    return this.#renderIndex([
-      'pages',
-      ...states.map((state) => `cities-${state.toLowerCase()}`),
-      ...listIdPrefixes(listings.at(-1).id).map((prefix) => `trailers-${prefix}`),
-    ]);
+    const [boundary] = (await this.pool.query(BOUNDARY_QUERY)).rows;
+    return boundary
+      ? this.#renderIndex(countFiles(boundary.id))
+      : this.renderFile({ fileNumber: 1, fileCount: 1 });
   }
 
-  renderFixedPages() {
-    return this.#renderUrlSet(FIXED_PATHS.map(toEntry));
-  }
-
-  async renderCities(state) {
-    return this.#renderUrlSet(await this.#listCities([state]));
-  }
-
-  async renderListings(idPrefix) {
-    return this.#renderUrlSet(await this.#listListings(idPrefix, MAX_SITEMAP_URLS));
-  }
-
-  async #listListings(idPrefix, limit) {
-    const idRange = ['0', 'f'].map((digit) => idPrefix.padEnd(32, digit));
-    const { rows } = await this.pool.query(LISTINGS_QUERY, [...idRange, limit]);
-    return rows.map((row) => ({ ...row, path: getSharePath(row.id) }));
-  }
-
-  async #listCities(states) {
-    const { rows } = await this.pool.query(CITY_TYPES_QUERY, [states]);
-    const paths = rows.flatMap(({ approx_city: label, type }) => [
-      getCityPath(label),
-      getCityPath(label, type),
-    ]);
-    return [...new Set(paths)].map(toEntry);
-  }
-
-  #renderUrlSet(entries) {
+  async renderFile(file) {
+    const { rows } = await this.pool.query(LISTINGS_QUERY, getIdRange(file));
+    const entries = [
+      ...(file.fileNumber === 1 ? FIXED_ENTRIES : []),
+      ...rows.flatMap(listEntriesOf),
+    ];
     const renderUrl = ({ path, updatedAt }) =>
       xml`<url><loc>${this.links.toAbsolute(path)}</loc>${updatedAt && xml`<lastmod>${updatedAt.toISOString()}</lastmod>`}</url>`;
     return renderDocument('urlset', entries.map(renderUrl));
   }
 
   // At the root, because a sitemap may list only the pages under its own directory.
-  #renderIndex(names) {
-    const renderSitemap = (name) =>
-      xml`<sitemap><loc>${this.links.toAbsolute(`/sitemap-${name}.xml`)}</loc></sitemap>`;
-    return renderDocument('sitemapindex', names.map(renderSitemap));
+  #renderIndex(fileCount) {
+    const renderSitemap = (_, index) =>
+      xml`<sitemap><loc>${this.links.toAbsolute(`/sitemap-${index + 1}-of-${fileCount}.xml`)}</loc></sitemap>`;
+    return renderDocument('sitemapindex', Array.from({ length: fileCount }, renderSitemap));
   }
 }

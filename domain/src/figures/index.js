@@ -35,6 +35,40 @@ export const BLANK_FIGURES = {
   medianReplyMinutes: null,
 };
 
+const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+
+/** The median of `[value, count]` pairs, rounded; null if there are none. */
+function findHistogramMedian(pairs) {
+  const middleIndex = (sumValues(pairs.map(([, count]) => count)) - 1) / 2;
+  let seenCount = 0;
+  let lowerValue;
+  for (const [value, count] of [...pairs].sort((a, b) => a[0] - b[0])) {
+    seenCount += count;
+    if (seenCount > Math.floor(middleIndex)) lowerValue ??= value;
+    if (seenCount > Math.ceil(middleIndex)) return Math.round((lowerValue + value) / 2);
+  }
+  return null;
+}
+
+/**
+ * Every figure of `subtotals` together. Each has the SUMMED_FIGURES and `replyHistograms`, a list of
+ * lists of `[minutes, replyCount]`.
+ */
+export function combineSubtotals(subtotals) {
+  const figures = { ...BLANK_FIGURES };
+  for (const subtotal of subtotals) {
+    for (const name of SUMMED_FIGURES) figures[name] += subtotal[name];
+  }
+  const requestCount = figures.acceptedCount + figures.declinedCount + figures.expiredCount;
+  if (requestCount === 0) return figures;
+  const histograms = subtotals.flatMap(({ replyHistograms }) => replyHistograms);
+  return {
+    ...figures,
+    acceptancePercent: Math.round((100 * figures.acceptedCount) / requestCount),
+    medianReplyMinutes: findHistogramMedian(histograms.flat()),
+  };
+}
+
 /** The Monday on or before `day`, as PostgreSQL's `date_trunc('week', …)`. */
 export const getWeekStart = (day) => addDays(day, -((weekdayOf(day) + 6) % 7));
 

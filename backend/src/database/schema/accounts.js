@@ -51,6 +51,7 @@ export const users = pgTable(
     index('users_by_successor')
       .on(table.successorId)
       .where(sql`successor_id is not null`),
+    index('users_by_email').on(sql`lower(email)`),
     index('users_look_up').using('gin', sql`${PERSON_TEXT} gin_trgm_ops`),
   ],
 );

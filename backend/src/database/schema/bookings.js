@@ -191,10 +191,5 @@ export const bookingHistory = pgTable(
     reason: text().notNull().default(''),
     at: instant().notNull(),
   },
-  (table) => [
-    index().on(table.bookingId, table.seq),
-    index('booking_history_request_ends')
-      .on(table.at)
-      .where(sql`event in ('accept', 'decline', 'expire')`),
-  ],
+  (table) => [index().on(table.bookingId, table.seq)],
 );

@@ -27,7 +27,7 @@ export const ledgerEntries = pgTable(
     operationId: uuid(),
     postedAt: instant().notNull(),
   },
-  (table) => [index().on(table.postedAt), index().on(table.bookingId)],
+  (table) => [index().on(table.bookingId)],
 );
 
 // A trigger adds rows for each insert of entries, and a sweep merges them. So an account's balance

@@ -156,7 +156,7 @@ export const listings = pgTable(
       .using('gist', table.pos, sql.raw(DELIVERY_BOX), table.type, table.hitch)
       .where(sql`status = 'active' and delivery is not null`),
     index('listings_cities')
-      .on(table.state, table.approxCity, table.type)
+      .on(table.approxCity, table.type, table.id)
       .where(sql`status = 'active'`),
     index('listings_pins')
       .on(

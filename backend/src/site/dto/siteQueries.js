@@ -10,9 +10,11 @@ export const findQuerySchema = z.object({
 
 export const cityQuerySchema = pageQuerySchema.pick({ cursor: true });
 
-export const stateCodeField = z
+const fileCountField = z
   .string()
-  .regex(/^[a-z]{2}$/)
-  .toUpperCase();
+  .regex(/^[1-9]\d{0,4}$/)
+  .transform(Number);
 
-export const idPrefixField = z.string().regex(/^[\da-f]{1,3}$/);
+export const sitemapFileSchema = z
+  .object({ fileNumber: fileCountField, fileCount: fileCountField })
+  .refine(({ fileNumber, fileCount }) => fileNumber <= fileCount);

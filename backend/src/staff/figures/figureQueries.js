@@ -1,82 +1,57 @@
-import { addDays } from '@towfolk/domain/dates';
-import { getPeriodDates } from '@towfolk/domain/figures';
-import { SALE_EVENTS } from '@towfolk/domain/ledger';
-import { sql } from 'drizzle-orm';
-import { isAnswerOrSilence } from '../../bookings/replyTimes.js';
+import { listWeekStarts } from '@towfolk/domain/figures';
+import { and, sql } from 'drizzle-orm';
 import { folded } from '../../database/lookUpText.js';
+import { ALL_CITIES, pendingFacts } from '../../database/schema/figures.js';
+import { getFigureColumn, mapFigureColumns, WEEKLY_COLUMNS } from './figureColumns.js';
+import { selectWeeklySubtotals } from './subtotals.js';
 
-const getLocalWeekStart = (instant) =>
-  sql`date_trunc('week', ${instant} at time zone bookings.time_zone)::date`;
-
-// For the index: the extra day at each end covers every time zone.
-const isNearPeriod = (instant, { startDate, endDate }) =>
-  sql`${instant} >= ${addDays(startDate, -1)} and ${instant} < ${addDays(endDate, 2)}`;
-
-/** One row per ledger entry, closed request and search counter in the period. */
-function selectFacts({ city, ...period }) {
-  const dates = getPeriodDates(period);
-  return sql`(
+/** Defines `subtotals`: the period's rollup rows, and rows for the facts that are still pending. */
+const defineSubtotals = (period) => sql`
+  with pending as materialized (${selectWeeklySubtotals(pendingFacts)}),
+  subtotals as not materialized (
     select * from (
-      select ${getLocalWeekStart(sql`posted_at`)} as week_start, approx_city as city,
-        account, event, amount_cents, null::float8 as reply_minutes, 0 as search_count
-      from ledger_entries join bookings on bookings.id = booking_id
-      where ${isNearPeriod(sql`posted_at`, dates)}
-        and event not in ('capture', 'refund', 'payout', 'payout_return')
-      union all
-      select ${getLocalWeekStart(sql`booking_history.at`)}, approx_city,
-        null, event, 0, date_part('epoch', booking_history.at - bookings.created_at) / 60, 0
-      from booking_history join bookings on bookings.id = booking_id
-      where ${isNearPeriod(sql`booking_history.at`, dates)} and ${isAnswerOrSilence}
-      union all
-      select week_start, city, null, null, 0, null, search_count from empty_searches
-    ) nearby
-    where week_start between ${dates.startDate} and ${dates.endDate}
-      ${city ? sql`and city = ${city}` : undefined}
-  ) facts`;
-}
+      select ${WEEKLY_COLUMNS} from weekly_figures union all select ${WEEKLY_COLUMNS} from pending
+    ) every_week
+    where week_start = any(${sql.param(listWeekStarts(period))})
+  )`;
 
-const sumDebits = (condition) => sql`coalesce(sum(amount_cents) filter (where ${condition}), 0)`;
+// The driver returns a float8 as a number, and a bigint as a string.
+const TOTAL_COLUMNS = sql`${mapFigureColumns((column, name) => `sum(${column}::float8) as "${name}"`)},
+  json_agg(reply_histogram) as "replyHistograms"`;
 
-// A booking's trip is posted once, when it is paid, with one entry for the renter.
-const FIGURE_COLUMNS = sql`
-  count(*) filter (where event = 'trip' and account = 'renter_payable') as "bookingCount",
-  -${sumDebits(sql`account = 'owner_payable' and event in ${SALE_EVENTS}`)} as "rentCents",
-  -${sumDebits(sql`account = 'service_fee_income'`)} as "serviceFeeCents",
-  -${sumDebits(sql`account = 'coverage_income'`)} as "coverageCents",
-  ${sumDebits(sql`account = 'claims_expense'`)} as "claimsCents",
-  ${sumDebits(sql`account = 'goodwill_expense'`)} as "goodwillCents",
-  -${sumDebits(
-    sql`account in ('service_fee_income', 'coverage_income', 'claims_expense', 'goodwill_expense')`,
-  )} as "revenueCents",
-  -${sumDebits(sql`account = 'tax_payable'`)} as "taxCents",
-  count(*) filter (where event = 'accept') as "acceptedCount",
-  count(*) filter (where event = 'decline') as "declinedCount",
-  count(*) filter (where event = 'expire') as "expiredCount",
-  round(100.0 * count(*) filter (where event = 'accept')
-    / nullif(count(reply_minutes), 0)) as "acceptancePercent",
-  round(percentile_cont(0.5) within group (order by reply_minutes)
-    filter (where event in ('accept', 'decline'))) as "medianReplyMinutes",
-  coalesce(sum(search_count), 0) as "emptySearchCount"`;
+export const selectWeeks = ({ city, ...period }) => sql`
+  ${defineSubtotals(period)}
+  select week_start::text as "weekStart", ${TOTAL_COLUMNS}
+  from subtotals where city = ${city || ALL_CITIES} group by week_start`;
 
-/** The row whose `weekStart` is null holds the period's totals. */
-export const selectWeeks = (query) => sql`
-  select week_start::text as "weekStart", ${FIGURE_COLUMNS}
-  from ${selectFacts(query)} group by rollup (week_start)`;
-
-export const selectWeeksByCity = (query) => sql`
-  select week_start::text as "weekStart", city, ${FIGURE_COLUMNS}
-  from ${selectFacts(query)} group by week_start, city order by week_start, city`;
+export const selectWeekByCity = (weekStart, city) => sql`
+  ${defineSubtotals({ lastDay: weekStart, weekCount: 1 })}
+  select city, ${TOTAL_COLUMNS}
+  from subtotals where ${city ? sql`city = ${city}` : sql`city <> ${ALL_CITIES}`}
+  group by city order by city`;
 
 const getCityKey = (text) => sql`translate(${folded(text)}, ' ,.-''', '')`;
 
-/** Highest `sortBy` first. `after` is the `[value, city]` of the previous page's last row. */
-export function selectCities(period, { q = '', sortBy, after, rowCount }) {
-  const value = sql.identifier(sortBy);
+/**
+ * Highest `sortBy` first. `after` is the `[value, city]` of the previous page's last row.
+ * `isPositiveOnly` leaves out the cities whose value is zero or less, which are usually most.
+ */
+export function selectCities(period, { q, sortBy, after, rowCount, isPositiveOnly }) {
+  const column = getFigureColumn(sortBy);
+  const value = sql`sum(${column}::float8)`;
+  const isOnPage = and(
+    sql`city <> ${ALL_CITIES}`,
+    isPositiveOnly ? sql`${value} > 0` : undefined,
+    // The aggregate makes PostgreSQL fold each city's name once instead of once a week.
+    q ? sql`strpos(${getCityKey(sql`min(city)`)}, ${getCityKey(q)}) > 0` : undefined,
+    after && sql`(-${value}, city) > (${-after[0]}, ${after[1]})`,
+  );
   return sql`
-    select * from (
-      select city, ${FIGURE_COLUMNS} from ${selectFacts(period)}
-      group by city having strpos(${getCityKey(sql`city`)}, ${getCityKey(q)}) > 0
-    ) cities
-    ${after && sql`where (-${value}, city) > (${-after[0]}, ${after[1]})`}
-    order by ${value} desc, city limit ${rowCount}`;
+    ${defineSubtotals(period)}
+    select city, ${TOTAL_COLUMNS} from subtotals
+    where city = any(array(
+      select city from subtotals ${isPositiveOnly ? sql`where ${column} <> 0` : undefined}
+      group by city having ${isOnPage} order by ${value} desc, city limit ${rowCount}
+    ))
+    group by city order by ${value} desc, city`;
 }

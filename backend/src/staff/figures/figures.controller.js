@@ -36,7 +36,7 @@ export class StaffFiguresController {
   @ApiProduces('text/csv')
   @ApiOkResponse({ description: 'One row per week and city.', schema: { type: 'string' } })
   @Bind(Query({ schema: figuresQuerySchema }))
-  async downloadExport(query) {
-    return createCsvDownload(getFiguresExportName(query), await this.figures.buildCsv(query));
+  downloadExport(query) {
+    return createCsvDownload(getFiguresExportName(query), this.figures.generateCsv(query));
   }
 }

@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { BLANK_FIGURES, listWeekStarts, MAX_CITY_LENGTH } from '@towfolk/domain/figures';
+import { combineSubtotals, listWeekStarts, MAX_CITY_LENGTH } from '@towfolk/domain/figures';
 import { textField } from '@towfolk/domain/input';
 import { z } from 'zod';
 import { Database } from '../../database/database.js';
 import { decodeCursor, toPage } from '../../database/paging.js';
 import { formatCsvDollars, formatCsvHeader, formatCsvRows } from '../../http/csv.js';
-import { selectCities, selectWeeks, selectWeeksByCity } from './figureQueries.js';
+import { selectCities, selectWeekByCity, selectWeeks } from './figureQueries.js';
 
 const CSV_COLUMNS = {
   'Week of': (row) => row.weekStart,
@@ -28,12 +28,6 @@ const CSV_COLUMNS = {
 
 const cityCursorSchema = z.tuple([z.int(), textField({ max: MAX_CITY_LENGTH })]);
 
-// The driver returns bigint and numeric values as strings.
-const presentFigures = (row = BLANK_FIGURES) =>
-  Object.fromEntries(
-    Object.keys(BLANK_FIGURES).map((name) => [name, row[name] === null ? null : Number(row[name])]),
-  );
-
 @Injectable()
 @Dependencies(Database)
 export class Figures {
@@ -43,27 +37,36 @@ export class Figures {
 
   async readWeeks(query) {
     const { rows } = await this.db.execute(selectWeeks(query));
-    const getFigures = (weekStart) =>
-      presentFigures(rows.find((row) => row.weekStart === weekStart));
     return {
-      totals: getFigures(null),
-      weeks: listWeekStarts(query).map((weekStart) => ({ weekStart, ...getFigures(weekStart) })),
+      totals: combineSubtotals(rows),
+      weeks: listWeekStarts(query).map((weekStart) => ({
+        weekStart,
+        ...combineSubtotals(rows.filter((row) => row.weekStart === weekStart)),
+      })),
     };
   }
 
   async listCities({ q, sortBy, cursor, limit, ...period }) {
     const after = cursor ? decodeCursor(cursor, cityCursorSchema) : undefined;
-    const { rows } = await this.db.execute(
-      selectCities(period, { q, sortBy, after, rowCount: limit + 1 }),
-    );
+    const queryPage = (options) =>
+      this.db.execute(selectCities(period, { q, sortBy, after, rowCount: limit + 1, ...options }));
+    const positive = await queryPage({ isPositiveOnly: true });
+    const { rows } = positive.rowCount > limit ? positive : await queryPage();
     return toPage(rows, limit, {
-      keyOf: (row) => [Number(row[sortBy]), row.city],
-      present: (row) => ({ city: row.city, ...presentFigures(row) }),
+      keyOf: (row) => [row[sortBy], row.city],
+      present: (row) => ({ city: row.city, ...combineSubtotals([row]) }),
     });
   }
 
-  async buildCsv(query) {
-    const { rows } = await this.db.execute(selectWeeksByCity(query));
-    return formatCsvHeader(CSV_COLUMNS) + formatCsvRows(CSV_COLUMNS, rows);
+  /** Yields the CSV a week at a time, and holds no connection while the client reads one. */
+  async *generateCsv({ city, ...period }) {
+    yield formatCsvHeader(CSV_COLUMNS);
+    for (const weekStart of listWeekStarts(period)) {
+      const { rows } = await this.db.execute(selectWeekByCity(weekStart, city));
+      yield formatCsvRows(
+        CSV_COLUMNS,
+        rows.map((row) => ({ weekStart, city: row.city, ...combineSubtotals([row]) })),
+      );
+    }
   }
 }

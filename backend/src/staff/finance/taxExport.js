@@ -1,8 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { SALE_EVENTS } from '@towfolk/domain/ledger';
 import { sql } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
+import { pendingFacts } from '../../database/schema/figures.js';
 import { formatCsvDollars, formatCsvHeader, formatCsvRows } from '../../http/csv.js';
+import { TAX_COLUMNS } from '../figures/figureColumns.js';
+import { selectTaxSubtotals } from '../figures/subtotals.js';
 
 const COLUMNS = {
   State: ({ rate }) => rate.state,
@@ -15,21 +17,13 @@ const COLUMNS = {
   'Tax owed (USD)': ({ collected, refunded }) => formatCsvDollars(collected - refunded),
 };
 
-// A posting counts in the month of its listing's time zone. The wider UTC range is for the index.
-const selectTotals = (firstDay) => sql`
-  select rate,
-    -coalesce(sum(amount_cents) filter (where account = 'owner_payable'
-      or ((rate ->> 'includesFees')::boolean
-        and account in ('service_fee_income', 'coverage_income'))), 0) as taxable,
-    -coalesce(sum(amount_cents) filter (where account = 'tax_payable' and amount_cents < 0), 0) as collected,
-    coalesce(sum(amount_cents) filter (where account = 'tax_payable' and amount_cents > 0), 0) as refunded
-  from ledger_entries
-  join bookings on bookings.id = booking_id
-  cross join lateral (select price_terms -> 'taxRate' as rate) terms
-  where event in ${SALE_EVENTS} and rate <> 'null'
-    and posted_at >= ${firstDay}::date - interval '1 day'
-    and posted_at < ${firstDay}::date + interval '1 month 1 day'
-    and date_trunc('month', posted_at at time zone time_zone) = ${firstDay}::date
+const selectTotals = (monthStart) => sql`
+  select rate, sum(taxable_cents) as taxable, sum(collected_cents) as collected,
+    sum(refunded_cents) as refunded
+  from (
+    select ${TAX_COLUMNS} from monthly_taxes union all ${selectTaxSubtotals(pendingFacts)}
+  ) subtotals
+  where month_start = ${monthStart}
   group by rate
   order by rate ->> 'state', rate`;
 

@@ -22,8 +22,11 @@ export class LookUp {
     this.database = database;
   }
 
-  people(sought) {
-    return this.#find(users, PERSON_TEXT, sought);
+  /** A whole email address finds its accounts without the trigrams that most addresses share. */
+  async people(sought) {
+    const [word, ...otherWords] = sought.words ?? [];
+    const ids = word?.includes('@') && otherWords.length === 0 ? await this.#findByEmail(word) : [];
+    return ids.length > 0 ? ids : this.#find(users, PERSON_TEXT, sought);
   }
 
   listings(sought) {
@@ -53,6 +56,15 @@ export class LookUp {
       .from(tickets)
       .where(isMatch)
       .orderBy(desc(tickets.since))
+      .limit(MAX_MATCHES);
+    return rows.map(({ id }) => id);
+  }
+
+  async #findByEmail(email) {
+    const rows = await this.database.db
+      .select({ id: users.id })
+      .from(users)
+      .where(sql`lower(${users.email}) = lower(${email})`)
       .limit(MAX_MATCHES);
     return rows.map(({ id }) => id);
   }
