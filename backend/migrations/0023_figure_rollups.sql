@@ -40,4 +40,45 @@ DROP INDEX "booking_history_request_ends";--> statement-breakpoint
 DROP INDEX "ledger_entries_posted_at_index";--> statement-breakpoint
 DROP INDEX "listings_cities";--> statement-breakpoint
 CREATE INDEX "users_by_email" ON "users" USING btree (lower(email));--> statement-breakpoint
-CREATE INDEX "listings_cities" ON "listings" USING btree ("approx_city","type","id") WHERE status = 'active';
+CREATE INDEX "listings_cities" ON "listings" USING btree ("approx_city","type","id") WHERE status = 'active';--> statement-breakpoint
+-- Transfers to and from the gateway are in no figure.
+CREATE FUNCTION queue_ledger_facts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO public.pending_facts (ledger_seq)
+    SELECT seq FROM inserted WHERE event NOT IN ('capture', 'refund', 'payout', 'payout_return');
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER ledger_entries_queue_facts AFTER INSERT ON ledger_entries
+  REFERENCING NEW TABLE AS inserted FOR EACH STATEMENT EXECUTE FUNCTION queue_ledger_facts();
+--> statement-breakpoint
+CREATE FUNCTION queue_history_facts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO public.pending_facts (history_seq)
+    SELECT seq FROM inserted WHERE event IN ('accept', 'decline', 'expire');
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER booking_history_queue_facts AFTER INSERT ON booking_history
+  REFERENCING NEW TABLE AS inserted FOR EACH STATEMENT EXECUTE FUNCTION queue_history_facts();
+--> statement-breakpoint
+CREATE FUNCTION queue_search_fact() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO public.pending_facts (week_start, city, search_count)
+    VALUES (coalesce(NEW.week_start, OLD.week_start), coalesce(NEW.city, OLD.city),
+      coalesce(NEW.search_count, 0) - coalesce(OLD.search_count, 0));
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER empty_searches_queue_fact AFTER INSERT OR UPDATE OR DELETE ON empty_searches
+  FOR EACH ROW EXECUTE FUNCTION queue_search_fact();
+--> statement-breakpoint
+INSERT INTO pending_facts (ledger_seq)
+  SELECT seq FROM ledger_entries
+  WHERE event NOT IN ('capture', 'refund', 'payout', 'payout_return') ORDER BY seq;
+--> statement-breakpoint
+INSERT INTO pending_facts (history_seq)
+  SELECT seq FROM booking_history WHERE event IN ('accept', 'decline', 'expire') ORDER BY seq;
+--> statement-breakpoint
+INSERT INTO pending_facts (week_start, city, search_count)
+  SELECT week_start, city, search_count FROM empty_searches ORDER BY week_start;
