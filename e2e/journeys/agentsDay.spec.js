@@ -81,7 +81,7 @@ test('an agent gets stuck trips moving', async ({ signUp, openOffice, devConsole
   await expect(office.getByRole('region', { name: 'Awaiting pickup' })).toBeVisible();
   await recordInspection(silent.renter, silent.booking, 'pickup', { photoIds, notes: 'A dent.' });
   await press(office, 'I’ve read the changes');
-  await press(office, 'Confirm for the owner');
+  await press(office, 'Confirm for the host');
   await giveReason(office, 'The owner confirmed by phone.', 'Confirm the pickup');
   await press(office, 'Trailer never came back');
   await giveReason(office, 'The renter can’t be reached.', 'Open dispute');
@@ -93,7 +93,7 @@ test('an agent gets stuck trips moving', async ({ signUp, openOffice, devConsole
   await office.getByLabel('Amount').fill('7');
   await giveReason(office, 'For the wasted drive.', 'Send refund');
   await press(office, 'Cancel trip');
-  await office.getByRole('radio', { name: '(owner)' }).check();
+  await office.getByRole('radio', { name: '(host)' }).check();
   await expect(office.getByText('The renter gets $200.00 back')).toBeVisible();
   await giveReason(office, 'The owner never showed up.', 'Cancel the trip');
   expect((await movesOf(devConsole, noShow.booking)).slice(2)).toEqual([

@@ -61,7 +61,7 @@ test('a dispute goes from report to decision to published reviews', async ({
 
   await test.step('the agent decides, and the money moves', async () => {
     await press(office, 'Decide');
-    await office.getByLabel('Owed to the owner').fill('$1,250');
+    await office.getByLabel('Owed to the host').fill('$1,250');
     await office.getByLabel('Refund to the renter').fill('300');
     await office.getByLabel('Reason').fill(DECISION);
     await sendDecision(office);

@@ -27,7 +27,7 @@ test('a renter found to have kept the trailer owes the whole award', async ({
   await expect(office.getByText('Awaiting answer')).toBeVisible();
   await renter.post(`/bookings/${booking.id}/claim/answer`, { text: 'I’m keeping it.' });
   await press(office, 'Decide');
-  await office.getByLabel('Owed to the owner').fill('3000');
+  await office.getByLabel('Owed to the host').fill('3000');
   await office.getByLabel('The renter kept the trailer').check();
   await office.getByLabel('Reason').fill('The renter says so.');
   await checkScreen(office, 'office-kept-trailer', DESKTOP_VIEWPORTS);

@@ -26,7 +26,7 @@ test('a mistyped award is warned about, lowered by a lead, paid and receipted', 
   await test.step('Enter decides nothing, however often it is pressed', async () => {
     await press(office, 'Decide');
     await office.getByLabel('Reason').fill('The dent is new.');
-    await office.getByLabel('Owed to the owner').fill('14000');
+    await office.getByLabel('Owed to the host').fill('14000');
     await office.keyboard.press('Enter');
     await expect(office.getByText('This is more than was claimed')).toBeVisible();
     await office.keyboard.press('Enter');

@@ -192,7 +192,7 @@ test('Back office: Disputes', async ({ openOffice }) => {
 
 test('Back office: arrow keys step through a claim’s photos', async ({ openOffice }) => {
   const office = await openOffice({ as: agent, path: `disputes/${disputedTrip.booking.id}` });
-  await press(office, `Enlarge: ${owner.name} (owner), photo 1`);
+  await press(office, `Enlarge: ${owner.name} (host), photo 1`);
   const viewer = office.getByRole('dialog');
   await viewer.getByRole('button', { name: 'Close' }).press('ArrowRight');
   await expect(viewer.getByRole('img', { name: 'photo 2' })).toBeVisible();
@@ -216,7 +216,7 @@ test('Back office: a decision with a wide amount', async ({ signUp, openOffice }
   await answerClaim(trip);
   await decideClaim(agent, trip, { damageCents: 4_840_00 });
   const office = await openOffice({ as: agent, path: `trips/${trip.booking.id}` });
-  await expect(office.getByText('Coverage pays the owner')).toBeVisible();
+  await expect(office.getByText('Coverage pays the host')).toBeVisible();
   expect(await findWrappedAmounts(office)).toEqual([]);
 });
 
@@ -270,6 +270,6 @@ test('Back office: a listing', async ({ openOffice }) => {
 
 test('Back office: Audit log', async ({ openOffice }) => {
   const office = await openOffice({ as: agent, path: 'audit?action=dispute_decided' });
-  await expect(office.getByRole('table')).toContainText('$1,250.00 to the owner');
+  await expect(office.getByRole('table')).toContainText('$1,250.00 to the host');
   await checkPage(office, 'audit');
 });

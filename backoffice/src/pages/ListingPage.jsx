@@ -46,7 +46,7 @@ const factsOf = (listing) => ({
 
 const About = ({ listing }) => (
   <>
-    <PersonPanel title="Owner" person={listing.owner}>
+    <PersonPanel title="Host" person={listing.owner}>
       <MessageButton person={listing.owner} />
     </PersonPanel>
     <Panel title="Details">

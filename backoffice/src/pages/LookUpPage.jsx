@@ -15,7 +15,7 @@ const TYPING_PAUSE_MS = 250;
 const KINDS = [
   { value: 'people', label: 'People', Table: PeopleTable, by: 'name, e-mail or phone' },
   { value: 'listings', label: 'Listings', Table: ListingsTable, by: 'title or city' },
-  { value: 'trips', label: 'Trips', Table: TripsTable, by: 'renter or owner' },
+  { value: 'trips', label: 'Trips', Table: TripsTable, by: 'renter or host' },
   { value: 'tickets', label: 'Tickets', Table: TicketsTable, by: 'number or person' },
 ];
 

@@ -86,7 +86,7 @@ export function PersonPage() {
                 without={OWNER_COLUMN}
               />
               <Records
-                title="Trips as an owner"
+                title="Trips as a host"
                 table={TripsTable}
                 filter={{ ownerId: id }}
                 without={OWNER_COLUMN}

@@ -70,7 +70,7 @@ export const claimAnswerFormSchema = claimAnswerSchema.extend({
   amountCents: dollarsField(ANSWER_AMOUNT),
 });
 
-const AWARD = { min: 0, max: MAX_CLAIM_CENTS, required: 'Enter what the owner is owed, or 0.' };
+const AWARD = { min: 0, max: MAX_CLAIM_CENTS, required: 'Enter what the host is owed, or 0.' };
 const REFUND = { ...AWARD, required: 'Enter the renter’s refund, or 0.' };
 
 /** `damageCents` goes to the owner; `refundCents` goes to the renter, at Towfolk's cost. */

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMoney } from '@towfolk/domain/format';
 import { INSPECTION_NAMES } from '@towfolk/domain/inspections';
+import { formatParty } from '@towfolk/domain/staff';
 import { BookingTransitions } from '../../bookings/bookingTransitions.js';
 import { Cancellations } from '../../bookings/cancellations.js';
 import { ClaimDecisions } from '../../claims/claimDecisions.js';
@@ -60,7 +61,10 @@ export class TripDesk {
           `The refund is now ${formatMoney(refund)}. Check it first.`,
         );
       }
-      return { bookingId, note: `As the ${party}, refunding ${formatMoney(refund)}. ${reason}` };
+      return {
+        bookingId,
+        note: `As the ${formatParty(party)}, refunding ${formatMoney(refund)}. ${reason}`,
+      };
     });
   }
 
@@ -99,7 +103,7 @@ export class TripDesk {
         const { refundCents } = await this.transitions.lockBooking(tx, bookingId);
         assertWithinAgentLimit(this.settings, staffEmail, refundCents);
       }
-      const amounts = `${formatMoney(decision.damageCents)} to the owner, ${formatMoney(decision.refundCents)} to the renter`;
+      const amounts = `${formatMoney(decision.damageCents)} to the host, ${formatMoney(decision.refundCents)} to the renter`;
       return { bookingId, note: `${amounts}. ${decision.reason}` };
     });
   }

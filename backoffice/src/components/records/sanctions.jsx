@@ -76,7 +76,7 @@ export function TakedownButton({ listingId }) {
       label="Restore"
       icon={IconArrowBackUp}
       title="Restore this listing?"
-      explanation="It stays paused until its owner resumes it."
+      explanation="It stays paused until its host resumes it."
       readers={readers}
       confirm="Restore listing"
       save={(why) => restoreListing(listingId, why)}
@@ -89,7 +89,7 @@ export function TakedownButton({ listingId }) {
       label="Take down"
       icon={IconEyeOff}
       title="Take this listing down?"
-      explanation="Renters can’t see it, and its owner can’t resume it. You can undo this."
+      explanation="Renters can’t see it, and its host can’t resume it. You can undo this."
       readers={`${readers} So do renters with a paid trip, who may cancel for a full refund.`}
       usualReasons={TAKEDOWN_REASONS}
       confirm="Take listing down"

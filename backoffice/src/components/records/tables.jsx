@@ -27,7 +27,7 @@ const partyColumn = (title, party) => ({
 });
 
 export const RENTER_COLUMN = partyColumn('Renter', 'renter');
-export const OWNER_COLUMN = partyColumn('Owner', 'owner');
+export const OWNER_COLUMN = partyColumn('Host', 'owner');
 
 /** A table of `queryFor(filter)`. `without` is a column that the page around it makes needless. */
 function tableOf(queryFor, columns) {

@@ -2,6 +2,7 @@ import { Alert, Button, Group, Text } from '@mantine/core';
 import { IconCheck, IconPencil } from '@tabler/icons-react';
 import { formatMoment } from '@towfolk/domain/format';
 import { awaitedParties, diffRevisions, snapshotRevision } from '@towfolk/domain/inspections';
+import { formatParty } from '@towfolk/domain/staff';
 import { CLAIM_HOURS } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { confirmHandover, recordHandover } from '../../api/trips';
@@ -10,7 +11,7 @@ import { nameActor } from './actors';
 import { InspectionChanges } from './InspectionChanges';
 
 const EFFECTS = {
-  pickup: 'The trip becomes active, and the owner’s payout can go out.',
+  pickup: 'The trip becomes active, and the host’s payout can go out.',
   return: `The trailer counts as returned, and ${CLAIM_HOURS} hours for damage claims begin.`,
 };
 const READERS = 'Say how you know that it happened. Both people will read this.';
@@ -21,7 +22,7 @@ function ConfirmationActions({ trip, inspection, children }) {
   // The page refetches by itself, so the revision that the agent has read is pinned.
   const [shown, setShown] = useState(current);
   const awaited = awaitedParties(inspection);
-  const whom = awaited.length > 1 ? 'both' : `the ${awaited[0]}`;
+  const whom = awaited.length > 1 ? 'both' : `the ${formatParty(awaited[0])}`;
   const changeAlert = current.revision !== shown.revision && (
     <Alert color="bad" title="This record changed while you were looking">
       <InspectionChanges trip={trip} changes={diffRevisions(shown, current)} />
@@ -62,7 +63,7 @@ function RecordingActions({ trip, kind, children }) {
     <>
       <Text c="dimmed">
         {setAside
-          ? `A return was recorded, but the owner said on ${formatMoment(setAside.setAsideAt, trip.timeZone)} that the trailer isn’t back.`
+          ? `A return was recorded, but the host said on ${formatMoment(setAside.setAsideAt, trip.timeZone)} that the trailer isn’t back.`
           : `No one has recorded the ${kind} inspection.`}
       </Text>
       <Group gap="xs">

@@ -1,7 +1,7 @@
 import { Stack, Text } from '@mantine/core';
 import { describeChanges } from '@towfolk/domain/inspections';
+import { ROLE_NAMES } from '@towfolk/domain/staff';
 import { Quote } from '../ui';
-import { ROLE_NAMES } from './actors';
 
 const NotesChange = ({ party, before, after }) => (
   <>

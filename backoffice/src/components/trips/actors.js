@@ -1,5 +1,5 @@
-export const ROLE_NAMES = { renter: 'Renter', owner: 'Owner', staff: 'Support', system: 'Towfolk' };
+import { formatParty, ROLE_NAMES } from '@towfolk/domain/staff';
 
 /** "Sam Rivera (renter)", or "Support". */
 export const nameActor = (trip, actor) =>
-  trip[actor] ? `${trip[actor].name} (${actor})` : ROLE_NAMES[actor];
+  trip[actor] ? `${trip[actor].name} (${formatParty(actor)})` : ROLE_NAMES[actor];

@@ -97,7 +97,7 @@ const ProfileSnapshot = ({ snapshot: { name, photo } }) => (
 
 const ReportedPerson = ({ report: { person, listing, snapshot } }) => (
   <>
-    <PersonPanel title={listing ? 'Its owner' : 'Reported person'} person={person}>
+    <PersonPanel title={listing ? 'Its host' : 'Reported person'} person={person}>
       <Stack gap="xs">
         <MessageButton person={person} />
         <SuspensionButton personId={person.id} />

@@ -10,7 +10,7 @@ import { nameActor } from '../../components/trips/actors';
 
 function describeTerms({ status }, { refundCents, keptCents }) {
   if (status === 'requested') return 'The hold on the renter’s card is released.';
-  return `The renter gets ${formatMoney(refundCents)} back, and the owner gets ${keptCents ? formatMoney(keptCents) : 'nothing'}.`;
+  return `The renter gets ${formatMoney(refundCents)} back, and the host gets ${keptCents ? formatMoney(keptCents) : 'nothing'}.`;
 }
 
 function PartyChoice({ trip, control }) {

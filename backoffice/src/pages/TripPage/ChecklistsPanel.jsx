@@ -6,9 +6,9 @@ import {
   INSPECTION_KINDS,
   INSPECTION_NAMES,
 } from '@towfolk/domain/inspections';
+import { ROLE_NAMES } from '@towfolk/domain/staff';
 import { PARTIES } from '@towfolk/domain/trips';
 import { Panel } from '../../components/ui';
-import { ROLE_NAMES } from '../../components/trips/actors';
 
 const IN_ORDER = (
   <Group gap={4} c="good" fw={500}>

@@ -1,11 +1,12 @@
 import { Divider, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { formatMoment, formatMoney, formatPrice } from '@towfolk/domain/format';
 import { getTripCoverage } from '@towfolk/domain/pricing';
+import { ROLE_NAMES } from '@towfolk/domain/staff';
 import { getClaimTitle } from '@towfolk/domain/trips';
 import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { ClaimBadge } from '../../components/records/badges';
 import { Facts, Panel, Quote } from '../../components/ui';
-import { nameActor, ROLE_NAMES } from '../../components/trips/actors';
+import { nameActor } from '../../components/trips/actors';
 import { ClaimWarnings } from './ClaimWarnings';
 import { whoPaysWhat } from './whoPaysWhat';
 

@@ -1,13 +1,16 @@
 import { Alert, Stack, Text } from '@mantine/core';
 import { IconAlertTriangle } from '@tabler/icons-react';
+import { formatParty } from '@towfolk/domain/staff';
 import { ListingLink, TripLink } from '../../components/records/trailers';
 
 const describeFirstTrip = (roles) =>
-  roles.length > 1 ? 'It’s the first trip for both of them' : `It’s the ${roles[0]}’s first trip`;
+  roles.length > 1
+    ? 'It’s the first trip for both of them'
+    : `It’s the ${formatParty(roles[0])}’s first trip`;
 
 const describeSameVin = (listings) =>
   listings.every(({ hasSameOwner }) => hasSameOwner)
-    ? 'The owner has listed this VIN more than once'
+    ? 'The host has listed this VIN more than once'
     : 'Someone else has listed this VIN too';
 
 const listSigns = ({ firstTripRoles, claimedTrips, sameVinListings }) =>

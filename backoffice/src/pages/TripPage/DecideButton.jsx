@@ -49,7 +49,7 @@ export function DecideButton({ trip }) {
         <>
           <SimpleGrid cols={2}>
             <DollarsInput
-              label="Owed to the owner"
+              label="Owed to the host"
               description={
                 trip.claim.amountCents
                   ? `${formatMoney(trip.claim.amountCents)} was claimed`

@@ -1,12 +1,12 @@
 import { Text, Timeline } from '@mantine/core';
 import { formatMoment } from '@towfolk/domain/format';
+import { formatParty, ROLE_NAMES } from '@towfolk/domain/staff';
 import { describeHistory } from '@towfolk/domain/trips';
 import { Panel } from '../../components/ui';
 import { joinDetails } from '../../utils/format';
-import { ROLE_NAMES } from '../../components/trips/actors';
 
 const whoDid = ({ actor, byStaff }) =>
-  byStaff && actor !== 'staff' ? `Support, as the ${actor}` : ROLE_NAMES[actor];
+  byStaff && actor !== 'staff' ? `Support, as the ${formatParty(actor)}` : ROLE_NAMES[actor];
 
 export const HistoryPanel = ({ trip: { history, timeZone, approxCity } }) => (
   <Panel title="History" note={`${approxCity} time`}>

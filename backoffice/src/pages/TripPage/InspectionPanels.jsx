@@ -24,7 +24,7 @@ export function InspectionPanels({ trip }) {
         <InspectionLogPanel
           key={inspection.id}
           title={`Return set aside on ${formatMoment(inspection.setAsideAt, trip.timeZone)}`}
-          note="The owner said that it isn’t back"
+          note="The host said that it isn’t back"
           {...{ trip, inspection }}
         >
           <PhotoGrid title="Set-aside return" photos={inspection.photos} />

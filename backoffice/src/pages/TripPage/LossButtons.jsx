@@ -41,7 +41,7 @@ export const WithdrawDisputeButton = ({ trip }) => (
     label="Trailer turned up"
     icon={IconArrowBackUp}
     title="Withdraw this dispute?"
-    explanation="The trip is active again, and goes on with its return inspection. The listing stays paused until its owner resumes it."
+    explanation="The trip is active again, and goes on with its return inspection. The listing stays paused until its host resumes it."
     readers="Both people will read this."
     confirm="Withdraw dispute"
     save={(withdrawal) => withdrawDispute(trip.id, withdrawal)}

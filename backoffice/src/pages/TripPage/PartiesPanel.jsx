@@ -2,13 +2,13 @@ import { Anchor, Divider, Group } from '@mantine/core';
 import { formatPhone } from '@towfolk/domain/accounts';
 import { formatBookedExtras } from '@towfolk/domain/extras';
 import { formatMoment } from '@towfolk/domain/format';
+import { ROLE_NAMES } from '@towfolk/domain/staff';
 import { describeVehicle } from '@towfolk/domain/towing';
 import { formatDue, PARTIES } from '@towfolk/domain/trips';
 import { Link } from 'react-router';
 import { MessageButton } from '../../components/records/MessageButton';
 import { PersonLink } from '../../components/records/people';
 import { Facts, Panel, Quote } from '../../components/ui';
-import { ROLE_NAMES } from '../../components/trips/actors';
 
 const COMPACT = { variant: 'subtle', size: 'sm', px: 'xs', mr: -10, leftSection: null };
 
@@ -33,7 +33,7 @@ export const PartiesPanel = ({ trip }) => (
     <Facts
       facts={{
         'Renter’s phone': phoneOf(trip.renter),
-        'Owner’s phone': phoneOf(trip.owner),
+        'Host’s phone': phoneOf(trip.owner),
         Pickup: formatMoment(trip.startsAt, trip.timeZone),
         Return: formatDue(trip),
         [trip.delivery ? 'Delivery to' : 'Address']: trip.pickup.address || trip.delivery?.area,

@@ -34,7 +34,7 @@ export function RefundButton({ trip }) {
       label="Refund"
       icon={IconReceiptRefund}
       title={`Refund ${trip.renter.name}?`}
-      explanation="It goes back to their card at Towfolk’s cost. The owner’s payout stays the same."
+      explanation="It goes back to their card at Towfolk’s cost. The host’s payout stays the same."
       readers="The renter will read this."
       confirm="Send refund"
       schema={schema}

@@ -1,5 +1,6 @@
 import { Badge, Group, Stack, Text } from '@mantine/core';
 import { formatCount, formatMoment } from '@towfolk/domain/format';
+import { formatParty } from '@towfolk/domain/staff';
 import { removeReviewText } from '../../api/trips';
 import { ReasonDialog } from '../../components/form/ReasonDialog';
 import { Panel, Quote } from '../../components/ui';
@@ -15,7 +16,7 @@ const RemoveTextButton = ({ review: { id, authorRole }, author }) => (
   <ReasonDialog
     danger
     label="Remove text"
-    button={{ size: 'sm', 'aria-label': `Remove text of the ${authorRole}’s review` }}
+    button={{ size: 'sm', 'aria-label': `Remove text of the ${formatParty(authorRole)}’s review` }}
     title="Remove this review’s text?"
     explanation="Its stars stay, so no rating changes. This can’t be undone."
     readers={`${author.name} gets this in the app and by e-mail.`}

@@ -13,7 +13,7 @@ function listAlerts({ status, pickupDenial, acceptObstacle, trailerAlert, timeZo
       title: acceptObstacle.canRetry
         ? 'The renter’s card couldn’t be charged'
         : `This ${status === 'requested' ? 'request' : 'change'} can’t be accepted`,
-      message: `The owner reads: “${acceptObstacle.message}”`,
+      message: `The host reads: “${acceptObstacle.message}”`,
     },
     trailerAlert?.cause === 'out' && {
       title: 'The trailer isn’t back from its last trip',

@@ -8,10 +8,10 @@ export const whoPaysWhat = ({
   refundCents,
   keptByRenter,
 }) => ({
-  'Coverage pays the owner': formatMoney(coveredCents),
+  'Coverage pays the host': formatMoney(coveredCents),
   'Lowered by a lead': loweredCents > 0 && formatMoney(loweredCents),
-  'Waived by the owner': waivedCents > 0 && formatMoney(waivedCents),
-  [keptByRenter ? 'The renter, who kept it, owes' : 'The renter pays the owner']:
+  'Waived by the host': waivedCents > 0 && formatMoney(waivedCents),
+  [keptByRenter ? 'The renter, who kept it, owes' : 'The renter pays the host']:
     formatMoney(balanceCents),
   'Towfolk refunds the renter': formatMoney(refundCents),
 });
