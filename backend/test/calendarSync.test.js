@@ -171,12 +171,38 @@ describe('an imported day of a booked trip', () => {
   });
 });
 
+const retitleFeed = (feed, title) =>
+  feed.replaceAll('UID:towfolk', 'UID:site').replace(/SUMMARY:.*/g, `SUMMARY:${title}`);
+
+describe('another site’s event of exactly an exported trip’s days', () => {
+  async function createLookalike() {
+    const trip = await acceptedTrip(api, STAY);
+    const text = retitleFeed(await readFeed(trip), 'Dale Gribble');
+    return { ...trip, calendar: await importCalendar(api, trip, text) };
+  }
+
+  test('is a clash', async () => {
+    expect((await createLookalike()).calendar.clashDays).toEqual(STAY_DAYS);
+  });
+
+  test('no longer needs the owner once they dismiss it', async () => {
+    const trip = await createLookalike();
+    await trip.owner.post(`${trip.calendar.path}/dismiss-clash`, { days: STAY_DAYS }).expect(200);
+    await runNextSync();
+    expect(await listCalendarTasks(trip)).toEqual([]);
+  });
+
+  test('is a clash if it is a trip of another Towfolk listing', async () => {
+    const trip = await acceptedTrip(api, STAY);
+    const text = (await readFeed(trip)).replaceAll(trip.listing.id, randomUUID());
+    expect((await importCalendar(api, trip, text)).clashDays).toEqual(STAY_DAYS);
+  });
+});
+
 describe.each([
   ['with its UIDs', (feed) => feed],
-  [
-    'under other UIDs',
-    (feed) => feed.replaceAll('UID:towfolk', 'UID:site').replace(/SUMMARY:.*/g, 'SUMMARY:Busy'),
-  ],
+  ['with its titles', (feed) => feed.replaceAll('UID:towfolk', 'UID:site')],
+  ['by Airbnb', (feed) => retitleFeed(feed, 'Airbnb (Not available)')],
 ])('the listing’s own feed, republished %s', (_name, republish) => {
   async function createLoop() {
     const trip = await acceptedTrip(api, STAY);
@@ -255,7 +281,7 @@ describe('adding a calendar', () => {
     const scene = await setScene(api);
     const text = FEED_WITH_DAY.replace(
       'END:VEVENT',
-      'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30\r\nEND:VEVENT',
+      'RRULE:FREQ=SECONDLY;BYMONTH=2;BYMONTHDAY=30\r\nEND:VEVENT',
     );
     const { body } = await addImport(scene, { url: serveCalendar(api, text) }).expect(400);
     expect(body.code).toBe('calendar_too_complex');

@@ -105,6 +105,7 @@ const ACCESS_TABLE = [
   [401, 404, 200, 401, 'GET /listings/{id}/calendar-imports'],
   [401, 404, 201, 401, 'POST /listings/{id}/calendar-imports'],
   [401, 404, 200, 401, 'POST /listings/{id}/calendar-imports/{importId}/sync'],
+  [401, 404, 200, 401, 'POST /listings/{id}/calendar-imports/{importId}/dismiss-clash'],
   [401, 404, 204, 401, 'DELETE /listings/{id}/calendar-imports/{importId}'],
   [401, 404, 200, 401, 'GET /listings/{id}/reminders'],
   [401, 404, 204, 401, 'PUT /listings/{id}/reminders/{kind}'],

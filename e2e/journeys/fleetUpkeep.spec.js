@@ -26,6 +26,11 @@ test('a host imports a calendar, and sees its days and its clash with a trip', a
   await press(page, 'Back');
   await expect(shown(page, 'Possible double booking with HaulShare')).toBeVisible();
   await checkScreen(page, 'calendar-clash');
+
+  await shown(page, 'isn’t double booked').click();
+  await checkScreen(page, 'calendar-clash-question');
+  await press(page, 'It’s the same trip');
+  await expect(shown(page, 'Possible double booking with HaulShare')).toBeHidden();
 });
 
 test('a host follows a reminder, logs the service and sees its cost', async ({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { CALENDAR_FAILURES, MAX_CALENDAR_IMPORTS } from '@towfolk/domain/calendars';
+import { CALENDAR_FAILURES, dismissClashes, MAX_CALENDAR_IMPORTS } from '@towfolk/domain/calendars';
 import { and, eq } from 'drizzle-orm';
 import { Availability } from '../availability/availability.js';
 import { applyImportedBlocks } from '../availability/importedBlocks.js';
@@ -32,6 +32,12 @@ const selectImports = (db, listingId) =>
     .from(calendarImports)
     .where(eq(calendarImports.listingId, listingId))
     .orderBy(calendarImports.createdAt, calendarImports.id);
+
+async function findImport(db, listingId, id) {
+  const calendarImport = (await selectImports(db, listingId)).find((row) => row.id === id);
+  if (!calendarImport) throw notFound('calendar');
+  return calendarImport;
+}
 
 /** What a host does with a listing's imported calendars. */
 @Injectable()
@@ -107,12 +113,24 @@ export class CalendarImports {
   async syncNow(owner, listingId, id) {
     const { db } = this.database;
     const listing = await this.listings.findOwn(db, listingId, owner.id);
-    const calendarImport = (await selectImports(db, listingId)).find((row) => row.id === id);
-    if (!calendarImport) throw notFound('calendar');
+    const calendarImport = await findImport(db, listingId, id);
     await this.quotas.consume(db, owner, 'calendarSyncs');
     const synced = await this.sync.syncImport(calendarImport, listing);
     if (!synced) throw notFound('calendar');
     return this.#present(synced, listing);
+  }
+
+  dismissClash(ownerId, listingId, id, { days }) {
+    return this.database.transaction(async (tx) => {
+      const listing = await this.listings.lockOwn(tx, listingId, ownerId);
+      const [saved] = await tx
+        .update(calendarImports)
+        .set(dismissClashes(await findImport(tx, listingId, id), days))
+        .where(eq(calendarImports.id, id))
+        .returning();
+      this.realtime.changed(tx, [ownerId], ['hosting']);
+      return this.#present(saved, listing);
+    });
   }
 
   removeImport(ownerId, listingId, id) {

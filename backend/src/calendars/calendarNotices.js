@@ -1,4 +1,4 @@
-import { CALENDAR_FAILURES } from '@towfolk/domain/calendars';
+import { CALENDAR_FAILURES, findClashingTrips } from '@towfolk/domain/calendars';
 import { formatDayRange } from '@towfolk/domain/format';
 
 export const buildFailureNotice = ({ id, name, failureCode, failingSince }, listing) => ({
@@ -14,11 +14,15 @@ export const buildFailureNotice = ({ id, name, failureCode, failingSince }, list
   onceKey: `calendar-failure:${id}:${failingSince.toISOString()}`,
 });
 
-export const buildClashNotice = ({ id, name }, listing, trip) => ({
-  userId: listing.ownerId,
-  kind: 'calendar',
-  title: 'Possible double booking',
-  body: `${name} has an event during the ${formatDayRange(trip.startDate, trip.endDate)} trip of ${listing.title}. The Towfolk trip is still booked.`,
-  link: `/host/listings/${listing.id}/calendar`,
-  onceKey: `calendar-clash:${id}:${trip.id}`,
-});
+export function buildClashNotice({ id, name, clashes }, listing, trip) {
+  const { titleHash } = clashes.find(({ days }) => findClashingTrips([trip], days).length > 0);
+  return {
+    userId: listing.ownerId,
+    kind: 'calendar',
+    title: 'Possible double booking',
+    body: `${name} has an event during the ${formatDayRange(trip.startDate, trip.endDate)} trip of ${listing.title}. The Towfolk trip is still booked.`,
+    link: `/host/listings/${listing.id}/calendar`,
+    // After a dismissal, another event on the same trip is news again.
+    onceKey: `calendar-clash:${id}:${trip.id}:${titleHash}`,
+  };
+}

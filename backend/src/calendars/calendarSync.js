@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import {
   CALENDAR_FAILURE_NOTICE_HOURS,
   CALENDAR_SYNC_MINUTES,
-  findClashDays,
+  classifyOverlaps,
   findClashingTrips,
 } from '@towfolk/domain/calendars';
 import { addHours, MINUTE_MS } from '@towfolk/domain/dates';
@@ -72,13 +72,14 @@ export class CalendarSync {
     const today = this.availability.todayAt(listing);
     const trips = await this.#listBookedTrips(tx, listing.id);
     const exportedDays = (await listOwnBlocks(tx, listing.id, today)).map(({ day }) => day);
-    const clashDays = findClashDays({ events, days, previous, trips, exportedDays, today });
+    const overlaps = classifyOverlaps({ events, days, previous, trips, exportedDays, today });
     const saved = await this.#saveAttempt(tx, previous, {
-      ...{ days, clashDays, attemptedAt, syncedAt: attemptedAt },
+      ...overlaps,
+      ...{ days, attemptedAt, syncedAt: attemptedAt },
       ...{ failureCode: null, failingSince: null },
     });
     await applyImportedBlocks(tx, listing.id);
-    const newClashDays = clashDays.filter((day) => !previous.clashDays.includes(day));
+    const newClashDays = saved.clashDays.filter((day) => !previous.clashDays.includes(day));
     for (const trip of findClashingTrips(trips, newClashDays)) {
       await this.notifier.notify(tx, buildClashNotice(saved, listing, trip));
     }

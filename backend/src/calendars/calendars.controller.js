@@ -10,7 +10,11 @@ import {
   Query,
 } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
-import { calendarFeedQuerySchema, calendarImportSchema } from '@towfolk/domain/calendars';
+import {
+  calendarFeedQuerySchema,
+  calendarImportSchema,
+  clashDismissalSchema,
+} from '@towfolk/domain/calendars';
 import { OpenToGuests, Viewer } from '../http/access.js';
 import { createICalendarDownload } from '../http/iCalendar.js';
 import { IdParam } from '../http/validation.js';
@@ -72,6 +76,14 @@ export class CalendarsController {
   @Bind(Viewer(), IdParam(), IdParam('importId'))
   syncImport(viewer, id, importId) {
     return this.imports.syncNow(viewer, id, importId);
+  }
+
+  @Post('calendar-imports/:importId/dismiss-clash')
+  @ApiOperation({ summary: 'Mark the imported events on a trip’s days as copies of that trip' })
+  @HttpCode(200)
+  @Bind(Viewer(), IdParam(), IdParam('importId'), Body({ schema: clashDismissalSchema }))
+  dismissClash(viewer, id, importId, fields) {
+    return this.imports.dismissClash(viewer.id, id, importId, fields);
   }
 
   @Delete('calendar-imports/:importId')

@@ -1,5 +1,6 @@
 import { daysFromTo } from '../listings/index.js';
-import { calendarImportSchema, findClashDays } from './index.js';
+import { occupiedDays } from '../trips/index.js';
+import { calendarImportSchema, classifyOverlaps, dismissClashes } from './index.js';
 
 describe('a calendar URL', () => {
   const URL = 'https://site.test/a.ics?s=1&t=2';
@@ -21,52 +22,91 @@ describe('a calendar URL', () => {
   });
 });
 
-describe('findClashDays for a trip from Mar 10 to 13', () => {
-  const listMarchDays = (first, last) => daysFromTo(`2027-03-${first}`, `2027-03-${last}`);
-  const TRIP_DAYS = listMarchDays('10', '12');
+describe('an imported calendar and a trip from Mar 10 to 13', () => {
+  const TRIP = { startDate: '2027-03-10', endDate: '2027-03-13', isExported: true };
+  const LATER_TRIP = { startDate: '2027-03-20', endDate: '2027-03-21', isExported: true };
+  const TRIP_DAYS = occupiedDays(TRIP);
+  const NEW_IMPORT = { days: [], clashDays: [], clashes: [], echoes: [], echoTitleHashes: [] };
 
-  function findClashes(days, { isExported = true, isReservation = false, previous } = {}) {
-    return findClashDays({
-      events: [{ firstDay: days[0], lastDay: days.at(-1), isReservation }],
-      days,
-      previous: { days: [], clashDays: [], ...previous },
-      trips: [{ startDate: '2027-03-10', endDate: '2027-03-13', isExported }],
-      exportedDays: TRIP_DAYS,
-      today: '2027-01-05',
-    });
+  const createEvent = (first, last, fields) => ({
+    ...{ firstDay: `2027-03-${first}`, lastDay: `2027-03-${last}` },
+    ...{ kind: 'unknown', titleHash: 'busy', ...fields },
+  });
+  const createBlock = (first, last) => createEvent(first, last, { kind: 'block' });
+
+  function syncImport(events, { previous = NEW_IMPORT, trips = [TRIP, LATER_TRIP] } = {}) {
+    const days = events.flatMap(({ firstDay, lastDay }) => daysFromTo(firstDay, lastDay));
+    const listing = { trips, exportedDays: trips.flatMap(occupiedDays), today: '2027-01-05' };
+    return { ...previous, days, ...classifyOverlaps({ events, days, previous, ...listing }) };
+  }
+  const findClashDays = (events, options) => syncImport(events, options).clashDays;
+
+  function syncAndDismiss(events) {
+    const synced = syncImport(events);
+    return { ...synced, ...dismissClashes(synced, TRIP_DAYS) };
   }
 
   test('an event that starts on the return day is no clash', () => {
-    expect(findClashes(listMarchDays('13', '15'))).toEqual([]);
+    expect(findClashDays([createEvent('13', '15')])).toEqual([]);
   });
 
-  test('an event over part of the trip clashes', () => {
-    expect(findClashes(listMarchDays('12', '15'))).toEqual(['2027-03-12']);
+  test('an event of exactly the trip’s days clashes', () => {
+    expect(findClashDays([createEvent('10', '12')])).toEqual(TRIP_DAYS);
   });
 
-  test('a new event around the whole trip clashes', () => {
-    expect(findClashes(listMarchDays('07', '12'))).toEqual(TRIP_DAYS);
+  describe('a block', () => {
+    test('of exactly the trip’s days is an echo', () => {
+      expect(findClashDays([createBlock('10', '12')])).toEqual([]);
+    });
+
+    test('merged with an earlier event is an echo', () => {
+      const previous = syncImport([createBlock('07', '09')]);
+      expect(findClashDays([createBlock('07', '12')], { previous })).toEqual([]);
+    });
+
+    test('over part of the trip clashes', () => {
+      expect(findClashDays([createBlock('12', '15')])).toEqual(['2027-03-12']);
+    });
+
+    test('with new days around the trip clashes', () => {
+      expect(findClashDays([createBlock('07', '12')])).toEqual(TRIP_DAYS);
+    });
+
+    test('that came before any site read the trip stays a clash', () => {
+      const events = [createBlock('10', '12')];
+      const previous = syncImport(events, { trips: [{ ...TRIP, isExported: false }] });
+      expect(findClashDays(events, { previous })).toEqual(TRIP_DAYS);
+    });
   });
 
-  test('an echo of the trip is no clash', () => {
-    expect(findClashes(TRIP_DAYS)).toEqual([]);
-  });
+  describe('after the host dismisses a clash', () => {
+    const ECHO = createEvent('10', '12');
+    const LATER_EVENT = createEvent('20', '20');
+    const SITE_BOOKING = createEvent('01', '02', { titleHash: 'rental' });
+    const SAME_TITLE_BOOKING = createEvent('04', '05');
 
-  test('an echo merged with an earlier event is no clash', () => {
-    const previous = { days: listMarchDays('07', '09') };
-    expect(findClashes(listMarchDays('07', '12'), { previous })).toEqual([]);
-  });
+    test('its event is an echo', () => {
+      expect(findClashDays([ECHO], { previous: syncAndDismiss([ECHO]) })).toEqual([]);
+    });
 
-  test('the same days clash if no site has read the trip', () => {
-    expect(findClashes(TRIP_DAYS, { isExported: false })).toEqual(TRIP_DAYS);
-  });
+    test('another event on that trip clashes', () => {
+      const events = [ECHO, createEvent('11', '11', { titleHash: 'rental' })];
+      expect(findClashDays(events, { previous: syncAndDismiss([ECHO]) })).toEqual(['2027-03-11']);
+    });
 
-  test('the same days clash if the site calls them a reservation', () => {
-    expect(findClashes(TRIP_DAYS, { isReservation: true })).toEqual(TRIP_DAYS);
-  });
+    test('its title marks echoes, if the site titles its own events otherwise', () => {
+      const previous = syncAndDismiss([SITE_BOOKING, ECHO]);
+      expect(findClashDays([ECHO, LATER_EVENT], { previous })).toEqual([]);
+    });
 
-  test('a clash doesn’t turn into an echo once the trip is exported', () => {
-    const previous = { days: TRIP_DAYS, clashDays: TRIP_DAYS };
-    expect(findClashes(TRIP_DAYS, { previous })).toEqual(TRIP_DAYS);
+    test.each([
+      ['had no other event', [], []],
+      ['gave it to an event of its own', [SITE_BOOKING, SAME_TITLE_BOOKING], []],
+      ['now gives it to an event of its own', [SITE_BOOKING], [SAME_TITLE_BOOKING]],
+    ])('its title proves nothing, if the site %s', (_name, earlierEvents, currentEvents) => {
+      const previous = syncAndDismiss([...earlierEvents, ECHO]);
+      const events = [...currentEvents, ECHO, LATER_EVENT];
+      expect(findClashDays(events, { previous })).toEqual(['2027-03-20']);
+    });
   });
 });

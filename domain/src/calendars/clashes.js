@@ -1,38 +1,75 @@
+// Another site may republish this listing's feed under its own UIDs, merged with adjacent events.
+// Such an "echo" has the same days as a double booking, so it is a clash until there is evidence.
+//
+// An import stores each overlap of an event and a trip as `{ titleHash, days, isTitleDistinct }`,
+// in `clashes` or in `echoes`. `echoTitleHashes` are the titles that its site gives to echoes.
 import { occupiedDays } from '../trips/index.js';
 
 const isInEvent = (event) => (day) => day >= event.firstDay && day <= event.lastDay;
 
-/**
- * The booked days that an imported calendar has also taken.
- *
- * Another site may republish this listing's feed under its own UIDs, merged with adjacent events.
- * An event counts as such an echo of a trip, and not as a clash, if the trip `isExported`, the site
- * doesn't call the event a reservation, the event covers all of the trip's remaining days, and each
- * of its days is either a Towfolk day or was in the calendar before (`previous.days`).
- *
- * `events` are `{ firstDay, lastDay, isReservation }`, and `days` is their union.
- */
-export function findClashDays({ events, days, previous, trips, exportedDays, today }) {
-  const previousDays = new Set(previous.days);
-  // Some sites add the return day to a stay.
-  const ownDays = new Set([...exportedDays, ...trips.map(({ endDate }) => endDate)]);
-  const newForeignDays = days.filter((day) => !previousDays.has(day) && !ownDays.has(day));
+const listDistinct = (values) => [...new Set(values)].sort();
 
-  return trips.flatMap((trip) => {
+const toClashColumns = (clashes) => ({
+  clashes,
+  clashDays: listDistinct(clashes.flatMap(({ days }) => days)),
+});
+
+const containsOverlap = (overlap) => (stored) =>
+  stored.titleHash === overlap.titleHash && overlap.days.every((day) => stored.days.includes(day));
+
+/**
+ * Sorts the overlaps of an imported calendar and the booked `trips` into `{ clashes, clashDays, echoes }`.
+ * `events` are `{ firstDay, lastDay, kind, titleHash }`, and `days` is their union.
+ */
+export function classifyOverlaps({ events, days, previous, trips, exportedDays, today }) {
+  // Some sites add the return day to a stay.
+  const ownDays = [...exportedDays, ...trips.map(({ endDate }) => endDate)];
+  const knownDays = new Set([...ownDays, ...previous.days]);
+  const newForeignDays = days.filter((day) => !knownDays.has(day));
+  const foreignTitleHashes = new Set(
+    events.filter((event) => !ownDays.some(isInEvent(event))).map(({ titleHash }) => titleHash),
+  );
+
+  const [clashes, echoes] = [[], []];
+  for (const trip of trips) {
     const tripDays = occupiedDays(trip).filter((day) => day >= today);
-    const isEcho = (event) =>
-      trip.isExported &&
-      !event.isReservation &&
-      tripDays.every(isInEvent(event)) &&
-      !newForeignDays.some(isInEvent(event));
-    const clashingEvents = events
-      .filter(({ firstDay, lastDay }) => firstDay <= tripDays.at(-1) && lastDay >= tripDays[0])
-      .filter((event) => !isEcho(event));
-    const isOngoingClash = (day) => previous.clashDays.includes(day) && days.includes(day);
-    return tripDays.filter(
-      (day) => isOngoingClash(day) || clashingEvents.some((event) => isInEvent(event)(day)),
-    );
-  });
+    for (const event of events) {
+      const { kind, titleHash } = event;
+      const sharedDays = tripDays.filter(isInEvent(event));
+      if (sharedDays.length === 0) continue;
+      const canBeEcho =
+        trip.isExported &&
+        kind !== 'reservation' &&
+        sharedDays.length === tripDays.length &&
+        !newForeignDays.some(isInEvent(event));
+      const hasEchoTitle =
+        kind === 'block' ||
+        (previous.echoTitleHashes.includes(titleHash) && !foreignTitleHashes.has(titleHash));
+      const wasClash = sharedDays.some((day) => previous.clashDays.includes(day));
+      // Some sites give one title to bookings and echoes alike. Only their other events can tell.
+      const isTitleDistinct =
+        canBeEcho && foreignTitleHashes.size > 0 && !foreignTitleHashes.has(titleHash);
+      const overlap = { titleHash, days: sharedDays, isTitleDistinct };
+      const isEcho =
+        previous.echoes.some(containsOverlap(overlap)) || (canBeEcho && hasEchoTitle && !wasClash);
+      (isEcho ? echoes : clashes).push(overlap);
+    }
+  }
+  return { ...toClashColumns(clashes), echoes };
+}
+
+/** The columns of an import after its host says that the clashes on `days` are echoes. */
+export function dismissClashes({ clashes, echoes, echoTitleHashes }, days) {
+  const dismissed = clashes.filter((clash) => clash.days.some((day) => days.includes(day)));
+  const distinct = dismissed.filter(({ isTitleDistinct }) => isTitleDistinct);
+  return {
+    ...toClashColumns(clashes.filter((clash) => !dismissed.includes(clash))),
+    echoes: [...echoes, ...dismissed],
+    echoTitleHashes: listDistinct([
+      ...echoTitleHashes,
+      ...distinct.map(({ titleHash }) => titleHash),
+    ]),
+  };
 }
 
 /** The booked trips of a schedule that have a day in `clashDays`. */

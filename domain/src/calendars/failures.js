@@ -17,6 +17,8 @@ export const CALENDAR_FAILURES = {
   too_large: `This calendar is larger than ${MAX_CALENDAR_MB} MB. Use one that holds only this trailer’s bookings.`,
   too_complex:
     'This calendar has too many events or repeats. Use one that holds only this trailer’s bookings.',
+  unknown_time_zone:
+    'This calendar has an event in a time zone that we don’t know. Give it a standard one, like Central Time.',
   unreadable: 'This link doesn’t hold a complete iCal (.ics) calendar.',
 };
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, textField } from '../input/index.js';
+import { dayField, idField, textField } from '../input/index.js';
 
 export const MAX_CALENDAR_IMPORTS = 5;
 export const MAX_CALENDAR_MB = 2;
@@ -36,6 +36,10 @@ export const calendarImportFormSchema = z.object({
 
 /** With an `id` of the caller's making, a repeated request finds its import. */
 export const calendarImportSchema = calendarImportFormSchema.extend({ id: idField.optional() });
+
+export const clashDismissalSchema = z.object({
+  days: z.array(dayField, 'Choose the days of a trip.').min(1, 'Choose the days of a trip.'),
+});
 
 export const calendarFeedQuerySchema = z.object({
   key: textField({ max: 100, required: 'This calendar link is incomplete. Copy it again.' }),

@@ -82,5 +82,6 @@ export const CALENDAR_REPLIES = {
   'POST /listings/{id}/calendar-feed/reset': feedSchema,
   'GET /listings/{id}/calendar-imports': definePage(calendarImportSchema),
   'POST /listings/{id}/calendar-imports': calendarImportSchema,
+  'POST /listings/{id}/calendar-imports/{importId}/dismiss-clash': calendarImportSchema,
   'POST /listings/{id}/calendar-imports/{importId}/sync': calendarImportSchema,
 };

@@ -11,5 +11,7 @@ export const addCalendarImport = (listingId, fields) =>
   asViewer.post(getImportsPath(listingId), fields);
 export const syncCalendarImport = (listingId, id) =>
   asViewer.post(`${getImportsPath(listingId)}/${id}/sync`);
+export const dismissCalendarClash = (listingId, id, days) =>
+  asViewer.post(`${getImportsPath(listingId)}/${id}/dismiss-clash`, { days });
 export const removeCalendarImport = (listingId, id) =>
   asViewer.delete(`${getImportsPath(listingId)}/${id}`);

@@ -3,6 +3,7 @@ import { calendarImportFormSchema } from '@towfolk/domain/calendars';
 import { MINUTE_MS } from '@towfolk/domain/dates';
 import {
   addCalendarImport,
+  dismissCalendarClash,
   fetchCalendarFeed,
   fetchCalendarImports,
   removeCalendarImport,
@@ -40,6 +41,12 @@ export const useCalendarImportSync = (listingId, id) =>
   useAction(() => syncCalendarImport(listingId, id), {
     refreshes: IMPORT_SUBJECTS,
     onSuccess: (synced) => (synced.failure ? showError(synced.failure) : showSuccess('Up to date')),
+  });
+
+export const useClashDismissal = (listingId, id, days) =>
+  useAction(() => dismissCalendarClash(listingId, id, days), {
+    refreshes: [hostingKeys.subject],
+    success: 'Marked as the same trip',
   });
 
 export const useCalendarImportRemoval = (listingId, id) =>

@@ -1,7 +1,10 @@
-// An occurrence is `{ start, durationMs, isReservation }`. See readEvents.js for an event's shape.
+// An occurrence is `{ event, start, durationMs }`. See readEvents.js for an event's shape.
+import { createRequire } from 'node:module';
 import { DAY_MS } from '@towfolk/domain/dates';
-import ICAL from 'ical.js';
-import { toICalTime } from './timeZones.js';
+import { ZONE_MARGIN_MS } from './timeZones.js';
+
+// ical.js's own iterator turns February 29 into March 1, and miscounts COUNT with BYMONTH.
+const { RRule } = createRequire(import.meta.url)('rrule');
 
 const toInstant = ({ wallTime, zone }) => zone(wallTime);
 const toDayIndex = ({ wallTime }) => Math.floor(wallTime / DAY_MS);
@@ -21,11 +24,12 @@ function measureWallMs(start, end) {
 const getDurationMs = ({ start, end, durationMs }) =>
   end ? measureWallMs(start, end) : durationMs;
 
-const toOccurrence = (event, period = event) => ({
-  start: period.start,
-  durationMs: getDurationMs(period) ?? getDurationMs(event) ?? 0,
-  isReservation: event.isReservation,
-});
+/** A period that ends before it starts is read with its ends swapped. */
+function toOccurrence(event, period = event) {
+  const durationMs = getDurationMs(period) ?? getDurationMs(event) ?? 0;
+  const wallTime = period.start.wallTime + Math.min(durationMs, 0);
+  return { event, start: { ...period.start, wallTime }, durationMs: Math.abs(durationMs) };
+}
 
 /** Returns `includes(time)`. A date matches every time on that date. */
 function createTimeMatcher(times) {
@@ -38,23 +42,21 @@ function createTimeMatcher(times) {
       : wholeDays.has(toDayIndex(time)) || instants.has(toInstant(time));
 }
 
-/** Yields a rule's start times whose wall time is from `range.from` to `range.to`. */
-function* iterateRule({ parts, until }, start, range) {
-  const lastWallTime = until ? Math.min(range.to, until.wallTime + 2 * DAY_MS) : range.to;
-  if (lastWallTime < range.from) return;
-  const iterator = new ICAL.Recur(parts).iterator(toICalTime(start.wallTime));
-  for (let next = iterator.next(); next; next = iterator.next()) {
-    const time = { ...start, wallTime: Date.parse(`${next}Z`) };
-    if (time.wallTime > lastWallTime) return;
-    if (time.wallTime >= range.from && !(until && isAfter(time, until))) yield time;
-  }
+/** A rule's start times whose wall time is from `range.from` to `range.to`. */
+function expandRule({ text, until }, start, range) {
+  const lastWallTime = until ? Math.min(range.to, until.wallTime + ZONE_MARGIN_MS) : range.to;
+  if (lastWallTime < range.from) return [];
+  return new RRule({ ...RRule.parseString(text), dtstart: new Date(start.wallTime) })
+    .between(new Date(range.from), new Date(lastWallTime), true)
+    .map((date) => ({ ...start, wallTime: date.getTime() }))
+    .filter((time) => !(until && isAfter(time, until)));
 }
 
 function* iteratePeriods(event, range) {
   yield event;
   yield* event.addedPeriods;
   for (const rule of event.rules) {
-    for (const start of iterateRule(rule, event.start, range)) yield { start };
+    for (const start of expandRule(rule, event.start, range)) yield { start };
   }
 }
 
@@ -115,14 +117,36 @@ function selectLatestVersions(versions) {
   return versions.filter(({ sequence }) => sequence === latestSequence);
 }
 
+/** The `overrides` of occurrences that `event`, a later version of their series, no longer has. */
+function listObsoleteOverrides(event, overrides) {
+  const olderOverrides = overrides.filter(({ sequence }) => sequence < event.sequence);
+  if (olderOverrides.length === 0) return [];
+  const wallTimes = olderOverrides.map(({ recurrenceId }) => recurrenceId.wallTime);
+  const periods = iteratePeriods(event, {
+    from: Math.min(...wallTimes) - ZONE_MARGIN_MS,
+    to: Math.max(...wallTimes) + ZONE_MARGIN_MS,
+  });
+  const isInSeries = createTimeMatcher(Array.from(periods, ({ start }) => start));
+  const isExcluded = createTimeMatcher(event.excludedTimes);
+  return olderOverrides.filter(
+    ({ recurrenceId }) =>
+      event.isCancelled || !isInSeries(recurrenceId) || isExcluded(recurrenceId),
+  );
+}
+
+const getRecurrenceKey = ({ recurrenceId }) => recurrenceId && toInstant(recurrenceId);
+
 /** Yields at least the occurrences that touch `range`, a `{ from, to }` of wall times. */
 export function* iterateOccurrences(events, range) {
   for (const versions of groupByKey(events, (event) => event.uid || event)) {
-    const series = groupByKey(versions, (event) => event.recurrenceId?.wallTime).flatMap(
-      selectLatestVersions,
+    const series = groupByKey(versions, getRecurrenceKey).flatMap(selectLatestVersions);
+    const masters = series.filter(({ recurrenceId }) => !recurrenceId);
+    const allOverrides = series.filter(({ recurrenceId }) => recurrenceId);
+    const obsolete = new Set(
+      masters.flatMap((event) => listObsoleteOverrides(event, allOverrides)),
     );
-    const overrides = series.filter(({ recurrenceId }) => recurrenceId);
-    for (const event of series.filter(({ isCancelled }) => !isCancelled)) {
+    const overrides = allOverrides.filter((override) => !obsolete.has(override));
+    for (const event of [...masters, ...overrides].filter(({ isCancelled }) => !isCancelled)) {
       if (event.recurrenceId) yield toOccurrence(event);
       else yield* iterateSeries(event, overrides, range);
     }

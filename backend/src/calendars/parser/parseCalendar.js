@@ -1,12 +1,12 @@
 import { DAY_MS, dayIn, daysBetween, listDays } from '@towfolk/domain/dates';
+import { CalendarError } from '../calendarError.js';
+import { describeEvents } from './eventTitles.js';
 import { iterateOccurrences } from './occurrences.js';
 import { readEvents } from './readEvents.js';
-import { createIanaZone } from './timeZones.js';
+import { createIanaZone, ZONE_MARGIN_MS } from './timeZones.js';
 
 // Bounds the main thread's work on the result. Events with the same days count once.
 const MAX_EVENT_COUNT = 2000;
-// More than any two zones differ by.
-const ZONE_MARGIN_MS = 2 * DAY_MS;
 
 const getWallDay = (wallTime) => new Date(wallTime).toISOString().slice(0, 10);
 
@@ -29,23 +29,26 @@ function listBusyEvents(text, { timeZone, firstDay, lastDay, ownUidMarker }) {
   const events = readEvents(text, createIanaZone(timeZone)).filter(
     ({ uid }) => !uid.includes(ownUidMarker),
   );
-  const busyEvents = new Map();
+  const eventsByDays = new Map();
   for (const occurrence of iterateOccurrences(events, range)) {
+    const { event, start } = occurrence;
     const [first, last] = getDayRange(occurrence, range, timeZone) ?? [];
+    if (first && (start.isZoneUnknown || event.end?.isZoneUnknown)) {
+      throw new CalendarError('unknown_time_zone');
+    }
     if (!first || first > lastDay || last < firstDay) continue;
-    const event = {
-      firstDay: first < firstDay ? firstDay : first,
-      lastDay: last > lastDay ? lastDay : last,
-      isReservation: occurrence.isReservation,
-    };
-    busyEvents.set(Object.values(event).join(), event);
+    const key = [first < firstDay ? firstDay : first, last > lastDay ? lastDay : last].join();
+    eventsByDays.set(key, (eventsByDays.get(key) ?? new Set()).add(event));
   }
-  return [...busyEvents.values()];
+  return Array.from(eventsByDays, ([key, sameDayEvents]) => {
+    const [first, last] = key.split(',');
+    return { firstDay: first, lastDay: last, ...describeEvents([...sameDayEvents]) };
+  });
 }
 
 /**
  * The days from `firstDay` to `lastDay` in `timeZone` that an iCalendar file takes, as
- * `{ events: [{ firstDay, lastDay, isReservation }], days }`, or `{ failureCode }`. Events whose UID
+ * `{ events: [{ firstDay, lastDay, kind, titleHash }], days }`, or `{ failureCode }`. Events whose UID
  * contains `ownUidMarker` are skipped. Some recurrence rules never return: call it through
  * CalendarReader, which enforces a timeout.
  */
@@ -53,7 +56,8 @@ export function parseCalendar(text, options) {
   let events;
   try {
     events = listBusyEvents(text, options);
-  } catch {
+  } catch (error) {
+    if (error instanceof CalendarError) return { failureCode: error.code };
     // ical.js throws plain Errors and TypeErrors for malformed input.
     return { failureCode: text.trimStart().startsWith('<') ? 'web_page' : 'unreadable' };
   }

@@ -51,7 +51,12 @@ describe('single events', () => {
       'DTSTART;TZID="(UTC-08:00) Pacific Time (US & Canada)":20270310T230000',
       [11],
     ],
-    ['an unknown TZID', 'DTSTART;TZID="(UTC-06:00) Custom":20270310T230000', [10]],
+    ['a zone’s everyday name', 'DTSTART;TZID=Pacific Time:20270310T230000', [11]],
+    ['a daylight abbreviation', 'DTSTART;TZID=PDT:20270320T230000', [21]],
+    ['a UTC offset as the TZID', 'DTSTART;TZID=GMT-0800:20270310T230000', [11]],
+    ['an unknown TZID on a date', 'DTSTART;TZID=Custom:20270310', [10]],
+    ['an unknown TZID in the past', 'DTSTART;TZID=Custom:20200310T230000', []],
+    ['an end before the start', 'DTSTART:20270312|DTEND:20270310', [10, 11]],
     [
       'an end in another zone',
       'DTSTART;TZID=America/Chicago:20270313T120000|DTEND:20270315T053000Z',
@@ -154,8 +159,46 @@ describe('recurring events', () => {
       [WEEKLY, `UID:a|RECURRENCE-ID;RANGE=THISANDFUTURE:20270311T050000Z|${MOVED}`],
       [3, 12, 19, 26],
     ],
+    [
+      'an override that a later version of the series excludes',
+      [
+        `${WEEKLY}|SEQUENCE:2|EXDATE:20270311T050000Z`,
+        `UID:a|SEQUENCE:1|RECURRENCE-ID:20270311T050000Z|${MOVED}`,
+      ],
+      [3, 17, 24],
+    ],
+    [
+      'an override past the end of a later version of the series',
+      [`${WEEKLY}|SEQUENCE:2`, `UID:a|SEQUENCE:1|RECURRENCE-ID:20270401T040000Z|${MOVED}`],
+      [3, 10, 17, 24],
+    ],
+    [
+      'an override of an occurrence that a later version of the series keeps',
+      [`${WEEKLY}|SEQUENCE:2`, `UID:a|SEQUENCE:1|RECURRENCE-ID:20270311T050000Z|${MOVED}`],
+      [3, 12, 17, 24],
+    ],
+    [
+      'versions of an override whose RECURRENCE-IDs are in different zones',
+      [
+        WEEKLY,
+        'UID:a|RECURRENCE-ID;TZID=America/Chicago:20270310T230000|DTSTART:20270313T180000Z',
+        `UID:a|SEQUENCE:1|RECURRENCE-ID:20270311T050000Z|${MOVED}`,
+      ],
+      [3, 12, 17, 24],
+    ],
+    ['a negative COUNT', `${MARCH_10}|RRULE:FREQ=DAILY;UNTIL=20270312;COUNT=-1`, [10, 11, 12]],
   ])('%s', (_name, events, expectedDates) => {
     expect(parseDays(events)).toEqual(toMarchDays(expectedDates));
+  });
+
+  test('a yearly February 29 occurs only in leap years', () => {
+    expect(parseDays('DTSTART;VALUE=DATE:20240229|RRULE:FREQ=YEARLY')).toEqual(['2028-02-29']);
+  });
+
+  test('COUNT starts at DTSTART when BYMONTH also lists earlier months', () => {
+    expect(
+      parseDays('DTSTART:20270915|RRULE:FREQ=MONTHLY;COUNT=3;BYDAY=3WE;BYMONTH=1,9,10'),
+    ).toEqual(['2027-09-15', '2027-10-20', '2028-01-19']);
   });
 
   test('a rule without an end fills the window', () => {
@@ -172,6 +215,7 @@ test.each([
   ['an invalid date', buildCalendar(['DTSTART:tomorrow']), 'unreadable'],
   ['a date that doesn’t exist', buildCalendar(['DTSTART:20270230']), 'unreadable'],
   ['an end without a start', buildCalendar(['DTSTART:|DTEND:20270310']), 'unreadable'],
+  ['an unknown TZID', buildCalendar(['DTSTART;TZID=Custom:20270310T230000']), 'unknown_time_zone'],
   ['an indented event', buildCalendar([`  ${MARCH_10}`]), 'unreadable'],
 ])('%s is a failure, not an empty calendar', (_name, text, failureCode) => {
   expect(parseCalendar(text, OPTIONS)).toEqual({ failureCode });

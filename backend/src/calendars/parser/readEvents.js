@@ -5,11 +5,15 @@ import { createZoneResolver, UTC_ZONE } from './timeZones.js';
 // Accepts a date without VALUE=DATE, which many sites write.
 ICAL.design.strict = false;
 
-/** Reads a jCal date or date-time as `{ wallTime, isDate, zone }`. */
+/**
+ * Reads a jCal date or date-time as `{ wallTime, isDate, zone, isZoneUnknown }`. Without a `zone` it
+ * is read as UTC, which is close enough to tell whether the event is in the past.
+ */
 function readTime(value, zone, isDate = !/T\d/.test(value)) {
   const wallTime = Date.parse(isDate ? value.slice(0, 10) : `${value.slice(0, 19)}Z`);
   if (Number.isNaN(wallTime)) throw new Error(`Invalid date or date-time "${value}"`);
-  return { wallTime, isDate, zone: value.endsWith('Z') ? UTC_ZONE : zone };
+  const knownZone = value.endsWith('Z') ? UTC_ZONE : zone;
+  return { wallTime, isDate, zone: knownZone ?? UTC_ZONE, isZoneUnknown: !knownZone && !isDate };
 }
 
 const readDurationMs = (value) => ICAL.Duration.fromString(value).toSeconds() * 1000;
@@ -37,7 +41,7 @@ const readBusyPeriods = (component, getZone) =>
     .filter(({ fbtype }) => fbtype?.toUpperCase() !== 'FREE')
     .map((period) => ({
       ...readPeriod(period, getZone),
-      ...{ uid: '', sequence: 0, isReservation: false },
+      ...{ uid: '', title: '', sequence: 0 },
       ...{ rules: [], addedPeriods: [], excludedTimes: [] },
     }));
 
@@ -55,8 +59,9 @@ function readEvent(component, getZone) {
     return [];
   }
 
-  const readRule = ({ value: { until, ...parts } }) => ({
-    parts,
+  // Confluence writes COUNT=-1 for a rule without a count.
+  const readRule = ({ value: { until, count, ...parts } }) => ({
+    text: new ICAL.Recur({ ...parts, count: count > 0 ? count : null }).toString(),
     until: until && readTime(until, start.zone),
   });
 
@@ -64,8 +69,7 @@ function readEvent(component, getZone) {
     uid: getText('uid'),
     sequence: Number(getText('sequence')),
     isCancelled: /^CANCELL?ED$/.test(getText('status')),
-    // Airbnb and Vrbo call their own bookings "Reserved", and imported days something else.
-    isReservation: /^reserved\b/i.test(getText('summary')),
+    title: getText('summary'),
     start: start ?? recurrenceId,
     end,
     durationMs: getText('duration') ? readDurationMs(getText('duration')) : undefined,

@@ -1,13 +1,16 @@
 // A "wall time" is a clock's reading as milliseconds, counted as if the clock showed UTC.
 // A "zone" is a function from a wall time to its instant in epoch milliseconds.
-import { instantAt, MINUTE_MS } from '@towfolk/domain/dates';
+import { DAY_MS, instantAt, MINUTE_MS } from '@towfolk/domain/dates';
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
+
+/** More than any two zones differ by. */
+export const ZONE_MARGIN_MS = 2 * DAY_MS;
 
 export const UTC_ZONE = (wallTime) => wallTime;
 
 /** A floating ICAL.Time. */
-export const toICalTime = (wallTime) =>
+const toICalTime = (wallTime) =>
   ICAL.Time.fromDateTimeString(new Date(wallTime).toISOString().slice(0, 19));
 
 export const createIanaZone = (name) => (wallTime) => {
@@ -23,10 +26,25 @@ function isIanaName(timeZone) {
   }
 }
 
-/** Outlook also writes display names, such as "(UTC-05:00) Eastern Time (US & Canada)". */
+// "Central Time", or Outlook's display name "(UTC-06:00) Central Time (US & Canada)".
+const US_ZONE_NAME =
+  /^(?:\(.*\) )?(Eastern|Central|Mountain|Pacific)(?: Daylight)?(?: Time)?(?: \(US.*\))?$/;
+const US_DAYLIGHT_ABBREVIATION = /^([ECMP])DT$/;
+const US_REGIONS = { E: 'Eastern', C: 'Central', M: 'Mountain', P: 'Pacific' };
+const UTC_OFFSET = /^\(?(?:UTC|GMT)? ?([+-])(\d\d?):?(\d\d)?\)?$/;
+
 function toWindowsName(tzid) {
-  const [, region] = /(Eastern|Central|Mountain|Pacific) Time \(US/.exec(tzid) ?? [];
+  const region =
+    US_ZONE_NAME.exec(tzid)?.[1] ?? US_REGIONS[US_DAYLIGHT_ABBREVIATION.exec(tzid)?.[1]];
   return region ? `${region} Standard Time` : tzid;
+}
+
+/** The zone of a name such as "UTC+11" or "GMT-0600", or null. */
+function findOffsetZone(tzid) {
+  const [, sign, hours, minutes = 0] = UTC_OFFSET.exec(tzid) ?? [];
+  if (!sign) return null;
+  const offsetMs = (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;
+  return (wallTime) => (sign === '+' ? wallTime - offsetMs : wallTime + offsetMs);
 }
 
 function findZone(calendar, tzid) {
@@ -41,15 +59,15 @@ function findZone(calendar, tzid) {
   if (definition) return (wallTime) => wallTime - definition.utcOffset(toICalTime(wallTime)) * 1000;
   // Exchange writes UTC as "tzone://Microsoft/Utc".
   const shortName = tzid.split('/').at(-1);
-  return isIanaName(shortName) ? createIanaZone(shortName) : null;
+  return isIanaName(shortName) ? createIanaZone(shortName) : findOffsetZone(tzid);
 }
 
-/** Returns `getZone(tzid)`. A floating time, or an unknown TZID, is read in `defaultZone`. */
+/** Returns `getZone(tzid)`. It gives `defaultZone` for a floating time, and null for an unknown TZID. */
 export function createZoneResolver(calendar, defaultZone) {
   const zones = new Map();
   return (tzid) => {
     if (!tzid) return defaultZone;
-    if (!zones.has(tzid)) zones.set(tzid, findZone(calendar, tzid) ?? defaultZone);
+    if (!zones.has(tzid)) zones.set(tzid, findZone(calendar, tzid));
     return zones.get(tzid);
   };
 }

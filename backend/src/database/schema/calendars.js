@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { date, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { idOf, instant, primaryId } from '../columns.js';
 import { users } from './accounts.js';
 import { listings } from './listings.js';
@@ -21,6 +21,10 @@ export const calendarImports = pgTable(
     // As of the last successful sync: the calendar's days, and those that a trip also had.
     days: date().array().notNull().default([]),
     clashDays: date().array().notNull().default([]),
+    // domain/src/calendars/clashes.js defines these three.
+    clashes: jsonb().notNull().default([]),
+    echoes: jsonb().notNull().default([]),
+    echoTitleHashes: text().array().notNull().default([]),
     syncedAt: instant().notNull(),
     attemptedAt: instant().notNull(),
     nextSyncAt: instant().notNull(),

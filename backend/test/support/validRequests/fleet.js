@@ -26,6 +26,10 @@ export const FLEET_REQUESTS = {
   'POST /listings/{id}/calendar-imports': async ({ api }) =>
     defineListingRequest({}, { url: serveCalendar(api) })(await createListing(api)),
   'POST /listings/{id}/calendar-imports/{importId}/sync': buildImportRequest,
+  'POST /listings/{id}/calendar-imports/{importId}/dismiss-clash': async (fixtures) => ({
+    ...(await buildImportRequest(fixtures)),
+    body: { days: ['2027-03-10'] },
+  }),
   'DELETE /listings/{id}/calendar-imports/{importId}': buildImportRequest,
 
   'GET /listings/{id}/reminders': defineListingRequest(),

@@ -35,7 +35,7 @@ export function ListingCalendarScreen({ route, navigation }) {
           <OwnTrailerHeading listing={listing}>
             <SaveStatus isSaving={saving} />
           </OwnTrailerHeading>
-          <ClashNotices schedule={schedule} />
+          <ClashNotices listingId={listingId} schedule={schedule} />
           <DayBlocker
             schedule={schedule}
             onChange={change}
