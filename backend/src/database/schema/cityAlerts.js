@@ -1,4 +1,5 @@
-import { doublePrecision, index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { doublePrecision, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { idOf, instant, primaryId } from '../columns.js';
 import { users } from './accounts.js';
 
@@ -15,4 +16,11 @@ export const cityAlerts = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [uniqueIndex().on(table.userId, table.city), index().on(table.lat, table.lng)],
+);
+
+// Triggers on city_alerts maintain it, so that ranking the cities doesn't read every alert.
+export const cityAlertCounts = pgTable(
+  'city_alert_counts',
+  { city: text().primaryKey(), userCount: integer().notNull() },
+  (table) => [index('city_alert_counts_ranking').on(sql`(-user_count)`, table.city)],
 );
