@@ -40,6 +40,13 @@ describe('the articles', () => {
     expect(PASSAGES.filter(({ asks }) => !asks?.length).map(({ id }) => id)).toEqual([]);
   });
 
+  test('list no example question under two passages', () => {
+    const examples = PASSAGES.flatMap(({ asks }) => [
+      ...new Set(asks.map((ask) => ask.toLowerCase())),
+    ]).sort();
+    expect(examples.filter((example, index) => example === examples[index + 1])).toEqual([]);
+  });
+
   test('name only existing passages in covers', () => {
     const coveredIds = PASSAGES.flatMap(({ covers = [] }) => covers);
     expect(coveredIds.filter((id) => !findPassage(id))).toEqual([]);
@@ -75,6 +82,9 @@ describe('the assistant', () => {
     ['can some1 else tow it', 'other-driver'],
     ['is a 1 way trip possible', 'delivery'],
     ['were is the pickup spot', 'location'],
+    ['it says i have a balance and cant book', 'balance-due'],
+    ['can i book from my laptop without downloading anything', 'devices'],
+    ['im standing at the trailer and the combo isnt working', 'access-code'],
   ])('answers "%s" with the passage %s', (question, passageId) => {
     expect(replyTo(question)).toMatchObject({ kind: 'article', passageId });
   });

@@ -21,9 +21,15 @@ export default {
       asks: ASKS.answerBill,
     },
     {
+      id: 'balance-due',
+      heading: 'Why do I have a balance to pay?',
+      text: 'Either your card was declined for a bill, or an agent awarded more for damage than your coverage pays. Profile shows the amount, and you can pay it there with any card. You can book again as soon as it’s paid. If it’s wrong or you can’t pay it, talk to support.',
+      asks: ASKS.balanceDue,
+    },
+    {
       id: 'send-bill',
       heading: 'How do I bill a renter?',
-      text: `Within ${figures.claimTime} of the return, tap Send a bill on the trip. The late days are worked out for you, and you can bill fewer. Add any of your fees, each with a photo. To list fees, edit your listing and open Fees after a trip; they apply to trips booked from then on. Your share goes out ${figures.payoutDelay} after the bill is paid. Until it’s charged, you can withdraw it from the bill’s page. For damage, use Report damage instead.`,
+      text: `Within ${figures.claimTime} of the return, tap Send a bill on the trip. The late days are worked out for you, and you can bill fewer. Add any of your fees, each with a photo. To list fees, edit your listing and open Fees after a trip; they apply to trips booked from then on. If the renter disputes it, an agent decides. Your share goes out ${figures.payoutDelay} after the bill is paid. Until it’s charged, you can withdraw it from the bill’s page. For damage, use Report damage instead.`,
       isForHosts: true,
       asks: ASKS.sendBill,
     },

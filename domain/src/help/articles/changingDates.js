@@ -9,7 +9,7 @@ export default {
     {
       id: 'change-dates',
       heading: 'Can I change the dates of a trip?',
-      text: `Yes, until the pickup. On your trip, tap More, then “Change dates or times”. You see the difference at the rates you booked, and pay it or get it back only if the host agrees, within ${figures.responseTime}. Until then, your trip stands as booked. If you ask within ${figures.freeCancelTime} of pickup and cancel later, the host keeps half the rent. To change a request or switch trailers, cancel and book again.`,
+      text: `Yes, until the pickup. On your trip, tap More, then “Change dates or times”. You see the difference at the rates you booked, and pay it or get it back only if the host agrees, within ${figures.responseTime}. Until then, your trip stands as booked. Your coverage and extras move with it. If you ask within ${figures.freeCancelTime} of pickup and cancel later, the host keeps half the rent. To change a request or switch trailers, cancel and book again.`,
       asks: ASKS.changeDates,
     },
     {
@@ -28,7 +28,7 @@ export default {
     {
       id: 'early-return',
       heading: 'Can I bring it back early?',
-      text: 'Yes, if the host can meet you. Do the return inspection as usual. Days that you don’t use aren’t refunded.',
+      text: 'Yes, if the host can meet you. Do the return inspection as usual. Once you’ve picked it up, days that you don’t use aren’t refunded. Before then, you can ask the host to shorten the trip, and get the difference back.',
       asks: ASKS.earlyReturn,
     },
   ],

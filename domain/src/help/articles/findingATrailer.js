@@ -47,7 +47,8 @@ export default {
     {
       id: 'no-results',
       heading: 'Why does it say “No trailers match”?',
-      text: 'Either a filter is too tight or nothing nearby is free on your dates. Explore says which, and offers the change that finds the nearest trailer. You can also tap Clear filters, or search from the next town. A trailer with a longer minimum rental than your trip is left out too.',
+      text: 'Either a filter is too tight or nothing nearby is free on your dates. Explore says which, and offers the change that finds the nearest trailer. You can also tap Clear filters, or search from the next town. A trailer with a longer minimum rental than your trip is left out too. If your city has no trailers yet, tap Tell me when one is listed.',
+      covers: ['city-alert'],
       asks: ASKS.noResults,
     },
     {
@@ -73,12 +74,6 @@ export default {
       heading: 'Can you tell me when a trailer is listed in my city?',
       text: `Yes. Where a search finds no trailers at all, tap Tell me when one is listed. We notify you once, when one is listed within ${figures.cityRadius}. To cancel, open Profile, then City alerts.`,
       asks: ASKS.cityAlert,
-    },
-    {
-      id: 'browser-app',
-      heading: 'Can I use Towfolk without the app?',
-      text: 'Yes. Open our website in any browser to search, book, message and host. Sign in with the same Google account, and your trips are the same in both.',
-      asks: ASKS.browserApp,
     },
   ],
 };

@@ -9,7 +9,7 @@ export default {
     {
       id: 'equipment',
       heading: 'What does the trailer come with?',
-      text: 'Each trailer’s page lists its features, such as ramps or a winch, and the gear that’s included, such as straps, a lock or a spare tire. If something isn’t listed, bring your own or ask the host.',
+      text: 'Each trailer’s page lists its features, such as ramps or a winch, and the gear that’s included, such as straps, a lock or a spare tire. Some hosts also rent out extras, which you tick at checkout. If something isn’t listed, bring your own or ask the host.',
       forTrailer: describeEquipment,
       covers: ['extras'],
       asks: ASKS.equipment,

@@ -9,7 +9,7 @@ export default {
     {
       id: 'charge-timing',
       heading: 'When is my card charged?',
-      text: 'Only when the host accepts. When you send a request, we place a hold for the total, which your bank may list as pending. Acceptance turns that same hold into the charge, so you pay once. If the host declines or doesn’t answer, you pay nothing and we release the hold, which some banks take a few days to show.',
+      text: 'At once for an instant booking, and otherwise only when the host accepts. When you send a request, we place a hold for the total, which your bank may list as pending. Acceptance turns that same hold into the charge, so you pay once. If the host declines or doesn’t answer, you pay nothing and we release the hold, which some banks take a few days to show.',
       covers: ['request-declined', 'hold-release'],
       forTrailer: describeHold,
       asks: ASKS.chargeTiming,

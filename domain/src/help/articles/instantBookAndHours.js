@@ -17,7 +17,7 @@ export default {
     {
       id: 'offer-instant-book',
       heading: 'How do I turn on instant book for my trailer?',
-      text: 'Tap Edit on your listing, then Instant book. Towfolk then accepts bookings for you and tells you at once, so keep your calendar and hours up to date. You can turn it off at any time; booked trips go ahead.',
+      text: 'Tap Edit on your listing, then Instant book. While it’s on, Towfolk accepts bookings for you and tells you at once, so keep your calendar and hours up to date. While it’s off, you approve each request yourself. Turning it off leaves booked trips as they are.',
       isForHosts: true,
       asks: ASKS.offerInstantBook,
     },

@@ -15,7 +15,7 @@ export default {
     {
       id: 'offer-self-service',
       heading: 'How do I offer self-service?',
-      text: `Edit your listing, open Self-service, turn it on and enter the code of your lock. Renters then take the inspection photos alone. Their record counts as confirmed if you don’t answer within ${figures.autoConfirmTime} of its arrival or of the handover’s due time, whichever is later. For ${figures.claimTime} after such a return you can still say “It isn’t back”, report damage or send a bill.`,
+      text: `Edit your listing, open Self-service, turn it on and enter the code of your lock. You can change the code there at any time, and booked renters get the new one. Renters take the inspection photos alone. Their record counts as confirmed if you don’t answer within ${figures.autoConfirmTime} of its arrival or of the handover’s due time, whichever is later. For ${figures.claimTime} after such a return you can still say “It isn’t back”, report damage or send a bill.`,
       isForHosts: true,
       asks: ASKS.offerSelfService,
     },

@@ -31,7 +31,7 @@ export default {
     {
       id: 'capacity',
       heading: 'How much can a trailer carry?',
-      text: 'No more than the capacity on the listing, which is the weight of the cargo alone, and no more than your vehicle can tow. Dense loads get there long before the trailer looks full: a cubic yard of gravel weighs close to 3,000 lb.',
+      text: 'No more than the capacity on the listing, which is the weight of the cargo alone, and no more than your vehicle can tow. Dense loads get there long before the trailer looks full: a cubic yard of gravel weighs close to 3,000 lb. A dump trailer’s Load plan shows how high to fill it.',
       forTrailer: describeCapacity,
       covers: ['fit', 'size', 'empty-weight'],
       asks: ASKS.capacity,

@@ -60,7 +60,7 @@ export default {
     {
       id: 'registration',
       heading: 'Who handles plates, tolls and tickets?',
-      text: 'The host keeps the trailer registered as their state requires, so ask at pickup for any papers to carry. The rules vary by state. Towfolk doesn’t pay or collect tolls or fines, so pay them as you go. If one from a trip reaches the host, talk to support.',
+      text: 'The host keeps the trailer registered as their state requires, so ask at pickup for any papers to carry. The rules vary by state. If you’re stopped, Receipt and agreement on your trip shows that you rented it. Towfolk doesn’t pay or collect tolls or fines, so pay them as you go. If one from a trip reaches the host, talk to support.',
       asks: ASKS.registration,
     },
     {

@@ -33,7 +33,7 @@ export default {
     {
       id: 'devices',
       heading: 'Which devices does Towfolk work on?',
-      text: 'Towfolk is an app for iPhone and Android, and it runs in a browser too, so you can book or list from our website with nothing to install. Your account works on all of your devices; bring a phone to each handover, for the inspection photos.',
+      text: 'Towfolk is an app for iPhone and Android, and it runs in any browser too, so you can search, book, message and host on our website with nothing to install. Your account works on all of your devices; bring a phone to each handover, for the inspection photos.',
       asks: ASKS.devices,
     },
     {

@@ -185,6 +185,9 @@ export default {
     'does the Trouble screen work offline',
     'where do i send the receipt for the tire i bought',
     'how do i get urgent help',
+    'whats the fastest way to reach someone from the road',
+    'how do i show the host where im stuck',
+    'what does the trouble button do',
   ],
   stolen: [
     'someone took the trailer I rented',

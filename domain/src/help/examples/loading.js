@@ -32,6 +32,9 @@ export default {
     'is it 60 percent in front',
     'how do i load it right',
     'How should a trailer be loaded?',
+    'how far up should the tractor sit',
+    'does the machine go in front of the axles or over them',
+    'how far forward do i park it on the deck',
   ],
   tieDown: [
     'how many straps do I need',
@@ -134,5 +137,9 @@ export default {
     'why does the load plan show no figures',
     'what does the fill line mean',
     'how do I edit the size of my saved load',
+    'will the app show me where my load goes',
+    'what do the red lines on the loading picture mean',
+    'is there a picture of where the straps go',
+    'the load plan has the wrong weight for my mower',
   ],
 };

@@ -175,5 +175,9 @@ export default {
     'bank cancelled my card, how do i put the new one on',
     'card on my reservation expired',
     'lost my wallet and the card on my booking is cancelled now',
+    'why does checkout already have my card',
+    'how did it remember my card',
+    'my card shows up automatically, i didnt want that',
+    'my old card is prefilled',
   ],
 };

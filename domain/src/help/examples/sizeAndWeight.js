@@ -651,6 +651,11 @@ export default {
     'picking up roughly 6000 lbs of steel, is it rated for that',
     'is the weight on the listing what it carries or does that include the trailer',
     'what happens if I go a little over the weight limit',
+    'how full can i load a dump trailer with topsoil',
+    'can i fill it to the top with gravel',
+    'how deep can i pile sand in it',
+    'is it ok to heap it over the sides with dirt',
+    'how high should i fill it',
   ],
   emptyWeight: [
     'empty weight',

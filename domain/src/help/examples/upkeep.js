@@ -12,6 +12,10 @@ export default {
     'where do I put the serial number',
     'is the VIN shown on my listing',
     'update my plate number',
+    'the campground wants the trailer plate number',
+    'where do i note where the spare is',
+    'why cant i see the plate yet',
+    'do i have to give my vin',
   ],
   upkeepReminders: [
     'remind me to renew my registration',
@@ -27,6 +31,10 @@ export default {
     'change a reminder’s due date',
     'what is upkeep',
     'how often should i service my trailer for renting',
+    'i always forget to repack the bearings',
+    'can it nag me about checking tires',
+    'how early do you warn me about my tags',
+    'why did i get a notice that service is due',
   ],
   serviceLog: [
     'log a repair',
@@ -41,5 +49,10 @@ export default {
     'edit a service entry',
     'what does net mean on my trailer',
     'bookkeeping for repair costs',
+    'just put new brakes on mine, where do i write that down',
+    'keep track of what i spend fixing my trailer',
+    'do repair costs show on my statement',
+    'delete a service i logged by mistake',
+    'add the broken light from the return to my log',
   ],
 };

@@ -7,7 +7,7 @@ import { TOWING_CONCEPTS } from './towingConcepts.js';
 export const CONCEPTS = {
   // People
   host: `owner, host, seller, lender, lister, guy, dude, lady, gentleman, fella, fellow, gal,
-    proprietor, lessor, landlord`,
+    proprietor, lessor`,
   renter: 'renter, customer, guest, borrower, client, lessee, tenant',
   companion: `friend, buddy, husband, wife, spouse, partner, brother, sister, dad, father, mom,
     mother, son, daughter, cousin, uncle, nephew, neighbor, coworker, employee, boyfriend,
@@ -24,7 +24,7 @@ export const CONCEPTS = {
     hot shot, for hire, paid job, paid work, paid gig, gig, side hustle, side job, vendor, usdot,
     dot number, landscaping company, for profit, work purposes`,
   competitor: `uhaul, you haul, turo, airbnb, home depot, penske, sunbelt, budget truck, ryder,
-    united rentals, lowes, craigslist, outdoorsy`,
+    united rentals, lowes, outdoorsy, rvshare, towlos`,
   age: 'age, # year old, underage, teenager, teen, young, younger, minor',
 
   // Booking
@@ -175,6 +175,9 @@ export const CONCEPTS = {
   illness: `sick, hospital, surgery, funeral, covid, flu, passed away, family emergency,
     medical emergency, illness, death in family, bereavement`,
   delivery: 'deliver, delivery',
+  accessCode: `access code, lock code, lockbox, lock box, key box, keybox, keypad, combination,
+    combo`,
+  selfService: 'self service, self serve, contactless, keyless, unattended',
   photo: 'photo, photograph, picture, image, camera, video',
   inspection: 'inspect, inspection, walkaround, walk around, walkthrough, checklist',
   clean: `clean, wash, sweep, swept, hose, rinse, muck, dirty, muddy, mud, manure, poop, messy,
@@ -213,6 +216,14 @@ export const CONCEPTS = {
   // Hosting and the account
   ownTrailer: 'mytrailer, mine',
   listing: 'list, ad, advert, advertise, post, publish, rent out',
+  calendarFeed: 'ical, ics, icalendar, webcal, calendar link, calendar url, calendar feed',
+  calendarApp: 'google calendar, gcal, apple calendar, outlook, icloud',
+  marketplace: 'marketplace, facebook marketplace, fb marketplace, craigslist, offerup, nextdoor',
+  printedSign: `flyer, flier, poster, banner, decal, sticker, qr, qr code, yard sign, rent sign,
+    print sign`,
+  upkeep: 'upkeep, maintenance',
+  computer: 'computer, laptop, desktop, pc, macbook, chromebook',
+  website: 'website, web site, web, webpage, browser',
   pause: 'pause, unlist, delist, deactivate, take down, snooze, inactive, turn off listing',
   rules: `rule, restriction, prohibited, forbidden, off limits, no nos, stipulation, dos and donts,
     disallow, house rules`,
