@@ -13,7 +13,7 @@ export function InboxScreen({ route, navigation }) {
         <SignInInvitation
           illustration="messages"
           title="Ask before you tow"
-          message="Sign in to message owners about their trailers and to plan the pickup."
+          message="Sign in to message hosts about their trailers and to plan the pickup."
         />
       </Screen>
     );

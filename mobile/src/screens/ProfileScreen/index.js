@@ -27,7 +27,7 @@ export function ProfileScreen() {
           <SignInInvitation
             trailer="utility"
             title="One account to rent and host"
-            message="Sign in to book trailers, message owners and list your own."
+            message="Sign in to book trailers, message hosts and list your own."
           />
         </Card>
       )}
