@@ -102,7 +102,18 @@ console.table([
   ),
   measure('name at the list’s center', cities, namePoint),
   measure('name at an address', addresses, ({ coordinates }) => namePoint(coordinates)),
+  measure('the same, asked beside a state line', addresses, ({ coordinates, state }) => {
+    const choices = gazetteer.listBorderCities(coordinates);
+    return gazetteer.name({
+      ...coordinates,
+      pickedCity: choices.find((label) => label.endsWith(state)),
+    });
+  }),
 ]);
+const borderAddresses = addresses.filter(
+  ({ coordinates }) => gazetteer.listBorderCities(coordinates).length > 0,
+);
+console.log(`${borderAddresses.length} addresses are beside a state line`);
 
 /** The fastest of 30 searches for `text`, in milliseconds. */
 function timeSearch(text) {

@@ -1,4 +1,4 @@
-import { draftListing } from './support/listings.js';
+import { draftListing, publishListing } from './support/listings.js';
 import { RELEASE_1, signInRelease1User, useRelease1Api } from './support/release1.js';
 import { acceptedTrip, readTrip } from './support/trips.js';
 
@@ -103,5 +103,26 @@ describe('the city that an owner picked', () => {
   test('must be a known city', async () => {
     const { fields } = await patchListing({ pickedCity: 'Xyzzyville, TX' }, 400);
     expect(Object.keys(fields)).toEqual(['pickedCity']);
+  });
+});
+
+describe('a pin beside a state line', () => {
+  const EDGE_OF_DC = { lat: 38.9694, lng: -77.0097 };
+
+  test('is published only once its host has picked a side', async () => {
+    const owner = await api.signUp();
+    const { id } = await draftListing(owner, EDGE_OF_DC);
+    const refusal = await owner.post(`/listings/${id}/publish`).expect(400);
+    expect(refusal.body.fields.pickedCity).toContain('Takoma Park, MD or Washington, DC');
+    await owner.patch(`/listings/${id}`, { pickedCity: 'Washington, DC' }).expect(200);
+    const { body } = await owner.post(`/listings/${id}/publish`).expect(200);
+    expect(body.approxCity).toBe('Washington, DC');
+  });
+
+  test('is refused on a published listing without a picked side', async () => {
+    const owner = await api.signUp();
+    const { id } = await publishListing(owner);
+    const { body } = await owner.patch(`/listings/${id}`, EDGE_OF_DC).expect(400);
+    expect(body.code).toBe('state_ambiguous');
   });
 });

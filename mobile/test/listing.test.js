@@ -210,6 +210,16 @@ describe('moving the pickup to another city', () => {
   });
 });
 
+test('a draft beside a state line asks for its city', async () => {
+  const borderCities = ['Takoma Park, MD', 'Washington, DC'];
+  open(`${PATH}?step=pickup`, {
+    listing: { status: 'draft' },
+    replies: { 'GET /places/nearest': { label: borderCities[0], borderCities } },
+  });
+  await press('Washington, DC', 'radio');
+  expect(JSON.stringify(useListingDrafts.getState())).toContain('"pickedCity":"Washington, DC"');
+});
+
 test('a refused Delete shows the trips in its way and offers to pause', async () => {
   const sent = open(PATH, {
     replies: {

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { findBorderErrors } from '@towfolk/domain/places';
 import { OPEN_STATUSES } from '@towfolk/domain/trips';
 import { and, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
@@ -22,13 +23,20 @@ export class ListingAreas {
     if (fields.pickedCity && !this.gazetteer.hasCity(fields.pickedCity)) {
       throw invalid({ pickedCity: 'Choose a city from the suggestions, like “Austin, TX”.' });
     }
-    if (fields.lat === undefined && fields.pickedCity === undefined) return {};
     const pickup = { ...listing, ...fields };
+    if (['lat', 'lng', 'pickedCity'].every((name) => pickup[name] === listing[name])) return {};
     if (pickup.lat === null) return NO_AREA;
     const area = this.gazetteer.locate(pickup);
     if (!area) throw invalid({ lat: 'Choose a pickup spot in the United States.' });
+    if (listing.status !== 'draft') this.assertStateKnown(pickup);
     const { zip: _zip, ...columns } = area;
     return columns;
+  }
+
+  /** The state sets the tax, so it isn't guessed for a pin beside a state line. */
+  assertStateKnown(pickup) {
+    const borderCities = this.gazetteer.listBorderCities(pickup);
+    if (borderCities.length > 0) throw invalid(findBorderErrors(borderCities), 'state_ambiguous');
   }
 
   /**

@@ -5,16 +5,17 @@ import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { listings } from '../database/schema/listings.js';
 import { conflict } from '../http/refusal.js';
+import { ListingAreas } from './listingAreas.js';
 import { assertComplete, assertNotTakenDown } from './listingChecks.js';
 import { Listings } from './listings.js';
 
 @Injectable()
-@Dependencies(Database, Listings, CLOCK)
+@Dependencies(Database, Listings, ListingAreas, CLOCK)
 export class ListingStatus {
   #publishListeners = [];
 
-  constructor(database, listings, clock) {
-    Object.assign(this, { database, listings, clock });
+  constructor(database, listings, areas, clock) {
+    Object.assign(this, { database, listings, areas, clock });
   }
 
   /** `listener(tx, listing)` runs in the transaction that publishes or resumes a listing. */
@@ -28,6 +29,7 @@ export class ListingStatus {
       const listing = await this.listings.lockOwn(tx, id, ownerId);
       assertNotTakenDown(listing);
       assertComplete(listing);
+      if (listing.status === 'draft') this.areas.assertStateKnown(listing);
       await this.#assertNotMissing(tx, id);
       const published = await this.listings.update(tx, id, { status: 'active' });
       for (const listener of this.#publishListeners) await listener(tx, published);

@@ -34,10 +34,16 @@ export class Gazetteer {
   locate({ lat, lng, pickedCity }) {
     const nearestZip = this.#pointNames.findNearestZip({ lat, lng });
     if (!nearestZip) return null;
-    const town = this.#pointNames.findTown({ lat, lng }, pickedCity);
+    const [town] = this.#pointNames.listTowns({ lat, lng }, pickedCity);
     const { lat: publicLat, lng: publicLng, zip } = nearestZip;
     const { state, timeZone } = town;
     return { approxCity: cityLabel(town), state, timeZone, publicLat, publicLng, zip };
+  }
+
+  /** Beside a state line, the label of a town on each side, until one is the `pickedCity`. */
+  listBorderCities({ lat, lng, pickedCity }) {
+    const towns = this.#pointNames.listTowns({ lat, lng }, pickedCity);
+    return towns.length > 1 ? towns.map(cityLabel) : [];
   }
 
   /** The point as a place, named as `locate` names it. Null far outside the US. */

@@ -167,6 +167,15 @@ test('a picked city doesn’t name a point a mile across its state’s border', 
   expect(gazetteer.locate(point).state).toBe('KS');
 });
 
+test.each([
+  ['in a city', { lat: 38.9619, lng: -77.0817 }, ['DC', 'MD']],
+  ['in open country', { lat: 41.001, lng: -108.3 }, ['CO', 'WY']],
+])('a point beside a state line %s takes the side that is picked', (_name, point, states) => {
+  const picks = gazetteer.listBorderCities(point).map((pickedCity) => ({ ...point, pickedCity }));
+  expect(picks.map((pick) => gazetteer.locate(pick).state).sort()).toEqual(states);
+  expect(picks.flatMap((pick) => gazetteer.listBorderCities(pick))).toEqual([]);
+});
+
 test('a point outside every state’s outline is named by the nearest center', () => {
   expect(gazetteer.locate({ lat: 29.27, lng: -94.78 }).approxCity).toBe('Galveston, TX');
 });

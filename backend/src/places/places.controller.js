@@ -30,7 +30,7 @@ export class PlacesController {
   @Bind(Query({ schema: nearestQuerySchema }))
   name(point) {
     const place = this.gazetteer.name(point);
-    if (place) return place;
+    if (place) return { ...place, borderCities: this.gazetteer.listBorderCities(point) };
     throw new Refusal(404, 'outside_us', 'Towfolk is only in the US. Type a city or a ZIP code.');
   }
 

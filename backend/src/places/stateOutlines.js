@@ -5,6 +5,7 @@ import { feature } from 'topojson-client';
 /** The outlines are simplified: no city's center lies more than 0.4 miles into another state's. */
 export const OUTLINE_ERROR_MI = 0.5;
 const MILES_PER_DEGREE = 69;
+const RING_ANGLES = Array.from({ length: 8 }, (_, index) => (index * Math.PI) / 4);
 
 function getBoundingBox({ coordinates }) {
   const values = coordinates.flat(Infinity);
@@ -32,16 +33,15 @@ export class StateOutlines {
     return this.#outlines.find((outline) => booleanPointInPolygon([lng, lat], outline))?.state;
   }
 
-  /** Whether the point can be in `state`, given OUTLINE_ERROR_MI. */
-  mayBeInState({ lat, lng }, state) {
+  /** The codes of the states that the point can be in, given OUTLINE_ERROR_MI. */
+  listPossibleStates({ lat, lng }) {
     const latError = OUTLINE_ERROR_MI / MILES_PER_DEGREE;
     const lngError = latError / Math.cos((lat * Math.PI) / 180);
-    return [
-      { lat, lng },
-      { lat: lat + latError, lng },
-      { lat: lat - latError, lng },
-      { lat, lng: lng + lngError },
-      { lat, lng: lng - lngError },
-    ].some((point) => this.findState(point) === state);
+    const ring = RING_ANGLES.map((angle) => ({
+      lat: lat + latError * Math.sin(angle),
+      lng: lng + lngError * Math.cos(angle),
+    }));
+    const states = [{ lat, lng }, ...ring].map((point) => this.findState(point));
+    return [...new Set(states.filter(Boolean))];
   }
 }

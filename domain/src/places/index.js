@@ -31,6 +31,12 @@ export const centerOf = ({ south, west, north, east }) => ({
   lng: (west + east) / 2,
 });
 
+/** The field error of a pin that can be in any of `borderCities`. */
+export const findBorderErrors = (borderCities) =>
+  borderCities.length > 0
+    ? { pickedCity: `The pin is near a state line. Choose ${borderCities.join(' or ')}.` }
+    : {};
+
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
 /** The great-circle distance between two points. */

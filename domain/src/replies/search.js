@@ -46,7 +46,13 @@ const pinSchema = defineComponent('MapPin', {
 
 export const SEARCH_REPLIES = {
   'GET /places': definePage(placeSchema, { isClearMatch: flag, message: text.optional() }),
-  'GET /places/nearest': placeSchema.extend({ publicLat: z.number(), publicLng: z.number() }),
+  'GET /places/nearest': placeSchema.extend({
+    publicLat: z.number(),
+    publicLng: z.number(),
+    borderCities: z
+      .array(text)
+      .describe('Beside a state line, the values of `pickedCity` that a listing chooses between.'),
+  }),
   'GET /places/largest': definePage(placeSchema.extend({ population: integer })),
   'GET /top-cities': definePage(placeSchema.extend({ ...CAPPED_COUNT, photoUrl: text })),
   'GET /listings': definePage(cardSchema),

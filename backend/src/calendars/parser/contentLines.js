@@ -11,7 +11,7 @@ const COMPONENT_BOUNDARY = /^(?:BEGIN|END):(?:V[A-Z]+|STANDARD|DAYLIGHT)$/;
 
 // A colon in quotes or parentheses belongs to a parameter, as in TZID=(UTC-06:00) Central Time.
 const CONTENT_LINE = /^([A-Z-]+) *(;(?:"[^"]*"|\([^)]*\)|[^:"(])*)?:(.+)$/i;
-const UNQUOTED_TZID = /;TZID=([^";]+)/i;
+const UNQUOTED_TZID = /;TZID= *([^"; ][^";]*)/i;
 const TIME =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?)?(Z|[+-]\d\d:?\d\d)?$/;
 

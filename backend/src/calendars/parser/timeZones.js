@@ -50,16 +50,16 @@ function findOffsetZone(tzid) {
 function findZone(calendar, tzid) {
   // Thunderbird and Evolution add a prefix, as in "/mozilla.org/20050126_1/America/Chicago".
   const ianaName = [tzid, tzid.split('/').slice(-2).join('/')]
-    .filter((name) => name.includes('/'))
+    .filter((name) => /\/[A-Z]/.test(name))
     .concat(findIana(toWindowsName(tzid), '001'))
     .find(isIanaName);
   // A known name goes before the file's definition, which often covers only a few years.
   if (ianaName) return createIanaZone(ianaName);
   const definition = calendar.getTimeZoneByID(tzid);
   if (definition) return (wallTime) => wallTime - definition.utcOffset(toICalTime(wallTime)) * 1000;
-  // Exchange writes UTC as "tzone://Microsoft/Utc".
-  const shortName = tzid.split('/').at(-1);
-  return isIanaName(shortName) ? createIanaZone(shortName) : findOffsetZone(tzid);
+  // Exchange writes UTC as "tzone://Microsoft/Utc", and some sites write names in lowercase.
+  const looseName = [tzid, tzid.split('/').at(-1)].find(isIanaName);
+  return looseName ? createIanaZone(looseName) : findOffsetZone(tzid);
 }
 
 /** Returns `getZone(tzid)`. It gives `defaultZone` for a floating time, and null for an unknown TZID. */

@@ -1,6 +1,7 @@
 import { dayIn } from '@towfolk/domain/dates';
 import { getDeviceTimeZone, formatCount } from '@towfolk/domain/format';
 import { applyDayChanges, findMissing, MAX_LISTING_PHOTOS } from '@towfolk/domain/listings';
+import { findBorderErrors } from '@towfolk/domain/places';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useOwnListing';
@@ -68,7 +69,12 @@ export function useListingForm(id, saved) {
     photoIds: `${formatCount(uploads.waitingCount, 'photo isn’t', 'photos aren’t')} uploaded yet.`,
   };
   const mistakes = { ...errors, ...refusals };
-  const problems = { ...findMissing(fields), ...uploading, ...mistakes };
+  const problems = {
+    ...findMissing(fields),
+    ...findBorderErrors(area.borderCities),
+    ...uploading,
+    ...mistakes,
+  };
   const pointOut = (names) =>
     setPointedOut((known) => ({
       ...known,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FieldFrame } from '../../../components/form';
+import { ChipChoice, FieldFrame } from '../../../components/form';
 import { AreaMap, PinMap } from '../../../components/map';
 import { PlaceSheet } from '../../../components/places/PlaceSheet';
 import {
@@ -59,6 +59,20 @@ function FirstPlace({ error, onPlace, onSearch }) {
       />
       <Button kind="secondary" icon="search" title="Enter a city or ZIP code" onPress={onSearch} />
     </FieldFrame>
+  );
+}
+
+function BorderCityChoice({ form }) {
+  const { borderCities } = form.listing;
+  if (borderCities.length === 0) return null;
+  return (
+    <EditorField
+      form={form}
+      name="pickedCity"
+      as={ChipChoice}
+      label="Which side of the state line is it on?"
+      options={borderCities.map((label) => ({ value: label, label }))}
+    />
   );
 }
 
@@ -124,6 +138,7 @@ export function PickupStep({ form }) {
               <PinMap lat={lat} lng={lng} height={220} onMove={movePin} />
             </FieldFrame>
           </FieldAnchor>
+          <BorderCityChoice form={form} />
           <PrivateDirections form={form} />
           <Divider />
           <Column gap="md">
