@@ -6,7 +6,7 @@ import { Database } from './database/database.js';
 import { configureHttp } from './http/configureHttp.js';
 import { HttpAdapter } from './http/httpAdapter.js';
 import { servePublicPhotos } from './photos/servePublicPhotos.js';
-import { PostgresSockets } from './realtime/postgresSockets.js';
+import { SocketAdapter } from './realtime/socketAdapter.js';
 import { ErrorPages } from './site/errorPages.js';
 import { serveSiteFiles } from './site/serveSiteFiles.js';
 import { serveBackOffice } from './staff/serveBackOffice.js';
@@ -33,6 +33,6 @@ export async function createBackend({
   configureHttp(app, parts, { sendError: app.get(ErrorPages).sendError, servePublicPhotos });
   serveSiteFiles(app, settings);
   serveBackOffice(app);
-  app.useWebSocketAdapter(new PostgresSockets(app, parts));
+  app.useWebSocketAdapter(new SocketAdapter(app));
   return app;
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Conversations } from '../src/chat/conversations.js';
+import { MessageLog } from '../src/chat/messageLog.js';
 import { SupportThreads } from '../src/chat/supportThreads.js';
+import { Realtime } from '../src/realtime/realtime.js';
 import { allPages, joinConversation, startConversation } from './support/chat.js';
 import { pathOf, useTestApi } from './support/testApi.js';
 import { acceptedTrip, acceptTrip, requestBody, requestTrip } from './support/trips.js';
@@ -33,14 +35,17 @@ describe('sending', () => {
     expect((await owner.say('Mine', same)).error.code).toBe('id_taken');
   });
 
-  test('a resent message makes the recipient refetch the thread', async () => {
-    const { renter, owner } = await startConversation(api);
-    const refetchRequest = new Promise((resolve) => {
-      owner.socket.on('changed', (event) => event.subjects.includes('messages') && resolve(event));
+  test('a message is delivered although its server never learns of the commit', async () => {
+    const { id, owner } = await startConversation(api);
+    const texts = [];
+    owner.socket.on('message:new', ({ text }) => texts.push(text));
+    await api.database.transaction(async (tx) => {
+      tx.afterCommit = () => {};
+      const conversation = await api.app.get(Conversations).lock(tx, id);
+      await api.app.get(MessageLog).append(tx, conversation, { kind: 'event', text: 'Accepted' });
     });
-    const { id } = await renter.say('Hi');
-    await renter.say('Hi', { id });
-    expect(await refetchRequest).toEqual({ subjects: ['messages', 'conversations'] });
+    await waitUntil('the message arrives', () => texts.length > 0);
+    expect(texts).toEqual(['Accepted']);
   });
 
   test('a burst keeps its order, and history pages back to what a client has', async () => {
@@ -90,6 +95,44 @@ describe('sending', () => {
     await renter.post('/conversations').expect(400);
     await owner.post('/conversations', { listingId: listing.id }).expect(409);
     expect(await renter.history()).toEqual([]);
+  });
+});
+
+describe('between two servers', () => {
+  let otherServer;
+  beforeAll(async () => (otherServer = await api.addServer()));
+  afterAll(() => api.stopServer(otherServer));
+
+  /** A conversation whose owner is on the other server, with the messages that reach them there. */
+  async function startRelayedConversation() {
+    const { id, renter, owner } = await startConversation(api);
+    const remoteOwner = await joinConversation(api.clientFor(owner.token, otherServer.url), id);
+    const received = [];
+    remoteOwner.socket.on('message:new', (message) => received.push(message));
+    const waitForMessages = (count) =>
+      waitUntil(`${count} messages arrive`, () => received.length >= count && received);
+    return { renter, owner: remoteOwner, ownerId: owner.id, waitForMessages };
+  }
+
+  test('an event over NOTIFY’s size limit arrives whole, and before the next', async () => {
+    const { renter, ownerId, waitForMessages } = await startRelayedConversation();
+    const largePayload = { text: '🚚'.repeat(10_000) };
+    await api.database.transaction((tx) =>
+      api.app.get(Realtime).emit(tx, [ownerId], 'message:new', largePayload),
+    );
+    const nextMessage = await renter.say('Hi');
+    expect(await waitForMessages(2)).toEqual([largePayload, nextMessage]);
+  });
+
+  test('messages that cross are numbered without gaps and counted once', async () => {
+    const { renter, owner, waitForMessages } = await startRelayedConversation();
+    await Promise.all([1, 2, 3, 4].flatMap(() => [renter.say('Hi'), owner.say('Hello')]));
+    const seqs = (await waitForMessages(8)).map(({ seq }) => seq);
+    expect(seqs.toSorted()).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+    expect([await renter.view(), await owner.view()]).toMatchObject([
+      { unreadCount: 4 },
+      { unreadCount: 4 },
+    ]);
   });
 });
 

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
-import { conversations, messages, threads } from '../database/schema/chat.js';
+import { selectJsonRows } from '../database/jsonRows.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
+import { conversations, conversationTrips, messages, threads } from '../database/schema/chat.js';
 import { photos } from '../database/schema/photos.js';
 import { notFound } from '../http/refusal.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
@@ -13,17 +15,43 @@ const SUPPORT_GROUP_ID = '00000000-0000-0000-0000-000000000000';
 
 const groupIdOf = ({ kind, listingId }) => (kind === 'owner' ? listingId : SUPPORT_GROUP_ID);
 
+const buildInboxLock = (id) => sql`pg_advisory_xact_lock(hashtextextended('inbox ' || ${id}, 0))`;
+
 /** Takes the locks in order of id, so that two batches can't deadlock. */
 const lockInboxes = (tx, ids) =>
-  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('inbox ' || id, 0))
-    from unnest(${sql.param(ids.toSorted())}::text[]) as id`);
+  tx.execute(
+    sql`select ${buildInboxLock(sql`id`)} from unnest(${sql.param(ids.toSorted())}::text[]) as id`,
+  );
+
+const isConversation = ({ id, participantId }) =>
+  and(
+    eq(conversations.id, id),
+    participantId && sql`${participantId} = any(${conversations.participantIds})`,
+  );
+
+const queryConversation = definePreparedQuery(
+  (db, keys) => db.select().from(conversations).where(isConversation(keys)),
+  'conversation_by_id',
+);
+
+const lockConversationInbox = definePreparedQuery((db, keys) => {
+  const inboxId = sql`case kind when 'owner' then listing_id else starter_id end`;
+  return db
+    .select({ lock: buildInboxLock(inboxId) })
+    .from(conversations)
+    .where(isConversation(keys));
+}, 'lock_conversation');
 
 function selectWithOwner(db, pairs) {
   const matches = pairs.map(({ listingId, renterId }) =>
     and(eq(conversations.listingId, listingId), eq(conversations.starterId, renterId)),
   );
+  const trips = selectJsonRows(conversationTrips, {
+    where: sql`conversation_id = conversations.id`,
+    orderBy: conversationTrips.id,
+  });
   return db
-    .select()
+    .select({ ...getTableColumns(conversations), trips })
     .from(conversations)
     .where(and(sql`kind = 'owner'`, or(...matches)));
 }
@@ -37,9 +65,8 @@ export class Conversations {
 
   /** With a `participantId`, refuses anyone else as if there were no such conversation. */
   async find(db, id, participantId) {
-    const [conversation] = await db.select().from(conversations).where(eq(conversations.id, id));
-    const isStranger = participantId && !conversation?.participantIds.includes(participantId);
-    if (!conversation || isStranger) throw notFound('conversation');
+    const [conversation] = await queryConversation(db, { id, participantId });
+    if (!conversation) throw notFound('conversation');
     return conversation;
   }
 
@@ -47,9 +74,14 @@ export class Conversations {
    * Every change to a conversation starts here. A trailer's conversations share a row of its owner's
    * inbox, and an acceptance writes to several of them, so they share one lock and can't deadlock.
    */
+  async acquireLock(tx, id, participantId) {
+    const [locked] = await lockConversationInbox(tx, { id, participantId });
+    if (!locked) throw notFound('conversation');
+  }
+
+  /** Returns the conversation as it is once its lock is held. */
   async lock(tx, id, participantId) {
-    const { kind, listingId, starterId } = await this.find(tx, id, participantId);
-    await lockInboxes(tx, [kind === 'owner' ? listingId : starterId]);
+    await this.acquireLock(tx, id, participantId);
     return this.find(tx, id);
   }
 
@@ -58,7 +90,7 @@ export class Conversations {
     return conversation;
   }
 
-  /** For each `{ listingId, renterId, ownerId }`, that renter's one conversation about it, locked. */
+  /** For each `{ listingId, renterId, ownerId }`, that renter's conversation, locked, with its `trips`. */
   async openWithOwners(tx, pairs) {
     const listingIds = pairs.map(({ listingId }) => listingId);
     await lockInboxes(tx, listingIds);
@@ -71,7 +103,8 @@ export class Conversations {
         { userId: pair.renterId, role: 'renter' },
         { userId: pair.ownerId, role: 'owner' },
       ];
-      opened.push(await this.#create(tx, { kind: 'owner', listingId: pair.listingId }, members));
+      const created = await this.#create(tx, { kind: 'owner', listingId: pair.listingId }, members);
+      opened.push({ ...created, trips: [] });
     }
     return pairs.map(findOpened);
   }

@@ -26,14 +26,9 @@ export const isUnreadIn = ({ conversationId, userId, readSeq }) =>
   );
 
 /** Who wrote, and about which trailer. `sender` is a person's row, or nothing for an agent. */
-async function describeSource(tx, sender, conversationId) {
+function describeSource({ sender, listingTitle }) {
   if (!sender) return SUPPORT_NAME;
-  const [{ title }] = await tx
-    .select({ title: listings.title })
-    .from(conversations)
-    .innerJoin(listings, eq(listings.id, conversations.listingId))
-    .where(eq(conversations.id, conversationId));
-  return publicName(sender.name) + (title && ` about “${title}”`);
+  return publicName(sender.name) + (listingTitle && ` about “${listingTitle}”`);
 }
 
 const noticeAbout = ({ kind, conversationId }, userId) => ({
@@ -57,10 +52,11 @@ export class MessageAlerts {
     });
   }
 
-  async announce(tx, message, { recipientId, sender }) {
-    return this.notifier.replace(tx, {
-      ...noticeAbout(message, recipientId),
-      title: `Message from ${await describeSource(tx, sender, message.conversationId)}`,
+  /** `recipient` is a user's row. An agent's message has no `sender` and no `listingTitle`. */
+  announce(tx, message, { recipient, sender, listingTitle }) {
+    return this.notifier.replace(tx, recipient, {
+      ...noticeAbout(message, recipient.id),
+      title: `Message from ${describeSource({ sender, listingTitle })}`,
       body: previewOf(message),
     });
   }
@@ -99,8 +95,10 @@ export class MessageAlerts {
       .returning();
     if (!thread) return;
     const latest = await tx
-      .select({ message: messages, sender: users })
+      .select({ message: messages, sender: users, listingTitle: listings.title })
       .from(messages)
+      .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+      .leftJoin(listings, eq(listings.id, conversations.listingId))
       .leftJoin(users, eq(users.id, messages.senderId))
       .where(isUnreadIn(thread))
       .orderBy(desc(messages.seq))
@@ -108,7 +106,7 @@ export class MessageAlerts {
     const [{ message, sender }] = latest;
     if (sender?.deletedAt) return;
     const previews = latest.map((row) => previewOf(row.message)).reverse();
-    const source = await describeSource(tx, sender, thread.conversationId);
+    const source = describeSource(latest[0]);
     await this.notifier.mailOnly(tx, {
       ...noticeAbout(message, thread.userId),
       title: `${formatCount(thread.unreadCount, 'unread message')} from ${source}`,

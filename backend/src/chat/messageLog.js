@@ -1,42 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
-import { conversations, messages } from '../database/schema/chat.js';
-import { updateRows } from '../database/updateRows.js';
+import { messages } from '../database/schema/chat.js';
 import { conflict } from '../http/refusal.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 import { ChatPresenter } from './chat.presenter.js';
-import { buildInboxUpdates } from './inboxUpdates.js';
-
-/** The one for whom a message is news. Event lines and the assistant's words have none. */
-export const recipientOf = ({ participantIds }, { kind, senderId }) =>
-  ['person', 'agent'].includes(kind) ? participantIds.find((id) => id !== senderId) : undefined;
-
-/** The drafts as message rows, their conversations' changes, and a delivery to each participant. */
-function planAppends(drafts, sentAt) {
-  const plan = { rows: [], changesById: new Map(), deliveries: [] };
-  for (const { conversation, columns, conversationChanges } of drafts) {
-    const { id: conversationId, participantIds } = conversation;
-    const messageId = columns.id ?? randomUUID();
-    const offset = plan.rows.filter((row) => row.conversationId === conversationId).length + 1;
-    // Every part of the one statement reads `last_seq` as it was before the statement.
-    const seq = sql`(select last_seq + ${offset} from ${conversations} where id = ${conversationId})`;
-    const earlierChanges = plan.changesById.get(conversationId);
-
-    plan.rows.push({ ...columns, id: messageId, conversationId, seq, sentAt });
-    plan.changesById.set(conversationId, {
-      ...earlierChanges,
-      ...conversationChanges,
-      lastSeq: seq,
-    });
-    for (const userId of participantIds) {
-      const isUnread = userId === recipientOf(conversation, columns);
-      plan.deliveries.push({ messageId, userId, isUnread });
-    }
-  }
-  return plan;
-}
+import { insertMessages } from './insertMessages.js';
 
 /** The only writer of messages. Callers hold the conversation's lock. */
 @Injectable()
@@ -47,9 +16,13 @@ export class MessageLog {
   }
 
   /** The Message that an earlier try with this id stored, if one did. */
-  async findRepeat(tx, conversation, { id, senderId = null }) {
+  async findRepeat(tx, conversation, { id, senderId }) {
     const [stored] = await tx.select().from(messages).where(eq(messages.id, id));
-    if (!stored) return undefined;
+    return stored && this.presentRepeat(stored, conversation, senderId);
+  }
+
+  /** Refuses a `stored` row that another sender or conversation has. */
+  presentRepeat(stored, conversation, senderId) {
     if (stored.conversationId !== conversation.id || stored.senderId !== senderId) {
       throw conflict('id_taken', 'Another message already has this id.');
     }
@@ -63,16 +36,7 @@ export class MessageLog {
 
   /** Stores each `{ conversation, columns, conversationChanges? }` in order, and returns the Messages. */
   async appendAll(tx, drafts) {
-    const sentAt = this.clock.now();
-    const { rows, changesById, deliveries } = planAppends(drafts, sentAt);
-    const updated = tx.$with('updated').as(updateRows(tx, conversations, changesById));
-    const inserted = tx.$with('inserted').as(tx.insert(messages).values(rows).returning());
-    const stored = await tx
-      .with(updated, inserted, ...buildInboxUpdates(tx, deliveries, sentAt))
-      .select()
-      .from(inserted)
-      .orderBy(inserted.serial);
-
+    const stored = await insertMessages(tx, drafts, this.clock.now());
     const appended = stored.map((row) => this.presenter.message(row));
     for (const [index, { conversation }] of drafts.entries()) {
       const staff = conversation.kind === 'support' ? [STAFF] : [];

@@ -1,82 +1,84 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { masksContacts, whyClosed } from '@towfolk/domain/chat';
 import { hasContacts } from '@towfolk/domain/masking';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { assertNotSuspended } from '../accounts/standing.js';
 import { Database } from '../database/database.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
+import { conversations, messages } from '../database/schema/chat.js';
+import { listings } from '../database/schema/listings.js';
 import { forbidden } from '../http/refusal.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
-import { Realtime } from '../realtime/realtime.js';
-import { Blocks } from './blocks.js';
+import { standingWith } from './blocks.js';
 import { Conversations } from './conversations.js';
 import { MessageAlerts } from './messageAlerts.js';
-import { MessageLog, recipientOf } from './messageLog.js';
+import { MessageLog } from './messageLog.js';
 import { SupportThreads } from './supportThreads.js';
+
+const senders = alias(users, 'senders');
+
+// It reads the sender too: a socket's session is read once, and misses a later suspension or name.
+const querySendContext = definePreparedQuery((db, { conversationId, senderId, messageId }) => {
+  const { id, deletedAt, mutedNotifications } = users;
+  return db
+    .select({
+      conversation: conversations,
+      storedMessage: messages,
+      sender: { id: senders.id, name: senders.name, suspendedAt: senders.suspendedAt },
+      recipient: { id, deletedAt, mutedNotifications },
+      standing: standingWith(senderId),
+      listingTitle: listings.title,
+    })
+    .from(conversations)
+    .innerJoin(senders, eq(senders.id, senderId))
+    .leftJoin(users, eq(id, sql`(array_remove(${conversations.participantIds}, ${senderId}))[1]`))
+    .leftJoin(listings, eq(listings.id, conversations.listingId))
+    .leftJoin(messages, eq(messages.id, messageId))
+    .where(eq(conversations.id, conversationId));
+}, 'message_send_context');
+
+function assertOpen({ conversation: { tripUnderWay }, sender, standing }) {
+  if (!tripUnderWay) assertNotSuspended(sender);
+  const reason = whyClosed({ ...standing, tripUnderWay });
+  if (reason) throw forbidden('conversation_closed', reason);
+}
 
 /** What a person sends from the app. Sending one id again gives the first answer again. */
 @Injectable()
-@Dependencies(
-  Database,
-  Conversations,
-  MessageLog,
-  MessageAlerts,
-  Blocks,
-  SupportThreads,
-  PhotoLibrary,
-  Realtime,
-)
+@Dependencies(Database, Conversations, MessageLog, MessageAlerts, SupportThreads, PhotoLibrary)
 export class MessageSending {
-  constructor(database, conversations, log, alerts, blocks, support, photos, realtime) {
-    Object.assign(this, {
-      database,
-      conversations,
-      log,
-      alerts,
-      blocks,
-      support,
-      photos,
-      realtime,
-    });
+  constructor(database, conversationStore, log, alerts, support, photos) {
+    Object.assign(this, { database, conversationStore, log, alerts, support, photos });
   }
 
   send({ id: senderId }, { id, conversationId, text, photoId }) {
     return this.database.transaction(async (tx) => {
-      const conversation = await this.conversations.lock(tx, conversationId, senderId);
-      const draft = { id, kind: 'person', senderId };
-      const repeat = await this.log.findRepeat(tx, conversation, draft);
-      if (repeat) {
-        // The server that stored the message may have died before it emitted `message:new`.
-        this.realtime.changed(tx, conversation.participantIds, ['messages', 'conversations']);
-        return repeat;
-      }
+      await this.conversationStore.acquireLock(tx, conversationId, senderId);
+      // A statement of its own, so that it sees what the lock's previous holder committed.
+      const [context] = await querySendContext(tx, { conversationId, senderId, messageId: id });
+      const { conversation, storedMessage, recipient } = context;
+      if (storedMessage) return this.log.presentRepeat(storedMessage, conversation, senderId);
 
-      // A socket's session is read once, at connection, and misses a later suspension or new name.
-      const [sender] = await tx.select().from(users).where(eq(users.id, senderId));
-      const recipientId = recipientOf(conversation, draft);
-      if (recipientId) await this.#assertOpen(tx, conversation, sender, recipientId);
+      if (recipient) assertOpen(context);
       const message = await this.log.append(tx, conversation, {
-        ...draft,
-        ...(photoId && (await this.#attachPhoto(tx, sender, photoId))),
+        id,
+        kind: 'person',
+        senderId,
+        ...(photoId && (await this.#attachPhoto(tx, senderId, photoId))),
         text,
         masked: masksContacts(conversation) && hasContacts(text),
       });
 
-      if (recipientId) await this.alerts.announce(tx, message, { recipientId, sender });
+      if (recipient) await this.alerts.announce(tx, message, context);
       else await this.support.notePersonWrote(tx, conversation);
       return message;
     });
   }
 
-  async #assertOpen(tx, { tripUnderWay }, sender, recipientId) {
-    if (!tripUnderWay) assertNotSuspended(sender);
-    const standing = await this.blocks.between(tx, sender.id, recipientId);
-    const reason = whyClosed({ ...standing, tripUnderWay });
-    if (reason) throw forbidden('conversation_closed', reason);
-  }
-
-  async #attachPhoto(tx, sender, photoId) {
-    const rule = { ownerId: sender.id, purpose: 'chat', field: 'photoId' };
+  async #attachPhoto(tx, ownerId, photoId) {
+    const rule = { ownerId, purpose: 'chat', field: 'photoId' };
     const [{ width, height }] = await this.photos.attach(tx, [photoId], rule);
     return { photoId, photoWidth: width, photoHeight: height };
   }

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { SUPPORT_NAME } from '@towfolk/domain/chat';
 import { getUndeliveredText } from '@towfolk/domain/support';
 import { and, eq, gte, inArray, ne } from 'drizzle-orm';
+import { users } from '../database/schema/accounts.js';
 import { conversations as conversationTable, messages } from '../database/schema/chat.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { Conversations } from './conversations.js';
@@ -44,7 +45,10 @@ export class SupportThreads {
       : { id, text };
     if (!content.text) return undefined;
     const message = await this.log.append(tx, conversation, { ...author, ...content });
-    if (kind === 'agent') await this.alerts.announce(tx, message, { recipientId: starterId });
+    if (kind === 'agent') {
+      const [recipient] = await tx.select().from(users).where(eq(users.id, starterId));
+      await this.alerts.announce(tx, message, { recipient });
+    }
     return message;
   }
 

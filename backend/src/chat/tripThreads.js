@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { applyTripChange, threadStateFor } from '@towfolk/domain/chat';
 import { hasContacts } from '@towfolk/domain/masking';
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { conversationTrips } from '../database/schema/chat.js';
 import { Conversations } from './conversations.js';
 import { MessageAlerts } from './messageAlerts.js';
@@ -26,7 +26,7 @@ export class TripThreads {
   async recordAll(tx, entries) {
     const bookings = entries.map(({ booking }) => booking);
     const conversations = await this.conversations.openWithOwners(tx, bookings);
-    const tripsByConversationId = await loadTrips(tx, conversations);
+    const tripsByConversationId = new Map(conversations.map(({ id, trips }) => [id, trips]));
     const drafts = [];
     for (const [index, { booking, line }] of entries.entries()) {
       const conversation = conversations[index];
@@ -65,18 +65,6 @@ function buildNote({ renterId, note }, { tripUnderWay }) {
     text: note,
     masked: !tripUnderWay && hasContacts(note),
   };
-}
-
-async function loadTrips(tx, conversations) {
-  const tripsByConversationId = new Map(conversations.map(({ id }) => [id, []]));
-  // A conversation has a `bookingId` from its first trip on.
-  if (!conversations.some(({ bookingId }) => bookingId)) return tripsByConversationId;
-  const trips = await tx
-    .select()
-    .from(conversationTrips)
-    .where(inArray(conversationTrips.conversationId, [...tripsByConversationId.keys()]));
-  for (const trip of trips) tripsByConversationId.get(trip.conversationId).push(trip);
-  return tripsByConversationId;
 }
 
 async function saveTrips(tx, trips) {

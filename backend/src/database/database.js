@@ -39,7 +39,8 @@ export class Database {
 
   /**
    * Runs `work(tx)` in a transaction. Inside it, query only through `tx`: waiting for a second
-   * connection can exhaust the pool. `tx.afterCommit(effect)` defers what must not precede the commit.
+   * connection can exhaust the pool. `tx.beforeCommit(write)` defers a write until `work` has ended,
+   * and `tx.afterCommit(effect)` defers what must not precede the commit.
    * If PostgreSQL aborts the transaction to break a deadlock, `work` runs again.
    */
   async transaction(work, options) {
@@ -83,12 +84,16 @@ export class Database {
   }
 
   async #runTransaction(work, options) {
+    const finalWrites = [];
     const effects = [];
+    const beforeCommit = (write) => finalWrites.push(write);
     const afterCommit = (effect) => effects.push(effect);
     const result = await this.#withClient((client) =>
-      this.#drizzleByClient
-        .get(client)
-        .transaction((tx) => work(Object.assign(tx, { client, afterCommit })), options),
+      this.#drizzleByClient.get(client).transaction(async (tx) => {
+        const value = await work(Object.assign(tx, { client, beforeCommit, afterCommit }));
+        for (const write of finalWrites) await write();
+        return value;
+      }, options),
     );
     for (const effect of effects) await effect();
     return result;

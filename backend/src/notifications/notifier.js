@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { CLOCK, SETTINGS } from '../config/parts.js';
 import { indexById } from '../database/indexById.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
 import { notifications } from '../database/schema/notifications.js';
 import { Mailer } from '../mail/mailer.js';
@@ -18,6 +19,19 @@ const MAIL_ACTION_LABELS = {
   support: 'Read and reply',
   request: 'Answer the request',
 };
+
+const upsertNotification = definePreparedQuery(
+  (db, { userId, onceKey, ...content }) =>
+    db
+      .insert(notifications)
+      .values({ userId, onceKey, ...content })
+      .onConflictDoUpdate({
+        target: [notifications.userId, notifications.onceKey],
+        set: { ...content, id: sql`default`, serial: sql`default`, readAt: null },
+      })
+      .returning(),
+  'upsert_notification',
+);
 
 /** Tells a person something: in the app's list, and by push and mail if their settings allow. */
 @Injectable()
@@ -48,14 +62,11 @@ export class Notifier {
     await this.#queueMails(tx, [...added, ...forMailOnly]);
   }
 
-  /** Takes the place of the last notice with this `onceKey`, and sends no mail. */
-  async replace(tx, notice) {
-    const user = await this.#findRecipient(tx, notice);
-    if (!user) return;
-    await tx
-      .delete(notifications)
-      .where(and(eq(notifications.userId, user.id), eq(notifications.onceKey, notice.onceKey)));
-    await this.#addToFeeds(tx, [{ ...notice, user }]);
+  /** Replaces the last notice to `user` with this `onceKey`, and sends no mail. */
+  async replace(tx, user, notice) {
+    if (user.deletedAt) return;
+    const [notification] = await upsertNotification(tx, { ...notice, createdAt: this.clock.now() });
+    this.#emitNotification(tx, user, notification);
   }
 
   async mailOnly(tx, notice) {
@@ -91,13 +102,16 @@ export class Notifier {
     );
     const added = await tx.insert(notifications).values(values).onConflictDoNothing().returning();
     for (const notification of added) {
-      const { user, kind } = noticesById.get(notification.id);
-      this.realtime.changed(tx, [user.id], ['notifications']);
-      if (wants(user, kind, 'push')) {
-        this.realtime.emit(tx, [user.id], 'notification:push', presentNotification(notification));
-      }
+      this.#emitNotification(tx, noticesById.get(notification.id).user, notification);
     }
     return added.map(({ id }) => noticesById.get(id));
+  }
+
+  #emitNotification(tx, user, notification) {
+    this.realtime.changed(tx, [user.id], ['notifications']);
+    if (wants(user, notification.kind, 'push')) {
+      this.realtime.emit(tx, [user.id], 'notification:push', presentNotification(notification));
+    }
   }
 
   #queueMails(tx, notices) {

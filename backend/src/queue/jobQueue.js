@@ -2,11 +2,12 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import { LOG } from '../config/parts.js';
 import { Database } from '../database/database.js';
-import { JobWorker } from './jobWorker.js';
+import { PollingWorker } from './pollingWorker.js';
 
 // Doubling delays add up to about a week. A job whose server died is retried once it expires.
 const RETRY_POLICY = { retryLimit: 24, retryDelay: 1, retryBackoff: true, expireInSeconds: 120 };
 const EXPIRY_CHECK_SECONDS = 30;
+const POLL_INTERVAL_MS = 2000;
 // Jobs that are added in bulk run last, so that a new request's mail doesn't wait behind a backlog's.
 const MIN_BULK_JOB_COUNT = 20;
 
@@ -75,7 +76,7 @@ export class JobQueue {
     // outage at that moment is an unhandled rejection, which terminates the process.
     for (const [name, { workerCount, workers }] of this.#handlers) {
       while (workers.length < workerCount) {
-        workers.push(new JobWorker(() => this.#runNextJob(name)));
+        workers.push(new PollingWorker(() => this.#runNextJob(name), POLL_INTERVAL_MS));
       }
     }
   }

@@ -4,11 +4,10 @@ import { LOG } from '../config/parts.js';
 import { asRefusal } from '../http/errorReplies.js';
 import { Refusal } from '../http/refusal.js';
 import { parseOrRefuse } from '../http/validation.js';
+import { EventRelay } from './eventRelay.js';
 
 /** Stands for every signed-in agent in a list of recipients. */
 export const STAFF = 'staff';
-
-const RELAY_EVENT = 'broadcasts';
 
 const sessionRoom = (sessionId) => `session:${sessionId}`;
 
@@ -38,22 +37,34 @@ function buildChangeBroadcasts(subjectsByRecipient) {
   return [...broadcasts.values()];
 }
 
+function applyEvents(server, { endedSessionIds, broadcasts }) {
+  for (const id of endedSessionIds) server.in(sessionRoom(id)).disconnectSockets(true);
+  for (const { recipients, event, payload } of broadcasts) {
+    server.to(recipients).emit(event, payload);
+  }
+}
+
+// Closing the transport makes each client reconnect, which checks its session again and refetches
+// what it missed.
+function forceReconnects(server) {
+  for (const socket of server.of('/').sockets.values()) socket.conn.close();
+}
+
 /** Socket events, in and out. Recipients are user ids or STAFF; events follow the commit. */
 @Injectable()
-@Dependencies(LOG)
+@Dependencies(EventRelay, LOG)
 export class Realtime {
-  #server;
   #listeners = new Map();
   #pendingByTransaction = new WeakMap();
 
-  constructor(log) {
-    this.log = log;
+  constructor(relay, log) {
+    Object.assign(this, { relay, log });
   }
 
   serve(server) {
-    this.#server = server;
     server.use(limitSocketsPerAccount);
-    server.of('/').on(RELAY_EVENT, (broadcasts) => this.#emitLocally(broadcasts));
+    this.relay.on('events', (events) => applyEvents(server, events));
+    this.relay.on('gap', () => forceReconnects(server));
     server.on('connection', (socket) => {
       const { id, user } = socket.session;
       socket.join([sessionRoom(id), user?.id ?? STAFF]);
@@ -86,33 +97,23 @@ export class Realtime {
   }
 
   closeSession(tx, sessionId) {
-    tx.afterCommit(() => this.#server.in(sessionRoom(sessionId)).disconnectSockets(true));
+    this.#getPending(tx).endedSessionIds.push(sessionId);
   }
 
   #getPending(tx) {
     if (!this.#pendingByTransaction.has(tx)) {
-      const pending = { broadcasts: [], subjectsByRecipient: new Map() };
+      const pending = { endedSessionIds: [], broadcasts: [], subjectsByRecipient: new Map() };
       this.#pendingByTransaction.set(tx, pending);
-      tx.afterCommit(() => this.#publishPending(pending));
+      tx.beforeCommit(() => this.#publishPending(tx, pending));
     }
     return this.#pendingByTransaction.get(tx);
   }
 
-  // The relay publishes one statement at a time. With a statement for each broadcast, chat would
-  // queue behind a sweep's thousands.
-  #publishPending(pending) {
-    const broadcasts = [
-      ...pending.broadcasts,
-      ...buildChangeBroadcasts(pending.subjectsByRecipient),
-    ];
-    this.#server.serverSideEmit(RELAY_EVENT, broadcasts);
-    this.#emitLocally(broadcasts);
-  }
-
-  #emitLocally(broadcasts) {
-    for (const { recipients, event, payload } of broadcasts) {
-      this.#server.local.to(recipients).emit(event, payload);
-    }
+  #publishPending(tx, { endedSessionIds, broadcasts, subjectsByRecipient }) {
+    return this.relay.publish(tx, {
+      endedSessionIds,
+      broadcasts: [...broadcasts, ...buildChangeBroadcasts(subjectsByRecipient)],
+    });
   }
 
   async #answer(session, listener, args) {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { BOOKING_STATUSES } from '@towfolk/domain/trips';
 import fc from 'fast-check';
 import { answerChange, createTripWithChange } from '../support/changes.js';
@@ -185,6 +187,22 @@ describe('right after the database connections drop', () => {
     await waitUntil('the socket is closed', () => socket.disconnected);
     await expect(firstClient.connect()).rejects.toThrow('signed_out');
   });
+});
+
+test('a message reaches the other server although its own died right after the commit', async () => {
+  await cluster.startMissingServers();
+  const [crashingServer, otherServer] = cluster.servers;
+  const { id: conversationId, renter, owner } = conversation;
+  const sender = await createClient(crashingServer.url, renter.token).connect();
+  const recipient = await createClient(otherServer.url, owner.token).connect();
+  const arrival = once(recipient, 'message:new');
+  const message = { id: randomUUID(), conversationId, text: 'Hello' };
+  await crashingServer.runCommand('crashAfterMessageCommit');
+  crashingServer.wasKilled = true;
+  sender.emit('message:send', message);
+  await crashingServer.exited;
+  expect(await arrival).toMatchObject([message]);
+  for (const socket of [sender, recipient]) socket.close();
 });
 
 test('mail queued during an SMTP outage is delivered after it', async () => {

@@ -14,6 +14,7 @@ const importFromBuild = (path) =>
 const { createBackend } = await importFromBuild('createBackend.js');
 const { startServer } = await importFromBuild('startServer.js');
 const { readSettings } = await importFromBuild('config/settings.js');
+const { MessageAlerts } = await importFromBuild('chat/messageAlerts.js');
 const { Deadlines } = await importFromBuild('clock/deadlines.js');
 const { GatewayClient } = await importFromBuild('payments/gatewayClient.js');
 const { JobQueue } = await importFromBuild('queue/jobQueue.js');
@@ -34,6 +35,10 @@ const COMMANDS = {
   },
   setGatewayTimeout({ timeoutMs = settings.GATEWAY_TIMEOUT_MS }) {
     app.get(GatewayClient).timeoutMs = timeoutMs;
+  },
+  crashAfterMessageCommit() {
+    app.get(MessageAlerts).announce = (tx) =>
+      tx.afterCommit(() => process.kill(process.pid, 'SIGKILL'));
   },
   expireJobs: () => app.get(JobQueue).boss.expire(),
   runSweep: () => app.get(Deadlines).settleDue(),

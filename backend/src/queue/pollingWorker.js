@@ -1,44 +1,43 @@
-const POLL_INTERVAL_MS = 2000;
-
-/** Calls `runNextJob` in a loop. It must never reject, and resolves to whether it found a job. */
-export class JobWorker {
+/** Calls `poll` in a loop. It must never reject, and resolves to whether more work may be waiting. */
+export class PollingWorker {
   #isStopping = false;
   #wasNotified = false;
   #cancelSleep;
   #loop;
 
-  constructor(runNextJob) {
-    this.#loop = this.#runLoop(runNextJob);
+  constructor(poll, intervalMs) {
+    this.intervalMs = intervalMs;
+    this.#loop = this.#runLoop(poll);
   }
 
   get isSleeping() {
     return Boolean(this.#cancelSleep);
   }
 
-  /** Makes the worker poll now, instead of after POLL_INTERVAL_MS. */
+  /** Makes the worker poll now, instead of after `intervalMs`. */
   notify() {
     this.#wasNotified = true;
     this.#cancelSleep?.();
   }
 
-  /** Resolves once the running job, if any, has finished. */
+  /** Resolves once the running poll, if any, has finished. */
   stop() {
     this.#isStopping = true;
     this.notify();
     return this.#loop;
   }
 
-  async #runLoop(runNextJob) {
+  async #runLoop(poll) {
     while (!this.#isStopping) {
       this.#wasNotified = false;
-      const foundJob = await runNextJob();
-      if (!foundJob && !this.#wasNotified) await this.#sleep();
+      const hasMoreWork = await poll();
+      if (!hasMoreWork && !this.#wasNotified) await this.#sleep();
     }
   }
 
   #sleep() {
     return new Promise((resolve) => {
-      const timer = setTimeout(() => this.#cancelSleep(), POLL_INTERVAL_MS);
+      const timer = setTimeout(() => this.#cancelSleep(), this.intervalMs);
       this.#cancelSleep = () => {
         clearTimeout(timer);
         this.#cancelSleep = undefined;
