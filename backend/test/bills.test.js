@@ -7,10 +7,13 @@ import {
   createBilledTrip,
   createDisputedBillTrip,
   createLateTrip,
+  createTripOnListing,
   DUMPING_FEE,
   getBillPath,
+  SELF_SERVICE,
 } from './support/bills.js';
 import { dropNextCall, interceptNextCall } from './support/gatewayFaults.js';
+import { handOver, recordInspection } from './support/inspections.js';
 import { expectConsistentLedger } from './support/ledgerInvariants.js';
 import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
@@ -300,6 +303,22 @@ describe('a disputed bill', () => {
     expect(await listBillCaptures(trip)).toEqual(['capture 11900']);
   });
 
+  const lowerCleaningFee = (amountCents, feeIds = [CLEANING_FEE.id]) =>
+    decideBill(trip, { lateDays: 0, feeIds, loweredFees: [{ id: CLEANING_FEE.id, amountCents }] });
+
+  test('is charged for the part of a fee that the agent upholds', async () => {
+    await lowerCleaningFee(20_50).expect(204);
+    expect(await listBillCaptures(trip)).toEqual(['capture 2050']);
+    expect(await readBill(trip)).toMatchObject({
+      payoutCents: 20_50,
+      fees: [{ priceCents: 50_00, upheldCents: 20_50 }],
+    });
+  });
+
+  test('can’t have a fee raised by an agent', () => lowerCleaningFee(50_01).expect(400));
+
+  test('can’t have a fee both dropped and lowered', () => lowerCleaningFee(20_00, []).expect(400));
+
   test('is dismissed if nothing stands', async () => {
     await decideBill(trip, { lateDays: 0 }).expect(204);
     expect(await readBill(trip, 'renter')).toMatchObject({ status: 'dismissed', actions: [] });
@@ -317,6 +336,100 @@ describe('a disputed bill', () => {
     expect((await trip[role].delete('/me').expect(409)).body.message).toContain('1 open bill');
     await decideBill(trip, { lateDays: 0 }).expect(204);
     await trip[role].delete('/me').expect(204);
+  });
+});
+
+describe('a bill whose return is then denied', () => {
+  /** A self-service return, 3 hours late and confirmed by silence, billed $119 with the cleaning fee. */
+  async function createDeniableBilledTrip(options) {
+    const listingFields = { ...SELF_SERVICE, fees: [CLEANING_FEE, DUMPING_FEE] };
+    const trip = await createTripOnListing(api, listingFields, options);
+    await handOver(trip, 'pickup');
+    api.setClock(addHours(trip.booking.dueAt, 3));
+    const inspection = await recordInspection(trip.renter, trip.booking, 'return', {
+      confirm: true,
+    });
+    await api.advanceHours(12);
+    await sendBill(trip, { fees: [await buildBilledFee(trip, CLEANING_FEE)] }).expect(201);
+    return { ...trip, inspection };
+  }
+
+  const denyReturn = ({ owner, inspection }) =>
+    owner.post(`/inspections/${inspection.id}/not-returned`).expect(200);
+
+  /** By default, the real return has three late days. */
+  async function replaceReturn(trip, lateHours = 50) {
+    await denyReturn(trip);
+    api.setClock(addHours(trip.booking.dueAt, lateHours));
+    await handOver(trip, 'return');
+  }
+
+  test('is followed by a bill for the further late days only', async () => {
+    const trip = await createDeniableBilledTrip();
+    await payBill(trip).expect(200);
+    await replaceReturn(trip);
+    expect(await listTaskKinds(trip)).toContain('bill');
+    expect((await sendBill(trip).expect(201)).body).toMatchObject({
+      ...{ lateDays: 2, recordedLateDays: 2, earlierLateDays: 1 },
+      earlierBills: [{ status: 'paid', totalCents: 119_00 }],
+    });
+    await api.advanceHours(48);
+    expect(await listBillCaptures(trip)).toEqual(['capture 11900', 'capture 13800']);
+  });
+
+  test('keeps a fee that it charged from being billed again', async () => {
+    const trip = await createDeniableBilledTrip();
+    await payBill(trip).expect(200);
+    await replaceReturn(trip);
+    expect((await readBill(trip)).billableFees).toEqual([DUMPING_FEE]);
+    await sendBill(trip, { fees: [await buildBilledFee(trip, CLEANING_FEE)] }).expect(400);
+  });
+
+  test('leaves what an agent dropped from it to the real return', async () => {
+    const trip = await createDeniableBilledTrip();
+    await disputeBill(trip).expect(200);
+    await decideBill(trip, { lateDays: 0, feeIds: [CLEANING_FEE.id] }).expect(204);
+    await replaceReturn(trip);
+    expect(await readBill(trip)).toMatchObject({ status: 'draft', lateDays: 3 });
+  });
+
+  test('keeps the renter’s dispute readable', async () => {
+    const trip = await createDeniableBilledTrip();
+    await disputeBill(trip).expect(200);
+    await denyReturn(trip);
+    expect(await readBill(trip, 'renter')).toMatchObject({
+      status: 'dismissed',
+      dispute: { reason: 'I was on time.' },
+    });
+  });
+
+  test('keeps its balance apart from the next bill', async () => {
+    const trip = await createDeniableBilledTrip({ card: TEST_CARDS.declinesOffSession });
+    await disputeBill(trip).expect(200);
+    await decideBill(trip, { lateDays: 1 }).expect(204);
+    await api.waitForJobs();
+    await replaceReturn(trip);
+    await sendBill(trip).expect(201);
+    expect((await payBill(trip, { card: TEST_CARDS.good }).expect(200)).body).toMatchObject({
+      status: 'paid',
+      earlierBills: [{ status: 'balance' }],
+    });
+  });
+
+  test('gets the outcome of its own charge, even after the next bill is sent', async () => {
+    const trip = await createDeniableBilledTrip();
+    await disputeBill(trip).expect(200);
+    interceptNextCall(api, 'authorize', async (execute) => {
+      await replaceReturn(trip);
+      await sendBill(trip).expect(201);
+      return execute();
+    });
+    await decideBill(trip, { lateDays: 1 }).expect(204);
+    expect(await listBillCaptures(trip)).toEqual(['capture 6900']);
+    expect(await readBill(trip)).toMatchObject({
+      status: 'sent',
+      earlierBills: [{ status: 'paid' }],
+    });
   });
 });
 

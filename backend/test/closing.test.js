@@ -4,6 +4,7 @@ import { bookings } from '../src/database/schema/bookings.js';
 import { photos } from '../src/database/schema/photos.js';
 import { PhotoLinks } from '../src/photos/photoLinks.js';
 import { joinConversation, startConversation } from './support/chat.js';
+import { expectConsistentLedger } from './support/ledgerInvariants.js';
 import { publishListing } from './support/listings.js';
 import { signInStaff, submitId, useAgents } from './support/staff.js';
 import { pathOf, useTestApi } from './support/testApi.js';
@@ -215,6 +216,8 @@ describe('after a full life on Towfolk', () => {
     expect(await tablesHolding(traces)).toEqual(
       expect.arrayContaining(['public.bookings', 'public.listings', 'public.payout_accounts']),
     );
+    // Until then, a payout that the bank can return keeps the e-mail address.
+    await api.advanceHours(7 * 24);
 
     await owner.delete('/me').expect(204);
 
@@ -326,5 +329,60 @@ describe.each([
     await sendStaffAction(renter, 'suspend');
     await sendStaffAction(renter, 'reinstate');
     expect((await signInAgain(renter)).user.suspended).toBe(false);
+  });
+});
+
+describe('a payout that was sent just before its host deleted the account', () => {
+  async function createTripOfDeletedHost(bankAccount) {
+    const owner = await api.signUp();
+    await addPayoutAccount(owner, bankAccount);
+    const trip = await acceptedTrip(api, { owner, listing: await publishListing(owner) });
+    api.setClock(trip.booking.startsAt);
+    await trip.renter.post(`/bookings/${trip.booking.id}/cancel`).expect(200);
+    await api.advanceHours(24);
+    await owner.delete('/me').expect(204);
+    return trip;
+  }
+
+  const listPayouts = async (person) => (await person.get('/payouts').expect(200)).body.items;
+
+  test('is announced by mail if the bank returns it, and the address is then erased', async () => {
+    const { owner } = await createTripOfDeletedHost(TEST_BANK_ACCOUNTS.returnsPayout);
+    await api.advanceHours(24);
+    expect(await api.mailTo(owner.email)).toContainEqual(
+      expect.objectContaining({ subject: 'Your bank returned your $60.00 payout' }),
+    );
+    expect(await tablesHolding([owner.email])).toEqual([]);
+  });
+
+  test('keeps the address only while the bank can return it', async () => {
+    const { owner } = await createTripOfDeletedHost(TEST_BANK_ACCOUNTS.good);
+    expect(await tablesHolding([owner.email])).toEqual(['public.payouts']);
+    await api.advanceHours(7 * 24);
+    expect(await tablesHolding([owner.email])).toEqual([]);
+  });
+
+  test.each(['before', 'after'])(
+    'is paid to their next account, made %s the bank returns it',
+    async (order) => {
+      const { owner } = await createTripOfDeletedHost(TEST_BANK_ACCOUNTS.returnsPayout);
+      if (order === 'after') await api.advanceHours(24);
+      const successor = await signInAgain(owner);
+      await api.advanceHours(24);
+      await api.db
+        .update(users)
+        .set({ idStatus: 'verified' })
+        .where(eq(users.id, successor.user.id));
+      await addPayoutAccount(successor);
+      await expectConsistentLedger(api);
+      expect(await listPayouts(successor)).toMatchObject([
+        { status: 'paid', amountCents: 60_00, isInherited: true },
+      ]);
+    },
+  );
+
+  test('stays out of their next account if the bank keeps it', async () => {
+    const { owner } = await createTripOfDeletedHost(TEST_BANK_ACCOUNTS.good);
+    expect(await listPayouts(await signInAgain(owner))).toEqual([]);
   });
 });

@@ -1,17 +1,20 @@
 import { addHours } from '@towfolk/domain/dates';
 import { formatDestination } from '@towfolk/domain/trips';
 import { SELF_SERVICE } from './support/bills.js';
+import { applyChange, buildExtension } from './support/changes.js';
+import { handOver, recordInspection } from './support/inspections.js';
 import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
 import {
   bookWithOptions,
   createOptionsScene,
+  createTripToCollect,
   DELIVERY,
   DESTINATION,
   getQuote,
   requestWithOptions,
 } from './support/tripOptions.js';
-import { readTrip, requestBody } from './support/trips.js';
+import { noticesOf, readTrip, requestBody } from './support/trips.js';
 
 const api = useTestApi();
 const { agent } = useAgents(api);
@@ -170,5 +173,67 @@ describe('a delivered trip', () => {
     await renter.delete('/me').expect(204);
     await api.waitForJobs();
     expect(await readAsStaff()).not.toContain('Quillwort');
+  });
+});
+
+describe('a late collection', () => {
+  let trip;
+  beforeEach(async () => {
+    trip = await createTripToCollect(api);
+  });
+
+  const setHoursPastDue = (hours) => api.setClock(addHours(trip.booking.dueAt, hours));
+  const reportFailure = (role = 'owner') =>
+    trip[role].post(`/bookings/${trip.booking.id}/failed-collection`);
+
+  async function countLateDaysAt(hoursPastDue) {
+    setHoursPastDue(hoursPastDue);
+    await handOver(trip, 'return');
+    return (await readTrip(trip.owner, trip.booking)).lateDays;
+  }
+
+  test('costs the renter nothing if only the host is late', async () => {
+    expect(await countLateDaysAt(50)).toBe(0);
+  });
+
+  test('has late days from the host’s report that the trailer isn’t ready', async () => {
+    setHoursPastDue(30);
+    await reportFailure().expect(200);
+    expect(await countLateDaysAt(50)).toBe(1);
+  });
+
+  test('has late days from the host’s “It isn’t back”', async () => {
+    const inspection = await recordInspection(trip.renter, trip.booking, 'return');
+    setHoursPastDue(30);
+    await trip.owner.post(`/inspections/${inspection.id}/not-returned`).expect(200);
+    expect(await countLateDaysAt(50)).toBe(1);
+  });
+
+  test('has no late days from a report that an extension followed', async () => {
+    await reportFailure().expect(200);
+    await applyChange(trip, await buildExtension(trip, 1));
+    expect(await countLateDaysAt(50)).toBe(0);
+  });
+
+  test('is reported to the renter once', async () => {
+    await reportFailure().expect(200);
+    await reportFailure().expect(200);
+    const titles = await noticesOf(trip.renter);
+    expect(titles.filter((title) => title.includes('couldn’t collect'))).toHaveLength(1);
+  });
+
+  test('can’t be reported before it is due', async () => {
+    setHoursPastDue(-1);
+    await reportFailure().expect(409);
+  });
+
+  test('can’t be reported by the renter', () => reportFailure('renter').expect(403));
+
+  test('is the host’s own task until it is reported', async () => {
+    const readTaskKind = async () => (await trip.owner.get('/host/attention')).body.items[0].kind;
+    setHoursPastDue(2);
+    expect(await readTaskKind()).toBe('collection');
+    await reportFailure().expect(200);
+    expect(await readTaskKind()).toBe('overdue');
   });
 });

@@ -137,6 +137,7 @@ const ACCESS_TABLE = [
   [401, 404, 200, 401, 'POST /bookings/{id}/decline'],
   [401, 404, 200, 401, 'POST /bookings/{id}/cancel'],
   [401, 404, 200, 401, 'POST /bookings/{id}/deny-pickup'],
+  [401, 404, 200, 401, 'POST /bookings/{id}/failed-collection'],
 
   [401, 404, 200, 401, 'GET /inspections'],
   [401, 404, 201, 401, 'POST /inspections'],

@@ -64,6 +64,11 @@ test('without the filter, only the cards that deliver to the place have a delive
   expect(cards.filter(({ deliveryCents }) => deliveryCents !== null)).toHaveLength(2);
 });
 
+test('a card names the ZIP code that its delivery is priced to', async () => {
+  const [card] = await listItems('/listings', { lat: 30.44, lng: -97.83, delivers: true });
+  expect((await quoteDeliveries(card.deliveryZip))[card.id]).toBe(card.deliveryCents);
+});
+
 test('the map filters by the searched place, wherever its view is', async () => {
   const place = await findZipCenter('78205');
   const criteria = toSearchCriteria({ place, filters: { ...NO_FILTERS, delivers: true } });

@@ -41,6 +41,35 @@ test('a host sees that the phone recorded the return earlier', async () => {
   await expectText(/By the phone, it makes 1 late day\./);
 });
 
+describe('the bill for a real return, after a denied one', () => {
+  const { earlierBills: _none, ...sentRecord } = SENT_BILL;
+  const paidBill = {
+    ...sentRecord,
+    status: 'paid',
+    actions: [],
+    returnDeniedAt: '2027-01-05T18:00:00Z',
+  };
+  const draft = { ...DRAFT_BILL, earlierLateDays: 2, billableFees: [], earlierBills: [paidBill] };
+
+  test('offers nothing that was charged', async () => {
+    openBill('owner', draft);
+    await expectText('This leaves out the 2 late days billed earlier.');
+    expect(screen.queryByRole('checkbox', { name: /Cleaning/ })).toBeNull();
+  });
+
+  test('leads to the earlier bill', async () => {
+    openBill('owner', draft);
+    await press(/\$138\.00.*Paid/);
+    await expectText('The bill is paid');
+  });
+});
+
+test('a fee that support lowered shows both amounts', async () => {
+  const fee = { ...LATE_RETURN.fees[0], photoIds: [], photos: [], upheldCents: 20_00 };
+  openBill('renter', { ...SENT_BILL, fees: [fee] });
+  await expectText('$50.00, lowered to $20.00 by support');
+});
+
 test('a host withdraws a bill after a question', async () => {
   const route = `POST ${BILL_PATH}/withdraw`;
   const bill = { ...SENT_BILL, actions: ['withdraw'] };

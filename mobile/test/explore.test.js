@@ -203,9 +203,11 @@ test('one divider separates the results that are farther away', async () => {
 });
 
 test('a result that delivers for free has the badge', async () => {
-  const replies = { 'GET /listings': pageOf({ ...TRAILER, deliveryCents: 0 }) };
+  const replies = {
+    'GET /listings': pageOf({ ...TRAILER, deliveryCents: 0, deliveryZip: '78701' }),
+  };
   renderExplore({ search: { place: AUSTIN }, replies });
-  await expectText('Delivers free');
+  await expectText('Delivers to 78701 free');
 });
 
 test.each([

@@ -52,6 +52,16 @@ test('“I didn’t take it” sends what the renter typed', async () => {
   ]);
 });
 
+test('a host reports a failed collection after a question', async () => {
+  const route = 'POST /bookings/trip-1/failed-collection';
+  const actions = ['return', 'reportFailedCollection'];
+  const booking = bookingAs('owner', { status: 'active', ...PAST_STAY, actions });
+  const calls = openTrip(booking, { [route]: booking });
+  await press('It isn’t ready to collect');
+  await press('Report it');
+  expect(bodiesOf(calls, route)).toHaveLength(1);
+});
+
 test('an open cancel sheet follows the refund across the 48-hour line', async () => {
   const terms = { startDate: '2027-01-07', endDate: '2027-01-10', handoverTime: '12:01' };
   const early = bookingAs('renter', { status: 'accepted', ...terms });

@@ -9,14 +9,13 @@ import { bills } from '../database/schema/bills.js';
 import { forbidden, notFound } from '../http/refusal.js';
 import { Charges } from '../payments/charges.js';
 import { BillNotices } from './billNotices.js';
-import { findBill, updateBill } from './billRows.js';
+import { selectBills, updateBill } from './billRows.js';
 
-/** A booking has one bill, so the booking is the payment's subject. */
-export const buildBillPayment = (bookingId, userId) => ({
+export const buildBillPayment = ({ id, bookingId, renterId }) => ({
   purpose: 'bill',
   bookingId,
-  subjectId: bookingId,
-  userId,
+  subjectId: id,
+  userId: renterId,
 });
 
 /** Collects a bill without the renter: from the trip's card or, failing that, as a balance. */
@@ -33,27 +32,30 @@ export class BillCollection {
     });
   }
 
-  /** Returns `{ booking, bill }`. A deadline that has passed is applied, whatever the timer does. */
-  async lockBill(tx, bookingId) {
-    return this.#loadCurrentBill(tx, await this.transitions.lockBooking(tx, bookingId));
+  /**
+   * Returns `{ booking, bill }`, with the latest bill unless `billId` names one. A deadline that has
+   * passed is applied, whatever the timer does.
+   */
+  async lockBill(tx, bookingId, billId) {
+    return this.#loadBill(tx, await this.transitions.lockBooking(tx, bookingId), billId);
   }
 
   async lockBillAsRenter(tx, bookingId, userId) {
     const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
     if (role !== 'renter') throw forbidden('wrong_party', 'Only the renter can answer a bill.');
-    return this.#loadCurrentBill(tx, booking);
+    return this.#loadBill(tx, booking);
   }
 
   async lockBillAsOwner(tx, bookingId, userId) {
     const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
     if (role !== 'owner') throw forbidden('wrong_party', 'Only the host can withdraw a bill.');
-    return this.#loadCurrentBill(tx, booking);
+    return this.#loadBill(tx, booking);
   }
 
   async chargeTripCard(tx, booking, bill) {
-    const { id, renterId, paymentMethodId } = booking;
+    const { paymentMethodId } = booking;
     if (!paymentMethodId) return this.convertToBalance(tx, booking, bill);
-    await this.charges.enqueueHold(tx, buildBillPayment(id, renterId), {
+    await this.charges.enqueueHold(tx, buildBillPayment(bill), {
       paymentMethodId,
       amountCents: bill.totalCents,
       context: { isAutomatic: true },
@@ -69,8 +71,8 @@ export class BillCollection {
     return updateBill(tx, bill, { status: 'balance' });
   }
 
-  async #loadCurrentBill(tx, booking) {
-    const bill = await findBill(tx, booking.id);
+  async #loadBill(tx, booking, billId) {
+    const bill = (await selectBills(tx, booking.id)).findLast(({ id }) => !billId || id === billId);
     if (!bill) throw notFound('bill');
     const isUnanswered = getBillStatus(bill) === 'sent' && this.clock.now() >= bill.respondBy;
     return { booking, bill: isUnanswered ? await this.#settleUnanswered(tx, booking, bill) : bill };

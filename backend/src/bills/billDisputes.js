@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { priceBill, selectUpheldItems } from '@towfolk/domain/bills';
-import { formatCount } from '@towfolk/domain/format';
+import { formatCount, formatMoney } from '@towfolk/domain/format';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { invalid } from '../http/refusal.js';
@@ -10,12 +10,20 @@ import { BillNotices } from './billNotices.js';
 import { assertBillAction } from './billRefusals.js';
 import { updateBill } from './billRows.js';
 
-function assertWithinBill(bill, { lateDays, feeIds }) {
+function assertWithinBill(bill, { lateDays, feeIds, loweredFees }) {
   if (lateDays > bill.lateDays) {
     throw invalid({ lateDays: `The host billed ${formatCount(bill.lateDays, 'late day')}.` });
   }
   if (!feeIds.every((feeId) => bill.fees.some(({ id }) => id === feeId))) {
     throw invalid({ feeIds: 'Choose among the fees that the host billed.' });
+  }
+  for (const { id, amountCents } of loweredFees) {
+    if (!feeIds.includes(id))
+      throw invalid({ loweredFees: 'Only a fee that stands can be lowered.' });
+    const { name, priceCents } = bill.fees.find((fee) => fee.id === id);
+    if (amountCents > priceCents) {
+      throw invalid({ loweredFees: `The host billed ${formatMoney(priceCents)} for “${name}”.` });
+    }
   }
 }
 
@@ -51,11 +59,10 @@ export class BillDisputes {
     const { booking, bill } = await this.collection.lockBill(tx, bookingId);
     assertBillAction(bill, 'staff', 'decide');
     assertWithinBill(bill, decision);
-    const { lineItems, totalCents } = priceBill(
-      booking.priceTerms,
-      selectUpheldItems(bill, decision),
-    );
+    const upheldItems = selectUpheldItems(bill, decision);
+    const { lineItems, totalCents } = priceBill(booking.priceTerms, upheldItems);
     const decided = await updateBill(tx, bill, {
+      upheldItems,
       lineItems,
       totalCents,
       decisionReason: decision.reason,

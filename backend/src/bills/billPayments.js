@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { getBillStatus } from '@towfolk/domain/bills';
 import { splitPaymentSource } from '@towfolk/domain/payments';
 import { BookingAccounting } from '../bookings/bookingAccounting.js';
-import { notFound } from '../http/refusal.js';
+import { Database } from '../database/database.js';
 import { ChargePurposes } from '../payments/chargePurposes.js';
 import { Charges } from '../payments/charges.js';
 import { BillCollection, buildBillPayment } from './billCollection.js';
@@ -12,41 +12,47 @@ import { updateBill } from './billRows.js';
 
 /** A bill's charge is held, then captured at once. An automatic one has the bill in `charging`. */
 @Injectable()
-@Dependencies(Charges, ChargePurposes, BillCollection, BookingAccounting, BillNotices)
+@Dependencies(Database, Charges, ChargePurposes, BillCollection, BookingAccounting, BillNotices)
 export class BillPayments {
-  constructor(charges, purposes, collection, accounting, notices) {
-    Object.assign(this, { charges, collection, accounting, notices });
+  constructor(database, charges, purposes, collection, accounting, notices) {
+    Object.assign(this, { database, charges, collection, accounting, notices });
     purposes.registerHandlers('bill', {
       verifyHold: this.#verifyHold.bind(this),
       onHeld: this.#startCapture.bind(this),
       onDeclined: this.#handleDecline.bind(this),
-      lockSubject: (tx, { bookingId }) => collection.lockBill(tx, bookingId),
+      lockSubject: this.#lockSubject.bind(this),
       onCaptured: this.#recordPayment.bind(this),
       onCaptureFailed: this.#handleFailedCapture.bind(this),
     });
   }
 
   /** Paying a bill that is paid, or being charged, succeeds and charges nothing more. */
-  payBill(bookingId, userId, input) {
+  async payBill(bookingId, userId, input) {
     const [source] = splitPaymentSource(input);
-    return this.charges.placeHold(buildBillPayment(bookingId, userId), source, async (tx) => {
-      const { booking, bill } = await this.collection.lockBillAsRenter(tx, bookingId, userId);
+    const latest = await this.database.transaction((tx) =>
+      this.collection.lockBillAsRenter(tx, bookingId, userId),
+    );
+    const payment = buildBillPayment(latest.bill);
+    await this.charges.placeHold(payment, source, async (tx) => {
+      const { booking, bill } = await this.#lockSubject(tx, payment);
       if (['paid', 'charging'].includes(getBillStatus(bill))) return null;
       assertBillAction(bill, 'renter', 'pay');
       return {
         amountCents: bill.totalCents,
-        context: { isAutomatic: false, billId: bill.id },
+        context: { isAutomatic: false },
         tripPaymentMethodId: booking.paymentMethodId,
       };
     });
   }
 
-  // The deadline, an agent or the owner may have settled or replaced the bill since `payBill`.
-  async #verifyHold(tx, { bookingId, context }) {
-    const { bill } = await this.collection.lockBill(tx, bookingId);
-    if (context.isAutomatic) return bill;
-    if (bill.id !== context.billId) throw notFound('bill');
-    assertBillAction(bill, 'renter', 'pay');
+  #lockSubject(tx, { bookingId, subjectId }) {
+    return this.collection.lockBill(tx, bookingId, subjectId);
+  }
+
+  // The deadline, an agent or the owner may have settled the bill since `payBill`.
+  async #verifyHold(tx, payment) {
+    const { bill } = await this.#lockSubject(tx, payment);
+    if (!payment.context.isAutomatic) assertBillAction(bill, 'renter', 'pay');
     return bill;
   }
 
@@ -55,9 +61,9 @@ export class BillPayments {
     return this.charges.startCapture(tx, charge.id);
   }
 
-  async #handleDecline(tx, { bookingId, context }) {
-    if (!context.isAutomatic) return;
-    const { booking, bill } = await this.collection.lockBill(tx, bookingId);
+  async #handleDecline(tx, payment) {
+    if (!payment.context.isAutomatic) return;
+    const { booking, bill } = await this.#lockSubject(tx, payment);
     await this.collection.convertToBalance(tx, booking, bill);
   }
 

@@ -1,7 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { findBillObstacle } from '@towfolk/domain/bills';
 import { roleIn } from '@towfolk/domain/trips';
-import { and, eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
+import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
+import { selectJsonRows } from '../database/jsonRows.js';
+import { users } from '../database/schema/accounts.js';
 import { balances } from '../database/schema/balances.js';
 import { bills } from '../database/schema/bills.js';
 import { bookings } from '../database/schema/bookings.js';
@@ -9,34 +13,50 @@ import { notFound } from '../http/refusal.js';
 import { loadRecordedReturn } from './billRows.js';
 import { BillsPresenter } from './bills.presenter.js';
 
+const selectChildren = (table, orderBy) =>
+  selectJsonRows(table, { where: eq(table.bookingId, bookings.id), orderBy });
+
 @Injectable()
-@Dependencies(Database, BillsPresenter)
+@Dependencies(Database, BillsPresenter, CLOCK)
 export class BillReader {
-  constructor(database, presenter) {
-    Object.assign(this, { db: database.db, presenter });
+  constructor(database, presenter, clock) {
+    Object.assign(this, { db: database.db, presenter, clock });
   }
 
-  /** Until a bill is sent, the owner of a returned trip gets its draft. */
+  /** Until a return's bill is sent, the owner gets its draft. */
   async readForParty(bookingId, userId) {
-    const { booking, bill, balance } = await this.#loadRecord(bookingId);
-    const role = booking && roleIn(booking, userId);
+    const record = await this.#loadRecord(bookingId);
+    const role = record && roleIn(record.booking, userId);
     if (!role) throw notFound('trip');
-    if (bill) return this.presenter.presentBill(bill, booking, role, balance);
-    if (role !== 'owner' || !booking.claimBy) throw notFound('bill');
-    return this.presenter.presentDraft(booking, await loadRecordedReturn(this.db, booking));
+    if (role === 'owner' && this.#hasDraft(record)) {
+      return this.presenter.presentDraft(record, await loadRecordedReturn(this.db, record.booking));
+    }
+    if (record.bills.length === 0) throw notFound('bill');
+    return this.presenter.presentLatestBill(record, role);
   }
 
-  async readForStaff(bookingId) {
-    const { booking, bill, balance } = await this.#loadRecord(bookingId);
-    return this.presenter.presentBill(bill, booking, 'staff', balance);
+  /** For a booking that has a bill. `viewer` is renter, owner or staff. */
+  async readLatestBill(bookingId, viewer) {
+    return this.presenter.presentLatestBill(await this.#loadRecord(bookingId), viewer);
+  }
+
+  // A draft that can't be sent must not hide the earlier bills.
+  #hasDraft(record) {
+    return record.bills.length > 0
+      ? !findBillObstacle(record.booking, record, this.clock.now())
+      : Boolean(record.booking.claimBy);
   }
 
   async #loadRecord(bookingId) {
-    const [record = {}] = await this.db
-      .select({ booking: bookings, bill: bills, balance: balances })
+    const [record] = await this.db
+      .select({
+        booking: bookings,
+        isRenterDeleted: isNotNull(users.deletedAt),
+        bills: selectChildren(bills, bills.seq),
+        balances: selectChildren(balances, balances.createdAt),
+      })
       .from(bookings)
-      .leftJoin(bills, eq(bills.bookingId, bookings.id))
-      .leftJoin(balances, and(eq(balances.bookingId, bookings.id), eq(balances.source, 'bill')))
+      .innerJoin(users, eq(users.id, bookings.renterId))
       .where(eq(bookings.id, bookingId));
     return record;
   }

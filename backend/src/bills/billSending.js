@@ -4,6 +4,8 @@ import {
   BILL_RESPONSE_HOURS,
   EMPTY_BILL_MESSAGE,
   findBillObstacle,
+  findCurrentBill,
+  listBillableFees,
   priceBill,
 } from '@towfolk/domain/bills';
 import { addHours } from '@towfolk/domain/dates';
@@ -13,11 +15,11 @@ import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { users } from '../database/schema/accounts.js';
-import { bills } from '../database/schema/bills.js';
+import { bills as billTable } from '../database/schema/bills.js';
 import { conflict, forbidden, invalid } from '../http/refusal.js';
 import { PhotoLibrary } from '../photos/photoLibrary.js';
 import { BillNotices } from './billNotices.js';
-import { findBill, loadRecordedReturn } from './billRows.js';
+import { loadRecordedReturn, selectBills } from './billRows.js';
 
 /** The requested late days and fees, with each fee's name and price from the booking's list. */
 const resolveItems = (booking, { lateDays = booking.lateDays, fees }) => ({
@@ -25,14 +27,17 @@ const resolveItems = (booking, { lateDays = booking.lateDays, fees }) => ({
   fees: fees.map((fee) => ({ ...booking.fees.find(({ id }) => id === fee.id), ...fee })),
 });
 
-function assertBillable(booking, { lateDays, fees }) {
+function assertBillable(booking, bills, { lateDays, fees }) {
   if (lateDays > booking.lateDays) {
     throw invalid({ lateDays: `This trip has ${formatCount(booking.lateDays, 'late day')}.` });
   }
-  const unlistedIndex = fees.findIndex(({ priceCents }) => !priceCents);
-  if (unlistedIndex >= 0) {
-    const message = 'This fee wasn’t on your list when the trip was booked.';
-    throw invalid({ [`fees.${unlistedIndex}.id`]: message });
+  const billableIds = listBillableFees(booking, bills).map(({ id }) => id);
+  const refusedIndex = fees.findIndex(({ id }) => !billableIds.includes(id));
+  if (refusedIndex >= 0) {
+    const message = fees[refusedIndex].priceCents
+      ? 'An earlier bill on this trip already charged this fee.'
+      : 'This fee wasn’t on your list when the trip was booked.';
+    throw invalid({ [`fees.${refusedIndex}.id`]: message });
   }
   if (!lateDays && fees.length === 0) throw invalid({ fees: EMPTY_BILL_MESSAGE });
 }
@@ -50,14 +55,15 @@ export class BillSending {
       const { booking, role } = await this.transitions.lockAsParty(tx, bookingId, userId);
       if (role !== 'owner') throw forbidden('wrong_party', 'Only the host can send a bill.');
       const items = resolveItems(booking, input);
-      const sent = await findBill(tx, bookingId);
+      const bills = await selectBills(tx, bookingId);
+      const sent = findCurrentBill(bills);
       if (sent?.lateDays === items.lateDays && isDeepStrictEqual(sent.fees, items.fees)) return;
 
       const renter = await this.#lockRenter(tx, booking);
-      const facts = { hasBill: Boolean(sent), isRenterDeleted: Boolean(renter.deletedAt) };
+      const facts = { bills, isRenterDeleted: Boolean(renter.deletedAt) };
       const obstacle = findBillObstacle(booking, facts, this.clock.now());
       if (obstacle) throw conflict(obstacle.code, obstacle.message);
-      assertBillable(booking, items);
+      assertBillable(booking, bills, items);
       await this.notices.publishEvent(
         tx,
         booking,
@@ -80,7 +86,7 @@ export class BillSending {
     const { lineItems, totalCents } = priceBill(booking.priceTerms, items);
     const createdAt = this.clock.now();
     const [bill] = await tx
-      .insert(bills)
+      .insert(billTable)
       .values({
         ...{ bookingId, renterId, ownerId, lineItems, totalCents, createdAt },
         ...items,

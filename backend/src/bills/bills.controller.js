@@ -28,7 +28,7 @@ export class BillsController {
   @Bind(Viewer(), IdParam(), Body({ schema: billSchema }))
   async sendBill(viewer, bookingId, input) {
     await this.sending.sendBill(bookingId, viewer.id, input);
-    return this.readBill(viewer, bookingId);
+    return this.reader.readLatestBill(bookingId, 'owner');
   }
 
   @Post('pay')
@@ -37,7 +37,7 @@ export class BillsController {
   @Bind(Viewer(), IdParam(), Body({ schema: billPaymentSchema }))
   async payBill(viewer, bookingId, input) {
     await this.payments.payBill(bookingId, viewer.id, input);
-    return this.readBill(viewer, bookingId);
+    return this.reader.readLatestBill(bookingId, 'renter');
   }
 
   @Post('withdraw')
@@ -46,7 +46,7 @@ export class BillsController {
   @Bind(Viewer(), IdParam())
   async withdrawBill(viewer, bookingId) {
     await this.withdrawals.withdrawBill(bookingId, viewer.id);
-    return this.readBill(viewer, bookingId);
+    return this.reader.readLatestBill(bookingId, 'owner');
   }
 
   @Post('dispute')
@@ -55,6 +55,6 @@ export class BillsController {
   @Bind(Viewer(), IdParam(), Body({ schema: billDisputeSchema }))
   async disputeBill(viewer, bookingId, input) {
     await this.disputes.disputeBill(bookingId, viewer.id, input);
-    return this.readBill(viewer, bookingId);
+    return this.reader.readLatestBill(bookingId, 'renter');
   }
 }

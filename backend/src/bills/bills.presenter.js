@@ -1,17 +1,23 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { priceBill } from '@towfolk/domain/bills';
+import { listBillableFees, priceBill } from '@towfolk/domain/bills';
 import { sumForPayee } from '@towfolk/domain/pricing';
 import { presentBillStanding } from '../bookings/bookingOptions.presenter.js';
 import { PhotoLinks } from '../photos/photoLinks.js';
 
-const presentReturn = (booking, { receivedAt, maxLateDays, recordedAt, recordedLateDays }) => ({
-  dueAt: booking.dueAt,
-  receivedAt,
-  maxLateDays,
-  recordedAt,
-  recordedLateDays,
+const presentReturn = (source) => ({
+  dueAt: source.dueAt,
+  collectionFailedAt: source.collectionFailedAt,
+  earlierLateDays: source.earlierLateDays,
+  receivedAt: source.receivedAt,
+  maxLateDays: source.maxLateDays,
+  recordedAt: source.recordedAt,
+  recordedLateDays: source.recordedLateDays,
 });
 
+const getUpheldCents = ({ upheldItems }, fee) =>
+  upheldItems && (upheldItems.fees.find(({ id }) => id === fee.id)?.priceCents ?? 0);
+
+/** A `record` is `{ booking, bills, balances }`, and a `viewer` is renter, owner or staff. */
 @Injectable()
 @Dependencies(PhotoLinks)
 export class BillsPresenter {
@@ -20,7 +26,8 @@ export class BillsPresenter {
   }
 
   /** What the owner would send with no changes: all late days, and no fees. */
-  presentDraft(booking, recordedReturn) {
+  presentDraft(record, recordedReturn) {
+    const { booking, bills } = record;
     const items = { lateDays: booking.lateDays, fees: [] };
     return {
       bookingId: booking.id,
@@ -29,23 +36,34 @@ export class BillsPresenter {
       sendBy: booking.claimBy,
       ...items,
       ...priceBill(booking.priceTerms, items),
-      ...presentReturn(booking, recordedReturn),
+      ...presentReturn(recordedReturn),
+      billableFees: listBillableFees(booking, bills),
+      earlierBills: bills.map((bill) => this.presentBill(bill, record, 'owner')),
     };
   }
 
-  /** `viewer` is renter, owner or staff. `balance` is the one that the bill became, if any. */
-  presentBill(bill, booking, viewer, balance) {
+  presentLatestBill(record, viewer) {
+    const bills = record.bills.map((bill) => this.presentBill(bill, record, viewer));
+    return { ...bills.at(-1), earlierBills: bills.slice(0, -1) };
+  }
+
+  presentBill(bill, record, viewer) {
     return {
       id: bill.id,
       bookingId: bill.bookingId,
-      ...presentBillStanding({ bill, booking, balance }, viewer),
+      ...presentBillStanding(bill, record, viewer),
       lateDays: bill.lateDays,
-      fees: bill.fees.map((fee) => ({ ...fee, photos: this.#signPhotos(fee.photoIds) })),
+      fees: bill.fees.map((fee) => ({
+        ...fee,
+        photos: this.#signPhotos(fee.photoIds),
+        upheldCents: getUpheldCents(bill, fee),
+      })),
       billedCents: bill.billedCents,
       lineItems: bill.lineItems,
       payoutCents: sumForPayee(bill.lineItems, 'owner'),
-      ...presentReturn(booking, bill),
+      ...presentReturn(bill),
       createdAt: bill.createdAt,
+      returnDeniedAt: bill.returnDeniedAt,
       reviewCause: bill.reviewCause,
       escalatedAt: bill.escalatedAt,
       dispute: bill.disputedAt && {

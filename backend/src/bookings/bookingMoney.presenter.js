@@ -19,6 +19,7 @@ export const presentBalance = (balance) => ({
   id: balance.id,
   bookingId: balance.bookingId,
   source: balance.source,
+  sourceId: balance.sourceId,
   status: balance.status,
   amountCents: balance.amountCents,
   ownerCents: balance.ownerCents,

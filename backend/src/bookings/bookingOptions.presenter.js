@@ -19,21 +19,24 @@ export function presentAccess({ booking, renter, isEarlierTripOut }, viewer, now
   );
 }
 
-/** `balance` is the one that the bill became, if any. */
-export const presentBillStanding = ({ bill, booking, balance }, viewer) => ({
-  status: getBillStatus(bill, balance),
+/** `balances` are the booking's, among them any that the bill became. */
+export const presentBillStanding = (bill, { booking, balances }, viewer) => ({
+  status: getBillStatus(
+    bill,
+    balances.find(({ sourceId }) => sourceId === bill.id),
+  ),
   actions: listBillActions(bill, viewer),
   totalCents: bill.totalCents,
   respondBy: bill.respondBy,
   chargesAutomatically: bill.status === 'sent' && !findReviewCause(bill, booking),
 });
 
-/** A Booking's `canBill` and its `bill` in short. */
-export function presentBillSummary({ booking, renter, bills: [bill], balances }, viewer, now) {
-  if (!bill) {
-    const facts = { hasBill: false, isRenterDeleted: Boolean(renter.deletedAt) };
-    return { bill: null, canBill: viewer === 'owner' && !findBillObstacle(booking, facts, now) };
-  }
-  const balance = balances.find(({ source }) => source === 'bill');
-  return { canBill: false, bill: presentBillStanding({ bill, booking, balance }, viewer) };
+/** A Booking's `canBill` and its latest `bill` in short. */
+export function presentBillSummary(record, viewer, now) {
+  const { booking, renter, bills } = record;
+  const facts = { bills, isRenterDeleted: Boolean(renter.deletedAt) };
+  return {
+    canBill: viewer === 'owner' && !findBillObstacle(booking, facts, now),
+    bill: bills.length > 0 ? presentBillStanding(bills.at(-1), record, viewer) : null,
+  };
 }

@@ -52,7 +52,7 @@ const RELATED_ROWS = {
   charges: selectChildren(charges),
   operations: selectChildren(paymentOperations),
   balances: selectChildren(balances, balances.createdAt),
-  bills: selectChildren(bills, bills.createdAt),
+  bills: selectChildren(bills),
   changes: selectChildren(tripChanges),
   isEarlierTripOut: sql`${bookings.selfService} and ${followsUnreturnedTrip}`,
   payouts: selectChildren(payouts, sql`${payouts.kind}, ${payouts.releaseAt}`),

@@ -15,6 +15,7 @@ import { BookingRequests } from './bookingRequests.js';
 import { BookingViews } from './bookingViews.js';
 import { Cancellations } from './cancellations.js';
 import { CardReplacements } from './cardReplacements.js';
+import { FailedCollections } from './failedCollections.js';
 
 @Controller('bookings')
 @Dependencies(
@@ -22,12 +23,21 @@ import { CardReplacements } from './cardReplacements.js';
   Acceptances,
   Cancellations,
   CardReplacements,
+  FailedCollections,
   BookingReader,
   BookingViews,
 )
 export class BookingsController {
-  constructor(requests, acceptances, cancellations, replacements, reader, views) {
-    Object.assign(this, { requests, acceptances, cancellations, replacements, reader, views });
+  constructor(requests, acceptances, cancellations, replacements, collections, reader, views) {
+    Object.assign(this, {
+      requests,
+      acceptances,
+      cancellations,
+      replacements,
+      collections,
+      reader,
+      views,
+    });
   }
 
   @Post()
@@ -78,6 +88,15 @@ export class BookingsController {
   @Bind(Viewer(), IdParam(), Body({ schema: declineSchema }))
   async decline(viewer, id, answer) {
     await this.cancellations.declineRequest(id, viewer.id, answer);
+    return this.views.readForParty(id, viewer.id);
+  }
+
+  @Post(':id/failed-collection')
+  @ApiOperation({ summary: 'Report that a delivered trailer isn’t ready to collect; idempotent' })
+  @HttpCode(200)
+  @Bind(Viewer(), IdParam())
+  async reportFailedCollection(viewer, id) {
+    await this.collections.reportFailure(id, viewer.id);
     return this.views.readForParty(id, viewer.id);
   }
 

@@ -17,6 +17,7 @@ import { BookingViews } from './bookingViews.js';
 import { Cancellations } from './cancellations.js';
 import { CardReplacements } from './cardReplacements.js';
 import { ChangeRecords } from './changeRecords.js';
+import { FailedCollections } from './failedCollections.js';
 import { InstantBookings } from './instantBookings.js';
 import { MoneyEffects } from './moneyEffects.js';
 import { PickupNotes } from './pickupNotes.js';
@@ -63,6 +64,7 @@ const EFFECTS = [MoneyEffects, RecordEffects];
     BookingRequests,
     BookingsPresenter,
     CardReplacements,
+    FailedCollections,
     InstantBookings,
     PickupNotes,
     ReplyTimes,

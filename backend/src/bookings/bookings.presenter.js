@@ -5,6 +5,7 @@ import { getVisibleIdentification } from '@towfolk/domain/listings';
 import {
   actionsFor,
   getCancellationTerms,
+  getCollectionFailureTime,
   findRenterObstacle,
   freeCancelUntil,
   getSlotTimes,
@@ -145,6 +146,7 @@ export class BookingsPresenter {
       trailer: record.trailer,
       freeCancelUntil: booking.changedLateAt ?? freeCancelUntil(booking.startsAt),
       overdue: isOverdue(booking, this.clock.now()),
+      collectionFailedAt: getCollectionFailureTime(booking),
       lateFeeWaived: booking.lateFeeWaived,
       trailerAlert: presentTrailerAlert(booking, record),
       overlappingTripId: viewer === 'renter' ? null : record.overlappingTripId,

@@ -1,7 +1,7 @@
 // What a trip's notices say about its extras and its delivery.
 import { formatBookedExtras } from '@towfolk/domain/extras';
-import { formatMoment } from '@towfolk/domain/format';
-import { formatDue } from '@towfolk/domain/trips';
+import { formatCount, formatMoment } from '@towfolk/domain/format';
+import { formatDue, OVERDUE_HOURS } from '@towfolk/domain/trips';
 
 /** A sentence with a leading space, or '' for a booking without extras. */
 export function formatExtrasNote(booking) {
@@ -12,6 +12,14 @@ export function formatExtrasNote(booking) {
 /** Likewise. It names only the area, so it is safe before acceptance. */
 export const formatDeliveryNote = ({ deliveryArea }) =>
   deliveryArea ? ` You’d deliver it to ${deliveryArea.label}.` : '';
+
+export const buildFailedCollectionNotice = ({ names, trip }) => ({
+  kind: 'bill',
+  renter: [
+    `${names.owner} couldn’t collect the trailer`,
+    `${trip}. Late days count from now, unless you record the return inspection within ${formatCount(OVERDUE_HOURS, 'hour')}. If the trailer is ready, record it now.`,
+  ],
+});
 
 /** The reminders that differ for a delivered trip. */
 export const DELIVERY_REMINDER_NOTICES = {
@@ -35,7 +43,7 @@ export const DELIVERY_REMINDER_NOTICES = {
       kind: 'reminder',
       renter: [
         `${names.owner} collects the trailer soon`,
-        `${collection} Record the return inspection by then, even if ${names.owner} is late.`,
+        `${collection} Have it empty and ready by then, and do the return inspection together.`,
       ],
       owner: ['You collect your trailer soon', `${collection} Do the return inspection together.`],
     };
@@ -45,12 +53,12 @@ export const DELIVERY_REMINDER_NOTICES = {
     return {
       kind: 'reminder',
       renter: [
-        'Your return is overdue',
-        `${due} If it’s ready, tell ${names.owner} and record the return inspection now.`,
+        `${names.owner} hasn’t collected the trailer`,
+        `${due} If it’s ready, tell ${names.owner} and record the return inspection.`,
       ],
       owner: [
-        'Your trailer is overdue',
-        `${due} Record the return inspection when you collect it.`,
+        'Your collection is overdue',
+        `${due} Record the return inspection when you collect it. Late days count only from your report that it isn’t ready.`,
       ],
     };
   },

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { reviewDeadline } from '@towfolk/domain/reviews';
-import { claimDeadline, countLateDays } from '@towfolk/domain/trips';
+import { buildCollectionFailure, claimDeadline, countBillableDays } from '@towfolk/domain/trips';
 import { sql } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { Reservations } from '../availability/reservations.js';
@@ -34,14 +34,19 @@ export class RecordEffects {
       }),
       // A return that only an agent recorded has no time to count from.
       countLateDays: (tx, booking) => ({
-        lateDays: booking.returnRecordedAt ? countLateDays(booking, booking.returnRecordedAt) : 0,
+        lateDays: booking.returnRecordedAt
+          ? countBillableDays(booking, booking.returnRecordedAt)
+          : 0,
       }),
       revertReturn: () => ({
         ...{ returnRecordedAt: null, returnConfirmedForOwner: false, claimBy: null, lateDays: 0 },
         // The owner's ticket takes the place of the one that an unconfirmed return opens.
         stuckIn: 'active',
       }),
-      recordLoss: (tx, booking, { cause }) => ({ lossCause: cause }),
+      recordLoss: (tx, booking, { cause, at }) => ({
+        lossCause: cause,
+        ...buildCollectionFailure(booking, at),
+      }),
       // Silence confirms nothing during a dispute, so its deadline is worked out again.
       clearLoss: (tx, { selfService }, { at }) => ({
         lossCause: null,

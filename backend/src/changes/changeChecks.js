@@ -24,8 +24,8 @@ const CLOSED_MESSAGES = {
   unpaid: 'This change ended when the card couldn’t be charged.',
 };
 
-function explainUnchangeable({ status, lateDays, takedownReason }) {
-  if (status === 'active' && lateDays)
+function explainUnchangeable({ status, earlierLateDays, takedownReason }) {
+  if (status === 'active' && earlierLateDays)
     return 'This trip was billed as late, so it can’t be extended.';
   if (status === 'requested') return 'To change a request, withdraw it and send a new one.';
   return takedownReason

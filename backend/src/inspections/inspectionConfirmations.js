@@ -7,6 +7,7 @@ import {
   wasConfirmedForOwner,
 } from '@towfolk/domain/inspections';
 import { findAutoConfirmation } from '@towfolk/domain/selfService';
+import { buildCollectionFailure } from '@towfolk/domain/trips';
 import { BookingTransitions } from '../bookings/bookingTransitions.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -105,7 +106,10 @@ export class InspectionConfirmations {
       await this.transitions.applyEvent(tx, booking, 'denyReturn', { actor: role });
     }
     const setAside = await saveInspection(tx, inspection, { setAsideAt: this.clock.now() });
-    const reopened = await this.transitions.updateBooking(tx, booking, { returnRecordedAt: null });
+    const reopened = await this.transitions.updateBooking(tx, booking, {
+      returnRecordedAt: null,
+      ...buildCollectionFailure(booking, setAside.setAsideAt),
+    });
     await this.scheduleAutoConfirmation(tx, reopened);
     await this.notices.announceSetAside(tx, booking, setAside);
     return { booking: reopened, inspection: setAside, isRepeat: false };

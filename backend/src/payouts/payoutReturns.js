@@ -8,14 +8,23 @@ import { Ledger } from '../ledger/ledger.js';
 import { GatewayClient } from '../payments/gatewayClient.js';
 import { hasIdAndStatus, PaymentOperations } from '../payments/paymentOperations.js';
 import { ignoreUnconfirmedPayment } from '../payments/paymentReconciler.js';
+import { DeletedOwnerPayouts } from './deletedOwnerPayouts.js';
 import { PayoutTransfers } from './payoutTransfers.js';
 
 /** Polls the gateway about recently paid payouts, since a bank can return one days later. */
 @Injectable()
-@Dependencies(Database, GatewayClient, PaymentOperations, Ledger, PayoutTransfers, Deadlines)
+@Dependencies(
+  Database,
+  GatewayClient,
+  PaymentOperations,
+  Ledger,
+  PayoutTransfers,
+  DeletedOwnerPayouts,
+  Deadlines,
+)
 export class PayoutReturns {
-  constructor(database, gateway, operations, ledger, transfers, deadlines) {
-    Object.assign(this, { database, gateway, operations, ledger, transfers });
+  constructor(database, gateway, operations, ledger, transfers, deletedOwners, deadlines) {
+    Object.assign(this, { database, gateway, operations, ledger, transfers, deletedOwners });
     deadlines.register('returned payouts', {
       table: payouts,
       dueAt: payouts.returnCheckAt,
@@ -28,16 +37,19 @@ export class PayoutReturns {
     const { db } = this.database;
     const outcome = await this.gateway.findOutcome(await this.operations.findById(db, operationId));
     if (outcome?.ok === false) {
-      await this.database.transaction((tx) => this.#recordReturn(tx, operationId, outcome.reason));
+      await this.database.transaction((tx) =>
+        this.#recordReturn(tx, id, operationId, outcome.reason),
+      );
       return;
     }
+    const nextCheckAt = getNextReturnCheckTime(paidAt, now);
     await db
       .update(payouts)
-      .set({ returnCheckAt: getNextReturnCheckTime(paidAt, now) })
+      .set({ returnCheckAt: nextCheckAt, ...(!nextCheckAt && { returnNoticeEmail: null }) })
       .where(and(eq(payouts.id, id), eq(payouts.returnCheckAt, returnCheckAt)));
   }
 
-  async #recordReturn(tx, operationId, failureReason) {
+  async #recordReturn(tx, payoutId, operationId, failureReason) {
     const isPaid = hasIdAndStatus(operationId, 'succeeded');
     const changes = { status: 'failed', failureReason };
     const operation = await this.operations.setNeedsAttention(tx, isPaid, true, changes);
@@ -45,5 +57,6 @@ export class PayoutReturns {
     if (!operation) return;
     await this.ledger.postOperation(tx, operation, 'payout_return');
     await this.transfers.applyOutcome(tx, operation);
+    await this.deletedOwners.handleReturn(tx, payoutId);
   }
 }

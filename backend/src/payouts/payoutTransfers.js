@@ -1,11 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { dayIn } from '@towfolk/domain/dates';
 import { findOwnerWait, getNextReturnCheckTime } from '@towfolk/domain/payouts';
-import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, ne, sql } from 'drizzle-orm';
 import { Accounts } from '../accounts/accounts.js';
 import { Deadlines } from '../clock/deadlines.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
+import { bookings } from '../database/schema/bookings.js';
 import { payoutAccounts, payouts } from '../database/schema/payouts.js';
 import { Notifier } from '../notifications/notifier.js';
 import { hasIdAndStatus, PaymentOperations } from '../payments/paymentOperations.js';
@@ -21,6 +22,9 @@ const isDue = (now) => and(isReleasable, lte(payouts.releaseAt, now));
 
 export const isFailedFor = (ownerId) =>
   and(eq(payouts.ownerId, ownerId), eq(payouts.status, 'failed'));
+
+/** On `payouts` joined to `bookings`: the payout has moved from a deleted account to its successor. */
+export const isPayoutInherited = ne(payouts.ownerId, bookings.ownerId);
 
 const isSentBy = ({ id, bookingId }) =>
   and(eq(payouts.bookingId, bookingId), eq(payouts.operationId, id));
@@ -130,7 +134,11 @@ export class PayoutTransfers {
   }
 
   async #markPaid(tx, operation) {
-    const [payout] = await tx.select().from(payouts).where(isSentBy(operation));
+    const [{ payout, isInherited }] = await tx
+      .select({ payout: payouts, isInherited: isPayoutInherited })
+      .from(payouts)
+      .innerJoin(bookings, eq(bookings.id, payouts.bookingId))
+      .where(isSentBy(operation));
     const paidAt = this.clock.now();
     await this.#updatePayout(tx, eq(payouts.id, payout.id), {
       status: 'paid',
@@ -138,7 +146,7 @@ export class PayoutTransfers {
       countsOn: dayIn(paidAt, payout.timeZone),
       returnCheckAt: getNextReturnCheckTime(paidAt, paidAt),
     });
-    await this.notifier.notify(tx, buildPaidNotice(payout));
+    await this.notifier.notify(tx, buildPaidNotice(payout, { isInherited }));
   }
 
   async #resendPayout(tx, operation) {

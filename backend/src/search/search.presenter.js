@@ -49,6 +49,7 @@ export class SearchPresenter {
       approxCity: row.approxCity,
       instantBook: row.instantBook,
       deliveryCents: selectedDelivery ? priceDelivery(selectedDelivery) : null,
+      deliveryZip: selectedDelivery ? destination.zip : null,
       usualReplyMinutes: row.usualReplyMinutes,
       ratingAvg: row.ratingAvg,
       ratingCount: row.ratingCount,

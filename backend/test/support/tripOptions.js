@@ -1,3 +1,4 @@
+import { handOver } from './inspections.js';
 import { publishListing } from './listings.js';
 import { acceptTrip, requestBody, requestTrip, setScene } from './trips.js';
 
@@ -32,4 +33,12 @@ export async function requestWithOptions(scene, options) {
 export async function bookWithOptions(scene, options) {
   const { booking } = await requestWithOptions(scene, options);
   return { ...scene, booking: await acceptTrip(scene.owner, booking) };
+}
+
+/** An active, delivered trip, with the clock at its collection time. */
+export async function createTripToCollect(api) {
+  const trip = await bookWithOptions(await createOptionsScene(api), DESTINATION);
+  await handOver(trip, 'pickup');
+  api.setClock(trip.booking.dueAt);
+  return trip;
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { get, useForm } from 'react-hook-form';
 import { showRefusal, useAction } from './useAction';
 
 /** A form on a schema that the server shares. Spread `field(name)` on an input. */
@@ -17,7 +17,7 @@ export function useSchemaForm(schema, { defaultValues, save, ...actionOptions })
   return {
     ...form,
     busy: isPending,
-    field: (name) => ({ ...form.register(name), error: errors[name]?.message }),
+    field: (name) => ({ ...form.register(name), error: get(errors, name)?.message }),
     submit: form.handleSubmit(mutate),
   };
 }

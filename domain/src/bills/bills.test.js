@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { MINUTE_MS } from '../dates/index.js';
 import { buildPriceTerms, typedFeesField } from '../pricing/index.js';
 import { countLateDays } from '../trips/index.js';
-import { findReviewCause, priceBill } from './index.js';
+import {
+  buildBillDecision,
+  createBillDecisionFormSchema,
+  findReviewCause,
+  priceBill,
+} from './index.js';
 
 const TERMS = buildPriceTerms({ dayPriceCents: 40_00, coverageTier: 'premium' });
 
@@ -79,6 +84,15 @@ test.each([
   const { lineItems } = priceBill(TERMS, { lateDays: 5, fees: [{ name: 'Dumping', priceCents }] });
   const bill = { lineItems, lateDays: 5, recordedLateDays: 5 };
   expect(findReviewCause(bill, { paymentMethodId: 'card' })).toBe(expected);
+});
+
+test('an agent’s typed amounts keep, lower and drop fees', () => {
+  const fees = ['kept', 'lowered', 'dropped'].map((id) => ({ id, priceCents: 1_000_00 }));
+  const typed = { lateDays: 0, feeAmounts: ['1,000', ' $20.5 ', '0'], reason: 'See the photos.' };
+  expect(buildBillDecision(fees, createBillDecisionFormSchema(fees).parse(typed))).toMatchObject({
+    feeIds: ['kept', 'lowered'],
+    loweredFees: [{ id: 'lowered', amountCents: 20_50 }],
+  });
 });
 
 test('a fee list refuses a repeated name, whatever its case', () => {

@@ -34,9 +34,3 @@ export function priceBill(priceTerms, { lateDays, fees }) {
     payoutCents: sumForPayee(lineItems, 'owner'),
   };
 }
-
-/** The late days and fees of `bill` that an agent's decision upholds. */
-export const selectUpheldItems = (bill, { lateDays, feeIds }) => ({
-  lateDays,
-  fees: bill.fees.filter(({ id }) => feeIds.includes(id)),
-});

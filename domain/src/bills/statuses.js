@@ -1,5 +1,6 @@
 import { formatPrice } from '../format/index.js';
 import { sumForCode } from '../pricing/index.js';
+import { listBillableFees } from './items.js';
 
 export const BILL_RESPONSE_HOURS = 48;
 /** An unanswered bill with more than this in fees isn't charged without an agent. */
@@ -52,9 +53,14 @@ export function listBillActions(bill, viewer) {
   ].filter(Boolean);
 }
 
+/** The one of a booking's `bills` whose return wasn't denied, if any. */
+export const findCurrentBill = (bills) => bills.find(({ returnDeniedAt }) => !returnDeniedAt);
+
 /** Why the owner can't send a bill now, as `{ code, message }`, or null. */
-export function findBillObstacle(booking, { hasBill, isRenterDeleted }, now) {
-  if (hasBill) return { code: 'bill_exists', message: 'You already sent this trip’s one bill.' };
+export function findBillObstacle(booking, { bills, isRenterDeleted }, now) {
+  if (findCurrentBill(bills)) {
+    return { code: 'bill_exists', message: 'You already sent a bill for this return.' };
+  }
   if (!booking.claimBy) {
     return { code: 'wrong_state', message: 'You can send a bill once the return is confirmed.' };
   }
@@ -64,8 +70,8 @@ export function findBillObstacle(booking, { hasBill, isRenterDeleted }, now) {
   if (isRenterDeleted) {
     return { code: 'account_closed', message: 'The renter has deleted their account.' };
   }
-  if (!booking.lateDays && booking.fees.length === 0) {
-    return { code: 'nothing_to_bill', message: 'This trip has no late days and no listed fees.' };
+  if (!booking.lateDays && listBillableFees(booking, bills).length === 0) {
+    return { code: 'nothing_to_bill', message: 'This trip has no late days or fees to bill.' };
   }
   return null;
 }

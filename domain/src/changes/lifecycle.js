@@ -19,11 +19,11 @@ export const movesPickup = (change, booking) =>
 export const isExtension = (change, booking) =>
   !movesPickup(change, booking) && change.dueAt > booking.dueAt;
 
-/** A later `dueAt` would erase a recorded return's late days, or charge billed `lateDays` again. */
-export const isChangeable = ({ status, returnRecordedAt, lateDays, takedownReason }) =>
+/** A later `dueAt` would erase a recorded return's late days, or charge `earlierLateDays` again. */
+export const isChangeable = ({ status, returnRecordedAt, earlierLateDays, takedownReason }) =>
   (status === 'accepted' || status === 'active') &&
   !returnRecordedAt &&
-  !lateDays &&
+  !earlierLateDays &&
   !takedownReason;
 
 const isPickupRecorded = (booking) =>

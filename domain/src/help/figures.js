@@ -7,7 +7,11 @@ import { formatCount, formatNumber, formatPrice } from '../format/index.js';
 import { MAX_INSPECTION_PHOTOS, SIDES } from '../inspections/index.js';
 import { DAY_PRICE_LIMITS, MAX_LISTING_PHOTOS } from '../listings/index.js';
 import { REMINDER_KINDS } from '../maintenance/index.js';
-import { ACCOUNT_CHANGE_HOLD_HOURS, PAYOUT_DELAY_HOURS } from '../payouts/index.js';
+import {
+  ACCOUNT_CHANGE_HOLD_HOURS,
+  PAYOUT_DELAY_HOURS,
+  PAYOUT_RETURN_DAYS,
+} from '../payouts/index.js';
 import { COVERAGE_TIERS, priceTrip, SERVICE_FEE_PERCENT } from '../pricing/index.js';
 import { QUOTAS } from '../quotas/index.js';
 import { MAX_REVIEW_LENGTH, REVIEW_DAYS } from '../reviews/index.js';
@@ -96,5 +100,6 @@ export const figures = {
   lowestDayPrice: formatPrice(DAY_PRICE_LIMITS.min),
   highestDayPrice: formatPrice(DAY_PRICE_LIMITS.max),
   accountChangeHold: hours(ACCOUNT_CHANGE_HOLD_HOURS),
+  payoutReturnTime: `${PAYOUT_RETURN_DAYS} days`,
   payoutDelay: hours(PAYOUT_DELAY_HOURS),
 };

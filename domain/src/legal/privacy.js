@@ -73,6 +73,7 @@ export default {
         'Past trips: the trailer’s title and cover photo, the city or ZIP code, dates, amounts, and the card’s brand, expiry and last four digits',
         'Their inspections, bills and claims, and the stars that you gave',
         `Reports. Our team can read the profile, listing or messages that one points to until ${figures.reportRetention} after it’s closed.`,
+        `Your e-mail address, only for the ${figures.payoutReturnTime} after a payout. If your bank returns it, we mail you once, and pay it to your next account.`,
         'A scrambled form of your Google account’s number. It lets our team link a new account to this one, and carries over a suspension, its reason and other people’s blocks, even those made after the deletion.',
       ],
     },

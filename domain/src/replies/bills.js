@@ -22,34 +22,49 @@ export const billStandingSchema = defineComponent('BillStanding', {
   chargesAutomatically: flag,
 });
 
+const billedFeeSchema = feeSchema.extend({
+  photoIds: z.array(id),
+  photos: z.array(photoSchema),
+  upheldCents: cents.nullable().describe('What an agent’s decision left of it.'),
+});
+
 const BILLED_RETURN = {
   bookingId: id,
   dueAt: instant,
   lateDays: integer,
   maxLateDays: integer,
+  earlierLateDays: integer.describe('Charged by `earlierBills`, and left out of the other counts.'),
+  collectionFailedAt: instant.nullable(),
   ...makeNullable({ receivedAt: instant, recordedAt: instant, recordedLateDays: integer }),
-  fees: z.array(feeSchema.extend({ photoIds: z.array(id), photos: z.array(photoSchema) })),
+  fees: z.array(billedFeeSchema),
   lineItems: z.array(lineItemSchema),
   payoutCents: cents,
 };
 
-export const billSchema = defineComponent('Bill', {
+export const billRecordSchema = defineComponent('BillRecord', {
   id,
   ...billStandingSchema.shape,
   ...BILLED_RETURN,
   billedCents: cents,
   createdAt: instant,
+  returnDeniedAt: instant.nullable(),
   reviewCause: defineKeyEnum(BILL_REVIEW_CAUSES).nullable(),
   escalatedAt: instant.nullable(),
   dispute: z.strictObject({ reason: text, photos: z.array(photoSchema), at: instant }).nullable(),
   decision: z.strictObject({ reason: text, at: instant }).nullable(),
 });
 
+const earlierBills = z.array(billRecordSchema).describe('Those of returns that the owner denied.');
+
+export const billSchema = defineComponent('Bill', { ...billRecordSchema.shape, earlierBills });
+
 const draftSchema = defineComponent('BillDraft', {
   status: z.literal('draft'),
   actions: z.array(text),
   totalCents: cents,
   sendBy: instant,
+  billableFees: z.array(feeSchema),
+  earlierBills,
   ...BILLED_RETURN,
 });
 

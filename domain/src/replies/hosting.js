@@ -97,7 +97,12 @@ export const HOSTING_REPLIES = {
   'GET /host/requests': definePage(bookingSchema),
   'GET /host/requests/count': z.strictObject({ count: integer }),
   'GET /host/agenda': definePage(agendaItemSchema),
-  'GET /payouts': definePage(payoutSchema.extend({ trip: z.strictObject(TRIP) })),
+  'GET /payouts': definePage(
+    payoutSchema.extend({
+      isInherited: flag.describe('From the caller’s deleted account, so its trip can’t be opened.'),
+      trip: z.strictObject(TRIP),
+    }),
+  ),
   'GET /payouts/total': z.strictObject({ ...EARNINGS, serviceCents: cents }),
   'GET /payouts/months': definePage(monthEarningsSchema),
   'GET /payouts/trailers': definePage(

@@ -39,6 +39,7 @@ export const balanceSchema = defineComponent('Balance', {
   id,
   bookingId: id,
   source: z.enum(LINE_ITEM_SOURCES),
+  sourceId: id,
   status: z.enum(['due', 'paid', 'cancelled']),
   amountCents: cents,
   ownerCents: cents,

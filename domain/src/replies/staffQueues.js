@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ID_STATUSES } from '../accounts/index.js';
 import { REPORT_REASONS } from '../chat/index.js';
 import { TICKET_STATUSES } from '../support/index.js';
-import { billSchema } from './bills.js';
+import { billRecordSchema } from './bills.js';
 import { messageSchema } from './chat.js';
 import { claimSchema } from './claims.js';
 import {
@@ -86,6 +86,6 @@ export const STAFF_QUEUE_REPLIES = {
   'GET /staff/reports/{id}': reportSchema.extend({ snapshot: snapshotSchema.nullable() }),
   'GET /staff/reports/{id}/messages': definePage(messageSchema),
   'GET /staff/disputes': definePage(tripWithPartiesSchema.extend({ claim: claimSchema })),
-  'GET /staff/bills': definePage(tripWithPartiesSchema.extend({ bill: billSchema })),
+  'GET /staff/bills': definePage(tripWithPartiesSchema.extend({ bill: billRecordSchema })),
   'GET /staff/payments': definePage(operationSchema.extend(SUBJECTS)),
 };

@@ -2,6 +2,7 @@ export * from './acceptance.js';
 export * from './alerts.js';
 export * from './billStep.js';
 export * from './calendarEvent.js';
+export * from './collection.js';
 export * from './confirmation.js';
 export * from './custody.js';
 export * from './currentTrip.js';

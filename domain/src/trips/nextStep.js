@@ -56,16 +56,30 @@ function describeMissedPickup({ booking, isRenter }) {
   };
 }
 
-function describeOverdue({ booking, now, isRenter, other }) {
+function adviseOnCollection({ booking, isRenter, other, at }) {
+  if (booking.collectionFailedAt) {
+    return `${isRenter ? other : 'You'} couldn’t collect it on ${at(booking.collectionFailedAt)}. Late days count from then until the return inspection is recorded.`;
+  }
+  const advice = isRenter
+    ? `Check with ${other}. You pay nothing more while it’s ready for them.`
+    : 'Late days start only if you report that it isn’t ready.';
+  return `The trailer was to be collected ${formatDue(booking)}. ${advice}`;
+}
+
+function describeOverdue(context) {
+  const { booking, now, isRenter, other } = context;
+  const duration = formatDuration(now - new Date(booking.dueAt));
+  if (booking.delivery) {
+    const title = `Collection overdue by ${duration}`;
+    return { icon: 'alarm', title, message: adviseOnCollection(context) };
+  }
   const advice = isRenter
     ? `${booking.canChange ? 'Extend the trip or tell' : 'Tell'} ${other} when to expect you`
     : `Ask ${other} where it is`;
   return {
     icon: 'alarm',
-    title: `Overdue by ${formatDuration(now - new Date(booking.dueAt))}`,
-    message: booking.delivery
-      ? `The trailer was to be collected ${formatDue(booking)}. Check with ${other}, and do the return inspection as soon as it’s ready.`
-      : `The trailer was due ${formatDue(booking)}. ${advice}, or do the return inspection if it’s back.`,
+    title: `Overdue by ${duration}`,
+    message: `The trailer was due ${formatDue(booking)}. ${advice}, or do the return inspection if it’s back.`,
   };
 }
 
@@ -89,7 +103,6 @@ function accepted(context) {
 
 function active(context) {
   const { booking, now, isRenter, other } = context;
-  if (booking.overdue) return describeOverdue(context);
   if (booking.returnRecordedAt) {
     return {
       icon: 'camera',
@@ -97,6 +110,7 @@ function active(context) {
       message: 'The trailer counts as returned once you both confirm.',
     };
   }
+  if (booking.overdue || booking.collectionFailedAt) return describeOverdue(context);
   const isAhead = now < new Date(booking.dueAt);
   return {
     icon: 'navigate',

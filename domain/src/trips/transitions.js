@@ -1,5 +1,6 @@
 import { canReview } from '../reviews/index.js';
 import { canReplaceCard, isCaptureBlocking } from './acceptance.js';
+import { canReportFailedCollection } from './collection.js';
 import { canDenyPickup, isPickupUnderWay, mayHaveTakenTrailer } from './custody.js';
 import { getCancellationCause } from './refunds.js';
 import { PARTIES } from './statuses.js';
@@ -149,6 +150,7 @@ export function actionsFor(booking, actor, now, acceptObstacle) {
       .map(({ event }) => event)
       .filter((event) => event !== 'accept' || canAccept),
     actor === 'renter' && canDenyPickup(booking, now) && 'denyPickup',
+    actor === 'owner' && canReportFailedCollection(booking, now) && 'reportFailedCollection',
     actor === 'renter' && canReplaceCard(booking) && now < booking.respondBy && 'changeCard',
     actor === 'renter' && booking.balanceDueCents > 0 && 'payBalance',
     PARTIES.includes(actor) && canReview(booking, actor, now) && 'review',

@@ -17,6 +17,7 @@ const BILLED_RETURN = {
   dueAt: '2027-01-04T14:00:00Z',
   receivedAt: '2027-01-05T15:00:00Z',
   recordedAt: null,
+  ...{ collectionFailedAt: null, earlierLateDays: 0, earlierBills: [] },
 };
 
 export const DRAFT_BILL = {
@@ -24,6 +25,7 @@ export const DRAFT_BILL = {
   status: 'draft',
   actions: [],
   sendBy: LATE_RETURN.claimBy,
+  billableFees: LATE_RETURN.fees,
 };
 
 export const SENT_BILL = {
@@ -32,6 +34,7 @@ export const SENT_BILL = {
   billedCents: BILLED_RETURN.totalCents,
   createdAt: '2027-01-05T17:00:00Z',
   ...{ reviewCause: null, escalatedAt: null, dispute: null, decision: null },
+  returnDeniedAt: null,
   status: 'sent',
   actions: ['pay', 'dispute'],
   respondBy: '2027-01-07T17:00:00Z',

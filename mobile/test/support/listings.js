@@ -41,6 +41,7 @@ export const LISTING_CARD = {
   ...SPECS_AND_TERMS,
   photoUrl: PHOTO.cardUrl,
   deliveryCents: null,
+  deliveryZip: null,
 };
 
 export const FLEET_TRAILER = {

@@ -177,6 +177,7 @@ export const SCREEN_REPLIES = {
   'GET /host/listings': createPage(FLEET_TRAILER),
   'GET /payouts': createPage({
     id: 'payout-1',
+    isInherited: false,
     bookingId: RETURNED_TRIP.id,
     kind: 'trip',
     status: 'paid',

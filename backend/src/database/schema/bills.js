@@ -1,6 +1,7 @@
 import { BILL_REVIEW_CAUSES, BILL_STATUSES, OPEN_BILL_STATUSES } from '@towfolk/domain/bills';
 import { sql } from 'drizzle-orm';
 import {
+  bigserial,
   index,
   integer,
   jsonb,
@@ -20,11 +21,12 @@ export const billReviewCause = pgEnum('bill_review_cause', Object.keys(BILL_REVI
 
 const isOpen = sql.raw(`status in ('${OPEN_BILL_STATUSES.join("', '")}')`);
 
-// The one bill that an owner may send after a return.
+// An owner may send one bill for each return. A trip has several only after "It isn't back".
 export const bills = pgTable(
   'bills',
   {
     id: primaryId(),
+    seq: bigserial({ mode: 'number' }).notNull(),
     bookingId: idOf(bookings),
     renterId: idOf(users),
     ownerId: idOf(users),
@@ -34,6 +36,10 @@ export const bills = pgTable(
     lateDays: integer().notNull(),
     fees: jsonb().notNull(),
     billedCents: integer().notNull(),
+    dueAt: instant().notNull(),
+    collectionFailedAt: instant(),
+    // The late days that the trip's earlier bills charged, which the counts below leave out.
+    earlierLateDays: integer().notNull().default(0),
     // When the server received the return and when a phone recorded it, with the late days by each.
     receivedAt: instant().notNull(),
     maxLateDays: integer().notNull(),
@@ -41,6 +47,7 @@ export const bills = pgTable(
     recordedLateDays: integer().notNull(),
     createdAt: instant().notNull(),
     respondBy: instant().notNull(),
+    returnDeniedAt: instant(),
 
     // What is to be paid, which an agent's decision may lower.
     lineItems: jsonb().notNull(),
@@ -53,11 +60,16 @@ export const bills = pgTable(
     disputedAt: instant(),
     reviewCause: billReviewCause(),
     escalatedAt: instant(),
+    // The `{ lateDays, fees }` that an agent's decision left, each fee at its upheld price.
+    upheldItems: jsonb(),
     decisionReason: text(),
     decidedAt: instant(),
   },
   (table) => [
-    uniqueIndex().on(table.bookingId),
+    index().on(table.bookingId, table.seq),
+    uniqueIndex('bills_one_per_return')
+      .on(table.bookingId)
+      .where(sql`return_denied_at is null`),
     index('bills_unanswered')
       .on(table.respondBy)
       .where(sql`status = 'sent'`),

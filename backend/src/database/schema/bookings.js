@@ -102,7 +102,11 @@ export const bookings = pgTable(
     pickupDenialConversationId: uuid(),
     // When the server received the return inspection.
     returnRecordedAt: instant(),
+    // When a delivered trailer was found not ready to collect. A later `dueAt` voids it.
+    collectionFailedAt: instant(),
+    // The confirmed return's late days, less those that the bills of denied returns charged.
     lateDays: integer().notNull().default(0),
+    earlierLateDays: integer().notNull().default(0),
     // Silence or an agent confirmed the return, so the owner can still say that it isn't back.
     returnConfirmedForOwner: boolean().notNull().default(false),
     // Set when an agent disputes the trip before its return.

@@ -42,6 +42,8 @@ export const payouts = pgTable(
     failureReason: text(),
     paidAt: instant(),
     returnCheckAt: instant(),
+    // A deleted owner's address, kept only while the bank can return this payout.
+    returnNoticeEmail: text(),
     // The listing's zone, and the day there that totals count it on: released, then paid.
     timeZone: text().notNull(),
     countsOn: date().notNull(),

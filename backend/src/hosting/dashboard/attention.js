@@ -36,7 +36,9 @@ const selectOpenTrips = (ownerId, now) => sql`
     case
       when b.status = 'requested' then case when b.respond_by > ${now} then 'request' end
       when i.id is not null and i.owner_confirmed_at is null then 'confirm_' || i.kind
-      when b.due_at < ${now} and ${keepsTrailerOut('b', now)} then 'overdue'
+      when b.due_at < ${now} and ${keepsTrailerOut('b', now)} then case
+        when b.delivery_area is null or b.collection_failed_at >= b.due_at then 'overdue'
+        else 'collection' end
       when i.id is not null or b.self_service then null
       when b.status = 'accepted' and b.start_date <= local.today
         then case when b.delivery_area is null then 'pickup' else 'delivery' end
@@ -65,7 +67,7 @@ const selectLateReturns = (ownerId, now) => sql`
   select 'bill', b.id, b.claim_by, b.title, b.renter_id, null from bookings b
   where b.owner_id = ${ownerId} and b.status in ('returned', 'disputed')
     and b.late_days > 0 and b.claim_by > ${now}
-    and not exists (select from bills where booking_id = b.id)`;
+    and not exists (select from bills where booking_id = b.id and return_denied_at is null)`;
 
 const selectOpenChanges = (ownerId, now) => sql`
   select 'change', b.id, c.respond_by, b.title, b.renter_id, null

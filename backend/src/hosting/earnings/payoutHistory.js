@@ -6,6 +6,7 @@ import { users } from '../../database/schema/accounts.js';
 import { bookings } from '../../database/schema/bookings.js';
 import { payouts } from '../../database/schema/payouts.js';
 import { presentPayout } from '../../payouts/payouts.presenter.js';
+import { isPayoutInherited } from '../../payouts/payoutTransfers.js';
 import { DashboardPresenter, TRIP_COLUMNS } from '../dashboard/dashboard.presenter.js';
 import { matchesFilter } from './payoutFilter.js';
 
@@ -23,7 +24,7 @@ export class PayoutHistory {
   /** Payouts with their trips, latest first. */
   page(ownerId, query, { db = this.database.db, ascending } = {}) {
     const selection = db
-      .select({ payout: payouts, ...TRIP_COLUMNS })
+      .select({ payout: payouts, isInherited: isPayoutInherited, ...TRIP_COLUMNS })
       .from(payouts)
       .innerJoin(bookings, eq(bookings.id, payouts.bookingId))
       .innerJoin(users, eq(users.id, bookings.renterId));
@@ -32,7 +33,11 @@ export class PayoutHistory {
       by: dayKey(payouts),
       keyOf: ({ payout }) => dayKey(payout),
       ascending,
-      present: (row) => ({ ...presentPayout(row.payout), trip: this.presenter.trip(row) }),
+      present: (row) => ({
+        ...presentPayout(row.payout),
+        isInherited: row.isInherited,
+        trip: this.presenter.trip(row),
+      }),
     });
   }
 

@@ -31,7 +31,7 @@ export class BillDesk {
       keyOf: ({ bill }) => [bill.escalatedAt, bill.id],
       present: (row) => ({
         ...this.presenter.tripWithParties(row),
-        bill: this.billsPresenter.presentBill(row.bill, row.booking, 'staff'),
+        bill: this.billsPresenter.presentBill(row.bill, { ...row, balances: [] }, 'staff'),
       }),
     });
   }

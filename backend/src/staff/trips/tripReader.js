@@ -71,7 +71,7 @@ export class TripReader {
       ...this.presenter.tripWithParties({ booking, renter, owner }),
       inspections: Object.fromEntries(items.map((inspection) => [inspection.kind, inspection])),
       setAsideInspections: setAside,
-      bill: trip.bill && (await this.bills.readForStaff(id)),
+      bill: trip.bill && (await this.bills.readLatestBill(id, 'staff')),
       claim: presentedClaim,
       claimWarnings:
         claim &&

@@ -1,4 +1,5 @@
 import { recordInspection } from '../inspections.js';
+import { createTripToCollect } from '../tripOptions.js';
 import { acceptedTrip, requestBody, requestedTrip, TEST_CARDS } from '../trips.js';
 import { createTripWithBalance, damageReport, returnedTrip } from '../tripStates.js';
 import { createClaimedTrip, createCompletedTrip, createInspectedTrip } from './fixtures.js';
@@ -41,6 +42,7 @@ export const TRIP_REQUESTS = {
   'POST /bookings/{id}/deny-pickup': defineNewTripRequest(createUncollectedTrip, 'renter', {
     reason: 'The host never came.',
   }),
+  'POST /bookings/{id}/failed-collection': defineNewTripRequest(createTripToCollect, 'owner'),
 
   'GET /inspections': ({ renter, booking }) => ({
     party: renter,

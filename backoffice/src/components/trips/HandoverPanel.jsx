@@ -32,6 +32,12 @@ const listSelfServiceFacts = ({ accessCodeOpenedAt, autoConfirmAt, timeZone }) =
   'The host’s silence confirms': autoConfirmAt && formatMoment(autoConfirmAt, timeZone),
 });
 
+const listCollectionFacts = ({ collectionFailedAt, timeZone }) => ({
+  'Not ready to collect': collectionFailedAt
+    ? `Late days count from ${formatMoment(collectionFailedAt, timeZone)}`
+    : 'Not reported by the host, so no late days count',
+});
+
 /** The pickup or return that a trip waits for, with the ways to get it moving. */
 export function HandoverPanel({ trip }) {
   const now = useNow();
@@ -48,6 +54,9 @@ export function HandoverPanel({ trip }) {
   return (
     <Panel title={`Awaiting ${kind}`} aside={timing}>
       {trip.selfService && <Facts facts={listSelfServiceFacts(trip)} />}
+      {trip.delivery && kind === 'return' && lateBy > 0 && (
+        <Facts facts={listCollectionFacts(trip)} />
+      )}
       <HandoverActions trip={trip} kind={kind}>
         {trip.actions.includes('escalate') && <DisputeButton trip={trip} />}
       </HandoverActions>

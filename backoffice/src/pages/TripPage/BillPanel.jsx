@@ -10,9 +10,13 @@ function listLateFacts(bill, timeZone) {
     joinDetails(formatMoment(instant, timeZone), formatCount(lateDays, 'day'));
   return {
     Due: formatMoment(bill.dueAt, timeZone),
+    'Not ready to collect':
+      bill.collectionFailedAt && formatMoment(bill.collectionFailedAt, timeZone),
     'By the phone': bill.recordedAt && formatReturn(bill.recordedAt, bill.recordedLateDays),
     Received: formatReturn(bill.receivedAt, bill.maxLateDays),
     'Late days billed': String(bill.lateDays),
+    'Left out, billed earlier':
+      bill.earlierLateDays > 0 && formatCount(bill.earlierLateDays, 'day'),
   };
 }
 
@@ -27,11 +31,14 @@ const listAmountFacts = ({ lineItems, totalCents, billedCents }) => ({
   'First billed': billedCents !== totalCents && formatMoney(billedCents),
 });
 
-export function BillPanel({ trip: { bill, timeZone, renter } }) {
+export function BillPanel({ bill, trip: { timeZone, renter } }) {
   const { label, tone } = BILL_STATUSES[bill.status];
   const { dispute, decision } = bill;
   return (
-    <Panel title="Host’s bill" aside={<Badge color={tone}>{label}</Badge>}>
+    <Panel
+      title={bill.returnDeniedAt ? 'Bill for a denied return' : 'Host’s bill'}
+      aside={<Badge color={tone}>{label}</Badge>}
+    >
       <Text size="sm" c="dimmed">
         {joinDetails(
           `Sent ${formatMoment(bill.createdAt, timeZone)}`,

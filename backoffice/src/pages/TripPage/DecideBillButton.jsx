@@ -1,20 +1,28 @@
-import { Checkbox, NativeSelect, Stack, Textarea } from '@mantine/core';
+import { NativeSelect, Textarea } from '@mantine/core';
 import { IconReceipt } from '@tabler/icons-react';
-import { billDecisionSchema, priceBill, selectUpheldItems } from '@towfolk/domain/bills';
+import {
+  buildBillDecision,
+  createBillDecisionFormSchema,
+  priceBill,
+  selectUpheldItems,
+} from '@towfolk/domain/bills';
 import { formatCount, formatMoney } from '@towfolk/domain/format';
+import { asTypedDollars } from '@towfolk/domain/input';
 import { decideBill } from '../../api/bills';
 import { ActionDialog } from '../../components/form/ActionDialog';
 import { Consequences } from '../../components/form/Consequences';
-import { joinDetails } from '../../utils/format';
+import { DollarsInput } from '../../components/form/DollarsInput';
 
-function listConsequences({ bill, priceTerms }, decision) {
+function listConsequences({ bill, priceTerms }, values) {
+  const decision = buildBillDecision(bill.fees, values);
   const { totalCents, payoutCents } = priceBill(priceTerms, selectUpheldItems(bill, decision));
   return { 'The renter pays': formatMoney(totalCents), 'The host gets': formatMoney(payoutCents) };
 }
 
 function DecisionFields({ trip, form }) {
   const { bill } = trip;
-  const decision = form.watch();
+  const typed = form.watch();
+  const parsed = createBillDecisionFormSchema(bill.fees).omit({ reason: true }).safeParse(typed);
   return (
     <>
       {bill.lateDays > 0 && (
@@ -22,24 +30,19 @@ function DecisionFields({ trip, form }) {
           label="Late days that stand"
           description={`By the phone’s time, the return has ${formatCount(bill.recordedLateDays, 'late day')}.`}
           data={Array.from({ length: bill.lateDays + 1 }, (_, count) => String(count))}
-          value={String(decision.lateDays)}
+          value={String(typed.lateDays)}
           onChange={(event) => form.setValue('lateDays', Number(event.target.value))}
         />
       )}
-      {bill.fees.length > 0 && (
-        <Checkbox.Group
-          label="Fees that stand"
-          value={decision.feeIds}
-          onChange={(feeIds) => form.setValue('feeIds', feeIds)}
-        >
-          <Stack gap="xs" mt="xs">
-            {bill.fees.map(({ id, name, priceCents }) => (
-              <Checkbox key={id} value={id} label={joinDetails(name, formatMoney(priceCents))} />
-            ))}
-          </Stack>
-        </Checkbox.Group>
-      )}
-      <Consequences facts={listConsequences(trip, decision)} />
+      {bill.fees.map(({ id, name, priceCents }, index) => (
+        <DollarsInput
+          key={id}
+          label={`${name}: amount that stands`}
+          description={`The host billed ${formatMoney(priceCents)}. Enter less to lower it, or 0 to drop it.`}
+          {...form.field(`feeAmounts.${index}`)}
+        />
+      ))}
+      {parsed.success && <Consequences facts={listConsequences(trip, parsed.data)} />}
       <Textarea
         label="Reason"
         description="Both people will read this."
@@ -59,13 +62,13 @@ export const DecideBillButton = ({ trip }) => (
     title="Decide this bill"
     explanation="What stands is charged to the trip’s card, or becomes a balance. This can’t be undone."
     confirm="Send decision"
-    schema={billDecisionSchema}
+    schema={createBillDecisionFormSchema(trip.bill.fees)}
     defaultValues={{
       lateDays: trip.bill.lateDays,
-      feeIds: trip.bill.fees.map(({ id }) => id),
+      feeAmounts: trip.bill.fees.map(({ priceCents }) => asTypedDollars(priceCents)),
       reason: '',
     }}
-    save={(decision) => decideBill(trip.id, decision)}
+    save={(values) => decideBill(trip.id, buildBillDecision(trip.bill.fees, values))}
     done="The bill is decided, and both people are told."
   >
     {(form) => <DecisionFields trip={trip} form={form} />}

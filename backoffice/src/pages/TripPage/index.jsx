@@ -68,7 +68,10 @@ export function TripPage() {
               <TripAlerts trip={trip} />
               <HandoverPanel trip={trip} />
               {trip.changes.length > 0 && <ChangesPanel trip={trip} />}
-              {trip.bill && <BillPanel trip={trip} />}
+              {trip.bill &&
+                [trip.bill, ...trip.bill.earlierBills].map((bill) => (
+                  <BillPanel key={bill.id} trip={trip} bill={bill} />
+                ))}
               {trip.claim && (
                 <ClaimPanel trip={trip} claim={trip.claim} warnings={trip.claimWarnings} />
               )}

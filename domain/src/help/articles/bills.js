@@ -10,14 +10,14 @@ export default {
     {
       id: 'listed-fees',
       heading: 'What can a host bill me for afterwards?',
-      text: `Only late days, and the fees under Possible fees when you booked, such as for cleaning or a lost key or strap, each once and with a photo. A trip has at most one bill, sent within ${figures.claimTime} of the return. Coverage doesn’t pay a bill.`,
+      text: `Only late days, and the fees under Possible fees when you booked, such as for cleaning or a lost key or strap, each once and with a photo. A return has at most one bill, sent within ${figures.claimTime}. Coverage doesn’t pay a bill.`,
       forTrailer: describeFees,
       asks: ASKS.listedFees,
     },
     {
       id: 'answer-bill',
       heading: 'How do I pay or dispute a bill?',
-      text: `Open it from your trip within ${figures.billResponseTime}, and tap Pay the bill or Dispute. An agent decides a dispute, and nothing is charged until then. If you don’t answer, the trip’s card is charged; an agent checks first if the fees pass ${figures.unreviewedFees}, or the late days are more than your phone recorded. If the card is declined, you pay that balance before you book again.`,
+      text: `Open it from your trip within ${figures.billResponseTime}, and tap Pay the bill or Dispute. An agent decides a dispute, and can lower or drop any part. Nothing is charged until then. If you don’t answer, the trip’s card is charged; an agent checks first if the fees pass ${figures.unreviewedFees}, or the late days are more than your phone recorded. If the card is declined, you pay that balance before you book again.`,
       asks: ASKS.answerBill,
     },
     {

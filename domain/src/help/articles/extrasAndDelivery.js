@@ -17,7 +17,7 @@ export default {
     {
       id: 'delivery',
       heading: 'Can a trailer be delivered, or returned somewhere else?',
-      text: 'Some hosts deliver. Turn on “Delivers here” in Filters to find them, and tick “Deliver it to me” at checkout. One price covers drop-off and collection: a base price plus straight-line miles between ZIP codes. The host confirms every delivery, and sees your street only after accepting. A trip ends where it began: there are no one-way rentals.',
+      text: 'Some hosts deliver. Turn on “Delivers here” in Filters to find them, and tick “Deliver it to me” at checkout. One price covers drop-off and collection: a base price plus straight-line miles between ZIP codes. A search result names the ZIP code that it priced, and checkout checks and prices yours. The host confirms every delivery, and sees your street only after accepting. A trip ends where it began: there are no one-way rentals.',
       forTrailer: describeDeliveryTerms,
       asks: ASKS.delivery,
     },

@@ -21,19 +21,15 @@ export function BillButton({ booking }) {
   );
 }
 
+export const formatBillStanding = ({ totalCents, status }) =>
+  formatFacts([formatMoney(totalCents), getStatusLabel(BILL_STATUSES, status).label]);
+
 /** For a Booking with a `bill`, or with `canBill`. */
-export const BillRow = ({ booking: { id, bill } }) => (
+export const BillRow = ({ booking: { id, bill, canBill } }) => (
   <RouteRow
     icon="cash-outline"
-    title={bill ? 'Bill' : 'Send a bill'}
-    detail={
-      bill
-        ? formatFacts([
-            formatMoney(bill.totalCents),
-            getStatusLabel(BILL_STATUSES, bill.status).label,
-          ])
-        : 'For late days or your listed fees'
-    }
+    title={canBill ? 'Send a bill' : 'Bill'}
+    detail={canBill ? 'For late days or your listed fees' : formatBillStanding(bill)}
     to="Bill"
     params={{ bookingId: id }}
   />

@@ -1,9 +1,10 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { Badge } from '../ui';
 
-/** What delivery to the searched place adds to a card's price. Nothing if it doesn't go there. */
-export function DeliveryBadge({ trailer: { deliveryCents }, style }) {
-  if (deliveryCents == null) return null;
-  const label = deliveryCents ? `Delivers +${formatPrice(deliveryCents)}` : 'Delivers free';
+/** The price of delivery to one ZIP code, which it names since the renter's own may differ. */
+export function DeliveryBadge({ trailer: { deliveryCents, deliveryZip }, style }) {
+  if (!deliveryZip) return null;
+  const price = deliveryCents ? `+${formatPrice(deliveryCents)}` : 'free';
+  const label = `Delivers to ${deliveryZip} ${price}`;
   return <Badge tone="waiting" icon="car" label={label} style={style} />;
 }

@@ -7,14 +7,15 @@ import { Badge, Card, Row, Text } from '../ui';
 /** With `omitsTrailer`, for a list of one trailer's payouts, the renter's name is the title. */
 export function PayoutCard({ payout, omitsTrailer }) {
   const navigation = useNavigation();
-  const { trip, kind, bookingId } = payout;
+  const { trip, kind, bookingId, isInherited } = payout;
   const facts = [
     kind !== 'trip' && PAYOUT_KINDS[kind],
     !omitsTrailer && trip.renterName,
     formatDayRange(trip.startDate, trip.endDate),
   ];
+  const openTrip = () => navigation.navigate('Trip', { bookingId });
   return (
-    <Card gap="xs" onPress={() => navigation.navigate('Trip', { bookingId })}>
+    <Card gap="xs" onPress={isInherited ? undefined : openTrip}>
       <Row gap="md" align="flex-start">
         <Text variant="strong" grow numberOfLines={2}>
           {omitsTrailer ? trip.renterName : trip.title}

@@ -2,8 +2,11 @@ import { BalanceButton } from './BalanceButton';
 import { WaiveButton } from './WaiveButton';
 
 /** What the viewer can do about a trip's unpaid balance from `source`: pay it, or waive their share. */
-export function BalanceActions({ booking, source }) {
-  const balance = booking.balances.find((one) => one.source === source && one.status === 'due');
+export function BalanceActions({ booking, source, sourceId }) {
+  const balance = booking.balances.find(
+    (one) =>
+      one.status === 'due' && one.source === source && (!sourceId || one.sourceId === sourceId),
+  );
   if (!balance) return null;
   if (booking.role === 'owner') {
     return (

@@ -22,7 +22,7 @@ const listSwitches = ({ load, vehicle }) =>
       name: 'delivers',
       icon: 'car-outline',
       label: 'Delivers here',
-      detail: 'The host brings it and collects it',
+      detail: 'To the ZIP code nearest this search',
     },
     load && {
       name: 'fitsLoad',

@@ -19,33 +19,36 @@ const NoBill = () => (
   </Screen>
 );
 
-function LoadedBill({ booking }) {
+function LoadedBill({ booking, billId }) {
+  function renderBill(latest) {
+    const bill = latest.earlierBills.find(({ id }) => id === billId) ?? latest;
+    return bill.status === 'draft' ? (
+      <BillForm booking={booking} draft={bill} />
+    ) : (
+      <BillPage booking={booking} bill={bill} />
+    );
+  }
   return (
     <LoadedScreen query={useBill(booking.id)} {...WHILE_LOADING}>
-      {(bill) =>
-        bill.status === 'draft' ? (
-          <BillForm booking={booking} draft={bill} />
-        ) : (
-          <BillPage booking={booking} bill={bill} />
-        )
-      }
+      {renderBill}
     </LoadedScreen>
   );
 }
 
-function BillPages({ booking }) {
+function BillPages({ booking, billId }) {
   // A form that is being filled in stays up when the time to bill ends.
   const [wasBillable, setWasBillable] = useState(false);
   if (booking.canBill && !wasBillable) setWasBillable(true);
   const hasDraft = wasBillable && Boolean(booking.claimBy);
-  return booking.bill || hasDraft ? <LoadedBill booking={booking} /> : <NoBill />;
+  return booking.bill || hasDraft ? <LoadedBill booking={booking} billId={billId} /> : <NoBill />;
 }
 
+/** The trip's latest bill or draft, unless `billId` names an earlier bill. */
 export function BillScreen({ route }) {
-  const { bookingId } = route.params;
+  const { bookingId, billId } = route.params;
   return (
     <LoadedScreen query={useBooking(bookingId)} {...WHILE_LOADING}>
-      {(booking) => <BillPages key={bookingId} booking={booking} />}
+      {(booking) => <BillPages key={bookingId} booking={booking} billId={billId} />}
     </LoadedScreen>
   );
 }

@@ -28,7 +28,9 @@ function findDisabledReason({ lateDays, fees }) {
 /** A host's bill in the making. It starts with all of the trip's late days and none of its fees. */
 export function useBillForm(booking, draft) {
   const [lateDays, setLateDays] = useState(draft.lateDays);
-  const [fees, setFees] = useState(() => booking.fees.map((fee) => ({ ...fee, ...UNSELECTED })));
+  const [fees, setFees] = useState(() =>
+    draft.billableFees.map((fee) => ({ ...fee, ...UNSELECTED })),
+  );
   const items = { lateDays, fees: fees.filter(({ isSelected }) => isSelected) };
   const price = priceBill(booking.priceTerms, items);
   useLeaveGuard(items.fees.length > 0);
@@ -40,7 +42,7 @@ export function useBillForm(booking, draft) {
   async function confirmAndSend() {
     const isConfirmed = await confirm({
       title: `Bill ${booking.otherPerson.name} ${formatMoney(price.totalCents)}?`,
-      message: `They get ${BILL_RESPONSE_HOURS} hours to pay or dispute it. A trip has one bill, and it can’t be changed.`,
+      message: `They get ${BILL_RESPONSE_HOURS} hours to pay or dispute it. You can’t change it or send another.`,
       confirmLabel: 'Send bill',
       cancelLabel: 'Keep editing',
     });

@@ -7,6 +7,7 @@ import { Card, Divider, IconButton, Row, RowGroup, Section, Text } from '../../.
 import { styles } from '../BillScreen.styles';
 import { useBillForm } from '../useBillForm';
 import { BillTotal } from './BillTotal';
+import { EarlierBills } from './EarlierBills';
 import { FeeChoice } from './FeeChoice';
 import { ReturnTimes } from './ReturnTimes';
 
@@ -77,6 +78,7 @@ export function BillForm({ booking, draft }) {
         </Section>
       )}
       <BillTotal price={form.price} role={booking.role} />
+      <EarlierBills booking={booking} bills={draft.earlierBills} />
     </Screen>
   );
 }

@@ -13,7 +13,17 @@ import { Badge, Card, Column, Notice, Section, Text } from '../../../components/
 import { useBillWithdrawal } from '../../../hooks/useBill';
 import { BillAnswer } from './BillAnswer';
 import { BillTotal } from './BillTotal';
+import { EarlierBills } from './EarlierBills';
 import { ReturnTimes } from './ReturnTimes';
+
+const DENIED_RETURN_MESSAGE =
+  'This bill’s return was set aside. The real return can be billed too, but nothing is charged twice.';
+
+function describeFeeAmount({ priceCents, upheldCents }) {
+  const price = formatMoney(priceCents);
+  if (upheldCents === null || upheldCents === priceCents) return `${price}, as listed at checkout`;
+  return `${price}, ${upheldCents ? `lowered to ${formatMoney(upheldCents)}` : 'dropped'} by support`;
+}
 
 function Headline({ booking, bill }) {
   const { title, message } = describeBill(booking, bill);
@@ -32,8 +42,8 @@ function Headline({ booking, bill }) {
   );
 }
 
-function ReductionNotice({ booking }) {
-  const balance = booking.balances.find(({ source }) => source === 'bill');
+function ReductionNotice({ booking, bill }) {
+  const balance = booking.balances.find(({ sourceId }) => sourceId === bill.id);
   const reductionCents = balance ? balance.loweredCents + balance.waivedCents : 0;
   if (!reductionCents) return null;
   return <Notice message={`${formatMoney(reductionCents)} was later taken off this total.`} />;
@@ -49,7 +59,9 @@ function WithdrawButton({ booking }) {
 function renderFooter(booking, bill) {
   if (bill.actions.includes('withdraw')) return <WithdrawButton booking={booking} />;
   if (bill.actions.includes('pay')) return <BillAnswer booking={booking} bill={bill} />;
-  return bill.status === 'balance' ? <BalanceActions booking={booking} source="bill" /> : null;
+  return bill.status === 'balance' ? (
+    <BalanceActions booking={booking} source="bill" sourceId={bill.id} />
+  ) : null;
 }
 
 /** A sent bill, as both people see it. */
@@ -67,7 +79,8 @@ export function BillPage({ booking, bill }) {
         />
       )}
       <BillTotal price={bill} role={role} />
-      <ReductionNotice booking={booking} />
+      <ReductionNotice booking={booking} bill={bill} />
+      {bill.returnDeniedAt && <Notice message={DENIED_RETURN_MESSAGE} />}
       {bill.lateDays > 0 && (
         <Section title="Late return" hint={`The host billed ${formatCount(bill.lateDays, 'day')}`}>
           <Card>
@@ -75,8 +88,8 @@ export function BillPage({ booking, bill }) {
           </Card>
         </Section>
       )}
-      {bill.fees.map(({ id, name, priceCents, photos }) => (
-        <Section key={id} title={name} hint={`${formatMoney(priceCents)}, as listed at checkout`}>
+      {bill.fees.map(({ id, name, photos, ...amounts }) => (
+        <Section key={id} title={name} hint={describeFeeAmount(amounts)}>
           <EvidencePhotos photos={photos} subject={name} />
         </Section>
       ))}
@@ -89,6 +102,7 @@ export function BillPage({ booking, bill }) {
           <EvidencePhotos photos={dispute.photos} subject="the dispute" />
         </Section>
       )}
+      <EarlierBills booking={booking} bills={bill.earlierBills} />
       <InspectionLink booking={booking} />
     </Screen>
   );

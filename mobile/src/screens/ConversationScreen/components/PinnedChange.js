@@ -1,6 +1,4 @@
-import { formatDifference, listMovedHandovers } from '@towfolk/domain/changes';
-import { ChangeAnswerButtons } from '../../../components/changes/ChangeAnswerButtons';
-import { Column, Text } from '../../../components/ui';
+import { ChangeAnswer } from '../../../components/changes/ChangeAnswer';
 import { useBooking } from '../../../hooks/useBookings';
 import { makeStyles, size, space } from '../../../theme';
 
@@ -8,22 +6,7 @@ import { makeStyles, size, space } from '../../../theme';
 export function PinnedChange({ bookingId }) {
   const styles = useStyles();
   const booking = useBooking(bookingId).data;
-  const change = booking?.openChange;
-  if (!change) return null;
-  return (
-    <Column gap="sm" style={styles.strip}>
-      <Column>
-        {listMovedHandovers(change.previous, change, booking.timeZone).map(({ label, to }) => (
-          <Text key={label} variant="label">{`New ${label.toLowerCase()}: ${to}`}</Text>
-        ))}
-        <Text variant="caption" color="muted">
-          {booking.acceptObstacle?.message ??
-            `If you accept, you earn ${formatDifference(change.payoutDifferenceCents)}.`}
-        </Text>
-      </Column>
-      <ChangeAnswerButtons key={change.id} booking={booking} />
-    </Column>
-  );
+  return booking?.openChange ? <ChangeAnswer booking={booking} style={styles.strip} /> : null;
 }
 
 const useStyles = makeStyles((colors) => ({

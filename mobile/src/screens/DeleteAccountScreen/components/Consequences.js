@@ -1,4 +1,5 @@
 import { REPORT_RETENTION_DAYS } from '@towfolk/domain/chat';
+import { PAYOUT_RETURN_DAYS } from '@towfolk/domain/payouts';
 import { ListRow, RowGroup, Section } from '../../../components/ui';
 
 export const Consequences = () => (
@@ -25,6 +26,11 @@ export const Consequences = () => (
           icon="receipt-outline"
           title="Records of past trips"
           detail="Payments, inspections and claims, under “Former member”. A refund on its way still reaches your card."
+        />
+        <ListRow
+          icon="wallet-outline"
+          title="Your e-mail, after a recent payout"
+          detail={`For up to ${PAYOUT_RETURN_DAYS} days, so that you still get the money if your bank returns it.`}
         />
         <ListRow
           icon="flag-outline"

@@ -36,9 +36,9 @@ export function UnfinishedBusiness({
           onPress={() => navigation.popTo('Tabs', { screen: 'Trips' })}
         />
       )}
-      {bills.map(({ bookingId, title, amountCents }) => (
+      {bills.map(({ bookingId, title, amountCents }, index) => (
         <RouteRow
-          key={`bill ${bookingId}`}
+          key={`bill ${index}`}
           to="Bill"
           params={{ bookingId }}
           leading={disc('receipt')}

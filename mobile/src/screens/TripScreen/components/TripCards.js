@@ -7,11 +7,27 @@ import { AccessCodeCard } from '../../../components/selfService/AccessCodeCard';
 import { OtherPerson } from '../../../components/trips/OtherPerson';
 import { Quote } from '../../../components/trips/Quote';
 import { TripAlert } from '../../../components/trips/TripAlert';
+import { Button } from '../../../components/ui';
+import { useFailedCollection } from '../../../hooks/useFailedCollection';
 import { DenialTicketButton } from './DenyPickup';
 
 /** The renter is at the lockbox. Later, the code must not push Trouble down the page. */
 const isUnlockingTrailer = ({ status, access, renterRecordedPickup }) =>
   status === 'accepted' && Boolean(access?.code) && !renterRecordedPickup;
+
+function FailedCollectionButton({ booking }) {
+  const { busy, run } = useFailedCollection(booking);
+  return (
+    <Button
+      title="It isn’t ready to collect"
+      icon="alert-circle-outline"
+      kind="secondary"
+      compact
+      busy={busy}
+      onPress={() => run()}
+    />
+  );
+}
 
 /** What must be read or answered first, above the quick actions. Each is null unless it applies. */
 export function UrgentCards({ booking }) {
@@ -21,6 +37,9 @@ export function UrgentCards({ booking }) {
     <>
       <TripAlert booking={booking} />
       {booking.role === 'owner' && <ChangeCard booking={booking} />}
+      {booking.actions.includes('reportFailedCollection') && (
+        <FailedCollectionButton booking={booking} />
+      )}
       {isUnlockingTrailer(booking) && <AccessCodeCard booking={booking} />}
       {reason ? <Quote label="Reason" text={reason} /> : null}
       {ticketId && <DenialTicketButton conversationId={ticketId} />}
