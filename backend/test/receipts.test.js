@@ -36,13 +36,23 @@ const cancelTrip = async ({ renter, booking }) => {
 };
 
 describe('the PDF', () => {
-  test('names the renter, company and job, with their accents and without emoji', async () => {
+  test('names the renter, company and job, with their accents', async () => {
     const renter = await api.signUp({ name: 'Nguyễn Thị Łucja Peña' });
     const trip = await acceptedTrip(api, { renter });
-    const details = { companyName: 'Øster & Şahin 🚜 LLC™', jobReference: 'PO\n<4471>' };
+    const details = { companyName: 'Øster & Şahin LLC™', jobReference: 'PO\n<4471>' };
     await renter.put(getPath(trip.booking, '/details'), details).expect(200);
     expect(await readReceiptText(trip)).toContain(
       `Øster & Şahin LLC™\nNguyễn Thị Łucja Peña\n${renter.email}\nJob reference: PO <4471>`,
+    );
+  });
+
+  test('has a font for each script and emoji of a name', async () => {
+    const { renter, booking } = await acceptedTrip(api);
+    const details = { companyName: '王伟 김민준 محمد प्रिया 🚜', jobReference: '' };
+    await renter.put(getPath(booking, '/details'), details).expect(200);
+    const { body } = await renter.get(getPath(booking)).expect(200);
+    expect(new Set(body.toString('latin1').match(/(?<=\/BaseFont \/\w+\+)Noto[A-Za-z]+/g))).toEqual(
+      new Set(['NotoSansSC', 'NotoSansKR', 'NotoSansArabic', 'NotoSansDevanagari', 'NotoEmoji']),
     );
   });
 

@@ -1,17 +1,6 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
-
-const readFont = (weight) =>
-  openSync(
-    createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
-    ),
-  );
-
-// PDF's built-in fonts have only Western European letters. Parsing ours is slow, so it's done once.
-const FONTS = { regular: readFont('400Regular'), bold: readFont('700Bold') };
+import { BRAND_FONTS } from './fonts.js';
 
 /** A US Letter document with the fonts `regular` and `bold`. */
 export function createPdfDocument({ title, margin }) {
@@ -21,7 +10,7 @@ export function createPdfDocument({ title, margin }) {
     lang: 'en-US',
     info: { Title: title, Author: 'Towfolk' },
   });
-  for (const [name, font] of Object.entries(FONTS)) document.registerFont(name, font);
+  for (const [name, font] of Object.entries(BRAND_FONTS)) document.registerFont(name, font);
   return document;
 }
 

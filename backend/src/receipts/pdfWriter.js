@@ -1,5 +1,6 @@
 import { PALETTE } from '@towfolk/domain/palette';
 import { createPdfDocument, finishPdfDocument } from '../pdf/pdfDocument.js';
+import { Typesetter } from '../pdf/typesetter.js';
 
 const { light: colors } = PALETTE;
 const MARGIN = 54;
@@ -15,18 +16,14 @@ const STYLES = {
   footnote: { font: 'regular', size: 8, color: colors.muted },
 };
 
-// Inter has no emoji, which would print as empty boxes. It does have ©, ® and ™.
-const EMOJI =
-  /(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\uFE0F/gu;
-
-const removeEmoji = (text) => text.replace(EMOJI, '').replace(/ {2,}/g, ' ').trim();
-
 /** Lays out rows of text on US Letter pages, from top to bottom. */
 export class PdfWriter {
   #document;
+  #typesetter;
 
   constructor(title) {
     this.#document = createPdfDocument({ title, margin: MARGIN });
+    this.#typesetter = new Typesetter(this.#document);
   }
 
   get #contentWidth() {
@@ -37,30 +34,28 @@ export class PdfWriter {
   addRow(cells) {
     const totalShares = cells.reduce((sum, { share = 1 }) => sum + share, 0);
     const shareWidth = (this.#contentWidth - COLUMN_GAP * (cells.length - 1)) / totalShares;
-    const boxes = cells.map(({ text, style, align, share = 1 }) => ({
-      text: removeEmoji(text),
-      style,
-      options: { width: share * shareWidth, align, lineGap: 2 },
-    }));
-    const height = Math.max(
-      ...boxes.map(({ text, style, options }) =>
-        this.#setStyle(style).heightOfString(text, options),
-      ),
-    );
+    const blocks = cells.map(({ text, style = 'body', align, share = 1 }) => {
+      const width = share * shareWidth;
+      return { width, ...this.#typesetter.createBlock(text, { ...STYLES[style], width, align }) };
+    });
+    const height = Math.max(...blocks.map((block) => block.height));
     this.ensureSpace(height);
     const top = this.#document.y;
     let left = MARGIN;
-    for (const { text, style, options } of boxes) {
-      this.#setStyle(style).text(text, left, top, options);
-      left += options.width + COLUMN_GAP;
+    for (const { width, draw } of blocks) {
+      draw(left, top);
+      left += width + COLUMN_GAP;
     }
     this.#document.y = top + height + 2;
   }
 
   /** Unlike a row, it may continue on the next page. */
-  addParagraph(text, style) {
-    const options = { width: this.#contentWidth, lineGap: 2 };
-    this.#setStyle(style).text(removeEmoji(text), MARGIN, this.#document.y, options);
+  addParagraph(text, style = 'body') {
+    const block = this.#typesetter.createBlock(text, {
+      ...STYLES[style],
+      width: this.#contentWidth,
+    });
+    block.draw(MARGIN, this.#document.y);
   }
 
   addHeading(text) {
@@ -90,10 +85,5 @@ export class PdfWriter {
 
   toBuffer() {
     return finishPdfDocument(this.#document);
-  }
-
-  #setStyle(name = 'body') {
-    const { font, size, color } = STYLES[name];
-    return this.#document.font(font).fontSize(size).fillColor(color);
   }
 }
