@@ -6,7 +6,8 @@ const CALLED_OFF_STATUSES = ['declined', 'cancelled'];
 export const masksContacts = ({ kind, tripUnderWay }) => kind === 'owner' && !tripUnderWay;
 
 /** Stored text as either party may read it. All that is sent to them is masked here. */
-export const getVisibleText = ({ text, masked }) => (masked && text ? maskContacts(text) : text);
+export const getVisibleText = ({ text, masked, contactParts }) =>
+  masked && text ? maskContacts(text, contactParts) : text;
 
 /** The free text of a booking's request. `requestMasked` comes from `applyTripChange`. */
 export function getVisibleRequest({ note, towVehicle }, { requestMasked: masked }) {

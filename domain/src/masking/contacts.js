@@ -32,7 +32,23 @@ export function findContacts(text) {
   ].sort((a, b) => a.start - b.start);
 }
 
-export const maskContacts = (text) => replaceRanges(text, findContacts(text), ({ mask }) => mask);
+function mergeRanges(ranges) {
+  const merged = [];
+  for (const range of [...ranges].sort((a, b) => a.start - b.start)) {
+    const last = merged.at(-1);
+    if (last && range.start < last.end) last.end = Math.max(last.end, range.end);
+    else merged.push({ ...range });
+  }
+  return merged;
+}
+
+/** `contactParts` are further ranges to hide, from `findContactParts`. */
+export const maskContacts = (text, contactParts) =>
+  replaceRanges(
+    text,
+    mergeRanges([...findContacts(text), ...(contactParts ?? [])]),
+    ({ mask }) => mask,
+  );
 
 export const hasContacts = (text) => findContacts(text).length > 0;
 

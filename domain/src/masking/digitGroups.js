@@ -8,7 +8,7 @@ const UNIT = `(?:${UNITS.join('|')}|oh|o)`;
 const UNIT_WORDS = new RegExp(UNIT, 'g');
 const TOKENS = new RegExp(`\\d+|(?:double|triple|${TENS.join('|')})[ -]${UNIT}\\b|[a-z]+`, 'g');
 const SEPARATOR =
-  /^(?:[\s().,:;_*/\\|~•·…[\]\p{Extended_Pictographic}-]{0,4}|x|,? (?:dash|dot|then|and|and then) )$/u;
+  /^(?:[\s().,:;_*/\\|~•·…[\]\p{Extended_Pictographic}-]{0,4}|x|,?\s(?:dash|dot|then|and|and then)\s)$/u;
 
 /** The digits of "42", "fivefive", "forty two", "double five" or the "o" of "555-o142", if any. */
 function parseDigits(token) {

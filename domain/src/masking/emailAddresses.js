@@ -40,17 +40,20 @@ function findDomainEnd(words, firstIndex) {
   return endIndex;
 }
 
+const continuesMailbox = ({ joiner, isSpaced }) =>
+  MAILBOX_JOINERS.has(joiner) || (isSpaced && joiner === 'looseDot');
+
 function findMailboxStart(words, lastIndex, earliestIndex) {
   const limit = Math.max(earliestIndex, lastIndex - MAX_PART_WORDS);
   let index = lastIndex;
-  while (index > limit && MAILBOX_JOINERS.has(words[index].joiner)) index -= 1;
+  while (index > limit && continuesMailbox(words[index])) index -= 1;
   return index;
 }
 
 /** "At" is also a plain word, so "<mailbox> at <domain>" takes more evidence than "@" does. */
 function isSpelledAddress(text, { mailbox, before }, domain) {
   const [site, ending] = [domain[0], domain.at(-1)];
-  if (isProvider(site)) return true;
+  if (isProvider(site) || site.isSpaced) return true;
   if (site.text === 'www' || text[ending.end] === '/') return false;
   if (ending.joiner === 'dotWord') return true;
   if (PRONOUN_ENDINGS.has(ending.text) && text[ending.end] === ' ') return false;

@@ -1,3 +1,4 @@
 export * from './contacts.js';
 export * from './outsidePayment.js';
 export * from './publicText.js';
+export * from './splitContacts.js';

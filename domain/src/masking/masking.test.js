@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { hasContacts, maskContacts } from './index.js';
+import { canContinueContact, findContactParts, hasContacts, maskContacts } from './index.js';
 
 test.each([
   '(512) 555-0142',
@@ -62,6 +62,12 @@ test.each([
   'sam at riverahauling.us',
   'sam99 gmail.com',
   'samatgmaildotcom',
+  's a m @ g m a i l . c o m',
+  's a m . r i v e r a 6 2 @ e x a m p l e . u s',
+  's a m at e x a m p l e dot c o m',
+  's a m  a t  g m a i l  d o t  c o m',
+  's a m a t g m a i l d o t c o m',
+  's a m@example.com',
   'sam-at-example-dot-com',
   'sam@exam\u200bple.com',
   'sam＠example．com',
@@ -123,6 +129,8 @@ test.each([
   'The gate code is 482 1937',
   'Take exit 234 1431 west',
   'My gmail is down',
+  'I saw a 5 x 8 at uhaul.com',
+  'It’s a U Haul, lot B @ 9 a m',
   'The outlook is sunny.Come by at noon',
   'an adapter at walmart.com',
   'posted at austintexas.gov',
@@ -163,6 +171,79 @@ test.each([
   expect(maskContacts(text)).toBe(expected);
 });
 
+describe('consecutive messages', () => {
+  const [PHONE, EMAIL] = ['[phone hidden]', '[e-mail hidden]'];
+  const maskMessages = (texts) =>
+    findContactParts(texts).map((parts, index) => maskContacts(texts[index], parts));
+
+  describe.each([
+    [
+      ['Hi', '512', '555', '4142'],
+      ['Hi', PHONE, PHONE, PHONE],
+    ],
+    [
+      ['Call (512) 555', '4142 after five'],
+      [`Call ${PHONE}`, `${PHONE} after five`],
+    ],
+    [
+      ['my cell is 555', '4142'],
+      [`my cell is ${PHONE}`, PHONE],
+    ],
+    [
+      ['512', 'then 555', 'then 4142'],
+      [PHONE, PHONE, PHONE],
+    ],
+    [
+      ['five one two', 'five five five', 'four one four two'],
+      [PHONE, PHONE, PHONE],
+    ],
+    [[...'5125554142'], Array(10).fill(PHONE)],
+    [
+      ['🚚 sam.rivera', '@gmail.com'],
+      [`🚚 ${EMAIL}`, EMAIL],
+    ],
+    [
+      ['sam62@', 'example.com'],
+      [EMAIL, EMAIL],
+    ],
+    [
+      ['sam62', 'at example', 'dot com'],
+      [EMAIL, EMAIL, EMAIL],
+    ],
+  ])('%j', (texts, expected) => {
+    test('are masked', () => {
+      expect(maskMessages(texts)).toEqual(expected);
+    });
+
+    test('end in a text that can continue a contact', () => {
+      expect(canContinueContact(texts.at(-1))).toBe(true);
+    });
+  });
+
+  test.each([
+    [['875', '2340']],
+    [['78701', '78664']],
+    [['The deck is 83x216', '3500 lb axles']],
+    [['$250', '$300', '1200 for the month']],
+    [['3/20', '3/22', '2027']],
+    [['I have an F-350', '2019']],
+    [['VIN 4YMBU1210', 'KT012345']],
+    [['I saw the adapter', 'at walmart.com']],
+  ])('%j are left alone', (texts) => {
+    expect(maskMessages(texts)).toEqual(texts);
+  });
+
+  test.each([
+    'Is it free on Friday?',
+    'At noon works',
+    '10 am works for me',
+    'One day is enough',
+    '',
+  ])('%j can’t continue a contact', (text) => {
+    expect(canContinueContact(text)).toBe(false);
+  });
+});
+
 test('masking leaves the surrounding accents and emoji intact', () => {
   expect(maskContacts('José ½ 👨‍👩‍👧 555-0142 🚚…')).toBe('José ½ 👨‍👩‍👧 [phone hidden] 🚚…');
 });
@@ -185,6 +266,7 @@ test.each([
   '1 ',
   'a.',
   'a@',
+  'a ',
   ' ',
   'a at ',
   'a dot ',

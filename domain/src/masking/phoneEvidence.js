@@ -1,5 +1,5 @@
 import { isAscending, LOCAL_LENGTH } from './phoneLayouts.js';
-import { createWordSet, FILLER_WORDS, getPrecedingWords } from './words.js';
+import { createWordSet, FILLER_WORDS, getPrecedingWords, MESSAGE_BOUNDARY } from './words.js';
 
 const LAYOUT_SCORES = {
   punctuated: 5, // (512) 555-4142
@@ -94,5 +94,7 @@ export function scoreCandidate({ groups, length, layout, after, isWholeText }) {
   if (label === 'identifier' && (isLocal || layout === 'unbroken')) score -= 4;
   if (isSeries(groups) || (prefix.endsWith('$') && layout !== 'unbroken')) score -= 3;
   if (isFigure || isModel) score -= 2;
+  // Two figures in two messages are common, so seven digits need more evidence there.
+  if (isLocal && last.before.includes(MESSAGE_BOUNDARY)) score -= 2;
   return score;
 }

@@ -1,6 +1,6 @@
 const PLAIN_SEPARATOR = /^(?:[.-]| - |\s)$/;
 const SPACES = /^\s+$/;
-const LIST_SEPARATOR = /[,;/] | and $/;
+const LIST_SEPARATOR = /[,;/] |\sand\s$/;
 const COMPACT_LIST_SEPARATOR = /^[,/x]$/;
 
 export const LOCAL_LENGTH = 7;

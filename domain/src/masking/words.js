@@ -1,5 +1,8 @@
 export const createWordSet = (words) => new Set(words.trim().split(/\s+/));
 
+/** White space that stands between consecutive messages when they are scanned as one text. */
+export const MESSAGE_BOUNDARY = '\u2029';
+
 export const CONTEXT_LENGTH = 48;
 const SENTENCE_END = /(?<!\bno)[.!?]\s/;
 
