@@ -18,18 +18,15 @@ const SMALL_IMAGE_QUEUE = { limit: pLimit(2), maxWaitingCount: 200 };
 const LARGE_IMAGE_QUEUE = { limit: pLimit(1), maxWaitingCount: 12 };
 
 /** What a decoder holds for each pixel if it can't stream the image. */
-function getBytesPerPixel({ format, channels, depth, isProgressive, chromaSubsampling }) {
-  // A lossless WebP is decoded to RGBA, and sharp's metadata doesn't say whether a file is one.
+function getBytesPerPixel({ format, channels, depth, isProgressive, samplesPerPixel = channels }) {
   if (format === 'webp') return 4;
-  if (format === 'jpeg' && isProgressive) {
-    // Two bytes a coefficient; subsampling at least halves the two chroma channels.
-    return 2 * (chromaSubsampling.startsWith('4:2:0') ? channels - 1 : channels);
-  }
+  // A coefficient takes two bytes, however much the image shrinks as it is decoded.
+  if (format === 'jpeg' && isProgressive) return 2 * samplesPerPixel;
   return depth === 'ushort' ? 2 * channels : channels;
 }
 
 function assertWithinLimits(metadata) {
-  const { width, height, format, depth, isProgressive } = metadata;
+  const { width, height, format, depth, isProgressive, isOpaqueLossy } = metadata;
   const refuse = (file) => {
     throw invalid({ file }, 'photo_too_large');
   };
@@ -42,7 +39,7 @@ function assertWithinLimits(metadata) {
   if (depth === 'ushort' && width > MAX_16_BIT_WIDTH_PIXELS) {
     refuse(`A 16-bit photo can be at most ${formatNumber(MAX_16_BIT_WIDTH_PIXELS)} pixels wide.`);
   }
-  const isDecodedWhole = isProgressive || format === 'webp';
+  const isDecodedWhole = isProgressive || (format === 'webp' && !isOpaqueLossy);
   const maxPixelCount =
     MAX_DECODER_BYTES / getBytesPerPixel(metadata) - width * RESIZE_BUFFER_ROW_COUNT;
   const maxMegapixels = Math.floor(maxPixelCount / 1e6);
@@ -60,7 +57,7 @@ export function isLargeImage(metadata) {
   return width * height * getBytesPerPixel(metadata) > maxBytes;
 }
 
-/** Runs `decode` once the process has memory for an image with this sharp `metadata`. */
+/** Runs `decode` once the process has memory for an image with this `metadata`, sharp's and `readEncoding`'s. */
 export async function runWithinDecodeBudget(metadata, decode) {
   assertWithinLimits(metadata);
   const { limit, maxWaitingCount } = isLargeImage(metadata) ? LARGE_IMAGE_QUEUE : SMALL_IMAGE_QUEUE;

@@ -1,6 +1,8 @@
 import { EventEmitter, once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
+import sharp from 'sharp';
 import { runWithinDecodeBudget } from './decodeBudget.js';
+import { readEncoding } from './readEncoding.js';
 
 const SMALL_IMAGE = { format: 'jpeg', channels: 3, width: 2000, height: 1500 };
 const LARGE_IMAGE = {
@@ -44,25 +46,35 @@ describe('while the queue of large images is full', () => {
 });
 
 describe('a 108-megapixel image', () => {
-  const decodeHugeImage = (metadata) =>
-    runWithinDecodeBudget(
-      { channels: 3, width: 12_000, height: 9000, ...metadata },
+  /** Judges a small file of this encoding as if it were that large. */
+  async function decodeHugeImage(format, { channels = 3, ...options }) {
+    const file = await sharp({ create: { width: 16, height: 16, channels, background: '#f008' } })
+      .withIccProfile('srgb')
+      .toFormat(format, options)
+      .toBuffer();
+    const metadata = { ...(await sharp(file).metadata()), width: 12_000, height: 9000 };
+    return runWithinDecodeBudget(
+      { ...metadata, ...(await readEncoding(file, metadata)) },
       () => 'decoded',
     );
+  }
 
-  test.each(['jpeg', 'png'])('is decoded as a standard %s', async (format) => {
-    expect(await decodeHugeImage({ format })).toBe('decoded');
-  });
-
-  test('is decoded as an interlaced PNG', async () => {
-    expect(await decodeHugeImage({ format: 'png', isProgressive: true })).toBe('decoded');
+  test.each([
+    ['jpeg', {}],
+    ['jpeg', { progressive: true }],
+    ['png', {}],
+    ['png', { progressive: true }],
+    ['webp', {}],
+  ])('is decoded as %s with %j', async (format, options) => {
+    expect(await decodeHugeImage(format, options)).toBe('decoded');
   });
 
   test.each([
-    [{ format: 'png', isProgressive: true, channels: 4 }, '81 megapixels'],
-    [{ format: 'jpeg', isProgressive: true, chromaSubsampling: '4:2:0' }, '81 megapixels'],
-    [{ format: 'webp' }, '81 megapixels'],
-  ])('is refused as %j, with a limit of %s', async (metadata, expectedLimit) => {
-    await expect(decodeHugeImage(metadata)).rejects.toThrow(expectedLimit);
+    ['png', { progressive: true, channels: 4 }, '81 megapixels'],
+    ['jpeg', { progressive: true, chromaSubsampling: '4:4:4' }, '51 megapixels'],
+    ['webp', { lossless: true }, '81 megapixels'],
+    ['webp', { channels: 4 }, '81 megapixels'],
+  ])('is refused as %s with %j, with a limit of %s', async (format, options, expectedLimit) => {
+    await expect(decodeHugeImage(format, options)).rejects.toThrow(expectedLimit);
   });
 });
