@@ -29,6 +29,45 @@ test('a number never reaches the thread, the inbox, a notification or a mail', a
   expect((await api.mailTo(owner.email))[0].text).toMatch(MASKED);
 });
 
+describe('a number split across messages', () => {
+  const PARTS = ['Call 512', '555', '4142 tonight'];
+  const MASKED_PARTS = ['Call [phone hidden]', '[phone hidden]', '[phone hidden] tonight'];
+
+  async function sendParts() {
+    const scene = await startConversation(api);
+    const maskEvent = once(scene.owner.socket, 'conversation:masked');
+    for (const part of PARTS) await scene.renter.say(part);
+    await maskEvent;
+    return scene;
+  }
+  const readParts = async (owner) =>
+    (await owner.history())
+      .map(({ text }) => text)
+      .reverse()
+      .slice(0, PARTS.length);
+
+  test('is masked in each of them', async () => {
+    expect(await readParts((await sendParts()).owner)).toEqual(MASKED_PARTS);
+  });
+
+  test('is in no preview', async () => {
+    const { owner } = await sendParts();
+    const { items } = (await owner.get('/host/attention').expect(200)).body;
+    const previews = [
+      items.find(({ preview }) => preview).preview,
+      (await owner.view()).lastMessage.text,
+      (await readCopies(owner)).notification,
+    ];
+    expect(MASKED_PARTS).toEqual(expect.arrayContaining(previews));
+  });
+
+  test('is restored by acceptance', async () => {
+    const { renter, owner, listing } = await sendParts();
+    await acceptTrip(owner, await requestTrip(renter, listing));
+    expect(await readParts(owner)).toEqual(PARTS);
+  });
+});
+
 test('acceptance restores the typed text, and tells the apps', async () => {
   const { id, renter, owner, listing } = await startConversation(api);
   await renter.say(TYPED);

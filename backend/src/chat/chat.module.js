@@ -11,6 +11,7 @@ import { InboxController } from './inbox.controller.js';
 import { MessageAlerts } from './messageAlerts.js';
 import { MessageHistory } from './messageHistory.js';
 import { MessageLog } from './messageLog.js';
+import { MessageMasking } from './messageMasking.js';
 import { MessageSending } from './messageSending.js';
 import { ReadMarks } from './readMarks.js';
 import { ReportEvidence } from './reportEvidence.js';
@@ -40,6 +41,7 @@ const shared = [
     Inbox,
     MessageAlerts,
     MessageLog,
+    MessageMasking,
     MessageSending,
     ReadMarks,
   ],

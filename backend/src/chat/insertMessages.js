@@ -23,12 +23,13 @@ const UPDATE_CONVERSATIONS = sql`
 
 const insertRows = (rows) => sql`
   insert into ${messages} (id, conversation_id, seq, kind, sender_id, sender_name, text,
-    photo_id, photo_width, photo_height, masked, sent_at)
+    photo_id, photo_width, photo_height, masked, contact_parts, sent_at)
   select id, "conversationId", previous_seq + "seqOffset", kind, "senderId", "senderName", text,
-    "photoId", "photoWidth", "photoHeight", masked is true, "sentAt"
+    "photoId", "photoWidth", "photoHeight", masked is true, "contactParts", "sentAt"
   from json_to_recordset(${rows}) as draft (index integer, id uuid, "conversationId" uuid,
     "seqOffset" integer, kind message_kind, "senderId" uuid, "senderName" text, text text,
-    "photoId" uuid, "photoWidth" integer, "photoHeight" integer, masked boolean, "sentAt" timestamptz)
+    "photoId" uuid, "photoWidth" integer, "photoHeight" integer, masked boolean,
+    "contactParts" jsonb, "sentAt" timestamptz)
   join updated_conversations using ("conversationId")
   order by index
   returning *`;

@@ -46,6 +46,16 @@ export class MessageLog {
     return appended;
   }
 
+  /** Masks messages that were already sent. `changes` are `{ id, contactParts }`. */
+  async maskParts(tx, { id: conversationId, participantIds }, changes) {
+    for (const { id, contactParts } of changes) {
+      await tx.update(messages).set({ masked: true, contactParts }).where(eq(messages.id, id));
+    }
+    if (changes.length) {
+      this.realtime.emit(tx, participantIds, 'conversation:masked', { conversationId });
+    }
+  }
+
   /** Shows the parties what was typed in the masked messages. Returns those, oldest first. */
   async unmask(tx, { id: conversationId, participantIds }) {
     const rows = await tx

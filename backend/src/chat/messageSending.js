@@ -1,6 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { masksContacts, whyClosed } from '@towfolk/domain/chat';
-import { hasContacts } from '@towfolk/domain/masking';
+import { whyClosed } from '@towfolk/domain/chat';
 import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { assertNotSuspended } from '../accounts/standing.js';
@@ -15,6 +14,7 @@ import { standingWith } from './blocks.js';
 import { Conversations } from './conversations.js';
 import { MessageAlerts } from './messageAlerts.js';
 import { MessageLog } from './messageLog.js';
+import { MessageMasking } from './messageMasking.js';
 import { SupportThreads } from './supportThreads.js';
 
 const senders = alias(users, 'senders');
@@ -47,10 +47,18 @@ function assertOpen({ conversation: { tripUnderWay }, sender, standing }) {
 
 /** What a person sends from the app. Sending one id again gives the first answer again. */
 @Injectable()
-@Dependencies(Database, Conversations, MessageLog, MessageAlerts, SupportThreads, PhotoLibrary)
+@Dependencies(
+  Database,
+  Conversations,
+  MessageLog,
+  MessageMasking,
+  MessageAlerts,
+  SupportThreads,
+  PhotoLibrary,
+)
 export class MessageSending {
-  constructor(database, conversationStore, log, alerts, support, photos) {
-    Object.assign(this, { database, conversationStore, log, alerts, support, photos });
+  constructor(database, conversationStore, log, masking, alerts, support, photos) {
+    Object.assign(this, { database, conversationStore, log, masking, alerts, support, photos });
   }
 
   send({ id: senderId }, { id, conversationId, text, photoId }) {
@@ -68,7 +76,7 @@ export class MessageSending {
         senderId,
         ...(photoId && (await this.#attachPhoto(tx, senderId, photoId))),
         text,
-        masked: masksContacts(conversation) && hasContacts(text),
+        ...(await this.masking.maskNewMessage(tx, conversation, { senderId, text })),
       });
 
       if (recipient) await this.alerts.announce(tx, message, context);

@@ -91,6 +91,7 @@ export function followConversations() {
     onSocketEvent('message:new', dequeueDelivered),
     onSocketEvent('message:new', refreshInbox),
     onSocketEvent('conversation:read', refreshInbox),
+    onSocketEvent('conversation:masked', ({ conversationId }) => refetchThread(conversationId)),
     onSocketEvent('conversation:unmasked', ({ conversationId }) => refetchThread(conversationId)),
   ];
   return () => {

@@ -5,6 +5,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -75,6 +76,8 @@ export const messages = pgTable(
     photoHeight: integer(),
     // `text` is as typed. While this is set, the parties get it without its contact details.
     masked: boolean().notNull().default(false),
+    // The ranges of `text` that belong to a contact which spans several messages.
+    contactParts: jsonb(),
     sentAt: instant().notNull(),
   },
   (table) => [

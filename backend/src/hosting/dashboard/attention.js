@@ -93,12 +93,13 @@ const selectPendingReviews = (ownerId, now) => sql`
 
 const selectUnreadThreads = (ownerId) => sql`
   select 'message', c.id, m.sent_at, l.title, c.starter_id,
-    json_build_object('text', m.text, 'photoId', m.photo_id, 'masked', m.masked)
+    json_build_object('text', m.text, 'photoId', m.photo_id, 'masked', m.masked,
+      'contactParts', m.contact_parts)
   from threads t
   join conversations c on c.id = t.conversation_id
   join listings l on l.id = c.listing_id
   cross join lateral (
-    select sent_at, text, photo_id, masked from messages
+    select sent_at, text, photo_id, masked, contact_parts from messages
     where conversation_id = c.id and sender_id = c.starter_id order by seq desc limit 1) m
   where t.user_id = ${ownerId} and t.role = 'owner' and t.unread_count > 0`;
 
