@@ -7,9 +7,11 @@ import { notifications } from '../src/database/schema/notifications.js';
 import { blocks } from '../src/database/schema/safety.js';
 import { readCities } from '../src/places/placeTables.js';
 import { draftListing, publishListing } from './support/listings.js';
+import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
 
 const api = useTestApi();
+const { agent, lead } = useAgents(api);
 
 const BOISE = { lat: 43.6135, lng: -116.2035 };
 // 18 miles from Boise.
@@ -131,4 +133,41 @@ test('more alerts than one batch all notify', async () => {
 test('deleting the account erases its alerts', async () => {
   await renter.delete('/me').expect(204);
   expect(await api.db.$count(cityAlerts, eq(cityAlerts.userId, renter.id))).toBe(0);
+});
+
+describe('the leads’ count of waiting users', () => {
+  const listCounts = async (query) =>
+    (await lead.get('/staff/city-alerts', { limit: 50, ...query }).expect(200)).body;
+  const findCount = async (city) =>
+    (await listCounts()).items.find((item) => item.city === city)?.userCount;
+
+  test('counts each user once', async () => {
+    await Promise.all([renter, renter, host].map((user) => addAlert(user, 'Fargo, ND')));
+    expect(await findCount('Fargo, ND')).toBe(2);
+  });
+
+  test('falls when a user cancels', async () => {
+    await addAlert(host);
+    const initialCount = await findCount('Boise, ID');
+    await renter.delete(`/city-alerts/${(await listAlerts(renter))[0].id}`).expect(204);
+    expect(await findCount('Boise, ID')).toBe(initialCount - 1);
+  });
+
+  test('omits a city whose alerts were sent', async () => {
+    await publishListing(host, BOISE);
+    await api.waitForJobs();
+    expect(await findCount('Boise, ID')).toBeUndefined();
+  });
+
+  test('pages from the highest count down', async () => {
+    await Promise.all([renter, host].map((user) => addAlert(user, 'Minot, ND')));
+    const firstPage = await listCounts({ limit: 1 });
+    const { items } = await listCounts({ cursor: firstPage.nextCursor });
+    const expected = (await listCounts()).items.sort((a, b) => b.userCount - a.userCount);
+    expect([...firstPage.items, ...items]).toEqual(expected);
+  });
+
+  test('is refused to an agent who isn’t a lead', async () => {
+    await agent.get('/staff/city-alerts').expect(403);
+  });
 });

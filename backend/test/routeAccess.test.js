@@ -185,6 +185,7 @@ const ACCESS_TABLE = [
   [401, 401, 401, 200, 'GET /staff/payments'],
   [401, 401, 401, 204, 'POST /staff/payments/{id}/retry'],
   [401, 401, 401, 204, 'POST /staff/balances/{id}/lower'],
+  [401, 401, 401, 200, 'GET /staff/city-alerts'],
   [401, 401, 401, 200, 'GET /staff/figures'],
   [401, 401, 401, 200, 'GET /staff/figures/cities'],
   [401, 401, 401, 200, 'GET /staff/figures/export'],

@@ -1,5 +1,7 @@
 // What the leads' Numbers page needs beyond the dev host's year: other cities, tax and unmet demand.
+import { CityAlerts } from '@towfolk/backend/cityAlerts/cityAlerts.js';
 import { Database } from '@towfolk/backend/database/database.js';
+import { users } from '@towfolk/backend/database/schema/accounts.js';
 import { emptySearches } from '@towfolk/backend/database/schema/emptySearches.js';
 import { Listings } from '@towfolk/backend/listings/listings.js';
 import { Gazetteer } from '@towfolk/backend/places/gazetteer.js';
@@ -31,6 +33,13 @@ const WEEKLY_EMPTY_SEARCHES = {
   'Spokane, WA': 9,
   'Austin, TX': 6,
   'Denver, CO': 4,
+};
+
+const WAITING_USER_COUNTS = {
+  'El Paso, TX': 9,
+  'Memphis, TN': 6,
+  'Omaha, NE': 4,
+  'Spokane, WA': 1,
 };
 
 /** Requests spread over the last quarter, for dates so far ahead that no trip has begun. */
@@ -92,6 +101,13 @@ function buildEmptySearches(today) {
   );
 }
 
+async function addCityAlerts({ app }, db) {
+  for (const [city, userCount] of Object.entries(WAITING_USER_COUNTS)) {
+    const waitingUsers = await db.select().from(users).orderBy(users.name).limit(userCount);
+    for (const { id } of waitingUsers) await app.get(CityAlerts).addAlert(id, city);
+  }
+}
+
 export async function addBusinessHistory(dev) {
   const { app, clock } = dev;
   const { db } = app.get(Database);
@@ -100,5 +116,6 @@ export async function addBusinessHistory(dev) {
     await app.get(TaxRates).saveRate(db, state, rate);
   }
   await addRequests(dev, db);
+  await addCityAlerts(dev, db);
   await db.insert(emptySearches).values(buildEmptySearches(dayIn(clock.now(), 'America/Chicago')));
 }

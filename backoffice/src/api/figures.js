@@ -16,5 +16,7 @@ export const cityFiguresQuery = (params) => ({
   placeholderData: keepPreviousData,
 });
 
+export const cityAlertsQuery = (params) => disableLiveUpdates(livePages('/city-alerts', params));
+
 export const downloadFigures = (params) =>
   downloadFile('/figures/export', params, getFiguresExportName(params));

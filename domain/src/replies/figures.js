@@ -9,6 +9,7 @@ const figuresSchema = defineComponent('Figures', {
 });
 
 export const FIGURE_REPLIES = {
+  'GET /staff/city-alerts': definePage(z.strictObject({ city: text, userCount: integer })),
   'GET /staff/figures': z.strictObject({
     totals: figuresSchema,
     weeks: z.array(figuresSchema.extend({ weekStart: day })),

@@ -49,6 +49,7 @@ export const MONEY_REQUESTS = {
     return { party: owner, staff: lead, params: { id: balance.id }, body };
   },
 
+  'GET /staff/city-alerts': defineLeadRequest(),
   'GET /staff/figures': defineLeadRequest({ query: { lastDay: '2027-01-05' } }),
   'GET /staff/figures/cities': defineLeadRequest({ query: { lastDay: '2027-01-05' } }),
   'GET /staff/figures/export': defineLeadRequest({ query: { lastDay: '2027-01-05' } }),

@@ -1,6 +1,6 @@
 import { SimpleGrid, Stack, Text } from '@mantine/core';
 import { formatCount, formatNumber, formatSignedMoney } from '@towfolk/domain/format';
-import { Facts, Panel } from '../../components/ui';
+import { Facts, Figure, Panel } from '../../components/ui';
 import { FIGURE_FORMATS, formatFigure } from './figureFormats';
 import classes from './NumbersPage.module.css';
 import { WeeklyChart } from './WeeklyChart';
@@ -33,20 +33,11 @@ const CHARTS = [
   { colors: { emptySearchCount: 'waiting' }, getNote: () => 'Searches that found nothing' },
 ];
 
-const Total = ({ value, note }) => (
-  <div>
-    <Text className={classes.total}>{value}</Text>
-    <Text size="sm" c="dimmed">
-      {note}
-    </Text>
-  </div>
-);
-
 const RevenuePanel = ({ totals, weeks }) => (
   <Panel title="Net revenue">
     <div className={classes.revenue}>
       <Stack>
-        <Total value={formatFigure(totals, 'revenueCents')} note="Before the gateway’s fees" />
+        <Figure note="Before the gateway’s fees">{formatFigure(totals, 'revenueCents')}</Figure>
         <Facts
           facts={{
             'Service fees': formatSignedMoney(totals.serviceFeeCents),
@@ -69,7 +60,7 @@ export const ChartPanels = ({ totals, weeks }) => (
         const [name] = Object.keys(colors);
         return (
           <Panel key={name} title={FIGURE_FORMATS[name].label}>
-            <Total value={formatFigure(totals, name)} note={getNote(totals)} />
+            <Figure note={getNote(totals)}>{formatFigure(totals, name)}</Figure>
             <WeeklyChart weeks={weeks} colors={colors} height={140} />
           </Panel>
         );

@@ -1,13 +1,13 @@
-import { Anchor, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { IconSearch } from '@tabler/icons-react';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { MAX_CITY_LENGTH } from '@towfolk/domain/figures';
 import { useState } from 'react';
-import { createSearchParams, Link } from 'react-router';
 import { cityFiguresQuery } from '../../api/figures';
 import { Paged } from '../../components/layout';
 import { NoneYet, Panel } from '../../components/ui';
+import { CityLink } from './CityLink';
 import { FiguresTable } from './FiguresTable';
 
 const DEBOUNCE_MS = 300;
@@ -30,11 +30,6 @@ export function CitiesPanel({ period }) {
       onChange={({ target }) => setSearchText(target.value)}
     />
   );
-  const renderCity = (city) => (
-    <Anchor component={Link} to={`?${createSearchParams({ ...period, city })}`}>
-      {city}
-    </Anchor>
-  );
   return (
     <Panel title="By city" aside={searchField} flush>
       <Paged query={query} empty={<NoneYet>No such city has figures in these weeks.</NoneYet>}>
@@ -43,7 +38,7 @@ export function CitiesPanel({ period }) {
             rows={cities}
             title="City"
             keyField="city"
-            renderKey={renderCity}
+            renderKey={(city) => <CityLink city={city} period={period} />}
             sortBy={sortBy}
             onSort={setSortBy}
           />

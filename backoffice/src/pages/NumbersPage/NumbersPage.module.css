@@ -1,10 +1,3 @@
-.total {
-  font-size: 1.625rem;
-  font-weight: 800;
-  line-height: 1.25;
-  letter-spacing: -0.02em;
-}
-
 .revenue {
   display: grid;
   grid-template-columns: 240px minmax(0, 1fr);
@@ -24,4 +17,24 @@
 .sortButton:hover,
 [aria-sort] > .sortButton {
   color: var(--text);
+}
+
+.ranking {
+  display: grid;
+  grid-template-columns: auto 1fr auto;
+  gap: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
+  margin: 0;
+  padding: 0 var(--mantine-spacing-lg);
+  font-size: var(--mantine-font-size-sm);
+}
+
+.ranking:last-child {
+  padding-bottom: var(--mantine-spacing-lg);
+}
+
+.ranking li {
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: subgrid;
+  align-items: center;
 }

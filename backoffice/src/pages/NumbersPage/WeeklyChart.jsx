@@ -51,7 +51,13 @@ export function WeeklyChart({ weeks, colors, height }) {
     },
   };
   return SUMMED_FIGURES.includes(names[0]) ? (
-    <BarChart {...sharedProps} barChartProps={svgProps} maxBarWidth={40} barProps={{ radius: 2 }} />
+    <BarChart
+      {...sharedProps}
+      barChartProps={svgProps}
+      maxBarWidth={40}
+      getBarColor={(value, { color }) => (value < 0 ? 'var(--bad)' : color)}
+      barProps={{ radius: 2 }}
+    />
   ) : (
     <LineChart {...sharedProps} lineChartProps={svgProps} curveType="linear" dotProps={{ r: 2 }} />
   );

@@ -9,6 +9,7 @@ import { Empty, Panel } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { ChartPanels } from './ChartPanels';
 import { CitiesPanel } from './CitiesPanel';
+import { CityAlertsPanel } from './CityAlertsPanel';
 import { FiguresTable } from './FiguresTable';
 import { PeriodControls } from './PeriodControls';
 import { usePeriodFilters } from './usePeriodFilters';
@@ -16,19 +17,24 @@ import { usePeriodFilters } from './usePeriodFilters';
 const hasActivity = (week) => SUMMED_FIGURES.some((name) => week[name] !== 0);
 
 function Report({ figures, filters: { city, period, isCurrent } }) {
+  const alertsPanel = !city && <CityAlertsPanel period={period} />;
   if (!figures.weeks.some(hasActivity)) {
     return (
-      <Empty
-        icon={IconChartBar}
-        title="Nothing in these weeks"
-        text="Bookings, answered requests and empty searches show up here. Try a longer or another period."
-      />
+      <>
+        <Empty
+          icon={IconChartBar}
+          title="Nothing in these weeks"
+          text="Bookings, answered requests and empty searches show up here. Try a longer or another period."
+        />
+        {alertsPanel}
+      </>
     );
   }
   return (
     <>
       <ChartPanels {...figures} />
       {!city && <CitiesPanel period={period} />}
+      {alertsPanel}
       <Panel title="By week" note={isCurrent && 'This week isn’t over yet'} flush>
         <FiguresTable
           rows={figures.weeks.toReversed()}

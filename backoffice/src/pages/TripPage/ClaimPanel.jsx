@@ -5,21 +5,10 @@ import { ROLE_NAMES } from '@towfolk/domain/staff';
 import { getClaimTitle } from '@towfolk/domain/trips';
 import { PhotoGrid } from '../../components/photos/PhotoRow';
 import { ClaimBadge } from '../../components/records/badges';
-import { Facts, Panel, Quote } from '../../components/ui';
+import { Facts, Figure, Panel, Quote } from '../../components/ui';
 import { nameActor } from '../../components/trips/actors';
 import { ClaimWarnings } from './ClaimWarnings';
 import { whoPaysWhat } from './whoPaysWhat';
-
-const Figure = ({ label, children }) => (
-  <div>
-    <Text size="sm" c="dimmed">
-      {label}
-    </Text>
-    <Text fz={26} fw={800} lts="-0.02em" lh={1.25}>
-      {children}
-    </Text>
-  </div>
-);
 
 const Side = ({ trip, actor, did, statement: { text, photos, at } }) => (
   <Stack gap="xs">
