@@ -39,9 +39,8 @@ export function configureHttp(app, { settings, clock, log }, { sendError, serveP
   const setSecurityHeaders = createSecurityHeaders(new URL(settings.PUBLIC_URL));
   servePublicPhotos(app, setSecurityHeaders);
   // Early, and unlogged, so that a refusal costs far less than an answer.
-  app.use(
-    new LoadShedder(httpServer, app.get(Database), settings.MAX_WAITING_REQUESTS).admitRequest,
-  );
+  const shedding = { maxWaitingCount: settings.MAX_WAITING_REQUESTS, sendError };
+  app.use(new LoadShedder(httpServer, app.get(Database), shedding).admitRequest);
   app.use(pinoHttp({ logger: log, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
   app.use(setSecurityHeaders);
   app.use((_request, response, next) => {

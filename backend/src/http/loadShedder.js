@@ -1,4 +1,3 @@
-import { sendRefusal } from './errorReplies.js';
 import { unavailable } from './refusal.js';
 
 const OVERLOADED = unavailable('overloaded', 'Towfolk is very busy. Try again in a moment.');
@@ -13,9 +12,11 @@ const MAX_CONSECUTIVE_YIELDS = 8;
 
 const isRead = ({ method }) => method === 'GET' || method === 'HEAD';
 
-// A load balancer would take a busy server for a dead one, and an image view doesn't retry.
-const isExempt = (request) =>
-  isRead(request) && (request.path === '/health' || request.path.startsWith('/photos/'));
+// A load balancer would take a busy server for a dead one, and no client retries an image, a
+// stylesheet or a script.
+const EXEMPT_PATH = /^\/(?:health$|(?:photos|site|_expo|assets|backoffice\/assets)\/)/;
+
+const isExempt = (request) => isRead(request) && EXEMPT_PATH.test(request.path);
 
 function getShare(request) {
   if (!isRead(request)) return WRITE_SHARE;
@@ -34,8 +35,9 @@ export class LoadShedder {
   #hasNewConnection = false;
   #yieldCount = 0;
 
-  constructor(httpServer, database, maxWaitingCount) {
-    Object.assign(this, { database, maxWaitingCount });
+  /** `sendError` has the signature of `sendRefusal`. */
+  constructor(httpServer, database, { maxWaitingCount, sendError }) {
+    Object.assign(this, { database, maxWaitingCount, sendError });
     httpServer.on('connection', () => (this.#hasNewConnection = true));
   }
 
@@ -44,7 +46,7 @@ export class LoadShedder {
     const waitingCount = this.#waitingReads.length + this.database.waitingCount;
     if (isExempt(request)) next();
     else if (waitingCount >= this.maxWaitingCount * getShare(request))
-      sendRefusal(response, OVERLOADED);
+      this.sendError(response, OVERLOADED);
     else if (isRead(request)) this.#enqueueRead(next);
     else next();
   };

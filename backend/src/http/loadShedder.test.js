@@ -10,13 +10,17 @@ let shedder;
 
 beforeEach(() => {
   httpServer = new EventEmitter();
-  shedder = new LoadShedder(httpServer, { waitingCount: 0 }, MAX_WAITING_COUNT);
+  shedder = new LoadShedder(
+    httpServer,
+    { waitingCount: 0 },
+    { maxWaitingCount: MAX_WAITING_COUNT, sendError: (response) => response.refuse() },
+  );
 });
 
 /** Returns `{ state }`, which follows the request: 'waiting', 'started' or 'refused'. */
 function sendRequest(method = 'GET') {
   const outcome = { state: 'waiting' };
-  const response = { set() {}, status: () => ({ json: () => (outcome.state = 'refused') }) };
+  const response = { refuse: () => (outcome.state = 'refused') };
   const next = () => (outcome.state = 'started');
   shedder.admitRequest({ method, path: '/places', headers: {} }, response, next);
   return outcome;

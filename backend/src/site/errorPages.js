@@ -1,10 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
 import { getSharePath } from '@towfolk/domain/site';
+import { answerClientErrors } from '../http/clientErrors.js';
 import { sendRefusal } from '../http/errorReplies.js';
-import { renderErrorPage } from './pages/messagePages.js';
+import { renderErrorPage, renderRetryPage } from './pages/messagePages.js';
 import { SiteLinks } from './siteLinks.js';
 
-const SITE_PATH = /^\/(?:$|(?:share|rent|find)\b)/;
+const SITE_PATH = /^\/(?:$|(?:share|rent|find|terms|privacy|delete-account)\b)/;
 // Messaging apps often make the punctuation after a link part of it.
 const SHARE_PATH_WITH_SUFFIX = /^\/share\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})[^/]/i;
 
@@ -19,11 +21,21 @@ const NOT_FOUND = {
   message: 'The link may be cut off or out of date. Ask for it again, or search below.',
 };
 
+const TOO_LONG = {
+  title: 'That link is too long',
+  message: 'Something was added to it on its way to you. Ask for it again, or search below.',
+};
+
 @Injectable()
-@Dependencies(SiteLinks)
+@Dependencies(SiteLinks, HttpAdapterHost)
 export class ErrorPages {
-  constructor(links) {
-    this.links = links;
+  constructor(links, adapterHost) {
+    Object.assign(this, { links, adapterHost });
+  }
+
+  onModuleInit() {
+    const httpServer = this.adapterHost.httpAdapter.getHttpServer();
+    answerClientErrors(httpServer, renderErrorPage(this.links, TOO_LONG));
   }
 
   /** Sends `refusal` as a page to a browser, and as JSON to any other client. */
@@ -33,9 +45,10 @@ export class ErrorPages {
     if (listingId) return response.redirect(301, getSharePath(listingId));
 
     const { status, body } = refusal;
-    const isTemporary = status === 429 || status >= 500;
-    const text = isTemporary ? { title: 'That didn’t load', message: body.message } : NOT_FOUND;
     if (body.retryAfterSeconds) response.set('Retry-After', String(body.retryAfterSeconds));
-    return response.status(status === 400 ? 404 : status).send(renderErrorPage(this.links, text));
+    const isTemporary = status === 429 || status >= 500;
+    return isTemporary
+      ? response.status(status).send(renderRetryPage(this.links, body.message))
+      : response.status(status === 400 ? 404 : status).send(renderErrorPage(this.links, NOT_FOUND));
   };
 }

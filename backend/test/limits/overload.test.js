@@ -50,6 +50,12 @@ describe('past the rate limit', () => {
     await guest.get(`/photos/${photoId}/thumb`).expect(200);
   });
 
+  test('a site page is refused with a page that offers a retry', async () => {
+    await guest.get('/terms').expect(200);
+    const { text } = await guest.get('/terms').expect(429).expect('Content-Type', /html/);
+    expect(text).toContain('href="">Try again');
+  });
+
   test('the refusal says when to retry', async () => {
     await guest.get('/listings', AUSTIN).expect(200);
     const { body, headers } = await guest.get('/listings', AUSTIN).expect(429);
@@ -84,6 +90,18 @@ describe('under load', () => {
   test('writes are shed at MAX_WAITING_REQUESTS', async () => {
     setWaitingShare(1);
     await scene.renter.post('/bookings', requestBody(scene.listing)).expect(503);
+  });
+
+  test('a site page is shed with a page', async () => {
+    setWaitingShare(1);
+    const request = api.guest.get('/rent/austin-tx');
+    await request.expect(503).expect('Content-Type', /html/).expect('Retry-After', '2');
+  });
+
+  test('a page’s stylesheet is never shed', async () => {
+    const [stylesheetPath] = (await api.guest.get('/')).text.match(/\/site\/\w+\/site\.css/);
+    setWaitingShare(1);
+    await api.guest.get(stylesheetPath).expect(200);
   });
 
   test('the health check and photos are never shed', async () => {

@@ -21,6 +21,14 @@ const renderMessagePage = (links, { title, message }, nextStep) =>
 /** `text` is `{ title, message }`. */
 export const renderErrorPage = (links, text) => renderMessagePage(links, text, renderSearchForm());
 
+/** An empty `href` is the page's own URL. */
+export const renderRetryPage = (links, message) =>
+  renderMessagePage(
+    links,
+    { title: 'That didn’t load', message },
+    html`<div class="actions centered"><a class="button" href="">Try again</a></div>`,
+  );
+
 /** A browser can't tell whether the phone app is installed, so the user chooses. */
 export const renderOpenPage = (links, appPath) =>
   renderMessagePage(
