@@ -63,7 +63,6 @@
 /* City */
 .chips {
   display: flex;
-  gap: 8px;
   margin: -4px -20px;
   padding: 4px 20px;
   overflow-x: auto;
@@ -71,29 +70,54 @@
 }
 .chips a {
   flex: none;
-  gap: 8px;
-  padding-inline: 16px;
-  border: 1px solid var(--line);
-  border-radius: 99px;
-  background: var(--card);
-  font-size: 0.875rem;
+  flex-direction: column;
+  justify-content: end;
+  gap: 2px;
+  width: 86px;
+  padding-block: 8px;
+  border-radius: 12px;
+  font-size: 0.75rem;
   font-weight: 600;
 }
 .chips [aria-current='page'] {
-  border-color: var(--brandText);
   background: var(--brandTint);
+  box-shadow: inset 0 0 0 1px var(--brandText);
   color: var(--brandText);
 }
 .chips .drawing {
-  width: 52px;
+  width: 72px;
+}
+/* Four squares stand in for a drawing of "All types". */
+.chips a:first-child::before {
+  content: '';
+  width: 10px;
+  height: 10px;
+  margin: 0 13px 18px 0;
+  border-radius: 3px;
+  background: currentColor;
+  box-shadow:
+    13px 0,
+    0 13px,
+    13px 13px;
 }
 
 /* Trailer */
 .trailer {
   display: grid;
+  grid-template-areas: 'crumbs' 'photos' 'headline' 'facts' 'aside' 'details';
   gap: 16px 40px;
 }
+.trailer > aside {
+  grid-area: aside;
+}
+.headline {
+  grid-area: headline;
+}
+.photos {
+  grid-area: photos;
+}
 .breadcrumbs {
+  grid-area: crumbs;
   margin-block: -12px;
 }
 .breadcrumbs a + a::before {
@@ -101,6 +125,7 @@
   margin-inline: 8px;
 }
 .details {
+  grid-area: details;
   display: grid;
   gap: 32px;
   margin-top: 16px;
@@ -154,6 +179,7 @@
   margin-top: 8px;
 }
 .key-facts {
+  grid-area: facts;
   display: flex;
   flex-wrap: wrap;
   justify-content: space-around;
@@ -164,11 +190,30 @@
   display: flex;
   flex-direction: column-reverse;
 }
-.key-facts dt {
+.specs {
+  display: grid;
+  gap: 16px 24px;
+}
+.specs,
+.gear {
+  grid-template-columns: repeat(auto-fill, minmax(min(42%, 150px), 1fr));
+}
+:is(.key-facts, .specs) dt {
   font-size: 0.8125rem;
 }
-.key-facts dd {
+:is(.key-facts, .specs) dd {
   font-weight: 700;
+}
+.reviews {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 280px), 1fr));
+  gap: 12px;
+}
+.host-facts .rating {
+  margin-right: 4px;
+  color: var(--text);
+  font-size: inherit;
+  vertical-align: top;
 }
 .person {
   display: flex;
@@ -205,6 +250,11 @@
   display: flex;
   justify-content: space-between;
   gap: 12px;
+}
+.booking .checks {
+  padding-top: 16px;
+  border-top: 1px solid var(--line);
+  font-size: 0.8125rem;
 }
 
 /* Policies */
@@ -265,17 +315,16 @@
     flex-wrap: wrap;
   }
   .trailer {
+    grid-template-areas: 'crumbs crumbs' 'headline headline' 'photos aside' 'facts aside' 'details aside';
     grid-template-columns: 1fr 360px;
   }
-  .trailer > * {
-    grid-column: 1;
-  }
-  .trailer > .booking {
+  .trailer > aside {
     position: sticky;
     top: 20px;
-    grid-area: 2 / 2 / span 2;
     align-self: start;
-    padding: 24px;
+  }
+  .trailer > aside .card {
+    padding: 20px 24px;
     border-radius: 20px;
   }
 }

@@ -245,6 +245,29 @@ a.card:hover,
     36% 33%
   );
 }
+.star.empty {
+  background: var(--fieldLine);
+}
+.checks {
+  display: grid;
+  gap: 8px 24px;
+  padding: 0;
+  list-style: none;
+}
+.checks li {
+  display: flex;
+  gap: 12px;
+}
+.checks li::before {
+  content: '';
+  flex: none;
+  width: 0.3em;
+  height: 0.65em;
+  margin: 0.3em 0 0 4px;
+  border: solid var(--good);
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
+}
 
 .search {
   display: flex;
@@ -292,6 +315,8 @@ a.card:hover,
 
 .photo-card {
   position: relative;
+  display: grid;
+  grid-template-rows: auto 1fr;
   overflow: hidden;
   border-radius: 20px;
 }
@@ -312,7 +337,8 @@ a.card:hover,
 }
 .card-text {
   display: grid;
-  grid-template-columns: 1fr auto;
+  /* The title's row stretches, so that neighboring cards' prices line up. */
+  grid-template: 1fr auto auto / 1fr auto;
   align-items: baseline;
   gap: 2px 12px;
 }

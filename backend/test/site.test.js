@@ -1,9 +1,11 @@
+import { encodeCursor } from '../src/database/paging.js';
 import { Gazetteer } from '../src/places/gazetteer.js';
 import { cityLabel } from '../src/places/places.presenter.js';
 import { readCities, readZips } from '../src/places/placeTables.js';
 import { toSlug } from '../src/places/placeWords.js';
 import { html } from '../src/site/html.js';
 import { cloneListing, draftListing, publishListing } from './support/listings.js';
+import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');
@@ -11,6 +13,7 @@ const api = useTestApi({
   APPLE_TEAM_ID: 'A1B2C3D4E5',
   ANDROID_CERT_FINGERPRINTS: FINGERPRINT.toLowerCase(),
 });
+const { agent } = useAgents(api);
 
 const BROWSER_ACCEPT = 'text/html,application/xhtml+xml,*/*;q=0.8';
 const MARKUP = '"></script><b>$&</b>';
@@ -79,6 +82,35 @@ describe('a trailer’s page', () => {
     expect(text).not.toContain(title);
   });
 
+  test('lists the fees that its host may bill', async () => {
+    const fees = [{ id: 'cleaning', name: 'Hosing out', priceCents: 40_00 }];
+    const { id } = await publishListing(host, { fees });
+    expect(await readPage(`/share/${id}`)).toMatch(/Hosing out<\/dt>\s*<dd>\$40/);
+  });
+
+  test('links to its host’s other trailers', async () => {
+    const owner = await api.signUp();
+    const [{ id }, other] = [await publishListing(owner), await publishListing(owner)];
+    expect(listCardPaths(await readPage(`/share/${id}`))).toEqual([`/share/${other.id}`]);
+  });
+
+  test.each([
+    ['paused', (owner, id) => owner.post(`/listings/${id}/pause`)],
+    ['deleted', (owner, id) => owner.delete(`/listings/${id}`)],
+    [
+      'suspended',
+      (owner) => agent.post(`/staff/people/${owner.id}/suspend`, { reason: 'Reported twice.' }),
+    ],
+  ])('leaves the whole site once it is %s', async (_state, hideListing) => {
+    const owner = await api.signUp();
+    const { id } = await publishListing(owner);
+    await hideListing(owner, id);
+    await readPage(`/share/${id}`, 404);
+    const paths = ['/rent/austin-tx', `/share/${listing.id}`, '/sitemap.xml'];
+    const replies = await Promise.all(paths.map((path) => api.guest.get(path).expect(200)));
+    expect(replies.map(({ text }) => text).join()).not.toContain(id);
+  });
+
   test('is found despite punctuation after its link', async () => {
     await api.guest.get(`/share/${listing.id}).`).expect('Location', `/share/${listing.id}`);
   });
@@ -103,6 +135,11 @@ describe('a city’s page', () => {
     expect([paths.length, new Set(paths).size]).toEqual([30, 30]);
   });
 
+  test('redirects to its first page if a later one has no trailers left', async () => {
+    const cursor = encodeCursor([0, listing.id]);
+    await api.guest.get('/rent/boise-id', { cursor }).expect('Location', '/rent/boise-id');
+  });
+
   test('offers an alert and hosting if it is empty, and isn’t indexed', async () => {
     const page = await readPage('/rent/boise-id');
     expect(page).toContain('href="/app/city-alerts?city=Boise%2C+ID"');
@@ -122,6 +159,8 @@ describe('a city’s page', () => {
     ['/find?q=78701&type=car_hauler', '/rent/austin-tx/car-hauler'],
     ['/find?q=Austin%2C+TX&type=', '/rent/austin-tx'],
     ['/rent/Saint-Louis-MO/', '/rent/st-louis-mo'],
+    ['/rent/denver', '/rent/denver-co'],
+    ['/rent/austin-tx?cursor=x', '/rent/austin-tx'],
     ['/rent/austin-tx/car-hau', '/rent/austin-tx'],
   ])('%s redirects to %s', async (path, expectedPath) => {
     await api.guest.get(path).expect(302).expect('Location', expectedPath);
@@ -137,18 +176,19 @@ describe('a city’s page', () => {
 });
 
 describe('a cut-off link', () => {
-  test.each([
-    '/share/7d1f6f0e-52',
-    '/share/',
-    '/share/%E0%A4',
-    '/rent/aust',
-    '/rent/austin-tx?cursor=x',
-  ])('%s gets a page, whatever the client accepts', async (path) => {
-    expect(await readPage(path, 404)).toContain('The link may be cut off');
-  });
+  test.each(['/share/7d1f6f0e-52', '/share/', '/share/%E0%A4', '/rent/aust'])(
+    '%s gets a page, whatever the client accepts',
+    async (path) => {
+      expect(await readPage(path, 404)).toContain('The link may be cut off');
+    },
+  );
 
   test.each(['/sha', '/open?pa'])('%s gets a page in a browser', async (path) => {
     await browse(path).expect(404).expect('Content-Type', /html/);
+  });
+
+  test('a URL over Node’s header limit gets a page', async () => {
+    expect(await readPage(`/?utm_term=${'x'.repeat(20_000)}`, 431)).toContain('too long');
   });
 
   test('an API client still gets JSON for an unknown route', async () => {

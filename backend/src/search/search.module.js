@@ -22,6 +22,6 @@ import { ZoneCalendar } from './zoneCalendar.js';
     EmptySearches,
     SearchPresenter,
   ],
-  exports: [TrailerSearch, TopCities, SearchPresenter],
+  exports: [TrailerSearch, TopCities, HostListings, SearchPresenter],
 })
 export class SearchModule {}

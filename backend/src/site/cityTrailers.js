@@ -20,6 +20,11 @@ const NEARBY_TYPES_QUERY = `
     order by chord limit (select 1)
   ) <= ${CITY_CHORD}`;
 
+function ignoreBadCursor(error) {
+  if (!error.body?.fields?.cursor) throw error;
+  return { items: [] };
+}
+
 @Injectable()
 @Dependencies(Database, TrailerSearch)
 export class CityTrailers {
@@ -27,12 +32,16 @@ export class CityTrailers {
     Object.assign(this, { pool, search });
   }
 
-  /** A page of the cards `nearby`, the first few `farther` away, and the `types` that the city has. */
+  /**
+   * A page of the cards `nearby`, the first few `farther` away, and the `types` that the city has.
+   * Null if `cursor` is invalid or no trailer follows it.
+   */
   async readPage({ lat, lng }, { type, cursor }) {
     const [{ items, nextCursor }, { rows }] = await Promise.all([
-      this.search.findNearest({ lat, lng, type, cursor, limit: PAGE_SIZE }),
+      this.search.findNearest({ lat, lng, type, cursor, limit: PAGE_SIZE }).catch(ignoreBadCursor),
       this.pool.query(NEARBY_TYPES_QUERY, [toCube({ lat, lng }), TRAILER_TYPE_IDS]),
     ]);
+    if (cursor && items.length === 0) return null;
     const farther = items.filter(({ distanceMi }) => distanceMi > CITY_RADIUS_MI);
     return {
       nearby: items.filter((card) => !farther.includes(card)),

@@ -1,6 +1,7 @@
 import { Bind, Controller, Dependencies, Get, Param, Query, Req, Res } from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
 import { PRIVACY_POLICY, TERMS_OF_USE } from '@towfolk/domain/legal';
+import { MAX_PLACE_TEXT } from '@towfolk/domain/places';
 import { OpenToGuests } from '../http/access.js';
 import { notFound } from '../http/refusal.js';
 import { Gazetteer } from '../places/gazetteer.js';
@@ -41,12 +42,12 @@ export class PagesController {
   @Get(['rent/:citySlug', 'rent/:citySlug/:typeSlug'])
   @Bind(Param(), Query({ schema: cityQuerySchema }), Req(), Res())
   async getCityPage({ citySlug, typeSlug = '' }, { cursor }, request, response) {
-    const city = this.gazetteer.findCity(citySlug);
-    if (!city) throw notFound('page');
+    const city = this.gazetteer.findCity(citySlug) ?? this.#findClearMatch(citySlug);
     const type = findTypeBySlug(typeSlug);
     const path = getCityPath(city.label, type);
     if (request.path !== path) return response.redirect(path);
     const results = await this.cityTrailers.readPage(city, { type, cursor });
+    if (!results) return response.redirect(path);
     return response.send(renderCityPage(this.links, { city, type, cursor, ...results }));
   }
 
@@ -63,5 +64,12 @@ export class PagesController {
   @Get('delete-account')
   getDeleteAccountPage() {
     return renderDeleteAccountPage(this.links);
+  }
+
+  /** The city of a slug that lacks its state, such as "denver". */
+  #findClearMatch(citySlug) {
+    const { items, isClearMatch } = this.gazetteer.search(citySlug.slice(0, MAX_PLACE_TEXT));
+    if (!isClearMatch) throw notFound('page');
+    return this.gazetteer.getCityOf(items[0]);
   }
 }

@@ -11,11 +11,13 @@ import { Listings } from '../listings/listings.js';
 import { ListingsPresenter } from '../listings/listings.presenter.js';
 import { PDF_RATE } from '../pdf/pdfRate.js';
 import { ReviewReader } from '../reviews/reviewReader.js';
+import { HostListings } from '../search/hostListings.js';
 import { renderErrorPage } from './pages/messagePages.js';
 import { renderTrailerPage } from './pages/trailerPage.js';
 import { SiteLinks } from './siteLinks.js';
 
 const REVIEW_COUNT = 4;
+const OTHER_LISTING_COUNT = 3;
 
 const TRAILER_GONE = {
   title: 'This trailer isn’t available',
@@ -23,10 +25,10 @@ const TRAILER_GONE = {
 };
 
 @Controller()
-@Dependencies(Database, Listings, ListingsPresenter, ReviewReader, SiteLinks)
+@Dependencies(Database, Listings, ListingsPresenter, ReviewReader, HostListings, SiteLinks)
 export class ShareController {
-  constructor({ db }, listings, presenter, reviews, links) {
-    Object.assign(this, { db, listings, presenter, reviews, links });
+  constructor({ db }, listings, presenter, reviews, hostListings, links) {
+    Object.assign(this, { db, listings, presenter, reviews, hostListings, links });
   }
 
   @Get('share/:id')
@@ -37,11 +39,15 @@ export class ShareController {
   @Bind(IdParam(), Res({ passthrough: true }))
   async getTrailerPage(id, response) {
     try {
-      const [{ listing, owner }, reviews] = await Promise.all([
+      const [{ listing, owner }, reviews, others] = await Promise.all([
         this.listings.findVisible(this.db, id),
         this.reviews.listListingReviews(id, { limit: REVIEW_COUNT }),
+        this.hostListings.listOthers(id),
       ]);
-      return renderTrailerPage(this.links, this.presenter.public(listing, owner), reviews.items);
+      return renderTrailerPage(this.links, this.presenter.public(listing, owner), {
+        reviews: reviews.items,
+        otherCards: others.items.slice(0, OTHER_LISTING_COUNT),
+      });
     } catch (error) {
       if (error.status !== 404) throw error;
       response.status(404);

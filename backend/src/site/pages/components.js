@@ -30,6 +30,14 @@ export const renderSection = (heading, content) =>
     ${content}
   </section>`;
 
+export const renderListItem = (content) => html`<li>${content}</li>`;
+
+export const renderFact = ({ label, text }) =>
+  html`<div>
+    <dt>${label}</dt>
+    <dd>${text}</dd>
+  </div>`;
+
 export function renderRating({ ratingAvg, ratingCount }) {
   if (!ratingCount) return html`<span class="rating accent">New</span>`;
   const stars = ratingAvg.toFixed(1);
@@ -91,7 +99,7 @@ const renderCityCard = (city, type) => html`
     <img src="${city.photoUrl}" alt="" loading="lazy" />
     <div>
       <h3>${city.label}</h3>
-      <p class="caption">${formatTrailerTally(city)}</p>
+      <p class="caption">${formatTrailerTally(city)}${type && ' in all'}</p>
     </div>
   </a>
 `;

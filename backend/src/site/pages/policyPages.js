@@ -1,5 +1,6 @@
 import { PRIVACY_POLICY } from '@towfolk/domain/legal';
 import { html } from '../html.js';
+import { renderListItem } from './components.js';
 import { renderLayout } from './layout.js';
 
 const DELETION_STEPS = [
@@ -12,8 +13,6 @@ const DELETION_PASSAGE = PRIVACY_POLICY.passages.find(
   ({ heading }) => heading === 'Deleting your account',
 );
 
-const renderItems = (items) => items.map((item) => html`<li>${item}</li>`);
-
 const renderPassage = ({ heading, text, steps, points, action }) => html`
   <section class="card stack">
     <h2>${heading}</h2>
@@ -21,13 +20,13 @@ const renderPassage = ({ heading, text, steps, points, action }) => html`
     ${
       steps &&
       html`<ol>
-        ${renderItems(steps)}
+        ${steps.map(renderListItem)}
       </ol>`
     }
     ${
       points &&
       html`<ul>
-        ${renderItems(points)}
+        ${points.map(renderListItem)}
       </ul>`
     }
     ${action && html`<div class="actions"><a class="button" href="${action.url}">${action.label}</a></div>`}

@@ -1,33 +1,24 @@
 import { GEAR, HITCHES, listKeyFacts, listSpecs, TRAILER_TYPES } from '@towfolk/domain/catalog';
 import { describeDelivery } from '@towfolk/domain/delivery';
 import { formatExtraPrice } from '@towfolk/domain/extras';
-import {
-  formatCount,
-  formatFacts,
-  formatFeet,
-  formatPounds,
-  formatPrice,
-} from '@towfolk/domain/format';
-import { COVERAGE_TIERS, listLongRates, SERVICE_FEE_PERCENT } from '@towfolk/domain/pricing';
+import { formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
 import { getSharePath } from '@towfolk/domain/site';
-import { formatReplyTime, FREE_CANCEL_HOURS } from '@towfolk/domain/trips';
+import { describeHandoverHours } from '@towfolk/domain/trips';
 import { html } from '../html.js';
 import { getCityPath } from '../siteLinks.js';
+import { renderBookingPanel } from './bookingPanel.js';
 import {
   listBreadcrumbs,
   renderBreadcrumbs,
+  renderFact,
+  renderListItem,
   renderRating,
   renderSection,
-  STAR,
+  renderTrailerCards,
 } from './components.js';
 import { renderLayout } from './layout.js';
+import { renderHost, renderReviews } from './people.js';
 import { describeBreadcrumbs, describeTrailer } from './structuredData.js';
-
-const MONTH_AND_YEAR = new Intl.DateTimeFormat('en-US', {
-  month: 'long',
-  year: 'numeric',
-  timeZone: 'UTC',
-});
 
 const summarizeListing = ({ type, dayPriceCents, capacityLb, lengthFt, hitch, approxCity }) =>
   [
@@ -36,12 +27,6 @@ const summarizeListing = ({ type, dayPriceCents, capacityLb, lengthFt, hitch, ap
     `${formatPounds(capacityLb)} capacity`,
     HITCHES[hitch],
   ].join(' · ');
-
-const renderFact = ({ label, text }) =>
-  html`<div>
-    <dt>${label}</dt>
-    <dd>${text}</dd>
-  </div>`;
 
 const renderFactSection = (heading, facts) =>
   facts.length > 0 && renderSection(heading, html`<dl class="rows">${facts.map(renderFact)}</dl>`);
@@ -72,91 +57,42 @@ function renderGallery({ photos, title }) {
   `;
 }
 
-const renderPerson = ({ name, photoUrl }, details) => html`
-  <div class="person">
-    ${
-      photoUrl
-        ? html`<img class="avatar" src="${photoUrl}" alt="" loading="lazy" />`
-        : html`<span class="avatar" aria-hidden="true">${[...name][0]}</span>`
-    }
-    <div>${details}</div>
-  </div>
-`;
-
-function renderHost({ owner, usualReplyMinutes }) {
-  const facts = ['ID verified', owner.tripCount > 0 && formatCount(owner.tripCount, 'trip')];
-  const replyTime = formatReplyTime(usualReplyMinutes);
-  const details = html`
-    <h3>Hosted by ${owner.name}</h3>
-    <p class="caption">${formatFacts(facts)}</p>
-    ${replyTime && html`<p class="caption">${replyTime}</p>`}
-  `;
-  return html`<div class="card spread">
-    ${renderPerson(owner, details)} ${owner.ratingCount > 0 && renderRating(owner)}
-  </div>`;
-}
-
-function renderReview({ author, stars, text, createdAt }) {
-  const details = html`
-    <h3>${author.name}</h3>
-    <p class="caption">${MONTH_AND_YEAR.format(createdAt)}</p>
-  `;
-  return html`<article class="card stack">
-    <div class="spread">
-      ${renderPerson(author, details)}
-      <span class="rating" role="img" aria-label="${formatCount(stars, 'star')}"
-        >${Array(stars).fill(STAR)}</span
-      >
-    </div>
-    ${text && html`<p class="typed">${text}</p>`}
-  </article>`;
-}
-
-function listRates(listing) {
-  const coverage = COVERAGE_TIERS[listing.minCoverageTier];
-  return [
-    ...listLongRates(listing).map(({ name, priceCents }) => ({
-      label: `By the ${name}`,
-      text: formatPrice(priceCents),
-    })),
-    listing.minDays > 1 && { label: 'Minimum rental', text: formatCount(listing.minDays, 'day') },
-    coverage.dayCents > 0 && {
-      label: `${coverage.name} coverage`,
-      text: `${formatPrice(coverage.dayCents)}/day`,
-    },
-    { label: 'Service fee', text: `${SERVICE_FEE_PERCENT}% of the rent` },
-  ].filter(Boolean);
-}
-
 const listAddOns = ({ delivery, extras }) => [
   ...(delivery ? [{ label: 'Delivery', text: describeDelivery(delivery) }] : []),
   ...extras.map((extra) => ({ label: extra.name, text: formatExtraPrice(extra) })),
 ];
 
-function renderBookingPanel(links, listing) {
-  const appPath = `trailers/${listing.id}`;
-  const phoneAppUrl = links.toPhoneApp(appPath);
-  return html`
-    <aside class="booking card stack" aria-label="Price">
-      <div class="booking-bar">
-        <p>
-          <strong>${formatPrice(listing.dayPriceCents)}</strong>/day
-          <span class="caption">plus fees</span>
-        </p>
-        <a class="button" href="${links.toBrowserApp(appPath)}">See dates and book</a>
-      </div>
-      <dl class="rates">${listRates(listing).map(renderFact)}</dl>
-      <p class="caption">
-        You see the total, with any tax, before you pay. Cancel more than ${FREE_CANCEL_HOURS} hours
-        before pickup for a full refund.
-      </p>
-      ${phoneAppUrl && html`<a class="button secondary touch-only" href="${phoneAppUrl}">Open in the Towfolk app</a>`}
-    </aside>
-  `;
+const listHandoverFacts = (listing) => [
+  { label: 'Where', text: `${listing.approxCity}. You get the address once it’s booked.` },
+  { label: 'When', text: describeHandoverHours(listing) },
+];
+
+const listFees = ({ fees }) =>
+  fees.map(({ name, priceCents }) => ({ label: name, text: formatPrice(priceCents) }));
+
+function renderSpecs(listing) {
+  const specs = listSpecs(listing);
+  return (
+    specs.length > 0 &&
+    renderSection('Specs', html`<dl class="specs card">${specs.map(renderFact)}</dl>`)
+  );
+}
+
+function renderGear({ gear }) {
+  const items = gear.map((gearId) => renderListItem(GEAR[gearId]));
+  return (
+    gear.length > 0 &&
+    renderSection(
+      'Included gear',
+      html`<ul class="checks gear">
+        ${items}
+      </ul>`,
+    )
+  );
 }
 
 const renderHeadline = (listing) => html`
-  <div>
+  <div class="headline">
     <h1>${listing.title}</h1>
     <p class="headline-facts">
       ${renderRating(listing)}
@@ -168,11 +104,11 @@ const renderHeadline = (listing) => html`
 `;
 
 /** `listing` is `ListingsPresenter.public`'s result, so no private field can reach the page. */
-export function renderTrailerPage(links, listing, reviews) {
+export function renderTrailerPage(links, listing, { reviews, otherCards }) {
   const { id, type, title, approxCity, photos } = listing;
   const crumbs = listBreadcrumbs(approxCity, type);
   const page = {
-    title,
+    title: `${title} for rent in ${approxCity}`,
     description: summarizeListing(listing),
     path: getSharePath(id),
     imageUrl: photos[0].cardUrl,
@@ -183,27 +119,26 @@ export function renderTrailerPage(links, listing, reviews) {
     page,
     html`
       <div class="trailer">
-        ${renderBreadcrumbs(crumbs)}
-        <div class="stack">
-          <div>${renderGallery(listing)}</div>
-          ${renderHeadline(listing)}
-          <dl class="key-facts card">${listKeyFacts(listing).map(renderFact)}</dl>
-          ${renderHost(listing)}
-        </div>
-        ${renderBookingPanel(links, listing)}
+        ${renderBreadcrumbs(crumbs)} ${renderHeadline(listing)}
+        <div class="photos">${renderGallery(listing)}</div>
+        <dl class="key-facts card">${listKeyFacts(listing).map(renderFact)}</dl>
+        <aside class="stack" aria-label="Price and host">
+          ${renderBookingPanel(links, listing)} ${renderHost(listing)}
+        </aside>
         <div class="details">
-          ${renderTextSection('About this trailer', listing.description)}
-          ${renderFactSection('Specs', listSpecs(listing))}
-          ${renderTextSection('Included gear', formatFacts(listing.gear.map((gearId) => GEAR[gearId])))}
-          ${renderFactSection('Add at checkout', listAddOns(listing))}
+          ${renderTextSection('About this trailer', listing.description)} ${renderSpecs(listing)}
+          ${renderGear(listing)} ${renderFactSection('Add at checkout', listAddOns(listing))}
+          ${renderFactSection('Pickup and return', listHandoverFacts(listing))}
           ${renderTextSection('The host’s rules', listing.rules)}
-          ${reviews.length > 0 && renderSection('Latest reviews', reviews.map(renderReview))}
-          <div class="actions">
-            <a class="button secondary" href="${getCityPath(approxCity)}"
-              >More trailers in ${approxCity}</a
-            >
-          </div>
+          ${renderFactSection('Possible fees after the trip', listFees(listing))}
+          ${reviews.length > 0 && renderReviews(links, listing, reviews)}
         </div>
+      </div>
+      ${otherCards.length > 0 && renderSection(`More from ${listing.owner.name}`, renderTrailerCards(otherCards))}
+      <div class="actions centered">
+        <a class="button secondary" href="${getCityPath(approxCity)}"
+          >All trailers in ${approxCity}</a
+        >
       </div>
     `,
   );
