@@ -58,4 +58,5 @@ test('a flat tire with no signal reaches an agent as an urgent ticket', async ({
   await expect(firstInQueue).toContainText(/Rex Tolliver.*Urgent/);
   await expect(threadOn(office)).toContainText(/I paid \$140 for a tire\.[^]*29\.98911,-97\.87013/);
   await expect(threadOn(office).getByRole('button', { name: /Photo from Rex/ })).toBeVisible();
+  await expect(office.getByRole('region', { name: 'Trip' })).toContainText('Host’s phone');
 });

@@ -5,7 +5,7 @@ import { STAFF_ACTIONS } from '@towfolk/domain/staff';
 import { auditQuery } from '../api/audit';
 import { agentsQuery } from '../api/queues';
 import { Heading, Page, PagedTable } from '../components/layout';
-import { EntrySubject } from '../components/records/ActivityPanel';
+import { EntryNote, EntrySubject } from '../components/records/ActivityPanel';
 import { Empty, Panel } from '../components/ui';
 import { useAddressFilters } from '../hooks/useAddressFilters';
 import { formatDateAndTime } from '../utils/format';
@@ -14,7 +14,7 @@ const Details = ({ entry }) => (
   <>
     <EntrySubject entry={entry} />
     <Text size="sm" c="dimmed">
-      {entry.note}
+      <EntryNote entry={entry} />
     </Text>
   </>
 );
@@ -40,7 +40,10 @@ export function AuditPage() {
   );
   return (
     <Page title="Audit log">
-      <Heading title="Audit log" subtitle="Every staff action and ID view, newest first">
+      <Heading
+        title="Audit log"
+        subtitle="Every staff action, ID view and conversation read, newest first"
+      >
         <NativeSelect
           aria-label="Agent"
           data={[{ value: '', label: 'All agents' }, ...agents]}

@@ -1,9 +1,10 @@
 import { Alert } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { BRAKES, describeSpecs, HITCHES, PLUGS } from '@towfolk/domain/catalog';
+import { listKeyFacts, listSpecs } from '@towfolk/domain/catalog';
 import { describeDelivery } from '@towfolk/domain/delivery';
 import { formatExtraList } from '@towfolk/domain/extras';
-import { formatCount, formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
+import { formatCount, formatPrice } from '@towfolk/domain/format';
+import { COVERAGE_TIERS } from '@towfolk/domain/pricing';
 import { describeHandoverHours } from '@towfolk/domain/trips';
 import { useParams } from 'react-router';
 import { listingQuery } from '../api/listings';
@@ -21,20 +22,26 @@ import { Cover, describeListing } from '../components/records/trailers';
 import { Facts, NoneYet, Panel } from '../components/ui';
 import { formatDate, formatRating } from '../utils/format';
 
-const factsOf = (listing) => ({
+const listTerms = (listing) => ({
   'Per day': listing.dayPriceCents && formatPrice(listing.dayPriceCents),
+  'Per week': listing.weekPriceCents && formatPrice(listing.weekPriceCents),
+  'Per month': listing.monthPriceCents && formatPrice(listing.monthPriceCents),
   'Shortest trip': formatCount(listing.minDays, 'day'),
+  'Required coverage': COVERAGE_TIERS[listing.minCoverageTier].name,
   Hours: describeHandoverHours(listing),
   'Instant book': listing.instantBook ? 'On' : 'Off',
-  Extras: formatExtraList(listing.extras),
+  'Self-service': listing.selfService ? 'On' : 'Off',
   Delivery: listing.delivery && describeDelivery(listing.delivery),
-  Capacity: listing.capacityLb && formatPounds(listing.capacityLb),
-  Length: listing.lengthFt && formatFeet(listing.lengthFt),
-  Hitch: HITCHES[listing.hitch],
-  Brakes: BRAKES[listing.brakes],
-  Plug: PLUGS[listing.plug],
-  ...(listing.type &&
-    Object.fromEntries(describeSpecs(listing).map(({ label, text }) => [label, text]))),
+  Extras: formatExtraList(listing.extras),
+  'Possible fees': listing.fees
+    .map(({ name, priceCents }) => `${name}, ${formatPrice(priceCents)}`)
+    .join('; '),
+});
+
+const listDetails = (listing) => ({
+  ...Object.fromEntries(
+    [...listKeyFacts(listing), ...listSpecs(listing)].map(({ label, text }) => [label, text]),
+  ),
   Plate: listing.plate,
   VIN: listing.vin,
   Tires: listing.tireSize,
@@ -49,8 +56,11 @@ const About = ({ listing }) => (
     <PersonPanel title="Host" person={listing.owner}>
       <MessageButton person={listing.owner} />
     </PersonPanel>
+    <Panel title="Prices and terms">
+      <Facts facts={listTerms(listing)} />
+    </Panel>
     <Panel title="Details">
-      <Facts facts={factsOf(listing)} />
+      <Facts facts={listDetails(listing)} />
     </Panel>
     <ImportedCalendarsPanel imports={listing.calendarImports} />
     <ReportsPanel filter={{ listingId: listing.id }} />

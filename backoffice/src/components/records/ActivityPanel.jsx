@@ -28,6 +28,22 @@ export function EntrySubject({ entry, before }) {
   );
 }
 
+const REPORT_NOTE = /^Report ([\da-f-]{36})$/;
+
+/** The note of a reported conversation's read is the report's id, which this shows as a link. */
+export function EntryNote({ entry: { action, note } }) {
+  const [, reportId] = (action === 'conversation_read' && note?.match(REPORT_NOTE)) || [];
+  if (!reportId) return note;
+  return (
+    <>
+      From{' '}
+      <Anchor component={Link} to={`/reports/${reportId}`} inherit underline="always">
+        a report
+      </Anchor>
+    </>
+  );
+}
+
 /** The audit log in brief. A `filter` names its subject, which the lines then leave out. */
 export const ActivityPanel = ({ filter, title = 'Staff activity', aside }) => (
   <Panel title={title} aside={aside} flush>
@@ -46,7 +62,11 @@ export const ActivityPanel = ({ filter, title = 'Staff activity', aside }) => (
               <Text size="sm" c="dimmed" lineClamp={3} title={entry.note}>
                 {agentName(entry.staffEmail)}
                 {filter ? (
-                  entry.note && `: ${entry.note}`
+                  entry.note && (
+                    <>
+                      : <EntryNote entry={entry} />
+                    </>
+                  )
                 ) : (
                   <EntrySubject entry={entry} before=" · " />
                 )}

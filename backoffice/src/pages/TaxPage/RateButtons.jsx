@@ -54,7 +54,7 @@ const RateDialog = ({ states, ...dialog }) => (
         </SimpleGrid>
         <Checkbox
           label="Tax coverage and the service fee too"
-          description="The host’s lines (rent, extras, delivery and listed fees) are always taxed."
+          description="Rent, extras, delivery and the host’s listed fees are always taxed."
           {...form.field('includesFees')}
         />
         <Consequences facts={describeExample(form.watch())} />

@@ -11,8 +11,9 @@ const COLUMNS = [
   { title: 'Name', cell: ({ name }) => name },
   { title: 'Rate', w: 100, cell: ({ ratePercent }) => (ratePercent ? `${ratePercent}%` : 'Off') },
   {
-    title: 'Taxes',
-    cell: ({ includesFees }) => (includesFees ? 'Everything' : 'The host’s lines'),
+    title: 'Applies to',
+    w: '34%',
+    cell: ({ includesFees }) => (includesFees ? 'The whole price' : 'What the host charges'),
   },
   {
     title: 'Action',
