@@ -237,7 +237,7 @@
   gap: 12px;
 }
 .booking-bar strong {
-  font-size: 1.625rem;
+  font-size: clamp(1.25rem, 6.5vw, 1.625rem);
   font-weight: 800;
   line-height: 1.1;
 }
@@ -269,6 +269,10 @@
 }
 
 @media (max-width: 899px) {
+  /* The current type is visible without scrolling. */
+  .chips > :is(:first-child, [aria-current='page']) {
+    order: -1;
+  }
   .hero .drawing,
   .invitation .drawing {
     width: min(100%, 420px);
@@ -278,12 +282,16 @@
     position: fixed;
     inset: auto 0 0;
     z-index: 1;
-    grid-template-columns: auto auto;
+    grid-template-columns: max-content auto;
     align-items: center;
     justify-content: space-between;
     padding: 12px 20px;
     border-top: 1px solid var(--line);
     background: var(--card);
+  }
+  .booking-bar .button {
+    padding-inline: 16px;
+    line-height: 1.15;
   }
   .booking-bar .caption {
     display: block;

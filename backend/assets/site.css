@@ -30,6 +30,7 @@ h1 {
   font-size: clamp(1.625rem, 4vw, 2.25rem);
   line-height: 1.15;
   letter-spacing: -0.025em;
+  text-wrap: balance;
 }
 h2 {
   font-size: clamp(1.25rem, 3vw, 1.5rem);
@@ -168,7 +169,7 @@ a.card:hover,
 }
 .rows dt {
   flex: none;
-  max-width: 60%;
+  max-width: 50%;
 }
 .rows dd {
   text-align: right;
@@ -344,6 +345,9 @@ a.card:hover,
 }
 .card-text > :nth-child(even) {
   justify-self: end;
+}
+.card-text p span {
+  white-space: nowrap;
 }
 .trailer-grid {
   display: grid;

@@ -25,8 +25,7 @@ function renderTypeChips({ city, type: currentType, types }) {
       ${type ? [renderDrawing(type), TRAILER_TYPES[type].name] : 'All types'}
     </a>
   `;
-  // The current type comes first, so that a phone shows it without scrolling.
-  const chipTypes = new Set([undefined, currentType, ...types]);
+  const chipTypes = new Set([undefined, ...types, currentType]);
   return html`<nav class="chips" aria-label="Trailer types">
     ${[...chipTypes].map(renderChip)}
   </nav>`;

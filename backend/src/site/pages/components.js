@@ -1,11 +1,5 @@
 import { HITCHES, TRAILER_TYPES } from '@towfolk/domain/catalog';
-import {
-  formatCount,
-  formatFacts,
-  formatFeet,
-  formatPounds,
-  formatPrice,
-} from '@towfolk/domain/format';
+import { formatCount, formatFeet, formatPounds, formatPrice } from '@towfolk/domain/format';
 import { MAX_PLACE_TEXT } from '@towfolk/domain/places';
 import { describeLocation, formatTrailerTally } from '@towfolk/domain/search';
 import { getSharePath } from '@towfolk/domain/site';
@@ -82,7 +76,8 @@ const renderTrailerCard = (card) => html`
       <h3>${card.title}</h3>
       ${renderRating(card)}
       <p class="caption">
-        ${formatFacts([formatPounds(card.capacityLb), formatFeet(card.lengthFt), HITCHES[card.hitch]])}
+        ${formatPounds(card.capacityLb)} · ${formatFeet(card.lengthFt)} ·
+        <span>${HITCHES[card.hitch]}</span>
       </p>
       <strong>${formatPrice(card.dayPriceCents)}/day</strong>
       <p class="caption">${describeLocation(card)}</p>
