@@ -1,6 +1,6 @@
 // A "day" is a calendar date as a YYYY-MM-DD string, so it can't slip with anyone's time zone.
 // Days compare with < and >. An "instant" is anything that `new Date()` takes.
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -32,31 +32,40 @@ export function addMonths(day, count) {
 
 export const addHours = (instant, hours) => new Date(new Date(instant).getTime() + hours * HOUR_MS);
 
+// A time zone conversion makes slow Intl calls, and calendars ask for the same few again and again.
+const MAX_CACHED_CONVERSIONS = 10_000;
+const conversionsByKey = new Map();
+
+function getCachedConversion(key, convert) {
+  if (!conversionsByKey.has(key)) {
+    if (conversionsByKey.size === MAX_CACHED_CONVERSIONS) conversionsByKey.clear();
+    conversionsByKey.set(key, convert());
+  }
+  return conversionsByKey.get(key);
+}
+
+// Zones change their offset only on a quarter hour.
+const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
+
 /** What the calendar and the clock on the wall read in `timeZone`: `{ day, time: 'HH:mm' }`. */
 export function wallClock(instant, timeZone) {
-  const local = new TZDate(new Date(instant).getTime(), timeZone).toISOString();
+  const date = new Date(instant);
+  const key = `${Math.floor(date / OFFSET_INTERVAL_MS)} ${timeZone}`;
+  const offsetMinutes = getCachedConversion(key, () => tzOffset(timeZone, date));
+  const local = new Date(date.getTime() + offsetMinutes * MINUTE_MS).toISOString();
   return { day: local.slice(0, 10), time: local.slice(11, 16) };
 }
 
 export const dayIn = (instant, timeZone) => wallClock(instant, timeZone).day;
 
-// A conversion makes several slow Intl calls, and calendars ask for the same few midnights.
-const MAX_CACHED_INSTANTS = 10_000;
-const epochMsByWallTime = new Map();
-
 /** The instant when `timeZone`'s clocks read `time` (HH:mm) on `day`. */
 export function instantAt(day, time, timeZone) {
-  const key = `${day} ${time} ${timeZone}`;
-  if (!epochMsByWallTime.has(key)) {
-    if (epochMsByWallTime.size === MAX_CACHED_INSTANTS) epochMsByWallTime.clear();
+  const epochMs = getCachedConversion(`${day} ${time} ${timeZone}`, () => {
     const [year, month, date] = numbersOf(day);
     const [hours, minutes] = numbersOf(time);
-    epochMsByWallTime.set(
-      key,
-      new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime(),
-    );
-  }
-  return new Date(epochMsByWallTime.get(key));
+    return new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime();
+  });
+  return new Date(epochMs);
 }
 
 export const endOfDayIn = (day, timeZone) => instantAt(addDays(day, 1), '00:00', timeZone);

@@ -2,11 +2,11 @@
 // A `calendar` has the listing's `timeZone`, `handoverHours` and `handoverTime`, `now`, `today`,
 // and the time ranges that trips have `reserved`, as `{ startsAt, dueAt }`.
 import {
+  addDays,
   dayIn,
   DAY_MS,
   endOfDayIn,
   instantAt,
-  listDays,
   MINUTE_MS,
   wallClock,
   weekdayOf,
@@ -15,19 +15,25 @@ import { listClosedWeekdays, listScheduledTimes } from './hours.js';
 
 const toOffsetMs = (time) => (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE_MS;
 
-/** A day's slots, ascending. A time that a clock change skips has none; a repeated one, its first. */
-export function listSlots(calendar, day) {
-  const { timeZone } = calendar;
+/** Returns `(time) => instant` for `day`: undefined if a clock change skips it, the first if it repeats. */
+function createInstantFinder({ timeZone }, day) {
   const dayStart = instantAt(day, '00:00', timeZone).getTime();
   const clockShiftMs = endOfDayIn(day, timeZone) - dayStart - DAY_MS;
-  return listScheduledTimes(calendar, day).flatMap((time) => {
+  return (time) => {
     const unshiftedAt = dayStart + toOffsetMs(time);
-    if (clockShiftMs === 0) return { time, at: unshiftedAt };
-    const at = [unshiftedAt, unshiftedAt + clockShiftMs].find(
+    if (clockShiftMs === 0) return unshiftedAt;
+    return [unshiftedAt, unshiftedAt + clockShiftMs].find(
       (instant) => wallClock(instant, timeZone).time === time,
     );
-    return at === undefined ? [] : { time, at };
-  });
+  };
+}
+
+/** A day's slots, ascending. */
+export function listSlots(calendar, day) {
+  const findInstant = createInstantFinder(calendar, day);
+  return listScheduledTimes(calendar, day)
+    .map((time) => ({ time, at: findInstant(time) }))
+    .filter(({ at }) => at !== undefined);
 }
 
 /** When a one-day trip is due if its day has no later slot. */
@@ -44,16 +50,23 @@ export const isRangeFree = ({ reserved }, start, end) =>
 export const canStartAt = ({ now, handoverHours }, slot) =>
   slot.at >= now || handoverHours.length === 0;
 
+/** The first of `times` that exists on `day`, as a slot. */
+function findFirstSlot(calendar, day, times) {
+  const findInstant = createInstantFinder(calendar, day);
+  const time = times.find((candidate) => findInstant(candidate) !== undefined);
+  return time && { time, at: findInstant(time) };
+}
+
 // Every trip covers the time from its first day's last slot to its last day's first slot, so each
 // day can be judged alone. The backend's search/slotConditions.js mirrors these two in SQL.
 function canStartOn(calendar, day) {
-  const lastSlot = listSlots(calendar, day).at(-1);
+  const lastSlot = findFirstSlot(calendar, day, listScheduledTimes(calendar, day).reverse());
   if (!lastSlot || !canStartAt(calendar, lastSlot)) return false;
   return isRangeFree(calendar, lastSlot.at, endOfDayIn(day, calendar.timeZone));
 }
 
 function canEndOn(calendar, day) {
-  const [firstSlot] = listSlots(calendar, day);
+  const firstSlot = findFirstSlot(calendar, day, listScheduledTimes(calendar, day));
   if (!firstSlot) return false;
   return isRangeFree(calendar, instantAt(day, '00:00', calendar.timeZone), firstSlot.at);
 }
@@ -62,11 +75,14 @@ function canEndOn(calendar, day) {
 export const isClockChangeDay = (day) =>
   weekdayOf(day) === 0 && /-(?:03-(?:0[89]|1[0-4])|11-0[1-7])$/.test(day);
 
+function getSpringForwardDay(year) {
+  const latestDay = `${year}-03-14`;
+  return addDays(latestDay, -weekdayOf(latestDay));
+}
+
 /** Three years cover the booking horizon. */
 const listSpringForwardDays = (today) =>
-  [0, 1, 2].map((yearOffset) =>
-    listDays(`${Number(today.slice(0, 4)) + yearOffset}-03-01`, 14).find(isClockChangeDay),
-  );
+  [0, 1, 2].map((yearOffset) => getSpringForwardDay(Number(today.slice(0, 4)) + yearOffset));
 
 /**
  * The days with no free slot, as `findStayProblem` takes them: the closed `weekdays`, and the

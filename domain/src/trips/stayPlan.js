@@ -42,7 +42,7 @@ function limitReturnSlots(slots, pickup, stay, calendar) {
   return lastIndex < 0 ? timedSlots : timedSlots.slice(0, lastIndex + 1);
 }
 
-/** The free pickup slots, each with the free `returns` that can follow it. */
+/** The free pickup slots, each with the `returns` that may follow it and their test, `isReturnFree`. */
 function listPickupOptions(stay, calendar, trip) {
   const { now } = calendar;
   const kept = findKeptSlots(stay, trip);
@@ -60,9 +60,9 @@ function listPickupOptions(stay, calendar, trip) {
     .filter((pickup) => isPickupOpen(pickup) && isFree(pickup.at, pickup.at + 1))
     .map((pickup) => ({
       ...pickup,
-      returns: limitReturnSlots(returnSlots, pickup, stay, calendar).filter(
-        (slot) => (slot === kept.return || slot.at >= now) && isFree(pickup.at, slot.at),
-      ),
+      returns: limitReturnSlots(returnSlots, pickup, stay, calendar),
+      isReturnFree: (slot) =>
+        (slot === kept.return || slot.at >= now) && isFree(pickup.at, slot.at),
     }));
 }
 
@@ -96,7 +96,7 @@ export function planStay(stay, calendar, trip) {
   if (dateProblem) return { problem: dateProblem };
 
   const options = listPickupOptions(stay, calendar, trip);
-  const pickups = options.filter(({ returns }) => returns.length > 0);
+  const pickups = options.filter(({ returns, isReturnFree }) => returns.some(isReturnFree));
   if (pickups.length === 0) {
     return { problem: createClosedDayProblem(options.length > 0 ? 'return' : 'pickup', stay) };
   }
@@ -108,9 +108,10 @@ export function planStay(stay, calendar, trip) {
     : (pickups.find(({ time }) => time >= preferredTime) ?? pickups[0]);
   if (!pickup) return { problem: createSlotProblem('pickup', stay.pickupTime, stay.startDate) };
 
+  const returns = pickup.returns.filter(pickup.isReturnFree);
   const due = stay.returnTime
-    ? findByTime(pickup.returns, stay.returnTime)
-    : (findByTime(pickup.returns, currentTimes.returnTime) ?? pickup.returns.at(-1));
+    ? findByTime(returns, stay.returnTime)
+    : (findByTime(returns, currentTimes.returnTime) ?? returns.at(-1));
   if (!due) return { problem: createSlotProblem('return', stay.returnTime, stay.endDate) };
 
   return {
@@ -120,7 +121,7 @@ export function planStay(stay, calendar, trip) {
       startsAt: new Date(pickup.at),
       dueAt: new Date(due.at),
       pickupTimes: pickups.map(({ time }) => time),
-      returnTimes: pickup.returns.flatMap(({ time }) => time ?? []),
+      returnTimes: returns.flatMap(({ time }) => time ?? []),
       isPickupAsap: !trip && pickup.at < calendar.now,
     },
   };
