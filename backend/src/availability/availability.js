@@ -3,7 +3,7 @@ import { addDays, dayIn } from '@towfolk/domain/dates';
 import { findClosedDays, listOutDays, planStay } from '@towfolk/domain/trips';
 import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
-import { definePreparedQuery } from '../database/preparedQuery.js';
+import { definePreparedQuery, SINGLE_ROW } from '../database/preparedQuery.js';
 import { blockedDates, listings } from '../database/schema/listings.js';
 import { Refusal } from '../http/refusal.js';
 import { selectReservedRanges } from './reservedTime.js';
@@ -49,7 +49,7 @@ const queryCalendarRows = definePreparedQuery(
         reserved: selectReservedRanges(listingId, range, ignoredBookingId),
         isOut: isTrailerOutSince(listingId, overdueCutoff, isOtherTrip),
       })
-      .from(sql`(select) as single_row`);
+      .from(SINGLE_ROW);
   },
   'listing_calendar',
 );

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { and, count, desc, eq, gt, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../database/database.js';
+import { selectJsonRow } from '../database/jsonRows.js';
 import { definePreparedPage, fetchPage } from '../database/paging.js';
 import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
@@ -27,12 +28,12 @@ function selectThreads(db, userId) {
   const { id, title, type, status, photoIds, dayPriceCents, approxCity } = listings;
   return db
     .select({
-      thread: threads,
-      conversation: conversations,
-      lastMessage: messages,
-      trip: conversationTrips,
+      thread: selectJsonRow(threads),
+      conversation: selectJsonRow(conversations),
+      lastMessage: selectJsonRow(messages),
+      trip: selectJsonRow(conversationTrips),
       listing: { id, title, type, status, photoIds, dayPriceCents, approxCity },
-      otherPerson: users,
+      otherPerson: selectJsonRow(users),
       otherReadSeq: otherSide.readSeq,
       standing: standingWith(userId),
     })
@@ -59,23 +60,29 @@ const fetchGroupPage = definePreparedPage(
   { by: [inboxGroups.activity], keyOf: ({ activity }) => [activity] },
 );
 
+// Planning these joins takes ten times as long as running them. The subquery around `groupIds` hides
+// its length from the planner, which then keeps one plan for every page.
 const queryLatestInGroups = definePreparedQuery((db, { userId, groupIds }) => {
   const latestIds = sql`array(
-    select latest.conversation_id from unnest(${groupIds}::uuid[]) as page (group_id), lateral (
+    select latest.conversation_id from unnest((select ${groupIds}::uuid[])) as page (group_id), lateral (
       select conversation_id from ${threads} as member
       where member.user_id = ${userId} and member.group_id = page.group_id and member.activity > 0
       order by member.activity desc limit ${THREADS_SHOWN_PER_GROUP}
     ) as latest)`;
+  // Not `=`, for which the planner would read all of the user's threads through an index.
+  const isOwn = sql`${threads.userId} is not distinct from ${userId}`;
   return selectThreads(db, userId)
-    .where(and(eq(threads.userId, userId), sql`${threads.conversationId} = any(${latestIds})`))
+    .where(and(isOwn, sql`${threads.conversationId} = any(${latestIds})`))
     .orderBy(desc(threads.activity));
-});
+}, 'latest_threads');
 
-const queryUnreadCounts = definePreparedQuery((db, { userId }) =>
-  db
-    .select({ messages: sql`coalesce(sum(unread_count), 0)::int`, threads: count() })
-    .from(threads)
-    .where(and(eq(threads.userId, userId), IS_UNREAD)),
+const queryUnreadCounts = definePreparedQuery(
+  (db, { userId }) =>
+    db
+      .select({ messages: sql`coalesce(sum(unread_count), 0)::int`, threads: count() })
+      .from(threads)
+      .where(and(eq(threads.userId, userId), IS_UNREAD)),
+  'unread_counts',
 );
 
 /** A person's conversations. Counts are kept as messages are written, so no read scans them. */
@@ -110,7 +117,7 @@ export class Inbox {
   async groups(userId, query) {
     const { items, nextCursor } = await fetchGroupPage(this.db, { userId }, query);
     const groupIds = items.map(({ groupId }) => groupId);
-    const rows = await queryLatestInGroups(this.db, { userId, groupIds });
+    const rows = items.length ? await queryLatestInGroups(this.db, { userId, groupIds }) : [];
     const present = (group) =>
       this.presenter.group(
         group,

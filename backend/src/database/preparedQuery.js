@@ -1,5 +1,8 @@
 import { sql } from 'drizzle-orm';
 
+/** The FROM clause of a select whose fields are all subqueries. */
+export const SINGLE_ROW = sql`(select) as single_row`;
+
 function getOrCreate(map, key, createValue) {
   if (!map.has(key)) map.set(key, createValue());
   return map.get(key);

@@ -1,11 +1,12 @@
 import { addHours } from '@towfolk/domain/dates';
 import { findInstantObstacle, INSTANT_CANCELLATION_DAYS } from '@towfolk/domain/trips';
-import { and, count, eq, gt, isNotNull } from 'drizzle-orm';
+import { and, count, eq, exists, gt, isNotNull, sql } from 'drizzle-orm';
+import { definePreparedQuery, SINGLE_ROW } from '../database/preparedQuery.js';
 import { bookingHistory, bookings, isCancelledInstant } from '../database/schema/bookings.js';
 import { calendarImports } from '../database/schema/calendars.js';
 
-async function countInstantCancellations(db, renterId, now) {
-  const [{ rowCount }] = await db
+const queryInstantFacts = definePreparedQuery((db, { listingId, renterId, cancelledAfter }) => {
+  const cancellations = db
     .select({ rowCount: count() })
     .from(bookings)
     .innerJoin(bookingHistory, eq(bookingHistory.bookingId, bookings.id))
@@ -15,17 +16,20 @@ async function countInstantCancellations(db, renterId, now) {
         isCancelledInstant,
         eq(bookingHistory.event, 'cancel'),
         eq(bookingHistory.actor, 'renter'),
-        gt(bookingHistory.at, addHours(now, -24 * INSTANT_CANCELLATION_DAYS)),
+        gt(bookingHistory.at, cancelledAfter),
       ),
     );
-  return rowCount;
-}
-
-const countFailingCalendars = (db, listingId) =>
-  db.$count(
-    calendarImports,
-    and(eq(calendarImports.listingId, listingId), isNotNull(calendarImports.failureCode)),
-  );
+  const failingImports = db
+    .select({ id: calendarImports.id })
+    .from(calendarImports)
+    .where(and(eq(calendarImports.listingId, listingId), isNotNull(calendarImports.failureCode)));
+  return db
+    .select({
+      cancellationCount: renterId ? sql`${cancellations}::int` : sql`0`,
+      hasFailingCalendar: exists(failingImports),
+    })
+    .from(SINGLE_ROW);
+}, 'instant_facts');
 
 /**
  * Whether Towfolk would accept a stay for the owner: `{ isInstant, instantObstacle }`. The quote and
@@ -33,8 +37,12 @@ const countFailingCalendars = (db, listingId) =>
  */
 export async function decideInstantBooking(db, listing, { renterId, ...facts }) {
   if (!listing.instantBook) return { isInstant: false, instantObstacle: null };
-  const cancellationCount = renterId ? await countInstantCancellations(db, renterId, facts.now) : 0;
-  const hasFailingCalendar = (await countFailingCalendars(db, listing.id)) > 0;
-  const instantObstacle = findInstantObstacle({ ...facts, hasFailingCalendar, cancellationCount });
+  const cancelledAfter = addHours(facts.now, -24 * INSTANT_CANCELLATION_DAYS);
+  const [storedFacts] = await queryInstantFacts(db, {
+    listingId: listing.id,
+    renterId,
+    cancelledAfter,
+  });
+  const instantObstacle = findInstantObstacle({ ...facts, ...storedFacts });
   return { isInstant: !instantObstacle, instantObstacle };
 }

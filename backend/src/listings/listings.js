@@ -1,8 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { findUnbookableReason } from '@towfolk/domain/listings';
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { Availability } from '../availability/availability.js';
 import { CLOCK } from '../config/parts.js';
+import { selectJsonRow } from '../database/jsonRows.js';
 import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
 import { listings } from '../database/schema/listings.js';
@@ -10,11 +11,13 @@ import { conflict, notFound } from '../http/refusal.js';
 import { Realtime } from '../realtime/realtime.js';
 import { LISTING_TAX_RATE } from '../tax/taxRates.js';
 
-const LISTING_WITH_TAX_RATE = { ...getTableColumns(listings), taxRate: sql.raw(LISTING_TAX_RATE) };
-
 const selectWithOwner = (db, { id }) =>
   db
-    .select({ listing: LISTING_WITH_TAX_RATE, owner: users })
+    .select({
+      listing: selectJsonRow(listings),
+      taxRate: sql.raw(LISTING_TAX_RATE),
+      owner: selectJsonRow(users),
+    })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.ownerId))
     .where(and(eq(listings.id, id), ne(listings.status, 'deleted')));
@@ -99,6 +102,7 @@ export class Listings {
   async #find(db, id, isAllowed, lock = false) {
     const [found] = await (lock ? lockWithOwner : queryWithOwner)(db, { id });
     if (!found || !isAllowed(found)) throw notFound('trailer');
-    return found;
+    const { listing, taxRate, owner } = found;
+    return { listing: Object.assign(listing, { taxRate }), owner };
   }
 }

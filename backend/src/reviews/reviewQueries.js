@@ -1,6 +1,7 @@
 // A `target` is `{ listingId }` for a trailer's reviews, or `{ subjectId }` for a person's.
 import { STARS } from '@towfolk/domain/reviews';
 import { and, count, eq } from 'drizzle-orm';
+import { selectJsonRow } from '../database/jsonRows.js';
 import { definePreparedPage } from '../database/paging.js';
 import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
@@ -14,7 +15,7 @@ const isPublishedFor = ({ listingId, subjectId }) =>
 
 export const selectWithAuthors = (db) =>
   db
-    .select({ review: reviews, author: users })
+    .select({ review: selectJsonRow(reviews), author: selectJsonRow(users) })
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.authorId));
 

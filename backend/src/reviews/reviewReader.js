@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { hasReviewed, ratingOf } from '@towfolk/domain/reviews';
+import { hasReviewed, ratingOf, STARS } from '@towfolk/domain/reviews';
 import { otherParty } from '@towfolk/domain/trips';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { AccountsPresenter } from '../accounts/accounts.presenter.js';
@@ -21,6 +21,9 @@ const queryPublishedListing = definePreparedQuery(
       .where(and(eq(listings.id, listingId), sql`${listings.status} in ('active', 'paused')`)),
   'published_listing_by_id',
 );
+
+const tallyStars = (items) =>
+  STARS.map((stars) => items.filter((item) => item.stars === stars).length);
 
 @Injectable()
 @Dependencies(Database, BookingReader, ReviewsPresenter, AccountsPresenter)
@@ -59,10 +62,11 @@ export class ReviewReader {
 
   /** Newest first. The first page also carries the rating and its spread. */
   async #pagePublished(target, query) {
-    const [page, starCounts] = await Promise.all([
-      fetchPublishedPage(this.db, target, query, (row) => this.presenter.review(row)),
-      query.cursor ? null : countStars(this.db, target),
-    ]);
-    return { ...page, summary: starCounts && { ...ratingOf(starCounts), starCounts } };
+    const page = await fetchPublishedPage(this.db, target, query, (row) =>
+      this.presenter.review(row),
+    );
+    if (query.cursor) return { ...page, summary: null };
+    const starCounts = page.nextCursor ? await countStars(this.db, target) : tallyStars(page.items);
+    return { ...page, summary: { ...ratingOf(starCounts), starCounts } };
   }
 }

@@ -19,10 +19,11 @@ export class HostListings {
   /** Cards for the newest other listings of the host of `listingId`, which must be public. */
   async listOthers(listingId) {
     const { listing } = await this.listingFinder.findVisible(this.database.db, listingId);
-    const { rows } = await this.database.pool.query(OTHER_LISTINGS_QUERY, [
-      listing.ownerId,
-      listingId,
-    ]);
+    const { rows } = await this.database.pool.query({
+      name: 'other_listings',
+      text: OTHER_LISTINGS_QUERY,
+      values: [listing.ownerId, listingId],
+    });
     return { items: rows.map((row) => this.presenter.card(row)), nextCursor: null };
   }
 }
