@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { JwtService } from '@nestjs/jwt';
 import { startLocalIssuer } from '../../dev/standIns/localIssuer.js';
 import { useTestApi } from './support/testApi.js';
 
@@ -36,6 +37,18 @@ test('signing out ends the session and closes its socket', async () => {
   await closed;
   await sam.get('/me').expect(401);
   await expect(sam.connect()).rejects.toThrow('signed_out');
+});
+
+test('a recently used token is refused from the instant it expires', async () => {
+  const sam = await api.signUp();
+  const jwt = api.app.get(JwtService);
+  const { sub } = jwt.decode(sam.token);
+  const client = api.clientFor(await jwt.signAsync({ sub }, { expiresIn: 30 }));
+  await client.get('/me').expect(200);
+  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+  const { status } = await client.get('/me');
+  dateSpy.mockRestore();
+  expect(status).toBe(401);
 });
 
 test('a phone number is stored one way, and a wrong one is refused at its field', async () => {

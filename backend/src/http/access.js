@@ -5,7 +5,10 @@ export const ACCESS = 'access';
 export const LEAD_ONLY = 'leadOnly';
 
 // A route with none of these marks needs a signed-in person.
+/** The reply is the same for every caller, so the route gets no `Viewer`. */
 export const OpenToGuests = () => applyDecorators(SetMetadata(ACCESS, 'guest'), ApiSecurity({}));
+export const ViewerOptional = () =>
+  applyDecorators(SetMetadata(ACCESS, 'optional'), ApiSecurity({}));
 export const VerifiedOnly = () =>
   applyDecorators(SetMetadata(ACCESS, 'verified'), ApiExtension('x-verified-only', true));
 export const StaffOnly = () => applyDecorators(SetMetadata(ACCESS, 'staff'), ApiSecurity('staff'));

@@ -2,7 +2,7 @@ import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { Availability } from '../availability/availability.js';
 import { Database } from '../database/database.js';
-import { OpenToGuests, Viewer } from '../http/access.js';
+import { Viewer, ViewerOptional } from '../http/access.js';
 import { IdParam } from '../http/validation.js';
 import { quoteQuerySchema } from './dto/listingRequests.js';
 import { Listings } from './listings.js';
@@ -10,7 +10,7 @@ import { ListingsPresenter } from './listings.presenter.js';
 import { Quotes } from './quotes.js';
 
 @Controller('listings/:id')
-@OpenToGuests()
+@ViewerOptional()
 @Dependencies(Database, Listings, Availability, Quotes, ListingsPresenter)
 export class TrailerPageController {
   constructor({ db }, listings, availability, quotes, presenter) {

@@ -20,22 +20,29 @@ export class AccessGuard {
     const route = [context.getHandler(), context.getClass()];
     const access = this.reflector.getAllAndOverride(ACCESS, route);
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    const session = token ? await this.sessions.authenticate(token) : undefined;
-    const holder = access === 'staff' ? session?.staffEmail : session?.user;
+    const caller = token && (await this.#findCaller(token, access));
 
     // Without a version or a person's session, the caller is a browser, a calendar or a probe.
     const appVersion = request.headers['x-app-version'];
-    if ((appVersion || session?.user) && isAppOutdated(this.settings, appVersion)) {
+    if ((appVersion || caller?.user) && isAppOutdated(this.settings, appVersion)) {
       throw createOutdatedAppRefusal();
     }
 
-    if (holder) request.session = session;
-    else if (access !== 'guest') throw new Refusal(401, 'signed_out', 'Sign in to continue.');
-    if (access === 'verified') assertVerified(session.user);
+    request.accountKey = access === 'staff' ? caller?.staffEmail : caller?.user?.id;
+    if (access === 'guest' || (access === 'optional' && !request.accountKey)) return true;
+    if (!request.accountKey) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
+    request.session = caller;
+    if (access === 'verified') assertVerified(caller.user);
     const isLeadOnly = this.reflector.getAllAndOverride(LEAD_ONLY, route);
-    if (isLeadOnly && !isLead(this.settings, session.staffEmail)) {
+    if (isLeadOnly && !isLead(this.settings, caller.staffEmail)) {
       throw forbidden('lead_only', 'Only a lead can do that.');
     }
     return true;
+  }
+
+  #findCaller(token, access) {
+    return access === 'guest'
+      ? this.sessions.identifyCaller(token)
+      : this.sessions.authenticate(token);
   }
 }

@@ -3,11 +3,9 @@ import { ThrottlerGuard } from '@nestjs/throttler';
 import { MINUTE_MS } from '@towfolk/domain/dates';
 import { tooMany } from '../http/refusal.js';
 
-const getAccountKey = ({ session }) => session?.user?.id ?? session?.staffEmail;
-
 export function createThrottlerOptions(settings) {
   const getLimit = (context) =>
-    getAccountKey(context.switchToHttp().getRequest())
+    context.switchToHttp().getRequest().accountKey
       ? settings.REQUESTS_PER_MINUTE
       : settings.GUEST_REQUESTS_PER_MINUTE;
   return [{ ttl: MINUTE_MS, limit: getLimit }];
@@ -17,7 +15,12 @@ export function createThrottlerOptions(settings) {
 @Injectable()
 export class RateLimitGuard extends ThrottlerGuard {
   getTracker(request) {
-    return getAccountKey(request) ?? super.getTracker(request);
+    return request.accountKey ?? super.getTracker(request);
+  }
+
+  // The base method hashes the key, which never leaves this process.
+  generateKey(context, tracker) {
+    return `${context.getClass().name} ${context.getHandler().name} ${tracker}`;
   }
 
   throwThrottlingException(_context, { limit, timeToBlockExpire }) {
