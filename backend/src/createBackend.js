@@ -30,7 +30,8 @@ export async function createBackend({
   const database = app.get(Database);
   await attributeToSetting('DATABASE_URL', () => database.pool.query('select 1'));
   await database.migrate();
-  configureHttp(app, parts, { sendError: app.get(ErrorPages).sendError, servePublicPhotos });
+  servePublicPhotos(app);
+  configureHttp(app, parts, app.get(ErrorPages).sendError);
   serveSiteFiles(app, settings);
   serveBackOffice(app);
   app.useWebSocketAdapter(new SocketAdapter(app));

@@ -17,7 +17,11 @@ export const LOG_SERIALIZERS = {
   res: ({ statusCode }) => ({ statusCode }),
 };
 
-export const createLog = (level, destination) =>
+// A write for each line costs a busy server more than formatting it. pino flushes the rest at exit.
+const createBufferedStdout = () =>
+  pino.destination({ sync: false, minLength: 8192, periodicFlush: 250 });
+
+export const createLog = (level, destination = createBufferedStdout()) =>
   pino({ level, serializers: LOG_SERIALIZERS }, destination);
 
 /** Sends Nest's own messages to the same structured log. */

@@ -25,24 +25,23 @@ function createSecurityHeaders(publicUrl) {
   });
 }
 
-export function configureHttp(app, { settings, clock, log }, { sendError, servePublicPhotos }) {
+export function configureHttp(app, { settings, clock, log }, sendError) {
   const httpServer = app.getHttpServer();
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.setTimeout(settings.STALLED_CLIENT_TIMEOUT_MS);
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
+  app.disable('x-powered-by');
   app.enableCors({
     origin: settings.CORS_ORIGINS,
     exposedHeaders: ['Retry-After', 'X-Server-Time'],
     maxAge: 7200,
   });
-  const setSecurityHeaders = createSecurityHeaders(new URL(settings.PUBLIC_URL));
-  servePublicPhotos(app, setSecurityHeaders);
   // Early, and unlogged, so that a refusal costs far less than an answer.
   const shedding = { maxWaitingCount: settings.MAX_WAITING_REQUESTS, sendError };
   app.use(new LoadShedder(httpServer, app.get(Database), shedding).admitRequest);
   app.use(pinoHttp({ logger: log, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
-  app.use(setSecurityHeaders);
+  app.use(createSecurityHeaders(new URL(settings.PUBLIC_URL)));
   app.use((_request, response, next) => {
     response.setHeader('X-Server-Time', clock.now().toISOString());
     response.setHeader('Cache-Control', 'no-store');

@@ -1,9 +1,14 @@
+import { readFile } from 'node:fs';
 import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { isPublicPhoto, PHOTO_SIZES } from '@towfolk/domain/photos';
 import { SETTINGS } from '../config/parts.js';
 import { IMMUTABLE_CACHING } from '../http/caching.js';
+
+// Faster than the promise API, which wraps each descriptor in a FileHandle.
+const readWholeFile = promisify(readFile);
 
 export const PHOTO_TREES = ['public', 'private'];
 /** Holds each upload until its sizes are stored. */
@@ -19,6 +24,10 @@ export class PhotoFiles {
 
   relativePath(id, size, isPublic) {
     return join(isPublic ? 'public' : 'private', id.slice(0, 2), `${id}-${size}.jpg`);
+  }
+
+  readPublicFile(id, size) {
+    return readWholeFile(join(this.root, this.relativePath(id, size, true)));
   }
 
   /** Streams one size of a photo to an Express `response`. Rejects if the file is unreadable. */

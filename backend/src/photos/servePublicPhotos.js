@@ -1,22 +1,27 @@
-import { idField } from '@towfolk/domain/input';
-import { z } from 'zod';
-import { photoSizeSchema } from './dto/photoRequests.js';
+import { IMMUTABLE_CACHING } from '../http/caching.js';
 import { PhotoFiles } from './photoFiles.js';
 
-const paramsSchema = z.object({ id: idField, size: photoSizeSchema });
+// Not the full size: a slow client would hold all of that file in memory.
+const SMALL_PHOTO_URL = /^\/photos\/([\da-f-]{36})\/(card|thumb)$/;
+
+const HEADERS = {
+  'Content-Type': 'image/jpeg',
+  'Cache-Control': IMMUTABLE_CACHING,
+  'X-Content-Type-Options': 'nosniff',
+  'Cross-Origin-Resource-Policy': 'cross-origin',
+  'Access-Control-Allow-Origin': '*',
+};
 
 /**
- * Most requests are for a public photo, so these skip the request log and Nest's guards and pipes.
- * Signed links and every failure go on to PhotosController.
+ * Most requests are for a small public photo, so these skip all middleware and Nest's guards and
+ * pipes, and go out in one write. Signed links and every failure go on to PhotosController.
  */
-export function servePublicPhotos(app, setSecurityHeaders) {
+export function servePublicPhotos(app) {
   const files = app.get(PhotoFiles);
-  app.getHttpAdapter().get('/photos/:id/:size', setSecurityHeaders, (request, response, next) => {
-    const { data: photo } = paramsSchema.safeParse(request.params);
-    if (!photo || request.url.includes('?')) return next();
-    return files.sendFile(response, { ...photo, isPublic: true }).catch(() => {
-      if (response.headersSent) response.destroy();
-      else next();
-    });
+  app.getHttpAdapter().get('/photos/:id/:size', async (request, response, next) => {
+    const [, id, size] = request.url.match(SMALL_PHOTO_URL) ?? [];
+    const content = id && (await files.readPublicFile(id, size).catch(() => null));
+    if (!content) return next();
+    return response.writeHead(200, { ...HEADERS, 'Content-Length': content.length }).end(content);
   });
 }
