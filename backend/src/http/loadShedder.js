@@ -7,6 +7,9 @@ const BROWSING_SHARE = 1 / 4;
 const SIGNED_IN_READ_SHARE = 1 / 2;
 const WRITE_SHARE = 1;
 
+// With one, the turns themselves cost a busy server about a seventh of its throughput.
+export const READS_PER_TURN = 8;
+
 // A steady stream of new connections slows reads, but can't stop them.
 const MAX_CONSECUTIVE_YIELDS = 8;
 
@@ -26,7 +29,7 @@ function getShare(request) {
 /**
  * Refuses requests while too many wait for the CPU or the database. A slow client waits for neither.
  *
- * Reads start one in each turn of the event loop, which keeps turns short under load. A write needs
+ * Only a few reads start in each turn of the event loop, which keeps turns short. A write needs
  * a turn for each of its queries, and Node accepts only one connection a turn: with long turns, the
  * backlog would build up in the kernel, where it can't be shed.
  */
@@ -61,8 +64,8 @@ export class LoadShedder {
     const shouldYield = this.#hasNewConnection && this.#yieldCount < MAX_CONSECUTIVE_YIELDS;
     this.#hasNewConnection = false;
     this.#yieldCount = shouldYield ? this.#yieldCount + 1 : 0;
-    const startRead = shouldYield ? undefined : this.#waitingReads.shift();
+    const reads = shouldYield ? [] : this.#waitingReads.splice(0, READS_PER_TURN);
     if (this.#waitingReads.length) setImmediate(this.#runTurn);
-    startRead?.();
+    for (const startRead of reads) startRead();
   };
 }

@@ -1,9 +1,9 @@
 import { EventEmitter } from 'node:events';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
-import { LoadShedder } from './loadShedder.js';
+import { LoadShedder, READS_PER_TURN } from './loadShedder.js';
 
-// Browsing gets a quarter of it.
-const MAX_WAITING_COUNT = 8;
+const MAX_BROWSING_COUNT = READS_PER_TURN + 1;
+const MAX_WAITING_COUNT = 4 * MAX_BROWSING_COUNT;
 
 let httpServer;
 let shedder;
@@ -26,10 +26,14 @@ function sendRequest(method = 'GET') {
   return outcome;
 }
 
-test('a burst of reads starts one a turn, and its excess is refused', async () => {
-  const outcomes = [sendRequest(), sendRequest(), sendRequest()];
+test('a burst of reads starts a few in each turn, and its excess is refused', async () => {
+  const outcomes = Array.from({ length: MAX_BROWSING_COUNT + 1 }, () => sendRequest());
   await waitForNextTurn();
-  expect(outcomes.map(({ state }) => state)).toEqual(['started', 'waiting', 'refused']);
+  expect(outcomes.map(({ state }) => state)).toEqual([
+    ...Array(READS_PER_TURN).fill('started'),
+    'waiting',
+    'refused',
+  ]);
 });
 
 test('a write doesn’t wait behind reads', () => {
