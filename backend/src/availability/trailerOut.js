@@ -30,8 +30,12 @@ export const isTrailerMissing = (listingId, now) =>
   isTrailerOut(listingId, now, sql`out_trip.loss_cause in ${WRITE_OFF_CAUSES}`);
 
 /** An SQL condition on `bookings`: an earlier trip still has the trailer. */
-export const followsOutTrip = (now) =>
-  isTrailerOut(bookings.listingId, now, sql`out_trip.starts_at < ${bookings.startsAt}`);
+export const followsOutTrip = (overdueCutoff) =>
+  isTrailerOutSince(
+    bookings.listingId,
+    overdueCutoff,
+    sql`out_trip.starts_at < ${bookings.startsAt}`,
+  );
 
 /** An SQL condition: the trip in the table or alias named `tableName` keeps its trailer out. */
 export function keepsTrailerOut(tableName, now) {

@@ -6,7 +6,8 @@ import { alias } from 'drizzle-orm/pg-core';
 import { isInGoodStanding } from '../accounts/standing.js';
 import { selectBlockedDays } from '../availability/availability.js';
 import { isTimeReserved } from '../availability/reservedTime.js';
-import { isTrailerOut } from '../availability/trailerOut.js';
+import { getOverdueCutoff, isTrailerOutSince } from '../availability/trailerOut.js';
+import { selectJsonRow } from '../database/jsonRows.js';
 import { users } from '../database/schema/accounts.js';
 import { bookings } from '../database/schema/bookings.js';
 import { tripChanges } from '../database/schema/tripChanges.js';
@@ -20,15 +21,15 @@ const blockedChangeDays = sql`(select ${selectBlockedDays(bookings.listingId, tr
 const awaitsAnswer = sql`${bookings.status} = 'requested'`;
 
 /** A select of `fields` from bookings, with their `renter`, `owner` and what `getAcceptObstacle` reads. */
-export const selectWithAcceptFacts = (db, now, fields) =>
+export const selectWithAcceptFacts = (db, overdueCutoff, fields) =>
   db
     .select({
       ...fields,
-      renter,
-      owner,
+      renter: selectJsonRow(renter),
+      owner: selectJsonRow(owner),
       blocked: sql`case when ${awaitsAnswer} then ${blockedDays} else ${blockedChangeDays} end`,
       isTimeReserved: sql`${awaitsAnswer} and ${isTimeReserved(bookings)}`,
-      isTrailerOut: sql`${awaitsAnswer} and ${isTrailerOut(bookings.listingId, now)}`,
+      isTrailerOut: sql`${awaitsAnswer} and ${isTrailerOutSince(bookings.listingId, overdueCutoff)}`,
     })
     .from(bookings)
     .innerJoin(renter, eq(renter.id, bookings.renterId))
@@ -59,6 +60,8 @@ export function getChangeObstacle({ booking, changes, blocked, ...parties }, now
 }
 
 export async function loadAcceptObstacle(db, request, now) {
-  const [facts] = await selectWithAcceptFacts(db, now).where(eq(bookings.id, request.id));
+  const [facts] = await selectWithAcceptFacts(db, getOverdueCutoff(now)).where(
+    eq(bookings.id, request.id),
+  );
   return getAcceptObstacle(request, facts, now);
 }

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { awaitsTrailer, findLapse, nextReminderAt, roleIn } from '@towfolk/domain/trips';
 import { and, eq } from 'drizzle-orm';
-import { followsOutTrip } from '../availability/trailerOut.js';
+import { followsOutTrip, getOverdueCutoff } from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
 import { indexById } from '../database/indexById.js';
 import { bookingHistory, bookings } from '../database/schema/bookings.js';
@@ -178,7 +178,10 @@ export class BookingTransitions {
 
   async #warnIfTrailerIsOut(tx, booking, now) {
     if (booking.lateFeeWaived || !awaitsTrailer(booking, now)) return booking;
-    const isOut = await tx.$count(bookings, and(eq(bookings.id, booking.id), followsOutTrip(now)));
+    const isOut = await tx.$count(
+      bookings,
+      and(eq(bookings.id, booking.id), followsOutTrip(getOverdueCutoff(now))),
+    );
     if (!isOut) return booking;
     await this.bookingNotifier.notifyParties(tx, booking, TRAILER_NOTICES.stillOut);
     return this.updateBooking(tx, booking, { lateFeeWaived: true });

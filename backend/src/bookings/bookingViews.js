@@ -1,12 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { awaitsTrailer, roleIn } from '@towfolk/domain/trips';
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { selectOverlappingTripId } from '../availability/reservedTime.js';
-import { followsOutTrip, followsUnreturnedTrip } from '../availability/trailerOut.js';
+import {
+  followsOutTrip,
+  followsUnreturnedTrip,
+  getOverdueCutoff,
+} from '../availability/trailerOut.js';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { selectJsonRows } from '../database/jsonRows.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
 import { users } from '../database/schema/accounts.js';
 import { balances } from '../database/schema/balances.js';
 import { bills } from '../database/schema/bills.js';
@@ -69,6 +74,17 @@ const RELATED_ROWS = {
     else '[]' end`,
 };
 
+const queryBookingRows = definePreparedQuery((db, { ids, overdueCutoff }) =>
+  selectWithAcceptFacts(db, overdueCutoff, {
+    booking: bookings,
+    threadTrip: conversationTrips,
+    isBehindOutTrip: sql`${bookings.status} = 'accepted' and ${followsOutTrip(overdueCutoff)}`,
+    ...RELATED_ROWS,
+  })
+    .leftJoin(conversationTrips, eq(conversationTrips.id, bookings.id))
+    .where(sql`${bookings.id} = any(${ids})`),
+);
+
 /** Loads bookings with all that their replies show, in one statement, and presents them. */
 @Injectable()
 @Dependencies(Database, BookingsPresenter, CLOCK)
@@ -100,14 +116,7 @@ export class BookingViews {
   async #loadRecords(ids) {
     if (ids.length === 0) return [];
     const now = this.clock.now();
-    const rows = await selectWithAcceptFacts(this.db, now, {
-      booking: bookings,
-      threadTrip: conversationTrips,
-      isBehindOutTrip: sql`${bookings.status} = 'accepted' and ${followsOutTrip(now)}`,
-      ...RELATED_ROWS,
-    })
-      .leftJoin(conversationTrips, eq(conversationTrips.id, bookings.id))
-      .where(inArray(bookings.id, ids));
+    const rows = await queryBookingRows(this.db, { ids, overdueCutoff: getOverdueCutoff(now) });
     const records = rows.map((row) => ({
       ...row,
       acceptObstacle: getAcceptObstacle(row.booking, row, now) ?? getChangeObstacle(row, now),

@@ -3,17 +3,16 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { listBookedExtras } from '@towfolk/domain/extras';
 import { formatMoney } from '@towfolk/domain/format';
 import { getSlotTimes } from '@towfolk/domain/trips';
-import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { assertIdCoversTrip, assertVerified, isInGoodStanding } from '../accounts/standing.js';
-import { assertNotBlocked, standingWith } from '../chat/blocks.js';
+import { assertNotBlocked } from '../chat/blocks.js';
 import { CLOCK } from '../config/parts.js';
 import { users } from '../database/schema/accounts.js';
-import { bookings } from '../database/schema/bookings.js';
-import { pendingBookings } from '../database/schema/pendingBookings.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { Deliveries } from '../listings/deliveries.js';
 import { Listings } from '../listings/listings.js';
 import { Quotes } from '../listings/quotes.js';
+import { queryParties, queryRelatedBookings } from './requestQueries.js';
 
 const REPEATED_TERMS = [
   'listingId',
@@ -127,10 +126,7 @@ export class RequestChecks {
   }
 
   async checkPeople(tx, renterId, ownerId, request) {
-    const people = await tx
-      .select({ ...getTableColumns(users), ...standingWith(renterId) })
-      .from(users)
-      .where(inArray(users.id, [renterId, ownerId]));
+    const people = await queryParties(tx, { renterId, ownerId });
     const renter = people.find(({ id }) => id === renterId);
     const owner = people.find(({ id }) => id === ownerId);
     if (renter.deletedAt) throw forbidden('account_closed', 'This account is closed.');
@@ -145,21 +141,8 @@ export class RequestChecks {
 
   /** The `existing` terms under the request's id, and the renter's unpaid or duplicate bookings. */
   async #loadRelatedBookings(tx, renterId, { id, listingId, startDate, endDate }) {
-    const isDuplicate = and(
-      eq(bookings.renterId, renterId),
-      eq(bookings.listingId, listingId),
-      eq(bookings.status, 'requested'),
-      eq(bookings.startDate, startDate),
-      eq(bookings.endDate, endDate),
-      gt(bookings.respondBy, this.clock.now()),
-    );
-    const isUnpaid = and(eq(bookings.renterId, renterId), gt(bookings.balanceDueCents, 0));
-    // One statement sees an instant booking either as pending or as stored, never as neither.
-    const rows = await tx
-      .select({ booking: bookings, pending: pendingBookings })
-      .from(sql`(select) anchor`)
-      .leftJoin(bookings, or(eq(bookings.id, id), isUnpaid, isDuplicate))
-      .leftJoin(pendingBookings, eq(pendingBookings.id, id));
+    const stay = { id, listingId, startDate, endDate };
+    const rows = await queryRelatedBookings(tx, { ...stay, renterId, now: this.clock.now() });
     const relatedBookings = rows.flatMap(({ booking }) => booking ?? []);
     const stored = relatedBookings.find((booking) => booking.id === id);
     const [{ pending }] = rows;
