@@ -9,7 +9,7 @@ export default {
     {
       id: 'change-dates',
       heading: 'Can I change the dates of a trip?',
-      text: `Yes, until the pickup. On your trip, tap More, then “Change dates or times”. You see the difference at the rates you booked, and pay it or get it back only if the host agrees, within ${figures.responseTime}. Until then, your trip stands as booked. Your coverage and extras move with it. If you ask within ${figures.freeCancelTime} of pickup and cancel later, the host keeps half the rent. To change a request or switch trailers, cancel and book again.`,
+      text: `Yes, until the pickup. On your trip, tap More, then “Change dates or times”. You see the difference at the rates you booked, and pay it or get it back only if the host agrees, within ${figures.responseTime}. Until then, your trip stands as booked, and you can withdraw the change. Coverage and extras move with the trip. If you ask within ${figures.freeCancelTime} of pickup and cancel later, the host keeps half the rent. To change a request or switch trailers, cancel and book again.`,
       asks: ASKS.changeDates,
     },
     {

@@ -7,6 +7,12 @@ export default {
   summary: 'Picking up and returning while the host is away.',
   passages: [
     {
+      id: 'self-service',
+      heading: 'How does self-service pickup work?',
+      text: 'You don’t meet the host. Your trip gives you the address and an access code for their lock or lockbox. Photograph all four sides in the pickup inspection, and go. At the return, photograph it again and lock it up.',
+      asks: ASKS.selfService,
+    },
+    {
       id: 'access-code',
       heading: 'How do I get my access code?',
       text: `It opens on your trip ${figures.accessCodeTime} before pickup, once any earlier renter has brought the trailer back. Open it while you have signal, and your phone keeps it until the return. Opening it ends cancelling. If it doesn’t work, call the host: a corrected code shows on your trip.`,

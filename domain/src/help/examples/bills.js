@@ -74,6 +74,10 @@ export default {
     'can i send photos to fight the bill',
     'how long does a bill dispute take',
     'will i be charged while i dispute it',
+    'whats the deadline on a bill',
+    'when is the bill due',
+    'billed for gear that i gave back',
+    'he billed me for a lost key but i left it in the box',
   ],
   sendBill: [
     'how do I send a bill',

@@ -211,6 +211,8 @@ export default {
     'cost to add a day',
     'we underestimated the job, need the weekend too',
     'can i bring it back a day later if i pay for it',
+    'when do i pay for an extension',
+    'is my card charged before the host agrees to extend',
   ],
   answerChange: [
     'my renter wants to extend, how do I approve it',

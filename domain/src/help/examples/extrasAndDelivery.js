@@ -34,6 +34,8 @@ export default {
     'what are extras',
     'what if the extra i paid for isnt there at pickup',
     'is there a service fee on extras',
+    'how do i drop an extra from my trip',
+    'can i change the extras i chose',
   ],
   delivery: [
     'can the owner deliver it',

@@ -239,5 +239,7 @@ export default {
     'accountant needs something for the books',
     'work is reimbursing me, how do i get proof',
     'my bookkeeper is asking for paperwork on last month’s rentals',
+    'can i get the rental terms in writing',
+    'is there a written record of what i agreed to',
   ],
 };

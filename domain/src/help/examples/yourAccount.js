@@ -175,6 +175,8 @@ export default {
     'does my listing show up on the website',
     'can renters find my trailer on google',
     'can someone book from the link on a computer',
+    'do you have a site i can browse',
+    'can i look through trailers online',
   ],
   updateApp: [
     'it says update towfolk',
