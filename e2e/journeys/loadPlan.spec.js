@@ -37,7 +37,7 @@ test('a guest with a mid-size SUV and a riding mower reaches a load plan without
   await page.getByRole('radio', { name: /Riding mower/ }).click();
   await page.getByRole('radio', { name: /Mid-size SUV/ }).click();
   await press(page, 'Show utility trailers');
-  await expect(shown(page, 'Check that your vehicle tows 2,500 lb.')).toBeVisible();
+  await expect(shown(page, 'Check: 2,500 lb tow rating')).toBeVisible();
   await expect(shown(page, 'Garden trailer')).toBeHidden();
   await shown(page, LANDSCAPE_TRAILER.title).click();
   await shown(page, 'Load plan').click();

@@ -219,6 +219,15 @@ test.each([
   expect(await screen.findByText(/^Usually replies|saves/)).toHaveTextContent(expectedFootnote);
 });
 
+test('a fit warning replaces a result’s other footnote', async () => {
+  const trailer = { ...TRAILER, usualReplyMinutes: 50 };
+  renderExplore({ search: { place: AUSTIN }, replies: { 'GET /listings': pageOf(trailer) } });
+  await expectText(/^Usually replies/);
+  await act(async () => saveTowVehicle({ hitches: ['pintle'] }));
+  await expectText(/You have: pintle/);
+  expect(screen.queryByText(/^Usually replies/)).toBeNull();
+});
+
 test('a rental under way gets a line above the results', async () => {
   const replies = { 'GET /bookings': pageOf(bookingAs('renter', { status: 'active' })) };
   renderExplore({ user: VERIFIED_USER, search: { place: AUSTIN }, replies });

@@ -23,17 +23,21 @@ function getTowLabel(checkId, { hitch }) {
   return checkId === 'brakes' ? 'Needs brake wiring' : 'Too heavy to tow';
 }
 
-/** What is left to check about the vehicle, short enough for a search card. */
+/** What is left to check about the vehicle: a `reason` in sentences, and a one-line `shortReason`. */
 function describeTowDoubt({ checks }) {
   const doubts = checks.filter(({ status }) => status !== 'within');
   const labels = doubts.map(({ label }) => label.toLowerCase());
-  const summaries = doubts.map(({ summary }) => summary).filter(Boolean);
-  return summaries.join(' ') || `Still to check: ${labels.join(', ')}.`;
+  const cautions = doubts.filter(({ summary }) => summary);
+  if (cautions.length === 0) return { reason: `Still to check: ${labels.join(', ')}.` };
+  return {
+    reason: cautions.map(({ summary }) => summary).join(' '),
+    shortReason: `Check: ${cautions.map(({ topic }) => topic).join(', ')}`,
+  };
 }
 
 /**
  * Whether `trailer` (a search card or a listing) suits the renter's `load` and `vehicle`, either of
- * which may be null. Returns `{ status, label, reason }` or null if there is nothing to say. The
+ * which may be null. Returns `{ status, label, reason, shortReason? }`, or null for nothing to say. The
  * status is fits, conditional (the load fits, but a tow check is in doubt), unknown or over.
  * `isHookupMismatch` marks an over that other hardware would settle: no size or weight is over.
  */
@@ -65,5 +69,5 @@ export function checkFit({ load, vehicle }, trailer) {
     };
   }
   if (!tow || tow.verdict === 'within') return { status: 'fits', label: 'Fits', reason: null };
-  return { status: 'conditional', label: 'Load fits', reason: describeTowDoubt(tow) };
+  return { status: 'conditional', label: 'Load fits', ...describeTowDoubt(tow) };
 }

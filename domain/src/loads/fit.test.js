@@ -50,6 +50,16 @@ test('an estimated vehicle is told the weight to check', () => {
   expect(fit.reason).toBe('Check that your vehicle tows 2,500 lb.');
 });
 
+test.each([
+  [{ brakes: 'none' }, 'unbraked limit'],
+  [{ brakes: 'electric' }, 'brake controller'],
+  [{ hitch: 'gooseneck' }, 'gooseneck hitch'],
+])('the short reason names every caution for %j', (changes, expectedTopic) => {
+  const vehicle = { vehicleClass: 'mid_size_pickup' };
+  const { shortReason } = checkFit({ load: MOWER, vehicle }, { ...UTILITY, ...changes });
+  expect(shortReason).toBe(`Check: 2,500 lb tow rating, ${expectedTopic}`);
+});
+
 test('a fit is conditional while the vehicle is an estimate', () => {
   const fit = checkFit({ load: MOWER, vehicle: { vehicleClass: 'mid_size_suv' } }, UTILITY);
   expect(fit.status).toBe('conditional');

@@ -8,14 +8,15 @@ export const UNBRAKED_LIMIT_LB = 1000;
 
 const within = (reason) => ({ status: 'within', reason });
 const over = (reason) => ({ status: 'over', reason });
-const warning = (summary, reason) => ({ status: 'warning', summary, reason });
+const warning = (topic, summary, reason) => ({ status: 'warning', topic, summary, reason });
 const unknown = (reason) => ({ status: 'unknown', reason });
 
 function checkUnnamedHitches(vehicle, hitch, needed) {
   const result = unknown(`${needed}. Add the hitches you have.`);
   if (!isBedHitch(hitch)) return result;
   const summary = `${needed} in a pickup’s bed.`;
-  return lacksTruckBed(vehicle) ? over(summary) : { ...result, summary };
+  const topic = `${HITCHES[hitch].toLowerCase()} hitch`;
+  return lacksTruckBed(vehicle) ? over(summary) : { ...result, topic, summary };
 }
 
 export function checkHitch(vehicle, { hitch }) {
@@ -43,6 +44,7 @@ function checkSurgeBrakes({ plug }) {
   if (!plug) return unknown(`${summary} Add your plug to see if they release in reverse.`);
   if (plug !== 'flat_4') return within(summary);
   return warning(
+    'brakes in reverse',
     'On your 4-flat, its brakes may lock in reverse.',
     'Its surge brakes may lock when you back up: a 4-flat has no reverse wire, and an adapter adds none. Ask the host about a manual lockout.',
   );
@@ -52,6 +54,7 @@ function checkUnbraked(vehicle, trailer) {
   const limit = formatPounds(UNBRAKED_LIMIT_LB);
   if (getKnownWeightLb(vehicle, trailer) > UNBRAKED_LIMIT_LB) {
     return warning(
+      'unbraked limit',
       'No brakes: check your vehicle’s unbraked limit.',
       `It has no brakes and weighs over ${limit} loaded. Check your manual’s limit for unbraked trailers, which can be far below the tow rating.`,
     );
@@ -75,6 +78,7 @@ export function checkBrakes(vehicle, trailer) {
     ? within(`${need}, and you have both.`)
     : {
         ...unknown(`${need}. Add whether you have them.`),
+        topic: 'brake controller',
         summary: 'It needs a brake controller and a 7-way plug.',
       };
 }

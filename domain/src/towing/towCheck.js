@@ -14,8 +14,8 @@ const WORST_FIRST = ['over', 'depends', 'warning', 'unknown', 'likely', 'within'
 
 /**
  * Advice on towing `trailer` with `vehicle`. Each check is `{ id, label, status, reason }`, and a
- * settled weight also has `figureLb` and `limitLb`. A caution also has a one-line `summary`. The
- * verdict is the worst status.
+ * settled weight also has `figureLb` and `limitLb`. A caution also has a one-line `summary`, and a
+ * `topic` of a few words. The verdict is the worst status.
  */
 export function checkTow(vehicle, trailer) {
   const checks = CHECKS.map(({ run, ...check }) => ({ ...check, ...run(vehicle, trailer) }));

@@ -50,10 +50,17 @@ function compareWithClass({ subject, figureLb, gaps }, { plural, towRangeLb }) {
     return { status: 'over', reason: `${estimate}. If your label says more, enter its rating.` };
   }
   if (gaps) return gaps;
-  const summary = `Check that your vehicle tows ${formatPounds(figureLb)}.`;
+  const caution = {
+    topic: `${formatPounds(figureLb)} tow rating`,
+    summary: `Check that your vehicle tows ${formatPounds(figureLb)}.`,
+  };
   return figureLb <= minLb
-    ? { status: 'likely', summary, reason: `${estimate}, so yours likely can. Check your label.` }
-    : { status: 'unknown', summary, reason: `${estimate}, so only your own label can tell.` };
+    ? {
+        status: 'likely',
+        ...caution,
+        reason: `${estimate}, so yours likely can. Check your label.`,
+      }
+    : { status: 'unknown', ...caution, reason: `${estimate}, so only your own label can tell.` };
 }
 
 export const checkPayload = ({ loadLb }, { capacityLb }) =>
@@ -118,6 +125,7 @@ function compareTongueWeight(vehicle, trailer) {
   return {
     ...worstCase,
     status: 'depends',
+    topic: 'tongue weight',
     summary: 'Loaded too far forward, it is over your tongue rating.',
     reason: `${range} rests on the hitch, depending on where the load sits. Your tongue rating is ${formatPounds(tongueRatingLb)}.`,
   };

@@ -3,10 +3,11 @@ import { formatFacts, formatFeet, formatPounds, formatPrice } from '@towfolk/dom
 import { describeLocation } from '@towfolk/domain/search';
 import { formatReplyTime } from '@towfolk/domain/trips';
 import { View } from 'react-native';
+import { useFit } from '../../hooks/useFit';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { makeStyles, radius, size, space } from '../../theme';
 import { DeliveryBadge } from '../delivery/DeliveryBadge';
-import { FitBadge, FitReason } from '../towing/FitBadge';
+import { FitBadge } from '../towing/FitBadge';
 import { Badge, Column, IconLine, Picture, Rating, Row, Tappable, Text } from '../ui';
 import { describeSaving, LongRateLine } from './LongRateLine';
 
@@ -52,17 +53,19 @@ function CoverPhoto({ trailer, showsType }) {
   );
 }
 
-/** One line besides a fit warning, so that two cards fit a screen. */
-function Footnotes({ trailer }) {
-  const { instantBook, usualReplyMinutes } = trailer;
-  const replyTime = !instantBook && !describeSaving(trailer) && formatReplyTime(usualReplyMinutes);
-  return (
-    <>
-      <FitReason trailer={trailer} />
-      <LongRateLine trailer={trailer} />
-      {replyTime && <IconLine icon="time-outline">{replyTime}</IconLine>}
-    </>
-  );
+/** The one note that matters most, so that two cards fit a screen. */
+function Footnote({ trailer }) {
+  const fit = useFit(trailer);
+  if (fit?.reason) {
+    return (
+      <Text variant="caption" color={fit.status === 'over' ? 'bad' : 'muted'}>
+        {fit.shortReason ?? fit.reason}
+      </Text>
+    );
+  }
+  if (describeSaving(trailer)) return <LongRateLine trailer={trailer} />;
+  const replyTime = !trailer.instantBook && formatReplyTime(trailer.usualReplyMinutes);
+  return replyTime ? <IconLine icon="time-outline">{replyTime}</IconLine> : null;
 }
 
 /** A search result. `action` is a button over the photo; `children` end the card. */
@@ -98,7 +101,7 @@ export function TrailerCard({ trailer, showsType = true, onPress, action, childr
               <Prices trailer={trailer} />
             </Column>
           </Row>
-          <Footnotes trailer={trailer} />
+          <Footnote trailer={trailer} />
           {children}
         </Column>
       </Frame>

@@ -10,12 +10,12 @@ import { TOW_STATUSES } from './towStatuses';
 function explainVerdict({ verdict, checks }, weight) {
   const deciding = checks.filter(({ status }) => status === verdict);
   if (verdict === 'over') return deciding.map(({ reason }) => reason);
-  const labels = deciding.map(({ label }) => label.toLowerCase());
+  const labels = deciding.filter(({ summary }) => !summary).map(({ label }) => label.toLowerCase());
   return [
     verdict === 'within' &&
       `${formatPounds(weight.figureLb)} loaded, of ${formatPounds(weight.limitLb)}`,
     ...checks.map(({ summary }) => summary),
-    verdict === 'unknown' && `Not checked: ${labels.join(', ')}.`,
+    verdict === 'unknown' && labels.length > 0 && `Not checked: ${labels.join(', ')}.`,
     checks.some(({ needsAdapter }) => needsAdapter) && 'You need a plug adapter.',
   ];
 }
