@@ -271,6 +271,6 @@ describe('the calendar', () => {
     });
     await press('Wed, Jan 20');
     await expectText('Wed, Jan 20 is booked.');
-    await waitFor(() => expect(screen.queryByText('1 day blocked')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1 day blocked in all')).toBeNull());
   });
 });

@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { onlineManager } from '@tanstack/react-query';
 import {
   act,
   fireEvent,
@@ -104,6 +105,26 @@ describe('the trailer page', () => {
     openTrailer({ query: '?startDate=2027-01-15&endDate=2027-01-18' });
     await tapText(row);
     await expectText(expected);
+  });
+
+  test('has no Prices row when the day price is the only rate', async () => {
+    openTrailer({ replies: { [`GET /listings/${ID}`]: { ...HAULER, minCoverageTier: 'none' } } });
+    await expectText('Details and specs');
+    expect(screen.queryByText('Prices')).toBeNull();
+  });
+
+  describe('offline', () => {
+    afterEach(() => act(async () => onlineManager.setOnline(true)));
+
+    test('says why newly picked dates have no total', async () => {
+      openTrailer();
+      await screen.findByLabelText('Fri, Jan 15');
+      await act(async () => onlineManager.setOnline(false));
+      await tap('Fri, Jan 15');
+      await tap('Mon, Jan 18, return only');
+      await expectText(/^The total needs a connection/);
+      await expectText('No total while offline');
+    });
   });
 
   test('gives the chosen dates to the assistant', async () => {

@@ -85,7 +85,7 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   // It borrows from the padding around it, to keep days wide enough for a thumb on small phones.
-  calendar: { marginHorizontal: -space.md },
+  calendar: { marginHorizontal: -space.lg },
   // As high as a month of six weeks, so that the arrows of a sheet stay under the finger.
   grid: { minHeight: 6 * size.target, paddingLeft: 0, paddingRight: 0 },
 });

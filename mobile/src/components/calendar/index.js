@@ -1,3 +1,4 @@
+export * from './CalendarCard';
 export * from './CalendarLegend';
 export * from './DateRangeSheet';
 export * from './MomentBoxes';

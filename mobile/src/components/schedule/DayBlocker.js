@@ -5,8 +5,8 @@ import { occupiedDays } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { showToast } from '../../services/toasts';
 import { confirm } from '../../stores/question';
-import { CalendarLegend } from '../calendar';
-import { Button, Card, Column, Row, Text } from '../ui';
+import { CalendarCard, CalendarLegend } from '../calendar';
+import { Button, Column, Row, Text } from '../ui';
 import { DayRunSheet } from './DayRunSheet';
 import { ScheduleMonth } from './ScheduleMonth';
 import { useOpenTrip } from './TripRows';
@@ -83,7 +83,7 @@ export function DayBlocker({ schedule, onChange, renderMonthDetails }) {
           onPress={() => setSheet('weekdays')}
         />
       </Row>
-      <Card>
+      <CalendarCard>
         <ScheduleMonth schedule={schedule} onDayPress={pressDay} onMonthChange={setMonth} />
         <CalendarLegend
           states={{
@@ -92,7 +92,7 @@ export function DayBlocker({ schedule, onChange, renderMonthDetails }) {
             ...(trips.length > 0 && TRIP_STATES),
           }}
         />
-      </Card>
+      </CalendarCard>
       <TripsNotice
         trips={returns}
         title="A trip still comes back on a blocked day"
@@ -106,7 +106,7 @@ export function DayBlocker({ schedule, onChange, renderMonthDetails }) {
       {renderMonthDetails?.(month)}
       {myDays.length > 0 && (
         <Row spread>
-          <Text color="muted">{`${formatCount(myDays.length, 'day')} blocked`}</Text>
+          <Text color="muted">{`${formatCount(myDays.length, 'day')} blocked in all`}</Text>
           <Button kind="link" compact title="Free all" onPress={freeAll} />
         </Row>
       )}

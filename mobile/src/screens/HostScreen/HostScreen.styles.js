@@ -3,10 +3,16 @@ import { makeStyles, radius, size, space } from '../../theme';
 export const BAR_HEIGHTS = { min: 4, max: 64 };
 
 export const useStyles = makeStyles((colors) => ({
-  chart: { marginHorizontal: -space.xs },
-  month: { flex: 1, gap: space.xs },
-  barTrack: { height: BAR_HEIGHTS.max, justifyContent: 'flex-end', paddingHorizontal: space.xxs },
-  bar: { borderRadius: space.xs + space.xxs, backgroundColor: colors.fieldLine },
+  chart: { marginHorizontal: -space.lg },
+  months: { paddingHorizontal: space.md },
+  // At this width, common phones cut a bar at the edge, which shows that the chart scrolls.
+  month: { minWidth: size.target + space.xxs, gap: space.xs },
+  barTrack: { flexGrow: 1, justifyContent: 'flex-end', gap: space.xxs },
+  bar: {
+    marginHorizontal: space.xs,
+    borderRadius: space.xs + space.xxs,
+    backgroundColor: colors.fieldLine,
+  },
   currentBar: { backgroundColor: colors.brand },
 
   todayCard: { flexDirection: 'row', padding: space.md },
@@ -58,8 +64,9 @@ export const useStyles = makeStyles((colors) => ({
   fleetAction: { flexGrow: 1 },
   dayHeading: { paddingTop: space.sm },
 
-  weekRow: { paddingHorizontal: space.sm, paddingTop: 0, paddingBottom: space.sm },
-  weekDays: { paddingHorizontal: space.sm + size.line },
+  weekRow: { paddingHorizontal: space.xs, paddingTop: 0, paddingBottom: space.xs + size.line },
+  weekDays: { paddingHorizontal: space.xs + size.line },
+  edgeToEdge: { marginHorizontal: -space.gutter },
   weekDay: { paddingVertical: space.xs, borderRadius: radius.small },
   today: { backgroundColor: colors.brandTint },
   weekTitle: {
@@ -67,7 +74,7 @@ export const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.md,
   },
   span: { paddingHorizontal: size.line },
   spanFace: {

@@ -30,7 +30,7 @@ export const useStyles = makeStyles((colors) => ({
     pointerEvents: 'none',
   },
   barTitle: { flex: 1, pointerEvents: 'none' },
-  otherListing: { width: 260, flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  otherListing: { maxWidth: 340, flexDirection: 'row', alignItems: 'center', padding: space.sm },
   offer: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   datesLink: { textDecorationLine: 'underline' },
   request: { maxWidth: '56%', paddingHorizontal: space.lg },

@@ -2,21 +2,29 @@ import { formatDayRange } from '@towfolk/domain/format';
 import { describeHandoverHours } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOnline } from '../../../hooks/useOnline';
 import { useStayOffer } from '../../../hooks/useStayOffer';
 import { space } from '../../../theme';
-import { DateRangeSheet, StayPicker } from '../../calendar';
+import { CalendarCard, DateRangeSheet, StayPicker } from '../../calendar';
 import { Pending } from '../../layout';
 import { CancellationPolicy } from '../../trips/CancellationPolicy';
 import { HandoverTimes } from '../../trips/HandoverTimes';
 import { PriceLines, TotalLine } from '../../trips/PriceLines';
-import { Button, Card, Divider, Notice, Section, Text } from '../../ui';
+import { Button, Card, Divider, IconLine, Notice, Section, Text } from '../../ui';
 
 function StayPrice({ listing, offer: { stay, quote, quoteQuery } }) {
+  const online = useOnline();
   if (!quote) {
     return (
       <Card>
         <Text variant="section">{formatDayRange(stay.startDate, stay.endDate)}</Text>
-        <Pending query={quoteQuery} skeleton={[20, 20, 20, 32]} />
+        {online ? (
+          <Pending query={quoteQuery} skeleton={[20, 20, 20, 32]} />
+        ) : (
+          <IconLine icon="cloud-offline-outline">
+            The total needs a connection. We’ll price these dates once you’re back online.
+          </IconLine>
+        )}
       </Card>
     );
   }
@@ -60,9 +68,9 @@ export function AvailabilitySection({ onPick, children, ...selection }) {
     >
       {isFolded && <StayPrice listing={listing} offer={offer} />}
       {!isFolded && blocked && (
-        <Card style={styles.calendar}>
+        <CalendarCard style={styles.calendar}>
           <StayPicker {...picker} />
-        </Card>
+        </CalendarCard>
       )}
       {picked && !picked.endDate && (
         <Notice tone="brand" icon="calendar-outline" message="Now tap your return day." />

@@ -3,7 +3,7 @@ import { RowGroup } from '../../ui';
 import { AddOnsRow } from './AddOnsRow';
 import { DetailsRow, listRules, PickupAreaRow, RulesRow } from './HostSections';
 import { HowItWorksRow } from './HowItWorksRow';
-import { RatesRow } from './RatesRow';
+import { hasFurtherRates, RatesRow } from './RatesRow';
 
 /** What is read once or rarely, each one tap away. */
 export function DetailRows({ listing, distance }) {
@@ -13,7 +13,7 @@ export function DetailRows({ listing, distance }) {
   return (
     <RowGroup>
       <DetailsRow listing={listing} />
-      {listing.dayPriceCents > 0 && <RatesRow listing={listing} />}
+      {hasFurtherRates(listing) && <RatesRow listing={listing} />}
       {(extras.length > 0 || delivery) && <AddOnsRow extras={extras} delivery={delivery} />}
       {rules.length > 0 && <RulesRow rules={rules} />}
       {fees.length > 0 && <FeeListRow dense fees={fees} />}

@@ -1,5 +1,5 @@
 import { formatPrice } from '@towfolk/domain/format';
-import { COVERAGE_TIERS, meetsCoverage } from '@towfolk/domain/pricing';
+import { COVERAGE_TIERS, meetsCoverage, SERVICE_FEE_PERCENT } from '@towfolk/domain/pricing';
 import {
   FREE_CANCEL_HOURS,
   INSTANT_NOTICE_HOURS,
@@ -29,7 +29,7 @@ const topicsFor = ({ minCoverageTier, instantBook }) => [
   {
     icon: 'paper-plane-outline',
     title: 'Requesting',
-    detail: `${instantBook ? INSTANT_BOOK_TERMS : ''}A request puts a hold on your card, and the host has up to ${RESPONSE_HOURS} hours to answer. You’re charged only if they accept. Always pay in Towfolk, never in cash.`,
+    detail: `${instantBook ? INSTANT_BOOK_TERMS : ''}A request puts a hold on your card, and the host has up to ${RESPONSE_HOURS} hours to answer. You’re charged only if they accept. The service fee is ${SERVICE_FEE_PERCENT}% of the rent. Always pay in Towfolk, never in cash.`,
   },
   {
     icon: 'arrow-undo-outline',

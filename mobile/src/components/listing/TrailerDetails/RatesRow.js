@@ -6,6 +6,11 @@ import { SheetRow } from './SheetRow';
 
 const formatRate = ({ priceCents, name }) => `${formatPrice(priceCents)}/${name}`;
 
+/** Whether `listing` has a rate besides its day price, which the page's footer shows. */
+export const hasFurtherRates = (listing) =>
+  listing.dayPriceCents > 0 &&
+  (listLongRates(listing).length > 0 || listing.minCoverageTier !== 'none');
+
 export function RatesRow({ listing }) {
   const coverage = COVERAGE_TIERS[listing.minCoverageTier];
   const dayRate = { name: 'day', priceCents: listing.dayPriceCents };

@@ -5,17 +5,18 @@ import {
   formatPrice,
   formatShortMonth,
 } from '@towfolk/domain/format';
-import { useWindowDimensions, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { EarningsFigures } from '../../../components/hosting/EarningsFigures';
-import { Card, IconLine, Row, Tappable, Text } from '../../../components/ui';
+import { Card, IconLine, Tappable, Text } from '../../../components/ui';
 import { BAR_HEIGHTS, useStyles } from '../HostScreen.styles';
 
-const WIDTH_FOR_MONTH_NAMES = 385;
+const roundToDollars = (cents) => Math.round(cents / 100) * 100;
 
 function MonthBar({ month, paidCents, maxCents, isCurrent }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const letterCount = useWindowDimensions().width < WIDTH_FOR_MONTH_NAMES ? 1 : 3;
+  const color = isCurrent ? 'text' : 'muted';
   const height = Math.max(BAR_HEIGHTS.min, (BAR_HEIGHTS.max * paidCents) / maxCents);
   return (
     <Tappable
@@ -24,22 +25,36 @@ function MonthBar({ month, paidCents, maxCents, isCurrent }) {
       style={styles.month}
     >
       <View style={styles.barTrack}>
+        {paidCents > 0 && (
+          <Text variant="tick" color={color} center allowFontScaling={false}>
+            {formatPrice(roundToDollars(paidCents))}
+          </Text>
+        )}
         <View style={[styles.bar, isCurrent && styles.currentBar, { height }]} />
       </View>
-      <Text variant="tick" color={isCurrent ? 'text' : 'muted'} center allowFontScaling={false}>
-        {formatShortMonth(month).slice(0, letterCount)}
+      <Text variant="tick" color={color} center allowFontScaling={false}>
+        {formatShortMonth(month)}
       </Text>
     </Tappable>
   );
 }
 
+/** Twelve full-size targets are wider than a phone, so the chart scrolls, from its latest month. */
 function EarningsChart({ months }) {
   const styles = useStyles();
+  const scrollView = useRef(null);
   const maxCents = Math.max(...months.map(({ paidCents }) => paidCents));
   if (maxCents === 0)
     return <IconLine icon="bar-chart-outline">Payouts will chart here by month.</IconLine>;
   return (
-    <Row gap={null} style={styles.chart}>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollView.current.scrollToEnd({ animated: false })}
+      style={styles.chart}
+      contentContainerStyle={styles.months}
+    >
       {months.map((total) => (
         <MonthBar
           key={total.month}
@@ -48,7 +63,7 @@ function EarningsChart({ months }) {
           isCurrent={total === months.at(-1)}
         />
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 

@@ -3,6 +3,7 @@ import { formatDay, formatDayRange } from '@towfolk/domain/format';
 import { FLEET_CALENDAR_DAYS } from '@towfolk/domain/hosting';
 import { PeriodStepper } from '../../../components/hosting/PeriodStepper';
 import { Button, Column, Row, Text } from '../../../components/ui';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useStyles } from '../HostScreen.styles';
 
 export const firstDayShown = ({ summary, weeksAhead }) =>
@@ -10,6 +11,7 @@ export const firstDayShown = ({ summary, weeksAhead }) =>
 
 export function WeekHeader({ summary, weeksAhead, setWeeksAhead }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const days = listDays(firstDayShown({ summary, weeksAhead }), FLEET_CALENDAR_DAYS);
   return (
     <Column>
@@ -22,7 +24,7 @@ export function WeekHeader({ summary, weeksAhead, setWeeksAhead }) {
           <Button kind="link" compact title="Today" onPress={() => setWeeksAhead(0)} />
         )}
       </PeriodStepper>
-      <Row gap={null} aria-hidden style={styles.weekDays}>
+      <Row gap={null} aria-hidden style={[styles.weekDays, isNarrow && styles.edgeToEdge]}>
         {days.map((day) => (
           <Column key={day} grow style={[styles.weekDay, day === summary.today && styles.today]}>
             <Text

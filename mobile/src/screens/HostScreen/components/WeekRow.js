@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDayRange } from '@towfolk/domain/format';
 import { FLEET_CALENDAR_DAYS, listWeekLanes } from '@towfolk/domain/hosting';
 import { View } from 'react-native';
+import { CalendarCard } from '../../../components/calendar';
 import { ListingStatusBadge } from '../../../components/listing/ListingStatusBadge';
-import { Card, Column, Icon, Row, Tappable, Text } from '../../../components/ui';
+import { Column, Icon, Row, Tappable, Text } from '../../../components/ui';
 import { useStyles } from '../HostScreen.styles';
 
 const MARKS = {
@@ -76,7 +77,7 @@ export function WeekRow({ trailer }) {
       ? navigation.navigate('Trip', { bookingId: trip.id })
       : navigation.navigate('ListingCalendar', { listingId: trailer.id });
   return (
-    <Card gap={null} style={styles.weekRow}>
+    <CalendarCard gap={null} style={styles.weekRow}>
       <Tappable onPress={open} style={styles.weekTitle}>
         <Text variant="label" grow numberOfLines={1}>
           {trailer.title}
@@ -93,6 +94,6 @@ export function WeekRow({ trailer }) {
           </Row>
         ))}
       </Column>
-    </Card>
+    </CalendarCard>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { DateRangeSheet } from '../../../components/calendar';
 import { Button, Row, Tappable, Text } from '../../../components/ui';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
+import { useOnline } from '../../../hooks/useOnline';
 import { useStayOffer } from '../../../hooks/useStayOffer';
 import { useViewer } from '../../../stores/session';
 import { useStyles } from '../TrailerScreen.styles';
@@ -24,6 +25,7 @@ export function RequestFooter({ listing, blocked, closedDays, dates: [picked, se
   const { text, color } = describeDates(offer, picked);
   const isInstant = offer.quote?.isInstant ?? listing.instantBook;
   const showsDayPrice = !useIsNarrowLayout() && Boolean(offer.quote);
+  const awaitsConnection = !useOnline() && offer.quoteQuery.isEnabled && !offer.quote;
 
   const openCheckout = (stay) =>
     navigation.navigate('Checkout', { listingId: listing.id, ...stay });
@@ -56,6 +58,11 @@ export function RequestFooter({ listing, blocked, closedDays, dates: [picked, se
           </Text>
           {showsDayPrice && ` · ${formatPrice(listing.dayPriceCents)}/day`}
         </Text>
+        {awaitsConnection && (
+          <Text variant="caption" color="muted">
+            No total while offline
+          </Text>
+        )}
       </Tappable>
       <Button
         title={isInstant ? 'Book now' : 'Request to book'}
