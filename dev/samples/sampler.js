@@ -16,7 +16,7 @@ const VIEW_ORDERS = [
 const STREETS = ['Oak Hollow Dr', 'Mill Creek Rd', 'Cedar Ln', 'Quarry Rd', 'Meadowbrook Ave'];
 const PICKUP_NOTES = [
   'It’s parked beside the garage. Pull past the mailbox and back in.',
-  'Use the side gate. I’ll have it open for you.',
+  'Use the side gate, and latch it behind you.',
   'Follow the gravel drive to the shop at the back.',
 ];
 

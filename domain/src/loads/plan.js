@@ -42,7 +42,7 @@ function describeBand({ minFt, maxFt, tongueLb }, { figure }, { axles }) {
     'Hitch up before you load.',
     CENTERING_HINTS[figure],
     axles > 1 && 'Measure from the axles’ midpoint.',
-    `That puts about ${formatPounds(tongueLb)} on your hitch.`,
+    `Centered there, it puts about ${formatPounds(tongueLb)} on your hitch.`,
     'Too far back and the trailer sways. This is an estimate.',
   ];
   return {

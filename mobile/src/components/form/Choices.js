@@ -10,8 +10,9 @@ export const optionsOf = (labels) =>
 /**
  * `options` are `{ value, label }`. With `multiple`, `value` is a list.
  * A choice that is `optional` or `clearable` is undone, to null, by a second tap.
+ * With `inPairs`, the chips fill rows of two.
  */
-export function ChipChoice({ options, value, onChange, multiple, clearable, ...frame }) {
+export function ChipChoice({ options, value, onChange, multiple, clearable, inPairs, ...frame }) {
   const chosen = multiple ? (value ?? []) : [value];
   const toggle = (tapped, wasChosen) => {
     if (multiple)
@@ -31,6 +32,7 @@ export function ChipChoice({ options, value, onChange, multiple, clearable, ...f
               title={option.label}
               icon={selected ? 'checkmark' : undefined}
               selected={selected}
+              style={inPairs && styles.pairedChip}
               onPress={() => toggle(option.value, selected)}
             />
           );
@@ -78,6 +80,7 @@ export function CardChoice({ options, value, onChange, ...frame }) {
 }
 
 const styles = StyleSheet.create({
+  pairedChip: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.sm },
   card: {
     minHeight: size.field,
     flexDirection: 'row',

@@ -103,7 +103,7 @@ function PresentedSheet({ open, onClose, onGone, title, footer, tall, children }
           style={styles.fill}
         >
           <Row style={styles.header} onLayout={onLayoutOf('header')}>
-            <Text variant="header" role="heading" grow>
+            <Text variant="header" role="heading" grow style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
@@ -162,5 +162,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   header: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
+  title: { paddingVertical: space.sm },
   content: { gap: space.lg, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
 }));

@@ -3,11 +3,11 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-export function Chip({ title, selected, icon, trailingIcon, ...props }) {
+export function Chip({ title, selected, icon, trailingIcon, style, ...props }) {
   const styles = useStyles();
   const color = selected ? 'brandText' : 'text';
   return (
-    <Tappable style={[styles.chip, selected && styles.selected]} {...props}>
+    <Tappable style={[styles.chip, selected && styles.selected, style]} {...props}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" color={color}>
         {title}

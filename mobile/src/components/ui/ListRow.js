@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   dense: { paddingVertical: space.sm },
-  value: { flexShrink: 0, maxWidth: '60%', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '72%', textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import { isListingActionAllowed } from '@towfolk/domain/listings';
 import { buildClassifiedAd } from '@towfolk/domain/site';
 import { Platform } from 'react-native';
+import { OwnTrailerHeading } from '../../components/hosting/OwnTrailerHeading';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { HiddenListingNotice } from '../../components/listing/HiddenListingNotice';
 import { OwnListingGone } from '../../components/listing/OwnListingGone';
@@ -10,6 +11,7 @@ import {
   Divider,
   EmptyState,
   IconDisc,
+  IconLine,
   Row,
   Section,
   Text,
@@ -37,7 +39,7 @@ function SignSection({ listingId }) {
           <IconDisc name="qr-code-outline" size={44} />
           <Titled
             title="“Rent me”, with a QR code"
-            detail="One letter-size page with today’s price. Anyone who scans it can book. Laminate it, and keep it clear of the lights and plate."
+            detail="One page, with today’s price. Laminate it, and keep it clear of the lights and plate."
           />
         </Row>
         <Button {...SIGN_BUTTON} compact kind="secondary" busy={busy} onPress={run} />
@@ -81,6 +83,9 @@ export function AdAndSignScreen({ route }) {
       {(listing) =>
         isListingActionAllowed(listing, 'share') ? (
           <Screen title={TITLE}>
+            <OwnTrailerHeading listing={listing}>
+              <IconLine icon="link-outline">Find renters outside Towfolk</IconLine>
+            </OwnTrailerHeading>
             <SignSection listingId={listingId} />
             <AdSection listing={listing} />
           </Screen>

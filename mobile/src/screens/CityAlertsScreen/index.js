@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { CITY_RADIUS_MI } from '@towfolk/domain/cityAlerts';
 import { CityAlertButton } from '../../components/cityAlerts/CityAlertButton';
 import { CityAlertRow } from '../../components/cityAlerts/CityAlertRow';
@@ -8,6 +9,7 @@ import { useCityAlerts } from '../../hooks/useCityAlerts';
 const TITLE = 'City alerts';
 
 function AlertList({ alerts, offeredCity }) {
+  const navigation = useNavigation();
   const isOffering = Boolean(offeredCity) && alerts.every(({ city }) => city !== offeredCity);
   return (
     <Screen title={TITLE}>
@@ -33,6 +35,10 @@ function AlertList({ alerts, offeredCity }) {
           icon="notifications-outline"
           title="No city alerts"
           message="When a search finds no trailers in a city, you can ask us to tell you when one is listed."
+          action={{
+            title: 'Find a trailer',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+          }}
         />
       )}
     </Screen>

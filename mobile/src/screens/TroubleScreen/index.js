@@ -35,6 +35,7 @@ function Trouble({ booking }) {
       <SupportRequests bookingId={booking.id} />
       <Card gap="lg">
         <ChipChoice
+          inPairs
           label="What happened?"
           options={TROUBLE_OPTIONS}
           value={kind}

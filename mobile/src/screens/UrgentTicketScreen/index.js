@@ -35,6 +35,7 @@ function UrgentTicket({ booking, kind }) {
         name="kind"
         label="What happened?"
         as={ChipChoice}
+        inPairs
         options={TROUBLE_OPTIONS}
       />
       <Field

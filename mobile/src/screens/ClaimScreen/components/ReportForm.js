@@ -12,15 +12,17 @@ import { SendFooter } from '../../../components/claims/SendFooter';
 
 function describeCoverage(booking) {
   const { name, capCents } = getTripCoverage(booking);
-  const renterPays = booking.role === 'renter' ? 'you pay' : 'the renter pays';
+  const isRenter = booking.role === 'renter';
+  const host = isRenter ? 'the host' : 'you';
+  const renterPays = isRenter ? 'you pay' : 'the renter pays';
   return capCents
     ? {
         title: `This trip has ${name} coverage`,
-        message: `Of what support awards the host, Towfolk pays up to ${formatPrice(capCents)} and ${renterPays} the rest.`,
+        message: `Of what support awards ${host}, Towfolk pays up to ${formatPrice(capCents)} and ${renterPays} the rest.`,
       }
     : {
         title: 'This trip has no coverage',
-        message: `Whatever support awards the host, ${renterPays}.`,
+        message: `Whatever support awards ${host}, ${renterPays}.`,
       };
 }
 

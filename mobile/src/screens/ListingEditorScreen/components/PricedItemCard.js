@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button, Card, Row } from '../../../components/ui';
 import { EditorField } from './EditorField';
 
@@ -22,13 +23,14 @@ export function PricedItemCard({ form, name, index, noun, nameLabel, renderField
     <Card role="group" aria-label={`${noun} ${index + 1}`}>
       <EditorField {...bindField('name')} label={nameLabel} />
       <EditorField {...bindField('priceCents')} label="Price" prefix="$" inputMode="decimal" />
-      <Row spread wrap align="flex-end">
+      <Row wrap align="flex-end">
         {renderFields?.(bindField)}
         <Button
           title="Remove"
           icon="trash-outline"
           kind="plain"
           compact
+          style={styles.removeButton}
           onPress={() => form.change({ [name]: items.filter((other) => other !== item) })}
         />
       </Row>
@@ -37,3 +39,5 @@ export function PricedItemCard({ form, name, index, noun, nameLabel, renderField
 }
 
 export const joinItemNames = (items) => items.map(({ name }) => name).join(', ');
+
+const styles = StyleSheet.create({ removeButton: { marginLeft: 'auto' } });

@@ -8,7 +8,7 @@ const RATES = [
 ];
 
 function describeRate({ listing, mistakes }, { field, period, days }) {
-  const comparison = `${days} days at your day price come to ${formatPrice(listing.dayPriceCents * days)}.`;
+  const comparison = `By the day, it’s ${formatPrice(listing.dayPriceCents * days)}.`;
   const rate = !mistakes[field] && listLongRates(listing).find(({ name }) => name === period);
   return rate?.savingCents > 0
     ? `${comparison} Renters save ${formatPrice(rate.savingCents)}.`

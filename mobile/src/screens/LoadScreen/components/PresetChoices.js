@@ -1,5 +1,16 @@
 import { LOADS } from '@towfolk/domain/catalog';
-import { Button, Card, Chip, LoadDrawing, Row, Section, Text } from '../../../components/ui';
+import { formatPounds } from '@towfolk/domain/format';
+import { createLoad, getLoadWeightLb } from '@towfolk/domain/loads';
+import {
+  Button,
+  Column,
+  ListRow,
+  LoadDrawing,
+  Row,
+  RowGroup,
+  Section,
+  Text,
+} from '../../../components/ui';
 
 /** The categories that `trailerType` can carry, those that it suits best first. */
 function listCategories(trailerType) {
@@ -9,22 +20,28 @@ function listCategories(trailerType) {
     .sort(([, first], [, second]) => isBestFor(second) - isBestFor(first));
 }
 
+function PresetRow({ preset: { id, name }, onChoose }) {
+  const weightLb = getLoadWeightLb(createLoad(id));
+  const weight = weightLb ? <Text color="muted">{formatPounds(weightLb)}</Text> : undefined;
+  return <ListRow dense title={name} label={name} trailing={weight} onPress={() => onChoose(id)} />;
+}
+
 /** `onChoose` gets a preset's id, or null for something else. */
 export function PresetChoices({ trailerType, onChoose }) {
   return (
     <Section title="What are you hauling?">
       {listCategories(trailerType).map(([category, { name, sizes }]) => (
-        <Card key={category}>
-          <Row gap="md">
+        <Column key={category} gap="sm">
+          <Row gap="md" align="flex-end">
             <LoadDrawing load={category} width={72} />
             <Text variant="strong">{name}</Text>
           </Row>
-          <Row wrap>
+          <RowGroup>
             {sizes.map((size) => (
-              <Chip key={size.id} title={size.name} onPress={() => onChoose(size.id)} />
+              <PresetRow key={size.id} preset={size} onChoose={onChoose} />
             ))}
-          </Row>
-        </Card>
+          </RowGroup>
+        </Column>
       ))}
       <Button title="Something else" kind="secondary" onPress={() => onChoose(null)} />
     </Section>

@@ -24,7 +24,7 @@ export function TripCard({ booking, now, onPress }) {
     <Card onPress={onPress} style={styles.card}>
       <Picture uri={booking.photo.thumbUrl} style={styles.photo} />
       <Column grow gap="xxs">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {booking.title}
         </Text>
         <Text variant="caption" color="muted">
