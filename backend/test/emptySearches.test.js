@@ -35,6 +35,14 @@ test('a lead reads the count by city', async () => {
   expect(body.items).toMatchObject([{ city: 'Denver, CO', emptySearchCount: 1 }]);
 });
 
+test('the website’s search form counts a city without the type, but not one that has it', async () => {
+  await publishListing(await api.signUp());
+  for (const type of ['', 'utility', 'dump'])
+    await api.guest.get('/find', { q: 'Austin, TX', type });
+  await flushCounters();
+  expect(await listRows()).toMatchObject([{ city: 'Austin, TX', searchCount: 1 }]);
+});
+
 test.each([
   ['a search with results', AUSTIN],
   ['a later page', { ...DENVER, cursor: CURSOR }],

@@ -204,6 +204,17 @@ test.each([
   expect(await readPage(path)).toContain(expectedText);
 });
 
+test.each([
+  ['/privacy.', '/privacy'],
+  ['/open?path=trips/1).', '/open?path=trips/1'],
+])('%s loses the punctuation of its sentence', async (path, expectedPath) => {
+  await browse(path).expect('Location', expectedPath);
+});
+
+test('a path that would be read as another host isn’t redirected', async () => {
+  await browse('//towfolk.test/terms.').expect(404);
+});
+
 describe('a mail link', () => {
   test('opens the browser app on a desktop', async () => {
     await browse('/open?path=trips/1').expect('Location', '/app/trips/1');

@@ -22,6 +22,6 @@ import { ZoneCalendar } from './zoneCalendar.js';
     EmptySearches,
     SearchPresenter,
   ],
-  exports: [TrailerSearch, TopCities, HostListings, SearchPresenter],
+  exports: [TrailerSearch, EmptySearches, TopCities, HostListings, SearchPresenter],
 })
 export class SearchModule {}

@@ -37,9 +37,9 @@ export class CityTrailers {
    * Null if `cursor` is invalid or no trailer follows it.
    */
   async readPage({ lat, lng }, { type, cursor }) {
-    const [{ items, nextCursor }, { rows }] = await Promise.all([
+    const [{ items, nextCursor }, types] = await Promise.all([
       this.search.findNearest({ lat, lng, type, cursor, limit: PAGE_SIZE }).catch(ignoreBadCursor),
-      this.pool.query(NEARBY_TYPES_QUERY, [toCube({ lat, lng }), TRAILER_TYPE_IDS]),
+      this.listTypes({ lat, lng }),
     ]);
     if (cursor && items.length === 0) return null;
     const farther = items.filter(({ distanceMi }) => distanceMi > CITY_RADIUS_MI);
@@ -47,7 +47,13 @@ export class CityTrailers {
       nearby: items.filter((card) => !farther.includes(card)),
       farther: farther.slice(0, MAX_FARTHER_COUNT),
       nextCursor: farther.length > 0 ? null : nextCursor,
-      types: rows.map((row) => row.type),
+      types,
     };
+  }
+
+  /** The trailer types that are listed within CITY_RADIUS_MI of `city`. */
+  async listTypes(city) {
+    const { rows } = await this.pool.query(NEARBY_TYPES_QUERY, [toCube(city), TRAILER_TYPE_IDS]);
+    return rows.map((row) => row.type);
   }
 }

@@ -9,6 +9,12 @@ import { SiteLinks } from './siteLinks.js';
 const SITE_PATH = /^\/(?:$|(?:share|rent|find|terms|privacy|delete-account)\b)/;
 // Messaging apps often make the punctuation after a link part of it.
 const SHARE_PATH_WITH_SUFFIX = /^\/share\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})[^/]/i;
+const URL_WITH_PUNCTUATION = /^(\/\w[\w/?=&%-]*)[.,;:!)\]]+$/;
+
+function findRepairedUrl({ path, originalUrl }) {
+  const [, listingId] = path.match(SHARE_PATH_WITH_SUFFIX) ?? [];
+  return listingId ? getSharePath(listingId) : originalUrl.match(URL_WITH_PUNCTUATION)?.[1];
+}
 
 /** Link previews and crawlers accept any type, so the site's own paths always count. */
 const isPageRequest = (request) =>
@@ -41,8 +47,8 @@ export class ErrorPages {
   /** Sends `refusal` as a page to a browser, and as JSON to any other client. */
   sendError = (response, refusal) => {
     if (!isPageRequest(response.req)) return sendRefusal(response, refusal);
-    const [, listingId] = response.req.path.match(SHARE_PATH_WITH_SUFFIX) ?? [];
-    if (listingId) return response.redirect(301, getSharePath(listingId));
+    const repairedUrl = findRepairedUrl(response.req);
+    if (repairedUrl) return response.redirect(301, repairedUrl);
 
     const { status, body } = refusal;
     if (body.retryAfterSeconds) response.set('Retry-After', String(body.retryAfterSeconds));

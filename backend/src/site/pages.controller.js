@@ -5,6 +5,7 @@ import { MAX_PLACE_TEXT } from '@towfolk/domain/places';
 import { OpenToGuests } from '../http/access.js';
 import { notFound } from '../http/refusal.js';
 import { Gazetteer } from '../places/gazetteer.js';
+import { EmptySearches } from '../search/emptySearches.js';
 import { TopCities } from '../search/topCities.js';
 import { CityTrailers } from './cityTrailers.js';
 import { cityQuerySchema, findQuerySchema } from './dto/siteQueries.js';
@@ -17,10 +18,10 @@ import { findTypeBySlug, getCityPath, SiteLinks } from './siteLinks.js';
 @Controller()
 @ApiExcludeController()
 @OpenToGuests()
-@Dependencies(SiteLinks, Gazetteer, TopCities, CityTrailers)
+@Dependencies(SiteLinks, Gazetteer, TopCities, CityTrailers, EmptySearches)
 export class PagesController {
-  constructor(links, gazetteer, topCities, cityTrailers) {
-    Object.assign(this, { links, gazetteer, topCities, cityTrailers });
+  constructor(links, gazetteer, topCities, cityTrailers, emptySearches) {
+    Object.assign(this, { links, gazetteer, topCities, cityTrailers, emptySearches });
   }
 
   @Get()
@@ -33,8 +34,12 @@ export class PagesController {
   @Bind(Query({ schema: findQuerySchema }), Res())
   async findCity({ q: text, type }, response) {
     const { items, isClearMatch } = text ? this.gazetteer.search(text) : { items: [] };
-    const labels = [...new Set(items.map((place) => this.gazetteer.getCityOf(place).label))];
-    if (isClearMatch) return response.redirect(getCityPath(labels[0], type));
+    const cities = items.map((place) => this.gazetteer.getCityOf(place));
+    if (isClearMatch) {
+      await this.#countIfEmpty(cities[0], type);
+      return response.redirect(getCityPath(cities[0].label, type));
+    }
+    const labels = [...new Set(cities.map(({ label }) => label))];
     const topCities = labels.length > 0 ? [] : (await this.topCities.list()).items;
     return response.send(renderFindPage(this.links, { text, type, labels, topCities }));
   }
@@ -64,6 +69,13 @@ export class PagesController {
   @Get('delete-account')
   getDeleteAccountPage() {
     return renderDeleteAccountPage(this.links);
+  }
+
+  // Not on the city's page, which crawlers also request.
+  async #countIfEmpty(city, type) {
+    const types = await this.cityTrailers.listTypes(city);
+    const hasTrailers = type ? types.includes(type) : types.length > 0;
+    if (!hasTrailers) this.emptySearches.countSearch(city);
   }
 
   /** The city of a slug that lacks its state, such as "denver". */
