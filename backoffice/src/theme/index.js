@@ -58,6 +58,8 @@ export const theme = createTheme({
       radius: 'xl',
       padding: 'lg',
       size: 520,
+      // In the dark theme, no shadow separates a dialog from its backdrop.
+      styles: { content: { border: '1px solid var(--fieldLine)' } },
       closeButtonProps: CLOSE_BUTTON,
     },
     NativeSelect: { size: 'md' },

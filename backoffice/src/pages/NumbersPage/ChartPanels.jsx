@@ -21,7 +21,7 @@ const CHARTS = [
     getNote: (totals) => (
       <>
         Against{' '}
-        <Text span inherit c="bad" fw={600}>
+        <Text span inherit c={totals.claimsCents > 0 ? 'bad' : 'dimmed'} fw={600}>
           {formatFigure(totals, 'claimsCents')} of claims paid
         </Text>
       </>

@@ -1,6 +1,6 @@
 import '@mantine/charts/styles.layer.css';
 import { BarChart, LineChart } from '@mantine/charts';
-import { Paper, Text } from '@mantine/core';
+import { Center, Paper, Text } from '@mantine/core';
 import { SUMMED_FIGURES } from '@towfolk/domain/figures';
 import { formatShortDay } from '@towfolk/domain/format';
 import { FIGURE_FORMATS, formatFigure } from './figureFormats';
@@ -23,10 +23,20 @@ function WeekTooltip({ week, names }) {
   );
 }
 
+const BlankChart = ({ height }) => (
+  <Center h={height} bg="var(--page)" bdrs="md" fz="sm" c="dimmed">
+    None in these weeks
+  </Center>
+);
+
 /** `colors` maps each figure to draw to a palette color. Sums are bars; rates and medians are lines. */
 export function WeeklyChart({ weeks, colors, height }) {
   const names = Object.keys(colors);
-  const isBlank = weeks.every((week) => names.every((name) => !week[name]));
+  const isSum = SUMMED_FIGURES.includes(names[0]);
+  const blankValue = isSum ? 0 : null;
+  if (weeks.every((week) => names.every((name) => week[name] === blankValue))) {
+    return <BlankChart height={height} />;
+  }
   const { label, formatTick, ticks } = FIGURE_FORMATS[names[0]];
   const svgProps = { 'aria-label': `${label} by week`, margin: { top: 8, right: 8 }, barGap: 0 };
   const sharedProps = {
@@ -45,12 +55,12 @@ export function WeeklyChart({ weeks, colors, height }) {
     yAxisProps: {
       width: 56,
       tickCount: 3,
-      ticks: isBlank ? [0] : ticks,
+      ticks,
       allowDecimals: false,
       tickFormatter: formatTick,
     },
   };
-  return SUMMED_FIGURES.includes(names[0]) ? (
+  return isSum ? (
     <BarChart
       {...sharedProps}
       barChartProps={svgProps}

@@ -28,18 +28,18 @@ function describeOperationDetails(
   { receipt, timeZone },
 ) {
   const charge = receipt.charges.find(({ id }) => id === chargeId);
-  return joinDetails(
+  const source = joinDetails(
     purpose !== 'trip' && PURPOSE_NAMES[purpose],
     charge && formatCard({ brand: charge.cardBrand, last4: charge.cardLast4 }),
-    failureReason ?? formatMoment(createdAt, timeZone),
   );
+  return `${source}\n${failureReason ?? formatMoment(createdAt, timeZone)}`.trim();
 }
 
 const Movement = ({ title, detail, children }) => (
   <Group justify="space-between" align="start" wrap="nowrap">
     <div>
       <Text fw={500}>{title}</Text>
-      <Text size="sm" c="dimmed">
+      <Text size="sm" c="dimmed" style={{ whiteSpace: 'pre-line' }}>
         {detail}
       </Text>
     </div>

@@ -78,8 +78,8 @@ export function TripPage() {
               {trip.withdrawnClaims.map((claim) => (
                 <ClaimPanel key={claim.id} trip={trip} claim={claim} />
               ))}
-              {trip.reviews.length > 0 && <ReviewsPanel trip={trip} />}
               <InspectionPanels trip={trip} />
+              {trip.reviews.length > 0 && <ReviewsPanel trip={trip} />}
               <ConversationPanel
                 messagesQuery={tripMessagesQuery(id)}
                 people={[trip.renter, trip.owner]}
