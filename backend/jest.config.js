@@ -33,5 +33,7 @@ export default {
   moduleNameMapper: { '^@towfolk/backend/(.*)$': '<rootDir>/src/$1' },
   // Reading a global is slow in Jest's sandbox, and Drizzle reads these for every column.
   sandboxInjectedGlobals: ['Object', 'Array'],
+  globalSetup: '<rootDir>/test/support/createTemplateDatabase.js',
+  globalTeardown: '<rootDir>/test/support/dropTemplateDatabase.js',
   setupFiles: ['<rootDir>/../domain/test/seedProperties.js'],
 };

@@ -45,20 +45,20 @@ export async function findDatabaseUrl() {
   throw new Error(`Can't use PostgreSQL (${failures[0]}). Start it, or set ${EXAMPLE_SETTING}`);
 }
 
-function createDatabase(url) {
+function createDatabase(url, templateName = 'template0') {
   const name = pg.escapeIdentifier(databaseNameOf(url));
-  const create = `create database ${name} encoding 'UTF8' template template0`;
+  const create = `create database ${name} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)}`;
   return withServerOf(url, (server) => server.query(create)).catch((cause) => {
     const advice = `Grant the role CREATEDB, or set ${EXAMPLE_SETTING}`;
     throw new Error(`Can't create the database ${name} (${cause.message}). ${advice}`, { cause });
   });
 }
 
-/** The address of a new, empty database on the development server. The caller drops it. */
-export async function createThrowawayDatabase() {
+/** The address of a new database, empty or copied from `templateUrl`. The caller drops it. */
+export async function createThrowawayDatabase(templateUrl) {
   const name = `towfolk_test_${randomBytes(6).toString('hex')}`;
   const url = withDatabaseName(await findDatabaseUrl(), name);
-  await createDatabase(url);
+  await createDatabase(url, templateUrl && databaseNameOf(templateUrl));
   return url;
 }
 

@@ -36,10 +36,11 @@ class TestApi {
 
   async start(environment, prepareDatabase) {
     [this.issuer, this.mailSink] = await Promise.all([startLocalIssuer(), startMailSink()]);
+    const templateUrl = prepareDatabase ? undefined : process.env.TEMPLATE_DATABASE_URL;
     this.settings = readSettings({
       ...LOCAL_ENVIRONMENT,
       PUBLIC_URL,
-      DATABASE_URL: await createThrowawayDatabase(),
+      DATABASE_URL: await createThrowawayDatabase(templateUrl),
       SMTP_URL: this.mailSink.url,
       PHOTO_DIR: await mkdtemp(join(tmpdir(), 'towfolk-photos-')),
       REQUESTS_PER_MINUTE: '100000',
@@ -136,5 +137,7 @@ export function useTestApi(environment, { startTime = TEST_START, prepareDatabas
   beforeAll(() => api.start(environment, prepareDatabase));
   beforeEach(() => api.setClock(startTime));
   afterAll(() => api.stop());
+  // The next file of a batch shares this file's modules and globals.
+  afterAll(() => jest.restoreAllMocks());
   return api;
 }
