@@ -3,8 +3,8 @@ import { checkScreen } from '../support/screenCheck.js';
 import { expect, press, shown, test } from '../support/test.js';
 
 // Each is outside the search radius of every other test's listings.
-const FAIRBANKS = { lat: 64.8378, lng: -147.7164 };
-const HILO = { lat: 19.7297, lng: -155.09 };
+const ANCHORAGE = { lat: 61.2181, lng: -149.9003 };
+const BILLINGS = { lat: 45.7833, lng: -108.5007 };
 
 const SITE_VIEWPORTS = [
   { width: 390, height: 844 },
@@ -18,14 +18,14 @@ test('the site leads from its home page to a trailer in the app', async ({
   signUp,
   servers,
 }) => {
-  const { title } = await publishListing(await signUp(), FAIRBANKS);
+  const { title } = await publishListing(await signUp(), ANCHORAGE);
   const page = await openApp({ path: servers.apiUrl });
   await checkScreen(page, 'site-home', SITE_VIEWPORTS);
 
-  await page.getByLabel('Where').fill('fairbanks ak');
+  await page.getByLabel('Where').fill('anchorage ak');
   await press(page, 'Find a trailer');
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(
-    'Trailer rentals in Fairbanks, AK',
+    'Trailer rentals in Anchorage, AK',
   );
   await checkScreen(page, 'site-city', SITE_VIEWPORTS);
 
@@ -42,15 +42,15 @@ test('an empty city’s page sets an alert, which a new listing there sends', as
   signUp,
   servers,
 }) => {
-  const page = await openApp({ as: await signUp(), path: `${servers.apiUrl}/rent/hilo-hi` });
+  const page = await openApp({ as: await signUp(), path: `${servers.apiUrl}/rent/billings-mt` });
   await followLink(page, 'Tell me when one is listed');
   await press(page, 'Tell me when one is listed');
-  await expect(shown(page, 'Alert on for Hilo, HI')).toBeVisible();
+  await expect(shown(page, 'Alert on for Billings, MT')).toBeVisible();
   await checkScreen(page, 'city-alerts');
 
-  await publishListing(await signUp(), HILO);
+  await publishListing(await signUp(), BILLINGS);
 
-  await expect(shown(page, 'A trailer is listed near Hilo, HI')).toBeVisible();
+  await expect(shown(page, 'A trailer is listed near Billings, MT')).toBeVisible();
 });
 
 test('a host copies an ad and downloads a sign', async ({ openApp, signUp, servers }) => {
