@@ -2,7 +2,7 @@
 // a choice. Features of different types share a dimension, which keeps the point small.
 import { specsOf, TRAILER_TYPE_IDS } from '@towfolk/domain/catalog';
 
-const readNumber = (specId) => `(specs ->> '${specId}')::float8`;
+export const readNumberSpec = (specId) => `(specs ->> '${specId}')::float8`;
 const readMatch = (specId, value) => `(specs ->> '${specId}' = '${value}')::int`;
 
 /** The features of one spec: the SQL `expression` of each, and its minimum for a filter's value. */
@@ -14,7 +14,7 @@ function listSpecFeatures({ id, kind, options }) {
   if (kind === 'flag') return [defineMatch(true)];
   if (kind === 'choice') return Object.keys(options).map(defineMatch);
   if (kind === 'number')
-    return [{ expression: readNumber(id), getMinimum: (specs) => specs[id] ?? 0 }];
+    return [{ expression: readNumberSpec(id), getMinimum: (specs) => specs[id] ?? 0 }];
   return [];
 }
 

@@ -1,5 +1,5 @@
-import { HITCH_IDS, LOAD_PRESETS } from '@towfolk/domain/catalog';
-import { CUBIC_YARD_FT_IN_IN, getLoadWeightLb, NO_RAMP_SPECS } from '@towfolk/domain/loads';
+import { HITCH_IDS, LOAD_PRESETS, TRAILER_TYPE_IDS } from '@towfolk/domain/catalog';
+import { getLoadWeightLb } from '@towfolk/domain/loads';
 import {
   BED_HITCH_IDS,
   getMaxTowWeightLb,
@@ -7,80 +7,70 @@ import {
   lacksBrakeWiring,
   lacksTruckBed,
 } from '@towfolk/domain/towing';
+import { buildLoadBox, LOAD_POINT } from '../database/loadPoint.js';
+import { EMPTY_WEIGHT, STATED_BRAKES } from '../database/schema/listings.js';
+import { readNumberSpec } from '../database/specPoint.js';
 
 const TONGUE_PERCENT = `case hitch ${HITCH_IDS.map((hitch) => `when '${hitch}' then ${getMinTonguePercent(hitch)}`).join(' ')} end`;
 
-const MIN_TONGUE_PERCENT = Math.min(...HITCH_IDS.map(getMinTonguePercent));
+/** Conditions that limit `column` to `allowedIds`. An ordered GiST scan can evaluate `<>`, but not `= any`. */
+const excludeOthers = (column, allIds, allowedIds, bind) =>
+  allIds.filter((id) => !allowedIds.includes(id)).map((id) => `${column} <> ${bind(id)}`);
 
-// Must equal the expression in the listings_search and listings_nearby indexes.
-const EMPTY_WEIGHT = 'coalesce(empty_weight_lb, 0)';
+function listUsableHitches(vehicle) {
+  if (vehicle.hitches.length > 0) return vehicle.hitches;
+  return HITCH_IDS.filter((hitch) => !(lacksTruckBed(vehicle) && BED_HITCH_IDS.includes(hitch)));
+}
 
 /**
  * Mirrors checkTow: a trailer fits unless some check is known to be over. The `indexed` conditions
  * let a light vehicle's search skip heavy trailers without reading their rows.
  */
 export function buildTowConditions(vehicle, bind) {
-  const { tongueRatingLb, hitches } = vehicle;
+  const { tongueRatingLb } = vehicle;
+  const hitches = listUsableHitches(vehicle);
   const loadLb = vehicle.loadLb ?? 0;
+  const minTonguePercent = Math.min(...hitches.map(getMinTonguePercent));
   const maxLoadedWeightLb = Math.min(
     getMaxTowWeightLb(vehicle) ?? Infinity,
-    Math.floor(((tongueRatingLb ?? Infinity) * 100) / MIN_TONGUE_PERCENT),
+    Math.floor(((tongueRatingLb ?? Infinity) * 100) / minTonguePercent),
   );
   return {
     indexed: [
       loadLb && `capacity_lb >= ${bind(loadLb)}`,
       maxLoadedWeightLb < Infinity && `${EMPTY_WEIGHT} <= ${bind(maxLoadedWeightLb - loadLb)}`,
-      hitches.length === 1 && `hitch = ${bind(hitches[0])}`,
+      ...(hitches.length === 1
+        ? [`hitch = ${bind(hitches[0])}`]
+        : excludeOthers('hitch', HITCH_IDS, hitches, bind)),
+      lacksBrakeWiring(vehicle) && `${STATED_BRAKES} <> 'electric'`,
       vehicle.hasNoHitch && 'false',
     ],
-    residual: [
-      // GiST can't evaluate `= any(...)` in an ordered scan.
-      hitches.length > 1 && `hitch = any(${bind(hitches)})`,
-      hitches.length === 0 && lacksTruckBed(vehicle) && `hitch <> all(${bind(BED_HITCH_IDS)})`,
+    residual:
       tongueRatingLb &&
-        `(${EMPTY_WEIGHT} + ${bind(loadLb)}) * ${TONGUE_PERCENT} <= ${bind(tongueRatingLb * 100)}`,
-      lacksBrakeWiring(vehicle) && `brakes is distinct from 'electric'`,
-    ],
+      `(${EMPTY_WEIGHT} + ${bind(loadLb)}) * ${TONGUE_PERCENT} <= ${bind(tongueRatingLb * 100)}`,
   };
 }
 
-const readNumberSpec = (specId) => `(specs ->> '${specId}')::float8`;
-
-const BOX_YARDS = `coalesce(${readNumberSpec('cubicYards')},
-  length_ft * deck_width_in * ${readNumberSpec('sideHeightIn')} / ${CUBIC_YARD_FT_IN_IN})`;
-
-const LOAD_LENGTH = `case when type = 'boat' then ${readNumberSpec('longestBoatFt')} else length_ft end`;
-
-const LACKS_RAMP = Object.entries(NO_RAMP_SPECS)
-  .map(([type, [specId, value]]) => `(type = '${type}' and specs ->> '${specId}' = '${value}')`)
-  .join(' or ');
+export function buildLoadSizeCondition(load, bind) {
+  const box = buildLoadBox(load);
+  return box && `${LOAD_POINT} <@ ${bind(box)}::cube`;
+}
 
 /** Mirrors checkLoad: a trailer fits unless some check is known to be over. */
-export function buildLoadConditions({ load, type }, bind) {
+export function buildLoadConditions(load, bind) {
   const preset = LOAD_PRESETS[load.preset];
+  const types = preset ? [...preset.carriers, 'other'] : TRAILER_TYPE_IDS;
   const weightLb = getLoadWeightLb(load);
-  const requireAtLeast = (expression, needed) =>
-    needed && `(${expression} >= ${bind(needed)}) is not false`;
   const requireSpec = ([specId, needed]) =>
     typeof needed === 'number'
-      ? requireAtLeast(readNumberSpec(specId), needed)
+      ? `(${readNumberSpec(specId)} >= ${bind(needed)}) is not false`
       : `(specs ->> '${specId}' = ${bind(needed)}) is not false`;
-  // The indexed length is the deck's, which is not a boat trailer's limit.
-  const mayMatchBoats = type ? type === 'boat' : (preset?.carriers.includes('boat') ?? true);
   return {
     indexed: [
       weightLb && `capacity_lb >= ${bind(weightLb)}`,
-      !mayMatchBoats && load.lengthFt && `length_ft >= ${bind(load.lengthFt)}`,
+      ...excludeOthers('type', TRAILER_TYPE_IDS, types, bind),
+      buildLoadSizeCondition(load, bind),
     ],
-    residual: [
-      preset && `type = any(${bind([...preset.carriers, 'other'])})`,
-      mayMatchBoats && requireAtLeast(LOAD_LENGTH, load.lengthFt),
-      requireAtLeast(`least(deck_width_in, ${readNumberSpec('fenderWidthIn')})`, load.widthIn),
-      requireAtLeast(readNumberSpec('insideHeightIn'), load.heightIn),
-      requireAtLeast(BOX_YARDS, load.cubicYards),
-      load.needsRamp && `(${LACKS_RAMP}) is not true`,
-      load.needsRamp && requireAtLeast(readNumberSpec('rampRatingLb'), weightLb),
-      ...Object.entries(preset?.specs ?? {}).map(requireSpec),
-    ],
+    residual: Object.entries(preset?.specs ?? {}).map(requireSpec),
   };
 }

@@ -48,7 +48,7 @@ export function buildSearchConditions(criteria, bind) {
   const { type, hitch, minCapacityLb, minLengthFt, maxPriceCents, vehicle, closedZones } = criteria;
   const specConditions = criteria.specs && buildSpecConditions(criteria, bind);
   const towConditions = vehicle && buildTowConditions(vehicle, bind);
-  const loadConditions = criteria.load && buildLoadConditions(criteria, bind);
+  const loadConditions = criteria.load && buildLoadConditions(criteria.load, bind);
   const deliveryConditions =
     criteria.delivers && buildDeliveryConditions(criteria.destination, bind);
   return {

@@ -16,6 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { cube, idOf, instant, primaryId } from '../columns.js';
+import { LOAD_POINT } from '../loadPoint.js';
 import { LISTING_TEXT } from '../lookUpText.js';
 import { HAS_SPECS, SPEC_POINT } from '../specPoint.js';
 import { users } from './accounts.js';
@@ -33,7 +34,35 @@ export const blockReason = pgEnum('block_reason', ['owner', 'booking']);
 const RADIUS = sql`(1 + (get_byte(uuid_send(id), 0) * 256 + get_byte(uuid_send(id), 1)) * 1e-11::float8)`;
 
 // The tow check counts an unstated weight as zero.
-const EMPTY_WEIGHT = sql`coalesce(empty_weight_lb, 0)`;
+export const EMPTY_WEIGHT = 'coalesce(empty_weight_lb, 0)';
+export const STATED_BRAKES = `coalesce(brakes, 'none')`;
+
+const getOrdinal = (column, { enumName, enumValues }) =>
+  `array_position('{${enumValues}}'::${enumName}[], ${column})`;
+
+// No query reads these points. GiST groups entries into pages by its first column, and only a
+// two-dimensional point gives pages that barely overlap: a cube or an enum doesn't. `pos` is within
+// ±1, so each `column` and `row` is a separate copy of the map.
+const buildGroupingPoint = (column = 0, row = 0) =>
+  sql.raw(`point((pos -> 1) + 3 * (${column}), (pos -> 3) + 3 * (${row}))`);
+
+const BY_PLACE = buildGroupingPoint();
+const BY_TYPE_AND_PLACE = buildGroupingPoint(getOrdinal('type', trailerType));
+const BY_EQUIPMENT_AND_PLACE = buildGroupingPoint(
+  getOrdinal('type', trailerType),
+  `${getOrdinal('hitch', hitch)} * 2 + (${STATED_BRAKES} = 'electric')::int`,
+);
+
+const listFilterColumns = (table) => [
+  table.type,
+  table.hitch,
+  sql.raw(STATED_BRAKES),
+  table.capacityLb,
+  table.lengthFt,
+  table.dayPriceCents,
+  sql.raw(EMPTY_WEIGHT),
+  sql.raw(LOAD_POINT),
+];
 
 export const DELIVERY_RADIUS_MI = `(delivery ->> 'radiusMi')::float8`;
 // Contains every point that the listing delivers to. The margin covers the lift of `pos`.
@@ -120,28 +149,18 @@ export const listings = pgTable(
       .on(table.vin)
       .where(sql`vin <> ''`),
     index('listings_look_up').using('gin', sql`${LISTING_TEXT} gin_trgm_ops`),
-    index('listings_search')
-      .using(
-        'gist',
-        table.type,
-        table.hitch,
-        table.pos,
-        table.capacityLb,
-        table.lengthFt,
-        table.dayPriceCents,
-        EMPTY_WEIGHT,
-      )
-      // Only a filter on type or hitch implies this predicate. Without one, a scan descends all 60
-      // type and hitch subtrees, yet the planner estimates the same cost as for listings_nearby.
-      .where(sql`status = 'active' and (type is not null or hitch is not null)`),
     index('listings_nearby')
-      .using('gist', table.pos, table.capacityLb, table.lengthFt, table.dayPriceCents, EMPTY_WEIGHT)
+      .using('gist', BY_PLACE, table.pos)
+      .where(sql`status = 'active'`),
+    index('listings_search')
+      .using('gist', BY_EQUIPMENT_AND_PLACE, table.pos, ...listFilterColumns(table))
       .where(sql`status = 'active'`),
     index('listings_specs')
       .using(
         'gist',
-        table.type,
+        BY_TYPE_AND_PLACE,
         table.pos,
+        table.type,
         sql.raw(SPEC_POINT),
         table.hitch,
         table.capacityLb,
@@ -150,7 +169,7 @@ export const listings = pgTable(
       )
       .where(sql`status = 'active' and ${sql.raw(HAS_SPECS)}`),
     index('listings_instant')
-      .using('gist', table.pos, table.type, table.hitch)
+      .using('gist', BY_PLACE, table.pos, ...listFilterColumns(table))
       .where(sql`status = 'active' and instant_book`),
     index('listings_delivery')
       .using('gist', table.pos, sql.raw(DELIVERY_BOX), table.type, table.hitch)
