@@ -161,13 +161,22 @@ test('the database reads the nearest listings from an index, in order', async ()
   expect(plan).toMatch(/Index Scan using listings_(search|nearby).*Order By: \(pos <->/s);
 });
 
-test('a search without a type or hitch uses the index that leads with the position', async () => {
+test('a search without a filter uses the index of positions alone', async () => {
   expect(await explainSearch({})).toContain('Index Scan using listings_nearby');
 });
 
 test('the index evaluates a vehicle’s tow rating', async () => {
   const plan = await explainSearch({ vehicle: { towRatingLb: 1500, loadLb: 1400, hitches: [] } });
   expect(plan).toMatch(/Index Cond: .*COALESCE\(empty_weight_lb, 0\) <= 100/);
+});
+
+test.each([
+  ['a load’s size', { load: { widthIn: 120 } }, 'deck_width_in'],
+  ['the types that carry a load', { load: { preset: 'pontoon' } }, 'type <>'],
+  ['a lack of brake wiring', { vehicle: { brakeController: false, hitches: [] } }, 'brakes'],
+  ['a list of hitches', { vehicle: { hitches: ['pintle', 'gooseneck'] } }, 'hitch <>'],
+])('the index evaluates %s', async (_description, criteria, condition) => {
+  expect(await explainSearch(criteria)).toMatch(new RegExp(`Index Cond: .*${condition}`));
 });
 
 test('the index evaluates a type’s own specs', async () => {

@@ -1,14 +1,14 @@
 import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { KEEPS_TRAILER_OUT_AT } from '../availability/trailerOut.js';
+import { CANNOT_HOST } from '../database/schema/accounts.js';
 import { buildDeliveryConditions } from './deliveryConditions.js';
 import { buildLoadConditions, buildTowConditions } from './fitConditions.js';
 import { buildSlotConditions, selectTimeConflict } from './slotConditions.js';
 import { buildSpecConditions } from './specConditions.js';
 
 // Owners and blocked days are read by scalar subqueries: a join could lose the index's order.
-const OWNER_IN_GOOD_STANDING = `(select id_status = 'verified' and suspended_at is null
-  from users where users.id = owner_id)`;
+const OWNER_IN_GOOD_STANDING = `(select true from users where users.id = owner_id and ${CANNOT_HOST}) is null`;
 
 /** Runs `write(bind)` for `{ text, values }`; `bind(value)` gives the value's placeholder. */
 export function buildQuery(write) {

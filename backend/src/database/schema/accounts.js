@@ -16,6 +16,8 @@ import { PERSON_TEXT } from '../lookUpText.js';
 
 export const idStatus = pgEnum('id_status', ID_STATUSES);
 
+export const CANNOT_HOST = `(id_status <> 'verified' or suspended_at is not null)`;
+
 export const users = pgTable(
   'users',
   {
@@ -51,6 +53,7 @@ export const users = pgTable(
     index('users_by_successor')
       .on(table.successorId)
       .where(sql`successor_id is not null`),
+    index('users_who_cannot_host').on(table.id).where(sql.raw(CANNOT_HOST)),
     index('users_by_email').on(sql`lower(email)`),
     index('users_look_up').using('gin', sql`${PERSON_TEXT} gin_trgm_ops`),
   ],

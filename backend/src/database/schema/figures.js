@@ -1,8 +1,10 @@
 import { SUMMED_FIGURES } from '@towfolk/domain/figures';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   bigserial,
   date,
+  index,
   integer,
   json,
   jsonb,
@@ -38,7 +40,13 @@ export const weeklyFigures = pgTable(
     // `[[minutes, replyCount], …]`
     replyHistogram: json().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.weekStart, table.city] })],
+  (table) => [
+    primaryKey({ columns: [table.weekStart, table.city] }),
+    // The cities' default order is read from this index alone.
+    index('weekly_figures_rent')
+      .on(table.weekStart, table.city, table.rentCents)
+      .where(sql`rent_cents <> 0`),
+  ],
 );
 
 export const monthlyTaxes = pgTable(

@@ -14,6 +14,26 @@ const STATEMENT_BATCH = 1000;
 
 const dayKey = ({ countsOn, id }) => [countsOn, id];
 
+const STATEMENT_COLUMNS = {
+  id: payouts.id,
+  countsOn: payouts.countsOn,
+  kind: payouts.kind,
+  status: payouts.status,
+  amountCents: payouts.amountCents,
+  bookingId: payouts.bookingId,
+  title: bookings.title,
+  startDate: bookings.startDate,
+  endDate: bookings.endDate,
+  renter: TRIP_COLUMNS.renter,
+};
+
+const selectWithTrips = (db, columns) =>
+  db
+    .select(columns)
+    .from(payouts)
+    .innerJoin(bookings, eq(bookings.id, payouts.bookingId))
+    .innerJoin(users, eq(users.id, bookings.renterId));
+
 @Injectable()
 @Dependencies(Database, DashboardPresenter)
 export class PayoutHistory {
@@ -22,17 +42,13 @@ export class PayoutHistory {
   }
 
   /** Payouts with their trips, latest first. */
-  page(ownerId, query, { db = this.database.db, ascending } = {}) {
-    const selection = db
-      .select({ payout: payouts, isInherited: isPayoutInherited, ...TRIP_COLUMNS })
-      .from(payouts)
-      .innerJoin(bookings, eq(bookings.id, payouts.bookingId))
-      .innerJoin(users, eq(users.id, bookings.renterId));
+  page(ownerId, query) {
+    const columns = { payout: payouts, isInherited: isPayoutInherited, ...TRIP_COLUMNS };
+    const selection = selectWithTrips(this.database.db, columns);
     return fetchPage(selection, query, {
       where: matchesFilter(ownerId, query),
       by: dayKey(payouts),
       keyOf: ({ payout }) => dayKey(payout),
-      ascending,
       present: (row) => ({
         ...presentPayout(row.payout),
         isInherited: row.isInherited,
@@ -43,17 +59,21 @@ export class PayoutHistory {
 
   /** Hands a year's payouts to `take` in batches. One snapshot: a payout paid meanwhile changes its day. */
   readYear(ownerId, year, take) {
-    const query = { from: `${year}-01`, to: `${year}-12`, limit: STATEMENT_BATCH };
-    const readAll = async (db) => {
-      let page = {};
+    const options = {
+      where: matchesFilter(ownerId, { from: `${year}-01`, to: `${year}-12` }),
+      by: dayKey(payouts),
+      keyOf: dayKey,
+      ascending: true,
+      present: (row) => ({ ...row, renterName: this.presenter.nameOf(row.renter) }),
+    };
+    const readAll = async (tx) => {
+      let cursor;
       do {
-        page = await this.page(
-          ownerId,
-          { ...query, cursor: page.nextCursor },
-          { db, ascending: true },
-        );
+        const selection = selectWithTrips(tx, STATEMENT_COLUMNS);
+        const page = await fetchPage(selection, { cursor, limit: STATEMENT_BATCH }, options);
         take(page.items);
-      } while (page.nextCursor);
+        cursor = page.nextCursor;
+      } while (cursor);
     };
     return this.database.transaction(readAll, { isolationLevel: 'repeatable read' });
   }

@@ -8,10 +8,10 @@ import { readServiceYear } from './serviceCosts.js';
 
 const COLUMNS = {
   Date: ({ countsOn }) => countsOn,
-  Trailer: ({ trip }) => trip.title,
-  Renter: ({ trip }) => trip.renterName,
-  Pickup: ({ trip }) => trip.startDate,
-  Return: ({ trip }) => trip.endDate,
+  Trailer: ({ title }) => title,
+  Renter: ({ renterName }) => renterName,
+  Pickup: ({ startDate }) => startDate,
+  Return: ({ endDate }) => endDate,
   For: ({ kind }) => PAYOUT_KINDS[kind],
   Status: ({ status }) => PAYOUT_STATES[status].label,
   'Amount (USD)': ({ status, amountCents }) =>
