@@ -2,10 +2,13 @@ import { addDays } from '@towfolk/domain/dates';
 import { countTripDays } from '@towfolk/domain/pricing';
 import { KEEPS_TRAILER_OUT_AT } from '../availability/trailerOut.js';
 import { CANNOT_HOST } from '../database/schema/accounts.js';
+import { NEARBY_INDEX_PREDICATE, SEARCH_INDEX_PREDICATE } from '../database/schema/listings.js';
 import { buildDeliveryConditions } from './deliveryConditions.js';
 import { buildLoadConditions, buildTowConditions } from './fitConditions.js';
 import { buildSlotConditions, selectTimeConflict } from './slotConditions.js';
 import { buildSpecConditions } from './specConditions.js';
+
+const IS_ACTIVE = `status = 'active'`;
 
 // Owners and blocked days are read by scalar subqueries: a join could lose the index's order.
 const OWNER_IN_GOOD_STANDING = `(select true from users where users.id = owner_id and ${CANNOT_HOST}) is null`;
@@ -53,7 +56,7 @@ export function buildSearchConditions(criteria, bind) {
     criteria.delivers && buildDeliveryConditions(criteria.destination, bind);
   return {
     indexed: allOf(
-      `status = 'active'`,
+      IS_ACTIVE,
       type && `type = ${bind(type)}`,
       hitch && `hitch = ${bind(hitch)}`,
       minCapacityLb && `capacity_lb >= ${bind(minCapacityLb)}`,
@@ -78,10 +81,18 @@ export function buildSearchConditions(criteria, bind) {
   };
 }
 
+// The CASE hides the residual conditions from the planner, which would otherwise underestimate the
+// row count and choose a sort over the ordered index scan.
+const joinConditions = ({ indexed, residual }) =>
+  `${indexed} and case when ${residual} then true end is not null`;
+
 /** Both kinds of condition as one WHERE clause. */
-export function buildSearchFilter(criteria, bind) {
-  const { indexed, residual } = buildSearchConditions(criteria, bind);
-  // The CASE hides the residual conditions from the planner, which would otherwise underestimate
-  // the row count and choose a sort over the ordered index scan.
-  return `${indexed} and case when ${residual} then true end is not null`;
+export const buildSearchFilter = (criteria, bind) =>
+  joinConditions(buildSearchConditions(criteria, bind));
+
+/** The same for a scan in distance order, with the predicate of the index that suits the criteria. */
+export function buildNearestFilter(criteria, bind) {
+  const conditions = buildSearchConditions(criteria, bind);
+  const hasFilter = conditions.indexed !== IS_ACTIVE;
+  return allOf(hasFilter ? SEARCH_INDEX_PREDICATE : NEARBY_INDEX_PREDICATE, joinConditions(conditions));
 }

@@ -1,6 +1,6 @@
 import { SEARCH_RADIUS_MI } from '@towfolk/domain/search';
 import { distance } from 'geokdbush';
-import { buildQuery, buildSearchFilter } from './matching.js';
+import { buildQuery, buildNearestFilter } from './matching.js';
 import { CARD_COLUMNS } from './search.presenter.js';
 import { getStatementName } from './statementNames.js';
 import { toChord, toCube } from './unitSphere.js';
@@ -28,7 +28,7 @@ export function buildNearestQuery(criteria, { count, after }) {
         from listings
         where pos <@ cube_enlarge(${here}, ${RADIUS_CHORD}, 3)
           ${after ? `and (pos <-> ${here}, id) > (${after.map(bind)})` : ''}
-          and ${buildSearchFilter(criteria, bind)}
+          and ${buildNearestFilter(criteria, bind)}
         order by chord
         fetch first (select ${limit}) rows with ties
       ) nearest

@@ -53,6 +53,11 @@ const BY_EQUIPMENT_AND_PLACE = buildGroupingPoint(
   `${getOrdinal('hitch', hitch)} * 2 + (${STATED_BRAKES} = 'electric')::int`,
 );
 
+// Every active listing meets both. A query states one to choose its index, because the planner
+// estimates about the same cost for the two.
+export const NEARBY_INDEX_PREDICATE = 'public_lat is not null';
+export const SEARCH_INDEX_PREDICATE = 'type is not null';
+
 const listFilterColumns = (table) => [
   table.type,
   table.hitch,
@@ -151,10 +156,10 @@ export const listings = pgTable(
     index('listings_look_up').using('gin', sql`${LISTING_TEXT} gin_trgm_ops`),
     index('listings_nearby')
       .using('gist', BY_PLACE, table.pos)
-      .where(sql`status = 'active'`),
+      .where(sql.raw(`status = 'active' and ${NEARBY_INDEX_PREDICATE}`)),
     index('listings_search')
       .using('gist', BY_EQUIPMENT_AND_PLACE, table.pos, ...listFilterColumns(table))
-      .where(sql`status = 'active'`),
+      .where(sql.raw(`status = 'active' and ${SEARCH_INDEX_PREDICATE}`)),
     index('listings_specs')
       .using(
         'gist',
