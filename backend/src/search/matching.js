@@ -94,5 +94,8 @@ export const buildSearchFilter = (criteria, bind) =>
 export function buildNearestFilter(criteria, bind) {
   const conditions = buildSearchConditions(criteria, bind);
   const hasFilter = conditions.indexed !== IS_ACTIVE;
-  return allOf(hasFilter ? SEARCH_INDEX_PREDICATE : NEARBY_INDEX_PREDICATE, joinConditions(conditions));
+  return allOf(
+    hasFilter ? SEARCH_INDEX_PREDICATE : NEARBY_INDEX_PREDICATE,
+    joinConditions(conditions),
+  );
 }
