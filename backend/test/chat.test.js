@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { Conversations } from '../src/chat/conversations.js';
 import { MessageLog } from '../src/chat/messageLog.js';
 import { SupportThreads } from '../src/chat/supportThreads.js';
+import { EventRelay } from '../src/realtime/eventRelay.js';
 import { Realtime } from '../src/realtime/realtime.js';
 import { allPages, joinConversation, startConversation } from './support/chat.js';
 import { pathOf, useTestApi } from './support/testApi.js';
@@ -113,6 +114,28 @@ describe('between two servers', () => {
       waitUntil(`${count} messages arrive`, () => received.length >= count && received);
     return { renter, owner: remoteOwner, ownerId: owner.id, waitForMessages };
   }
+
+  const askQuietMs = async (socket) => (await socket.emitWithAck('events:quiet')).quietMs;
+
+  test('an event ends the quiet period of its recipients only', async () => {
+    const bystander = api.clientFor((await api.signUp()).token, otherServer.url);
+    const bystanderSocket = await bystander.connect();
+    const { renter, owner, waitForMessages } = await startRelayedConversation();
+    const sentAtMs = performance.now();
+    await renter.say('Hi');
+    await waitForMessages(1);
+
+    const elapsedMs = performance.now() - sentAtMs;
+    expect(await askQuietMs(bystanderSocket)).toBeGreaterThan(elapsedMs);
+    expect(await askQuietMs(owner.socket)).toBeLessThan(performance.now() - sentAtMs);
+  });
+
+  test('a gap in the relay ends every quiet period', async () => {
+    const { owner } = await startRelayedConversation();
+    const gapAtMs = performance.now();
+    otherServer.app.get(EventRelay).emit('gap');
+    expect(await askQuietMs(await owner.connect())).toBeLessThan(performance.now() - gapAtMs);
+  });
 
   test('an event over NOTIFY’s size limit arrives whole, and before the next', async () => {
     const { renter, ownerId, waitForMessages } = await startRelayedConversation();

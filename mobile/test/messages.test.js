@@ -20,6 +20,8 @@ const NORA = { ...SAM, id: 'nora', name: 'Nora Bennett' };
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const signIn = (user) => act(async () => startSession({ token: `token-of-${user.id}`, user }));
+const emitSocketState = (event, reason) =>
+  act(async () => fakeSocket.on.mock.calls.findLast(([name]) => name === event)[1](reason));
 const sends = () => getEmitted('message:send');
 
 function takePhoto() {
@@ -179,7 +181,7 @@ describe('notifications', () => {
     const push = { registerToken: async () => 'phone-1', onNotification: jest.fn() };
     const calls = renderChat('outbox', { 'PUT /notifications/push-token': {} }, { push });
     await waitFor(() => expect(push.onNotification).toHaveBeenCalled());
-    await act(async () => fakeSocket.on.mock.calls.findLast(([name]) => name === 'connect')[1]());
+    await emitSocketState('connect');
     await act(async () => push.onNotification.mock.lastCall[0](notice));
     await press(/Message from Hank M./);
     await expectText('It has a spare');
@@ -219,10 +221,34 @@ test('a thread that is being prefetched when the socket connects is still cached
     .mockReturnValue({ items: [FIRST_MESSAGE], nextCursor: null });
   renderChat('profile', { [`GET /${THREAD}/messages`]: fetchThread });
   await waitFor(() => expect(fetchThread).toHaveBeenCalledTimes(1));
-  const [, handleConnect] = fakeSocket.on.mock.calls.findLast(([event]) => event === 'connect');
-  await act(async () => handleConnect());
+  await emitSocketState('connect');
 
   await waitFor(() =>
     expect(queryClient.getQueryData(['messages', CONVERSATION.id])).toBeDefined(),
   );
+});
+
+describe('a socket that connects 500 ms after the first reads', () => {
+  async function countInboxReads({ quietMs, hasFailed }) {
+    const calls = renderChat('inbox');
+    await expectText('It has a spare');
+    await pass(500);
+    fakeSocket.emitWithAck.mockResolvedValue({ quietMs });
+    if (hasFailed) await emitSocketState('connect_error', new Error('timeout'));
+    await emitSocketState('connect');
+    await pass(0);
+    return calls.filter(({ route }) => route === 'GET /inbox').length;
+  }
+
+  test('repeats none if no event was sent meanwhile', async () => {
+    expect(await countInboxReads({ quietMs: 60_000 })).toBe(1);
+  });
+
+  test('repeats them if an event was sent meanwhile', async () => {
+    expect(await countInboxReads({ quietMs: 400 })).toBe(2);
+  });
+
+  test('repeats them after a failed attempt', async () => {
+    expect(await countInboxReads({ quietMs: 60_000, hasFailed: true })).toBe(2);
+  });
 });

@@ -18,13 +18,21 @@ function dispatch(event, payload) {
   }
 }
 
-/** Listens across reconnections and sessions; 'connect' is an event too. Returns the way to stop. */
+/**
+ * Listens across reconnections and sessions, and returns the unsubscriber. 'connect' is an event
+ * too, and 'gap' follows it if events may have been missed, since the socket replays none.
+ */
 export function onSocketEvent(event, listener) {
   const subscription = { event, listener };
   subscriptions.add(subscription);
   return () => {
     subscriptions.delete(subscription);
   };
+}
+
+async function hasBeenQuietSince(startMs) {
+  const { quietMs } = await askSocket('events:quiet', {}).catch(() => ({ quietMs: 0 }));
+  return quietMs > Date.now() - startMs;
 }
 
 /** Stays connected, with backoff, until the returned function is called. */
@@ -35,10 +43,14 @@ export function openSocket(token) {
     forceNew: true,
     reconnectionDelayMax: 30_000,
   });
+  // The session's first reads start now, before the socket is connected.
+  const openedAtMs = Date.now();
+  let isFirstAttempt = true;
   let retryTimer;
   let retryCount = 0;
   // Socket.IO retries by itself, except after the server turned the connection away.
-  const retryIfTurnedAway = (reason) => {
+  const handleFailure = (reason) => {
+    isFirstAttempt = false;
     if (reason.message === 'signed_out') endSession({ expired: true });
     else if (reason.message === 'app_outdated') requireAppUpdate();
     else if (!opened.active) {
@@ -47,12 +59,13 @@ export function openSocket(token) {
     }
   };
   opened.onAny(dispatch);
-  opened.on('connect', () => {
+  opened.on('connect', async () => {
     retryCount = 0;
     dispatch('connect');
+    if (!isFirstAttempt || !(await hasBeenQuietSince(openedAtMs))) dispatch('gap');
   });
-  opened.on('connect_error', retryIfTurnedAway);
-  opened.on('disconnect', retryIfTurnedAway);
+  opened.on('connect_error', handleFailure);
+  opened.on('disconnect', handleFailure);
   opened.on('disconnect', recheckConnectivity);
   socket = opened;
   return () => {

@@ -11,7 +11,6 @@ import { registerForPush } from '../services/push';
 import { startTowVehicleSync } from '../services/towVehicleSync';
 import { updateViewer, useSession } from '../stores/session';
 
-// The socket replays nothing, so each connection catches up on what it missed.
 const catchUp = () => queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.public });
 
 async function syncViewer() {
@@ -28,7 +27,7 @@ export function useSignedInServices() {
     if (!token) return undefined;
     const stops = [
       openSocket(token),
-      onSocketEvent('connect', catchUp),
+      onSocketEvent('gap', catchUp),
       onSocketEvent('connect', saveUnsentDrafts),
       onSocketEvent('changed', ({ subjects }) => refresh(...subjects)),
       onlineManager.subscribe((online) => online && reconnectSocket()),

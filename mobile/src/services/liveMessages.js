@@ -86,7 +86,7 @@ export function followConversations() {
     }, BURST_MS);
   }
   const subscriptions = [
-    onSocketEvent('connect', refetchThreads),
+    onSocketEvent('gap', refetchThreads),
     onSocketEvent('message:new', receiveMessage),
     onSocketEvent('message:new', dequeueDelivered),
     onSocketEvent('message:new', refreshInbox),
