@@ -57,6 +57,15 @@ test('a guest learns that listing is free, and is led to sign-in', async () => {
   expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
 });
 
+test('the dashboard’s lists don’t wait for its summary', async () => {
+  const calls = openDashboard({ 'GET /host/summary': () => new Promise(() => {}) });
+  await waitFor(() =>
+    expect(calls.map(({ route }) => route)).toEqual(
+      expect.arrayContaining(['GET /host/attention', 'GET /host/listings']),
+    ),
+  );
+});
+
 test('the invitation shows nearby prices only for types that have enough listings', async () => {
   const replies = {
     'GET /top-cities': pageOf({ label: 'Austin, TX', lat: 30.27, lng: -97.74 }),

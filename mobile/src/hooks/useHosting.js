@@ -44,6 +44,7 @@ export const useHostList = (name, filter, options) =>
   );
 
 // Time alone turns a trip into today's pickup or an overdue one, and no event tells of that.
-export const useAttention = () => useHostList('attention', {}, { refetchInterval: 5 * 60_000 });
+export const useAttention = (options) =>
+  useHostList('attention', {}, { refetchInterval: 5 * 60_000, ...options });
 
 export const refreshDashboard = () => refresh(hostingKeys.subject);

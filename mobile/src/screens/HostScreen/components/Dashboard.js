@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PagedList, Screen } from '../../../components/layout';
@@ -11,13 +11,10 @@ import { NeedsYou } from './NeedsYou';
 import { TodayCard } from './TodayCard';
 import { VIEWS } from './views';
 
-const resolveViewName = (name) => (Object.keys(VIEWS).includes(name) ? name : 'fleet');
-
-/** One list serves every tab, so the overview stays mounted. The `view` route param selects its rows. */
-export function Dashboard({ summary }) {
+/** One list serves every tab, so the overview stays mounted. `viewName` selects its rows. */
+export function Dashboard({ summary, viewName }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const viewName = resolveViewName(useRoute().params?.view);
   const [weeksAhead, setWeeksAhead] = useState(0);
   const context = { summary, weeksAhead, setWeeksAhead };
 
