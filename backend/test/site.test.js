@@ -127,6 +127,13 @@ describe('a city’s page', () => {
     expect(page.match(/(?<=href=")\/rent\/austin-tx\/[^"]+/g)).toEqual(['/rent/austin-tx/utility']);
   });
 
+  test('gives the app the city’s position, so that its search needn’t wait for a look-up', async () => {
+    const { lat, lng } = (await api.guest.get('/places', { q: 'Austin, TX' })).body.items[0];
+    expect(await readPage('/rent/austin-tx')).toContain(
+      `href="/app/?city=Austin%2C+TX&amp;lat=${lat}&amp;lng=${lng}"`,
+    );
+  });
+
   test('pages through every trailer once', async () => {
     await cloneListing(api, await publishListing(host, DENVER), 29);
     const firstPage = await readPage('/rent/denver-co');

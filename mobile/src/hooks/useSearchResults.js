@@ -1,7 +1,9 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@towfolk/domain/dates';
+import { toSearchCriteria } from '@towfolk/domain/search';
 import { searchKeys } from '../api/keys';
-import { PUBLIC_DATA } from '../api/queryClient';
+import { pagedQuery } from '../api/pagedQuery';
+import { PUBLIC_DATA, queryClient } from '../api/queryClient';
 import {
   fetchOtherListings,
   fetchPins,
@@ -9,16 +11,25 @@ import {
   fetchTrailersAtPin,
   searchTrailers,
 } from '../api/search';
+import { roundPlace } from '../stores/search';
 import { usePagedQuery } from './usePagedQuery';
 
 /** `isPreview` is not in the query key, so a preview's result serves the list too. */
-export function useNearestTrailers({ place, criteria, isPreview }) {
+function createNearestQuery({ place, criteria, isPreview }) {
   const query = { lat: place?.lat, lng: place?.lng, ...criteria };
-  return usePagedQuery(
-    searchKeys.nearest(query),
-    (cursor) => searchTrailers({ ...query, cursor, isPreview }),
-    { enabled: Boolean(place), meta: PUBLIC_DATA },
-  );
+  const fetchPage = (cursor) => searchTrailers({ ...query, cursor, isPreview });
+  return { ...pagedQuery(searchKeys.nearest(query), fetchPage), meta: PUBLIC_DATA };
+}
+
+export const useNearestTrailers = (search) =>
+  useInfiniteQuery({ ...createNearestQuery(search), enabled: Boolean(search.place) });
+
+/** Starts `search` around `point`, while the point's name is still being looked up. */
+export function prefetchNearestTrailers(point, search) {
+  const place = roundPlace(point);
+  const criteria = toSearchCriteria({ ...search, place });
+  // A failure shows in the list.
+  queryClient.infiniteQuery(createNearestQuery({ place, criteria })).catch(() => {});
 }
 
 export const usePins = (bounds, criteria) =>

@@ -44,15 +44,21 @@ async function readPosition() {
   return cachedPosition ?? measurePosition(Location.Accuracy.Balanced);
 }
 
-/** Where the phone is, as a named place. Prompts if it must; its errors are fit to show. */
-export async function findDevicePlace() {
+/** The phone's `{ lat, lng }`. Prompts if it must; its errors are fit to show. */
+export async function findDevicePoint() {
   if (!(await requestPermission(LOCATION_PERMISSION))) throw new Error(REFUSED);
   const { coords } = await readPosition().catch((cause) => {
     throw new Error(NO_FIX, { cause });
   });
-  const place = await fetchPlaceAt({ lat: coords.latitude, lng: coords.longitude });
-  return { ...place, fromDevice: true };
+  return { lat: coords.latitude, lng: coords.longitude };
 }
+
+export const nameDevicePoint = async (point) => ({
+  ...(await fetchPlaceAt(point)),
+  fromDevice: true,
+});
+
+export const findDevicePlace = async () => nameDevicePoint(await findDevicePoint());
 
 const EXACT_POSITION_ADVICE = 'Name the road and the nearest exit or mile marker instead.';
 

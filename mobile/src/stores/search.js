@@ -27,10 +27,13 @@ onSessionEnded(() => useSearchStore.setState(useSearchStore.getInitialState(), t
 // About a city block, so that a position's jitter doesn't start a new search.
 const roughly = (degrees) => Number(degrees.toFixed(3));
 
-const setPlace = (place) =>
-  useSearchStore.setState({
-    place: { ...place, lat: roughly(place.lat), lng: roughly(place.lng) },
-  });
+export const roundPlace = (place) => ({
+  ...place,
+  lat: roughly(place.lat),
+  lng: roughly(place.lng),
+});
+
+const setPlace = (place) => useSearchStore.setState({ place: roundPlace(place) });
 
 /** Whether a launch starts from the phone's position: true until a place is chosen by name. */
 export const followsDevice = (place) => !place || Boolean(place.fromDevice || place.resumesDevice);

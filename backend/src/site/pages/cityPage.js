@@ -72,7 +72,12 @@ export function renderCityPage(links, results) {
       describeBreadcrumbs(links, listBreadcrumbs(city.label, type)),
     ],
   };
-  const searchUrl = links.toBrowserApp('', { city: city.label, type });
+  const searchUrl = links.toBrowserApp('', {
+    city: city.label,
+    type,
+    lat: city.lat,
+    lng: city.lng,
+  });
   return renderLayout(
     links,
     page,

@@ -19,12 +19,12 @@ import { useSearchFromLink } from './useSearchFromLink';
 export function ExploreScreen({ route, navigation }) {
   const search = useSearch();
   const { place, filters } = search;
-  const locating = useStartAtDevice();
+  const locating = useStartAtDevice(search);
   const currentTrip = findCurrentTrip(useBookings({ when: 'upcoming' }).data ?? [], useNow());
   const [sheet, setSheet] = useState(null);
   const askForPlace = () => setSheet('place');
-  useSearchFromLink(route.params, () => {
-    navigation.setParams({ city: undefined, type: undefined });
+  useSearchFromLink(route.params, search, () => {
+    navigation.setParams({ city: undefined, type: undefined, lat: undefined, lng: undefined });
     setSheet('dates');
   });
 
