@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { personalDetailsSchema } from '@towfolk/domain/accounts';
+import { personalDetailsSchema } from '@towfolk/domain/profiles';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';

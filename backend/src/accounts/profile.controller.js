@@ -1,6 +1,6 @@
 import { Bind, Body, Controller, Dependencies, Get, Patch } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { profileChangesSchema } from '@towfolk/domain/accounts';
+import { profileChangesSchema } from '@towfolk/domain/profiles';
 import { Viewer } from '../http/access.js';
 import { Accounts } from './accounts.js';
 import { AccountsPresenter } from './accounts.presenter.js';

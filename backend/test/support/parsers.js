@@ -1,6 +1,6 @@
 import { parseCalendar } from '@towfolk/backend/calendars/parser/parseCalendar.js';
 import { Gazetteer } from '@towfolk/backend/places/gazetteer.js';
-import { MAX_NAME_LENGTH, parsePhone, publicName } from '@towfolk/domain/accounts';
+import { MAX_NAME_LENGTH, publicName } from '@towfolk/domain/accounts';
 import { calendarImportFormSchema } from '@towfolk/domain/calendars';
 import { cardFormSchema } from '@towfolk/domain/cards';
 import { MAX_MESSAGE_LENGTH } from '@towfolk/domain/chat';
@@ -10,6 +10,7 @@ import { dollarsField, numberField, sanitizeText } from '@towfolk/domain/input';
 import { IDENTIFICATION_FIELDS, LISTING_TEXT_LIMITS, splitRules } from '@towfolk/domain/listings';
 import { maskContacts, mentionsOutsidePayment, splitAtMasks } from '@towfolk/domain/masking';
 import { MAX_PLACE_TEXT } from '@towfolk/domain/places';
+import { parsePhone } from '@towfolk/domain/profiles';
 import { lookUpField, staffEmailField } from '@towfolk/domain/staff';
 import { findSharedPosition, getUndeliveredText } from '@towfolk/domain/support';
 import { taxRateSchema } from '@towfolk/domain/tax';

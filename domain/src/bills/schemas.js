@@ -3,7 +3,7 @@ import { MAX_CLAIM_PHOTOS } from '../claims/index.js';
 import { centsField, dollarsField, idField, textField } from '../input/index.js';
 import { checkPaymentSource, PAYMENT_SOURCE_FIELDS } from '../payments/index.js';
 import { feeIdField, LIST_PRICE_LIMITS, MAX_FEES } from '../pricing/index.js';
-import { staffReasonSchema } from '../staff/index.js';
+import { staffReasonSchema } from '../staff/actions.js';
 
 export const MAX_DISPUTE_LENGTH = 2000;
 export const EMPTY_BILL_MESSAGE = 'Add a late day or a fee.';

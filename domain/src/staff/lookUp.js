@@ -1,5 +1,5 @@
-import { parsePhone } from '../accounts/index.js';
 import { normalizeNumericText, textField } from '../input/index.js';
+import { parsePhone } from '../profiles/index.js';
 
 /** A look-up stops here, so that a common word costs little more than a rare one. */
 export const MAX_MATCHES = 100;

@@ -1,4 +1,5 @@
-import { formatPhone, personalDetailsSchema } from '@towfolk/domain/accounts';
+import { formatPhone } from '@towfolk/domain/accounts';
+import { personalDetailsSchema } from '@towfolk/domain/profiles';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { saveProfile } from '../../services/account';
 import { useViewer } from '../../stores/session';
