@@ -4,6 +4,7 @@ import { useAgents } from '../support/staff.js';
 import { TEST_START, useTestApi } from '../support/testApi.js';
 import { ACTIONS } from './actions/index.js';
 import { playSequence } from './playSequence.js';
+import { REPEATED_BILL_STEPS } from './scriptedSteps.js';
 import { createWorld } from './world.js';
 
 const QUICK_RUN_COUNT = 2;
@@ -19,13 +20,15 @@ test(
   async () => {
     const counts = {};
     const increment = (name) => (counts[name] = (counts[name] ?? 0) + 1);
+    const unplayedScripts = [REPEATED_BILL_STEPS];
 
     await fc.assert(
       fc.asyncProperty(fc.gen(), async (generate) => {
         api.setClock(TEST_START);
         const pick = (options) => options[generate(fc.nat, options.length - 1)];
         const world = await createWorld({ api, staff: lead, pick });
-        await playSequence(world, { stepCount: STEP_COUNT, increment });
+        const scriptedSteps = unplayedScripts.shift() ?? [];
+        await playSequence(world, { scriptedSteps, stepCount: STEP_COUNT, increment });
         await expectConsistentLedger(api);
       }),
       // Shrinking would replay the sequence hundreds of times. A failure lists its steps instead.

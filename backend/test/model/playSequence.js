@@ -7,6 +7,7 @@ import { isOverdue } from './rules.js';
 import { windDown } from './windDown.js';
 
 const PROBES_PER_STEP = 5;
+const MAX_TARGET_DRAWS = 100;
 
 const listMoves = (world) =>
   ACTIONS.flatMap((action) =>
@@ -32,6 +33,18 @@ function pickMove(world, moves) {
   );
   const action = world.pick(weighted);
   return world.pick(allowed.filter((move) => move.action === action));
+}
+
+/** Targets have random parts, so this draws them until an allowed one matches the step. */
+function findScriptedMove(world, [name, isMatch = () => true]) {
+  for (let index = 0; index < MAX_TARGET_DRAWS; index += 1) {
+    const move = listMoves(world).find(
+      ({ action, target, isAllowed }) =>
+        isAllowed && action.name === name && isMatch(target, world),
+    );
+    if (move) return move;
+  }
+  throw new Error(`The scripted step "${name}" has no allowed target`);
 }
 
 function assertStatus(move, { status, body }, isExpected) {
@@ -73,8 +86,11 @@ async function playMove(world, move) {
   return moves;
 }
 
-/** Plays random moves, then ends every trip and account. `increment(name)` counts what is reached. */
-export async function playSequence(world, { stepCount, increment }) {
+/**
+ * Plays `scriptedSteps` and `stepCount` random moves, then ends every trip and account.
+ * `increment(name)` counts what is reached.
+ */
+export async function playSequence(world, { scriptedSteps, stepCount, increment }) {
   const trace = [];
   const reached = new Set();
   let moves = listMoves(world);
@@ -90,8 +106,9 @@ export async function playSequence(world, { stepCount, increment }) {
   }
 
   try {
-    for (let index = 0; index < stepCount; index += 1) {
-      const move = pickMove(world, moves);
+    for (let index = 0; index < scriptedSteps.length + stepCount; index += 1) {
+      const step = scriptedSteps[index];
+      const move = step ? findScriptedMove(world, step) : pickMove(world, moves);
       await playAndTrace(move);
       increment(`action: ${move.action.name}`);
       for (const trip of world.trips) {

@@ -2,6 +2,7 @@
 // there can't agree with itself.
 import { addDays, addHours, daysBetween, listDays } from '@towfolk/domain/dates';
 
+export const TIME_ZONE = 'America/Chicago';
 export const ROLES = ['renter', 'owner'];
 
 export const isUnderWay = ({ status }) =>

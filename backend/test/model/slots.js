@@ -8,9 +8,9 @@ import {
   listOutTrips,
   listTripsOn,
   mapUnavailableDays,
+  TIME_ZONE,
 } from './rules.js';
 
-const TIME_ZONE = 'America/Chicago';
 const DEFAULT_SCHEDULE = { handoverTime: '09:00', handoverHours: [], instantBook: false };
 
 const HALF_HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0')).flatMap(

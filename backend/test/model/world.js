@@ -5,9 +5,9 @@ import { publishListing } from '../support/listings.js';
 import { addPayoutAccount } from '../support/trips.js';
 import { LISTED_FEES } from './actions/bills.js';
 import { LISTED_OPTIONS } from './options.js';
+import { TIME_ZONE } from './rules.js';
 
 const NAMES = ['Ann Archer', 'Bob Baker', 'Cy Carter'];
-const TIME_ZONE = 'America/Chicago';
 
 export const readBody = async (client, path, query) =>
   (await client.get(path, query).expect(200)).body;

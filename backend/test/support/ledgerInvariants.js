@@ -14,7 +14,18 @@ const SELECT_AMOUNTS = `
     coalesce(b.total_cents, 0) as total,
     (select coalesce(sum(amount_cents), 0)::integer from balances
       where booking_id = ids.id and status = 'due') as "dueBalances",
-    coalesce(b.balance_due_cents, 0) as "balanceDue"
+    coalesce(b.balance_due_cents, 0) as "balanceDue",
+    (select coalesce(sum(total_cents), 0)::integer from bills
+      where booking_id = ids.id and status = 'paid') as "paidBills",
+    (select coalesce(sum(captured_cents), 0)::integer from charges
+      join bills on bills.charge_id = charges.id and bills.id = charges.subject_id
+      where charges.booking_id = ids.id) as "billCaptures",
+    (select coalesce(sum(coalesce((upheld_items ->> 'lateDays')::integer, late_days)), 0)::integer
+      from bills where booking_id = ids.id and return_denied_at is not null
+        and status <> 'dismissed') as "deniedReturnDays",
+    coalesce(b.earlier_late_days, 0) as "earlierLateDays",
+    (select count(*)::integer from payouts join users on users.id = payouts.owner_id
+      where booking_id = ids.id and status <> 'paid' and successor_id is not null) as "unmovedPayouts"
   from ids
   left join bookings b on b.id = ids.id
   cross join lateral (
@@ -47,6 +58,9 @@ export async function findLedgerViolations(queryRows, gatewayEntries) {
       chargedLines: [sums.chargedLines, charge.kept],
       total: [sums.total, sums.priceLines],
       balanceDue: [sums.balanceDue, sums.dueBalances],
+      paidBills: [sums.paidBills, sums.billCaptures],
+      earlierLateDays: [sums.earlierLateDays, sums.deniedReturnDays],
+      unmovedPayouts: [sums.unmovedPayouts, 0],
     };
     for (const [name, [actual, expected]] of Object.entries(pairs)) {
       if (actual !== expected) violations.push({ bookingId, name, actual, expected });

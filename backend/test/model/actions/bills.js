@@ -1,19 +1,30 @@
-import { addHours, DAY_MS, HOUR_MS } from '@towfolk/domain/dates';
+import { addDays, addHours, instantAt, wallClock } from '@towfolk/domain/dates';
 import { CLEANING_FEE, DUMPING_FEE } from '../../support/bills.js';
 import { sumExtras } from '../options.js';
+import { TIME_ZONE } from '../rules.js';
+import { getLateStart } from './collections.js';
 import { createUniqueText, listParties, listStaffTargets, postAsParty, REASON } from './targets.js';
 
 export const LISTED_FEES = [CLEANING_FEE, DUMPING_FEE];
+export const LOWERED_FEE_CENTS = 12_34;
 
 const COVERAGE_DAY_CENTS = { none: 0, standard: 12_00 };
 
 export const isBillOpen = ({ bill }) => ['sent', 'in_review'].includes(bill?.status);
 
-/** Counts 24-hour days, so it stays an hour short of the server's count in case the clocks changed. */
-function countBillableDays({ dueAt, inspections }) {
-  const lateMs = (inspections.return?.receivedAt ?? dueAt) - dueAt;
-  return lateMs < HOUR_MS ? 0 : Math.max(1, Math.ceil((lateMs - HOUR_MS) / DAY_MS));
+const hasBillForReturn = ({ bill }) => Boolean(bill) && !bill.isReturnDenied;
+
+function countBillableDays(trip) {
+  const [lateStart, receivedAt] = [getLateStart(trip), trip.inspections.return?.receivedAt];
+  if (!lateStart || !receivedAt || receivedAt < addHours(lateStart, 1)) return 0;
+  const { day, time } = wallClock(lateStart, TIME_ZONE);
+  let dayCount = 1;
+  while (instantAt(addDays(day, dayCount), time, TIME_ZONE) < receivedAt) dayCount += 1;
+  return Math.max(0, dayCount - trip.chargedLateDays);
 }
+
+const listBillableFees = ({ chargedFeeIds }) =>
+  LISTED_FEES.filter(({ id }) => !chargedFeeIds.includes(id));
 
 const sumFees = (fees) => fees.reduce((sum, { priceCents }) => sum + priceCents, 0);
 
@@ -24,6 +35,8 @@ function chargeBill(trip, { lateDays, fees }) {
   const ownerCents = rentCents + sumExtras(trip, 'day') * lateDays + sumFees(fees);
   trip.chargedCents += ownerCents + towfolkCents;
   trip.earnedCents += ownerCents;
+  trip.chargedLateDays += lateDays;
+  trip.chargedFeeIds.push(...fees.map(({ id }) => id));
   trip.bill.status = ownerCents ? 'paid' : 'dismissed';
 }
 
@@ -33,8 +46,21 @@ export function settleUnansweredBill(trip, now) {
   else chargeBill(trip, trip.bill);
 }
 
+function withdrawBill({ trip }) {
+  Object.assign(trip.bill, { status: 'dismissed', isWithdrawn: true });
+}
+
+export function closeBillOfDeniedReturn(trip) {
+  if (isBillOpen(trip)) withdrawBill({ trip });
+  if (trip.bill) trip.bill.isReturnDenied = true;
+}
+
 export const canBill = ({ trip, role }, { now }) =>
-  role === 'owner' && !trip.bill && now < trip.claimBy && !trip.renter.isDeleted;
+  role === 'owner' &&
+  !hasBillForReturn(trip) &&
+  now < trip.claimBy &&
+  !trip.renter.isDeleted &&
+  countBillableDays(trip) + listBillableFees(trip).length > 0;
 
 export const BILL_ACTIONS = [
   {
@@ -46,13 +72,13 @@ export const BILL_ACTIONS = [
         return {
           ...target,
           lateDays,
-          fees: LISTED_FEES.slice(0, world.pick(lateDays ? [0, 1, 2] : [1, 2])),
+          fees: listBillableFees(target.trip).slice(0, world.pick(lateDays ? [0, 1, 2] : [1, 2])),
         };
       }),
     isAllowed: canBill,
     async send({ trip, role, lateDays, fees }) {
       // With no new photo, a second bill would be taken for a repeat of the first.
-      const billedFees = trip.bill ? LISTED_FEES : fees;
+      const billedFees = hasBillForReturn(trip) ? LISTED_FEES : fees;
       const photoIds = await trip[role].client.uploadPhotos('claim', billedFees.length);
       return postAsParty({ trip, role }, 'bill', {
         lateDays,
@@ -83,13 +109,11 @@ export const BILL_ACTIONS = [
   },
   {
     name: 'withdraw the bill',
-    weight: 5,
+    weight: 12,
     listTargets: (world) => listParties(world).filter(({ trip }) => !trip.bill?.isWithdrawn),
     isAllowed: ({ trip, role }) => role === 'owner' && isBillOpen(trip),
     send: (target) => postAsParty(target, 'bill/withdraw'),
-    update({ trip }) {
-      Object.assign(trip.bill, { status: 'dismissed', isWithdrawn: true });
-    },
+    update: withdrawBill,
   },
   {
     name: 'agent decides the bill',
@@ -98,7 +122,9 @@ export const BILL_ACTIONS = [
       listStaffTargets(world).map((target) => ({
         ...target,
         lateDays: world.pick([0, target.trip.bill?.lateDays ?? 0]),
-        fees: target.trip.bill?.fees.slice(0, world.pick([0, 1])) ?? [],
+        fees: (target.trip.bill?.fees ?? [])
+          .slice(0, world.pick([0, 1]))
+          .map((fee) => ({ ...fee, priceCents: world.pick([fee.priceCents, LOWERED_FEE_CENTS]) })),
       })),
     isAllowed: ({ trip }) => trip.bill?.status === 'in_review',
     send: ({ trip, lateDays, fees }, { staff }) =>
@@ -106,6 +132,7 @@ export const BILL_ACTIONS = [
         ...REASON,
         lateDays,
         feeIds: fees.map(({ id }) => id),
+        loweredFees: fees.map(({ id, priceCents }) => ({ id, amountCents: priceCents })),
       }),
     update: ({ trip, lateDays, fees }) => chargeBill(trip, { lateDays, fees }),
   },

@@ -25,12 +25,10 @@ const DAY_SHIFTS = [
   [-1, -1],
 ];
 
-const hasPaidLateDays = (bill) => bill?.status === 'paid' && bill.lateDays > 0;
-
-const isChangeable = ({ status, inspections, bill, listing }) =>
+const isChangeable = ({ status, inspections, chargedLateDays, listing }) =>
   ['accepted', 'active'].includes(status) &&
   !inspections.return &&
-  !hasPaidLateDays(bill) &&
+  !chargedLateDays &&
   !listing.isTakenDown;
 
 export const canChange = ({ trip, role }) =>

@@ -2,7 +2,8 @@ import { addHours } from '@towfolk/domain/dates';
 import { isSelfService } from '../options.js';
 import { isTaken, ROLES } from '../rules.js';
 import { readBody } from '../world.js';
-import { isBillOpen } from './bills.js';
+import { closeBillOfDeniedReturn } from './bills.js';
+import { recordFailedCollection } from './collections.js';
 import { listParties, listStaffTargets, postAsStaff } from './targets.js';
 
 const KINDS = ['pickup', 'return'];
@@ -124,9 +125,10 @@ export const HANDOVER_ACTIONS = [
     getOffer: ({ trip }) => trip.status === 'returned' && 'denyReturn',
     send: ({ trip, role }) =>
       trip[role].client.post(`/inspections/${trip.inspections.return.id}/not-returned`),
-    update({ trip }) {
+    update({ trip }, world) {
       delete trip.inspections.return;
-      if (isBillOpen(trip) || trip.bill?.isWithdrawn) delete trip.bill;
+      closeBillOfDeniedReturn(trip);
+      recordFailedCollection({ trip }, world);
       if (trip.status === 'returned') Object.assign(trip, { status: 'active', claimBy: undefined });
     },
   },

@@ -6,6 +6,7 @@ import { CANCELLATION_ACTIONS } from './cancellations.js';
 import { CHANGE_ACTIONS } from './changes.js';
 import { CLAIM_ACTIONS } from './claims.js';
 import { CLOCK_ACTIONS } from './clock.js';
+import { COLLECTION_ACTIONS } from './collections.js';
 import { HANDOVER_ACTIONS } from './handovers.js';
 import { LISTING_ACTIONS } from './listings.js';
 import { LOSS_ACTIONS } from './losses.js';
@@ -33,6 +34,7 @@ export const ACTIONS = [
   ...CHANGE_ACTIONS,
   ...HANDOVER_ACTIONS,
   ...SELF_SERVICE_ACTIONS,
+  ...COLLECTION_ACTIONS,
   ...BILL_ACTIONS,
   ...LOSS_ACTIONS,
   ...CLAIM_ACTIONS,

@@ -1,5 +1,6 @@
 import { addHours } from '@towfolk/domain/dates';
 import { cancelTrip, declineRequests, isOverdue, listTripsOn } from '../rules.js';
+import { recordFailedCollection } from './collections.js';
 import { listStaffTargets, postAsStaff } from './targets.js';
 
 function pauseListing(world, listing) {
@@ -33,6 +34,7 @@ export const LOSS_ACTIONS = [
     update({ trip, cause }, world) {
       trip.status = 'disputed';
       trip.lossCause = cause;
+      recordFailedCollection({ trip }, world);
       trip.claim = { respondent: 'renter', answerBy: addHours(world.now, 48) };
       pauseListing(world, trip.listing);
     },
