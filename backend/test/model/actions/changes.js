@@ -62,7 +62,9 @@ function priceStay(trip, stay) {
   const rentCents = addedDayCount * trip.dayPriceCents;
   const coverageCents = addedDayCount * COVERAGE_DAY_CENTS[trip.coverageTier];
   const ownerCents = rentCents + addedDayCount * sumExtras(trip, 'day');
-  return { rentCents, ownerCents, differenceCents: ownerCents + rentCents / 10 + coverageCents };
+  const feeCents =
+    Math.round((trip.subtotalCents + rentCents) / 10) - Math.round(trip.subtotalCents / 10);
+  return { rentCents, ownerCents, differenceCents: ownerCents + feeCents + coverageCents };
 }
 
 function isInstant({ trip, stay }, { now, blocks }) {
