@@ -61,7 +61,7 @@ function adviseOnCollection({ booking, isRenter, other, at }) {
     return `${isRenter ? other : 'You'} couldn’t collect it on ${at(booking.collectionFailedAt)}. Late days count from then until the return inspection is recorded.`;
   }
   const advice = isRenter
-    ? `Check with ${other}. You pay nothing more while it’s ready for them.`
+    ? `You pay nothing more while it’s ready for ${other} to collect.`
     : 'Late days start only if you report that it isn’t ready.';
   return `The trailer was to be collected ${formatDue(booking)}. ${advice}`;
 }
