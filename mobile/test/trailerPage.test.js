@@ -219,7 +219,7 @@ test('switching accounts during profile completion returns to sign-in for the sa
   openTrailer({ user: { ...VERIFIED_USER, phone: null, idStatus: 'none', verified: false } });
   await tapText('Request to book');
   await tap('Switch account');
-  await expectText('Sign in to request this trailer');
+  await expectText('Sign in to book this trailer');
 });
 
 test('a link opened on first launch reaches its screen, and the tour waits behind it', async () => {

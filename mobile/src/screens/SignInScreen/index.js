@@ -12,7 +12,7 @@ const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.38;
 
 const DEFAULT_HEADING = 'Rent a trailer,\nor list your own';
 const HEADINGS_BY_ROUTE = {
-  Checkout: 'Sign in to request\nthis trailer',
+  Checkout: 'Sign in to book\nthis trailer',
   MessageOwner: 'Sign in to message\nthe host',
   SavedTrailers: 'Sign in to keep\nyour saved trailers',
   Trip: 'Sign in to see\nyour trip',

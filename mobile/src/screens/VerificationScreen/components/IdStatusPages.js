@@ -56,7 +56,7 @@ const CheckoutPoint = ({ checkout: { title, startDate, endDate }, tone }) => (
     icon="calendar"
     tone={tone}
     title={title}
-    detail={`${startDate ? formatDayRange(startDate, endDate) : 'Saved'} · Not requested yet`}
+    detail={`${startDate ? formatDayRange(startDate, endDate) : 'Saved'} · Not booked yet`}
   />
 );
 
