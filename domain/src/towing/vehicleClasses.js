@@ -10,8 +10,8 @@ const defineClass = (name, plural, examples, towRangeLb) => ({
 /** `towRangeLb` spans the class's usual tow ratings. docs/towing.md lists the sources. */
 export const VEHICLE_CLASSES = {
   car: defineClass('Car', 'cars', 'Corolla, Camry', [0, 2000]),
-  small_suv: defineClass('Small SUV', 'small SUVs', 'RAV4, CR-V', [1000, 3500]),
-  minivan: defineClass('Minivan', 'minivans', 'Odyssey, Sienna', [1500, 3500]),
+  small_suv: defineClass('Small SUV', 'small SUVs', 'RAV4, CR-V', [0, 4500]),
+  minivan: defineClass('Minivan', 'minivans', 'Odyssey, Sienna', [1400, 3500]),
   mid_size_suv: defineClass('Mid-size SUV', 'mid-size SUVs', 'Highlander, Pilot', [1500, 5000]),
   full_size_suv: defineClass('Full-size SUV', 'full-size SUVs', 'Tahoe, Expedition', [5000, 9300]),
   mid_size_pickup: defineClass(
