@@ -7,6 +7,8 @@ const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
 // fontkit shapes a run of these scripts from right to left, and any other from left to right.
 const RIGHT_TO_LEFT_SCRIPT = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}]/u;
+// fontkit can join a reph, the raised "r" of these scripts, to the vowel of the syllable before.
+const REPH = /^(?:र्|র্|ર્)/;
 
 const isRightToLeft = ({ level }) => level % 2 === 1;
 const isShapedInOrder = (run) => isRightToLeft(run) === RIGHT_TO_LEFT_SCRIPT.test(run.text);
@@ -33,7 +35,8 @@ function mergeRuns(runs) {
   for (const run of runs) {
     const last = merged.at(-1);
     const isSameStyle = last?.font === run.font && last.level === run.level;
-    if (isSameStyle && isShapedInOrder(last) && isShapedInOrder(run)) last.text += run.text;
+    const canMerge = isSameStyle && [last, run].every(isShapedInOrder) && !REPH.test(run.text);
+    if (canMerge) last.text += run.text;
     else merged.push({ ...run });
   }
   return merged;

@@ -16,6 +16,10 @@ test('brackets and numbers keep their reading order in right-to-left text', () =
   expect(listRunTexts('דוד (12)')).toEqual([['(', '12', ')', ' ', 'דוד']]);
 });
 
+test('a syllable with a reph is shaped apart from the one before', () => {
+  expect(listRunTexts('অনির্বাণ')).toEqual([['অনি', 'র্বাণ']]);
+});
+
 test('a line doesn’t start with punctuation', () => {
   expect(listRunTexts('请勿超载。', 4)).toEqual([['请勿超'], ['载。']]);
 });
