@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@towfolk/domain/dates';
 import { BLANK_LISTING } from '@towfolk/domain/listings';
 import { refresh } from '../src/api/queryClient';
+import { storedPhotoUri } from '../src/services/photoStorage';
 import { useListingDrafts } from '../src/stores/listingDrafts';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
 import { bodiesOf, expectText, press, typeInto } from './support/steps';
@@ -120,6 +122,42 @@ test('photos are reordered and removed', async () => {
   await press('Save changes');
   await expectText('Changes saved.');
   expect(sent(`PATCH /listings/${ID}`)).toEqual([{ photoIds: [PHOTO_IDS[2], PHOTO_IDS[1]] }]);
+});
+
+describe('a photo that is uploaded but not yet saved', () => {
+  const getUploadId = (uploadNumber) => `3b0c6f0e-52a4-4a53-9d0c-6f2b8f6b1a3${uploadNumber}`;
+  const getDraft = () => useListingDrafts.getState()[ID];
+  const waitForUpload = (uploadNumber) =>
+    waitFor(() => expect(getDraft().edits.photos.at(-1).id).toBe(getUploadId(uploadNumber)));
+  let sent;
+  let photo;
+
+  beforeEach(async () => {
+    let uploadCount = 0;
+    const replies = { 'POST /photos': () => ({ id: getUploadId(++uploadCount) }) };
+    sent = open(`${PATH}?step=photos`, { replies });
+    await press('Add photos');
+    await press('Take a photo');
+    await waitForUpload(1);
+    photo = getDraft().edits.photos.at(-1);
+  });
+
+  test('stays on the phone until the listing has it', async () => {
+    expect(await storedPhotoUri(photo.key)).not.toBeNull();
+    await press('Save changes');
+    await expectText('Changes saved.');
+    expect(await storedPhotoUri(photo.key)).toBeNull();
+  });
+
+  test('is uploaded again once the server has erased it', async () => {
+    const uploadedAt = new Date(Date.parse(photo.uploadedAt) - 14 * DAY_MS).toISOString();
+    const edits = { photos: [{ ...photo, uploadedAt }] };
+    await act(() => useListingDrafts.setState({ [ID]: { ...getDraft(), edits } }));
+    await waitForUpload(2);
+    await press('Save changes');
+    await expectText('Changes saved.');
+    expect(sent(`PATCH /listings/${ID}`)).toEqual([{ photoIds: [getUploadId(2)] }]);
+  });
 });
 
 describe('a new handover time that waits on the phone', () => {

@@ -8,6 +8,7 @@ import { renderHook } from '@testing-library/react-native';
 import { reviveRelease1Reply } from '../src/api/cacheMigration';
 import { persistOptions } from '../src/api/offlineCache';
 import { createSavedStore, useStoresRestored } from '../src/stores/createSavedStore';
+import { useInspectionDrafts } from '../src/stores/inspectionDrafts';
 import { useListingDrafts } from '../src/stores/listingDrafts';
 import { useOutbox } from '../src/stores/outbox';
 import { usePreferences } from '../src/stores/preferences';
@@ -61,6 +62,17 @@ test('the outbox keeps its valid items when another item is corrupt', async () =
   await restoreStore(useOutbox, serializeState({ items: [{ id: 'corrupt' }, item] }));
 
   expect(useOutbox.getState().items).toEqual([item]);
+});
+
+test('an inspection draft keeps its notes and photos when other fields are corrupt', async () => {
+  const photo = { key: 'photo-1', side: 'front' };
+  const draft = { authorId: 'sam', bookingId: 'trip-1', kind: 'pickup', notes: 'Bent fender' };
+  const drafts = [{ ...draft, photos: [null, photo], checklist: null }];
+  await restoreStore(useInspectionDrafts, serializeState({ drafts }, 2));
+
+  expect(useInspectionDrafts.getState().drafts).toEqual([
+    { ...draft, photos: [photo], checklist: {}, seenRevision: 0 },
+  ]);
 });
 
 test('a store migrates the state of an earlier version', async () => {

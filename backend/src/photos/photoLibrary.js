@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addHours } from '@towfolk/domain/dates';
+import { UNUSED_PHOTO_HOURS } from '@towfolk/domain/photos';
 import { and, eq, inArray, not } from 'drizzle-orm';
 import { Deadlines } from '../clock/deadlines.js';
 import { CLOCK } from '../config/parts.js';
@@ -13,8 +14,6 @@ import { PhotoVolume } from './photoVolume.js';
 import { renderSizes } from './renderSizes.js';
 
 const REMOVE_FILES = 'remove-photo-files';
-// Long enough for a phone that lost its signal between a photo and what it belongs to.
-const UNUSED_PHOTO_HOURS = 14 * 24;
 
 @Injectable()
 @Dependencies(Database, PhotoFiles, PhotoVolume, JobQueue, CLOCK, Deadlines)

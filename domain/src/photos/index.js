@@ -5,6 +5,8 @@ export const PHOTO_PURPOSES = ['listing', 'avatar', 'inspection', 'claim', 'chat
 export const MAX_PHOTO_MEGABYTES = 20;
 export const MAX_PHOTO_MEGAPIXELS = 110;
 export const MAX_PHOTO_SIDE_PIXELS = 30_000;
+// Long enough for a phone that lost its signal between a photo and what it belongs to.
+export const UNUSED_PHOTO_HOURS = 14 * 24;
 
 /** The longest side of each stored size, in pixels. */
 export const PHOTO_SIZES = { full: 2000, card: 900, thumb: 320 };

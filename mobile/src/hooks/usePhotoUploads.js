@@ -5,6 +5,7 @@ import { dropPhotos, keepPhoto } from '../services/keptPhotos';
 import { storedPhotoUri } from '../services/photoStorage';
 import { pickPhotos } from '../services/pickPhotos';
 import { showError } from '../services/toasts';
+import { serverNow } from '../stores/serverClock';
 import { useOnline } from './useOnline';
 
 const without = (photos, { id, key }) =>
@@ -13,7 +14,7 @@ const without = (photos, { id, key }) =>
 /**
  * An ordered list of photos that upload one by one as they are picked. Each gains its `id` and links
  * once it is up. With `saved`, `{ photos, update(change) }`, the list lives in the caller's store
- * and waiting files are kept on the phone, so that they outlive the app.
+ * and the files are kept on the phone until the caller drops them.
  */
 export function usePhotoUploads({ purpose, limit, saved }) {
   const [unsaved, updateUnsaved] = useState([]);
@@ -37,8 +38,8 @@ export function usePhotoUploads({ purpose, limit, saved }) {
         purpose,
         showProgress,
       );
-      update((list) => list.map((one) => (one.key === key ? { ...one, ...stored } : one)));
-      if (saved) await dropPhotos([photo]);
+      const upload = { ...stored, uploadedAt: serverNow().toISOString() };
+      update((list) => list.map((one) => (one.key === key ? { ...one, ...upload } : one)));
     } catch (error) {
       setFailures((known) => ({ ...known, [key]: error }));
     }
@@ -76,7 +77,7 @@ export function usePhotoUploads({ purpose, limit, saved }) {
 
   function remove(photo) {
     update((list) => without(list, photo));
-    if (saved && !photo.id) dropPhotos([photo]);
+    if (saved) dropPhotos([photo]);
   }
 
   return {

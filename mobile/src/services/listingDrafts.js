@@ -1,9 +1,12 @@
+import { addHours } from '@towfolk/domain/dates';
 import { BLANK_LISTING, formValuesOf, readListingForm } from '@towfolk/domain/listings';
+import { UNUSED_PHOTO_HOURS } from '@towfolk/domain/photos';
 import { DEFAULT_HANDOVER_HOURS } from '@towfolk/domain/trips';
 import { hostingKeys } from '../api/keys';
 import { changeBlockedDays, changeListing, createListing, fetchSchedule } from '../api/ownListings';
 import { queryClient } from '../api/queryClient';
 import { readListingDraft, updateListingDraft, useListingDrafts } from '../stores/listingDrafts';
+import { serverNow } from '../stores/serverClock';
 import { newId } from './ids';
 import { dropPhotos } from './keptPhotos';
 
@@ -21,13 +24,24 @@ export async function cacheReply(queryKey, reply) {
   queryClient.setQueryData(queryKey, reply);
 }
 
+// A day less than the server keeps an upload that no listing uses.
+const UPLOAD_VALID_HOURS = UNUSED_PHOTO_HOURS - 24;
+
+/** Without its `id`, a photo is uploaded again from the phone's copy. */
+function resetExpiredUpload(photo) {
+  const { key, uploadedAt } = photo;
+  const isExpired = uploadedAt && serverNow() > addHours(new Date(uploadedAt), UPLOAD_VALID_HOURS);
+  return isExpired ? { key } : photo;
+}
+
 /**
  * The editor's `values`, which are the phone's edits laid over the saved listing, and what they
  * read as. Beside the form's own, they hold `photos` and the unsaved changes to blocked `days`.
  */
 export function readDraft(listing, edits) {
-  const values = { ...formValuesOf(listing), photos: listing.photos, days: {}, ...edits };
-  const photoIds = values.photos.map(({ id }) => id).filter(Boolean);
+  const photos = (edits?.photos ?? listing.photos).map(resetExpiredUpload);
+  const values = { ...formValuesOf(listing), days: {}, ...edits, photos };
+  const photoIds = photos.map(({ id }) => id).filter(Boolean);
   return { values, ...readListingForm({ ...values, photoIds }) };
 }
 
@@ -47,7 +61,7 @@ export function startListing(ownerId) {
 export async function discardDraft(id) {
   const photos = useListingDrafts.getState()[id]?.edits.photos ?? [];
   updateListingDraft(id, () => undefined);
-  await dropPhotos(photos.filter((photo) => !photo.id));
+  await dropPhotos(photos);
 }
 
 export const discardDraftsOf = (ownerId) => Promise.all(draftIdsOf(ownerId).map(discardDraft));
@@ -67,6 +81,7 @@ async function settle(id, sent, queryKey, reply) {
         edits: filterEntries(draft.edits, (name, value) => value !== sent[name]),
       },
   );
+  if (sent.photos && !useListingDrafts.getState()[id]?.edits.photos) await dropPhotos(sent.photos);
 }
 
 async function sendFields(id) {

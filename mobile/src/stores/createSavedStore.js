@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { watchStorage } from './watchStorage';
 
-const useRestoringCount = create(() => 0);
+/** By store name: whether its first read has ended. */
+const useRestoredByName = create(() => ({}));
 
 /**
  * A zustand store kept on the phone. A stored value that is not JSON, or that fails `schema`, is
@@ -14,26 +17,36 @@ export function createSavedStore(
   initialState,
   { schema = z.looseObject({}), ...options } = {},
 ) {
+  useRestoredByName.setState({ [name]: false });
   return create(
     persist(() => initialState, {
       name: `towfolk.${name}`,
       version: 1,
       storage: createJSONStorage(() => AsyncStorage),
       merge: (stored, current) => ({ ...current, ...schema.safeParse(stored).data }),
-      onRehydrateStorage() {
-        useRestoringCount.setState((count) => count + 1);
-        return () => useRestoringCount.setState((count) => count - 1);
-      },
+      onRehydrateStorage: () => () => useRestoredByName.setState({ [name]: true }),
       ...options,
     }),
   );
+}
+
+/**
+ * A saved store for what a person typed or picked. Each write stores the whole state, so a browser
+ * tab reads the other tabs' writes, which its next one would otherwise erase.
+ */
+export function createInputStore(name, initialState, options) {
+  const merge = (stored, current) =>
+    replaceEqualDeep(current, { ...initialState, ...options.schema.safeParse(stored).data });
+  const store = createSavedStore(name, initialState, { merge, ...options });
+  watchStorage(store.persist.getOptions().name, store.persist.rehydrate);
+  return store;
 }
 
 /** An array schema that drops invalid items, so that one corrupt item does not discard the rest. */
 export const keepValidItems = (itemSchema) =>
   z
     .array(z.unknown())
-    .transform((items) => items.filter((item) => itemSchema.safeParse(item).success));
+    .transform((items) => items.flatMap((item) => itemSchema.safeParse(item).data ?? []));
 
 /** Like keepValidItems, for the values of an object. */
 export const keepValidValues = (valueSchema) =>
@@ -42,4 +55,4 @@ export const keepValidValues = (valueSchema) =>
     return Object.fromEntries(entries.filter(([, value]) => valueSchema.safeParse(value).success));
   });
 
-export const useStoresRestored = () => useRestoringCount((count) => count === 0);
+export const useStoresRestored = () => useRestoredByName((byName) => Object.values(byName).every(Boolean));

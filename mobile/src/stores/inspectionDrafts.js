@@ -2,16 +2,17 @@ import { photosOf } from '@towfolk/domain/inspections';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { createSavedStore, keepValidItems } from './createSavedStore';
+import { createInputStore, keepValidItems } from './createSavedStore';
 
+// A damaged field takes its default, so that the draft's other photos and notes stay.
 const draftSchema = z.looseObject({
   authorId: z.string(),
   bookingId: z.string(),
   kind: z.string(),
-  seenRevision: z.number(),
-  photos: z.array(z.looseObject({ key: z.string(), side: z.string() })),
-  checklist: z.looseObject({}),
-  notes: z.string(),
+  seenRevision: z.number().catch(0),
+  photos: keepValidItems(z.looseObject({ key: z.string(), side: z.string().catch('extra') })).catch([]),
+  checklist: z.looseObject({}).catch({}),
+  notes: z.string().catch(''),
 });
 
 const schema = z.object({ drafts: keepValidItems(draftSchema) });
@@ -26,7 +27,7 @@ function migrate(stored) {
   return { drafts: drafts.map((draft) => ({ ...draft, photos: relabelDuplicates(draft.photos) })) };
 }
 
-export const useInspectionDrafts = createSavedStore(
+export const useInspectionDrafts = createInputStore(
   'inspectionDrafts',
   { drafts: [] },
   { schema, version: 2, migrate },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createSavedStore, keepValidValues } from './createSavedStore';
+import { createInputStore, keepValidValues } from './createSavedStore';
 import { useSession, useViewer } from './session';
 
 /**
@@ -7,7 +7,7 @@ import { useSession, useViewer } from './session';
  * `{ ownerId, edits, unsent?, defaults? }`. An `unsent` listing exists only here, and starts with
  * the fields in `defaults`.
  */
-export const useListingDrafts = createSavedStore(
+export const useListingDrafts = createInputStore(
   'listingDrafts',
   {},
   { schema: keepValidValues(z.looseObject({ ownerId: z.string(), edits: z.looseObject({}) })) },

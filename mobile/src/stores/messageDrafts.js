@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createSavedStore, keepValidValues } from './createSavedStore';
+import { createInputStore, keepValidValues } from './createSavedStore';
 import { useViewer } from './session';
 
-const useMessageDrafts = createSavedStore(
+const useMessageDrafts = createInputStore(
   'messageDrafts',
   {},
   { schema: keepValidValues(z.string()) },

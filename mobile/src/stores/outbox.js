@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { newId } from '../services/ids';
-import { createSavedStore } from './createSavedStore';
+import { createInputStore } from './createSavedStore';
 
 const itemSchema = z.looseObject({
   id: z.string(),
@@ -50,7 +50,7 @@ function restoreItem(stored) {
 }
 
 /** What everyone who has used this phone has yet to send, oldest first. */
-export const useOutbox = createSavedStore(
+export const useOutbox = createInputStore(
   'outbox',
   { items: [] },
   {

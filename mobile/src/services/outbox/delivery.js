@@ -6,6 +6,7 @@ import { useSession } from '../../stores/session';
 import { logError } from '../log';
 import { showError } from '../toasts';
 import { advanceItem, nextPhotoOf } from './advanceItem';
+import { wasQueuedHere } from './items';
 
 /** Sends the items of the person with this `token`, until the returned function is called. */
 export function startDelivery(token) {
@@ -17,6 +18,8 @@ export function startDelivery(token) {
     const session = useSession.getState();
     if (stopped || session.token !== token || !onlineManager.isOnline()) return;
     for (const item of useOutbox.getState().items) {
+      // A hidden browser tab leaves another tab's items to that tab.
+      if (!focusManager.isFocused() && !wasQueuedHere(item)) continue;
       const laneIsFree = !busyLanes.has(item.lane) && !restingLanes.has(item.lane);
       if (item.authorId === session.user.id && !item.refusal && laneIsFree) attempt(item);
     }

@@ -6,6 +6,11 @@ import { dropPhotos } from '../keptPhotos';
 
 const UNTRIED = { stepsDone: 0, attempts: 0, refusal: null };
 
+const idsQueuedHere = new Set();
+
+/** False for an item of an earlier launch, or of another browser tab. */
+export const wasQueuedHere = ({ id }) => idsQueuedHere.has(id);
+
 async function removeWhere(matches, { keepPhotos } = {}) {
   const removed = useOutbox.getState().items.filter(matches);
   await changeItems((items) => items.filter((item) => !matches(item)));
@@ -20,6 +25,7 @@ export async function enqueue({ id = newId(), photos = [], ...description }) {
   const authorId = useSession.getState().user.id;
   const queuedAt = serverNow().toISOString();
   const item = { ...description, id, authorId, queuedAt, photos, ...UNTRIED };
+  idsQueuedHere.add(id);
   await changeItems((items) => [...items, item]);
   return item;
 }
