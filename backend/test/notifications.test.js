@@ -6,6 +6,7 @@ import { Notifier } from '../src/notifications/notifier.js';
 import { allPages, startConversation } from './support/chat.js';
 import { useTestApi } from './support/testApi.js';
 import { acceptTrip, requestTrip } from './support/trips.js';
+import { waitUntil } from './support/waitUntil.js';
 
 const RATE_LIMIT = 25;
 const api = useTestApi({ REQUESTS_PER_MINUTE: String(RATE_LIMIT) });
@@ -31,6 +32,23 @@ test('a notice is listed, pushed and mailed with its link, once for its key', as
   expect(await allPages(sam, '/notifications')).toMatchObject([{ ...PAYOUT, read: false }]);
   const withLink = expect.stringContaining('https://api.towfolk.test/open?path=host');
   expect(await api.mailTo(sam.email)).toMatchObject([{ text: withLink, html: withLink }]);
+});
+
+test('a mail that is sent again keeps its Message-ID', async () => {
+  const recipient = await api.signUp();
+  const { transport } = api.app.get(Mailer);
+  const sendMail = transport.sendMail.bind(transport);
+  await api.waitForJobs();
+  jest.spyOn(transport, 'sendMail').mockImplementationOnce(async (mail) => {
+    await sendMail(mail);
+    throw new Error('The SMTP reply was lost');
+  });
+  await notify(recipient);
+  await waitUntil('the mail is sent again', async () => (await subjectsFor(recipient)).length > 1);
+  await notify(recipient);
+  const [first, repeat, next] = (await api.mailTo(recipient.email)).map((mail) => mail.messageId);
+  expect(repeat).toBe(first);
+  expect(next).not.toBe(first);
 });
 
 test('a mailed notice links to the notification settings', async () => {

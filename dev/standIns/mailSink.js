@@ -14,8 +14,9 @@ export async function startMailSink() {
   let server;
 
   async function keep(stream) {
-    const { to, subject, text, html, date, attachments } = await simpleParser(stream);
+    const { messageId, to, subject, text, html, date, attachments } = await simpleParser(stream);
     messages.push({
+      messageId,
       to: to.text,
       subject,
       text,

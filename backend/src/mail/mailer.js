@@ -17,11 +17,12 @@ const SMTP_TIMEOUTS_MS = {
 export class Mailer {
   constructor(settings, queue) {
     this.queue = queue;
+    this.hostname = new URL(settings.PUBLIC_URL).hostname;
     this.transport = nodemailer.createTransport(
       { url: settings.SMTP_URL, pool: true, ...SMTP_TIMEOUTS_MS },
       { from: settings.MAIL_FROM },
     );
-    queue.handle(SEND_MAIL, (mail) => this.deliver(mail), { workers: 3 });
+    queue.handle(SEND_MAIL, (mail, jobId) => this.deliver({ ...mail, id: jobId }), { workers: 3 });
   }
 
   onApplicationShutdown() {
@@ -37,9 +38,13 @@ export class Mailer {
     return this.queue.addAll(tx, SEND_MAIL, mails);
   }
 
-  /** Sends at once and stores nothing, for a mail that holds a secret or a file. Call it from a job. */
-  deliver({ to, attachments, icalEvent, ...content }) {
+  /**
+   * Sends at once and stores nothing, for a mail that holds a secret or a file. Call it from a job.
+   * `id` sets the Message-ID, by which a mailbox can recognize a repeat.
+   */
+  deliver({ id, to, attachments, icalEvent, ...content }) {
     return this.transport.sendMail({
+      messageId: id && `<${id}@${this.hostname}>`,
       to: { address: to },
       attachments,
       icalEvent,

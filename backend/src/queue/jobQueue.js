@@ -41,7 +41,7 @@ export class JobQueue {
     this.boss.on('error', (err) => log.warn({ err }, 'The job queue hit an error'));
   }
 
-  /** Call from a constructor. A handler that throws is retried; `workers` run side by side. */
+  /** Call from a constructor. `run(data, jobId)` is retried if it throws; `workers` run side by side. */
   handle(name, run, { workers = 1 } = {}) {
     if (this.#handlers.has(name)) throw new Error(`The job "${name}" has two handlers`);
     this.#handlers.set(name, { run, workerCount: workers, workers: [] });
@@ -124,7 +124,7 @@ export class JobQueue {
 
   async #runJob({ id, name, data }) {
     try {
-      await this.#handlers.get(name).run(data);
+      await this.#handlers.get(name).run(data, id);
     } catch (err) {
       this.log.warn({ err, job: { id, name } }, 'A job failed and will be retried');
       // Without `err`: pg-boss would store it, and it may contain private values.

@@ -24,7 +24,7 @@ const MAIL_RECEIPT = 'mail-receipt';
 export class ReceiptMailer {
   constructor(database, receipts, mailer, queue, quotas, deadlines) {
     Object.assign(this, { database, receipts, mailer, queue, quotas });
-    queue.handle(MAIL_RECEIPT, (job) => this.#deliverReceipt(job));
+    queue.handle(MAIL_RECEIPT, (job, jobId) => this.#deliverReceipt(job, jobId));
     deadlines.register('receipts to mail', {
       table: charges,
       dueAt: charges.unreceiptedSince,
@@ -45,11 +45,12 @@ export class ReceiptMailer {
     });
   }
 
-  async #deliverReceipt({ bookingId, isRequested }) {
+  async #deliverReceipt({ bookingId, isRequested }, jobId) {
     const renter = await this.#findRenter(bookingId);
     if (!renter?.email || !(isRequested || wants(renter, 'payment', 'email'))) return;
     const { booking, details, fileName, pdf } = await this.receipts.createPdf(bookingId, renter);
     await this.mailer.deliver({
+      id: jobId,
       to: renter.email,
       subject: `Your receipt ${details.number}`,
       paragraphs: [

@@ -1,13 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { dayIn, MINUTE_MS } from '@towfolk/domain/dates';
+import { dayIn } from '@towfolk/domain/dates';
 import { getWeekStart } from '@towfolk/domain/figures';
 import { sql } from 'drizzle-orm';
 import { CLOCK, LOG } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { emptySearches } from '../database/schema/emptySearches.js';
 import { Gazetteer } from '../places/gazetteer.js';
-
-const FLUSH_INTERVAL_MS = MINUTE_MS;
 
 // The order prevents a deadlock between two servers.
 const buildUpsert = (counters) => sql`
@@ -18,37 +16,42 @@ const buildUpsert = (counters) => sql`
   on conflict (week_start, city)
     do update set search_count = empty_searches.search_count + excluded.search_count`;
 
-/**
- * Counts the searches that found nothing. The counters are in memory, so a search waits for no write,
- * and any number of searches costs one statement per FLUSH_INTERVAL_MS and one row per city and week.
- */
+/** Counts the searches that found nothing, in one row per city and week. */
 @Injectable()
 @Dependencies(Database, Gazetteer, CLOCK, LOG)
 export class EmptySearches {
   #counters = new Map();
-  #timer;
+  #runningFlush = Promise.resolve();
+  #queuedFlush;
 
   constructor(database, gazetteer, clock, log) {
     Object.assign(this, { db: database.db, gazetteer, clock, log });
   }
 
-  onApplicationBootstrap() {
-    this.#timer = setInterval(() => this.flushCounters(), FLUSH_INTERVAL_MS);
-  }
-
   beforeApplicationShutdown() {
-    clearInterval(this.#timer);
-    return this.flushCounters();
+    return this.#queueFlush();
   }
 
-  countSearch({ lat, lng }) {
+  /** Resolves once the count is stored. If that fails, the search goes on and the next flush retries. */
+  async countSearch({ lat, lng }) {
     const area = this.gazetteer.locate({ lat, lng });
     if (!area) return;
     const weekStart = getWeekStart(dayIn(this.clock.now(), area.timeZone));
     this.#addToCounter({ weekStart, city: area.approxCity, searchCount: 1 });
+    await this.#queueFlush();
   }
 
-  async flushCounters() {
+  /** Searches that arrive during a flush share the next one, so any number take one connection. */
+  #queueFlush() {
+    this.#queuedFlush ??= this.#runningFlush.then(() => {
+      this.#queuedFlush = undefined;
+      this.#runningFlush = this.#flushCounters();
+      return this.#runningFlush;
+    });
+    return this.#queuedFlush;
+  }
+
+  async #flushCounters() {
     const counters = [...this.#counters.values()];
     if (counters.length === 0) return;
     this.#counters.clear();

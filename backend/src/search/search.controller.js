@@ -27,8 +27,9 @@ export class SearchController {
   @Bind(Query({ schema: nearestQuerySchema }))
   async findNearest({ isPreview, ...query }) {
     const page = await this.search.findNearest(query);
-    if (page.items.length === 0 && !query.cursor && !isPreview)
-      this.emptySearches.countSearch(query);
+    if (page.items.length === 0 && !query.cursor && !isPreview) {
+      await this.emptySearches.countSearch(query);
+    }
     return page;
   }
 
