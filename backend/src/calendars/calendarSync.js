@@ -49,7 +49,7 @@ export class CalendarSync {
       dueAt: calendarImports.nextSyncAt,
       settle: (tx, calendarImport, now) => this.#queueSync(tx, calendarImport, now),
     });
-    queue.handle(SYNC_JOB, (job) => this.#runJob(job), { workers: CONCURRENT_SYNCS });
+    queue.handle(SYNC_JOB, (job) => this.#runJob(job), { concurrency: CONCURRENT_SYNCS });
   }
 
   /** Returns the updated row, or undefined if the import was removed during the fetch. */

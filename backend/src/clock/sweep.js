@@ -1,4 +1,5 @@
 import { and, eq, lte, min, or, sql } from 'drizzle-orm';
+import { withoutIndex } from '../database/withoutIndex.js';
 
 const PAGE_SIZE = 200;
 
@@ -67,7 +68,7 @@ export class Sweep {
     return db
       .select()
       .from(this.table)
-      .where(and(this.#isDue(now), condition));
+      .where(and(condition, withoutIndex(this.#isDue(now))));
   }
 
   #hasKey(keyValues) {

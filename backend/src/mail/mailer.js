@@ -5,6 +5,7 @@ import { JobQueue } from '../queue/jobQueue.js';
 import { renderMail } from './renderMail.js';
 
 const SEND_MAIL = 'send-mail';
+const SMTP_CONNECTION_COUNT = 10;
 // Nodemailer's defaults reach ten minutes, which would outlast the job and block a shutdown.
 const SMTP_TIMEOUTS_MS = {
   connectionTimeout: 15_000,
@@ -19,10 +20,17 @@ export class Mailer {
     this.queue = queue;
     this.hostname = new URL(settings.PUBLIC_URL).hostname;
     this.transport = nodemailer.createTransport(
-      { url: settings.SMTP_URL, pool: true, ...SMTP_TIMEOUTS_MS },
+      {
+        url: settings.SMTP_URL,
+        pool: true,
+        maxConnections: SMTP_CONNECTION_COUNT,
+        ...SMTP_TIMEOUTS_MS,
+      },
       { from: settings.MAIL_FROM },
     );
-    queue.handle(SEND_MAIL, (mail, jobId) => this.deliver({ ...mail, id: jobId }), { workers: 3 });
+    queue.handle(SEND_MAIL, (mail, jobId) => this.deliver({ ...mail, id: jobId }), {
+      concurrency: SMTP_CONNECTION_COUNT,
+    });
   }
 
   onApplicationShutdown() {

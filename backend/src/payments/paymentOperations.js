@@ -3,7 +3,9 @@ import { addHours } from '@towfolk/domain/dates';
 import { and, eq } from 'drizzle-orm';
 import { CLOCK } from '../config/parts.js';
 import { Database } from '../database/database.js';
+import { definePreparedQuery } from '../database/preparedQuery.js';
 import { operationKind, paymentOperations } from '../database/schema/payments.js';
+import { withoutIndex } from '../database/withoutIndex.js';
 import { conflict, notFound } from '../http/refusal.js';
 import { Ledger } from '../ledger/ledger.js';
 import { JobQueue } from '../queue/jobQueue.js';
@@ -11,6 +13,7 @@ import { Realtime, STAFF } from '../realtime/realtime.js';
 import { GatewayClient } from './gatewayClient.js';
 
 const EXECUTE_JOB = 'perform-payment-operation';
+const CONCURRENT_JOB_COUNT = 5;
 // No caller waits for these, so their failures go to the agents.
 const BACKGROUND_KINDS = ['void', 'refund', 'payout'];
 const LEDGER_KINDS = ['capture', 'refund', 'payout'];
@@ -21,7 +24,13 @@ export const UNSETTLED_STATUSES = ['pending', 'abandoned'];
 
 const hasId = (id) => eq(paymentOperations.id, id);
 
-export const hasIdAndStatus = (id, status) => and(hasId(id), eq(paymentOperations.status, status));
+export const hasIdAndStatus = (id, status) =>
+  and(hasId(id), withoutIndex(eq(paymentOperations.status, status)));
+
+const queryById = definePreparedQuery(
+  (db, { id }) => db.select().from(paymentOperations).where(hasId(id)),
+  'payment_operation_by_id',
+);
 
 function toOperationColumns(attempt) {
   const { kind, purpose, bookingId, subjectId, chargeId, userId } = attempt;
@@ -40,7 +49,9 @@ export class PaymentOperations {
 
   constructor(database, gateway, ledger, queue, realtime, clock) {
     Object.assign(this, { database, gateway, ledger, queue, realtime, clock });
-    queue.handle(EXECUTE_JOB, ({ id }) => this.executeById(id), { workers: 3 });
+    queue.handle(EXECUTE_JOB, ({ id }) => this.executeById(id), {
+      concurrency: CONCURRENT_JOB_COUNT,
+    });
   }
 
   /**
@@ -81,7 +92,7 @@ export class PaymentOperations {
   }
 
   async findById(db, id) {
-    const [operation] = await db.select().from(paymentOperations).where(hasId(id));
+    const [operation] = await queryById(db, { id });
     return operation;
   }
 

@@ -2,12 +2,11 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import { LOG } from '../config/parts.js';
 import { Database } from '../database/database.js';
-import { PollingWorker } from './pollingWorker.js';
+import { JobRunner } from './jobRunner.js';
 
 // Doubling delays add up to about a week. A job whose server died is retried once it expires.
 const RETRY_POLICY = { retryLimit: 24, retryDelay: 1, retryBackoff: true, expireInSeconds: 120 };
 const EXPIRY_CHECK_SECONDS = 30;
-const POLL_INTERVAL_MS = 2000;
 // Jobs that are added in bulk run last, so that a new request's mail doesn't wait behind a backlog's.
 const MIN_BULK_JOB_COUNT = 20;
 
@@ -27,8 +26,8 @@ const toBossDatabase = (client) => ({ executeSql: (text, values) => client.query
 @Injectable()
 @Dependencies(Database, LOG)
 export class JobQueue {
-  #handlers = new Map();
-  #workersStopped;
+  #runners = new Map();
+  #runnersStopped;
 
   constructor(database, log) {
     this.database = database;
@@ -41,10 +40,12 @@ export class JobQueue {
     this.boss.on('error', (err) => log.warn({ err }, 'The job queue hit an error'));
   }
 
-  /** Call from a constructor. `run(data, jobId)` is retried if it throws; `workers` run side by side. */
-  handle(name, run, { workers = 1 } = {}) {
-    if (this.#handlers.has(name)) throw new Error(`The job "${name}" has two handlers`);
-    this.#handlers.set(name, { run, workerCount: workers, workers: [] });
+  /** Call from a constructor. `run(data, jobId)` is retried if it throws. */
+  handle(name, run, { concurrency = 1 } = {}) {
+    if (this.#runners.has(name)) throw new Error(`The job "${name}" has two handlers`);
+    const { boss, database, log } = this;
+    const runner = new JobRunner({ name, run, concurrency, boss, pool: database.pool, log });
+    this.#runners.set(name, runner);
   }
 
   add(tx, name, data, options) {
@@ -53,11 +54,11 @@ export class JobQueue {
 
   /** A job for each of `payloads`, which exists only if `tx` commits. A higher `priority` runs first. */
   async addAll(tx, name, payloads, { priority = getDefaultPriority(payloads.length) } = {}) {
-    if (!this.#handlers.has(name)) throw new Error(`No handler for the job "${name}"`);
+    if (!this.#runners.has(name)) throw new Error(`No handler for the job "${name}"`);
     if (!payloads.length) return;
     const jobs = payloads.map((data) => ({ ...RETRY_POLICY, name, data, priority }));
     await this.boss.insert(jobs, { db: toBossDatabase(tx.client) });
-    tx.afterCommit(() => this.#notifyWorkers(name, jobs.length));
+    tx.afterCommit(() => this.#runners.get(name).notify());
   }
 
   /** `{ name, state, jobCount }` for each queue and each state of an unfinished job. */
@@ -68,76 +69,27 @@ export class JobQueue {
   async onApplicationBootstrap() {
     await this.database.exclusively('job queue', async (client) => {
       await this.boss.start();
-      for (const name of this.#handlers.keys()) await this.boss.createQueue(name);
+      for (const name of this.#runners.keys()) await this.boss.createQueue(name);
       await client.query(CREATE_FETCH_INDEX);
     });
     await this.#assertEveryJobHasHandler();
-    // Not pg-boss's `work`: it doesn't await the query that records a job's result, so a database
-    // outage at that moment is an unhandled rejection, which terminates the process.
-    for (const [name, { workerCount, workers }] of this.#handlers) {
-      while (workers.length < workerCount) {
-        workers.push(new PollingWorker(() => this.#runNextJob(name), POLL_INTERVAL_MS));
-      }
-    }
+    for (const runner of this.#runners.values()) runner.start();
   }
 
   onModuleDestroy() {
-    const workers = [...this.#handlers.values()].flatMap((handler) => handler.workers);
-    this.#workersStopped = Promise.all(workers.map((worker) => worker.stop()));
+    this.#runnersStopped = Promise.all([...this.#runners.values()].map((runner) => runner.stop()));
   }
 
   async beforeApplicationShutdown() {
-    await this.#workersStopped;
+    await this.#runnersStopped;
     await this.boss.stop({ close: false });
   }
 
   async #assertEveryJobHasHandler() {
     for (const { name, state, jobCount } of await this.countJobs()) {
-      if (jobCount > 0 && state !== 'failed' && !this.#handlers.has(name)) {
+      if (jobCount > 0 && state !== 'failed' && !this.#runners.has(name)) {
         throw new Error(`The queue holds "${name}" jobs, which have no handler`);
       }
     }
-  }
-
-  async #runNextJob(name) {
-    const job = await this.#fetchJob(name);
-    if (!job) return false;
-    try {
-      await this.#runJob(job);
-      return true;
-    } catch (err) {
-      this.log.warn({ err, job: { name } }, 'A job’s result was not saved; it reruns on expiry');
-      return false;
-    }
-  }
-
-  // pg-boss swallows a failed fetch, so a broken queue would look like an empty one.
-  async #fetchJob(name) {
-    const executeSql = (text, values) =>
-      this.database.pool.query(text, values).catch((err) => {
-        this.log.warn({ err, job: { name } }, 'The job queue could not be read');
-        throw err;
-      });
-    const [job] = await this.boss.fetch(name, { db: { executeSql } });
-    return job;
-  }
-
-  async #runJob({ id, name, data }) {
-    try {
-      await this.#handlers.get(name).run(data, id);
-    } catch (err) {
-      this.log.warn({ err, job: { id, name } }, 'A job failed and will be retried');
-      // Without `err`: pg-boss would store it, and it may contain private values.
-      await this.boss.fail(name, id);
-      return;
-    }
-    // pg-boss keeps a completed job for a week, and a mail's data contains names and addresses.
-    await this.boss.deleteJob(name, id);
-  }
-
-  #notifyWorkers(name, jobCount) {
-    const { workers } = this.#handlers.get(name);
-    const sleepingWorkers = workers.filter((worker) => worker.isSleeping).slice(0, jobCount);
-    for (const worker of sleepingWorkers.length ? sleepingWorkers : workers) worker.notify();
   }
 }

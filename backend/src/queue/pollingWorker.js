@@ -1,4 +1,4 @@
-/** Calls `poll` in a loop. It must never reject, and resolves to whether more work may be waiting. */
+/** Calls `poll` in a loop. It must never reject, and resolves to true to be called again at once. */
 export class PollingWorker {
   #isStopping = false;
   #wasNotified = false;

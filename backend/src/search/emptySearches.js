@@ -6,6 +6,7 @@ import { CLOCK, LOG } from '../config/parts.js';
 import { Database } from '../database/database.js';
 import { emptySearches } from '../database/schema/emptySearches.js';
 import { Gazetteer } from '../places/gazetteer.js';
+import { batchCalls } from '../queue/coalesceCalls.js';
 
 // The order prevents a deadlock between two servers.
 const buildUpsert = (counters) => sql`
@@ -21,8 +22,8 @@ const buildUpsert = (counters) => sql`
 @Dependencies(Database, Gazetteer, CLOCK, LOG)
 export class EmptySearches {
   #counters = new Map();
-  #runningFlush = Promise.resolve();
-  #queuedFlush;
+  // Concurrent searches share a statement, so any number of them take one connection.
+  #queueFlush = batchCalls(() => this.#flushCounters());
 
   constructor(database, gazetteer, clock, log) {
     Object.assign(this, { db: database.db, gazetteer, clock, log });
@@ -39,16 +40,6 @@ export class EmptySearches {
     const weekStart = getWeekStart(dayIn(this.clock.now(), area.timeZone));
     this.#addToCounter({ weekStart, city: area.approxCity, searchCount: 1 });
     await this.#queueFlush();
-  }
-
-  /** Searches that arrive during a flush share the next one, so any number take one connection. */
-  #queueFlush() {
-    this.#queuedFlush ??= this.#runningFlush.then(() => {
-      this.#queuedFlush = undefined;
-      this.#runningFlush = this.#flushCounters();
-      return this.#runningFlush;
-    });
-    return this.#queuedFlush;
   }
 
   async #flushCounters() {

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { addDays, addHours } from '@towfolk/domain/dates';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { Deadlines } from '../../src/clock/deadlines.js';
+import { Sweep } from '../../src/clock/sweep.js';
 import { bookings } from '../../src/database/schema/bookings.js';
 import { messages } from '../../src/database/schema/chat.js';
 import { charges } from '../../src/database/schema/payments.js';
+import { Mailer } from '../../src/mail/mailer.js';
 import { JobQueue } from '../../src/queue/jobQueue.js';
 import { withLockHeld } from '../support/locks.js';
 import { useTestApi } from '../support/testApi.js';
@@ -108,6 +110,28 @@ describe('the rest of a batch expires', () => {
     expect(await readStatuses([broken])).toEqual(['requested']);
     expect(await readStatuses(others)).toEqual(['expired', 'expired']);
   });
+});
+
+test('a due row is claimed by its primary key, not through the index of all due rows', async () => {
+  const [{ booking }] = await requestTrips(1);
+  await expireRequests();
+  const sweep = new Sweep('test', { table: bookings, dueAt: bookings.replyUncountedSince });
+  const { rows } = await api.database.transaction(async (tx) => {
+    // The statistics of a quiet period, in which no row is due.
+    await tx.update(bookings).set({ replyUncountedSince: null });
+    await tx.execute(sql`analyze bookings; set local enable_seqscan = off`);
+    return tx.execute(sql`explain ${sweep.claim(tx, [[booking.id]], api.clock.now())}`);
+  });
+  expect(JSON.stringify(rows)).toContain('bookings_pkey');
+});
+
+test('a mail isn’t sent again if the first attempt to delete its job fails', async () => {
+  await api.waitForJobs();
+  const { boss } = api.app.get(JobQueue);
+  jest.spyOn(boss, 'deleteJob').mockRejectedValueOnce(new Error('Connection terminated'));
+  const mail = { to: 'once@towfolk.test', subject: 'Hello', paragraphs: ['Hello'] };
+  await api.database.transaction((tx) => api.app.get(Mailer).send(tx, mail));
+  expect(await api.mailTo(mail.to)).toHaveLength(1);
 });
 
 describe('with 20,000 mails waiting', () => {

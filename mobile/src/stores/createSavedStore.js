@@ -55,4 +55,5 @@ export const keepValidValues = (valueSchema) =>
     return Object.fromEntries(entries.filter(([, value]) => valueSchema.safeParse(value).success));
   });
 
-export const useStoresRestored = () => useRestoredByName((byName) => Object.values(byName).every(Boolean));
+export const useStoresRestored = () =>
+  useRestoredByName((byName) => Object.values(byName).every(Boolean));

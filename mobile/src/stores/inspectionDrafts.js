@@ -10,7 +10,9 @@ const draftSchema = z.looseObject({
   bookingId: z.string(),
   kind: z.string(),
   seenRevision: z.number().catch(0),
-  photos: keepValidItems(z.looseObject({ key: z.string(), side: z.string().catch('extra') })).catch([]),
+  photos: keepValidItems(z.looseObject({ key: z.string(), side: z.string().catch('extra') })).catch(
+    [],
+  ),
   checklist: z.looseObject({}).catch({}),
   notes: z.string().catch(''),
 });
