@@ -1,7 +1,10 @@
 import { diceFor } from '../../dev/samples/pictures/dice.js';
+import { threadOn, typeAndSend } from '../support/chat.js';
 import { FlakyChatter } from '../support/flakyChatter.js';
 import { publishListing } from '../support/listings.js';
+import { createSignal } from '../support/signal.js';
 import { expect, test } from '../support/test.js';
+import { requestedTrip } from '../support/trips.js';
 
 const TEXTS = Array.from({ length: 250 }, (_, index) => `Message ${index + 1}`);
 
@@ -43,4 +46,30 @@ test('1,000 messages across two server processes, with connections cut at random
     for (const { socket } of chatters) socket?.close();
     await second.stop();
   }
+});
+
+test('a message queued in a tab that closes is sent by another tab', async ({
+  openApp,
+  signUp,
+  servers,
+}) => {
+  const { renter, owner, booking } = await requestedTrip(signUp);
+  const path = `/conversations/${booking.conversationId}`;
+  const signal = createSignal(servers);
+  const firstTab = await openApp({ as: renter, path, prepare: signal.prepare });
+  const secondTab = await firstTab.context().newPage();
+  await signal.prepare(secondTab);
+  await secondTab.goto(path);
+  for (const tab of [firstTab, secondTab]) await expect(threadOn(tab)).toBeVisible();
+  await signal.lose();
+
+  await typeAndSend(secondTab, 'From the second tab');
+  await expect(threadOn(firstTab).getByText('From the second tab')).toBeVisible();
+  await secondTab.close();
+  await typeAndSend(firstTab, 'From the first tab');
+  signal.regain();
+
+  const listTexts = async () =>
+    (await owner.get(`${path}/messages?limit=2`)).items.map(({ text }) => text);
+  await expect.poll(listTexts).toEqual(['From the first tab', 'From the second tab']);
 });
