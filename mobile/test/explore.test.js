@@ -27,6 +27,29 @@ test('with location allowed, results start from the phone, and the call carries 
   await expectQuery(near(AUSTIN));
 });
 
+test('the search from the phone’s position doesn’t wait for the place’s name', async () => {
+  mockDevicePosition({ lat: 30.26712, lng: -97.74311 });
+  const replies = { 'GET /places/nearest': () => new Promise(() => {}) };
+  await renderExplore({ replies })(near(AUSTIN));
+});
+
+test('a city link’s search starts beside the city’s look-up, and isn’t repeated', async () => {
+  const search = jest.fn(() => pageOf(TRAILER));
+  let answerLookUp;
+  const expectQuery = renderExplore({
+    path: '?city=Austin%2C+TX&type=dump&lat=30.26715&lng=-97.74306',
+    replies: {
+      'GET /listings': search,
+      'GET /places': () => new Promise((resolve) => (answerLookUp = resolve)),
+    },
+  });
+  await expectQuery(near(AUSTIN, { type: 'dump' }));
+  answerLookUp({ ...pageOf(AUSTIN), isClearMatch: true });
+  // The results are behind the sheet that asks for dates.
+  await screen.findByText(TRAILER.title, { includeHiddenElements: true });
+  expect(search).toHaveBeenCalledTimes(1);
+});
+
 test('Enter asks for a choice unless the match is clear', async () => {
   renderExplore({ replies: { 'GET /places': { ...pageOf(AUSTIN), isClearMatch: false } } });
   await press('Type a city or ZIP');
