@@ -1,5 +1,4 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,7 +13,7 @@ import { UpdateScreen } from './screens/UpdateScreen';
 import { watchEndedSessions } from './services/endedSessions';
 import { useAppUpdate } from './stores/appUpdate';
 import { useStoresRestored } from './stores/createSavedStore';
-import { FONT_FILES } from './theme/fonts';
+import { useFontsSettled } from './theme/fonts';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -38,14 +37,14 @@ function RunningApp() {
 }
 
 export function TowfolkApp() {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const areFontsSettled = useFontsSettled();
   const restored = useStoresRestored();
   // The saved cache is read only once it is known who is signed in.
   if (!restored) return null;
   return (
     <SafeAreaProvider>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-        {fontsLoaded || fontError ? <RunningApp /> : null}
+        {areFontsSettled ? <RunningApp /> : null}
       </PersistQueryClientProvider>
     </SafeAreaProvider>
   );

@@ -1,13 +1,11 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { TEXT_FONT_FILES } from './textFontFiles';
 
-export const FONT_FILES = {
-  Inter_400Regular,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  Inter_800ExtraBold,
-  ...Ionicons.font,
-};
+export const getIconSet = () => Ionicons;
+
+/** True once the fonts have loaded or failed to. */
+export function useFontsSettled() {
+  const [isLoaded, error] = useFonts({ ...TEXT_FONT_FILES, ...Ionicons.font });
+  return isLoaded || Boolean(error);
+}

@@ -2,10 +2,10 @@ import { addMonths, listDays, monthOf } from '@towfolk/domain/dates';
 import { lastStartDay } from '@towfolk/domain/trips';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 import { size, space } from '../../theme';
 import { Column } from '../ui';
 import { DayCell } from './DayCell';
+import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -67,7 +67,7 @@ export function MonthCalendar({
         onEarlier={month > monthOf(firstDay) ? turnBy(-1) : undefined}
         onLater={month < monthOf(lastDay) ? turnBy(1) : undefined}
       />
-      <Calendar
+      <MonthGrid
         key={month}
         current={monthStart}
         markedDates={Object.fromEntries(marks)}

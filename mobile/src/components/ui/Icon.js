@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 import { radius, TONES, useColors } from '../../theme';
+import { getIconSet } from '../../theme/fonts';
 
 export function Icon({ name, size = 20, color = 'text', ...props }) {
-  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden {...props} />;
+  const IconSet = getIconSet(name);
+  return <IconSet name={name} size={size} color={useColors()[color]} aria-hidden {...props} />;
 }
 
 /** An icon on a tinted disc. */

@@ -1,8 +1,6 @@
-import { AssistantScreen } from '../../screens/AssistantScreen';
 import { ContactSupportScreen } from '../../screens/ContactSupportScreen';
-import { HelpArticleScreen } from '../../screens/HelpArticleScreen';
-import { HelpCenterScreen } from '../../screens/HelpCenterScreen';
 import { PolicyScreen } from '../../screens/PolicyScreen';
+import { AssistantScreen, HelpArticleScreen, HelpCenterScreen } from '../screenGroups';
 
 export const helpRoutes = {
   Help: { screen: HelpCenterScreen, path: 'help' },

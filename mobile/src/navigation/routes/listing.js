@@ -1,10 +1,12 @@
-import { AdAndSignScreen } from '../../screens/AdAndSignScreen';
-import { CalendarSyncScreen } from '../../screens/CalendarSyncScreen';
-import { ImportCalendarScreen } from '../../screens/ImportCalendarScreen';
-import { ListingCalendarScreen } from '../../screens/ListingCalendarScreen';
-import { ListingEditorScreen } from '../../screens/ListingEditorScreen';
-import { ServiceItemScreen } from '../../screens/ServiceItemScreen';
-import { UpkeepScreen } from '../../screens/UpkeepScreen';
+import {
+  AdAndSignScreen,
+  CalendarSyncScreen,
+  ImportCalendarScreen,
+  ListingCalendarScreen,
+  ListingEditorScreen,
+  ServiceItemScreen,
+  UpkeepScreen,
+} from '../screenGroups';
 
 export const listingRoutes = {
   ListingEditor: {

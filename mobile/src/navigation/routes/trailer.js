@@ -1,8 +1,8 @@
-import { LoadPlanScreen } from '../../screens/LoadPlanScreen';
 import { LoadScreen } from '../../screens/LoadScreen';
 import { SavedTrailersScreen } from '../../screens/SavedTrailersScreen';
 import { TowVehicleScreen } from '../../screens/TowVehicleScreen';
 import { TrailerScreen } from '../../screens/TrailerScreen';
+import { LoadPlanScreen } from '../screenGroups';
 
 export const trailerRoutes = {
   Trailer: { screen: TrailerScreen, path: 'trailers/:listingId' },

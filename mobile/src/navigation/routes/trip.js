@@ -1,8 +1,6 @@
 import { BillScreen } from '../../screens/BillScreen';
 import { CheckoutScreen } from '../../screens/CheckoutScreen';
-import { DriveOffScreen } from '../../screens/DriveOffScreen';
 import { InspectionScreen } from '../../screens/InspectionScreen';
-import { TripLoadPlanScreen } from '../../screens/LoadPlanScreen';
 import { TripDetailsScreen } from '../../screens/TripDetailsScreen';
 import { TripEarningsScreen } from '../../screens/TripEarningsScreen';
 import { TripScreen } from '../../screens/TripScreen';
@@ -10,6 +8,7 @@ import { TripsScreen } from '../../screens/TripsScreen';
 import { TripTimelineScreen } from '../../screens/TripTimelineScreen';
 import { TroubleScreen } from '../../screens/TroubleScreen';
 import { UrgentTicketScreen } from '../../screens/UrgentTicketScreen';
+import { DriveOffScreen, TripLoadPlanScreen } from '../screenGroups';
 
 export const tripRoutes = {
   Trips: { screen: TripsScreen, path: 'trips', tab: { icon: 'calendar' } },

@@ -1,10 +1,10 @@
 import { clipBounds } from '@towfolk/domain/places';
 import { useMemo, useState } from 'react';
+import { useDownload } from '../../../hooks/useDownload';
 import { useLargestCities } from '../../../hooks/useLargestCities';
 import { useColors } from '../../../theme';
 import { CityNames } from './CityNames';
 import { createSheets, drawGrain, drawOutlines, drawTowns, loadOutlines } from './outlines';
-import { useDownload } from './useDownload';
 import { useLayer } from './useLeaflet';
 
 const NO_CITIES = [];
@@ -25,7 +25,7 @@ function useCitiesIn({ south, west, north, east }) {
 /** The ground of a map that has no tiles: counties, states, coasts and our own places. */
 export function OutlineGround({ map, view, markers }) {
   const paints = useColors().map;
-  const outlines = useDownload(loadOutlines);
+  const outlines = useDownload(loadOutlines).data;
   const cities = useCitiesIn(view);
   const [sheets] = useState(() => createSheets(map));
   useLayer(

@@ -1,0 +1,1 @@
+export { Calendar as MonthGrid } from 'react-native-calendars';
