@@ -3,14 +3,22 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { BROWSER_APP_PATH } from '@towfolk/domain/site';
 import express from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import helmet from 'helmet';
 import { setImmutableCaching } from '../http/caching.js';
 import { html } from './html.js';
 
 const BUILD_DIRECTORY = fileURLToPath(new URL('../../../mobile/dist/', import.meta.url));
 
-/** Expo's export refers to these at the root, whatever the page's path. */
-export const BUILD_ASSET_DIRECTORIES = ['_expo', 'assets'];
+// Expo's export refers to these at the root, whatever the page's path.
+const BUILD_ASSET_DIRECTORIES = ['_expo', 'assets'];
+// The build writes a .br and a .gz beside each file that compresses.
+const BUILD_ASSET_OPTIONS = {
+  enableBrotli: true,
+  orderPreference: ['br'],
+  index: false,
+  serveStatic: { setHeaders: setImmutableCaching, redirect: false },
+};
 
 // Google's sign-in popup returns to /oauthredirect, where the app hands the token to its opener.
 const PAGE_PATHS = [`${BROWSER_APP_PATH}{/*path}`, '/oauthredirect'];
@@ -51,8 +59,8 @@ function renderSettingsTag(settings) {
 export function serveBrowserApp(app, settings) {
   const router = express.Router();
   for (const directory of BUILD_ASSET_DIRECTORIES) {
-    const options = { setHeaders: setImmutableCaching, redirect: false };
-    router.use(`/${directory}`, express.static(join(BUILD_DIRECTORY, directory), options));
+    const root = join(BUILD_DIRECTORY, directory);
+    router.use(`/${directory}`, expressStaticGzip(root, BUILD_ASSET_OPTIONS));
   }
   router.get('/favicon.ico', express.static(BUILD_DIRECTORY));
   router.get(PAGE_PATHS, createPageHeaders(settings), async (_request, response) => {

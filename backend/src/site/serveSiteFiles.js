@@ -2,14 +2,13 @@ import { BROWSER_APP_PATH } from '@towfolk/domain/site';
 import compression from 'compression';
 import { setImmutableCaching } from '../http/caching.js';
 import { findAsset } from './assets.js';
-import { BUILD_ASSET_DIRECTORIES, serveBrowserApp } from './serveBrowserApp.js';
+import { serveBrowserApp } from './serveBrowserApp.js';
 
 // Not the API's replies: they are small, and compressing each would cost more than it saves.
 const COMPRESSED_PATHS = [
   /^\/$/,
   ...['/site', '/share', '/rent', '/find', '/privacy', '/terms'],
   /^\/sitemap[\w-]*\.xml$/,
-  ...BUILD_ASSET_DIRECTORIES.map((directory) => `/${directory}`),
   BROWSER_APP_PATH,
 ];
 
