@@ -1,10 +1,10 @@
-// Exports the production app for both phones, and proves that no build holds development code.
+// Exports the production app for both phones, bounds its size, and proves that no build holds development code.
 import assert from 'node:assert/strict';
-import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LOCAL_ENVIRONMENT } from '../dev/api/localEnvironment.js';
-import { EXPO_EXPORT_COMMAND, ROOT, UNATTENDED_EXPO } from '../dev/launch/commands.js';
+import { ROOT } from '../dev/launch/commands.js';
+import { exportPhoneBundles, PHONE_BUILD } from '../dev/launch/phoneBundles.js';
 
 const DEV_MARKS = [
   LOCAL_ENVIRONMENT.SESSION_SECRET,
@@ -16,8 +16,7 @@ const DEV_MARKS = [
   '4242 4242',
   '42424242',
 ];
-// `npm run build` has already exported the browser app to mobile/dist.
-const PHONE_BUILD = 'mobile/.expo/phone-export';
+const MAX_PHONE_BUNDLE_MB = 6.5;
 const DEV_SOURCE = /^\/?(dev|e2e|\w+\/test)\//;
 
 const filesIn = (directory, pattern) =>
@@ -28,14 +27,12 @@ const filesIn = (directory, pattern) =>
       text: readFileSync(join(ROOT, directory, name), 'utf8'),
     }));
 
-execSync(
-  `${EXPO_EXPORT_COMMAND} --platform ios --platform android --no-bytecode --source-maps --output-dir ../${PHONE_BUILD}`,
-  {
-    cwd: join(ROOT, 'mobile'),
-    env: { ...process.env, ...UNATTENDED_EXPO, EXPO_PUBLIC_API_URL: 'https://api.towfolk.example' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  },
-);
+for (const { platform, sizeMb } of exportPhoneBundles()) {
+  assert(
+    sizeMb <= MAX_PHONE_BUNDLE_MB,
+    `The ${platform} bundle is ${sizeMb} MB, over ${MAX_PHONE_BUNDLE_MB}`,
+  );
+}
 
 const sourceMaps = filesIn(PHONE_BUILD, /\.js\.map$/);
 assert.equal(sourceMaps.length, 2, 'Expected one bundle for iOS and one for Android');
@@ -52,6 +49,7 @@ for (const { name, text } of sourceMaps) {
   );
 }
 
+// `npm run build` has already exported the browser app to mobile/dist.
 for (const directory of [PHONE_BUILD, 'mobile/dist', 'backend/dist', 'backoffice/dist']) {
   const files = filesIn(directory, /\.(js|html)$/);
   assert(files.length, `${directory} is empty`);
