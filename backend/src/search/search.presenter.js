@@ -13,7 +13,8 @@ export const CARD_COLUMNS = `id, type, title, photo_ids[1] as "coverPhotoId",
   empty_weight_lb as "emptyWeightLb", deck_width_in as "deckWidthIn", brakes, plug, specs,
   public_lat as "publicLat", public_lng as "publicLng",
   instant_book as "instantBook", delivery,
-  (select usual_reply_minutes from users where users.id = owner_id) as "usualReplyMinutes",
+  (select usual_reply_minutes from users
+    where users.id = owner_id and usual_reply_minutes is not null) as "usualReplyMinutes",
   rating_avg as "ratingAvg", rating_count as "ratingCount"`;
 
 @Injectable()

@@ -53,6 +53,10 @@ export const users = pgTable(
     index('users_by_successor')
       .on(table.successorId)
       .where(sql`successor_id is not null`),
+    // A search reads these two instead of its hosts' rows.
+    index('users_reply_minutes')
+      .on(table.id, table.usualReplyMinutes)
+      .where(sql`usual_reply_minutes is not null`),
     index('users_who_cannot_host').on(table.id).where(sql.raw(CANNOT_HOST)),
     index('users_by_email').on(sql`lower(email)`),
     index('users_look_up').using('gin', sql`${PERSON_TEXT} gin_trgm_ops`),
