@@ -1,0 +1,1 @@
+CREATE INDEX "users_reply_minutes" ON "users" USING btree ("id","usual_reply_minutes") WHERE usual_reply_minutes is not null;
