@@ -9,10 +9,9 @@ import { AddRateButton, EditRateButton } from './RateButtons';
 const COLUMNS = [
   { title: 'State', w: 80, cell: ({ state }) => <b>{state}</b> },
   { title: 'Name', cell: ({ name }) => name },
-  { title: 'Rate', w: 100, cell: ({ ratePercent }) => (ratePercent ? `${ratePercent}%` : 'Off') },
+  { title: 'Rate', w: 90, cell: ({ ratePercent }) => (ratePercent ? `${ratePercent}%` : 'Off') },
   {
     title: 'Applies to',
-    w: '34%',
     cell: ({ includesFees }) => (includesFees ? 'The whole price' : 'What the host charges'),
   },
   {
