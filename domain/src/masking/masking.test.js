@@ -186,6 +186,10 @@ describe('consecutive messages', () => {
       [`Call ${PHONE}`, `${PHONE} after five`],
     ],
     [
+      ['text me 210', '555', '3500'],
+      [`text me ${PHONE}`, PHONE, PHONE],
+    ],
+    [
       ['my cell is 555', '4142'],
       [`my cell is ${PHONE}`, PHONE],
     ],
@@ -223,6 +227,10 @@ describe('consecutive messages', () => {
   test.each([
     [['875', '2340']],
     [['78701', '78664']],
+    [['250', '930', '3500']],
+    [['Would you take 225', '830', '2342 lbs']],
+    [['It weighs 852', '230', '1130']],
+    [['Pickup at 930.', '449.', '2200 lbs']],
     [['The deck is 83x216', '3500 lb axles']],
     [['$250', '$300', '1200 for the month']],
     [['3/20', '3/22', '2027']],

@@ -96,5 +96,8 @@ export function scoreCandidate({ groups, length, layout, after, isWholeText }) {
   if (isFigure || isModel) score -= 2;
   // Two figures in two messages are common, so seven digits need more evidence there.
   if (isLocal && last.before.includes(MESSAGE_BOUNDARY)) score -= 2;
-  return score;
+  // So are a price, a time and a weight, which are round or have a unit.
+  const spansMessages = groups.slice(1).some((group) => group.before.includes(MESSAGE_BOUNDARY));
+  const areFigures = spansMessages && (isFigure || areMultiplesOf(5, groups));
+  return areFigures && label !== 'contact' ? 0 : score;
 }
