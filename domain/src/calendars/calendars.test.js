@@ -94,6 +94,16 @@ describe('an imported calendar and a trip from Mar 10 to 13', () => {
       expect(findClashDays(events, { previous: syncAndDismiss([ECHO]) })).toEqual(['2027-03-11']);
     });
 
+    test('a second event with its title on that trip clashes', () => {
+      const events = [ECHO, createEvent('12', '15')];
+      expect(findClashDays(events, { previous: syncAndDismiss([ECHO]) })).toEqual(['2027-03-12']);
+    });
+
+    test('two dismissed events stay echoes in another order', () => {
+      const events = [ECHO, createEvent('12', '15')];
+      expect(findClashDays(events.toReversed(), { previous: syncAndDismiss(events) })).toEqual([]);
+    });
+
     test('its title marks echoes, if the site titles its own events otherwise', () => {
       const previous = syncAndDismiss([SITE_BOOKING, ECHO]);
       expect(findClashDays([ECHO, LATER_EVENT], { previous })).toEqual([]);

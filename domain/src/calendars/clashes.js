@@ -31,6 +31,10 @@ export function classifyOverlaps({ events, days, previous, trips, exportedDays, 
   );
 
   const [clashes, echoes] = [[], []];
+  // A stored echo matches one event only. Shortest first, so that the events' order doesn't matter.
+  const unmatchedEchoes = new Set(
+    [...previous.echoes].sort((a, b) => a.days.length - b.days.length),
+  );
   for (const trip of trips) {
     const tripDays = occupiedDays(trip).filter((day) => day >= today);
     for (const event of events) {
@@ -50,8 +54,9 @@ export function classifyOverlaps({ events, days, previous, trips, exportedDays, 
       const isTitleDistinct =
         canBeEcho && foreignTitleHashes.size > 0 && !foreignTitleHashes.has(titleHash);
       const overlap = { titleHash, days: sharedDays, isTitleDistinct };
-      const isEcho =
-        previous.echoes.some(containsOverlap(overlap)) || (canBeEcho && hasEchoTitle && !wasClash);
+      const storedEcho = [...unmatchedEchoes].find(containsOverlap(overlap));
+      unmatchedEchoes.delete(storedEcho);
+      const isEcho = storedEcho || (canBeEcho && hasEchoTitle && !wasClash);
       (isEcho ? echoes : clashes).push(overlap);
     }
   }
