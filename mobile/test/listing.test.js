@@ -248,14 +248,33 @@ describe('moving the pickup to another city', () => {
   });
 });
 
-test('a draft beside a state line asks for its city', async () => {
-  const borderCities = ['Takoma Park, MD', 'Washington, DC'];
-  open(`${PATH}?step=pickup`, {
-    listing: { status: 'draft' },
-    replies: { 'GET /places/nearest': { label: borderCities[0], borderCities } },
+describe('a draft beside a state line', () => {
+  const BORDER_CITIES = ['Takoma Park, MD', 'Washington, DC'];
+
+  async function pickWashington() {
+    const namePin = ({ params: { pickedCity } }) => ({
+      label: pickedCity || BORDER_CITIES[0],
+      borderCities: pickedCity ? [] : BORDER_CITIES,
+    });
+    open(`${PATH}?step=pickup`, {
+      listing: { status: 'draft' },
+      replies: { 'GET /places/nearest': namePin },
+    });
+    await press('Washington, DC', 'radio');
+    await expectText(/^Washington, DC and a rough area/);
+  }
+  const readDrafts = () => JSON.stringify(useListingDrafts.getState());
+
+  test('asks for its city', async () => {
+    await pickWashington();
+    expect(readDrafts()).toContain('"pickedCity":"Washington, DC"');
   });
-  await press('Washington, DC', 'radio');
-  expect(JSON.stringify(useListingDrafts.getState())).toContain('"pickedCity":"Washington, DC"');
+
+  test('lets its host change the answer', async () => {
+    await pickWashington();
+    await press('Takoma Park, MD', 'radio');
+    expect(readDrafts()).toContain('"pickedCity":"Takoma Park, MD"');
+  });
 });
 
 test('a refused Delete shows the trips in its way and offers to pause', async () => {

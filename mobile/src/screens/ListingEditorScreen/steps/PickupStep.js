@@ -63,15 +63,25 @@ function FirstPlace({ error, onPlace, onSearch }) {
 }
 
 function BorderCityChoice({ form }) {
+  // An answer empties `borderCities`. The choices stay, so that a wrong answer can be changed.
+  const [answeredCities, setAnsweredCities] = useState([]);
   const { borderCities } = form.listing;
-  if (borderCities.length === 0) return null;
+  const cities = borderCities.length > 0 ? borderCities : answeredCities;
+  if (cities.length === 0) return null;
+
+  function pickCity(pickedCity) {
+    setAnsweredCities(cities);
+    form.change({ pickedCity });
+  }
+
   return (
     <EditorField
       form={form}
       name="pickedCity"
       as={ChipChoice}
       label="Which side of the state line is it on?"
-      options={borderCities.map((label) => ({ value: label, label }))}
+      options={cities.map((label) => ({ value: label, label }))}
+      onChange={pickCity}
     />
   );
 }
@@ -138,7 +148,7 @@ export function PickupStep({ form }) {
               <PinMap lat={lat} lng={lng} height={220} onMove={movePin} />
             </FieldFrame>
           </FieldAnchor>
-          <BorderCityChoice form={form} />
+          <BorderCityChoice key={`${lat},${lng}`} form={form} />
           <PrivateDirections form={form} />
           <Divider />
           <Column gap="md">
