@@ -225,12 +225,13 @@ test('one divider separates the results that are farther away', async () => {
   expect(texts).toEqual(['At 25', 'Farther away', 'At 26', 'At 90']);
 });
 
-test('a result that delivers for free has the badge', async () => {
-  const replies = {
-    'GET /listings': pageOf({ ...TRAILER, deliveryCents: 0, deliveryZip: '78701' }),
-  };
+test.each([
+  [0, 'Free delivery nearby'],
+  [27_50, 'Delivery about $28'],
+])('a result with deliveryCents %d has the badge “%s”', async (deliveryCents, expectedLabel) => {
+  const replies = { 'GET /listings': pageOf({ ...TRAILER, deliveryCents, deliveryZip: '78701' }) };
   renderExplore({ search: { place: AUSTIN }, replies });
-  await expectText('Delivers to 78701 free');
+  await expectText(expectedLabel);
 });
 
 test.each([

@@ -92,6 +92,13 @@ test('the agenda doesn’t ask a self-service host to meet the renter', async ()
   expect(screen.queryByText(/inspection together/)).toBeNull();
 });
 
+test('the agenda names the address of a collection', async () => {
+  const booking = bookingAs('owner', { status: 'active', delivery: { address: '9 Elm St' } });
+  const entry = { id: 'trip-1/return', kind: 'return', day: '2099-01-08', booking };
+  openDashboard({ 'GET /host/agenda': pageOf(entry) }, 'host?view=agenda');
+  await expectText('Collection from 9 Elm St');
+});
+
 test('the dashboard leads with today’s handovers, not the chart', async () => {
   openDashboard();
   await expectText(/^2\spickups\s·\s1\sout$/);

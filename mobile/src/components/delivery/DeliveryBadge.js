@@ -1,10 +1,13 @@
 import { formatPrice } from '@towfolk/domain/format';
 import { Badge } from '../ui';
 
-/** The price of delivery to one ZIP code, which it names since the renter's own may differ. */
+const roundUpToDollar = (cents) => Math.ceil(cents / 100) * 100;
+
+/** An estimate: `deliveryCents` is the price to the searched place, not to the renter's address. */
 export function DeliveryBadge({ trailer: { deliveryCents, deliveryZip }, style }) {
   if (!deliveryZip) return null;
-  const price = deliveryCents ? `+${formatPrice(deliveryCents)}` : 'free';
-  const label = `Delivers to ${deliveryZip} ${price}`;
+  const label = deliveryCents
+    ? `Delivery about ${formatPrice(roundUpToDollar(deliveryCents))}`
+    : 'Free delivery nearby';
   return <Badge tone="waiting" icon="car" label={label} style={style} />;
 }

@@ -6,13 +6,14 @@ const formatDeliveryPlace = ({ address, area, distanceMi }) =>
   address ?? (distanceMi ? `${area}, ${formatCount(distanceMi, 'mile')} away` : area);
 
 /** Where a Booking is delivered, and its extras. Nothing if it has neither. */
-export function TripOptionLines({ booking, hidesAddress }) {
+export function TripOptionLines({ booking, handoverKind, hidesAddress }) {
   const extras = formatBookedExtras(booking);
+  const prefix = handoverKind === 'return' ? 'Collection from' : 'Delivery to';
   return (
     <>
       {booking.delivery && !hidesAddress && (
         <IconLine icon="location-outline" color="text">
-          {`Delivery to ${formatDeliveryPlace(booking.delivery)}`}
+          {`${prefix} ${formatDeliveryPlace(booking.delivery)}`}
         </IconLine>
       )}
       {extras ? (

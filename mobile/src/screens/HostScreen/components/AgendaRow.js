@@ -51,7 +51,7 @@ function Handover({ kind, booking, isDue }) {
             formatDayRange(booking.startDate, booking.endDate),
           ])}
         />
-        <TripOptionLines booking={booking} />
+        <TripOptionLines booking={booking} handoverKind={kind} />
         {booking.selfService && (
           <IconLine icon="key-outline">Self-service: you don’t need to be there.</IconLine>
         )}

@@ -6,14 +6,16 @@ import { AttentionRow } from '../../../components/hosting/AttentionRow';
 import { getTaskKey, summarizeTasks } from '../../../components/hosting/attentionTasks';
 import { Button, Icon, RowGroup, Section, Tappable, Text } from '../../../components/ui';
 import { useAttention } from '../../../hooks/useHosting';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useStyles } from '../HostScreen.styles';
 
 /** The number of task rows that keeps the dashboard's tabs near the middle of the screen. */
 const getRowLimit = (windowHeight) => (windowHeight < 800 ? 1 : 2);
 
-/** Counts `tasks` by category, so that low-ranked ones such as unread threads stay visible. */
+/** Counts `tasks` by category, as far as they fit. The accessibility label has them all. */
 function OverflowRow({ tasks, hasNextPage }) {
   const navigation = useNavigation();
+  const maxLineCount = useIsNarrowLayout() ? 2 : 3;
   const counts = summarizeTasks(tasks);
   return (
     <Tappable
@@ -21,7 +23,7 @@ function OverflowRow({ tasks, hasNextPage }) {
       onPress={() => navigation.navigate('Attention')}
       style={useStyles().overflowRow}
     >
-      <Text variant="caption" color="muted" grow>
+      <Text variant="caption" color="muted" grow numberOfLines={maxLineCount}>
         <Text variant="label">{`${tasks.length}${hasNextPage ? '+' : ''} more`}</Text>
         {counts.map(({ label, tone }) => (
           <Fragment key={label}>
