@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, as it builds no browser window for each context.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const MAC_APPS = ['Chromium', 'Google Chrome'].map(
   (app) => `/Applications/${app}.app/Contents/MacOS/${app}`,
 );

@@ -2,8 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { renderTrailerPicture } from '../../dev/samples/pictures/index.js';
 import { callsTo } from './calls.js';
 
-export const trailerPicture = (view = 0) =>
-  renderTrailerPicture({ type: 'utility', seed: 1, view: view % 5 });
+const VIEW_COUNT = 5;
+const pictureByView = [];
+
+export function trailerPicture(index = 0) {
+  const view = index % VIEW_COUNT;
+  return (pictureByView[view] ??= renderTrailerPicture({ type: 'utility', seed: 1, view }));
+}
 
 /** Signs in through the API. The result makes calls as that person, and opens the app as them. */
 export async function signIn(servers, account) {

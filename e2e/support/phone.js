@@ -5,6 +5,13 @@ const saved = (name, state) => ({
   value: JSON.stringify({ state, version: 1 }),
 });
 
+// NetInfo listens for this event, which Chromium fires and its headless shell doesn't.
+function dispatchConnectionChanges() {
+  for (const type of ['online', 'offline']) {
+    addEventListener(type, () => navigator.connection.dispatchEvent(new Event('change')));
+  }
+}
+
 /** Opens the app in its own browser context, `as` a person or a guest. Other options are the context's. */
 export async function openPhone(
   browser,
@@ -24,6 +31,7 @@ export async function openPhone(
     ...options,
   });
   await context.addInitScript((urls) => (globalThis.towfolkServers = urls), { apiUrl, issuerUrl });
+  await context.addInitScript(dispatchConnectionChanges);
   const page = await context.newPage();
   await prepare?.(page);
   await page.goto(path, { timeout: 120_000 });

@@ -2,8 +2,13 @@ import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-const COLOR_SCHEMES = ['light', 'dark'];
 const BLOCKING_IMPACTS = ['serious', 'critical'];
+const AXE_OPTIONS_BY_COLOR_SCHEME = {
+  // `region` is slow, and its impact is never blocking.
+  light: { rules: { region: { enabled: false } } },
+  // The dark scheme has the same markup, so only the rules that read colors run again.
+  dark: { runOnly: ['color-contrast', 'link-in-text-block'] },
+};
 
 const PHONE_VIEWPORTS = [
   { width: 320, height: 640 },
@@ -21,9 +26,9 @@ async function waitForLayout(page) {
   await page.evaluate(() => new Promise(globalThis.requestAnimationFrame));
 }
 
-async function findAccessibilityViolations(page) {
+async function findAccessibilityViolations(page, axeOptions) {
   const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+    .options({ ...axeOptions, resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
   return violations
@@ -60,13 +65,13 @@ async function saveScreenshots(page, filePrefix, viewports) {
  */
 export async function checkScreen(page, screenName, viewports = PHONE_VIEWPORTS) {
   const { SCREENSHOT_DIR } = process.env;
-  for (const colorScheme of COLOR_SCHEMES) {
+  for (const [colorScheme, axeOptions] of Object.entries(AXE_OPTIONS_BY_COLOR_SCHEME)) {
     await page.emulateMedia({ colorScheme });
     await waitForLayout(page);
     if (SCREENSHOT_DIR) {
       await saveScreenshots(page, join(SCREENSHOT_DIR, `${screenName}-${colorScheme}`), viewports);
     }
-    const violations = await findAccessibilityViolations(page);
+    const violations = await findAccessibilityViolations(page, axeOptions);
     expect.soft(violations, `axe violations on ${screenName} (${colorScheme})`).toEqual([]);
   }
 }
