@@ -114,7 +114,16 @@ const HERMES_RULES = {
 };
 
 export default [
-  { ignores: ['**/dist/', '**/.expo/', '**/.data/', '**/test-results/', '**/playwright-report/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      '**/.data/',
+      '**/.batches/',
+      '**/test-results/',
+      '**/playwright-report/',
+    ],
+  },
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx,cjs}'],

@@ -1,21 +1,13 @@
-// Starts what `npm run build` made in a copy that has no dev/, and fetches what a browser would.
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cp, mkdtemp, rm, symlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { appendFile, copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LOCAL_ENVIRONMENT } from '../dev/api/localEnvironment.js';
 import { createThrowawayDatabase, dropDatabase } from '../dev/databases.js';
 import { claimPort, LOOPBACK, waitUntilAnswering } from '../dev/launch/addresses.js';
 import { ROOT } from '../dev/launch/commands.js';
 
-const RELEASE_PATHS = [
-  'package.json',
-  ...['package.json', 'dist', 'assets', 'data', 'migrations'].map((name) => `backend/${name}`),
-  'backoffice/dist',
-  'mobile/dist',
-];
 const PAGE_PATHS = ['/', '/rent/austin-tx', '/delete-account', '/app/trips', '/backoffice/'];
 const LOCAL_REFERENCE = /(?:src|srcset|href)="(\/[^"]*)"/g;
 // Of the 1.3 MB that a launch may transfer, the rest is for the API's replies.
@@ -63,40 +55,45 @@ async function checkLaunchFiles(serverUrl) {
   console.log(summary);
 }
 
-const directory = await mkdtemp(join(tmpdir(), 'towfolk-release-'));
-for (const path of RELEASE_PATHS) {
-  await cp(join(ROOT, path), join(directory, path), { recursive: true });
-}
-for (const path of ['node_modules', 'backend/node_modules']) {
-  await symlink(join(ROOT, path), join(directory, path));
+async function writeEnvFile(releaseDirectory, settings) {
+  const path = join(releaseDirectory, '.env');
+  await copyFile(join(releaseDirectory, '.env.example'), path);
+  const lines = Object.entries(settings).map(([name, value]) => `${name}="${value}"\n`);
+  await appendFile(path, lines.join(''));
 }
 
-const port = await claimPort();
-const env = {
-  ...LOCAL_ENVIRONMENT,
-  PATH: process.env.PATH,
-  HOME: process.env.HOME,
-  PORT: port,
-  PUBLIC_URL: `http://${LOOPBACK}:${port}`,
-  DATABASE_URL: await createThrowawayDatabase(),
-  PHOTO_DIR: join(directory, 'photos'),
-  LOG_LEVEL: 'warn',
-  // No page sends mail or calls the gateway.
-  SMTP_URL: `smtp://${LOOPBACK}:${await claimPort()}`,
-  PAYMENT_GATEWAY_MODULE: join(ROOT, 'backend/test/support/remoteGateway.js'),
-};
-const server = spawn('npm', ['start', '--silent'], { cwd: directory, env, stdio: 'inherit' });
-const exitController = new AbortController();
-const exited = once(server, 'exit').then(() =>
-  exitController.abort(new Error('The server exited')),
-);
-try {
-  await waitUntilAnswering(`${env.PUBLIC_URL}/health`, exitController.signal);
-  await checkPages(env.PUBLIC_URL);
-  await checkLaunchFiles(env.PUBLIC_URL);
-} finally {
-  server.kill();
-  await exited;
-  await dropDatabase(env.DATABASE_URL);
-  await rm(directory, { recursive: true });
+/** Runs `npm start` in a built release, on an empty database, and fetches what a browser would. */
+export async function checkProductionStart(releaseDirectory) {
+  const port = await claimPort();
+  const settings = {
+    ...LOCAL_ENVIRONMENT,
+    PORT: port,
+    PUBLIC_URL: `http://${LOOPBACK}:${port}`,
+    DATABASE_URL: await createThrowawayDatabase(),
+    PHOTO_DIR: join(releaseDirectory, 'photos'),
+    LOG_LEVEL: 'warn',
+    // No page sends mail or calls the gateway.
+    SMTP_URL: `smtp://${LOOPBACK}:${await claimPort()}`,
+    PAYMENT_GATEWAY_MODULE: join(ROOT, 'backend/test/support/remoteGateway.js'),
+  };
+  await writeEnvFile(releaseDirectory, settings);
+
+  const server = spawn('npm', ['start', '--silent'], {
+    cwd: releaseDirectory,
+    env: { PATH: process.env.PATH, HOME: process.env.HOME },
+    stdio: 'inherit',
+  });
+  const exitController = new AbortController();
+  const exited = once(server, 'exit').then(() =>
+    exitController.abort(new Error('The server exited')),
+  );
+  try {
+    await waitUntilAnswering(`${settings.PUBLIC_URL}/health`, exitController.signal);
+    await checkPages(settings.PUBLIC_URL);
+    await checkLaunchFiles(settings.PUBLIC_URL);
+  } finally {
+    server.kill();
+    await exited;
+    await dropDatabase(settings.DATABASE_URL);
+  }
 }

@@ -11,6 +11,7 @@ const BUILD_INPUTS = [
   'package.json',
   'backend/package.json',
   'backend/.swcrc',
+  'backend/bin',
   'backend/src',
   'backend/assets',
   'backend/data',
