@@ -7,6 +7,9 @@ import { Button } from '../ui';
 import { Pending } from './Loaded';
 import { useBottomRoom } from './useBottomRoom';
 
+// A far jump can mount 200 rows at once, and by default FlashList keeps them all for reuse.
+const MAX_RECYCLED_ROW_COUNT = 15;
+
 const Gap = () => <View style={styles.gap} />;
 
 function MoreRows({ query }) {
@@ -36,6 +39,7 @@ export function PagedList({
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => renderRow(item, index)}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={query.data ? empty : <Pending query={query} skeleton={skeleton} />}
