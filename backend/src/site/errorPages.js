@@ -47,14 +47,14 @@ export class ErrorPages {
   /** Sends `refusal` as a page to a browser, and as JSON to any other client. */
   sendError = (response, refusal) => {
     if (!isPageRequest(response.req)) return sendRefusal(response, refusal);
-    const repairedUrl = findRepairedUrl(response.req);
-    if (repairedUrl) return response.redirect(301, repairedUrl);
-
     const { status, body } = refusal;
-    if (body.retryAfterSeconds) response.set('Retry-After', String(body.retryAfterSeconds));
-    const isTemporary = status === 429 || status >= 500;
-    return isTemporary
-      ? response.status(status).send(renderRetryPage(this.links, body.message))
+    if (status === 429 || status >= 500) {
+      if (body.retryAfterSeconds) response.set('Retry-After', String(body.retryAfterSeconds));
+      return response.status(status).send(renderRetryPage(this.links, body.message));
+    }
+    const repairedUrl = findRepairedUrl(response.req);
+    return repairedUrl
+      ? response.redirect(301, repairedUrl)
       : response.status(status === 400 ? 404 : status).send(renderErrorPage(this.links, NOT_FOUND));
   };
 }

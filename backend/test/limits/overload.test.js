@@ -98,6 +98,11 @@ describe('under load', () => {
     await request.expect(503).expect('Content-Type', /html/).expect('Retry-After', '2');
   });
 
+  test('a shed URL that ends in punctuation isn’t redirected', async () => {
+    setWaitingShare(1);
+    await api.guest.get('/find?q=St.').expect(503);
+  });
+
   test('a page’s stylesheet is never shed', async () => {
     const [stylesheetPath] = (await api.guest.get('/')).text.match(/\/site\/\w+\/site\.css/);
     setWaitingShare(1);
