@@ -34,7 +34,6 @@ test('the website’s search form counts a city without the type, but not one th
   await publishListing(await api.signUp());
   for (const type of ['', 'utility', 'dump'])
     await api.guest.get('/find', { q: 'Austin, TX', type });
-  await flushCounters();
   expect(await listRows()).toMatchObject([{ city: 'Austin, TX', searchCount: 1 }]);
 });
 
