@@ -222,6 +222,26 @@ test('a path that would be read as another host isn’t redirected', async () =>
   await browse('//towfolk.test/terms.').expect(404);
 });
 
+describe('the page for a browser without scripts', () => {
+  const readMainLinks = async (from) => {
+    const page = await readPage(`/needs-scripts?${new URLSearchParams({ from })}`);
+    return page.match(/<main.*<\/main>/s)[0].match(/(?<=href=")[^"]*/g);
+  };
+
+  test('links to the trailer’s own page, and to a retry', async () => {
+    const from = `/app/trailers/${listing.id}/book?startDate=2027-02-01`;
+    expect(await readMainLinks(from)).toEqual([`/share/${listing.id}`, from]);
+  });
+
+  test('links to the home page from any other screen', async () => {
+    expect(await readMainLinks('/app/trips')).toEqual(['/', '/app/trips']);
+  });
+
+  test('links to no URL outside the browser app', async () => {
+    expect(await readMainLinks('//towfolk.test/app/')).toEqual(['/', '/app/']);
+  });
+});
+
 describe('a mail link', () => {
   test('opens the browser app on a desktop', async () => {
     await browse('/open?path=trips/1').expect('Location', '/app/trips/1');

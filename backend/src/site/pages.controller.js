@@ -8,10 +8,11 @@ import { Gazetteer } from '../places/gazetteer.js';
 import { EmptySearches } from '../search/emptySearches.js';
 import { TopCities } from '../search/topCities.js';
 import { CityTrailers } from './cityTrailers.js';
-import { cityQuerySchema, findQuerySchema } from './dto/siteQueries.js';
+import { cityQuerySchema, findQuerySchema, needsScriptsQuerySchema } from './dto/siteQueries.js';
 import { renderCityPage } from './pages/cityPage.js';
 import { renderFindPage } from './pages/findPage.js';
 import { renderHomePage } from './pages/homePage.js';
+import { renderNeedsScriptsPage } from './pages/messagePages.js';
 import { renderDeleteAccountPage, renderPolicyPage } from './pages/policyPages.js';
 import { findTypeBySlug, getCityPath, SiteLinks } from './siteLinks.js';
 
@@ -71,11 +72,18 @@ export class PagesController {
     return renderDeleteAccountPage(this.links);
   }
 
+  /** The browser app's page redirects here if scripts are off. */
+  @Get('needs-scripts')
+  @Bind(Query({ schema: needsScriptsQuerySchema }))
+  getNeedsScriptsPage({ from }) {
+    return renderNeedsScriptsPage(this.links, from);
+  }
+
   // Not on the city's page, which crawlers also request.
   async #countIfEmpty(city, type) {
     const types = await this.cityTrailers.listTypes(city);
     const hasTrailers = type ? types.includes(type) : types.length > 0;
-    if (!hasTrailers) this.emptySearches.countSearch(city);
+    if (!hasTrailers) await this.emptySearches.countSearch(city);
   }
 
   /** The city of a slug that lacks its state, such as "denver". */

@@ -7,6 +7,7 @@ import expressStaticGzip from 'express-static-gzip';
 import helmet from 'helmet';
 import { setImmutableCaching } from '../http/caching.js';
 import { html } from './html.js';
+import { appendQuery } from './siteLinks.js';
 
 const BUILD_DIRECTORY = fileURLToPath(new URL('../../../mobile/dist/', import.meta.url));
 
@@ -55,6 +56,11 @@ function renderSettingsTag(settings) {
   return html`<meta name="towfolk-settings" content="${JSON.stringify(appSettings)}" />`;
 }
 
+function renderNoScriptRedirect({ originalUrl }) {
+  const url = appendQuery('/needs-scripts', { from: originalUrl });
+  return html`<noscript><meta http-equiv="refresh" content="0; url=${url}" /></noscript>`;
+}
+
 /** Serves the built browser app. Its routes live in the browser, so each gets the same page. */
 export function serveBrowserApp(app, settings) {
   const router = express.Router();
@@ -63,10 +69,11 @@ export function serveBrowserApp(app, settings) {
     router.use(`/${directory}`, expressStaticGzip(root, BUILD_ASSET_OPTIONS));
   }
   router.get('/favicon.ico', express.static(BUILD_DIRECTORY));
-  router.get(PAGE_PATHS, createPageHeaders(settings), async (_request, response) => {
+  router.get(PAGE_PATHS, createPageHeaders(settings), async (request, response) => {
     const page = await readFile(join(BUILD_DIRECTORY, 'index.html'), 'utf8');
     response.set({ 'Cache-Control': 'no-cache', 'X-Robots-Tag': 'noindex' });
-    response.send(page.replace('</head>', () => `${renderSettingsTag(settings)}</head>`));
+    const tags = `${renderSettingsTag(settings)}${renderNoScriptRedirect(request)}`;
+    response.send(page.replace('</head>', () => `${tags}</head>`));
   });
   app.use(router);
 }

@@ -1,6 +1,7 @@
 import { TRAILER_TYPE_IDS } from '@towfolk/domain/catalog';
 import { pageQuerySchema } from '@towfolk/domain/input';
 import { MAX_PLACE_TEXT } from '@towfolk/domain/places';
+import { BROWSER_APP_PATH } from '@towfolk/domain/site';
 import { z } from 'zod';
 
 export const findQuerySchema = z.object({
@@ -9,6 +10,10 @@ export const findQuerySchema = z.object({
 });
 
 export const cityQuerySchema = pageQuerySchema.pick({ cursor: true });
+
+export const needsScriptsQuerySchema = z.object({
+  from: z.string().startsWith(`${BROWSER_APP_PATH}/`).catch(`${BROWSER_APP_PATH}/`),
+});
 
 const fileCountField = z
   .string()

@@ -1,3 +1,4 @@
+import { getSharePath, toAppPath } from '@towfolk/domain/site';
 import { html } from '../html.js';
 import { renderDrawing, renderSearchForm } from './components.js';
 import { renderLayout } from './layout.js';
@@ -28,6 +29,26 @@ export const renderRetryPage = (links, message) =>
     { title: 'That didn’t load', message },
     html`<div class="actions centered"><a class="button" href="">Try again</a></div>`,
   );
+
+/** `appUrl` is the browser app's URL that was opened with scripts off. */
+export function renderNeedsScriptsPage(links, appUrl) {
+  const [, listingId] = toAppPath(appUrl).match(/^\/trailers\/([\w-]+)/) ?? [];
+  const [backLabel, backPath] = listingId
+    ? ['Back to the trailer', getSharePath(listingId)]
+    : ['Browse trailers', '/'];
+  return renderMessagePage(
+    links,
+    {
+      title: 'Turn on JavaScript to continue',
+      message:
+        'Booking, hosting and messages need it. Allow it for this site in your browser’s settings, then try again. You can browse trailers without it.',
+    },
+    html`<div class="actions centered">
+      <a class="button" href="${backPath}">${backLabel}</a>
+      <a class="button secondary" href="${appUrl}">Try again</a>
+    </div>`,
+  );
+}
 
 /** A browser can't tell whether the phone app is installed, so the user chooses. */
 export const renderOpenPage = (links, appPath) =>
