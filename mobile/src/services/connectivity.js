@@ -20,14 +20,20 @@ function handleAppStateChange(state) {
 }
 
 /** "Online" means that our own server answers: a phone can have a signal and no route to it. */
-export function watchConnectivity() {
+export async function watchConnectivity() {
+  let isStarted = false;
   NetInfo.configure({
     reachabilityUrl: `${parts.apiUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: recordHealthCheck,
     reachabilityShortTimeout: 3000,
+    reachabilityShouldRun: () => isStarted,
     useNativeReachability: false,
   });
+  // NetInfo reads the network's state twice on first use, and would send a health check for each.
+  await NetInfo.fetch();
+  isStarted = true;
+  await recheckConnectivity();
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isInternetReachable }) => {
       if (isInternetReachable === false) setOnline(false);
