@@ -58,10 +58,13 @@ test('a launch, Host and a trailer take one round each, and nothing is fetched t
       return gate.prepare(newPage);
     },
   });
+  const countFiles = (type) => requests.filter((request) => request.resourceType() === type).length;
 
   await gate.releaseRound(/^\/places\/nearest$/, /^\/listings$/, /^\/me$/);
   await expect(shown(page, '/day')).toBeVisible();
   await gate.releaseSocket();
+  // The calendar's script follows the results, so that a trailer's page has it.
+  await expect.poll(() => countFiles('script')).toBe(2);
 
   await page.getByRole('tab', { name: /^Host/ }).click();
   await gate.releaseRound(/^\/host\/summary$/, /^\/host\/attention$/, /^\/host\/listings$/);
@@ -74,9 +77,5 @@ test('a launch, Host and a trailer take one round each, and nothing is fetched t
   await expect(shown(page, 'Hosted by')).toBeVisible();
 
   expect(listDuplicates(requests)).toEqual([]);
-  const countFiles = (type) => requests.filter((request) => request.resourceType() === type).length;
-  expect({ scripts: countFiles('script'), fonts: countFiles('font') }).toEqual({
-    scripts: 1,
-    fonts: 2,
-  });
+  expect([countFiles('script'), countFiles('font')]).toEqual([2, 2]);
 });

@@ -1,1 +1,3 @@
 export { Calendar as MonthGrid } from 'react-native-calendars';
+
+export function prefetchMonthGrid() {}

@@ -3,6 +3,7 @@ import { NEARBY_RADIUS_MI } from '@towfolk/domain/search';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { prefetchMonthGrid } from '../../../components/calendar/MonthGrid';
 import { PagedList } from '../../../components/layout';
 import { SaveButton } from '../../../components/listing/SaveButton';
 import { TRAILER_CARDS_SKELETON, TrailerCard } from '../../../components/listing/TrailerCard';
@@ -42,6 +43,11 @@ export function ResultList({ search, controls, banner, onOpenSheet }) {
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
+
+  // Each result's page has a calendar.
+  useEffect(() => {
+    if (trailers.isSuccess) prefetchMonthGrid();
+  }, [trailers.isSuccess]);
 
   const renderRow = (trailer) => (
     <Column gap="md">
