@@ -5,15 +5,14 @@ import {
   buildBilledFee,
   CLEANING_FEE,
   createBilledTrip,
+  createDeniableBilledTrip,
   createDisputedBillTrip,
   createLateTrip,
-  createTripOnListing,
   DUMPING_FEE,
   getBillPath,
-  SELF_SERVICE,
 } from './support/bills.js';
 import { dropNextCall, interceptNextCall } from './support/gatewayFaults.js';
-import { handOver, recordInspection } from './support/inspections.js';
+import { handOver } from './support/inspections.js';
 import { expectConsistentLedger } from './support/ledgerInvariants.js';
 import { useAgents } from './support/staff.js';
 import { useTestApi } from './support/testApi.js';
@@ -340,20 +339,6 @@ describe('a disputed bill', () => {
 });
 
 describe('a bill whose return is then denied', () => {
-  /** A self-service return, 3 hours late and confirmed by silence, billed $119 with the cleaning fee. */
-  async function createDeniableBilledTrip(options) {
-    const listingFields = { ...SELF_SERVICE, fees: [CLEANING_FEE, DUMPING_FEE] };
-    const trip = await createTripOnListing(api, listingFields, options);
-    await handOver(trip, 'pickup');
-    api.setClock(addHours(trip.booking.dueAt, 3));
-    const inspection = await recordInspection(trip.renter, trip.booking, 'return', {
-      confirm: true,
-    });
-    await api.advanceHours(12);
-    await sendBill(trip, { fees: [await buildBilledFee(trip, CLEANING_FEE)] }).expect(201);
-    return { ...trip, inspection };
-  }
-
   const denyReturn = ({ owner, inspection }) =>
     owner.post(`/inspections/${inspection.id}/not-returned`).expect(200);
 
@@ -365,7 +350,7 @@ describe('a bill whose return is then denied', () => {
   }
 
   test('is followed by a bill for the further late days only', async () => {
-    const trip = await createDeniableBilledTrip();
+    const trip = await createDeniableBilledTrip(api);
     await payBill(trip).expect(200);
     await replaceReturn(trip);
     expect(await listTaskKinds(trip)).toContain('bill');
@@ -378,7 +363,7 @@ describe('a bill whose return is then denied', () => {
   });
 
   test('keeps a fee that it charged from being billed again', async () => {
-    const trip = await createDeniableBilledTrip();
+    const trip = await createDeniableBilledTrip(api);
     await payBill(trip).expect(200);
     await replaceReturn(trip);
     expect((await readBill(trip)).billableFees).toEqual([DUMPING_FEE]);
@@ -386,7 +371,7 @@ describe('a bill whose return is then denied', () => {
   });
 
   test('leaves what an agent dropped from it to the real return', async () => {
-    const trip = await createDeniableBilledTrip();
+    const trip = await createDeniableBilledTrip(api);
     await disputeBill(trip).expect(200);
     await decideBill(trip, { lateDays: 0, feeIds: [CLEANING_FEE.id] }).expect(204);
     await replaceReturn(trip);
@@ -394,7 +379,7 @@ describe('a bill whose return is then denied', () => {
   });
 
   test('keeps the renter’s dispute readable', async () => {
-    const trip = await createDeniableBilledTrip();
+    const trip = await createDeniableBilledTrip(api);
     await disputeBill(trip).expect(200);
     await denyReturn(trip);
     expect(await readBill(trip, 'renter')).toMatchObject({
@@ -404,7 +389,7 @@ describe('a bill whose return is then denied', () => {
   });
 
   test('keeps its balance apart from the next bill', async () => {
-    const trip = await createDeniableBilledTrip({ card: TEST_CARDS.declinesOffSession });
+    const trip = await createDeniableBilledTrip(api, { card: TEST_CARDS.declinesOffSession });
     await disputeBill(trip).expect(200);
     await decideBill(trip, { lateDays: 1 }).expect(204);
     await api.waitForJobs();
@@ -417,7 +402,7 @@ describe('a bill whose return is then denied', () => {
   });
 
   test('gets the outcome of its own charge, even after the next bill is sent', async () => {
-    const trip = await createDeniableBilledTrip();
+    const trip = await createDeniableBilledTrip(api);
     await disputeBill(trip).expect(200);
     interceptNextCall(api, 'authorize', async (execute) => {
       await replaceReturn(trip);

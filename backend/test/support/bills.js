@@ -63,3 +63,16 @@ export async function createDisputedBillTrip(api, options) {
   await trip.renter.post(`${getBillPath(trip)}/dispute`, { reason: 'I was on time.' }).expect(200);
   return trip;
 }
+
+/** A self-service return, 3 hours late and confirmed by silence, billed $119 with the cleaning fee. */
+export async function createDeniableBilledTrip(api, options) {
+  const listingFields = { ...SELF_SERVICE, fees: [CLEANING_FEE, DUMPING_FEE] };
+  const trip = await createTripOnListing(api, listingFields, options);
+  await handOver(trip, 'pickup');
+  api.setClock(addHours(trip.booking.dueAt, 3));
+  const inspection = await recordInspection(trip.renter, trip.booking, 'return', { confirm: true });
+  await api.advanceHours(12);
+  const fees = [await buildBilledFee(trip, CLEANING_FEE)];
+  await trip.owner.post(getBillPath(trip), { fees }).expect(201);
+  return { ...trip, inspection };
+}
