@@ -1,6 +1,6 @@
 import { addHours } from '@towfolk/domain/dates';
 import { formatDestination } from '@towfolk/domain/trips';
-import { SELF_SERVICE } from './support/bills.js';
+import { getBillPath, SELF_SERVICE } from './support/bills.js';
 import { applyChange, buildExtension } from './support/changes.js';
 import { handOver, recordInspection } from './support/inspections.js';
 import { useAgents } from './support/staff.js';
@@ -186,33 +186,41 @@ describe('a late collection', () => {
   const reportFailure = (role = 'owner') =>
     trip[role].post(`/bookings/${trip.booking.id}/failed-collection`);
 
-  async function countLateDaysAt(hoursPastDue) {
-    setHoursPastDue(hoursPastDue);
+  /** The bill of a return 50 hours past due, once the renter's time to answer it has passed. */
+  async function createUnansweredBill(input) {
+    setHoursPastDue(50);
     await handOver(trip, 'return');
-    return (await readTrip(trip.owner, trip.booking)).lateDays;
+    await trip.owner.post(getBillPath(trip), input).expect(201);
+    await api.advanceHours(48);
+    return (await trip.renter.get(getBillPath(trip)).expect(200)).body;
   }
 
-  test('costs the renter nothing if only the host is late', async () => {
-    expect(await countLateDaysAt(50)).toBe(0);
+  test('can be billed without a report, but silence leaves it to an agent', async () => {
+    expect(await createUnansweredBill()).toMatchObject({ lateDays: 3, status: 'in_review' });
   });
 
-  test('has late days from the host’s report that the trailer isn’t ready', async () => {
+  test('is charged on silence for the days since the host’s report', async () => {
     setHoursPastDue(30);
     await reportFailure().expect(200);
-    expect(await countLateDaysAt(50)).toBe(1);
+    expect(await createUnansweredBill({ lateDays: 1 })).toMatchObject({ status: 'paid' });
   });
 
-  test('has late days from the host’s “It isn’t back”', async () => {
-    const inspection = await recordInspection(trip.renter, trip.booking, 'return');
+  test('needs an agent for the days before the host’s report', async () => {
     setHoursPastDue(30);
-    await trip.owner.post(`/inspections/${inspection.id}/not-returned`).expect(200);
-    expect(await countLateDaysAt(50)).toBe(1);
+    await reportFailure().expect(200);
+    expect(await createUnansweredBill({ lateDays: 2 })).toMatchObject({ status: 'in_review' });
   });
 
-  test('has no late days from a report that an extension followed', async () => {
+  test('takes the host’s “It isn’t back” as a report', async () => {
+    const inspection = await recordInspection(trip.renter, trip.booking, 'return');
+    await trip.owner.post(`/inspections/${inspection.id}/not-returned`).expect(200);
+    expect(await createUnansweredBill()).toMatchObject({ lateDays: 3, status: 'paid' });
+  });
+
+  test('ignores a report that an extension followed', async () => {
     await reportFailure().expect(200);
     await applyChange(trip, await buildExtension(trip, 1));
-    expect(await countLateDaysAt(50)).toBe(0);
+    expect(await createUnansweredBill()).toMatchObject({ status: 'in_review' });
   });
 
   test('is reported to the renter once', async () => {

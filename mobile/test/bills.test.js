@@ -41,6 +41,16 @@ test('a host sees that the phone recorded the return earlier', async () => {
   await expectText(/By the phone, it makes 1 late day\./);
 });
 
+test('a renter is told to dispute the days that a delivered trailer waited for its host', async () => {
+  const selectedDelivery = { baseCents: 25_00, perMileCents: 3_00, distanceMi: 13 };
+  const booking = bookingAs('renter', {
+    ...{ id: 'trip-1', ...LATE_RETURN, bill: SENT_BILL },
+    priceTerms: { ...LATE_RETURN.priceTerms, selectedDelivery },
+  });
+  openBill('renter', SENT_BILL, { 'GET /bookings/trip-1': booking });
+  await expectText(/Dispute any day on which it was ready/);
+});
+
 describe('the bill for a real return, after a denied one', () => {
   const { earlierBills: _none, ...sentRecord } = SENT_BILL;
   const paidBill = {

@@ -8,7 +8,7 @@ import { BookingNotifier } from './bookingNotifier.js';
 import { BookingTransitions } from './bookingTransitions.js';
 import { buildFailedCollectionNotice } from './optionNotices.js';
 
-/** An owner's report that a delivered trailer isn't ready to collect, which starts its late days. */
+/** An owner's report that a delivered trailer isn't ready to collect: evidence for its late days. */
 @Injectable()
 @Dependencies(Database, BookingTransitions, TripThreads, BookingNotifier, CLOCK)
 export class FailedCollections {

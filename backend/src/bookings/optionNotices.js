@@ -1,7 +1,7 @@
 // What a trip's notices say about its extras and its delivery.
 import { formatBookedExtras } from '@towfolk/domain/extras';
-import { formatCount, formatMoment } from '@towfolk/domain/format';
-import { formatDue, OVERDUE_HOURS } from '@towfolk/domain/trips';
+import { formatMoment } from '@towfolk/domain/format';
+import { formatDue } from '@towfolk/domain/trips';
 
 /** A sentence with a leading space, or '' for a booking without extras. */
 export function formatExtrasNote(booking) {
@@ -17,7 +17,7 @@ export const buildFailedCollectionNotice = ({ names, trip }) => ({
   kind: 'bill',
   renter: [
     `${names.owner} couldn’t collect the trailer`,
-    `${trip}. Late days count from now, unless you record the return inspection within ${formatCount(OVERDUE_HOURS, 'hour')}. If the trailer is ready, record it now.`,
+    `${trip}. ${names.owner} can bill late days until you record the return inspection. If the trailer is ready, record it now.`,
   ],
 });
 
@@ -58,7 +58,7 @@ export const DELIVERY_REMINDER_NOTICES = {
       ],
       owner: [
         'Your collection is overdue',
-        `${due} Record the return inspection when you collect it. Late days count only from your report that it isn’t ready.`,
+        `${due} Record the return inspection when you collect it. If it isn’t ready, report that on the trip.`,
       ],
     };
   },

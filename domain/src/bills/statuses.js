@@ -1,5 +1,7 @@
+import { isDelivered } from '../delivery/index.js';
 import { formatPrice } from '../format/index.js';
 import { sumForCode } from '../pricing/index.js';
+import { countLateDays } from '../trips/index.js';
 import { listBillableFees } from './items.js';
 
 export const BILL_RESPONSE_HOURS = 48;
@@ -23,15 +25,25 @@ export const OPEN_BILL_STATUSES = [...PAYABLE_BILL_STATUSES, 'charging'];
 export const BILL_REVIEW_CAUSES = {
   disputed: 'Disputed by the renter',
   high_fees: `Unanswered, with fees over ${formatPrice(MAX_UNREVIEWED_FEE_CENTS)}`,
-  late_days: 'Unanswered, with more late days than the phone recorded',
+  late_days: 'Unanswered, with more late days than the records show',
   no_card: 'Unanswered, with no card on the trip',
 };
 
+/** Whether a delivered trip's bill has more late days than followed a failed collection. */
+export function hasUnreportedLateDays(bill, booking) {
+  if (!isDelivered(booking)) return false;
+  const { lateDays, collectionFailedAt, recordedAt, receivedAt } = bill;
+  if (!collectionFailedAt) return lateDays > 0;
+  const sinceReport = { dueAt: collectionFailedAt, timeZone: booking.timeZone };
+  return lateDays > countLateDays(sinceReport, recordedAt ?? receivedAt);
+}
+
 /** Why an unanswered bill needs an agent, or null if the trip's card is charged. */
-export function findReviewCause(bill, { paymentMethodId }) {
+export function findReviewCause(bill, booking) {
   if (sumForCode(bill.lineItems, 'fee') > MAX_UNREVIEWED_FEE_CENTS) return 'high_fees';
   if (bill.lateDays > bill.recordedLateDays) return 'late_days';
-  return paymentMethodId ? null : 'no_card';
+  if (hasUnreportedLateDays(bill, booking)) return 'late_days';
+  return booking.paymentMethodId ? null : 'no_card';
 }
 
 const STATUS_BY_BALANCE_STATUS = { due: 'balance', paid: 'paid', cancelled: 'dismissed' };

@@ -46,7 +46,7 @@ export default {
     },
     {
       heading: 'Late days and fees',
-      text: `Within ${figures.claimTime} of the return, the host may send one bill for late days and the fees listed at checkout. Unless the renter pays or disputes it within ${figures.billResponseTime}, we may charge the trip’s card. Late days run until we receive the return inspection. With delivery, they start only when the trailer is reported not ready to collect, or missing. If the host sets a return aside, the real one can be billed for what hasn’t been charged. An agent decides a dispute. Coverage doesn’t pay a bill.`,
+      text: `Within ${figures.claimTime} of the return, the host may send one bill for late days and the fees listed at checkout. Unless the renter pays or disputes it within ${figures.billResponseTime}, we may charge the trip’s card. Late days run until we receive the return inspection. With delivery, none is owed while the trailer is ready to collect, and an agent checks an unanswered bill for days before the host reported otherwise. If the host sets a return aside, the real one can be billed for what hasn’t been charged. An agent decides a dispute. Coverage doesn’t pay a bill.`,
     },
     {
       heading: 'Self-service',

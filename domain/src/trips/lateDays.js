@@ -1,5 +1,4 @@
 import { addHours, dayIn, daysBetween, instantAt, wallClock } from '../dates/index.js';
-import { awaitsCollection, getCollectionFailureTime } from './collection.js';
 import { OVERDUE_HOURS } from './custody.js';
 
 /** A late day starts at the due time of each day on the listing's clock. The first hour is free. */
@@ -12,10 +11,6 @@ export function countLateDays({ dueAt, timeZone }, returnedAt) {
   return daysBetween(due.day, returnDay) + (hasLastDayStarted ? 1 : 0);
 }
 
-/** The late days that the renter caused and that no earlier bill of the booking has charged. */
-export function countBillableDays(booking, returnedAt) {
-  if (awaitsCollection(booking)) return 0;
-  const { timeZone, earlierLateDays } = booking;
-  const dueAt = getCollectionFailureTime(booking) ?? booking.dueAt;
-  return Math.max(0, countLateDays({ dueAt, timeZone }, returnedAt) - earlierLateDays);
-}
+/** The late days that no earlier bill of the booking has charged. */
+export const countBillableDays = (booking, returnedAt) =>
+  Math.max(0, countLateDays(booking, returnedAt) - booking.earlierLateDays);

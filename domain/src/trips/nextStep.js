@@ -58,11 +58,11 @@ function describeMissedPickup({ booking, isRenter }) {
 
 function adviseOnCollection({ booking, isRenter, other, at }) {
   if (booking.collectionFailedAt) {
-    return `${isRenter ? other : 'You'} couldn’t collect it on ${at(booking.collectionFailedAt)}. Late days count from then until the return inspection is recorded.`;
+    return `${isRenter ? other : 'You'} couldn’t collect it on ${at(booking.collectionFailedAt)}. Late days count until the return inspection is recorded.`;
   }
   const advice = isRenter
-    ? `You pay nothing more while it’s ready for ${other} to collect.`
-    : 'Late days start only if you report that it isn’t ready.';
+    ? `If it’s ready for ${other}, record the return inspection to stop any late days.`
+    : 'If it isn’t ready, report that to back up a bill for late days.';
   return `The trailer was to be collected ${formatDue(booking)}. ${advice}`;
 }
 

@@ -8,7 +8,7 @@ export function useFailedCollection({ id, otherPerson }) {
   async function confirmAndReport() {
     const isConfirmed = await confirm({
       title: 'Not ready to collect?',
-      message: `Report this only if it’s still loaded, in use or out of your reach. We tell ${otherPerson.name}, and late days count from now.`,
+      message: `Report this only if it’s still loaded, in use or out of your reach. We tell ${otherPerson.name}, and it backs up a bill for late days.`,
       confirmLabel: 'Report it',
       cancelLabel: 'Not now',
     });

@@ -106,7 +106,7 @@ export class Earnings {
       .fullJoin(costs, eq(costs.listingId, totals.listingId))
       .innerJoin(listings, eq(listings.id, sql`coalesce(${totals.listingId}, ${costs.listingId})`));
     return fetchPage(selection, query, {
-      // Implied by the join, but without it the planner scans every listing for a large host.
+      // Omits an inherited payout's listing, and keeps the planner from scanning every listing.
       where: eq(listings.ownerId, ownerId),
       by: [sortKey(coalesceToZero(totals.paidCents), 'PgBigInt53'), listings.id],
       keyOf: (row) => [row.paidCents, row.trailer.id],

@@ -14,14 +14,17 @@ export const isBillOpen = ({ bill }) => ['sent', 'in_review'].includes(bill?.sta
 
 const hasBillForReturn = ({ bill }) => Boolean(bill) && !bill.isReturnDenied;
 
-function countBillableDays(trip) {
-  const [lateStart, receivedAt] = [getLateStart(trip), trip.inspections.return?.receivedAt];
+function countLateDays(trip, lateStart) {
+  const receivedAt = trip.inspections.return?.receivedAt;
   if (!lateStart || !receivedAt || receivedAt < addHours(lateStart, 1)) return 0;
   const { day, time } = wallClock(lateStart, TIME_ZONE);
   let dayCount = 1;
   while (instantAt(addDays(day, dayCount), time, TIME_ZONE) < receivedAt) dayCount += 1;
-  return Math.max(0, dayCount - trip.chargedLateDays);
+  return dayCount;
 }
+
+const countBillableDays = (trip) =>
+  Math.max(0, countLateDays(trip, trip.dueAt) - trip.chargedLateDays);
 
 const listBillableFees = ({ chargedFeeIds }) =>
   LISTED_FEES.filter(({ id }) => !chargedFeeIds.includes(id));
@@ -42,7 +45,8 @@ function chargeBill(trip, { lateDays, fees }) {
 
 export function settleUnansweredBill(trip, now) {
   if (trip.bill?.status !== 'sent' || now < trip.bill.respondBy) return;
-  if (sumFees(trip.bill.fees) > 250_00) trip.bill.status = 'in_review';
+  const hasUnreportedDays = trip.bill.lateDays > countLateDays(trip, getLateStart(trip));
+  if (sumFees(trip.bill.fees) > 250_00 || hasUnreportedDays) trip.bill.status = 'in_review';
   else chargeBill(trip, trip.bill);
 }
 

@@ -2,7 +2,7 @@ import { listParties, postAsParty } from './targets.js';
 
 const hasFailedCollection = (trip) => trip.collectionFailedAt >= trip.dueAt;
 
-/** The instant from which late days count, or null while only the owner can be late. */
+/** The instant from which the renter is known to be late, or null while the owner may be. */
 export function getLateStart(trip) {
   if (!trip.isDelivered) return trip.dueAt;
   return hasFailedCollection(trip) ? trip.collectionFailedAt : null;

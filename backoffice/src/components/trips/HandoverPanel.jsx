@@ -7,6 +7,7 @@ import { openDispute } from '../../api/trips';
 import { ReasonDialog } from '../form/ReasonDialog';
 import { Facts, Panel } from '../ui';
 import { useNow } from '../../stores/clock';
+import { listCollectionFacts } from './collectionFacts';
 import { HandoverActions } from './HandoverActions';
 
 const DUE_FIELDS = { pickup: 'startsAt', return: 'dueAt' };
@@ -32,12 +33,6 @@ const listSelfServiceFacts = ({ accessCodeOpenedAt, autoConfirmAt, timeZone }) =
   'The host’s silence confirms': autoConfirmAt && formatMoment(autoConfirmAt, timeZone),
 });
 
-const listCollectionFacts = ({ collectionFailedAt, timeZone }) => ({
-  'Not ready to collect': collectionFailedAt
-    ? `Late days count from ${formatMoment(collectionFailedAt, timeZone)}`
-    : 'Not reported by the host, so no late days count',
-});
-
 /** The pickup or return that a trip waits for, with the ways to get it moving. */
 export function HandoverPanel({ trip }) {
   const now = useNow();
@@ -55,7 +50,7 @@ export function HandoverPanel({ trip }) {
     <Panel title={`Awaiting ${kind}`} aside={timing}>
       {trip.selfService && <Facts facts={listSelfServiceFacts(trip)} />}
       {trip.delivery && kind === 'return' && lateBy > 0 && (
-        <Facts facts={listCollectionFacts(trip)} />
+        <Facts facts={listCollectionFacts(trip.collectionFailedAt, trip.timeZone)} />
       )}
       <HandoverActions trip={trip} kind={kind}>
         {trip.actions.includes('escalate') && <DisputeButton trip={trip} />}

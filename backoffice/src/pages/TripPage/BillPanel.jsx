@@ -2,16 +2,16 @@ import { Badge, Divider, SimpleGrid, Stack, Text } from '@mantine/core';
 import { BILL_REVIEW_CAUSES, BILL_STATUSES } from '@towfolk/domain/bills';
 import { formatCount, formatMoment, formatMoney } from '@towfolk/domain/format';
 import { PhotoGrid } from '../../components/photos/PhotoRow';
+import { listCollectionFacts } from '../../components/trips/collectionFacts';
 import { Facts, Panel, Quote } from '../../components/ui';
 import { joinDetails } from '../../utils/format';
 
-function listLateFacts(bill, timeZone) {
+function listLateFacts(bill, { timeZone, delivery }) {
   const formatReturn = (instant, lateDays) =>
     joinDetails(formatMoment(instant, timeZone), formatCount(lateDays, 'day'));
   return {
     Due: formatMoment(bill.dueAt, timeZone),
-    'Not ready to collect':
-      bill.collectionFailedAt && formatMoment(bill.collectionFailedAt, timeZone),
+    ...(delivery && bill.lateDays > 0 && listCollectionFacts(bill.collectionFailedAt, timeZone)),
     'By the phone': bill.recordedAt && formatReturn(bill.recordedAt, bill.recordedLateDays),
     Received: formatReturn(bill.receivedAt, bill.maxLateDays),
     'Late days billed': String(bill.lateDays),
@@ -31,7 +31,8 @@ const listAmountFacts = ({ lineItems, totalCents, billedCents }) => ({
   'First billed': billedCents !== totalCents && formatMoney(billedCents),
 });
 
-export function BillPanel({ bill, trip: { timeZone, renter } }) {
+export function BillPanel({ bill, trip }) {
+  const { timeZone, renter } = trip;
   const { label, tone } = BILL_STATUSES[bill.status];
   const { dispute, decision } = bill;
   return (
@@ -47,7 +48,7 @@ export function BillPanel({ bill, trip: { timeZone, renter } }) {
       </Text>
       <SimpleGrid cols={2} spacing={48} verticalSpacing="lg" style={{ alignItems: 'start' }}>
         <Facts facts={listAmountFacts(bill)} />
-        <Facts facts={listLateFacts(bill, timeZone)} />
+        <Facts facts={listLateFacts(bill, trip)} />
         {bill.fees.map(({ id, name, priceCents, photos }) => (
           <Stack key={id} gap="xs">
             <Text fw={600}>{joinDetails(name, formatMoney(priceCents))}</Text>

@@ -17,7 +17,7 @@ export default {
     {
       id: 'answer-bill',
       heading: 'How do I pay or dispute a bill?',
-      text: `Open it from your trip within ${figures.billResponseTime}, and tap Pay the bill or Dispute. An agent decides a dispute, and can lower or drop any part. Nothing is charged until then. If you don’t answer, the trip’s card is charged; an agent checks first if the fees pass ${figures.unreviewedFees}, or the late days are more than your phone recorded. If the card is declined, you pay that balance before you book again.`,
+      text: `Open it from your trip within ${figures.billResponseTime}, and tap Pay the bill or Dispute. An agent decides a dispute, and can lower or drop any part. Nothing is charged until then. If you don’t answer, the trip’s card is charged; an agent checks first if the fees pass ${figures.unreviewedFees}, or the late days are more than your phone recorded or, with delivery, than the host reported. If the card is declined, you pay that balance before you book again.`,
       asks: ASKS.answerBill,
     },
     {

@@ -10,7 +10,7 @@ export default {
     {
       id: 'late',
       heading: 'What if I’m running late?',
-      text: `Message or call the host as early as you can, since someone else may have the trailer next. Less than ${figures.overdueTime} late costs nothing. After that the trip is overdue, and the host can bill each late day that has begun: the day price, daily extras, coverage, service fee and any tax. Late days count until your return inspection reaches us. With delivery, they start only if the host reports that it isn’t ready to collect. If you need another day, ask for it on your trip.`,
+      text: `Message or call the host as early as you can, since someone else may have the trailer next. Less than ${figures.overdueTime} late costs nothing. After that the trip is overdue, and the host can bill each late day that has begun: the day price, daily extras, coverage, service fee and any tax. Late days count until your return inspection reaches us. With delivery, dispute any day on which it was ready to collect. If you need another day, ask for it on your trip.`,
       forTrailer: describeLateDay,
       covers: ['extend'],
       asks: ASKS.late,
@@ -18,7 +18,7 @@ export default {
     {
       id: 'not-returned',
       heading: 'What if my trailer hasn’t come back?',
-      text: `Call and message the renter from the trip, and don’t confirm the return. If they record one anyway, answer “It isn’t back”. Once it’s back, you can bill the late days. For a trailer that you delivered, tap “It isn’t ready to collect” to start them. We open a support ticket ${figures.stuckTime} after it was due, and you can talk to support sooner. An agent can then open a claim: coverage pays you up to its limit, and a renter who kept the trailer owes the whole amount. If you believe that it was stolen, tell the police too.`,
+      text: `Call and message the renter from the trip, and don’t confirm the return. If they record one anyway, answer “It isn’t back”. Once it’s back, you can bill the late days. For a trailer that you delivered, tap “It isn’t ready to collect”, or an agent may have to check them. We open a support ticket ${figures.stuckTime} after it was due, and you can talk to support sooner. An agent can then open a claim: coverage pays you up to its limit, and a renter who kept the trailer owes the whole amount. If you believe that it was stolen, tell the police too.`,
       isForHosts: true,
       asks: ASKS.notReturned,
     },

@@ -58,7 +58,7 @@ export function BillForm({ booking, draft }) {
           hint="You can bill fewer, or none."
         >
           <Card>
-            <ReturnTimes bill={draft} timeZone={booking.timeZone} />
+            <ReturnTimes bill={draft} booking={booking} />
             <Divider />
             <LateDayStepper
               value={form.lateDays}

@@ -84,7 +84,7 @@ export function BillPage({ booking, bill }) {
       {bill.lateDays > 0 && (
         <Section title="Late return" hint={`The host billed ${formatCount(bill.lateDays, 'day')}`}>
           <Card>
-            <ReturnTimes bill={bill} timeZone={timeZone} />
+            <ReturnTimes bill={bill} booking={booking} />
           </Card>
         </Section>
       )}

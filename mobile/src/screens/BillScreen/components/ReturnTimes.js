@@ -1,13 +1,22 @@
+import { hasUnreportedLateDays } from '@towfolk/domain/bills';
 import { formatCount, formatMoment } from '@towfolk/domain/format';
 import { Column, IconLine, ValueLine } from '../../../components/ui';
 
+const COLLECTION_ADVICE = {
+  owner:
+    'Bill only the days on which it wasn’t ready to collect. Support may check any that you didn’t report.',
+  renter: 'Dispute any day on which it was ready to collect.',
+};
+
 /** The times that a bill's late days come from. */
-export function ReturnTimes({ bill, timeZone }) {
+export function ReturnTimes({ bill, booking }) {
+  const { timeZone, role } = booking;
   const { dueAt, receivedAt, recordedAt, maxLateDays, recordedLateDays } = bill;
   const { collectionFailedAt, earlierLateDays } = bill;
   const [due, received, recorded] = [dueAt, receivedAt, recordedAt ?? receivedAt].map((instant) =>
     formatMoment(instant, timeZone),
   );
+  const canChangeDays = bill.status === 'draft' || bill.actions.includes('dispute');
   return (
     <Column gap="sm">
       <ValueLine label="Due" value={due} />
@@ -20,6 +29,9 @@ export function ReturnTimes({ bill, timeZone }) {
         <IconLine icon="cloud-offline-outline">
           {`The return reached Towfolk later than the phone says it was recorded. By the phone, it makes ${formatCount(recordedLateDays, 'late day')}.`}
         </IconLine>
+      )}
+      {canChangeDays && hasUnreportedLateDays(bill, booking) && (
+        <IconLine icon="car-outline">{COLLECTION_ADVICE[role]}</IconLine>
       )}
       {earlierLateDays > 0 && (
         <IconLine icon="receipt-outline">
