@@ -70,7 +70,7 @@ function describeOverdue(context) {
   const { booking, now, isRenter, other } = context;
   const duration = formatDuration(now - new Date(booking.dueAt));
   if (booking.delivery) {
-    const title = `Collection overdue by ${duration}`;
+    const title = `Collection overdue by ${preventLineBreaks(duration)}`;
     return { icon: 'alarm', title, message: adviseOnCollection(context) };
   }
   const advice = isRenter

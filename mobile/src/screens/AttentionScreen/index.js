@@ -12,7 +12,7 @@ export function AttentionScreen() {
         keyExtractor={getTaskKey}
         renderRow={(task) => (
           <RowGroup>
-            <AttentionRow task={task} detailLineCount={2} />
+            <AttentionRow key={getTaskKey(task)} task={task} detailLineCount={2} />
           </RowGroup>
         )}
         skeleton={[68, 68, 68]}
