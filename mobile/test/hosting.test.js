@@ -182,6 +182,14 @@ test('unread threads and deadlines stay on the dashboard behind more urgent task
   ).toBeOnTheScreen();
 });
 
+test('the summary of further tasks starts with failures', async () => {
+  const [request] = DASHBOARD['GET /host/attention'].items;
+  const kinds = ['request', 'request', 'request', 'payout_failed'];
+  const tasks = kinds.map((kind, index) => ({ ...request, id: `task-${index}`, kind }));
+  openDashboard({ 'GET /host/attention': pageOf(...tasks) });
+  expect(await screen.findByRole('button', { name: /waiting: Payout failed/ })).toBeOnTheScreen();
+});
+
 test.each([
   ['months', 'Payouts'],
   ['constructor', 'Listings'],

@@ -165,15 +165,16 @@ export function describeTask(task) {
   return { ...description, detail, link };
 }
 
-/** One `{ tone, label }` per category of `tasks`, in order of first occurrence. */
+/** One `{ tone, label }` per category of `tasks`: tone `bad` first, then by first occurrence. */
 export function summarizeTasks(tasks) {
   const taskCounts = new Map();
   for (const task of tasks) {
     const { category } = describeTask(task);
     taskCounts.set(category, (taskCounts.get(category) ?? 0) + 1);
   }
-  return [...taskCounts].map(([{ tone, label, nouns }, taskCount]) => ({
+  const counts = [...taskCounts].map(([{ tone, label, nouns }, taskCount]) => ({
     tone,
     label: label ?? formatCount(taskCount, ...nouns),
   }));
+  return counts.sort((a, b) => Number(b.tone === 'bad') - Number(a.tone === 'bad'));
 }

@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
   link: {
     minHeight: size.target,
     marginVertical: -space.md,
+    paddingVertical: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xxs,

@@ -35,7 +35,9 @@ export function KeyFacts({ listing }) {
     <Card gap={null} style={styles.facts}>
       {facts.map(({ label, text }) => (
         <Column key={label} accessible align="center" style={inPairs ? styles.half : styles.fact}>
-          <Text variant="strong">{text}</Text>
+          <Text variant="strong" center>
+            {text}
+          </Text>
           <Text variant="caption" color="muted">
             {label}
           </Text>

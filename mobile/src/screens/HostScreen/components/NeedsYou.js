@@ -12,10 +12,10 @@ import { useStyles } from '../HostScreen.styles';
 /** The number of task rows that keeps the dashboard's tabs near the middle of the screen. */
 const getRowLimit = (windowHeight) => (windowHeight < 800 ? 1 : 2);
 
-/** Counts `tasks` by category, as far as they fit. The accessibility label has them all. */
+/** Counts `tasks` by category, so that low-ranked ones stay visible. A narrow layout shows the first few. */
 function OverflowRow({ tasks, hasNextPage }) {
   const navigation = useNavigation();
-  const maxLineCount = useIsNarrowLayout() ? 2 : 3;
+  const maxLineCount = useIsNarrowLayout() ? 2 : undefined;
   const counts = summarizeTasks(tasks);
   return (
     <Tappable
