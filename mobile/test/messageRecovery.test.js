@@ -40,6 +40,15 @@ describe('a thread', () => {
     await waitFor(() => expect(getCachedText()).toBe('512-555-0142'));
   });
 
+  test('explains the masking once for a contact in several messages', async () => {
+    const parts = [3, 2, 1].map((seq) => ({
+      ...messageFrom(HANK, seq, '[phone hidden]'),
+      masked: true,
+    }));
+    renderChat(THREAD, { [`GET /${THREAD}/messages`]: { items: parts, nextCursor: null } });
+    expect(await screen.findAllByText(/hidden until a booking is accepted/)).toHaveLength(1);
+  });
+
   test('marks a message read only once it is scrolled into view', async () => {
     const scrollTo = (y) =>
       fireEvent.scroll(screen.getByLabelText('Messages'), {

@@ -60,6 +60,7 @@ export function buildThreadRows({ stored, unsent, viewerId, otherReadSeq, firstN
       ...row,
       startsRun: !continuesRun(rows[index - 1], row),
       endsRun: !continuesRun(row, rows[index + 1]),
+      endsMaskedRun: row.message?.masked && !rows[index + 1]?.message?.masked,
     }))
     .reverse();
 }

@@ -90,12 +90,12 @@ function Words({ row: { message, mine, startsRun }, speaker }) {
 
 export function MessageBubble({ row, conversation, onOpenPhoto }) {
   const styles = useStyles();
-  const { message, mine, mark, startsRun, endsRun } = row;
+  const { message, mine, mark, startsRun, endsRun, endsMaskedRun } = row;
   const { photo, unsent, senderName } = message;
   const speaker = mine ? 'You' : (senderName ?? counterpartName(conversation));
   const hasUnsentPhoto = unsent?.photos.length > 0;
   const sharedPosition = !mine && findSharedPosition(message.text);
-  const advice = [message.masked && WHY_MASKED, message.paymentReminder && PAYMENT_REMINDER];
+  const advice = [endsMaskedRun && WHY_MASKED, message.paymentReminder && PAYMENT_REMINDER];
   return (
     <Column
       gap="xs"
