@@ -2,7 +2,7 @@ import { figures } from '../help/figures.js';
 
 export default {
   title: 'Terms of use',
-  summary: 'What you agree to when you use Towfolk, in plain words.',
+  summary: 'What you agree to when you use Towfolk.',
   passages: [
     {
       heading: 'What Towfolk is',
