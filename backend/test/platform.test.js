@@ -1,5 +1,6 @@
 import { readSettings } from '../src/config/settings.js';
 import { Mailer } from '../src/mail/mailer.js';
+import { startConversation } from './support/chat.js';
 import { TEST_START, useTestApi } from './support/testApi.js';
 
 const api = useTestApi();
@@ -48,4 +49,23 @@ test('mail goes out only after a commit, and its text stays text', async () => {
   expect(received[0].subject).toBe('<b>x</b> Bcc: a@b.test');
   expect(received[0].html).toMatch('&lt;b&gt;x&lt;/b&gt;');
   expect(received[0].html).not.toMatch('<b>x');
+});
+
+describe('compression', () => {
+  const getEncoding = async (client, path) =>
+    (await client.get(path).set('Accept-Encoding', 'gzip').expect(200)).headers['content-encoding'];
+
+  test('applies to a large JSON reply', async () => {
+    const { id, renter } = await startConversation(api);
+    for (let count = 0; count < 8; count += 1) await renter.say('Is it free? '.repeat(160));
+    expect(await getEncoding(renter, `/conversations/${id}/messages`)).toBe('gzip');
+  });
+
+  test('skips a small JSON reply', async () => {
+    expect(await getEncoding(api.guest, '/places?q=spring')).toBeUndefined();
+  });
+
+  test('applies to a small page', async () => {
+    expect(await getEncoding(api.guest, '/delete-account')).toBe('gzip');
+  });
 });

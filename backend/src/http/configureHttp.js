@@ -1,3 +1,4 @@
+import compression from 'compression';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { LOG_SERIALIZERS } from '../config/log.js';
@@ -9,6 +10,16 @@ import { createValidationPipe } from './validation.js';
 // Longer than a load balancer keeps an idle connection (Google's, the longest, 600 s). Otherwise it
 // can send a request just as this server closes the connection, and answers 502.
 const KEEP_ALIVE_TIMEOUT_MS = 620_000;
+
+// Smaller JSON fits TCP's first window, so compressing it would cost more than it saves.
+const MIN_COMPRESSED_JSON_BYTES = 14_000;
+
+function shouldCompress(request, response) {
+  const isSmallJson =
+    response.getHeader('Content-Length') < MIN_COMPRESSED_JSON_BYTES &&
+    response.getHeader('Content-Type')?.startsWith('application/json');
+  return !isSmallJson && compression.filter(request, response);
+}
 
 function createSecurityHeaders(publicUrl) {
   return helmet({
@@ -47,6 +58,7 @@ export function configureHttp(app, { settings, clock, log }, sendError) {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
+  app.use(compression({ filter: shouldCompress }));
   app.useBodyParser('json', { limit: JSON_LIMIT_KB * 1000 });
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ErrorReplies(log, sendError));
