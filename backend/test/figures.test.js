@@ -1,4 +1,4 @@
-import { addHours } from '@towfolk/domain/dates';
+import { addDays, addHours } from '@towfolk/domain/dates';
 import { BLANK_FIGURES } from '@towfolk/domain/figures';
 import { parse } from 'csv-parse/sync';
 import { Deadlines } from '../src/clock/deadlines.js';
@@ -264,6 +264,61 @@ describe('of requests that were accepted, declined, ignored, withdrawn and insta
 
   test('the reply time is the median of those that the host answered', () => {
     expect(totals.medianReplyMinutes).toBe(90);
+  });
+});
+
+describe('the top city by rent', () => {
+  // No other test posts within 13 weeks of it.
+  const SALE_DAY = '2027-09-01';
+  const bookingIds = {};
+
+  const postRent = (cityName, amountCents) =>
+    api.app.get(Ledger).postLineItems(api.db, {
+      bookingId: bookingIds[cityName],
+      source: 'change',
+      lineItems: [{ code: 'rent', payee: 'owner', amountCents }],
+    });
+
+  const readTopCity = async (lastDay) => (await listCities({ lastDay, limit: 1 })).items[0].city;
+
+  /** The top city while `centsByCity` is pending. Reverses the postings afterwards. */
+  async function readTopCityWithPending(centsByCity) {
+    api.setClock(`${SALE_DAY}T18:00:00Z`);
+    for (const [name, cents] of Object.entries(centsByCity)) await postRent(name, cents);
+    const topCity = await readTopCity(SALE_DAY);
+    for (const [name, cents] of Object.entries(centsByCity)) await postRent(name, -cents);
+    await rollUpFacts();
+    return topCity;
+  }
+
+  // Seattle has $420, Omaha $320, Denver $220 and Boise $120. The next week has the reverse order.
+  beforeAll(async () => {
+    const positions = { Boise: BOISE, Denver: DENVER, Omaha: OMAHA, Seattle: SEATTLE };
+    for (const [index, [name, position]] of Object.entries(positions).entries()) {
+      api.setClock(`${SALE_DAY}T18:00:00Z`);
+      bookingIds[name] = (await acceptedTrip(api, await createHost(position))).booking.id;
+      await postRent(name, 100_00 * index);
+      await rollUpFacts();
+      api.setClock(`${addDays(SALE_DAY, 7)}T18:00:00Z`);
+      await postRent(name, 4 - index);
+      await rollUpFacts();
+    }
+  });
+
+  test('counts a sale in the period’s first week', async () => {
+    expect(await readTopCity(addDays(SALE_DAY, 7 * 12))).toBe('Seattle, WA');
+  });
+
+  test('leaves out a sale in the week before the period', async () => {
+    expect(await readTopCity(addDays(SALE_DAY, 7 * 13))).toBe('Boise, ID');
+  });
+
+  test('can be the last one, after a pending sale', async () => {
+    expect(await readTopCityWithPending({ Boise: 900_00 })).toBe('Boise, ID');
+  });
+
+  test('can be the third one, after pending refunds in the first two', async () => {
+    expect(await readTopCityWithPending({ Seattle: -400_00, Omaha: -300_00 })).toBe('Denver, CO');
   });
 });
 

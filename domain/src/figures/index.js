@@ -9,6 +9,7 @@ import {
   textField,
 } from '../input/index.js';
 
+// A change needs a migration that refills the period_rents table.
 export const DEFAULT_WEEK_COUNT = 13;
 export const MAX_WEEK_COUNT = 52;
 export const MAX_CITY_LENGTH = 100;

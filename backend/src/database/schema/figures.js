@@ -16,7 +16,7 @@ import { instant } from '../columns.js';
 
 const total = () => bigint({ mode: 'number' }).notNull();
 
-// What the two rollups below don't include yet. Triggers add a row for a ledger entry, the end of a
+// What the rollups below don't include yet. Triggers add a row for a ledger entry, the end of a
 // request, or a change in `empty_searches`, so the writers of those update no shared row.
 export const pendingFacts = pgTable('pending_facts', {
   id: bigserial({ mode: 'number' }).primaryKey(),
@@ -42,10 +42,21 @@ export const weeklyFigures = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.weekStart, table.city] }),
-    // The cities' default order is read from this index alone.
+    // Ranks the cities by rent for the periods that periodRents lacks.
     index('weekly_figures_rent')
       .on(table.weekStart, table.city, table.rentCents)
       .where(sql`rent_cents <> 0`),
+  ],
+);
+
+// Each city's rent in the DEFAULT_WEEK_COUNT weeks up to `lastWeekStart`, so that the default ranking
+// reads a page of cities instead of summing them all.
+export const periodRents = pgTable(
+  'period_rents',
+  { lastWeekStart: date().notNull(), city: text().notNull(), rentCents: total() },
+  (table) => [
+    primaryKey({ columns: [table.lastWeekStart, table.city] }),
+    index('period_rents_ranking').on(table.lastWeekStart, sql`(-rent_cents)`, table.city),
   ],
 );
 

@@ -1,4 +1,4 @@
-import { listWeekStarts } from '@towfolk/domain/figures';
+import { DEFAULT_WEEK_COUNT, getWeekStart, listWeekStarts } from '@towfolk/domain/figures';
 import { and, sql } from 'drizzle-orm';
 import { folded } from '../../database/lookUpText.js';
 import { ALL_CITIES, pendingFacts } from '../../database/schema/figures.js';
@@ -32,6 +32,19 @@ export const selectWeekByCity = (weekStart, city) => sql`
 
 const getCityKey = (text) => sql`translate(${folded(text)}, ' ,.-''', '')`;
 
+const followsCursor = (value, after) =>
+  after && sql`(-${value}, city) > (${-after[0]}, ${after[1]})`;
+
+/** The cities that can be on a page by rent: those with pending rent, and at least `rowCount` others. */
+function selectRentCandidates({ lastDay }, { after, rowCount }) {
+  const pendingCities = sql`(select distinct city from pending where rent_cents <> 0)`;
+  return sql`(
+    select city from period_rents
+    where ${and(sql`last_week_start = ${getWeekStart(lastDay)}`, followsCursor(sql`rent_cents`, after))}
+    order by -rent_cents, city limit ${rowCount} + (select count(*) from ${pendingCities} cities)
+  ) union ${pendingCities}`;
+}
+
 /**
  * Highest `sortBy` first. `after` is the `[value, city]` of the previous page's last row.
  * `isPositiveOnly` leaves out the cities whose value is zero or less, which are usually most.
@@ -44,13 +57,20 @@ export function selectCities(period, { q, sortBy, after, rowCount, isPositiveOnl
     isPositiveOnly ? sql`${value} > 0` : undefined,
     // The aggregate makes PostgreSQL fold each city's name once instead of once a week.
     q ? sql`strpos(${getCityKey(sql`min(city)`)}, ${getCityKey(q)}) > 0` : undefined,
-    after && sql`(-${value}, city) > (${-after[0]}, ${after[1]})`,
+    followsCursor(value, after),
+  );
+  const isDefaultRanking = sortBy === 'rentCents' && period.weekCount === DEFAULT_WEEK_COUNT && !q;
+  const isCandidate = and(
+    sql`${column} <> 0`,
+    isDefaultRanking
+      ? sql`city = any(array(${selectRentCandidates(period, { after, rowCount })}))`
+      : undefined,
   );
   return sql`
     ${defineSubtotals(period)}
     select city, ${TOTAL_COLUMNS} from subtotals
     where city = any(array(
-      select city from subtotals ${isPositiveOnly ? sql`where ${column} <> 0` : undefined}
+      select city from subtotals ${isPositiveOnly ? sql`where ${isCandidate}` : undefined}
       group by city having ${isOnPage} order by ${value} desc, city limit ${rowCount}
     ))
     group by city order by ${value} desc, city`;

@@ -1,7 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { DEFAULT_WEEK_COUNT } from '@towfolk/domain/figures';
 import { sql } from 'drizzle-orm';
 import { Deadlines } from '../../clock/deadlines.js';
-import { monthlyTaxes, pendingFacts, weeklyFigures } from '../../database/schema/figures.js';
+import {
+  ALL_CITIES,
+  monthlyTaxes,
+  pendingFacts,
+  periodRents,
+  weeklyFigures,
+} from '../../database/schema/figures.js';
 import { mapFigureColumns, TAX_COLUMNS, WEEKLY_COLUMNS } from './figureColumns.js';
 import { selectTaxSubtotals, selectWeeklySubtotals } from './subtotals.js';
 
@@ -32,12 +39,21 @@ export const ROLL_UP_FACTS = sql`
       taxable_cents = stored.taxable_cents + excluded.taxable_cents,
       collected_cents = stored.collected_cents + excluded.collected_cents,
       refunded_cents = stored.refunded_cents + excluded.refunded_cents
+  ), weeks as (
+    ${selectWeeklySubtotals(sql`batch`)}
+  ), rents as (
+    insert into ${periodRents} as stored (last_week_start, city, rent_cents)
+    select week_start + 7 * week_offset as last_week_start, city, sum(rent_cents)
+    from weeks, generate_series(0, ${DEFAULT_WEEK_COUNT - 1}) week_offset
+    where city <> ${ALL_CITIES} and rent_cents <> 0
+    group by last_week_start, city order by last_week_start, city
+    on conflict (last_week_start, city) do update set
+      rent_cents = stored.rent_cents + excluded.rent_cents
   )
   insert into ${weeklyFigures} as stored (${WEEKLY_COLUMNS})
   select week_start, city, ${mapFigureColumns((column) => column)},
     ${compactHistogram(sql`reply_histogram::jsonb`)}
-  from (${selectWeeklySubtotals(sql`batch`)}) subtotals
-  order by week_start, city
+  from weeks order by week_start, city
   on conflict (week_start, city) do update set
     ${mapFigureColumns((column) => `${column} = stored.${column} + excluded.${column}`)},
     reply_histogram = ${compactHistogram(sql`stored.reply_histogram::jsonb || excluded.reply_histogram::jsonb`)}`;
