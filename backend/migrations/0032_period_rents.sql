@@ -1,0 +1,8 @@
+CREATE TABLE "period_rents" (
+	"last_week_start" date NOT NULL,
+	"city" text NOT NULL,
+	"rent_cents" bigint NOT NULL,
+	CONSTRAINT "period_rents_last_week_start_city_pk" PRIMARY KEY("last_week_start","city")
+);
+--> statement-breakpoint
+CREATE INDEX "period_rents_ranking" ON "period_rents" USING btree ("last_week_start",(-rent_cents),"city");
