@@ -16,7 +16,7 @@ export default {
     {
       id: 'breakdown',
       heading: 'What if I get a flat or break down?',
-      text: 'Slow down gently, pull well off the road and stay hitched, with the wheels chocked. Tap Trouble on your trip for the spare, the tire size and urgent help. Call the host before any repair, and keep the receipt. To be paid back, send it to support, and an agent decides. Neither Towfolk nor its coverage includes roadside service, so ask whether your own plan covers a trailer.',
+      text: 'Slow down gently, pull well off the road and stay hitched, with the wheels chocked. Don’t touch a smoking hub, or tow on with bad brakes, lights or a loose coupler. Tap Trouble on your trip for the spare, the tire size and urgent help. Call the host before any repair, and keep the receipt. To be paid back, send it to support, and an agent decides. Neither Towfolk nor its coverage includes roadside service, so ask whether your own plan covers a trailer.',
       covers: ['urgent-help'],
       asks: ASKS.breakdown,
     },

@@ -29,7 +29,7 @@ export default {
     {
       id: 'send-bill',
       heading: 'How do I bill a renter?',
-      text: `Within ${figures.claimTime} of the return, tap Send a bill on the trip. The late days are worked out for you, and you can bill fewer. Add any of your fees, each with a photo. To list fees, edit your listing and open Fees after a trip; they apply to trips booked from then on. If the renter disputes it, an agent decides. Your share goes out ${figures.payoutDelay} after the bill is paid. Until it’s charged, you can withdraw it from the bill’s page. For damage, use Report damage instead.`,
+      text: `Within ${figures.claimTime} of the return, tap Send a bill on the trip. The late days are worked out for you, and you can bill fewer. Add any of your fees, each with a photo. To list fees, edit your listing and open Fees after a trip; they apply to trips booked from then on. If the renter disputes it, an agent decides, and can lower any part; if they don’t answer within ${figures.billResponseTime}, it’s charged or goes to an agent. Your share goes out ${figures.payoutDelay} after the bill is paid. Until it’s charged, you can withdraw it from the bill’s page. After “It isn’t back”, the real return can have a second bill, for what the first didn’t charge. For damage, use Report damage instead.`,
       isForHosts: true,
       asks: ASKS.sendBill,
     },

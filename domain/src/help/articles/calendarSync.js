@@ -21,7 +21,7 @@ export default {
     {
       id: 'calendar-problems',
       heading: 'What if a calendar stops syncing or clashes?',
-      text: 'Calendar sync says why it failed. Its days stay blocked, and instant bookings come as requests until it syncs. If the other site changed its link, import the new one and remove the old. An imported event never cancels a Towfolk trip: we tell you of the clash, so that you can move one of them. If the event is only a copy of that trip, say so in the trailer’s Calendar.',
+      text: 'Calendar sync says why it failed. Its days stay blocked, and instant bookings come as requests until it syncs. If the other site changed its link, import the new one and remove the old. An imported event never cancels a Towfolk trip: we warn you of a possible double booking, so that you can move one of them. If the event is only a copy of that trip, dismiss the warning in the trailer’s Calendar with “isn’t double booked”.',
       asks: ASKS.calendarProblems,
     },
   ],

@@ -62,7 +62,7 @@ export default {
     {
       id: 'tow-check-results',
       heading: 'What do the tow check’s answers mean?',
-      text: '“Within” needs the ratings from your own labels. If you only picked a kind of vehicle, we compare with its usual range: under it is “likely”, inside it is “unknown” and above it is “over”. “Depends on loading” means that the load could put too much on your hitch if it sits too far forward.',
+      text: '“Within” needs the ratings from your own labels. If you only picked a kind of vehicle, we compare with its usual range: under it is “likely”, inside it is “unknown” and above it is “over”. “Depends on loading” means that the load could put too much on your hitch if it sits too far forward. The check never blocks a booking, but don’t tow anything that’s over.',
       asks: ASKS.towCheckResults,
     },
   ],

@@ -27,7 +27,7 @@ export default {
     {
       id: 'unconfirmed',
       heading: 'What if the other person doesn’t confirm?',
-      text: `The trip moves on only when you both do, so remind them in your thread. If an inspection is still unconfirmed ${figures.stuckTime} after it was due, we open a support ticket, and an agent can confirm for the silent person. Late days stop counting once your return inspection reaches us, so if you brought it back and the trip says overdue, submit that inspection.`,
+      text: `The trip moves on only when you both do, so remind them in your thread. If an inspection is still unconfirmed ${figures.stuckTime} after it was due, we open a support ticket, and an agent can confirm for the silent person. With self-service, a host’s silence confirms it after ${figures.autoConfirmTime}. Late days stop counting once your return inspection reaches us, so if you brought it back and the trip says overdue, submit that inspection.`,
       asks: ASKS.unconfirmed,
     },
   ],

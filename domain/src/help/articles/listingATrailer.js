@@ -38,6 +38,12 @@ export default {
       asks: ASKS.publish,
     },
     {
+      id: 'listing-city',
+      heading: 'Which city and state does my listing show?',
+      text: 'The city that you chose under Pickup area, or else the town nearest your pin. To correct it, edit Pickup area and enter your city. Beside a state line, we ask which side the trailer is on before you publish, because the state decides its tax. The map shows the middle of a ZIP code, never your address.',
+      asks: ASKS.listingCity,
+    },
+    {
       id: 'what-to-list',
       heading: 'Which trailers can I list?',
       text: 'Any roadworthy trailer of yours in the US: utility, enclosed, car hauler, dump, flatbed, equipment, gooseneck, motorcycle, boat, horse or snowmobile. Choose Other for anything else. Listing doesn’t ask for its age or title; keeping it legal for the road is up to you.',

@@ -39,7 +39,7 @@ export default {
     {
       id: 'load-plan',
       heading: 'What is the load plan?',
-      text: 'It’s a drawing of the trailer with your load on it: where to center it and where the straps go, or how high to fill a dump trailer. Open Load plan on the trailer’s page, or on your trip, where it works without a signal. “Change the load” edits its size and weight. The plan is an estimate.',
+      text: 'It’s a drawing of the trailer with your load on it: where to center it and where the straps go, or how high to fill a dump trailer. Open Load plan on the trailer’s page, or on your trip, where it works without a signal. “Change the load” edits its size and weight. The plan is an estimate, and needs the trailer’s empty weight to place a load. If yours can’t be balanced, it says whether to choose a longer or a lighter trailer.',
       asks: ASKS.loadPlan,
     },
   ],

@@ -55,6 +55,7 @@ export default {
       heading: 'Do we have to meet in person?',
       text: 'Usually you inspect the trailer together at pickup and at return, and each of you confirms on your own phone. If one of you can’t be there, agree on it first: the other takes the photos, and you both confirm them. If a listing is self-service, the renter unlocks it with an access code from the trip and takes the photos alone.',
       forTrailer: describeHandover,
+      covers: ['self-service'],
       asks: ASKS.inPerson,
     },
     {

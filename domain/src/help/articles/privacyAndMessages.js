@@ -15,7 +15,7 @@ export default {
     {
       id: 'masking',
       heading: 'Why are phone numbers and e-mail addresses hidden?',
-      text: 'Until a booking is accepted, we hide phone numbers and e-mail addresses in messages, which keeps scams out and your rental protected. Nothing is lost: on acceptance, those messages show as they were typed, and the trip shows each other’s phone number. New messages are masked again once the trip has ended.',
+      text: 'Until a booking is accepted, we hide phone numbers and e-mail addresses in messages, even when one is split over several. That keeps scams out and your rental protected. Nothing is lost: on acceptance, those messages show as they were typed, and the trip shows each other’s phone number. New messages are masked again once the trip has ended.',
       asks: ASKS.masking,
     },
     {

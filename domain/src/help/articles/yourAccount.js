@@ -63,7 +63,7 @@ export default {
     {
       id: 'delete-account',
       heading: 'How do I delete my account?',
-      text: `In Profile, tap Delete account. Open trips, unpaid payouts and any balance have to be settled first. We then erase your personal details, ID photos, messages and listings. We keep the money records of past trips, any suspension or block, and whatever a report points to until ${figures.reportRetention} after it’s closed. It can’t be undone. If your bank then returns a recent payout, we mail you how to get it.`,
+      text: `In Profile, tap Delete account. Open trips, bills, unpaid payouts and any balance have to be settled first. We then erase your personal details, ID photos, messages and listings. We keep the money records of past trips, any suspension or block, and whatever a report points to until ${figures.reportRetention} after it’s closed. It can’t be undone. If your bank then returns a recent payout, we mail you how to get it.`,
       asks: ASKS.deleteAccount,
     },
     {

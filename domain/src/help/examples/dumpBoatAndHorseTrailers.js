@@ -78,6 +78,7 @@ export default {
     'battery died with the bed up',
     'do i have to charge the battery',
     'How many times will it dump on one charge',
+    'at the landfill and the bed just clicks and wont go up',
   ],
   disposal: [
     'are dump fees included',

@@ -33,6 +33,7 @@ export default {
     'owner yelled at me',
     'someone is being inappropriate in messages',
     'this listing seems too cheap to be real',
+    'owner got in my face and threatened me at drop off',
   ],
   block: [
     'stop a user from messaging me',

@@ -10,7 +10,9 @@ export const MAX_QUESTION_LENGTH = 500;
 // A shorter clause, such as "is that ok", leaves its subject in the background.
 const MIN_ASKED_TOKEN_COUNT = 4;
 
-const getBody = ({ text = '', steps = [], points = [] }) => [text, ...steps, ...points].join(' ');
+/** A passage's own sentences count as examples, since people quote the screens that they describe. */
+const listExamples = ({ heading, asks, text = '', steps = [], points = [] }) =>
+  [heading, ...asks, ...text.split(/[.;:] /), ...steps, ...points].filter(Boolean);
 
 const sumWeights = (terms) => terms.reduce((sum, { weight }) => sum + weight, 0);
 
@@ -47,9 +49,8 @@ export function* buildMatcher(passages) {
   }
 
   for (const [classIndex, passage] of passages.entries()) {
-    learnWords(getBody(passage), classIndex);
-    for (const question of [passage.heading, ...passage.asks].filter(Boolean)) {
-      index.addExample(extractFeatures(learnWords(question, classIndex)), classIndex);
+    for (const example of listExamples(passage)) {
+      index.addExample(extractFeatures(learnWords(example, classIndex)), classIndex);
       yield;
     }
   }

@@ -32,8 +32,10 @@ export const WEAK_WORDS = createWordSet(`
 
 /** The stemmer would merge each with an unrelated word: "rating" with "rate", "receiver" with "receive". */
 export const UNSTEMMED_WORDS = createWordSet(`
-  accountant apartment connection controller direction electrical equipment expense generator manager
-  operator optional personal progressive rating receiver response security
+  accountant apartment belongings combination connection controller different direction
+  droppings electrical equipment evening expense extras gas generator ics important itemized leaves
+  lowes manager one operator optional personal progressive promote rating receiver response
+  responsive roofing savings security siding
 `);
 
 /** Contractions, and texting spellings that are too far from the word for spelling correction. */

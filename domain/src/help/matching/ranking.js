@@ -7,11 +7,11 @@ const SAMPLES_PER_PASSAGE = 16;
 // Both were fitted by softmax regression on questions that were not among the examples.
 const RANK_WEIGHTS = { likelihood: 1.05, similarity: 7.3, coverage: 1.7, frequency: 1.1 };
 const RERANK_WEIGHTS = {
-  likelihood: 0.42,
-  askedLikelihood: 0.26,
-  coverage: 1.3,
-  frequency: 0.27,
-  logOdds: 0.88,
+  likelihood: 0.45,
+  askedLikelihood: 0.2,
+  coverage: 1.6,
+  frequency: 0.2,
+  logOdds: 0.7,
 };
 
 const sortByScore = (matches, weights) =>

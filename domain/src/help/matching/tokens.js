@@ -20,6 +20,9 @@ const REWRITES = [
   [/\bi['‘’]d\b|\bid(?= (?:like|rather|love)\b)/g, 'i would'],
   [/[\u0300-\u036f'‘’]/g, ''],
   [/\be-mail/g, 'email'],
+  [/\badd[ -]ons\b|\b(?:an|the) add[ -]on\b/g, 'addon'],
+  // The stemmer would reduce these to "ad".
+  [/\badd(?:ed|ing)\b/g, 'add'],
   // Digits for words, and homophones, which the speller takes for correct words.
   [/\b(any|some|sum|every)1\b/g, '$1one'],
   [/\b1[ -]way\b/g, 'one way'],
@@ -35,6 +38,8 @@ const REWRITES = [
   [/\b(a|my) [123]500?\b(?! ?(?:lb|pound|mile))/g, '$1 truck'],
   [/\bmy pickup(?= (?:has|have|can|tows?|pulls?|handle|is rated)\b)/g, 'my truck'],
   [/\b(?:kind|type|sort|style) of /g, ''],
+  // Only a renter is billed, so the pronoun marks a host's question.
+  [/\b((?:bill|charg)(?:e|ed|ing)?) (?:him|her|them)\b/g, '$1 renter'],
   // One word, since it marks a host's question.
   [
     /\b(?:my|our) (?:(?:own|old|utility|dump|enclosed|horse|boat|car|cargo|equipment) )?(?:trailers?|hauler|flatbed)\b/g,
