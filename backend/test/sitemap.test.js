@@ -64,6 +64,18 @@ test('a large sitemap is an index of files that list every page once', async () 
   expect(new Set(paths).size).toBe(paths.length);
 });
 
+test('listings whose ids share a prefix are all listed', async () => {
+  await api.database.pool.query(
+    `update listings set id = overlay(id::text placing '01900000' from 1)::uuid where lat is null and status = 'active'`,
+  );
+
+  const filePaths = await readSitemapPaths('/sitemap.xml');
+  expect(filePaths.length).toBeLessThanOrEqual(8);
+  const paths = (await Promise.all(filePaths.map(readSitemapPaths))).flat();
+
+  expect(paths.filter((path) => path.startsWith('/share/01900000'))).toHaveLength(CLONE_COUNT);
+});
+
 test('a file name from when there were fewer listings returns a bounded file', async () => {
   const paths = await readSitemapPaths('/sitemap-1-of-1.xml');
   expect(paths.filter((path) => path.startsWith('/share'))).toHaveLength(MAX_LISTINGS_PER_SITEMAP);

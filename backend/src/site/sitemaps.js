@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getSharePath } from '@towfolk/domain/site';
 import { Database } from '../database/database.js';
+import { ID_HASH } from '../database/schema/listings.js';
 import { buildSearchFilter } from '../search/matching.js';
 import { xml } from './html.js';
 import { getCityPath, SiteLinks } from './siteLinks.js';
@@ -13,13 +14,13 @@ export const LISTINGS_PER_SITEMAP = 1000;
 export const MAX_LISTINGS_PER_SITEMAP = 2 * LISTINGS_PER_SITEMAP;
 // The format allows 50,000 files in an index.
 const MAX_FILE_COUNT = 2 ** 15;
-// Files split the listings by the first eight hex digits of their random ids.
-const ID_PREFIX_COUNT = 16 ** 8;
+// Files split the listings by the first eight hex digits of ID_HASH.
+const HASH_PREFIX_COUNT = 16 ** 8;
 
 const IS_PUBLIC = buildSearchFilter({});
 
-const BOUNDARY_QUERY = `select id from listings where ${IS_PUBLIC}
-  order by id offset ${LISTINGS_PER_SITEMAP} limit 1`;
+const BOUNDARY_QUERY = `select ${ID_HASH} as hash from listings where ${IS_PUBLIC}
+  order by hash offset ${LISTINGS_PER_SITEMAP} limit 1`;
 
 // `previousType` is that of the listing before this one in its city, by type and id.
 const LISTINGS_QUERY = `
@@ -29,23 +30,23 @@ const LISTINGS_QUERY = `
     order by type desc, id desc limit 1
   ) as "previousType"
   from listings listed
-  where id between $1 and $2 and ${IS_PUBLIC}
-  order by id limit ${MAX_LISTINGS_PER_SITEMAP}`;
+  where ${ID_HASH} between $1 and $2 and ${IS_PUBLIC}
+  order by ${ID_HASH} limit ${MAX_LISTINGS_PER_SITEMAP}`;
 
 /**
- * A power of two, so that the files keep their names until the listings double. `boundaryId`, the id
- * at offset LISTINGS_PER_SITEMAP, measures the ids' density.
+ * A power of two, so that the files keep their names until the listings double. `boundaryHash`, the
+ * hash at offset LISTINGS_PER_SITEMAP, measures their density.
  */
-export function countFiles(boundaryId) {
-  const neededCount = ID_PREFIX_COUNT / parseInt(boundaryId.slice(0, 8), 16);
+export function countFiles(boundaryHash) {
+  const neededCount = HASH_PREFIX_COUNT / parseInt(boundaryHash.slice(0, 8), 16);
   return Math.min(2 ** Math.ceil(Math.log2(neededCount)), MAX_FILE_COUNT);
 }
 
-/** The lowest and highest id of a file. `fileNumber` starts at 1. */
-function getIdRange({ fileNumber, fileCount }) {
-  const getPrefix = (index) => Math.floor((ID_PREFIX_COUNT * index) / fileCount);
-  const formatId = (prefix, digit) => prefix.toString(16).padStart(8, '0').padEnd(32, digit);
-  return [formatId(getPrefix(fileNumber - 1), '0'), formatId(getPrefix(fileNumber) - 1, 'f')];
+/** The lowest and highest hash of a file. `fileNumber` starts at 1. */
+function getHashRange({ fileNumber, fileCount }) {
+  const getPrefix = (index) => Math.floor((HASH_PREFIX_COUNT * index) / fileCount);
+  const formatHash = (prefix, digit) => prefix.toString(16).padStart(8, '0').padEnd(32, digit);
+  return [formatHash(getPrefix(fileNumber - 1), '0'), formatHash(getPrefix(fileNumber) - 1, 'f')];
 }
 
 /** A city's page, and its page for a type, go with their first listing, so each is listed once. */
@@ -71,12 +72,12 @@ export class Sitemaps {
   async renderRoot() {
     const [boundary] = (await this.pool.query(BOUNDARY_QUERY)).rows;
     return boundary
-      ? this.#renderIndex(countFiles(boundary.id))
+      ? this.#renderIndex(countFiles(boundary.hash))
       : this.renderFile({ fileNumber: 1, fileCount: 1 });
   }
 
   async renderFile(file) {
-    const { rows } = await this.pool.query(LISTINGS_QUERY, getIdRange(file));
+    const { rows } = await this.pool.query(LISTINGS_QUERY, getHashRange(file));
     const entries = [
       ...(file.fileNumber === 1 ? FIXED_ENTRIES : []),
       ...rows.flatMap(listEntriesOf),

@@ -74,6 +74,9 @@ export const DELIVERY_RADIUS_MI = `(delivery ->> 'radiusMi')::float8`;
 export const DELIVERY_BOX = `cube_enlarge(pos, ${DELIVERY_RADIUS_MI} / ${EARTH_RADIUS_MI} + 1e-6, 3)`;
 
 // A draft may be incomplete, so most columns are optional here; publishing checks them.
+// Evenly distributed, which ids needn't be: clients choose them.
+export const ID_HASH = '(md5(id::text)::uuid)';
+
 export const listings = pgTable(
   'listings',
   {
@@ -181,6 +184,9 @@ export const listings = pgTable(
       .where(sql`status = 'active' and delivery is not null`),
     index('listings_cities')
       .on(table.approxCity, table.type, table.id)
+      .where(sql`status = 'active'`),
+    index('listings_sitemap')
+      .on(sql.raw(ID_HASH))
       .where(sql`status = 'active'`),
     index('listings_pins')
       .on(
