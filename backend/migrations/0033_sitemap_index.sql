@@ -1,0 +1,1 @@
+CREATE INDEX "listings_sitemap" ON "listings" USING btree ((md5(id::text)::uuid)) WHERE status = 'active';
