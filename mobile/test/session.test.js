@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useSession } from '../src/stores/session';
+import { listingKeys } from '../src/api/keys';
+import { queryClient } from '../src/api/queryClient';
+import { endSession, startSession, useSession } from '../src/stores/session';
 import { refusal, renderApp, VERIFIED_USER } from './support/renderApp';
 
 test('a 401 clears the session and asks to sign in again', async () => {
@@ -24,4 +26,12 @@ test('completing the profile sends the phone number in one form', async () => {
     name: 'Sam Rivera',
     phone: '+15125550142',
   });
+});
+
+test('signing in invalidates a guest’s quote', () => {
+  const queryKey = listingKeys.quote('listing-1', {}, false);
+  endSession();
+  queryClient.setQueryData(queryKey, {});
+  startSession({ token: 'token', user: VERIFIED_USER });
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
 });

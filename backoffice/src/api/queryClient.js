@@ -13,6 +13,8 @@ export const LIVE = 'staff';
 
 export const refreshLiveQueries = () => queryClient.invalidateQueries({ queryKey: [LIVE] });
 
+const hasNoData = ({ state }) => state.data === undefined;
+
 const ROUND_MS = 1000;
 let currentRound = Promise.resolve();
 let isRoundBooked = false;
@@ -23,6 +25,8 @@ export function refreshInTurn() {
   isRoundBooked = true;
   currentRound = currentRound.then(() => {
     isRoundBooked = false;
+    // A refresh doesn't restart a first fetch, whose reply may predate the change.
+    if (queryClient.isFetching({ queryKey: [LIVE], predicate: hasNoData })) refreshInTurn();
     const pause = new Promise((resolve) => setTimeout(resolve, ROUND_MS));
     return Promise.all([refreshLiveQueries(), pause]);
   });

@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { DAY_MS } from '@towfolk/domain/dates';
 import { Image } from 'expo-image';
-import { onSessionEnded } from '../stores/session';
+import { onSessionEnded, useSession } from '../stores/session';
 import { getRetryDelayMs } from './backoff';
 import { placeKeys, searchKeys } from './keys';
 
@@ -21,9 +21,26 @@ export const queryClient = new QueryClient({
   },
 });
 
+async function refreshQueries(predicate) {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  // Invalidation only awaits a first fetch that is in flight, whose reply may predate the change.
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 /** Refetches by subject, the first part of a query key. */
 export const refresh = (...subjects) =>
-  queryClient.invalidateQueries({ predicate: ({ queryKey }) => subjects.includes(queryKey[0]) });
+  refreshQueries(({ queryKey }) => subjects.includes(queryKey[0]));
+
+export const refreshPrivateQueries = () => refreshQueries(({ meta }) => !meta?.public);
+
+// A reply to a guest, such as a quote, may differ for the person who signs in.
+useSession.subscribe(({ user }, previous) => {
+  if (user && !previous.user) refreshPrivateQueries();
+});
 
 // Their replies are public, but their keys hold the person's places and tow vehicle.
 const PERSONAL_SUBJECTS = [searchKeys.subject, placeKeys.subject];

@@ -2,7 +2,7 @@ import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchViewer } from '../api/account';
 import { accountKeys } from '../api/keys';
-import { queryClient, refresh } from '../api/queryClient';
+import { refresh, refreshPrivateQueries } from '../api/queryClient';
 import { onSocketEvent, openSocket, reconnectSocket } from '../api/socket';
 import { saveUnsentDrafts } from '../services/listingDrafts';
 import { followConversations } from '../services/liveMessages';
@@ -10,8 +10,6 @@ import { startDelivery } from '../services/outbox/delivery';
 import { registerForPush } from '../services/push';
 import { startTowVehicleSync } from '../services/towVehicleSync';
 import { updateViewer, useSession } from '../stores/session';
-
-const catchUp = () => queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.public });
 
 async function syncViewer() {
   updateViewer(await fetchViewer());
@@ -27,7 +25,7 @@ export function useSignedInServices() {
     if (!token) return undefined;
     const stops = [
       openSocket(token),
-      onSocketEvent('gap', catchUp),
+      onSocketEvent('gap', refreshPrivateQueries),
       onSocketEvent('connect', saveUnsentDrafts),
       onSocketEvent('changed', ({ subjects }) => refresh(...subjects)),
       onlineManager.subscribe((online) => online && reconnectSocket()),
