@@ -1,11 +1,13 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { NOTIFICATION_KINDS } from '@towfolk/domain/notifications';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { persistOptions } from '../src/api/offlineCache';
 import { queryClient } from '../src/api/queryClient';
 import { sendMessages } from '../src/services/messages';
 import { pickPhotos } from '../src/services/pickPhotos';
+import { changeItems } from '../src/stores/outbox';
 import { endSession, startSession } from '../src/stores/session';
 import { emitFromServer, getEmitted, pageOf, renderChat, resetChat, THREAD } from './support/chat';
 import { CONVERSATION, FIRST_MESSAGE, HANK, messageFrom } from './support/conversations';
@@ -166,6 +168,37 @@ describe('the outbox', () => {
   });
 });
 
+describe('a new message behind one that an earlier launch queued', () => {
+  const IN_ORDER = [{ text: 'First' }, { text: 'Second' }];
+
+  beforeEach(async () => {
+    renderChat(THREAD);
+    await expectText('It has a spare');
+    await act(async () => onlineManager.setOnline(false));
+    await queue('First');
+    await act(() => changeItems(([item]) => [{ ...item, id: 'from-an-earlier-launch' }]));
+    await queue('Second');
+    await act(async () => focusManager.setFocused(false));
+  });
+  afterEach(() => focusManager.setFocused(undefined));
+
+  test('is sent after it by a phone in the background', async () => {
+    await act(async () => onlineManager.setOnline(true));
+    await waitFor(() => expect(sends()).toMatchObject(IN_ORDER));
+  });
+
+  test('waits with it until a hidden browser tab is shown', async () => {
+    await act(async () => {
+      const platform = jest.replaceProperty(Platform, 'OS', 'web');
+      onlineManager.setOnline(true);
+      platform.restore();
+    });
+    expect(sends()).toEqual([]);
+    await act(async () => focusManager.setFocused(true));
+    await waitFor(() => expect(sends()).toMatchObject(IN_ORDER));
+  });
+});
+
 describe('notifications', () => {
   const notice = { id: 'n1', kind: 'message', title: 'Message from Hank M.', link: `/${THREAD}` };
 
@@ -251,4 +284,21 @@ describe('a socket that connects 500 ms after the first reads', () => {
   test('repeats them after a failed attempt', async () => {
     expect(await countInboxReads({ quietMs: 60_000, hasFailed: true })).toBe(2);
   });
+});
+
+test.each([
+  ['the socket reports a gap', () => emitSocketState('connect')],
+  ['its subject changes', () => emitFromServer('changed', { subjects: ['notifications'] })],
+])('a first read is repeated if %s before its reply arrives', async (_description, emitEvent) => {
+  const notification = { id: 'n1', title: 'Request accepted', createdAt: FIRST_MESSAGE.sentAt };
+  let sendFirstReply;
+  const fetchNotifications = jest
+    .fn()
+    .mockReturnValueOnce(new Promise((resolve) => (sendFirstReply = resolve)))
+    .mockReturnValue(pageOf(notification));
+  renderChat('notifications', { 'GET /notifications': fetchNotifications });
+  await waitFor(() => expect(fetchNotifications).toHaveBeenCalledTimes(1));
+  await emitEvent();
+  await act(async () => sendFirstReply(pageOf()));
+  await expectText('Request accepted');
 });

@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { getRetryDelayMs } from '../../api/backoff';
 import { onSocketEvent } from '../../api/socket';
 import { updateItem, useOutbox } from '../../stores/outbox';
@@ -7,6 +8,10 @@ import { logError } from '../log';
 import { showError } from '../toasts';
 import { advanceItem, nextPhotoOf } from './advanceItem';
 import { wasQueuedHere } from './items';
+
+/** A hidden browser tab leaves the items that it didn't queue to the other tabs. */
+const isLeftToAnotherTab = (item) =>
+  Platform.OS === 'web' && !focusManager.isFocused() && !wasQueuedHere(item);
 
 /** Sends the items of the person with this `token`, until the returned function is called. */
 export function startDelivery(token) {
@@ -17,11 +22,14 @@ export function startDelivery(token) {
   function sendWhatIsDue() {
     const session = useSession.getState();
     if (stopped || session.token !== token || !onlineManager.isOnline()) return;
+    const skippedLanes = new Set();
     for (const item of useOutbox.getState().items) {
-      // A hidden browser tab leaves another tab's items to that tab.
-      if (!focusManager.isFocused() && !wasQueuedHere(item)) continue;
-      const laneIsFree = !busyLanes.has(item.lane) && !restingLanes.has(item.lane);
-      if (item.authorId === session.user.id && !item.refusal && laneIsFree) attempt(item);
+      if (item.authorId !== session.user.id || item.refusal) continue;
+      if (isLeftToAnotherTab(item)) skippedLanes.add(item.lane);
+      const isLaneFree = ![busyLanes, restingLanes, skippedLanes].some((lanes) =>
+        lanes.has(item.lane),
+      );
+      if (isLaneFree) attempt(item);
     }
   }
 
