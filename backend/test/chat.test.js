@@ -147,6 +147,19 @@ describe('between two servers', () => {
     expect(await waitForMessages(2)).toEqual([largePayload, nextMessage]);
   });
 
+  test.each(['hello', 'id 0 {', 'id 0 {}'])(
+    'the malformed notification “%s” is a gap, after which the relay works',
+    async (payload) => {
+      const gaps = [api, otherServer].map(({ app }) => once(app.get(EventRelay), 'gap'));
+      await api.database.pool.query(`select pg_notify('socket_events', $1)`, [payload]);
+      await Promise.all(gaps);
+
+      const { renter, waitForMessages } = await startRelayedConversation();
+      const message = await renter.say('Hi');
+      expect(await waitForMessages(1)).toEqual([message]);
+    },
+  );
+
   test('messages that cross are numbered without gaps and counted once', async () => {
     const { renter, owner, waitForMessages } = await startRelayedConversation();
     await Promise.all([1, 2, 3, 4].flatMap(() => [renter.say('Hi'), owner.say('Hello')]));

@@ -10,10 +10,6 @@ export class PollingWorker {
     this.#loop = this.#runLoop(poll);
   }
 
-  get isSleeping() {
-    return Boolean(this.#cancelSleep);
-  }
-
   /** Makes the worker poll now, instead of after `intervalMs`. */
   notify() {
     this.#wasNotified = true;

@@ -98,9 +98,15 @@ export class EventRelay extends EventEmitter {
     // One transaction's notifications arrive together and in order.
     const parts = [];
     client.on('notification', ({ payload }) => {
-      const { part, isLast } = parseChunk(payload);
-      parts.push(part);
-      if (isLast) this.#deliver(JSON.parse(parts.splice(0).join('')));
+      try {
+        const { part, isLast } = parseChunk(payload);
+        parts.push(part);
+        if (isLast) this.#deliver(JSON.parse(parts.splice(0).join('')));
+      } catch (error) {
+        // Uncaught, it would terminate every server at once. Its message may quote the payload.
+        this.log.warn({ errorName: error.name }, 'A relayed event was not delivered');
+        this.emit('gap');
+      }
     });
     this.#client = client;
     await client.query(`listen ${CHANNEL}`);
