@@ -8,7 +8,7 @@ import { operationKind, paymentOperations } from '../database/schema/payments.js
 import { withoutIndex } from '../database/withoutIndex.js';
 import { conflict, notFound } from '../http/refusal.js';
 import { Ledger } from '../ledger/ledger.js';
-import { JobQueue } from '../queue/jobQueue.js';
+import { isJobUnstarted, JobQueue } from '../queue/jobQueue.js';
 import { Realtime, STAFF } from '../realtime/realtime.js';
 import { GatewayClient } from './gatewayClient.js';
 
@@ -21,6 +21,8 @@ const DEFERRED_RETRY_HOURS = 1;
 const DEFERRED_ESCALATION_HOURS = 72;
 
 export const UNSETTLED_STATUSES = ['pending', 'abandoned'];
+
+export const hasUnstartedJob = isJobUnstarted(EXECUTE_JOB, paymentOperations.id);
 
 const hasId = (id) => eq(paymentOperations.id, id);
 
@@ -88,7 +90,7 @@ export class PaymentOperations {
 
   scheduleExecutions(tx, operations) {
     const payloads = operations.map(({ id }) => ({ id }));
-    return this.queue.addAll(tx, EXECUTE_JOB, payloads);
+    return this.queue.addAll(tx, EXECUTE_JOB, payloads, { getJobId: ({ id }) => id });
   }
 
   async findById(db, id) {

@@ -8,7 +8,12 @@ import { Database } from '../database/database.js';
 import { charges, paymentOperations } from '../database/schema/payments.js';
 import { wasAttemptedWithin } from './attemptAge.js';
 import { GatewayClient, UnconfirmedPaymentError } from './gatewayClient.js';
-import { hasIdAndStatus, PaymentOperations, UNSETTLED_STATUSES } from './paymentOperations.js';
+import {
+  hasIdAndStatus,
+  hasUnstartedJob,
+  PaymentOperations,
+  UNSETTLED_STATUSES,
+} from './paymentOperations.js';
 
 const ABANDONED = { status: 'abandoned', details: null, needsAttention: false };
 const NEVER_RECEIVED = { status: 'failed', failureReason: 'It never reached the gateway.' };
@@ -27,14 +32,14 @@ export class PaymentReconciler {
     Object.assign(this, { db: database.db, operations, gateway, clock });
     const { status, kind, retryAt, delayedAt } = paymentOperations;
     // A backlog of expiries leaves thousands of pending voids, which no capture may wait behind.
-    const kindsBySweepName = {
+    const conditionsBySweepName = {
       'unsettled payments': ne(kind, 'void'),
-      'unsettled voids': eq(kind, 'void'),
+      'unsettled voids': and(eq(kind, 'void'), not(hasUnstartedJob)),
     };
-    for (const [sweepName, hasKind] of Object.entries(kindsBySweepName)) {
+    for (const [sweepName, condition] of Object.entries(conditionsBySweepName)) {
       deadlines.register(sweepName, {
         table: paymentOperations,
-        where: and(inArray(status, UNSETTLED_STATUSES), hasKind),
+        where: and(inArray(status, UNSETTLED_STATUSES), condition),
         getCondition: (now) => or(isNull(retryAt), lte(retryAt, now)),
         dueAt: paymentOperations.attemptedAt,
         getCutoff: () => new Date(),

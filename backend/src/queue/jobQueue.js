@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import { LOG } from '../config/parts.js';
 import { Database } from '../database/database.js';
@@ -19,6 +20,10 @@ const COUNT_JOBS = `select name, state, count(job.id)::int as "jobCount"
 // pg-boss has no index in the order of its fetch, so each fetch would sort every waiting job.
 const CREATE_FETCH_INDEX = `create index if not exists job_fetch_order
   on pgboss.job (name, priority desc, created_on, id, start_after) where state < 'active'`;
+
+/** An SQL condition. As a scalar subquery, it uses the primary key even with stale statistics. */
+export const isJobUnstarted = (name, jobId) =>
+  sql`((select state = 'created' from pgboss.job where name = ${name} and id = ${jobId}) is true)`;
 
 const toBossDatabase = (client) => ({ executeSql: (text, values) => client.query(text, values) });
 
@@ -52,11 +57,21 @@ export class JobQueue {
     return this.addAll(tx, name, [data], options);
   }
 
-  /** A job for each of `payloads`, which exists only if `tx` commits. A higher `priority` runs first. */
-  async addAll(tx, name, payloads, { priority = getDefaultPriority(payloads.length) } = {}) {
+  /**
+   * A job for each of `payloads`, which exists only if `tx` commits. A higher `priority` runs first.
+   * Its id is `getJobId(payload)`, or else random.
+   */
+  async addAll(tx, name, payloads, options = {}) {
+    const { priority = getDefaultPriority(payloads.length), getJobId } = options;
     if (!this.#runners.has(name)) throw new Error(`No handler for the job "${name}"`);
     if (!payloads.length) return;
-    const jobs = payloads.map((data) => ({ ...RETRY_POLICY, name, data, priority }));
+    const jobs = payloads.map((data) => ({
+      ...RETRY_POLICY,
+      id: getJobId?.(data),
+      name,
+      data,
+      priority,
+    }));
     await this.boss.insert(jobs, { db: toBossDatabase(tx.client) });
     tx.afterCommit(() => this.#runners.get(name).notify());
   }

@@ -7,6 +7,7 @@ import { bookings } from '../../src/database/schema/bookings.js';
 import { messages } from '../../src/database/schema/chat.js';
 import { charges } from '../../src/database/schema/payments.js';
 import { Mailer } from '../../src/mail/mailer.js';
+import { GatewayClient } from '../../src/payments/gatewayClient.js';
 import { JobQueue } from '../../src/queue/jobQueue.js';
 import { withLockHeld } from '../support/locks.js';
 import { useTestApi } from '../support/testApi.js';
@@ -59,6 +60,19 @@ describe('requests that fall due together', () => {
       expect(await noticesOf(renter)).toEqual(['Your request expired']);
     }
   });
+});
+
+test('the sweep leaves a void to its job until the job has started', async () => {
+  const [{ booking }] = await requestTrips(1);
+  await api.waitForJobs();
+  const fetchJobs = jest.spyOn(api.app.get(JobQueue).boss, 'fetch').mockResolvedValue([]);
+  const findOutcome = jest.spyOn(api.app.get(GatewayClient), 'findOutcome');
+  await expireRequests();
+  await api.app.get(Deadlines).settleDue(['unsettled voids']);
+  expect(findOutcome).not.toHaveBeenCalled();
+
+  fetchJobs.mockRestore();
+  expect((await movesOf(api, booking)).at(-1)).toMatch(/^void/);
 });
 
 test('two requests of one conversation expire with consecutive lines', async () => {
