@@ -73,10 +73,10 @@ export const DELIVERY_RADIUS_MI = `(delivery ->> 'radiusMi')::float8`;
 // Contains every point that the listing delivers to. The margin covers the lift of `pos`.
 export const DELIVERY_BOX = `cube_enlarge(pos, ${DELIVERY_RADIUS_MI} / ${EARTH_RADIUS_MI} + 1e-6, 3)`;
 
-// A draft may be incomplete, so most columns are optional here; publishing checks them.
 // Evenly distributed, which ids needn't be: clients choose them.
 export const ID_HASH = '(md5(id::text)::uuid)';
 
+// A draft may be incomplete, so most columns are optional here; publishing checks them.
 export const listings = pgTable(
   'listings',
   {
