@@ -14,7 +14,7 @@ const DEV_MARKS = [
   '4242 4242',
   '42424242',
 ];
-const MAX_PHONE_BUNDLE_MB = 6.5;
+const MAX_PHONE_BUNDLE_MB = 6.05;
 const DEV_SOURCE = /^\/?(dev|e2e|\w+\/test)\//;
 
 const readFiles = (directory, pattern) =>

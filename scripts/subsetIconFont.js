@@ -10,10 +10,11 @@ const require = createRequire(import.meta.url);
 const ROOT = join(import.meta.dirname, '..');
 const SOURCE_DIRECTORIES = ['mobile/src', 'domain/src'];
 const OUTPUT_PATH = join(ROOT, 'mobile/assets/icon-subset');
-const ICONS_DIRECTORY = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+// The font that @expo/vector-icons wraps but doesn't export as a file.
+const ICONS_PACKAGE = '@react-native-vector-icons/ionicons';
 
-const glyphMap = require(`${ICONS_DIRECTORY}/glyphmaps/Ionicons.json`);
-const font = readFileSync(require.resolve(`${ICONS_DIRECTORY}/Fonts/Ionicons.ttf`));
+const glyphMap = require(`${ICONS_PACKAGE}/glyphmaps/Ionicons.json`);
+const font = readFileSync(require.resolve(`${ICONS_PACKAGE}/fonts/Ionicons.ttf`));
 
 const readSources = (directory) =>
   readdirSync(join(ROOT, directory), { recursive: true })

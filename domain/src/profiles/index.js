@@ -1,5 +1,3 @@
-// Apart from accounts, so that the browser app needs libphonenumber-js only on the profile's forms.
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../accounts/index.js';
 import { idField, normalizeNumericText, textField } from '../input/index.js';
@@ -8,11 +6,15 @@ import { towVehicleSchema } from '../towing/index.js';
 
 const PHONE_MESSAGE = 'Enter a 10-digit US phone number.';
 
+const PHONE_PUNCTUATION = /[ ()[\]./-]/g;
+// Ten digits, with an optional label ("tel:"), country code, extension ("x12") and note ("cell").
+const PHONE_NUMBER = /^[^\d+]*(?:\+1|0111|1)?1?([2-9]\d{9})(?:e?[x#,;~]\D*\d{1,9})?\D*$/i;
+
 /** "+15125550142" from a US number however it was typed, or undefined. */
 export function parsePhone(typed) {
-  const phone = parsePhoneNumberFromString(normalizeNumericText(typed), 'US');
-  const isNorthAmerican = phone?.countryCallingCode === '1';
-  return isNorthAmerican && /^[2-9]\d{9}$/.test(phone.nationalNumber) ? phone.number : undefined;
+  const compactText = normalizeNumericText(typed).replace(PHONE_PUNCTUATION, '');
+  const [, nationalNumber] = compactText.match(PHONE_NUMBER) ?? [];
+  return nationalNumber && `+1${nationalNumber}`;
 }
 
 export const personalDetailsSchema = z.object({

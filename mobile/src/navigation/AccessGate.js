@@ -1,8 +1,8 @@
 import { hasCompleteProfile } from '@towfolk/domain/accounts';
+import { CompleteProfileScreen } from '../screens/CompleteProfileScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { VerificationScreen } from '../screens/VerificationScreen';
 import { useViewer } from '../stores/session';
-import { CompleteProfileScreen } from './screenGroups';
 
 /**
  * Shows each step that a route `needs` ('account' or 'verified') in that route's own place,

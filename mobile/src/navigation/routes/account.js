@@ -1,9 +1,9 @@
 import { AppearanceScreen } from '../../screens/AppearanceScreen';
 import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
+import { PersonalDetailsScreen } from '../../screens/PersonalDetailsScreen';
 import { ProfileScreen } from '../../screens/ProfileScreen';
 import { VerificationScreen } from '../../screens/VerificationScreen';
 import { ReturnToCaller } from '../ReturnToCaller';
-import { PersonalDetailsScreen } from '../screenGroups';
 
 export const accountRoutes = {
   Profile: { screen: ProfileScreen, path: 'profile', tab: { icon: 'person' } },

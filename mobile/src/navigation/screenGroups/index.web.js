@@ -3,7 +3,6 @@ import { createLazyComponent } from '../../components/layout/browser/createLazyC
 
 const loadHelp = () => import('./help');
 const loadListing = () => import('./listing');
-const loadProfile = () => import('./profile');
 
 const createLazyScreen = (load, name) =>
   createLazyComponent(load, name, (query) => (
@@ -24,9 +23,6 @@ export const ListingCalendarScreen = createLazyScreen(loadListing, 'ListingCalen
 export const ListingEditorScreen = createLazyScreen(loadListing, 'ListingEditorScreen');
 export const ServiceItemScreen = createLazyScreen(loadListing, 'ServiceItemScreen');
 export const UpkeepScreen = createLazyScreen(loadListing, 'UpkeepScreen');
-
-export const CompleteProfileScreen = createLazyScreen(loadProfile, 'CompleteProfileScreen');
-export const PersonalDetailsScreen = createLazyScreen(loadProfile, 'PersonalDetailsScreen');
 
 export function prefetchHelpScreens() {
   // A failure shows when one of them is opened.
