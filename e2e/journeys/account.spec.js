@@ -30,6 +30,10 @@ test('a guest asks about a trailer, then signs up and finds the exchange in a ti
 test('Help can be searched and read without signal', async ({ openApp }) => {
   const page = await openApp({ path: '/profile' });
   await expect(shown(page, 'One account to rent and host')).toBeVisible();
+  // A browser downloads Help once Profile is shown.
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('/help-')),
+  );
   await page.context().setOffline(true);
   await press(page, 'Help');
   await page.getByLabel('Search Help').fill('saftey chains');

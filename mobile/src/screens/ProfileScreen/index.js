@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { Screen } from '../../components/layout';
 import { BrandMark, Card, Column, Text } from '../../components/ui';
 import { APP_VERSION } from '../../config/appVersion';
+import { prefetchHelpScreens } from '../../navigation/screenGroups';
 import { useViewer } from '../../stores/session';
 import { BalancePrompt } from './components/BalancePrompt';
 import { IdentityCard } from './components/IdentityCard';
@@ -13,6 +15,8 @@ import { useStyles } from './ProfileScreen.styles';
 export function ProfileScreen() {
   const styles = useStyles();
   const viewer = useViewer();
+  // Help opens from this screen, also after the connection drops.
+  useEffect(prefetchHelpScreens, []);
   return (
     // The key resets the scroll offset after sign-out, whose row is at the bottom.
     <Screen key={viewer?.id} tabTitle="Profile">
