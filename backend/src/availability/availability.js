@@ -54,9 +54,9 @@ const queryCalendarRows = definePreparedQuery(
   'listing_calendar',
 );
 
-function addOutDays({ isOut, today, blocked }) {
-  const outDays = isOut ? listOutDays(today) : [];
-  return { ...Object.fromEntries(outDays.map((day) => [day, 'booking'])), ...blocked };
+function addOutDays({ isOut, blocked }, today) {
+  if (!isOut) return blocked;
+  return { ...Object.fromEntries(listOutDays(today).map((day) => [day, 'booking'])), ...blocked };
 }
 
 /** When a trailer can be had. Whoever changes that holds the listing's lock. */
@@ -100,9 +100,14 @@ export class Availability {
     const rows = await this.#readRows(db, listing.id, range, ignoredBookingId);
     const { minDays, handoverHours, handoverTime } = listing;
     return {
-      ...{ now, today, timeZone, minDays, handoverHours, handoverTime },
+      now,
+      today,
+      timeZone,
+      minDays,
+      handoverHours,
+      handoverTime,
       isOut: rows.isOut,
-      blocked: addOutDays({ ...rows, today }),
+      blocked: addOutDays(rows, today),
       reserved: rows.reserved.map(([startsAt, dueAt]) => ({
         startsAt: new Date(startsAt),
         dueAt: new Date(dueAt),
@@ -119,7 +124,7 @@ export class Availability {
     const ignoredBookingId = trip?.id ?? stay.id;
     const calendar = await this.loadCalendar(db, listing, { startDate, endDate, ignoredBookingId });
     const { problem, times } = planStay(stay, calendar, trip);
-    if (times) return { ...times, isTrailerOut: calendar.isOut };
+    if (times) return { isTrailerOut: calendar.isOut, ...times };
     throw createStayRefusal(problem);
   }
 

@@ -84,9 +84,9 @@ export class ChatPresenter {
 
   #trailer({ photoIds: [coverId], status, ...details }) {
     return {
-      ...details,
       photoUrl: coverId && status !== 'deleted' ? this.photoLinks.public(coverId).thumbUrl : null,
       listed: status === 'active',
+      ...details,
     };
   }
 }

@@ -74,8 +74,8 @@ export function definePreparedPage(buildList, order) {
   }
   const queryFirstRows = definePreparedQuery(selectRows);
   return async (db, listValues, { cursor, limit }, present) => {
-    const values = { ...listValues, rowCount: limit + 1 };
+    const values = { rowCount: limit + 1, ...listValues };
     const rows = await (cursor ? selectRows(db, values, cursor) : queryFirstRows(db, values));
-    return toPage(rows, limit, { ...order, present });
+    return toPage(rows, limit, { keyOf: order.keyOf, present });
   };
 }

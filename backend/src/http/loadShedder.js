@@ -7,7 +7,7 @@ const BROWSING_SHARE = 1 / 4;
 const SIGNED_IN_READ_SHARE = 1 / 2;
 const WRITE_SHARE = 1;
 
-// With one, the turns themselves cost a busy server about a seventh of its throughput.
+// With one, the turns themselves cost a busy server about an eighth of its throughput.
 export const READS_PER_TURN = 8;
 
 // A steady stream of new connections slows reads, but can't stop them.

@@ -38,11 +38,11 @@ const queryInstantFacts = definePreparedQuery((db, { listingId, renterId, cancel
 export async function decideInstantBooking(db, listing, { renterId, ...facts }) {
   if (!listing.instantBook) return { isInstant: false, instantObstacle: null };
   const cancelledAfter = addHours(facts.now, -24 * INSTANT_CANCELLATION_DAYS);
-  const [storedFacts] = await queryInstantFacts(db, {
+  const [{ cancellationCount, hasFailingCalendar }] = await queryInstantFacts(db, {
     listingId: listing.id,
     renterId,
     cancelledAfter,
   });
-  const instantObstacle = findInstantObstacle({ ...facts, ...storedFacts });
+  const instantObstacle = findInstantObstacle({ cancellationCount, hasFailingCalendar, ...facts });
   return { isInstant: !instantObstacle, instantObstacle };
 }

@@ -6,7 +6,7 @@ import { PhotoLinks } from '../photos/photoLinks.js';
 
 // Named one by one, so that a new column is private until it is added here.
 const PUBLIC_COLUMNS = [
-  ...['id', 'ownerId', 'status', 'type', 'title', 'description', 'rules', 'photoIds'],
+  ...['ownerId', 'status', 'type', 'title', 'description', 'rules', 'photoIds'],
   ...['capacityLb', 'lengthFt', 'hitch', 'emptyWeightLb', 'deckWidthIn', 'axles', 'brakes', 'plug'],
   ...['gear', 'specs', 'dayPriceCents', 'minDays', 'handoverTime', 'minCoverageTier'],
   ...['weekPriceCents', 'monthPriceCents'],
@@ -32,6 +32,7 @@ export class ListingsPresenter {
   /** What anyone may see. Its point is the center of the nearest ZIP code. */
   public(listing, owner) {
     return {
+      id: listing.id,
       ...pick(listing, PUBLIC_COLUMNS),
       unbookableReason: findUnbookableReason(listing, owner),
       lat: listing.publicLat,

@@ -36,8 +36,7 @@ export class Quotes {
    */
   async price(db, listing, request, renterId) {
     const { startDate, endDate, coverageTier = listing.minCoverageTier } = request;
-    const { dayPriceCents, minCoverageTier } = listing;
-    const stay = { startDate, endDate };
+    const { dayPriceCents, weekPriceCents, monthPriceCents, taxRate, minCoverageTier } = listing;
     const selectedExtras = selectExtras(listing, request);
     const { deliveryArea, selectedDelivery } = this.deliveries.planDelivery(listing, request);
     const isDelivered = Boolean(deliveryArea);
@@ -47,14 +46,18 @@ export class Quotes {
       throw invalid({ coverageTier: message }, 'coverage_too_low');
     }
     const priceTerms = buildPriceTerms({
-      ...listing,
+      dayPriceCents,
+      weekPriceCents,
+      monthPriceCents,
+      taxRate,
       coverageTier,
       selectedExtras,
       selectedDelivery,
     });
-    const amounts = priceTrip({ ...priceTerms, days: countTripDays(stay) });
+    const amounts = priceTrip({ days: countTripDays(request), ...priceTerms });
     return {
-      ...stay,
+      startDate,
+      endDate,
       ...schedule,
       coverageTier,
       dayPriceCents,
@@ -67,11 +70,11 @@ export class Quotes {
   async #planSchedule(db, listing, request, instantFacts) {
     const now = this.clock.now();
     const { isTrailerOut, ...times } = await this.availability.checkStay(db, listing, request);
-    const facts = { ...instantFacts, now, isTrailerOut, startsAt: times.startsAt };
+    const facts = { now, isTrailerOut, startsAt: times.startsAt, ...instantFacts };
     return {
+      respondBy: getResponseDeadline({ timeZone: listing.timeZone, ...request, ...times }, now),
       ...times,
       ...(await decideInstantBooking(db, listing, facts)),
-      respondBy: getResponseDeadline({ ...request, ...times, timeZone: listing.timeZone }, now),
     };
   }
 }

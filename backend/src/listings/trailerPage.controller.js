@@ -24,7 +24,7 @@ export class TrailerPageController {
     const { listing, owner } = await this.listings.findVisible(this.db, id, viewer);
     if (owner.id === viewer?.id) return this.presenter.own(listing, owner);
     // With the tax rate, the assistant can price a trip without signal.
-    return { ...this.presenter.public(listing, owner), taxRate: listing.taxRate };
+    return { taxRate: listing.taxRate, ...this.presenter.public(listing, owner) };
   }
 
   @Get('calendar')

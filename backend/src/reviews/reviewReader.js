@@ -67,6 +67,6 @@ export class ReviewReader {
     );
     if (query.cursor) return { ...page, summary: null };
     const starCounts = page.nextCursor ? await countStars(this.db, target) : tallyStars(page.items);
-    return { ...page, summary: { ...ratingOf(starCounts), starCounts } };
+    return { summary: { starCounts, ...ratingOf(starCounts) }, ...page };
   }
 }

@@ -36,5 +36,5 @@ export function buildNearestQuery(criteria, { count, after }) {
       order by chord, id
       limit ${limit}`;
   });
-  return { ...query, name: getStatementName(query.text) };
+  return { name: getStatementName(query.text), ...query };
 }

@@ -17,6 +17,18 @@ export const CARD_COLUMNS = `id, type, title, photo_ids[1] as "coverPhotoId",
     where users.id = owner_id and usual_reply_minutes is not null) as "usualReplyMinutes",
   rating_avg as "ratingAvg", rating_count as "ratingCount"`;
 
+// Not a spread of the row, which would copy every column for each card.
+function priceCard(row, days) {
+  const {
+    dayPriceCents,
+    weekPriceCents,
+    monthPriceCents,
+    taxRate,
+    minCoverageTier: coverageTier,
+  } = row;
+  return priceTrip({ dayPriceCents, weekPriceCents, monthPriceCents, taxRate, coverageTier, days });
+}
+
 @Injectable()
 @Dependencies(PhotoLinks)
 export class SearchPresenter {
@@ -30,7 +42,7 @@ export class SearchPresenter {
    */
   card(row, { days, distanceMi, destination } = {}) {
     const selectedDelivery = destination && selectDelivery(row, destination);
-    const price = days && priceTrip({ ...row, days, coverageTier: row.minCoverageTier });
+    const price = days && priceCard(row, days);
     return {
       id: row.id,
       type: row.type,

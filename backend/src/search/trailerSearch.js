@@ -99,7 +99,7 @@ export class TrailerSearch {
   #buildCriteria(query, defaultDeliveryPoint) {
     const { deliveryPoint = defaultDeliveryPoint } = query;
     const destination = deliveryPoint && this.gazetteer.findNearestZip(deliveryPoint);
-    return { ...this.calendar.criteriaFor(query), destination };
+    return { destination, ...this.calendar.criteriaFor(query) };
   }
 
   async #queryPins(criteria, radiusMi) {

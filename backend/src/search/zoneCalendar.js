@@ -35,8 +35,8 @@ export class ZoneCalendar {
     const closed = days.filter(({ problem }) => problem);
     if (closed.length === days.length) throw refusalFor(closed[0].problem);
     return {
-      ...query,
       now: this.clock.now(),
+      ...query,
       closedZones: closed.flatMap(({ zones }) => zones),
       todayZones: days.flatMap(({ zones, isToday }) => (isToday ? zones : [])),
       imminentZones: days.flatMap(({ zones, isImminent }) => (isImminent ? zones : [])),

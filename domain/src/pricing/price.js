@@ -55,9 +55,10 @@ function createDeliveryLine(selectedDelivery) {
 }
 
 /** The one price formula, behind search totals, quotes and charges. Takes price terms and `days`. */
-export function priceTrip({ days, ...input }) {
+export function priceTrip(input) {
+  const { days } = input;
   const terms = buildPriceTerms(input);
-  const rent = createRentLine({ ...terms, days });
+  const rent = createRentLine(terms, days);
   const coverageLabel = `${COVERAGE_TIERS[terms.coverageTier].name} coverage`;
   const serviceFeeCents = Math.round((rent.amountCents * terms.serviceFeePercent) / 100);
   const untaxedLines = [

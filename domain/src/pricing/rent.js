@@ -4,14 +4,14 @@ import { createLineItem } from './lineItems.js';
 export const WEEK_DAYS = 7;
 export const MONTH_DAYS = 30;
 
-const sumMix = (mix) => mix.reduce((sum, { count, priceCents }) => sum + count * priceCents, 0);
+const sumMix = (mix) => mix.reduce((sum, { count, period }) => sum + count * period.priceCents, 0);
 
 /** The cheapest counts of `periods` (longest first) that cover `days`. A tie takes shorter periods. */
 function findCheapestMix([period, ...shorterPeriods], days) {
   const maxCount = Math.ceil(days / period.days);
-  if (shorterPeriods.length === 0) return [{ ...period, count: maxCount }];
+  if (shorterPeriods.length === 0) return [{ period, count: maxCount }];
   const mixes = Array.from({ length: maxCount + 1 }, (_, count) => [
-    { ...period, count },
+    { period, count },
     ...findCheapestMix(shorterPeriods, Math.max(0, days - count * period.days)),
   ]);
   return mixes.reduce((cheapest, mix) => (sumMix(mix) < sumMix(cheapest) ? mix : cheapest));
@@ -24,15 +24,21 @@ export const listLongRates = ({ dayPriceCents, weekPriceCents, monthPriceCents }
     { name: 'month', days: MONTH_DAYS, priceCents: monthPriceCents },
   ]
     .filter(({ priceCents }) => priceCents)
-    .map((rate) => ({ ...rate, savingCents: dayPriceCents * rate.days - rate.priceCents }));
+    .map(({ name, days, priceCents }) => ({
+      name,
+      days,
+      priceCents,
+      savingCents: dayPriceCents * days - priceCents,
+    }));
 
-export function createRentLine({ days, ...prices }) {
+export function createRentLine(prices, days) {
   const periods = listLongRates(prices).reverse();
   const day = { name: 'day', days: 1, priceCents: prices.dayPriceCents };
   const mix = findCheapestMix([...periods, day], days).filter(({ count }) => count > 0);
   const label = mix
     .map(
-      ({ name, count, priceCents }) => `${formatPrice(priceCents)} × ${formatCount(count, name)}`,
+      ({ period, count }) =>
+        `${formatPrice(period.priceCents)} × ${formatCount(count, period.name)}`,
     )
     .join(' + ');
   return createLineItem('rent', label, sumMix(mix), days);

@@ -59,7 +59,8 @@ function listPickupOptions(stay, calendar, trip) {
   return listDaySlots(stay.startDate, kept.pickup)
     .filter((pickup) => isPickupOpen(pickup) && isFree(pickup.at, pickup.at + 1))
     .map((pickup) => ({
-      ...pickup,
+      time: pickup.time,
+      at: pickup.at,
       returns: limitReturnSlots(returnSlots, pickup, stay, calendar),
       isReturnFree: (slot) =>
         (slot === kept.return || slot.at >= now) && isFree(pickup.at, slot.at),
