@@ -5,9 +5,13 @@ import { ALL_CITIES, pendingFacts } from '../../database/schema/figures.js';
 import { getFigureColumn, mapFigureColumns, WEEKLY_COLUMNS } from './figureColumns.js';
 import { selectWeeklySubtotals } from './subtotals.js';
 
-/** Defines `subtotals`: the period's rollup rows, and rows for the facts that are still pending. */
+/**
+ * Defines `subtotals`: the period's rollup rows, and rows for the facts that are still pending.
+ * `queued` rules out a parallel plan, whose workers take longer to start than the query to run.
+ */
 const defineSubtotals = (period) => sql`
-  with pending as materialized (${selectWeeklySubtotals(pendingFacts)}),
+  with queued as materialized (select * from ${pendingFacts}),
+  pending as materialized (${selectWeeklySubtotals(sql`queued`)}),
   subtotals as not materialized (
     select * from (
       select ${WEEKLY_COLUMNS} from weekly_figures union all select ${WEEKLY_COLUMNS} from pending
